@@ -1,0 +1,122 @@
+import type { KeyPair } from "@/src/platform/sodium";
+import type { Clock } from "@/src/platform/types";
+import type { Crypto } from "@/src/protocol/crypto";
+import type { Lifetime } from "@/src/stores/lifetime";
+import type { Storage, Transaction } from "@/src/stores/transaction";
+import type { PeerId, Priority, Transport } from "@/src/transport/types";
+import type { Unsubscribe, Watchable } from "@/src/watchable";
+
+export const MAX_PAYLOAD_BYTES = 8500;
+export const MAX_CARD_BYTES = 2000;
+
+/** Names whoever shares a secret: a contact, a group, or the two ends of one exchange. */
+export type Channel = string;
+
+export interface ChannelKey {
+	/** Unique on this phone; the same id always means the same secrets. */
+	id: number;
+	channel: Channel;
+	/** 32 bytes each. The other end has them swapped; in a group they are equal. */
+	outbound: Uint8Array;
+	inbound: Uint8Array;
+	/** One key of a channel seals new packets; the others only open. */
+	sends: boolean;
+	/** Whether the holder may learn that this phone is on the link. */
+	provesLinks: boolean;
+	/** More than two hold it: its packets are opened, carried on, and never confirmed. */
+	shared: boolean;
+}
+
+export type Audience =
+	/** `via` is a link worth trying first when the channel proves none. */
+	| { kind: "channel"; channel: Channel; via?: PeerId }
+	/** Sealed to a wave key or an identity, with no tag and never a receipt. */
+	| { kind: "sealed"; publicKey: Uint8Array; via?: PeerId }
+	/** Signed with the identity key, in the clear. */
+	| { kind: "public" };
+
+export interface Sending {
+	audience: Audience;
+	payload: Uint8Array;
+	priority: Priority;
+	/** Milliseconds, 72 hours at most. */
+	lifetime: number;
+	/** May wait in the outbox and in relay stores. If not, it goes now or never. */
+	store: boolean;
+	/** May cross other phones. If not, only the audience's own link takes it. */
+	relay: boolean;
+	/** Sent again until the recipient's receipt comes or the lifetime ends. */
+	confirm: boolean;
+	/** Names it in `progress` and `cancel`. A new sending replaces a waiting one of that name. */
+	ref?: string;
+}
+
+export type Origin =
+	| { kind: "channel"; key: ChannelKey }
+	/** `publicKey` is the one of ours that opened it. */
+	| { kind: "sealed"; publicKey: Uint8Array }
+	/** The mesh has checked the signature. */
+	| { kind: "public"; author: Uint8Array };
+
+export interface Arrival {
+	origin: Origin;
+	payload: Uint8Array;
+	/** Milliseconds of its lifetime left, as the last phone reckoned. */
+	remaining: number;
+	/** The link that brought it. */
+	link: PeerId;
+	/** Links crossed: 1 is straight from its author. */
+	hops: number;
+}
+
+/** `relayed`: another phone has taken it. `delivered` can follow `expired`. */
+export type Progress = "relayed" | "delivered" | "expired";
+
+export interface Neighbour {
+	link: PeerId;
+	discoveryId: Uint8Array;
+	/** Null when it is not listed in Nearby. */
+	listing: { waveKey: Uint8Array; card: Uint8Array } | null;
+	/** The channels that it has proved, among those whose keys this phone holds. */
+	channels: readonly Channel[];
+}
+
+/** What the mesh is given. It knows nothing of contacts, modes or payloads. */
+export interface MeshHost {
+	transport: Transport;
+	storage: Storage;
+	clock: Clock;
+	lifetime: Lifetime;
+	crypto: Crypto;
+	identity: { signing: KeyPair; sealing: KeyPair };
+	/** Packets for a channel with no key here wait; packets under such a key are a stranger's. */
+	keys: Watchable<readonly ChannelKey[]>;
+	/** The public card, possibly empty; null when unlisted. */
+	card: Watchable<Uint8Array | null>;
+	/**
+	 * True means stored, now or before, and a receipt may leave after the commit.
+	 * After false the mesh behaves exactly as if it could not open the packet.
+	 */
+	receive(tx: Transaction, arrival: Arrival): Promise<boolean>;
+	progress(tx: Transaction, ref: string, progress: Progress): Promise<void>;
+}
+
+export interface Mesh {
+	/** Writes the outbox row; sealing and sending follow the commit. */
+	send(tx: Transaction, sending: Sending): Promise<void>;
+	/** Withdraws what waits, by name or by channel. Returns the names withdrawn. */
+	cancel(
+		tx: Transaction,
+		which: { ref: string } | { channel: Channel },
+	): Promise<string[]>;
+	/** Drops the links that proved this channel, and rotates at once. Called after its keys are gone. */
+	shun(channel: Channel): void;
+	/** Links that have said hello. Changes on every rotation, card and proof. */
+	neighbours: Watchable<readonly Neighbour[]>;
+	discoveryId: Watchable<Uint8Array>;
+	/** Wins and keeps a link to the channel's other end, and reports its signal. */
+	seek(channel: Channel, onSignal: (dBm: number) => void): Unsubscribe;
+	/** Drops the packets carried for others. The outbox stays. */
+	clearCarried(tx: Transaction): Promise<void>;
+	stop(): void;
+}

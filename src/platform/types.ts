@@ -1,0 +1,146 @@
+import type { Unsubscribe, Watchable } from "@/src/watchable";
+import type { Sodium } from "./sodium";
+
+/** All that the engine needs from a phone, a browser or Node, the radio aside. */
+export interface Platform {
+	openDatabase(): Promise<Database>;
+	/** The database must be closed. */
+	deleteDatabase(): Promise<void>;
+	settings: TextStore;
+	secrets: TextStore;
+	files: Files;
+	clock: Clock;
+	randomBytes(length: number): Uint8Array;
+	sodium: Sodium;
+	sha256(bytes: Uint8Array): Promise<Uint8Array>;
+	permissions: Permissions;
+	notifications: Notifications;
+	ringer: Ringer;
+	position: Position;
+	/** True while the app is on screen. */
+	foreground: Watchable<boolean>;
+	/** The BCP 47 tag that dates are written in. */
+	locale: string;
+}
+
+export type SqlValue = string | number | Uint8Array | null;
+
+/** Blobs come back as Uint8Array. The engine makes one call at a time. */
+export interface Database {
+	/** Runs statements that take no parameters. */
+	exec(sql: string): Promise<void>;
+	run(sql: string, params: readonly SqlValue[]): Promise<SqlResult>;
+	all<Row>(sql: string, params: readonly SqlValue[]): Promise<Row[]>;
+	close(): Promise<void>;
+}
+
+export interface SqlResult {
+	changes: number;
+	lastInsertRowId: number;
+}
+
+export interface TextStore {
+	get(key: string): Promise<string | null>;
+	set(key: string, value: string): Promise<void>;
+	remove(key: string): Promise<void>;
+}
+
+/** One private folder. Names are the engine's own, never a user's. */
+export interface Files {
+	/** Null when there is no such file. */
+	size(name: string): Promise<number | null>;
+	read(name: string, offset: number, length: number): Promise<Uint8Array>;
+	/** Creates the file if need be. Rejects when the disk is full. */
+	write(name: string, offset: number, bytes: Uint8Array): Promise<void>;
+	/** Copies in what a picker or recorder produced, without holding it in memory. */
+	adopt(uri: string, name: string): Promise<void>;
+	remove(name: string): Promise<void>;
+	list(): Promise<string[]>;
+	/** An address that image, audio and sharing libraries can open. Never stored. */
+	uri(name: string): Promise<string>;
+	/** Streamed; lower-case hex. */
+	sha256(name: string): Promise<string>;
+	freeBytes(): Promise<number>;
+}
+
+export interface Clock {
+	/** Milliseconds since 1970 by the user's clock, which may be wrong. */
+	wall(): number;
+	/** The user's calendar date, YYYY-MM-DD. */
+	today(): string;
+	/** Milliseconds since the phone booted, sleep included. */
+	monotonic(): number;
+	/** The same for as long as `monotonic` keeps counting from one start. */
+	boot(): string;
+	/** Calls back once `monotonic` has advanced by `ms`, or on waking after that. */
+	after(ms: number, callback: () => void): Unsubscribe;
+	/** Lets the screen draw between two pieces of long work. */
+	breathe(): Promise<void>;
+}
+
+export type PermissionName =
+	| "bluetooth"
+	| "localNetwork"
+	| "notifications"
+	| "camera"
+	| "microphone"
+	| "location";
+export type PermissionStatus = "unasked" | "granted" | "denied";
+
+export interface Permissions {
+	/** Read again whenever the app returns to the screen. */
+	status: Watchable<Record<PermissionName, PermissionStatus>>;
+	request(name: PermissionName): Promise<PermissionStatus>;
+	openSettings(): Promise<void>;
+}
+
+export type NoticeAction = "stop" | "silence";
+
+export interface Notice {
+	/** Showing the same id again replaces the notice. */
+	id: string;
+	/** `search` offers Stop; `ring` offers Stop and Silence, and sounds as an alarm. */
+	kind: "message" | "alert" | "search" | "ring";
+	title: string;
+	body: string;
+	/** The screen that a tap opens. */
+	route: string;
+	/** The composed avatar of whoever it is from. */
+	avatar?: number;
+}
+
+export interface NoticeResponse {
+	id: string;
+	route: string;
+	action: NoticeAction | "open";
+}
+
+export interface Notifications {
+	/** False when the system will not show it. */
+	show(notice: Notice): Promise<boolean>;
+	dismiss(id: string): Promise<void>;
+	/** A new listener also gets the response that launched the app, if any. */
+	onResponse(listener: (response: NoticeResponse) => void): Unsubscribe;
+}
+
+/** The Find ring: a looping sound with vibration. */
+export interface Ringer {
+	start(): Promise<void>;
+	stop(): Promise<void>;
+}
+
+export interface Fix {
+	lat: number;
+	lon: number;
+	/** Metres; null when the phone does not say. */
+	accuracy: number | null;
+}
+
+/** Callers hold the location permission. */
+export interface Position {
+	/** Null when no fix comes in time or location is switched off. */
+	once(): Promise<Fix | null>;
+	watch(listener: (fix: Fix) => void): Unsubscribe;
+	/** Degrees clockwise from north. Never calls back on a phone with no compass. */
+	watchHeading(listener: (degrees: number) => void): Unsubscribe;
+}

@@ -1,0 +1,29 @@
+import type { Database } from "@/src/platform/types";
+import { lifetimeTables } from "./001-lifetime";
+import { meshTables } from "./002-mesh";
+
+/** A database's version is how many of these it has had. Released ones never change. */
+const MIGRATIONS: readonly string[] = [lifetimeTables, meshTables];
+
+/** Each step is whole or undone. False, with nothing touched, for a later release's database. */
+export async function migrate(database: Database): Promise<boolean> {
+	const [row] = await database.all<{ user_version: number }>(
+		"PRAGMA user_version",
+		[],
+	);
+	const version = row?.user_version ?? 0;
+	if (version > MIGRATIONS.length) return false;
+	await database.exec("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
+	for (const [index, statements] of MIGRATIONS.entries()) {
+		if (index < version) continue;
+		try {
+			await database.exec(
+				`BEGIN; ${statements} PRAGMA user_version = ${index + 1}; COMMIT;`,
+			);
+		} catch (error) {
+			await database.exec("ROLLBACK").catch(() => {});
+			throw error;
+		}
+	}
+	return true;
+}

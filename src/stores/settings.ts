@@ -1,0 +1,53 @@
+import { z } from "zod";
+import type { TextStore } from "@/src/platform/types";
+import { createWritable, type Watchable } from "@/src/watchable";
+
+const KEY = "settings";
+
+// Whatever is missing or unreadable takes its most private value.
+const settingsSchema = z.object({
+	mode: z.enum(["protected", "normal"]).catch("protected"),
+	/** Shown in other people's Nearby. */
+	listed: z.boolean().catch(false),
+	sociable: z.boolean().catch(false),
+	appearance: z.enum(["system", "light", "dark"]).catch("system"),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Mode = Settings["mode"];
+
+export interface SettingsStore extends Watchable<Settings> {
+	/** Watchers hear of a change once it is on disk. */
+	update(change: Partial<Settings>): Promise<void>;
+	clear(): Promise<void>;
+}
+
+function parse(stored: string | null): Settings {
+	try {
+		return settingsSchema.parse(JSON.parse(stored ?? "{}"));
+	} catch {
+		return settingsSchema.parse({});
+	}
+}
+
+export async function loadSettings(store: TextStore): Promise<SettingsStore> {
+	const current = createWritable(parse(await store.get(KEY)));
+	let saving: Promise<unknown> = Promise.resolve();
+	return {
+		get: current.get,
+		watch: current.watch,
+		update(change) {
+			const saved = saving.then(async () => {
+				const next = { ...current.get(), ...change };
+				await store.set(KEY, JSON.stringify(next));
+				current.set(next);
+			});
+			saving = saved.catch(() => {});
+			return saved;
+		},
+		async clear() {
+			await store.remove(KEY);
+			current.set(parse(null));
+		},
+	};
+}

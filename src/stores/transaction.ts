@@ -1,0 +1,123 @@
+import { logFor } from "@/src/logger";
+import type {
+	Clock,
+	Database,
+	SqlResult,
+	SqlValue,
+} from "@/src/platform/types";
+import { createEmitter, type Unsubscribe } from "@/src/watchable";
+
+const log = logFor("storage");
+const BREATHE_AFTER_MS = 8;
+
+export interface Reader {
+	all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
+	get<Row>(sql: string, ...params: SqlValue[]): Promise<Row | undefined>;
+}
+
+export interface Transaction extends Reader {
+	run(sql: string, ...params: SqlValue[]): Promise<SqlResult>;
+	/** Whatever leaves the database goes here: sends, notices, changes in memory. */
+	afterCommit(effect: () => unknown): void;
+}
+
+export interface Storage {
+	/**
+	 * Runs one piece of work at a time, all or nothing. Work passes its
+	 * transaction down; awaiting another `transact` inside would wait for ever.
+	 */
+	transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+	/** `transact` for work that nobody waits for: a failure is logged. */
+	background(event: string, work: (tx: Transaction) => Promise<unknown>): void;
+	/** Runs last in every transaction that changed something. */
+	beforeCommit(work: (tx: Transaction) => Promise<void>): void;
+	/** Names the tables that each commit changed. Cascades and triggers go unseen. */
+	onCommit(listener: (tables: ReadonlySet<string>) => void): Unsubscribe;
+	/** Lets the running transaction finish, and refuses the rest. */
+	close(): Promise<void>;
+}
+
+const WRITTEN_TABLE =
+	/(?:INSERT(?: OR \w+)? INTO|UPDATE(?: OR \w+)?|DELETE FROM)\s+(\w+)/;
+
+export function createStorage(database: Database, clock: Clock): Storage {
+	const commits = createEmitter<[ReadonlySet<string>]>();
+	const closingWork: ((tx: Transaction) => Promise<void>)[] = [];
+	let queue: Promise<unknown> = Promise.resolve();
+	let closed = false;
+	let breathedAt = clock.monotonic();
+
+	async function execute<Result>(
+		work: (tx: Transaction) => Promise<Result>,
+	): Promise<Result> {
+		if (clock.monotonic() - breathedAt > BREATHE_AFTER_MS) {
+			await clock.breathe();
+			breathedAt = clock.monotonic();
+		}
+		if (closed) throw new Error("The database is closed");
+		const written = new Set<string>();
+		const effects: (() => unknown)[] = [];
+		// Work runs alone, so reads need no BEGIN.
+		let begun = false;
+		const tx: Transaction = {
+			all: (sql, ...params) => database.all(sql, params),
+			get: async <Row>(sql: string, ...params: SqlValue[]) =>
+				(await database.all<Row>(sql, params))[0],
+			async run(sql, ...params) {
+				if (!begun) {
+					begun = true;
+					await database.run("BEGIN", []);
+				}
+				const result = await database.run(sql, params);
+				const table = result.changes > 0 && WRITTEN_TABLE.exec(sql)?.[1];
+				if (table) written.add(table);
+				return result;
+			},
+			afterCommit: (effect) => void effects.push(effect),
+		};
+
+		let result: Result;
+		try {
+			result = await work(tx);
+			if (written.size > 0) for (const last of closingWork) await last(tx);
+			if (begun) await database.run("COMMIT", []);
+		} catch (error) {
+			// SQLite rolls back by itself after some errors, such as a full disk.
+			if (begun) await database.run("ROLLBACK", []).catch(() => {});
+			throw error;
+		}
+		for (const effect of effects) runEffect(effect);
+		if (written.size > 0) commits.emit(written);
+		return result;
+	}
+
+	function transact<Result>(
+		work: (tx: Transaction) => Promise<Result>,
+	): Promise<Result> {
+		const result = queue.then(() => execute(work));
+		queue = result.catch(() => {});
+		return result;
+	}
+
+	return {
+		transact,
+		background(event, work) {
+			transact(work).catch((error) => closed || log.failure(event, error));
+		},
+		beforeCommit: (work) => void closingWork.push(work),
+		onCommit: commits.on,
+		async close() {
+			closed = true;
+			await queue;
+			await database.close();
+		},
+	};
+}
+
+async function runEffect(effect: () => unknown): Promise<void> {
+	try {
+		await effect();
+	} catch (error) {
+		log.failure("effect after commit", error);
+	}
+}
