@@ -1,0 +1,39 @@
+import { Refusal } from "./refusal";
+import { fitsLimit, type TextLimit } from "./text";
+
+export const NICKNAME_LIMIT: TextLimit = { characters: 24, bytes: 840 };
+
+export type NicknameReading =
+	{ ok: true; nickname: string } | { ok: false; reason: "blank" | "tooLong" };
+
+export const NICKNAME_PROBLEMS = {
+	blank: "Type a name that people can see.",
+	tooLong: `A name can have up to ${NICKNAME_LIMIT.characters} characters.`,
+};
+
+const SPACES = /[\s\u2800]+/gu;
+// Joiners, variation selectors and tags stay: emoji, Persian and Indic names need them.
+const INVISIBLE =
+	/(?!\p{Join_Control}|\p{Variation_Selector}|[\u{E0020}-\u{E007F}])[\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}]/gu;
+const PILED_MARKS = /(\p{M}{5})\p{M}+/gu;
+const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
+
+export function readNickname(typed: string): NicknameReading {
+	const nickname = typed
+		.replace(SPACES, " ")
+		.replace(INVISIBLE, "")
+		.normalize("NFC")
+		.replace(PILED_MARKS, "$1")
+		.replace(SPACES, " ")
+		.trim();
+	if (!VISIBLE.test(nickname)) return { ok: false, reason: "blank" };
+	return fitsLimit(nickname, NICKNAME_LIMIT)
+		? { ok: true, nickname }
+		: { ok: false, reason: "tooLong" };
+}
+
+export function requireNickname(typed: string): string {
+	const reading = readNickname(typed);
+	if (!reading.ok) throw new Refusal(NICKNAME_PROBLEMS[reading.reason]);
+	return reading.nickname;
+}

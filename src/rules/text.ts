@@ -1,0 +1,38 @@
+import { utf8ToBytes } from "@noble/ciphers/utils.js";
+import { countGraphemes } from "unicode-segmenter/grapheme";
+import { Refusal } from "./refusal";
+
+/** One character can hold any number of marks, so each limit caps bytes too. */
+export interface TextLimit {
+	characters: number;
+	bytes: number;
+}
+
+export const MESSAGE_LIMIT: TextLimit = { characters: 2000, bytes: 8000 };
+export const REPORT_REASON_LIMIT: TextLimit = { characters: 500, bytes: 8000 };
+
+/** Characters as people see them: a flag or a family emoji is one. */
+export function countCharacters(text: string): number {
+	return countGraphemes(text);
+}
+
+export function fitsLimit(text: string, limit: TextLimit): boolean {
+	return (
+		text.length <= limit.bytes &&
+		utf8ToBytes(text).length <= limit.bytes &&
+		countCharacters(text) <= limit.characters
+	);
+}
+
+/** The trimmed text, or a Refusal that names what is wrong with it. */
+export function requireText(typed: string, limit: TextLimit): string {
+	const text = typed.trim();
+	if (text === "") throw new Refusal("Write something first.");
+	if (fitsLimit(text, limit)) return text;
+	const over = countCharacters(text) - limit.characters;
+	throw new Refusal(
+		over > 0
+			? `Too long by ${over}: the limit is ${limit.characters} characters.`
+			: "Too long: emoji and some scripts take more room. Shorten it or send it in parts.",
+	);
+}
