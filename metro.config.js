@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// In a browser, SQLite and the QR decoder are WebAssembly.
+config.resolver.assetExts.push("wasm");
+config.resolver.blockList.push(/^(?:dist|\.cache|test-results)$/);
+
+module.exports = config;
