@@ -1,0 +1,194 @@
+import { SECOND } from "@/src/rules/durations";
+import type { Timers } from "@/src/transport/framing/link";
+import { createEmitter } from "@/src/watchable";
+import type { ToAir } from "./antenna";
+import {
+	type AirLink,
+	createStations,
+	isAudible,
+	isWhole,
+	NO_PREFERENCES,
+	otherEnd,
+	type Path,
+	type Station,
+} from "./stations";
+import { createSwitchboard } from "./switchboard";
+import {
+	type Air,
+	type AirEvent,
+	type RadioModel,
+	STANDARD_RADIO,
+} from "./types";
+
+interface AirOptions {
+	clock: Timers;
+	/** From 0 up to 1; decides which frames are dropped, doubled or late. */
+	random(): number;
+	radio?: Partial<RadioModel>;
+}
+
+export function createAir({ clock, random, radio: tuning }: AirOptions): Air {
+	const radio = { ...STANDARD_RADIO, ...tuning };
+	const events = createEmitter<[AirEvent]>();
+	const { all, named, between } = createStations();
+	const board = createSwitchboard(clock, radio, events.emit);
+	const happens = (share: number): boolean => share > 0 && random() < share;
+
+	function write(link: AirLink, from: Station, frame: Uint8Array): void {
+		const now = clock.monotonic();
+		const airtime = (frame.length / radio.bytesPerSecond) * SECOND;
+		from.freeAt = Math.max(now, from.freeAt) + airtime;
+		link.quietAt = Math.max(link.quietAt, from.freeAt + radio.hopMs);
+		clock.after(from.freeAt - now, () => {
+			if (link.path.link !== link) return;
+			radiate(link, from, frame);
+			from.antenna?.post({ kind: "written", link: link.id });
+		});
+	}
+
+	/** True for the frame that holds the chosen byte, and those after it. */
+	function meetsCut(path: Path, from: Station, bytes: number): boolean {
+		const { cut } = path;
+		if (cut?.from !== from) return false;
+		if (cut.bytesLeft >= 0 && cut.bytesLeft < bytes)
+			clock.after(radio.hopMs, () => {
+				path.cut = null;
+				path.blockedUntil = clock.monotonic() + cut.forMs;
+				board.sever(path);
+			});
+		cut.bytesLeft -= bytes;
+		return cut.bytesLeft < 0;
+	}
+
+	function radiate(
+		{ id: link, path }: AirLink,
+		from: Station,
+		frame: Uint8Array,
+	): void {
+		const to = otherEnd(path, from);
+		const lost =
+			meetsCut(path, from, frame.length) ||
+			!isAudible(path) ||
+			happens(radio.loss);
+		events.emit({
+			kind: "frame",
+			link,
+			from: from.name,
+			to: to.name,
+			frame,
+			lost,
+		});
+		if (lost) return;
+		for (let copies = happens(radio.duplication) ? 2 : 1; copies > 0; copies--)
+			clock.after(radio.hopMs + radio.jitterMs * random(), () => {
+				if (to.links.has(link) && !to.vanished)
+					to.antenna?.post({ kind: "frame", link, frame });
+			});
+	}
+
+	function goQuiet(station: Station): void {
+		station.scanning = false;
+		station.advertising = false;
+		station.preferences = NO_PREFERENCES;
+		for (const link of station.links.values()) board.hangUp(link, station);
+	}
+
+	function hear(station: Station, message: ToAir): void {
+		if (message.kind === "write" || message.kind === "drop") {
+			const link = station.links.get(message.link);
+			if (!link) return;
+			if (message.kind === "write") write(link, station, message.frame);
+			else board.hangUp(link, station);
+			return;
+		}
+		switch (message.kind) {
+			case "start":
+				goQuiet(station);
+				station.antenna?.post({ kind: "state", state: station.state });
+				break;
+			case "stop":
+				goQuiet(station);
+				break;
+			case "scan":
+				station.scanning = true;
+				break;
+			case "advertise":
+				station.advertising = true;
+				events.emit({ kind: "advert", from: station.name, id: message.id });
+				break;
+			case "prefer": {
+				const wasSearching = station.preferences.searching;
+				station.preferences = message.preferences;
+				for (const link of station.links.values()) board.measure(link);
+				if (wasSearching === message.preferences.searching) return;
+			}
+		}
+		board.review(station);
+	}
+
+	return {
+		join(name, antenna) {
+			const station = named(name);
+			goQuiet(station);
+			station.antenna = antenna;
+			const stopHearing = antenna.onMessage((message) => {
+				if (station.antenna === antenna) hear(station, message);
+			});
+			return () => {
+				stopHearing();
+				if (station.antenna !== antenna) return;
+				station.antenna = null;
+				goQuiet(station);
+			};
+		},
+		setInRange(a, b, inRange) {
+			const path = between(a, b);
+			if (inRange) {
+				for (const end of path.ends) end.inRange.add(path);
+				board.review(path.ends[0]);
+			} else {
+				for (const end of path.ends) end.inRange.delete(path);
+				path.linkedAt = null;
+				board.sever(path);
+			}
+		},
+		setSignal(a, b, dBm) {
+			between(a, b).signal = typeof dBm === "number" ? () => dBm : dBm;
+		},
+		setState(name, change) {
+			const station = named(name);
+			station.state = { ...station.state, ...change };
+			if (station.state.bluetooth === "on") board.review(station);
+			else for (const path of station.inRange) board.sever(path);
+			station.antenna?.post({ kind: "state", state: station.state });
+		},
+		setRejecting(name, rejecting) {
+			named(name).rejecting = rejecting;
+			board.review(named(name));
+		},
+		setVanished(name, vanished) {
+			const station = named(name);
+			station.vanished = vanished;
+			for (const path of station.inRange)
+				if (path.link && isAudible(path) && !isWhole(path.link))
+					board.sever(path);
+			board.review(station);
+		},
+		cutAfter(from, to, bytesLeft, forMs = 0) {
+			between(from, to).cut = { from: named(from), bytesLeft, forMs };
+		},
+		tune(change) {
+			Object.assign(radio, change);
+			const { frameBytes } = change;
+			if (frameBytes === undefined) return;
+			for (const { antenna, links } of all())
+				for (const link of links.keys())
+					antenna?.post({ kind: "resize", link, frameBytes });
+		},
+		linked(a, b) {
+			const { link } = between(a, b);
+			return link !== null && isWhole(link);
+		},
+		tap: events.on,
+	};
+}
