@@ -1,0 +1,88 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = "app.nearbychat";
+
+/** What iOS shows in each permission prompt. */
+const reasons = {
+	bluetooth:
+		"Nearby Chat uses Bluetooth to exchange messages with the phones around you, also while it is in your pocket.",
+	localNetwork:
+		"Nearby Chat uses local Wi-Fi to send a large file straight to the other phone, after you both approve.",
+	camera:
+		"Nearby Chat uses the camera to scan a contact's code and to take the photos that you send.",
+	microphone:
+		"Nearby Chat uses the microphone while you record a voice note or a walkie-talkie clip.",
+	photos: "Nearby Chat reads only the photos that you choose.",
+	location:
+		"Nearby Chat reads your position only when you choose to send it, or while it guides you to a point that someone sent.",
+};
+
+const config: ExpoConfig = {
+	name: "Nearby Chat",
+	slug: "offline-nearby-chat",
+	version: "0.1.0",
+	scheme: "nearbychat",
+	orientation: "portrait",
+	userInterfaceStyle: "automatic",
+	ios: {
+		bundleIdentifier: APP_ID,
+		infoPlist: {
+			NSBluetoothAlwaysUsageDescription: reasons.bluetooth,
+			NSLocalNetworkUsageDescription: reasons.localNetwork,
+			// Audio lets a sought phone ring while it is locked.
+			UIBackgroundModes: ["bluetooth-central", "bluetooth-peripheral", "audio"],
+		},
+		privacyManifests: {
+			NSPrivacyTracking: false,
+			NSPrivacyAccessedAPITypes: [
+				{
+					NSPrivacyAccessedAPIType:
+						"NSPrivacyAccessedAPICategorySystemBootTime",
+					// Measuring the time between events in the app.
+					NSPrivacyAccessedAPITypeReasons: ["35F9.1"],
+				},
+			],
+		},
+	},
+	android: { package: APP_ID, allowBackup: false },
+	web: { bundler: "metro", output: "single" },
+	plugins: [
+		// The first plugin has the last word on each native file.
+		"./plugins/without-cloud",
+		"./plugins/with-android-permissions",
+		"./plugins/with-background-service",
+		"expo-router",
+		["expo-build-properties", { android: { minSdkVersion: 26 } }],
+		[
+			"expo-audio",
+			{
+				microphonePermission: reasons.microphone,
+				enableBackgroundPlayback: false,
+			},
+		],
+		["expo-camera", { cameraPermission: reasons.camera }],
+		["expo-image-picker", { photosPermission: reasons.photos }],
+		[
+			"expo-location",
+			{
+				locationWhenInUsePermission: reasons.location,
+				locationAlwaysPermission: false,
+				locationAlwaysAndWhenInUsePermission: false,
+				motionUsagePermission: false,
+			},
+		],
+		["expo-notifications", { sounds: ["./assets/sounds/ring.wav"] }],
+		[
+			"expo-secure-store",
+			{ configureAndroidBackup: false, faceIDPermission: false },
+		],
+		"react-native-wifi-reborn",
+	],
+	experiments: {
+		typedRoutes: true,
+		reactCompiler: true,
+		baseUrl: process.env.WEB_BASE_URL,
+	},
+};
+
+export default config;
