@@ -8,7 +8,7 @@ import {
 } from "./frames";
 
 /** Caps for each priority of each link, so that media cannot shut out a text. */
-export const MAX_QUEUED_BYTES = 512 * 1024;
+const MAX_QUEUED_BYTES = 512 * 1024;
 const MAX_QUEUED_PACKETS = 1024;
 
 type Settle = (written: boolean) => void;

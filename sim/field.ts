@@ -1,0 +1,133 @@
+import { type LogLine, redirectLogs } from "@/src/logger";
+import type { Device } from "@/src/platform/device-types";
+import {
+	createMachine,
+	DiskFull,
+	Killed,
+	type Machine,
+} from "@/src/platform/node/machine";
+import { createRandom } from "@/src/platform/node/random";
+import { createTimeline, type Timeline } from "@/src/platform/node/timeline";
+import { createAir } from "@/src/transport/memory/air";
+import { createAntennaPair } from "@/src/transport/memory/antenna";
+import { createMemoryTransport } from "@/src/transport/memory/transport";
+import type { Air, RadioModel } from "@/src/transport/memory/types";
+
+export interface FieldOptions {
+	seed?: number;
+	radio?: Partial<RadioModel>;
+}
+
+/** A simulated phone with its radio. */
+export interface SimulatedDevice extends Omit<Machine, "launch" | "setAsleep"> {
+	name: string;
+	/** Starts a run of the app, and kills the last one. */
+	launch(): Device;
+	setBluetooth(on: boolean): void;
+	/** Timers and the radio stop, and no neighbour is told. */
+	setSuspended(suspended: boolean): void;
+}
+
+type Named = { name: string };
+
+/** Devices with no app on them yet, on one virtual clock and one air. */
+export interface Field extends Pick<Timeline, "run" | "until"> {
+	timeline: Timeline;
+	air: Air;
+	addDevice(name: string): SimulatedDevice;
+	/** Brings two phones into range. Their link is up two seconds later. */
+	link(a: Named, b: Named): void;
+	part(a: Named, b: Named): void;
+	/**
+	 * `run`, `until` and `stop` throw any failure that the engine has logged, but
+	 * for a kill or a full disk. After this call, failures gather in the list instead.
+	 */
+	expectFailures(): LogLine[];
+	stop(): Promise<void>;
+}
+
+function fitRadio(name: string, machine: Machine, air: Air): SimulatedDevice {
+	let switchedOn = true;
+
+	function updateState(): void {
+		const permission = machine.permissions.get().bluetooth;
+		const power = switchedOn ? "on" : "off";
+		air.setState(name, {
+			bluetooth: permission === "granted" ? power : permission,
+		});
+	}
+
+	machine.permissions.watch(updateState);
+	return {
+		...machine,
+		name,
+		launch() {
+			const antennas = createAntennaPair();
+			const platform = machine.launch(air.join(name, antennas.air));
+			const transport = createMemoryTransport(antennas.phone, platform.clock);
+			return { platform, transport };
+		},
+		setBluetooth(on) {
+			switchedOn = on;
+			updateState();
+		},
+		setSuspended(suspended) {
+			machine.setAsleep(suspended);
+			air.setVanished(name, suspended);
+		},
+	};
+}
+
+export function createField({ seed = 1, radio }: FieldOptions = {}): Field {
+	const timeline = createTimeline();
+	const random = createRandom(seed, "air").fraction;
+	const air = createAir({ clock: timeline, random, radio });
+	const machines = new Map<string, Machine>();
+	const failures: LogLine[] = [];
+	let failuresExpected = false;
+
+	redirectLogs((line) => {
+		const staged =
+			line.error instanceof Killed || line.error instanceof DiskFull;
+		if ("error" in line && !staged) failures.push(line);
+	});
+
+	function throwFailure(): void {
+		const [first] = failuresExpected ? [] : failures.splice(0);
+		if (!first) return;
+		throw new Error(`[${first.module}] ${first.event}: ${first.error}`, {
+			cause: first.error,
+		});
+	}
+
+	return {
+		timeline,
+		air,
+		addDevice(name) {
+			if (machines.has(name)) throw new Error(`Two phones are called ${name}`);
+			const machine = createMachine(
+				timeline,
+				createRandom(seed, `phone/${name}`),
+			);
+			machines.set(name, machine);
+			return fitRadio(name, machine, air);
+		},
+		link: (a, b) => air.setInRange(a.name, b.name, true),
+		part: (a, b) => air.setInRange(a.name, b.name, false),
+		run: (ms) => timeline.run(ms).finally(throwFailure),
+		until: (condition, limitMs) =>
+			timeline.until(condition, limitMs).finally(throwFailure),
+		expectFailures() {
+			failuresExpected = true;
+			return failures;
+		},
+		async stop() {
+			await timeline.run(0);
+			for (const { kill, disk } of machines.values()) {
+				kill();
+				disk.database?.close();
+			}
+			throwFailure();
+		},
+	};
+}

@@ -1,0 +1,68 @@
+import type { Clock } from "@/src/platform/types";
+import type { Timeline } from "./timeline";
+
+/** What a right wall clock reads when the timeline starts. */
+const START = Date.parse("2025-06-14T09:00:00Z");
+
+export interface ClockControls {
+	/** Moves the user's clock either way. Nothing else notices. */
+	shiftWallClock(ms: number): void;
+	setWallClock(date: Date): void;
+}
+
+interface PhoneClock extends ClockControls {
+	/** The clock of one run of the app, whose timers fire only while it is alive. */
+	open(alive: () => boolean): Clock;
+	reboot(): void;
+	/** While asleep, timers that fall due are held back. */
+	setAsleep(asleep: boolean): void;
+}
+
+export function createPhoneClock(
+	timeline: Timeline,
+	onWakeUp: () => void,
+): PhoneClock {
+	let wallOffset = START;
+	let boots = 0;
+	let bootedAt = timeline.monotonic();
+	let overdue: (() => void)[] | null = null;
+	const wall = (): number => Math.floor(wallOffset + timeline.monotonic());
+
+	return {
+		shiftWallClock(ms) {
+			wallOffset += ms;
+		},
+		setWallClock(date) {
+			wallOffset = date.getTime() - Math.floor(timeline.monotonic());
+		},
+		reboot() {
+			boots++;
+			bootedAt = timeline.monotonic();
+		},
+		setAsleep(asleep) {
+			for (const fire of overdue ?? []) timeline.after(0, fire);
+			overdue = asleep ? [] : null;
+		},
+		open: (alive) => ({
+			wall,
+			today: () => new Date(wall()).toISOString().slice(0, 10),
+			monotonic: () => timeline.monotonic() - bootedAt,
+			boot: () => String(boots),
+			after(ms, callback) {
+				let cancelled = false;
+				function fire(): void {
+					if (cancelled || !alive()) return;
+					if (overdue) return void overdue.push(fire);
+					onWakeUp();
+					callback();
+				}
+				const cancel = timeline.after(ms, fire);
+				return () => {
+					cancelled = true;
+					cancel();
+				};
+			},
+			breathe: async () => {},
+		}),
+	};
+}

@@ -1,0 +1,44 @@
+import type BetterSqlite from "better-sqlite3";
+import type { TextStore } from "@/src/platform/types";
+
+/** All that outlives a run of the app. */
+export interface Disk {
+	database: BetterSqlite.Database | null;
+	files: Map<string, Uint8Array>;
+	/** Files outside the app's folder, as a picker would offer them, by address. */
+	outside: Map<string, Uint8Array>;
+	settings: Map<string, string>;
+	secrets: Map<string, string>;
+	/** Room left for files. At 0, every write of any kind fails. */
+	freeBytes: number;
+}
+
+/** One run's way to the disk. Both calls throw once that run has been killed. */
+export interface DiskAccess {
+	disk: Disk;
+	read<Result>(work: () => Result): Promise<Result>;
+	/** `needs` is the free space without which it fails. */
+	write<Result>(work: () => Result, needs?: number): Promise<Result>;
+}
+
+export function createDisk(): Disk {
+	return {
+		database: null,
+		files: new Map(),
+		outside: new Map(),
+		settings: new Map(),
+		secrets: new Map(),
+		freeBytes: 8e9,
+	};
+}
+
+export function openTextStore(
+	{ read, write }: DiskAccess,
+	values: Map<string, string>,
+): TextStore {
+	return {
+		get: (key) => read(() => values.get(key) ?? null),
+		set: (key, value) => write(() => void values.set(key, value)),
+		remove: (key) => write(() => void values.delete(key), 0),
+	};
+}

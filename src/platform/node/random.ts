@@ -1,0 +1,34 @@
+import { createHash } from "node:crypto";
+import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
+import { uniformInt } from "pure-rand/distribution/uniformInt";
+import { xoroshiro128plusFromState } from "pure-rand/generator/xoroshiro128plus";
+
+/** Repeatable, and so never secret. */
+export interface Random {
+	/** From 0 up to 1. */
+	fraction(): number;
+	/** A whole number; both ends included. */
+	between(least: number, most: number): number;
+	bytes(length: number): Uint8Array;
+	shuffled<Item>(items: Iterable<Item>): Item[];
+}
+
+/** Each purpose has its own stream, so that one more draw for it disturbs no other. */
+export function createRandom(seed: number, purpose: string): Random {
+	const digest = createHash("sha256").update(`${seed}/${purpose}`).digest();
+	const generator = xoroshiro128plusFromState(
+		[0, 4, 8, 12].map((at) => digest.readInt32LE(at)),
+	);
+	const fraction = (): number => uniformFloat64(generator);
+	return {
+		fraction,
+		between: (least, most) => uniformInt(generator, least, most),
+		bytes: (length) =>
+			new Uint8Array(length).map(() => generator.next() >>> 24),
+		shuffled: (items) =>
+			[...items]
+				.map((item) => ({ item, rank: fraction() }))
+				.sort((a, b) => a.rank - b.rank)
+				.map(({ item }) => item),
+	};
+}
