@@ -11,21 +11,30 @@ export const NICKNAME_PROBLEMS = {
 	tooLong: `A name can have up to ${NICKNAME_LIMIT.characters} characters.`,
 };
 
-const SPACES = /[\s\u2800]+/gu;
+const SPACES = /[\p{White_Space}\u2800\uFFFC\u{1D159}]+/gu;
 // Joiners, variation selectors and tags stay: emoji, Persian and Indic names need them.
 const INVISIBLE =
-	/(?!\p{Join_Control}|\p{Variation_Selector}|[\u{E0020}-\u{E007F}])[\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}]/gu;
-const PILED_MARKS = /(\p{M}{5})\p{M}+/gu;
+	/(?!\p{Join_Control}|\p{Variation_Selector}|[\u{E0020}-\u{E007F}])[\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\uFFF9-\uFFFB]/gu;
+// Anywhere else they would only let two names differ unseen.
+const IDLE_TAGS =
+	/(\u{1F3F4}[\u{E0030}-\u{E007A}]{3,7}\u{E007F})|[\u{E0020}-\u{E007F}]/gu;
+const IDLE_JOINERS =
+	/(^|[ \p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}])[\p{Join_Control}\p{Variation_Selector}]+/gu;
+const PILED_MARKS = /([\p{M}\p{Join_Control}]{5})[\p{M}\p{Join_Control}]+/gu;
 const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
 
 export function readNickname(typed: string): NicknameReading {
 	const nickname = typed
 		.replace(SPACES, " ")
 		.replace(INVISIBLE, "")
+		.replace(IDLE_TAGS, "$1")
+		.replace(IDLE_JOINERS, "$1")
 		.normalize("NFC")
 		.replace(PILED_MARKS, "$1")
 		.replace(SPACES, " ")
 		.trim();
+	// One removal can lay bare another; the receiving phone must find none left.
+	if (nickname !== typed) return readNickname(nickname);
 	if (!VISIBLE.test(nickname)) return { ok: false, reason: "blank" };
 	return fitsLimit(nickname, NICKNAME_LIMIT)
 		? { ok: true, nickname }

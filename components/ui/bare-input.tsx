@@ -1,0 +1,41 @@
+import type { ReactElement, Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { useTypeStyle } from "@/hooks/useTypeStyle";
+import { RADIUS, SIZE, SPACE, usePalette, useScheme } from "@/theme";
+import { TYPE } from "@/theme/typography";
+
+export interface BareInputProps extends TextInputProps {
+	ref?: Ref<TextInput>;
+}
+
+/** The pill that is typed in, with no label around it. Give it an `aria-label`. */
+export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
+	const palette = usePalette();
+	const scheme = useScheme();
+	// A line height pushes one-line text off centre on iOS.
+	const { fontSize } = useTypeStyle("body");
+	return (
+		<TextInput
+			placeholderTextColor={palette.muted}
+			cursorColor={palette.text}
+			keyboardAppearance={scheme}
+			maxFontSizeMultiplier={TYPE.body.maxScale}
+			style={[
+				styles.pill,
+				{ fontSize, color: palette.text, backgroundColor: palette.fill },
+				style,
+			]}
+			{...rest}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	pill: {
+		minHeight: SIZE.control,
+		minWidth: 0,
+		paddingHorizontal: SPACE.card,
+		paddingVertical: SPACE.md,
+		borderRadius: RADIUS.bubble,
+	},
+});

@@ -1,0 +1,112 @@
+import type { ReactElement } from "react";
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useWatch } from "@/hooks/useWatch";
+import { createWritable } from "@/src/watchable";
+import { RADIUS, SPACE, usePalette } from "@/theme";
+import { Button } from "./button";
+import { Column } from "./layout";
+import { OVERLAYS_ARE_MODALS } from "./overlay";
+import { Text } from "./text";
+
+interface Question {
+	title: string;
+	message?: string;
+	/** The verb on the button that says yes. */
+	action: string;
+	cancel?: string;
+	danger?: boolean;
+}
+
+const asked = createWritable<
+	(Question & { answer(yes: boolean): void }) | null
+>(null);
+
+/** Asks in a dialog; true if the person agrees. */
+export function askToConfirm(question: Question): Promise<boolean> {
+	Keyboard.dismiss();
+	asked.get()?.answer(false);
+	return new Promise((resolve) =>
+		asked.set({
+			...question,
+			answer(yes) {
+				asked.set(null);
+				resolve(yes);
+			},
+		}),
+	);
+}
+
+export function ConfirmHost(): ReactElement | null {
+	const palette = usePalette();
+	const question = useWatch(asked);
+	useAnnouncement(question?.title);
+	if (!question) return null;
+	const {
+		title,
+		message,
+		action,
+		cancel = "Cancel",
+		danger,
+		answer,
+	} = question;
+	const decline = (): void => answer(false);
+	const dialog = (
+		<View
+			accessibilityViewIsModal
+			onAccessibilityEscape={decline}
+			style={[
+				StyleSheet.absoluteFill,
+				styles.scrim,
+				{ backgroundColor: palette.scrim },
+			]}
+		>
+			<ScrollView
+				alwaysBounceVertical={false}
+				style={[styles.dialog, { backgroundColor: palette.raised }]}
+				contentContainerStyle={styles.content}
+			>
+				<Column gap="sm">
+					<Text role="heading" variant="title">
+						{title}
+					</Text>
+					{message ? <Text ink="muted">{message}</Text> : null}
+				</Column>
+				<Column gap="sm" style={styles.buttons}>
+					<Button label={cancel} variant="secondary" onPress={decline} />
+					<Button
+						label={action}
+						variant={danger ? "danger" : "primary"}
+						onPress={() => answer(true)}
+					/>
+				</Column>
+			</ScrollView>
+		</View>
+	);
+	if (!OVERLAYS_ARE_MODALS) return dialog;
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label={title}
+			onRequestClose={decline}
+		>
+			{dialog}
+		</Modal>
+	);
+}
+
+const styles = StyleSheet.create({
+	scrim: { alignItems: "center", justifyContent: "center", padding: SPACE.lg },
+	dialog: {
+		flexGrow: 0,
+		width: "100%",
+		maxWidth: 380,
+		maxHeight: "88%",
+		borderRadius: RADIUS.card,
+	},
+	content: { gap: SPACE.xl, padding: SPACE.xl },
+	// The safe answer takes the focus first, and sits last.
+	buttons: { flexDirection: "column-reverse" },
+});

@@ -1,0 +1,119 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { RADIUS, SPACE, usePalette } from "@/theme";
+import { Icon } from "./icon";
+import { Row } from "./layout";
+import { Text } from "./text";
+
+interface ListRowProps {
+	title: string;
+	/** Words, or elements of your own, under the title. */
+	detail?: ReactNode;
+	/** Cuts the title and the detail to this many lines each. */
+	lines?: number;
+	icon?: LucideIcon;
+	leading?: ReactNode;
+	/** Right after the title: a lock, a badge. */
+	mark?: ReactNode;
+	/** Replaces the chevron. A row that holds a button takes no `onPress`. */
+	trailing?: ReactNode;
+	/** A card of its own, rather than a line of a Section. */
+	card?: boolean;
+	danger?: boolean;
+	disabled?: boolean;
+	onPress?(): void;
+	onLongPress?(): void;
+	spokenLabel?: string;
+	testID?: string;
+}
+
+export function ListRow({
+	title,
+	detail,
+	lines,
+	icon,
+	leading,
+	mark,
+	card,
+	danger,
+	disabled,
+	onPress,
+	onLongPress,
+	trailing,
+	spokenLabel,
+	testID,
+}: ListRowProps): ReactElement {
+	const palette = usePalette();
+	const ink = danger ? "danger" : "text";
+	const leadsOn = onPress && !card && !danger && trailing === undefined;
+	const frame = [
+		styles.row,
+		card && [styles.card, { backgroundColor: palette.card }],
+		disabled && styles.disabled,
+	];
+	const content = (
+		<>
+			{icon ? <Icon icon={icon} ink={ink} /> : leading}
+			<View style={styles.words}>
+				<Row gap="xs">
+					<Text
+						variant={card ? "strong" : "body"}
+						ink={ink}
+						numberOfLines={lines}
+						style={styles.title}
+					>
+						{title}
+					</Text>
+					{mark}
+				</Row>
+				{typeof detail === "string" ? (
+					<Text variant="detail" ink="muted" numberOfLines={lines}>
+						{detail}
+					</Text>
+				) : (
+					detail
+				)}
+			</View>
+			{leadsOn ? <Icon icon={ChevronRight} size={18} ink="muted" /> : trailing}
+		</>
+	);
+	if (!onPress)
+		return (
+			<View style={frame} testID={testID}>
+				{content}
+			</View>
+		);
+	return (
+		<Pressable
+			role="button"
+			aria-label={spokenLabel}
+			disabled={disabled}
+			onPress={() => onPress()}
+			onLongPress={onLongPress}
+			testID={testID}
+			style={({ pressed }) => [
+				frame,
+				pressed && { backgroundColor: palette.line },
+			]}
+		>
+			{content}
+		</Pressable>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		minHeight: 54,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.md,
+		paddingHorizontal: SPACE.card,
+		paddingVertical: SPACE.md,
+	},
+	card: { borderRadius: RADIUS.card, paddingVertical: 14, paddingLeft: 14 },
+	words: { flex: 1, gap: 2 },
+	title: { flexShrink: 1 },
+	disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,137 @@
+import type { LucideIcon } from "lucide-react-native";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import ActionSheet, {
+	type ActionSheetRef,
+	ScrollView,
+} from "react-native-actions-sheet";
+import { useWatch } from "@/hooks/useWatch";
+import { createWritable } from "@/src/watchable";
+import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
+import { Button } from "./button";
+import { Column } from "./layout";
+import { ListRow } from "./list-row";
+import { OVERLAYS_ARE_MODALS } from "./overlay";
+import { Text } from "./text";
+
+export interface MenuItem {
+	label: string;
+	detail?: string;
+	icon?: LucideIcon;
+	danger?: boolean;
+	/** Runs once the sheet has closed. */
+	onPress(): unknown;
+}
+
+interface Menu {
+	title: string;
+	message?: string;
+	/** Elements of your own above the items. */
+	content?: ReactNode;
+	/** False entries are left out, so `cond && {…}` works. */
+	items: readonly (MenuItem | false | null | undefined)[];
+}
+
+const shown = createWritable<(Menu & { serial: number }) | null>(null);
+let opened = 0;
+
+/** Opens a bottom sheet. */
+export function openMenu(menu: Menu): void {
+	Keyboard.dismiss();
+	shown.set({ ...menu, serial: opened++ });
+}
+
+export function MenuHost(): ReactElement | null {
+	const menu = useWatch(shown);
+	return menu && <MenuSheet key={menu.serial} menu={menu} />;
+}
+
+// The sheet passes no label on to the dialog element that it makes in a browser.
+function nameDialog(title: string): void {
+	if (Platform.OS === "web")
+		document
+			.querySelector("[aria-modal][data-testid=menu]")
+			?.setAttribute("aria-label", title);
+}
+
+function MenuSheet({ menu }: { menu: Menu }): ReactElement {
+	const palette = usePalette();
+	const sheet = useRef<ActionSheetRef>(null);
+	const chosen = useRef<MenuItem>(undefined);
+	useEffect(() => sheet.current?.show(), []);
+
+	function close(item?: MenuItem): void {
+		chosen.current = item;
+		sheet.current?.hide();
+	}
+
+	function finish(): void {
+		const item = chosen.current;
+		chosen.current = undefined;
+		shown.set(null);
+		item?.onPress();
+	}
+
+	return (
+		<View
+			accessibilityViewIsModal
+			onAccessibilityEscape={() => close()}
+			style={StyleSheet.absoluteFill}
+		>
+			<ActionSheet
+				ref={sheet}
+				isModal={OVERLAYS_ARE_MODALS}
+				gestureEnabled
+				onOpen={() => nameDialog(menu.title)}
+				onClose={finish}
+				testIDs={{ modal: "menu" }}
+				overlayColor={palette.scrim}
+				defaultOverlayOpacity={1}
+				backdropProps={{ accessible: false, tabIndex: -1 }}
+				indicatorStyle={[styles.grip, { backgroundColor: palette.line }]}
+				containerStyle={[styles.sheet, { backgroundColor: palette.raised }]}
+			>
+				<ScrollView>
+					<Column gap="sm" style={styles.block}>
+						<Text role="heading" variant="strong" numberOfLines={2}>
+							{menu.title}
+						</Text>
+						{menu.message ? (
+							<Text variant="detail" ink="muted">
+								{menu.message}
+							</Text>
+						) : null}
+						{menu.content}
+					</Column>
+					{menu.items.map(
+						(item) =>
+							item && (
+								<ListRow
+									key={item.label}
+									title={item.label}
+									detail={item.detail}
+									icon={item.icon}
+									danger={item.danger}
+									trailing={null}
+									onPress={() => close(item)}
+								/>
+							),
+					)}
+					<View style={styles.block}>
+						<Button label="Close" variant="secondary" onPress={close} />
+					</View>
+				</ScrollView>
+			</ActionSheet>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	sheet: {
+		maxWidth: SIZE.column,
+		borderTopLeftRadius: RADIUS.card,
+		borderTopRightRadius: RADIUS.card,
+	},
+	grip: { width: 40, height: 5, marginTop: SPACE.sm },
+	block: { paddingHorizontal: SPACE.card, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/theme";
+import { IconButton } from "./button";
+import { Row } from "./layout";
+import { Text } from "./text";
+
+/** Goes back, or home from a screen that a link opened. */
+export function goBack(): void {
+	if (router.canGoBack()) router.back();
+	else router.replace("/");
+}
+
+export interface ScreenHeaderProps {
+	/** Words, or an element of your own that holds the screen's heading. */
+	title: ReactNode;
+	subtitle?: ReactNode;
+	/** Before the title: an avatar. */
+	leading?: ReactNode;
+	/** IconButtons at the far end. */
+	actions?: ReactNode;
+	/** One of the five tabs: a large title, no Back, and the tab bar below. */
+	tab?: boolean;
+	/** Null leaves Back out. */
+	onBack?: (() => void) | null;
+}
+
+export function ScreenHeader({
+	title,
+	subtitle,
+	leading,
+	actions,
+	tab,
+	onBack = goBack,
+}: ScreenHeaderProps): ReactElement {
+	return (
+		<Row style={styles.header}>
+			{!tab && onBack && (
+				<IconButton
+					icon={ChevronLeft}
+					label="Back"
+					variant="secondary"
+					onPress={onBack}
+				/>
+			)}
+			{leading}
+			<View style={styles.words}>
+				{typeof title === "string" ? (
+					<Text
+						role="heading"
+						variant={tab ? "heading" : "strong"}
+						numberOfLines={subtitle ? 1 : 2}
+					>
+						{title}
+					</Text>
+				) : (
+					title
+				)}
+				{typeof subtitle === "string" ? (
+					<Text variant="caption" ink="muted" numberOfLines={1}>
+						{subtitle}
+					</Text>
+				) : (
+					subtitle
+				)}
+			</View>
+			{actions}
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: {
+		minHeight: 64,
+		paddingHorizontal: SPACE.lg,
+		paddingVertical: SPACE.sm,
+	},
+	words: { flex: 1, paddingHorizontal: SPACE.xs },
+});

@@ -1,0 +1,48 @@
+import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
+import type { ReactElement } from "react";
+import {
+	Platform,
+	Pressable,
+	type PressableProps,
+	type StyleProp,
+	type ViewStyle,
+} from "react-native";
+import Animated, {
+	useAnimatedStyle,
+	useSharedValue,
+	withSpring,
+} from "react-native-reanimated";
+
+const MovingPressable = Animated.createAnimatedComponent(Pressable);
+const SPRING = { duration: 140, dampingRatio: 0.7 };
+
+/** What every button is made of: it gives under the finger, with a light haptic. */
+export function Springy({
+	style,
+	onPress,
+	disabled,
+	...rest
+}: Omit<PressableProps, "style" | "onPress"> & {
+	style?: StyleProp<ViewStyle>;
+	onPress(): void;
+}): ReactElement {
+	const depth = useSharedValue(0);
+	const pressed = useAnimatedStyle(() => ({
+		opacity: disabled ? 0.4 : 1 - depth.get() * 0.2,
+		transform: [{ scale: 1 - depth.get() * 0.03 }],
+	}));
+	return (
+		<MovingPressable
+			role="button"
+			disabled={disabled}
+			onPressIn={() => depth.set(withSpring(1, SPRING))}
+			onPressOut={() => depth.set(withSpring(0, SPRING))}
+			onPress={() => {
+				if (Platform.OS !== "web") void impactAsync(ImpactFeedbackStyle.Light);
+				onPress();
+			}}
+			style={[style, pressed]}
+			{...rest}
+		/>
+	);
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { SPACE } from "@/theme";
+import { ListRow } from "./list-row";
+import { Toggle } from "./toggle";
+
+interface SwitchRowProps {
+	title: string;
+	detail?: string;
+	icon?: LucideIcon;
+	value: boolean;
+	onChange(value: boolean): void;
+	disabled?: boolean;
+}
+
+/** A line of a Section. Its words toggle it too. */
+export function SwitchRow({
+	value,
+	onChange,
+	disabled,
+	...words
+}: SwitchRowProps): ReactElement {
+	return (
+		<View style={styles.row}>
+			<Pressable
+				accessible={false}
+				tabIndex={-1}
+				disabled={disabled}
+				onPress={() => onChange(!value)}
+				style={styles.words}
+			>
+				<ListRow {...words} />
+			</Pressable>
+			<Toggle
+				aria-label={words.title}
+				value={value}
+				onValueChange={onChange}
+				disabled={disabled}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", paddingRight: SPACE.card },
+	words: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from "react";
+import type { Watchable } from "@/src/watchable";
+
+export function useWatch<Value>(watchable: Watchable<Value>): Value {
+	return useSyncExternalStore(watchable.watch, watchable.get);
+}

@@ -1,0 +1,3 @@
+export { type Ink, type Palette, TONES, type Tone } from "./colors";
+export { RADIUS, SIZE, SPACE } from "./metrics";
+export { usePalette, useScheme } from "./scheme";
