@@ -1,9 +1,16 @@
 import type { Database } from "@/src/platform/types";
 import { lifetimeTables } from "./001-lifetime";
 import { meshTables } from "./002-mesh";
+import { peopleTables } from "./003-people";
+import { conversationTables } from "./004-conversations";
 
 /** A database's version is how many of these it has had. Released ones never change. */
-const MIGRATIONS: readonly string[] = [lifetimeTables, meshTables];
+const MIGRATIONS: readonly string[] = [
+	lifetimeTables,
+	meshTables,
+	peopleTables,
+	conversationTables,
+];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */
 export async function migrate(database: Database): Promise<boolean> {

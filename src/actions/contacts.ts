@@ -1,0 +1,89 @@
+import { requireNickname } from "@/src/rules/nickname";
+import { Refusal } from "@/src/rules/refusal";
+import type { Phone } from "@/src/services";
+import { eraseConversation } from "@/src/services/messaging";
+import { withdrawChatNotice } from "@/src/services/notices";
+import { endConsent, settleRecognition } from "@/src/services/recognition";
+import { requireRecognised } from "@/src/services/standing";
+import { discardWaveFrom } from "@/src/services/wave-inbox";
+import { withdrawWaves } from "@/src/services/waving";
+import { deleteBlock, insertBlock } from "@/src/stores/blocks";
+import {
+	deleteContact,
+	type Person,
+	updateContact,
+} from "@/src/stores/contacts";
+
+/** A name of the user's own for a contact, never sent. Blank removes it. */
+export function setLabel(
+	phone: Phone,
+	contactId: string,
+	typed: string,
+): Promise<void> {
+	return phone.storage.transact(async (tx) =>
+		updateContact(tx, contactId, {
+			label: typed.trim() === "" ? null : requireNickname(typed),
+		}),
+	);
+}
+
+export function setRevoked(
+	phone: Phone,
+	contactId: string,
+	revoked: boolean,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		// Find does not come back by itself with a restored recognition.
+		await updateContact(
+			tx,
+			contactId,
+			revoked ? { revoked, findAllowed: false } : { revoked },
+		);
+		await discardWaveFrom(phone, tx, contactId);
+		await settleRecognition(phone, tx, contactId);
+	});
+}
+
+export function setFindAllowed(
+	phone: Phone,
+	contactId: string,
+	findAllowed: boolean,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		if (
+			findAllowed &&
+			!(await requireRecognised(phone, tx, contactId)).verified
+		)
+			throw new Refusal("Verify them in person first.");
+		await updateContact(tx, contactId, { findAllowed });
+		await phone.hooks.trustChanged.run(tx, contactId);
+	});
+}
+
+/** Deletes the contact, the pair's keys and the chat. They are not told. */
+export function removeContact(phone: Phone, contactId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await endConsent(phone, tx, contactId);
+		await withdrawWaves(phone, tx, contactId);
+		await eraseConversation(phone, tx, contactId);
+		await deleteContact(tx, contactId);
+	});
+}
+
+/** For anyone known by key. It sends nothing, and also withdraws Find. */
+export function blockPerson(phone: Phone, person: Person): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await insertBlock(tx, person);
+		await updateContact(tx, person.id, { findAllowed: false });
+		await settleRecognition(phone, tx, person.id);
+		await phone.hooks.blocked.run(tx, person.id);
+		withdrawChatNotice(phone, tx, person.id);
+	});
+}
+
+export function unblockPerson(phone: Phone, personId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await deleteBlock(tx, personId);
+		await settleRecognition(phone, tx, personId);
+	});
+}

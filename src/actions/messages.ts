@@ -1,0 +1,115 @@
+import { readPayload } from "@/src/protocol/payloads/messages";
+import { MESSAGE_LIMIT, requireText } from "@/src/rules/text";
+import type { Phone } from "@/src/services";
+import {
+	composeMessage,
+	dispatchMessage,
+	eraseConversation,
+	requireWritable,
+	withdrawMessage,
+} from "@/src/services/messaging";
+import { withdrawChatNotice } from "@/src/services/notices";
+import { PATIENTLY, sendPayload, toContact } from "@/src/services/sending";
+import { recognisedContact } from "@/src/services/standing";
+import { setDraft, updateConversation } from "@/src/stores/conversations";
+import {
+	clearUnread,
+	deleteMessageRow,
+	getMessage,
+	requeueMessage,
+} from "@/src/stores/messages";
+
+/** Resolves with the message's id once it is on disk. */
+export function sendText(
+	phone: Phone,
+	conversationId: string,
+	typed: string,
+): Promise<string> {
+	return phone.storage.transact(async (tx) => {
+		const { id } = await composeMessage(phone, tx, conversationId, {
+			type: "text",
+			body: requireText(typed, MESSAGE_LIMIT),
+			detail: null,
+		});
+		await setDraft(tx, conversationId, "");
+		return id;
+	});
+}
+
+export function retryMessage(phone: Phone, messageId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const message = await getMessage(tx, messageId);
+		if (message?.state !== "failed") return;
+		await requireWritable(phone, tx, message.conversationId);
+		await requeueMessage(tx, messageId);
+		await dispatchMessage(phone, tx, message);
+	});
+}
+
+/** From this phone only. */
+export function discardMessage(phone: Phone, messageId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await withdrawMessage(phone, tx, messageId);
+		await deleteMessageRow(tx, messageId);
+	});
+}
+
+/** Deletes the history. The contact stays, and a new message brings the chat back. */
+export function discardConversation(
+	phone: Phone,
+	conversationId: string,
+): Promise<void> {
+	return phone.storage.transact((tx) =>
+		eraseConversation(phone, tx, conversationId),
+	);
+}
+
+function runsOf(
+	ascending: readonly number[],
+): { first: number; last: number }[] {
+	const runs: { first: number; last: number }[] = [];
+	for (const number of ascending) {
+		const run = runs.at(-1);
+		if (run?.last === number - 1) run.last = number;
+		else runs.push({ first: number, last: number });
+	}
+	return runs;
+}
+
+export function markRead(phone: Phone, conversationId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const runs = runsOf(await clearUnread(tx, conversationId));
+		withdrawChatNotice(phone, tx, conversationId);
+		if (
+			runs.length === 0 ||
+			!(await recognisedContact(phone, tx, conversationId))
+		)
+			return;
+		for (const run of runs)
+			await sendPayload(
+				phone,
+				tx,
+				toContact(conversationId),
+				readPayload.make(run),
+				PATIENTLY,
+			);
+	});
+}
+
+export function saveDraft(
+	phone: Phone,
+	conversationId: string,
+	text: string,
+): Promise<void> {
+	return phone.storage.transact((tx) => setDraft(tx, conversationId, text));
+}
+
+export function setMuted(
+	phone: Phone,
+	conversationId: string,
+	muted: boolean,
+): Promise<void> {
+	return phone.storage.transact((tx) =>
+		updateConversation(tx, conversationId, { muted }),
+	);
+}

@@ -1,0 +1,27 @@
+import { NORMAL_MODE_AGE } from "@/src/rules/age";
+import { Refusal } from "@/src/rules/refusal";
+import type { Phone } from "@/src/services";
+import { settleMode } from "@/src/services/mode";
+import { requireNormalMode } from "@/src/services/standing";
+import type { Mode, Settings } from "@/src/stores/settings";
+
+/** Either way the phone ends up unlisted and not Sociable, until the user says otherwise. */
+export async function switchMode(phone: Phone, mode: Mode): Promise<void> {
+	if (mode === phone.settings.get().mode) return;
+	if (mode === "normal" && phone.me.get().age < NORMAL_MODE_AGE)
+		throw new Refusal(`Normal mode is available from age ${NORMAL_MODE_AGE}.`);
+	await phone.settings.update({ mode, listed: false, sociable: false });
+	await phone.storage.transact((tx) => settleMode(phone, tx));
+}
+
+export async function setListed(phone: Phone, listed: boolean): Promise<void> {
+	if (listed) requireNormalMode(phone);
+	await phone.settings.update({ listed });
+}
+
+export function chooseAppearance(
+	phone: Phone,
+	appearance: Settings["appearance"],
+): Promise<void> {
+	return phone.settings.update({ appearance });
+}

@@ -1,0 +1,76 @@
+import {
+	readPersonalCode,
+	sixWords,
+	writePersonalCode,
+} from "@/src/protocol/verification";
+import {
+	isRecognised,
+	recognitionOf,
+	WHY_UNRECOGNISED,
+} from "@/src/rules/recognition";
+import { Refusal } from "@/src/rules/refusal";
+import type { Phone } from "@/src/services";
+import { addEvent } from "@/src/services/history";
+import { endConsent, settleRecognition } from "@/src/services/recognition";
+import { requireContact } from "@/src/services/standing";
+import { updateContact } from "@/src/stores/contacts";
+
+export type ScanOutcome = "verified" | "someoneElse" | "ownCode" | "notOurs";
+
+export function wordsWith(phone: Phone, contactId: string): Promise<string[]> {
+	return sixWords(phone.platform.sha256, phone.me.get().id, contactId);
+}
+
+/** The text of the QR code that a contact scans to verify this user. */
+export function verificationCode(phone: Phone): string {
+	return writePersonalCode(phone.crypto, {
+		id: phone.me.get().id,
+		invitation: null,
+	});
+}
+
+export function confirmWords(phone: Phone, contactId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const contact = await requireContact(tx, contactId);
+		// As in normal mode: verifying is how a contact gets past protected mode.
+		const recognition = recognitionOf(contact, "normal", phone.lifetime.now());
+		if (!isRecognised(recognition))
+			throw new Refusal(WHY_UNRECOGNISED[recognition]);
+		if (contact.verified) return;
+		await updateContact(tx, contactId, {
+			verifiedOn: Math.floor(phone.platform.clock.wall()),
+		});
+		await settleRecognition(phone, tx, contactId);
+		await phone.hooks.trustChanged.run(tx, contactId);
+	});
+}
+
+/** Someone else holds this chat's other end, so nothing more passes in it. */
+export function rejectWords(phone: Phone, contactId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await updateContact(tx, contactId, {
+			verifiedOn: null,
+			findAllowed: false,
+		});
+		await endConsent(phone, tx, contactId);
+		await addEvent(
+			phone,
+			tx,
+			contactId,
+			"The six words did not match, so this chat was ended",
+		);
+	});
+}
+
+export async function verifyByCode(
+	phone: Phone,
+	contactId: string,
+	scanned: string,
+): Promise<ScanOutcome> {
+	const code = readPersonalCode(phone.crypto, scanned);
+	if (!code) return "notOurs";
+	if (code.id === phone.me.get().id) return "ownCode";
+	if (code.id !== contactId) return "someoneElse";
+	await confirmWords(phone, contactId);
+	return "verified";
+}

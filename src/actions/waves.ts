@@ -1,0 +1,99 @@
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import { WHY_UNRECOGNISED } from "@/src/rules/recognition";
+import { Refusal } from "@/src/rules/refusal";
+import { MAX_SENT_WAVES, WAIT_AFTER_IGNORE } from "@/src/rules/waves";
+import type { Phone } from "@/src/services";
+import { requireNormalMode } from "@/src/services/standing";
+import { answerWave, discardWaveFrom } from "@/src/services/wave-inbox";
+import { prepareWave, transmitWave } from "@/src/services/waving";
+import { isBlocked } from "@/src/stores/blocks";
+import { getContact } from "@/src/stores/contacts";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import {
+	getWave,
+	ignoreWaver,
+	listSentWaves,
+	listWaves,
+} from "@/src/stores/waves";
+
+async function requireRoomToWave(phone: Phone, db: Reader): Promise<void> {
+	requireNormalMode(phone);
+	if ((await listSentWaves(db)).length >= MAX_SENT_WAVES)
+		throw new Refusal(
+			`${MAX_SENT_WAVES} waves are waiting for an answer. Try again later.`,
+		);
+}
+
+/** Waves at a card in Nearby. */
+export function waveAt(phone: Phone, discoveryId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await requireRoomToWave(phone, tx);
+		const target = phone.nearby
+			.get()
+			.find((other) => other.discoveryId === discoveryId);
+		if (!target?.listing) throw new Refusal("They are no longer in range.");
+		const wave = await prepareWave(phone, tx, {
+			discoveryId,
+			personId: null,
+			sealingKey: target.listing.waveKey,
+		});
+		const theirs = (await listWaves(tx)).find(
+			(waiting) =>
+				waiting.discoveryId === discoveryId || waiting.link === target.link,
+		);
+		await transmitWave(phone, tx, wave, target.link, theirs?.id);
+	});
+}
+
+async function accept(
+	phone: Phone,
+	tx: Transaction,
+	waveId: string,
+): Promise<string> {
+	requireNormalMode(phone);
+	const wave = await getWave(tx, waveId);
+	if (!wave || !(await answerWave(phone, tx, wave)))
+		throw new Refusal("This wave can no longer be accepted.");
+	return wave.authorId;
+}
+
+/** Waves at someone known by key, wherever they are: a lapsed contact, a group member, a post's author. */
+export function requestConsent(phone: Phone, personId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await requireRoomToWave(phone, tx);
+		if (await isBlocked(tx, personId))
+			throw new Refusal(WHY_UNRECOGNISED.blocked);
+		if ((await getContact(tx, personId))?.revoked)
+			throw new Refusal(WHY_UNRECOGNISED.revoked);
+		const theirs = (await listWaves(tx)).find(
+			(waiting) => waiting.authorId === personId,
+		);
+		if (theirs) return void (await accept(phone, tx, theirs.id));
+		const sealingKey = phone.crypto.sealingKeyOf(hexToBytes(personId));
+		if (!sealingKey) throw new Refusal("This person cannot be reached.");
+		await transmitWave(
+			phone,
+			tx,
+			await prepareWave(phone, tx, { discoveryId: null, personId, sealingKey }),
+		);
+	});
+}
+
+/** Resolves with the id of the new contact, which is also their conversation's. */
+export function acceptWave(phone: Phone, waveId: string): Promise<string> {
+	return phone.storage.transact((tx) => accept(phone, tx, waveId));
+}
+
+/** Sends nothing, so the waver cannot tell it from distance. */
+export function ignoreWave(phone: Phone, waveId: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const wave = await getWave(tx, waveId);
+		if (!wave) return;
+		await ignoreWaver(
+			tx,
+			wave.authorId,
+			phone.lifetime.now() + WAIT_AFTER_IGNORE,
+		);
+		await discardWaveFrom(phone, tx, wave.authorId);
+	});
+}

@@ -1,0 +1,119 @@
+import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import type { Arrival, Origin } from "@/src/mesh/types";
+import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
+import { type Addressee, openSignedEnvelope } from "@/src/protocol/envelope";
+import type { Phone } from "@/src/services";
+import { noteKeyHeard } from "@/src/services/pair-keys";
+import {
+	isChannelOpen,
+	meetsStrangers,
+	recognisedContact,
+} from "@/src/services/standing";
+import { isBlocked } from "@/src/stores/blocks";
+import { type Contact, getContact } from "@/src/stores/contacts";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Admitted, Source } from "./handler";
+import { HANDLERS } from "./handlers";
+
+interface Opened extends Pick<Admitted, "authorId" | "signature"> {
+	body: Uint8Array;
+}
+
+function addresseeOf(
+	phone: Phone,
+	origin: Exclude<Origin, { kind: "public" }>,
+	contact: Contact | null,
+): Addressee {
+	if (origin.kind === "sealed") return origin;
+	return contact
+		? {
+				kind: "pair",
+				author: hexToBytes(contact.id),
+				recipient: phone.signing.publicKey,
+			}
+		: { kind: "channel", channel: origin.key.channel };
+}
+
+function open(
+	phone: Phone,
+	{ origin, payload }: Arrival,
+	signed: boolean,
+	contact: Contact | null,
+): Opened | null {
+	const body = payload.subarray(1);
+	if (origin.kind === "public")
+		return { body, authorId: bytesToHex(origin.author), signature: null };
+	if (!signed) return { body, authorId: contact?.id ?? null, signature: null };
+	const opened = openSignedEnvelope(
+		phone.crypto,
+		payload,
+		addresseeOf(phone, origin, contact),
+	);
+	return (
+		opened && {
+			body: opened.body,
+			authorId: bytesToHex(opened.author),
+			signature: opened.signature,
+		}
+	);
+}
+
+/** For an author who came some other way than their contact channel. */
+async function isUnwelcome(
+	phone: Phone,
+	db: Reader,
+	authorId: string,
+	source: Source,
+): Promise<boolean> {
+	if (authorId === phone.me.get().id || (await isBlocked(db, authorId)))
+		return true;
+	const asksForConsent = source === "sealed" || source === "reply";
+	return asksForConsent && (await getContact(db, authorId))?.revoked === true;
+}
+
+/** The one check on every arriving payload: mode, consent, recognition or membership, signature, block. */
+export async function admit(
+	phone: Phone,
+	tx: Transaction,
+	arrival: Arrival,
+): Promise<boolean> {
+	const { origin, payload } = arrival;
+	const key = origin.kind === "channel" ? origin.key : null;
+	const source =
+		origin.kind === "channel" ? kindOfChannel(origin.key.channel) : origin.kind;
+	const handler = HANDLERS.find(
+		(each) => each.source === source && each.type.code === payload[0],
+	);
+	if (!handler) return false;
+
+	const subject = key ? subjectOfChannel(key.channel) : "";
+	const contact =
+		source === "contact" ? await recognisedContact(phone, tx, subject) : null;
+	const listening =
+		contact !== null ||
+		(key ? await isChannelOpen(phone, tx, key.channel) : meetsStrangers(phone));
+	if (!listening) return false;
+
+	const opened = open(phone, arrival, handler.type.signed, contact);
+	if (!opened) return false;
+	const { body, authorId, signature } = opened;
+	if (
+		!contact &&
+		authorId &&
+		(await isUnwelcome(phone, tx, authorId, handler.source))
+	)
+		return false;
+
+	if (
+		!(await handler.handle(phone, tx, body, {
+			arrival,
+			subject,
+			authorId,
+			contact,
+			signature,
+		}))
+	)
+		return false;
+	if (contact && key) await noteKeyHeard(phone, tx, contact.id, key.id);
+	return true;
+}

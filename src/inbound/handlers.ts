@@ -1,0 +1,14 @@
+import type { Handler } from "./handler";
+import { introductionHandlers } from "./introduction";
+import { keyRenewalHandlers } from "./key-renewal";
+import { messageHandlers } from "./messages";
+import { trustHandlers } from "./trust";
+import { waveHandlers } from "./waves";
+
+export const HANDLERS: readonly Handler[] = [
+	...messageHandlers,
+	...waveHandlers,
+	...introductionHandlers,
+	...trustHandlers,
+	...keyRenewalHandlers,
+];

@@ -1,0 +1,90 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
+import { channelOf } from "@/src/protocol/channels";
+import {
+	keyInUsePayload,
+	renewalAnswerPayload,
+	renewalOfferPayload,
+} from "@/src/protocol/payloads/pair";
+import type { Phone } from "@/src/services";
+import {
+	addPairKey,
+	makePairSecret,
+	type SealedSecret,
+	takePairSecret,
+} from "@/src/services/pair-keys";
+import { DIRECTLY, sendPayload, toContact } from "@/src/services/sending";
+import { listKeysOf, updateKey } from "@/src/stores/channel-keys";
+import type { Transaction } from "@/src/stores/transaction";
+import { fromContact, type Handler } from "./handler";
+
+// Daily renewal leaves five at most; more is a contact trying to fill the table.
+const MAX_KEYS_PER_PAIR = 12;
+
+/** The new key is stored before the answer leaves, and seals nothing until the other side uses it. */
+async function answerOffer(
+	phone: Phone,
+	tx: Transaction,
+	contactId: string,
+	offeredKey: Uint8Array,
+): Promise<SealedSecret | null> {
+	const keys = await listKeysOf(tx, channelOf("contact", contactId));
+	const answered = keys.find(
+		(key) => key.offeredKey && equalBytes(key.offeredKey, offeredKey),
+	);
+	if (answered?.sealedAnswer)
+		return { rank: answered.rank, sealedSecret: answered.sealedAnswer };
+	const secret =
+		keys.length < MAX_KEYS_PER_PAIR
+			? await makePairSecret(phone, tx, contactId, offeredKey)
+			: null;
+	if (!secret) return null;
+	await updateKey(
+		tx,
+		await addPairKey(phone, tx, contactId, secret, "offered"),
+		{ offeredKey, sealedAnswer: secret.sealedSecret },
+	);
+	return secret;
+}
+
+export const keyRenewalHandlers: Handler[] = [
+	fromContact(
+		renewalOfferPayload,
+		async (phone, tx, { throwAwayKey }, { contact }) => {
+			const answer = await answerOffer(phone, tx, contact.id, throwAwayKey);
+			if (answer)
+				await sendPayload(
+					phone,
+					tx,
+					toContact(contact.id),
+					renewalAnswerPayload.make(answer),
+					DIRECTLY,
+				);
+			return answer !== null;
+		},
+	),
+
+	fromContact(renewalAnswerPayload, async (phone, tx, answer, { contact }) => {
+		for (const { id, wrappedThrowAway } of await listKeysOf(
+			tx,
+			channelOf("contact", contact.id),
+		)) {
+			const secret =
+				wrappedThrowAway &&
+				takePairSecret(phone, answer, phone.keyring.unwrap(wrappedThrowAway));
+			if (!secret) continue;
+			await updateKey(tx, id, { wrappedThrowAway: null });
+			await addPairKey(phone, tx, contact.id, secret, "held");
+			await sendPayload(
+				phone,
+				tx,
+				toContact(contact.id),
+				keyInUsePayload.make({}),
+				DIRECTLY,
+			);
+			return true;
+		}
+		return false;
+	}),
+
+	fromContact(keyInUsePayload, async () => true),
+];

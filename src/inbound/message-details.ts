@@ -1,0 +1,7 @@
+import type { MessageType } from "@/src/protocol/payloads/messages";
+import type { DetailReader } from "./handler";
+
+export const DETAIL_READERS: Partial<Record<MessageType, DetailReader>> = {
+	text: (body, detail) =>
+		body.trim() !== "" && detail.length === 0 ? async () => {} : null,
+};

@@ -1,0 +1,115 @@
+import type { PayloadFields } from "@/src/protocol/payload";
+import {
+	MESSAGE_TYPES,
+	messagePayload,
+	readPayload,
+} from "@/src/protocol/payloads/messages";
+import { witnessPosition } from "@/src/rules/conversation-clock";
+import { SECOND } from "@/src/rules/durations";
+import { isolated, summaryOfMessage } from "@/src/rules/wording";
+import type { Phone } from "@/src/services";
+import { recordMessage } from "@/src/services/history";
+import { notifyOfChat } from "@/src/services/notices";
+import { ageOf, PATIENTLY } from "@/src/services/sending";
+import { type Person, updateContact } from "@/src/stores/contacts";
+import {
+	type Conversation,
+	getConversation,
+	raiseConversation,
+	updateConversation,
+} from "@/src/stores/conversations";
+import { type Message, markReadByThem } from "@/src/stores/messages";
+import { markSeen, wasSeen } from "@/src/stores/seen-runs";
+import type { Transaction } from "@/src/stores/transaction";
+import { type Authored, fromContact, type Handler } from "./handler";
+import { DETAIL_READERS } from "./message-details";
+
+function announce(
+	phone: Phone,
+	tx: Transaction,
+	conversation: Conversation,
+	sender: Person,
+	{ type, body }: Message,
+): void {
+	if (conversation.muted) return;
+	const summary = summaryOfMessage(type, body);
+	notifyOfChat(phone, tx, conversation.id, {
+		title: conversation.title ?? sender.name,
+		body:
+			conversation.kind === "group"
+				? `${isolated(sender.name)}: ${summary}`
+				: summary,
+		avatar: sender.avatar,
+	});
+}
+
+export async function receiveMessage(
+	phone: Phone,
+	tx: Transaction,
+	payload: PayloadFields<typeof messagePayload>,
+	from: Authored,
+	sender: Person,
+): Promise<boolean> {
+	const {
+		subject: conversationId,
+		authorId: senderId,
+		contact,
+		signature,
+	} = from;
+	const { sequence, position, body, detail } = payload;
+	if (await wasSeen(tx, conversationId, senderId, sequence)) return true;
+
+	const type = MESSAGE_TYPES[payload.type];
+	const storeDetail = type && DETAIL_READERS[type]?.(body, detail);
+	const writtenAt =
+		phone.lifetime.now() -
+		ageOf(from.arrival, PATIENTLY.lifetime) -
+		payload.waited * SECOND;
+	const conversation = await getConversation(tx, conversationId);
+	const clock =
+		conversation && witnessPosition(conversation, position, writtenAt);
+	if (!type || !storeDetail || !clock) return false;
+
+	await markSeen(tx, conversationId, senderId, sequence);
+	await updateConversation(tx, conversationId, clock);
+	await raiseConversation(tx, conversationId);
+	if (contact && writtenAt > contact.lastIncomingAt)
+		await updateContact(tx, contact.id, { lastIncomingAt: writtenAt });
+	const message = await recordMessage(phone, tx, {
+		conversationId,
+		senderId,
+		sequence,
+		position,
+		type,
+		body,
+		state: "delivered",
+		unread: true,
+		writtenAt,
+		detail,
+		signature,
+	});
+	await storeDetail(phone, tx, message);
+	announce(phone, tx, conversation, sender, message);
+	return true;
+}
+
+export const messageHandlers: Handler[] = [
+	fromContact(messagePayload, (phone, tx, payload, from) => {
+		// A notification has no room for the badge, and anyone can take a verified contact's name.
+		const { contact } = from;
+		return receiveMessage(
+			phone,
+			tx,
+			payload,
+			from,
+			contact.verified
+				? contact
+				: { ...contact, name: `${isolated(contact.name)} (unverified)` },
+		);
+	}),
+
+	fromContact(readPayload, async (_phone, tx, { first, last }, { contact }) => {
+		await markReadByThem(tx, contact.id, first, last);
+		return true;
+	}),
+];

@@ -1,0 +1,170 @@
+import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import {
+	acceptPayload,
+	waveIdOf,
+	wavePayload,
+} from "@/src/protocol/payloads/consent";
+import { avatarFrom } from "@/src/rules/avatar";
+import {
+	MAX_REMEMBERED_WAVES,
+	MAX_WAITING_WAVES,
+	MAX_WAITING_WAVES_PER_LINK,
+	MAX_WAVE_NOTICES,
+	WAVE_LIFETIME,
+} from "@/src/rules/waves";
+import { isolated } from "@/src/rules/wording";
+import type { Phone } from "@/src/services";
+import { completeConsent } from "@/src/services/consent";
+import { notify, notifyOfChat } from "@/src/services/notices";
+import { takePairSecret } from "@/src/services/pair-keys";
+import { ageOf } from "@/src/services/sending";
+import { recognisedContact, requireContact } from "@/src/services/standing";
+import {
+	answerWave,
+	discardWaveFrom,
+	waveNoticeId,
+} from "@/src/services/wave-inbox";
+import { secretsOfWave, transmitWave } from "@/src/services/waving";
+import { getContact } from "@/src/stores/contacts";
+import type { Transaction } from "@/src/stores/transaction";
+import {
+	deleteSentWave,
+	getSentWave,
+	isWaverIgnored,
+	latestWaveSentTo,
+	listWaves,
+	markWaveCrossed,
+	rememberWave,
+	saveWave,
+	type WaveRow,
+	wasWaveSeen,
+} from "@/src/stores/waves";
+import { fromAuthor, type Handler } from "./handler";
+
+async function announceChat(
+	phone: Phone,
+	tx: Transaction,
+	contactId: string,
+): Promise<void> {
+	const { name, avatar } = await requireContact(tx, contactId);
+	notifyOfChat(phone, tx, contactId, {
+		title: "Your wave was accepted",
+		body: `You can now chat with ${isolated(name)}.`,
+		avatar,
+	});
+}
+
+async function announceWave(
+	phone: Phone,
+	tx: Transaction,
+	{ authorId, nickname, discoveryId }: WaveRow,
+): Promise<void> {
+	const contact = await getContact(tx, authorId);
+	notify(phone, tx, {
+		id: waveNoticeId(authorId),
+		kind: "message",
+		title: contact ? "A contact waved" : "Someone new waved",
+		body: contact
+			? `${isolated(contact.name)} would like to chat again.`
+			: `They call themselves ${isolated(nickname)}.`,
+		route: "/nearby",
+		avatar: contact?.avatar ?? avatarFrom(hexToBytes(discoveryId ?? authorId)),
+	});
+}
+
+async function putInInbox(
+	phone: Phone,
+	tx: Transaction,
+	wave: WaveRow,
+): Promise<boolean> {
+	if (
+		(await wasWaveSeen(tx, wave.id)) ||
+		(await isWaverIgnored(tx, wave.authorId, phone.lifetime.now()))
+	)
+		return false;
+	const waiting = await listWaves(tx);
+	const others = waiting.filter(({ authorId }) => authorId !== wave.authorId);
+	if (
+		others.filter(({ link }) => link === wave.link).length >=
+		MAX_WAITING_WAVES_PER_LINK
+	)
+		return false;
+	for (const oldest of others.slice(MAX_WAITING_WAVES - 1))
+		await discardWaveFrom(phone, tx, oldest.authorId);
+	await saveWave(tx, wave);
+	await rememberWave(tx, wave.id, MAX_REMEMBERED_WAVES);
+	if (others.length === waiting.length && waiting.length < MAX_WAVE_NOTICES)
+		await announceWave(phone, tx, wave);
+	return true;
+}
+
+export const waveHandlers: Handler[] = [
+	fromAuthor(
+		"sealed",
+		wavePayload,
+		async (phone, tx, payload, { authorId, arrival }) => {
+			const wave: WaveRow = {
+				id: waveIdOf(phone.crypto, authorId, payload),
+				authorId,
+				nickname: payload.nickname,
+				discoveryId: payload.discoveryId && bytesToHex(payload.discoveryId),
+				link: arrival.link,
+				throwAwayKey: payload.throwAwayKey,
+				wrappedReplySecret: phone.keyring.wrap(payload.replySecret),
+				receivedOn: Math.floor(phone.platform.clock.wall()),
+				expiresAt:
+					phone.lifetime.now() +
+					Math.floor(Math.min(arrival.remaining, WAVE_LIFETIME)),
+			};
+
+			// Anyone can claim a discovery ID, so only a key that we asked, or proof of having our wave, is consent given already.
+			const ours =
+				(payload.crosses &&
+					(await getSentWave(tx, bytesToHex(payload.crosses)))) ??
+				(await latestWaveSentTo(tx, authorId));
+			if (ours && !ours.crossed) {
+				if (!(await answerWave(phone, tx, wave))) return false;
+				await rememberWave(tx, wave.id, MAX_REMEMBERED_WAVES);
+				await markWaveCrossed(tx, ours.id, authorId);
+				await announceChat(phone, tx, authorId);
+				return true;
+			}
+
+			if (!(await putInInbox(phone, tx, wave))) return false;
+			// Of two waves that crossed in the air, the lower goes again with that proof.
+			const crossed =
+				wave.discoveryId && (await latestWaveSentTo(tx, wave.discoveryId));
+			if (crossed && crossed.id < wave.id)
+				await transmitWave(phone, tx, crossed, arrival.link, wave.id);
+			return true;
+		},
+	),
+
+	fromAuthor(
+		"reply",
+		acceptPayload,
+		async (phone, tx, accept, { authorId, subject, arrival }) => {
+			const wave = await getSentWave(tx, subject);
+			// The reply key outlives its wave, so that an Accept whose receipt was lost gets another.
+			if (!wave) return (await recognisedContact(phone, tx, authorId)) !== null;
+			if (wave.personId !== null && wave.personId !== authorId) return false;
+			const secret = takePairSecret(
+				phone,
+				accept,
+				secretsOfWave(phone, wave.wrappedSeed).throwAwaySeed,
+			);
+			if (!secret) return false;
+			await deleteSentWave(tx, wave.id);
+			await completeConsent(phone, tx, {
+				id: authorId,
+				nickname: accept.nickname,
+				secret,
+				keyState: "held",
+				inPerson: false,
+				age: ageOf(arrival, WAVE_LIFETIME),
+			});
+			await announceChat(phone, tx, authorId);
+			return true;
+		},
+	),
+];

@@ -1,0 +1,119 @@
+import { logFor } from "./logger";
+import { type PhoneParts, type RunningPhone, startPhone } from "./phone";
+import type { Device } from "./platform/device-types";
+import type { Platform } from "./platform/types";
+import { createCrypto } from "./protocol/crypto";
+import type { Phone } from "./services";
+import {
+	createIdentity,
+	eraseSeed,
+	loadSeed,
+	type SetUpAnswers,
+} from "./services/identity";
+import { getIdentity } from "./stores/identity";
+import { migrate } from "./stores/migrations";
+import { loadSettings } from "./stores/settings";
+import { createStorage, type Storage } from "./stores/transaction";
+import { createWritable, type Watchable } from "./watchable";
+
+const log = logFor("install");
+
+export type BrokenCause =
+	"unreadable" | "upgradeFailed" | "newerRelease" | "keyMissing";
+
+export type Stage =
+	| { kind: "starting" }
+	| { kind: "setup" }
+	| { kind: "ready"; phone: Phone }
+	| { kind: "broken"; cause: BrokenCause };
+
+/** The app on one device, from before set-up to after erasing. */
+export interface Install {
+	platform: Platform;
+	stage: Watchable<Stage>;
+	/** Resolves when the first start has reached a stage. */
+	started: Promise<void>;
+	setUp(answers: SetUpAnswers): Promise<void>;
+	retry(): Promise<void>;
+	/** Removes keys, history, files and settings. Nothing else ever does. */
+	erase(): Promise<void>;
+	stop(): Promise<void>;
+}
+
+export function openInstall(device: Device): Install {
+	const { platform } = device;
+	const stage = createWritable<Stage>({ kind: "starting" });
+	let storage: Storage | undefined;
+	let parts: PhoneParts | undefined;
+	let running: RunningPhone | undefined;
+	let steps: Promise<unknown> = Promise.resolve();
+
+	function inTurn(step: () => Promise<void>): Promise<void> {
+		const done = steps.then(step);
+		steps = done.catch(() => {});
+		return done;
+	}
+
+	async function run(opened: PhoneParts): Promise<Stage> {
+		const identity = await opened.storage.transact(getIdentity);
+		if (!identity) return { kind: "setup" };
+		const seed = await loadSeed(platform, opened.crypto, identity.id);
+		if (!seed) return { kind: "broken", cause: "keyMissing" };
+		running = await startPhone(opened, identity, seed);
+		return { kind: "ready", phone: running.phone };
+	}
+
+	async function open(): Promise<void> {
+		let cause: BrokenCause = "unreadable";
+		try {
+			const database = await platform.openDatabase();
+			storage = createStorage(database, platform.clock);
+			await database.all("SELECT count(*) FROM sqlite_schema", []);
+			cause = "upgradeFailed";
+			if (!(await migrate(database)))
+				return stage.set({ kind: "broken", cause: "newerRelease" });
+			cause = "unreadable";
+			parts = {
+				...device,
+				storage,
+				settings: await loadSettings(platform.settings),
+				crypto: createCrypto(platform),
+			};
+			stage.set(await run(parts));
+		} catch (error) {
+			log.failure("start", error);
+			stage.set({ kind: "broken", cause });
+		}
+	}
+
+	async function close(): Promise<void> {
+		const closing = storage;
+		stage.set({ kind: "starting" });
+		running?.stop();
+		storage = parts = running = undefined;
+		await closing?.close();
+	}
+
+	async function wipe(): Promise<void> {
+		for (const name of await platform.files.list())
+			await platform.files.remove(name);
+		await platform.deleteDatabase();
+		await eraseSeed(platform);
+		await (await loadSettings(platform.settings)).clear();
+	}
+
+	return {
+		platform,
+		stage,
+		started: inTurn(open),
+		setUp: (answers) =>
+			inTurn(async () => {
+				if (!parts || stage.get().kind !== "setup") return;
+				await createIdentity(parts, answers);
+				stage.set(await run(parts));
+			}),
+		retry: () => inTurn(() => close().then(open)),
+		erase: () => inTurn(() => close().then(wipe).finally(open)),
+		stop: () => inTurn(close),
+	};
+}

@@ -1,0 +1,79 @@
+import { admit } from "./inbound/admission";
+import { startMesh } from "./mesh";
+import type { Device } from "./platform/device-types";
+import type { Crypto } from "./protocol/crypto";
+import { NORMAL_MODE_AGE } from "./rules/age";
+import { type Phone, startServices } from "./services";
+import { createHooks } from "./services/hooks";
+import { meOn } from "./services/identity";
+import { createKeyring } from "./services/keyring";
+import { watchListing } from "./services/listing";
+import type { IdentityRow } from "./stores/identity";
+import { openLifetime } from "./stores/lifetime";
+import type { SettingsStore } from "./stores/settings";
+import type { Storage } from "./stores/transaction";
+import { createLiveView } from "./stores/view";
+import { createEmitter, createWritable } from "./watchable";
+
+export interface PhoneParts extends Device {
+	storage: Storage;
+	settings: SettingsStore;
+	crypto: Crypto;
+}
+
+export interface RunningPhone {
+	phone: Phone;
+	stop(): void;
+}
+
+export async function startPhone(
+	parts: PhoneParts,
+	identity: IdentityRow,
+	seed: Uint8Array,
+): Promise<RunningPhone> {
+	const { platform, transport, storage, settings, crypto } = parts;
+	const { clock } = platform;
+	const me = createWritable(meOn(clock.today(), identity));
+	if (me.get().age < NORMAL_MODE_AGE && settings.get().mode === "normal")
+		await settings.update({ mode: "protected" });
+
+	const lifetime = await openLifetime(storage, clock);
+	const keyring = createKeyring({ settings, lifetime }, crypto, seed);
+	await storage.transact((tx) => keyring.refresh(tx));
+
+	const stopping = createEmitter();
+	const signing = crypto.signingKeys(seed);
+	const publicCard = createWritable<Uint8Array>(new Uint8Array());
+	const hooks = createHooks();
+	// The mesh may call back before the services that answer it are up.
+	const starting: Promise<Phone> = startMesh({
+		transport,
+		storage,
+		clock,
+		lifetime,
+		crypto,
+		identity: { signing, sealing: crypto.sealingKeys(seed) },
+		keys: keyring.live,
+		card: watchListing(settings, publicCard, stopping.on),
+		receive: async (tx, arrival) => admit(await starting, tx, arrival),
+		progress: async (tx, ref, progress) =>
+			(await starting).hooks.progress.run(tx, ref, progress),
+	}).then((mesh) => {
+		stopping.on(mesh.stop);
+		const view = createLiveView(storage);
+		return startServices({
+			...parts,
+			view,
+			lifetime,
+			mesh,
+			keyring,
+			signing,
+			me,
+			publicCard,
+			hooks,
+			onScreen: createWritable<string | null>(null),
+			onStop: stopping.on,
+		});
+	});
+	return { phone: await starting, stop: stopping.emit };
+}

@@ -1,0 +1,54 @@
+import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import { DISCOVERY_ID_BYTES } from "@/src/transport/types";
+import type { Crypto } from "../crypto";
+import {
+	bytesField,
+	keyField,
+	nicknameField,
+	sealedSecretFields,
+} from "../fields";
+import { definePayload } from "../payload";
+
+const WAVE_ID_BYTES = 16;
+
+export const wavePayload = definePayload(1, "signed", {
+	nickname: nicknameField,
+	/** How the waver says they appear in Nearby; null in a request sent to a known key. */
+	discoveryId: bytesField(DISCOVERY_ID_BYTES).nullable(),
+	throwAwayKey: keyField,
+	replySecret: keyField,
+	/** The ID of the recipient's own wave, which only the person they waved at can know. */
+	crosses: bytesField(WAVE_ID_BYTES).nullable(),
+});
+
+export const acceptPayload = definePayload(2, "signed", {
+	nickname: nicknameField,
+	...sealedSecretFields,
+});
+
+export const introductionPayload = definePayload(
+	3,
+	"signed",
+	sealedSecretFields,
+);
+
+export const introductionAnswerPayload = definePayload(4, "signed", {
+	/** Given only with a yes. */
+	nickname: nicknameField.nullable(),
+});
+
+export function waveIdOf(
+	crypto: Crypto,
+	authorId: string,
+	wave: { throwAwayKey: Uint8Array; replySecret: Uint8Array },
+): string {
+	return bytesToHex(
+		crypto.hash(
+			"wave id",
+			WAVE_ID_BYTES,
+			wave.replySecret,
+			hexToBytes(authorId),
+			wave.throwAwayKey,
+		),
+	);
+}

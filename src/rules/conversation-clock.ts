@@ -1,0 +1,47 @@
+import { SECOND } from "./durations";
+
+/**
+ * Orders a conversation the same way on every phone without anyone's wall clock.
+ * It counts seconds of lifetime and jumps past every message seen, so an answer
+ * follows its question and messages written apart interleave as they were written.
+ */
+export interface ConversationClock {
+	/** The highest position so far. */
+	position: number;
+	/** The conversation's seconds, less this phone's lifetime seconds. */
+	clockOffset: number;
+}
+
+// More than a century: any wrong clock passes, but one message cannot use up the numbers.
+const LONGEST_LEAP = 2 ** 32;
+
+function seconds(lifetime: number): number {
+	return Math.floor(lifetime / SECOND);
+}
+
+export function startClock(now: number): ConversationClock {
+	return { position: 0, clockOffset: 0 - seconds(now) };
+}
+
+export function tickClock(
+	{ position, clockOffset }: ConversationClock,
+	now: number,
+): ConversationClock {
+	return {
+		position: Math.max(position + 1, seconds(now) + clockOffset),
+		clockOffset,
+	};
+}
+
+/** Null for a position that no honest phone could have reached. */
+export function witnessPosition(
+	clock: ConversationClock,
+	position: number,
+	writtenAt: number,
+): ConversationClock | null {
+	if (position > clock.position + LONGEST_LEAP) return null;
+	return {
+		position: Math.max(clock.position, position),
+		clockOffset: Math.max(clock.clockOffset, position - seconds(writtenAt)),
+	};
+}

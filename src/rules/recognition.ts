@@ -1,0 +1,44 @@
+import { DAY } from "./durations";
+
+export const RECOGNITION_WINDOW = DAY;
+
+export interface RecognitionFacts {
+	verified: boolean;
+	blocked: boolean;
+	revoked: boolean;
+	/** Consent has ended and the pair's keys are gone. */
+	lapsed: boolean;
+	/** On the lifetime counter: when consent completed, or the user last composed to them. */
+	lastOutgoingAt: number;
+}
+
+/** `window`: unverified, within the 24 hours. `paused`: unverified, in protected mode. */
+export type Recognition =
+	"verified" | "window" | "lapsed" | "paused" | "revoked" | "blocked";
+
+export function recognitionOf(
+	contact: RecognitionFacts,
+	mode: "protected" | "normal",
+	now: number,
+): Recognition {
+	if (contact.blocked) return "blocked";
+	if (contact.revoked) return "revoked";
+	if (contact.lapsed) return "lapsed";
+	if (contact.verified) return "verified";
+	if (now >= contact.lastOutgoingAt + RECOGNITION_WINDOW) return "lapsed";
+	return mode === "protected" ? "paused" : "window";
+}
+
+export function isRecognised(
+	recognition: Recognition,
+): recognition is "verified" | "window" {
+	return recognition === "verified" || recognition === "window";
+}
+
+export const WHY_UNRECOGNISED = {
+	lapsed: "This chat has ended. A new wave, once accepted, continues it.",
+	paused: "Protected mode allows only contacts you have verified in person.",
+	revoked:
+		"You revoked this contact's recognition. Restore it to write to them.",
+	blocked: "You blocked this person. Unblock them first.",
+};

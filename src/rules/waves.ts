@@ -1,0 +1,11 @@
+import { DAY, HOUR } from "./durations";
+
+export const WAVE_LIFETIME = DAY;
+export const WAIT_AFTER_IGNORE = HOUR;
+
+export const MAX_WAITING_WAVES = 48;
+export const MAX_WAITING_WAVES_PER_LINK = 6;
+/** Past this many unanswered waves, new ones arrive without a notification. */
+export const MAX_WAVE_NOTICES = 5;
+export const MAX_REMEMBERED_WAVES = 2000;
+export const MAX_SENT_WAVES = 100;

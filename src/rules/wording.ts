@@ -1,0 +1,17 @@
+/** Keeps a right-to-left name from rearranging the sentence around it. */
+export function isolated(name: string): string {
+	return `\u2068${name}\u2069`;
+}
+
+const TYPE_NAMES: Record<string, string> = {
+	photo: "Photo",
+	document: "Document",
+	voice: "Voice note",
+	walkie: "Walkie-talkie clip",
+	point: "Position",
+};
+
+/** A message in one line, for lists and notifications. */
+export function summaryOfMessage(type: string, body: string): string {
+	return [TYPE_NAMES[type], body].filter(Boolean).join(": ");
+}

@@ -1,0 +1,79 @@
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import { avatarFrom } from "@/src/rules/avatar";
+import { startClock } from "@/src/rules/conversation-clock";
+import { isolated } from "@/src/rules/wording";
+import type { KeyState } from "@/src/stores/channel-keys";
+import {
+	type Contact,
+	getContact,
+	insertContact,
+	updateContact,
+} from "@/src/stores/contacts";
+import { openConversation } from "@/src/stores/conversations";
+import type { Transaction } from "@/src/stores/transaction";
+import type { Core } from "./core";
+import { addEvent } from "./history";
+import { addPairKey, type PairSecret } from "./pair-keys";
+
+interface Consent {
+	id: string;
+	nickname: string;
+	secret: PairSecret;
+	keyState: KeyState;
+	/** Both compared the six words on the way. */
+	inPerson: boolean;
+	/** How long ago the other side gave theirs. */
+	age: number;
+}
+
+/** Both have agreed. A key that was a contact before rejoins its history. */
+export async function completeConsent(
+	core: Core,
+	tx: Transaction,
+	{ id, nickname, secret, keyState, inPerson, age }: Consent,
+): Promise<void> {
+	const now = core.lifetime.now();
+	const windows = { lastOutgoingAt: now, lastIncomingAt: now - age };
+	const known = await getContact(tx, id);
+	await openConversation(tx, {
+		id,
+		kind: "direct",
+		title: null,
+		...startClock(now),
+	});
+	if (known) {
+		await updateContact(tx, id, { ...windows, lapsed: false, revoked: false });
+		await noteNickname(core, tx, known, nickname);
+	} else {
+		await insertContact(tx, {
+			id,
+			nickname,
+			avatar: avatarFrom(hexToBytes(id)),
+			...windows,
+		});
+	}
+	if (inPerson)
+		await updateContact(tx, id, {
+			verifiedOn: Math.floor(core.platform.clock.wall()),
+			verifiedByThem: true,
+		});
+	await addPairKey(core, tx, id, secret, keyState);
+	await core.hooks.recognitionBegan.run(tx, id);
+}
+
+/** A new name is always announced in the chat, so that nobody turns into someone else unnoticed. */
+export async function noteNickname(
+	core: Core,
+	tx: Transaction,
+	contact: Contact,
+	nickname: string,
+): Promise<void> {
+	if (nickname === contact.nickname) return;
+	await updateContact(tx, contact.id, { nickname });
+	await addEvent(
+		core,
+		tx,
+		contact.id,
+		`${isolated(contact.nickname)} is now called ${isolated(nickname)}`,
+	);
+}

@@ -1,0 +1,35 @@
+import type { Mesh } from "@/src/mesh/types";
+import type { KeyPair } from "@/src/platform/sodium";
+import type { Platform } from "@/src/platform/types";
+import type { Crypto } from "@/src/protocol/crypto";
+import type { Lifetime } from "@/src/stores/lifetime";
+import type { SettingsStore } from "@/src/stores/settings";
+import type { Storage } from "@/src/stores/transaction";
+import type { LiveView } from "@/src/stores/view";
+import type { Transport } from "@/src/transport/types";
+import type { Unsubscribe, Writable } from "@/src/watchable";
+import type { Hooks } from "./hooks";
+import type { Me } from "./identity";
+import type { Keyring } from "./keyring";
+
+/** What every service is built on. */
+export interface Core {
+	platform: Platform;
+	transport: Transport;
+	storage: Storage;
+	view: LiveView;
+	settings: SettingsStore;
+	lifetime: Lifetime;
+	crypto: Crypto;
+	mesh: Mesh;
+	keyring: Keyring;
+	signing: KeyPair;
+	me: Writable<Me>;
+	/** What strangers get while this phone is listed. */
+	publicCard: Writable<Uint8Array>;
+	/** The conversation whose screen is open. */
+	onScreen: Writable<string | null>;
+	hooks: Hooks;
+	/** Ties a subscription or timer to the phone's life. */
+	onStop(cleanUp: Unsubscribe): void;
+}

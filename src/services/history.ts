@@ -1,0 +1,55 @@
+import { v4 as uuid } from "uuid";
+import { tickClock } from "@/src/rules/conversation-clock";
+import {
+	getConversation,
+	updateConversation,
+} from "@/src/stores/conversations";
+import { insertMessage, type MessageRow } from "@/src/stores/messages";
+import type { Transaction } from "@/src/stores/transaction";
+import type { Core } from "./core";
+
+/** Times come from this phone's clock and the message's age, never from the sender's clock. */
+export async function recordMessage(
+	core: Core,
+	tx: Transaction,
+	fields: Omit<MessageRow, "id" | "mine" | "failure" | "sentOn">,
+): Promise<MessageRow> {
+	const message: MessageRow = {
+		...fields,
+		id: uuid({ random: core.crypto.random(16) }),
+		mine: fields.senderId === core.me.get().id,
+		failure: null,
+		sentOn: Math.floor(
+			core.platform.clock.wall() - (core.lifetime.now() - fields.writtenAt),
+		),
+	};
+	await insertMessage(tx, message);
+	return message;
+}
+
+/** Writes a line into a conversation, for this user alone. */
+export async function addEvent(
+	core: Core,
+	tx: Transaction,
+	conversationId: string,
+	body: string,
+): Promise<void> {
+	const conversation = await getConversation(tx, conversationId);
+	if (!conversation) return;
+	const writtenAt = core.lifetime.now();
+	const { position } = tickClock(conversation, writtenAt);
+	await updateConversation(tx, conversationId, { position });
+	await recordMessage(core, tx, {
+		conversationId,
+		senderId: "",
+		sequence: 0,
+		position,
+		type: "event",
+		body,
+		state: "read",
+		unread: false,
+		writtenAt,
+		detail: null,
+		signature: null,
+	});
+}

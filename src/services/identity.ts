@@ -1,0 +1,109 @@
+import { parseDate } from "@internationalized/date";
+import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import type { Platform } from "@/src/platform/types";
+import { type Crypto, KEY_BYTES } from "@/src/protocol/crypto";
+import { ageOn, MINIMUM_AGE, NORMAL_MODE_AGE } from "@/src/rules/age";
+import { avatarFrom } from "@/src/rules/avatar";
+import { requireNickname } from "@/src/rules/nickname";
+import { Refusal } from "@/src/rules/refusal";
+import { type IdentityRow, insertIdentity } from "@/src/stores/identity";
+import type { Settings, SettingsStore } from "@/src/stores/settings";
+import type { Storage } from "@/src/stores/transaction";
+
+const SEED_KEY = "identity-seed";
+const SEED_FORM = /^[0-9a-f]{64}$/;
+
+export interface Me {
+	id: string;
+	nickname: string;
+	avatar: number;
+	age: number;
+	/** The clock has gone back, which lowers nobody's age. */
+	dateLooksWrong: boolean;
+}
+
+export interface SetUpAnswers
+	extends Pick<Settings, "mode" | "listed" | "sociable"> {
+	/** YYYY-MM-DD. */
+	birthDate: string;
+	nickname: string;
+}
+
+export function meOn(
+	today: string,
+	{ id, nickname, avatar, birthDate, highestAge, setUpDate }: IdentityRow,
+): Me {
+	const age = ageOn(birthDate, today);
+	// Flying west can take the date back by a day.
+	const daysBeforeSetUp = parseDate(setUpDate).compare(parseDate(today));
+	return {
+		id,
+		nickname,
+		avatar,
+		age: Math.max(age, highestAge),
+		dateLooksWrong: age < highestAge || daysBeforeSetUp > 1,
+	};
+}
+
+export async function createIdentity(
+	{
+		platform,
+		crypto,
+		settings,
+		storage,
+	}: {
+		platform: Platform;
+		crypto: Crypto;
+		settings: SettingsStore;
+		storage: Storage;
+	},
+	answers: SetUpAnswers,
+): Promise<void> {
+	const { birthDate } = answers;
+	const setUpDate = platform.clock.today();
+	const highestAge = ageOn(birthDate, setUpDate);
+	if (!(highestAge >= MINIMUM_AGE))
+		throw new Refusal(`This app is for people aged ${MINIMUM_AGE} and over.`);
+	const nickname = requireNickname(answers.nickname);
+	const normal = answers.mode === "normal" && highestAge >= NORMAL_MODE_AGE;
+	const mode = normal ? "normal" : "protected";
+	const seed = crypto.random(KEY_BYTES);
+	const id = bytesToHex(crypto.signingKeys(seed).publicKey);
+	// Not from the key: a public avatar must not give the key away.
+	const avatar = avatarFrom(crypto.random(4));
+
+	await platform.secrets.set(SEED_KEY, bytesToHex(seed));
+	await settings.update({
+		mode,
+		listed: normal && answers.listed,
+		sociable: normal && answers.sociable,
+	});
+	// Last, as this row is what makes the phone count as set up.
+	await storage.transact((tx) =>
+		insertIdentity(tx, {
+			id,
+			nickname,
+			avatar,
+			birthDate,
+			highestAge,
+			setUpDate,
+			settledMode: mode,
+		}),
+	);
+}
+
+/** Null when the secure store does not hold this identity's secret. */
+export async function loadSeed(
+	platform: Platform,
+	crypto: Crypto,
+	id: string,
+): Promise<Uint8Array | null> {
+	const stored = await platform.secrets.get(SEED_KEY);
+	if (!stored || !SEED_FORM.test(stored)) return null;
+	const seed = hexToBytes(stored);
+	return bytesToHex(crypto.signingKeys(seed).publicKey) === id ? seed : null;
+}
+
+export function eraseSeed(platform: Platform): Promise<void> {
+	return platform.secrets.remove(SEED_KEY);
+}

@@ -1,0 +1,35 @@
+import type { Watchable } from "@/src/watchable";
+import { keepAgeCurrent } from "./age";
+import type { Core } from "./core";
+import { type Introducer, startIntroductions } from "./introduction";
+import { renewKeysOnMeeting } from "./key-renewal";
+import { trackMessageStates } from "./messaging";
+import { settleMode } from "./mode";
+import { type NearbyPhone, watchNearby } from "./nearby";
+import { eraseExpiredKeys } from "./pair-keys";
+import { keepRecognitionWindows } from "./recognition";
+import { shareTrust } from "./trust";
+import { tendWaveInbox } from "./wave-inbox";
+import { trackSentWaves } from "./waving";
+
+/** One running phone: what actions, inbound handlers and screens are given. */
+export interface Phone extends Core, Introducer {
+	nearby: Watchable<readonly NearbyPhone[]>;
+}
+
+export function startServices(core: Core): Phone {
+	core.storage.background("mode", (tx) => settleMode(core, tx));
+	keepAgeCurrent(core);
+	trackMessageStates(core);
+	keepRecognitionWindows(core);
+	eraseExpiredKeys(core);
+	renewKeysOnMeeting(core);
+	shareTrust(core);
+	trackSentWaves(core);
+	tendWaveInbox(core);
+	return {
+		...core,
+		nearby: watchNearby(core),
+		introduction: startIntroductions(core),
+	};
+}

@@ -1,0 +1,178 @@
+import { bytesToHex } from "@noble/ciphers/utils.js";
+import type { Audience } from "@/src/mesh/types";
+import { type ChannelRole, channelOf } from "@/src/protocol/channels";
+import { introductionAnswerPayload } from "@/src/protocol/payloads/consent";
+import { sixWords } from "@/src/protocol/verification";
+import { MINUTE } from "@/src/rules/durations";
+import type { Transaction } from "@/src/stores/transaction";
+import { Priority } from "@/src/transport/types";
+import { createWritable, type Writable } from "@/src/watchable";
+import { completeConsent } from "./consent";
+import type { Core } from "./core";
+import type { PairSecret } from "./pair-keys";
+import { type Delivery, onProgress, refOf, sendPayload } from "./sending";
+
+export const INTRODUCTION_TOPIC = "introduction";
+export const INTRODUCTION_LIFETIME = 10 * MINUTE;
+
+/** Over a direct link only, but across a hiccup of that link. */
+export const FACE_TO_FACE: Delivery = {
+	priority: Priority.control,
+	lifetime: INTRODUCTION_LIFETIME,
+	store: true,
+	relay: false,
+	confirm: true,
+};
+
+export interface Comparison {
+	step: "comparing";
+	personId: string;
+	words: string[];
+	/** False while the phone that scanned has not yet heard from the other. */
+	reached: boolean;
+	confirmed: boolean;
+	/** Known once they have confirmed. */
+	theirNickname: string | null;
+	secret: PairSecret;
+	channel: string;
+}
+
+/** Add in person. It lives in memory only, so it ends with its screen or the app. */
+export type Introduction =
+	| { step: "closed" }
+	| {
+			step: "showing";
+			code: string;
+			throwAwaySeed: Uint8Array;
+			channel: string;
+	  }
+	| Comparison
+	| { step: "failed"; cause: "unreachable" | "declined" | "timedOut" }
+	| { step: "done"; contactId: string };
+
+export interface Introducer extends Core {
+	introduction: Writable<Introduction>;
+}
+
+export async function openIntroductionChannel(
+	{ crypto, keyring, lifetime }: Core,
+	tx: Transaction,
+	secret: Uint8Array,
+	role: ChannelRole,
+): Promise<string> {
+	const subject = bytesToHex(crypto.hash("introduction id", 16, secret));
+	const channel = channelOf("introduction", subject);
+	// The same code may be scanned again after a failure.
+	await keyring.remove(tx, channel);
+	await keyring.add(tx, {
+		kind: "introduction",
+		subject,
+		secret,
+		role,
+		expiresAt: lifetime.now() + INTRODUCTION_LIFETIME,
+	});
+	return channel;
+}
+
+export function moveIntroduction(
+	{ introduction }: Introducer,
+	tx: Transaction,
+	next: Introduction,
+): void {
+	tx.afterCommit(() => introduction.set(next));
+}
+
+/** From here on the two talk under their own secret, which the code does not reveal. */
+export async function beginComparison(
+	phone: Introducer,
+	tx: Transaction,
+	personId: string,
+	secret: PairSecret,
+): Promise<Comparison> {
+	const comparison: Comparison = {
+		step: "comparing",
+		personId,
+		words: await sixWords(phone.platform.sha256, phone.me.get().id, personId),
+		reached: secret.role === "taker",
+		confirmed: false,
+		theirNickname: null,
+		secret,
+		channel: await openIntroductionChannel(
+			phone,
+			tx,
+			secret.secret,
+			secret.role,
+		),
+	};
+	moveIntroduction(phone, tx, comparison);
+	return comparison;
+}
+
+/** The nickname goes only with a yes, so a stranger who snaps the code learns no name. */
+export function sendAnswer(
+	core: Core,
+	tx: Transaction,
+	{ channel }: Comparison,
+	yes: boolean,
+): Promise<void> {
+	const audience: Audience = { kind: "channel", channel };
+	const answer = introductionAnswerPayload.make({
+		nickname: yes ? core.me.get().nickname : null,
+	});
+	return sendPayload(core, tx, audience, answer, {
+		...FACE_TO_FACE,
+		ref: refOf("answer", channel),
+	});
+}
+
+export async function advanceComparison(
+	phone: Introducer,
+	tx: Transaction,
+	comparison: Comparison,
+): Promise<void> {
+	const { personId, confirmed, theirNickname, secret } = comparison;
+	if (!confirmed || theirNickname === null)
+		return moveIntroduction(phone, tx, comparison);
+	// Their screen may close before our yes gets there, so a working key stays in use until they use this one.
+	const known =
+		phone.keyring.liveKeysOf(channelOf("contact", personId)).length > 0;
+	await completeConsent(phone, tx, {
+		id: personId,
+		nickname: theirNickname,
+		secret,
+		keyState: known ? "offered" : "held",
+		inPerson: true,
+		age: 0,
+	});
+	moveIntroduction(phone, tx, { step: "done", contactId: personId });
+}
+
+export function startIntroductions(core: Core): Writable<Introduction> {
+	const introduction = createWritable<Introduction>({ step: "closed" });
+	onProgress(core, INTRODUCTION_TOPIC, async (tx, channel, progress) =>
+		tx.afterCommit(() => {
+			const current = introduction.get();
+			if (
+				current.step !== "comparing" ||
+				current.channel !== channel ||
+				current.reached
+			)
+				return;
+			if (progress === "delivered")
+				introduction.set({ ...current, reached: true });
+			if (progress === "expired")
+				introduction.set({ step: "failed", cause: "unreachable" });
+		}),
+	);
+	core.onStop(
+		core.storage.onCommit(() => {
+			const current = introduction.get();
+			if (
+				"channel" in current &&
+				core.keyring.liveKeysOf(current.channel).length === 0
+			)
+				introduction.set({ step: "failed", cause: "timedOut" });
+		}),
+	);
+	return introduction;
+}

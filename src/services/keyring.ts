@@ -1,0 +1,155 @@
+import { concatBytes } from "@noble/ciphers/utils.js";
+import type { Channel, ChannelKey } from "@/src/mesh/types";
+import {
+	type ChannelKind,
+	type ChannelRole,
+	channelOf,
+	directionKeys,
+	kindOfChannel,
+} from "@/src/protocol/channels";
+import { type Crypto, KEY_BYTES, NONCE_BYTES } from "@/src/protocol/crypto";
+import {
+	deleteKeysOf,
+	insertKey,
+	type KeyRow,
+	listKeys,
+	listKeysOf,
+} from "@/src/stores/channel-keys";
+import type { Transaction } from "@/src/stores/transaction";
+import { createWritable, type Watchable } from "@/src/watchable";
+import { openChannelsAmong, type StandingContext } from "./standing";
+
+export interface LiveKey
+	extends ChannelKey,
+		Pick<KeyRow, "rank" | "state" | "createdAt"> {}
+
+interface NewKey extends Partial<Pick<KeyRow, "rank" | "state" | "expiresAt">> {
+	kind: ChannelKind;
+	subject: string;
+	secret: Uint8Array;
+	role: ChannelRole;
+}
+
+/** The stored keys, and which of them the mesh may use now. */
+export interface Keyring {
+	live: Watchable<readonly LiveKey[]>;
+	liveKeysOf(channel: Channel): readonly LiveKey[];
+	add(tx: Transaction, key: NewKey): Promise<number>;
+	remove(tx: Transaction, channel: Channel): Promise<void>;
+	/** After a change to a channel's keys or to whether it is open. Without a channel, all of them. */
+	refresh(tx: Transaction, channel?: Channel): Promise<void>;
+	/** A secret as it may lie in the database: under a key from the secure store. */
+	wrap(secret: Uint8Array): Uint8Array;
+	unwrap(wrapped: Uint8Array): Uint8Array;
+}
+
+export function createKeyring(
+	standing: StandingContext,
+	crypto: Crypto,
+	seed: Uint8Array,
+): Keyring {
+	const wrappingKey = crypto.hash("wrapping key", KEY_BYTES, seed);
+	const byChannel = new Map<Channel, LiveKey[]>();
+	const live = createWritable<readonly LiveKey[]>([]);
+
+	function wrap(secret: Uint8Array): Uint8Array {
+		const nonce = crypto.random(NONCE_BYTES);
+		return concatBytes(
+			nonce,
+			crypto.encrypt("stored secret", secret, nonce, wrappingKey),
+		);
+	}
+
+	function unwrap(wrapped: Uint8Array): Uint8Array {
+		const secret = crypto.decrypt(
+			"stored secret",
+			wrapped.slice(NONCE_BYTES),
+			wrapped.slice(0, NONCE_BYTES),
+			wrappingKey,
+		);
+		if (!secret) throw new Error("A stored secret is damaged");
+		return secret;
+	}
+
+	function toLive({
+		id,
+		channel,
+		rank,
+		state,
+		createdAt,
+		wrapped,
+	}: KeyRow): LiveKey {
+		const secrets = unwrap(wrapped);
+		return {
+			id,
+			channel,
+			rank,
+			state,
+			createdAt,
+			outbound: secrets.slice(0, KEY_BYTES),
+			inbound: secrets.slice(-KEY_BYTES),
+			sends: false,
+			provesLinks: kindOfChannel(channel) === "contact",
+			shared: secrets.length === KEY_BYTES,
+		};
+	}
+
+	async function refresh(tx: Transaction, channel?: Channel): Promise<void> {
+		const rows = channel ? await listKeysOf(tx, channel) : await listKeys(tx);
+		const open = await openChannelsAmong(standing, tx, [
+			...new Set(rows.map((row) => row.channel)),
+		]);
+		const keys = rows.filter((row) => open.has(row.channel)).map(toLive);
+		tx.afterCommit(() => {
+			if (channel) byChannel.delete(channel);
+			else byChannel.clear();
+			for (const key of keys) {
+				const higher = byChannel.get(key.channel) ?? [];
+				const sends =
+					key.state !== "offered" && !higher.some((other) => other.sends);
+				byChannel.set(key.channel, [...higher, { ...key, sends }]);
+			}
+			live.set([...byChannel.values()].flat());
+		});
+	}
+
+	return {
+		live,
+		liveKeysOf: (channel) => byChannel.get(channel) ?? [],
+		async add(
+			tx,
+			{
+				kind,
+				subject,
+				secret,
+				role,
+				rank = 0,
+				state = "held",
+				expiresAt = null,
+			},
+		) {
+			const { outbound, inbound } = directionKeys(crypto, kind, secret, role);
+			const channel = channelOf(kind, subject);
+			const wrapped = wrap(
+				role === "shared" ? outbound : concatBytes(outbound, inbound),
+			);
+			const id = await insertKey(tx, {
+				channel,
+				wrapped,
+				rank,
+				state,
+				expiresAt,
+				createdAt: standing.lifetime.now(),
+			});
+			await refresh(tx, channel);
+			return id;
+		},
+		async remove(tx, channel) {
+			await deleteKeysOf(tx, channel);
+			await refresh(tx, channel);
+		},
+		refresh,
+		wrap,
+		unwrap,
+	};
+}

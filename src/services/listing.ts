@@ -1,0 +1,23 @@
+import type { SettingsStore } from "@/src/stores/settings";
+import {
+	createWritable,
+	type Unsubscribe,
+	type Watchable,
+} from "@/src/watchable";
+
+/** The card on the air. A protected phone has none, exactly like an unlisted one. */
+export function watchListing(
+	settings: SettingsStore,
+	publicCard: Watchable<Uint8Array>,
+	onStop: (cleanUp: Unsubscribe) => void,
+): Watchable<Uint8Array | null> {
+	function current(): Uint8Array | null {
+		const { mode, listed } = settings.get();
+		return mode === "normal" && listed ? publicCard.get() : null;
+	}
+
+	const listing = createWritable(current());
+	for (const source of [settings, publicCard])
+		onStop(source.watch(() => listing.set(current())));
+	return listing;
+}

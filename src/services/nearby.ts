@@ -1,0 +1,45 @@
+import { bytesToHex } from "@noble/ciphers/utils.js";
+import type { Neighbour } from "@/src/mesh/types";
+import { subjectOfChannel } from "@/src/protocol/channels";
+import { createWritable, type Watchable } from "@/src/watchable";
+import type { Core } from "./core";
+
+/** A phone in direct range. */
+export interface NearbyPhone extends Pick<Neighbour, "link" | "listing"> {
+	/** In hex. */
+	discoveryId: string;
+	/** Set once it has proved to be a contact who may be recognised. */
+	contactId: string | null;
+}
+
+function toNearby({
+	link,
+	listing,
+	discoveryId,
+	channels: [channel],
+}: Neighbour): NearbyPhone {
+	return {
+		link,
+		listing,
+		discoveryId: bytesToHex(discoveryId),
+		contactId: channel ? subjectOfChannel(channel) : null,
+	};
+}
+
+export function watchNearby(core: Core): Watchable<readonly NearbyPhone[]> {
+	const nearby = createWritable<readonly NearbyPhone[]>([]);
+	core.onStop(
+		core.mesh.neighbours.watch((neighbours) => {
+			const before = nearby.get();
+			nearby.set(neighbours.map(toNearby));
+			for (const { contactId } of nearby.get()) {
+				if (!contactId || before.some((phone) => phone.contactId === contactId))
+					continue;
+				core.storage.background("meeting", (tx) =>
+					core.hooks.met.run(tx, contactId),
+				);
+			}
+		}),
+	);
+	return nearby;
+}

@@ -1,0 +1,107 @@
+import { channelOf } from "@/src/protocol/channels";
+import { KEY_BYTES } from "@/src/protocol/crypto";
+import { keyInUsePayload } from "@/src/protocol/payloads/pair";
+import {
+	highestRank,
+	type KeyState,
+	listChannelsExpiring,
+	noteRank,
+	retireKeysBelow,
+	updateKey,
+} from "@/src/stores/channel-keys";
+import { deleteExpired } from "@/src/stores/rows";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Core } from "./core";
+import { keepDeadline } from "./deadlines";
+import { DIRECTLY, PATIENTLY, sendPayload, toContact } from "./sending";
+
+export interface SealedSecret {
+	rank: number;
+	sealedSecret: Uint8Array;
+}
+
+export interface PairSecret extends SealedSecret {
+	secret: Uint8Array;
+	role: "maker" | "taker";
+}
+
+/** Null for a throw-away key that nothing can be sealed to. */
+export async function makePairSecret(
+	{ crypto, me }: Core,
+	db: Reader,
+	contactId: string,
+	throwAwayKey: Uint8Array,
+): Promise<PairSecret | null> {
+	const secret = crypto.random(KEY_BYTES);
+	const sealedSecret = crypto.seal(secret, throwAwayKey);
+	// One end takes the even ranks and the other the odd, so two secrets made at once never tie.
+	const lowest = (await highestRank(db, contactId)) + 1;
+	const rank = lowest + ((lowest + Number(me.get().id < contactId)) % 2);
+	return sealedSecret && { rank, sealedSecret, secret, role: "maker" };
+}
+
+export function takePairSecret(
+	{ crypto }: Core,
+	{ rank, sealedSecret }: SealedSecret,
+	throwAwaySeed: Uint8Array,
+): PairSecret | null {
+	const secret = crypto.unseal(sealedSecret, crypto.sealingKeys(throwAwaySeed));
+	return secret && { rank, sealedSecret, secret, role: "taker" };
+}
+
+export async function addPairKey(
+	core: Core,
+	tx: Transaction,
+	contactId: string,
+	{ secret, role, rank }: PairSecret,
+	state: KeyState,
+): Promise<number> {
+	await noteRank(tx, contactId, rank);
+	return core.keyring.add(tx, {
+		kind: "contact",
+		subject: contactId,
+		secret,
+		role,
+		rank,
+		state,
+	});
+}
+
+/** Once a contact uses a key, the older ones last only as long as packets under them can. */
+export async function noteKeyHeard(
+	core: Core,
+	tx: Transaction,
+	contactId: string,
+	keyId: number,
+): Promise<void> {
+	const channel = channelOf("contact", contactId);
+	const key = core.keyring.liveKeysOf(channel).find(({ id }) => id === keyId);
+	if (!key || key.state === "heard") return;
+	await updateKey(tx, keyId, { state: "heard" });
+	const retired = await retireKeysBelow(
+		tx,
+		channel,
+		key.rank,
+		core.lifetime.now() + PATIENTLY.lifetime,
+	);
+	await core.keyring.refresh(tx, channel);
+	if (retired)
+		await sendPayload(
+			core,
+			tx,
+			toContact(contactId),
+			keyInUsePayload.make({}),
+			DIRECTLY,
+		);
+}
+
+export function eraseExpiredKeys(core: Core): void {
+	keepDeadline(core, {
+		table: "channel_keys",
+		async due(tx, now) {
+			const channels = await listChannelsExpiring(tx, now);
+			await deleteExpired(tx, "channel_keys", now);
+			for (const channel of channels) await core.keyring.refresh(tx, channel);
+		},
+	});
+}

@@ -1,0 +1,118 @@
+import type { Channel } from "@/src/mesh/types";
+import {
+	channelOf,
+	kindOfChannel,
+	subjectOfChannel,
+} from "@/src/protocol/channels";
+import {
+	isRecognised,
+	type Recognition,
+	recognitionOf,
+	WHY_UNRECOGNISED,
+} from "@/src/rules/recognition";
+import { Refusal } from "@/src/rules/refusal";
+import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
+import type { Lifetime } from "@/src/stores/lifetime";
+import type { SettingsStore } from "@/src/stores/settings";
+import type { Reader } from "@/src/stores/transaction";
+
+export interface StandingContext {
+	settings: SettingsStore;
+	lifetime: Lifetime;
+}
+
+function recognitionNow(
+	{ settings, lifetime }: StandingContext,
+	contact: Contact,
+): Recognition {
+	return recognitionOf(contact, settings.get().mode, lifetime.now());
+}
+
+export function recognises(
+	context: StandingContext,
+	contact: Contact,
+): boolean {
+	return isRecognised(recognitionNow(context, contact));
+}
+
+export async function recognisedContact(
+	context: StandingContext,
+	db: Reader,
+	id: string,
+): Promise<Contact | null> {
+	const contact = await getContact(db, id);
+	return contact && recognises(context, contact) ? contact : null;
+}
+
+export async function requireContact(db: Reader, id: string): Promise<Contact> {
+	const contact = await getContact(db, id);
+	if (!contact)
+		throw new Refusal(
+			"A private chat needs their consent. Send them a request first.",
+		);
+	return contact;
+}
+
+export async function requireRecognised(
+	context: StandingContext,
+	db: Reader,
+	id: string,
+): Promise<Contact> {
+	const contact = await requireContact(db, id);
+	const recognition = recognitionNow(context, contact);
+	if (!isRecognised(recognition))
+		throw new Refusal(WHY_UNRECOGNISED[recognition]);
+	return contact;
+}
+
+export function meetsStrangers({ settings }: StandingContext): boolean {
+	return settings.get().mode === "normal";
+}
+
+export function requireNormalMode(context: StandingContext): void {
+	if (!meetsStrangers(context)) throw new Refusal(WHY_UNRECOGNISED.paused);
+}
+
+/** Whether this phone speaks and listens on a channel that it has keys for. */
+export async function isChannelOpen(
+	context: StandingContext,
+	db: Reader,
+	channel: Channel,
+): Promise<boolean> {
+	switch (kindOfChannel(channel)) {
+		case "contact":
+			return (
+				(await recognisedContact(context, db, subjectOfChannel(channel))) !==
+				null
+			);
+		case "introduction":
+			return true;
+		default:
+			return meetsStrangers(context);
+	}
+}
+
+export async function openChannelsAmong(
+	context: StandingContext,
+	db: Reader,
+	channels: readonly Channel[],
+): Promise<Set<Channel>> {
+	// At start-up one query for all contacts spares hundreds.
+	const contacts = new Map(
+		(channels.length > 1 ? await listContacts(db) : []).map((contact) => [
+			channelOf("contact", contact.id),
+			contact,
+		]),
+	);
+	const open = new Set<Channel>();
+	for (const channel of channels) {
+		const contact = contacts.get(channel);
+		if (
+			contact
+				? recognises(context, contact)
+				: await isChannelOpen(context, db, channel)
+		)
+			open.add(channel);
+	}
+	return open;
+}

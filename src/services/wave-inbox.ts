@@ -1,0 +1,108 @@
+import { channelOf } from "@/src/protocol/channels";
+import { acceptPayload } from "@/src/protocol/payloads/consent";
+import { WAVE_LIFETIME } from "@/src/rules/waves";
+import { stopExpectingKeys } from "@/src/stores/channel-keys";
+import type { Transaction } from "@/src/stores/transaction";
+import { deleteWaveFrom, listWaves, type WaveRow } from "@/src/stores/waves";
+import { Priority } from "@/src/transport/types";
+import { completeConsent } from "./consent";
+import type { Core } from "./core";
+import { keepDeadline } from "./deadlines";
+import { withdrawNotice } from "./notices";
+import { makePairSecret } from "./pair-keys";
+import { onProgress, PATIENTLY, refOf, sendPayload } from "./sending";
+
+const TOPIC = "accept";
+
+export function waveNoticeId(authorId: string): string {
+	return `wave-${authorId}`;
+}
+
+export async function discardWaveFrom(
+	core: Core,
+	tx: Transaction,
+	authorId: string,
+): Promise<void> {
+	if (await deleteWaveFrom(tx, authorId))
+		withdrawNotice(core, tx, waveNoticeId(authorId));
+}
+
+/** Accepts it. False for a wave that cannot be answered. */
+export async function answerWave(
+	core: Core,
+	tx: Transaction,
+	wave: WaveRow,
+): Promise<boolean> {
+	const { id, authorId, nickname } = wave;
+	const expiresAt = core.lifetime.now() + WAVE_LIFETIME;
+	const secret = await makePairSecret(core, tx, authorId, wave.throwAwayKey);
+	if (!secret) return false;
+	await core.keyring.add(tx, {
+		kind: "reply",
+		subject: id,
+		secret: core.keyring.unwrap(wave.wrappedReplySecret),
+		role: "taker",
+		expiresAt,
+	});
+	await sendPayload(
+		core,
+		tx,
+		{ kind: "channel", channel: channelOf("reply", id), via: wave.link },
+		acceptPayload.make({ ...secret, nickname: core.me.get().nickname }),
+		{
+			...PATIENTLY,
+			priority: Priority.control,
+			lifetime: WAVE_LIFETIME,
+			ref: refOf(TOPIC, authorId),
+		},
+	);
+	await completeConsent(core, tx, {
+		id: authorId,
+		nickname,
+		secret,
+		keyState: "expected",
+		inPerson: false,
+		age: 0,
+	});
+	return true;
+}
+
+export function tendWaveInbox(core: Core): void {
+	/** The pair goes back to the keys it had, unless the new one turns out to have arrived. */
+	async function abandonAccept(
+		tx: Transaction,
+		contactId: string,
+	): Promise<void> {
+		const channel = channelOf("contact", contactId);
+		await stopExpectingKeys(tx, channel);
+		await core.keyring.refresh(tx, channel);
+	}
+
+	keepDeadline(core, {
+		table: "waves",
+		async due(tx, now) {
+			for (const wave of await listWaves(tx))
+				if (wave.expiresAt <= now)
+					await discardWaveFrom(core, tx, wave.authorId);
+		},
+	});
+	keepDeadline(core, { table: "ignored_wavers" });
+	onProgress(
+		core,
+		TOPIC,
+		async (tx, contactId, progress) =>
+			progress === "expired" && abandonAccept(tx, contactId),
+	);
+	core.hooks.recognitionEnded.add(async (tx, contactId) => {
+		const withdrawn = await core.mesh.cancel(tx, {
+			ref: refOf(TOPIC, contactId),
+		});
+		if (withdrawn.length > 0) await abandonAccept(tx, contactId);
+	});
+	for (const hook of [core.hooks.recognitionBegan, core.hooks.blocked])
+		hook.add((tx, id) => discardWaveFrom(core, tx, id));
+	core.hooks.modeChanged.add(async (tx) => {
+		for (const wave of await listWaves(tx))
+			await discardWaveFrom(core, tx, wave.authorId);
+	});
+}

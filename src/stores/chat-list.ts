@@ -1,0 +1,99 @@
+import { foldForSearch } from "@/src/rules/search";
+import type { Conversation } from "./conversations";
+import type { Message } from "./messages";
+import type { Stored } from "./rows";
+import type { Reader } from "./transaction";
+
+export interface ChatSummary
+	extends Pick<Conversation, "id" | "kind" | "muted"> {
+	name: string;
+	/** Null for a group. */
+	avatar: number | null;
+	verified: boolean;
+	unread: number;
+	draft: string | null;
+	/** The last message; all null in an empty chat. */
+	lastType: Message["type"] | null;
+	lastBody: string | null;
+	lastSentOn: number | null;
+	/** Only when the last message is the user's own. */
+	lastState: Message["state"] | null;
+}
+
+export interface FoundMessage
+	extends Pick<Message, "id" | "type" | "body" | "sentOn" | "position">,
+		Pick<ChatSummary, "name" | "avatar"> {
+	conversationId: string;
+}
+
+const NAME = "coalesce(c.title, p.label, p.nickname)";
+
+const SUMMARIES = `
+	SELECT c.id, c.kind, c.muted, ${NAME} AS name, p.avatar, p.verifiedOn IS NOT NULL AS verified,
+		(SELECT count(*) FROM messages WHERE conversationId = c.id AND unread = 1) AS unread,
+		d.text AS draft, m.type AS lastType, m.body AS lastBody, m.sentOn AS lastSentOn,
+		CASE WHEN m.mine THEN m.state END AS lastState
+	FROM conversations c
+	LEFT JOIN contacts p ON p.id = c.id
+	LEFT JOIN drafts d ON d.conversationId = c.id
+	LEFT JOIN messages m ON m.rowid =
+		(SELECT rowid FROM messages WHERE conversationId = c.id ORDER BY position DESC, senderId DESC LIMIT 1)`;
+
+function toSummary(row: Stored<ChatSummary>): ChatSummary {
+	return { ...row, muted: row.muted === 1, verified: row.verified === 1 };
+}
+
+export async function listChats(
+	db: Reader,
+	limit: number,
+): Promise<ChatSummary[]> {
+	const rows = await db.all<Stored<ChatSummary>>(
+		`${SUMMARIES} WHERE c.activity IS NOT NULL ORDER BY c.activity DESC LIMIT ?`,
+		limit,
+	);
+	return rows.map(toSummary);
+}
+
+export async function searchChats(
+	db: Reader,
+	typed: string,
+	limit: number,
+): Promise<ChatSummary[]> {
+	const wanted = foldForSearch(typed);
+	const named = await db.all<{ id: string; names: string }>(
+		`SELECT c.id, concat_ws(' ', c.title, p.label, p.nickname) AS names
+		FROM conversations c LEFT JOIN contacts p ON p.id = c.id WHERE c.activity IS NOT NULL`,
+	);
+	const ids = named
+		.filter(({ names }) => foldForSearch(names).includes(wanted))
+		.map(({ id }) => id);
+	const rows = await db.all<Stored<ChatSummary>>(
+		`${SUMMARIES} WHERE c.id IN (SELECT value FROM json_each(?)) ORDER BY c.activity DESC LIMIT ?`,
+		JSON.stringify(ids),
+		limit,
+	);
+	return rows.map(toSummary);
+}
+
+/** Latest first. */
+export function searchMessages(
+	db: Reader,
+	typed: string,
+	limit: number,
+): Promise<FoundMessage[]> {
+	return db.all(
+		`SELECT m.id, m.conversationId, m.type, m.body, m.sentOn, m.position, ${NAME} AS name, p.avatar
+		FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId LEFT JOIN contacts p ON p.id = c.id
+		WHERE instr(m.folded, nullif(?, '')) > 0 ORDER BY m.rowid DESC LIMIT ?`,
+		foldForSearch(typed),
+		limit,
+	);
+}
+
+/** For the tab's badge, so muted chats are left out. */
+export async function countUnread(db: Reader): Promise<number> {
+	const row = await db.get<{ unread: number }>(
+		"SELECT count(*) AS unread FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId WHERE m.unread = 1 AND c.muted = 0",
+	);
+	return row?.unread ?? 0;
+}

@@ -1,0 +1,89 @@
+import type { RecognitionFacts } from "@/src/rules/recognition";
+import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+/** Anyone known by their key: a contact, a waver, a group member or a post's author. */
+export interface Person {
+	id: string;
+	name: string;
+	avatar: number;
+}
+
+export interface Contact extends Person, RecognitionFacts {
+	/** Their own choice. `name` is the user's label for them, or else this. */
+	nickname: string;
+	label: string | null;
+	verifiedOn: number | null;
+	findAllowed: boolean;
+	verifiedByThem: boolean;
+	findAllowedByThem: boolean;
+	/** When their own window last began, as far as this phone has heard. */
+	lastIncomingAt: number;
+}
+
+type ContactChange = Partial<
+	Omit<Contact, "id" | "name" | "verified" | "blocked">
+>;
+
+const CONTACTS = `SELECT *, coalesce(label, nickname) AS name, verifiedOn IS NOT NULL AS verified,
+	EXISTS (SELECT 1 FROM blocks WHERE blocks.id = contacts.id) AS blocked FROM contacts`;
+const WINDOW_OPEN = "verifiedOn IS NULL AND lapsed = 0";
+
+function toContact(row: Stored<Contact>): Contact {
+	return {
+		...row,
+		verified: row.verified === 1,
+		blocked: row.blocked === 1,
+		revoked: row.revoked === 1,
+		lapsed: row.lapsed === 1,
+		findAllowed: row.findAllowed === 1,
+		verifiedByThem: row.verifiedByThem === 1,
+		findAllowedByThem: row.findAllowedByThem === 1,
+	};
+}
+
+export async function getContact(
+	db: Reader,
+	id: string,
+): Promise<Contact | null> {
+	const row = await db.get<Stored<Contact>>(`${CONTACTS} WHERE id = ?`, id);
+	return row ? toContact(row) : null;
+}
+
+export async function listContacts(db: Reader): Promise<Contact[]> {
+	return (
+		await db.all<Stored<Contact>>(
+			`${CONTACTS} ORDER BY name COLLATE NOCASE, id`,
+		)
+	).map(toContact);
+}
+
+export async function insertContact(
+	tx: Transaction,
+	contact: Pick<
+		Contact,
+		"id" | "nickname" | "avatar" | "lastOutgoingAt" | "lastIncomingAt"
+	>,
+): Promise<void> {
+	await insertRow(tx, "contacts", contact);
+}
+
+export function updateContact(
+	tx: Transaction,
+	id: string,
+	change: ContactChange,
+): Promise<void> {
+	return updateRow(tx, "contacts", id, change);
+}
+
+export function deleteContact(tx: Transaction, id: string): Promise<void> {
+	return deleteRow(tx, "contacts", id);
+}
+
+export async function oldestOpenWindow(
+	db: Reader,
+): Promise<Pick<Contact, "id" | "lastOutgoingAt"> | undefined> {
+	return db.get(
+		`SELECT id, lastOutgoingAt FROM contacts WHERE ${WINDOW_OPEN} ORDER BY lastOutgoingAt LIMIT 1`,
+	);
+}

@@ -1,0 +1,79 @@
+import type { ConversationClock } from "@/src/rules/conversation-clock";
+import { insertRow, type Stored, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+/**
+ * A direct conversation has its contact's id. The row outlives deleting the chat
+ * and removing the contact, as the other phone still knows its numbers.
+ */
+export interface Conversation extends ConversationClock {
+	id: string;
+	kind: "direct" | "group";
+	title: string | null;
+	muted: boolean;
+	/** Of the last message that this user wrote in it. */
+	sequence: number;
+}
+
+export async function getConversation(
+	db: Reader,
+	id: string,
+): Promise<Conversation | null> {
+	const row = await db.get<Stored<Conversation>>(
+		"SELECT id, kind, title, muted, sequence, position, clockOffset FROM conversations WHERE id = ?",
+		id,
+	);
+	return row ? { ...row, muted: row.muted === 1 } : null;
+}
+
+/** Creates it unless it exists, and puts it at the top of Chats. */
+export async function openConversation(
+	tx: Transaction,
+	conversation: Omit<Conversation, "muted" | "sequence">,
+): Promise<void> {
+	await insertRow(tx, "conversations", conversation, "IGNORE");
+	await raiseConversation(tx, conversation.id);
+}
+
+export function updateConversation(
+	tx: Transaction,
+	id: string,
+	change: Partial<Conversation>,
+): Promise<void> {
+	return updateRow(tx, "conversations", id, change);
+}
+
+export async function raiseConversation(
+	tx: Transaction,
+	id: string,
+): Promise<void> {
+	await tx.run(
+		"UPDATE conversations SET activity = 1 + coalesce((SELECT max(activity) FROM conversations), 0) WHERE id = ?",
+		id,
+	);
+}
+
+export function unlistConversation(tx: Transaction, id: string): Promise<void> {
+	return updateRow(tx, "conversations", id, { activity: null });
+}
+
+export async function getDraft(
+	db: Reader,
+	conversationId: string,
+): Promise<string> {
+	const row = await db.get<{ text: string }>(
+		"SELECT text FROM drafts WHERE conversationId = ?",
+		conversationId,
+	);
+	return row?.text ?? "";
+}
+
+export async function setDraft(
+	tx: Transaction,
+	conversationId: string,
+	text: string,
+): Promise<void> {
+	if (text === "")
+		await tx.run("DELETE FROM drafts WHERE conversationId = ?", conversationId);
+	else await insertRow(tx, "drafts", { conversationId, text }, "REPLACE");
+}

@@ -1,0 +1,158 @@
+import type { MessageType } from "@/src/protocol/payloads/messages";
+import { foldForSearch } from "@/src/rules/search";
+import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+export type MessageState =
+	"queued" | "relayed" | "delivered" | "read" | "failed";
+
+/** Bluetooth was not allowed, or no receipt came within its 72 hours, or before recognition ended. */
+export type MessageFailure = "permission" | "expired" | "recognition";
+
+export interface Message {
+	id: string;
+	conversationId: string;
+	senderId: string;
+	mine: boolean;
+	position: number;
+	/** An event is a line that this phone writes for itself, and is never sent. */
+	type: MessageType | "event";
+	body: string;
+	state: MessageState;
+	failure: MessageFailure | null;
+	unread: boolean;
+	/** When it was written, by this phone's clock. */
+	sentOn: number;
+}
+
+export interface MessageRow extends Message {
+	sequence: number;
+	writtenAt: number;
+	detail: Uint8Array | null;
+	signature: Uint8Array | null;
+}
+
+const SHOWN =
+	"id, conversationId, senderId, mine, position, type, body, state, failure, unread, sentOn";
+
+function withFlags<Row extends Stored<Message>>(
+	row: Row,
+): Omit<Row, "mine" | "unread"> & Pick<Message, "mine" | "unread"> {
+	return { ...row, mine: row.mine === 1, unread: row.unread === 1 };
+}
+
+/** Newest first. */
+export async function listMessages(
+	db: Reader,
+	conversationId: string,
+	limit: number,
+): Promise<Message[]> {
+	const rows = await db.all<Stored<Message>>(
+		`SELECT ${SHOWN} FROM messages WHERE conversationId = ? ORDER BY position DESC, senderId DESC LIMIT ?`,
+		conversationId,
+		limit,
+	);
+	return rows.map(withFlags);
+}
+
+export async function getMessage(
+	db: Reader,
+	id: string,
+): Promise<MessageRow | null> {
+	const row = await db.get<Stored<MessageRow>>(
+		"SELECT * FROM messages WHERE id = ?",
+		id,
+	);
+	return row ? withFlags(row) : null;
+}
+
+export async function insertMessage(
+	tx: Transaction,
+	message: MessageRow,
+): Promise<void> {
+	await insertRow(tx, "messages", {
+		...message,
+		folded: message.type === "event" ? "" : foldForSearch(message.body),
+	});
+}
+
+/** The states that each one may replace: a late receipt upgrades, and nothing downgrades. */
+const REPLACES = {
+	relayed: "'queued'",
+	failed: "'queued', 'relayed'",
+	delivered: "'queued', 'relayed', 'failed'",
+};
+
+export async function advanceMessage(
+	tx: Transaction,
+	id: string,
+	state: keyof typeof REPLACES,
+	failure: MessageFailure | null = null,
+): Promise<void> {
+	await tx.run(
+		`UPDATE messages SET state = ?, failure = ? WHERE id = ? AND state IN (${REPLACES[state]})`,
+		state,
+		failure,
+		id,
+	);
+}
+
+export function requeueMessage(tx: Transaction, id: string): Promise<void> {
+	return updateRow(tx, "messages", id, { state: "queued", failure: null });
+}
+
+export async function markReadByThem(
+	tx: Transaction,
+	conversationId: string,
+	first: number,
+	last: number,
+): Promise<void> {
+	await tx.run(
+		"UPDATE messages SET state = 'read', failure = NULL WHERE conversationId = ? AND sequence BETWEEN ? AND ? AND mine = 1 AND state <> 'read'",
+		conversationId,
+		first,
+		last,
+	);
+}
+
+/** Returns the sequence numbers that were unread, in order. */
+export async function clearUnread(
+	tx: Transaction,
+	conversationId: string,
+): Promise<number[]> {
+	const rows = await tx.all<{ sequence: number }>(
+		"SELECT sequence FROM messages WHERE conversationId = ? AND unread = 1 ORDER BY sequence",
+		conversationId,
+	);
+	if (rows.length > 0)
+		await tx.run(
+			"UPDATE messages SET unread = 0 WHERE conversationId = ? AND unread = 1",
+			conversationId,
+		);
+	return rows.map((row) => row.sequence);
+}
+
+export function listQueued(db: Reader): Promise<Pick<Message, "id">[]> {
+	return db.all("SELECT id FROM messages WHERE state = 'queued'");
+}
+
+export function listUnconfirmed(
+	db: Reader,
+	conversationId: string,
+): Promise<Pick<Message, "id">[]> {
+	return db.all(
+		"SELECT id FROM messages WHERE conversationId = ? AND mine = 1 AND state <> 'read' AND state <> 'delivered'",
+		conversationId,
+	);
+}
+
+export function deleteMessageRow(tx: Transaction, id: string): Promise<void> {
+	return deleteRow(tx, "messages", id);
+}
+
+export async function deleteMessagesOf(
+	tx: Transaction,
+	conversationId: string,
+): Promise<void> {
+	await tx.run("DELETE FROM messages WHERE conversationId = ?", conversationId);
+}

@@ -1,0 +1,52 @@
+import type { Person } from "./contacts";
+import { deleteRow, insertRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+/** A copy of a message or post, so that it outlives the original. */
+export interface Evidence {
+	id: string;
+	type: string;
+	body: string;
+	sentOn: number;
+}
+
+export interface Report extends Omit<Person, "id"> {
+	id: number;
+	targetId: string;
+	reason: string;
+	createdOn: number;
+}
+
+export async function insertReport(
+	tx: Transaction,
+	report: Omit<Report, "id">,
+	evidence: readonly Evidence[],
+): Promise<number> {
+	const reportId = await insertRow(tx, "reports", report);
+	for (const { id, type, body, sentOn } of evidence)
+		await insertRow(
+			tx,
+			"evidence",
+			{ reportId, id, type, body, sentOn },
+			"IGNORE",
+		);
+	return reportId;
+}
+
+export function listReports(db: Reader): Promise<Report[]> {
+	return db.all("SELECT * FROM reports ORDER BY id DESC");
+}
+
+export function listEvidence(
+	db: Reader,
+	reportId: number,
+): Promise<Evidence[]> {
+	return db.all(
+		"SELECT id, type, body, sentOn FROM evidence WHERE reportId = ? ORDER BY sentOn",
+		reportId,
+	);
+}
+
+export function deleteReport(tx: Transaction, id: number): Promise<void> {
+	return deleteRow(tx, "reports", id);
+}

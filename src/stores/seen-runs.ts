@@ -1,0 +1,59 @@
+import { insertRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+interface Run {
+	first: number;
+	last: number;
+}
+
+function runReaching(
+	db: Reader,
+	conversationId: string,
+	senderId: string,
+	sequence: number,
+): Promise<Run | undefined> {
+	return db.get(
+		"SELECT first, last FROM seen_runs WHERE conversationId = ? AND senderId = ? AND first <= ? ORDER BY first DESC LIMIT 1",
+		conversationId,
+		senderId,
+		sequence,
+	);
+}
+
+export async function wasSeen(
+	db: Reader,
+	conversationId: string,
+	senderId: string,
+	sequence: number,
+): Promise<boolean> {
+	const run = await runReaching(db, conversationId, senderId, sequence);
+	return run !== undefined && run.last >= sequence;
+}
+
+/** Numbers are kept as runs, apart from their messages: one row knows a whole history, deleted or not. */
+export async function markSeen(
+	tx: Transaction,
+	conversationId: string,
+	senderId: string,
+	sequence: number,
+): Promise<void> {
+	const nearest = await runReaching(tx, conversationId, senderId, sequence + 1);
+	const after = nearest?.first === sequence + 1 ? nearest : undefined;
+	const before = after
+		? await runReaching(tx, conversationId, senderId, sequence)
+		: nearest;
+	if (after)
+		await tx.run(
+			"DELETE FROM seen_runs WHERE conversationId = ? AND senderId = ? AND first = ?",
+			conversationId,
+			senderId,
+			after.first,
+		);
+	const first = before?.last === sequence - 1 ? before.first : sequence;
+	await insertRow(
+		tx,
+		"seen_runs",
+		{ conversationId, senderId, first, last: after?.last ?? sequence },
+		"REPLACE",
+	);
+}

@@ -1,0 +1,157 @@
+import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+export interface WaveRow {
+	id: string;
+	authorId: string;
+	nickname: string;
+	/** Null for a request that was sent to this user's key, not to their card in Nearby. */
+	discoveryId: string | null;
+	link: string;
+	throwAwayKey: Uint8Array;
+	wrappedReplySecret: Uint8Array;
+	receivedOn: number;
+	expiresAt: number;
+}
+
+export type Wave = Omit<WaveRow, "throwAwayKey" | "wrappedReplySecret">;
+
+export interface SentWaveRow {
+	id: string;
+	/** Whom it was for: a card in Nearby, or a known key. */
+	discoveryId: string | null;
+	personId: string | null;
+	sealingKey: Uint8Array;
+	wrappedSeed: Uint8Array;
+	/** Their own wave was accepted in its name, which can happen only once. */
+	crossed: number;
+	sentAt: number;
+	expiresAt: number;
+}
+
+export interface SentWave
+	extends Pick<SentWaveRow, "id" | "discoveryId" | "personId" | "sentAt"> {
+	/** Another phone has taken it. Nothing more is ever known, unless it is accepted. */
+	handedOver: boolean;
+	/** Their own wave has answered it, so it no longer waits. */
+	crossed: boolean;
+}
+
+/** The waves that wait for an answer, newest first. */
+export function listWaves(db: Reader): Promise<Wave[]> {
+	return db.all(
+		"SELECT id, authorId, nickname, discoveryId, link, receivedOn, expiresAt FROM waves ORDER BY rowid DESC",
+	);
+}
+
+export function getWave(db: Reader, id: string): Promise<WaveRow | undefined> {
+	return db.get("SELECT * FROM waves WHERE id = ?", id);
+}
+
+/** Replaces any earlier wave of the same author. */
+export async function saveWave(tx: Transaction, wave: WaveRow): Promise<void> {
+	await insertRow(tx, "waves", wave, "REPLACE");
+}
+
+export async function deleteWaveFrom(
+	tx: Transaction,
+	authorId: string,
+): Promise<boolean> {
+	return (
+		(await tx.run("DELETE FROM waves WHERE authorId = ?", authorId)).changes > 0
+	);
+}
+
+export async function wasWaveSeen(db: Reader, id: string): Promise<boolean> {
+	return (
+		(await db.get("SELECT 1 FROM seen_waves WHERE id = ?", id)) !== undefined
+	);
+}
+
+export async function rememberWave(
+	tx: Transaction,
+	id: string,
+	most: number,
+): Promise<void> {
+	await insertRow(tx, "seen_waves", { id }, "IGNORE");
+	await tx.run(
+		"DELETE FROM seen_waves WHERE rowid <= (SELECT max(rowid) FROM seen_waves) - ?",
+		most,
+	);
+}
+
+export async function ignoreWaver(
+	tx: Transaction,
+	id: string,
+	expiresAt: number,
+): Promise<void> {
+	await insertRow(tx, "ignored_wavers", { id, expiresAt }, "REPLACE");
+}
+
+export async function isWaverIgnored(
+	db: Reader,
+	id: string,
+	now: number,
+): Promise<boolean> {
+	return (
+		(await db.get(
+			"SELECT 1 FROM ignored_wavers WHERE id = ? AND expiresAt > ?",
+			id,
+			now,
+		)) !== undefined
+	);
+}
+
+/** Newest first. */
+export async function listSentWaves(db: Reader): Promise<SentWave[]> {
+	const rows = await db.all<Stored<SentWave>>(
+		"SELECT id, discoveryId, personId, sentAt, handedOver, crossed FROM sent_waves ORDER BY rowid DESC",
+	);
+	return rows.map((row) => ({
+		...row,
+		handedOver: row.handedOver === 1,
+		crossed: row.crossed === 1,
+	}));
+}
+
+export function getSentWave(
+	db: Reader,
+	id: string,
+): Promise<SentWaveRow | undefined> {
+	return db.get("SELECT * FROM sent_waves WHERE id = ?", id);
+}
+
+/** `target` is a discovery ID or a person's id. */
+export function latestWaveSentTo(
+	db: Reader,
+	target: string,
+): Promise<SentWaveRow | undefined> {
+	return db.get(
+		"SELECT * FROM sent_waves WHERE ? IN (discoveryId, personId) AND crossed = 0 ORDER BY rowid DESC LIMIT 1",
+		target,
+	);
+}
+
+export async function insertSentWave(
+	tx: Transaction,
+	wave: SentWaveRow,
+): Promise<void> {
+	await insertRow(tx, "sent_waves", wave);
+}
+
+export function markWaveHandedOver(tx: Transaction, id: string): Promise<void> {
+	return updateRow(tx, "sent_waves", id, { handedOver: true });
+}
+
+/** It stays, as they may have accepted it in the same moment. */
+export function markWaveCrossed(
+	tx: Transaction,
+	id: string,
+	personId: string,
+): Promise<void> {
+	return updateRow(tx, "sent_waves", id, { crossed: true, personId });
+}
+
+export function deleteSentWave(tx: Transaction, id: string): Promise<void> {
+	return deleteRow(tx, "sent_waves", id);
+}
