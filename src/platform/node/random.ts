@@ -10,6 +10,7 @@ export interface Random {
 	/** A whole number; both ends included. */
 	between(least: number, most: number): number;
 	bytes(length: number): Uint8Array;
+	pick<Item>(items: readonly Item[]): Item;
 	shuffled<Item>(items: Iterable<Item>): Item[];
 }
 
@@ -25,6 +26,11 @@ export function createRandom(seed: number, purpose: string): Random {
 		between: (least, most) => uniformInt(generator, least, most),
 		bytes: (length) =>
 			new Uint8Array(length).map(() => generator.next() >>> 24),
+		pick(items) {
+			const item = items[Math.floor(fraction() * items.length)];
+			if (item === undefined) throw new Error("Nothing to pick from");
+			return item;
+		},
 		shuffled: (items) =>
 			[...items]
 				.map((item) => ({ item, rank: fraction() }))

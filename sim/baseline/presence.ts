@@ -1,0 +1,103 @@
+import type { LinkGraph } from "@/sim/networks/link-graph";
+import { shortestPaths } from "@/sim/paths";
+import type { Random } from "@/src/platform/node/random";
+import { MINUTE } from "@/src/rules/durations";
+import { createEmitter, type Unsubscribe } from "@/src/watchable";
+import type { Relay } from "./relay";
+import {
+	announceBytes,
+	announceWait,
+	BYTES,
+	REACHABLE_FOR,
+	ROUTE,
+	SYNC_EVERY,
+} from "./rules";
+
+interface Announce {
+	at: number;
+	neighbours: number[];
+}
+
+/** The baseline's steady traffic, and what each phone learns from it. */
+export interface Presence {
+	reachable(phone: number, other: number): boolean;
+	/** The relays of a source route; empty when none is known. */
+	route(phone: number, other: number): number[];
+	onAnnounce(listener: (phone: number, author: number) => void): Unsubscribe;
+}
+
+export function createPresence(
+	{ timeline, neighbours, onMeeting }: LinkGraph,
+	relay: Relay,
+	random: Random,
+): Presence {
+	const announces = createEmitter<[number, number]>();
+	/** By author, then by the phone that heard it. */
+	const latest = new Map<number, Map<number, Announce>>();
+	const nextAnnounce = new Map<number, Unsubscribe>();
+	const syncing = new Set<number>();
+
+	function heard(phone: number, author: number): Announce | undefined {
+		const last = latest.get(author)?.get(phone);
+		const oldest = timeline.monotonic() - REACHABLE_FOR;
+		return last && last.at > oldest ? last : undefined;
+	}
+
+	// A phone alone announces too, but to no link, so that costs nothing here.
+	function announce(author: number): void {
+		const said = {
+			at: timeline.monotonic(),
+			neighbours: [...neighbours(author)],
+		};
+		const count = said.neighbours.length;
+		if (count === 0) return;
+		const hearers = latest.get(author) ?? new Map<number, Announce>();
+		latest.set(author, hearers);
+		relay.send(author, {
+			kind: "announce",
+			bytes: announceBytes(count),
+			onArrival(phone) {
+				hearers.set(phone, said);
+				announces.emit(phone, author);
+			},
+		});
+		announceAfter(random.between(...announceWait(count)), author);
+	}
+
+	function announceAfter(ms: number, author: number): void {
+		nextAnnounce.get(author)?.();
+		nextAnnounce.set(
+			author,
+			timeline.after(ms, () => announce(author)),
+		);
+	}
+
+	function keepSyncing(phone: number): void {
+		syncing.add(phone);
+		timeline.after(SYNC_EVERY, () => {
+			const { size } = neighbours(phone);
+			const each = (BYTES.syncPerMinute * SYNC_EVERY) / MINUTE;
+			relay.spend(phone, Math.floor(size * each));
+			if (size > 0) keepSyncing(phone);
+			else syncing.delete(phone);
+		});
+	}
+
+	onMeeting((phone) => {
+		relay.spend(phone, BYTES.handshake / 2);
+		announceAfter(0, phone);
+		if (!syncing.has(phone)) keepSyncing(phone);
+	});
+
+	return {
+		reachable: (phone, other) =>
+			neighbours(phone).has(other) || heard(phone, other) !== undefined,
+		route(phone, other) {
+			const known = (at: number): Iterable<number> =>
+				at === phone ? neighbours(at) : (heard(phone, at)?.neighbours ?? []);
+			const path = shortestPaths(phone, ROUTE.relays + 1, known).get(other);
+			return path?.slice(0, -1) ?? [];
+		},
+		onAnnounce: announces.on,
+	};
+}

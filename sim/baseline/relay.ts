@@ -1,0 +1,113 @@
+import type { LinkGraph } from "@/sim/networks/link-graph";
+import type { Random } from "@/src/platform/node/random";
+import { SECOND } from "@/src/rules/durations";
+import { STANDARD_RADIO } from "@/src/transport/memory/types";
+import type { Unsubscribe } from "@/src/watchable";
+import {
+	BYTES,
+	broadcastTtl,
+	broadcastWait,
+	DIRECTED_WAIT,
+	postFanOut,
+	TTL,
+} from "./rules";
+
+export type Packet = { bytes: number; onArrival(at: number): void } & (
+	| { kind: "announce" | "post" }
+	/** `relays` is the author's source route, if it has one. */
+	| { kind: "directed"; to: number; relays: readonly number[] }
+);
+
+/** A packet on its way. A phone that has seen it maps to its waiting relay, or to null. */
+interface Journey {
+	packet: Packet;
+	bytes: number;
+	seen: Map<number, Unsubscribe | null>;
+}
+
+/** The baseline's live mesh. Packets are only sizes, timed as the app's air times frames. */
+export interface Relay {
+	send(author: number, packet: Packet): void;
+	/** Takes a phone's airtime, and gives the time until those bytes have arrived. */
+	spend(phone: number, bytes: number): number;
+	bytes(): number;
+}
+
+export function createRelay(
+	{ timeline, neighbours }: LinkGraph,
+	random: Random,
+): Relay {
+	const freeAt: number[] = [];
+	let total = 0;
+
+	function spend(phone: number, bytes: number): number {
+		const now = timeline.monotonic();
+		const airtime = (bytes / STANDARD_RADIO.bytesPerSecond) * SECOND;
+		const sentAt = Math.max(now, freeAt[phone] ?? 0) + airtime;
+		freeAt[phone] = sentAt;
+		total += bytes;
+		return sentAt - now + STANDARD_RADIO.hopMs;
+	}
+
+	function nextHops(packet: Packet, at: number, cameFrom: number): number[] {
+		const links = neighbours(at);
+		if (packet.kind === "directed") {
+			const routed = packet.relays[packet.relays.indexOf(at) + 1];
+			if (links.has(packet.to)) return [packet.to];
+			if (routed !== undefined && links.has(routed)) return [routed];
+		}
+		const others = [...links].filter((phone) => phone !== cameFrom);
+		return packet.kind === "post"
+			? random.shuffled(others).slice(0, postFanOut(others.length))
+			: others;
+	}
+
+	function forward(
+		journey: Journey,
+		at: number,
+		cameFrom: number,
+		ttl: number,
+	): void {
+		journey.seen.set(at, null);
+		for (const next of nextHops(journey.packet, at, cameFrom)) {
+			const delay = spend(at, journey.bytes);
+			if (journey.seen.get(next) === null) continue;
+			timeline.after(delay, () => {
+				if (neighbours(at).has(next)) receive(journey, next, at, ttl);
+			});
+		}
+	}
+
+	function receive(
+		journey: Journey,
+		at: number,
+		from: number,
+		ttl: number,
+	): void {
+		const { packet, seen } = journey;
+		const waiting = seen.get(at);
+		seen.set(at, null);
+		// A duplicate cancels a waiting relay.
+		if (waiting !== undefined) return void waiting?.();
+
+		const directed = packet.kind === "directed";
+		if (directed && packet.to === at) return void packet.onArrival(at);
+		if (!directed) packet.onArrival(at);
+		const degree = neighbours(at).size;
+		const left = (directed ? ttl : Math.min(ttl, broadcastTtl(degree))) - 1;
+		if (left < 1) return;
+		const wait = directed ? DIRECTED_WAIT : broadcastWait(degree);
+		const relay = (): void => forward(journey, at, from, left);
+		seen.set(at, timeline.after(random.between(...wait), relay));
+	}
+
+	return {
+		send(author, packet) {
+			const hops = packet.kind === "directed" ? packet.relays.length : 0;
+			const bytes = packet.bytes + hops * BYTES.routeHop;
+			forward({ packet, bytes, seen: new Map() }, author, author, TTL);
+		},
+		spend,
+		bytes: () => total,
+	};
+}

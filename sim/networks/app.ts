@@ -1,0 +1,124 @@
+import { utf8ToBytes } from "@noble/ciphers/utils.js";
+import type { FieldOptions } from "@/sim/field";
+import { addInPerson, chatOf, idOf } from "@/sim/people";
+import { showProgress } from "@/sim/progress";
+import { sum } from "@/sim/statistics";
+import { createWorld, type Handset, type World } from "@/sim/world";
+import { markRead, sendText } from "@/src/actions/messages";
+import { createRandom } from "@/src/platform/node/random";
+import { MINUTE } from "@/src/rules/durations";
+import { PATIENTLY } from "@/src/services/sending";
+import { decodeFrame } from "@/src/transport/framing/frames";
+import type { Pair, PostingNetwork } from "./types";
+
+const TEXT_LENGTH = 40;
+const POST_LENGTH = 100;
+const ROTATION = 15 * MINUTE;
+
+interface Population extends FieldOptions {
+	seed: number;
+	phones: number;
+	/** Verified contacts before anything is counted. */
+	friends: readonly Pair[];
+}
+
+export interface AppNetwork extends PostingNetwork {
+	world: World;
+	handset(phone: number): Handset;
+	/** `bytes` without the link layer's acks and keep-alives. */
+	packetBytes(): number;
+}
+
+async function switchOn(
+	world: World,
+	{ phones, seed }: Population,
+): Promise<Handset[]> {
+	const handsets: Handset[] = [];
+	// At different times, as real phones are, so that they do not all rotate at once.
+	for (const phone of createRandom(seed, "order").shuffled(
+		Array(phones).keys(),
+	)) {
+		handsets[phone] = await world.addPhone(`Phone ${phone}`);
+		await world.run(Math.floor(ROTATION / (phones + 1)));
+	}
+	return handsets;
+}
+
+function readOnArrival(
+	reader: Handset,
+	author: Handset,
+	body: string,
+	onShown: () => void,
+): void {
+	let shown = false;
+	const stop = reader.phone.storage.onCommit(async (tables) => {
+		if (!tables.has("messages")) return;
+		const chat = await chatOf(reader, author);
+		if (shown || !chat.some((message) => message.body === body)) return;
+		shown = true;
+		stop();
+		onShown();
+		await markRead(reader.phone, idOf(author));
+	});
+}
+
+async function carriedBy({ phone }: Handset): Promise<number> {
+	const held = await phone.storage.transact((tx) =>
+		tx.get<{ count: number }>("SELECT sum(count) AS count FROM carried_totals"),
+	);
+	return held?.count ?? 0;
+}
+
+/** The shipped engine on every phone, driven through its actions. All start out of range. */
+export async function createApp(population: Population): Promise<AppNetwork> {
+	const world = createWorld(population);
+	const handsets = await switchOn(world, population);
+	const totals = { bytes: 0, packetBytes: 0, texts: 0 };
+
+	function handset(phone: number): Handset {
+		const found = handsets[phone];
+		if (!found) throw new Error(`There is no phone ${phone}`);
+		return found;
+	}
+
+	for (const [done, [a, b]] of population.friends.entries()) {
+		await addInPerson(world, handset(a), handset(b));
+		world.part(handset(a), handset(b));
+		showProgress("adding contacts", done / population.friends.length);
+	}
+
+	world.air.tap((event) => {
+		if (event.kind !== "frame") return;
+		totals.bytes += event.frame.length;
+		if (decodeFrame(event.frame)?.kind === "data")
+			totals.packetBytes += event.frame.length;
+	});
+
+	return {
+		world,
+		handset,
+		timeline: world.timeline,
+		setInRange: ([a, b], inRange) =>
+			world.air.setInRange(handset(a).name, handset(b).name, inRange),
+		async text(from, to, onShown) {
+			const body = `Text ${++totals.texts}`.padEnd(TEXT_LENGTH, ".");
+			readOnArrival(handset(to), handset(from), body, onShown);
+			await sendText(handset(from).phone, idOf(handset(to)), body);
+		},
+		post(from) {
+			const { storage, mesh } = handset(from).phone;
+			const payload = utf8ToBytes("Post".padEnd(POST_LENGTH, "."));
+			return storage.transact((tx) =>
+				mesh.send(tx, {
+					...PATIENTLY,
+					confirm: false,
+					audience: { kind: "public" },
+					payload,
+				}),
+			);
+		},
+		bytes: () => totals.bytes,
+		packetBytes: () => totals.packetBytes,
+		carried: async () => sum(await Promise.all(handsets.map(carriedBy))),
+	};
+}

@@ -1,0 +1,102 @@
+import { writeFileSync } from "node:fs";
+import { drawDeliveryChart } from "@/sim/chart";
+import { createApp } from "@/sim/networks/app";
+import { createBaseline } from "@/sim/networks/baseline";
+import { createPerfectFlooding } from "@/sim/networks/flooding";
+import type { Network } from "@/sim/networks/types";
+import { type Cue, play } from "@/sim/script";
+import { type Delays, deliveredShare } from "@/sim/statistics";
+import { createRandom } from "@/src/platform/node/random";
+import { HOUR, SECOND } from "@/src/rules/durations";
+import { type Recording, readRecording } from "./recording";
+import type { Scenario } from "./types";
+
+const CENSUSES = 100;
+
+interface Figures {
+	/** In seconds. */
+	arrivals: Delays;
+	bytes: number;
+	/** The most packets that all phones together held for others at any census. */
+	peakCopies: number;
+}
+
+async function measure(
+	network: Network,
+	{ duration, contacts, texts }: Recording,
+	title: string,
+): Promise<Figures> {
+	const censuses: number[] = [];
+	const cues = contacts.flatMap(({ pair, from, until }): Cue[] => [
+		{ at: from, act: () => network.setInRange(pair, true) },
+		{ at: until, act: () => network.setInRange(pair, false) },
+	]);
+	for (let census = 1; census <= CENSUSES; census++)
+		cues.push({
+			at: Math.floor((duration * census) / CENSUSES),
+			act: async () => censuses.push(await network.carried()),
+		});
+	const { bytes, delays } = await play(network, {
+		title,
+		duration,
+		texts,
+		cues,
+	});
+	return {
+		arrivals: delays.map((delay) => delay && delay / SECOND),
+		bytes,
+		peakCopies: Math.max(...censuses),
+	};
+}
+
+function shares(arrivals: Delays): object {
+	return {
+		delivered: deliveredShare(arrivals),
+		"within 2 h": deliveredShare(arrivals, (2 * HOUR) / SECOND),
+	};
+}
+
+function summarise({ arrivals, ...cost }: Figures): object {
+	return { ...shares(arrivals), ...cost };
+}
+
+export const trace: Scenario = {
+	usage: "trace CONTACTS [MESSAGES] [--chart FILE.svg]",
+	summary: 'Texts ("t from to") ride on recorded meetings ("t a b")',
+	files: { least: 1, most: 2 },
+	options: ["chart"],
+	async run({ seed, files: [contacts = "", messages], chart }) {
+		const recording = readRecording(
+			contacts,
+			messages,
+			createRandom(seed, "messages"),
+		);
+		const phones = await createApp({ seed, ...recording });
+		const app = await measure(phones, recording, "app").finally(
+			phones.world.stop,
+		);
+		const baseline = await measure(createBaseline(seed), recording, "baseline");
+		const { arrivals } = await measure(
+			createPerfectFlooding(),
+			recording,
+			"flooding",
+		);
+		if (chart)
+			writeFileSync(
+				chart,
+				drawDeliveryChart({
+					flooding: arrivals,
+					app: app.arrivals,
+					baseline: baseline.arrivals,
+				}),
+			);
+		return {
+			json: { app, baseline, flooding: { arrivals } },
+			table: {
+				app: summarise(app),
+				baseline: summarise(baseline),
+				flooding: shares(arrivals),
+			},
+		};
+	},
+};
