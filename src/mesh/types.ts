@@ -6,8 +6,8 @@ import type { Storage, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority, Transport } from "@/src/transport/types";
 import type { Unsubscribe, Watchable } from "@/src/watchable";
 
+export { MAX_CARD_BYTES } from "@/src/protocol/wire/messages";
 export const MAX_PAYLOAD_BYTES = 8500;
-export const MAX_CARD_BYTES = 2000;
 
 /** Names whoever shares a secret: a contact, a group, or the two ends of one exchange. */
 export type Channel = string;
@@ -69,7 +69,11 @@ export interface Arrival {
 	hops: number;
 }
 
-/** `relayed`: another phone has taken it. `delivered` can follow `expired`. */
+/**
+ * `relayed`: another phone has taken it. `expired`: its lifetime ended unconfirmed
+ * or, if it needs no receipt, untaken. `delivered` can follow `expired`.
+ * Of the packets that are not stored, only sealed ones report progress.
+ */
 export type Progress = "relayed" | "delivered" | "expired";
 
 export interface Neighbour {

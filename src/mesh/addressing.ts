@@ -1,0 +1,48 @@
+import { sealForChannel } from "@/src/protocol/wire/channel-packet";
+import { signPublic } from "@/src/protocol/wire/public-packet";
+import { sealToKey } from "@/src/protocol/wire/sealed-packet";
+import type { Link } from "./links/link";
+import type { Relay } from "./relay";
+import type { Audience } from "./types";
+
+/** The links that get a packet from this phone's own hand. None means relays, or waiting. */
+export function directLinks(
+	{ keyring, neighbourhood }: Relay,
+	audience: Audience,
+	mayRelay: boolean,
+): Link[] {
+	const proved =
+		audience.kind === "channel" ? neighbourhood.proving(audience.channel) : [];
+	if (mayRelay || proved.length > 0) return proved;
+	if (audience.kind === "public") return neighbourhood.links();
+	const via = neighbourhood.link(audience.via);
+	if (via) return [via];
+	const couldBeAnyone =
+		audience.kind === "channel"
+			? !keyring.sending(audience.channel)?.provesLinks
+			: audience.via === undefined;
+	return couldBeAnyone ? neighbourhood.links() : [];
+}
+
+/** Seals for one link or, with none, for relays. Null when there is no usable key. */
+export function seal(
+	{ crypto, identity, keyring, rotation }: Relay,
+	audience: Audience,
+	payload: Uint8Array,
+	{ store, link }: { store: boolean; link: Link | null },
+): Uint8Array | null {
+	const handling = { store, relay: link === null };
+	if (audience.kind === "public")
+		return signPublic(crypto, payload, identity.signing, handling);
+	if (audience.kind === "sealed")
+		return sealToKey(crypto, payload, audience.publicKey, handling);
+	const key = keyring.sending(audience.channel);
+	if (!key) return null;
+	return sealForChannel(crypto, payload, {
+		key: key.outbound,
+		tag: rotation.tag(key),
+		store,
+		confirmable: !key.shared,
+		challenge: link?.theirChallenge ?? null,
+	});
+}

@@ -1,0 +1,51 @@
+import { MAX_LIFETIME } from "@/src/protocol/wire/packet";
+import { nextExpiry, sweepExpired } from "@/src/stores/mesh/expiry";
+import { createChore } from "./chore";
+import { createContext } from "./context";
+import { createIntake } from "./intake";
+import { clearCarried } from "./intake/carrying";
+import { watchForLateKeys } from "./intake/late-keys";
+import { BATCH } from "./limits";
+import { startRadio } from "./links/radio";
+import { createOutbox } from "./outbox";
+import { createPassing } from "./passing";
+import { createRelay } from "./relay";
+import { MAX_PAYLOAD_BYTES, type Mesh, type MeshHost } from "./types";
+
+export async function startMesh(host: MeshHost): Promise<Mesh> {
+	const { lifetime, storage } = host;
+	const context = createContext(host);
+	const sweep = createChore(context, "expiring", async () => {
+		await storage.transact((tx) =>
+			sweepExpired(tx, lifetime.now(), BATCH.expiries),
+		);
+		await storage.transact((tx) => outbox.expire(tx));
+		return storage.transact(nextExpiry);
+	});
+	const relay = createRelay(context, sweep);
+	const outbox = createOutbox(relay);
+	const passing = createPassing(relay);
+	const intake = createIntake(relay, outbox, passing);
+	watchForLateKeys(relay);
+	sweep();
+
+	return {
+		...startRadio(context, relay.neighbourhood, intake),
+		async send(tx, asked) {
+			if (asked.payload.length > MAX_PAYLOAD_BYTES)
+				throw new RangeError("The payload is too long for one packet");
+			const whole = Math.max(1, Math.floor(asked.lifetime));
+			const sending = { ...asked, lifetime: Math.min(whole, MAX_LIFETIME) };
+			if (sending.store) return outbox.send(tx, sending);
+			// A step later, so that keys written by the same transaction are in place.
+			tx.afterCommit(() =>
+				context.later("sending", async () => passing.send(sending)),
+			);
+		},
+		cancel: outbox.cancel,
+		neighbours: relay.neighbourhood.neighbours,
+		discoveryId: context.rotation.discoveryId,
+		clearCarried: (tx) => clearCarried(relay, tx),
+		stop: () => context.scope.close(),
+	};
+}

@@ -1,0 +1,74 @@
+import { tagOf } from "@/src/protocol/wire/channel-packet";
+import {
+	handlingOf,
+	isBulk,
+	MAX_HOPS,
+	type Packet,
+	type PacketId,
+} from "@/src/protocol/wire/packet";
+import { nextToEvict } from "@/src/stores/mesh/eviction";
+import {
+	removePacket,
+	removeSomeCarried,
+	storePacket,
+} from "@/src/stores/mesh/relay-packets";
+import type { Transaction } from "@/src/stores/transaction";
+import { Priority } from "@/src/transport/types";
+import { BATCH, RELAY_STORE } from "../limits";
+import type { Link } from "../links/link";
+import type { Relay } from "../relay";
+
+async function makeRoom({ settlement }: Relay, tx: Transaction): Promise<void> {
+	for (;;) {
+		const id = (await nextToEvict(tx, RELAY_STORE))?.id;
+		if (!id) return;
+		await removePacket(tx, id);
+		// Otherwise two full stores would trade their evicted packets for ever.
+		await settlement.remember(tx, { id, secret: null, channel: null });
+	}
+}
+
+/** Stores a packet for others and moves it on. Its `hops` include the last link. */
+export async function carry(
+	relay: Relay,
+	tx: Transaction,
+	link: Link,
+	id: PacketId,
+	{ content, hops, remaining }: Packet,
+): Promise<void> {
+	const { fetcher, forwarding, lifetime } = relay;
+	const onward = hops < MAX_HOPS;
+	// A packet that had to be asked for has already left its path.
+	const onPath =
+		handlingOf(content).kind === "channel" && !fetcher.wasAsked(link, id);
+	const route = onward && onPath && forwarding.route(tagOf(content));
+	const next = route && route.link !== link ? route.link : null;
+	const spread = onward && !next ? 1 : 0;
+	const expiresAt = lifetime.now() + remaining;
+
+	await storePacket(
+		tx,
+		{ id, content, hops, spread, expiresAt, source: link.id },
+		{
+			charge: Math.max(content.length, RELAY_STORE.leastCharge),
+			fromContact: link.channels.length > 0,
+		},
+	);
+	await makeRoom(relay, tx);
+
+	tx.afterCommit(() => {
+		const holders = [link, ...fetcher.arrived(id)];
+		const priority = isBulk(content.length) ? Priority.media : Priority.text;
+		if (next) forwarding.push(next, id, tagOf(content), priority);
+		else if (onward) forwarding.offer({ id, hops }, holders);
+		if (hops === 1) void link.say({ type: "taken", ids: [id] });
+		relay.sweep(expiresAt);
+	});
+}
+
+export async function clearCarried(
+	{ clock }: Relay,
+	tx: Transaction,
+): Promise<void> {
+	while (await removeSomeCarried(tx, BATCH.cleared)) await clock.breathe();
+}

@@ -1,0 +1,47 @@
+import type { Handler } from "../links/radio";
+import type { Outbox } from "../outbox";
+import type { Passing } from "../passing";
+import type { Relay } from "../relay";
+import { answerSurvey, startSurveys } from "../relay/reconciliation";
+import { answerWant, siftKnown } from "./offers";
+import { createPacketIntake } from "./packets";
+
+/** Takes whatever a neighbour says after its greeting. */
+export function createIntake(
+	relay: Relay,
+	outbox: Outbox,
+	passing: Passing,
+): Handler {
+	const { fetcher, neighbourhood } = relay;
+	const take = createPacketIntake(relay, outbox, passing);
+	const takeSplits = startSurveys(relay, neighbourhood, fetcher);
+
+	return async (tx, link, message) => {
+		switch (message.type) {
+			case "packet":
+				return take.packet(tx, link, message.packet);
+			case "receipt":
+				for (const receipt of message.receipts)
+					await take.receipt(tx, link, receipt);
+				return;
+			case "offer": {
+				const lacked = await siftKnown(relay, outbox, tx, link, message.offers);
+				return tx.afterCommit(() => fetcher.fetch(link, lacked));
+			}
+			case "want":
+				return answerWant(relay, outbox, tx, link, message.ids);
+			case "gone":
+				return fetcher.gone(link, message.ids);
+			case "taken":
+				for (const id of message.ids) {
+					await passing.taken(tx, id);
+					await outbox.taken(tx, id);
+				}
+				return;
+			case "survey":
+				return answerSurvey(tx, link, message.ranges);
+			case "split":
+				return takeSplits(tx, link, message.splits);
+		}
+	};
+}

@@ -1,0 +1,92 @@
+import { tagOf, unlocks } from "@/src/protocol/wire/channel-packet";
+import type { Receipt } from "@/src/protocol/wire/messages";
+import {
+	handlingOf,
+	type Packet,
+	type PacketId,
+	packetId,
+} from "@/src/protocol/wire/packet";
+import { findHead } from "@/src/stores/mesh/relay-packets";
+import type { Transaction } from "@/src/stores/transaction";
+import { RECEIPTS } from "../limits";
+import { type Link, perLink } from "../links/link";
+import type { Outbox } from "../outbox";
+import type { Passing } from "../passing";
+import { Recent } from "../recent";
+import type { Relay } from "../relay";
+import { giveReceipts } from "../relay/settlement";
+import { carry } from "./carrying";
+import { siftKnown } from "./offers";
+import { present } from "./opening";
+
+interface PacketIntake {
+	packet(tx: Transaction, link: Link, packet: Packet): Promise<void>;
+	receipt(tx: Transaction, link: Link, receipt: Receipt): Promise<void>;
+}
+
+export function createPacketIntake(
+	relay: Relay,
+	outbox: Outbox,
+	passing: Passing,
+): PacketIntake {
+	const { crypto, fetcher, forwarding, settlement } = relay;
+	const earlyReceipts = perLink(
+		() => new Recent<PacketId, Uint8Array>(RECEIPTS.early),
+	);
+
+	const takeDirect: Passing["take"] = async (tx, link, id, packet) => {
+		const verdict = await present(relay, tx, packet, link);
+		if (verdict.fate !== "home") return;
+		link.everShown.add(verdict.channel);
+		tx.afterCommit(() => giveReceipts(link, [{ id, secret: verdict.secret }]));
+	};
+
+	const takeRelayed: Passing["take"] = async (tx, link, id, packet) => {
+		const offer = { id, hops: packet.hops - 1 };
+		const [unknown] = await siftKnown(relay, outbox, tx, link, [offer]);
+		const verdict = unknown && (await present(relay, tx, packet, link));
+		if (verdict?.fate === "home") {
+			const { secret, channel } = verdict;
+			await settlement.remember(tx, { id, secret, channel });
+			tx.afterCommit(() => {
+				for (const holder of new Set([link, ...fetcher.arrived(id)]))
+					giveReceipts(holder, [{ id, secret }]);
+			});
+		} else if (verdict?.fate === "onward") {
+			const secret = earlyReceipts(link).get(id);
+			if (secret && unlocks(crypto, packet.content, secret))
+				await settlement.remember(tx, { id, secret, channel: null });
+			else await carry(relay, tx, link, id, packet);
+		}
+	};
+
+	return {
+		async packet(tx, link, sent) {
+			const id = packetId(crypto, sent.content);
+			const allowed =
+				fetcher.wasAsked(link, id) ||
+				fetcher.allows(link, { id, hops: sent.hops });
+			if (!allowed) return;
+			const handling = handlingOf(sent.content);
+			const stored = handling.relay ? takeRelayed : takeDirect;
+			const take = handling.store ? stored : passing.take;
+			await take(tx, link, id, { ...sent, hops: sent.hops + 1 });
+			tx.afterCommit(() => fetcher.arrived(id));
+		},
+
+		async receipt(tx, link, receipt) {
+			const { id, secret } = receipt;
+			const held = await findHead(tx, id);
+			if (held) {
+				if (!unlocks(crypto, held.head, secret)) return;
+				tx.afterCommit(() => forwarding.learn(tagOf(held.head), link));
+				if (held.source !== null)
+					await settlement.end(tx, held, { secret, from: link });
+			} else if (fetcher.wasAsked(link, id)) {
+				earlyReceipts(link).set(id, secret);
+				fetcher.gone(link, [id]);
+			}
+			await outbox.receipt(tx, link, receipt);
+		},
+	};
+}

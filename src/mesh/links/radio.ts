@@ -1,0 +1,95 @@
+import type { LinkMessage } from "@/src/protocol/wire/messages";
+import type { Transaction } from "@/src/stores/transaction";
+import type { PeerId } from "@/src/transport/types";
+import type { Context } from "../context";
+import type { Channel, Mesh } from "../types";
+import { createInbox } from "./inbox";
+import { Link } from "./link";
+import type { Neighbourhood } from "./neighbourhood";
+
+export type Handler = (
+	tx: Transaction,
+	link: Link,
+	message: LinkMessage,
+) => Promise<void>;
+
+interface Search {
+	channel: Channel;
+	onSignal(dBm: number): void;
+}
+
+/** Starts the transport, and decides which links it keeps. */
+export function startRadio(
+	context: Context,
+	neighbourhood: Neighbourhood,
+	handle: Handler,
+): Pick<Mesh, "seek" | "shun"> {
+	const { rotation, scope, transport } = context;
+	const up = new Map<PeerId, { link: Link; take(bytes: Uint8Array): void }>();
+	const searches = new Set<Search>();
+
+	function open(id: PeerId): void {
+		const link = new Link(context, id);
+		const take = createInbox(context, link, async (tx, message) => {
+			neighbourhood.hear(link, message);
+			if (link.met) await handle(tx, link, message);
+		});
+		up.set(id, { link, take });
+		link.onClose(() => up.delete(id) && scope.open && scan.drop(id));
+		neighbourhood.greet(link);
+	}
+
+	function prefer(): void {
+		if (!scope.open) return;
+		const found = [...searches].map(({ channel }) =>
+			neighbourhood.proving(channel).map((link) => link.id),
+		);
+		scan.prefer({
+			keep: neighbourhood
+				.links()
+				.filter((link) => link.channels.length > 0)
+				.map((link) => link.id),
+			measure: [...new Set(found.flat())],
+			searching: found.some((links) => links.length === 0),
+		});
+	}
+
+	scope.onClose(transport.onPacket((id, bytes) => up.get(id)?.take(bytes)));
+	const scan = transport.scan({
+		up: open,
+		down(id) {
+			const link = up.get(id)?.link;
+			up.delete(id);
+			link?.close();
+		},
+		signal(id, dBm) {
+			const channels = neighbourhood.link(id)?.channels ?? [];
+			for (const { channel, onSignal } of [...searches])
+				if (channels.includes(channel)) onSignal(dBm);
+		},
+	});
+	transport.advertise(rotation.discoveryId.get());
+	rotation.discoveryId.watch((id) => transport.advertise(id));
+	neighbourhood.neighbours.watch(prefer);
+	scope.onClose(() => {
+		for (const { link } of [...up.values()]) link.close();
+		scan.stop();
+	});
+
+	return {
+		seek(channel, onSignal) {
+			const search = { channel, onSignal };
+			searches.add(search);
+			prefer();
+			return () => {
+				if (searches.delete(search)) prefer();
+			};
+		},
+		shun(channel) {
+			// First the link, so that the new ID is not sent along it.
+			for (const { link } of [...up.values()])
+				if (link.everShown.has(channel)) link.close();
+			rotation.rotate();
+		},
+	};
+}

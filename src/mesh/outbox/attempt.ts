@@ -1,0 +1,109 @@
+import { isBulk } from "@/src/protocol/wire/packet";
+import type { OutboxRow } from "@/src/stores/mesh/outbox";
+import type { Transaction } from "@/src/stores/transaction";
+import { Priority } from "@/src/transport/types";
+import { directLinks } from "../addressing";
+import { backoff, RETRY, receiptPatience } from "../limits";
+import type { Relay } from "../relay";
+import { audienceOf, sendingKeyOf } from "./audience";
+import { dropCopy, launchCopy } from "./copies";
+import type { Direct } from "./direct";
+
+interface Outcome {
+	/** Null rests the row until a link or a key comes. */
+	dueAt: number | null;
+	/** Whether this counted as a try. */
+	tried?: true;
+}
+
+const REST: Outcome = { dueAt: null };
+
+function retryLater({ lifetime }: Relay, row: OutboxRow): Outcome {
+	return { dueAt: lifetime.now() + backoff(row.attempts), tried: true };
+}
+
+/**
+ * Reconciliation recovers lost packets and receipts, so a second copy is only for
+ * one that was refused or spoiled. Receipts for other packets make that likely.
+ */
+function nextCopyAt(row: OutboxRow, heardAt = -1): number {
+	const blindly = row.copiedAt + RETRY.copyLasts;
+	if (heardAt < row.copiedAt) return blindly;
+	const earliest = row.copiedAt + backoff(row.copies - 1, RETRY.copyLasts);
+	const quiet = heardAt + receiptPatience(row.bytes);
+	return Math.min(blindly, Math.max(earliest, quiet));
+}
+
+async function throughRelays(
+	relay: Relay,
+	tx: Transaction,
+	row: OutboxRow,
+): Promise<Outcome> {
+	const { forwarding, lifetime, neighbourhood, rotation } = relay;
+	const now = lifetime.now();
+	const key = sendingKeyOf(relay, row);
+	const pairKey = key?.shared ? undefined : key;
+	const route = pairKey && forwarding.route(rotation.tag(pairKey));
+	const path = pairKey && (route?.link ?? neighbourhood.link(row.via));
+
+	if (row.copyId) {
+		if (forwarding.isRouted(row.copyId)) return { dueAt: now + RETRY.first };
+		const current = row.copiedAt >= rotation.period().startedAt;
+		// A tag that no other phone carries must not outlive the rotation.
+		const outdated =
+			key && (key.id !== row.copyKey || !(current || row.relayed));
+		const copyAt = row.confirm
+			? nextCopyAt(row, route?.heardAt)
+			: row.expiresAt;
+		if (!outdated && now < copyAt) {
+			if (row.relayed && !current) return { dueAt: copyAt };
+			const offer = { id: row.copyId, hops: 0 };
+			tx.afterCommit(() => forwarding.offer(offer));
+			const dueAt = Math.min(copyAt, now + backoff(row.attempts));
+			return { dueAt, tried: true };
+		}
+	} else if (pairKey && !path && row.attempts === 0) {
+		const media = row.priority >= Priority.media && isBulk(row.bytes);
+		if (media) return { dueAt: now + RETRY.scouting, tried: true };
+	}
+	await launchCopy(relay, tx, row, path);
+	return retryLater(relay, row);
+}
+
+/** Does whatever would now bring an outbox row nearer to its audience. */
+export async function attempt(
+	relay: Relay,
+	direct: Direct,
+	tx: Transaction,
+	row: OutboxRow,
+): Promise<Outcome> {
+	const { keyring, lifetime, neighbourhood } = relay;
+	const now = lifetime.now();
+	if (row.copyKey !== null && !keyring.byId(row.copyKey)) {
+		await dropCopy(relay, tx, row);
+		return { dueAt: 0 };
+	}
+	const idle =
+		row.expiresAt <= now ||
+		(row.relayed && !row.confirm) ||
+		(row.channel !== null && !sendingKeyOf(relay, row)) ||
+		neighbourhood.links().length === 0;
+	if (idle) return REST;
+
+	const links = directLinks(relay, audienceOf(row), row.relay === 1);
+	const handOver = (): void =>
+		tx.afterCommit(() => {
+			for (const link of links) direct.handOver(row, link);
+		});
+	if (!row.relay) {
+		handOver();
+		return row.confirm && links.length > 0 ? retryLater(relay, row) : REST;
+	}
+	if (direct.isUnderWay(row.id)) return { dueAt: now + RETRY.first };
+	if (links.length === 0) return throughRelays(relay, tx, row);
+
+	// The recipient's own link first. If that stays silent, it and the relays take turns.
+	if (row.attempts % 2 === 0) handOver();
+	else await throughRelays(relay, tx, row);
+	return retryLater(relay, row);
+}

@@ -1,0 +1,65 @@
+import { tagOf } from "@/src/protocol/wire/channel-packet";
+import { packetId } from "@/src/protocol/wire/packet";
+import { awaitReceipt } from "@/src/stores/mesh/awaited-receipts";
+import { noteCopy, type OutboxRow, payloadOf } from "@/src/stores/mesh/outbox";
+import { removePacket, storePacket } from "@/src/stores/mesh/relay-packets";
+import type { Transaction } from "@/src/stores/transaction";
+import { seal } from "../addressing";
+import { RECEIPTS } from "../limits";
+import type { Link } from "../links/link";
+import type { Relay } from "../relay";
+import { receiptExpiry } from "../relay/settlement";
+import { audienceOf, receiptFor, sendingKeyOf } from "./audience";
+
+/** Takes a row's copy out of the relay store. */
+export async function dropCopy(
+	{ forwarding, settlement }: Relay,
+	tx: Transaction,
+	{ id, copyId, channel }: OutboxRow,
+): Promise<void> {
+	if (!copyId) return;
+	await removePacket(tx, copyId);
+	await noteCopy(tx, id, null);
+	await settlement.remember(tx, { id: copyId, secret: null, channel });
+	tx.afterCommit(() => forwarding.forget(copyId));
+}
+
+/**
+ * Seals a row for relays, in place of any earlier copy, and sends it along `path`
+ * or offers it to all. In the store it looks to neighbours like any carried packet.
+ */
+export async function launchCopy(
+	relay: Relay,
+	tx: Transaction,
+	row: OutboxRow,
+	path: Link | undefined,
+): Promise<void> {
+	const { crypto, forwarding, lifetime } = relay;
+	const { expiresAt } = row;
+	await dropCopy(relay, tx, row);
+	const payload = await payloadOf(tx, row.id);
+	const content =
+		payload &&
+		seal(relay, audienceOf(row), payload, { store: true, link: null });
+	if (!content) return;
+	const id = packetId(crypto, content);
+	const key = sendingKeyOf(relay, row)?.id ?? null;
+	const receipt = receiptFor(relay, row, id, content);
+
+	await storePacket(tx, {
+		id,
+		content,
+		expiresAt,
+		hops: 0,
+		source: null,
+		spread: path ? 0 : 1,
+	});
+	await noteCopy(tx, row.id, { id, key, at: lifetime.now() });
+	if (receipt)
+		await awaitReceipt(tx, receipt, receiptExpiry(expiresAt), RECEIPTS.awaited);
+	tx.afterCommit(() =>
+		path
+			? forwarding.push(path, id, tagOf(content), row.priority)
+			: forwarding.offer({ id, hops: 0 }),
+	);
+}

@@ -1,0 +1,130 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
+import type { Receipt } from "@/src/protocol/wire/messages";
+import type { PacketId } from "@/src/protocol/wire/packet";
+import {
+	type AwaitedReceipt,
+	findAwaited,
+	stopAwaiting,
+} from "@/src/stores/mesh/awaited-receipts";
+import {
+	addToOutbox,
+	expiredRows,
+	hastenChannel,
+	markRelayed,
+	type OutboxRow,
+	outboxRows,
+	removeFromOutbox,
+} from "@/src/stores/mesh/outbox";
+import { findHead } from "@/src/stores/mesh/relay-packets";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import { BATCH, RETRY } from "../limits";
+import type { Link } from "../links/link";
+import type { Relay } from "../relay";
+import type { Mesh, Progress } from "../types";
+import { dropCopy } from "./copies";
+import { startDispatch } from "./dispatch";
+
+/** This phone's own stored packets, from their writing to their end. */
+export interface Outbox extends Pick<Mesh, "send" | "cancel"> {
+	/** Another phone holds this packet. */
+	taken(tx: Transaction, id: PacketId): Promise<void>;
+	receipt(tx: Transaction, link: Link, receipt: Receipt): Promise<void>;
+	/** Whether the link is already being handed what this copy holds. */
+	goesDirectly(db: Reader, copyId: PacketId, link: Link): Promise<boolean>;
+	/** Ends some of the rows whose lifetime is over. */
+	expire(tx: Transaction): Promise<void>;
+}
+
+export function createOutbox(relay: Relay): Outbox {
+	const { lifetime, settlement } = relay;
+	const { dispatch, direct } = startDispatch(relay);
+
+	async function report(
+		tx: Transaction,
+		ref: string | null,
+		progress: Progress,
+	): Promise<void> {
+		if (ref !== null) await relay.progress(tx, ref, progress);
+	}
+
+	async function withdraw(tx: Transaction, row: OutboxRow): Promise<void> {
+		await dropCopy(relay, tx, row);
+		await removeFromOutbox(tx, row.id);
+	}
+
+	function closeAccount(
+		tx: Transaction,
+		rowId: number,
+	): Promise<AwaitedReceipt[]> {
+		tx.afterCommit(() => direct.forget(rowId));
+		return stopAwaiting(tx, rowId);
+	}
+
+	return {
+		async send(tx, { audience, ref = null, ...sending }) {
+			for (const old of ref === null ? [] : await outboxRows(tx, "ref", ref)) {
+				await withdraw(tx, old);
+				// Its receipt would say nothing about the new one.
+				await closeAccount(tx, old.id);
+			}
+			const expiresAt = lifetime.now() + sending.lifetime;
+			await addToOutbox(tx, {
+				...sending,
+				ref,
+				expiresAt,
+				channel: audience.kind === "channel" ? audience.channel : null,
+				publicKey: audience.kind === "sealed" ? audience.publicKey : null,
+				via: audience.kind === "public" ? null : (audience.via ?? null),
+				confirm: sending.confirm && audience.kind === "channel",
+			});
+			tx.afterCommit(() => {
+				dispatch();
+				relay.sweep(expiresAt);
+			});
+		},
+
+		async cancel(tx, which) {
+			const rows = await ("ref" in which
+				? outboxRows(tx, "ref", which.ref)
+				: outboxRows(tx, "channel", which.channel));
+			for (const row of rows) await withdraw(tx, row);
+			return rows.flatMap((row) => row.ref ?? []);
+		},
+
+		async taken(tx, id) {
+			const [row] = await outboxRows(tx, "copy_id", id);
+			if (!row || row.relayed) return;
+			await markRelayed(tx, row.id);
+			await report(tx, row.ref, "relayed");
+		},
+
+		async receipt(tx, link, { id, secret }) {
+			const awaited = direct.awaited(id) ?? (await findAwaited(tx, id));
+			if (!awaited || !equalBytes(awaited.secret, secret)) return;
+			await removeFromOutbox(tx, awaited.outboxId);
+			// The author knows every copy's receipt, so relays can drop the others too.
+			for (const copy of await closeAccount(tx, awaited.outboxId)) {
+				const held = await findHead(tx, copy.id);
+				const from = copy.id === id ? link : undefined;
+				if (held) await settlement.end(tx, held, { ...copy, from });
+				else await settlement.remember(tx, copy);
+			}
+			const soon = lifetime.now() + RETRY.first;
+			if (await hastenChannel(tx, awaited.channel, soon))
+				tx.afterCommit(() => dispatch(soon));
+			await report(tx, awaited.ref, "delivered");
+		},
+
+		async goesDirectly(db, copyId, link) {
+			const [row] = await outboxRows(db, "copy_id", copyId);
+			return row !== undefined && direct.isUnderWay(row.id, link);
+		},
+
+		async expire(tx) {
+			for (const row of await expiredRows(tx, lifetime.now(), BATCH.expiries)) {
+				await withdraw(tx, row);
+				if (row.confirm || !row.relayed) await report(tx, row.ref, "expired");
+			}
+		},
+	};
+}

@@ -1,0 +1,166 @@
+import type { Offer } from "@/src/protocol/wire/messages";
+import {
+	type Grade,
+	gradeOf,
+	isBulkGrade,
+	type PacketId,
+} from "@/src/protocol/wire/packet";
+import { createEmitter, type Unsubscribe } from "@/src/watchable";
+import { Allowance } from "../allowance";
+import type { Context } from "../context";
+import { FETCH, INTAKE } from "../limits";
+import { type Link, perLink } from "../links/link";
+
+/** One link's offers of one grade: either its own packets, or those it passes on. */
+interface Queue {
+	link: Link;
+	allowance: Allowance;
+	pace: { window: number; patience: number };
+	offered: Set<PacketId>;
+	/** Those of `offered` that this link has been asked for, oldest first. */
+	asked: PacketId[];
+	cancelPatience?: Unsubscribe;
+	resting: boolean;
+}
+
+/** Asks for each missing packet from one neighbour at a time, within each link's allowance. */
+export interface Fetcher {
+	fetch(link: Link, offers: Offer[]): void;
+	wasAsked(link: Link, id: PacketId): boolean;
+	/** Charges a packet that came unasked. False if the link is past its allowance. */
+	allows(link: Link, packet: Offer): boolean;
+	/** The packet is here. Returns the links that offered it. */
+	arrived(id: PacketId): Link[];
+	/** This link no longer has them. */
+	gone(link: Link, ids: PacketId[]): void;
+	hasRoom(link: Link, grade: Grade): boolean;
+	onRoom(listener: (link: Link) => void): Unsubscribe;
+}
+
+export function createFetcher({ clock }: Context): Fetcher {
+	const missing = new Map<PacketId, { from: Queue[]; asked: Queue | null }>();
+	const room = createEmitter<[Link]>();
+	const queuesOf = perLink((link) => {
+		const queues = new Map<string, Queue>();
+		link.onClose(() => {
+			for (const queue of queues.values()) withdraw(queue, [...queue.offered]);
+		});
+		return queues;
+	});
+
+	function queueFor(link: Link, { id, hops }: Offer): Queue {
+		const grade = gradeOf(id);
+		const whose = hops === 0 ? "own" : "passed";
+		const queue = queuesOf(link).get(grade + whose) ?? {
+			link,
+			allowance: new Allowance(clock, INTAKE[grade][whose]),
+			pace: isBulkGrade(grade) ? FETCH.bulk : FETCH.small,
+			offered: new Set(),
+			asked: [],
+			resting: false,
+		};
+		queuesOf(link).set(grade + whose, queue);
+		return queue;
+	}
+
+	// Only the oldest request is timed: a neighbour serves them in order.
+	function timeOldest(queue: Queue): void {
+		queue.cancelPatience?.();
+		if (queue.asked.length === 0) return;
+		queue.cancelPatience = queue.link.after(queue.pace.patience, () => {
+			queue.link.missed.emit();
+			withdraw(queue, [...queue.asked]);
+		});
+	}
+
+	function rest(queue: Queue): void {
+		queue.resting = true;
+		queue.link.after(queue.allowance.wait(), () => {
+			queue.resting = false;
+			ask(queue);
+		});
+	}
+
+	function ask(queue: Queue): void {
+		const { link, asked, pace } = queue;
+		if (!link.open || queue.resting || asked.length > pace.window / 2) return;
+		const before = asked.length;
+		for (const id of queue.offered) {
+			const packet = missing.get(id);
+			if (!packet || packet.asked) continue;
+			if (!queue.allowance.take()) {
+				rest(queue);
+				break;
+			}
+			packet.asked = queue;
+			if (asked.push(id) === pace.window) break;
+		}
+		if (asked.length === before) return;
+		void link.say({ type: "want", ids: asked.slice(before) });
+		if (before === 0) timeOldest(queue);
+	}
+
+	function remove(queue: Queue, id: PacketId): void {
+		queue.offered.delete(id);
+		const place = queue.asked.indexOf(id);
+		if (place >= 0) queue.asked.splice(place, 1);
+		if (place === 0) timeOldest(queue);
+		if (queue.offered.size === FETCH.enough - 1) room.emit(queue.link);
+	}
+
+	/** Turns to the other neighbours that offered these packets. */
+	function withdraw(queue: Queue, ids: PacketId[]): void {
+		const affected = new Set([queue]);
+		for (const id of ids) {
+			const packet = missing.get(id);
+			if (!packet || !queue.offered.has(id)) continue;
+			remove(queue, id);
+			packet.from = packet.from.filter((other) => other !== queue);
+			if (packet.asked === queue) packet.asked = null;
+			if (packet.from.length === 0) missing.delete(id);
+			for (const other of packet.from) affected.add(other);
+		}
+		affected.forEach(ask);
+	}
+
+	return {
+		fetch(link, offers) {
+			if (!link.open) return;
+			const affected = new Set<Queue>();
+			for (const offer of offers) {
+				const packet = missing.get(offer.id) ?? { from: [], asked: null };
+				if (packet.from.some((queue) => queue.link === link)) continue;
+				const queue = queueFor(link, offer);
+				if (queue.offered.size >= FETCH.offers) {
+					link.missed.emit();
+					continue;
+				}
+				queue.offered.add(offer.id);
+				packet.from.push(queue);
+				missing.set(offer.id, packet);
+				affected.add(queue);
+			}
+			affected.forEach(ask);
+		},
+		wasAsked: (link, id) => missing.get(id)?.asked?.link === link,
+		allows: (link, packet) => queueFor(link, packet).allowance.take(),
+		arrived(id) {
+			const queues = missing.get(id)?.from ?? [];
+			missing.delete(id);
+			for (const queue of queues) {
+				remove(queue, id);
+				ask(queue);
+			}
+			return queues.map((queue) => queue.link);
+		},
+		gone(link, ids) {
+			for (const queue of queuesOf(link).values()) withdraw(queue, ids);
+		},
+		hasRoom: (link, grade) =>
+			["own", "passed"].every(
+				(whose) =>
+					(queuesOf(link).get(grade + whose)?.offered.size ?? 0) < FETCH.enough,
+			),
+		onRoom: room.on,
+	};
+}

@@ -1,0 +1,130 @@
+import { MAX_RANGES, type Offer } from "@/src/protocol/wire/messages";
+import { gradeOf } from "@/src/protocol/wire/packet";
+import {
+	MAX_PREFIX_DIGITS,
+	type Range,
+	type Split,
+} from "@/src/protocol/wire/ranges";
+import {
+	newestOffers,
+	offersInRange,
+	tallyRange,
+} from "@/src/stores/mesh/ranges";
+import type { Reader } from "@/src/stores/transaction";
+import { Priority } from "@/src/transport/types";
+import type { Unsubscribe } from "@/src/watchable";
+import type { Context } from "../context";
+import { backoff, ROTATION_PERIOD, SURVEY } from "../limits";
+import { type Link, perLink } from "../links/link";
+import type { Neighbourhood } from "../links/neighbourhood";
+import type { Fetcher } from "./fetcher";
+
+/** One phone's walk through the ranges in which a neighbour's store differs from its own. */
+interface Walk {
+	/** In ID order, each with this phone's sum. */
+	pending: Range[];
+	asked: string[];
+	cancelPatience?: Unsubscribe;
+	cancelRepeat: Unsubscribe | null;
+	repeats: number;
+}
+
+/** Answers a survey: small ranges that differ are offered, large ones are split. Keeps no state. */
+export async function answerSurvey(
+	db: Reader,
+	link: Link,
+	ranges: Range[],
+): Promise<void> {
+	const offers: Offer[] = [];
+	const splits: Split[] = [];
+	for (const { prefix, sum } of ranges) {
+		const mine = await tallyRange(db, prefix);
+		if (mine.count === 0 || mine.sum === sum) continue;
+		if (prefix === "" && mine.count > SURVEY.newestFirstAbove)
+			offers.push(...(await newestOffers(db, SURVEY.newest)));
+		const listed = sum === 0 ? SURVEY.listedToEmpty : SURVEY.listed;
+		if (mine.count > listed && prefix.length < MAX_PREFIX_DIGITS)
+			splits.push({ prefix, sums: mine.sums });
+		else offers.push(...(await offersInRange(db, prefix, listed)));
+	}
+	link.offerAll(offers, Priority.text);
+	void link.say({ type: "split", splits }, Priority.text);
+}
+
+/**
+ * Surveys each neighbour on meeting, at each rotation, and after missing
+ * something of theirs. Returns what takes their answers.
+ */
+export function startSurveys(
+	context: Context,
+	neighbourhood: Neighbourhood,
+	fetcher: Fetcher,
+): (db: Reader, link: Link, splits: Split[]) => Promise<void> {
+	const walkOf = perLink(
+		(): Walk => ({ pending: [], asked: [], cancelRepeat: null, repeats: 0 }),
+	);
+
+	function step(link: Link): void {
+		const walk = walkOf(link);
+		if (walk.asked.length > 0) return;
+		const ranges = walk.pending
+			.filter(({ prefix }) => !prefix || fetcher.hasRoom(link, gradeOf(prefix)))
+			.slice(0, MAX_RANGES);
+		if (ranges.length === 0) return;
+		walk.pending = walk.pending.filter((range) => !ranges.includes(range));
+		walk.asked = ranges.map((range) => range.prefix);
+		void link.say({ type: "survey", ranges });
+		walk.cancelPatience = link.after(SURVEY.patience, () => {
+			walk.asked = [];
+			repeatSoon(link);
+		});
+	}
+
+	function begin(link: Link): void {
+		context.later("surveying", async (db) => {
+			const { sum } = await tallyRange(db, "");
+			const walk = walkOf(link);
+			walk.cancelRepeat?.();
+			walk.cancelRepeat = null;
+			walk.pending = [{ prefix: "", sum }];
+			step(link);
+		});
+	}
+
+	function repeatSoon(link: Link): void {
+		const walk = walkOf(link);
+		walk.cancelRepeat ??= link.after(
+			backoff(walk.repeats++, ROTATION_PERIOD),
+			() => begin(link),
+		);
+	}
+
+	fetcher.onRoom(step);
+	neighbourhood.onMet((link) => {
+		link.missed.on(() => repeatSoon(link));
+		begin(link);
+	});
+	context.rotation.discoveryId.watch(() => {
+		for (const link of neighbourhood.links()) {
+			walkOf(link).repeats = 0;
+			begin(link);
+		}
+	});
+
+	return async (db, link, splits) => {
+		const walk = walkOf(link);
+		for (const prefix of walk.asked) {
+			const theirs = splits.find((split) => split.prefix === prefix)?.sums;
+			if (!theirs) continue;
+			const { sums } = await tallyRange(db, prefix);
+			sums.forEach((sum, digit) => {
+				if (theirs[digit] !== 0 && theirs[digit] !== sum)
+					walk.pending.push({ prefix: prefix + digit.toString(16), sum });
+			});
+		}
+		walk.pending.sort((a, b) => (a.prefix < b.prefix ? -1 : 1));
+		walk.asked = [];
+		walk.cancelPatience?.();
+		step(link);
+	};
+}

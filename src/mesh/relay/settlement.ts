@@ -1,0 +1,91 @@
+import type { Receipt } from "@/src/protocol/wire/messages";
+import type { PacketId } from "@/src/protocol/wire/packet";
+import { HOUR } from "@/src/rules/durations";
+import { type HeldPacket, removePacket } from "@/src/stores/mesh/relay-packets";
+import {
+	owedReceipts,
+	type Settled,
+	settledAmong,
+	storeSettled,
+} from "@/src/stores/mesh/settled-packets";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import { Priority } from "@/src/transport/types";
+import type { Chore } from "../chore";
+import type { Context } from "../context";
+import { RECEIPTS } from "../limits";
+import type { Link } from "../links/link";
+import type { Neighbourhood } from "../links/neighbourhood";
+import type { Channel } from "../types";
+import type { Forwarding } from "./forwarding";
+
+interface Ending {
+	secret: Uint8Array;
+	/** Given when this phone is the packet's author or recipient. */
+	channel?: Channel;
+	/** The link that brought the receipt. */
+	from?: Link;
+}
+
+/** Remembers the packets that this phone is done with, and passes their receipts on. */
+export interface Settlement {
+	among(db: Reader, ids: PacketId[]): Promise<Settled[]>;
+	remember(tx: Transaction, settled: Settled, owed?: boolean): Promise<void>;
+	/** Drops a held packet, and tells the neighbours that had it from or gave it to this phone. */
+	end(tx: Transaction, held: HeldPacket, ending: Ending): Promise<void>;
+}
+
+export function giveReceipts(link: Link, receipts: Receipt[]): void {
+	if (receipts.length > 0) void link.say({ type: "receipt", receipts });
+}
+
+/** When to forget a receipt. Whole hours, so that forgetting seldom wakes the phone. */
+export function receiptExpiry(from: number): number {
+	return Math.ceil((from + RECEIPTS.keptFor) / HOUR) * HOUR;
+}
+
+export function createSettlement(
+	context: Context,
+	neighbourhood: Neighbourhood,
+	forwarding: Forwarding,
+	sweep: Chore,
+): Settlement {
+	const { keyring, lifetime } = context;
+
+	const remember: Settlement["remember"] = async (tx, settled, owed) => {
+		const expiresAt = receiptExpiry(lifetime.now());
+		const row = { ...settled, owed: owed ?? false, expiresAt };
+		await storeSettled(tx, row, RECEIPTS.kept);
+		tx.afterCommit(() => sweep(expiresAt));
+	};
+
+	// An author that has given up no longer offers its packet, and asking would give it away.
+	neighbourhood.onMet((link) =>
+		context.later("giving owed receipts", async (db) => {
+			const receipts = await owedReceipts(db, RECEIPTS.owed);
+			if (receipts.length > 0)
+				void link.say({ type: "receipt", receipts }, Priority.carried);
+		}),
+	);
+
+	return {
+		remember,
+		// Knowing a former contact's packet would let them recognise this phone.
+		among: async (db, ids) =>
+			(await settledAmong(db, ids)).filter(
+				({ channel }) => channel === null || keyring.has(channel),
+			),
+		async end(tx, { id, hops, source, spread }, { secret, channel, from }) {
+			const upstream = neighbourhood.link(source);
+			await removePacket(tx, id);
+			if (spread || source !== null) {
+				const owed = hops === 1 && !upstream && channel === undefined;
+				await remember(tx, { id, secret, channel: channel ?? null }, owed);
+			}
+			tx.afterCommit(() => {
+				forwarding.forget(id);
+				for (const link of spread ? neighbourhood.links() : [upstream])
+					if (link && link !== from) giveReceipts(link, [{ id, secret }]);
+			});
+		},
+	};
+}

@@ -1,0 +1,141 @@
+import { concatBytes, equalBytes } from "@noble/ciphers/utils.js";
+import { type Crypto, NONCE_BYTES } from "@/src/protocol/crypto";
+import {
+	handlingOf,
+	LOCK_BYTES,
+	SALT_BYTES,
+	TAG_BYTES,
+	typeByte,
+} from "./packet";
+import { pad, unpad } from "./padding";
+
+export const RECEIPT_SECRET_BYTES = 12;
+const TAG_RANDOM_BYTES = 5;
+const SALT_AT = 1 + TAG_BYTES;
+const LOCK_AT = SALT_AT + SALT_BYTES;
+/** Enough of a stored packet to read its tag and to check a receipt. */
+export const HEAD_BYTES = LOCK_AT + LOCK_BYTES;
+
+function tagCheck(
+	crypto: Crypto,
+	key: Uint8Array,
+	random: Uint8Array,
+): Uint8Array {
+	return crypto.hash("packet-tag", TAG_BYTES - TAG_RANDOM_BYTES, key, random);
+}
+
+export function makeTag(crypto: Crypto, key: Uint8Array): Uint8Array {
+	const random = crypto.random(TAG_RANDOM_BYTES);
+	return concatBytes(random, tagCheck(crypto, key, random));
+}
+
+/** A chance match, one in 16 million, costs one failed decryption. */
+export function keysFitting<Key extends { inbound: Uint8Array }>(
+	crypto: Crypto,
+	tag: Uint8Array,
+	keys: readonly Key[],
+): Key[] {
+	const random = tag.subarray(0, TAG_RANDOM_BYTES);
+	const check = tag.subarray(TAG_RANDOM_BYTES);
+	return keys.filter((key) =>
+		equalBytes(tagCheck(crypto, key.inbound, random), check),
+	);
+}
+
+export function tagOf(head: Uint8Array): Uint8Array {
+	return head.subarray(1, SALT_AT);
+}
+
+function saltOf(head: Uint8Array): Uint8Array {
+	return head.subarray(SALT_AT, LOCK_AT);
+}
+
+/** Only the two ends of a channel can work this out. */
+export function receiptSecret(
+	crypto: Crypto,
+	head: Uint8Array,
+	key: Uint8Array,
+): Uint8Array {
+	return crypto.hash("receipt-secret", RECEIPT_SECRET_BYTES, key, saltOf(head));
+}
+
+function lockFor(
+	crypto: Crypto,
+	head: Uint8Array,
+	secret: Uint8Array,
+): Uint8Array {
+	return crypto.hash("receipt-lock", LOCK_BYTES, null, saltOf(head), secret);
+}
+
+/** How a relay, which holds no key, knows that a receipt is real. */
+export function unlocks(
+	crypto: Crypto,
+	head: Uint8Array,
+	secret: Uint8Array,
+): boolean {
+	return (
+		handlingOf(head).kind === "channel" &&
+		equalBytes(
+			lockFor(crypto, head, secret),
+			head.subarray(LOCK_AT, HEAD_BYTES),
+		)
+	);
+}
+
+// Phones take additional data only as text, so the nonce binds the header.
+function nonceFor(
+	crypto: Crypto,
+	head: Uint8Array,
+	challenge: Uint8Array | null,
+): Uint8Array {
+	const parts = challenge ? [head, challenge] : [head];
+	return crypto.hash("packet-nonce", NONCE_BYTES, null, ...parts);
+}
+
+interface ChannelSealing {
+	key: Uint8Array;
+	tag: Uint8Array;
+	store: boolean;
+	/** False gives a lock that nobody can open, so that no member can end a group's packet. */
+	confirmable: boolean;
+	/** A neighbour's challenge makes a packet that opens on that link alone; null, one for relays. */
+	challenge: Uint8Array | null;
+}
+
+export function sealForChannel(
+	crypto: Crypto,
+	payload: Uint8Array,
+	{ key, tag, store, confirmable, challenge }: ChannelSealing,
+): Uint8Array {
+	let head: Uint8Array = concatBytes(
+		typeByte({ kind: "channel", store, relay: challenge === null }),
+		tag,
+		crypto.random(SALT_BYTES),
+	);
+	if (store) {
+		const lock = confirmable
+			? lockFor(crypto, head, receiptSecret(crypto, head, key))
+			: crypto.random(LOCK_BYTES);
+		head = concatBytes(head, lock);
+	}
+	const nonce = nonceFor(crypto, head, challenge);
+	return concatBytes(head, crypto.encrypt("packet", pad(payload), nonce, key));
+}
+
+/** `challenge` is the one that this phone sent on the link that brought the packet. */
+export function openFromChannel(
+	crypto: Crypto,
+	content: Uint8Array,
+	key: Uint8Array,
+	challenge: Uint8Array | null,
+): Uint8Array | null {
+	const { store, relay } = handlingOf(content);
+	const head = content.subarray(0, store ? HEAD_BYTES : LOCK_AT);
+	const padded = crypto.decrypt(
+		"packet",
+		content.subarray(head.length),
+		nonceFor(crypto, head, relay ? null : challenge),
+		key,
+	);
+	return padded && unpad(padded);
+}

@@ -1,0 +1,184 @@
+import { bytesToHex, concatBytes, hexToBytes } from "@noble/ciphers/utils.js";
+import { KEY_BYTES } from "@/src/protocol/crypto";
+import { DISCOVERY_ID_BYTES } from "@/src/transport/types";
+import { RECEIPT_SECRET_BYTES } from "./channel-packet";
+import { FieldReader } from "./fields";
+import {
+	decodePacket,
+	encodePacket,
+	MAX_HOPS,
+	PACKET_ID_BYTES,
+	type Packet,
+	type PacketId,
+} from "./packet";
+import {
+	PROOF_BYTES,
+	PROOF_COUNTS,
+	PROOF_SALT_BYTES,
+	type Proofs,
+} from "./proofs";
+import {
+	type Range,
+	rangeFields,
+	readRange,
+	readSplit,
+	type Split,
+	splitFields,
+} from "./ranges";
+
+const VERSION = 1;
+export const CHALLENGE_BYTES = 16;
+export const MAX_CARD_BYTES = 2000;
+/** The most IDs, offers or receipts in one message. */
+export const MAX_ENTRIES = 64;
+export const MAX_RANGES = 8;
+
+export interface Presence {
+	discoveryId: Uint8Array;
+	listing: { waveKey: Uint8Array; card: Uint8Array } | null;
+}
+
+export interface Offer {
+	id: PacketId;
+	/** Links that it crossed to reach the phone that offers it. */
+	hops: number;
+}
+
+export interface Receipt {
+	id: PacketId;
+	secret: Uint8Array;
+}
+
+/** Everything that two neighbours say to each other. */
+export type LinkMessage =
+	| { type: "hello"; challenge: Uint8Array }
+	| { type: "presence"; presence: Presence }
+	| { type: "proofs"; proofs: Proofs }
+	| { type: "offer"; offers: Offer[] }
+	| { type: "want" | "gone" | "taken"; ids: PacketId[] }
+	| { type: "receipt"; receipts: Receipt[] }
+	| { type: "survey"; ranges: Range[] }
+	| { type: "split"; splits: Split[] }
+	| { type: "packet"; packet: Packet };
+
+/** A message's first byte is its place here, from 1. Packets have their own. */
+const TYPES = [
+	"hello",
+	"presence",
+	"proofs",
+	"offer",
+	"want",
+	"gone",
+	"taken",
+	"receipt",
+	"survey",
+	"split",
+] as const;
+
+type Control = Exclude<LinkMessage, { type: "packet" }>;
+
+function fieldsOf(message: Control): Uint8Array[] {
+	switch (message.type) {
+		case "hello":
+			return [Uint8Array.of(VERSION), message.challenge];
+		case "presence": {
+			const { discoveryId, listing } = message.presence;
+			return listing
+				? [discoveryId, listing.waveKey, listing.card]
+				: [discoveryId];
+		}
+		case "proofs":
+			return [message.proofs.salt, message.proofs.entries];
+		case "offer":
+			return [
+				hexToBytes(
+					message.offers.map(({ id, hops }) => `${id}0${hops}`).join(""),
+				),
+			];
+		case "want":
+		case "gone":
+		case "taken":
+			return [hexToBytes(message.ids.join(""))];
+		case "receipt":
+			return message.receipts.flatMap(({ id, secret }) => [
+				hexToBytes(id),
+				secret,
+			]);
+		case "survey":
+			return message.ranges.flatMap(rangeFields);
+		case "split":
+			return message.splits.flatMap(splitFields);
+	}
+}
+
+export function encodeMessage(message: LinkMessage): Uint8Array {
+	if (message.type === "packet") return encodePacket(message.packet);
+	return concatBytes(
+		Uint8Array.of(TYPES.indexOf(message.type) + 1),
+		...fieldsOf(message),
+	);
+}
+
+function readPresence(fields: FieldReader): Presence {
+	const discoveryId = fields.bytes(DISCOVERY_ID_BYTES).slice();
+	if (fields.left === 0) return { discoveryId, listing: null };
+	const waveKey = fields.bytes(KEY_BYTES).slice();
+	const card = fields.bytes(Math.min(fields.left, MAX_CARD_BYTES)).slice();
+	return { discoveryId, listing: { waveKey, card } };
+}
+
+function readId(fields: FieldReader): PacketId {
+	return bytesToHex(fields.bytes(PACKET_ID_BYTES));
+}
+
+function readOffer(fields: FieldReader): Offer {
+	const offer = { id: readId(fields), hops: fields.uint(1) };
+	fields.require(offer.hops < MAX_HOPS);
+	return offer;
+}
+
+function readReceipt(fields: FieldReader): Receipt {
+	return {
+		id: readId(fields),
+		secret: fields.bytes(RECEIPT_SECRET_BYTES).slice(),
+	};
+}
+
+function readControl(type: Control["type"], fields: FieldReader): Control {
+	switch (type) {
+		case "hello":
+			fields.require(fields.uint(1) === VERSION);
+			return { type, challenge: fields.bytes(CHALLENGE_BYTES) };
+		case "presence":
+			return { type, presence: readPresence(fields) };
+		case "proofs": {
+			const salt = fields.bytes(PROOF_SALT_BYTES);
+			fields.require(PROOF_COUNTS.includes(fields.left / PROOF_BYTES));
+			return { type, proofs: { salt, entries: fields.bytes(fields.left) } };
+		}
+		case "offer":
+			return { type, offers: fields.list(1, MAX_ENTRIES, readOffer) };
+		case "want":
+		case "gone":
+		case "taken":
+			return { type, ids: fields.list(1, MAX_ENTRIES, readId) };
+		case "receipt":
+			return { type, receipts: fields.list(1, MAX_ENTRIES, readReceipt) };
+		case "survey":
+			return { type, ranges: fields.list(1, MAX_RANGES, readRange) };
+		case "split":
+			return { type, splits: fields.list(0, MAX_RANGES, readSplit) };
+	}
+}
+
+/** Null for anything but the one valid encoding of a message. */
+export function decodeMessage(bytes: Uint8Array): LinkMessage | null {
+	const fields = new FieldReader(bytes);
+	const type = TYPES[fields.uint(1) - 1];
+	if (!type) {
+		const packet = decodePacket(bytes);
+		return packet && { type: "packet", packet };
+	}
+	const message = readControl(type, fields);
+	return fields.exact ? message : null;
+}

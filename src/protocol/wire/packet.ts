@@ -1,0 +1,128 @@
+import { bytesToHex, concatBytes } from "@noble/ciphers/utils.js";
+import {
+	type Crypto,
+	KEY_BYTES,
+	MAC_BYTES,
+	SEAL_OVERHEAD,
+	SIGNATURE_BYTES,
+} from "@/src/protocol/crypto";
+import { HOUR } from "@/src/rules/durations";
+import { FieldReader, uintBytes } from "./fields";
+import { PADDING_STEP } from "./padding";
+
+export const MAX_HOPS = 8;
+export const MAX_LIFETIME = 72 * HOUR;
+export const PACKET_ID_BYTES = 8;
+export const TAG_BYTES = 8;
+export const SALT_BYTES = 12;
+export const LOCK_BYTES = 8;
+const MAX_CONTENT_BYTES = 8704;
+const BULK_ABOVE_BYTES = 2560;
+const TRAVEL_BYTES = 4;
+const HOP_UNIT = 2 ** 28;
+const FIRST_TYPE = 0x10;
+const KINDS = ["channel", "sealed", "public"] as const;
+
+/** What a packet's first byte says. */
+export interface Handling {
+	kind: (typeof KINDS)[number];
+	store: boolean;
+	relay: boolean;
+}
+
+export interface Packet {
+	/** All that stays the same in transit, from the first byte on. */
+	content: Uint8Array;
+	/** Links crossed so far. */
+	hops: number;
+	/** Milliseconds left to live. */
+	remaining: number;
+}
+
+/** Sixteen hex digits: the packet's grade, then 60 bits of its content's hash. */
+export type PacketId = string;
+
+/** IDs sort by grade, so a walk in their order meets the most useful packets first. */
+export const GRADES = ["text", "post", "sealed", "file", "clip"] as const;
+export type Grade = (typeof GRADES)[number];
+
+export function typeByte({ kind, store, relay }: Handling): Uint8Array {
+	return Uint8Array.of(
+		FIRST_TYPE + KINDS.indexOf(kind) * 4 + (store ? 2 : 0) + (relay ? 1 : 0),
+	);
+}
+
+/** For content that was sealed here or has passed `decodePacket`. */
+export function handlingOf(content: Uint8Array): Handling {
+	const type = (content[0] ?? FIRST_TYPE) - FIRST_TYPE;
+	return {
+		kind: KINDS[type >> 2] ?? "channel",
+		store: (type & 2) !== 0,
+		relay: (type & 1) !== 0,
+	};
+}
+
+export function isBulk(contentBytes: number): boolean {
+	return contentBytes > BULK_ABOVE_BYTES;
+}
+
+export function isBulkGrade(grade: Grade): boolean {
+	return grade === "file" || grade === "clip";
+}
+
+function gradeOfContent(content: Uint8Array): Grade {
+	const { kind } = handlingOf(content);
+	if (kind === "sealed") return "sealed";
+	if (kind === "public") return isBulk(content.length) ? "clip" : "post";
+	return isBulk(content.length) ? "file" : "text";
+}
+
+export function packetId(crypto: Crypto, content: Uint8Array): PacketId {
+	const hash = crypto.hash("packet-id", PACKET_ID_BYTES, null, content);
+	return GRADES.indexOf(gradeOfContent(content)) + bytesToHex(hash).slice(1);
+}
+
+/** Also takes the start of an ID. No packet has an ID past the last grade. */
+export function gradeOf(id: PacketId): Grade {
+	return GRADES[Number(id.charAt(0))] ?? "clip";
+}
+
+export function encodePacket({ content, hops, remaining }: Packet): Uint8Array {
+	return concatBytes(
+		content,
+		uintBytes(
+			hops * HOP_UNIT + Math.min(remaining, MAX_LIFETIME),
+			TRAVEL_BYTES,
+		),
+	);
+}
+
+function hasValidLength(content: Uint8Array): boolean {
+	const { kind, store } = handlingOf(content);
+	const body = content.length - 1;
+	if (kind === "public")
+		return body >= KEY_BYTES + SALT_BYTES + SIGNATURE_BYTES;
+	const padded =
+		kind === "sealed"
+			? body - SEAL_OVERHEAD
+			: body - TAG_BYTES - SALT_BYTES - (store ? LOCK_BYTES : 0) - MAC_BYTES;
+	return padded > 0 && padded % PADDING_STEP === 0;
+}
+
+export function decodePacket(bytes: Uint8Array): Packet | null {
+	const type = (bytes[0] ?? 0) - FIRST_TYPE;
+	const length = bytes.length - TRAVEL_BYTES;
+	if (type < 0 || type >= KINDS.length * 4) return null;
+	if (length < 1 || length > MAX_CONTENT_BYTES) return null;
+	const fields = new FieldReader(bytes);
+	const content = fields.bytes(length);
+	const travel = fields.uint(TRAVEL_BYTES);
+	const hops = Math.floor(travel / HOP_UNIT);
+	const remaining = travel % HOP_UNIT;
+	const valid =
+		hasValidLength(content) &&
+		hops < (handlingOf(content).relay ? MAX_HOPS : 1) &&
+		remaining > 0 &&
+		remaining <= MAX_LIFETIME;
+	return valid ? { content, hops, remaining } : null;
+}

@@ -1,0 +1,28 @@
+import type { Reader, Transaction } from "@/src/stores/transaction";
+
+const SWEPT = ["relay_packets", "settled_packets", "awaited_receipts"];
+
+/** Removes up to `limit` ended rows from each table but the outbox. */
+export async function sweepExpired(
+	tx: Transaction,
+	now: number,
+	limit: number,
+): Promise<void> {
+	for (const table of SWEPT)
+		await tx.run(
+			`DELETE FROM ${table} WHERE rowid IN
+			(SELECT rowid FROM ${table} WHERE expires_at <= ? LIMIT ?)`,
+			now,
+			limit,
+		);
+}
+
+export async function nextExpiry(db: Reader): Promise<number | null> {
+	const firsts = [...SWEPT, "outbox"].map(
+		(table) => `SELECT min(expires_at) AS at FROM ${table}`,
+	);
+	const row = await db.get<{ at: number | null }>(
+		`SELECT min(at) AS at FROM (${firsts.join(" UNION ALL ")})`,
+	);
+	return row?.at ?? null;
+}

@@ -1,0 +1,190 @@
+import type { PacketId } from "@/src/protocol/wire/packet";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { PeerId, Priority } from "@/src/transport/types";
+
+/** With neither a channel nor a public key, it is public. */
+interface Addressing {
+	ref: string | null;
+	channel: string | null;
+	publicKey: Uint8Array | null;
+	via: PeerId | null;
+	priority: Priority;
+	expiresAt: number;
+}
+
+export interface OutboxRow extends Addressing {
+	id: number;
+	relay: 0 | 1;
+	confirm: 0 | 1;
+	bytes: number;
+	attempts: number;
+	relayed: 0 | 1;
+	/** Its sealed copy in the relay store, the key that sealed it, and when. */
+	copyId: PacketId | null;
+	copyKey: number | null;
+	copiedAt: number;
+	/** How many copies have been sealed so far. */
+	copies: number;
+}
+
+const ROWS = `SELECT id, ref, channel, public_key AS publicKey, via, priority,
+	expires_at AS expiresAt, relay, confirm, length(payload) AS bytes, attempts, relayed,
+	copy_id AS copyId, copy_key AS copyKey, copied_at AS copiedAt, copies FROM outbox`;
+
+/** Rows that are due at once share this time, and so go by priority, then by age. */
+const AT_ONCE = 0;
+
+export async function addToOutbox(
+	tx: Transaction,
+	row: Addressing & { relay: boolean; confirm: boolean; payload: Uint8Array },
+): Promise<void> {
+	await tx.run(
+		`INSERT INTO outbox
+		(ref, channel, public_key, via, priority, relay, confirm, expires_at, due_at, payload)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ${AT_ONCE}, ?)`,
+		row.ref,
+		row.channel,
+		row.publicKey,
+		row.via,
+		row.priority,
+		Number(row.relay),
+		Number(row.confirm),
+		row.expiresAt,
+		row.payload,
+	);
+}
+
+export function outboxRows(
+	db: Reader,
+	column: "id" | "ref" | "channel" | "copy_id",
+	value: string | number,
+): Promise<OutboxRow[]> {
+	return db.all(`${ROWS} WHERE ${column} = ? ORDER BY id`, value);
+}
+
+export function dueRows(
+	db: Reader,
+	now: number,
+	limit: number,
+): Promise<OutboxRow[]> {
+	return db.all(
+		`${ROWS} WHERE due_at <= ? ORDER BY due_at, priority, id LIMIT ?`,
+		now,
+		limit,
+	);
+}
+
+export function expiredRows(
+	db: Reader,
+	now: number,
+	limit: number,
+): Promise<OutboxRow[]> {
+	return db.all(`${ROWS} WHERE expires_at <= ? LIMIT ?`, now, limit);
+}
+
+export async function nextDue(db: Reader): Promise<number | null> {
+	const row = await db.get<{ at: number | null }>(
+		"SELECT min(due_at) AS at FROM outbox WHERE due_at IS NOT NULL",
+	);
+	return row?.at ?? null;
+}
+
+export async function payloadOf(
+	db: Reader,
+	id: number,
+): Promise<Uint8Array | undefined> {
+	const row = await db.get<{ payload: Uint8Array }>(
+		"SELECT payload FROM outbox WHERE id = ?",
+		id,
+	);
+	return row?.payload;
+}
+
+/** With no `dueAt`, the row rests until something wakes it. */
+export async function scheduleRow(
+	tx: Transaction,
+	id: number,
+	dueAt: number | null,
+	attempts: number,
+): Promise<void> {
+	await tx.run(
+		"UPDATE outbox SET due_at = ?, attempts = ? WHERE id = ?",
+		dueAt,
+		attempts,
+		id,
+	);
+}
+
+export async function wakeRow(tx: Transaction, id: number): Promise<void> {
+	await tx.run(`UPDATE outbox SET due_at = ${AT_ONCE} WHERE id = ?`, id);
+}
+
+/** Wakes the rows that any new neighbour could help. */
+export async function wakeWaiting(tx: Transaction): Promise<void> {
+	await tx.run(
+		`UPDATE outbox SET due_at = ${AT_ONCE}
+		WHERE NOT relayed OR (confirm AND due_at IS NULL)`,
+	);
+}
+
+/** Starts a channel's rows over, as if they had just been written. */
+export async function wakeChannel(
+	tx: Transaction,
+	channel: string,
+): Promise<void> {
+	await tx.run(
+		`UPDATE outbox SET due_at = ${AT_ONCE}, attempts = 0 WHERE channel = ?`,
+		channel,
+	);
+}
+
+/** Brings the retries of a channel's copies forward to `dueAt`. True if any were later. */
+export async function hastenChannel(
+	tx: Transaction,
+	channel: string,
+	dueAt: number,
+): Promise<boolean> {
+	const { changes } = await tx.run(
+		"UPDATE outbox SET due_at = ? WHERE channel = ? AND copy_id IS NOT NULL AND due_at > ?",
+		dueAt,
+		channel,
+		dueAt,
+	);
+	return changes > 0;
+}
+
+/** Each channel that has copies in the relay store, with each key that they are under. */
+export function copiedChannels(
+	db: Reader,
+): Promise<{ channel: string; copyKey: number }[]> {
+	return db.all(
+		"SELECT DISTINCT channel, copy_key AS copyKey FROM outbox WHERE copy_key IS NOT NULL",
+	);
+}
+
+export async function noteCopy(
+	tx: Transaction,
+	id: number,
+	copy: { id: PacketId; key: number | null; at: number } | null,
+): Promise<void> {
+	await tx.run(
+		`UPDATE outbox SET copy_id = ?, copy_key = ?, copied_at = ?, copies = copies + ?
+		WHERE id = ?`,
+		copy?.id ?? null,
+		copy?.key ?? null,
+		copy?.at ?? 0,
+		copy ? 1 : 0,
+		id,
+	);
+}
+
+export async function markRelayed(tx: Transaction, id: number): Promise<void> {
+	await tx.run("UPDATE outbox SET relayed = 1 WHERE id = ?", id);
+}
+
+export async function removeFromOutbox(
+	tx: Transaction,
+	id: number,
+): Promise<void> {
+	await tx.run("DELETE FROM outbox WHERE id = ?", id);
+}

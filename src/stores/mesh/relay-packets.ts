@@ -1,0 +1,121 @@
+import { HEAD_BYTES } from "@/src/protocol/wire/channel-packet";
+import { MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
+import { weightOf } from "@/src/protocol/wire/ranges";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { PeerId } from "@/src/transport/types";
+
+export interface HeldPacket {
+	id: PacketId;
+	hops: number;
+	/** Offered to everyone, and counted in reconciliation. */
+	spread: 0 | 1;
+	/** The link that brought it; null for the copy of an outbox row. */
+	source: PeerId | null;
+	expiresAt: number;
+}
+
+interface RelayPacket extends HeldPacket {
+	content: Uint8Array;
+}
+
+interface PacketHead extends HeldPacket {
+	/** Rises with each packet stored. */
+	seq: number;
+	head: Uint8Array;
+}
+
+const COLUMNS = "id, hops, spread, source, expires_at AS expiresAt";
+const HEADS = `SELECT ${COLUMNS}, seq, substr(content, 1, ${HEAD_BYTES}) AS head FROM relay_packets`;
+
+/** `charge` is what it counts for against the store's size. */
+export async function storePacket(
+	tx: Transaction,
+	packet: RelayPacket,
+	{ charge, fromContact } = { charge: 0, fromContact: false },
+): Promise<void> {
+	await tx.run(
+		"INSERT INTO relay_packets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+		packet.id,
+		weightOf(packet.id),
+		packet.hops,
+		packet.spread,
+		packet.source,
+		Number(fromContact),
+		charge,
+		packet.expiresAt,
+		packet.content,
+	);
+}
+
+export function findPacket(
+	db: Reader,
+	id: PacketId,
+): Promise<RelayPacket | undefined> {
+	return db.get(
+		`SELECT ${COLUMNS}, content FROM relay_packets WHERE id = ?`,
+		id,
+	);
+}
+
+export function findHead(
+	db: Reader,
+	id: PacketId,
+): Promise<PacketHead | undefined> {
+	return db.get(`${HEADS} WHERE id = ?`, id);
+}
+
+export function heldAmong(db: Reader, ids: PacketId[]): Promise<HeldPacket[]> {
+	return db.all(
+		`SELECT ${COLUMNS} FROM relay_packets WHERE id IN (SELECT value FROM json_each(?))`,
+		JSON.stringify(ids),
+	);
+}
+
+/** Newest first. */
+export function headsBefore(
+	db: Reader,
+	seq: number,
+	limit: number,
+): Promise<PacketHead[]> {
+	return db.all(`${HEADS} WHERE seq < ? ORDER BY seq DESC LIMIT ?`, seq, limit);
+}
+
+export async function markSpread(
+	tx: Transaction,
+	id: PacketId,
+	hops: number,
+): Promise<void> {
+	await tx.run(
+		"UPDATE relay_packets SET spread = 1, hops = ? WHERE id = ?",
+		hops,
+		id,
+	);
+}
+
+/** The packets that were sent along a path, and could still be offered to everyone. */
+export async function unspreadIds(db: Reader): Promise<PacketId[]> {
+	const rows = await db.all<{ id: PacketId }>(
+		`SELECT id FROM relay_packets WHERE spread = 0 AND hops < ${MAX_HOPS}`,
+	);
+	return rows.map((row) => row.id);
+}
+
+export async function removePacket(
+	tx: Transaction,
+	id: PacketId,
+): Promise<void> {
+	await tx.run("DELETE FROM relay_packets WHERE id = ?", id);
+}
+
+/** False once none are left. */
+export async function removeSomeCarried(
+	tx: Transaction,
+	limit: number,
+): Promise<boolean> {
+	const { changes } = await tx.run(
+		`DELETE FROM relay_packets WHERE seq IN
+		(SELECT seq FROM relay_packets WHERE source IS NOT NULL LIMIT ?)`,
+		limit,
+	);
+	return changes > 0;
+}
