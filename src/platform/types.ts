@@ -14,6 +14,8 @@ export interface Platform {
 	sodium: Sodium;
 	sha256(bytes: Uint8Array): Promise<Uint8Array>;
 	permissions: Permissions;
+	/** Absent where the radio is not the app's to control. */
+	radioControls?: RadioControls;
 	notifications: Notifications;
 	ringer: Ringer;
 	position: Position;
@@ -92,6 +94,13 @@ export interface Permissions {
 	status: Watchable<Record<PermissionName, PermissionStatus>>;
 	request(name: PermissionName): Promise<PermissionStatus>;
 	openSettings(): Promise<void>;
+}
+
+export interface RadioControls {
+	/** Kept across restarts. While paused, the transport reports "paused". */
+	setPaused(paused: boolean): Promise<void>;
+	/** Takes the user as near to that system switch as an app may. */
+	openSwitch(name: "bluetooth" | "location" | "battery"): Promise<void>;
 }
 
 export type NoticeAction = "stop" | "silence";

@@ -1,0 +1,125 @@
+import * as System from "expo-notifications";
+import { Platform } from "react-native";
+import { logFor } from "@/src/logger";
+import type {
+	Clock,
+	Notice,
+	NoticeResponse,
+	Notifications,
+} from "@/src/platform/types";
+import { SECOND } from "@/src/rules/durations";
+import { createEmitter } from "@/src/watchable";
+import { CONTENTS, registerKinds } from "./notice-kinds";
+
+const log = logFor("notifications");
+/** A notification plays its sound once, so a ring is posted again as the sound ends. */
+const RING_AGAIN_AT = [20 * SECOND, 40 * SECOND];
+/** The engine and the screens begin to listen at different moments of a launch. */
+const LAUNCH_TAKES = 15 * SECOND;
+
+function toResponse({
+	actionIdentifier,
+	notification: { request },
+}: System.NotificationResponse): NoticeResponse {
+	const route = request.content.data?.route;
+	return {
+		id: request.identifier,
+		route: typeof route === "string" ? route : "/",
+		action:
+			actionIdentifier === "stop" || actionIdentifier === "silence"
+				? actionIdentifier
+				: "open",
+	};
+}
+
+async function willShow(kind: Notice["kind"]): Promise<boolean> {
+	if ((await System.getPermissionsAsync()).status !== "granted") return false;
+	if (Platform.OS !== "android") return true;
+	const channel = await System.getNotificationChannelAsync(kind);
+	return channel?.importance !== System.AndroidImportance.NONE;
+}
+
+/** An earlier run's search has no engine behind it, and cannot be swiped away. */
+async function dismissLeftSearches(): Promise<void> {
+	for (const { request } of await System.getPresentedNotificationsAsync())
+		if (request.content.categoryIdentifier)
+			await System.dismissNotificationAsync(request.identifier);
+}
+
+export function createNotifications(clock: Clock): Notifications {
+	const responses = createEmitter<[NoticeResponse]>();
+	const standing = new Map<string, Notice>();
+	let launchEndsAt = clock.monotonic() + LAUNCH_TAKES;
+	let launchResponse = System.getLastNotificationResponse();
+	let queue: Promise<unknown> = Promise.resolve();
+
+	/** In order, so that a dismissal never overtakes its notice. */
+	function inTurn(work: () => Promise<unknown>): Promise<boolean> {
+		const done = queue.then(work).then(
+			(result) => result !== false,
+			(error) => {
+				log.failure("notify", error);
+				return false;
+			},
+		);
+		queue = done;
+		return done;
+	}
+
+	async function post({ id, kind, title, body, route }: Notice): Promise<void> {
+		await System.scheduleNotificationAsync({
+			identifier: id,
+			content: { ...CONTENTS[kind], title, body, data: { route } },
+			trigger: Platform.OS === "android" ? { channelId: kind } : null,
+		});
+	}
+
+	async function show(notice: Notice): Promise<boolean> {
+		// Replacing a ring may leave its sound playing; removing it does not.
+		if (standing.get(notice.id)?.kind === "ring") await dismiss(notice.id);
+		if (!(await willShow(notice.kind))) return false;
+		standing.set(notice.id, notice);
+		await post(notice);
+		for (const ms of notice.kind === "ring" ? RING_AGAIN_AT : [])
+			clock.after(ms, () =>
+				inTurn(async () => standing.get(notice.id) === notice && post(notice)),
+			);
+		return true;
+	}
+
+	async function dismiss(id: string): Promise<void> {
+		standing.delete(id);
+		await System.dismissNotificationAsync(id);
+	}
+
+	// Asked only while the app is on screen. The engine has already decided.
+	System.setNotificationHandler({
+		async handleNotification({ request }) {
+			const stands = standing.has(request.identifier);
+			return {
+				shouldShowBanner: stands,
+				shouldShowList: stands,
+				shouldPlaySound: stands,
+				shouldSetBadge: false,
+			};
+		},
+	});
+	System.addNotificationResponseReceivedListener((response) => {
+		// On Android the engine can outlive the screens, which this tap then starts anew.
+		launchResponse = response;
+		launchEndsAt = clock.monotonic() + LAUNCH_TAKES;
+		responses.emit(toResponse(response));
+	});
+	void inTurn(registerKinds);
+	void inTurn(dismissLeftSearches);
+
+	return {
+		show: (notice) => inTurn(() => show(notice)),
+		dismiss: async (id) => void (await inTurn(() => dismiss(id))),
+		onResponse(listener) {
+			if (launchResponse && clock.monotonic() < launchEndsAt)
+				listener(toResponse(launchResponse));
+			return responses.on(listener);
+		},
+	};
+}

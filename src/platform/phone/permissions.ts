@@ -1,0 +1,63 @@
+import { openSettings } from "expo-linking";
+import { logFor } from "@/src/logger";
+import type {
+	PermissionName,
+	PermissionStatus,
+	Permissions,
+	TextStore,
+} from "@/src/platform/types";
+import { createWritable } from "@/src/watchable";
+import { onReturn } from "./foreground";
+import { systemPrompts } from "./prompts";
+
+const log = logFor("permissions");
+
+const UNREAD: Record<PermissionName, PermissionStatus> = {
+	bluetooth: "unasked",
+	localNetwork: "unasked",
+	notifications: "unasked",
+	camera: "unasked",
+	microphone: "unasked",
+	location: "unasked",
+};
+const NAMES = Object.keys(UNREAD) as PermissionName[];
+
+export interface PhonePermissions extends Permissions {
+	/** Resolves once `status` holds the system's answers. */
+	loaded: Promise<unknown>;
+}
+
+export function createPermissions(settings: TextStore): PhonePermissions {
+	const prompts = systemPrompts();
+	const status = createWritable(UNREAD);
+	const askedKey = (name: PermissionName): string => `asked.${name}`;
+
+	async function refresh(name: PermissionName): Promise<PermissionStatus> {
+		try {
+			const asked = (await settings.get(askedKey(name))) !== null;
+			const now = await prompts[name].read(asked);
+			if (now !== status.get()[name])
+				status.set({ ...status.get(), [name]: now });
+		} catch (error) {
+			log.failure(`read ${name}`, error);
+		}
+		return status.get()[name];
+	}
+
+	const refreshAll = (): Promise<unknown> => Promise.all(NAMES.map(refresh));
+	onReturn(refreshAll);
+
+	return {
+		status,
+		loaded: refreshAll(),
+		openSettings,
+		async request(name) {
+			if ((await refresh(name)) === "granted") return "granted";
+			if ((await prompts[name].ask()) !== false)
+				await settings.set(askedKey(name), "yes");
+			// One answer can settle two: up to Android 11, Bluetooth's is the location permission.
+			await refreshAll();
+			return status.get()[name];
+		},
+	};
+}

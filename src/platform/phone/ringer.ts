@@ -1,0 +1,39 @@
+import {
+	type AudioPlayer,
+	createAudioPlayer,
+	setAudioModeAsync,
+} from "expo-audio";
+import { Vibration } from "react-native";
+import type { Ringer } from "@/src/platform/types";
+
+/** Android reads these as wait, buzz, wait; iOS as the waits between its fixed buzzes. */
+const VIBRATION = [0, 700, 500];
+
+/** Plays at media volume, past an iPhone's silent switch. The ring's notification covers alarm volume. */
+export function createRinger(): Ringer {
+	let player: AudioPlayer | null = null;
+
+	return {
+		async start() {
+			if (player) return;
+			const started = createAudioPlayer(require("@/assets/sounds/ring.wav"));
+			player = started;
+			started.loop = true;
+			Vibration.vibrate(VIBRATION, true);
+			await setAudioModeAsync({
+				playsInSilentMode: true,
+				shouldPlayInBackground: true,
+				// From the background, iOS starts only audio that mixes.
+				interruptionMode: "mixWithOthers",
+			});
+			if (player === started) started.play();
+		},
+		async stop() {
+			Vibration.cancel();
+			player?.pause();
+			player?.remove();
+			player?.release();
+			player = null;
+		},
+	};
+}

@@ -1,0 +1,64 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Directory, File, Paths } from "expo-file-system";
+import * as SecureStore from "expo-secure-store";
+import { Platform } from "react-native";
+import { nearbyRadio } from "@/modules/nearby-radio";
+import { openExpoDatabase } from "@/src/platform/expo-database";
+import type { Database, TextStore } from "@/src/platform/types";
+
+/** Readable while the phone is locked in a pocket, and never restored to another phone. */
+const KEYCHAIN: SecureStore.SecureStoreOptions = {
+	keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+/** Creates it if need be, inside the one folder that iCloud is told to leave out. */
+export function privateFolder(
+	name: "database" | "files" | "secrets",
+): Directory {
+	const root = new Directory(Paths.document, "private");
+	const folder = new Directory(root, name);
+	if (!folder.exists) {
+		root.create({ idempotent: true });
+		if (Platform.OS === "ios") nearbyRadio.excludeFromBackup(root.uri);
+		folder.create();
+	}
+	return folder;
+}
+
+export async function openDatabase(): Promise<Database> {
+	return openExpoDatabase("nearby.db", {
+		directory: privateFolder("database").uri,
+		// A receipt follows each commit, so a commit must outlast a flat battery.
+		pragmas:
+			"PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA journal_size_limit = 0;",
+	});
+}
+
+/** The whole folder, so that no write-ahead log is left behind. */
+export async function deleteDatabase(): Promise<void> {
+	privateFolder("database").delete();
+}
+
+export const settings: TextStore = {
+	get: (key) => AsyncStorage.getItem(key),
+	set: (key, value) => AsyncStorage.setItem(key, value),
+	remove: (key) => AsyncStorage.removeItem(key),
+};
+
+// iOS keeps keychain items after an uninstall. An empty file, which it does not
+// keep, marks each secret as this install's, so a new install inherits nothing.
+const markOf = (key: string): File => new File(privateFolder("secrets"), key);
+
+export const secrets: TextStore = {
+	async get(key) {
+		return markOf(key).exists ? SecureStore.getItemAsync(key, KEYCHAIN) : null;
+	},
+	async set(key, value) {
+		await SecureStore.setItemAsync(key, value, KEYCHAIN);
+		if (!markOf(key).exists) markOf(key).create();
+	},
+	async remove(key) {
+		await SecureStore.deleteItemAsync(key, KEYCHAIN);
+		if (markOf(key).exists) markOf(key).delete();
+	},
+};

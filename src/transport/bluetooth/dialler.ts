@@ -1,0 +1,139 @@
+import { SECOND } from "@/src/rules/durations";
+import { MAX_LINKS } from "@/src/transport/types";
+import type { Unsubscribe } from "@/src/watchable";
+import { createAlarm } from "./alarm";
+import { dial } from "./dial";
+import { advertisedHint } from "./gatt";
+import type { Roster } from "./roster";
+import { createScanner, type Pace } from "./scanner";
+import { type Candidate, dueAt, type Sightings } from "./sightings";
+import type { BluetoothHost, Central } from "./types";
+
+const DIALS_AT_ONCE = 2;
+/** Of two phones that see each other, the one with the higher hint holds back this long. */
+const HEAD_START = 3 * SECOND;
+/** Constant reconnecting can wedge Android's Bluetooth, so after a burst dials are spaced. */
+const BURST = 2 * MAX_LINKS;
+const DIAL_EVERY: Record<Pace, number> = {
+	searching: SECOND,
+	onScreen: 10 * SECOND,
+	idle: 60 * SECOND,
+};
+/** Some phones hold fewer connections than we allow, and show it only by failing. */
+const FEWEST_HELD = 5;
+const FAILURES_WHEN_FULL = 3;
+const UNKNOWN_SIGNAL = -127;
+
+/** Looks for phones, and decides whom to dial and when. */
+export interface Dialler {
+	/** Null stops scanning, and abandons the dials under way. */
+	setPace(pace: Pace | null): void;
+	/** Takes up a connection that iOS kept. */
+	restore(address: string): void;
+}
+
+export function createDialler(
+	central: Central,
+	host: BluetoothHost,
+	{ roster, sightings }: { roster: Roster; sightings: Sightings },
+	ownHint: () => string,
+): Dialler {
+	const { clock } = host;
+	const alarm = createAlarm(clock);
+	const scanner = createScanner(central, host, (device) =>
+		notice(device.id, advertisedHint(device), device.rssi ?? UNKNOWN_SIGNAL),
+	);
+	/** By address, from the dial until the session ends. */
+	const engaged = new Map<string, Candidate>();
+	const dialling = new Map<string, Unsubscribe>();
+	let pace: Pace | null = null;
+	let credit = BURST;
+	let creditAt = clock.monotonic();
+	let failures = 0;
+	let reviewOwed = false;
+
+	function notice(address: string, hint: string | null, dBm: number): void {
+		// A crowd brings hundreds of reports a second, so only news is looked at.
+		const isNews = sightings.saw(address, hint, dBm);
+		if (!isNews || reviewOwed) return;
+		reviewOwed = true;
+		alarm.set(100, review);
+	}
+
+	function call(candidate: Candidate, address: string): void {
+		function release(): void {
+			engaged.delete(address);
+		}
+		credit--;
+		engaged.set(address, candidate);
+		const abandon = dial(central, clock, address, (connection) => {
+			dialling.delete(address);
+			failures = connection ? 0 : failures + 1;
+			if (connection) roster.seat(connection, candidate, release);
+			else {
+				release();
+				sightings.ended(candidate, "lost", null);
+				if (failures >= FAILURES_WHEN_FULL && roster.seats.size >= FEWEST_HELD)
+					roster.makeRoom();
+				scanner.lookAgain();
+			}
+			review();
+		});
+		dialling.set(address, abandon);
+	}
+
+	function readyAt(candidate: Candidate): number {
+		const searching = pace === "searching";
+		const yields = candidate.hint !== null && candidate.hint < ownHint();
+		return Math.max(
+			dueAt(candidate, searching) + (yields && !searching ? HEAD_START : 0),
+			roster.roomAt(candidate),
+		);
+	}
+
+	function review(): void {
+		reviewOwed = false;
+		alarm.cancel();
+		if (!pace) return;
+		const now = clock.monotonic();
+		const spacing = DIAL_EVERY[pace];
+		credit = Math.min(BURST, credit + (now - creditAt) / spacing);
+		creditAt = now;
+		const taken = new Set(
+			[...roster.seats.values(), ...engaged.values()].map(({ hint }) => hint),
+		);
+		let wait = Number.POSITIVE_INFINITY;
+		for (const candidate of sightings.inRange()) {
+			const { address, hint } = candidate;
+			if (dialling.size >= DIALS_AT_ONCE) return;
+			if (!address || engaged.has(address) || (hint && taken.has(hint)))
+				continue;
+			const left = Math.max(readyAt(candidate) - now, (1 - credit) * spacing);
+			if (left > 0) wait = Math.min(wait, left);
+			else {
+				taken.add(hint);
+				call(candidate, address);
+			}
+		}
+		if (Number.isFinite(wait)) alarm.set(Math.ceil(wait), review);
+	}
+
+	roster.onChange(() => {
+		scanner.lookAgain();
+		review();
+	});
+
+	return {
+		restore: (address) => notice(address, null, UNKNOWN_SIGNAL),
+		setPace(next) {
+			pace = next;
+			scanner.setPace(next);
+			if (!next) {
+				for (const abandon of dialling.values()) abandon();
+				dialling.clear();
+				engaged.clear();
+			}
+			review();
+		},
+	};
+}

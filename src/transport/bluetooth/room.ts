@@ -1,0 +1,44 @@
+import { MINUTE, SECOND } from "@/src/rules/durations";
+import type { LinkPreferences, PeerId } from "@/src/transport/types";
+import { Need } from "./asides";
+import type { Session } from "./session";
+
+/** How long a link stays before it can be displaced, and how often any may be. */
+const TURNS: Record<Need, { stay: number; gap: number }> = {
+	[Need.ordinary]: { stay: 30 * SECOND, gap: 2 * MINUTE },
+	[Need.lonely]: { stay: 30 * SECOND, gap: 10 * SECOND },
+	[Need.searching]: { stay: 3 * SECOND, gap: SECOND },
+};
+
+/** A session, from its greeting on. */
+export interface Seat {
+	peerId: PeerId;
+	session: Session;
+	hint: string | null;
+	admitted: boolean;
+	upAt: number | null;
+}
+
+/** The oldest stranger's link; a contact's only when there is none. */
+export function leastWanted(
+	linked: Seat[],
+	{ keep, measure }: LinkPreferences,
+): Seat | undefined {
+	// Anyone can claim to be measuring, so that never outranks a contact.
+	const worth = ({ peerId, session }: Seat): number =>
+		2 * Number(keep.includes(peerId)) + Number(session.meter.inUse());
+	return linked
+		.filter(({ peerId }) => !measure.includes(peerId))
+		.sort((a, b) => worth(a) - worth(b) || (a.upAt ?? 0) - (b.upAt ?? 0))[0];
+}
+
+/** When a full phone will next give up a link for one with this need. */
+export function nextTurn(
+	leaver: Seat | undefined,
+	displacedAt: number,
+	need: Need,
+): number {
+	if (!leaver) return Number.POSITIVE_INFINITY;
+	const { stay, gap } = TURNS[need];
+	return Math.max((leaver.upAt ?? 0) + stay, displacedAt + gap);
+}

@@ -1,0 +1,140 @@
+import type { Timers } from "@/src/transport/framing/link";
+import {
+	type LinkListener,
+	type LinkPreferences,
+	MAX_LINKS,
+	type PeerId,
+} from "@/src/transport/types";
+import { createEmitter, type Unsubscribe } from "@/src/watchable";
+import { Need } from "./asides";
+import { hintOf } from "./gatt";
+import { leastWanted, nextTurn, type Seat } from "./room";
+import { openSession } from "./session";
+import type { Candidate, Sightings } from "./sightings";
+import type { Connection, Ending } from "./types";
+
+const FEW_LINKS = 2;
+/** Room for every link and as many again in greeting. */
+const MOST_SEATS = 2 * MAX_LINKS;
+
+export interface RosterOwner extends LinkListener {
+	id(): Uint8Array;
+	preferences(): LinkPreferences;
+	packet(peerId: PeerId, packet: Uint8Array): void;
+}
+
+/** Every session, and who gets a link. */
+export interface Roster {
+	seats: ReadonlyMap<PeerId, Seat>;
+	/** `dialled` is whom this phone rang, if it did. */
+	seat(connection: Connection, dialled?: Candidate, onEnd?: () => void): void;
+	/** When there will be a place for this phone. */
+	roomAt(candidate: Candidate): number;
+	/** Gives up a link early, if one's turn has come. */
+	makeRoom(): void;
+	onChange(listener: () => void): Unsubscribe;
+}
+
+export function createRoster(
+	timers: Timers,
+	sightings: Sightings,
+	owner: RosterOwner,
+): Roster {
+	const seats = new Map<PeerId, Seat>();
+	const changes = createEmitter();
+	let seated = 0;
+	let displacedAt = Number.NEGATIVE_INFINITY;
+
+	const admitted = (): Seat[] =>
+		[...seats.values()].filter((seat) => seat.admitted);
+	const linked = (): Seat[] => admitted().filter(({ upAt }) => upAt !== null);
+	const leaver = (): Seat | undefined =>
+		leastWanted(linked(), owner.preferences());
+	const twinOf = (seat: Seat): Seat | undefined =>
+		admitted().find((other) => other !== seat && other.hint === seat.hint);
+
+	function ownNeed(): Need {
+		if (owner.preferences().searching) return Need.searching;
+		return admitted().length < FEW_LINKS ? Need.lonely : Need.ordinary;
+	}
+
+	function roomAt({ met }: Candidate, theirNeed: Need = Need.ordinary): number {
+		const taken = admitted().length;
+		if (taken < MAX_LINKS) return Number.NEGATIVE_INFINITY;
+		const need = theirNeed > ownNeed() ? theirNeed : ownNeed();
+		// Only a newcomer displaces anyone without cause, so that a still crowd settles.
+		if (taken > MAX_LINKS || (met && need === Need.ordinary))
+			return Number.POSITIVE_INFINITY;
+		return nextTurn(leaver(), displacedAt, need);
+	}
+
+	function displace(seat: Seat | undefined): void {
+		displacedAt = timers.monotonic();
+		seat?.session.end("full");
+	}
+
+	function admit(seat: Seat, hint: string, need: Need): Ending | null {
+		const twin = twinOf(seat);
+		// Anyone can claim an ID, so the older link stays unless it proves dead.
+		twin?.session.rollCall();
+		if (twin) return "duplicate";
+		if (roomAt(sightings.named(hint), need) > timers.monotonic()) return "full";
+		seat.admitted = true;
+		return null;
+	}
+
+	function bringUp(seat: Seat): void {
+		if (linked().length >= MAX_LINKS) displace(leaver() ?? seat);
+		if (!seats.has(seat.peerId)) return;
+		seat.upAt = timers.monotonic();
+		owner.up(seat.peerId);
+		changes.emit();
+	}
+
+	function vacate(seat: Seat, ending: Ending, dialled?: Candidate): void {
+		const { peerId, hint, upAt } = seat;
+		const lasted = upAt === null ? null : timers.monotonic() - upAt;
+		seats.delete(peerId);
+		for (const candidate of new Set([dialled, hint && sightings.named(hint)]))
+			if (candidate) sightings.ended(candidate, ending, lasted);
+		if (upAt !== null) owner.down(peerId);
+	}
+
+	return {
+		seats,
+		roomAt,
+		onChange: changes.on,
+		makeRoom() {
+			const due = nextTurn(leaver(), displacedAt, ownNeed());
+			if (due <= timers.monotonic()) displace(leaver());
+		},
+		seat(connection, dialled, onEnd) {
+			if (!dialled && seats.size >= MOST_SEATS) return connection.hangUp();
+			const peerId = `bluetooth-${++seated}`;
+			const self = { id: owner.id(), need: ownNeed() };
+			const seat: Seat = {
+				peerId,
+				hint: dialled?.hint ?? null,
+				admitted: false,
+				upAt: null,
+				session: openSession(connection, timers, self, {
+					admit: ({ id, need }) => admit(seat, hintOf(id), need),
+					named(id) {
+						seat.hint = hintOf(id);
+						if (dialled) dialled.hint = seat.hint;
+						if (seat.admitted && twinOf(seat)) seat.session.end("duplicate");
+					},
+					up: () => bringUp(seat),
+					packet: (packet) => owner.packet(peerId, packet),
+					signal: (dBm) => owner.signal(peerId, dBm),
+					ended(ending) {
+						vacate(seat, ending, dialled);
+						onEnd?.();
+						changes.emit();
+					},
+				}),
+			};
+			seats.set(peerId, seat);
+		},
+	};
+}

@@ -1,0 +1,105 @@
+import { MINUTE, SECOND } from "@/src/rules/durations";
+import { backOff } from "./alarm";
+import type { BluetoothHost, Ending } from "./types";
+
+const MOST_REMEMBERED = 512;
+/** An older address may have changed, or left. */
+const FRESH_FOR = 15 * SECOND;
+/** A link that ends sooner counts as a failure, so that a flapping one backs off. */
+const STEADY_AFTER = 30 * SECOND;
+const LONGEST_REST_SEARCHING = 10 * SECOND;
+
+/** The first and the longest rest after each way that an attempt can end. */
+const RESTS: Record<Ending, [number, number]> = {
+	closed: [SECOND, MINUTE],
+	lost: [SECOND, 5 * MINUTE],
+	duplicate: [5 * SECOND, 5 * MINUTE],
+	full: [MINUTE, 15 * MINUTE],
+};
+
+/** A phone that has been seen or met. */
+export interface Candidate {
+	hint: string | null;
+	/** Null until its advert is seen. */
+	address: string | null;
+	dBm: number;
+	seenAt: number;
+	met: boolean;
+	failures: number;
+	triedAt: number | null;
+	restUntil: number;
+}
+
+export interface Sightings {
+	/** True if it was not in range before. */
+	saw(address: string, hint: string | null, dBm: number): boolean;
+	named(hint: string): Candidate;
+	/** `lasted` is how long the link was up, or null if it never was. */
+	ended(candidate: Candidate, ending: Ending, lasted: number | null): void;
+	/** Those lately seen: the untried first and strongest first, then the longest waiting. */
+	inRange(): Candidate[];
+	forget(): void;
+}
+
+export function dueAt(candidate: Candidate, searching: boolean): number {
+	const { restUntil, triedAt } = candidate;
+	return searching && triedAt !== null
+		? Math.min(restUntil, triedAt + LONGEST_REST_SEARCHING)
+		: restUntil;
+}
+
+export function createSightings({
+	clock,
+	randomBytes,
+}: BluetoothHost): Sightings {
+	/** By hint, or else by address; least recently used first. */
+	const known = new Map<string, Candidate>();
+
+	function recall(key: string, hint: string | null): Candidate {
+		const candidate: Candidate = known.get(key) ?? {
+			hint,
+			address: null,
+			dBm: 0,
+			seenAt: Number.NEGATIVE_INFINITY,
+			met: false,
+			failures: 0,
+			triedAt: null,
+			restUntil: clock.monotonic(),
+		};
+		known.delete(key);
+		known.set(key, candidate);
+		const [oldest = key] = known.keys();
+		if (known.size > MOST_REMEMBERED) known.delete(oldest);
+		return candidate;
+	}
+
+	return {
+		forget: () => known.clear(),
+		named: (hint) => recall(hint, hint),
+		saw(address, hint, dBm) {
+			// The hint comes in a second packet, which may follow a report without it.
+			if (hint) known.delete(address);
+			const seenAt = clock.monotonic();
+			const candidate = recall(hint ?? address, hint);
+			const wasAway = seenAt - candidate.seenAt >= FRESH_FOR;
+			Object.assign(candidate, { address, dBm, seenAt });
+			return wasAway;
+		},
+		ended(candidate, ending, lasted) {
+			const steady = ending !== "full" && (lasted ?? 0) >= STEADY_AFTER;
+			const [chance = 0] = randomBytes(1);
+			candidate.met ||= lasted !== null;
+			candidate.failures = steady ? 0 : candidate.failures + 1;
+			candidate.triedAt = clock.monotonic();
+			candidate.restUntil =
+				candidate.triedAt +
+				backOff(candidate.failures, ...RESTS[ending]) * (1 + chance / 512);
+		},
+		inRange() {
+			const since = clock.monotonic() - FRESH_FOR;
+			return [...known.values()]
+				.filter(({ seenAt }) => seenAt > since)
+				.sort((a, b) => (a.triedAt ?? -1) - (b.triedAt ?? -1) || b.dBm - a.dBm);
+		},
+	};
+}

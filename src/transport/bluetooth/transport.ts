@@ -1,0 +1,160 @@
+import type { State } from "react-native-ble-plx";
+import type {
+	LinkListener,
+	LinkPreferences,
+	PeerId,
+	RadioState,
+	Transport,
+} from "@/src/transport/types";
+import {
+	createEmitter,
+	createWritable,
+	type Unsubscribe,
+	type Watchable,
+} from "@/src/watchable";
+import { createAdvertiser } from "./advertiser";
+import { answerCalls } from "./answer";
+import { createDialler, type Dialler } from "./dialler";
+import { hintOf } from "./gatt";
+import { createRoster } from "./roster";
+import type { Pace } from "./scanner";
+import { createSightings } from "./sightings";
+import type { BluetoothHost, Conditions } from "./types";
+
+type Power = RadioState["bluetooth"];
+
+const POWERS: Record<`${State}`, Power> = {
+	Unknown: "starting",
+	Resetting: "starting",
+	Unsupported: "unsupported",
+	Unauthorized: "denied",
+	PoweredOff: "off",
+	PoweredOn: "on",
+};
+const NO_PREFERENCES: LinkPreferences = {
+	keep: [],
+	measure: [],
+	searching: false,
+};
+
+export interface BluetoothTransport extends Transport {
+	/** True from `scan` until it is stopped, whether or not the radio works. */
+	inUse: Watchable<boolean>;
+}
+
+function usablePower(adapter: Power, conditions: Conditions | null): Power {
+	if (!conditions) return "starting";
+	if (conditions.permission !== "granted") return conditions.permission;
+	return conditions.paused ? "paused" : adapter;
+}
+
+/** Each phone is both central and peripheral, and whoever sees the other dials. */
+export function createBluetoothTransport(
+	host: BluetoothHost,
+): BluetoothTransport {
+	const state = createWritable<RadioState>({
+		bluetooth: "starting",
+		limits: [],
+	});
+	const inUse = createWritable(false);
+	const packets = createEmitter<[PeerId, Uint8Array]>();
+	const advertiser = createAdvertiser(host);
+	const sightings = createSightings(host);
+	let id: Uint8Array = new Uint8Array();
+	let listener: LinkListener | null = null;
+	let preferences = NO_PREFERENCES;
+	let adapter: Power = "starting";
+	let dialler: Dialler | null = null;
+	let stopAnswering: Unsubscribe | null = null;
+
+	const roster = createRoster(host.clock, sightings, {
+		id: () => id,
+		preferences: () => preferences,
+		packet: packets.emit,
+		up: (peerId) => listener?.up(peerId),
+		down: (peerId) => listener?.down(peerId),
+		signal: (peerId, dBm) => listener?.signal(peerId, dBm),
+	});
+
+	function openCentral(): void {
+		const central = host.createCentral((addresses) => {
+			for (const address of addresses) dialler?.restore(address);
+		});
+		dialler = createDialler(central, host, { roster, sightings }, () =>
+			hintOf(id),
+		);
+		central.onStateChange((next) => {
+			adapter = POWERS[next];
+			review();
+		}, true);
+	}
+
+	function pace({ limits }: RadioState): Pace | null {
+		if (limits.includes("locationOff")) return null;
+		if (preferences.searching) return "searching";
+		return host.foreground.get() ? "onScreen" : "idle";
+	}
+
+	function currentState(): RadioState {
+		const conditions = host.conditions.get();
+		const limits = [...(conditions?.limits ?? [])];
+		if (advertiser.failing.get()) limits.push("cannotAdvertise");
+		return { bluetooth: usablePower(adapter, conditions), limits };
+	}
+
+	/** Brings the radio into line with whatever has changed. */
+	function review(): void {
+		if (!dialler && host.conditions.get()?.permission === "granted")
+			openCentral();
+		const now = currentState();
+		const runs = now.bluetooth === "on" && inUse.get() && id.length > 0;
+		dialler?.setPace(runs ? pace(now) : null);
+		advertiser.show(runs ? id : null);
+		if (runs) stopAnswering ??= answerCalls(host, roster.seat);
+		else if (stopAnswering) {
+			stopAnswering();
+			stopAnswering = null;
+			for (const { session } of roster.seats.values()) session.end("closed");
+			sightings.forget();
+		}
+		if (JSON.stringify(now) !== JSON.stringify(state.get())) state.set(now);
+	}
+
+	for (const source of [
+		host.conditions,
+		host.foreground,
+		advertiser.failing,
+		inUse,
+	])
+		source.watch(review);
+	review();
+
+	return {
+		inUse,
+		state: () => state,
+		onPacket: packets.on,
+		advertise(next) {
+			id = next.slice();
+			for (const { session } of roster.seats.values()) session.rename(id);
+			review();
+		},
+		async send(peerId, packet, priority) {
+			return roster.seats.get(peerId)?.session.send(packet, priority) ?? false;
+		},
+		scan(next) {
+			listener = next;
+			preferences = NO_PREFERENCES;
+			inUse.set(true);
+			return {
+				prefer(wanted) {
+					preferences = wanted;
+					for (const { peerId, session } of roster.seats.values())
+						session.meter.setMeasuring(wanted.measure.includes(peerId));
+					review();
+				},
+				drop: (peerId) => roster.seats.get(peerId)?.session.end("closed"),
+				stop: () => inUse.set(false),
+			};
+		},
+	};
+}
