@@ -41,7 +41,7 @@ export const TOPS = [
 	"M21 28C15 16 17 7 22 7s8 9 7 19zM43 28c6-12 4-21-1-21s-8 9-7 19z",
 	"M31 22v-6C25 17 21 14 21 9c6-1 10 1 11 5c1-5 5-8 12-7c0 6-4 10-11 9v6z",
 	"M22 25L20 10l7 5l5-8l5 8l7-5l-2 15z",
-	`M32 16L21 9q-4 7 0 14zM32 16l11-7q4 7 0 14z${dot(32, 16, 1.5)}`,
+	`M32 15L21 22q-4-7 0-14zM32 15l11-7q4 7 0 14z${dot(32, 15.5, 3.2)}`,
 ] as const;
 
 /** `white` is filled white, `solid` filled with ink, `line` stroked with ink. */

@@ -23,6 +23,14 @@ export function SectionLabel({ children }: { children: string }): ReactElement {
 	);
 }
 
+export function SectionNote({ children }: { children: string }): ReactElement {
+	return (
+		<Text variant="caption" ink="muted" style={styles.note}>
+			{children}
+		</Text>
+	);
+}
+
 interface SectionProps {
 	label?: string;
 	/** Small print under the card. */
@@ -47,11 +55,7 @@ export function Section({ label, note, children }: SectionProps): ReactElement {
 					</View>
 				))}
 			</View>
-			{note ? (
-				<Text variant="caption" ink="muted" style={styles.note}>
-					{note}
-				</Text>
-			) : null}
+			{note ? <SectionNote>{note}</SectionNote> : null}
 		</Column>
 	);
 }

@@ -1,3 +1,6 @@
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import { avatarFrom } from "./avatar";
+
 // Weather, plants and wildlife: no pair says anything about a person's body,
 // origin or beliefs. Both phones must agree, so the order is fixed.
 const FIRST_WORDS = words(`
@@ -24,9 +27,14 @@ function pick(list: string[], hexByte: string): string | undefined {
 	return list[Number.parseInt(hexByte, 16) % list.length];
 }
 
-/** What a stranger is called until their ID rotates. The avatar takes the ID's other end. */
+/** What a stranger is called until their ID rotates. */
 export function aliasOf(discoveryId: string): string {
 	const first = pick(FIRST_WORDS, discoveryId.slice(-4, -2));
 	const second = pick(SECOND_WORDS, discoveryId.slice(-2));
 	return `${first} ${second}`;
+}
+
+/** The avatar of someone who shares none, from their discovery ID or key. */
+export function standInAvatar(hexId: string): number {
+	return avatarFrom(hexToBytes(hexId));
 }

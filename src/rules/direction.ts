@@ -6,8 +6,3 @@ export function directionOf(text: string): "ltr" | "rtl" {
 	const firstLetter = /\p{L}/u.exec(text)?.[0] ?? "";
 	return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? "rtl" : "ltr";
 }
-
-/** Keeps a right-to-left name from turning the sentence around it. */
-export function isolate(name: string): string {
-	return RIGHT_TO_LEFT_LETTER.test(name) ? `\u2068${name}\u2069` : name;
-}

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { namesLookAlike } from "@/src/rules/look-alike";
 import { readNickname } from "@/src/rules/nickname";
 
 const FAMILY = "👨‍👩‍👧‍👦";
@@ -72,4 +73,13 @@ test("a name that one phone accepts is unchanged on the next", () => {
 		}),
 		{ seed: 1, numRuns: 5000 },
 	);
+});
+
+test("a copied name is noticed through case, accents and look-alike letters", () => {
+	for (const copy of ["MALIK", "Mаlіk", "Ma1ik.", "Μalík", "rnaIik", "Ｍalik"])
+		expect(namesLookAlike(copy, "Malik")).toBe(true);
+	expect([
+		namesLookAlike("Marek", "Malik"),
+		namesLookAlike("🌊", "🔥"),
+	]).toEqual([false, false]);
 });

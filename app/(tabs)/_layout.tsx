@@ -1,0 +1,20 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { TabBar } from "@/components/tab-bar";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+
+export default function HomeTabs(): ReactElement {
+	const { mode } = useWatch(usePhone().settings);
+	return (
+		<Tabs
+			screenOptions={{ headerShown: false }}
+			tabBar={(bar) => <TabBar {...bar} />}
+		>
+			<Tabs.Screen name="index" />
+			<Tabs.Protected guard={mode === "normal"}>
+				<Tabs.Screen name="nearby" />
+			</Tabs.Protected>
+		</Tabs>
+	);
+}

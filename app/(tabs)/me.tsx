@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import Heart from "lucide-react-native/icons/heart";
+import type { ReactElement } from "react";
+import { AppearanceChoice } from "@/components/me/appearance-choice";
+import { ProfileHeader } from "@/components/me/profile-header";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+
+export default function MeTab(): ReactElement {
+	return (
+		<Screen tab title="Me">
+			<ProfileHeader />
+			<AppearanceChoice />
+			<Section label="About">
+				<ListRow
+					icon={Heart}
+					title="Credits"
+					onPress={() => router.push("/me/credits")}
+				/>
+			</Section>
+		</Screen>
+	);
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { OwnListing } from "@/components/nearby/own-listing";
+import { PeopleInRange } from "@/components/nearby/people-in-range";
+import { WaveInbox } from "@/components/nearby/wave-inbox";
+import { RadioBanner } from "@/components/radio-banner";
+import { Screen } from "@/components/ui/screen";
+
+export default function NearbyTab(): ReactElement {
+	return (
+		<Screen tab title="Nearby" glow={0.3} pinned={<RadioBanner />}>
+			<OwnListing />
+			<WaveInbox />
+			<PeopleInRange />
+		</Screen>
+	);
+}

@@ -1,0 +1,26 @@
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { AppStage } from "@/components/app-stage";
+import { InstallContext } from "@/contexts/engine";
+import { install } from "@/contexts/install";
+
+export { CrashPage as ErrorBoundary } from "@/components/flows/crash-page";
+
+// A screen that a link opens has the tabs beneath it.
+export const unstable_settings = { anchor: "(tabs)" };
+
+void preventAutoHideAsync();
+
+export default function AppRoot(): ReactElement {
+	return (
+		<GestureHandlerRootView>
+			<KeyboardProvider>
+				<InstallContext value={install}>
+					<AppStage />
+				</InstallContext>
+			</KeyboardProvider>
+		</GestureHandlerRootView>
+	);
+}

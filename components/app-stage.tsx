@@ -1,0 +1,52 @@
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { useFonts } from "expo-font";
+import { Stack } from "expo-router";
+import { hide as hideSplash } from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { BrokenInstall } from "@/components/flows/broken-install";
+import { SetUpFlow } from "@/components/flows/onboarding";
+import { ConfirmHost } from "@/components/ui/confirm";
+import { MenuHost } from "@/components/ui/menu";
+import { ToastHost } from "@/components/ui/toast";
+import { PhoneContext } from "@/contexts/engine";
+import { useInstall } from "@/hooks/useInstall";
+import { useNoticeTaps } from "@/hooks/useNoticeTaps";
+import { useWatch } from "@/hooks/useWatch";
+import { AppearanceProvider } from "@/theme/appearance";
+import { WORDMARK_FONT } from "@/theme/typography";
+
+/** Routes exist only once the phone is ready, so no link can open one before set-up. */
+export function AppStage(): ReactElement {
+	const stage = useWatch(useInstall().stage);
+	const phone = stage.kind === "ready" ? stage.phone : null;
+	const [fontLoaded, fontError] = useFonts({ [WORDMARK_FONT]: Inter_700Bold });
+	// Home has no wordmark, and need not wait for its font.
+	const drawable =
+		stage.kind !== "starting" && Boolean(phone || fontLoaded || fontError);
+
+	useEffect(() => {
+		if (drawable) hideSplash();
+	}, [drawable]);
+
+	return (
+		<AppearanceProvider settings={phone?.settings}>
+			<PhoneContext value={phone}>
+				{phone && <Routes />}
+				{drawable && stage.kind === "setup" && <SetUpFlow />}
+				{drawable && stage.kind === "broken" && (
+					<BrokenInstall cause={stage.cause} />
+				)}
+				<MenuHost />
+				<ConfirmHost />
+				<ToastHost />
+			</PhoneContext>
+		</AppearanceProvider>
+	);
+}
+
+function Routes(): ReactElement {
+	const animation = useReducedMotion() ? "none" : "default";
+	useNoticeTaps();
+	return <Stack screenOptions={{ headerShown: false, animation }} />;
+}

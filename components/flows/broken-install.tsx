@@ -1,0 +1,71 @@
+import DatabaseZap from "lucide-react-native/icons/database-zap";
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { askToConfirm } from "@/components/ui/confirm";
+import { Emblem } from "@/components/ui/icon";
+import { showToast } from "@/components/ui/toast";
+import { useInstall } from "@/hooks/useInstall";
+import { useTask } from "@/hooks/useTask";
+import { Page } from "./page";
+
+const CAUSES = {
+	unreadable: {
+		title: "Your data can't be opened",
+		words:
+			"Nothing has been deleted. Check that the phone has free space, restart it, and try again.",
+	},
+	upgradeFailed: {
+		title: "The update didn't finish",
+		words:
+			"Your chats are as they were. Free some space on the phone, and try again.",
+	},
+	newerRelease: {
+		title: "Update Nearby Chat",
+		words:
+			"A newer version saved your chats, and this one can't read them. They are untouched.",
+	},
+	keyMissing: {
+		title: "Your key is missing",
+		words:
+			"Your chats are here, but the key that proves who you are isn't. Restart and unlock the phone, then try again.",
+	},
+};
+
+export function BrokenInstall({
+	cause,
+}: {
+	cause: keyof typeof CAUSES;
+}): ReactElement {
+	const install = useInstall();
+	const retry = useTask(async () => {
+		await install.retry();
+		if (install.stage.get().kind === "broken")
+			showToast("It still can't be opened.", "problem");
+	});
+	const erase = useTask(async () => {
+		const agreed = await askToConfirm({
+			title: "Erase everything?",
+			message:
+				"Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again.",
+			action: "Erase everything",
+			danger: true,
+		});
+		if (agreed) await install.erase();
+	});
+	return (
+		<Page
+			picture={<Emblem icon={DatabaseZap} tone="caution" />}
+			{...CAUSES[cause]}
+			buttons={
+				<>
+					<Button label="Try again" busy={retry.busy} onPress={retry.run} />
+					<Button
+						label="Erase and start over"
+						variant="plain"
+						onPress={erase.run}
+					/>
+				</>
+			}
+		/>
+	);
+}

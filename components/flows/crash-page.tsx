@@ -1,0 +1,32 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import { hide as hideSplash } from "expo-splash-screen";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { logFor } from "@/src/logger";
+import { usePalette } from "@/theme";
+
+const log = logFor("screens");
+
+/** Drawn in place of the root layout, so it can count on none of its providers. */
+export function CrashPage({ error, retry }: ErrorBoundaryProps): ReactElement {
+	const palette = usePalette();
+	useEffect(() => {
+		log.failure("draw", error);
+		hideSplash();
+	}, [error]);
+	return (
+		<View role="main" style={{ flex: 1, backgroundColor: palette.background }}>
+			<EmptyState
+				icon={TriangleAlert}
+				tone="caution"
+				title="This screen couldn't be shown"
+				detail="Your chats are safe, and messages still come and go."
+			>
+				<Button label="Try again" onPress={retry} />
+			</EmptyState>
+		</View>
+	);
+}

@@ -1,0 +1,134 @@
+import Cake from "lucide-react-native/icons/cake";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { type ReactElement, useState } from "react";
+import { Platform } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Emblem } from "@/components/ui/icon";
+import { Column } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { TextField } from "@/components/ui/text-field";
+import { useToday } from "@/hooks/useDates";
+import { useInstall } from "@/hooks/useInstall";
+import { MINIMUM_AGE, NORMAL_MODE_AGE } from "@/src/rules/age";
+import {
+	birthDateAsTyped,
+	birthDatePattern,
+	dateInWords,
+	explainBirthDate,
+	readBirthDate,
+} from "@/src/rules/birth-date";
+import { isolated } from "@/src/rules/wording";
+import { Page } from "../page";
+import { DatePicker } from "./date-picker";
+import type { StepProps } from "./steps";
+
+export function BirthDatePage({
+	answers,
+	change,
+	next,
+}: StepProps): ReactElement {
+	const { locale } = useInstall().platform;
+	const today = useToday();
+	const [submitted, setSubmitted] = useState(false);
+	const reading = readBirthDate(answers.typedBirthDate, locale, today);
+	const pattern = birthDatePattern(locale);
+
+	function type(typedBirthDate: string): void {
+		setSubmitted(false);
+		change({ typedBirthDate });
+	}
+
+	function submit(): void {
+		setSubmitted(true);
+		if (!reading.ok) return;
+		const { date, age } = reading;
+		const mode = age >= NORMAL_MODE_AGE ? "normal" : "protected";
+		// Coming back with the same date keeps the mode that was chosen.
+		next(date === answers.birthDate ? {} : { birthDate: date, age, mode });
+	}
+
+	return (
+		<Page
+			picture={<Emblem icon={Cake} />}
+			title="When were you born?"
+			words="It sets who can reach you. It stays on this phone and is never sent."
+			buttons={<Button label="Continue" onPress={submit} />}
+		>
+			<Column>
+				<TextField
+					label="Birth date"
+					placeholder={pattern}
+					value={answers.typedBirthDate}
+					onChangeText={type}
+					onSubmitEditing={submit}
+					submitBehavior="submit"
+					// iOS's digit pad has no separators; Android's phone pad has them.
+					keyboardType={Platform.select({
+						ios: "numbers-and-punctuation",
+						android: "phone-pad",
+					})}
+					autoComplete="off"
+					autoCorrect={false}
+					autoFocus
+					hint={
+						reading.ok
+							? dateInWords(reading.date, locale)
+							: `${pattern}, separators optional`
+					}
+					error={
+						submitted && !reading.ok
+							? explainBirthDate(reading.reason, locale, today)
+							: null
+					}
+				/>
+				<DatePicker
+					label="Pick from a calendar"
+					date={reading.ok ? reading.date : today}
+					latest={today}
+					onPick={(date) => type(birthDateAsTyped(date, locale))}
+				/>
+			</Column>
+		</Page>
+	);
+}
+
+type RetypeProps = StepProps & { retype(): void };
+
+export function ReadBackPage({
+	answers,
+	next,
+	retype,
+}: RetypeProps): ReactElement {
+	const { locale } = useInstall().platform;
+	return (
+		<Page
+			picture={<Emblem icon={CalendarCheck} />}
+			title={dateInWords(answers.birthDate, locale)}
+			words={`That makes you ${answers.age}. Is it right? You can't change it after set-up.`}
+			buttons={
+				<>
+					<Button label="Yes, that's right" onPress={next} />
+					<Button label="Change the date" variant="plain" onPress={retype} />
+				</>
+			}
+		/>
+	);
+}
+
+export function TooYoungPage({ retype }: RetypeProps): ReactElement {
+	const { locale } = useInstall().platform;
+	const today = isolated(dateInWords(useToday(), locale));
+	return (
+		<Page
+			picture={<Emblem icon={Hourglass} />}
+			title={`You need to be ${MINIMUM_AGE} or older`}
+			words="Nearby Chat can't be set up for you yet. Nothing that you typed was saved."
+			buttons={
+				<Button label="Change the date" variant="secondary" onPress={retype} />
+			}
+		>
+			<NoticeStrip text={`This phone says that today is ${today}.`} />
+		</Page>
+	);
+}

@@ -1,0 +1,57 @@
+import UserRound from "lucide-react-native/icons/user-round";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/ui/button";
+import { Emblem } from "@/components/ui/icon";
+import { TextField } from "@/components/ui/text-field";
+import {
+	NICKNAME_LIMIT,
+	NICKNAME_PROBLEMS,
+	readNickname,
+} from "@/src/rules/nickname";
+import { isolated } from "@/src/rules/wording";
+import { Page } from "../page";
+import type { StepProps } from "./steps";
+
+export function NicknamePage({
+	answers,
+	change,
+	next,
+}: StepProps): ReactElement {
+	const [submitted, setSubmitted] = useState(false);
+	const reading = readNickname(answers.nickname);
+	const cleaned = reading.ok && reading.nickname !== answers.nickname.trim();
+	const refused = !reading.ok && (submitted || reading.reason === "tooLong");
+
+	function submit(): void {
+		setSubmitted(true);
+		if (reading.ok) next({ nickname: reading.nickname });
+	}
+
+	return (
+		<Page
+			picture={<Emblem icon={UserRound} />}
+			title="Pick a nickname"
+			words="It's all the profile you need. An avatar is drawn for you."
+			buttons={<Button label="Continue" onPress={submit} />}
+		>
+			<TextField
+				label="Nickname"
+				value={answers.nickname}
+				onChangeText={(nickname) => change({ nickname })}
+				onSubmitEditing={submit}
+				submitBehavior="submit"
+				limit={NICKNAME_LIMIT.characters}
+				autoCapitalize="words"
+				autoComplete="off"
+				autoCorrect={false}
+				autoFocus
+				hint={
+					cleaned
+						? `People will see “${isolated(reading.nickname)}”.`
+						: "Any language or emoji."
+				}
+				error={refused ? NICKNAME_PROBLEMS[reading.reason] : null}
+			/>
+		</Page>
+	);
+}

@@ -1,0 +1,66 @@
+import { createContext, type ReactElement, type ReactNode, use } from "react";
+import { StyleSheet } from "react-native";
+import { Column } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { Wordmark } from "@/components/wordmark";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { SPACE } from "@/theme";
+
+/** What the flow adds to every page: the way back, and a set-up that failed. */
+export const FlowContext = createContext<{
+	back: (() => void) | null;
+	problem: string | null;
+}>({
+	back: null,
+	problem: null,
+});
+
+interface PageProps {
+	picture: ReactNode;
+	title: string;
+	words: string;
+	buttons: ReactNode;
+	children?: ReactNode;
+}
+
+/** One idea: a picture, a title, a few words and what to press. */
+export function Page({
+	picture,
+	title,
+	words,
+	buttons,
+	children,
+}: PageProps): ReactElement {
+	const { back, problem } = use(FlowContext);
+	useAnnouncement(title);
+	return (
+		<Screen
+			title={back ? null : <Wordmark />}
+			onBack={back}
+			glow={0.6}
+			pinned={problem && <NoticeStrip tone="danger" text={problem} />}
+			footer={buttons}
+		>
+			<Column gap="xl" style={styles.page}>
+				<Column centered style={styles.idea}>
+					{picture}
+					<Text role="heading" variant="heading" centered style={styles.title}>
+						{title}
+					</Text>
+					<Text ink="muted" centered>
+						{words}
+					</Text>
+				</Column>
+				{children}
+			</Column>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	page: { flexGrow: 1, justifyContent: "center", paddingBottom: SPACE.lg },
+	idea: { paddingHorizontal: SPACE.sm },
+	title: { paddingTop: SPACE.sm },
+});

@@ -1,0 +1,99 @@
+import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Radar from "lucide-react-native/icons/radar";
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { Column } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { SectionLabel, SectionNote } from "@/components/ui/section";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { useWatch } from "@/hooks/useWatch";
+import { formatCount } from "@/src/rules/format";
+import { type Contact, listContacts } from "@/src/stores/contacts";
+import { listSentWaves, listWaves } from "@/src/stores/waves";
+import { StrangerCard } from "./stranger-card";
+
+export function PeopleInRange(): ReactElement | null {
+	const phones = useWatch(usePhone().nearby);
+	const contacts = useQuery(listContacts);
+	const received = useQuery(listWaves);
+	const sent = useQuery(listSentWaves)?.filter((wave) => !wave.crossed);
+	if (!contacts || !received || !sent) return null;
+
+	const strangers = phones.filter((phone) => phone.listing && !phone.contactId);
+	const friends = contacts.filter(({ id }) =>
+		phones.some((phone) => phone.contactId === id),
+	);
+	const outOfSight = sent.filter(
+		(wave) =>
+			wave.handedOver &&
+			wave.discoveryId &&
+			!phones.some((phone) => phone.discoveryId === wave.discoveryId),
+	);
+	return (
+		<>
+			{strangers.length > 0 && (
+				<Column gap="sm">
+					<SectionLabel>People in range</SectionLabel>
+					{strangers.map((stranger) => (
+						<StrangerCard
+							key={stranger.link}
+							stranger={stranger}
+							sent={sent.find(
+								(wave) => wave.discoveryId === stranger.discoveryId,
+							)}
+							// Anyone can claim an ID, so the wave must have come over their link.
+							wavedAtMe={received.some(
+								(wave) =>
+									wave.link === stranger.link &&
+									wave.discoveryId === stranger.discoveryId,
+							)}
+						/>
+					))}
+					<SectionNote>
+						A wave shares your nickname and offers a chat. It starts only if
+						they accept.
+					</SectionNote>
+				</Column>
+			)}
+			{friends.length > 0 && (
+				<Column gap="sm">
+					<SectionLabel>Contacts in range</SectionLabel>
+					{friends.map((contact) => (
+						<ContactInRange key={contact.id} contact={contact} />
+					))}
+				</Column>
+			)}
+			{strangers.length + friends.length === 0 && (
+				<EmptyState
+					icon={Radar}
+					title="Nobody to wave at yet"
+					detail="People show up here when they are within Bluetooth range and have listed themselves."
+				/>
+			)}
+			{outOfSight.length > 0 && (
+				<SectionNote>
+					{`${formatCount(outOfSight.length, "earlier wave")} can still be accepted, for up to a day.`}
+				</SectionNote>
+			)}
+		</>
+	);
+}
+
+function ContactInRange({ contact }: { contact: Contact }): ReactElement {
+	return (
+		<ListRow
+			card
+			leading={<Avatar avatar={contact.avatar} />}
+			title={contact.name}
+			mark={contact.verified && <Icon icon={Lock} size={15} ink="verified" />}
+			detail={contact.verified ? "Verified" : "Not verified"}
+			trailing={<Icon icon={MessageCircle} ink="muted" />}
+			onPress={() => router.push(`/chat/${contact.id}`)}
+		/>
+	);
+}

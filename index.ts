@@ -1,0 +1,2 @@
+import "./contexts/install";
+import "expo-router/entry";
