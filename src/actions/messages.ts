@@ -76,9 +76,14 @@ function runsOf(
 	return runs;
 }
 
-export function markRead(phone: Phone, conversationId: string): Promise<void> {
+/** The given messages, or all of them. */
+export function markRead(
+	phone: Phone,
+	conversationId: string,
+	messageIds?: readonly string[],
+): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		const runs = runsOf(await clearUnread(tx, conversationId));
+		const runs = runsOf(await clearUnread(tx, conversationId, messageIds));
 		withdrawChatNotice(phone, tx, conversationId);
 		if (
 			runs.length === 0 ||

@@ -1,6 +1,6 @@
 import { foldForSearch } from "@/src/rules/search";
 import type { Conversation } from "./conversations";
-import type { Message } from "./messages";
+import { type Message, NEWEST_FIRST } from "./messages";
 import type { Stored } from "./rows";
 import type { Reader } from "./transaction";
 
@@ -21,8 +21,8 @@ export interface ChatSummary
 }
 
 export interface FoundMessage
-	extends Pick<Message, "id" | "type" | "body" | "sentOn" | "position">,
-		Pick<ChatSummary, "name" | "avatar"> {
+	extends Pick<Message, "id" | "type" | "body" | "sentOn">,
+		Pick<ChatSummary, "name" | "avatar" | "verified"> {
 	conversationId: string;
 }
 
@@ -37,7 +37,7 @@ const SUMMARIES = `
 	LEFT JOIN contacts p ON p.id = c.id
 	LEFT JOIN drafts d ON d.conversationId = c.id
 	LEFT JOIN messages m ON m.rowid =
-		(SELECT rowid FROM messages WHERE conversationId = c.id ORDER BY position DESC, senderId DESC LIMIT 1)`;
+		(SELECT rowid FROM messages WHERE conversationId = c.id ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
 
 function toSummary(row: Stored<ChatSummary>): ChatSummary {
 	return { ...row, muted: row.muted === 1, verified: row.verified === 1 };
@@ -76,18 +76,20 @@ export async function searchChats(
 }
 
 /** Latest first. */
-export function searchMessages(
+export async function searchMessages(
 	db: Reader,
 	typed: string,
 	limit: number,
 ): Promise<FoundMessage[]> {
-	return db.all(
-		`SELECT m.id, m.conversationId, m.type, m.body, m.sentOn, m.position, ${NAME} AS name, p.avatar
+	const rows = await db.all<Stored<FoundMessage>>(
+		`SELECT m.id, m.conversationId, m.type, m.body, m.sentOn, ${NAME} AS name, p.avatar,
+			p.verifiedOn IS NOT NULL AS verified
 		FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId LEFT JOIN contacts p ON p.id = c.id
 		WHERE instr(m.folded, nullif(?, '')) > 0 ORDER BY m.rowid DESC LIMIT ?`,
 		foldForSearch(typed),
 		limit,
 	);
+	return rows.map((row) => ({ ...row, verified: row.verified === 1 }));
 }
 
 /** For the tab's badge, so muted chats are left out. */

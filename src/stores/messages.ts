@@ -1,3 +1,4 @@
+import type { SqlValue } from "@/src/platform/types";
 import type { MessageType } from "@/src/protocol/payloads/messages";
 import { foldForSearch } from "@/src/rules/search";
 import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
@@ -14,6 +15,7 @@ export interface Message {
 	conversationId: string;
 	senderId: string;
 	mine: boolean;
+	sequence: number;
 	position: number;
 	/** An event is a line that this phone writes for itself, and is never sent. */
 	type: MessageType | "event";
@@ -26,14 +28,10 @@ export interface Message {
 }
 
 export interface MessageRow extends Message {
-	sequence: number;
 	writtenAt: number;
 	detail: Uint8Array | null;
 	signature: Uint8Array | null;
 }
-
-const SHOWN =
-	"id, conversationId, senderId, mine, position, type, body, state, failure, unread, sentOn";
 
 function withFlags<Row extends Stored<Message>>(
 	row: Row,
@@ -41,18 +39,34 @@ function withFlags<Row extends Stored<Message>>(
 	return { ...row, mine: row.mine === 1, unread: row.unread === 1 };
 }
 
+export const NEWEST_FIRST = "position DESC, senderId DESC, sequence DESC";
+
+/** `clauses` follow WHERE, and come from code. */
+export async function selectMessages(
+	db: Reader,
+	clauses: string,
+	...params: SqlValue[]
+): Promise<Message[]> {
+	const rows = await db.all<Stored<Message>>(
+		`SELECT id, conversationId, senderId, mine, sequence, position, type, body, state, failure, unread, sentOn
+		FROM messages WHERE ${clauses}`,
+		...params,
+	);
+	return rows.map(withFlags);
+}
+
 /** Newest first. */
-export async function listMessages(
+export function listMessages(
 	db: Reader,
 	conversationId: string,
 	limit: number,
 ): Promise<Message[]> {
-	const rows = await db.all<Stored<Message>>(
-		`SELECT ${SHOWN} FROM messages WHERE conversationId = ? ORDER BY position DESC, senderId DESC LIMIT ?`,
+	return selectMessages(
+		db,
+		`conversationId = ? ORDER BY ${NEWEST_FIRST} LIMIT ?`,
 		conversationId,
 		limit,
 	);
-	return rows.map(withFlags);
 }
 
 export async function getMessage(
@@ -115,20 +129,20 @@ export async function markReadByThem(
 	);
 }
 
-/** Returns the sequence numbers that were unread, in order. */
+/** Of the given messages, or of all. Returns the sequence numbers that were unread, in order. */
 export async function clearUnread(
 	tx: Transaction,
 	conversationId: string,
+	ids?: readonly string[],
 ): Promise<number[]> {
+	const chosen = `conversationId = ? AND unread = 1 ${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""}`;
+	const params = ids ? [conversationId, JSON.stringify(ids)] : [conversationId];
 	const rows = await tx.all<{ sequence: number }>(
-		"SELECT sequence FROM messages WHERE conversationId = ? AND unread = 1 ORDER BY sequence",
-		conversationId,
+		`SELECT sequence FROM messages WHERE ${chosen} ORDER BY sequence`,
+		...params,
 	);
 	if (rows.length > 0)
-		await tx.run(
-			"UPDATE messages SET unread = 0 WHERE conversationId = ? AND unread = 1",
-			conversationId,
-		);
+		await tx.run(`UPDATE messages SET unread = 0 WHERE ${chosen}`, ...params);
 	return rows.map((row) => row.sequence);
 }
 

@@ -36,7 +36,7 @@ CREATE TABLE messages (
 	signature BLOB
 ) STRICT;
 CREATE INDEX messages_in_order ON messages (conversationId, position);
-CREATE INDEX messages_unread ON messages (conversationId) WHERE unread = 1;
+CREATE INDEX messages_unread ON messages (conversationId, position) WHERE unread = 1;
 CREATE INDEX messages_not_read ON messages (conversationId, sequence) WHERE mine = 1 AND state <> 'read';
 CREATE INDEX messages_queued ON messages (state) WHERE state = 'queued';
 
