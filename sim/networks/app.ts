@@ -8,6 +8,7 @@ import { markRead, sendText } from "@/src/actions/messages";
 import { createRandom } from "@/src/platform/node/random";
 import { MINUTE } from "@/src/rules/durations";
 import { PATIENTLY } from "@/src/services/sending";
+import { carriedUsage } from "@/src/stores/mesh/usage";
 import { decodeFrame } from "@/src/transport/framing/frames";
 import type { Pair, PostingNetwork } from "./types";
 
@@ -63,10 +64,7 @@ function readOnArrival(
 }
 
 async function carriedBy({ phone }: Handset): Promise<number> {
-	const held = await phone.storage.transact((tx) =>
-		tx.get<{ count: number }>("SELECT sum(count) AS count FROM carried_totals"),
-	);
-	return held?.count ?? 0;
+	return (await phone.storage.transact(carriedUsage)).count;
 }
 
 /** The shipped engine on every phone, driven through its actions. All start out of range. */

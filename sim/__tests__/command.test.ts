@@ -1,0 +1,135 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { gzipSync } from "node:zlib";
+import { simulate } from "@/sim/command";
+import { planCrowd } from "@/sim/scenarios/crowd-plan";
+import { readRecording } from "@/sim/scenarios/recording";
+import { createRandom } from "@/src/platform/node/random";
+
+const folder = mkdtempSync(join(tmpdir(), "sim-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+let files = 0;
+function file(content: string | Uint8Array) {
+	const path = join(folder, `${++files}.txt`);
+	writeFileSync(path, content);
+	return path;
+}
+
+const figures = async (...args: string[]) =>
+	JSON.parse(await simulate([...args, "--json"]));
+const read = (content) =>
+	readRecording(file(content), undefined, createRandom(1, "test"));
+const CONTACTS = "20 1 2\n40 2 1\n400 2 3\n";
+
+test("pair: meeting and texting cost at most half of the baseline's bytes", async () => {
+	const { app, baseline } = await figures("pair");
+	expect(baseline).toMatchObject({ meetBytes: 1792 + 2 * 178, textBytes: 768 });
+	expect(app.meetBytes).toBeLessThanOrEqual(baseline.meetBytes / 2);
+	expect(app.textBytes).toBeLessThanOrEqual(baseline.textBytes / 2);
+});
+
+test("crowd: every text arrives, for a fraction of the baseline's bytes", async () => {
+	const { app, baseline } = await figures("crowd", "--phones", "15");
+	expect([app.delivered, baseline.delivered]).toEqual([1, 1]);
+	expect(app.bytes).toBeLessThan(baseline.bytes / 10);
+	expect(app.idleRate).toBeLessThan(20);
+	expect(app.stretch).toBeGreaterThan(0.95);
+	expect(app.stretch).toBeLessThan(2);
+});
+
+test("crowd: the plan keeps to the link limit and the stated traffic", () => {
+	const { links, friends, texts, posts } = planCrowd(
+		100,
+		createRandom(3, "test"),
+	);
+	const degree = (phone: number) =>
+		links.filter((link) => link.includes(phone)).length;
+	expect(Math.max(...links.flat().map(degree))).toBe(8);
+	expect([new Set(friends.flat()).size, texts.length, posts.length]).toEqual([
+		40, 400, 10,
+	]);
+	expect(Math.max(...texts.map(({ hops }) => hops))).toBeLessThanOrEqual(7);
+});
+
+test("trace: a text rides forward in time along a chain, as far as each side's rules carry it", async () => {
+	// Person n meets person n + 1 for the 20 s before second 1000 n.
+	const chain = Array.from(
+		{ length: 9 },
+		(_, at) => `${1000 * (at + 1)} ${at + 1} ${at + 2}`,
+	);
+	const messages = ["0 1 2", "0 1 5", "0 1 6", "0 1 9", "0 1 10", "0 3 1"];
+	const chart = join(folder, "chart.svg");
+	const sides = await figures(
+		"trace",
+		file(chain.join("\n")),
+		file(messages.join("\n")),
+		"--chart",
+		chart,
+	);
+	const meetings = ({ arrivals }) =>
+		arrivals.map((seconds) => seconds && Math.ceil(seconds / 1000));
+	expect(sides.flooding.arrivals).toEqual([982, 3982, 4982, 7982, null, null]);
+	expect(meetings(sides.app)).toEqual(meetings(sides.flooding));
+	// Four copies halve twice, so the third courier is the last.
+	expect(meetings(sides.baseline)).toEqual([1, 4, null, null, null, null]);
+	expect(readFileSync(chart, "utf8")).toContain("Share of 6 texts delivered");
+});
+
+test("consecutive rows of a pair are one contact", () => {
+	expect(read(CONTACTS).contacts).toEqual([
+		{ pair: [0, 1], from: 0, until: 40_000 },
+		{ pair: [1, 2], from: 380_000, until: 400_000 },
+	]);
+});
+
+test.each([
+	["gzip", gzipSync(CONTACTS)],
+	[
+		"tabs and further columns",
+		"20\t1\t2\t3A\t3B\n40\t2\t1\t3B\t3A\n400\t2\t3\t3B\t4A",
+	],
+	[
+		"a spreadsheet's commas",
+		'\ufeffDay one,,\r\ntime,i,j\r\n20,"1",2\r\n,,\r\n40, 2, 1\r\n400.0,02,3.0\r\n',
+	],
+	[
+		"semicolons and a header in another order",
+		"a;b;T\n1;2;20\n2;1;40\n2;3;400\n",
+	],
+	[
+		"aligned columns and comments",
+		"# 2009\n   20  1  2 \n\n   40  2  1\n# lunch\n  400  2  3\n",
+	],
+	[
+		"names and Unix times",
+		"1700000020,Ana B,Bo\n1700000040,Bo,Ana B\n1700000400,Bo,Çem",
+	],
+])("a recording with %s reads like the clean one", (_, content) => {
+	expect(read(content)).toEqual(read(CONTACTS));
+});
+
+test.each([
+	[[], "Name a scenario"],
+	[["mob"], 'no scenario "mob"'],
+	[["pair", "--fast"], "--fast"],
+	[["pair", "--phones", "9"], "no use for --phones"],
+	[["crowd", "30"], 'no use for "30"'],
+	[["crowd", "--phones", "4"], "from 5 to"],
+	[["crowd", "--seed", "x"], "--seed takes a whole number"],
+	[["trace"], "needs a file"],
+	[["trace", join(folder, "absent")], "no such file"],
+	[["trace", file(CONTACTS), "--chart", file(CONTACTS)], "takes an .svg file"],
+	[["trace", file("")], "has no rows"],
+	[
+		["trace", file(gzipSync(CONTACTS).subarray(0, 15))],
+		"unexpected end of file",
+	],
+	[["trace", file("20 1 2\n\n40 1\n")], "line 3: b is missing"],
+	[["trace", file("20,5;1;2\n")], 'line 1: t is "20,5"'],
+	[["trace", file(CONTACTS), file("0 2 2")], "from and to are both 2"],
+	[["trace", file(CONTACTS), file("1700000000 1 2")], "Is t in seconds"],
+])("mistake %# is refused with its cause", (args, cause) =>
+	expect(simulate(args)).rejects.toThrow(cause),
+);
