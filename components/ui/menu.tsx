@@ -30,6 +30,8 @@ interface Menu {
 	content?: ReactNode;
 	/** False entries are left out, so `cond && {…}` works. */
 	items: readonly (MenuItem | false | null | undefined)[];
+	/** Runs if the sheet closes with no item chosen. */
+	onDismiss?(): void;
 }
 
 const shown = createWritable<(Menu & { serial: number }) | null>(null);
@@ -69,7 +71,8 @@ function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 		const item = chosen.current;
 		chosen.current = undefined;
 		shown.set(null);
-		item?.onPress();
+		if (item) item.onPress();
+		else menu.onDismiss?.();
 	}
 
 	return (

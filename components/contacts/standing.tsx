@@ -1,0 +1,57 @@
+import type { LucideIcon } from "lucide-react-native";
+import Ban from "lucide-react-native/icons/ban";
+import CirclePause from "lucide-react-native/icons/circle-pause";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Lock from "lucide-react-native/icons/lock";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import TimerOff from "lucide-react-native/icons/timer-off";
+import type { ReactElement } from "react";
+import { Badge } from "@/components/ui/badge";
+import { useTimeLeft } from "@/hooks/useLifetime";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import {
+	RECOGNITION_WINDOW,
+	type Recognition,
+	type RecognitionFacts,
+	recognitionOf,
+} from "@/src/rules/recognition";
+import type { Tone } from "@/theme";
+
+const BADGES: Record<
+	Recognition,
+	{ label: string; tone: Tone; icon: LucideIcon }
+> = {
+	verified: { label: "Verified", tone: "verified", icon: Lock },
+	window: { label: "Not verified", tone: "caution", icon: ShieldAlert },
+	lapsed: { label: "Chat ended", tone: "neutral", icon: TimerOff },
+	paused: { label: "Paused", tone: "caution", icon: CirclePause },
+	revoked: { label: "Revoked", tone: "neutral", icon: EyeOff },
+	blocked: { label: "Blocked", tone: "danger", icon: Ban },
+};
+
+/** What is left of an unverified contact's 24 hours; 0 when none are running. */
+export function useWindowLeft({
+	verified,
+	lapsed,
+	lastOutgoingAt,
+}: RecognitionFacts): number {
+	return useTimeLeft(
+		verified || lapsed ? null : lastOutgoingAt + RECOGNITION_WINDOW,
+	);
+}
+
+export function useRecognition(contact: RecognitionFacts): Recognition {
+	const { mode } = useWatch(usePhone().settings);
+	const now =
+		contact.lastOutgoingAt + RECOGNITION_WINDOW - useWindowLeft(contact);
+	return recognitionOf(contact, mode, now);
+}
+
+export function StandingBadge({
+	contact,
+}: {
+	contact: RecognitionFacts;
+}): ReactElement {
+	return <Badge {...BADGES[useRecognition(contact)]} />;
+}

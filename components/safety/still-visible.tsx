@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { Card } from "@/components/ui/card";
+import { Column } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import type { Settings } from "@/src/stores/settings";
+
+function whatStrangersSee({ mode, listed, sociable }: Settings): string {
+	if (mode === "protected")
+		return "Nothing else: protected mode hides you from strangers.";
+	if (!listed)
+		return "Like any stranger, they can read your public posts. You are not listed in Nearby.";
+	return `Like any stranger, they can read your public posts and see you in Nearby, ${
+		sociable
+			? "where your public profile can give you away"
+			: "under a made-up name"
+	}.`;
+}
+
+/** What a block does not hide. */
+export function StillVisible(): ReactElement {
+	const settings = useWatch(usePhone().settings);
+	return (
+		<Card>
+			<Column gap="xs">
+				<Text variant="label" ink="muted">
+					What they can still see
+				</Text>
+				<Text variant="detail">
+					They keep what you already sent them. {whatStrangersSee(settings)}
+				</Text>
+			</Column>
+		</Card>
+	);
+}
