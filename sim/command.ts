@@ -2,6 +2,8 @@ import { existsSync } from "node:fs";
 import { dirname } from "node:path";
 import { parseArgs, types } from "node:util";
 import { crowd } from "./scenarios/crowd";
+import { find } from "./scenarios/find";
+import { findScore } from "./scenarios/find-score";
 import { pair } from "./scenarios/pair";
 import { trace } from "./scenarios/trace";
 import {
@@ -12,7 +14,7 @@ import {
 } from "./scenarios/types";
 
 const SCENARIOS = new Map<string, Scenario>(
-	Object.entries({ pair, crowd, trace }),
+	Object.entries({ pair, crowd, trace, find, "find-score": findScore }),
 );
 const FEWEST_PHONES = 5;
 

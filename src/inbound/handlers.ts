@@ -1,3 +1,4 @@
+import { findHandlers } from "./find";
 import type { Handler } from "./handler";
 import { introductionHandlers } from "./introduction";
 import { keyRenewalHandlers } from "./key-renewal";
@@ -10,5 +11,6 @@ export const HANDLERS: readonly Handler[] = [
 	...waveHandlers,
 	...introductionHandlers,
 	...trustHandlers,
+	...findHandlers,
 	...keyRenewalHandlers,
 ];

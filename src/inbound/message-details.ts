@@ -1,7 +1,10 @@
 import type { MessageType } from "@/src/protocol/payloads/messages";
+import { decodePoint } from "@/src/protocol/point";
 import type { DetailReader } from "./handler";
 
 export const DETAIL_READERS: Partial<Record<MessageType, DetailReader>> = {
 	text: (body, detail) =>
 		body.trim() !== "" && detail.length === 0 ? async () => {} : null,
+	point: (body, detail) =>
+		body === "" && decodePoint(detail) ? async () => {} : null,
 };

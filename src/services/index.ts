@@ -1,6 +1,7 @@
 import type { Watchable } from "@/src/watchable";
 import { keepAgeCurrent } from "./age";
 import type { Core } from "./core";
+import { type Find, startFind } from "./find";
 import { type Introducer, startIntroductions } from "./introduction";
 import { renewKeysOnMeeting } from "./key-renewal";
 import { trackMessageStates } from "./messaging";
@@ -15,6 +16,7 @@ import { trackSentWaves } from "./waving";
 /** One running phone: what actions, inbound handlers and screens are given. */
 export interface Phone extends Core, Introducer {
 	nearby: Watchable<readonly NearbyPhone[]>;
+	find: Find;
 }
 
 export function startServices(core: Core): Phone {
@@ -30,6 +32,7 @@ export function startServices(core: Core): Phone {
 	return {
 		...core,
 		nearby: watchNearby(core),
+		find: startFind(core),
 		introduction: startIntroductions(core),
 	};
 }

@@ -3,6 +3,7 @@ import { lifetimeTables } from "./001-lifetime";
 import { meshTables } from "./002-mesh";
 import { peopleTables } from "./003-people";
 import { conversationTables } from "./004-conversations";
+import { findTables } from "./005-find";
 
 /** A database's version is how many of these it has had. Released ones never change. */
 const MIGRATIONS: readonly string[] = [
@@ -10,6 +11,7 @@ const MIGRATIONS: readonly string[] = [
 	meshTables,
 	peopleTables,
 	conversationTables,
+	findTables,
 ];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */

@@ -1,0 +1,49 @@
+import { MINUTE, SECOND } from "./durations";
+import type { RecognitionFacts } from "./recognition";
+
+export const SEARCH_LASTS = 10 * MINUTE;
+export const RING_LASTS = 60 * SECOND;
+export const CHALLENGE_LASTS = 30 * SECOND;
+/** A second Stop within this time makes the seeker wait as long again. */
+export const STOP_WAIT = 10 * MINUTE;
+
+/** How the sought phone ends a search. `unseen`: it could not tell its owner. */
+export const DECLINES = ["stopped", "withdrawn", "unseen"] as const;
+export type Decline = (typeof DECLINES)[number];
+export type SearchOutcome = Decline | "ended" | "timedOut";
+
+interface FindFacts extends RecognitionFacts {
+	findAllowed: boolean;
+	verifiedByThem: boolean;
+	findAllowedByThem: boolean;
+}
+
+export type FindObstacle =
+	"unrecognised" | "unverified" | "unverifiedByThem" | "notAllowed";
+
+function isCutOff({ blocked, revoked, lapsed }: RecognitionFacts): boolean {
+	return blocked || revoked || lapsed;
+}
+
+export function mayFindMe(contact: FindFacts): boolean {
+	return contact.verified && contact.findAllowed && !isCutOff(contact);
+}
+
+/** Null when the user may search for this contact, as far as this phone has heard. */
+export function findObstacle(contact: FindFacts): FindObstacle | null {
+	if (isCutOff(contact)) return "unrecognised";
+	if (!contact.verified) return "unverified";
+	if (contact.findAllowedByThem) return null;
+	return contact.verifiedByThem ? "notAllowed" : "unverifiedByThem";
+}
+
+export const WHY_NO_FIND: Record<FindObstacle, string> = {
+	unrecognised:
+		"Find is off while this contact is blocked, revoked or no longer recognised.",
+	unverified:
+		"Verify each other in person first. They can then allow you to find them.",
+	unverifiedByThem:
+		"Ask them to verify you on their phone, then turn on “Allow to find me”.",
+	notAllowed:
+		"Ask them to open your name in Contacts and turn on “Allow to find me”.",
+};

@@ -1,0 +1,148 @@
+import { logFor } from "@/src/logger";
+import type { Notice } from "@/src/platform/types";
+import { SECOND } from "@/src/rules/durations";
+import { isolated } from "@/src/rules/wording";
+import type { Seeker } from "@/src/stores/find";
+import {
+	createWritable,
+	type Unsubscribe,
+	type Watchable,
+} from "@/src/watchable";
+import type { Core } from "../core";
+
+const log = logFor("find");
+const NOTICE_PREFIX = "find-";
+const TEST_LASTS = 5 * SECOND;
+const TEST_NOTICE: Notice = {
+	id: "test-ring",
+	kind: "ring",
+	title: "Test ring",
+	body: "This is how your phone rings when a contact looks for you.",
+	route: "/contacts",
+};
+
+export function seekerOfNotice(noticeId: string): string | null {
+	return noticeId.startsWith(NOTICE_PREFIX)
+		? noticeId.slice(NOTICE_PREFIX.length)
+		: null;
+}
+
+function searchNotice({ id, name, avatar, ringUntil }: Seeker): Notice {
+	const ringing = ringUntil !== null;
+	return {
+		id: NOTICE_PREFIX + id,
+		kind: ringing ? "ring" : "search",
+		title: `${isolated(name)} is looking for you`,
+		body: ringing
+			? "They are ringing your phone."
+			: "They can see roughly how near you are, but not where.",
+		route: `/chat/${id}`,
+		avatar,
+	};
+}
+
+/** Left behind by a search that the user did not stop, so that a short one cannot pass unnoticed. */
+export function pastSearchNotice(seeker: Seeker): Notice {
+	return {
+		...searchNotice(seeker),
+		id: `sought-${seeker.id}`,
+		kind: "message",
+		title: `${isolated(seeker.name)} looked for you`,
+		body: "The search has ended.",
+	};
+}
+
+/** The notifications and the one ringer that all seekers share. */
+export interface Alerts {
+	/** Whether the user can see it. The phone rings only if so. */
+	raise(seeker: Seeker): Promise<boolean>;
+	hush(seekerId: string): void;
+	clear(seekerId: string): void;
+	/** A tap can remove a notification. It is posted again when the user leaves the app. */
+	noteOpened(noticeId: string): void;
+	testing: Watchable<boolean>;
+	setTesting(on: boolean): void;
+}
+
+export function createAlerts({ platform, onStop }: Core): Alerts {
+	const { notifications, permissions, foreground, ringer, clock } = platform;
+	const posted = new Map<string, Notice["kind"]>();
+	const ringingFor = new Set<string>();
+	const opened = new Set<string>();
+	const testing = createWritable(false);
+	let cancelTest: Unsubscribe | undefined;
+	let steps: Promise<unknown> = Promise.resolve();
+
+	/** In order, or a slow start could outlast the Stop that followed it. */
+	function inOrder(step: () => Promise<unknown>): Promise<boolean> {
+		const done = steps.then(step).then(Boolean, (error) => {
+			log.failure("alert", error);
+			return false;
+		});
+		steps = done;
+		return done;
+	}
+
+	async function sound(id: string, on: boolean): Promise<void> {
+		const wasRinging = ringingFor.size > 0;
+		if (on) ringingFor.add(id);
+		else ringingFor.delete(id);
+		if (wasRinging !== ringingFor.size > 0)
+			await (on ? ringer.start() : ringer.stop());
+	}
+
+	async function post(notice: Notice): Promise<boolean> {
+		if (!foreground.get() && opened.delete(notice.id)) posted.delete(notice.id);
+		if (posted.get(notice.id) === notice.kind)
+			return permissions.status.get().notifications === "granted";
+		const shown = await notifications.show(notice);
+		if (shown) posted.set(notice.id, notice.kind);
+		return shown;
+	}
+
+	async function show(notice: Notice): Promise<boolean> {
+		const seen = inOrder(() => post(notice)).then(
+			(shown) => shown || foreground.get(),
+		);
+		await inOrder(async () =>
+			sound(notice.id, notice.kind === "ring" && (await seen)),
+		);
+		return seen;
+	}
+
+	function hush(id: string): void {
+		void inOrder(() => sound(id, false));
+	}
+
+	function hide(id: string): void {
+		hush(id);
+		void inOrder(() => {
+			posted.delete(id);
+			opened.delete(id);
+			return notifications.dismiss(id);
+		});
+	}
+
+	function setTesting(on: boolean): void {
+		cancelTest?.();
+		testing.set(on);
+		if (on) {
+			cancelTest = clock.after(TEST_LASTS, () => setTesting(false));
+			void show(TEST_NOTICE);
+		} else hide(TEST_NOTICE.id);
+	}
+
+	onStop(() => {
+		cancelTest?.();
+		for (const id of new Set([...posted.keys(), ...ringingFor])) hide(id);
+	});
+
+	return {
+		raise: (seeker) => show(searchNotice(seeker)),
+		hush: (seekerId) => hush(NOTICE_PREFIX + seekerId),
+		clear: (seekerId) => hide(NOTICE_PREFIX + seekerId),
+		noteOpened: (id) => void (posted.has(id) && opened.add(id)),
+		testing,
+		setTesting,
+	};
+}

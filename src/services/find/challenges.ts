@@ -1,0 +1,51 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
+import { CHALLENGE_BYTES } from "@/src/protocol/payloads/find";
+import { CHALLENGE_LASTS } from "@/src/rules/find";
+import type { Core } from "../core";
+
+interface Challenge {
+	search: number;
+	bytes: Uint8Array;
+	expiresAt: number;
+}
+
+interface Challenges {
+	/** The same one until it is spent or expires, so that crossing requests do not void each other's. */
+	issue(seekerId: string, search: number): Uint8Array;
+	/** True at most once for each challenge. */
+	spend(seekerId: string, search: number, echo: Uint8Array): boolean;
+	cancel(seekerId: string): void;
+}
+
+/** One for each seeker, in memory only: a restart voids them all. */
+export function createChallenges({ crypto, lifetime }: Core): Challenges {
+	const issued = new Map<string, Challenge>();
+
+	function current(seekerId: string, search: number): Challenge | null {
+		const challenge = issued.get(seekerId);
+		return challenge?.search === search && lifetime.now() < challenge.expiresAt
+			? challenge
+			: null;
+	}
+
+	return {
+		issue(seekerId, search) {
+			const challenge = current(seekerId, search) ?? {
+				search,
+				bytes: crypto.random(CHALLENGE_BYTES),
+				expiresAt: lifetime.now() + CHALLENGE_LASTS,
+			};
+			issued.set(seekerId, challenge);
+			return challenge.bytes;
+		},
+		spend(seekerId, search, echo) {
+			const challenge = current(seekerId, search);
+			return (
+				challenge !== null &&
+				equalBytes(challenge.bytes, echo) &&
+				issued.delete(seekerId)
+			);
+		},
+		cancel: (seekerId) => void issued.delete(seekerId),
+	};
+}

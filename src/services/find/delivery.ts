@@ -1,0 +1,16 @@
+import { HOUR } from "@/src/rules/durations";
+import { Priority } from "@/src/transport/types";
+import { type Delivery, DIRECTLY, PATIENTLY } from "../sending";
+
+export const REQUEST_TOPIC = "find request";
+export const ANSWER_TOPIC = "find answer";
+
+/** Requests and answers cross other phones, but wait on none. */
+export const NOW_OR_NEVER: Delivery = { ...DIRECTLY, relay: true };
+
+/** The end of a search must get through even if the link has dropped. */
+export const UNTIL_HEARD: Delivery = {
+	...PATIENTLY,
+	priority: Priority.control,
+	lifetime: HOUR,
+};

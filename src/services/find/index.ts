@@ -1,0 +1,50 @@
+import { logFor } from "@/src/logger";
+import { mayFindMe } from "@/src/rules/find";
+import type { Core } from "../core";
+import { requireContact } from "../standing";
+import { type Alerts, createAlerts, seekerOfNotice } from "./alerts";
+import { createSeeking, type Seeking } from "./seeking";
+import { createSought, type Sought } from "./sought";
+
+const log = logFor("find");
+
+export interface Find {
+	seeking: Seeking;
+	sought: Sought;
+	alerts: Alerts;
+}
+
+export function startFind(core: Core): Find {
+	const { platform, hooks, storage, onStop } = core;
+	const alerts = createAlerts(core);
+	const sought = createSought(core, alerts);
+	const seeking = createSeeking(core);
+
+	hooks.met.add(seeking.ask);
+	hooks.trustChanged.add(
+		async (tx, id) =>
+			mayFindMe(await requireContact(tx, id)) ||
+			sought.close(tx, id, "withdrawn"),
+	);
+	hooks.recognitionEnded.add(async (tx, id) => {
+		await sought.close(tx, id, "withdrawn");
+		await seeking.close(tx, id, "ended");
+	});
+
+	const retell = (): void => storage.background("find notice", sought.retell);
+	onStop(platform.foreground.watch(retell));
+	onStop(platform.permissions.status.watch(retell));
+	onStop(
+		platform.notifications.onResponse(({ id, action }) => {
+			if (action === "open") return alerts.noteOpened(id);
+			const seekerId = seekerOfNotice(id);
+			if (seekerId)
+				sought[action](seekerId).catch((error) => log.failure(action, error));
+			else alerts.setTesting(false);
+		}),
+	);
+	// After the Stop that may have launched the app.
+	storage.background("find restart", sought.resume);
+
+	return { seeking, sought, alerts };
+}

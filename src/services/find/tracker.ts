@@ -1,0 +1,141 @@
+import { channelOf } from "@/src/protocol/channels";
+import type { FindAnswer, FindRequest } from "@/src/protocol/payloads/find";
+import { SECOND } from "@/src/rules/durations";
+import { RING_LASTS } from "@/src/rules/find";
+import {
+	hearSignal,
+	type Level,
+	type Proximity,
+	SIGNAL_LOST_AFTER,
+	type Trend,
+} from "@/src/rules/proximity";
+import type { Unsubscribe } from "@/src/watchable";
+import type { Core } from "../core";
+
+const ASK_EVERY = 4 * SECOND;
+/** Long enough for two requests in a row to be lost. */
+const ANSWER_WITHIN = 14 * SECOND;
+
+/** What the seeker knows just now. */
+export interface Tracking {
+	/** How the last answer came. `waiting`: it is too soon to miss one. */
+	reach: "waiting" | "direct" | "relayed" | "none";
+	level: Level;
+	trend: Trend;
+	ring: "off" | "asking" | "unanswered" | "ringing" | "ending" | "silenced";
+}
+
+/** One running search: what is in memory only, and its timers. */
+export interface Tracker {
+	/** Spends the challenge in hand. */
+	wishes(): Pick<FindRequest, "echo" | "ring">;
+	hear(answer: FindAnswer, hops: number): void;
+	startRing(ring: number): void;
+	endRing(): void;
+	detectedAt(): number | null;
+	stop(): void;
+}
+
+interface TrackerEvents {
+	changed(tracking: Tracking): void;
+	timeToAsk(): void;
+}
+
+export function startTracker(
+	core: Core,
+	contactId: string,
+	events: TrackerEvents,
+): Tracker {
+	const timers = new Map<string, Unsubscribe>();
+	let tracking: Tracking = {
+		reach: "waiting",
+		level: "none",
+		trend: "steady",
+		ring: "off",
+	};
+	let proximity: Proximity | null = null;
+	let challenge: Uint8Array = new Uint8Array();
+	let lastRing = 0;
+
+	function restartTimer(name: string, ms: number, due: () => void): void {
+		timers.get(name)?.();
+		timers.set(name, core.platform.clock.after(ms, due));
+	}
+
+	function set<Key extends keyof Tracking>(
+		key: Key,
+		value: Tracking[Key],
+	): void {
+		if (tracking[key] === value) return;
+		tracking = { ...tracking, [key]: value };
+		events.changed(tracking);
+	}
+
+	function loseSignal(): void {
+		set("level", "none");
+		set("trend", "steady");
+	}
+
+	function loseReach(): void {
+		loseSignal();
+		set("reach", "none");
+	}
+
+	function askLater(): void {
+		restartTimer("ask", ASK_EVERY, () => {
+			askLater();
+			events.timeToAsk();
+		});
+	}
+
+	const wantsRing = (): boolean =>
+		tracking.ring === "asking" || tracking.ring === "ringing";
+
+	const stopSeeking = core.mesh.seek(channelOf("contact", contactId), (dBm) => {
+		// No level unless their phone has just said that they are being told.
+		if (tracking.reach === "waiting" || tracking.reach === "none") return;
+		const heard = hearSignal(proximity, core.lifetime.now(), dBm);
+		if (!heard || heard === proximity) return;
+		proximity = heard;
+		set("level", heard.band.level);
+		set("trend", heard.trend);
+		restartTimer("signal", SIGNAL_LOST_AFTER, loseSignal);
+	});
+
+	restartTimer("reach", SIGNAL_LOST_AFTER, loseReach);
+	askLater();
+	events.changed(tracking);
+
+	return {
+		wishes() {
+			const echo = challenge;
+			challenge = new Uint8Array();
+			askLater();
+			return { echo, ring: wantsRing() ? lastRing : 0 };
+		},
+		hear(answer, hops) {
+			challenge = answer.challenge;
+			if (!answer.told) return;
+			set("reach", hops > 1 ? "relayed" : "direct");
+			restartTimer("reach", ANSWER_WITHIN, loseReach);
+			if (wantsRing() && answer.ring === lastRing)
+				set("ring", answer.ringing ? "ringing" : "silenced");
+			else if (tracking.ring === "ending" && !answer.ringing)
+				set("ring", "off");
+		},
+		startRing(ring) {
+			lastRing = ring;
+			set("ring", "asking");
+			restartTimer("ring answer", ANSWER_WITHIN, () => {
+				if (tracking.ring === "asking") set("ring", "unanswered");
+			});
+			restartTimer("ring", RING_LASTS, () => set("ring", "off"));
+		},
+		endRing: () => set("ring", tracking.ring === "ringing" ? "ending" : "off"),
+		detectedAt: () => proximity?.heardAt ?? null,
+		stop() {
+			stopSeeking();
+			for (const cancel of timers.values()) cancel();
+		},
+	};
+}

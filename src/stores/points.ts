@@ -1,0 +1,48 @@
+import type { Fix } from "@/src/platform/types";
+import { decodePoint } from "@/src/protocol/point";
+import { getContact } from "./contacts";
+import { getMessage } from "./messages";
+import type { Reader } from "./transaction";
+
+/** A position that someone chose to share. */
+export interface Point extends Fix {
+	/** Whose it is, or what the place is called. */
+	name: string;
+	/** On the lifetime counter. */
+	takenAt: number;
+}
+
+async function getMessagePoint(db: Reader, id: string): Promise<Point | null> {
+	const message = await getMessage(db, id);
+	const fix =
+		message?.type === "point" && message.detail && decodePoint(message.detail);
+	if (!fix) return null;
+	const sender = await getContact(db, message.senderId);
+	const name = message.mine ? "You" : (sender?.name ?? "Group member");
+	return { ...fix, name, takenAt: message.writtenAt };
+}
+
+/** Whatever can carry a point. Guidance opens a stored one by its id, so a link cannot plant one. */
+const POINT_SOURCES = { message: getMessagePoint };
+export type PointSource = keyof typeof POINT_SOURCES;
+
+export async function getPoint(
+	db: Reader,
+	source: string,
+	id: string,
+): Promise<Point | null> {
+	const read = new Map(Object.entries(POINT_SOURCES)).get(source);
+	return read ? read(db, id) : null;
+}
+
+/** The message with the last position that this contact sent. */
+export async function getLastPointId(
+	db: Reader,
+	contactId: string,
+): Promise<string | null> {
+	const row = await db.get<{ id: string }>(
+		"SELECT id FROM messages INDEXED BY points_received WHERE conversationId = ? AND type = 'point' AND mine = 0 ORDER BY position DESC LIMIT 1",
+		contactId,
+	);
+	return row?.id ?? null;
+}
