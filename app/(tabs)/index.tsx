@@ -1,16 +1,31 @@
-import MessageCircle from "lucide-react-native/icons/message-circle";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { ConversationList } from "@/components/chats/conversation-list";
+import { SearchResults } from "@/components/chats/search-results";
 import { RadioBanner } from "@/components/radio-banner";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { SearchPill } from "@/components/ui/search-pill";
 
 export default function ChatsTab(): ReactElement {
+	const [typed, setTyped] = useState("");
+	const sought = useDeferredValue(typed.trim());
 	return (
-		<Screen tab title="Chats" glow={0.3} pinned={<RadioBanner />}>
-			<EmptyState
-				icon={MessageCircle}
-				title="No conversations yet — wave or add a contact."
-			/>
+		<Screen
+			tab
+			title="Chats"
+			glow={0.3}
+			scroll={false}
+			pinned={
+				<>
+					<SearchPill
+						label="Search chats"
+						value={typed}
+						onChangeText={setTyped}
+					/>
+					<RadioBanner />
+				</>
+			}
+		>
+			{sought ? <SearchResults typed={sought} /> : <ConversationList />}
 		</Screen>
 	);
 }

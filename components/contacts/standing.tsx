@@ -18,7 +18,7 @@ import {
 } from "@/src/rules/recognition";
 import type { Tone } from "@/theme";
 
-const BADGES: Record<
+export const STANDINGS: Record<
 	Recognition,
 	{ label: string; tone: Tone; icon: LucideIcon }
 > = {
@@ -53,5 +53,5 @@ export function StandingBadge({
 }: {
 	contact: RecognitionFacts;
 }): ReactElement {
-	return <Badge {...BADGES[useRecognition(contact)]} />;
+	return <Badge {...STANDINGS[useRecognition(contact)]} />;
 }

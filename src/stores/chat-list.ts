@@ -1,5 +1,5 @@
 import { foldForSearch } from "@/src/rules/search";
-import type { Conversation } from "./conversations";
+import { type Conversation, getConversation } from "./conversations";
 import { type Message, NEWEST_FIRST } from "./messages";
 import type { Stored } from "./rows";
 import type { Reader } from "./transaction";
@@ -98,4 +98,17 @@ export async function countUnread(db: Reader): Promise<number> {
 		"SELECT count(*) AS unread FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId WHERE m.unread = 1 AND c.muted = 0",
 	);
 	return row?.unread ?? 0;
+}
+
+export type ChatHeading = Pick<Conversation, "id" | "kind" | "title" | "muted">;
+
+/** The part of a conversation that no message changes, so that its screen stays still. */
+export async function getChatHeading(
+	db: Reader,
+	id: string,
+): Promise<ChatHeading | null> {
+	const found = await getConversation(db, id);
+	return (
+		found && { id, kind: found.kind, title: found.title, muted: found.muted }
+	);
 }

@@ -9,15 +9,20 @@ export type Place = [position: number, senderId: string, sequence: number];
 /** After every message, so that a window which ends here takes in new ones. */
 export const LIVE_END: Place = [Number.MAX_SAFE_INTEGER, "", 0];
 
-export interface HistoryWindow {
+export interface HistoryWindow extends Totals {
 	/** Newest first. */
 	messages: Message[];
 	hasOlder: boolean;
 	/** Where the window ends once it has moved a page on; null when nothing is newer. */
 	nextEnd: Place | null;
-	/** In the whole conversation. */
+}
+
+/** Of the whole conversation. */
+interface Totals {
 	unread: number;
 	firstUnreadPosition: number | null;
+	/** How many messages the user has ever written in it. */
+	written: number;
 }
 
 export interface Opening {
@@ -63,8 +68,11 @@ export async function readWindow(
 		...end,
 		size + 1,
 	);
-	const unread = await db.get<{ count: number; first: number | null }>(
-		"SELECT count(*) AS count, min(position) AS first FROM messages WHERE conversationId = ? AND unread = 1",
+	const totals = await db.get<Totals>(
+		`SELECT count(*) AS unread, min(position) AS firstUnreadPosition,
+			(SELECT sequence FROM conversations WHERE id = ?) AS written
+		FROM messages WHERE conversationId = ? AND unread = 1`,
+		conversationId,
 		conversationId,
 	);
 	return {
@@ -72,8 +80,10 @@ export async function readWindow(
 		hasOlder: messages.length > size,
 		nextEnd:
 			end[0] === LIVE_END[0] ? null : await pageAfter(db, conversationId, end),
-		unread: unread?.count ?? 0,
-		firstUnreadPosition: unread?.first ?? null,
+		unread: 0,
+		firstUnreadPosition: null,
+		written: 0,
+		...totals,
 	};
 }
 

@@ -1,0 +1,136 @@
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { useDates } from "@/hooks/useDates";
+import { summaryOfMessage } from "@/src/rules/wording";
+import type { Message } from "@/src/stores/messages";
+import {
+	type Ink,
+	type Palette,
+	RADIUS,
+	SIZE,
+	SPACE,
+	usePalette,
+} from "@/theme";
+import { DeliveryIcon, deliveryOf } from "./delivery";
+import { isOnlyWords, MessageBody } from "./message-body";
+
+export interface BubbleProps {
+	message: Message;
+	/** The bubble above or below belongs to the same run. */
+	joinsOlder: boolean;
+	joinsNewer: boolean;
+	/** A search led here. */
+	found: boolean;
+	onOpen(message: Message): void;
+}
+
+const JOINED_CORNER = 8;
+
+function coloursOf({ mine, state }: Message): {
+	ink: Ink;
+	ground: keyof Palette;
+} {
+	if (!mine) return { ink: "text", ground: "card" };
+	return state === "failed"
+		? { ink: "text", ground: "dangerTint" }
+		: { ink: "onPrimary", ground: "primary" };
+}
+
+export function Bubble({
+	message,
+	joinsOlder,
+	joinsNewer,
+	found,
+	onOpen,
+}: BubbleProps): ReactElement {
+	const palette = usePalette();
+	const time = useDates().time(message.sentOn);
+	const { mine, state } = message;
+	const { ink, ground } = coloursOf(message);
+	const stampInk = ink === "text" ? "muted" : ink;
+	const top = joinsOlder ? JOINED_CORNER : RADIUS.bubble;
+	const bottom = joinsNewer ? JOINED_CORNER : RADIUS.bubble;
+	const spoken = `${summaryOfMessage(message.type, message.body)}, ${time}`;
+	const open = (): void => onOpen(message);
+	const button: PressableProps = {
+		role: "button",
+		"aria-label": mine ? `You: ${spoken}, ${deliveryOf(message).name}` : spoken,
+	};
+	const stamp = (
+		<View style={[styles.stamp, ink === "onPrimary" && styles.soft]}>
+			<Text variant="caption" ink={stampInk}>
+				{time}
+			</Text>
+			{mine && <DeliveryIcon state={state} ink={stampInk} size={15} />}
+		</View>
+	);
+	// Buttons cannot nest, so beside a body that has its own, screen readers get the stamp.
+	const whole = isOnlyWords(message);
+	return (
+		<Pressable
+			{...(whole ? button : { accessible: false, tabIndex: -1 })}
+			testID="bubble"
+			onPress={open}
+			onLongPress={open}
+			style={({ pressed }) => [
+				styles.bubble,
+				{ backgroundColor: palette[ground] },
+				mine
+					? {
+							alignSelf: "flex-end",
+							borderTopRightRadius: top,
+							borderBottomRightRadius: bottom,
+						}
+					: {
+							alignSelf: "flex-start",
+							borderTopLeftRadius: top,
+							borderBottomLeftRadius: bottom,
+						},
+				found && [styles.found, { outlineColor: palette.text }],
+				pressed && styles.soft,
+			]}
+		>
+			<MessageBody message={message} ink={ink} />
+			{whole ? (
+				stamp
+			) : (
+				<Pressable {...button} onPress={open}>
+					{stamp}
+				</Pressable>
+			)}
+		</Pressable>
+	);
+}
+
+const styles = StyleSheet.create({
+	// The stamp shares a short message's line, and wraps under a long one.
+	bubble: {
+		maxWidth: "86%",
+		minHeight: SIZE.target,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignContent: "center",
+		alignItems: "flex-end",
+		justifyContent: "flex-end",
+		columnGap: SPACE.sm,
+		paddingHorizontal: 14,
+		paddingVertical: 10,
+		borderRadius: RADIUS.bubble,
+		// Stacked accents must not paint over other messages.
+		overflow: "hidden",
+	},
+	stamp: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 3,
+		paddingBottom: 1,
+	},
+	soft: { opacity: 0.75 },
+	found: {
+		outlineWidth: 2,
+		outlineOffset: 2,
+		outlineStyle: "solid",
+		marginVertical: SPACE.xs,
+	},
+});

@@ -1,0 +1,104 @@
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import Forward from "lucide-react-native/icons/forward";
+import type { ReactElement } from "react";
+import { Icon } from "@/components/ui/icon";
+import type {
+	Message,
+	MessageFailure,
+	MessageState,
+} from "@/src/stores/messages";
+import type { Ink } from "@/theme";
+
+interface Wording {
+	/** Stands under the bubble. */
+	brief: string;
+	meaning: string;
+}
+
+const STATES: Record<
+	MessageState,
+	Wording & { name: string; icon: LucideIcon }
+> = {
+	queued: {
+		name: "Queued",
+		icon: Clock,
+		brief: "Queued on your phone",
+		meaning:
+			"It is only on your phone. It leaves by itself when another phone comes in range, and waits for up to 72 hours. Delivery is not guaranteed.",
+	},
+	relayed: {
+		name: "Relayed",
+		icon: Forward,
+		brief: "Relayed, not yet confirmed",
+		meaning:
+			"Another phone has taken it. Phones that carry it cannot read it, and may never meet the person it is for. Delivery is not guaranteed.",
+	},
+	delivered: {
+		name: "Delivered",
+		icon: Check,
+		brief: "Delivered",
+		meaning:
+			"Their phone confirmed that it arrived. They may not have seen it yet.",
+	},
+	read: {
+		name: "Read",
+		icon: CheckCheck,
+		brief: "Read",
+		meaning: "Their phone confirmed that they read it.",
+	},
+	failed: {
+		name: "Failed",
+		icon: CircleAlert,
+		brief: "Failed",
+		meaning: "Your phone has stopped trying to send it.",
+	},
+};
+
+const FAILURES: Record<MessageFailure, Wording> = {
+	permission: {
+		brief: "Failed: Bluetooth was not allowed",
+		meaning:
+			"It never left your phone, because this app was not allowed to use Bluetooth. Once that is allowed, try again.",
+	},
+	expired: {
+		brief: "Failed: not confirmed in 72 hours",
+		meaning:
+			"No confirmation came within 72 hours, so your phone stopped sending it. It may still have arrived; if you try again, they will not see it twice.",
+	},
+	recognition: {
+		brief: "Failed: the chat closed first",
+		meaning:
+			"The chat closed before a confirmation came, so your phone stopped sending it. You can try again while the chat is open.",
+	},
+};
+
+export function deliveryOf({
+	state,
+	failure,
+}: Message): Wording & { name: string } {
+	return { ...STATES[state], ...(failure && FAILURES[failure]) };
+}
+
+export function DeliveryIcon({
+	state,
+	ink,
+	size,
+}: {
+	state: MessageState;
+	ink: Ink;
+	size: number;
+}): ReactElement {
+	const { icon, name } = STATES[state];
+	return (
+		<Icon
+			icon={icon}
+			label={name}
+			size={size}
+			ink={state === "failed" ? "danger" : ink}
+		/>
+	);
+}

@@ -1,0 +1,36 @@
+import type { ComponentType, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { UserText } from "@/components/ui/text";
+import { summaryOfMessage } from "@/src/rules/wording";
+import type { Message } from "@/src/stores/messages";
+import type { Ink } from "@/theme";
+
+export interface BodyProps {
+	message: Message;
+	/** Readable on this bubble. */
+	ink: Ink;
+}
+
+/** The types that draw more than words. Each may hold buttons of its own. */
+const BODIES: Partial<Record<Message["type"], ComponentType<BodyProps>>> = {};
+
+function Words({ message, ink }: BodyProps): ReactElement {
+	return (
+		<UserText ink={ink} style={styles.words}>
+			{summaryOfMessage(message.type, message.body)}
+		</UserText>
+	);
+}
+
+export function isOnlyWords({ type }: Message): boolean {
+	return !BODIES[type];
+}
+
+export function MessageBody(props: BodyProps): ReactElement {
+	const Body = BODIES[props.message.type] ?? Words;
+	return <Body {...props} />;
+}
+
+const styles = StyleSheet.create({
+	words: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,84 @@
+import { setStringAsync } from "expo-clipboard";
+import Copy from "lucide-react-native/icons/copy";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Settings from "lucide-react-native/icons/settings";
+import Trash from "lucide-react-native/icons/trash";
+import { askToConfirm } from "@/components/ui/confirm";
+import { type MenuItem, openMenu } from "@/components/ui/menu";
+import { showToast } from "@/components/ui/toast";
+import { useAction } from "@/hooks/useAction";
+import { usePermission } from "@/hooks/usePermission";
+import { discardMessage, retryMessage } from "@/src/actions/messages";
+import type { Message, MessageState } from "@/src/stores/messages";
+import { deliveryOf } from "./delivery";
+
+export interface MessageMenu {
+	open(message: Message): void;
+	/** The way on from a failure, if there is one now. */
+	remedyFor(message: Message): MenuItem | null;
+}
+
+const AFTER_DELETING: Record<MessageState, string> = {
+	queued: "Your phone will stop trying to send it.",
+	relayed:
+		"It is deleted from this phone only. A copy is on its way and may still arrive.",
+	delivered: "It is deleted from this phone only.",
+	read: "It is deleted from this phone only.",
+	failed: "It is deleted from this phone only.",
+};
+
+async function copy({ body }: Message): Promise<void> {
+	if (await setStringAsync(body)) showToast("Copied", "done");
+	else showToast("That couldn't be copied.", "problem");
+}
+
+export function useMessageMenu(writable: boolean): MessageMenu {
+	const retry = useAction(retryMessage).run;
+	const discard = useAction(discardMessage).run;
+	const bluetooth = usePermission("bluetooth");
+
+	function remedyFor({ id, state }: Message): MenuItem | null {
+		if (state !== "failed" || !writable) return null;
+		return bluetooth.status === "denied"
+			? {
+					label: "Open settings",
+					icon: Settings,
+					onPress: bluetooth.openSettings,
+				}
+			: { label: "Try again", icon: RotateCw, onPress: () => retry(id) };
+	}
+
+	async function askToDelete({ id, state }: Message): Promise<void> {
+		const question = {
+			title: "Delete this message?",
+			message: AFTER_DELETING[state],
+			action: "Delete",
+			danger: true,
+		};
+		if (await askToConfirm(question)) await discard(id);
+	}
+
+	function open(message: Message): void {
+		const delivery = message.mine ? deliveryOf(message) : null;
+		openMenu({
+			title: delivery?.name ?? "Message",
+			message: delivery?.meaning,
+			items: [
+				remedyFor(message),
+				message.body !== "" && {
+					label: "Copy",
+					icon: Copy,
+					onPress: () => copy(message),
+				},
+				{
+					label: "Delete",
+					icon: Trash,
+					danger: true,
+					onPress: () => askToDelete(message),
+				},
+			],
+		});
+	}
+
+	return { open, remedyFor };
+}

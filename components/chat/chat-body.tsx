@@ -1,0 +1,52 @@
+import { useFocusEffect } from "expo-router";
+import {
+	type ComponentProps,
+	type ReactElement,
+	type ReactNode,
+	useCallback,
+} from "react";
+import { Platform, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Column } from "@/components/ui/layout";
+import { usePhone } from "@/hooks/usePhone";
+import { SPACE } from "@/theme";
+import { History } from "./history/history";
+
+/** What every kind of conversation has under its header. `children` stay above the keyboard. */
+export function ChatBody({
+	children,
+	...history
+}: ComponentProps<typeof History> & { children: ReactNode }): ReactElement {
+	const { onScreen } = usePhone();
+	const { conversationId } = history;
+	useFocusEffect(
+		useCallback(() => {
+			onScreen.set(conversationId);
+			return () => {
+				if (onScreen.get() === conversationId) onScreen.set(null);
+			};
+		}, [onScreen, conversationId]),
+	);
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			automaticOffset={Platform.OS !== "web"}
+			style={styles.fill}
+		>
+			<History {...history} />
+			<Column gap="sm" style={styles.foot}>
+				{children}
+			</Column>
+		</KeyboardAvoidingView>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	foot: {
+		flexShrink: 1,
+		paddingHorizontal: SPACE.lg,
+		paddingTop: SPACE.xs,
+		paddingBottom: SPACE.sm,
+	},
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import {
+	Platform,
+	StyleSheet,
+	type TextInputKeyPressEvent,
+} from "react-native";
+import { BareInput } from "@/components/ui/bare-input";
+
+interface MessageFieldProps {
+	text: string;
+	onEdit(text: string): void;
+	onSend(): void;
+}
+
+const IN_BROWSER = Platform.OS === "web";
+
+function isPlainEnter(key: {
+	key: string;
+	shiftKey?: boolean;
+	isComposing?: boolean;
+}): boolean {
+	return key.key === "Enter" && !key.shiftKey && !key.isComposing;
+}
+
+/** Grows with its text. On a phone Return starts a new line; in a browser it sends. */
+export function MessageField({
+	text,
+	onEdit,
+	onSend,
+}: MessageFieldProps): ReactElement {
+	function sendOnEnter(event: TextInputKeyPressEvent): void {
+		if (!isPlainEnter(event.nativeEvent)) return;
+		event.preventDefault();
+		onSend();
+	}
+
+	return (
+		<BareInput
+			multiline
+			aria-label="Message"
+			placeholder="Message"
+			value={text}
+			onChangeText={onEdit}
+			onKeyPress={IN_BROWSER ? sendOnEnter : undefined}
+			style={styles.field}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	field: {
+		flex: 1,
+		maxHeight: 148,
+		paddingTop: 14,
+		paddingBottom: 14,
+		...(IN_BROWSER && { fieldSizing: "content" }),
+	},
+});

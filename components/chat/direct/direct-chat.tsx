@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { useRecognition } from "@/components/contacts/standing";
+import { RadioBanner } from "@/components/radio-banner";
+import { Screen } from "@/components/ui/screen";
+import { useQuery } from "@/hooks/useQuery";
+import { isRecognised } from "@/src/rules/recognition";
+import type { ChatHeading } from "@/src/stores/chat-list";
+import { type Contact, getContact } from "@/src/stores/contacts";
+import { ChatBody } from "../chat-body";
+import { Composer } from "../composer/composer";
+import { NoChat } from "../no-chat";
+import { ClosedChat } from "./closed-chat";
+import { ContactHeading } from "./contact-heading";
+import { DirectIntro } from "./direct-intro";
+import { DirectMenu } from "./direct-menu";
+import { TheirSideEnded, UnverifiedNotice } from "./window-notices";
+
+interface DirectChatProps {
+	chat: ChatHeading;
+	foundId?: string;
+}
+
+export function DirectChat(props: DirectChatProps): ReactElement {
+	const contact = useQuery(getContact, props.chat.id);
+	return contact ? (
+		<ChatWith contact={contact} {...props} />
+	) : (
+		<NoChat loading={contact === undefined} />
+	);
+}
+
+function ChatWith({
+	contact,
+	chat,
+	foundId,
+}: DirectChatProps & { contact: Contact }): ReactElement {
+	const { id, name, avatar, verified } = contact;
+	const recognition = useRecognition(contact);
+	const open = isRecognised(recognition);
+	return (
+		<Screen
+			scroll={false}
+			title={
+				<ContactHeading
+					id={id}
+					name={name}
+					avatar={avatar}
+					recognition={recognition}
+					muted={chat.muted}
+				/>
+			}
+			actions={<DirectMenu contact={contact} chat={chat} />}
+			pinned={
+				<>
+					<RadioBanner />
+					{open && <UnverifiedNotice contact={contact} />}
+				</>
+			}
+		>
+			<ChatBody
+				conversationId={id}
+				foundId={foundId}
+				writable={open}
+				intro={<DirectIntro name={name} avatar={avatar} verified={verified} />}
+			>
+				{open ? (
+					<>
+						<TheirSideEnded contact={contact} />
+						<Composer conversationId={id} />
+					</>
+				) : (
+					<ClosedChat contact={contact} why={recognition} />
+				)}
+			</ChatBody>
+		</Screen>
+	);
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Column } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { isolated } from "@/src/rules/wording";
+import type { Contact } from "@/src/stores/contacts";
+import { SPACE } from "@/theme";
+
+export function DirectIntro({
+	name,
+	avatar,
+	verified,
+}: Pick<Contact, "name" | "avatar" | "verified">): ReactElement {
+	return (
+		<Column centered style={styles.intro}>
+			<Avatar avatar={avatar} size={72} />
+			<Text variant="detail" ink="muted" centered>
+				{verified
+					? `You verified ${isolated(name)} in person.`
+					: `You and ${isolated(name)} both agreed to chat.`}{" "}
+				Messages are encrypted on their way, so phones that carry them can't
+				read them.
+			</Text>
+		</Column>
+	);
+}
+
+const styles = StyleSheet.create({
+	intro: { padding: SPACE.lg },
+});

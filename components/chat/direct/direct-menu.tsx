@@ -1,0 +1,61 @@
+import { router } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
+import CircleUserRound from "lucide-react-native/icons/circle-user-round";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Flag from "lucide-react-native/icons/flag";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { useBlocking } from "@/components/safety/useBlocking";
+import { IconButton } from "@/components/ui/button";
+import { openMenu } from "@/components/ui/menu";
+import { goBack } from "@/components/ui/screen-header";
+import type { ChatHeading } from "@/src/stores/chat-list";
+import type { Contact } from "@/src/stores/contacts";
+import { useChatMenuItems } from "../useChatMenuItems";
+
+export function DirectMenu({
+	contact,
+	chat,
+}: {
+	contact: Contact;
+	chat: ChatHeading;
+}): ReactElement {
+	const { id } = contact;
+	const { mute, erase } = useChatMenuItems(chat, goBack);
+	const { block, unblock } = useBlocking();
+
+	function open(): void {
+		openMenu({
+			title: contact.name,
+			items: [
+				{
+					label: "Contact details",
+					icon: CircleUserRound,
+					onPress: () => router.navigate(`/contact/${id}`),
+				},
+				{
+					label: "Verify",
+					icon: ShieldCheck,
+					onPress: () => router.push(`/verify/${id}`),
+				},
+				mute,
+				{
+					label: "Report",
+					icon: Flag,
+					onPress: () => router.push(`/report/${id}`),
+				},
+				contact.blocked
+					? { label: "Unblock", icon: Ban, onPress: () => unblock(contact) }
+					: {
+							label: "Block",
+							icon: Ban,
+							danger: true,
+							onPress: () => block(contact),
+						},
+				erase,
+			],
+		});
+	}
+
+	return <IconButton icon={Ellipsis} label="Chat menu" onPress={open} />;
+}

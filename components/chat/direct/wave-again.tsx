@@ -1,0 +1,70 @@
+import { router } from "expo-router";
+import Hand from "lucide-react-native/icons/hand";
+import QrCode from "lucide-react-native/icons/qr-code";
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { useAction } from "@/hooks/useAction";
+import { useTimeLeft } from "@/hooks/useLifetime";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { useWatch } from "@/hooks/useWatch";
+import { requestConsent } from "@/src/actions/waves";
+import { WAIT_AFTER_IGNORE } from "@/src/rules/waves";
+import { listSentWaves, listWaves } from "@/src/stores/waves";
+
+/** The way to new consent with someone known: a wave, or in protected mode a meeting. */
+export function WaveAgain({
+	personId,
+	variant,
+}: {
+	personId: string;
+	variant?: "secondary";
+}): ReactElement {
+	const { mode } = useWatch(usePhone().settings);
+	const { run, busy } = useAction(requestConsent);
+	const theyWaved = useQuery(listWaves)?.some(
+		({ authorId }) => authorId === personId,
+	);
+	const sent = useQuery(listSentWaves)?.find(
+		(wave) => wave.personId === personId && !wave.crossed,
+	);
+	// Had they ignored it, another would go unheard until then.
+	const tooSoon = useTimeLeft(sent && sent.sentAt + WAIT_AFTER_IGNORE) > 0;
+
+	if (mode === "protected")
+		return (
+			<Button
+				compact
+				variant={variant}
+				icon={QrCode}
+				label="Add in person"
+				onPress={() => router.push("/add-in-person")}
+			/>
+		);
+
+	const button = (
+		<Button
+			compact
+			variant={variant}
+			icon={Hand}
+			label={theyWaved ? "Accept their wave" : "Wave again"}
+			busy={busy}
+			onPress={() => run(personId)}
+		/>
+	);
+	if (!sent || theyWaved) return button;
+	return (
+		<>
+			<NoticeStrip
+				icon={Hand}
+				text={
+					sent.handedOver
+						? "You waved. The chat continues if they accept."
+						: "Your wave will leave when a phone is in range."
+				}
+			/>
+			{!tooSoon && button}
+		</>
+	);
+}

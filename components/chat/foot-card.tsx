@@ -1,0 +1,51 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+
+interface FootCardProps {
+	icon: LucideIcon;
+	title: string;
+	detail: string;
+	/** The way on. */
+	children: ReactNode;
+}
+
+/** Under the history: why messages may not pass, and what to do about it. */
+export function FootCard({
+	icon,
+	title,
+	detail,
+	children,
+}: FootCardProps): ReactElement {
+	return (
+		<ScrollView
+			keyboardShouldPersistTaps="handled"
+			alwaysBounceVertical={false}
+			style={styles.frame}
+		>
+			<Card>
+				<Column gap="xs" role="status">
+					<Row>
+						<Icon icon={icon} size={18} />
+						<Text variant="strong" style={styles.title}>
+							{title}
+						</Text>
+					</Row>
+					<Text variant="detail" ink="muted">
+						{detail}
+					</Text>
+				</Column>
+				{children}
+			</Card>
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	frame: { flexGrow: 0, maxHeight: 340 },
+	title: { flexShrink: 1 },
+});

@@ -1,0 +1,57 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { Column } from "@/components/ui/layout";
+import { usePhone } from "@/hooks/usePhone";
+import {
+	findOpening,
+	LIVE_END,
+	type Opening,
+} from "@/src/stores/history-window";
+import { HistoryPane, type HistoryProps } from "./history-pane";
+import type { Landmark } from "./lines";
+
+interface Visit {
+	serial: number;
+	opening: Opening;
+	reason: Landmark["kind"];
+}
+
+/** Opens at the message that a search found, else at the first unread one, else at the latest. */
+export function History({
+	foundId,
+	...pane
+}: HistoryProps & { foundId?: string }): ReactElement {
+	const { storage } = usePhone();
+	const [visit, setVisit] = useState<Visit | null>(null);
+
+	function show(opening: Opening, reason: Visit["reason"]): void {
+		setVisit((last) => ({ serial: (last?.serial ?? 0) + 1, opening, reason }));
+	}
+
+	// Read once and not watched: the first unread message changes as it is read.
+	function openAt(messageId?: string): void {
+		storage.background("open history", async (db) =>
+			show(
+				await findOpening(db, pane.conversationId, messageId),
+				messageId ? "found" : "unread",
+			),
+		);
+	}
+
+	const arrive = useEffectEvent(openAt);
+	useEffect(() => arrive(foundId), [foundId]);
+
+	if (!visit) return <Column grow />;
+	return (
+		<HistoryPane
+			key={visit.serial}
+			{...pane}
+			opening={visit.opening}
+			reason={visit.reason}
+			onJump={(to) =>
+				to === "unread"
+					? openAt()
+					: show({ messageId: null, end: LIVE_END }, "unread")
+			}
+		/>
+	);
+}

@@ -1,0 +1,62 @@
+import { createContext } from "react";
+import { MINUTE } from "@/src/rules/durations";
+import type { HistoryWindow } from "@/src/stores/history-window";
+import type { Message } from "@/src/stores/messages";
+
+const RUN_GAP = 5 * MINUTE;
+
+/** A message, and what its neighbours mean for how it is drawn. Flat, so that `memo` can compare it. */
+export interface Line extends Message {
+	startsDay: boolean;
+	startsUnread: boolean;
+	joinsOlder: boolean;
+	joinsNewer: boolean;
+	latest: boolean;
+	found: boolean;
+}
+
+/** The message that the history was opened at, and why. */
+export interface Landmark {
+	id: string;
+	kind: "unread" | "found";
+}
+
+/** Rows read their line here, so that a receipt redraws one row and not the list. */
+export const LinesContext = createContext<ReadonlyMap<string, Line>>(new Map());
+
+function dayOf({ sentOn }: Message): string {
+	return new Date(sentOn).toDateString();
+}
+
+export function linesOf(
+	{ messages, hasOlder, nextEnd }: HistoryWindow,
+	landmark: Landmark | null,
+): Map<string, Line> {
+	const marks = (kind: Landmark["kind"], { id }: Message): boolean =>
+		landmark?.kind === kind && landmark.id === id;
+	const days = messages.map(dayOf);
+	const lines = new Map<string, Line>();
+	let joinsNewer = false;
+	for (const [index, message] of messages.entries()) {
+		const older = messages[index + 1];
+		const startsDay = older ? days[index] !== days[index + 1] : !hasOlder;
+		const startsUnread = marks("unread", message);
+		const joinsOlder =
+			!startsDay &&
+			!startsUnread &&
+			older?.senderId === message.senderId &&
+			older.state !== "failed" &&
+			Math.abs(message.sentOn - older.sentOn) < RUN_GAP;
+		lines.set(message.id, {
+			...message,
+			startsDay,
+			startsUnread,
+			joinsOlder,
+			joinsNewer,
+			latest: index === 0 && !nextEnd,
+			found: marks("found", message),
+		});
+		joinsNewer = joinsOlder;
+	}
+	return lines;
+}

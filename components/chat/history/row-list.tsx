@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from "react";
+import { FlatList, Platform, StyleSheet } from "react-native";
+import { SPACE } from "@/theme";
+import { HistoryRow, type RowTools } from "./history-row";
+
+interface RowListProps extends RowTools {
+	/** Message ids, newest first, joined by spaces: a string stays equal while only states change. */
+	order: string;
+	/** The window holds the latest message. */
+	live: boolean;
+	/** Above the oldest message. */
+	intro: ReactElement | null;
+}
+
+const KEEP_PLACE = { minIndexForVisible: 0 };
+const FOLLOW_LATEST = { ...KEEP_PLACE, autoscrollToTopThreshold: 80 };
+
+export const RowList = memo(function RowList({
+	order,
+	live,
+	intro,
+	menu,
+	viewport,
+}: RowListProps): ReactElement {
+	const ids = order === "" ? [] : order.split(" ");
+	return (
+		<FlatList
+			ref={viewport.setList}
+			testID="history"
+			inverted
+			data={ids}
+			keyExtractor={(id) => id}
+			renderItem={({ item }) => (
+				<HistoryRow id={item} menu={menu} viewport={viewport} />
+			)}
+			// The window is small, and rows that stay drawn can be measured and held in place.
+			initialNumToRender={ids.length}
+			removeClippedSubviews={false}
+			maintainVisibleContentPosition={live ? FOLLOW_LATEST : KEEP_PLACE}
+			ListFooterComponent={intro}
+			onLayout={({ nativeEvent }) =>
+				viewport.report({ room: nativeEvent.layout.height })
+			}
+			onContentSizeChange={(_width, content) => viewport.report({ content })}
+			onScroll={({ nativeEvent }) =>
+				viewport.report({ offset: nativeEvent.contentOffset.y })
+			}
+			scrollEventThrottle={16}
+			// A browser would take any scroll, also ours after a send, for a drag.
+			keyboardDismissMode={Platform.select({
+				ios: "interactive",
+				android: "on-drag",
+			})}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={styles.content}
+		/>
+	);
+});
+
+const styles = StyleSheet.create({
+	content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { useQuery, useSteadyQuery } from "@/hooks/useQuery";
+import {
+	HISTORY_PAGE,
+	type HistoryWindow,
+	LIVE_END,
+	type Opening,
+	placeOf,
+	readWindow,
+} from "@/src/stores/history-window";
+
+const MOST_ROWS = 4 * HISTORY_PAGE;
+const LATEST = { end: LIVE_END, size: HISTORY_PAGE };
+
+export interface MovingWindow {
+	shown: HistoryWindow | undefined;
+	showOlder(): void;
+	showNewer(): void;
+	/** Lets go of all but the latest page. */
+	shrink(): void;
+}
+
+/** Grows a page at a time, then slides, so that no amount of scrolling makes the list heavy. */
+export function useHistoryWindow(
+	conversationId: string,
+	opening: Opening,
+): MovingWindow {
+	const [{ end, size }, move] = useState(
+		opening.messageId ? { end: opening.end, size: 2 * HISTORY_PAGE } : LATEST,
+	);
+	const shown = useSteadyQuery(readWindow, conversationId, size, ...end);
+	// Undefined while a move loads, so that moves never pile up.
+	const settled = useQuery(readWindow, conversationId, size, ...end);
+	const grown = Math.min(size + HISTORY_PAGE, MOST_ROWS);
+	return {
+		shown,
+		showOlder() {
+			if (!settled?.hasOlder) return;
+			const newest = size === MOST_ROWS && settled.messages[HISTORY_PAGE];
+			move({ end: newest ? placeOf(newest) : end, size: grown });
+		},
+		showNewer() {
+			if (settled?.nextEnd) move({ end: settled.nextEnd, size: grown });
+		},
+		shrink: () => move(LATEST),
+	};
+}

@@ -1,0 +1,21 @@
+import MessageCircleOff from "lucide-react-native/icons/message-circle-off";
+import type { ReactElement } from "react";
+import { StartButtons } from "@/components/chats/start-buttons";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+
+/** Where an old notification or a link leads to someone who is not a contact. */
+export function NoChat({ loading }: { loading: boolean }): ReactElement {
+	if (loading) return <Screen title={null} scroll={false} />;
+	return (
+		<Screen title="Chat">
+			<EmptyState
+				icon={MessageCircleOff}
+				title="There is no chat here"
+				detail="A private chat starts only after both people agree to it."
+			>
+				<StartButtons />
+			</EmptyState>
+		</Screen>
+	);
+}

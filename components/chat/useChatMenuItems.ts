@@ -1,0 +1,49 @@
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import Trash from "lucide-react-native/icons/trash";
+import { askToConfirm } from "@/components/ui/confirm";
+import type { MenuItem } from "@/components/ui/menu";
+import { useAction } from "@/hooks/useAction";
+import {
+	discardConversation,
+	markRead,
+	setMuted,
+} from "@/src/actions/messages";
+import type { Conversation } from "@/src/stores/conversations";
+
+/** The menu rows that every conversation has, in its own menu and in the list's. */
+export function useChatMenuItems(
+	{ id, muted }: Pick<Conversation, "id" | "muted">,
+	afterDeleting?: () => void,
+): Record<"read" | "mute" | "erase", MenuItem> {
+	const read = useAction(markRead).run;
+	const mute = useAction(setMuted).run;
+	const discard = useAction(discardConversation).run;
+
+	async function askToDelete(): Promise<void> {
+		const sure = await askToConfirm({
+			title: "Delete this chat?",
+			message:
+				"Its messages are deleted from this phone only, and any that are waiting will not be sent. Your contacts stay.",
+			action: "Delete",
+			danger: true,
+		});
+		if (sure && (await discard(id)).ok) afterDeleting?.();
+	}
+
+	return {
+		read: { label: "Mark as read", icon: CheckCheck, onPress: () => read(id) },
+		mute: {
+			label: muted ? "Unmute" : "Mute",
+			icon: muted ? Bell : BellOff,
+			onPress: () => mute(id, !muted),
+		},
+		erase: {
+			label: "Delete chat",
+			icon: Trash,
+			danger: true,
+			onPress: askToDelete,
+		},
+	};
+}

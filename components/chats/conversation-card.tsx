@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import BellOff from "lucide-react-native/icons/bell-off";
+import Radio from "lucide-react-native/icons/radio";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { DeliveryIcon } from "@/components/chat/bubble/delivery";
+import { useChatMenuItems } from "@/components/chat/useChatMenuItems";
+import { CountBadge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/layout";
+import { openMenu } from "@/components/ui/menu";
+import { Text } from "@/components/ui/text";
+import { useInRange } from "@/hooks/useInRange";
+import { summaryOfMessage } from "@/src/rules/wording";
+import type { ChatSummary } from "@/src/stores/chat-list";
+import { ChatCard } from "./chat-card";
+
+function LastWords({
+	draft,
+	unread,
+	lastType,
+	lastBody,
+	lastState,
+}: ChatSummary): ReactElement {
+	const unsent = unread === 0 && draft?.trim();
+	const words =
+		unsent ||
+		(lastType ? summaryOfMessage(lastType, lastBody ?? "") : "No messages yet");
+	return (
+		<Row gap="xs">
+			{unsent ? (
+				<Text variant="detail" style={styles.draft}>
+					Draft:
+				</Text>
+			) : (
+				lastState && <DeliveryIcon state={lastState} ink="muted" size={16} />
+			)}
+			<Text
+				variant="detail"
+				ink={unread > 0 ? "text" : "muted"}
+				numberOfLines={1}
+				style={styles.words}
+			>
+				{words.replace(/\s+/g, " ")}
+			</Text>
+			<CountBadge count={unread} noun="unread" />
+		</Row>
+	);
+}
+
+export const ConversationCard = memo(function ConversationCard(
+	chat: ChatSummary,
+): ReactElement {
+	const inRange = useInRange(chat.id);
+	const { read, mute, erase } = useChatMenuItems(chat);
+	return (
+		<ChatCard
+			chat={chat}
+			sentOn={chat.lastSentOn}
+			marks={
+				<>
+					{inRange && (
+						<Icon icon={Radio} size={16} ink="muted" label="In range" />
+					)}
+					{chat.muted && (
+						<Icon icon={BellOff} size={15} ink="muted" label="Muted" />
+					)}
+				</>
+			}
+			onPress={() => router.navigate(`/chat/${chat.id}`)}
+			onLongPress={() =>
+				openMenu({
+					title: chat.name,
+					items: [chat.unread > 0 && read, mute, erase],
+				})
+			}
+		>
+			<LastWords {...chat} />
+		</ChatCard>
+	);
+});
+
+const styles = StyleSheet.create({
+	draft: { fontWeight: "600" },
+	words: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { type ReactElement, useState } from "react";
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { listChats } from "@/src/stores/chat-list";
+import { ConversationCard } from "./conversation-card";
+import { StartButtons } from "./start-buttons";
+
+const PAGE = 30;
+
+export function ConversationList(): ReactElement | null {
+	const [limit, setLimit] = useState(PAGE);
+	const chats = useFocusedQuery(listChats, limit);
+	if (!chats) return null;
+	return (
+		<CardList
+			data={chats}
+			renderItem={({ item }) => <ConversationCard {...item} />}
+			onEndReached={() => chats.length === limit && setLimit(limit + PAGE)}
+			ListEmptyComponent={
+				<EmptyState
+					icon={MessageCircle}
+					title="No conversations yet — wave or add a contact."
+				>
+					<StartButtons />
+				</EmptyState>
+			}
+		/>
+	);
+}

@@ -1,0 +1,20 @@
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import type { Query, QueryArgument } from "@/src/stores/view";
+import { useQuery } from "./useQuery";
+
+const readNothing = async (): Promise<null> => null;
+
+/** A steady list that rests while its screen is covered, so that it never slows the one in front. */
+export function useFocusedQuery<Args extends QueryArgument[], Row>(
+	query: Query<Args, Row[]>,
+	...args: Args
+): Row[] | undefined {
+	const fresh = useQuery<Args, Row[] | null>(
+		useIsFocused() ? query : readNothing,
+		...args,
+	);
+	const [kept, keep] = useState<Row[]>();
+	if (fresh && fresh !== kept) keep(fresh);
+	return fresh ?? kept;
+}
