@@ -61,8 +61,9 @@ export const INTAKE: Record<Grade, { own: Rate; passed: Rate }> = {
 
 /** Packets that are never stored. */
 export const PASSING = {
-	/** Bytes passed on for one link. */
-	forwarded: { burst: 16_000, perSecond: 2000 },
+	/** Bytes passed on. Each goes to up to seven links, ahead of text. */
+	forOneLink: { burst: 9000, perSecond: 400 },
+	forAllLinks: { burst: 18_000, perSecond: 1000 },
 	remembered: 4096,
 	takenWithin: 10 * SECOND,
 };
@@ -71,7 +72,7 @@ export const PASSING = {
 export const FETCH = {
 	offers: 1024,
 	/** Reconciliation pauses while this many offers wait. */
-	enough: 256,
+	enough: 64,
 	small: { window: 32, patience: 4 * SECOND },
 	bulk: { window: 4, patience: 30 * SECOND },
 };

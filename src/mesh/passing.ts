@@ -36,7 +36,8 @@ export function createPassing(relay: Relay): Passing {
 	const seen = new Recent<PacketId, number>(PASSING.remembered);
 	/** The packets sent under each name, until a neighbour takes one. */
 	const untaken = new Map<string, PacketId[]>();
-	const forwardingFor = perLink(() => new Allowance(clock, PASSING.forwarded));
+	const forOneLink = perLink(() => new Allowance(clock, PASSING.forOneLink));
+	const forAllLinks = new Allowance(clock, PASSING.forAllLinks);
 
 	function awaitTaking(ref: string, ids: PacketId[]): void {
 		untaken.set(ref, ids);
@@ -52,7 +53,8 @@ export function createPassing(relay: Relay): Passing {
 
 	function forward(from: Link, packet: Packet): void {
 		const bytes = packet.content.length;
-		if (packet.hops >= MAX_HOPS || !forwardingFor(from).take(bytes)) return;
+		if (packet.hops >= MAX_HOPS) return;
+		if (!forOneLink(from).take(bytes) || !forAllLinks.take(bytes)) return;
 		const priority = isBulk(bytes) ? Priority.media : Priority.control;
 		for (const link of neighbourhood.links())
 			if (link !== from) void link.say({ type: "packet", packet }, priority);

@@ -32,7 +32,10 @@ async function bareMesh(device) {
 		arrivals: [],
 		/** Every message that it has sent, decoded, with its link and bytes. */
 		said: [],
-		sent: (type) => node.said.filter((message) => message.type === type),
+		sent: (type) =>
+			node.said.filter((message) =>
+				type === "packet" ? message.packet : message.type === type,
+			),
 		inbox: () => journal("arrival"),
 		progress: (ref) => journal(`progress ${ref}`),
 		carried: () => node.storage.transact(carriedUsage),

@@ -1,11 +1,11 @@
 import { tagOf } from "@/src/protocol/wire/channel-packet";
 import {
-	handlingOf,
 	isBulk,
 	MAX_HOPS,
 	type Packet,
 	type PacketId,
 } from "@/src/protocol/wire/packet";
+import type { Path } from "@/src/protocol/wire/path";
 import { nextToEvict } from "@/src/stores/mesh/eviction";
 import {
 	removePacket,
@@ -35,14 +35,13 @@ export async function carry(
 	link: Link,
 	id: PacketId,
 	{ content, hops, remaining }: Packet,
+	[turn, ...path]: Path,
 ): Promise<void> {
-	const { fetcher, forwarding, lifetime } = relay;
+	const { fetcher, forwarding, lifetime, neighbourhood } = relay;
 	const onward = hops < MAX_HOPS;
-	// A packet that had to be asked for has already left its path.
-	const onPath =
-		handlingOf(content).kind === "channel" && !fetcher.wasAsked(link, id);
-	const route = onward && onPath && forwarding.route(tagOf(content));
-	const next = route && route.link !== link ? route.link : null;
+	const next = neighbourhood
+		.links()
+		.find((other) => other !== link && other.turn === turn);
 	const spread = onward && !next ? 1 : 0;
 	const expiresAt = lifetime.now() + remaining;
 
@@ -59,7 +58,11 @@ export async function carry(
 	tx.afterCommit(() => {
 		const holders = [link, ...fetcher.arrived(id)];
 		const priority = isBulk(content.length) ? Priority.media : Priority.text;
-		if (next) forwarding.push(next, id, tagOf(content), priority);
+		if (next)
+			forwarding.push(
+				{ link: next, path },
+				{ id, priority, tag: tagOf(content) },
+			);
 		else if (onward) forwarding.offer({ id, hops }, holders);
 		if (hops === 1) void link.say({ type: "taken", ids: [id] });
 		relay.sweep(expiresAt);

@@ -19,7 +19,9 @@ export function createIntake(
 	return async (tx, link, message) => {
 		switch (message.type) {
 			case "packet":
-				return take.packet(tx, link, message.packet);
+				return take.packet(tx, link, message.packet, []);
+			case "routed":
+				return take.packet(tx, link, message.packet, message.path);
 			case "receipt":
 				for (const receipt of message.receipts)
 					await take.receipt(tx, link, receipt);

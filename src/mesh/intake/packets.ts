@@ -6,6 +6,7 @@ import {
 	type PacketId,
 	packetId,
 } from "@/src/protocol/wire/packet";
+import type { Path } from "@/src/protocol/wire/path";
 import { findHead } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { RECEIPTS } from "../limits";
@@ -19,8 +20,22 @@ import { carry } from "./carrying";
 import { siftKnown } from "./offers";
 import { present } from "./opening";
 
+/** The packet's `hops` include the last link. */
+type Take = (
+	tx: Transaction,
+	link: Link,
+	id: PacketId,
+	packet: Packet,
+	path: Path,
+) => Promise<void>;
+
 interface PacketIntake {
-	packet(tx: Transaction, link: Link, packet: Packet): Promise<void>;
+	packet(
+		tx: Transaction,
+		link: Link,
+		packet: Packet,
+		path: Path,
+	): Promise<void>;
 	receipt(tx: Transaction, link: Link, receipt: Receipt): Promise<void>;
 }
 
@@ -34,14 +49,14 @@ export function createPacketIntake(
 		() => new Recent<PacketId, Uint8Array>(RECEIPTS.early),
 	);
 
-	const takeDirect: Passing["take"] = async (tx, link, id, packet) => {
+	const takeDirect: Take = async (tx, link, id, packet) => {
 		const verdict = await present(relay, tx, packet, link);
 		if (verdict.fate !== "home") return;
 		link.everShown.add(verdict.channel);
 		tx.afterCommit(() => giveReceipts(link, [{ id, secret: verdict.secret }]));
 	};
 
-	const takeRelayed: Passing["take"] = async (tx, link, id, packet) => {
+	const takeRelayed: Take = async (tx, link, id, packet, path) => {
 		const offer = { id, hops: packet.hops - 1 };
 		const [unknown] = await siftKnown(relay, outbox, tx, link, [offer]);
 		const verdict = unknown && (await present(relay, tx, packet, link));
@@ -56,12 +71,12 @@ export function createPacketIntake(
 			const secret = earlyReceipts(link).get(id);
 			if (secret && unlocks(crypto, packet.content, secret))
 				await settlement.remember(tx, { id, secret, channel: null });
-			else await carry(relay, tx, link, id, packet);
+			else await carry(relay, tx, link, id, packet, path);
 		}
 	};
 
 	return {
-		async packet(tx, link, sent) {
+		async packet(tx, link, sent, path) {
 			const id = packetId(crypto, sent.content);
 			const allowed =
 				fetcher.wasAsked(link, id) ||
@@ -69,24 +84,25 @@ export function createPacketIntake(
 			if (!allowed) return;
 			const handling = handlingOf(sent.content);
 			const stored = handling.relay ? takeRelayed : takeDirect;
-			const take = handling.store ? stored : passing.take;
-			await take(tx, link, id, { ...sent, hops: sent.hops + 1 });
+			const take: Take = handling.store ? stored : passing.take;
+			await take(tx, link, id, { ...sent, hops: sent.hops + 1 }, path);
 			tx.afterCommit(() => fetcher.arrived(id));
 		},
 
 		async receipt(tx, link, receipt) {
-			const { id, secret } = receipt;
+			const { id, secret, path = [] } = receipt;
+			const from = { link, path };
 			const held = await findHead(tx, id);
 			if (held) {
 				if (!unlocks(crypto, held.head, secret)) return;
-				tx.afterCommit(() => forwarding.learn(tagOf(held.head), link));
+				forwarding.heard(id, tagOf(held.head));
 				if (held.source !== null)
-					await settlement.end(tx, held, { secret, from: link });
+					await settlement.end(tx, held, { secret, from });
 			} else if (fetcher.wasAsked(link, id)) {
 				earlyReceipts(link).set(id, secret);
 				fetcher.gone(link, [id]);
 			}
-			await outbox.receipt(tx, link, receipt);
+			await outbox.receipt(tx, from, receipt);
 		},
 	};
 }

@@ -1,5 +1,6 @@
 import { logFor } from "@/src/logger";
 import type { Packet } from "@/src/protocol/wire/packet";
+import type { Path } from "@/src/protocol/wire/path";
 import type { Reader } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import type { Unsubscribe } from "@/src/watchable";
@@ -9,10 +10,14 @@ import { type Link, perLink } from "./link";
 
 const log = logFor("mesh");
 
+interface Loaded extends Omit<Packet, "remaining"> {
+	expiresAt: number;
+	/** The way on from the neighbour. */
+	path?: Path;
+}
+
 /** Runs when the link has room. Gives nothing if the packet has gone meanwhile. */
-type Load = (
-	db: Reader,
-) => Promise<(Omit<Packet, "remaining"> & { expiresAt: number }) | undefined>;
+type Load = (db: Reader) => Promise<Loaded | undefined>;
 
 interface Job {
 	load: Load;
@@ -52,16 +57,19 @@ export function createFeeder({ storage, lifetime }: Context): Feeder {
 		return lanes[priority];
 	}
 
-	async function read(link: Link, load: Load): Promise<Packet | null> {
-		try {
-			const stored = await storage.transact(load);
-			const remaining = (stored?.expiresAt ?? 0) - lifetime.now();
-			if (!stored || remaining <= 0) return null;
-			return { content: stored.content, hops: stored.hops, remaining };
-		} catch (error) {
-			if (link.open) log.failure("reading a packet", error);
-			return null;
-		}
+	async function write(
+		link: Link,
+		priority: Priority,
+		{ content, hops, expiresAt, path }: Loaded,
+	): Promise<void> {
+		const packet = { content, hops, remaining: expiresAt - lifetime.now() };
+		if (packet.remaining <= 0) return;
+		await link.say(
+			path?.length
+				? { type: "routed", path, packet }
+				: { type: "packet", packet },
+			priority,
+		);
 	}
 
 	async function feed(link: Link, priority: Priority): Promise<void> {
@@ -71,11 +79,14 @@ export function createFeeder({ storage, lifetime }: Context): Feeder {
 		const job = lane.pushed.shift() ?? lane.wanted.shift();
 		if (!job) return;
 		lane.loading = true;
-		const packet = await read(link, job.load);
+		const packet = await storage.transact(job.load).catch((error) => {
+			if (link.open) log.failure("reading a packet", error);
+			return undefined;
+		});
 		const bytes = packet?.content.length ?? 0;
 		lane.loading = false;
 		lane.bytes += bytes;
-		const writing = packet && link.say({ type: "packet", packet }, priority);
+		const writing = packet && write(link, priority, packet);
 		void feed(link, priority);
 		await writing;
 		lane.bytes -= bytes;

@@ -20,6 +20,8 @@ export class Link extends Scope {
 	presence: Presence | null = null;
 	/** Its hello, presence and first proofs have come. */
 	met = false;
+	/** What paths call it: random, and different from this phone's other links. */
+	turn = 0;
 	/** Proved now. */
 	channels: readonly Channel[] = [];
 	/** Every channel whose other end has shown itself here, keys or no keys. */

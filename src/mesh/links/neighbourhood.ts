@@ -59,6 +59,11 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 		return { type: "presence", presence: { discoveryId, listing } };
 	}
 
+	function freeTurn(): number {
+		const [turn = 0] = context.crypto.random(1);
+		return links().some((link) => link.turn === turn) ? freeTurn() : turn;
+	}
+
 	function announce(): void {
 		const message = presence();
 		for (const link of greeted) void link.say(message);
@@ -111,6 +116,7 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 				recognition.hear(link, message.proofs);
 				if (link.met) return;
 				link.met = true;
+				link.turn = freeTurn();
 				ready.set(link.id, link);
 				publish();
 				met.emit(link);

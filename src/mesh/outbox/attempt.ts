@@ -39,12 +39,13 @@ async function throughRelays(
 	tx: Transaction,
 	row: OutboxRow,
 ): Promise<Outcome> {
-	const { forwarding, lifetime, neighbourhood, rotation } = relay;
+	const { forwarding, lifetime, neighbourhood, rotation, routes } = relay;
 	const now = lifetime.now();
 	const key = sendingKeyOf(relay, row);
 	const pairKey = key?.shared ? undefined : key;
-	const route = pairKey && forwarding.route(rotation.tag(pairKey));
-	const path = pairKey && (route?.link ?? neighbourhood.link(row.via));
+	const route = pairKey && routes.to(pairKey.channel);
+	const via = pairKey && neighbourhood.link(row.via);
+	const way = route ?? (via && { link: via, path: [] });
 
 	if (row.copyId) {
 		if (forwarding.isRouted(row.copyId)) return { dueAt: now + RETRY.first };
@@ -62,11 +63,11 @@ async function throughRelays(
 			const dueAt = Math.min(copyAt, now + backoff(row.attempts));
 			return { dueAt, tried: true };
 		}
-	} else if (pairKey && !path && row.attempts === 0) {
+	} else if (pairKey && !way && row.attempts === 0) {
 		const media = row.priority >= Priority.media && isBulk(row.bytes);
 		if (media) return { dueAt: now + RETRY.scouting, tried: true };
 	}
-	await launchCopy(relay, tx, row, path);
+	await launchCopy(relay, tx, row, way);
 	return retryLater(relay, row);
 }
 

@@ -6,8 +6,8 @@ import { removePacket, storePacket } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { seal } from "../addressing";
 import { RECEIPTS } from "../limits";
-import type { Link } from "../links/link";
 import type { Relay } from "../relay";
+import type { Way } from "../relay/forwarding";
 import { receiptExpiry } from "../relay/settlement";
 import { audienceOf, receiptFor, sendingKeyOf } from "./audience";
 
@@ -25,17 +25,18 @@ export async function dropCopy(
 }
 
 /**
- * Seals a row for relays, in place of any earlier copy, and sends it along `path`
+ * Seals a row for relays, in place of any earlier copy, and sends it one way
  * or offers it to all. In the store it looks to neighbours like any carried packet.
  */
 export async function launchCopy(
 	relay: Relay,
 	tx: Transaction,
 	row: OutboxRow,
-	path: Link | undefined,
+	way: Way | undefined,
 ): Promise<void> {
-	const { crypto, forwarding, lifetime } = relay;
-	const { expiresAt } = row;
+	const { crypto, forwarding, lifetime, routes } = relay;
+	const { expiresAt, priority } = row;
+	const at = lifetime.now();
 	await dropCopy(relay, tx, row);
 	const payload = await payloadOf(tx, row.id);
 	const content =
@@ -52,14 +53,17 @@ export async function launchCopy(
 		expiresAt,
 		hops: 0,
 		source: null,
-		spread: path ? 0 : 1,
+		spread: way ? 0 : 1,
 	});
-	await noteCopy(tx, row.id, { id, key, at: lifetime.now() });
+	await noteCopy(tx, row.id, { id, key, at });
 	if (receipt)
 		await awaitReceipt(tx, receipt, receiptExpiry(expiresAt), RECEIPTS.awaited);
+	const onSilence = (): void => {
+		if (row.channel !== null) routes.doubt(row.channel, at);
+	};
 	tx.afterCommit(() =>
-		path
-			? forwarding.push(path, id, tagOf(content), row.priority)
+		way
+			? forwarding.push(way, { id, priority, onSilence, tag: tagOf(content) })
 			: forwarding.offer({ id, hops: 0 }),
 	);
 }

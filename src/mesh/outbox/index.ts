@@ -20,6 +20,7 @@ import type { Reader, Transaction } from "@/src/stores/transaction";
 import { BATCH, RETRY } from "../limits";
 import type { Link } from "../links/link";
 import type { Relay } from "../relay";
+import type { Way } from "../relay/forwarding";
 import type { Mesh, Progress } from "../types";
 import { dropCopy } from "./copies";
 import { startDispatch } from "./dispatch";
@@ -28,7 +29,7 @@ import { startDispatch } from "./dispatch";
 export interface Outbox extends Pick<Mesh, "send" | "cancel"> {
 	/** Another phone holds this packet. */
 	taken(tx: Transaction, id: PacketId): Promise<void>;
-	receipt(tx: Transaction, link: Link, receipt: Receipt): Promise<void>;
+	receipt(tx: Transaction, way: Way, receipt: Receipt): Promise<void>;
 	/** Whether the link is already being handed what this copy holds. */
 	goesDirectly(db: Reader, copyId: PacketId, link: Link): Promise<boolean>;
 	/** Ends some of the rows whose lifetime is over. */
@@ -98,14 +99,16 @@ export function createOutbox(relay: Relay): Outbox {
 			await report(tx, row.ref, "relayed");
 		},
 
-		async receipt(tx, link, { id, secret }) {
-			const awaited = direct.awaited(id) ?? (await findAwaited(tx, id));
+		async receipt(tx, way, { id, secret }) {
+			const handed = direct.awaited(id);
+			const awaited = handed ?? (await findAwaited(tx, id));
 			if (!awaited || !equalBytes(awaited.secret, secret)) return;
+			if (!handed) relay.routes.learn(awaited.channel, way);
 			await removeFromOutbox(tx, awaited.outboxId);
 			// The author knows every copy's receipt, so relays can drop the others too.
 			for (const copy of await closeAccount(tx, awaited.outboxId)) {
 				const held = await findHead(tx, copy.id);
-				const from = copy.id === id ? link : undefined;
+				const from = copy.id === id ? way : undefined;
 				if (held) await settlement.end(tx, held, { ...copy, from });
 				else await settlement.remember(tx, copy);
 			}

@@ -1,6 +1,7 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import type { Offer } from "@/src/protocol/wire/messages";
 import { gradeOf, MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
+import type { Path } from "@/src/protocol/wire/path";
 import {
 	findHead,
 	findPacket,
@@ -8,11 +9,11 @@ import {
 	unspreadIds,
 } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
-import type { PeerId, Priority } from "@/src/transport/types";
+import type { Priority } from "@/src/transport/types";
 import type { Unsubscribe } from "@/src/watchable";
 import { createChore } from "../chore";
 import type { Context } from "../context";
-import { BATCH, ROUTED, ROUTES, receiptPatience } from "../limits";
+import { BATCH, ROUTED, receiptPatience } from "../limits";
 import type { Feeder } from "../links/feeder";
 import type { Link } from "../links/link";
 import type { Neighbourhood } from "../links/neighbourhood";
@@ -21,13 +22,25 @@ import { MAX_PAYLOAD_BYTES } from "../types";
 
 const FILE_PATIENCE = receiptPatience(MAX_PAYLOAD_BYTES);
 
-/** Moves stored packets on: along a learned path if there is one, or else by offering them to all. */
+/** A neighbour, and the way on from there. */
+export interface Way {
+	link: Link;
+	path: Path;
+}
+
+interface Routed {
+	id: PacketId;
+	tag: Uint8Array;
+	priority: Priority;
+	onSilence?(): void;
+}
+
+/** Moves stored packets on: along a path if there is one, or else by offering them to all. */
 export interface Forwarding {
-	/** The link by which this tag's last receipt came, and when. */
-	route(tag: Uint8Array): { link: Link; heardAt: number } | undefined;
-	learn(tag: Uint8Array, link: Link): void;
-	/** Sends to one link, and spreads the packet if no receipt follows. */
-	push(link: Link, id: PacketId, tag: Uint8Array, priority: Priority): void;
+	/** Sends a packet one way, and spreads it if no receipt follows. */
+	push(way: Way, packet: Routed): void;
+	/** A true receipt has come for a packet with this tag. */
+	heard(id: PacketId, tag: Uint8Array): void;
 	isRouted(id: PacketId): boolean;
 	/** The packet has left the store. */
 	forget(id: PacketId): void;
@@ -42,7 +55,7 @@ export function createForwarding(
 	feeder: Feeder,
 ): Forwarding {
 	const { lifetime, scope, storage } = context;
-	const routes = new Recent<string, { link: PeerId; heardAt: number }>(ROUTES);
+	const piecesHeardAt = new Recent<string, number>(ROUTED);
 	const routed = new Map<PacketId, Unsubscribe>();
 
 	function forget(id: PacketId): void {
@@ -76,21 +89,21 @@ export function createForwarding(
 		}),
 	);
 
-	function unanswered(link: Link, id: PacketId, tag: string): void {
-		const route = routes.get(tag);
+	function unanswered(link: Link, packet: Routed): void {
+		const heardAt = piecesHeardAt.get(bytesToHex(packet.tag));
 		const flowing =
 			link.open &&
-			gradeOf(id) === "file" &&
-			route?.link === link.id &&
-			lifetime.now() - route.heardAt < FILE_PATIENCE;
+			gradeOf(packet.id) === "file" &&
+			heardAt !== undefined &&
+			lifetime.now() - heardAt < FILE_PATIENCE;
 		if (flowing) {
 			// Earlier pieces are still arriving, so this one is in a queue, not lost.
-			const lookAgain = (): void => unanswered(link, id, tag);
-			routed.set(id, scope.after(FILE_PATIENCE, lookAgain));
+			const lookAgain = (): void => unanswered(link, packet);
+			routed.set(packet.id, scope.after(FILE_PATIENCE, lookAgain));
 			return;
 		}
-		if (route?.link === link.id) routes.delete(tag);
-		routed.delete(id);
+		routed.delete(packet.id);
+		packet.onSilence?.();
 		spreadUnanswered();
 	}
 
@@ -99,24 +112,22 @@ export function createForwarding(
 		forget,
 		offer,
 		spread,
-		route(tag) {
-			const route = routes.get(bytesToHex(tag));
-			const link = neighbourhood.link(route?.link);
-			return route && link && { link, heardAt: route.heardAt };
-		},
-		learn(tag, link) {
-			routes.set(bytesToHex(tag), { link: link.id, heardAt: lifetime.now() });
-		},
-		push(link, id, tag, priority) {
+		push({ link, path }, packet) {
 			if (routed.size >= ROUTED) return spreadUnanswered();
-			const name = bytesToHex(tag);
 			const cancel = feeder.push(
 				link,
-				priority,
-				(db) => findPacket(db, id),
-				() => unanswered(link, id, name),
+				packet.priority,
+				async (db) => {
+					const stored = await findPacket(db, packet.id);
+					return stored && { ...stored, path };
+				},
+				() => unanswered(link, packet),
 			);
-			routed.set(id, cancel);
+			routed.set(packet.id, cancel);
+		},
+		heard(id, tag) {
+			if (gradeOf(id) === "file")
+				piecesHeardAt.set(bytesToHex(tag), lifetime.now());
 		},
 		isRouted: (id) => routed.has(id),
 	};

@@ -7,6 +7,7 @@ import {
 } from "../links/neighbourhood";
 import { createFetcher, type Fetcher } from "./fetcher";
 import { createForwarding, type Forwarding } from "./forwarding";
+import { createRoutes, type Routes } from "./routes";
 import { createSettlement, type Settlement } from "./settlement";
 
 /** The machinery that moves packets, whoever wrote them. */
@@ -16,6 +17,7 @@ export interface Relay extends Context {
 	fetcher: Fetcher;
 	forwarding: Forwarding;
 	settlement: Settlement;
+	routes: Routes;
 	/** Told each new expiry time. */
 	sweep: Chore;
 }
@@ -29,6 +31,7 @@ export function createRelay(context: Context, sweep: Chore): Relay {
 		neighbourhood,
 		feeder,
 		fetcher: createFetcher(context),
+		routes: createRoutes(context, neighbourhood),
 		forwarding,
 		settlement: createSettlement(context, neighbourhood, forwarding, sweep),
 		sweep,

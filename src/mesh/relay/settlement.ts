@@ -1,5 +1,6 @@
 import type { Receipt } from "@/src/protocol/wire/messages";
 import type { PacketId } from "@/src/protocol/wire/packet";
+import { extendPath } from "@/src/protocol/wire/path";
 import { HOUR } from "@/src/rules/durations";
 import { type HeldPacket, removePacket } from "@/src/stores/mesh/relay-packets";
 import {
@@ -16,14 +17,14 @@ import { RECEIPTS } from "../limits";
 import type { Link } from "../links/link";
 import type { Neighbourhood } from "../links/neighbourhood";
 import type { Channel } from "../types";
-import type { Forwarding } from "./forwarding";
+import type { Forwarding, Way } from "./forwarding";
 
 interface Ending {
 	secret: Uint8Array;
 	/** Given when this phone is the packet's author or recipient. */
 	channel?: Channel;
-	/** The link that brought the receipt. */
-	from?: Link;
+	/** The way that the receipt came. */
+	from?: Way;
 }
 
 /** Remembers the packets that this phone is done with, and passes their receipts on. */
@@ -83,8 +84,10 @@ export function createSettlement(
 			}
 			tx.afterCommit(() => {
 				forwarding.forget(id);
+				const path = from && extendPath(from.link.turn, from.path);
 				for (const link of spread ? neighbourhood.links() : [upstream])
-					if (link && link !== from) giveReceipts(link, [{ id, secret }]);
+					if (link && link !== from?.link)
+						giveReceipts(link, [{ id, secret, path }]);
 			});
 		},
 	};

@@ -43,7 +43,7 @@ export function keysFitting<Key extends { inbound: Uint8Array }>(
 }
 
 export function tagOf(head: Uint8Array): Uint8Array {
-	return head.subarray(1, SALT_AT);
+	return head.slice(1, SALT_AT);
 }
 
 function saltOf(head: Uint8Array): Uint8Array {

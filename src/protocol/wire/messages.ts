@@ -6,11 +6,13 @@ import { FieldReader } from "./fields";
 import {
 	decodePacket,
 	encodePacket,
+	handlingOf,
 	MAX_HOPS,
 	PACKET_ID_BYTES,
 	type Packet,
 	type PacketId,
 } from "./packet";
+import { type Path, pathField, readPath } from "./path";
 import {
 	PROOF_BYTES,
 	PROOF_COUNTS,
@@ -47,6 +49,8 @@ export interface Offer {
 export interface Receipt {
 	id: PacketId;
 	secret: Uint8Array;
+	/** From the phone that gives it, back to where it began. */
+	path?: Path;
 }
 
 /** Everything that two neighbours say to each other. */
@@ -59,6 +63,7 @@ export type LinkMessage =
 	| { type: "receipt"; receipts: Receipt[] }
 	| { type: "survey"; ranges: Range[] }
 	| { type: "split"; splits: Split[] }
+	| { type: "routed"; path: Path; packet: Packet }
 	| { type: "packet"; packet: Packet };
 
 /** A message's first byte is its place here, from 1. Packets have their own. */
@@ -73,6 +78,7 @@ const TYPES = [
 	"receipt",
 	"survey",
 	"split",
+	"routed",
 ] as const;
 
 type Control = Exclude<LinkMessage, { type: "packet" }>;
@@ -100,14 +106,17 @@ function fieldsOf(message: Control): Uint8Array[] {
 		case "taken":
 			return [hexToBytes(message.ids.join(""))];
 		case "receipt":
-			return message.receipts.flatMap(({ id, secret }) => [
+			return message.receipts.flatMap(({ id, secret, path }) => [
 				hexToBytes(id),
 				secret,
+				pathField(path),
 			]);
 		case "survey":
 			return message.ranges.flatMap(rangeFields);
 		case "split":
 			return message.splits.flatMap(splitFields);
+		case "routed":
+			return [pathField(message.path), encodePacket(message.packet)];
 	}
 }
 
@@ -141,10 +150,24 @@ function readReceipt(fields: FieldReader): Receipt {
 	return {
 		id: readId(fields),
 		secret: fields.bytes(RECEIPT_SECRET_BYTES).slice(),
+		path: readPath(fields),
 	};
 }
 
-function readControl(type: Control["type"], fields: FieldReader): Control {
+function readRouted(fields: FieldReader): Control | null {
+	const path = readPath(fields);
+	const packet = decodePacket(fields.bytes(fields.left));
+	if (!packet) return null;
+	const { kind, store, relay } = handlingOf(packet.content);
+	fields.require(kind === "channel" && store && relay);
+	fields.require(path.length > 0 && packet.hops + path.length < MAX_HOPS);
+	return { type: "routed", path, packet };
+}
+
+function readControl(
+	type: Control["type"],
+	fields: FieldReader,
+): Control | null {
 	switch (type) {
 		case "hello":
 			fields.require(fields.uint(1) === VERSION);
@@ -168,6 +191,8 @@ function readControl(type: Control["type"], fields: FieldReader): Control {
 			return { type, ranges: fields.list(1, MAX_RANGES, readRange) };
 		case "split":
 			return { type, splits: fields.list(0, MAX_RANGES, readSplit) };
+		case "routed":
+			return readRouted(fields);
 	}
 }
 

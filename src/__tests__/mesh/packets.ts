@@ -1,0 +1,41 @@
+import { utf8ToBytes } from "@noble/ciphers/utils.js";
+import { sealForChannel } from "@/src/protocol/wire/channel-packet";
+import { packetId } from "@/src/protocol/wire/packet";
+import { signPublic } from "@/src/protocol/wire/public-packet";
+import { HOUR } from "@/src/rules/durations";
+import { storePacket } from "@/src/stores/mesh/relay-packets";
+
+/** A packet between two people who are not in the test. */
+export const strangersPacket = (crypto, bytes = 125) =>
+	sealForChannel(crypto, new Uint8Array(bytes), {
+		key: crypto.random(32),
+		tag: crypto.random(8),
+		store: true,
+		confirmable: true,
+		challenge: null,
+	});
+
+export const postUnderFreshKey = (crypto, text) =>
+	signPublic(crypto, utf8ToBytes(text), crypto.signingKeys(crypto.random(32)), {
+		store: true,
+		relay: true,
+	});
+
+/** Puts packets straight into a relay store, as if `source` had brought them. Returns their IDs. */
+export function plant(node, contents, source = "earlier", fromContact = false) {
+	return node.storage.transact(async (tx) => {
+		const ids = [];
+		for (const content of contents) {
+			const id = packetId(node.crypto, content);
+			await storePacket(
+				tx,
+				{ id, content, source, hops: 2, spread: 1, expiresAt: 72 * HOUR },
+				{ charge: content.length, fromContact },
+			);
+			ids.push(id);
+		}
+		return ids;
+	});
+}
+
+export const many = (count, make) => Array.from({ length: count }, make);

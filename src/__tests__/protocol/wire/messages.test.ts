@@ -1,0 +1,123 @@
+import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import fc from "fast-check";
+import { decodeMessage, encodeMessage } from "@/src/protocol/wire/messages";
+import { pad, unpad } from "@/src/protocol/wire/padding";
+
+const filled = (length, value) => new Uint8Array(length).fill(value);
+const id = "0123456789abcdef";
+const sums = Object.assign(new Array(16).fill(0), { 1: 5, 15: 2 ** 40 - 1 });
+const content = hexToBytes(`13${"aa".repeat(60)}`);
+
+const VECTORS = [
+	[`0101${"07".repeat(16)}`, { type: "hello", challenge: filled(16, 7) }],
+	[
+		`02${"01".repeat(8)}`,
+		{
+			type: "presence",
+			presence: { discoveryId: filled(8, 1), listing: null },
+		},
+	],
+	[
+		`02${"01".repeat(8)}${"02".repeat(32)}0303`,
+		{
+			type: "presence",
+			presence: {
+				discoveryId: filled(8, 1),
+				listing: { waveKey: filled(32, 2), card: filled(2, 3) },
+			},
+		},
+	],
+	[
+		`03${"04".repeat(8)}${"05".repeat(128)}`,
+		{ type: "proofs", proofs: { salt: filled(8, 4), entries: filled(128, 5) } },
+	],
+	[`04${id}07`, { type: "offer", offers: [{ id, hops: 7 }] }],
+	[`05${id}`, { type: "want", ids: [id] }],
+	[`06${id}`, { type: "gone", ids: [id] }],
+	[`07${id}`, { type: "taken", ids: [id] }],
+	[
+		`08${id}${"09".repeat(12)}02c801`,
+		{
+			type: "receipt",
+			receipts: [{ id, secret: filled(12, 9), path: [200, 1] }],
+		},
+	],
+	[
+		`0b02c80113${"aa".repeat(60)}50000001`,
+		{
+			type: "routed",
+			path: [200, 1],
+			packet: { content, hops: 5, remaining: 1 },
+		},
+	],
+	[
+		"09030ab00000000102",
+		{ type: "survey", ranges: [{ prefix: "0ab", sum: 258 }] },
+	],
+	["0a", { type: "split", splits: [] }],
+	[
+		"0a0080020000000005ffffffffff",
+		{ type: "split", splits: [{ prefix: "", sums }] },
+	],
+	[
+		`13${"aa".repeat(60)}7f731400`,
+		{ type: "packet", packet: { content, hops: 7, remaining: 259_200_000 } },
+	],
+];
+
+test.each(VECTORS)("fixed vector %#", (hex, message) => {
+	expect(bytesToHex(encodeMessage(message))).toBe(hex);
+	expect(decodeMessage(hexToBytes(hex))).toEqual(message);
+});
+
+test.each([
+	["nothing", ""],
+	["an unknown type", "0c"],
+	["an empty path", `0b0013${"aa".repeat(60)}00000001`],
+	["a path past the eighth hop", `0b02c80113${"aa".repeat(60)}60000001`],
+	["another version", `0102${"07".repeat(16)}`],
+	["a byte too many", `05${id}00`],
+	["an empty list", "05"],
+	["65 entries", `05${id.repeat(65)}`],
+	["a card of 2,001 bytes", `02${"01".repeat(8 + 32 + 2001)}`],
+	["17 proofs", `03${"04".repeat(8 + 17 * 8)}`],
+	["an offer with no hops left", `04${id}08`],
+	["a prefix with a stray digit", "09030ab10000000102"],
+	["an empty part marked as filled", "0a0000010000000000"],
+	["a ninth hop", `13${"aa".repeat(60)}80000001`],
+	["more than 72 hours", `13${"aa".repeat(60)}0f731401`],
+	["no time left", `13${"aa".repeat(60)}00000000`],
+	["a relayed direct packet", `12${"aa".repeat(60)}10000001`],
+	["unpadded ciphertext", `13${"aa".repeat(61)}00000001`],
+	["an oversize packet", `1b${"aa".repeat(8704)}00000001`],
+])("refuses %s", (_, hex) => {
+	expect(decodeMessage(hexToBytes(hex))).toBeNull();
+});
+
+test("whatever decodes has no other encoding", () => {
+	const edits = fc.array(
+		fc.tuple(fc.nat(), fc.nat(2), fc.array(fc.nat(255), { maxLength: 2 })),
+		{ maxLength: 2 },
+	);
+	fc.assert(
+		fc.property(fc.constantFrom(...VECTORS), edits, ([hex], splices) => {
+			const values = [...hexToBytes(hex)];
+			for (const [at, removed, added] of splices)
+				values.splice(at % (values.length + 1), removed, ...added);
+			const bytes = Uint8Array.from(values);
+			const message = decodeMessage(bytes);
+			return (
+				!message || bytesToHex(encodeMessage(message)) === bytesToHex(bytes)
+			);
+		}),
+		{ seed: 1, numRuns: 10_000 },
+	);
+});
+
+test("padding comes off exactly, and has one form", () => {
+	for (let length = 0; length < 40; length++)
+		for (const value of [0, 0x80])
+			expect(unpad(pad(filled(length, value)))).toEqual(filled(length, value));
+	expect(unpad(hexToBytes(`80${"00".repeat(31)}`))).toBeNull();
+	expect(unpad(filled(16, 1))).toBeNull();
+});
