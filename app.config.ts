@@ -23,6 +23,7 @@ const config: ExpoConfig = {
 	version: "0.1.0",
 	scheme: "nearbychat",
 	orientation: "portrait",
+	icon: "./assets/images/icon.png",
 	userInterfaceStyle: "automatic",
 	ios: {
 		bundleIdentifier: APP_ID,
@@ -44,8 +45,19 @@ const config: ExpoConfig = {
 			],
 		},
 	},
-	android: { package: APP_ID, allowBackup: false },
-	web: { bundler: "metro", output: "single" },
+	android: {
+		package: APP_ID,
+		allowBackup: false,
+		adaptiveIcon: {
+			foregroundImage: "./assets/images/adaptive-icon.png",
+			backgroundColor: "#0B0B16",
+		},
+	},
+	web: {
+		bundler: "metro",
+		output: "single",
+		favicon: "./assets/images/favicon.png",
+	},
 	plugins: [
 		// The first plugin has the last word on each native file.
 		"./plugins/without-cloud",
@@ -71,10 +83,26 @@ const config: ExpoConfig = {
 				motionUsagePermission: false,
 			},
 		],
-		["expo-notifications", { sounds: ["./assets/sounds/ring.wav"] }],
+		[
+			"expo-notifications",
+			{
+				icon: "./assets/images/notification-icon.png",
+				color: "#4B48D6",
+				sounds: ["./assets/sounds/ring.wav"],
+			},
+		],
 		[
 			"expo-secure-store",
 			{ configureAndroidBackup: false, faceIDPermission: false },
+		],
+		[
+			"expo-splash-screen",
+			{
+				image: "./assets/images/splash-icon.png",
+				imageWidth: 120,
+				backgroundColor: "#FFFFFF",
+				dark: { backgroundColor: "#000000" },
+			},
 		],
 		"react-native-wifi-reborn",
 	],

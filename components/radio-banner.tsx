@@ -1,50 +1,35 @@
-import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
+import { router } from "expo-router";
 import RadioTower from "lucide-react-native/icons/radio-tower";
 import type { ReactElement } from "react";
+import { noticesFor } from "@/components/connection/notices";
 import { NoticeStrip } from "@/components/ui/notice-strip";
-import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
+import { useRadioRemedy } from "@/hooks/useRadioRemedy";
 import { useWatch } from "@/hooks/useWatch";
 
 /** Says why nothing can be sent just now, and nothing when it can. */
 export function RadioBanner(): ReactElement | null {
 	const phone = usePhone();
-	const { bluetooth } = useWatch(phone.transport.state());
+	const state = useWatch(phone.transport.state());
 	const alone = useWatch(phone.nearby).length === 0;
-	const permission = usePermission("bluetooth");
-	const trouble = { tone: "caution", icon: BluetoothOff } as const;
+	const apply = useRadioRemedy();
+	const notice = noticesFor(state).find(({ minor }) => alone || !minor);
 
-	switch (bluetooth) {
-		case "off":
-			return <NoticeStrip {...trouble} text="Bluetooth off" />;
-		case "denied":
-			return (
-				<NoticeStrip
-					{...trouble}
-					text="Permission denied — open settings"
-					onPress={permission.openSettings}
-				/>
-			);
-		case "unasked":
-			return (
-				<NoticeStrip
-					{...trouble}
-					text="Allow Bluetooth to reach people"
-					onPress={permission.ask}
-				/>
-			);
-		case "unsupported":
-			return <NoticeStrip {...trouble} text="This phone has no Bluetooth LE" />;
-		case "paused":
-			return <NoticeStrip {...trouble} text="Paused; messages will wait" />;
-		case "on":
-			return alone ? (
-				<NoticeStrip
-					icon={RadioTower}
-					text="No one in range; messages will wait"
-				/>
-			) : null;
-		case "starting":
-			return null;
+	if (notice) {
+		const { icon, text, fix } = notice;
+		return (
+			<NoticeStrip
+				tone="caution"
+				icon={icon}
+				text={text}
+				action={fix?.saidInText ? undefined : fix?.label}
+				onPress={() =>
+					fix ? apply(fix.remedy) : router.push("/me/connection")
+				}
+			/>
+		);
 	}
+	return alone && state.bluetooth === "on" ? (
+		<NoticeStrip icon={RadioTower} text="No one in range; messages will wait" />
+	) : null;
 }

@@ -7,7 +7,7 @@ import { advertisedHint } from "./gatt";
 import type { Roster } from "./roster";
 import { createScanner, type Pace } from "./scanner";
 import { type Candidate, dueAt, type Sightings } from "./sightings";
-import type { BluetoothHost, Central } from "./types";
+import type { BluetoothHost, Central, Ending } from "./types";
 
 const DIALS_AT_ONCE = 2;
 /** Of two phones that see each other, the one with the higher hint holds back this long. */
@@ -19,6 +19,8 @@ const DIAL_EVERY: Record<Pace, number> = {
 	onScreen: 10 * SECOND,
 	idle: 60 * SECOND,
 };
+/** A phone with links enough dials this many times less often, and so keeps a burst in hand. */
+const SLOWER_WHEN_CONTENT = 3;
 /** Some phones hold fewer connections than we allow, and show it only by failing. */
 const FEWEST_HELD = 5;
 const FAILURES_WHEN_FULL = 3;
@@ -49,7 +51,9 @@ export function createDialler(
 	let pace: Pace | null = null;
 	let credit = BURST;
 	let creditAt = clock.monotonic();
+	let dialledAt = Number.NEGATIVE_INFINITY;
 	let failures = 0;
+	let turnedAway = false;
 	let reviewOwed = false;
 
 	function notice(address: string, hint: string | null, dBm: number): void {
@@ -60,11 +64,23 @@ export function createDialler(
 		alarm.set(100, review);
 	}
 
+	function failed(candidate: Candidate): void {
+		const seemsFull =
+			failures >= FAILURES_WHEN_FULL && roster.seats.size >= FEWEST_HELD;
+		const wanted = !candidate.met || pace === "searching";
+		if (seemsFull && wanted && roster.makeRoom()) candidate.failures = 0;
+		sightings.ended(candidate, "lost", null);
+		scanner.lookAgain();
+	}
+
 	function call(candidate: Candidate, address: string): void {
-		function release(): void {
+		function release(ending?: Ending): void {
+			turnedAway ||= ending === "full";
 			engaged.delete(address);
 		}
 		credit--;
+		turnedAway = false;
+		dialledAt = clock.monotonic();
 		engaged.set(address, candidate);
 		const abandon = dial(central, clock, address, (connection) => {
 			dialling.delete(address);
@@ -72,20 +88,21 @@ export function createDialler(
 			if (connection) roster.seat(connection, candidate, release);
 			else {
 				release();
-				sightings.ended(candidate, "lost", null);
-				if (failures >= FAILURES_WHEN_FULL && roster.seats.size >= FEWEST_HELD)
-					roster.makeRoom();
-				scanner.lookAgain();
+				failed(candidate);
 			}
 			review();
 		});
 		dialling.set(address, abandon);
 	}
 
-	function readyAt(candidate: Candidate): number {
+	function readyAt(candidate: Candidate, spacing: number): number {
 		const searching = pace === "searching";
 		const yields = candidate.hint !== null && candidate.hint < ownHint();
+		const enough = turnedAway ? MAX_LINKS / 2 : MAX_LINKS;
+		const content = !searching && roster.seats.size >= enough;
 		return Math.max(
+			creditAt + (1 - credit) * spacing,
+			dialledAt + (content ? SLOWER_WHEN_CONTENT * spacing : 0),
 			dueAt(candidate, searching) + (yields && !searching ? HEAD_START : 0),
 			roster.roomAt(candidate),
 		);
@@ -108,7 +125,7 @@ export function createDialler(
 			if (dialling.size >= DIALS_AT_ONCE) return;
 			if (!address || engaged.has(address) || (hint && taken.has(hint)))
 				continue;
-			const left = Math.max(readyAt(candidate) - now, (1 - credit) * spacing);
+			const left = readyAt(candidate, spacing) - now;
 			if (left > 0) wait = Math.min(wait, left);
 			else {
 				taken.add(hint);

@@ -27,11 +27,15 @@ export interface RosterOwner extends LinkListener {
 export interface Roster {
 	seats: ReadonlyMap<PeerId, Seat>;
 	/** `dialled` is whom this phone rang, if it did. */
-	seat(connection: Connection, dialled?: Candidate, onEnd?: () => void): void;
+	seat(
+		connection: Connection,
+		dialled?: Candidate,
+		onEnd?: (ending: Ending) => void,
+	): void;
 	/** When there will be a place for this phone. */
 	roomAt(candidate: Candidate): number;
-	/** Gives up a link early, if one's turn has come. */
-	makeRoom(): void;
+	/** Gives up a link although places are left. False unless one's turn has come. */
+	makeRoom(): boolean;
 	onChange(listener: () => void): Unsubscribe;
 }
 
@@ -106,7 +110,9 @@ export function createRoster(
 		onChange: changes.on,
 		makeRoom() {
 			const due = nextTurn(leaver(), displacedAt, ownNeed());
-			if (due <= timers.monotonic()) displace(leaver());
+			if (due > timers.monotonic()) return false;
+			displace(leaver());
+			return true;
 		},
 		seat(connection, dialled, onEnd) {
 			if (!dialled && seats.size >= MOST_SEATS) return connection.hangUp();
@@ -120,8 +126,10 @@ export function createRoster(
 				session: openSession(connection, timers, self, {
 					admit: ({ id, need }) => admit(seat, hintOf(id), need),
 					named(id) {
-						seat.hint = hintOf(id);
-						if (dialled) dialled.hint = seat.hint;
+						const hint = hintOf(id);
+						if (seat.hint && seat.hint !== hint) sightings.forget(seat.hint);
+						seat.hint = hint;
+						if (dialled) dialled.hint = hint;
 						if (seat.admitted && twinOf(seat)) seat.session.end("duplicate");
 					},
 					up: () => bringUp(seat),
@@ -129,7 +137,7 @@ export function createRoster(
 					signal: (dBm) => owner.signal(peerId, dBm),
 					ended(ending) {
 						vacate(seat, ending, dialled);
-						onEnd?.();
+						onEnd?.(ending);
 						changes.emit();
 					},
 				}),

@@ -14,7 +14,7 @@ const RESTS: Record<Ending, [number, number]> = {
 	closed: [SECOND, MINUTE],
 	lost: [SECOND, 5 * MINUTE],
 	duplicate: [5 * SECOND, 5 * MINUTE],
-	full: [MINUTE, 15 * MINUTE],
+	full: [MINUTE, 5 * MINUTE],
 };
 
 /** A phone that has been seen or met. */
@@ -38,7 +38,8 @@ export interface Sightings {
 	ended(candidate: Candidate, ending: Ending, lasted: number | null): void;
 	/** Those lately seen: the untried first and strongest first, then the longest waiting. */
 	inRange(): Candidate[];
-	forget(): void;
+	forget(hint: string): void;
+	forgetAll(): void;
 }
 
 export function dueAt(candidate: Candidate, searching: boolean): number {
@@ -74,7 +75,8 @@ export function createSightings({
 	}
 
 	return {
-		forget: () => known.clear(),
+		forget: (hint) => void known.delete(hint),
+		forgetAll: () => known.clear(),
 		named: (hint) => recall(hint, hint),
 		saw(address, hint, dBm) {
 			// The hint comes in a second packet, which may follow a report without it.
@@ -89,7 +91,9 @@ export function createSightings({
 			const steady = ending !== "full" && (lasted ?? 0) >= STEADY_AFTER;
 			const [chance = 0] = randomBytes(1);
 			candidate.met ||= lasted !== null;
-			candidate.failures = steady ? 0 : candidate.failures + 1;
+			// One that has yet to get its turn keeps asking, so that it is ahead of those who have.
+			const queueing = ending === "full" && !candidate.met;
+			candidate.failures = steady || queueing ? 0 : candidate.failures + 1;
 			candidate.triedAt = clock.monotonic();
 			candidate.restUntil =
 				candidate.triedAt +

@@ -115,7 +115,7 @@ export function createBluetoothTransport(
 			stopAnswering();
 			stopAnswering = null;
 			for (const { session } of roster.seats.values()) session.end("closed");
-			sightings.forget();
+			sightings.forgetAll();
 		}
 		if (JSON.stringify(now) !== JSON.stringify(state.get())) state.set(now);
 	}

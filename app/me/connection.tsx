@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { PermissionsSection } from "@/components/connection/permissions-section";
+import { RadioSection } from "@/components/connection/radio-section";
+import {
+	LinksSection,
+	WaitingSection,
+} from "@/components/connection/traffic-sections";
+import { Screen } from "@/components/ui/screen";
+
+export default function ConnectionPage(): ReactElement {
+	return (
+		<Screen title="Connection">
+			<RadioSection />
+			<LinksSection />
+			<WaitingSection />
+			<PermissionsSection />
+		</Screen>
+	);
+}

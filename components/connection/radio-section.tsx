@@ -1,0 +1,82 @@
+import Bluetooth from "lucide-react-native/icons/bluetooth";
+import Pause from "lucide-react-native/icons/pause";
+import type { ReactElement } from "react";
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { Text } from "@/components/ui/text";
+import { usePhone } from "@/hooks/usePhone";
+import { useRadioRemedy } from "@/hooks/useRadioRemedy";
+import { useTask } from "@/hooks/useTask";
+import { useWatch } from "@/hooks/useWatch";
+import type { RadioState } from "@/src/transport/types";
+import { noticesFor, type RadioNotice } from "./notices";
+
+const IN_A_WORD: Record<RadioState["bluetooth"], string> = {
+	starting: "Starting",
+	on: "On",
+	off: "Off",
+	unasked: "Not allowed",
+	denied: "Not allowed",
+	unsupported: "Missing",
+	paused: "Paused",
+};
+
+export function RadioSection(): ReactElement {
+	const { transport, platform } = usePhone();
+	const state = useWatch(transport.state());
+	const pause = useTask(async (paused: boolean) =>
+		platform.radioControls?.setPaused(paused),
+	);
+	const pausable = ["on", "off", "paused"].includes(state.bluetooth);
+	return (
+		<>
+			<Section>
+				<ListRow
+					icon={Bluetooth}
+					title="Bluetooth"
+					trailing={<Badge label={IN_A_WORD[state.bluetooth]} />}
+				/>
+				{platform.radioControls && pausable && (
+					<SwitchRow
+						icon={Pause}
+						title="Pause"
+						detail="Saves battery. Nothing is sent, received or carried."
+						value={state.bluetooth === "paused"}
+						onChange={pause.run}
+					/>
+				)}
+			</Section>
+			{noticesFor(state).map((notice) => (
+				<NoticeCard key={notice.text} {...notice} />
+			))}
+		</>
+	);
+}
+
+function NoticeCard({ icon, text, advice, fix }: RadioNotice): ReactElement {
+	const apply = useRadioRemedy();
+	return (
+		<Card tone="caution">
+			<Row>
+				<Icon icon={icon} ink="caution" />
+				<Column grow>
+					<Text variant="strong" ink="caution">
+						{text}
+					</Text>
+				</Column>
+			</Row>
+			<Text variant="detail">{advice}</Text>
+			{fix && (
+				<Row>
+					<Button compact label={fix.label} onPress={() => apply(fix.remedy)} />
+				</Row>
+			)}
+		</Card>
+	);
+}

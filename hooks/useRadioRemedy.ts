@@ -1,0 +1,16 @@
+import type { Remedy } from "@/components/connection/notices";
+import { useInstall } from "./useInstall";
+import { usePermission } from "./usePermission";
+import { useTask } from "./useTask";
+
+export function useRadioRemedy(): (remedy: Remedy) => unknown {
+	const { radioControls } = useInstall().platform;
+	const permission = usePermission("bluetooth");
+	return useTask(async (remedy: Remedy): Promise<unknown> => {
+		if (remedy === "ask") return permission.ask();
+		if (remedy === "settings" || !radioControls)
+			return permission.openSettings();
+		if (remedy === "resume") return radioControls.setPaused(false);
+		return radioControls.openSwitch(remedy);
+	}).run;
+}
