@@ -4,6 +4,7 @@ import { Stack } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { SearchNotices } from "@/components/find/search-notices";
 import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
 import { ConfirmHost } from "@/components/ui/confirm";
@@ -48,5 +49,9 @@ export function AppStage(): ReactElement {
 function Routes(): ReactElement {
 	const animation = useReducedMotion() ? "none" : "default";
 	useNoticeTaps();
-	return <Stack screenOptions={{ headerShown: false, animation }} />;
+	return (
+		<SearchNotices>
+			<Stack screenOptions={{ headerShown: false, animation }} />
+		</SearchNotices>
+	);
 }

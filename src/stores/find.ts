@@ -103,3 +103,10 @@ export async function nextSeekerDeadline(db: Reader): Promise<number | null> {
 	);
 	return row?.at ?? null;
 }
+
+export async function isFindAllowedToAnyone(db: Reader): Promise<boolean> {
+	return (
+		(await db.get("SELECT 1 FROM contacts WHERE findAllowed = 1 LIMIT 1")) !==
+		undefined
+	);
+}

@@ -27,7 +27,7 @@ export function seekerOfNotice(noticeId: string): string | null {
 		: null;
 }
 
-function searchNotice({ id, name, avatar, ringUntil }: Seeker): Notice {
+export function searchNotice({ id, name, avatar, ringUntil }: Seeker): Notice {
 	const ringing = ringUntil !== null;
 	return {
 		id: NOTICE_PREFIX + id,

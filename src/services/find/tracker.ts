@@ -25,6 +25,17 @@ export interface Tracking {
 	ring: "off" | "asking" | "unanswered" | "ringing" | "ending" | "silenced";
 }
 
+export const JUST_STARTED: Tracking = {
+	reach: "waiting",
+	level: "none",
+	trend: "steady",
+	ring: "off",
+};
+
+export function wantsRing({ ring }: Tracking): boolean {
+	return ring === "asking" || ring === "ringing";
+}
+
 /** One running search: what is in memory only, and its timers. */
 export interface Tracker {
 	/** Spends the challenge in hand. */
@@ -47,12 +58,7 @@ export function startTracker(
 	events: TrackerEvents,
 ): Tracker {
 	const timers = new Map<string, Unsubscribe>();
-	let tracking: Tracking = {
-		reach: "waiting",
-		level: "none",
-		trend: "steady",
-		ring: "off",
-	};
+	let tracking = JUST_STARTED;
 	let proximity: Proximity | null = null;
 	let challenge: Uint8Array = new Uint8Array();
 	let lastRing = 0;
@@ -88,9 +94,6 @@ export function startTracker(
 		});
 	}
 
-	const wantsRing = (): boolean =>
-		tracking.ring === "asking" || tracking.ring === "ringing";
-
 	const stopSeeking = core.mesh.seek(channelOf("contact", contactId), (dBm) => {
 		// No level unless their phone has just said that they are being told.
 		if (tracking.reach === "waiting" || tracking.reach === "none") return;
@@ -111,14 +114,14 @@ export function startTracker(
 			const echo = challenge;
 			challenge = new Uint8Array();
 			askLater();
-			return { echo, ring: wantsRing() ? lastRing : 0 };
+			return { echo, ring: wantsRing(tracking) ? lastRing : 0 };
 		},
 		hear(answer, hops) {
 			challenge = answer.challenge;
 			if (!answer.told) return;
 			set("reach", hops > 1 ? "relayed" : "direct");
 			restartTimer("reach", ANSWER_WITHIN, loseReach);
-			if (wantsRing() && answer.ring === lastRing)
+			if (wantsRing(tracking) && answer.ring === lastRing)
 				set("ring", answer.ringing ? "ringing" : "silenced");
 			else if (tracking.ring === "ending" && !answer.ringing)
 				set("ring", "off");

@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from "expo-router";
+import UserX from "lucide-react-native/icons/user-x";
+import type { ReactElement } from "react";
+import { RestingSearch } from "@/components/find/resting-search";
+import { RunningSearch } from "@/components/find/running-search";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { useQuery } from "@/hooks/useQuery";
+import { getContact } from "@/src/stores/contacts";
+import { getSearch } from "@/src/stores/find";
+import { getLastPointId } from "@/src/stores/points";
+
+/** Opening it starts nothing, so neither a link nor a reload can alert anyone. */
+export default function FindRoute(): ReactElement {
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const contact = useQuery(getContact, id);
+	const search = useQuery(getSearch, id);
+	const pointId = useQuery(getLastPointId, id);
+	if (!contact || search === undefined || pointId === undefined)
+		return (
+			<Screen title="Find">
+				{contact === null && (
+					<EmptyState
+						icon={UserX}
+						title="This person is not in your contacts"
+					/>
+				)}
+			</Screen>
+		);
+	return search && !search.outcome ? (
+		<RunningSearch search={search} pointId={pointId} />
+	) : (
+		<RestingSearch contact={contact} search={search} pointId={pointId} />
+	);
+}

@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ComponentProps, ReactElement } from "react";
+import { RadioBanner } from "@/components/radio-banner";
+import { IconButton } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { isolated } from "@/src/rules/wording";
+import type { Person } from "@/src/stores/contacts";
+
+type FindFrameProps = { person: Person } & Pick<
+	ComponentProps<typeof Screen>,
+	"subtitle" | "glow" | "footer" | "children"
+>;
+
+/** What the Find screen shows whether or not a search runs. */
+export function FindFrame({ person, ...screen }: FindFrameProps): ReactElement {
+	const { bluetooth } = useWatch(usePhone().transport.state());
+	return (
+		<Screen
+			title={`Find ${isolated(person.name)}`}
+			actions={
+				<IconButton
+					icon={MessageCircle}
+					label="Message"
+					variant="secondary"
+					onPress={() => router.navigate(`/chat/${person.id}`)}
+				/>
+			}
+			pinned={bluetooth !== "on" && <RadioBanner />}
+			{...screen}
+		/>
+	);
+}

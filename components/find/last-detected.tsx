@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { Text } from "@/components/ui/text";
+import { useTimeSince } from "@/hooks/useLifetime";
+import { SECOND } from "@/src/rules/durations";
+import { formatDuration } from "@/src/rules/format";
+
+export function LastDetected({ at }: { at: number }): ReactElement {
+	const ago = useTimeSince(at, SECOND);
+	return (
+		<Text variant="strong" centered>
+			Last detected{" "}
+			{ago < 5 * SECOND ? "just now" : `${formatDuration(ago)} ago`}
+		</Text>
+	);
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+import { GuidanceCard } from "@/components/guidance/guidance-card";
+import { openGuidance } from "@/components/guidance/open-guidance";
+import { useQuery } from "@/hooks/useQuery";
+import { getPoint } from "@/src/stores/points";
+
+export function LastPoint({
+	messageId,
+}: {
+	messageId: string;
+}): ReactElement | null {
+	const point = useQuery(getPoint, "message", messageId);
+	return point ? (
+		<GuidanceCard
+			label="Last sent point"
+			point={point}
+			onPress={() => openGuidance("message", messageId)}
+		/>
+	) : null;
+}

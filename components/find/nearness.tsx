@@ -1,0 +1,53 @@
+import Minus from "lucide-react-native/icons/minus";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import type { ReactElement } from "react";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHaptic } from "@/hooks/useHaptic";
+import type { Tracking } from "@/src/services/find/tracker";
+import { LastDetected } from "./last-detected";
+import { lookOf } from "./levels";
+
+const TRENDS = {
+	stronger: { icon: TrendingUp, words: "Getting stronger" },
+	weaker: { icon: TrendingDown, words: "Getting weaker" },
+	steady: { icon: Minus, words: "Detected now, steady" },
+};
+
+export function Nearness({
+	tracking,
+	detectedAt,
+}: {
+	tracking: Tracking;
+	detectedAt: number | null;
+}): ReactElement {
+	const { word, advice, haptic } = lookOf(tracking);
+	const trend = TRENDS[tracking.trend];
+	useHaptic(haptic);
+	useAnnouncement(
+		tracking.trend === "steady" ? word : `${word}. ${trend.words}`,
+	);
+	return (
+		<Column gap="sm" centered>
+			<Text role="status" variant="display" centered>
+				{word}
+			</Text>
+			{tracking.level === "none" ? (
+				detectedAt !== null && <LastDetected at={detectedAt} />
+			) : (
+				<Row>
+					<Icon icon={trend.icon} />
+					<Text variant="strong" style={{ flexShrink: 1 }}>
+						{trend.words}
+					</Text>
+				</Row>
+			)}
+			<Text variant="detail" ink="muted" centered>
+				{advice}
+			</Text>
+		</Column>
+	);
+}

@@ -1,0 +1,140 @@
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import BellOff from "lucide-react-native/icons/bell-off";
+import Hand from "lucide-react-native/icons/hand";
+import Lock from "lucide-react-native/icons/lock";
+import Radar from "lucide-react-native/icons/radar";
+import TimerOff from "lucide-react-native/icons/timer-off";
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { Emblem } from "@/components/ui/icon";
+import { Column } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHaptic } from "@/hooks/useHaptic";
+import { useTimeLeft } from "@/hooks/useLifetime";
+import { startSearch } from "@/src/actions/find";
+import { SECOND } from "@/src/rules/durations";
+import {
+	findObstacle,
+	SEARCH_LASTS,
+	type SearchOutcome,
+	WHY_NO_FIND,
+} from "@/src/rules/find";
+import { formatDuration, formatTimer } from "@/src/rules/format";
+import type { Contact } from "@/src/stores/contacts";
+import type { Search } from "@/src/stores/find";
+import { FindFrame } from "./find-frame";
+import { LastDetected } from "./last-detected";
+import { LastPoint } from "./last-point";
+
+interface Standing {
+	icon: LucideIcon;
+	title: string;
+	detail: string;
+}
+
+const READY: Standing = {
+	icon: Radar,
+	title: "Ready to search",
+	detail: `They are told of each search and can stop it. It ends by itself after ${formatDuration(SEARCH_LASTS)}.`,
+};
+
+const OUTCOMES: Record<SearchOutcome, Standing> = {
+	stopped: {
+		icon: Hand,
+		title: "Stopped",
+		detail:
+			"The search was stopped on their phone. You can still write to them.",
+	},
+	unseen: {
+		icon: BellOff,
+		title: "Declined",
+		detail:
+			"Their phone could not tell them about the search. Ask them to open the app or allow its notifications.",
+	},
+	timedOut: { ...READY, icon: TimerOff, title: "Time is up" },
+	ended: { ...READY, title: "Search ended" },
+	// Shown once they allow it again.
+	withdrawn: READY,
+};
+
+function standingOf(contact: Contact, search: Search | null): Standing {
+	const obstacle = findObstacle(contact);
+	if (obstacle)
+		return {
+			icon: Lock,
+			title: "Find is not open to you",
+			detail: WHY_NO_FIND[obstacle],
+		};
+	return search?.outcome ? OUTCOMES[search.outcome] : READY;
+}
+
+function NextStep({
+	contact,
+	search,
+}: {
+	contact: Contact;
+	search: Search | null;
+}): ReactElement | null {
+	const start = useAction(startSearch);
+	const wait = useTimeLeft(search?.waitUntil, SECOND);
+	const obstacle = findObstacle(contact);
+	if (obstacle === "unverified")
+		return (
+			<Button
+				label="Verify"
+				onPress={() => router.push(`/verify/${contact.id}`)}
+			/>
+		);
+	if (obstacle) return null;
+	const label = search ? "Search again" : "Start search";
+	return (
+		<>
+			{wait > 0 && (
+				<NoticeStrip text="They stopped two searches, so the next must wait." />
+			)}
+			<Button
+				label={wait > 0 ? `${label} in ${formatTimer(wait)}` : label}
+				icon={Radar}
+				disabled={wait > 0}
+				onPress={() => start.run(contact.id)}
+			/>
+		</>
+	);
+}
+
+/** Before a search, after one, and when none is allowed. */
+export function RestingSearch({
+	contact,
+	search,
+	pointId,
+}: {
+	contact: Contact;
+	search: Search | null;
+	pointId: string | null;
+}): ReactElement {
+	const { icon, title, detail } = standingOf(contact, search);
+	useAnnouncement(title);
+	useHaptic(search && search.outcome !== "ended" ? "warning" : null);
+	return (
+		<FindFrame
+			person={contact}
+			footer={<NextStep contact={contact} search={search} />}
+		>
+			<Column grow centered>
+				<Emblem icon={icon} />
+				<Text role="status" variant="heading" centered>
+					{title}
+				</Text>
+				{search?.detectedAt ? <LastDetected at={search.detectedAt} /> : null}
+				<Text ink="muted" centered>
+					{detail}
+				</Text>
+			</Column>
+			{pointId && <LastPoint messageId={pointId} />}
+		</FindFrame>
+	);
+}

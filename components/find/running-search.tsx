@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { useTimeLeft } from "@/hooks/useLifetime";
+import { useWatch } from "@/hooks/useWatch";
+import { textScale } from "@/src/platform/text-scale";
+import { SECOND } from "@/src/rules/durations";
+import { formatTimer } from "@/src/rules/format";
+import type { Search } from "@/src/stores/find";
+import { FindFrame } from "./find-frame";
+import { Halo } from "./halo";
+import { LastPoint } from "./last-point";
+import { lookOf } from "./levels";
+import { Nearness } from "./nearness";
+import { SearchControls } from "./search-controls";
+import { useTracking } from "./useTracking";
+
+/** The halo is decoration, and takes only the height that the words and the point leave. */
+const HEIGHTS = { words: 420, point: 160, leastHalo: 88, mostHalo: 220 };
+
+function TimeLeft({ until }: { until: number | null }): ReactElement {
+	return (
+		<Text variant="caption" ink="muted">
+			Search ends in {formatTimer(useTimeLeft(until, SECOND))}
+		</Text>
+	);
+}
+
+export function RunningSearch({
+	search,
+	pointId,
+}: {
+	search: Search;
+	pointId: string | null;
+}): ReactElement {
+	const tracking = useTracking(search.id);
+	const { glow, rings } = lookOf(tracking);
+	const taken = HEIGHTS.words + (pointId ? HEIGHTS.point : 0);
+	const { height, fontScale } = useWindowDimensions();
+	const { top, bottom } = useSafeAreaInsets();
+	const room = height - top - bottom - taken * fontScale * useWatch(textScale);
+	return (
+		<FindFrame
+			person={search}
+			subtitle={<TimeLeft until={search.expiresAt} />}
+			glow={glow}
+			footer={<SearchControls contactId={search.id} tracking={tracking} />}
+		>
+			<Column grow centered gap="lg">
+				{room >= HEIGHTS.leastHalo && (
+					<Halo
+						avatar={search.avatar}
+						rings={rings}
+						size={Math.min(room, HEIGHTS.mostHalo)}
+					/>
+				)}
+				<Nearness tracking={tracking} detectedAt={search.detectedAt} />
+			</Column>
+			{pointId && <LastPoint messageId={pointId} />}
+		</FindFrame>
+	);
+}

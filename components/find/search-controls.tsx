@@ -1,0 +1,67 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Row } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { endSearch, setRinging } from "@/src/actions/find";
+import { type Tracking, wantsRing } from "@/src/services/find/tracker";
+import type { Tone } from "@/theme";
+
+const RING_NEWS: Record<
+	Tracking["ring"],
+	{ text: string; tone?: Tone } | null
+> = {
+	off: null,
+	asking: { text: "Asking their phone to ring…" },
+	ringing: { text: "Ringing", tone: "verified" },
+	ending: { text: "Ending the ring…" },
+	silenced: { text: "The ring was silenced on their phone." },
+	unanswered: {
+		text: "Their phone did not answer. Move, and ring again.",
+		tone: "caution",
+	},
+};
+
+export function SearchControls({
+	contactId,
+	tracking,
+}: {
+	contactId: string;
+	tracking: Tracking;
+}): ReactElement {
+	const ring = useAction(setRinging);
+	const end = useAction(endSearch);
+	const news = RING_NEWS[tracking.ring];
+	const ringing = wantsRing(tracking);
+	useAnnouncement(news?.text);
+	return (
+		<>
+			{news && <NoticeStrip icon={ringing ? BellRing : BellOff} {...news} />}
+			<Row wrap>
+				<Button
+					label="End search"
+					variant="secondary"
+					grow
+					style={styles.button}
+					onPress={() => end.run(contactId)}
+				/>
+				<Button
+					label={ringing ? "End ring" : "Ring"}
+					icon={ringing ? BellOff : BellRing}
+					style={[styles.button, styles.main]}
+					onPress={() => ring.run(contactId, !ringing)}
+				/>
+			</Row>
+		</>
+	);
+}
+
+// Larger than usual, for a thumb on the move.
+const styles = StyleSheet.create({
+	button: { minHeight: 56 },
+	main: { flexGrow: 8, minWidth: 150 },
+});

@@ -1,0 +1,86 @@
+import { router, usePathname } from "expo-router";
+import Radar from "lucide-react-native/icons/radar";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import {
+	SafeAreaInsetsContext,
+	useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { KeepAwake } from "@/components/keep-awake";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { useQuery } from "@/hooks/useQuery";
+import { isolated } from "@/src/rules/wording";
+import {
+	listRunningSearches,
+	listRunningSeekers,
+	type Search,
+} from "@/src/stores/find";
+import { SIZE, SPACE, usePalette } from "@/theme";
+import { lookOf } from "./levels";
+import { SeekerCard } from "./seeker-card";
+import { useTracking } from "./useTracking";
+
+function SearchStrip({
+	search: { id, name },
+}: {
+	search: Search;
+}): ReactElement {
+	return (
+		<NoticeStrip
+			icon={Radar}
+			text={`Looking for ${isolated(name)}`}
+			action={lookOf(useTracking(id)).word}
+			onPress={() => router.navigate(`/find/${id}`)}
+		/>
+	);
+}
+
+/** Keeps every running search, for the user or by them, above whatever screen is open. */
+export function SearchNotices({
+	children,
+}: {
+	children: ReactNode;
+}): ReactElement {
+	const insets = useSafeAreaInsets();
+	const path = usePathname();
+	const seekers = useQuery(listRunningSeekers) ?? [];
+	const searches = useQuery(listRunningSearches) ?? [];
+	const elsewhere = searches.filter(({ id }) => path !== `/find/${id}`);
+	const shown = seekers.length + elsewhere.length > 0;
+	return (
+		<View style={[styles.fill, { backgroundColor: usePalette().background }]}>
+			{searches.length > 0 && <KeepAwake />}
+			{shown && (
+				<ScrollView
+					role="region"
+					aria-label="Searches"
+					keyboardShouldPersistTaps="handled"
+					style={[styles.notices, { marginTop: insets.top }]}
+					contentContainerStyle={styles.content}
+				>
+					{seekers.map((seeker) => (
+						<SeekerCard key={seeker.id} seeker={seeker} />
+					))}
+					{elsewhere.map((search) => (
+						<SearchStrip key={search.id} search={search} />
+					))}
+				</ScrollView>
+			)}
+			<SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>
+				<View style={styles.fill}>{children}</View>
+			</SafeAreaInsetsContext>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	notices: {
+		flexGrow: 0,
+		maxHeight: "50%",
+		width: "100%",
+		maxWidth: SIZE.column,
+		alignSelf: "center",
+	},
+	content: { gap: SPACE.sm, padding: SPACE.sm, paddingBottom: 0 },
+});

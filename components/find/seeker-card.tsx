@@ -1,0 +1,63 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import MapPin from "lucide-react-native/icons/map-pin";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSendPosition } from "@/components/guidance/useSendPosition";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { silenceSeeker, stopSeeker } from "@/src/actions/find";
+import { searchNotice } from "@/src/services/find/alerts";
+import type { Seeker } from "@/src/stores/find";
+import { SPACE } from "@/theme";
+
+/** The notification's twin inside the app. */
+export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
+	const { title, body, kind } = searchNotice(seeker);
+	const stop = useAction(stopSeeker);
+	const silence = useAction(silenceSeeker);
+	const position = useSendPosition(seeker.id);
+	useAnnouncement(`${title}. ${body}`);
+	return (
+		<Card role="alert" tone="caution" style={styles.card}>
+			<Row gap="md">
+				<Avatar avatar={seeker.avatar} size={44} />
+				<View style={styles.words}>
+					<Text variant="strong">{title}</Text>
+					<Text variant="caption">{body}</Text>
+				</View>
+			</Row>
+			<Row wrap>
+				<Button compact grow label="Stop" onPress={() => stop.run(seeker.id)} />
+				{kind === "ring" && (
+					<Button
+						compact
+						grow
+						variant="secondary"
+						icon={BellOff}
+						label="Silence"
+						onPress={() => silence.run(seeker.id)}
+					/>
+				)}
+				<Button
+					compact
+					grow
+					variant="secondary"
+					icon={MapPin}
+					label={position.locating ? "Waiting for GPS" : "Send my position"}
+					busy={position.locating}
+					onPress={position.send}
+				/>
+			</Row>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { padding: SPACE.md },
+	words: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactElement } from "react";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { usePermission } from "@/hooks/usePermission";
+import { useQuery } from "@/hooks/useQuery";
+import { isFindAllowedToAnyone } from "@/src/stores/find";
+
+/** For a user who has allowed Find, but whose phone would decline a search for want of notifications. */
+export function UnfindableWarning(): ReactElement | null {
+	const { status, ask, openSettings } = usePermission("notifications");
+	const wanted = useQuery(isFindAllowedToAnyone);
+	if (!wanted || status === "granted") return null;
+	return (
+		<NoticeStrip
+			tone="caution"
+			icon={BellOff}
+			text="Notifications are off, so you can be found only while this app is open."
+			action={status === "denied" ? "Open settings" : "Allow notifications"}
+			onPress={status === "denied" ? openSettings : ask}
+		/>
+	);
+}

@@ -1,0 +1,111 @@
+import Locate from "lucide-react-native/icons/locate";
+import LocateOff from "lucide-react-native/icons/locate-off";
+import MapPinCheck from "lucide-react-native/icons/map-pin-check";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+	Easing,
+	useAnimatedStyle,
+	useSharedValue,
+	withTiming,
+} from "react-native-reanimated";
+import Svg, { Circle, Path } from "react-native-svg";
+import { Emblem } from "@/components/ui/icon";
+import {
+	compassDirection,
+	nearestAngle,
+	turnTowards,
+} from "@/src/rules/guidance";
+import { usePalette } from "@/theme";
+import type { Guidance } from "./useGuidance";
+
+const ARROW = "M0-24 17 20 0 11-17 20Z";
+const LETTER_N = "M-2.6-38.5v-7l5.2 7v-7";
+const FOLLOW = { duration: 200, easing: Easing.out(Easing.quad) };
+const TICKS = Array.from({ length: 11 }, (_, index) => (index + 1) * 30);
+
+function Turning({
+	degrees,
+	children,
+}: {
+	degrees: number;
+	children: ReactNode;
+}): ReactElement {
+	const angle = useSharedValue(degrees);
+	useEffect(
+		() => angle.set(withTiming(nearestAngle(angle.get(), degrees), FOLLOW)),
+		[angle, degrees],
+	);
+	const turned = useAnimatedStyle(() => ({
+		transform: [{ rotate: `${angle.get()}deg` }],
+	}));
+	return (
+		<Animated.View style={[StyleSheet.absoluteFill, turned]}>
+			<Svg width="100%" height="100%" viewBox="-50 -50 100 100">
+				{children}
+			</Svg>
+		</Animated.View>
+	);
+}
+
+/** An arrow on a compass rose, or an emblem while there is no way to point. North is up without a compass. */
+export function Dial({
+	guidance: { allowed, course, heading },
+	size,
+}: {
+	guidance: Guidance;
+	size: number;
+}): ReactElement {
+	const palette = usePalette();
+	const emblemSize = Math.min(size, 120);
+	if (!allowed)
+		return <Emblem icon={LocateOff} tone="caution" size={emblemSize} />;
+	if (!course) return <Emblem icon={Locate} size={emblemSize} />;
+	if (course.arrived)
+		return <Emblem icon={MapPinCheck} tone="verified" size={emblemSize} />;
+
+	const north = -(heading ?? 0);
+	const way =
+		heading === null
+			? compassDirection(course.bearing)
+			: turnTowards(course.bearing, heading);
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={`Arrow pointing ${way}`}
+			style={{ width: size, height: size, overflow: "hidden" }}
+		>
+			<Turning degrees={north}>
+				<Circle r={50} fill={palette.fill} />
+				{TICKS.map((tick) => (
+					<Path
+						key={tick}
+						d={`M0-45v${tick % 90 === 0 ? 5 : 2}`}
+						transform={`rotate(${tick})`}
+						stroke={palette.muted}
+						strokeWidth={0.8}
+						strokeLinecap="round"
+					/>
+				))}
+				<Path
+					d={LETTER_N}
+					fill="none"
+					stroke={palette.text}
+					strokeWidth={1.3}
+					strokeLinecap="round"
+					strokeLinejoin="round"
+				/>
+			</Turning>
+			<Turning degrees={north + course.bearing}>
+				<Path
+					d={ARROW}
+					fill={palette.primary}
+					stroke={palette.primary}
+					strokeWidth={5}
+					strokeLinejoin="round"
+				/>
+			</Turning>
+		</View>
+	);
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { Column } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { SectionLabel } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import type { Point } from "@/src/stores/points";
+import { Dial } from "./dial";
+import { PointAge } from "./point-age";
+import { useGuidance } from "./useGuidance";
+
+/** Live guidance in one card. It runs GPS, so a list links to the guidance screen instead. */
+export function GuidanceCard({
+	label,
+	point,
+	onPress,
+}: {
+	label: string;
+	point: Point;
+	onPress(): void;
+}): ReactElement {
+	const guidance = useGuidance(point);
+	return (
+		<Column gap="sm">
+			<SectionLabel>{label}</SectionLabel>
+			<ListRow
+				card
+				leading={<Dial guidance={guidance} size={72} />}
+				title={guidance.headline}
+				detail={
+					<>
+						<Text variant="detail">
+							{guidance.allowed ? guidance.detail : "Tap to be guided there."}
+						</Text>
+						<PointAge point={point} />
+					</>
+				}
+				onPress={onPress}
+			/>
+		</Column>
+	);
+}

@@ -1,0 +1,82 @@
+import Compass from "lucide-react-native/icons/compass";
+import type { ReactElement } from "react";
+import { KeepAwake } from "@/components/keep-awake";
+import { Button } from "@/components/ui/button";
+import { Column } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useHaptic } from "@/hooks/useHaptic";
+import { usePermission } from "@/hooks/usePermission";
+import { compassDirection, formatAccuracy } from "@/src/rules/guidance";
+import type { Point } from "@/src/stores/points";
+import { Dial } from "./dial";
+import { PointAge } from "./point-age";
+import { useGuidance } from "./useGuidance";
+
+export function GuidanceScreen({ point }: { point: Point }): ReactElement {
+	const guidance = useGuidance(point);
+	const { course, fix, heading, headline } = guidance;
+	const location = usePermission("location");
+	const walking = course !== null && !course.arrived;
+	// The distance changes with every step, which would be too much to listen to.
+	useAnnouncement(
+		walking ? `Go ${compassDirection(course.bearing)}` : headline,
+	);
+	useHaptic(course?.arrived ? "success" : null);
+
+	const remedy = {
+		unasked: <Button label="Allow location" onPress={location.ask} />,
+		denied: <Button label="Open settings" onPress={location.openSettings} />,
+		granted: null,
+	}[location.status];
+
+	return (
+		<Screen
+			title={point.name}
+			subtitle="A sent point, not a live position"
+			footer={remedy}
+		>
+			{guidance.allowed && <KeepAwake />}
+			<Column grow centered gap="xl">
+				<Dial guidance={guidance} size={248} />
+				<Column gap="xs">
+					<Text variant={walking ? "display" : "heading"} centered>
+						{headline}
+					</Text>
+					<Text variant={walking ? "strong" : "body"} centered>
+						{guidance.detail}
+					</Text>
+				</Column>
+			</Column>
+			{location.status === "denied" && (
+				<NoticeStrip
+					tone="caution"
+					text="Permission denied. Allow location in settings to be guided."
+				/>
+			)}
+			{walking && heading === null && (
+				<NoticeStrip
+					icon={Compass}
+					tone="caution"
+					text="No compass. Face north, then follow the arrow."
+				/>
+			)}
+			{walking && course.rough && (
+				<NoticeStrip
+					tone="caution"
+					text="GPS is rough here, so the arrow may be wrong."
+				/>
+			)}
+			<Column gap="xs">
+				<PointAge point={point} centered />
+				{fix && (
+					<Text variant="detail" ink="muted" centered>
+						Your position: {formatAccuracy(fix)}
+					</Text>
+				)}
+			</Column>
+		</Screen>
+	);
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { Text } from "@/components/ui/text";
+import { useTimeSince } from "@/hooks/useLifetime";
+import { MINUTE } from "@/src/rules/durations";
+import { formatAgo } from "@/src/rules/format";
+import { formatAccuracy } from "@/src/rules/guidance";
+import type { Point } from "@/src/stores/points";
+
+const OLD_AFTER = 10 * MINUTE;
+
+export function PointAge({
+	point,
+	centered,
+}: {
+	point: Point;
+	centered?: boolean;
+}): ReactElement {
+	const age = useTimeSince(point.takenAt);
+	const old = age >= OLD_AFTER;
+	return (
+		<Text
+			variant={centered ? "detail" : "caption"}
+			ink={old ? "caution" : "muted"}
+			centered={centered}
+		>
+			Sent {formatAgo(age)}, {formatAccuracy(point)}
+			{old && ". They may have moved."}
+		</Text>
+	);
+}

@@ -1,0 +1,70 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+import { usePermission } from "@/hooks/usePermission";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import type { Fix } from "@/src/platform/types";
+import {
+	type Course,
+	compassDirection,
+	courseTo,
+	formatDistance,
+} from "@/src/rules/guidance";
+
+export interface Guidance {
+	allowed: boolean;
+	fix: Fix | null;
+	/** Null without a compass. */
+	heading: number | null;
+	/** Null until there is a fix. */
+	course: Course | null;
+	headline: string;
+	detail: string;
+}
+
+function wordsFor(
+	allowed: boolean,
+	course: Course | null,
+): [headline: string, detail: string] {
+	if (!allowed)
+		return ["Location needed", "Your own position stays on this phone."];
+	if (!course)
+		return ["Waiting for GPS", "Check that location is on. Open sky helps."];
+	if (course.arrived)
+		return [
+			"You have arrived",
+			"The point is within a few steps. Look around.",
+		];
+	return [
+		formatDistance(course.metres),
+		`Go ${compassDirection(course.bearing)} · ${course.bearing}°`,
+	];
+}
+
+/** GPS and the compass run only while the calling screen is in view. */
+export function useGuidance(point: Fix): Guidance {
+	const { position, foreground } = usePhone().platform;
+	const allowed = usePermission("location").status === "granted";
+	const focused = useIsFocused();
+	const sensing = useWatch(foreground) && focused && allowed;
+	const [fix, setFix] = useState<Fix | null>(null);
+	const [heading, setHeading] = useState<number | null>(null);
+
+	useEffect(() => {
+		if (!sensing) return;
+		const stopFixes = position.watch(setFix);
+		const stopHeadings = position.watchHeading((degrees) =>
+			setHeading(Math.round(degrees)),
+		);
+		return () => {
+			stopFixes();
+			stopHeadings();
+			setFix(null);
+			setHeading(null);
+		};
+	}, [sensing, position]);
+
+	const course = fix && courseTo(fix, point);
+	const [headline, detail] = wordsFor(allowed, course);
+	return { allowed, fix, heading, course, headline, detail };
+}

@@ -1,0 +1,23 @@
+import {
+	ImpactFeedbackStyle,
+	impactAsync,
+	NotificationFeedbackType,
+	notificationAsync,
+} from "expo-haptics";
+import { useEffect } from "react";
+import { Platform } from "react-native";
+
+const HAPTICS = {
+	light: () => impactAsync(ImpactFeedbackStyle.Light),
+	heavy: () => impactAsync(ImpactFeedbackStyle.Heavy),
+	success: () => notificationAsync(NotificationFeedbackType.Success),
+	warning: () => notificationAsync(NotificationFeedbackType.Warning),
+};
+export type Haptic = keyof typeof HAPTICS;
+
+/** Lets the hand feel each new state. */
+export function useHaptic(haptic: Haptic | null): void {
+	useEffect(() => {
+		if (haptic && Platform.OS !== "web") void HAPTICS[haptic]();
+	}, [haptic]);
+}
