@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { ConversationList } from "@/components/chats/conversation-list";
 import { SearchResults } from "@/components/chats/search-results";
+import { UnfindableWarning } from "@/components/find/unfindable-warning";
 import { RadioBanner } from "@/components/radio-banner";
 import { Screen } from "@/components/ui/screen";
 import { SearchPill } from "@/components/ui/search-pill";
@@ -22,6 +23,7 @@ export default function ChatsTab(): ReactElement {
 						onChangeText={setTyped}
 					/>
 					<RadioBanner />
+					<UnfindableWarning />
 				</>
 			}
 		>

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { PointBody } from "@/components/guidance/point-body";
 import { UserText } from "@/components/ui/text";
 import { summaryOfMessage } from "@/src/rules/wording";
 import type { Message } from "@/src/stores/messages";
@@ -12,7 +13,9 @@ export interface BodyProps {
 }
 
 /** The types that draw more than words. Each may hold buttons of its own. */
-const BODIES: Partial<Record<Message["type"], ComponentType<BodyProps>>> = {};
+const BODIES: Partial<Record<Message["type"], ComponentType<BodyProps>>> = {
+	point: PointBody,
+};
 
 function Words({ message, ink }: BodyProps): ReactElement {
 	return (

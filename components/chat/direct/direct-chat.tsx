@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useRecognition } from "@/components/contacts/standing";
+import { useSendPosition } from "@/components/guidance/useSendPosition";
 import { RadioBanner } from "@/components/radio-banner";
+import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";
 import { useQuery } from "@/hooks/useQuery";
 import { isRecognised } from "@/src/rules/recognition";
@@ -37,6 +39,7 @@ function ChatWith({
 	const { id, name, avatar, verified } = contact;
 	const recognition = useRecognition(contact);
 	const open = isRecognised(recognition);
+	const position = useSendPosition(id);
 	return (
 		<Screen
 			scroll={false}
@@ -49,7 +52,13 @@ function ChatWith({
 					muted={chat.muted}
 				/>
 			}
-			actions={<DirectMenu contact={contact} chat={chat} />}
+			actions={
+				<DirectMenu
+					contact={contact}
+					chat={chat}
+					onSendPosition={position.send}
+				/>
+			}
 			pinned={
 				<>
 					<RadioBanner />
@@ -66,6 +75,9 @@ function ChatWith({
 				{open ? (
 					<>
 						<TheirSideEnded contact={contact} />
+						{position.locating && (
+							<NoticeStrip text="Waiting for GPS to send your position…" />
+						)}
 						<Composer conversationId={id} />
 					</>
 				) : (

@@ -5,6 +5,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
+import { useFindMenuItems } from "@/components/find/useFindMenuItems";
 import { useBlocking } from "@/components/safety/useBlocking";
 import { IconButton } from "@/components/ui/button";
 import { openMenu } from "@/components/ui/menu";
@@ -16,18 +17,22 @@ import { useChatMenuItems } from "../useChatMenuItems";
 export function DirectMenu({
 	contact,
 	chat,
+	onSendPosition,
 }: {
 	contact: Contact;
 	chat: ChatHeading;
+	onSendPosition(): Promise<void>;
 }): ReactElement {
 	const { id } = contact;
 	const { mute, erase } = useChatMenuItems(chat, goBack);
 	const { block, unblock } = useBlocking();
+	const findItems = useFindMenuItems(contact, onSendPosition);
 
 	function open(): void {
 		openMenu({
 			title: contact.name,
 			items: [
+				...findItems,
 				{
 					label: "Contact details",
 					icon: CircleUserRound,

@@ -1,0 +1,34 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import Radar from "lucide-react-native/icons/radar";
+import { useRecognition } from "@/components/contacts/standing";
+import { askToConfirm } from "@/components/ui/confirm";
+import type { MenuItem } from "@/components/ui/menu";
+import type { Contact } from "@/src/stores/contacts";
+import { useOpenFind } from "./useOpenFind";
+
+/** Find's rows in a private chat's menu. */
+export function useFindMenuItems(
+	contact: Contact,
+	sendPosition: () => Promise<void>,
+): MenuItem[] {
+	const recognition = useRecognition(contact);
+	const find = { label: "Find", icon: Radar, onPress: useOpenFind(contact.id) };
+	const send = {
+		label: "Send my position",
+		icon: MapPin,
+		onPress: sendPosition,
+	};
+
+	async function askFirst(): Promise<void> {
+		const sure = await askToConfirm({
+			title: "Send your position?",
+			message:
+				"You have not verified who this is. They will know where you are now, and can keep it.",
+			action: "Send",
+		});
+		if (sure) await sendPosition();
+	}
+
+	if (recognition === "verified") return [find, send];
+	return recognition === "window" ? [{ ...send, onPress: askFirst }] : [];
+}

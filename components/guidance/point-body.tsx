@@ -1,0 +1,54 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Springy } from "@/components/ui/springy";
+import { Text } from "@/components/ui/text";
+import { useQuery } from "@/hooks/useQuery";
+import { formatAccuracy } from "@/src/rules/guidance";
+import type { Message } from "@/src/stores/messages";
+import { getPoint } from "@/src/stores/points";
+import { type Ink, SIZE, SPACE } from "@/theme";
+import { openGuidance } from "./open-guidance";
+
+/** A position in a chat bubble. It uses no GPS until it is opened. */
+export function PointBody({
+	message,
+	ink,
+}: {
+	message: Message;
+	ink: Ink;
+}): ReactElement {
+	const point = useQuery(getPoint, "message", message.id);
+	return (
+		<Springy
+			style={styles.body}
+			onPress={() => openGuidance("message", message.id)}
+		>
+			<Icon icon={MapPin} size={28} ink={ink} />
+			<View style={styles.words}>
+				<Text variant="strong" ink={ink}>
+					{message.mine ? "My position" : "Their position"}
+				</Text>
+				<Text variant="caption" ink={ink}>
+					Sent once{point && `, ${formatAccuracy(point)}`}
+				</Text>
+				<Text variant="detail" ink={ink} style={styles.link}>
+					Guide me there
+				</Text>
+			</View>
+		</Springy>
+	);
+}
+
+const styles = StyleSheet.create({
+	body: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.md,
+		maxWidth: "100%",
+		minHeight: SIZE.target,
+	},
+	words: { flexShrink: 1, gap: 2 },
+	link: { fontWeight: "600", textDecorationLine: "underline" },
+});
