@@ -5,6 +5,7 @@ import { UsageError } from "./scenarios/types";
 
 const GZIP_FIRST_BYTE = 0x1f;
 const PLAIN_NUMBER = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
+const POINTED_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
 const FIRST_DATA_LINE = /^[ \t"]*[-+.]?\d.*/m;
 
 export interface Row<Column extends string> {
@@ -18,6 +19,7 @@ export interface Row<Column extends string> {
 interface Line {
 	number: number;
 	cells: string[];
+	mark: string | undefined;
 }
 
 function readLines(path: string): Line[] {
@@ -34,12 +36,13 @@ function readLines(path: string): Line[] {
 		parse(spaced ? text.replace(/^[ \t]+/gm, "").replace(/ +/g, "\t") : text, {
 			delimiter: mark ?? "\t",
 			record_delimiter: ["\r\n", "\n", "\r"],
-			comment: "#",
+			// With its space, so that a spreadsheet's #N/A is refused and not skipped.
+			comment: spaced ? "#\t" : "# ",
 			comment_no_infix: true,
 			trim: !spaced,
 			relax_column_count: true,
 			on_record(cells: string[], { lines: number }) {
-				if (cells.some(Boolean)) lines.push({ number, cells });
+				if (cells.some(Boolean)) lines.push({ number, cells, mark });
 				return null;
 			},
 		});
@@ -73,7 +76,7 @@ export function readRows<Column extends string>(
 	const named = columns.map((column) => header.indexOf(column.toLowerCase()));
 	const places = named.includes(-1) ? [...columns.keys()] : named;
 
-	return lines.slice(start).map(({ number: line, cells }) => {
+	return lines.slice(start).map(({ number: line, cells, mark }) => {
 		function refuse(problem: string): never {
 			throw new UsageError(`${path}, line ${line}: ${problem}.`);
 		}
@@ -85,6 +88,10 @@ export function readRows<Column extends string>(
 			id: (column) => cell(column).replace(/^0*(\d+)(\.0*)?$/, "$1"),
 			number(column) {
 				const text = cell(column);
+				if (mark === ";" && POINTED_THOUSANDS.test(text))
+					refuse(
+						`the point in "${text}" may mark thousands; remove it, or separate the columns with commas`,
+					);
 				return PLAIN_NUMBER.test(text) && Number.isFinite(Number(text))
 					? Number(text)
 					: refuse(`${column} is "${text}", not a plain number such as 1234.5`);
