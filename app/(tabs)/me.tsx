@@ -3,6 +3,7 @@ import Heart from "lucide-react-native/icons/heart";
 import type { ReactElement } from "react";
 import { AppearanceChoice } from "@/components/me/appearance-choice";
 import { ProfileHeader } from "@/components/me/profile-header";
+import { SafetySection } from "@/components/safety/safety-section";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
@@ -11,6 +12,7 @@ export default function MeTab(): ReactElement {
 	return (
 		<Screen tab title="Me">
 			<ProfileHeader />
+			<SafetySection />
 			<AppearanceChoice />
 			<Section label="About">
 				<ListRow

@@ -83,14 +83,15 @@ export function scanInvitation(
 		);
 		if (!secret) return "notOurs";
 
-		await leave(phone, tx);
+		const shown = current.step === "showing" ? current : undefined;
+		if (!shown) await leave(phone, tx);
 		const channel = await openIntroductionChannel(
 			phone,
 			tx,
 			code.invitation.secret,
 			"taker",
 		);
-		const comparison = await beginComparison(phone, tx, code.id, secret);
+		const comparison = await beginComparison(phone, tx, code.id, secret, shown);
 		const delivery = {
 			...FACE_TO_FACE,
 			lifetime: REACH_WITHIN,

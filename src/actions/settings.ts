@@ -7,10 +7,17 @@ import type { Mode, Settings } from "@/src/stores/settings";
 
 /** Either way the phone ends up unlisted and not Sociable, until the user says otherwise. */
 export async function switchMode(phone: Phone, mode: Mode): Promise<void> {
-	if (mode === phone.settings.get().mode) return;
-	if (mode === "normal" && phone.me.get().age < NORMAL_MODE_AGE)
+	const mayChoose = phone.me.get().age >= NORMAL_MODE_AGE;
+	if (mode === phone.settings.get().mode)
+		return phone.settings.update({ modeSetByAge: !mayChoose });
+	if (mode === "normal" && !mayChoose)
 		throw new Refusal(`Normal mode is available from age ${NORMAL_MODE_AGE}.`);
-	await phone.settings.update({ mode, listed: false, sociable: false });
+	await phone.settings.update({
+		mode,
+		modeSetByAge: false,
+		listed: false,
+		sociable: false,
+	});
 	await phone.storage.transact((tx) => settleMode(phone, tx));
 }
 

@@ -25,15 +25,23 @@ export const introductionHandlers: Handler[] = [
 		introductionPayload,
 		async (phone, tx, sealed, from) => {
 			const current = phone.introduction.get();
-			// The same scan again, when its receipt was lost. Any other finds the code used.
-			if (current.step === "comparing")
-				return (
-					equalBytes(current.secret.sealedSecret, sealed.sealedSecret) &&
-					current.personId === from.authorId
-				);
-			if (current.step !== "showing" || !cameDirectlyOn(current.channel, from))
+			const ongoing =
+				current.step === "comparing" && current.personId === from.authorId
+					? current
+					: null;
+			// The same scan again, when its receipt was lost.
+			if (
+				ongoing &&
+				equalBytes(ongoing.secret.sealedSecret, sealed.sealedSecret)
+			)
+				return true;
+			// Of two scans that crossed, the lower id's counts. Any other finds the code used.
+			const givesWay =
+				ongoing && !ongoing.reached && from.authorId < phone.me.get().id;
+			const shown = givesWay ? ongoing.shown : current;
+			if (shown?.step !== "showing" || !cameDirectlyOn(shown.channel, from))
 				return false;
-			const secret = takePairSecret(phone, sealed, current.throwAwaySeed);
+			const secret = takePairSecret(phone, sealed, shown.throwAwaySeed);
 			if (!secret) return false;
 			await beginComparison(phone, tx, from.authorId, secret);
 			return true;

@@ -75,6 +75,7 @@ export async function createIdentity(
 	await platform.secrets.set(SEED_KEY, bytesToHex(seed));
 	await settings.update({
 		mode,
+		modeSetByAge: highestAge < NORMAL_MODE_AGE,
 		listed: normal && answers.listed,
 		sociable: normal && answers.sociable,
 	});

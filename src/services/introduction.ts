@@ -24,6 +24,13 @@ export const FACE_TO_FACE: Delivery = {
 	confirm: true,
 };
 
+interface Showing {
+	step: "showing";
+	code: string;
+	throwAwaySeed: Uint8Array;
+	channel: string;
+}
+
 export interface Comparison {
 	step: "comparing";
 	personId: string;
@@ -35,17 +42,14 @@ export interface Comparison {
 	theirNickname: string | null;
 	secret: PairSecret;
 	channel: string;
+	/** The code that this phone had up when it scanned, as they may have scanned too. */
+	shown?: Showing;
 }
 
 /** Add in person. It lives in memory only, so it ends with its screen or the app. */
 export type Introduction =
 	| { step: "closed" }
-	| {
-			step: "showing";
-			code: string;
-			throwAwaySeed: Uint8Array;
-			channel: string;
-	  }
+	| Showing
 	| Comparison
 	| { step: "failed"; cause: "unreachable" | "declined" | "timedOut" }
 	| { step: "done"; contactId: string };
@@ -88,6 +92,7 @@ export async function beginComparison(
 	tx: Transaction,
 	personId: string,
 	secret: PairSecret,
+	shown?: Showing,
 ): Promise<Comparison> {
 	const comparison: Comparison = {
 		step: "comparing",
@@ -96,6 +101,7 @@ export async function beginComparison(
 		reached: secret.role === "taker",
 		confirmed: false,
 		theirNickname: null,
+		shown,
 		secret,
 		channel: await openIntroductionChannel(
 			phone,
@@ -172,6 +178,18 @@ export function startIntroductions(core: Core): Writable<Introduction> {
 				core.keyring.liveKeysOf(current.channel).length === 0
 			)
 				introduction.set({ step: "failed", cause: "timedOut" });
+		}),
+	);
+	// A code works only while its owner can see it.
+	core.onStop(
+		core.platform.foreground.watch((visible) => {
+			if (visible) return;
+			core.storage.background("introduction", async (tx) => {
+				const current = introduction.get();
+				if (current.step !== "showing") return;
+				await core.keyring.remove(tx, current.channel);
+				tx.afterCommit(() => introduction.set({ step: "closed" }));
+			});
 		}),
 	);
 	return introduction;

@@ -58,6 +58,14 @@ export async function listContacts(db: Reader): Promise<Contact[]> {
 	).map(toContact);
 }
 
+export function listVerifiedNames(
+	db: Reader,
+): Promise<Pick<Contact, "name" | "nickname">[]> {
+	return db.all(
+		"SELECT coalesce(label, nickname) AS name, nickname FROM contacts WHERE verifiedOn IS NOT NULL",
+	);
+}
+
 export async function insertContact(
 	tx: Transaction,
 	contact: Pick<

@@ -47,6 +47,22 @@ export function listEvidence(
 	);
 }
 
+/** What someone wrote in their own chat and in groups, newest first. */
+export function listWrittenBy(
+	db: Reader,
+	personId: string,
+	limit: number,
+): Promise<Evidence[]> {
+	return db.all(
+		`SELECT id, type, body, sentOn FROM messages
+		WHERE conversationId IN (SELECT id FROM conversations WHERE id = ? OR kind = 'group') AND senderId = ?
+		ORDER BY sentOn DESC, position DESC LIMIT ?`,
+		personId,
+		personId,
+		limit,
+	);
+}
+
 export function deleteReport(tx: Transaction, id: number): Promise<void> {
 	return deleteRow(tx, "reports", id);
 }

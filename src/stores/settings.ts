@@ -7,6 +7,8 @@ const KEY = "settings";
 // Whatever is missing or unreadable takes its most private value.
 const settingsSchema = z.object({
 	mode: z.enum(["protected", "normal"]).catch("protected"),
+	/** Protected because the user was too young to choose, and has not chosen since. */
+	modeSetByAge: z.boolean().catch(false),
 	/** Shown in other people's Nearby. */
 	listed: z.boolean().catch(false),
 	sociable: z.boolean().catch(false),

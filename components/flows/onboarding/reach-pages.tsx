@@ -2,25 +2,13 @@ import Radar from "lucide-react-native/icons/radar";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
+import { MODES } from "@/components/safety/modes";
 import { Button } from "@/components/ui/button";
 import { ChoiceList } from "@/components/ui/choice";
 import { Emblem } from "@/components/ui/icon";
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import { Page } from "../page";
 import type { StepProps } from "./steps";
-
-const NORMAL = {
-	value: "normal",
-	label: "Normal",
-	detail: "Wave at people nearby and read public posts. A chat needs your yes.",
-} as const;
-
-const PROTECTED = {
-	value: "protected",
-	label: "Protected",
-	detail:
-		"Talk only with people you verify in person. Strangers can't see you.",
-} as const;
 
 export function ModePage({ answers, change, next }: StepProps): ReactElement {
 	const mayChoose = answers.age >= NORMAL_MODE_AGE;
@@ -42,7 +30,9 @@ export function ModePage({ answers, change, next }: StepProps): ReactElement {
 		>
 			<ChoiceList
 				label="Mode"
-				options={mayChoose ? [NORMAL, PROTECTED] : [PROTECTED]}
+				options={
+					mayChoose ? [MODES.normal, MODES.protected] : [MODES.protected]
+				}
 				value={answers.mode}
 				onChange={(mode) => change({ mode })}
 			/>

@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { ContactDetails } from "@/components/contacts/contact-details";
+import { MissingPerson } from "@/components/contacts/missing-person";
+import { Screen } from "@/components/ui/screen";
+import { useQuery } from "@/hooks/useQuery";
+import { getContact } from "@/src/stores/contacts";
+
+export default function ContactRoute(): ReactElement {
+	const contact = useQuery(
+		getContact,
+		useLocalSearchParams<{ id: string }>().id,
+	);
+	if (contact === null) return <MissingPerson title="Contact" />;
+	return (
+		<Screen title="Contact">
+			{contact && <ContactDetails key={contact.id} contact={contact} />}
+		</Screen>
+	);
+}

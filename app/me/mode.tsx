@@ -1,0 +1,1 @@
+export { ModeSwitch as default } from "@/components/safety/mode-switch";

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import type { Contact } from "@/src/stores/contacts";
+import { ContactHead } from "./contact-head";
+import { LabelSection } from "./label-section";
+import { NamesakeWarning } from "./namesake-warning";
+import { PartingSection } from "./parting-section";
+import { TrustSection } from "./trust-section";
+
+export function ContactDetails({
+	contact,
+}: {
+	contact: Contact;
+}): ReactElement {
+	return (
+		<>
+			<ContactHead contact={contact} />
+			{!contact.verified && <NamesakeWarning contact={contact} />}
+			<TrustSection contact={contact} />
+			<LabelSection contact={contact} />
+			<PartingSection contact={contact} />
+		</>
+	);
+}

@@ -1,0 +1,60 @@
+import { router } from "expo-router";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { Column, Row } from "@/components/ui/layout";
+import { Text, UserText } from "@/components/ui/text";
+import { isRecognised } from "@/src/rules/recognition";
+import { isolated } from "@/src/rules/wording";
+import type { Contact } from "@/src/stores/contacts";
+import { ContactStatus } from "./contact-status";
+import { useRecognition } from "./standing";
+
+export function ContactHead({ contact }: { contact: Contact }): ReactElement {
+	const recognition = useRecognition(contact);
+	const toVerify = recognition === "window" || recognition === "paused";
+	return (
+		<Column gap="lg">
+			<Column gap="sm" centered>
+				<Avatar avatar={contact.avatar} size={96} />
+				<UserText
+					role="heading"
+					aria-level={2}
+					variant="title"
+					centered
+					style={styles.name}
+				>
+					{contact.name}
+				</UserText>
+				{contact.label !== null && (
+					<Text variant="detail" ink="muted" centered style={styles.name}>
+						Their nickname is {isolated(contact.nickname)}
+					</Text>
+				)}
+				<ContactStatus contact={contact} centered />
+			</Column>
+			<Row wrap>
+				{toVerify && (
+					<Button
+						grow
+						label="Verify"
+						icon={ShieldCheck}
+						onPress={() => router.push(`/verify/${contact.id}`)}
+					/>
+				)}
+				<Button
+					grow
+					label={isRecognised(recognition) ? "Message" : "Open chat"}
+					icon={MessageCircle}
+					variant="secondary"
+					onPress={() => router.dismissTo(`/chat/${contact.id}`)}
+				/>
+			</Row>
+		</Column>
+	);
+}
+
+const styles = StyleSheet.create({ name: { alignSelf: "stretch" } });

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import SearchX from "lucide-react-native/icons/search-x";
+import UsersRound from "lucide-react-native/icons/users-round";
+import type { ReactElement } from "react";
+import { useDeferredValue } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { foldForSearch } from "@/src/rules/search";
+import type { Contact } from "@/src/stores/contacts";
+import { ContactStatus } from "./contact-status";
+
+export function ContactList({
+	contacts,
+	typed,
+}: {
+	contacts: Contact[];
+	typed: string;
+}): ReactElement {
+	const { mode } = useWatch(usePhone().settings);
+	const wanted = foldForSearch(useDeferredValue(typed));
+	const found = wanted
+		? contacts.filter(({ name, nickname }) =>
+				foldForSearch(`${name} ${nickname}`).includes(wanted),
+			)
+		: contacts;
+	return (
+		<CardList
+			data={found}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item }) => <ContactRow contact={item} />}
+			ListEmptyComponent={
+				contacts.length > 0 ? (
+					<EmptyState
+						icon={SearchX}
+						title="No contact has that name"
+						detail="Try a part of their nickname, or your label for them."
+					/>
+				) : (
+					<EmptyState
+						icon={UsersRound}
+						title="No contacts yet"
+						detail={
+							mode === "protected"
+								? "Stand next to a parent or friend who has this app, and both tap Add in person."
+								: "Add someone who is next to you, or wave at people in Nearby."
+						}
+					/>
+				)
+			}
+		/>
+	);
+}
+
+function ContactRow({ contact }: { contact: Contact }): ReactElement {
+	return (
+		<ListRow
+			card
+			lines={1}
+			title={contact.name}
+			leading={<Avatar avatar={contact.avatar} />}
+			detail={<ContactStatus contact={contact} />}
+			onPress={() => router.push(`/contact/${contact.id}`)}
+		/>
+	);
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { useInRange } from "@/hooks/useInRange";
+import { formatDuration } from "@/src/rules/format";
+import type { Contact } from "@/src/stores/contacts";
+import { StandingBadge, useRecognition, useWindowLeft } from "./standing";
+
+/** The badge, when recognition runs out, and whether they are near. */
+export function ContactStatus({
+	contact,
+	centered,
+}: {
+	contact: Contact;
+	centered?: boolean;
+}): ReactElement {
+	const recognition = useRecognition(contact);
+	const left = useWindowLeft(contact);
+	const inRange = useInRange(contact.id);
+	const notes = [
+		recognition === "window" && `Ends in ${formatDuration(left)}`,
+		inRange && "In range",
+	].filter(Boolean);
+	return (
+		<Row wrap style={[styles.status, centered && styles.centered]}>
+			<StandingBadge contact={contact} />
+			{notes.length > 0 && (
+				<Text variant="caption" ink="muted" style={styles.notes}>
+					{notes.join(" · ")}
+				</Text>
+			)}
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	status: { maxWidth: "100%", rowGap: 2 },
+	centered: { justifyContent: "center" },
+	notes: { flexShrink: 1 },
+});

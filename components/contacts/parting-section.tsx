@@ -1,0 +1,98 @@
+import { router } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Flag from "lucide-react-native/icons/flag";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { openReport } from "@/components/safety/open-report";
+import { useBlocking } from "@/components/safety/useBlocking";
+import { askToConfirm } from "@/components/ui/confirm";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { showToast } from "@/components/ui/toast";
+import { useAction } from "@/hooks/useAction";
+import { removeContact, setRevoked } from "@/src/actions/contacts";
+import { isolated } from "@/src/rules/wording";
+import type { Contact } from "@/src/stores/contacts";
+import { useRecognition } from "./standing";
+
+/** The ways to keep someone away, from mildest to final. */
+export function PartingSection({
+	contact,
+}: {
+	contact: Contact;
+}): ReactElement {
+	const { block, unblock } = useBlocking();
+	const revoking = useAction(setRevoked);
+	const removing = useAction(removeContact);
+	const name = isolated(contact.name);
+	const recognition = useRecognition(contact);
+
+	async function revoke(): Promise<void> {
+		const agreed = await askToConfirm({
+			title: "Revoke recognition?",
+			message: `${name} can no longer tell when you are near. Messages and Find stop at once. They aren't told, and you can restore it later.`,
+			action: "Revoke",
+			danger: true,
+		});
+		if (agreed && (await revoking.run(contact.id, true)).ok)
+			showToast("Recognition revoked");
+	}
+
+	async function restore(): Promise<void> {
+		if ((await revoking.run(contact.id, false)).ok)
+			showToast("Restored. Find stays off until you allow it.");
+	}
+
+	async function remove(): Promise<void> {
+		const agreed = await askToConfirm({
+			title: `Remove ${name}?`,
+			message:
+				"This deletes the contact and your whole chat from this phone, for good. They aren't told, and they keep their copy.",
+			action: "Remove",
+			danger: true,
+		});
+		if (agreed && (await removing.run(contact.id)).ok)
+			router.dismissTo("/contacts");
+	}
+
+	return (
+		<Section label="Safety">
+			{contact.revoked && (
+				<ListRow
+					icon={Eye}
+					title="Restore recognition"
+					trailing={null}
+					onPress={restore}
+				/>
+			)}
+			{contact.blocked && (
+				<ListRow
+					icon={Ban}
+					title="Unblock"
+					trailing={null}
+					onPress={() => unblock(contact)}
+				/>
+			)}
+			<ListRow icon={Flag} title="Report" onPress={() => openReport(contact)} />
+			{recognition === "verified" && (
+				<ListRow
+					danger
+					icon={EyeOff}
+					title="Revoke recognition"
+					onPress={revoke}
+				/>
+			)}
+			{!contact.blocked && (
+				<ListRow
+					danger
+					icon={Ban}
+					title="Block"
+					onPress={() => block(contact)}
+				/>
+			)}
+			<ListRow danger icon={Trash} title="Remove contact" onPress={remove} />
+		</Section>
+	);
+}

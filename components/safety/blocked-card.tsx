@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { PersonCard } from "@/components/nearby/person-card";
+import { Button } from "@/components/ui/button";
+import { Row } from "@/components/ui/layout";
+import type { Person } from "@/src/stores/contacts";
+import { openReport } from "./open-report";
+import { useBlocking } from "./useBlocking";
+
+export function BlockedCard({ person }: { person: Person }): ReactElement {
+	const { unblock } = useBlocking();
+	return (
+		<PersonCard
+			avatar={person.avatar}
+			name={person.name}
+			detail="Can't reach you"
+		>
+			<Row wrap>
+				<Button
+					compact
+					grow
+					variant="secondary"
+					label="Report"
+					spokenLabel={`Report ${person.name}`}
+					onPress={() => openReport(person)}
+				/>
+				<Button
+					compact
+					grow
+					variant="secondary"
+					label="Unblock"
+					spokenLabel={`Unblock ${person.name}`}
+					onPress={() => unblock(person)}
+				/>
+			</Row>
+		</PersonCard>
+	);
+}

@@ -1,0 +1,75 @@
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { Button } from "@/components/ui/button";
+import { ChoiceList } from "@/components/ui/choice";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { showToast } from "@/components/ui/toast";
+import { useAction } from "@/hooks/useAction";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { switchMode } from "@/src/actions/settings";
+import { NORMAL_MODE_AGE } from "@/src/rules/age";
+import type { Mode } from "@/src/stores/settings";
+import { useNormalModeOffer, WrongDateNotice } from "./age-notices";
+import { ModeChanges } from "./mode-changes";
+import { MODES } from "./modes";
+
+export function ModeSwitch(): ReactElement {
+	const phone = usePhone();
+	const { mode } = useWatch(phone.settings);
+	const mayChoose = useWatch(phone.me).age >= NORMAL_MODE_AGE;
+	const offered = useNormalModeOffer();
+	const [picked, setPicked] = useState<Mode>(offered ? "normal" : mode);
+	const switching = useAction(switchMode);
+
+	async function settle(chosen: Mode): Promise<void> {
+		if (!(await switching.run(chosen)).ok) return;
+		showToast(`You're in ${chosen} mode`);
+		goBack();
+	}
+
+	return (
+		<Screen
+			title="Mode"
+			subtitle={`You're in ${mode} mode`}
+			footer={
+				picked !== mode && (
+					<>
+						<Button
+							label={`Switch to ${picked} mode`}
+							busy={switching.busy}
+							onPress={() => settle(picked)}
+						/>
+						{offered && (
+							<Button
+								label="Stay protected"
+								variant="plain"
+								onPress={() => settle("protected")}
+							/>
+						)}
+					</>
+				)
+			}
+		>
+			<WrongDateNotice />
+			<ChoiceList<Mode>
+				label="Mode"
+				options={
+					mayChoose ? [MODES.normal, MODES.protected] : [MODES.protected]
+				}
+				value={picked}
+				onChange={setPicked}
+			/>
+			{!mayChoose && (
+				<NoticeStrip
+					icon={Lock}
+					text={`Normal mode is available from age ${NORMAL_MODE_AGE}. You'll be asked then. It never switches by itself.`}
+				/>
+			)}
+			{picked !== mode && <ModeChanges to={picked} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,14 @@
+export const MODES = {
+	normal: {
+		value: "normal",
+		label: "Normal",
+		detail:
+			"Wave at people nearby and read public posts. A chat needs your yes.",
+	},
+	protected: {
+		value: "protected",
+		label: "Protected",
+		detail:
+			"Talk only with people you verify in person. Strangers can't see you.",
+	},
+} as const;

@@ -1,0 +1,87 @@
+import { router } from "expo-router";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { ChoiceList } from "@/components/ui/choice";
+import { Column } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { SectionLabel } from "@/components/ui/section";
+import { TextField } from "@/components/ui/text-field";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { usePhone } from "@/hooks/usePhone";
+import { useTask } from "@/hooks/useTask";
+import { fileReport } from "@/src/actions/reports";
+import type { ReportKind } from "@/src/rules/report";
+import {
+	REPORT_KINDS,
+	REPORT_NOTE_LIMIT,
+	writeReason,
+} from "@/src/rules/report";
+import { isolated } from "@/src/rules/wording";
+import type { Person } from "@/src/stores/contacts";
+import type { Evidence } from "@/src/stores/reports";
+import { EvidencePicker } from "./evidence-picker";
+
+const KINDS = REPORT_KINDS.map((kind) => ({ value: kind, label: kind }));
+
+export function ReportForm({
+	person,
+	attached,
+}: {
+	person: Person;
+	attached: readonly Evidence[];
+}): ReactElement {
+	const phone = usePhone();
+	const [kind, setKind] = useState<ReportKind | null>(null);
+	const [note, setNote] = useState("");
+	const [chosen, setChosen] = useState(attached);
+	const filing = useTask(() =>
+		fileReport(phone, person, writeReason(kind, note), chosen),
+	);
+	const letGo = useDiscardGuard(note.trim() !== "");
+
+	async function save(): Promise<void> {
+		const filed = await filing.run();
+		if (!filed.ok) return;
+		letGo();
+		router.replace(`/me/reports/${filed.value}`);
+	}
+
+	return (
+		<Screen
+			title={`Report ${isolated(person.name)}`}
+			leading={<Avatar avatar={person.avatar} size={36} />}
+			footer={<Button label="Save report" busy={filing.busy} onPress={save} />}
+		>
+			<NoticeStrip
+				icon={Smartphone}
+				text="Nobody receives this report. It stays on your phone, so that you can show it to someone you trust."
+			/>
+			<Column gap="sm">
+				<SectionLabel>What happened?</SectionLabel>
+				<ChoiceList<ReportKind>
+					label="What happened?"
+					options={KINDS}
+					value={kind}
+					onChange={setKind}
+				/>
+			</Column>
+			<TextField
+				multiline
+				label="Your own words (optional)"
+				value={note}
+				onChangeText={setNote}
+				limit={REPORT_NOTE_LIMIT.characters}
+			/>
+			<EvidencePicker
+				personId={person.id}
+				attached={attached}
+				chosen={chosen}
+				onChange={setChosen}
+			/>
+		</Screen>
+	);
+}

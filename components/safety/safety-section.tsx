@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
+import Flag from "lucide-react-native/icons/flag";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { NormalModeOffer, WrongDateNotice } from "./age-notices";
+import { MODES } from "./modes";
+
+export function SafetySection(): ReactElement {
+	const { mode } = useWatch(usePhone().settings);
+	return (
+		<>
+			<WrongDateNotice />
+			<NormalModeOffer />
+			<Section label="Safety">
+				<ListRow
+					icon={ShieldCheck}
+					title="Mode"
+					detail={MODES[mode].label}
+					onPress={() => router.push("/me/mode")}
+				/>
+				<ListRow
+					icon={Ban}
+					title="Blocked people"
+					onPress={() => router.push("/me/blocked")}
+				/>
+				<ListRow
+					icon={Flag}
+					title="Reports"
+					onPress={() => router.push("/me/reports")}
+				/>
+			</Section>
+		</>
+	);
+}

@@ -1,0 +1,82 @@
+import Smartphone from "lucide-react-native/icons/smartphone";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { askToConfirm } from "@/components/ui/confirm";
+import { Column } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { goBack } from "@/components/ui/screen-header";
+import { Section, SectionLabel } from "@/components/ui/section";
+import { Text, UserText } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { useDates } from "@/hooks/useDates";
+import { useQuery } from "@/hooks/useQuery";
+import { discardReport } from "@/src/actions/reports";
+import { readReason } from "@/src/rules/report";
+import { summaryOfMessage } from "@/src/rules/wording";
+import type { Report } from "@/src/stores/reports";
+import { listEvidence } from "@/src/stores/reports";
+import { BlockButton } from "./block-button";
+
+export function SavedReport({ report }: { report: Report }): ReactElement {
+	const { targetId, name, avatar } = report;
+	const { kind, note } = readReason(report.reason);
+	const evidence = useQuery(listEvidence, report.id) ?? [];
+	const discarding = useAction(discardReport);
+	const { day, time } = useDates();
+	const when = (wall: number): string => `${day(wall)}, ${time(wall)}`;
+
+	async function discard(): Promise<void> {
+		const agreed = await askToConfirm({
+			title: "Delete this report?",
+			message: "Its evidence goes too. There is no other copy.",
+			action: "Delete",
+			danger: true,
+		});
+		if (agreed && (await discarding.run(report.id)).ok) goBack();
+	}
+
+	return (
+		<>
+			<NoticeStrip
+				icon={Smartphone}
+				text="Saved under Me, in Reports. Nobody was told. If you feel unsafe, show it to an adult you trust or to the police."
+			/>
+			<ListRow
+				card
+				title={name}
+				leading={<Avatar avatar={avatar} />}
+				detail={`${kind}\n${when(report.createdOn)}`}
+			/>
+			<BlockButton person={{ id: targetId, name, avatar }} />
+			{note !== "" && (
+				<Column gap="sm">
+					<SectionLabel>Your own words</SectionLabel>
+					<Card>
+						<UserText selectable>{note}</UserText>
+					</Card>
+				</Column>
+			)}
+			{evidence.length > 0 && (
+				<Column gap="sm">
+					<SectionLabel>What they sent</SectionLabel>
+					{evidence.map(({ id, type, body, sentOn }) => (
+						<Card key={id}>
+							<Column gap="xs">
+								<UserText selectable>{summaryOfMessage(type, body)}</UserText>
+								<Text variant="caption" ink="muted">
+									{when(sentOn)}
+								</Text>
+							</Column>
+						</Card>
+					))}
+				</Column>
+			)}
+			<Section>
+				<ListRow danger icon={Trash} title="Delete report" onPress={discard} />
+			</Section>
+		</>
+	);
+}
