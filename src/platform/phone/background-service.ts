@@ -12,6 +12,12 @@ const log = logFor("background");
 /** Android kills an app that stops a service before it has shown its notification. */
 const STARTING_TAKES = SECOND;
 
+const ANSWERING_TAKES = 5 * SECOND;
+const TASK = {
+	taskName: "nearby",
+	taskIcon: { name: "notification_icon", type: "drawable" },
+};
+
 interface Wording {
 	taskTitle: string;
 	taskDesc: string;
@@ -32,6 +38,14 @@ const WORDINGS: Partial<Record<RadioState["bluetooth"], Wording>> = {
 	starting: WAITING,
 };
 
+/** iOS may suspend the app straight after a notification's button, before Stop has been sent. */
+export function delaySuspension(clock: Clock): void {
+	const wait = (): Promise<void> =>
+		new Promise((done) => clock.after(ANSWERING_TAKES, done));
+	// iOS shows no notification for this.
+	void service.start(wait, { ...TASK, taskTitle: "", taskDesc: "" });
+}
+
 /** Android's foreground service. It keeps the engine and its timers running with no screen. */
 export function keepRunningInBackground(
 	transport: BluetoothTransport,
@@ -45,8 +59,7 @@ export function keepRunningInBackground(
 		// The engine is already running; the task has only to last.
 		await service.start(() => new Promise(() => {}), {
 			...wording,
-			taskName: "nearby",
-			taskIcon: { name: "notification_icon", type: "drawable" },
+			...TASK,
 			linkingURI: createURL("/me/connection"),
 			foregroundServiceType: ["connectedDevice"],
 		});

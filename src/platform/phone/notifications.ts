@@ -9,6 +9,7 @@ import type {
 } from "@/src/platform/types";
 import { SECOND } from "@/src/rules/durations";
 import { createEmitter } from "@/src/watchable";
+import { delaySuspension } from "./background-service";
 import { CONTENTS, registerKinds } from "./notice-kinds";
 
 const log = logFor("notifications");
@@ -105,6 +106,7 @@ export function createNotifications(clock: Clock): Notifications {
 		},
 	});
 	System.addNotificationResponseReceivedListener((response) => {
+		if (Platform.OS === "ios") delaySuspension(clock);
 		// On Android the engine can outlive the screens, which this tap then starts anew.
 		launchResponse = response;
 		launchEndsAt = clock.monotonic() + LAUNCH_TAKES;

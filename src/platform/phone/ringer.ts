@@ -6,8 +6,8 @@ import {
 import { Vibration } from "react-native";
 import type { Ringer } from "@/src/platform/types";
 
-/** Android reads these as wait, buzz, wait; iOS as the waits between its fixed buzzes. */
-const VIBRATION = [0, 700, 500];
+/** Android reads these as wait and buzz; iOS as the waits between its fixed buzzes. */
+const VIBRATION = [500, 700];
 
 /** Plays at media volume, past an iPhone's silent switch. The ring's notification covers alarm volume. */
 export function createRinger(): Ringer {

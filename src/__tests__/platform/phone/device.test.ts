@@ -1,0 +1,205 @@
+import { MINUTE, SECOND } from "@/src/rules/durations";
+import { fakeSystem } from "./system";
+
+jest.useFakeTimers();
+jest.spyOn(console, "warn").mockImplementation(() => {});
+
+const NEARBY_DEVICES = [
+	"BLUETOOTH_SCAN",
+	"BLUETOOTH_ADVERTISE",
+	"BLUETOOTH_CONNECT",
+];
+const RING = {
+	id: "find",
+	kind: "ring",
+	title: "Ana",
+	body: "",
+	route: "/find",
+};
+const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
+
+test.each([
+	["ios", 17, ["bluetooth"]],
+	["android", 30, ["ACCESS_FINE_LOCATION"]],
+	["android", 34, NEARBY_DEVICES],
+])(
+	"%s %i prompts for Bluetooth only when asked to",
+	async (os, version, prompts) => {
+		const system = fakeSystem(os, version);
+		const { permissions, transport } = await system.launch();
+		await system.returnToApp();
+		expect([system.prompts, system.centrals]).toEqual([[], 0]);
+		expect(transport.state().get().bluetooth).toBe("unasked");
+		expect(await permissions.request("bluetooth")).toBe("granted");
+		await pass(0);
+		expect([system.prompts, system.centrals]).toEqual([prompts, 1]);
+		expect(transport.state().get().bluetooth).toBe("on");
+	},
+);
+
+test.each([
+	["ios", 17],
+	["android", 34],
+])(
+	"field case 11: on %s each denial outlasts a restart, and a grant in settings is seen on return",
+	async (os, version) => {
+		const system = fakeSystem(os, version);
+		system.userAllows = false;
+		let { permissions } = await system.launch();
+		for (const name of Object.keys(permissions.status.get())) {
+			const before = permissions.status.get();
+			expect(before[name]).toBe("unasked");
+			const [answer] = await Promise.all([
+				permissions.request(name),
+				pass(SECOND),
+			]);
+			expect(answer).toBe("denied");
+			({ permissions } = await system.launch());
+			expect(permissions.status.get()).toEqual({ ...before, [name]: "denied" });
+			for (const prompt of system.prompts) system.granted.add(prompt);
+			await system.returnToApp();
+			expect(permissions.status.get()).toEqual({
+				...before,
+				[name]: "granted",
+			});
+		}
+	},
+);
+
+test("an iPhone on no network leaves the local network to be asked later", async () => {
+	const system = fakeSystem("ios", 17);
+	system.onWifi = false;
+	const { permissions } = await system.launch();
+	expect(await permissions.request("localNetwork")).toBe("unasked");
+	system.onWifi = true;
+	await system.returnToApp();
+	expect(system.prompts).toEqual([]);
+});
+
+test.each([
+	[28, ["locationOff", "batteryRestricted"]],
+	[30, ["locationOff", "batteryRestricted", "foregroundOnly"]],
+	[34, ["batteryRestricted"]],
+])(
+	"Android %i with Location off and Battery Saver on reports %j",
+	async (version, limits) => {
+		const system = fakeSystem("android", version);
+		const { transport } = await system.launch();
+		Object.assign(system, { locationOn: false, batterySaver: true });
+		system.events.emit("focus");
+		await pass(0);
+		expect(transport.state().get().limits).toEqual(limits);
+	},
+);
+
+test("Android's service tells the truth, and a pause ends it across restarts", async () => {
+	const system = fakeSystem("android", 34);
+	const { permissions, transport, radioControls } = await system.launch();
+	await permissions.request("bluetooth");
+	await system.returnToApp();
+	expect(system.service).toBeNull();
+
+	system.serviceAllowed = false;
+	transport.scan({});
+	await pass(0);
+	expect(transport.state().get().limits).toEqual(["foregroundOnly"]);
+	system.serviceAllowed = true;
+	await system.returnToApp();
+	expect(transport.state().get().limits).toEqual([]);
+	expect(system.service).toBe("Staying in touch nearby");
+	system.events.emit("power", "PoweredOff");
+	await pass(0);
+	expect(system.service).toBe("Waiting for Bluetooth");
+
+	await radioControls.setPaused(true);
+	const again = await system.launch();
+	again.transport.scan({});
+	await system.returnToApp();
+	expect(again.transport.state().get().bluetooth).toBe("paused");
+	expect(system.service).toBeNull();
+	await again.radioControls.setPaused(false);
+	await pass(0);
+	expect(system.service).toBe("Staying in touch nearby");
+});
+
+test("an iPhone's data stays out of iCloud, and a reinstall inherits no key", async () => {
+	const system = fakeSystem("ios", 17);
+	await (await system.launch()).secrets.set("seed", "old");
+	expect(await (await system.launch()).secrets.get("seed")).toBe("old");
+	expect(system.excluded).toEqual(["documents/private"]);
+	system.paths.clear();
+	expect(await (await system.launch()).secrets.get("seed")).toBeNull();
+});
+
+test("a ring sounds as an alarm for a minute at most, and Stop needs no screen", async () => {
+	const system = fakeSystem("android", 34);
+	const { notifications, permissions } = await system.launch();
+	expect(await notifications.show(RING)).toBe(false);
+	await permissions.request("notifications");
+	expect(await notifications.show(RING)).toBe(true);
+	const notification = system.tray.get("find");
+	const { trigger, content } = notification.request;
+	expect(system.channels.get(trigger.channelId)).toMatchObject({
+		sound: "ring.wav",
+		audioAttributes: { usage: 4 },
+	});
+	expect(system.categories.get(content.categoryIdentifier)).toMatchObject(
+		["stop", "silence"].map((identifier) => ({
+			identifier,
+			options: { opensAppToForeground: false },
+		})),
+	);
+	await pass(5 * MINUTE);
+	expect(system.posts).toBe(3);
+
+	const heard = jest.fn();
+	notifications.onResponse(heard);
+	system.events.emit("response", { notification, actionIdentifier: "stop" });
+	expect(heard.mock.calls).toEqual([
+		[{ id: "find", route: "/find", action: "stop" }],
+	]);
+	void notifications.show({ ...RING });
+	await notifications.dismiss("find");
+	await pass(MINUTE);
+	expect([system.posts, system.tray.size]).toEqual([4, 0]);
+
+	system.channels.get("ring").importance = 2;
+	expect(await notifications.show(RING)).toBe(false);
+});
+
+test("a launch clears a dead search's notice, and hands on the tap that caused it", async () => {
+	const system = fakeSystem("ios", 17);
+	system.granted.add("notifications");
+	const first = await system.launch();
+	await first.notifications.show(RING);
+	await first.notifications.show({ ...RING, id: "chat", kind: "message" });
+	system.lastResponse = { notification: system.tray.get("chat") };
+	const { notifications } = await system.launch();
+	expect([...system.tray.keys()]).toEqual(["chat"]);
+	const heard = jest.fn();
+	notifications.onResponse(heard);
+	await pass(MINUTE);
+	notifications.onResponse(heard);
+	expect(heard.mock.calls).toMatchObject([[{ id: "chat", action: "open" }]]);
+});
+
+test("one fix is the best fresh one, and GPS stops with or without it", async () => {
+	const system = fakeSystem("ios", 17);
+	const { position } = await system.launch();
+	const fix = position.once();
+	await pass(0);
+	for (const [accuracy, age] of [
+		[5, 5 * MINUTE],
+		[400, 0],
+		[60, 0],
+		[90, 0],
+	])
+		system.events.emit("fix", {
+			coords: { latitude: 1, longitude: 2, accuracy },
+			timestamp: Date.now() - age,
+		});
+	await pass(10 * SECOND);
+	expect(await fix).toEqual({ lat: 1, lon: 2, accuracy: 60 });
+	const [none] = await Promise.all([position.once(), pass(MINUTE)]);
+	expect([none, system.events.listenerCount("fix")]).toEqual([null, 0]);
+});

@@ -1,0 +1,192 @@
+import { EventEmitter } from "node:events";
+
+/** Stand-ins for the libraries that reach a phone's system, answering as their sources do. */
+export function fakeSystem(OS: "android" | "ios", Version: number) {
+	const events = new EventEmitter().setMaxListeners(0);
+	const system = {
+		events,
+		granted: new Set<string>(),
+		userAllows: true,
+		prompts: [] as string[],
+		locationOn: true,
+		batterySaver: false,
+		onWifi: true,
+		centrals: 0,
+		service: null as string | null,
+		serviceAllowed: true,
+		keychain: new Map<string, string>(),
+		paths: new Set<string>(),
+		excluded: [] as string[],
+		settings: new Map<string, string>(),
+		channels: new Map(),
+		categories: new Map(),
+		tray: new Map(),
+		posts: 0,
+		lastResponse: null,
+	};
+
+	function listen(name: string, listener) {
+		events.on(name, listener);
+		return { remove: () => events.off(name, listener) };
+	}
+	async function prompt(name: string) {
+		system.prompts.push(name);
+		if (system.userAllows) system.granted.add(name);
+	}
+	const statusOf = (name: string, atFirst = "undetermined") => {
+		if (system.granted.has(name)) return "granted";
+		return system.prompts.includes(name) ? "denied" : atFirst;
+	};
+	const expoPermission = (name: string, infix: string, atFirst?: string) => ({
+		[`request${infix}PermissionsAsync`]: () => prompt(name),
+		[`get${infix}PermissionsAsync`]: async () => ({
+			status: statusOf(name, atFirst),
+			canAskAgain: true,
+		}),
+	});
+	const store = (map: Map<string, string>, [get, set, remove]: string[]) => ({
+		[get]: async (key) => map.get(key) ?? null,
+		[set]: async (key, value) => void map.set(key, value),
+		[remove]: async (key) => void map.delete(key),
+	});
+	const short = (name: string) => name.replace("android.permission.", "");
+	const done = async () => {};
+
+	class Path {
+		uri: string;
+		constructor(parent, name: string) {
+			this.uri = `${parent.uri}/${name}`;
+		}
+		get exists() {
+			return system.paths.has(this.uri);
+		}
+		create = () => system.paths.add(this.uri);
+		delete = () => system.paths.delete(this.uri);
+	}
+
+	const libraries = {
+		"react-native": {
+			Platform: { OS, Version },
+			AppState: { currentState: "active", addEventListener: listen },
+			PermissionsAndroid: {
+				check: async (name) => system.granted.has(short(name)),
+				requestMultiple: (names) => Promise.all(names.map(short).map(prompt)),
+			},
+		},
+		"@/modules/nearby-radio": {
+			nearbyRadio: {
+				uptime: () => performance.now(),
+				bootId: () => "1",
+				isBackgroundRestricted: () => false,
+				excludeFromBackup: (uri) => system.excluded.push(uri),
+				bluetoothAuthorization: () => statusOf("bluetooth", "unasked"),
+				askForBluetooth: () => prompt("bluetooth"),
+				localAddresses: async () =>
+					system.onWifi ? [{ address: "192.0.2.7" }] : [],
+				async mayReachLocally() {
+					if (!system.prompts.includes("localNetwork"))
+						await prompt("localNetwork");
+					return system.granted.has("localNetwork");
+				},
+			},
+		},
+		"react-native-ble-plx": {
+			BleManager: class {
+				number = ++system.centrals;
+				onStateChange(listener) {
+					void done().then(() => listener("PoweredOn"));
+					return listen("power", listener);
+				}
+			},
+		},
+		"react-native-background-actions": {
+			async start(_task, { taskTitle }) {
+				if (!system.serviceAllowed) throw new Error("Start not allowed");
+				system.service = taskTitle;
+			},
+			async updateNotification({ taskTitle }) {
+				system.service &&= taskTitle;
+			},
+			async stop() {
+				system.service = null;
+			},
+		},
+		"expo-notifications": {
+			AndroidImportance: { NONE: 2, HIGH: 6, MAX: 7 },
+			AndroidAudioUsage: { ALARM: 4 },
+			AndroidAudioContentType: {},
+			AndroidNotificationVisibility: {},
+			...expoPermission(
+				"notifications",
+				"",
+				OS === "android" ? "denied" : undefined,
+			),
+			setNotificationHandler: done,
+			setNotificationCategoryAsync: (id, actions) =>
+				system.categories.set(id, actions),
+			setNotificationChannelAsync: (id, channel) =>
+				system.channels.set(id, channel),
+			getNotificationChannelAsync: (id) => system.channels.get(id),
+			getPresentedNotificationsAsync: () => [...system.tray.values()],
+			dismissNotificationAsync: (id) => system.tray.delete(id),
+			scheduleNotificationAsync(request) {
+				system.posts++;
+				system.tray.set(request.identifier, { request });
+			},
+			getLastNotificationResponse: () => system.lastResponse,
+			addNotificationResponseReceivedListener: (listener) =>
+				listen("response", listener),
+		},
+		"expo-location": {
+			...expoPermission("location", "Foreground"),
+			Accuracy: {},
+			hasServicesEnabledAsync: async () => system.locationOn,
+			watchPositionAsync: async (_options, listener) => listen("fix", listener),
+		},
+		"expo-battery": {
+			isLowPowerModeEnabledAsync: async () => system.batterySaver,
+			addLowPowerModeListener: done,
+		},
+		"expo-file-system": {
+			Directory: Path,
+			File: Path,
+			Paths: { document: { uri: "documents" } },
+		},
+		"expo-secure-store": store(system.keychain, [
+			"getItemAsync",
+			"setItemAsync",
+			"deleteItemAsync",
+		]),
+		"@react-native-async-storage/async-storage": store(system.settings, [
+			"getItem",
+			"setItem",
+			"removeItem",
+		]),
+		"expo-audio": expoPermission("microphone", "Recording"),
+		"expo-camera": { Camera: expoPermission("camera", "Camera") },
+		"expo-localization": { getLocales: () => [{ languageTag: "en-GB" }] },
+		"expo-linking": { createURL: String },
+		"expo-crypto": {},
+		"expo-intent-launcher": {},
+		"expo-sqlite": {},
+		"react-native-get-random-values": {},
+		"react-native-libsodium": {},
+	};
+
+	return Object.assign(system, {
+		/** Starts the app anew, and lets it read the system. */
+		async launch() {
+			events.removeAllListeners();
+			jest.resetModules();
+			for (const [name, library] of Object.entries(libraries))
+				jest.doMock(name, () => library);
+			const device = require("@/src/platform/device").createDevice();
+			await jest.advanceTimersByTimeAsync(0);
+			return { ...device.platform, transport: device.transport };
+		},
+		async returnToApp() {
+			events.emit("change", "active");
+			await jest.advanceTimersByTimeAsync(2000);
+		},
+	});
+}
