@@ -1,0 +1,38 @@
+import type { Handset } from "@/src/platform/web/handset";
+import type { Timers } from "@/src/transport/framing/link";
+import type { Antenna } from "@/src/transport/memory/antenna";
+import type { Unsubscribe } from "@/src/watchable";
+
+/** What the page lends to one launch of the app. */
+export interface Cradle extends Omit<Handset, "transport" | "diskWorker"> {
+	/** Keeps the canvas painted with whatever the phone's camera points at. */
+	film(canvas: HTMLCanvasElement): Unsubscribe;
+}
+
+declare global {
+	interface Window {
+		/** On the page. A frame calls it once, with the air's end of its antenna. */
+		dock?(frame: Window, antenna: MessagePort): Cradle;
+	}
+}
+
+/** The radio keeps real time, so that letting a day pass breaks no link. */
+export const radioTimers: Timers = {
+	monotonic: () => performance.now(),
+	after(ms, callback) {
+		const timer = setTimeout(callback, ms);
+		return () => clearTimeout(timer);
+	},
+};
+
+export function antennaOn<Posted, Heard>(
+	port: MessagePort,
+): Antenna<Posted, Heard> {
+	return {
+		post: (message) => port.postMessage(message),
+		onMessage(listener) {
+			port.onmessage = ({ data }) => listener(data);
+			return () => port.close();
+		},
+	};
+}

@@ -1,0 +1,48 @@
+// Makes this frame look like a phone of its own, before the app loads.
+import { createMemoryTransport } from "@/src/transport/memory/transport";
+import { antennaOn, type Cradle, radioTimers } from "./bridge";
+import { keepOwnHistory } from "./own-history";
+
+function fitCamera(film: Cradle["film"]): void {
+	const { mediaDevices } = navigator;
+	const openReal = mediaDevices.getUserMedia.bind(mediaDevices);
+	mediaDevices.getUserMedia = async (wanted) => {
+		if (!wanted?.video) return openReal(wanted);
+		const canvas = document.createElement("canvas");
+		const stopFilming = film(canvas);
+		const stream = canvas.captureStream();
+		for (const track of stream.getTracks()) {
+			const stop = track.stop.bind(track);
+			track.getSettings = () => ({ facingMode: "environment" });
+			track.stop = () => {
+				stop();
+				stopFilming();
+			};
+		}
+		return stream;
+	};
+}
+
+function followForeground({ foreground }: Cradle["parts"]): void {
+	Object.defineProperty(document, "visibilityState", {
+		get: () => (foreground.get() ? "visible" : "hidden"),
+	});
+	foreground.watch(() => document.dispatchEvent(new Event("visibilitychange")));
+}
+
+const antenna = new MessageChannel();
+const cradle = window.parent.dock?.(window, antenna.port2);
+if (!cradle) {
+	document.body.textContent =
+		"The web build runs only inside the demo page: npm run demo";
+	throw new Error("No demo page around this frame");
+}
+
+keepOwnHistory();
+fitCamera(cradle.film);
+followForeground(cradle.parts);
+window.handset = {
+	...cradle,
+	diskWorker: "../disk.js",
+	transport: createMemoryTransport(antennaOn(antenna.port1), radioTimers),
+};

@@ -1,0 +1,169 @@
+import { Lock } from "lucide-react";
+import { type ReactElement, useState } from "react";
+import type { DemoPhone, Prompt } from "@/demo/world/demo-phone";
+import type { PermissionName } from "@/src/platform/types";
+import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
+import { useCurrent } from "./useCurrent";
+
+const PERMISSIONS: [PermissionName, label: string, asks: string][] = [
+	["bluetooth", "Bluetooth", "use Bluetooth"],
+	["localNetwork", "Local network", "find devices on your local network"],
+	["notifications", "Notifications", "send you notifications"],
+	["camera", "Camera", "use the camera"],
+	["microphone", "Microphone", "use the microphone"],
+	["location", "Location", "use your location"],
+];
+
+const CLOCK_ERRORS = {
+	Right: 0,
+	"10 minutes slow": -10 * MINUTE,
+	"3 hours fast": 3 * HOUR,
+	"2 days fast": 2 * DAY,
+	"5 years slow": -1826 * DAY,
+	"5 years fast": 1826 * DAY,
+};
+
+export function PermissionPrompt({ name, answer }: Prompt): ReactElement {
+	const asks = PERMISSIONS.find(([known]) => known === name)?.[2];
+	const question = `Allow “Nearby Chat” to ${asks}?`;
+	return (
+		<div className="cover dimmed">
+			<div className="prompt" role="alertdialog" aria-label={question}>
+				<p className="label">Simulated system prompt</p>
+				<h3>{question}</h3>
+				<div className="choices">
+					<button type="button" onClick={() => answer("denied")}>
+						Don’t allow
+					</button>
+					<button
+						type="button"
+						className="primary"
+						// biome-ignore lint/a11y/noAutofocus: the prompt takes over from the app
+						autoFocus
+						onClick={() => answer("granted")}
+					>
+						Allow
+					</button>
+				</div>
+			</div>
+		</div>
+	);
+}
+
+function BackToApp({ phone }: { phone: DemoPhone }): ReactElement {
+	return (
+		<button
+			type="button"
+			className="primary"
+			onClick={() => phone.activity.update({ screen: "app" })}
+		>
+			Back to the app
+		</button>
+	);
+}
+
+export function LockedScreen({ phone }: { phone: DemoPhone }): ReactElement {
+	return (
+		<div className="cover locked">
+			<Lock size={40} strokeWidth={1.5} />
+			<h3>In a pocket</h3>
+			<p>The app is running in the background.</p>
+			<BackToApp phone={phone} />
+		</div>
+	);
+}
+
+interface SwitchLineProps {
+	label: string;
+	on: boolean;
+	onChange(on: boolean): void;
+}
+
+function SwitchLine({ label, on, onChange }: SwitchLineProps): ReactElement {
+	return (
+		<label>
+			{label}
+			<input
+				type="checkbox"
+				role="switch"
+				aria-checked={on}
+				checked={on}
+				onChange={({ target }) => onChange(target.checked)}
+			/>
+		</label>
+	);
+}
+
+export function SystemSettings({ phone }: { phone: DemoPhone }): ReactElement {
+	const { permissions, clockError, gps, compass, heading } = useCurrent(
+		phone.switches,
+	);
+	const { update } = phone.switches;
+	const [resetting, setResetting] = useState(false);
+	return (
+		<section className="cover settings" aria-label="System settings">
+			<header>
+				<h3>Settings</h3>
+				<BackToApp phone={phone} />
+			</header>
+			<fieldset>
+				<legend className="label">Nearby Chat may use</legend>
+				{PERMISSIONS.map(([name, label]) => (
+					<SwitchLine
+						key={name}
+						label={label}
+						on={permissions[name] === "granted"}
+						onChange={(on) =>
+							phone.setPermission(name, on ? "granted" : "denied")
+						}
+					/>
+				))}
+			</fieldset>
+			<fieldset>
+				<legend className="label">This phone</legend>
+				<label>
+					Clock
+					<select
+						value={clockError}
+						onChange={({ target }) =>
+							update({ clockError: Number(target.value) })
+						}
+					>
+						{Object.entries(CLOCK_ERRORS).map(([name, error]) => (
+							<option key={name} value={error}>
+								{name}
+							</option>
+						))}
+					</select>
+				</label>
+				<SwitchLine
+					label="GPS signal"
+					on={gps}
+					onChange={(on) => update({ gps: on })}
+				/>
+				<SwitchLine
+					label="Compass"
+					on={compass}
+					onChange={(on) => update({ compass: on })}
+				/>
+				<label>
+					Facing {heading}°
+					<input
+						type="range"
+						max={345}
+						step={15}
+						value={heading}
+						onChange={({ target }) => update({ heading: target.valueAsNumber })}
+					/>
+				</label>
+			</fieldset>
+			<button
+				type="button"
+				className="danger"
+				onClick={resetting ? phone.reset : () => setResetting(true)}
+			>
+				{resetting ? "Erase its keys and chats" : "Reset this phone"}
+			</button>
+		</section>
+	);
+}

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from "react";
+import type { Watchable } from "@/src/watchable";
+
+export function useCurrent<Value>({ watch, get }: Watchable<Value>): Value {
+	return useSyncExternalStore(watch, get);
+}

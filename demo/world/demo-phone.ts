@@ -1,0 +1,132 @@
+import type { PermissionName, PermissionStatus } from "@/src/platform/types";
+import type { Spot } from "./ground";
+import { createNoticeTray, type NoticeTray } from "./notices";
+import {
+	createSavedState,
+	createState,
+	STORAGE_PREFIX,
+	type State,
+} from "./saved";
+
+export type Letter = "A" | "B" | "C";
+
+/** What the phone's owner has set, and where they stand. */
+export interface Switches {
+	spot: Spot;
+	heading: number;
+	bluetooth: boolean;
+	wifi: boolean;
+	gps: boolean;
+	compass: boolean;
+	/** Milliseconds that its clock is fast by. */
+	clockError: number;
+	permissions: Record<PermissionName, PermissionStatus>;
+	storageName: string;
+}
+
+export interface Prompt {
+	name: PermissionName;
+	answer(status: PermissionStatus): void;
+}
+
+interface Activity {
+	/** Counts the app's starts; null between one and the next. */
+	launch: number | null;
+	/** The app's window, once it has docked. */
+	frame: Window | null;
+	screen: "app" | "locked" | "settings";
+	prompts: readonly Prompt[];
+	ringing: boolean;
+	/** What the camera points at; null while it is off. */
+	camera: Letter | "webcam" | "nothing" | null;
+	gpsWatchers: number;
+}
+
+/** One simulated phone: all that lies outside the app. */
+export interface DemoPhone {
+	letter: Letter;
+	switches: State<Switches>;
+	activity: State<Activity>;
+	tray: NoticeTray;
+	setPermission(name: PermissionName, status: PermissionStatus): void;
+	/** Starts the app, first killing it without warning if it runs. */
+	restart(): Promise<void>;
+	/** Back to a fresh install, standing where it stood. */
+	reset(): Promise<void>;
+}
+
+function factorySettings(): Omit<Switches, "spot"> {
+	return {
+		heading: 0,
+		bluetooth: true,
+		wifi: true,
+		gps: true,
+		compass: true,
+		clockError: 0,
+		permissions: {
+			bluetooth: "unasked",
+			localNetwork: "unasked",
+			notifications: "unasked",
+			camera: "unasked",
+			microphone: "unasked",
+			location: "unasked",
+		},
+		storageName: `${STORAGE_PREFIX}-${crypto.randomUUID()}`,
+	};
+}
+
+async function erase(storageName: string): Promise<void> {
+	for (const key of Object.keys(localStorage))
+		if (key.startsWith(storageName)) localStorage.removeItem(key);
+	const root = await navigator.storage.getDirectory();
+	// There is no folder if the app never got as far as making one.
+	await root.removeEntry(storageName, { recursive: true }).catch(() => {});
+}
+
+export function createDemoPhone(letter: Letter, spot: Spot): DemoPhone {
+	const switches = createSavedState(letter, { spot, ...factorySettings() });
+	const stopped = {
+		frame: null,
+		screen: "app",
+		prompts: [],
+		ringing: false,
+	} as const;
+	const activity = createState<Activity>({
+		...stopped,
+		launch: null,
+		camera: null,
+		gpsWatchers: 0,
+	});
+	const tray = createNoticeTray(
+		() => switches.get().permissions.notifications === "granted",
+	);
+	let launches = 0;
+
+	async function restart(): Promise<void> {
+		const launch = ++launches;
+		activity.update({ ...stopped, launch: null });
+		// The last launch's worker holds this lock for as long as it holds its files.
+		await navigator.locks.request(switches.get().storageName, () => {});
+		if (launch === launches) activity.update({ launch });
+	}
+
+	return {
+		letter,
+		switches,
+		activity,
+		tray,
+		setPermission: (name, status) =>
+			switches.update({
+				permissions: { ...switches.get().permissions, [name]: status },
+			}),
+		restart,
+		async reset() {
+			const { storageName } = switches.get();
+			activity.update({ ...stopped, launch: null });
+			switches.update(factorySettings());
+			tray.clear();
+			await navigator.locks.request(storageName, () => erase(storageName));
+			await restart();
+		},
+	};
+}

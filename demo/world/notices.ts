@@ -1,0 +1,44 @@
+import type {
+	Notice,
+	NoticeResponse,
+	Notifications,
+} from "@/src/platform/types";
+import { createWritable, type Watchable } from "@/src/watchable";
+
+export interface NoticeTray extends Notifications {
+	/** Newest first. */
+	shown: Watchable<readonly Notice[]>;
+	respond(notice: Notice, action: NoticeResponse["action"]): void;
+	clear(): void;
+}
+
+export function createNoticeTray(allowed: () => boolean): NoticeTray {
+	const shown = createWritable<readonly Notice[]>([]);
+	const listeners = new Set<(response: NoticeResponse) => void>();
+	let launching: NoticeResponse | null = null;
+	const without = (id: string): Notice[] =>
+		shown.get().filter((notice) => notice.id !== id);
+
+	return {
+		shown,
+		async show(notice) {
+			if (allowed()) shown.set([notice, ...without(notice.id)]);
+			return allowed();
+		},
+		dismiss: async (id) => shown.set(without(id)),
+		clear: () => shown.set([]),
+		respond({ id, route }, action) {
+			shown.set(without(id));
+			if (listeners.size === 0) launching = { id, route, action };
+			for (const listener of [...listeners]) listener({ id, route, action });
+		},
+		onResponse(listener) {
+			listeners.add(listener);
+			if (launching) listener(launching);
+			return () => {
+				listeners.delete(listener);
+				launching = null;
+			};
+		},
+	};
+}

@@ -1,0 +1,3 @@
+import "./demo/frame/handset";
+import "./demo/frame/remote";
+import "./index.ts";

@@ -1,0 +1,40 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { randomBytes } from "@noble/hashes/utils.js";
+import { wrap } from "comlink";
+import sodium from "libsodium-wrappers";
+import type { Device } from "./device-types";
+import { serveCodeDecoder } from "./web/code-decoder";
+import type { Disk } from "./web/disk/worker";
+import { prefixedTextStore } from "./web/text-store";
+
+export function createDevice(): Device {
+	const { storageName, diskWorker, parts, transport } = window.handset;
+	// The worker is bundled apart from the app. Comlink's types lose a method's generics.
+	const disk = wrap(
+		new Worker(diskWorker, { name: storageName, type: "module" }),
+	) as unknown as Disk;
+	serveCodeDecoder();
+	return {
+		transport,
+		platform: {
+			...parts,
+			async openDatabase() {
+				// The engine opens its database before it uses any key.
+				const [database] = await Promise.all([
+					disk.openDatabase(),
+					sodium.ready,
+				]);
+				return database;
+			},
+			deleteDatabase: () => disk.deleteDatabase(),
+			settings: prefixedTextStore(`${storageName}/settings`),
+			// A browser has no keychain.
+			secrets: prefixedTextStore(`${storageName}/secrets`),
+			files: disk.files,
+			randomBytes,
+			sodium,
+			sha256: async (bytes) => sha256(bytes),
+			locale: navigator.language,
+		},
+	};
+}
