@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page, test } from "@playwright/test";
+import QRCode from "qrcode";
 import type { Remote } from "@/demo/frame/remote";
 import type { Letter, Switches } from "@/demo/world/demo-phone";
 import type { PermissionName, PermissionStatus } from "@/src/platform/types";
@@ -118,6 +119,14 @@ export function createPhone(
 				.locator("svg")
 				.evaluate((code) => new XMLSerializer().serializeToString(code));
 			writeWebcamPicture(webcamFile, svg);
+			await control("Webcam").click();
+		},
+		/** Holds up a QR code of any text. The scanner must have just opened. */
+		async pointWebcamAtText(text: string) {
+			writeWebcamPicture(
+				webcamFile,
+				await QRCode.toString(text, { type: "svg" }),
+			);
 			await control("Webcam").click();
 		},
 

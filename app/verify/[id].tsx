@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { MissingPerson } from "@/components/contacts/missing-person";
+import { Screen } from "@/components/ui/screen";
+import { VerifyFlow } from "@/components/verify/verify-flow";
+import { useQuery } from "@/hooks/useQuery";
+import { getContact } from "@/src/stores/contacts";
+
+export default function VerifyRoute(): ReactElement {
+	const contact = useQuery(
+		getContact,
+		useLocalSearchParams<{ id: string }>().id,
+	);
+	if (contact === null) return <MissingPerson title="Verify" />;
+	return contact ? (
+		<VerifyFlow key={contact.id} contact={contact} />
+	) : (
+		<Screen title="Verify" />
+	);
+}

@@ -1,0 +1,145 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { NamesakeWarning } from "@/components/contacts/namesake-warning";
+import { Avatar } from "@/components/ui/avatar";
+import { ChoicePills } from "@/components/ui/choice";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { usePhone } from "@/hooks/usePhone";
+import {
+	confirmWords,
+	verificationCode,
+	verifyByCode,
+} from "@/src/actions/verification";
+import { isolated } from "@/src/rules/wording";
+import type { Contact } from "@/src/stores/contacts";
+import { CodeCard } from "./code-card";
+import { MatchButtons, WordsWith } from "./six-words";
+import { Viewfinder } from "./viewfinder";
+import type { WrongCode } from "./wrong-code";
+import { WrongCodeStrip } from "./wrong-code";
+
+const WAYS = [
+	{ value: "words", label: "Words" },
+	{ value: "code", label: "My code" },
+	{ value: "scan", label: "Scan" },
+] as const;
+
+export type Way = (typeof WAYS)[number]["value"];
+
+const STEPS: Record<Way, string> = {
+	words:
+		"Stand together and both open Verify. Are all six words the same on their phone?",
+	code: "Ask them to open Verify, tap Scan and point their camera here.",
+	scan: "Ask them to open Verify and tap My code. Scan it from their own phone, never from a picture.",
+};
+
+interface ComparePageProps {
+	contact: Contact;
+	way: Way;
+	onWay(way: Way): void;
+	onResult(result: "verified" | "someoneElse"): void;
+	onMismatch(): void;
+}
+
+export function ComparePage({
+	contact,
+	way,
+	onWay,
+	onResult,
+	onMismatch,
+}: ComparePageProps): ReactElement {
+	const phone = usePhone();
+	const confirming = useAction(confirmWords);
+	const scanning = useAction(verifyByCode);
+	const [wrongCode, setWrongCode] = useState<WrongCode | null>(null);
+
+	async function confirm(): Promise<void> {
+		if ((await confirming.run(contact.id)).ok) onResult("verified");
+	}
+
+	async function check(code: string): Promise<void> {
+		const scan = await scanning.run(contact.id, code);
+		if (!scan.ok) return;
+		if (scan.value === "verified" || scan.value === "someoneElse")
+			onResult(scan.value);
+		else setWrongCode(scan.value);
+	}
+
+	return (
+		<Screen
+			title={`Verify ${isolated(contact.name)}`}
+			leading={<Avatar avatar={contact.avatar} size={36} />}
+			footer={
+				way === "words" ? (
+					<MatchButtons onMatch={confirm} onMismatch={onMismatch} />
+				) : (
+					wrongCode && <WrongCodeStrip kind={wrongCode} />
+				)
+			}
+		>
+			<ChoicePills
+				label="How to verify"
+				options={WAYS}
+				value={way}
+				onChange={(chosen) => {
+					setWrongCode(null);
+					onWay(chosen);
+				}}
+			/>
+			{!contact.verified && <NamesakeWarning contact={contact} />}
+			<Text variant="detail" centered>
+				{STEPS[way]}
+			</Text>
+			{way === "words" && <WordsWith contactId={contact.id} />}
+			{way === "code" && <CodeCard code={verificationCode(phone)} />}
+			{way === "scan" && (
+				<Viewfinder
+					onCode={check}
+					otherWay="You can compare the six words instead. That is just as safe."
+				/>
+			)}
+			<Column gap="xs" style={styles.sides}>
+				<Side
+					done={contact.verified}
+					text={
+						contact.verified
+							? "You have verified them"
+							: "You haven't verified them yet"
+					}
+				/>
+				<Side
+					done={contact.verifiedByThem}
+					text={
+						contact.verifiedByThem
+							? "They have verified you"
+							: "They haven't verified you yet"
+					}
+				/>
+			</Column>
+		</Screen>
+	);
+}
+
+function Side({ done, text }: { done: boolean; text: string }): ReactElement {
+	const ink = done ? "verified" : "muted";
+	return (
+		<Row aria-live="polite">
+			<Icon icon={done ? CircleCheck : CircleDashed} size={18} ink={ink} />
+			<Text variant="detail" ink={ink} style={styles.side}>
+				{text}
+			</Text>
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	sides: { alignSelf: "center", maxWidth: "100%" },
+	side: { flexShrink: 1 },
+});

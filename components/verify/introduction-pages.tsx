@@ -1,0 +1,149 @@
+import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
+import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import ShieldX from "lucide-react-native/icons/shield-x";
+import TimerOff from "lucide-react-native/icons/timer-off";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Column } from "@/components/ui/layout";
+import { Screen } from "@/components/ui/screen";
+import { useAction } from "@/hooks/useAction";
+import { useQuery } from "@/hooks/useQuery";
+import { confirmIntroduction } from "@/src/actions/introduction";
+import { formatDuration } from "@/src/rules/format";
+import type { Comparison } from "@/src/services/introduction";
+import { INTRODUCTION_LIFETIME } from "@/src/services/introduction";
+import { getContact } from "@/src/stores/contacts";
+import { BluetoothNeeded } from "./bluetooth-needed";
+import { Instruction, Verdict } from "./instruction";
+import { MatchButtons, SixWords } from "./six-words";
+import { VerifiedPage } from "./verified-page";
+
+const TITLE = "Add in person";
+
+interface IntroductionWordsProps {
+	comparison: Comparison;
+	onMismatch(): void;
+	onCancel(): void;
+}
+
+/** Their nickname stays out of sight until the end: anyone can claim one, and only the words count. */
+export function IntroductionWords({
+	comparison: { words, reached, confirmed },
+	onMismatch,
+	onCancel,
+}: IntroductionWordsProps): ReactElement {
+	const confirming = useAction(confirmIntroduction);
+	return (
+		<Screen
+			title={TITLE}
+			pinned={<BluetoothNeeded />}
+			footer={
+				reached && !confirmed ? (
+					<MatchButtons
+						onMatch={() => confirming.run()}
+						onMismatch={onMismatch}
+					/>
+				) : (
+					<Button label="Cancel" variant="secondary" onPress={onCancel} />
+				)
+			}
+		>
+			{reached ? (
+				<Column gap="xl" style={styles.middle}>
+					{confirmed ? (
+						<Instruction
+							title="Waiting for them"
+							words="They need to tap They match too. Keep the phones close and this screen open."
+						/>
+					) : (
+						<Instruction
+							title="Same six words?"
+							words="Look at their phone. If it shows other words, or none, tap They don't match."
+						/>
+					)}
+					<SixWords words={words} />
+				</Column>
+			) : (
+				<Verdict
+					icon={BluetoothSearching}
+					title="Reaching their phone…"
+					words="Got the code. Keep the phones close, with this screen open on both."
+				/>
+			)}
+		</Screen>
+	);
+}
+
+const FAILURES = {
+	unreachable: {
+		icon: BluetoothOff,
+		tone: "caution",
+		title: "Their phone didn't answer",
+		words:
+			"Check that Bluetooth is on for both of you, and that their code stays on screen. A picture of an old code won't work.",
+	},
+	declined: {
+		icon: UserRoundX,
+		tone: "caution",
+		title: "They stopped",
+		words:
+			"They left the screen, or said that the words don't match. Nobody was added.",
+	},
+	timedOut: {
+		icon: TimerOff,
+		tone: "neutral",
+		title: "Time ran out",
+		words: `To keep you safe, a code lasts only ${formatDuration(INTRODUCTION_LIFETIME)}. Nobody was added.`,
+	},
+	mismatch: {
+		icon: ShieldX,
+		tone: "danger",
+		title: "Nobody was added",
+		words:
+			"Different words mean that another phone got in between. Try again where nobody else can see your screens.",
+	},
+	notSaved: {
+		icon: CircleAlert,
+		tone: "danger",
+		title: "No code could be made",
+		words: "Check that the phone has free space.",
+	},
+} as const;
+
+export function IntroductionFailed({
+	cause,
+	onRestart,
+}: {
+	cause: keyof typeof FAILURES;
+	onRestart(): void;
+}): ReactElement {
+	return (
+		<Screen
+			title={TITLE}
+			pinned={<BluetoothNeeded />}
+			footer={<Button label="Start again" onPress={onRestart} />}
+		>
+			<Verdict {...FAILURES[cause]} />
+		</Screen>
+	);
+}
+
+export function IntroductionDone({
+	contactId,
+}: {
+	contactId: string;
+}): ReactElement {
+	const contact = useQuery(getContact, contactId);
+	return contact ? (
+		<VerifiedPage title={TITLE} contact={contact} />
+	) : (
+		<Screen title={TITLE} />
+	);
+}
+
+const styles = StyleSheet.create({
+	middle: { flexGrow: 1, justifyContent: "center" },
+});

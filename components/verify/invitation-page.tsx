@@ -1,0 +1,93 @@
+import QrCode from "lucide-react-native/icons/qr-code";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Column } from "@/components/ui/layout";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { scanInvitation } from "@/src/actions/introduction";
+import { BluetoothNeeded } from "./bluetooth-needed";
+import { CodeCard } from "./code-card";
+import { Instruction } from "./instruction";
+import { Viewfinder } from "./viewfinder";
+import type { WrongCode } from "./wrong-code";
+import { WrongCodeStrip } from "./wrong-code";
+
+/** Shows the code or the camera, never both, so that two scans cannot cross. */
+export function InvitationPage({
+	code,
+}: {
+	code: string | null;
+}): ReactElement {
+	const [scanning, setScanning] = useState(false);
+	const [wrongCode, setWrongCode] = useState<WrongCode | null>(null);
+	const scan = useAction(scanInvitation);
+
+	async function take(scanned: string): Promise<void> {
+		const outcome = await scan.run(scanned);
+		if (outcome.ok && outcome.value !== "comparing")
+			setWrongCode(outcome.value);
+	}
+
+	function swap(): void {
+		setWrongCode(null);
+		setScanning(!scanning);
+	}
+
+	return (
+		<Screen
+			title="Add in person"
+			pinned={<BluetoothNeeded />}
+			footer={
+				<>
+					{wrongCode && <WrongCodeStrip kind={wrongCode} />}
+					{scanning ? (
+						<Button
+							label="Show my code"
+							icon={QrCode}
+							variant="secondary"
+							onPress={swap}
+						/>
+					) : (
+						<Button label="Scan their code" icon={ScanLine} onPress={swap} />
+					)}
+				</>
+			}
+		>
+			<Column gap="xl" style={styles.middle}>
+				{scanning ? (
+					<>
+						<Instruction
+							title="Scan their code"
+							words="Only one of you scans. If their camera is open too, show your code instead."
+						/>
+						<Viewfinder
+							onCode={take}
+							otherWay="Show your code and let them scan it instead."
+						/>
+					</>
+				) : (
+					<>
+						<Instruction
+							title="One shows, one scans"
+							words="Both open Add in person, in Contacts. Then one of you scans the other's code."
+						/>
+						<Column>
+							<CodeCard code={code} />
+							<Text variant="caption" ink="muted" centered>
+								This code works once, while this screen is open.
+							</Text>
+						</Column>
+					</>
+				)}
+			</Column>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	middle: { flexGrow: 1, justifyContent: "center" },
+});

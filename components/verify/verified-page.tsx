@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { StandingBadge } from "@/components/contacts/standing";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { Column, Row } from "@/components/ui/layout";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { isolated } from "@/src/rules/wording";
+import type { Contact } from "@/src/stores/contacts";
+import { Instruction } from "./instruction";
+
+interface VerifiedPageProps {
+	title: string;
+	contact: Contact;
+	children?: ReactNode;
+}
+
+/** Ends both Verify and Add in person. */
+export function VerifiedPage({
+	title,
+	contact,
+	children,
+}: VerifiedPageProps): ReactElement {
+	return (
+		<Screen
+			title={title}
+			glow={0.6}
+			footer={
+				<Row wrap>
+					<Button
+						grow
+						label="Message"
+						variant="secondary"
+						onPress={() => router.dismissTo(`/chat/${contact.id}`)}
+					/>
+					<Button grow label="Done" onPress={goBack} />
+				</Row>
+			}
+		>
+			<Column centered style={styles.head}>
+				{contact.verifiedByThem && <Avatar avatar={contact.avatar} size={96} />}
+				<StandingBadge contact={contact} />
+				<Instruction
+					title={`${isolated(contact.name)} is verified`}
+					words={
+						contact.verifiedByThem
+							? "They have verified you too. The lock shows that it's really them, even if someone copies their name."
+							: "Now it's their turn. Show them this so that they can verify you too."
+					}
+				/>
+			</Column>
+			{children}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({ head: { flexGrow: 1 } });

@@ -1,0 +1,96 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { useRecognition } from "@/components/contacts/standing";
+import { Button } from "@/components/ui/button";
+import { askToConfirm } from "@/components/ui/confirm";
+import { Column } from "@/components/ui/layout";
+import { useAction } from "@/hooks/useAction";
+import { usePhone } from "@/hooks/usePhone";
+import { rejectWords, verificationCode } from "@/src/actions/verification";
+import { isRecognised } from "@/src/rules/recognition";
+import type { Contact } from "@/src/stores/contacts";
+import { CodeCard } from "./code-card";
+import type { Way } from "./compare-page";
+import { ComparePage } from "./compare-page";
+import { WordsWith } from "./six-words";
+import { VerifiedPage } from "./verified-page";
+import { CannotVerify, ChatEnded, SomeoneElse } from "./verify-setbacks";
+
+export function VerifyFlow({ contact }: { contact: Contact }): ReactElement {
+	const recognition = useRecognition(contact);
+	const [way, setWay] = useState<Way>("words");
+	const [result, setResult] = useState<
+		"verified" | "someoneElse" | "ended" | null
+	>(null);
+	const rejecting = useAction(rejectWords);
+
+	async function endChat(): Promise<void> {
+		const agreed = await askToConfirm({
+			title: "End this chat?",
+			message:
+				"First check that they opened Verify for you, and not for another contact. If it still doesn't match, this chat is with someone else.",
+			action: "End chat",
+			cancel: "Check again",
+			danger: true,
+		});
+		if (agreed && (await rejecting.run(contact.id)).ok) setResult("ended");
+	}
+
+	if (result === "ended") return <ChatEnded contact={contact} />;
+	if (recognition !== "paused" && !isRecognised(recognition))
+		return <CannotVerify contact={contact} why={recognition} />;
+	if (result === "someoneElse")
+		return (
+			<SomeoneElse
+				contact={contact}
+				onRetry={() => setResult(null)}
+				onEnd={endChat}
+			/>
+		);
+	if (result === "verified")
+		return (
+			<VerifiedPage title="Verify" contact={contact}>
+				{!contact.verifiedByThem && (
+					<TheirTurn contact={contact} way={way} onSwitch={setWay} />
+				)}
+			</VerifiedPage>
+		);
+	return (
+		<ComparePage
+			contact={contact}
+			way={way}
+			onWay={setWay}
+			onResult={setResult}
+			onMismatch={endChat}
+		/>
+	);
+}
+
+/** Whoever confirms first must not take the words away from the other. */
+function TheirTurn({
+	contact,
+	way,
+	onSwitch,
+}: {
+	contact: Contact;
+	way: Way;
+	onSwitch(way: Way): void;
+}): ReactElement {
+	const phone = usePhone();
+	const byWords = way === "words";
+	return (
+		<Column gap="xs">
+			{byWords ? (
+				<WordsWith contactId={contact.id} />
+			) : (
+				<CodeCard code={verificationCode(phone)} />
+			)}
+			<Button
+				compact
+				variant="plain"
+				label={byWords ? "Show my code instead" : "Show the words instead"}
+				onPress={() => onSwitch(byWords ? "code" : "words")}
+			/>
+		</Column>
+	);
+}

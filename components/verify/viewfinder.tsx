@@ -1,0 +1,87 @@
+import Camera from "lucide-react-native/icons/camera";
+import CameraOff from "lucide-react-native/icons/camera-off";
+import type { ReactElement } from "react";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { usePermission } from "@/hooks/usePermission";
+import { usePhone } from "@/hooks/usePhone";
+import { CodeScanner } from "@/src/platform/code-scanner";
+import { RADIUS, usePalette } from "@/theme";
+
+interface ViewfinderProps {
+	onCode(text: string): void;
+	/** What to do if the camera cannot be used. */
+	otherWay: string;
+}
+
+/** Asks for the camera as it appears, so draw it only after a tap on Scan. */
+export function Viewfinder({
+	onCode,
+	otherWay,
+}: ViewfinderProps): ReactElement {
+	const palette = usePalette();
+	const { permissions } = usePhone().platform;
+	const { status, ask, openSettings } = usePermission("camera");
+	const [broken, setBroken] = useState(false);
+	useEffect(() => {
+		if (permissions.status.get().camera === "unasked")
+			void permissions.request("camera");
+	}, [permissions]);
+
+	if (status === "granted" && !broken)
+		return (
+			<View
+				accessible
+				role="img"
+				aria-label="Camera"
+				style={[styles.lens, { backgroundColor: palette.card }]}
+			>
+				<CodeScanner onCode={onCode} onUnavailable={() => setBroken(true)} />
+			</View>
+		);
+
+	const { label, onPress, ...obstacle } = {
+		unasked: {
+			icon: Camera,
+			title: "Scanning needs the camera",
+			detail: "It only reads the code. No picture is kept.",
+			label: "Allow the camera",
+			onPress: ask,
+		},
+		denied: {
+			icon: CameraOff,
+			title: "The camera isn't allowed",
+			detail: otherWay,
+			label: "Open settings",
+			onPress: openSettings,
+		},
+		granted: {
+			icon: CameraOff,
+			title: "The camera won't start",
+			detail: otherWay,
+			label: "Try again",
+			onPress: () => setBroken(false),
+		},
+	}[status];
+	return (
+		<Card style={styles.obstacle}>
+			<EmptyState {...obstacle}>
+				<Button label={label} variant="secondary" onPress={onPress} />
+			</EmptyState>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	lens: {
+		width: 266,
+		maxWidth: "100%",
+		alignSelf: "center",
+		borderRadius: RADIUS.card,
+		overflow: "hidden",
+	},
+	obstacle: { padding: 0 },
+});
