@@ -14,7 +14,7 @@ const LINES = [
 	{
 		side: "app",
 		label: "Nearby Chat",
-		pen: 'stroke="#5aa9e6" stroke-width="5"',
+		pen: 'stroke="#3b8fd4" stroke-width="5"',
 	},
 	{
 		side: "flooding",

@@ -2,57 +2,60 @@ import BetterSqlite from "better-sqlite3";
 import type { Database, SqlValue } from "@/src/platform/types";
 import type { DiskAccess } from "./disk";
 
-type Statement<Row> = BetterSqlite.Statement<[readonly SqlValue[]], Row>;
+interface Prepared {
+	statement: BetterSqlite.Statement<[readonly SqlValue[]], SqlValue[]>;
+	columns: string[];
+}
 
-// A Buffer's `slice` shares memory where a phone's Uint8Array copies.
-function withPlainBlobs<Row>(rows: Row[]): Row[] {
-	for (const row of rows as Record<string, unknown>[])
-		for (const column in row) {
-			const value = row[column];
-			if (Buffer.isBuffer(value)) row[column] = new Uint8Array(value);
-		}
-	return rows;
+const ONLY_READS =
+	/^\s*(SELECT|PRAGMA|EXPLAIN|ROLLBACK|BEGIN$|WITH(?!.*\b(INSERT|UPDATE|DELETE)\b))/s;
+
+// Built here, as better-sqlite3 is slow at it and gives Buffers, whose `slice` does not copy.
+function toRow<Row>(columns: string[], values: SqlValue[]): Row {
+	const row: Record<string, unknown> = {};
+	columns.forEach((column, at) => {
+		const value = values[at];
+		row[column] =
+			value && typeof value === "object" ? new Uint8Array(value) : value;
+	});
+	return row as Row;
 }
 
 export function openDatabase({ disk, read, write }: DiskAccess): Database {
 	disk.database ??= new BetterSqlite(":memory:");
 	const sqlite = disk.database;
-	const statements = new Map<string, Statement<unknown>>();
+	const statements = new Map<string, Prepared>();
 	let open = true;
 
-	function prepared<Row>(sql: string): Statement<Row> {
-		if (!open) throw new Error("The database is closed");
-		let statement = statements.get(sql);
-		if (!statement) {
-			statement = sqlite.prepare(sql);
-			statements.set(sql, statement);
-		}
-		return statement as Statement<Row>;
+	function prepare(sql: string): Prepared {
+		const statement: Prepared["statement"] = sqlite.prepare(sql);
+		const columns = statement.reader ? statement.raw().columns() : [];
+		const prepared = { statement, columns: columns.map(({ name }) => name) };
+		statements.set(sql, prepared);
+		return prepared;
 	}
 
-	async function execute<Row, Result>(
-		sql: string,
-		work: (statement: Statement<Row>) => Result,
-	): Promise<Result> {
-		const statement = await read(() => prepared<Row>(sql));
-		const access = statement.readonly && sql !== "COMMIT" ? read : write;
-		return access(() => work(statement));
+	function access<Result>(sql: string, work: () => Result): Promise<Result> {
+		if (!open) return Promise.reject(new Error("The database is closed"));
+		return ONLY_READS.test(sql) ? read(work) : write(work);
 	}
+
+	const cached = (sql: string): Prepared => statements.get(sql) ?? prepare(sql);
 
 	return {
-		exec(sql) {
-			const access = /^(PRAGMA|ROLLBACK)/.test(sql) ? read : write;
-			return access(() => void sqlite.exec(sql));
-		},
+		exec: (sql) => access(sql, () => void sqlite.exec(sql)),
 		run: (sql, params) =>
-			execute(sql, (statement) => {
-				const { changes, lastInsertRowid } = statement.run(params);
+			access(sql, () => {
+				const { changes, lastInsertRowid } = cached(sql).statement.run(params);
 				return { changes, lastInsertRowId: Number(lastInsertRowid) };
 			}),
 		all: <Row>(sql: string, params: readonly SqlValue[]) =>
-			execute(sql, (statement: Statement<Row>) =>
-				withPlainBlobs(statement.all(params)),
-			),
+			access(sql, () => {
+				const { statement, columns } = cached(sql);
+				return statement
+					.all(params)
+					.map((values) => toRow<Row>(columns, values));
+			}),
 		async close() {
 			open = false;
 		},

@@ -16,11 +16,16 @@ interface Timer {
 	callback: (() => void) | null;
 }
 
-// Whole ticks add up exactly, so a timer never fires a rounding error before its deadline.
-const TICKS_PER_MS = 256;
+// Whole grains add up exactly, so a timer never fires a rounding error before its deadline.
+const GRAINS_PER_MS = 256;
 
-function inTicks(ms: number): number {
-	return Math.ceil(Math.max(0, ms) * TICKS_PER_MS) / TICKS_PER_MS;
+// From inside a promise, the next tick also comes after all others have settled, at a
+// fifth of the cost. A whole turn of the event loop now and then lets output through.
+const { nextTick } = process;
+const STEPS_A_TURN = 1000;
+
+function inGrains(ms: number): number {
+	return Math.ceil(Math.max(0, ms) * GRAINS_PER_MS) / GRAINS_PER_MS;
 }
 
 export function createTimeline(): Timeline {
@@ -47,15 +52,16 @@ export function createTimeline(): Timeline {
 	return {
 		monotonic: () => now,
 		after(ms, callback) {
-			const timer: Timer = { at: now + inTicks(ms), order: made++, callback };
+			const timer: Timer = { at: now + inGrains(ms), order: made++, callback };
 			timers.push(timer);
 			return () => {
 				timer.callback = null;
 			};
 		},
 		async run(ms) {
-			const end = now + inTicks(ms);
-			do await settle();
+			const end = now + inGrains(ms);
+			let steps = 0;
+			do await (steps++ % STEPS_A_TURN ? new Promise(nextTick) : settle());
 			while (step(end));
 		},
 		async until(condition, limitMs = MINUTE) {
@@ -63,7 +69,7 @@ export function createTimeline(): Timeline {
 			do {
 				await settle();
 				if (await condition()) return now - start;
-			} while (step(start + inTicks(limitMs)));
+			} while (step(start + inGrains(limitMs)));
 			throw new Error(`Still not true after ${limitMs} ms: ${condition}`);
 		},
 	};
