@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
-import UserX from "lucide-react-native/icons/user-x";
 import type { ReactElement } from "react";
+import { MissingPerson } from "@/components/contacts/missing-person";
 import { RestingSearch } from "@/components/find/resting-search";
 import { RunningSearch } from "@/components/find/running-search";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { useQuery } from "@/hooks/useQuery";
 import { getContact } from "@/src/stores/contacts";
@@ -16,17 +15,9 @@ export default function FindRoute(): ReactElement {
 	const contact = useQuery(getContact, id);
 	const search = useQuery(getSearch, id);
 	const pointId = useQuery(getLastPointId, id);
+	if (contact === null) return <MissingPerson title="Find" />;
 	if (!contact || search === undefined || pointId === undefined)
-		return (
-			<Screen title="Find">
-				{contact === null && (
-					<EmptyState
-						icon={UserX}
-						title="This person is not in your contacts"
-					/>
-				)}
-			</Screen>
-		);
+		return <Screen title="Find" />;
 	return search && !search.outcome ? (
 		<RunningSearch search={search} pointId={pointId} />
 	) : (

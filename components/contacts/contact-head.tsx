@@ -1,12 +1,15 @@
 import { router } from "expo-router";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import Radar from "lucide-react-native/icons/radar";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useOpenFind } from "@/components/find/useOpenFind";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Text, UserText } from "@/components/ui/text";
+import { findObstacle } from "@/src/rules/find";
 import { isRecognised } from "@/src/rules/recognition";
 import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
@@ -16,6 +19,8 @@ import { useRecognition } from "./standing";
 export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 	const recognition = useRecognition(contact);
 	const toVerify = recognition === "window" || recognition === "paused";
+	const openFind = useOpenFind(contact.id);
+	const findable = findObstacle(contact) === null;
 	return (
 		<Column gap="lg">
 			<Column gap="sm" centered>
@@ -52,7 +57,21 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 					variant="secondary"
 					onPress={() => router.dismissTo(`/chat/${contact.id}`)}
 				/>
+				<Button
+					grow
+					label="Find"
+					icon={Radar}
+					variant={findable ? "primary" : "secondary"}
+					onPress={openFind}
+				/>
 			</Row>
+			{recognition === "verified" && (
+				<Text variant="caption" ink="muted" centered>
+					{findable
+						? "They allow you to find them, and are told when you do."
+						: "They have not allowed you to find them."}
+				</Text>
+			)}
 		</Column>
 	);
 }

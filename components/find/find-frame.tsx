@@ -25,7 +25,7 @@ export function FindFrame({ person, ...screen }: FindFrameProps): ReactElement {
 					icon={MessageCircle}
 					label="Message"
 					variant="secondary"
-					onPress={() => router.navigate(`/chat/${person.id}`)}
+					onPress={() => router.dismissTo(`/chat/${person.id}`)}
 				/>
 			}
 			pinned={bluetooth !== "on" && <RadioBanner />}

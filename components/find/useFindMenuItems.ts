@@ -24,7 +24,7 @@ export function useFindMenuItems(
 			title: "Send your position?",
 			message:
 				"You have not verified who this is. They will know where you are now, and can keep it.",
-			action: "Send",
+			action: "Send position",
 		});
 		if (sure) await sendPosition();
 	}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { StandingBadge } from "@/components/contacts/standing";
+import { FindPermission } from "@/components/find/find-permission";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
@@ -52,6 +53,7 @@ export function VerifiedPage({
 				/>
 			</Column>
 			{children}
+			<FindPermission contact={contact} />
 		</Screen>
 	);
 }

@@ -1,0 +1,189 @@
+import { MINUTE } from "@/src/rules/durations";
+import { expect, type Phone, test } from "./support";
+
+const button = (phone: Phone, name: string | RegExp) =>
+	phone.getByRole("button", { name, exact: true });
+const shows = (phone: Phone, text: string | RegExp) =>
+	expect(
+		phone.getByText(text, { exact: true }).filter({ visible: true }),
+	).toBeVisible();
+const arrow = (phone: Phone, way: string) =>
+	expect(
+		phone.getByRole("img", { name: `Arrow pointing ${way}` }),
+	).toBeVisible();
+
+async function search(seeker: Phone, sought: Phone) {
+	await sought.act("setFindAllowed", await seeker.id(), true);
+	await seeker.open(`/find/${await sought.id()}`);
+	await button(seeker, "Start search").click();
+}
+
+test("acceptance 10: a ring ends with Stop in the notification, and the seeker sees Stopped", async ({
+	demo,
+	a,
+	b,
+}) => {
+	await demo.start("family");
+	await a.open(`/contact/${await b.id()}`);
+	await button(a, "Find").click();
+	await shows(a, "Find is not open to you");
+	await a.shoot("find-closed");
+
+	await b.open(`/contact/${await a.id()}`);
+	await b.getByRole("switch", { name: "Allow to find me" }).click();
+	await button(b, "Test the ring").click();
+	await expect(b.ringing).toBeVisible();
+	await button(b, "End the test ring").click();
+	await expect(b.ringing).toBeHidden();
+	await b.shoot("find-allowed");
+	await b.setPocketed(true);
+
+	const notice = b.notices.filter({ hasText: /Ana.? is looking for you/ });
+	const press = (name: string) =>
+		notice.getByRole("button", { name, exact: true }).click();
+	await button(a, "Start search").click();
+	await button(a, "Ring").click();
+	await press("Silence");
+	await shows(a, /silenced on their phone/);
+	await expect(b.ringing).toBeHidden();
+
+	await button(a, "Ring").click();
+	await shows(a, "Ringing");
+	await expect(b.ringing).toBeVisible();
+	await a.shoot("find-ringing");
+	await a.expectAccessible();
+	await press("Stop");
+	await expect(b.ringing).toBeHidden();
+	await expect(notice).toBeHidden();
+	await shows(a, "Stopped");
+
+	await button(a, "Search again").click();
+	await press("Stop");
+	await expect(button(a, /^Search again in (10:00|9:\d\d)/)).toBeDisabled();
+	await a.shoot("find-wait");
+	await demo.passTime(10 * MINUTE);
+	await expect(button(a, "Search again")).toBeEnabled();
+});
+
+test("dragging a phone moves the level and the arrow, and GPS runs only while guidance shows", async ({
+	page,
+	demo,
+	a,
+	b,
+}) => {
+	await demo.start("verified");
+	await a.set({ spot: { x: 10, y: 20 } });
+	await b.set({ spot: { x: 42, y: 20 } });
+	await search(a, b);
+	await shows(a, "Far");
+	await a.shoot("find-far");
+
+	await button(b, "Send my position").click();
+	await b.allow();
+	await button(a, /Location needed/).click();
+	await button(a, "Allow location").click();
+	await a.allow();
+	await shows(a, "32 m");
+	await shows(a, "Go east · 90°");
+	await arrow(a, "to your right");
+	await a.set({ heading: 70 });
+	await arrow(a, "ahead");
+	await a.shoot("guidance");
+	await a.expectAccessible();
+	await expect(b.gpsInUse).toBeHidden();
+	await button(a, "Back").click();
+
+	const marker = (letter: string) =>
+		page.getByRole("button", { name: `Move phone ${letter}` });
+	await marker("A").dragTo(marker("B"));
+	await shows(a, "Getting stronger");
+	await shows(a, "Near");
+	await shows(a, "You have arrived");
+	await a.shoot("find-near");
+	await a.set({ spot: { x: 55, y: 20 } });
+	await shows(a, "Medium");
+	await arrow(a, "behind you");
+	await a.shoot("find-medium");
+
+	await expect(a.gpsInUse).toBeVisible();
+	await a.setPocketed(true);
+	await expect(a.gpsInUse).toBeHidden();
+	await a.setPocketed(false);
+	await expect(a.gpsInUse).toBeVisible();
+	await button(a, "Message").click();
+	await shows(a, "Their position");
+	await expect(a.gpsInUse).toBeHidden();
+	await a.shoot("find-strip");
+
+	await button(a, /Looking for .?Ben/).click();
+	await demo.place("Apart");
+	await shows(a, "Not detected");
+	await shows(a, /^Last detected/);
+	await a.shoot("find-lost");
+});
+
+test("without notifications, a phone can be found only while its app is open, also through a relay", async ({
+	demo,
+	a,
+	b,
+	c,
+}) => {
+	await demo.start("strangers");
+	await demo.addInPerson(a, c);
+	await demo.place("In a line");
+	await c.setPermission("notifications", "denied");
+	await search(a, c);
+	await shows(a, /^Reachable only through other phones/);
+	await shows(c, /^Notifications are off/);
+	await button(a, "Ring").click();
+	await expect(c.ringing).toBeVisible();
+	await c.shoot("sought");
+	await c.expectAccessible();
+	await expect(b.notices).toHaveCount(0);
+	await button(c, "Silence").click();
+	await expect(c.ringing).toBeHidden();
+	await a.shoot("find-relayed");
+
+	await c.getByRole("tab", { name: "Me", exact: true }).click();
+	await button(c, "Stop").click();
+	await shows(a, "Stopped");
+	await c.setPocketed(true);
+	await button(a, "Search again").click();
+	await shows(a, "Declined");
+	await a.shoot("find-declined");
+});
+
+test("a position from the chat guides without permission, fix or compass, up to arrival", async ({
+	demo,
+	a,
+	b,
+}) => {
+	await demo.start("contacts");
+	await b.setPermission("location", "granted");
+	await b.open(`/chat/${await a.id()}`);
+	await button(b, "Chat menu").click();
+	await button(b, "Send my position").click();
+	await shows(b, /You have not verified who this is/);
+	await button(b, "Send position").click();
+	await shows(b, "My position");
+	await b.shoot("point-sent");
+
+	await a.setPermission("location", "denied");
+	await a.set({ gps: false, compass: false, spot: { x: 10, y: 34 } });
+	await a.open(`/chat/${await b.id()}`);
+	await button(a, /Guide me there/).click();
+	await expect(button(a, "Open settings")).toBeVisible();
+	await a.shoot("guidance-denied");
+	await a.setPermission("location", "granted");
+	await shows(a, "Waiting for GPS");
+	await a.shoot("guidance-no-fix");
+	await a.set({ gps: true });
+	await shows(a, /^No compass/);
+	await arrow(a, "north-east");
+	await demo.passTime(12 * MINUTE);
+	await shows(a, /^Sent 12 min ago, accurate to 3 m. They may have moved/);
+	await a.shoot("guidance-no-compass");
+	await a.set({ spot: { x: 29, y: 15 } });
+	await shows(a, "You have arrived");
+	await a.shoot("guidance-arrived");
+});
