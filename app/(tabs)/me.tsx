@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Heart from "lucide-react-native/icons/heart";
 import type { ReactElement } from "react";
 import { AppearanceChoice } from "@/components/me/appearance-choice";
@@ -13,6 +14,13 @@ export default function MeTab(): ReactElement {
 		<Screen tab title="Me">
 			<ProfileHeader />
 			<SafetySection />
+			<Section label="This phone">
+				<ListRow
+					icon={Bluetooth}
+					title="Connection"
+					onPress={() => router.push("/me/connection")}
+				/>
+			</Section>
 			<AppearanceChoice />
 			<Section label="About">
 				<ListRow

@@ -136,6 +136,11 @@ export function createCradle(
 				},
 			},
 			permissions: permissionsOf(phone, hold),
+			radioControls: {
+				setPaused: async (paused) => switches.update({ paused }),
+				// The only one of those switches that can stop a demo phone.
+				openSwitch: async () => switches.update({ bluetooth: true }),
+			},
 			notifications: {
 				show: tray.show,
 				dismiss: tray.dismiss,

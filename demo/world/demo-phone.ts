@@ -15,6 +15,8 @@ export interface Switches {
 	spot: Spot;
 	heading: number;
 	bluetooth: boolean;
+	/** From the app's Connection page. */
+	paused: boolean;
 	wifi: boolean;
 	gps: boolean;
 	compass: boolean;
@@ -59,6 +61,7 @@ function factorySettings(): Omit<Switches, "spot"> {
 	return {
 		heading: 0,
 		bluetooth: true,
+		paused: false,
 		wifi: true,
 		gps: true,
 		compass: true,

@@ -34,8 +34,10 @@ export interface World {
 function radioOf({
 	permissions,
 	bluetooth,
+	paused,
 }: Switches): RadioState["bluetooth"] {
 	if (permissions.bluetooth !== "granted") return permissions.bluetooth;
+	if (paused) return "paused";
 	return bluetooth ? "on" : "off";
 }
 

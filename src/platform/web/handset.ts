@@ -12,6 +12,7 @@ export interface Handset {
 		Platform,
 		| "clock"
 		| "permissions"
+		| "radioControls"
 		| "notifications"
 		| "ringer"
 		| "position"
