@@ -48,9 +48,11 @@ async function checkAndroid(main: string): Promise<void> {
 		AndroidConfig.Manifest;
 	const parsed = await readAndroidManifestAsync(`${main}/AndroidManifest.xml`);
 	const application = getMainApplicationOrThrow(parsed);
-	const children: { $?: Attributes }[] = Object.values(application).flat();
+	const children: { $: Attributes }[] = Object.values(application)
+		.filter(Array.isArray)
+		.flat();
 	const entry = (name: string): Attributes =>
-		children.find(({ $ }) => $?.["android:name"]?.endsWith(name))?.$ ?? {};
+		children.find(({ $ }) => $["android:name"]?.endsWith(name))?.$ ?? {};
 
 	const permissions = (parsed.manifest["uses-permission"] ?? [])
 		.map(({ $ }): Attributes => $)
