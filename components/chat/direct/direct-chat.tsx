@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { NamesakeWarning } from "@/components/contacts/namesake-warning";
 import { useRecognition } from "@/components/contacts/standing";
 import { useSendPosition } from "@/components/guidance/useSendPosition";
 import { RadioBanner } from "@/components/radio-banner";
@@ -62,6 +63,7 @@ function ChatWith({
 			pinned={
 				<>
 					<RadioBanner />
+					{!verified && <NamesakeWarning contact={contact} />}
 					{open && <UnverifiedNotice contact={contact} />}
 				</>
 			}
