@@ -11,6 +11,7 @@ import {
 } from "@/src/services/standing";
 import { isBlocked } from "@/src/stores/blocks";
 import { type Contact, getContact } from "@/src/stores/contacts";
+import { isMember } from "@/src/stores/groups";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Admitted, Source } from "./handler";
 import { HANDLERS } from "./handlers";
@@ -64,9 +65,11 @@ async function isUnwelcome(
 	db: Reader,
 	authorId: string,
 	source: Source,
+	subject: string,
 ): Promise<boolean> {
 	if (authorId === phone.me.get().id || (await isBlocked(db, authorId)))
 		return true;
+	if (source === "group") return !(await isMember(db, subject, authorId));
 	const asksForConsent = source === "sealed" || source === "reply";
 	return asksForConsent && (await getContact(db, authorId))?.revoked === true;
 }
@@ -100,7 +103,7 @@ export async function admit(
 	if (
 		!contact &&
 		authorId &&
-		(await isUnwelcome(phone, tx, authorId, handler.source))
+		(await isUnwelcome(phone, tx, authorId, handler.source, subject))
 	)
 		return false;
 

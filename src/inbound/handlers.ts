@@ -1,4 +1,5 @@
 import { findHandlers } from "./find";
+import { groupHandlers } from "./groups";
 import type { Handler } from "./handler";
 import { introductionHandlers } from "./introduction";
 import { keyRenewalHandlers } from "./key-renewal";
@@ -13,4 +14,5 @@ export const HANDLERS: readonly Handler[] = [
 	...trustHandlers,
 	...findHandlers,
 	...keyRenewalHandlers,
+	...groupHandlers,
 ];

@@ -24,21 +24,25 @@ import type { Transaction } from "@/src/stores/transaction";
 import { type Authored, fromContact, type Handler } from "./handler";
 import { DETAIL_READERS } from "./message-details";
 
+type Sender = Person & { verified: boolean };
+
 function announce(
 	phone: Phone,
 	tx: Transaction,
 	conversation: Conversation,
-	sender: Person,
+	sender: Sender,
 	{ type, body }: Message,
 ): void {
 	if (conversation.muted) return;
+	// A notification has no room for the badge, and anyone can take a verified contact's name.
+	const name = sender.verified
+		? sender.name
+		: `${isolated(sender.name)} (unverified)`;
 	const summary = summaryOfMessage(type, body);
 	notifyOfChat(phone, tx, conversation.id, {
-		title: conversation.title ?? sender.name,
+		title: conversation.title ?? name,
 		body:
-			conversation.kind === "group"
-				? `${isolated(sender.name)}: ${summary}`
-				: summary,
+			conversation.kind === "group" ? `${isolated(name)}: ${summary}` : summary,
 		avatar: sender.avatar,
 	});
 }
@@ -48,7 +52,7 @@ export async function receiveMessage(
 	tx: Transaction,
 	payload: PayloadFields<typeof messagePayload>,
 	from: Authored,
-	sender: Person,
+	sender: Sender,
 ): Promise<boolean> {
 	const {
 		subject: conversationId,
@@ -94,19 +98,9 @@ export async function receiveMessage(
 }
 
 export const messageHandlers: Handler[] = [
-	fromContact(messagePayload, (phone, tx, payload, from) => {
-		// A notification has no room for the badge, and anyone can take a verified contact's name.
-		const { contact } = from;
-		return receiveMessage(
-			phone,
-			tx,
-			payload,
-			from,
-			contact.verified
-				? contact
-				: { ...contact, name: `${isolated(contact.name)} (unverified)` },
-		);
-	}),
+	fromContact(messagePayload, (phone, tx, payload, from) =>
+		receiveMessage(phone, tx, payload, from, from.contact),
+	),
 
 	fromContact(readPayload, async (_phone, tx, { first, last }, { contact }) => {
 		await markReadByThem(tx, contact.id, first, last);

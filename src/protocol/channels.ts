@@ -1,7 +1,13 @@
 import { utf8ToBytes } from "@noble/ciphers/utils.js";
 import { type Crypto, KEY_BYTES } from "./crypto";
 
-const CHANNEL_KINDS = ["contact", "reply", "introduction"] as const;
+const CHANNEL_KINDS = [
+	"contact",
+	"reply",
+	"introduction",
+	"group",
+	"membership",
+] as const;
 export type ChannelKind = (typeof CHANNEL_KINDS)[number];
 
 /** Whoever drew the secret is its `maker`. In a `shared` channel everyone uses one key. */

@@ -1,5 +1,5 @@
 import { utf8ToBytes } from "@noble/ciphers/utils.js";
-import { countGraphemes } from "unicode-segmenter/grapheme";
+import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 import { Refusal } from "./refusal";
 
 /** One character can hold any number of marks, so each limit caps bytes too. */
@@ -35,4 +35,14 @@ export function requireText(typed: string, limit: TextLimit): string {
 			? `Too long by ${over}: the limit is ${limit.characters} characters.`
 			: "Too long: emoji and some scripts take more room. Shorten it or send it in parts.",
 	);
+}
+
+/** The longest start of the text that fits, with no character cut in half. */
+export function clipToBytes(text: string, bytes: number): string {
+	let clipped = "";
+	for (const character of splitGraphemes(text)) {
+		if (utf8ToBytes(clipped + character).length > bytes) break;
+		clipped += character;
+	}
+	return clipped;
 }

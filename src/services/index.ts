@@ -2,6 +2,7 @@ import type { Watchable } from "@/src/watchable";
 import { keepAgeCurrent } from "./age";
 import type { Core } from "./core";
 import { type Find, startFind } from "./find";
+import { tendGroups } from "./groups";
 import { type Introducer, startIntroductions } from "./introduction";
 import { renewKeysOnMeeting } from "./key-renewal";
 import { trackMessageStates } from "./messaging";
@@ -29,6 +30,7 @@ export function startServices(core: Core): Phone {
 	shareTrust(core);
 	trackSentWaves(core);
 	tendWaveInbox(core);
+	tendGroups(core);
 	return {
 		...core,
 		nearby: watchNearby(core),

@@ -1,3 +1,5 @@
+import { channelOf } from "@/src/protocol/channels";
+import type { Payload } from "@/src/protocol/payload";
 import {
 	MAX_WAITED_SECONDS,
 	MESSAGE_TYPES,
@@ -29,13 +31,17 @@ import type { Core } from "./core";
 import { recordMessage } from "./history";
 import { withdrawChatNotice } from "./notices";
 import {
+	type Delivery,
 	onProgress,
 	PATIENTLY,
 	refOf,
 	sendPayload,
-	toContact,
 } from "./sending";
-import { recognisedContact, requireRecognised } from "./standing";
+import {
+	isChannelOpen,
+	requireActiveGroup,
+	requireRecognised,
+} from "./standing";
 
 const TOPIC = "message";
 
@@ -51,8 +57,10 @@ export async function requireWritable(
 	tx: Transaction,
 	conversationId: string,
 ): Promise<Conversation> {
-	await requireRecognised(core, tx, conversationId);
 	const conversation = await getConversation(tx, conversationId);
+	if (conversation?.kind === "group")
+		await requireActiveGroup(core, tx, conversationId);
+	else await requireRecognised(core, tx, conversationId);
 	if (!conversation) throw new Refusal("This conversation no longer exists.");
 	return conversation;
 }
@@ -86,6 +94,30 @@ export async function composeMessage(
 	return message;
 }
 
+function channelOfConversation({ id, kind }: Conversation): string {
+	return channelOf(kind === "group" ? "group" : "contact", id);
+}
+
+/** Nobody confirms a group's packets, so they get no further than `relayed`. */
+export async function sendToConversation(
+	core: Core,
+	tx: Transaction,
+	conversationId: string,
+	payload: Payload,
+	delivery: Delivery,
+): Promise<void> {
+	const conversation = await getConversation(tx, conversationId);
+	if (!conversation) return;
+	const confirm = delivery.confirm && conversation.kind === "direct";
+	await sendPayload(
+		core,
+		tx,
+		{ kind: "channel", channel: channelOfConversation(conversation) },
+		payload,
+		{ ...delivery, confirm },
+	);
+}
+
 function radioDenied(core: Core): boolean {
 	return core.transport.state().get().bluetooth === "denied";
 }
@@ -105,7 +137,7 @@ export async function dispatchMessage(
 		type: MESSAGE_TYPES.indexOf(message.type),
 		detail: message.detail ?? new Uint8Array(),
 	});
-	await sendPayload(core, tx, toContact(message.conversationId), payload, {
+	await sendToConversation(core, tx, message.conversationId, payload, {
 		...PATIENTLY,
 		ref: refOf(TOPIC, message.id),
 	});
@@ -137,8 +169,11 @@ export function trackMessageStates(core: Core): void {
 	onProgress(core, TOPIC, async (tx, id, progress) => {
 		if (progress !== "expired") return advanceMessage(tx, id, progress);
 		const message = await getMessage(tx, id);
+		const conversation =
+			message && (await getConversation(tx, message.conversationId));
 		const recognised =
-			message && (await recognisedContact(core, tx, message.conversationId));
+			conversation &&
+			(await isChannelOpen(core, tx, channelOfConversation(conversation)));
 		await advanceMessage(
 			tx,
 			id,

@@ -4,6 +4,7 @@ import {
 	kindOfChannel,
 	subjectOfChannel,
 } from "@/src/protocol/channels";
+import { standingInGroup, WHY_GROUP_IS_SHUT } from "@/src/rules/groups";
 import {
 	isRecognised,
 	type Recognition,
@@ -12,7 +13,9 @@ import {
 } from "@/src/rules/recognition";
 import { Refusal } from "@/src/rules/refusal";
 import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
+import { getGroup } from "@/src/stores/groups";
 import type { Lifetime } from "@/src/stores/lifetime";
+import { getMembership } from "@/src/stores/memberships";
 import type { SettingsStore } from "@/src/stores/settings";
 import type { Reader } from "@/src/stores/transaction";
 
@@ -65,6 +68,18 @@ export async function requireRecognised(
 	return contact;
 }
 
+export async function requireActiveGroup(
+	context: StandingContext,
+	db: Reader,
+	id: string,
+): Promise<void> {
+	const group = await getGroup(db, id);
+	const standing = group
+		? standingInGroup(group, context.settings.get().mode)
+		: "left";
+	if (standing !== "active") throw new Refusal(WHY_GROUP_IS_SHUT[standing]);
+}
+
 export function meetsStrangers({ settings }: StandingContext): boolean {
 	return settings.get().mode === "normal";
 }
@@ -85,6 +100,21 @@ export async function isChannelOpen(
 				(await recognisedContact(context, db, subjectOfChannel(channel))) !==
 				null
 			);
+		case "group": {
+			const group = await getGroup(db, subjectOfChannel(channel));
+			return (
+				group !== null &&
+				standingInGroup(group, context.settings.get().mode) === "active"
+			);
+		}
+		case "membership": {
+			const membership = await getMembership(db, subjectOfChannel(channel));
+			return (
+				meetsStrangers(context) ||
+				(await recognisedContact(context, db, membership?.peerId ?? "")) !==
+					null
+			);
+		}
 		case "introduction":
 			return true;
 		default:

@@ -79,6 +79,18 @@ export async function retireKeysBelow(
 	return changes > 0;
 }
 
+export async function deleteKeysBelow(
+	tx: Transaction,
+	channel: string,
+	rank: number,
+): Promise<void> {
+	await tx.run(
+		"DELETE FROM channel_keys WHERE channel = ? AND rank < ?",
+		channel,
+		rank,
+	);
+}
+
 export async function deleteKeysOf(
 	tx: Transaction,
 	channel: string,

@@ -4,6 +4,7 @@ import { meshTables } from "./002-mesh";
 import { peopleTables } from "./003-people";
 import { conversationTables } from "./004-conversations";
 import { findTables } from "./005-find";
+import { groupTables } from "./006-groups";
 
 /** A database's version is how many of these it has had. Released ones never change. */
 const MIGRATIONS: readonly string[] = [
@@ -12,6 +13,7 @@ const MIGRATIONS: readonly string[] = [
 	peopleTables,
 	conversationTables,
 	findTables,
+	groupTables,
 ];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */

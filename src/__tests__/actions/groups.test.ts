@@ -1,0 +1,300 @@
+import { addInPerson, befriend, idOf, meet } from "@/sim/people";
+import { blockPerson } from "@/src/actions/contacts";
+import {
+	createGroup,
+	inviteToGroup,
+	joinGroup,
+	leaveGroup,
+	removeFromGroup,
+} from "@/src/actions/groups";
+import { sendText } from "@/src/actions/messages";
+import { acceptWave, requestConsent } from "@/src/actions/waves";
+import { signedEnvelope } from "@/src/protocol/envelope";
+import { groupRosterPayload } from "@/src/protocol/payloads/groups";
+import { DAY, MINUTE } from "@/src/rules/durations";
+import { listChats } from "@/src/stores/chat-list";
+import { getGroup, listGroupInvitations } from "@/src/stores/groups";
+import { listMemberships } from "@/src/stores/memberships";
+import { listMessages } from "@/src/stores/messages";
+import { listWaves } from "@/src/stores/waves";
+import {
+	expectIgnored,
+	sendAnyway,
+	textPayload,
+} from "../support/modified-client";
+import {
+	AGED_13,
+	contactOf,
+	expectTalking,
+	openWorld,
+	read,
+	say,
+} from "../support/scene";
+
+const textsIn = async (who, id) =>
+	(await read(who, listMessages, id, 100))
+		.filter(({ type }) => type === "text")
+		.map(({ body }) => body)
+		.reverse();
+const namesIn = async (who, id) =>
+	(await read(who, getGroup, id)).members.map(({ name }) => name).sort();
+const stateIn = async (who, id) => (await read(who, getGroup, id)).state;
+const keysOf = (who, id) =>
+	who.phone.keyring.liveKeysOf(`group:${id}`).map(({ inbound }) => inbound);
+
+/** A and C are each the owner's contact, strangers to each other, and in range of the owner only. */
+async function groupOfThree() {
+	const world = openWorld();
+	const [owner, a, c] = [
+		await world.addPhone("O"),
+		await world.addPhone("A"),
+		await world.addPhone("C"),
+	];
+	for (const member of [a, c]) await befriend(world, owner, member);
+	const id = await createGroup(owner.phone, "Camp", [a, c].map(idOf));
+	await world.settle();
+	for (const member of [a, c]) await joinGroup(member.phone, id);
+	await world.settle();
+	return { world, owner, a, c, id };
+}
+
+test("members talk through a relay, also after their private windows have lapsed", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	for (const member of [a, c]) world.part(owner, member);
+	await world.run(2 * DAY);
+	const relay = await world.addPhone("R");
+	for (const member of [owner, a, c]) await meet(world, relay, member);
+	await sendText(a.phone, id, "question");
+	await world.settle();
+	await sendText(c.phone, id, "answer");
+	await world.settle();
+	for (const member of [owner, a, c])
+		expect([await textsIn(member, id), await namesIn(member, id)]).toEqual([
+			["question", "answer"],
+			["A", "C", "O"],
+		]);
+	expect(c.device.noticeHistory.at(-1)).toMatchObject({
+		title: "Camp",
+		body: expect.stringContaining("(unverified)"),
+	});
+});
+
+test("acceptance 6: a 17th member is refused, pending invitations counted, and sixteen long names fit", async () => {
+	const world = openWorld();
+	const owner = await world.addPhone("O");
+	const people = [];
+	for (let count = 0; count < 16; count++) {
+		people.push(
+			await world.addPhone(`P${count}`, { nickname: "👨‍👩‍👧‍👦".repeat(24) }),
+		);
+		await befriend(world, owner, people.at(-1));
+		world.part(owner, people.at(-1));
+	}
+	const [last, ...members] = people;
+	await expect(
+		createGroup(owner.phone, "All", people.map(idOf)),
+	).rejects.toThrow("Group full (16)");
+	const id = await createGroup(owner.phone, "All", members.map(idOf));
+	await expect(inviteToGroup(owner.phone, id, [idOf(last)])).rejects.toThrow(
+		"Group full (16)",
+	);
+
+	for (const [at, member] of members.entries())
+		world.link(member, at < 5 ? owner : members[at - 5]);
+	await world.run(MINUTE);
+	for (const member of members) await joinGroup(member.phone, id);
+	await world.run(3 * MINUTE);
+	await expect(inviteToGroup(owner.phone, id, [idOf(last)])).rejects.toThrow(
+		"Group full (16)",
+	);
+	await sendText(members[14].phone, id, "all here");
+	await world.settle();
+	for (const member of members)
+		expect([
+			(await namesIn(member, id)).length,
+			await textsIn(member, id),
+		]).toEqual([16, ["all here"]]);
+});
+
+test("acceptance 7: membership gives no private chat until a consent request is accepted", async () => {
+	const { world, a, c } = await groupOfThree();
+	await expect(say(c, a, "psst")).rejects.toThrow("consent");
+	await requestConsent(c.phone, idOf(a));
+	await world.settle();
+	expect([await contactOf(a, c), await contactOf(c, a)]).toEqual([null, null]);
+	await acceptWave(a.phone, (await read(a, listWaves))[0].id);
+	await world.settle();
+	await expectTalking(world, a, c);
+});
+
+test("an invitee gets no key, text or stranger's name, and on joining reads nothing from before", async () => {
+	const { world, owner, a, id } = await groupOfThree();
+	const late = await world.addPhone("L");
+	await befriend(world, owner, late);
+	await inviteToGroup(owner.phone, id, [idOf(late)]);
+	await sendText(a.phone, id, "before");
+	await world.settle();
+	expect(await read(late, listGroupInvitations)).toMatchObject([
+		{ title: "Camp", unknownMembers: 2, members: [{ name: "O" }] },
+	]);
+	expect([keysOf(late, id), (await read(late, listChats, 9)).length]).toEqual([
+		[],
+		1,
+	]);
+
+	const earlierKeys = keysOf(owner, id);
+	await joinGroup(late.phone, id);
+	await world.settle();
+	await sendText(a.phone, id, "after");
+	await world.settle();
+	expect(await textsIn(late, id)).toEqual(["after"]);
+	for (const key of keysOf(late, id))
+		expect(earlierKeys).not.toContainEqual(key);
+});
+
+test("a removed member who keeps the old key can neither read nor write", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	const [membership] = await read(c, listMemberships, id);
+	await c.phone.storage.transact((tx) =>
+		c.phone.keyring.remove(tx, `membership:${membership.id}`),
+	);
+	await removeFromGroup(owner.phone, id, idOf(c));
+	await world.settle();
+	await sendText(a.phone, id, "after");
+	await expectIgnored(world, a, () =>
+		sendAnyway(c, { kind: "channel", channel: `group:${id}` }, textPayload(), {
+			confirm: false,
+		}),
+	);
+	expect([
+		await textsIn(c, id),
+		await textsIn(owner, id),
+		await namesIn(a, id),
+	]).toEqual([[], ["after"], ["A", "O"]]);
+});
+
+test("a member can neither write as another nor change the roster", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	const group = { kind: "channel", channel: `group:${id}` };
+	const forged = signedEnvelope(c.phone.crypto, textPayload(), group, {
+		...c.phone.signing,
+		publicKey: owner.phone.signing.publicKey,
+	});
+	await expectIgnored(world, a, () =>
+		sendAnyway(c, group, forged, { confirm: false }),
+	);
+	const [membership] = await read(c, listMemberships, id);
+	const roster = groupRosterPayload.make({
+		rank: 9,
+		sealedSecret: new Uint8Array(80),
+		members: [owner, c].map(({ phone, name }) => [
+			phone.signing.publicKey,
+			name,
+		]),
+	});
+	await expectIgnored(world, owner, () =>
+		sendAnyway(
+			c,
+			{ kind: "channel", channel: `membership:${membership.id}` },
+			roster,
+		),
+	);
+	await expect(removeFromGroup(c.phone, id, idOf(a))).rejects.toThrow(
+		"Only the group's owner",
+	);
+});
+
+test("a member away through two changes reads what was written between them", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	world.part(owner, a);
+	await leaveGroup(c.phone, id);
+	await world.settle();
+	await sendText(owner.phone, id, "between");
+	await inviteToGroup(owner.phone, id, [idOf(c)]);
+	await world.settle();
+	await joinGroup(c.phone, id);
+	await world.settle();
+	await sendText(c.phone, id, "back again");
+	await meet(world, owner, a);
+	await world.settle();
+	expect([await textsIn(a, id), await textsIn(c, id)]).toEqual([
+		["between", "back again"],
+		["back again"],
+	]);
+});
+
+test("news of a removal and of the new key outlasts 72 hours apart", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	for (const member of [a, c]) world.part(owner, member);
+	await world.settle();
+	await removeFromGroup(owner.phone, id, idOf(c));
+	await world.run(10 * DAY);
+	for (const member of [a, c]) await meet(world, owner, member);
+	await sendText(owner.phone, id, "much later");
+	await world.settle();
+	expect([await stateIn(c, id), await textsIn(a, id)]).toEqual([
+		"removed",
+		["much later"],
+	]);
+});
+
+test("declining frees the place, and an owner who leaves or is blocked closes the group", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	const other = await createGroup(owner.phone, "Other", [idOf(a)]);
+	await world.settle();
+	await leaveGroup(a.phone, other);
+	await blockPerson(c.phone, await contactOf(c, owner));
+	await leaveGroup(owner.phone, id);
+	await world.settle();
+	expect([
+		await namesIn(owner, other),
+		await read(a, listGroupInvitations),
+	]).toEqual([["O"], []]);
+	await expect(sendText(a.phone, id, "hello?")).rejects.toThrow("owner left");
+	await expect(sendText(c.phone, id, "hello?")).rejects.toThrow(
+		"you blocked its owner",
+	);
+});
+
+test("a blocked member's texts are dropped, and the others' still come", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	await blockPerson(a.phone, { id: idOf(c), name: "C", avatar: 0 });
+	await sendText(c.phone, id, "blocked");
+	await sendText(owner.phone, id, "welcome");
+	await world.settle();
+	expect(await textsIn(a, id)).toEqual(["welcome"]);
+});
+
+test("in protected mode a group is joined, and stays open, only while everyone in it is verified", async () => {
+	const world = openWorld();
+	const [parent, child, friend] = [
+		await world.addPhone("P"),
+		await world.addPhone("C", AGED_13),
+		await world.addPhone("F"),
+	];
+	for (const other of [child, friend]) await addInPerson(world, parent, other);
+	const bringIn = async (who, id) => {
+		await inviteToGroup(parent.phone, id, [idOf(who)]);
+		await world.settle();
+		await joinGroup(who.phone, id);
+		await world.settle();
+	};
+	const [mixed, family] = [
+		await createGroup(parent.phone, "Mixed", []),
+		await createGroup(parent.phone, "Family", []),
+	];
+	await bringIn(friend, mixed);
+	await expect(bringIn(child, mixed)).rejects.toThrow("Protected mode");
+
+	await bringIn(child, family);
+	await sendText(child.phone, family, "hi");
+	await bringIn(friend, family);
+	await sendText(friend.phone, family, "a stranger writes");
+	await world.settle();
+	await expect(sendText(child.phone, family, "who?")).rejects.toThrow("Paused");
+
+	await removeFromGroup(parent.phone, family, idOf(friend));
+	await sendText(parent.phone, family, "just us");
+	await world.settle();
+	expect(await textsIn(child, family)).toEqual(["hi", "just us"]);
+});

@@ -1,0 +1,46 @@
+import { DAY } from "./durations";
+
+/** The owner and pending invitations count. */
+export const MAX_GROUP_SIZE = 16;
+export const MAX_INVITATIONS_PER_CONTACT = 10;
+/** Sixteen names of this size fit one packet. */
+export const ROSTER_NAME_BYTES = 400;
+/** How long a replaced group key still opens, for members who had not heard of the change. */
+export const OLD_GROUP_KEY_LIFETIME = 7 * DAY;
+/** How long a phone keeps trying to say that a membership has ended. */
+export const FAREWELL_LIFETIME = 30 * DAY;
+
+export const GROUP_ENDINGS = {
+	left: "You left this group.",
+	removed: "The owner removed you from this group.",
+	ownerLeft: "This group closed when its owner left.",
+	ownerBlocked: "This group closed because you blocked its owner.",
+};
+
+export type GroupEnding = keyof typeof GROUP_ENDINGS;
+export type GroupState = "invited" | "joining" | "active" | GroupEnding;
+export type GroupStanding = GroupState | "paused";
+
+export const WHY_GROUP_IS_SHUT: Record<
+	Exclude<GroupStanding, "active">,
+	string
+> = {
+	...GROUP_ENDINGS,
+	invited: "Accept the invitation first.",
+	joining: "You are in once the owner's phone hears that you accepted.",
+	paused:
+		"Paused: protected mode allows only groups in which you have verified everyone in person.",
+};
+
+export function hasEnded(state: GroupState): state is GroupEnding {
+	return state in GROUP_ENDINGS;
+}
+
+export function standingInGroup(
+	group: { state: GroupState; allVerified: boolean },
+	mode: "protected" | "normal",
+): GroupStanding {
+	return group.state === "active" && mode === "protected" && !group.allVerified
+		? "paused"
+		: group.state;
+}

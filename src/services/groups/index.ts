@@ -1,0 +1,109 @@
+import { channelOf } from "@/src/protocol/channels";
+import { getContact } from "@/src/stores/contacts";
+import { getGroupRow, listGroupsWith } from "@/src/stores/groups";
+import {
+	getMembership,
+	listMemberships,
+	type Membership,
+} from "@/src/stores/memberships";
+import type { Transaction } from "@/src/stores/transaction";
+import type { Core } from "../core";
+import { onProgress } from "../sending";
+import { endGroup, sendJoin } from "./belonging";
+import { bidFarewell, dropMembership } from "./membership";
+import { sendRoster, strikeOff } from "./owning";
+
+/** What settles a membership must arrive however long two phones are apart, so it outlasts its 72 hours. */
+function resendWhatExpired(core: Core): void {
+	function onExpiry(
+		topic: string,
+		resend: (
+			tx: Transaction,
+			membership: Membership,
+			rank: number,
+		) => Promise<unknown>,
+	): void {
+		onProgress(core, topic, async (tx, name, progress) => {
+			const [id = "", rank] = name.split("/");
+			const membership =
+				progress === "expired" && (await getMembership(tx, id));
+			if (membership && membership.expiresAt === null)
+				await resend(tx, membership, Number(rank));
+		});
+	}
+
+	onExpiry("group join", (tx, membership) => sendJoin(core, tx, membership));
+	onExpiry(
+		"group roster",
+		async (tx, membership, rank) =>
+			(await getGroupRow(tx, membership.groupId))?.rank === rank &&
+			sendRoster(core, tx, membership),
+	);
+	onExpiry("group invitation", async (tx, membership) => {
+		if (membership.sealingKey) return;
+		await dropMembership(core, tx, membership);
+		await strikeOff(core, tx, membership, "was not reached by the invitation");
+	});
+	onProgress(core, "group farewell", async (tx, id, progress) => {
+		const membership = progress !== "relayed" && (await getMembership(tx, id));
+		if (!membership) return;
+		const triesAgain =
+			progress === "expired" &&
+			core.lifetime.now() < (membership.expiresAt ?? 0);
+		await (triesAgain ? bidFarewell : dropMembership)(core, tx, membership);
+	});
+}
+
+/** An invitation rests on recognition; once it is accepted, membership stands in. */
+async function withdrawInvitations(
+	core: Core,
+	tx: Transaction,
+	personId: string,
+): Promise<void> {
+	const contact = await getContact(tx, personId);
+	for (const group of await listGroupsWith(tx, personId)) {
+		if (group.ownerId === personId && group.state === "invited")
+			await endGroup(core, tx, group.id, "removed");
+		if (
+			group.ownerId !== core.me.get().id ||
+			!(contact?.blocked || contact?.revoked)
+		)
+			continue;
+		const pending = (await listMemberships(tx, group.id)).find(
+			({ peerId, sealingKey }) => peerId === personId && !sealingKey,
+		);
+		if (!pending) continue;
+		await dropMembership(core, tx, pending);
+		await strikeOff(core, tx, pending, "is no longer invited");
+	}
+}
+
+/** In protected mode, any change in how a member stands may pause or resume their groups. */
+async function recheckGroupsWith(
+	core: Core,
+	tx: Transaction,
+	personId: string,
+): Promise<void> {
+	for (const group of await listGroupsWith(tx, personId)) {
+		await core.keyring.refresh(tx, channelOf("group", group.id));
+		for (const { id, peerId } of await listMemberships(tx, group.id)) {
+			if (peerId === personId)
+				await core.keyring.refresh(tx, channelOf("membership", id));
+		}
+	}
+}
+
+export function tendGroups(core: Core): void {
+	const { recognitionBegan, recognitionEnded, trustChanged, blocked } =
+		core.hooks;
+	resendWhatExpired(core);
+	recognitionEnded.add((tx, personId) =>
+		withdrawInvitations(core, tx, personId),
+	);
+	for (const hook of [recognitionBegan, recognitionEnded, trustChanged])
+		hook.add((tx, personId) => recheckGroupsWith(core, tx, personId));
+	blocked.add(async (tx, personId) => {
+		for (const { id, ownerId } of await listGroupsWith(tx, personId))
+			if (ownerId === personId) await endGroup(core, tx, id, "ownerBlocked");
+	});
+}

@@ -1,0 +1,132 @@
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import { KEY_BYTES } from "@/src/protocol/crypto";
+import {
+	groupInvitationPayload,
+	groupRosterPayload,
+	memberMark,
+} from "@/src/protocol/payloads/groups";
+import { MAX_GROUP_SIZE, ROSTER_NAME_BYTES } from "@/src/rules/groups";
+import { Refusal } from "@/src/rules/refusal";
+import { clipToBytes } from "@/src/rules/text";
+import { isolated } from "@/src/rules/wording";
+import {
+	deleteMember,
+	getGroupRow,
+	listMembers,
+	saveMember,
+	updateGroup,
+} from "@/src/stores/groups";
+import { listMemberships, type Membership } from "@/src/stores/memberships";
+import type { Transaction } from "@/src/stores/transaction";
+import { nextRevision } from "@/src/stores/updates";
+import type { Core } from "../core";
+import { addEvent } from "../history";
+import { PATIENTLY, refOf, sendPayload, toContact } from "../sending";
+import { requireRecognised } from "../standing";
+import { addGroupKey } from "./belonging";
+import { openMembership, sendOnMembership } from "./membership";
+
+export async function invite(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+	contactId: string,
+): Promise<void> {
+	const row = await getGroupRow(tx, groupId);
+	const everyone = await listMembers(tx, groupId);
+	if (!row || everyone.some(({ id }) => id === contactId)) return;
+	if (everyone.length >= MAX_GROUP_SIZE)
+		throw new Refusal(`Group full (${MAX_GROUP_SIZE})`);
+	await saveMember(
+		tx,
+		groupId,
+		await requireRecognised(core, tx, contactId),
+		true,
+	);
+	const secret = core.crypto.random(KEY_BYTES);
+	const membershipId = await openMembership(
+		core,
+		tx,
+		{ groupId, peerId: contactId },
+		secret,
+		"maker",
+	);
+	const invitation = groupInvitationPayload.make({
+		...row,
+		secret,
+		revision: await nextRevision(tx, contactId, groupId),
+		marks: everyone
+			.filter(({ mine, invited }) => !mine && !invited)
+			.map(({ id }) => memberMark(core.crypto, secret, id)),
+	});
+	await sendPayload(core, tx, toContact(contactId), invitation, {
+		...PATIENTLY,
+		ref: refOf("group invitation", membershipId),
+	});
+}
+
+function rosterName(nickname: string): string {
+	const clipped = clipToBytes(nickname, ROSTER_NAME_BYTES);
+	return clipped === nickname ? nickname : `${clipped}…`;
+}
+
+export async function sendRoster(
+	core: Core,
+	tx: Transaction,
+	{ id, groupId, sealingKey }: Membership,
+): Promise<void> {
+	const row = await getGroupRow(tx, groupId);
+	const everyone = await listMembers(tx, groupId);
+	const sealedSecret =
+		sealingKey &&
+		row?.wrappedSecret &&
+		core.crypto.seal(core.keyring.unwrap(row.wrappedSecret), sealingKey);
+	if (!row || !sealedSecret) return;
+	const members = everyone
+		.filter(({ invited }) => !invited)
+		.map((member): [Uint8Array, string] => [
+			hexToBytes(member.id),
+			rosterName(member.nickname),
+		]);
+	// Named by rank, so that a later roster does not replace the key to what was written in between.
+	await sendOnMembership(
+		core,
+		tx,
+		id,
+		groupRosterPayload.make({ rank: row.rank, sealedSecret, members }),
+		refOf("group roster", `${id}/${row.rank}`),
+	);
+}
+
+/** After each change of members: a newcomer cannot open what came before, nor a leaver what comes after. */
+export async function changeGroupKey(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+): Promise<void> {
+	const secret = core.crypto.random(KEY_BYTES);
+	const rank = ((await getGroupRow(tx, groupId))?.rank ?? 0) + 1;
+	await updateGroup(tx, groupId, {
+		rank,
+		wrappedSecret: core.keyring.wrap(secret),
+	});
+	await addGroupKey(core, tx, groupId, secret, rank);
+	for (const membership of await listMemberships(tx, groupId))
+		await sendRoster(core, tx, membership);
+}
+
+/** `outcome` finishes the line that the owner sees. */
+export async function strikeOff(
+	core: Core,
+	tx: Transaction,
+	{ groupId, peerId }: Membership,
+	outcome: string,
+): Promise<void> {
+	const member = (await listMembers(tx, groupId)).find(
+		({ id }) => id === peerId,
+	);
+	if (!member) return;
+	await deleteMember(tx, groupId, peerId);
+	await addEvent(core, tx, groupId, `${isolated(member.name)} ${outcome}`);
+	if (!member.invited) await changeGroupKey(core, tx, groupId);
+}

@@ -1,0 +1,169 @@
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import { avatarFrom } from "@/src/rules/avatar";
+import type { GroupState } from "@/src/rules/groups";
+import type { Person } from "./contacts";
+import { insertRow, type Stored, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+export interface GroupRow {
+	/** Also its conversation's id. */
+	id: string;
+	ownerId: string;
+	nonce: Uint8Array;
+	title: string;
+	state: GroupState;
+	/** Of its newest key; each change of members adds one. */
+	rank: number;
+	/** Until joining, members who are not contacts are only counted. */
+	unknownMembers: number;
+	/** The owner keeps the group's key here; a member, the seed of the key that it is sealed to. */
+	wrappedSecret: Uint8Array | null;
+}
+
+export interface Member extends Person {
+	nickname: string;
+	/** Has not answered yet. Only the owner sees these. */
+	invited: boolean;
+	mine: boolean;
+	isContact: boolean;
+	/** By this user, who still recognises them. */
+	verified: boolean;
+	blocked: boolean;
+}
+
+export interface Group
+	extends Pick<
+		GroupRow,
+		"id" | "ownerId" | "title" | "state" | "unknownMembers"
+	> {
+	members: Member[];
+	allVerified: boolean;
+}
+
+const MEMBERS = `
+	SELECT m.id, m.nickname, m.invited, i.id IS NOT NULL AS mine, c.id IS NOT NULL AS isContact, b.id IS NOT NULL AS blocked,
+		coalesce(i.nickname, c.label, c.nickname, m.nickname) AS name, coalesce(i.avatar, c.avatar) AS avatar,
+		c.verifiedOn IS NOT NULL AND NOT c.revoked AND NOT c.lapsed AND b.id IS NULL AS verified
+	FROM members m LEFT JOIN identity i ON i.id = m.id LEFT JOIN contacts c ON c.id = m.id LEFT JOIN blocks b ON b.id = m.id
+	WHERE m.groupId = ? ORDER BY m.rowid`;
+
+export async function listMembers(
+	db: Reader,
+	groupId: string,
+): Promise<Member[]> {
+	const rows = await db.all<
+		Omit<Stored<Member>, "avatar"> & { avatar: number | null }
+	>(MEMBERS, groupId);
+	return rows.map((row) => ({
+		...row,
+		avatar: row.avatar ?? avatarFrom(hexToBytes(row.id)),
+		invited: row.invited === 1,
+		mine: row.mine === 1,
+		isContact: row.isContact === 1,
+		verified: row.verified === 1,
+		blocked: row.blocked === 1,
+	}));
+}
+
+export async function isMember(
+	db: Reader,
+	groupId: string,
+	id: string,
+): Promise<boolean> {
+	return (
+		(await db.get(
+			"SELECT 1 FROM members WHERE groupId = ? AND id = ? AND invited = 0",
+			groupId,
+			id,
+		)) !== undefined
+	);
+}
+
+export function getGroupRow(
+	db: Reader,
+	id: string,
+): Promise<GroupRow | undefined> {
+	return db.get("SELECT * FROM chat_groups WHERE id = ?", id);
+}
+
+export async function getGroup(db: Reader, id: string): Promise<Group | null> {
+	const row = await getGroupRow(db, id);
+	if (!row) return null;
+	const { ownerId, title, state, unknownMembers } = row;
+	const members = await listMembers(db, id);
+	const allVerified =
+		unknownMembers === 0 &&
+		members.every(({ mine, invited, verified }) => mine || invited || verified);
+	return { id, ownerId, title, state, unknownMembers, members, allVerified };
+}
+
+async function groupsWhere(
+	db: Reader,
+	sql: string,
+	value: string,
+): Promise<Group[]> {
+	const groups: Group[] = [];
+	for (const { id } of await db.all<{ id: string }>(sql, value)) {
+		const group = await getGroup(db, id);
+		if (group) groups.push(group);
+	}
+	return groups;
+}
+
+export function listGroupInvitations(db: Reader): Promise<Group[]> {
+	return groupsWhere(
+		db,
+		"SELECT id FROM chat_groups WHERE state = ? ORDER BY rowid DESC",
+		"invited",
+	);
+}
+
+/** The groups, not yet ended, that this person is in or invited to. */
+export function listGroupsWith(db: Reader, personId: string): Promise<Group[]> {
+	return groupsWhere(
+		db,
+		"SELECT g.id FROM members m JOIN chat_groups g ON g.id = m.groupId WHERE m.id = ? AND g.state IN ('invited', 'joining', 'active')",
+		personId,
+	);
+}
+
+export async function saveGroup(
+	tx: Transaction,
+	group: GroupRow,
+): Promise<void> {
+	await insertRow(tx, "chat_groups", group, "REPLACE");
+}
+
+export function updateGroup(
+	tx: Transaction,
+	id: string,
+	change: Partial<GroupRow>,
+): Promise<void> {
+	return updateRow(tx, "chat_groups", id, change);
+}
+
+export async function saveMember(
+	tx: Transaction,
+	groupId: string,
+	{ id, nickname }: Pick<Member, "id" | "nickname">,
+	invited = false,
+): Promise<void> {
+	await insertRow(tx, "members", { groupId, id, nickname, invited }, "REPLACE");
+}
+
+export async function deleteMember(
+	tx: Transaction,
+	groupId: string,
+	id: string,
+): Promise<void> {
+	await tx.run("DELETE FROM members WHERE groupId = ? AND id = ?", groupId, id);
+}
+
+export async function replaceMembers(
+	tx: Transaction,
+	groupId: string,
+	members: readonly Pick<Member, "id" | "nickname">[],
+): Promise<void> {
+	await tx.run("DELETE FROM members WHERE groupId = ?", groupId);
+	for (const member of members) await saveMember(tx, groupId, member);
+}

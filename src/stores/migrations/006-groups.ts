@@ -1,0 +1,29 @@
+export const groupTables = `
+CREATE TABLE chat_groups (
+	id TEXT PRIMARY KEY,
+	ownerId TEXT NOT NULL,
+	nonce BLOB NOT NULL,
+	title TEXT NOT NULL,
+	state TEXT NOT NULL,
+	rank INTEGER NOT NULL,
+	unknownMembers INTEGER NOT NULL,
+	wrappedSecret BLOB
+) STRICT;
+
+CREATE TABLE members (
+	groupId TEXT NOT NULL,
+	id TEXT NOT NULL,
+	nickname TEXT NOT NULL,
+	invited INTEGER NOT NULL,
+	PRIMARY KEY (groupId, id)
+) STRICT;
+CREATE INDEX members_by_id ON members (id);
+
+CREATE TABLE memberships (
+	id TEXT PRIMARY KEY,
+	groupId TEXT NOT NULL,
+	peerId TEXT NOT NULL,
+	sealingKey BLOB,
+	expiresAt INTEGER
+) STRICT;
+CREATE INDEX memberships_by_group ON memberships (groupId);`;
