@@ -1,8 +1,7 @@
 import { MINUTE } from "@/src/rules/durations";
 import { expect, type Phone, test } from "./support";
+import { button, tap } from "./support/steps";
 
-const button = (phone: Phone, name: string | RegExp) =>
-	phone.getByRole("button", { name, exact: true });
 const shows = (phone: Phone, text: string | RegExp) =>
 	expect(
 		phone.getByText(text, { exact: true }).filter({ visible: true }),
@@ -25,15 +24,15 @@ test("acceptance 10: a ring ends with Stop in the notification, and the seeker s
 }) => {
 	await demo.start("family");
 	await a.open(`/contact/${await b.id()}`);
-	await button(a, "Find").click();
+	await tap(a, "Find");
 	await shows(a, "Find is not open to you");
 	await a.shoot("find-closed");
 
 	await b.open(`/contact/${await a.id()}`);
 	await b.getByRole("switch", { name: "Allow to find me" }).click();
-	await button(b, "Test the ring").click();
+	await tap(b, "Test the ring");
 	await expect(b.ringing).toBeVisible();
-	await button(b, "End the test ring").click();
+	await tap(b, "End the test ring");
 	await expect(b.ringing).toBeHidden();
 	await b.shoot("find-allowed");
 	await b.setPocketed(true);
@@ -41,13 +40,13 @@ test("acceptance 10: a ring ends with Stop in the notification, and the seeker s
 	const notice = b.notices.filter({ hasText: /Ana.? is looking for you/ });
 	const press = (name: string) =>
 		notice.getByRole("button", { name, exact: true }).click();
-	await button(a, "Start search").click();
-	await button(a, "Ring").click();
+	await tap(a, "Start search");
+	await tap(a, "Ring");
 	await press("Silence");
 	await shows(a, /silenced on their phone/);
 	await expect(b.ringing).toBeHidden();
 
-	await button(a, "Ring").click();
+	await tap(a, "Ring");
 	await shows(a, "Ringing");
 	await expect(b.ringing).toBeVisible();
 	await a.shoot("find-ringing");
@@ -57,9 +56,10 @@ test("acceptance 10: a ring ends with Stop in the notification, and the seeker s
 	await expect(notice).toBeHidden();
 	await shows(a, "Stopped");
 
-	await button(a, "Search again").click();
+	await tap(a, "Search again");
 	await press("Stop");
-	await expect(button(a, /^Search again in (10:00|9:\d\d)/)).toBeDisabled();
+	await expect(a.getByRole("timer")).toHaveText(/^(10:00|9:\d\d)$/);
+	await expect(button(a, "Search again")).toBeDisabled();
 	await a.shoot("find-wait");
 	await demo.passTime(10 * MINUTE);
 	await expect(button(a, "Search again")).toBeEnabled();
@@ -78,10 +78,12 @@ test("dragging a phone moves the level and the arrow, and GPS runs only while gu
 	await shows(a, "Far");
 	await a.shoot("find-far");
 
-	await button(b, "Send my position").click();
+	await tap(b, "Send my position");
 	await b.allow();
-	await button(a, /Location needed/).click();
-	await button(a, "Allow location").click();
+	await shows(b, "They have your position.");
+	await b.shoot("sought-sent");
+	await tap(a, /Location needed/);
+	await tap(a, "Allow location");
 	await a.allow();
 	await shows(a, "32 m");
 	await shows(a, "Go east · 90°");
@@ -91,7 +93,7 @@ test("dragging a phone moves the level and the arrow, and GPS runs only while gu
 	await a.shoot("guidance");
 	await a.expectAccessible();
 	await expect(b.gpsInUse).toBeHidden();
-	await button(a, "Back").click();
+	await tap(a, "Back");
 
 	const marker = (letter: string) =>
 		page.getByRole("button", { name: `Move phone ${letter}` });
@@ -110,12 +112,12 @@ test("dragging a phone moves the level and the arrow, and GPS runs only while gu
 	await expect(a.gpsInUse).toBeHidden();
 	await a.setPocketed(false);
 	await expect(a.gpsInUse).toBeVisible();
-	await button(a, "Message").click();
+	await tap(a, "Message");
 	await shows(a, "Their position");
 	await expect(a.gpsInUse).toBeHidden();
 	await a.shoot("find-strip");
 
-	await button(a, /Looking for .?Ben/).click();
+	await tap(a, /Looking for .?Ben/);
 	await demo.place("Apart");
 	await shows(a, "Not detected");
 	await shows(a, /^Last detected/);
@@ -135,20 +137,20 @@ test("without notifications, a phone can be found only while its app is open, al
 	await search(a, c);
 	await shows(a, /^Reachable only through other phones/);
 	await shows(c, /^Notifications are off/);
-	await button(a, "Ring").click();
+	await tap(a, "Ring");
 	await expect(c.ringing).toBeVisible();
 	await c.shoot("sought");
 	await c.expectAccessible();
 	await expect(b.notices).toHaveCount(0);
-	await button(c, "Silence").click();
+	await tap(c, "Silence");
 	await expect(c.ringing).toBeHidden();
 	await a.shoot("find-relayed");
 
 	await c.getByRole("tab", { name: "Me", exact: true }).click();
-	await button(c, "Stop").click();
+	await tap(c, "Stop");
 	await shows(a, "Stopped");
 	await c.setPocketed(true);
-	await button(a, "Search again").click();
+	await tap(a, "Search again");
 	await shows(a, "Declined");
 	await a.shoot("find-declined");
 });
@@ -161,17 +163,17 @@ test("a position from the chat guides without permission, fix or compass, up to 
 	await demo.start("contacts");
 	await b.setPermission("location", "granted");
 	await b.open(`/chat/${await a.id()}`);
-	await button(b, "Chat menu").click();
-	await button(b, "Send my position").click();
+	await tap(b, "Chat menu");
+	await tap(b, "Send my position");
 	await shows(b, /You have not verified who this is/);
-	await button(b, "Send position").click();
+	await tap(b, "Send position");
 	await shows(b, "My position");
 	await b.shoot("point-sent");
 
 	await a.setPermission("location", "denied");
 	await a.set({ gps: false, compass: false, spot: { x: 10, y: 34 } });
 	await a.open(`/chat/${await b.id()}`);
-	await button(a, /Guide me there/).click();
+	await tap(a, /Guide me there/);
 	await expect(button(a, "Open settings")).toBeVisible();
 	await a.shoot("guidance-denied");
 	await a.setPermission("location", "granted");
@@ -181,7 +183,7 @@ test("a position from the chat guides without permission, fix or compass, up to 
 	await shows(a, /^No compass/);
 	await arrow(a, "north-east");
 	await demo.passTime(12 * MINUTE);
-	await shows(a, /^Sent 12 min ago, accurate to 3 m. They may have moved/);
+	await shows(a, /^Sent 12 min ago, accurate to 3 m\sThey may have moved/);
 	await a.shoot("guidance-no-compass");
 	await a.set({ spot: { x: 29, y: 15 } });
 	await shows(a, "You have arrived");

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import Radar from "lucide-react-native/icons/radar";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useOpenFind } from "@/components/find/useOpenFind";
@@ -60,7 +60,7 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 				<Button
 					grow
 					label="Find"
-					icon={Radar}
+					icon={UserRoundSearch}
 					variant={findable ? "primary" : "secondary"}
 					onPress={openFind}
 				/>

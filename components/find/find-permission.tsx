@@ -1,6 +1,6 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
-import Radar from "lucide-react-native/icons/radar";
+import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement } from "react";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
@@ -39,7 +39,7 @@ export function FindPermission({
 				note="They can see roughly how near you are and ring your phone, but never get your position. You are told each time, and can stop it."
 			>
 				<SwitchRow
-					icon={Radar}
+					icon={UserRoundSearch}
 					title="Allow to find me"
 					detail={
 						possible

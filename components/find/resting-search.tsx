@@ -3,13 +3,12 @@ import type { LucideIcon } from "lucide-react-native";
 import BellOff from "lucide-react-native/icons/bell-off";
 import Hand from "lucide-react-native/icons/hand";
 import Lock from "lucide-react-native/icons/lock";
-import Radar from "lucide-react-native/icons/radar";
 import TimerOff from "lucide-react-native/icons/timer-off";
+import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
-import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -37,7 +36,7 @@ interface Standing {
 }
 
 const READY: Standing = {
-	icon: Radar,
+	icon: UserRoundSearch,
 	title: "Ready to search",
 	detail: `They are told of each search and can stop it. It ends by itself after ${formatDuration(SEARCH_LASTS)}.`,
 };
@@ -90,15 +89,21 @@ function NextStep({
 			/>
 		);
 	if (obstacle) return null;
-	const label = search ? "Search again" : "Start search";
 	return (
 		<>
 			{wait > 0 && (
-				<NoticeStrip text="They stopped two searches, so the next must wait." />
+				<Column gap="xs">
+					<Text variant="detail" ink="muted" centered>
+						They stopped two searches, so you must wait
+					</Text>
+					<Text role="timer" variant="title" centered>
+						{formatTimer(wait)}
+					</Text>
+				</Column>
 			)}
 			<Button
-				label={wait > 0 ? `${label} in ${formatTimer(wait)}` : label}
-				icon={Radar}
+				label={search ? "Search again" : "Start search"}
+				icon={UserRoundSearch}
 				disabled={wait > 0}
 				onPress={() => start.run(contact.id)}
 			/>

@@ -1,5 +1,5 @@
-import { router, usePathname } from "expo-router";
-import Radar from "lucide-react-native/icons/radar";
+import { usePathname } from "expo-router";
+import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import {
@@ -18,6 +18,7 @@ import {
 import { SIZE, SPACE, usePalette } from "@/theme";
 import { lookOf } from "./levels";
 import { SeekerCard } from "./seeker-card";
+import { showFind } from "./useOpenFind";
 import { useTracking } from "./useTracking";
 
 function SearchStrip({
@@ -27,10 +28,10 @@ function SearchStrip({
 }): ReactElement {
 	return (
 		<NoticeStrip
-			icon={Radar}
+			icon={UserRoundSearch}
 			text={`Looking for ${isolated(name)}`}
 			action={lookOf(useTracking(id)).word}
-			onPress={() => router.navigate(`/find/${id}`)}
+			onPress={() => showFind(id)}
 		/>
 	);
 }

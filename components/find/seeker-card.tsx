@@ -10,17 +10,32 @@ import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useQuery } from "@/hooks/useQuery";
 import { silenceSeeker, stopSeeker } from "@/src/actions/find";
 import { searchNotice } from "@/src/services/find/alerts";
 import type { Seeker } from "@/src/stores/find";
+import type { MessageState } from "@/src/stores/messages";
+import { getPointState } from "@/src/stores/points";
 import { SPACE } from "@/theme";
+
+const POSITION_NEWS: Record<MessageState, string> = {
+	queued: "Your position will go when a phone is in range.",
+	relayed: "Your position is on its way.",
+	delivered: "They have your position.",
+	read: "They have your position.",
+	failed: "Your position could not be sent.",
+};
 
 /** The notification's twin inside the app. */
 export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 	const { title, body, kind } = searchNotice(seeker);
 	const stop = useAction(stopSeeker);
 	const silence = useAction(silenceSeeker);
-	const position = useSendPosition(seeker.id);
+	// A toast would cover Stop.
+	const position = useSendPosition(seeker.id, { inline: true });
+	const state = useQuery(getPointState, position.sentId ?? "");
+	const news = position.problem ?? (state && POSITION_NEWS[state]);
+	useAnnouncement(news);
 	useAnnouncement(`${title}. ${body}`);
 	return (
 		<Card role="alert" tone="caution" style={styles.card}>
@@ -53,6 +68,11 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 					onPress={position.send}
 				/>
 			</Row>
+			{news && (
+				<Text variant="detail" centered>
+					{news}
+				</Text>
+			)}
 		</Card>
 	);
 }

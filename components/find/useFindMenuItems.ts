@@ -1,5 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import Radar from "lucide-react-native/icons/radar";
+import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import { useRecognition } from "@/components/contacts/standing";
 import { askToConfirm } from "@/components/ui/confirm";
 import type { MenuItem } from "@/components/ui/menu";
@@ -12,7 +12,11 @@ export function useFindMenuItems(
 	sendPosition: () => Promise<void>,
 ): MenuItem[] {
 	const recognition = useRecognition(contact);
-	const find = { label: "Find", icon: Radar, onPress: useOpenFind(contact.id) };
+	const find = {
+		label: "Find",
+		icon: UserRoundSearch,
+		onPress: useOpenFind(contact.id),
+	};
 	const send = {
 		label: "Send my position",
 		icon: MapPin,

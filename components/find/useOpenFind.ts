@@ -2,11 +2,16 @@ import { router } from "expo-router";
 import { useAction } from "@/hooks/useAction";
 import { startSearch } from "@/src/actions/find";
 
+/** A second copy of the screen in the stack would double its haptics. */
+export function showFind(contactId: string): void {
+	router.navigate(`/find/${contactId}`, { dangerouslySingular: true });
+}
+
 /** Starts the search in one tap. If it is refused, the Find screen says why. */
 export function useOpenFind(contactId: string): () => Promise<void> {
 	const start = useAction(startSearch, { inline: true });
 	return async () => {
 		await start.run(contactId);
-		router.navigate(`/find/${contactId}`);
+		showFind(contactId);
 	};
 }

@@ -19,7 +19,7 @@ import {
 import { usePalette } from "@/theme";
 import type { Guidance } from "./useGuidance";
 
-const ARROW = "M0-24 17 20 0 11-17 20Z";
+const ARROW = "M0-29 16-6H5V25H-5V-6H-16Z";
 const LETTER_N = "M-2.6-38.5v-7l5.2 7v-7";
 const FOLLOW = { duration: 200, easing: Easing.out(Easing.quad) };
 const TICKS = Array.from({ length: 11 }, (_, index) => (index + 1) * 30);

@@ -31,6 +31,12 @@ export function GuidanceCard({
 						<Text variant="detail">
 							{guidance.allowed ? guidance.detail : "Tap to be guided there."}
 						</Text>
+						{guidance.course?.arrived === false &&
+							guidance.heading === null && (
+								<Text variant="caption" ink="caution">
+									No compass: north is up.
+								</Text>
+							)}
 						<PointAge point={point} />
 					</>
 				}

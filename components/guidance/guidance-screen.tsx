@@ -60,7 +60,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 				<NoticeStrip
 					icon={Compass}
 					tone="caution"
-					text="No compass. Face north, then follow the arrow."
+					text="No compass reading. Face north, then follow the arrow."
 				/>
 			)}
 			{walking && course.rough && (

@@ -24,7 +24,7 @@ export function PointAge({
 			centered={centered}
 		>
 			Sent {formatAgo(age)}, {formatAccuracy(point)}
-			{old && ". They may have moved."}
+			{old && "\nThey may have moved since"}
 		</Text>
 	);
 }

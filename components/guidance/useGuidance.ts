@@ -31,10 +31,7 @@ function wordsFor(
 	if (!course)
 		return ["Waiting for GPS", "Check that location is on. Open sky helps."];
 	if (course.arrived)
-		return [
-			"You have arrived",
-			"The point is within a few steps. Look around.",
-		];
+		return ["You have arrived", "The point is a few steps from you."];
 	return [
 		formatDistance(course.metres),
 		`Go ${compassDirection(course.bearing)} · ${course.bearing}°`,

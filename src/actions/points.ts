@@ -1,23 +1,30 @@
 import { encodePoint } from "@/src/protocol/point";
+import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import { composeMessage, requireWritable } from "@/src/services/messaging";
 import { takeFix } from "@/src/services/position";
+import { getSeeker } from "@/src/stores/find";
+import type { Reader } from "@/src/stores/transaction";
 
 /** Takes one fix and sends it as a private message. Resolves with the message's id. */
 export async function sendPosition(
 	phone: Phone,
 	conversationId: string,
 ): Promise<string> {
-	await phone.storage.transact((tx) =>
-		requireWritable(phone, tx, conversationId),
-	);
+	const lastStop = async (db: Reader): Promise<number | null> =>
+		(await getSeeker(db, conversationId))?.stoppedAt ?? null;
+	const stopBefore = await phone.storage.transact(async (tx) => {
+		await requireWritable(phone, tx, conversationId);
+		return lastStop(tx);
+	});
 	const detail = encodePoint(await takeFix(phone));
-	const { id } = await phone.storage.transact((tx) =>
-		composeMessage(phone, tx, conversationId, {
-			type: "point",
-			body: "",
-			detail,
-		}),
-	);
-	return id;
+	return phone.storage.transact(async (tx) => {
+		// A fix can be slow, and a Stop meanwhile is a change of mind.
+		if ((await lastStop(tx)) !== stopBefore)
+			throw new Refusal(
+				"You stopped the search, so your position was not sent.",
+			);
+		const content = { type: "point", body: "", detail } as const;
+		return (await composeMessage(phone, tx, conversationId, content)).id;
+	});
 }

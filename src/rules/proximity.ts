@@ -23,7 +23,9 @@ const CAP = 8;
 const PROOF = { nearer: 12, farther: 18 };
 /** The seconds that the two averages remember, and the dB between them that begin and end a trend. */
 const MEMORY = { recent: 2, earlier: 8 };
-const TREND = { begins: 4, ends: 2 };
+const TREND = { begins: 4, ends: 2.5 };
+/** In dB. Without it, one large step would hide a turn for many seconds. */
+const LONGEST_LAG = 5;
 
 export interface Proximity {
 	band: Band;
@@ -33,6 +35,10 @@ export interface Proximity {
 	earlier: number;
 	nearer: number;
 	farther: number;
+}
+
+function capped(dB: number, most: number): number {
+	return Math.min(Math.max(dB, -most), most);
 }
 
 function bandOf(dBm: number): Band {
@@ -79,14 +85,11 @@ export function hearSignal(
 	const follow = (average: keyof typeof MEMORY): number =>
 		dBm + (before[average] - dBm) * Math.exp(-seconds / MEMORY[average]);
 	const weigh = (proof: number, beyond: number): number =>
-		Math.max(
-			0,
-			proof + seconds * Math.min(Math.max(beyond - MARGIN, -CAP), CAP),
-		);
+		Math.max(0, proof + seconds * capped(beyond - MARGIN, CAP));
 
 	const { band } = before;
 	const recent = follow("recent");
-	const earlier = follow("earlier");
+	const earlier = recent + capped(follow("earlier") - recent, LONGEST_LAG);
 	const nearer = weigh(before.nearer, dBm - band.ceiling);
 	const farther = weigh(before.farther, band.floor - dBm);
 	const trend = trendOf(recent - earlier, before.trend);

@@ -1,7 +1,7 @@
 import type { Fix } from "@/src/platform/types";
 import { decodePoint } from "@/src/protocol/point";
 import { getContact } from "./contacts";
-import { getMessage } from "./messages";
+import { getMessage, type MessageState } from "./messages";
 import type { Reader } from "./transaction";
 
 /** A position that someone chose to share. */
@@ -33,6 +33,13 @@ export async function getPoint(
 ): Promise<Point | null> {
 	const read = new Map(Object.entries(POINT_SOURCES)).get(source);
 	return read ? read(db, id) : null;
+}
+
+export async function getPointState(
+	db: Reader,
+	messageId: string,
+): Promise<MessageState | null> {
+	return (await getMessage(db, messageId))?.state ?? null;
 }
 
 /** The message with the last position that this contact sent. */

@@ -66,3 +66,19 @@ test("a point that is not on Earth is refused", async () => {
 	await world.run(5 * SECOND);
 	expect(await chatOf(parent, child)).toEqual([]);
 });
+
+test("Stop calls off a position that is still waiting for its fix", async () => {
+	const { world, parent, child, find } = await createFamily();
+	await find.start();
+	jest
+		.spyOn(child.phone.platform.position, "once")
+		.mockImplementation(async () => {
+			find.tap("stop");
+			await world.run(20 * SECOND);
+			return FIX;
+		});
+	await expect(sendPosition(child.phone, find.seekerId)).rejects.toThrow(
+		"You stopped the search",
+	);
+	expect(await chatOf(child, parent)).toEqual([]);
+});

@@ -290,3 +290,28 @@ test("a test ring sounds briefly and sends nothing", async () => {
 	]);
 	expect(send).not.toHaveBeenCalled();
 });
+
+test("walking past someone turns the trend within 3 s", async () => {
+	const { world, find } = await createFamily();
+	world.air.setSignal("Parent", "Child", -92);
+	await find.start();
+	world.air.setSignal("Parent", "Child", -45);
+	await world.run(4 * SECOND);
+	expect(find.live()?.trend).toBe("stronger");
+	world.air.setSignal("Parent", "Child", -78);
+	await world.run(3 * SECOND);
+	expect(find.live()?.trend).toBe("weaker");
+});
+
+test("a search holds, and Stop arrives, with one frame in ten lost", async () => {
+	const { world, find } = await createFamily();
+	world.air.tune({ loss: 0.1, frameBytes: 20 });
+	await find.start();
+	await world.run(2 * MINUTE);
+	expect(find.live()?.level).toBe("near");
+	find.tap("stop");
+	await world.until(
+		async () => (await find.outcome()) === "stopped",
+		10 * SECOND,
+	);
+});

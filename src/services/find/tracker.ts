@@ -62,6 +62,7 @@ export function startTracker(
 	let proximity: Proximity | null = null;
 	let challenge: Uint8Array = new Uint8Array();
 	let lastRing = 0;
+	let told = false;
 
 	function restartTimer(name: string, ms: number, due: () => void): void {
 		timers.get(name)?.();
@@ -80,9 +81,11 @@ export function startTracker(
 	function loseSignal(): void {
 		set("level", "none");
 		set("trend", "steady");
+		if (tracking.reach === "direct") set("reach", "none");
 	}
 
 	function loseReach(): void {
+		told = false;
 		loseSignal();
 		set("reach", "none");
 	}
@@ -96,12 +99,13 @@ export function startTracker(
 
 	const stopSeeking = core.mesh.seek(channelOf("contact", contactId), (dBm) => {
 		// No level unless their phone has just said that they are being told.
-		if (tracking.reach === "waiting" || tracking.reach === "none") return;
+		if (!told) return;
 		const heard = hearSignal(proximity, core.lifetime.now(), dBm);
 		if (!heard || heard === proximity) return;
 		proximity = heard;
 		set("level", heard.band.level);
 		set("trend", heard.trend);
+		set("reach", "direct");
 		restartTimer("signal", SIGNAL_LOST_AFTER, loseSignal);
 	});
 
@@ -119,7 +123,9 @@ export function startTracker(
 		hear(answer, hops) {
 			challenge = answer.challenge;
 			if (!answer.told) return;
-			set("reach", hops > 1 ? "relayed" : "direct");
+			// A first direct answer is followed by a reading, so Not detected need not flash in between.
+			if (hops > 1 || told) set("reach", hops > 1 ? "relayed" : "direct");
+			told = true;
 			restartTimer("reach", ANSWER_WITHIN, loseReach);
 			if (wantsRing(tracking) && answer.ring === lastRing)
 				set("ring", answer.ringing ? "ringing" : "silenced");
