@@ -28,7 +28,9 @@ test("acceptance 10: a ring ends with Stop in the notification, and the seeker s
 	await shows(a, "Find is not open to you");
 	await a.shoot("find-closed");
 
-	await b.open(`/contact/${await a.id()}`);
+	await b.open(`/verify/${await a.id()}`);
+	await tap(b, "They match");
+	await b.shoot("find-offered");
 	await b.getByRole("switch", { name: "Allow to find me" }).click();
 	await tap(b, "Test the ring");
 	await expect(b.ringing).toBeVisible();
@@ -183,7 +185,7 @@ test("a position from the chat guides without permission, fix or compass, up to 
 	await shows(a, /^No compass/);
 	await arrow(a, "north-east");
 	await demo.passTime(12 * MINUTE);
-	await shows(a, /^Sent 12 min ago, accurate to 3 m\sThey may have moved/);
+	await shows(a, /^Sent 12 min ago, accurate to 3\sm\sThey may have moved/);
 	await a.shoot("guidance-no-compass");
 	await a.set({ spot: { x: 29, y: 15 } });
 	await shows(a, "You have arrived");

@@ -36,7 +36,7 @@ export function FindPermission({
 		<Column gap="sm">
 			<Section
 				label="Find"
-				note="They can see roughly how near you are and ring your phone, but never get your position. You are told each time, and can stop it."
+				note="They can see roughly how near you are and ring your phone, but get your position only if you send it. You are told each time, and can stop it."
 			>
 				<SwitchRow
 					icon={UserRoundSearch}

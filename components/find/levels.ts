@@ -4,6 +4,8 @@ import type { Tracking } from "@/src/services/find/tracker";
 
 interface LevelLook {
 	word: string;
+	/** How their phone answers while it gives no signal. */
+	contact?: string;
 	advice: string;
 	rings: number;
 	glow: number;
@@ -54,9 +56,12 @@ export function lookOf({ level, reach }: Tracking): LevelLook {
 			haptic: null,
 		};
 	if (level !== "none" || reach === "none") return look;
-	const how =
-		reach === "relayed"
-			? "Reachable only through other phones."
-			: "Their phone answers, but gives no signal reading yet.";
-	return { ...look, advice: `${how} You can still ring it or write to them.` };
+	return {
+		...look,
+		contact:
+			reach === "relayed"
+				? "Reachable only through other phones"
+				: "Connected, with no signal reading yet",
+		advice: "You can still ring their phone or write to them.",
+	};
 }

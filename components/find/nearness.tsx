@@ -24,9 +24,10 @@ export function Nearness({
 	tracking: Tracking;
 	detectedAt: number | null;
 }): ReactElement {
-	const { word, advice, haptic } = lookOf(tracking);
+	const { word, contact, advice, haptic } = lookOf(tracking);
 	const trend = TRENDS[tracking.trend];
 	useHaptic(haptic);
+	useAnnouncement(contact);
 	useAnnouncement(
 		tracking.trend === "steady" ? word : `${word}. ${trend.words}`,
 	);
@@ -35,6 +36,11 @@ export function Nearness({
 			<Text role="status" variant="display" centered>
 				{word}
 			</Text>
+			{contact && (
+				<Text variant="strong" centered>
+					{contact}
+				</Text>
+			)}
 			{tracking.level === "none" ? (
 				detectedAt !== null && <LastDetected at={detectedAt} />
 			) : (

@@ -23,7 +23,7 @@ const HEIGHTS = { words: 420, point: 160, leastHalo: 88, mostHalo: 220 };
 function TimeLeft({ until }: { until: number | null }): ReactElement {
 	return (
 		<Text variant="caption" ink="muted">
-			Search ends in {formatTimer(useTimeLeft(until, SECOND))}
+			Ends in {formatTimer(useTimeLeft(until, SECOND))}
 		</Text>
 	);
 }

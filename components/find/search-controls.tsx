@@ -9,7 +9,7 @@ import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { endSearch, setRinging } from "@/src/actions/find";
 import { type Tracking, wantsRing } from "@/src/services/find/tracker";
-import type { Tone } from "@/theme";
+import { SPACE, type Tone } from "@/theme";
 
 const RING_NEWS: Record<
 	Tracking["ring"],
@@ -62,6 +62,6 @@ export function SearchControls({
 
 // Larger than usual, for a thumb on the move.
 const styles = StyleSheet.create({
-	button: { minHeight: 56 },
-	main: { flexGrow: 8, minWidth: 150 },
+	button: { minHeight: 56, paddingHorizontal: SPACE.lg },
+	main: { flexGrow: 8, minWidth: 140 },
 });

@@ -42,19 +42,23 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 			<Row gap="md">
 				<Avatar avatar={seeker.avatar} size={44} />
 				<View style={styles.words}>
-					<Text variant="strong">{title}</Text>
-					<Text variant="caption">{body}</Text>
+					<Text variant="strong" numberOfLines={1}>
+						{seeker.name}
+					</Text>
+					<Text variant="detail">is looking for you</Text>
 				</View>
 			</Row>
 			<Row wrap>
 				<Button compact grow label="Stop" onPress={() => stop.run(seeker.id)} />
-				{kind === "ring" && (
+				{/* It stays after the ring, or a second tap would land on Send my position. */}
+				{seeker.ring > 0 && (
 					<Button
 						compact
 						grow
 						variant="secondary"
 						icon={BellOff}
 						label="Silence"
+						disabled={kind !== "ring"}
 						onPress={() => silence.run(seeker.id)}
 					/>
 				)}
@@ -68,11 +72,9 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 					onPress={position.send}
 				/>
 			</Row>
-			{news && (
-				<Text variant="detail" centered>
-					{news}
-				</Text>
-			)}
+			<Text variant="caption" centered>
+				{news ?? body}
+			</Text>
 		</Card>
 	);
 }

@@ -1,5 +1,6 @@
 import Compass from "lucide-react-native/icons/compass";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { KeepAwake } from "@/components/keep-awake";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
@@ -19,6 +20,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 	const guidance = useGuidance(point);
 	const { course, fix, heading, headline } = guidance;
 	const location = usePermission("location");
+	const { height } = useWindowDimensions();
 	const walking = course !== null && !course.arrived;
 	// The distance changes with every step, which would be too much to listen to.
 	useAnnouncement(
@@ -40,7 +42,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 		>
 			{guidance.allowed && <KeepAwake />}
 			<Column grow centered gap="xl">
-				<Dial guidance={guidance} size={248} />
+				<Dial guidance={guidance} size={Math.min(height / 3, 280)} />
 				<Column gap="xs">
 					<Text variant={walking ? "display" : "heading"} centered>
 						{headline}

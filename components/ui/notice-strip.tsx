@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
 		flexWrap: "wrap",
 		columnGap: SPACE.sm,
 	},
-	text: { flexGrow: 1, flexShrink: 1 },
+	text: { flexGrow: 1, flexShrink: 1, maxWidth: "100%" },
 	action: { flexShrink: 1, fontWeight: "700" },
 });

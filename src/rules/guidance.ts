@@ -37,8 +37,8 @@ export function courseTo(from: Fix, to: Fix): Course {
 
 /** "40 m", "1.2 km", "35 km". */
 export function formatDistance(metres: number): string {
-	if (metres < 999.5) return `${Math.round(metres)} m`;
-	return `${Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0))} km`;
+	if (metres < 999.5) return `${Math.round(metres)}\u00a0m`;
+	return `${Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0))}\u00a0km`;
 }
 
 export function formatAccuracy({ accuracy }: Fix): string {

@@ -77,7 +77,7 @@ export function listRunningSeekers(db: Reader): Promise<Running<Seeker>[]> {
 	);
 }
 
-/** Keeps what is known of their earlier rings and Stops. */
+/** Keeps what is known of their earlier Stops. */
 export async function admitSeeker(
 	tx: Transaction,
 	id: string,
@@ -85,7 +85,7 @@ export async function admitSeeker(
 	expiresAt: number,
 ): Promise<void> {
 	await insertRow(tx, "seekers", { id, search }, "IGNORE");
-	await updateSeeker(tx, id, { search, expiresAt, outcome: null });
+	await updateSeeker(tx, id, { search, expiresAt, outcome: null, ring: 0 });
 }
 
 export function updateSeeker(

@@ -51,9 +51,9 @@ test("directions wrap round north", () => {
 
 test("distances", () => {
 	expect([7, 999.6, 1240, 35_400].map(formatDistance)).toEqual([
-		"7 m",
-		"1 km",
-		"1.2 km",
-		"35 km",
+		"7\u00a0m",
+		"1\u00a0km",
+		"1.2\u00a0km",
+		"35\u00a0km",
 	]);
 });

@@ -10,7 +10,6 @@ import {
 	type SearchOutcome,
 	STOP_WAIT,
 } from "@/src/rules/find";
-import { isolated } from "@/src/rules/wording";
 import {
 	admitSeeker,
 	getSeeker,
@@ -147,12 +146,7 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		const seeker = await getSeeker(tx, id);
 		if (!seeker) return;
 		withdrawNotice(core, tx, pastSearchNotice(seeker).id);
-		await addEvent(
-			core,
-			tx,
-			id,
-			`${isolated(seeker.name)} started a search for you`,
-		);
+		await addEvent(core, tx, id, "They started a search for you");
 	}
 
 	async function hear(
