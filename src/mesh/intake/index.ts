@@ -2,7 +2,8 @@ import type { Handler } from "../links/radio";
 import type { Outbox } from "../outbox";
 import type { Passing } from "../passing";
 import type { Relay } from "../relay";
-import { answerSurvey, startSurveys } from "../relay/reconciliation";
+import { createInventory } from "../relay/inventory";
+import { startSurveys } from "../relay/reconciliation";
 import { answerWant, siftKnown } from "./offers";
 import { createPacketIntake } from "./packets";
 
@@ -14,7 +15,8 @@ export function createIntake(
 ): Handler {
 	const { fetcher, neighbourhood } = relay;
 	const take = createPacketIntake(relay, outbox, passing);
-	const takeSplits = startSurveys(relay, neighbourhood, fetcher);
+	const inventory = createInventory(relay);
+	const takeSplits = startSurveys(relay, neighbourhood, fetcher, inventory);
 
 	return async (tx, link, message) => {
 		switch (message.type) {
@@ -26,6 +28,8 @@ export function createIntake(
 				for (const receipt of message.receipts)
 					await take.receipt(tx, link, receipt);
 				return;
+			case "owed":
+				return outbox.owed(tx, message.stubs);
 			case "offer": {
 				const lacked = await siftKnown(relay, outbox, tx, link, message.offers);
 				return tx.afterCommit(() => fetcher.fetch(link, lacked));
@@ -41,7 +45,7 @@ export function createIntake(
 				}
 				return;
 			case "survey":
-				return answerSurvey(tx, link, message.ranges);
+				return inventory.answer(tx, link, message.ranges);
 			case "split":
 				return takeSplits(tx, link, message.splits);
 		}

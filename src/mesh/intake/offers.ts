@@ -4,6 +4,7 @@ import {
 	isBulkGrade,
 	type PacketId,
 } from "@/src/protocol/wire/packet";
+import { offersOfNote } from "@/src/stores/mesh/offers";
 import { findPacket, heldAmong } from "@/src/stores/mesh/relay-packets";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
@@ -12,41 +13,32 @@ import type { Outbox } from "../outbox";
 import type { Relay } from "../relay";
 import { giveReceipts } from "../relay/settlement";
 
-function byId<Row extends { id: PacketId }>(rows: Row[]): Map<PacketId, Row> {
-	return new Map(rows.map((row) => [row.id, row]));
-}
-
 /** Deals with the packets that a neighbour holds and this phone already knows. Returns the rest. */
 export async function siftKnown(
-	{ forwarding, settlement }: Relay,
+	{ forwarding, keyring }: Relay,
 	outbox: Outbox,
 	tx: Transaction,
 	link: Link,
 	offers: Offer[],
 ): Promise<Offer[]> {
-	const offered = byId(offers);
-	const ids = [...offered.keys()];
-	const held = byId(await heldAmong(tx, ids));
-	const settled = byId(
-		held.size < ids.length ? await settlement.among(tx, ids) : [],
-	);
+	const distinct = new Map(offers.map((offer) => [offer.id, offer]));
 	const unknown: Offer[] = [];
 	const receipts: Receipt[] = [];
 	const taken: PacketId[] = [];
 
-	for (const offer of offered.values()) {
-		const { id } = offer;
-		const mine = held.get(id);
-		const secret = settled.get(id)?.secret;
-		if (mine) {
-			if (mine.source === null) await outbox.taken(tx, id);
+	for (const offer of await offersOfNote(tx, [...distinct.values()])) {
+		const { id, heldHops, secret, channel } = offer;
+		// Knowing a former contact's packet would let them recognise this phone.
+		const settled = offer.settled && (channel === null || keyring.has(channel));
+		if (heldHops !== null) {
+			if (heldHops === 0) await outbox.taken(tx, id);
 			if (offer.hops === 0) taken.push(id);
 			// A shorter way here leaves the packet more hops for going on.
-			const hops = Math.min(mine.hops, offer.hops + 1);
-			if (!mine.spread || hops < mine.hops)
+			const hops = Math.min(heldHops, offer.hops + 1);
+			if (!offer.spread || hops < heldHops)
 				await forwarding.spread(tx, { id, hops }, link);
-		} else if (secret) receipts.push({ id, secret });
-		else if (!settled.has(id)) unknown.push(offer);
+		} else if (!settled) unknown.push(offer);
+		else if (secret) receipts.push({ id, secret });
 	}
 	tx.afterCommit(() => {
 		giveReceipts(link, receipts);
@@ -62,10 +54,10 @@ export async function answerWant(
 	link: Link,
 	ids: PacketId[],
 ): Promise<void> {
-	const held = byId(await heldAmong(db, ids));
+	const held = await heldAmong(db, ids);
 	const gone: PacketId[] = [];
 	for (const id of new Set(ids)) {
-		const packet = held.get(id);
+		const packet = held.find((each) => each.id === id);
 		const priority = isBulkGrade(gradeOf(id))
 			? Priority.carried
 			: Priority.text;

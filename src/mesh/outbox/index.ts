@@ -3,6 +3,7 @@ import type { Receipt } from "@/src/protocol/wire/messages";
 import type { PacketId } from "@/src/protocol/wire/packet";
 import {
 	type AwaitedReceipt,
+	awaitedAmong,
 	findAwaited,
 	stopAwaiting,
 } from "@/src/stores/mesh/awaited-receipts";
@@ -30,6 +31,7 @@ export interface Outbox extends Pick<Mesh, "send" | "cancel"> {
 	/** Another phone holds this packet. */
 	taken(tx: Transaction, id: PacketId): Promise<void>;
 	receipt(tx: Transaction, way: Way, receipt: Receipt): Promise<void>;
+	owed(tx: Transaction, stubs: string[]): Promise<void>;
 	/** Whether the link is already being handed what this copy holds. */
 	goesDirectly(db: Reader, copyId: PacketId, link: Link): Promise<boolean>;
 	/** Ends some of the rows whose lifetime is over. */
@@ -59,6 +61,22 @@ export function createOutbox(relay: Relay): Outbox {
 	): Promise<AwaitedReceipt[]> {
 		tx.afterCommit(() => direct.forget(rowId));
 		return stopAwaiting(tx, rowId);
+	}
+
+	async function conclude(
+		tx: Transaction,
+		{ id, outboxId, ref }: AwaitedReceipt,
+		way?: Way,
+	): Promise<void> {
+		await removeFromOutbox(tx, outboxId);
+		// The author knows every copy's receipt, so relays can drop the others too.
+		for (const copy of await closeAccount(tx, outboxId)) {
+			const held = await findHead(tx, copy.id);
+			const from = copy.id === id ? way : undefined;
+			if (held) await settlement.end(tx, held, { ...copy, from });
+			else await settlement.remember(tx, copy);
+		}
+		await report(tx, ref, "delivered");
 	}
 
 	return {
@@ -103,19 +121,17 @@ export function createOutbox(relay: Relay): Outbox {
 			const handed = direct.awaited(id);
 			const awaited = handed ?? (await findAwaited(tx, id));
 			if (!awaited || !equalBytes(awaited.secret, secret)) return;
-			if (!handed) relay.routes.learn(awaited.channel, way);
-			await removeFromOutbox(tx, awaited.outboxId);
-			// The author knows every copy's receipt, so relays can drop the others too.
-			for (const copy of await closeAccount(tx, awaited.outboxId)) {
-				const held = await findHead(tx, copy.id);
-				const from = copy.id === id ? way : undefined;
-				if (held) await settlement.end(tx, held, { ...copy, from });
-				else await settlement.remember(tx, copy);
-			}
+			await conclude(tx, awaited, way);
+			if (handed) return;
+			relay.routes.learn(awaited.channel, way);
 			const soon = lifetime.now() + RETRY.first;
 			if (await hastenChannel(tx, awaited.channel, soon))
 				tx.afterCommit(() => dispatch(soon));
-			await report(tx, awaited.ref, "delivered");
+		},
+
+		async owed(tx, stubs) {
+			for (const awaited of await awaitedAmong(tx, stubs))
+				await conclude(tx, awaited);
 		},
 
 		async goesDirectly(db, copyId, link) {

@@ -1,23 +1,14 @@
-import { MAX_RANGES, type Offer } from "@/src/protocol/wire/messages";
+import { MAX_RANGES } from "@/src/protocol/wire/messages";
 import { gradeOf } from "@/src/protocol/wire/packet";
-import {
-	MAX_PREFIX_DIGITS,
-	type Range,
-	type Split,
-} from "@/src/protocol/wire/ranges";
-import {
-	newestOffers,
-	offersInRange,
-	tallyRange,
-} from "@/src/stores/mesh/ranges";
+import type { Range, Split } from "@/src/protocol/wire/ranges";
 import type { Reader } from "@/src/stores/transaction";
-import { Priority } from "@/src/transport/types";
 import type { Unsubscribe } from "@/src/watchable";
 import type { Context } from "../context";
 import { backoff, ROTATION_PERIOD, SURVEY } from "../limits";
 import { type Link, perLink } from "../links/link";
 import type { Neighbourhood } from "../links/neighbourhood";
 import type { Fetcher } from "./fetcher";
+import type { Inventory } from "./inventory";
 
 /** One phone's walk through the ranges in which a neighbour's store differs from its own. */
 interface Walk {
@@ -29,28 +20,6 @@ interface Walk {
 	repeats: number;
 }
 
-/** Answers a survey: small ranges that differ are offered, large ones are split. Keeps no state. */
-export async function answerSurvey(
-	db: Reader,
-	link: Link,
-	ranges: Range[],
-): Promise<void> {
-	const offers: Offer[] = [];
-	const splits: Split[] = [];
-	for (const { prefix, sum } of ranges) {
-		const mine = await tallyRange(db, prefix);
-		if (mine.count === 0 || mine.sum === sum) continue;
-		if (prefix === "" && mine.count > SURVEY.newestFirstAbove)
-			offers.push(...(await newestOffers(db, SURVEY.newest)));
-		const listed = sum === 0 ? SURVEY.listedToEmpty : SURVEY.listed;
-		if (mine.count > listed && prefix.length < MAX_PREFIX_DIGITS)
-			splits.push({ prefix, sums: mine.sums });
-		else offers.push(...(await offersInRange(db, prefix, listed)));
-	}
-	link.offerAll(offers, Priority.text);
-	void link.say({ type: "split", splits }, Priority.text);
-}
-
 /**
  * Surveys each neighbour on meeting, at each rotation, and after missing
  * something of theirs. Returns what takes their answers.
@@ -59,6 +28,7 @@ export function startSurveys(
 	context: Context,
 	neighbourhood: Neighbourhood,
 	fetcher: Fetcher,
+	inventory: Inventory,
 ): (db: Reader, link: Link, splits: Split[]) => Promise<void> {
 	const walkOf = perLink(
 		(): Walk => ({ pending: [], asked: [], cancelRepeat: null, repeats: 0 }),
@@ -82,7 +52,7 @@ export function startSurveys(
 
 	function begin(link: Link): void {
 		context.later("surveying", async (db) => {
-			const { sum } = await tallyRange(db, "");
+			const { sum } = await inventory.tally(db, "");
 			const walk = walkOf(link);
 			walk.cancelRepeat?.();
 			walk.cancelRepeat = null;
@@ -116,7 +86,7 @@ export function startSurveys(
 		for (const prefix of walk.asked) {
 			const theirs = splits.find((split) => split.prefix === prefix)?.sums;
 			if (!theirs) continue;
-			const { sums } = await tallyRange(db, prefix);
+			const { sums } = await inventory.tally(db, prefix);
 			sums.forEach((sum, digit) => {
 				if (theirs[digit] !== 0 && theirs[digit] !== sum)
 					walk.pending.push({ prefix: prefix + digit.toString(16), sum });

@@ -1,15 +1,14 @@
 import type { Receipt } from "@/src/protocol/wire/messages";
-import type { PacketId } from "@/src/protocol/wire/packet";
+
 import { extendPath } from "@/src/protocol/wire/path";
 import { HOUR } from "@/src/rules/durations";
 import { type HeldPacket, removePacket } from "@/src/stores/mesh/relay-packets";
 import {
-	owedReceipts,
+	owedStubs,
 	type Settled,
-	settledAmong,
 	storeSettled,
 } from "@/src/stores/mesh/settled-packets";
-import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import type { Chore } from "../chore";
 import type { Context } from "../context";
@@ -29,7 +28,6 @@ interface Ending {
 
 /** Remembers the packets that this phone is done with, and passes their receipts on. */
 export interface Settlement {
-	among(db: Reader, ids: PacketId[]): Promise<Settled[]>;
 	remember(tx: Transaction, settled: Settled, owed?: boolean): Promise<void>;
 	/** Drops a held packet, and tells the neighbours that had it from or gave it to this phone. */
 	end(tx: Transaction, held: HeldPacket, ending: Ending): Promise<void>;
@@ -50,7 +48,7 @@ export function createSettlement(
 	forwarding: Forwarding,
 	sweep: Chore,
 ): Settlement {
-	const { keyring, lifetime } = context;
+	const { lifetime } = context;
 
 	const remember: Settlement["remember"] = async (tx, settled, owed) => {
 		const expiresAt = receiptExpiry(lifetime.now());
@@ -62,19 +60,14 @@ export function createSettlement(
 	// An author that has given up no longer offers its packet, and asking would give it away.
 	neighbourhood.onMet((link) =>
 		context.later("giving owed receipts", async (db) => {
-			const receipts = await owedReceipts(db, RECEIPTS.owed);
-			if (receipts.length > 0)
-				void link.say({ type: "receipt", receipts }, Priority.carried);
+			const stubs = await owedStubs(db, RECEIPTS.owed);
+			if (stubs.length > 0)
+				void link.say({ type: "owed", stubs }, Priority.carried);
 		}),
 	);
 
 	return {
 		remember,
-		// Knowing a former contact's packet would let them recognise this phone.
-		among: async (db, ids) =>
-			(await settledAmong(db, ids)).filter(
-				({ channel }) => channel === null || keyring.has(channel),
-			),
 		async end(tx, { id, hops, source, spread }, { secret, channel, from }) {
 			const upstream = neighbourhood.link(source);
 			await removePacket(tx, id);

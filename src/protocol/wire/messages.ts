@@ -34,6 +34,8 @@ export const MAX_CARD_BYTES = 2000;
 /** The most IDs, offers or receipts in one message. */
 export const MAX_ENTRIES = 64;
 export const MAX_RANGES = 8;
+/** The start of a receipt's secret: enough for the packet's author, who knows the rest. */
+export const STUB_BYTES = 6;
 
 export interface Presence {
 	discoveryId: Uint8Array;
@@ -61,6 +63,7 @@ export type LinkMessage =
 	| { type: "offer"; offers: Offer[] }
 	| { type: "want" | "gone" | "taken"; ids: PacketId[] }
 	| { type: "receipt"; receipts: Receipt[] }
+	| { type: "owed"; stubs: string[] }
 	| { type: "survey"; ranges: Range[] }
 	| { type: "split"; splits: Split[] }
 	| { type: "routed"; path: Path; packet: Packet }
@@ -79,6 +82,7 @@ const TYPES = [
 	"survey",
 	"split",
 	"routed",
+	"owed",
 ] as const;
 
 type Control = Exclude<LinkMessage, { type: "packet" }>;
@@ -111,6 +115,8 @@ function fieldsOf(message: Control): Uint8Array[] {
 				secret,
 				pathField(path),
 			]);
+		case "owed":
+			return [hexToBytes(message.stubs.join(""))];
 		case "survey":
 			return message.ranges.flatMap(rangeFields);
 		case "split":
@@ -138,6 +144,10 @@ function readPresence(fields: FieldReader): Presence {
 
 function readId(fields: FieldReader): PacketId {
 	return bytesToHex(fields.bytes(PACKET_ID_BYTES));
+}
+
+function readStub(fields: FieldReader): string {
+	return bytesToHex(fields.bytes(STUB_BYTES));
 }
 
 function readOffer(fields: FieldReader): Offer {
@@ -187,6 +197,8 @@ function readControl(
 			return { type, ids: fields.list(1, MAX_ENTRIES, readId) };
 		case "receipt":
 			return { type, receipts: fields.list(1, MAX_ENTRIES, readReceipt) };
+		case "owed":
+			return { type, stubs: fields.list(1, MAX_ENTRIES, readStub) };
 		case "survey":
 			return { type, ranges: fields.list(1, MAX_RANGES, readRange) };
 		case "split":

@@ -1,4 +1,5 @@
-import type { Receipt } from "@/src/protocol/wire/messages";
+import { bytesToHex } from "@noble/ciphers/utils.js";
+import { type Receipt, STUB_BYTES } from "@/src/protocol/wire/messages";
 import type { PacketId } from "@/src/protocol/wire/packet";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 
@@ -20,9 +21,10 @@ export async function awaitReceipt(
 	most: number,
 ): Promise<void> {
 	await tx.run(
-		"INSERT INTO awaited_receipts VALUES (?, ?, ?, ?, ?, ?)",
+		"INSERT INTO awaited_receipts VALUES (?, ?, ?, ?, ?, ?, ?)",
 		awaited.id,
 		awaited.secret,
+		bytesToHex(awaited.secret.subarray(0, STUB_BYTES)),
 		awaited.outboxId,
 		awaited.ref,
 		awaited.channel,
@@ -41,6 +43,18 @@ export function findAwaited(
 	id: PacketId,
 ): Promise<AwaitedReceipt | undefined> {
 	return db.get(`${ROWS} WHERE id = ?`, id);
+}
+
+/** One for each outbox row. */
+export function awaitedAmong(
+	db: Reader,
+	stubs: string[],
+): Promise<AwaitedReceipt[]> {
+	return db.all(
+		`${ROWS} INDEXED BY awaited_receipts_by_stub
+		WHERE stub IN (SELECT value FROM json_each(?)) GROUP BY outbox_id`,
+		JSON.stringify(stubs),
+	);
 }
 
 /** Returns the receipts that were awaited for the row. */

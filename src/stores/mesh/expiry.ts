@@ -1,4 +1,5 @@
 import type { Reader, Transaction } from "@/src/stores/transaction";
+import { LIMIT } from "./sql";
 
 const SWEPT = ["relay_packets", "settled_packets", "awaited_receipts"];
 
@@ -11,7 +12,7 @@ export async function sweepExpired(
 	for (const table of SWEPT)
 		await tx.run(
 			`DELETE FROM ${table} WHERE rowid IN
-			(SELECT rowid FROM ${table} WHERE expires_at <= ? LIMIT ?)`,
+			(SELECT rowid FROM ${table} WHERE expires_at <= ? ${LIMIT})`,
 			now,
 			limit,
 		);

@@ -1,6 +1,7 @@
 import type { PacketId } from "@/src/protocol/wire/packet";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority } from "@/src/transport/types";
+import { LIMIT } from "./sql";
 
 /** With neither a channel nor a public key, it is public. */
 interface Addressing {
@@ -68,7 +69,7 @@ export function dueRows(
 	limit: number,
 ): Promise<OutboxRow[]> {
 	return db.all(
-		`${ROWS} WHERE due_at <= ? ORDER BY due_at, priority, id LIMIT ?`,
+		`${ROWS} WHERE due_at <= ? ORDER BY due_at, priority, id ${LIMIT}`,
 		now,
 		limit,
 	);
@@ -79,7 +80,7 @@ export function expiredRows(
 	now: number,
 	limit: number,
 ): Promise<OutboxRow[]> {
-	return db.all(`${ROWS} WHERE expires_at <= ? LIMIT ?`, now, limit);
+	return db.all(`${ROWS} WHERE expires_at <= ? ${LIMIT}`, now, limit);
 }
 
 export async function nextDue(db: Reader): Promise<number | null> {

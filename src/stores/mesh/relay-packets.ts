@@ -3,6 +3,7 @@ import { MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
 import { weightOf } from "@/src/protocol/wire/ranges";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId } from "@/src/transport/types";
+import { LIMIT } from "./sql";
 
 export interface HeldPacket {
 	id: PacketId;
@@ -77,7 +78,11 @@ export function headsBefore(
 	seq: number,
 	limit: number,
 ): Promise<PacketHead[]> {
-	return db.all(`${HEADS} WHERE seq < ? ORDER BY seq DESC LIMIT ?`, seq, limit);
+	return db.all(
+		`${HEADS} WHERE seq < ? ORDER BY seq DESC ${LIMIT}`,
+		seq,
+		limit,
+	);
 }
 
 export async function markSpread(
@@ -114,7 +119,7 @@ export async function removeSomeCarried(
 ): Promise<boolean> {
 	const { changes } = await tx.run(
 		`DELETE FROM relay_packets WHERE seq IN
-		(SELECT seq FROM relay_packets WHERE source IS NOT NULL LIMIT ?)`,
+		(SELECT seq FROM relay_packets WHERE source IS NOT NULL ${LIMIT})`,
 		limit,
 	);
 	return changes > 0;

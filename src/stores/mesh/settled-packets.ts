@@ -1,6 +1,7 @@
-import type { Receipt } from "@/src/protocol/wire/messages";
+import { STUB_BYTES } from "@/src/protocol/wire/messages";
 import type { PacketId } from "@/src/protocol/wire/packet";
 import type { Reader, Transaction } from "@/src/stores/transaction";
+import { LIMIT } from "./sql";
 
 /** A packet that this phone is done with, and does not fetch again. */
 export interface Settled {
@@ -32,17 +33,11 @@ export async function storeSettled(
 		);
 }
 
-export function settledAmong(db: Reader, ids: PacketId[]): Promise<Settled[]> {
-	return db.all(
-		`SELECT id, secret, channel FROM settled_packets
-		WHERE id IN (SELECT value FROM json_each(?))`,
-		JSON.stringify(ids),
-	);
-}
-
-export function owedReceipts(db: Reader, limit: number): Promise<Receipt[]> {
-	return db.all(
-		"SELECT id, secret FROM settled_packets WHERE owed = 1 ORDER BY seq DESC LIMIT ?",
+export async function owedStubs(db: Reader, limit: number): Promise<string[]> {
+	const row = await db.get<{ stubs: string | null }>(
+		`SELECT group_concat(lower(hex(substr(secret, 1, ${STUB_BYTES})))) AS stubs
+		FROM (SELECT secret FROM settled_packets WHERE owed = 1 ORDER BY seq DESC ${LIMIT})`,
 		limit,
 	);
+	return row?.stubs?.split(",") ?? [];
 }

@@ -38,11 +38,13 @@ CREATE INDEX outbox_by_expiry ON outbox (expires_at);
 CREATE TABLE awaited_receipts (
 	id TEXT NOT NULL UNIQUE,
 	secret BLOB NOT NULL,
+	stub TEXT NOT NULL,
 	outbox_id INTEGER NOT NULL,
 	ref TEXT,
 	channel TEXT NOT NULL,
 	expires_at INTEGER NOT NULL
 ) STRICT;
+CREATE INDEX awaited_receipts_by_stub ON awaited_receipts (stub);
 CREATE INDEX awaited_receipts_by_outbox ON awaited_receipts (outbox_id);
 CREATE INDEX awaited_receipts_by_expiry ON awaited_receipts (expires_at);
 

@@ -54,6 +54,7 @@ const VECTORS = [
 		"09030ab00000000102",
 		{ type: "survey", ranges: [{ prefix: "0ab", sum: 258 }] },
 	],
+	["0c090909090909", { type: "owed", stubs: ["090909090909"] }],
 	["0a", { type: "split", splits: [] }],
 	[
 		"0a0080020000000005ffffffffff",
@@ -72,7 +73,7 @@ test.each(VECTORS)("fixed vector %#", (hex, message) => {
 
 test.each([
 	["nothing", ""],
-	["an unknown type", "0c"],
+	["an unknown type", "0d"],
 	["an empty path", `0b0013${"aa".repeat(60)}00000001`],
 	["a path past the eighth hop", `0b02c80113${"aa".repeat(60)}60000001`],
 	["another version", `0102${"07".repeat(16)}`],
