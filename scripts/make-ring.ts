@@ -1,4 +1,4 @@
-// Writes assets/sounds/ring.wav. Run with `npx tsx scripts/make-ring.ts`.
+// Writes assets/sounds/ring.wav.
 import { writeFileSync } from "node:fs";
 
 const RATE = 16_000;

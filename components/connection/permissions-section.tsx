@@ -34,6 +34,12 @@ const USES: Use[] = [
 	},
 ];
 
+const BADGES = {
+	granted: { label: "Allowed", tone: "verified" },
+	denied: { label: "Denied. Tap to open settings", tone: "caution" },
+	unasked: { label: "Not asked yet. Tap to allow", tone: "neutral" },
+} as const;
+
 export function PermissionsSection(): ReactElement {
 	return (
 		<Section label="Permissions">
@@ -46,32 +52,18 @@ export function PermissionsSection(): ReactElement {
 
 function PermissionRow({ name, title, purpose }: Use): ReactElement {
 	const { status, ask, openSettings } = usePermission(name);
-	if (status === "granted")
-		return (
-			<ListRow
-				title={title}
-				detail={purpose}
-				trailing={<Badge label="Allowed" tone="verified" />}
-			/>
-		);
-	const denied = status === "denied";
 	return (
 		<ListRow
 			title={title}
-			onPress={denied ? openSettings : ask}
+			onPress={
+				{ granted: undefined, denied: openSettings, unasked: ask }[status]
+			}
 			detail={
 				<Column gap="xs">
 					<Text variant="detail" ink="muted">
 						{purpose}
 					</Text>
-					<Badge
-						label={
-							denied
-								? "Denied. Tap to open settings"
-								: "Not asked yet. Tap to allow"
-						}
-						tone={denied ? "caution" : "neutral"}
-					/>
+					<Badge {...BADGES[status]} />
 				</Column>
 			}
 		/>

@@ -1,7 +1,6 @@
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Pause from "lucide-react-native/icons/pause";
 import type { ReactElement } from "react";
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -40,7 +39,7 @@ export function RadioSection(): ReactElement {
 				<ListRow
 					icon={Bluetooth}
 					title="Bluetooth"
-					trailing={<Badge label={IN_A_WORD[state.bluetooth]} />}
+					detail={IN_A_WORD[state.bluetooth]}
 				/>
 				{platform.radioControls && pausable && (
 					<SwitchRow

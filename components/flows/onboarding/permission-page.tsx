@@ -8,15 +8,19 @@ import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useInstall } from "@/hooks/useInstall";
 import { useTask } from "@/hooks/useTask";
 import { useWatch } from "@/hooks/useWatch";
+import { ANDROID_12, isAndroidBefore } from "@/src/platform/android-version";
 import { Page } from "../page";
 import type { PermissionStep, StepProps } from "./steps";
+
+const NEXT_PROMPT = isAndroidBefore(ANDROID_12)
+	? "This version of Android will call it Location. Your position is not read."
+	: "Your phone will ask next.";
 
 const REASONS = {
 	bluetooth: {
 		icon: Bluetooth,
 		title: "Allow Bluetooth",
-		words:
-			"It finds the phones around you and carries your messages. Your phone will ask next.",
+		words: `It finds the phones around you and carries your messages. ${NEXT_PROMPT}`,
 		without: "Without Bluetooth, no message can come or go.",
 	},
 	localNetwork: {

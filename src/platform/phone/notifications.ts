@@ -54,7 +54,7 @@ export function createNotifications(clock: Clock): Notifications {
 	let launchResponse = System.getLastNotificationResponse();
 	let queue: Promise<unknown> = Promise.resolve();
 
-	/** In order, so that a dismissal never overtakes its notice. */
+	/** One call at a time, in the order asked. */
 	function inTurn(work: () => Promise<unknown>): Promise<boolean> {
 		const done = queue.then(work).then(
 			(result) => result !== false,
@@ -89,8 +89,13 @@ export function createNotifications(clock: Clock): Notifications {
 	}
 
 	async function dismiss(id: string): Promise<void> {
-		standing.delete(id);
-		await System.dismissNotificationAsync(id);
+		const remove = (): Promise<void> => System.dismissNotificationAsync(id);
+		// Android posts a moment after it says so, and a quick dismissal can come first.
+		if (standing.delete(id))
+			clock.after(SECOND, () =>
+				inTurn(async () => standing.has(id) || remove()),
+			);
+		await remove();
 	}
 
 	// Asked only while the app is on screen. The engine has already decided.

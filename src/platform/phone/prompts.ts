@@ -19,8 +19,12 @@ import {
 	Platform,
 } from "react-native";
 import { nearbyRadio } from "@/modules/nearby-radio";
+import {
+	ANDROID_12,
+	ANDROID_13,
+	isAndroidBefore,
+} from "@/src/platform/android-version";
 import type { PermissionName, PermissionStatus } from "@/src/platform/types";
-import { ANDROID_12, ANDROID_13, isAndroidBefore } from "./android-version";
 
 /** Long enough for an iOS alert to have covered the app. */
 const ALERT_APPEARS_MS = 700;

@@ -7,11 +7,15 @@ import { hasServicesEnabledAsync } from "expo-location";
 import { Platform } from "react-native";
 import { nearbyRadio } from "@/modules/nearby-radio";
 import { logFor } from "@/src/logger";
+import {
+	ANDROID_10,
+	ANDROID_12,
+	isAndroidBefore,
+} from "@/src/platform/android-version";
 import type { RadioControls, TextStore } from "@/src/platform/types";
 import type { Conditions } from "@/src/transport/bluetooth/types";
 import type { RadioLimit } from "@/src/transport/types";
 import { createWritable, type Watchable } from "@/src/watchable";
-import { ANDROID_10, ANDROID_12, isAndroidBefore } from "./android-version";
 import { onReturn } from "./foreground";
 import type { PhonePermissions } from "./permissions";
 

@@ -6,7 +6,7 @@ import { dial } from "./dial";
 import { advertisedHint } from "./gatt";
 import type { Roster } from "./roster";
 import { createScanner, type Pace } from "./scanner";
-import { type Candidate, dueAt, type Sightings } from "./sightings";
+import type { Candidate, Sightings } from "./sightings";
 import type { BluetoothHost, Central, Ending } from "./types";
 
 const DIALS_AT_ONCE = 2;
@@ -24,6 +24,9 @@ const SLOWER_WHEN_CONTENT = 3;
 /** Some phones hold fewer connections than we allow, and show it only by failing. */
 const FEWEST_HELD = 5;
 const FAILURES_WHEN_FULL = 3;
+const LONGEST_REST_SEARCHING = 10 * SECOND;
+/** iOS suspends the app some ten seconds after a sighting, and does not report it twice. */
+const LONGEST_REST_SUSPENDING = 4 * SECOND;
 const UNKNOWN_SIGNAL = -127;
 
 /** Looks for phones, and decides whom to dial and when. */
@@ -67,7 +70,7 @@ export function createDialler(
 	function failed(candidate: Candidate): void {
 		const seemsFull =
 			failures >= FAILURES_WHEN_FULL && roster.seats.size >= FEWEST_HELD;
-		const wanted = !candidate.met || pace === "searching";
+		const wanted = !candidate.hadTurn || pace === "searching";
 		if (seemsFull && wanted && roster.makeRoom()) candidate.failures = 0;
 		sightings.ended(candidate, "lost", null);
 		scanner.lookAgain();
@@ -95,15 +98,23 @@ export function createDialler(
 		dialling.set(address, abandon);
 	}
 
+	function restEnds(candidate: Candidate): number {
+		const { restUntil, triedAt, lastEnding, hint } = candidate;
+		const within = (longest: number): number =>
+			Math.min(restUntil, (triedAt ?? restUntil) + longest);
+		if (pace === "searching") return within(LONGEST_REST_SEARCHING);
+		if (pace === "idle" && host.os === "ios" && lastEnding !== "full")
+			return within(LONGEST_REST_SUSPENDING);
+		return restUntil + (hint !== null && hint < ownHint() ? HEAD_START : 0);
+	}
+
 	function readyAt(candidate: Candidate, spacing: number): number {
-		const searching = pace === "searching";
-		const yields = candidate.hint !== null && candidate.hint < ownHint();
 		const enough = turnedAway ? MAX_LINKS / 2 : MAX_LINKS;
-		const content = !searching && roster.seats.size >= enough;
+		const content = pace !== "searching" && roster.seats.size >= enough;
 		return Math.max(
 			creditAt + (1 - credit) * spacing,
 			dialledAt + (content ? SLOWER_WHEN_CONTENT * spacing : 0),
-			dueAt(candidate, searching) + (yields && !searching ? HEAD_START : 0),
+			restEnds(candidate),
 			roster.roomAt(candidate),
 		);
 	}

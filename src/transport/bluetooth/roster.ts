@@ -62,12 +62,15 @@ export function createRoster(
 		return admitted().length < FEW_LINKS ? Need.lonely : Need.ordinary;
 	}
 
-	function roomAt({ met }: Candidate, theirNeed: Need = Need.ordinary): number {
+	function roomAt(
+		{ hadTurn }: Candidate,
+		theirNeed: Need = Need.ordinary,
+	): number {
 		const taken = admitted().length;
 		if (taken < MAX_LINKS) return Number.NEGATIVE_INFINITY;
 		const need = theirNeed > ownNeed() ? theirNeed : ownNeed();
-		// Only a newcomer displaces anyone without cause, so that a still crowd settles.
-		if (taken > MAX_LINKS || (met && need === Need.ordinary))
+		// One that has had its turn displaces nobody without cause, so that a still crowd settles.
+		if (taken > MAX_LINKS || (hadTurn && need === Need.ordinary))
 			return Number.POSITIVE_INFINITY;
 		return nextTurn(leaver(), displacedAt, need);
 	}

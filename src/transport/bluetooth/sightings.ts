@@ -7,7 +7,6 @@ const MOST_REMEMBERED = 512;
 const FRESH_FOR = 15 * SECOND;
 /** A link that ends sooner counts as a failure, so that a flapping one backs off. */
 const STEADY_AFTER = 30 * SECOND;
-const LONGEST_REST_SEARCHING = 10 * SECOND;
 
 /** The first and the longest rest after each way that an attempt can end. */
 const RESTS: Record<Ending, [number, number]> = {
@@ -24,7 +23,9 @@ export interface Candidate {
 	address: string | null;
 	dBm: number;
 	seenAt: number;
-	met: boolean;
+	/** Its link was given up to make room. */
+	hadTurn: boolean;
+	lastEnding: Ending | null;
 	failures: number;
 	triedAt: number | null;
 	restUntil: number;
@@ -42,13 +43,6 @@ export interface Sightings {
 	forgetAll(): void;
 }
 
-export function dueAt(candidate: Candidate, searching: boolean): number {
-	const { restUntil, triedAt } = candidate;
-	return searching && triedAt !== null
-		? Math.min(restUntil, triedAt + LONGEST_REST_SEARCHING)
-		: restUntil;
-}
-
 export function createSightings({
 	clock,
 	randomBytes,
@@ -62,7 +56,8 @@ export function createSightings({
 			address: null,
 			dBm: 0,
 			seenAt: Number.NEGATIVE_INFINITY,
-			met: false,
+			hadTurn: false,
+			lastEnding: null,
 			failures: 0,
 			triedAt: null,
 			restUntil: clock.monotonic(),
@@ -90,9 +85,10 @@ export function createSightings({
 		ended(candidate, ending, lasted) {
 			const steady = ending !== "full" && (lasted ?? 0) >= STEADY_AFTER;
 			const [chance = 0] = randomBytes(1);
-			candidate.met ||= lasted !== null;
+			candidate.lastEnding = ending;
+			if (lasted !== null) candidate.hadTurn = ending === "full";
 			// One that has yet to get its turn keeps asking, so that it is ahead of those who have.
-			const queueing = ending === "full" && !candidate.met;
+			const queueing = ending === "full" && !candidate.hadTurn;
 			candidate.failures = steady || queueing ? 0 : candidate.failures + 1;
 			candidate.triedAt = clock.monotonic();
 			candidate.restUntil =

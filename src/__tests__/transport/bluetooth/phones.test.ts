@@ -1,5 +1,7 @@
-import { befriend, chatOf, idOf, sighting } from "@/sim/people";
+import { addInPerson, befriend, chatOf, idOf, sighting } from "@/sim/people";
 import { createWorld } from "@/sim/world";
+import { setFindAllowed } from "@/src/actions/contacts";
+import { startSearch } from "@/src/actions/find";
 import { markRead, retryMessage, sendText } from "@/src/actions/messages";
 import { createRandom } from "@/src/platform/node/random";
 import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
@@ -116,6 +118,27 @@ test("field case 5: over Bluetooth, a phone that vanishes leaves Nearby within a
 	await world.run(MINUTE);
 	expect(await states(ana, ben)).toEqual(["delivered", "queued"]);
 });
+
+test.each([
+	["dialled", { advertises: false }, {}],
+	["was dialled", {}, { advertises: false }],
+])(
+	"field case 5: a seeker that %s reads a level, then Not detected",
+	async (_, first, second) => {
+		const parent = await world.add("Parent", first);
+		const child = await world.add("Child", second);
+		const level = () =>
+			parent.phone.find.seeking.tracking.get().get(idOf(child))?.level ??
+			"none";
+		await addInPerson(world, parent, child);
+		await setFindAllowed(child.phone, idOf(parent), true);
+		await world.run(5 * SECOND);
+		await startSearch(parent.phone, idOf(child));
+		await world.until(() => level() !== "none", 5 * SECOND);
+		child.radio.vanished = true;
+		await world.until(() => level() === "none", 10 * SECOND);
+	},
+);
 
 test("field case 6: over Bluetooth, texts written while it is off arrive once, ten times over", async () => {
 	const [ana, ben] = await friends({}, { silent: true });

@@ -104,6 +104,19 @@ test("dials that keep failing with status 133 back off, and each is closed", asy
 	await rig.until(() => a.links.length === 1, 30 * MINUTE);
 });
 
+test("an iPhone in a pocket retries before iOS can suspend it, but not without end", async () => {
+	const rig = createRig((name) =>
+		name === "a" ? { ...IPHONE, status133: 1 } : {},
+	);
+	const { counts, foreground } = rig.handset("a");
+	foreground.set(false);
+	gather(rig, ["a", "b"]);
+	for (let dials = 1; dials <= 10; dials++)
+		await rig.until(() => counts.dials === dials, 8 * SECOND);
+	await rig.run(HOUR);
+	expect(counts.dials).toBeLessThan(80);
+});
+
 test("Android's scan limits are kept, however often the app comes and goes", async () => {
 	const rig = createRig((name) => ({ advertises: name !== "a" }));
 	const [a] = gather(rig, ["a"]);
