@@ -3,7 +3,19 @@ import { signPublic } from "@/src/protocol/wire/public-packet";
 import { sealToKey } from "@/src/protocol/wire/sealed-packet";
 import type { Link } from "./links/link";
 import type { Relay } from "./relay";
-import type { Audience } from "./types";
+import type { Audience, ChannelKey } from "./types";
+
+export type Address = Audience & { pinnedKey?: number };
+
+export function sendingKey(
+	{ keyring }: Relay,
+	address: Address,
+): ChannelKey | undefined {
+	if (address.kind !== "channel") return undefined;
+	return address.pinnedKey === undefined
+		? keyring.sending(address.channel)
+		: keyring.byId(address.pinnedKey);
+}
 
 /** The links that get a packet from this phone's own hand. None means relays, or waiting. */
 export function directLinks(
@@ -26,17 +38,18 @@ export function directLinks(
 
 /** Seals for one link or, with none, for relays. Null when there is no usable key. */
 export function seal(
-	{ crypto, identity, keyring, rotation }: Relay,
-	audience: Audience,
+	relay: Relay,
+	audience: Address,
 	payload: Uint8Array,
 	{ store, link }: { store: boolean; link: Link | null },
 ): Uint8Array | null {
+	const { crypto, identity, rotation } = relay;
 	const handling = { store, relay: link === null };
 	if (audience.kind === "public")
 		return signPublic(crypto, payload, identity.signing, handling);
 	if (audience.kind === "sealed")
 		return sealToKey(crypto, payload, audience.publicKey, handling);
-	const key = keyring.sending(audience.channel);
+	const key = sendingKey(relay, audience);
 	if (!key) return null;
 	return sealForChannel(crypto, payload, {
 		key: key.outbound,

@@ -23,7 +23,10 @@ export interface ChannelKey {
 	sends: boolean;
 	/** Whether the holder may learn that this phone is on the link. */
 	provesLinks: boolean;
-	/** More than two hold it: its packets are opened, carried on, and never confirmed. */
+	/**
+	 * More than two hold it: its packets are opened, carried on, and never confirmed.
+	 * What is written under it is never sealed under a later key.
+	 */
 	shared: boolean;
 }
 
@@ -98,6 +101,7 @@ export interface MeshHost {
 	/** The public card, possibly empty; null when unlisted. */
 	card: Watchable<Uint8Array | null>;
 	/**
+	 * A payload may come more than once, and in any order.
 	 * True means stored, now or before, and a receipt may leave after the commit.
 	 * After false the mesh behaves exactly as if it could not open the packet.
 	 */

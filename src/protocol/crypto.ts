@@ -22,6 +22,11 @@ export interface Crypto {
 		key: Uint8Array | null,
 		...parts: Uint8Array[]
 	): Uint8Array;
+	/** `hash` of one message under many keys, 16 bytes each, with the message built once. */
+	hasher(
+		label: string,
+		...parts: Uint8Array[]
+	): (key: Uint8Array) => Uint8Array;
 	signingKeys(seed: Uint8Array): KeyPair;
 	sign(label: string, message: Uint8Array, privateKey: Uint8Array): Uint8Array;
 	verify(
@@ -81,6 +86,10 @@ export function createCrypto({
 				key,
 			);
 			return length < SHORTEST_HASH ? digest.slice(0, length) : digest;
+		},
+		hasher(label, ...parts) {
+			const message = labelled(label, parts);
+			return (key) => sodium.crypto_generichash(SHORTEST_HASH, message, key);
 		},
 		signingKeys: (seed) => sodium.crypto_sign_seed_keypair(seed),
 		sign: (label, message, privateKey) =>

@@ -127,6 +127,25 @@ test("acceptance 7: membership gives no private chat until a consent request is 
 	await expectTalking(world, a, c);
 });
 
+test("a text that waited on its author's phone is not read by someone who joined meanwhile", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	const late = await world.addPhone("L");
+	await befriend(world, owner, late);
+	await inviteToGroup(owner.phone, id, [idOf(late)]);
+	await world.settle();
+	for (const other of [a, c, late]) world.part(owner, other);
+	await world.run(MINUTE);
+	await sendText(owner.phone, id, "before");
+	await joinGroup(late.phone, id);
+	await meet(world, owner, late);
+	await world.settle();
+	await sendText(owner.phone, id, "after");
+	await meet(world, owner, a);
+	await world.settle();
+	expect(await textsIn(late, id)).toEqual(["after"]);
+	expect(await textsIn(a, id)).toEqual(["before", "after"]);
+});
+
 test("an invitee gets no key, text or stranger's name, and on joining reads nothing from before", async () => {
 	const { world, owner, a, id } = await groupOfThree();
 	const late = await world.addPhone("L");

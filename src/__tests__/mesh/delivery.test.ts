@@ -205,6 +205,18 @@ test("a waiting text is sealed with the key that its channel has when it leaves"
 	expect(c.inbox()).toEqual(["hi"]);
 });
 
+test("a waiting group text keeps the key that it was written under", async () => {
+	const rig = createRig();
+	const [a, member, joiner] = await rig.add("amj");
+	const [before, after] = [rig.groupKey(a), rig.groupKey(a)];
+	for (const node of [a, member]) node.addKey(before);
+	await a.send("group", "old", { confirm: false });
+	a.keys.set([{ ...before, sends: false }, after]);
+	joiner.addKey(after);
+	await rig.chain(a, joiner, member);
+	expect([member.inbox(), joiner.inbox()]).toEqual([["old"], []]);
+});
+
 test("a refused packet is sealed afresh once other receipts show the recipient is there", async () => {
 	const rig = createRig();
 	const [a, b, c] = await rig.add("abc");

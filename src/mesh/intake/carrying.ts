@@ -6,9 +6,8 @@ import {
 	type PacketId,
 } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
-import { nextToEvict } from "@/src/stores/mesh/eviction";
+import { evictExcess } from "@/src/stores/mesh/eviction";
 import {
-	removePacket,
 	removeSomeCarried,
 	storePacket,
 } from "@/src/stores/mesh/relay-packets";
@@ -17,16 +16,6 @@ import { Priority } from "@/src/transport/types";
 import { BATCH, RELAY_STORE } from "../limits";
 import type { Link } from "../links/link";
 import type { Relay } from "../relay";
-
-async function makeRoom({ settlement }: Relay, tx: Transaction): Promise<void> {
-	for (;;) {
-		const id = (await nextToEvict(tx, RELAY_STORE))?.id;
-		if (!id) return;
-		await removePacket(tx, id);
-		// Otherwise two full stores would trade their evicted packets for ever.
-		await settlement.remember(tx, { id, secret: null, channel: null });
-	}
-}
 
 /** Stores a packet for others and moves it on. Its `hops` include the last link. */
 export async function carry(
@@ -53,7 +42,9 @@ export async function carry(
 			fromContact: link.channels.length > 0,
 		},
 	);
-	await makeRoom(relay, tx);
+	// Remembered, or two full stores would trade their evicted packets for ever.
+	for (const id of await evictExcess(tx, RELAY_STORE))
+		await relay.settlement.remember(tx, { id, secret: null, channel: null });
 
 	tx.afterCommit(() => {
 		const holders = [link, ...fetcher.arrived(id)];

@@ -2,32 +2,34 @@ import { receiptSecret } from "@/src/protocol/wire/channel-packet";
 import type { PacketId } from "@/src/protocol/wire/packet";
 import type { AwaitedReceipt } from "@/src/stores/mesh/awaited-receipts";
 import type { OutboxRow } from "@/src/stores/mesh/outbox";
-import type { Context } from "../context";
-import type { Audience, ChannelKey } from "../types";
+import { type Address, sendingKey } from "../addressing";
+import type { Relay } from "../relay";
+import type { ChannelKey } from "../types";
 
-export function audienceOf(row: OutboxRow): Audience {
+export function audienceOf(row: OutboxRow): Address {
 	const { channel, publicKey } = row;
 	const via = row.via ?? undefined;
-	if (channel !== null) return { kind: "channel", channel, via };
+	const pinnedKey = row.pinnedKey ?? undefined;
+	if (channel !== null) return { kind: "channel", channel, via, pinnedKey };
 	return publicKey ? { kind: "sealed", publicKey, via } : { kind: "public" };
 }
 
 export function sendingKeyOf(
-	{ keyring }: Context,
-	{ channel }: OutboxRow,
+	relay: Relay,
+	row: OutboxRow,
 ): ChannelKey | undefined {
-	return channel === null ? undefined : keyring.sending(channel);
+	return sendingKey(relay, audienceOf(row));
 }
 
 /** The receipt that a packet just sealed from this row would bring, if it can bring one. */
 export function receiptFor(
-	context: Context,
+	relay: Relay,
 	row: OutboxRow,
 	id: PacketId,
 	content: Uint8Array,
 ): AwaitedReceipt | null {
-	const key = sendingKeyOf(context, row);
+	const key = sendingKeyOf(relay, row);
 	if (!key || key.shared) return null;
-	const secret = receiptSecret(context.crypto, content, key.outbound);
+	const secret = receiptSecret(relay.crypto, content, key.outbound);
 	return { id, secret, outboxId: row.id, ref: row.ref, channel: key.channel };
 }

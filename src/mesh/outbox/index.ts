@@ -18,6 +18,7 @@ import {
 } from "@/src/stores/mesh/outbox";
 import { findHead } from "@/src/stores/mesh/relay-packets";
 import type { Reader, Transaction } from "@/src/stores/transaction";
+import { sendingKey } from "../addressing";
 import { BATCH, RETRY } from "../limits";
 import type { Link } from "../links/link";
 import type { Relay } from "../relay";
@@ -87,11 +88,14 @@ export function createOutbox(relay: Relay): Outbox {
 				await closeAccount(tx, old.id);
 			}
 			const expiresAt = lifetime.now() + sending.lifetime;
+			const channel = audience.kind === "channel" ? audience.channel : null;
+			const key = sendingKey(relay, audience);
 			await addToOutbox(tx, {
 				...sending,
 				ref,
 				expiresAt,
-				channel: audience.kind === "channel" ? audience.channel : null,
+				channel,
+				pinnedKey: key?.shared ? key.id : null,
 				publicKey: audience.kind === "sealed" ? audience.publicKey : null,
 				via: audience.kind === "public" ? null : (audience.via ?? null),
 				confirm: sending.confirm && audience.kind === "channel",

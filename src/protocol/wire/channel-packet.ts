@@ -10,23 +10,17 @@ import {
 import { pad, unpad } from "./padding";
 
 export const RECEIPT_SECRET_BYTES = 12;
+const TAG_LABEL = "packet-tag";
 const TAG_RANDOM_BYTES = 5;
 const SALT_AT = 1 + TAG_BYTES;
 const LOCK_AT = SALT_AT + SALT_BYTES;
 /** Enough of a stored packet to read its tag and to check a receipt. */
 export const HEAD_BYTES = LOCK_AT + LOCK_BYTES;
 
-function tagCheck(
-	crypto: Crypto,
-	key: Uint8Array,
-	random: Uint8Array,
-): Uint8Array {
-	return crypto.hash("packet-tag", TAG_BYTES - TAG_RANDOM_BYTES, key, random);
-}
-
 export function makeTag(crypto: Crypto, key: Uint8Array): Uint8Array {
 	const random = crypto.random(TAG_RANDOM_BYTES);
-	return concatBytes(random, tagCheck(crypto, key, random));
+	const check = crypto.hasher(TAG_LABEL, random)(key);
+	return concatBytes(random, check).slice(0, TAG_BYTES);
 }
 
 /** A chance match, one in 16 million, costs one failed decryption. */
@@ -35,11 +29,15 @@ export function keysFitting<Key extends { inbound: Uint8Array }>(
 	tag: Uint8Array,
 	keys: readonly Key[],
 ): Key[] {
-	const random = tag.subarray(0, TAG_RANDOM_BYTES);
-	const check = tag.subarray(TAG_RANDOM_BYTES);
-	return keys.filter((key) =>
-		equalBytes(tagCheck(crypto, key.inbound, random), check),
+	const checkUnder = crypto.hasher(
+		TAG_LABEL,
+		tag.subarray(0, TAG_RANDOM_BYTES),
 	);
+	const [first, second, third] = tag.subarray(TAG_RANDOM_BYTES);
+	return keys.filter(({ inbound }) => {
+		const check = checkUnder(inbound);
+		return check[0] === first && check[1] === second && check[2] === third;
+	});
 }
 
 export function tagOf(head: Uint8Array): Uint8Array {

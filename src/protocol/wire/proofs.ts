@@ -18,15 +18,13 @@ export interface Challenges {
 	verifier: Uint8Array;
 }
 
-function prover(
+function proofMaker(
 	crypto: Crypto,
 	{ prover, verifier }: Challenges,
 	salt: Uint8Array,
 ): (key: Uint8Array) => string {
-	return (key) =>
-		bytesToHex(
-			crypto.hash("link-proof", PROOF_BYTES, key, prover, verifier, salt),
-		);
+	const hashUnder = crypto.hasher("link-proof", prover, verifier, salt);
+	return (key) => bytesToHex(hashUnder(key).slice(0, PROOF_BYTES));
 }
 
 export function makeProofs(
@@ -35,9 +33,13 @@ export function makeProofs(
 	keys: readonly Uint8Array[],
 ): Proofs {
 	const salt = crypto.random(PROOF_SALT_BYTES);
-	const real = keys.slice(0, MAX_PROOFS).map(prover(crypto, challenges, salt));
+	const real = keys
+		.slice(0, MAX_PROOFS)
+		.map(proofMaker(crypto, challenges, salt));
 	const count = PROOF_COUNTS.find((size) => size >= real.length) ?? MAX_PROOFS;
-	const filling = split(crypto.random(count * PROOF_BYTES)).slice(real.length);
+	const missing = count - real.length;
+	const filling =
+		missing > 0 ? split(crypto.random(missing * PROOF_BYTES)) : [];
 	// Sorting values that look random shuffles them.
 	return { salt, entries: hexToBytes([...real, ...filling].sort().join("")) };
 }
@@ -53,6 +55,6 @@ export function readProofs(
 	{ salt, entries }: Proofs,
 ): (key: Uint8Array) => boolean {
 	const listed = new Set(split(entries));
-	const proofOf = prover(crypto, challenges, salt);
+	const proofOf = proofMaker(crypto, challenges, salt);
 	return (key) => listed.has(proofOf(key));
 }

@@ -1,50 +1,75 @@
 import type { PacketId } from "@/src/protocol/wire/packet";
-import type { Reader } from "@/src/stores/transaction";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import { LIMIT } from "./sql";
 
 interface Shares {
 	bytes: number;
 	linkShare: number;
 	contactsShare: number;
+	leastCharge: number;
 }
 
 interface Evictable {
 	seq: number;
 	id: PacketId;
+	charge: number;
 }
 
 function oldest(
 	db: Reader,
 	column: "source" | "from_contact",
 	value: string | number,
-): Promise<Evictable | undefined> {
-	return db.get(
-		`SELECT seq, id FROM relay_packets
-		WHERE ${column} = ? AND source IS NOT NULL ORDER BY seq LIMIT 1`,
+	count: number,
+): Promise<Evictable[]> {
+	return db.all(
+		`SELECT seq, id, charge FROM relay_packets
+		WHERE ${column} = ? AND source IS NOT NULL ORDER BY seq ${LIMIT}`,
 		value,
+		count,
 	);
 }
 
-/** The carried packet that must go next, if the store is over its size. */
-export async function nextToEvict(
+async function candidates(
 	db: Reader,
 	shares: Shares,
-): Promise<Evictable | undefined> {
-	const totals = await db.get<{ bytes: number; fromContacts: number }>(
-		"SELECT sum(bytes) AS bytes, sum(bytes * from_contact) AS fromContacts FROM carried_totals",
-	);
-	if (!totals || totals.bytes <= shares.bytes) return undefined;
-
+	fromContacts: number,
+	count: number,
+): Promise<Evictable[]> {
 	const greediest = await db.get<{ source: string }>(
 		"SELECT source FROM carried_sources WHERE bytes > ? ORDER BY bytes DESC LIMIT 1",
 		shares.linkShare,
 	);
-	if (greediest) return oldest(db, "source", greediest.source);
+	if (greediest) return oldest(db, "source", greediest.source, count);
+	const strangers = await oldest(db, "from_contact", 0, count);
+	if (fromContacts <= shares.contactsShare) return strangers;
+	const contacts = await oldest(db, "from_contact", 1, count);
+	return [...strangers, ...contacts].sort((a, b) => a.seq - b.seq);
+}
 
-	const strangers = await oldest(db, "from_contact", 0);
-	if (strangers && totals.fromContacts <= shares.contactsShare)
-		return strangers;
-	const contacts = await oldest(db, "from_contact", 1);
-	return strangers && contacts && strangers.seq < contacts.seq
-		? strangers
-		: contacts;
+/** Removes carried packets until the store is within its size, and returns their IDs. */
+export async function evictExcess(
+	tx: Transaction,
+	shares: Shares,
+): Promise<PacketId[]> {
+	const totals = await tx.get<{ bytes: number; fromContacts: number }>(
+		"SELECT sum(bytes) AS bytes, sum(bytes * from_contact) AS fromContacts FROM carried_totals",
+	);
+	if (!totals || totals.bytes <= shares.bytes) return [];
+	let excess = totals.bytes - shares.bytes;
+	const most = Math.ceil(excess / shares.leastCharge);
+	const evicted: PacketId[] = [];
+	for (const packet of await candidates(
+		tx,
+		shares,
+		totals.fromContacts,
+		most,
+	)) {
+		if (excess > 0) evicted.push(packet.id);
+		excess -= packet.charge;
+	}
+	await tx.run(
+		"DELETE FROM relay_packets WHERE id IN (SELECT value FROM json_each(?))",
+		JSON.stringify(evicted),
+	);
+	return evicted;
 }

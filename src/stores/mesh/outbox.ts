@@ -7,6 +7,8 @@ import { LIMIT } from "./sql";
 interface Addressing {
 	ref: string | null;
 	channel: string | null;
+	/** The shared key that it was written under, which later members never get. */
+	pinnedKey: number | null;
 	publicKey: Uint8Array | null;
 	via: PeerId | null;
 	priority: Priority;
@@ -28,7 +30,7 @@ export interface OutboxRow extends Addressing {
 	copies: number;
 }
 
-const ROWS = `SELECT id, ref, channel, public_key AS publicKey, via, priority,
+const ROWS = `SELECT id, ref, channel, pinned_key AS pinnedKey, public_key AS publicKey, via, priority,
 	expires_at AS expiresAt, relay, confirm, length(payload) AS bytes, attempts, relayed,
 	copy_id AS copyId, copy_key AS copyKey, copied_at AS copiedAt, copies FROM outbox`;
 
@@ -41,10 +43,11 @@ export async function addToOutbox(
 ): Promise<void> {
 	await tx.run(
 		`INSERT INTO outbox
-		(ref, channel, public_key, via, priority, relay, confirm, expires_at, due_at, payload)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ${AT_ONCE}, ?)`,
+		(ref, channel, pinned_key, public_key, via, priority, relay, confirm, expires_at, due_at, payload)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ${AT_ONCE}, ?)`,
 		row.ref,
 		row.channel,
+		row.pinnedKey,
 		row.publicKey,
 		row.via,
 		row.priority,

@@ -16,6 +16,7 @@ CREATE TABLE outbox (
 	id INTEGER PRIMARY KEY AUTOINCREMENT,
 	ref TEXT UNIQUE,
 	channel TEXT,
+	pinned_key INTEGER,
 	public_key BLOB,
 	via TEXT,
 	priority INTEGER NOT NULL,
