@@ -31,7 +31,7 @@ export function NormalModeOffer(): ReactElement | null {
 	return (
 		<NoticeStrip
 			icon={Cake}
-			text="You're old enough for normal mode now."
+			text="You're old enough for normal mode."
 			action="See what changes"
 			onPress={() => router.push("/me/mode")}
 		/>

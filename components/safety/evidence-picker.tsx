@@ -10,6 +10,7 @@ import { summaryOfMessage } from "@/src/rules/wording";
 import type { Evidence } from "@/src/stores/reports";
 import { listWrittenBy } from "@/src/stores/reports";
 
+const FIRST_PAGE = 5;
 const PAGE = 20;
 
 interface EvidencePickerProps {
@@ -26,7 +27,7 @@ export function EvidencePicker({
 	onChange,
 }: EvidencePickerProps): ReactElement | null {
 	const { day, time } = useDates();
-	const [shown, setShown] = useState(PAGE);
+	const [shown, setShown] = useState(FIRST_PAGE);
 	const written = useSteadyQuery(listWrittenBy, personId, shown + 1) ?? [];
 	const offered = [
 		...attached,

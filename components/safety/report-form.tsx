@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { useState } from "react";
@@ -10,6 +11,7 @@ import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section";
 import { TextField } from "@/components/ui/text-field";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
@@ -38,9 +40,11 @@ export function ReportForm({
 	const [kind, setKind] = useState<ReportKind | null>(null);
 	const [note, setNote] = useState("");
 	const [chosen, setChosen] = useState(attached);
-	const filing = useTask(() =>
-		fileReport(phone, person, writeReason(kind, note), chosen),
+	const filing = useTask(
+		() => fileReport(phone, person, writeReason(kind, note), chosen),
+		{ inline: true },
 	);
+	useAnnouncement(filing.problem);
 	const letGo = useDiscardGuard(note.trim() !== "");
 
 	async function save(): Promise<void> {
@@ -54,7 +58,18 @@ export function ReportForm({
 		<Screen
 			title={`Report ${isolated(person.name)}`}
 			leading={<Avatar avatar={person.avatar} size={36} />}
-			footer={<Button label="Save report" busy={filing.busy} onPress={save} />}
+			footer={
+				<>
+					{filing.problem && (
+						<NoticeStrip
+							tone="danger"
+							icon={CircleAlert}
+							text={filing.problem}
+						/>
+					)}
+					<Button label="Save report" busy={filing.busy} onPress={save} />
+				</>
+			}
 		>
 			<NoticeStrip
 				icon={Smartphone}
@@ -62,25 +77,28 @@ export function ReportForm({
 			/>
 			<Column gap="sm">
 				<SectionLabel>What happened?</SectionLabel>
-				<ChoiceList<ReportKind>
+				<ChoiceList
 					label="What happened?"
 					options={KINDS}
 					value={kind}
-					onChange={setKind}
+					onChange={(picked) => {
+						setKind(picked);
+						filing.clearProblem();
+					}}
 				/>
 			</Column>
+			<EvidencePicker
+				personId={person.id}
+				attached={attached}
+				chosen={chosen}
+				onChange={setChosen}
+			/>
 			<TextField
 				multiline
 				label="Your own words (optional)"
 				value={note}
 				onChangeText={setNote}
 				limit={REPORT_NOTE_LIMIT.characters}
-			/>
-			<EvidencePicker
-				personId={person.id}
-				attached={attached}
-				chosen={chosen}
-				onChange={setChosen}
 			/>
 		</Screen>
 	);

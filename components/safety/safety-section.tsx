@@ -7,14 +7,13 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { NormalModeOffer, WrongDateNotice } from "./age-notices";
+import { NormalModeOffer } from "./age-notices";
 import { MODES } from "./modes";
 
 export function SafetySection(): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
 	return (
 		<>
-			<WrongDateNotice />
 			<NormalModeOffer />
 			<Section label="Safety">
 				<ListRow

@@ -35,7 +35,7 @@ export type Way = (typeof WAYS)[number]["value"];
 
 const STEPS: Record<Way, string> = {
 	words:
-		"Stand together and both open Verify. Are all six words the same on their phone?",
+		"Stand together and both open Verify. If all six words are the same, this chat really is with them.",
 	code: "Ask them to open Verify, tap Scan and point their camera here.",
 	scan: "Ask them to open Verify and tap My code. Scan it from their own phone, never from a picture.",
 };
@@ -76,13 +76,7 @@ export function ComparePage({
 		<Screen
 			title={`Verify ${isolated(contact.name)}`}
 			leading={<Avatar avatar={contact.avatar} size={36} />}
-			footer={
-				way === "words" ? (
-					<MatchButtons onMatch={confirm} onMismatch={onMismatch} />
-				) : (
-					wrongCode && <WrongCodeStrip kind={wrongCode} />
-				)
-			}
+			footer={wrongCode && <WrongCodeStrip kind={wrongCode} />}
 		>
 			<ChoicePills
 				label="How to verify"
@@ -123,6 +117,9 @@ export function ComparePage({
 					}
 				/>
 			</Column>
+			{way === "words" && (
+				<MatchButtons onMatch={confirm} onMismatch={onMismatch} />
+			)}
 		</Screen>
 	);
 }
@@ -140,6 +137,6 @@ function Side({ done, text }: { done: boolean; text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	sides: { alignSelf: "center", maxWidth: "100%" },
+	sides: { flexGrow: 1, alignSelf: "center", maxWidth: "100%" },
 	side: { flexShrink: 1 },
 });

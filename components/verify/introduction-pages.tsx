@@ -41,31 +41,33 @@ export function IntroductionWords({
 			title={TITLE}
 			pinned={<BluetoothNeeded />}
 			footer={
-				reached && !confirmed ? (
-					<MatchButtons
-						onMatch={() => confirming.run()}
-						onMismatch={onMismatch}
-					/>
-				) : (
+				!reached && (
 					<Button label="Cancel" variant="secondary" onPress={onCancel} />
 				)
 			}
 		>
 			{reached ? (
-				<Column gap="xl" style={styles.middle}>
-					{confirmed ? (
-						<Instruction
-							title="Waiting for them"
-							words="They need to tap They match too. Keep the phones close and this screen open."
-						/>
-					) : (
-						<Instruction
-							title="Same six words?"
-							words="Look at their phone. If it shows other words, or none, tap They don't match."
-						/>
-					)}
-					<SixWords words={words} />
-				</Column>
+				<>
+					<Column gap="xl" style={styles.middle}>
+						{confirmed ? (
+							<Instruction
+								title="Waiting for them"
+								words="They need to tap “They match” too. Keep the phones close and this screen open."
+							/>
+						) : (
+							<Instruction
+								title="Same six words?"
+								words="Look at their phone. If it shows other words, or none, tap “They don't match”."
+							/>
+						)}
+						<SixWords words={words} />
+					</Column>
+					<MatchButtons
+						waiting={confirmed}
+						onMatch={() => confirming.run()}
+						onMismatch={onMismatch}
+					/>
+				</>
 			) : (
 				<Verdict
 					icon={BluetoothSearching}

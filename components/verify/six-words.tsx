@@ -48,10 +48,13 @@ export function WordsWith({ contactId }: { contactId: string }): ReactElement {
 	return <SixWords words={words} />;
 }
 
+/** Goes after the words, never in a footer: with large text nobody may answer before seeing them. */
 export function MatchButtons({
+	waiting,
 	onMatch,
 	onMismatch,
 }: {
+	waiting?: boolean;
 	onMatch(): void;
 	onMismatch(): void;
 }): ReactElement {
@@ -69,6 +72,7 @@ export function MatchButtons({
 				compact
 				grow
 				label="They match"
+				busy={waiting}
 				style={styles.answer}
 				onPress={onMatch}
 			/>

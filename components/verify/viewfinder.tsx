@@ -1,5 +1,7 @@
+import { useIsFocused } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
+import Scan from "lucide-react-native/icons/scan";
 import type { ReactElement } from "react";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +12,8 @@ import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
 import { CodeScanner } from "@/src/platform/code-scanner";
 import { RADIUS, usePalette } from "@/theme";
+
+const LENS_SIDE = 266;
 
 interface ViewfinderProps {
 	onCode(text: string): void;
@@ -25,6 +29,7 @@ export function Viewfinder({
 	const palette = usePalette();
 	const { permissions } = usePhone().platform;
 	const { status, ask, openSettings } = usePermission("camera");
+	const focused = useIsFocused();
 	const [broken, setBroken] = useState(false);
 	useEffect(() => {
 		if (permissions.status.get().camera === "unasked")
@@ -39,7 +44,12 @@ export function Viewfinder({
 				aria-label="Camera"
 				style={[styles.lens, { backgroundColor: palette.card }]}
 			>
-				<CodeScanner onCode={onCode} onUnavailable={() => setBroken(true)} />
+				{focused && (
+					<CodeScanner onCode={onCode} onUnavailable={() => setBroken(true)} />
+				)}
+				<View style={styles.sight}>
+					<Scan size={LENS_SIDE} strokeWidth={0.3} color={palette.switchOff} />
+				</View>
 			</View>
 		);
 
@@ -77,11 +87,12 @@ export function Viewfinder({
 
 const styles = StyleSheet.create({
 	lens: {
-		width: 266,
+		width: LENS_SIDE,
 		maxWidth: "100%",
 		alignSelf: "center",
 		borderRadius: RADIUS.card,
 		overflow: "hidden",
 	},
+	sight: { position: "absolute", transform: [{ scale: 1.18 }] },
 	obstacle: { padding: 0 },
 });

@@ -1,0 +1,178 @@
+import { DAY, MINUTE } from "@/src/rules/durations";
+import { expect, type Phone, test } from "./support";
+import { button, expectSameWords, heading, tab, tap } from "./support/steps";
+
+async function codeOn(phone: Phone) {
+	await phone.getByRole("img", { name: "QR code" }).waitFor();
+	return phone.run((app) => {
+		const introduction = app.phone().introduction.get();
+		return introduction.step === "showing" ? introduction.code : "";
+	});
+}
+
+test("a 13-year-old and a parent with fresh installs become verified contacts, with no Nearby tab", async ({
+	demo,
+	a: parent,
+	b: child,
+}) => {
+	await demo.start();
+	await parent.setUp({ nickname: "Mum" });
+	await child.setUp({ nickname: "Kit", age: 13 });
+	await expect(tab(child, "Nearby")).toHaveCount(0);
+
+	for (const phone of [child, parent]) await tab(phone, "Contacts").click();
+	await child.shoot("contacts-empty");
+	for (const phone of [child, parent]) await tap(phone, "Add in person");
+	await child.shoot("add-code");
+	await tap(parent, "Scan their code");
+	await parent.allow();
+	await parent.pointWebcamAt(child);
+	await expectSameWords(parent, child);
+	await child.shoot("add-words");
+	await tap(parent, "They match");
+	await expect(heading(parent, "Waiting for them")).toBeVisible();
+	await parent.shoot("add-waiting");
+	expect(await child.sql("SELECT id FROM contacts")).toEqual([]);
+	await tap(child, "They match");
+	await expect(heading(child, /Mum.* is verified/)).toBeVisible();
+	await expect(heading(parent, /Kit.* is verified/)).toBeVisible();
+	await child.shoot("add-done");
+	await child.expectAccessible();
+	await tap(child, "Done");
+	await expect(button(child, /^Mum Verified/)).toBeVisible();
+
+	await test.step("no link gets round protected mode", async () => {
+		await child.open("/nearby");
+		await expect(heading(child, "Nearby")).toHaveCount(0);
+		for (const route of ["contact", "verify", "report"]) {
+			await child.open(`/${route}/${"ab".repeat(32)}`);
+			await expect(child.getByText("Not one of your contacts")).toBeVisible();
+			await tap(child, "Go to Contacts");
+		}
+		await child.open("/me/mode");
+		await expect(
+			child.getByText("Normal mode is available from age 16"),
+		).toBeVisible();
+		await expect(child.getByRole("radio")).toHaveCount(1);
+		await child.shoot("mode-too-young");
+		await expect(child.act("switchMode", "normal")).rejects.toThrow(
+			"from age 16",
+		);
+		await tap(child, "Back");
+	});
+
+	await test.step("turning 16 offers normal mode once, and a clock set back takes nothing away", async () => {
+		const setClock = async (clockError: number) => {
+			await child.set({ clockError });
+			await child.setPocketed(true);
+			await child.setPocketed(false);
+		};
+		await setClock(3 * 365 * DAY);
+		await tab(child, "Me").click();
+		await child.shoot("me-turned-16");
+		await tap(child, /old enough for normal mode/);
+		await expect(child.getByText("You get the Nearby tab")).toBeVisible();
+		await child.shoot("mode-offer");
+		await tap(child, "Stay protected");
+		await expect(button(child, "Mode Protected")).toBeVisible();
+		await expect(button(child, /old enough/)).toHaveCount(0);
+
+		await setClock(0);
+		await expect(
+			child.getByText("This phone's date looks wrong"),
+		).toBeVisible();
+		await tap(child, "Mode Protected");
+		await child.getByRole("radio", { name: /^Normal/ }).click();
+		await child.shoot("mode-wrong-date");
+		await tap(child, "Switch to normal mode");
+		await expect(tab(child, "Nearby")).toBeVisible();
+	});
+});
+
+test("Add in person adds nobody when a step fails, and always has a way on", async ({
+	demo,
+	a,
+	b,
+}) => {
+	await demo.start("strangers");
+	for (const phone of [a, b]) {
+		await phone.setPermission("camera", "granted");
+		await phone.open("/add-in-person");
+	}
+
+	await test.step("a code dies when the app or the screen is left", async () => {
+		const leavings = [
+			async () => {
+				await a.setPocketed(true);
+				await a.setPocketed(false);
+			},
+			async () => {
+				await tap(a, "Back");
+				await a.open("/add-in-person");
+			},
+		];
+		for (const leave of leavings) {
+			const photographed = await codeOn(a);
+			await leave();
+			expect(await codeOn(a)).not.toBe(photographed);
+			await tap(b, "Scan their code");
+			await b.pointWebcamAtText(photographed);
+			await expect(heading(b, "Reaching their phone…")).toBeVisible();
+			await b.shoot("add-reaching");
+			await demo.passTime(MINUTE);
+			await expect(heading(b, "Their phone didn't answer")).toBeVisible();
+			await b.shoot("add-unreachable");
+			await tap(b, "Start again");
+		}
+	});
+
+	await test.step("a code runs out", async () => {
+		await codeOn(b);
+		await demo.passTime(11 * MINUTE);
+		for (const phone of [a, b]) {
+			await expect(heading(phone, "Time ran out")).toBeVisible();
+			await tap(phone, "Start again");
+		}
+	});
+
+	await test.step("the words don't match", async () => {
+		await tap(b, "Scan their code");
+		await b.pointWebcamAtText(await a.act("verificationCode"));
+		await expect(
+			b.getByText("That code is from their Verify screen"),
+		).toBeVisible();
+		await b.shoot("add-wrong-code");
+		await b.pointCameraAt(a);
+		await tap(a, "They don't match");
+		await expect(heading(a, "Nobody was added")).toBeVisible();
+		await expect(heading(b, "They stopped")).toBeVisible();
+		await a.shoot("add-mismatch");
+		for (const phone of [a, b]) {
+			expect(await phone.sql("SELECT id FROM contacts")).toEqual([]);
+			await tap(phone, "Start again");
+		}
+	});
+
+	await test.step("both scan at once, while Bluetooth is still off", async () => {
+		await a.setBluetooth(false);
+		await expect(a.getByText("Both phones need Bluetooth")).toBeVisible();
+		await a.shoot("add-bluetooth-off");
+		const [ofA, ofB] = [await codeOn(a), await codeOn(b)];
+		for (const [phone, code] of [
+			[a, ofB],
+			[b, ofA],
+		] as const) {
+			await tap(phone, "Scan their code");
+			await phone.pointWebcamAtText(code);
+			await expect(heading(phone, "Reaching their phone…")).toBeVisible();
+		}
+		await a.setBluetooth(true);
+		await expectSameWords(a, b);
+		for (const phone of [a, b]) await tap(phone, "They match");
+		for (const phone of [a, b]) await tap(phone, "Message");
+		await a.act("sendText", await b.id(), "Got you");
+		await expect(
+			b.getByText("Got you").filter({ visible: true }),
+		).toBeVisible();
+	});
+});
