@@ -6,14 +6,15 @@ import {
 	type PacketId,
 } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
-import { evictExcess } from "@/src/stores/mesh/eviction";
+import { chooseEvicted } from "@/src/stores/mesh/eviction";
 import {
 	removeSomeCarried,
 	storePacket,
 } from "@/src/stores/mesh/relay-packets";
+import { settleEvicted } from "@/src/stores/mesh/settled-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
-import { BATCH, RELAY_STORE } from "../limits";
+import { BATCH, RECEIPTS, RELAY_STORE } from "../limits";
 import type { Link } from "../links/link";
 import type { Relay } from "../relay";
 
@@ -43,8 +44,7 @@ export async function carry(
 		},
 	);
 	// Remembered, or two full stores would trade their evicted packets for ever.
-	for (const id of await evictExcess(tx, RELAY_STORE))
-		await relay.settlement.remember(tx, { id, secret: null, channel: null });
+	await settleEvicted(tx, await chooseEvicted(tx, RELAY_STORE), RECEIPTS.kept);
 
 	tx.afterCommit(() => {
 		const holders = [link, ...fetcher.arrived(id)];

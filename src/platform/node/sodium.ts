@@ -31,6 +31,36 @@ function keyPair(
 
 const boxKeys = keyPair(KEY_BYTES, native.crypto_box_seed_keypair);
 
+/** Gives the same buffer each time for a length, all cut from one. */
+function scratch(bytes: number): (length: number) => Buffer {
+	const whole = Buffer.allocUnsafeSlow(bytes);
+	const cuts: Buffer[] = [];
+	return (length) => {
+		if (length > bytes) return Buffer.allocUnsafe(length);
+		cuts[length] ??= whole.subarray(0, length);
+		return cuts[length];
+	};
+}
+
+const [hashInput, hashKey, hashOutput] = [
+	scratch(256),
+	scratch(64),
+	scratch(64),
+];
+
+// A packet's tag is tried against every key, and allocating would cost more than hashing.
+const hash: Sodium["crypto_generichash"] = (length, message, key) => {
+	const input = hashInput(message.length);
+	const out = hashOutput(length);
+	input.set(message);
+	if (key) {
+		const secret = hashKey(key.length);
+		secret.set(key);
+		native.crypto_generichash(out, input, secret);
+	} else native.crypto_generichash(out, input);
+	return new Uint8Array(out);
+};
+
 /** Native libsodium in the shape that phones have. */
 export function createSodium(
 	randomBytes: (length: number) => Uint8Array,
@@ -117,11 +147,6 @@ export function createSodium(
 					pooled(key),
 				),
 			),
-		crypto_generichash: (length, message, key) =>
-			output(length, (out) =>
-				key
-					? native.crypto_generichash(out, pooled(message), pooled(key))
-					: native.crypto_generichash(out, pooled(message)),
-			),
+		crypto_generichash: hash,
 	};
 }

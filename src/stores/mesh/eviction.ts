@@ -1,5 +1,5 @@
 import type { PacketId } from "@/src/protocol/wire/packet";
-import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Reader } from "@/src/stores/transaction";
 import { LIMIT } from "./sql";
 
 interface Shares {
@@ -46,12 +46,12 @@ async function candidates(
 	return [...strangers, ...contacts].sort((a, b) => a.seq - b.seq);
 }
 
-/** Removes carried packets until the store is within its size, and returns their IDs. */
-export async function evictExcess(
-	tx: Transaction,
+/** The carried packets that must go for the store to be within its size. */
+export async function chooseEvicted(
+	db: Reader,
 	shares: Shares,
 ): Promise<PacketId[]> {
-	const totals = await tx.get<{ bytes: number; fromContacts: number }>(
+	const totals = await db.get<{ bytes: number; fromContacts: number }>(
 		"SELECT sum(bytes) AS bytes, sum(bytes * from_contact) AS fromContacts FROM carried_totals",
 	);
 	if (!totals || totals.bytes <= shares.bytes) return [];
@@ -59,7 +59,7 @@ export async function evictExcess(
 	const most = Math.ceil(excess / shares.leastCharge);
 	const evicted: PacketId[] = [];
 	for (const packet of await candidates(
-		tx,
+		db,
 		shares,
 		totals.fromContacts,
 		most,
@@ -67,9 +67,5 @@ export async function evictExcess(
 		if (excess > 0) evicted.push(packet.id);
 		excess -= packet.charge;
 	}
-	await tx.run(
-		"DELETE FROM relay_packets WHERE id IN (SELECT value FROM json_each(?))",
-		JSON.stringify(evicted),
-	);
 	return evicted;
 }

@@ -12,6 +12,10 @@ export interface Settled {
 	channel: string | null;
 }
 
+async function forgetUpTo(tx: Transaction, seq: number): Promise<void> {
+	if (seq > 0) await tx.run("DELETE FROM settled_packets WHERE seq <= ?", seq);
+}
+
 /** Keeps only the newest `most`. `owed` marks a receipt that could not be given to the packet's author. */
 export async function storeSettled(
 	tx: Transaction,
@@ -26,11 +30,24 @@ export async function storeSettled(
 		Number(settled.owed),
 		settled.expiresAt,
 	);
-	if (lastInsertRowId > most)
-		await tx.run(
-			"DELETE FROM settled_packets WHERE seq <= ?",
-			lastInsertRowId - most,
-		);
+	await forgetUpTo(tx, lastInsertRowId - most);
+}
+
+/** Takes packets out of the relay store, and keeps their IDs for as long as they would have lived. */
+export async function settleEvicted(
+	tx: Transaction,
+	ids: PacketId[],
+	most: number,
+): Promise<void> {
+	if (ids.length === 0) return;
+	const chosen =
+		"FROM relay_packets WHERE id IN (SELECT value FROM json_each(?))";
+	const { lastInsertRowId } = await tx.run(
+		`INSERT OR REPLACE INTO settled_packets SELECT NULL, id, NULL, NULL, 0, expires_at ${chosen}`,
+		JSON.stringify(ids),
+	);
+	await tx.run(`DELETE ${chosen}`, JSON.stringify(ids));
+	await forgetUpTo(tx, lastInsertRowId - most);
 }
 
 export async function owedStubs(db: Reader, limit: number): Promise<string[]> {
