@@ -1,6 +1,7 @@
 import type { Progress } from "@/src/mesh/types";
 import type { Mode } from "@/src/stores/settings";
 import type { Transaction } from "@/src/stores/transaction";
+import type { TransferFailure } from "@/src/stores/transfers";
 
 type Listener<Args extends unknown[]> = (
 	tx: Transaction,
@@ -25,6 +26,8 @@ export interface Hooks {
 	blocked: Hook<[personId: string]>;
 	modeChanged: Hook<[mode: Mode]>;
 	progress: Hook<[ref: string, progress: Progress]>;
+	/** A file is whole on the receiver's disk or, with a failure, has stopped moving. */
+	transferEnded: Hook<[transferId: string, failure: TransferFailure | null]>;
 }
 
 function createHook<Args extends unknown[]>(): Hook<Args> {
@@ -46,5 +49,6 @@ export function createHooks(): Hooks {
 		blocked: createHook(),
 		modeChanged: createHook(),
 		progress: createHook(),
+		transferEnded: createHook(),
 	};
 }

@@ -10,6 +10,7 @@ import { settleMode } from "./mode";
 import { type NearbyPhone, watchNearby } from "./nearby";
 import { eraseExpiredKeys } from "./pair-keys";
 import { keepRecognitionWindows } from "./recognition";
+import { tendTransfers } from "./transfers/upkeep";
 import { shareTrust } from "./trust";
 import { tendWaveInbox } from "./wave-inbox";
 import { trackSentWaves } from "./waving";
@@ -31,6 +32,7 @@ export function startServices(core: Core): Phone {
 	trackSentWaves(core);
 	tendWaveInbox(core);
 	tendGroups(core);
+	tendTransfers(core);
 	return {
 		...core,
 		nearby: watchNearby(core),

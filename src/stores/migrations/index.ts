@@ -5,6 +5,7 @@ import { peopleTables } from "./003-people";
 import { conversationTables } from "./004-conversations";
 import { findTables } from "./005-find";
 import { groupTables } from "./006-groups";
+import { transferTables } from "./007-transfers";
 
 /** A database's version is how many of these it has had. Released ones never change. */
 const MIGRATIONS: readonly string[] = [
@@ -14,6 +15,7 @@ const MIGRATIONS: readonly string[] = [
 	conversationTables,
 	findTables,
 	groupTables,
+	transferTables,
 ];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */

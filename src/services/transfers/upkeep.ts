@@ -1,0 +1,56 @@
+import type { Transaction } from "@/src/stores/transaction";
+import {
+	deleteTransfer,
+	type Holder,
+	listHolders,
+	listOverdue,
+	listUnheld,
+	namesWithoutTransfer,
+} from "@/src/stores/transfers";
+import type { Core } from "../core";
+import { keepDeadline } from "../deadlines";
+import { endTransfer } from "./outcome";
+
+/** Ends transfers whose time is up, and erases every file that nothing refers to. */
+export function tendTransfers(core: Core): void {
+	const { storage } = core;
+	const { files } = core.platform;
+	let holders: Holder[] = [];
+
+	async function erase(tx: Transaction, id: string): Promise<void> {
+		await deleteTransfer(tx, id);
+		tx.afterCommit(() => files.remove(id));
+	}
+
+	function sweep(): void {
+		storage.background("sweeping files", async (tx) => {
+			if (holders.length === 0) holders = await listHolders(tx);
+			for (const { id } of await listUnheld(tx, holders)) await erase(tx, id);
+		});
+	}
+
+	// A kill between a file's writing and its row's leaves the file behind.
+	storage.background("stray files", async (tx) => {
+		for (const name of await namesWithoutTransfer(tx, await files.list()))
+			await files.remove(name);
+	});
+	sweep();
+	core.onStop(
+		storage.onCommit(
+			(tables) =>
+				holders.some(({ tableName }) => tables.has(tableName)) && sweep(),
+		),
+	);
+	// Rows that go with a removed contact go by cascade, which no commit names.
+	core.hooks.recognitionEnded.add(async (tx) => tx.afterCommit(sweep));
+
+	keepDeadline(core, {
+		table: "transfers",
+		async due(tx, now) {
+			for (const { id, sizeBytes } of await listOverdue(tx, now))
+				await (sizeBytes > 0
+					? endTransfer(core, tx, id, "expired")
+					: erase(tx, id));
+		},
+	});
+}
