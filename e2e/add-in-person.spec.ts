@@ -1,6 +1,13 @@
 import { DAY, MINUTE } from "@/src/rules/durations";
 import { expect, type Phone, test } from "./support";
-import { button, expectSameWords, heading, tab, tap } from "./support/steps";
+import {
+	button,
+	expectSameWords,
+	heading,
+	setUpByHand,
+	tab,
+	tap,
+} from "./support/steps";
 
 async function codeOn(phone: Phone) {
 	await phone.getByRole("img", { name: "QR code" }).waitFor();
@@ -16,8 +23,8 @@ test("a 13-year-old and a parent with fresh installs become verified contacts, w
 	b: child,
 }) => {
 	await demo.start();
-	await parent.setUp({ nickname: "Mum" });
-	await child.setUp({ nickname: "Kit", age: 13 });
+	await setUpByHand(parent, "Mum");
+	await setUpByHand(child, "Kit", 13);
 	await expect(tab(child, "Nearby")).toHaveCount(0);
 
 	for (const phone of [child, parent]) await tab(phone, "Contacts").click();
@@ -133,6 +140,16 @@ test("Add in person adds nobody when a step fails, and always has a way on", asy
 			await expect(heading(phone, "Time ran out")).toBeVisible();
 			await tap(phone, "Start again");
 		}
+	});
+
+	await test.step("a blocked person's code", async () => {
+		const id = await a.id();
+		await b.act("blockPerson", { id, name: "Ana", avatar: 0 });
+		await tap(b, "Scan their code");
+		await b.pointCameraAt(a);
+		await expect(b.getByText("You blocked this person")).toBeVisible();
+		await b.act("unblockPerson", id);
+		await tap(b, "Show my code");
 	});
 
 	await test.step("the words don't match", async () => {

@@ -176,6 +176,10 @@ test("protected mode says what it changes, and pauses a chat until it is verifie
 	await expect(a.act("sendText", await b.id(), "Hello")).rejects.toThrow(
 		"Protected mode",
 	);
+	await a.open(`/chat/${await b.id()}`);
+	await expect(button(a, "Chat menu")).toBeVisible();
+	await expect(a.getByRole("textbox", { name: "Message" })).toHaveCount(0);
+	await tap(a, "Back");
 
 	await tap(a, "Ben Paused");
 	await a.shoot("contact-paused");

@@ -3,6 +3,7 @@ import {
 	button,
 	expectSameWords,
 	heading,
+	setUpByHand,
 	tab,
 	tap,
 	wordsOn,
@@ -16,7 +17,7 @@ test("acceptance 4, field case 7: fresh installs with Bluetooth only wave, compa
 	await demo.start();
 	for (const phone of [a, b]) {
 		await phone.setWifi(false);
-		await phone.setUp();
+		await setUpByHand(phone);
 		await tab(phone, "Nearby").click();
 	}
 	await tap(a, /^Wave at/);

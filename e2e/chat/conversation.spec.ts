@@ -1,4 +1,5 @@
-import { expect, type Phone, test } from "../support";
+import { expect, test } from "../support";
+import { setUpByHand } from "../support/steps";
 import {
 	bubble,
 	bubbles,
@@ -11,23 +12,6 @@ import {
 	openChat,
 	send,
 } from "./steps";
-
-async function setUpByHand(phone: Phone) {
-	await button(phone, "I understand").click();
-	await phone.getByRole("textbox", { name: "Birth date" }).fill("12051990");
-	for (const name of ["Continue", "Yes, that's right"])
-		await button(phone, name).click();
-	await phone.getByRole("radio", { name: /^Normal/ }).click();
-	for (const name of ["Continue", "Yes, list me", "Not now"])
-		await button(phone, name).click();
-	await phone.getByRole("textbox", { name: "Nickname" }).fill(phone.nickname);
-	await button(phone, "Continue").click();
-	for (const asked of ["Bluetooth", "the local network", "notifications"]) {
-		await phone.getByRole("heading", { name: `Allow ${asked}` }).waitFor();
-		await button(phone, "Continue").click();
-		await phone.allow();
-	}
-}
 
 test("two fresh installs reach a conversation that survives a reload", async ({
 	demo,

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import type { Phone } from "./phone";
 
 type Name = string | RegExp;
@@ -24,4 +25,29 @@ export async function wordsOn(phone: Phone) {
 
 export async function expectSameWords(one: Phone, other: Phone) {
 	expect(await wordsOn(one)).toEqual(await wordsOn(other));
+}
+
+/** Goes through onboarding's screens, as a listed user where the age allows it. */
+export async function setUpByHand(
+	phone: Phone,
+	nickname = phone.nickname,
+	age = 30,
+) {
+	await tap(phone, "I understand");
+	await phone
+		.getByRole("textbox", { name: "Birth date" })
+		.fill(`0101${new Date().getFullYear() - age}`);
+	for (const name of ["Continue", "Yes, that's right"]) await tap(phone, name);
+	if (age >= NORMAL_MODE_AGE) {
+		await phone.getByRole("radio", { name: /^Normal/ }).click();
+		for (const name of ["Continue", "Yes, list me", "Not now"])
+			await tap(phone, name);
+	} else await tap(phone, "Continue");
+	await phone.getByRole("textbox", { name: "Nickname" }).fill(nickname);
+	await tap(phone, "Continue");
+	for (const asked of ["Bluetooth", "the local network", "notifications"]) {
+		await heading(phone, `Allow ${asked}`).waitFor();
+		await tap(phone, "Continue");
+		await phone.allow();
+	}
 }
