@@ -5,19 +5,15 @@ import {
 	composeMessage,
 	dispatchMessage,
 	eraseConversation,
+	eraseMessage,
 	requireWritable,
-	withdrawMessage,
 } from "@/src/services/messaging";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { PATIENTLY, sendPayload, toContact } from "@/src/services/sending";
 import { recognisedContact } from "@/src/services/standing";
+import { listUnfinished } from "@/src/stores/attachments";
 import { setDraft, updateConversation } from "@/src/stores/conversations";
-import {
-	clearUnread,
-	deleteMessageRow,
-	getMessage,
-	requeueMessage,
-} from "@/src/stores/messages";
+import { clearUnread, getMessage, requeueMessage } from "@/src/stores/messages";
 
 /** Resolves with the message's id once it is on disk. */
 export function sendText(
@@ -48,10 +44,7 @@ export function retryMessage(phone: Phone, messageId: string): Promise<void> {
 
 /** From this phone only. */
 export function discardMessage(phone: Phone, messageId: string): Promise<void> {
-	return phone.storage.transact(async (tx) => {
-		await withdrawMessage(phone, tx, messageId);
-		await deleteMessageRow(tx, messageId);
-	});
+	return phone.storage.transact((tx) => eraseMessage(phone, tx, messageId));
 }
 
 /** Deletes the history. The contact stays, and a new message brings the chat back. */
@@ -83,7 +76,13 @@ export function markRead(
 	messageIds?: readonly string[],
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		const runs = runsOf(await clearUnread(tx, conversationId, messageIds));
+		const seen = await clearUnread(tx, conversationId, messageIds);
+		const unfinished = (await listUnfinished(tx, conversationId)).flatMap(
+			({ mine, sequence }) => (mine ? [] : sequence),
+		);
+		const runs = runsOf(
+			seen.filter((sequence) => !unfinished.includes(sequence)),
+		);
 		withdrawChatNotice(phone, tx, conversationId);
 		if (
 			runs.length === 0 ||

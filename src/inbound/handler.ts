@@ -3,6 +3,7 @@ import type { ChannelKind } from "@/src/protocol/channels";
 import type { PayloadType } from "@/src/protocol/payload";
 import type { Phone } from "@/src/services";
 import type { Contact } from "@/src/stores/contacts";
+import type { Conversation } from "@/src/stores/conversations";
 import type { MessageRow } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 
@@ -87,6 +88,7 @@ export function fromContact<Fields>(
 export type DetailReader = (
 	body: string,
 	detail: Uint8Array,
+	conversationKind: Conversation["kind"],
 ) =>
 	| ((phone: Phone, tx: Transaction, message: MessageRow) => Promise<void>)
 	| null;

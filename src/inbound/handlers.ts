@@ -1,3 +1,4 @@
+import { attachmentHandlers } from "./attachments";
 import { findHandlers } from "./find";
 import { groupHandlers } from "./groups";
 import type { Handler } from "./handler";
@@ -9,6 +10,7 @@ import { waveHandlers } from "./waves";
 
 export const HANDLERS: readonly Handler[] = [
 	...messageHandlers,
+	...attachmentHandlers,
 	...waveHandlers,
 	...introductionHandlers,
 	...trustHandlers,

@@ -64,15 +64,15 @@ export async function receiveMessage(
 	if (await wasSeen(tx, conversationId, senderId, sequence)) return true;
 
 	const type = MESSAGE_TYPES[payload.type];
-	const storeDetail = type && DETAIL_READERS[type]?.(body, detail);
+	const conversation = await getConversation(tx, conversationId);
+	if (!type || !conversation) return false;
+	const storeDetail = DETAIL_READERS[type]?.(body, detail, conversation.kind);
 	const writtenAt =
 		phone.lifetime.now() -
 		ageOf(from.arrival, PATIENTLY.lifetime) -
 		payload.waited * SECOND;
-	const conversation = await getConversation(tx, conversationId);
-	const clock =
-		conversation && witnessPosition(conversation, position, writtenAt);
-	if (!type || !storeDetail || !clock) return false;
+	const clock = witnessPosition(conversation, position, writtenAt);
+	if (!storeDetail || !clock) return false;
 
 	await markSeen(tx, conversationId, senderId, sequence);
 	await updateConversation(tx, conversationId, clock);

@@ -2,7 +2,7 @@ import { HOUR } from "./durations";
 
 /** At or below this a file may cross the mesh; above it, never. */
 export const MESH_FILE_LIMIT = 262_144;
-export const FILE_LIMIT = 4_000_000_000;
+export const FILE_LIMIT = 4 * 2 ** 30;
 export const PIECE_BYTES = 8192;
 
 /** How long a file may stay unfinished on the mesh, and pieces wait for their manifest. */

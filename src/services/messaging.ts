@@ -1,5 +1,3 @@
-import { channelOf } from "@/src/protocol/channels";
-import type { Payload } from "@/src/protocol/payload";
 import {
 	MAX_WAITED_SECONDS,
 	MESSAGE_TYPES,
@@ -9,6 +7,7 @@ import {
 import { tickClock } from "@/src/rules/conversation-clock";
 import { SECOND } from "@/src/rules/durations";
 import { Refusal } from "@/src/rules/refusal";
+import { getAttachment, listUnfinished } from "@/src/stores/attachments";
 import { updateContact } from "@/src/stores/contacts";
 import {
 	type Conversation,
@@ -20,30 +19,34 @@ import {
 } from "@/src/stores/conversations";
 import {
 	advanceMessage,
+	deleteMessageRow,
 	deleteMessagesOf,
 	getMessage,
 	listQueued,
 	listUnconfirmed,
+	type MessageFailure,
 	type MessageRow,
 } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
+import { followAttachments, stopAttachment } from "./attachments";
+import {
+	followPart,
+	sendPieces,
+	tellOffer,
+	withdrawPieces,
+} from "./attachments/outgoing";
+import {
+	isConversationOpen,
+	MESSAGE_TOPIC,
+	messageRef,
+	sendToConversation,
+} from "./conversation-channel";
 import type { Core } from "./core";
 import { recordMessage } from "./history";
 import { withdrawChatNotice } from "./notices";
-import {
-	type Delivery,
-	onProgress,
-	PATIENTLY,
-	refOf,
-	sendPayload,
-} from "./sending";
-import {
-	isChannelOpen,
-	requireActiveGroup,
-	requireRecognised,
-} from "./standing";
-
-const TOPIC = "message";
+import { onProgress, PATIENTLY } from "./sending";
+import { requireActiveGroup, requireRecognised } from "./standing";
+import { endTransfer } from "./transfers/outcome";
 
 export interface MessageContent {
 	type: MessageType;
@@ -71,6 +74,7 @@ export async function composeMessage(
 	tx: Transaction,
 	conversationId: string,
 	content: MessageContent,
+	storeDetail?: (message: MessageRow) => Promise<void>,
 ): Promise<MessageRow> {
 	const conversation = await requireWritable(core, tx, conversationId);
 	const writtenAt = core.lifetime.now();
@@ -90,32 +94,9 @@ export async function composeMessage(
 		writtenAt,
 		signature: null,
 	});
+	await storeDetail?.(message);
 	await dispatchMessage(core, tx, message);
 	return message;
-}
-
-function channelOfConversation({ id, kind }: Conversation): string {
-	return channelOf(kind === "group" ? "group" : "contact", id);
-}
-
-/** Nobody confirms a group's packets, so they get no further than `relayed`. */
-export async function sendToConversation(
-	core: Core,
-	tx: Transaction,
-	conversationId: string,
-	payload: Payload,
-	delivery: Delivery,
-): Promise<void> {
-	const conversation = await getConversation(tx, conversationId);
-	if (!conversation) return;
-	const confirm = delivery.confirm && conversation.kind === "direct";
-	await sendPayload(
-		core,
-		tx,
-		{ kind: "channel", channel: channelOfConversation(conversation) },
-		payload,
-		{ ...delivery, confirm },
-	);
 }
 
 function radioDenied(core: Core): boolean {
@@ -128,8 +109,7 @@ export async function dispatchMessage(
 	message: MessageRow,
 ): Promise<void> {
 	if (message.type === "event") return;
-	if (radioDenied(core))
-		return advanceMessage(tx, message.id, "failed", "permission");
+	if (radioDenied(core)) return failMessage(core, tx, message.id, "permission");
 	const waited = Math.floor((core.lifetime.now() - message.writtenAt) / SECOND);
 	const payload = messagePayload.make({
 		...message,
@@ -139,17 +119,47 @@ export async function dispatchMessage(
 	});
 	await sendToConversation(core, tx, message.conversationId, payload, {
 		...PATIENTLY,
-		ref: refOf(TOPIC, message.id),
+		ref: messageRef(message.id),
 	});
+	const attachment = message.detail && (await getAttachment(tx, message.id));
+	if (!attachment) return;
+	if (attachment.failure) await tellOffer(core, tx, attachment, false);
+	await sendPieces(core, tx, attachment);
 }
 
 /** Stops sending it. A copy that another phone has taken may still arrive. */
-export async function withdrawMessage(
+async function withdrawMessage(
 	core: Core,
 	tx: Transaction,
 	messageId: string,
 ): Promise<void> {
-	await core.mesh.cancel(tx, { ref: refOf(TOPIC, messageId) });
+	await core.mesh.cancel(tx, { ref: messageRef(messageId) });
+	const attachment = await getAttachment(tx, messageId);
+	if (attachment?.mine) await withdrawPieces(core, tx, attachment);
+}
+
+async function failMessage(
+	core: Core,
+	tx: Transaction,
+	messageId: string,
+	failure: MessageFailure,
+): Promise<void> {
+	await withdrawMessage(core, tx, messageId);
+	await advanceMessage(tx, messageId, "failed", failure);
+	const attachment = await getAttachment(tx, messageId);
+	if (attachment && !attachment.failure)
+		await endTransfer(core, tx, attachment.transferId, "expired");
+}
+
+export async function eraseMessage(
+	core: Core,
+	tx: Transaction,
+	messageId: string,
+): Promise<void> {
+	const attachment = await getAttachment(tx, messageId);
+	if (attachment) await stopAttachment(core, tx, attachment);
+	await withdrawMessage(core, tx, messageId);
+	await deleteMessageRow(tx, messageId);
 }
 
 export async function eraseConversation(
@@ -157,6 +167,8 @@ export async function eraseConversation(
 	tx: Transaction,
 	conversationId: string,
 ): Promise<void> {
+	for (const attachment of await listUnfinished(tx, conversationId))
+		await stopAttachment(core, tx, attachment);
 	for (const { id } of await listUnconfirmed(tx, conversationId))
 		await withdrawMessage(core, tx, id);
 	await deleteMessagesOf(tx, conversationId);
@@ -166,29 +178,41 @@ export async function eraseConversation(
 }
 
 export function trackMessageStates(core: Core): void {
-	onProgress(core, TOPIC, async (tx, id, progress) => {
-		if (progress !== "expired") return advanceMessage(tx, id, progress);
-		const message = await getMessage(tx, id);
-		const conversation =
-			message && (await getConversation(tx, message.conversationId));
-		const recognised =
-			conversation &&
-			(await isChannelOpen(core, tx, channelOfConversation(conversation)));
-		await advanceMessage(
+	followAttachments(core);
+	onProgress(core, MESSAGE_TOPIC, async (tx, name, progress) => {
+		const [id = "", piece] = name.split("/");
+		if (progress === "expired") {
+			const message = await getMessage(tx, id);
+			const recognised =
+				message && (await isConversationOpen(core, tx, message.conversationId));
+			if (message?.state !== "failed")
+				await failMessage(core, tx, id, recognised ? "expired" : "recognition");
+			return;
+		}
+		const attachment = await getAttachment(tx, id);
+		await (attachment
+			? followPart(core, tx, attachment, piece ? Number(piece) : null, progress)
+			: advanceMessage(tx, id, progress));
+	});
+
+	// A file may be unfinished with nothing left in the outbox to expire.
+	core.hooks.recognitionEnded.add(async (tx, contactId) => {
+		for (const { id, transferId, mine, failure } of await listUnfinished(
 			tx,
-			id,
-			"failed",
-			recognised ? "expired" : "recognition",
-		);
+			contactId,
+		)) {
+			if (failure) continue;
+			await (mine
+				? failMessage(core, tx, id, "recognition")
+				: endTransfer(core, tx, transferId, "expired"));
+		}
 	});
 
 	function failIfDenied(): void {
 		if (!radioDenied(core)) return;
 		core.storage.background("permission denied", async (tx) => {
-			for (const { id } of await listQueued(tx)) {
-				await withdrawMessage(core, tx, id);
-				await advanceMessage(tx, id, "failed", "permission");
-			}
+			for (const { id } of await listQueued(tx))
+				await failMessage(core, tx, id, "permission");
 		});
 	}
 

@@ -1,23 +1,38 @@
 import type { SqlValue } from "@/src/platform/types";
-import type { Stored } from "./rows";
-import type { Reader } from "./transaction";
+import { insertRow, type Stored, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
 import type { Transfer } from "./transfers";
 
-interface AttachmentRow {
-	/** The message's. */
-	id: string;
-	/** Also the file's name in `platform.files`. */
-	transferId: string;
-	conversationId: string;
-	senderId: string;
-	/** The message's, by which both phones name the file. */
-	sequence: number;
-	/** As the sender gave them: only text. */
+/** As the sender gave it, so only text and numbers. What a type lacks is empty or 0. */
+export interface FileDescription {
 	name: string;
 	mime: string;
 	durationMs: number;
 	width: number;
 	height: number;
+}
+
+/** From the message. Both phones name the file by its sequence number. */
+interface Belonging {
+	id: string;
+	conversationId: string;
+	senderId: string;
+	sequence: number;
+}
+
+interface Exchange {
+	toldRevision: number;
+	heardRevision: number;
+	/** The rest is the sender's. Another phone has taken the message itself. */
+	announced: boolean;
+	resends: number;
+	/** Of the group's key when the file was sent; null in a direct chat. */
+	groupRank: number | null;
+}
+
+interface AttachmentRow extends Belonging, FileDescription, Exchange {
+	/** Also the file's name in `platform.files`. */
+	transferId: string;
 }
 
 export interface Attachment extends AttachmentRow, Omit<Transfer, "id"> {
@@ -35,7 +50,11 @@ export async function selectAttachments(
 		FROM attachments JOIN transfers ON transfers.id = transferId WHERE ${clauses}`,
 		...params,
 	);
-	return rows.map((row) => ({ ...row, mine: row.mine === 1 }));
+	return rows.map((row) => ({
+		...row,
+		mine: row.mine === 1,
+		announced: row.announced === 1,
+	}));
 }
 
 export async function getAttachment(
@@ -60,4 +79,60 @@ export async function findAttachment(
 		sequence,
 	);
 	return found ?? null;
+}
+
+export async function attachmentOfTransfer(
+	db: Reader,
+	transferId: string,
+): Promise<Attachment | null> {
+	const [found] = await selectAttachments(db, "transferId = ?", transferId);
+	return found ?? null;
+}
+
+/** The plus sign has SQLite start from the few unfinished transfers, not from the whole chat. */
+export function listUnfinished(
+	db: Reader,
+	conversationId: string,
+): Promise<Attachment[]> {
+	return selectAttachments(
+		db,
+		"status <> 'done' AND +conversationId = ?",
+		conversationId,
+	);
+}
+
+export async function insertAttachment(
+	tx: Transaction,
+	{ id, conversationId, senderId, sequence }: Belonging,
+	transferId: string,
+	{ name, mime, durationMs, width, height }: FileDescription,
+): Promise<void> {
+	await insertRow(tx, "attachments", {
+		id,
+		transferId,
+		conversationId,
+		senderId,
+		sequence,
+		name,
+		mime,
+		durationMs,
+		width,
+		height,
+	});
+}
+
+export function updateAttachment(
+	tx: Transaction,
+	id: string,
+	change: Partial<Exchange>,
+): Promise<void> {
+	return updateRow(tx, "attachments", id, change);
+}
+
+/** Lets go of the files that neither a message nor a report holds any more. */
+export async function pruneAttachments(tx: Transaction): Promise<void> {
+	await tx.run(
+		`DELETE FROM attachments WHERE id NOT IN (SELECT id FROM evidence)
+		AND NOT EXISTS (SELECT 1 FROM messages WHERE messages.id = attachments.id)`,
+	);
 }

@@ -1,14 +1,17 @@
 import type { SqlValue } from "@/src/platform/types";
 import type { MessageType } from "@/src/protocol/payloads/messages";
 import { foldForSearch } from "@/src/rules/search";
+import { pruneAttachments } from "./attachments";
 import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
+import type { TransferFailure } from "./transfers";
 
 export type MessageState =
 	"queued" | "relayed" | "delivered" | "read" | "failed";
 
-/** Bluetooth was not allowed, or no receipt came within its 72 hours, or before recognition ended. */
-export type MessageFailure = "permission" | "expired" | "recognition";
+/** Bluetooth was not allowed, or no receipt came within its 72 hours, or before recognition ended; or its file failed. */
+export type MessageFailure =
+	"permission" | "expired" | "recognition" | TransferFailure;
 
 export interface Message {
 	id: string;
@@ -115,6 +118,10 @@ export function requeueMessage(tx: Transaction, id: string): Promise<void> {
 	return updateRow(tx, "messages", id, { state: "queued", failure: null });
 }
 
+export function markUnread(tx: Transaction, id: string): Promise<void> {
+	return updateRow(tx, "messages", id, { unread: true });
+}
+
 export async function markReadByThem(
 	tx: Transaction,
 	conversationId: string,
@@ -160,8 +167,12 @@ export function listUnconfirmed(
 	);
 }
 
-export function deleteMessageRow(tx: Transaction, id: string): Promise<void> {
-	return deleteRow(tx, "messages", id);
+export async function deleteMessageRow(
+	tx: Transaction,
+	id: string,
+): Promise<void> {
+	await deleteRow(tx, "messages", id);
+	await pruneAttachments(tx);
 }
 
 export async function deleteMessagesOf(
@@ -169,4 +180,5 @@ export async function deleteMessagesOf(
 	conversationId: string,
 ): Promise<void> {
 	await tx.run("DELETE FROM messages WHERE conversationId = ?", conversationId);
+	await pruneAttachments(tx);
 }

@@ -1,3 +1,4 @@
+import { pruneAttachments } from "./attachments";
 import type { Person } from "./contacts";
 import { deleteRow, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
@@ -63,6 +64,7 @@ export function listWrittenBy(
 	);
 }
 
-export function deleteReport(tx: Transaction, id: number): Promise<void> {
-	return deleteRow(tx, "reports", id);
+export async function deleteReport(tx: Transaction, id: number): Promise<void> {
+	await deleteRow(tx, "reports", id);
+	await pruneAttachments(tx);
 }

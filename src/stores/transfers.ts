@@ -15,6 +15,7 @@ export interface Transfer {
 	sizeBytes: number;
 	/** Lower-case hex. */
 	sha256: string;
+	/** Those on this disk or, for the sender, those that other phones have taken. */
 	pieces: PieceSet;
 	bytesTransferred: number;
 	status: TransferStatus;

@@ -74,6 +74,26 @@ const FAILURES: Record<MessageFailure, Wording> = {
 		meaning:
 			"The chat closed before a confirmation came, so your phone stopped sending it. You can try again while the chat is open.",
 	},
+	withdrawn: {
+		brief: "You cancelled it",
+		meaning:
+			"Your phone stopped sending it. If other phones had already taken all of it, it may still arrive.",
+	},
+	declined: {
+		brief: "They cancelled it",
+		meaning:
+			"They stopped the file before it had arrived. If they ask for it again, your phone sends it by itself.",
+	},
+	diskFull: {
+		brief: "Failed: their phone is full",
+		meaning:
+			"Their phone had no room for it. Try again once they have freed some space.",
+	},
+	damaged: {
+		brief: "Failed: it arrived damaged",
+		meaning:
+			"What arrived was not the same as your file, so their phone erased it.",
+	},
 };
 
 export function deliveryOf({

@@ -37,8 +37,8 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 	const discard = useAction(discardMessage).run;
 	const bluetooth = usePermission("bluetooth");
 
-	function remedyFor({ id, state }: Message): MenuItem | null {
-		if (state !== "failed" || !writable) return null;
+	function remedyFor({ id, state, failure }: Message): MenuItem | null {
+		if (state !== "failed" || failure === "declined" || !writable) return null;
 		return bluetooth.status === "denied"
 			? {
 					label: "Open settings",

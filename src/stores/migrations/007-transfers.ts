@@ -15,6 +15,7 @@ CREATE TABLE transfers (
 	expiresAt INTEGER
 ) STRICT;
 CREATE INDEX transfers_by_expiry ON transfers (expiresAt);
+CREATE INDEX transfers_unfinished ON transfers (id) WHERE status <> 'done';
 CREATE INDEX transfers_unannounced ON transfers (scope) WHERE sizeBytes = 0;
 
 -- The id is the message's. A report's evidence keeps the row after the message has gone.
@@ -28,6 +29,11 @@ CREATE TABLE attachments (
 	mime TEXT NOT NULL,
 	durationMs INTEGER NOT NULL,
 	width INTEGER NOT NULL,
-	height INTEGER NOT NULL
+	height INTEGER NOT NULL,
+	toldRevision INTEGER NOT NULL DEFAULT 0,
+	heardRevision INTEGER NOT NULL DEFAULT 0,
+	announced INTEGER NOT NULL DEFAULT 0,
+	resends INTEGER NOT NULL DEFAULT 0,
+	groupRank INTEGER
 ) STRICT;
 CREATE INDEX attachments_by_sequence ON attachments (conversationId, senderId, sequence);`;

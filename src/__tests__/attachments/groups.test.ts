@@ -1,0 +1,89 @@
+import { befriend, idOf, meet } from "@/sim/people";
+import { cancelAttachment, requestAttachment } from "@/src/actions/attachments";
+import { createGroup, inviteToGroup, joinGroup } from "@/src/actions/groups";
+import {
+	groupFileRequestPayload,
+	groupPiecePayload,
+} from "@/src/protocol/payloads/attachments";
+import { HOUR, MINUTE } from "@/src/rules/durations";
+import { getMessage } from "@/src/stores/messages";
+import { sendAnyway } from "../support/modified-client";
+import { openWorld, read } from "../support/scene";
+import { attachmentOn, hashesOn, sendFile, untilPartly } from "./files";
+
+/** A and C reach each other only through the owner. */
+async function camp() {
+	const world = openWorld();
+	const phones = [];
+	for (const name of "OACN") phones.push(await world.addPhone(name));
+	const [owner, a, c, newcomer] = phones;
+	for (const other of [a, c, newcomer]) await befriend(world, owner, other);
+	const id = await createGroup(owner.phone, "Camp", [idOf(a), idOf(c)]);
+	await world.settle();
+	await Promise.all([a, c].map(({ phone }) => joinGroup(phone, id)));
+	await world.settle();
+	const everyone = { kind: "channel", channel: `group:${id}` };
+	const tellGroup = (who, payload) =>
+		sendAnyway(who, everyone, payload, { confirm: false });
+	return { world, owner, a, c, newcomer, id, tellGroup };
+}
+
+test("a file reaches every member, also one who comes by after the sender has gone", async () => {
+	const { world, owner, a, c, newcomer, id } = await camp();
+	world.part(owner, c);
+	const sent = await sendFile(a, id, 150_000, { type: "walkie" });
+	await world.run(MINUTE);
+	expect((await read(a, getMessage, sent.id)).state).toBe("relayed");
+	world.part(owner, a);
+	await world.run(HOUR);
+	await meet(world, owner, c);
+	await world.run(MINUTE);
+	for (const member of [owner, c])
+		expect(hashesOn(member)).toEqual([sent.hash]);
+	expect(hashesOn(newcomer)).toEqual([]);
+	await expect(sendFile(a, id, 300_000, { type: "document" })).rejects.toThrow(
+		"in a private chat",
+	);
+});
+
+test("one member's cancel stops it for them alone, and they can ask again", async () => {
+	const { world, owner, a, c, id } = await camp();
+	const { hash } = await sendFile(a, id, 150_000);
+	await untilPartly(world, c);
+	const theirs = await attachmentOn(c);
+	await cancelAttachment(c.phone, theirs.id);
+	await world.run(MINUTE);
+	expect([hashesOn(owner), hashesOn(c)]).toEqual([[hash], []]);
+	await requestAttachment(c.phone, theirs.id);
+	await world.run(MINUTE);
+	expect(hashesOn(c)).toEqual([hash]);
+});
+
+test("a member cannot write into another's file, nor a newcomer fetch an earlier one", async () => {
+	const { world, owner, a, c, newcomer, id, tellGroup } = await camp();
+	await tellGroup(
+		c,
+		groupPiecePayload.make({
+			serial: 1,
+			index: 0,
+			bytes: new Uint8Array(8192),
+		}),
+	);
+	await world.settle();
+	const { hash } = await sendFile(a, id, 20_000);
+	await world.settle();
+	expect(hashesOn(owner)).toContain(hash);
+
+	await inviteToGroup(owner.phone, id, [idOf(newcomer)]);
+	await world.settle();
+	await joinGroup(newcomer.phone, id);
+	await world.settle();
+	const author = a.phone.signing.publicKey;
+	await tellGroup(
+		newcomer,
+		groupFileRequestPayload.make({ author, sequence: 1, pieces: 0 }),
+	);
+	const later = await sendFile(a, id, 20_000);
+	await world.run(MINUTE);
+	expect(hashesOn(newcomer)).toEqual([later.hash]);
+});

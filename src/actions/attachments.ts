@@ -1,0 +1,133 @@
+import {
+	attachmentDetail,
+	mimeField,
+} from "@/src/protocol/payloads/attachments";
+import {
+	type AttachmentType,
+	safeFileName,
+	VOICE_LIMIT,
+	WALKIE_LIMIT,
+	whyTooLarge,
+} from "@/src/rules/attachments";
+import { formatSize } from "@/src/rules/format";
+import { Refusal } from "@/src/rules/refusal";
+import type { Phone } from "@/src/services";
+import { stopAttachment } from "@/src/services/attachments";
+import { askForRest } from "@/src/services/attachments/incoming";
+import { composeMessage, requireWritable } from "@/src/services/messaging";
+import { keepOwnFile, manifestOf } from "@/src/services/transfers/sending";
+import {
+	type FileDescription,
+	getAttachment,
+	insertAttachment,
+} from "@/src/stores/attachments";
+import type { Transaction } from "@/src/stores/transaction";
+
+/** What a picker or recorder produced. */
+export interface ChosenFile extends Partial<FileDescription> {
+	type: AttachmentType;
+	uri: string;
+	/** When it is known, a file that cannot go is refused before it is copied. */
+	sizeBytes?: number;
+}
+
+function describe(chosen: ChosenFile): FileDescription {
+	const {
+		type,
+		name = "",
+		mime,
+		durationMs = 0,
+		width = 0,
+		height = 0,
+	} = chosen;
+	const longest = type === "walkie" ? WALKIE_LIMIT : VOICE_LIMIT;
+	return {
+		name: type === "document" ? safeFileName(name) : "",
+		mime: mimeField.safeParse(mime).data ?? "application/octet-stream",
+		durationMs: Math.min(Math.round(durationMs), longest),
+		width,
+		height,
+	};
+}
+
+async function requireSendable(
+	phone: Phone,
+	tx: Transaction,
+	conversationId: string,
+	{ type, sizeBytes = 1 }: ChosenFile,
+): Promise<void> {
+	const { kind } = await requireWritable(phone, tx, conversationId);
+	const problem = whyTooLarge(type, sizeBytes, kind);
+	if (problem) throw new Refusal(problem);
+}
+
+/** Rejects with the reason why this file could not be sent now. */
+export async function checkAttachment(
+	phone: Phone,
+	conversationId: string,
+	chosen: ChosenFile,
+): Promise<void> {
+	await phone.storage.transact((tx) =>
+		requireSendable(phone, tx, conversationId, chosen),
+	);
+	const lacking =
+		(chosen.sizeBytes ?? 0) - (await phone.platform.files.freeBytes());
+	if (lacking > 0)
+		throw new Refusal(
+			`This phone needs ${formatSize(lacking)} more free space to send it.`,
+		);
+}
+
+/** Resolves with the message's id once it and a copy of the file are on disk. */
+export async function sendAttachment(
+	phone: Phone,
+	conversationId: string,
+	chosen: ChosenFile,
+): Promise<string> {
+	await checkAttachment(phone, conversationId, chosen);
+	const description = describe(chosen);
+	return keepOwnFile(phone, chosen.uri, async (tx, file) => {
+		const manifest = manifestOf(file);
+		await requireSendable(phone, tx, conversationId, {
+			...chosen,
+			...manifest,
+		});
+		const content = {
+			type: chosen.type,
+			body: description.name,
+			detail: attachmentDetail.encode({ ...manifest, ...description }),
+		};
+		const message = await composeMessage(
+			phone,
+			tx,
+			conversationId,
+			content,
+			(stored) => insertAttachment(tx, stored, file.id, description),
+		);
+		return message.id;
+	});
+}
+
+/** On either side. The receiver erases what has come. */
+export function cancelAttachment(
+	phone: Phone,
+	messageId: string,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const attachment = await getAttachment(tx, messageId);
+		if (attachment) await stopAttachment(phone, tx, attachment);
+	});
+}
+
+/** The receiver's retry. The sender's is `retryMessage`. */
+export function requestAttachment(
+	phone: Phone,
+	messageId: string,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const attachment = await getAttachment(tx, messageId);
+		if (attachment?.status !== "failed" || attachment.mine) return;
+		await requireWritable(phone, tx, attachment.conversationId);
+		await askForRest(phone, tx, attachment);
+	});
+}

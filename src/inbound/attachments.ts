@@ -1,0 +1,174 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
+import type { PayloadFields } from "@/src/protocol/payload";
+import {
+	attachmentDetail,
+	fileAnswerPayload,
+	fileOfferPayload,
+	groupFileRequestPayload,
+	groupPiecePayload,
+	piecePayload,
+} from "@/src/protocol/payloads/attachments";
+import type { Piece } from "@/src/protocol/transfer";
+import {
+	type AttachmentType,
+	safeFileName,
+	WALKIE_LIMIT,
+	whyTooLarge,
+} from "@/src/rules/attachments";
+import type { PieceSet } from "@/src/rules/transfers";
+import type { Phone } from "@/src/services";
+import { answerSender, askForRest } from "@/src/services/attachments/incoming";
+import { hearOfFile, tellOfFile } from "@/src/services/attachments/news";
+import { resendPieces, tellOffer } from "@/src/services/attachments/outgoing";
+import { endTransfer } from "@/src/services/transfers/outcome";
+import {
+	expectFile,
+	takeOrKeepPiece,
+} from "@/src/services/transfers/receiving";
+import { findAttachment, insertAttachment } from "@/src/stores/attachments";
+import { getConversation } from "@/src/stores/conversations";
+import { wasSeen } from "@/src/stores/seen-runs";
+import type { Transaction } from "@/src/stores/transaction";
+import {
+	type Authored,
+	type DetailReader,
+	fromAuthor,
+	fromContact,
+	type Handler,
+} from "./handler";
+
+const LONGEST_NAME = 255;
+
+export function attachmentReader(type: AttachmentType): DetailReader {
+	return (body, detail, conversationKind) => {
+		const fields = attachmentDetail.decode(detail);
+		if (
+			!fields ||
+			body.length > (type === "document" ? LONGEST_NAME : 0) ||
+			(type === "walkie" && fields.durationMs > WALKIE_LIMIT) ||
+			whyTooLarge(type, fields.sizeBytes, conversationKind)
+		)
+			return null;
+		const name = body && safeFileName(body);
+		return (phone, tx, message) =>
+			expectFile(
+				phone,
+				tx,
+				{ scope: message.conversationId, authorId: message.senderId },
+				{ ...fields, serial: message.sequence },
+				(transferId) =>
+					insertAttachment(tx, message, transferId, { ...fields, name }),
+			);
+	};
+}
+
+async function receivePiece(
+	phone: Phone,
+	tx: Transaction,
+	piece: Piece,
+	{ subject: scope, authorId }: Authored,
+): Promise<boolean> {
+	const deleted =
+		!(await findAttachment(tx, scope, authorId, piece.serial)) &&
+		(await wasSeen(tx, scope, authorId, piece.serial));
+	return deleted || takeOrKeepPiece(phone, tx, { scope, authorId }, piece);
+}
+
+async function receiveOffer(
+	phone: Phone,
+	tx: Transaction,
+	{ sequence, revision, withdrawn }: PayloadFields<typeof fileOfferPayload>,
+	{ subject: conversationId, authorId: senderId, contact }: Authored,
+): Promise<boolean> {
+	const attachment = await findAttachment(
+		tx,
+		conversationId,
+		senderId,
+		sequence,
+	);
+	if (!attachment) {
+		if (
+			contact &&
+			!withdrawn &&
+			(await wasSeen(tx, conversationId, senderId, sequence))
+		)
+			await tellOfFile(
+				phone,
+				tx,
+				{ conversationId, senderId, sequence },
+				(news) =>
+					fileAnswerPayload.make({ ...news, outcome: "declined", pieces: 0 }),
+			);
+		return true;
+	}
+	if (!(await hearOfFile(tx, attachment, revision))) return true;
+	// Only the user undoes their own cancel.
+	if (attachment.status === "done" || attachment.failure === "declined")
+		await answerSender(phone, tx, attachment);
+	else if (withdrawn)
+		await endTransfer(phone, tx, attachment.transferId, "withdrawn");
+	else await askForRest(phone, tx, attachment);
+	return true;
+}
+
+async function receiveRequest(
+	phone: Phone,
+	tx: Transaction,
+	conversationId: string,
+	sequence: number,
+	has: PieceSet,
+): Promise<void> {
+	const senderId = phone.me.get().id;
+	const attachment = await findAttachment(
+		tx,
+		conversationId,
+		senderId,
+		sequence,
+	);
+	if (attachment) await resendPieces(phone, tx, attachment, has);
+	else if (
+		sequence <= ((await getConversation(tx, conversationId))?.sequence ?? 0)
+	)
+		await tellOffer(phone, tx, { conversationId, senderId, sequence }, true);
+}
+
+export const attachmentHandlers: Handler[] = [
+	fromContact(piecePayload, receivePiece),
+	fromAuthor("group", groupPiecePayload, receivePiece),
+	fromContact(fileOfferPayload, receiveOffer),
+	fromAuthor("group", fileOfferPayload, receiveOffer),
+
+	fromContact(fileAnswerPayload, async (phone, tx, answer, { contact }) => {
+		const { sequence, revision, outcome, pieces } = answer;
+		const attachment = await findAttachment(
+			tx,
+			contact.id,
+			phone.me.get().id,
+			sequence,
+		);
+		if (attachment && !(await hearOfFile(tx, attachment, revision)))
+			return true;
+		if (outcome === "wanted")
+			await receiveRequest(phone, tx, contact.id, sequence, pieces);
+		else if (attachment && outcome === "whole")
+			await endTransfer(phone, tx, attachment.transferId, null);
+		// The user's own cancel must stand, or a later `wanted` would send the file after all.
+		else if (
+			attachment &&
+			outcome !== "whole" &&
+			attachment.failure !== "withdrawn"
+		)
+			await endTransfer(phone, tx, attachment.transferId, outcome);
+		return true;
+	}),
+
+	fromAuthor(
+		"group",
+		groupFileRequestPayload,
+		async (phone, tx, { author, sequence, pieces }, { subject }) => {
+			if (equalBytes(author, phone.signing.publicKey))
+				await receiveRequest(phone, tx, subject, sequence, pieces);
+			return true;
+		},
+	),
+];

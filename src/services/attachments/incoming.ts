@@ -1,0 +1,61 @@
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import {
+	fileAnswerPayload,
+	groupFileRequestPayload,
+} from "@/src/protocol/payloads/attachments";
+import type { Attachment } from "@/src/stores/attachments";
+import { getGroupRow } from "@/src/stores/groups";
+import { markUnread } from "@/src/stores/messages";
+import type { Transaction } from "@/src/stores/transaction";
+import type { Core } from "../core";
+import { forgetReceived, reopenTransfer } from "../transfers/outcome";
+import { tellOfFile } from "./news";
+
+/** Tells the sender how the file stands here. A group hears only that it is wanted. */
+export async function answerSender(
+	core: Core,
+	tx: Transaction,
+	attachment: Attachment,
+): Promise<void> {
+	const { conversationId, senderId, status, failure, pieces } = attachment;
+	if (failure === "withdrawn" || failure === "expired") return;
+	const outcome = failure ?? (status === "done" ? "whole" : "wanted");
+	if (!(await getGroupRow(tx, conversationId)))
+		await tellOfFile(core, tx, attachment, (news) =>
+			fileAnswerPayload.make({ ...news, outcome, pieces }),
+		);
+	else if (outcome === "wanted")
+		await tellOfFile(core, tx, attachment, ({ sequence }) =>
+			groupFileRequestPayload.make({
+				author: hexToBytes(senderId),
+				sequence,
+				pieces,
+			}),
+		);
+}
+
+export async function askForRest(
+	core: Core,
+	tx: Transaction,
+	attachment: Attachment,
+): Promise<void> {
+	await reopenTransfer(core, tx, attachment.transferId);
+	await answerSender(core, tx, {
+		...attachment,
+		status: "pending",
+		failure: null,
+	});
+}
+
+export async function afterReceiving(
+	core: Core,
+	tx: Transaction,
+	attachment: Attachment,
+): Promise<void> {
+	const { id, transferId, failure } = attachment;
+	// Seeing its bubble fill was not reading it.
+	if (!failure) await markUnread(tx, id);
+	if (failure === "withdrawn" || failure === "declined")
+		await forgetReceived(core, tx, transferId);
+	await answerSender(core, tx, attachment);
+}

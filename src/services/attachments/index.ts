@@ -1,0 +1,31 @@
+import {
+	type Attachment,
+	attachmentOfTransfer,
+} from "@/src/stores/attachments";
+import type { Transaction } from "@/src/stores/transaction";
+import type { Core } from "../core";
+import { endTransfer } from "../transfers/outcome";
+import { afterReceiving } from "./incoming";
+import { afterSending } from "./outgoing";
+
+/** Stops an unfinished file, and tells the other end. */
+export async function stopAttachment(
+	core: Core,
+	tx: Transaction,
+	{ transferId, mine, failure }: Attachment,
+): Promise<void> {
+	if (failure !== "withdrawn" && failure !== "declined")
+		await endTransfer(core, tx, transferId, mine ? "withdrawn" : "declined");
+}
+
+export function followAttachments(core: Core): void {
+	core.hooks.transferEnded.add(async (tx, transferId) => {
+		const attachment = await attachmentOfTransfer(tx, transferId);
+		if (attachment)
+			await (attachment.mine ? afterSending : afterReceiving)(
+				core,
+				tx,
+				attachment,
+			);
+	});
+}

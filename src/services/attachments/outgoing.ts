@@ -1,0 +1,145 @@
+import type { Progress } from "@/src/mesh/types";
+import {
+	fileOfferPayload,
+	groupPiecePayload,
+	piecePayload,
+} from "@/src/protocol/payloads/attachments";
+import { MAX_RESENDS } from "@/src/rules/attachments";
+import {
+	bytesIn,
+	fitsMesh,
+	type PieceSet,
+	pieceIndexes,
+	withPiece,
+} from "@/src/rules/transfers";
+import { type Attachment, updateAttachment } from "@/src/stores/attachments";
+import { getGroupRow } from "@/src/stores/groups";
+import {
+	advanceMessage,
+	getMessage,
+	requeueMessage,
+} from "@/src/stores/messages";
+import type { Transaction } from "@/src/stores/transaction";
+import { updateTransfer } from "@/src/stores/transfers";
+import { Priority } from "@/src/transport/types";
+import { messageRef, sendToConversation } from "../conversation-channel";
+import type { Core } from "../core";
+import { PATIENTLY } from "../sending";
+import { endTransfer, reopenTransfer } from "../transfers/outcome";
+import { readPieces } from "../transfers/sending";
+import { tellOfFile } from "./news";
+
+export function tellOffer(
+	core: Core,
+	tx: Transaction,
+	file: Parameters<typeof tellOfFile>[2],
+	withdrawn: boolean,
+): Promise<void> {
+	return tellOfFile(core, tx, file, (news) =>
+		fileOfferPayload.make({ ...news, withdrawn }),
+	);
+}
+
+export async function withdrawPieces(
+	core: Core,
+	tx: Transaction,
+	{ id, sizeBytes }: Attachment,
+): Promise<void> {
+	for (const index of pieceIndexes(sizeBytes))
+		await core.mesh.cancel(tx, { ref: messageRef(id, index) });
+}
+
+/** Hands the mesh every piece but those that the receiver `has`. */
+export async function sendPieces(
+	core: Core,
+	tx: Transaction,
+	attachment: Attachment,
+	has: PieceSet = 0,
+): Promise<void> {
+	const { id, transferId, conversationId, sequence, sizeBytes } = attachment;
+	const group = await getGroupRow(tx, conversationId);
+	await updateAttachment(tx, id, { groupRank: group?.rank ?? null });
+	await reopenTransfer(core, tx, transferId);
+	if (fitsMesh(sizeBytes) && attachment.status !== "done")
+		await updateTransfer(tx, transferId, {
+			pieces: has,
+			bytesTransferred: bytesIn(has, sizeBytes),
+		});
+	const type = group ? groupPiecePayload : piecePayload;
+	const file = { id: transferId, sizeBytes };
+	for (const piece of await readPieces(core, file, sequence, has))
+		await sendToConversation(core, tx, conversationId, type.make(piece), {
+			...PATIENTLY,
+			priority: Priority.media,
+			ref: messageRef(id, piece.index),
+		});
+}
+
+/** A receiver asks for the rest. */
+export async function resendPieces(
+	core: Core,
+	tx: Transaction,
+	attachment: Attachment,
+	has: PieceSet,
+): Promise<void> {
+	const { id, conversationId, failure, groupRank, resends } = attachment;
+	if (failure === "withdrawn") return tellOffer(core, tx, attachment, true);
+	if (resends >= MAX_RESENDS) return;
+	const group = await getGroupRow(tx, conversationId);
+	// Under a later key, members who joined since could read it.
+	if (group ? group.rank !== groupRank : attachment.status === "done") return;
+	await updateAttachment(tx, id, { resends: resends + 1, announced: true });
+	if ((await getMessage(tx, id))?.state === "failed")
+		await requeueMessage(tx, id);
+	if (!group) await withdrawPieces(core, tx, attachment);
+	await sendPieces(core, tx, attachment, has);
+}
+
+/**
+ * Follows the message itself, and each `piece`. It is `relayed` once other phones have taken
+ * them all. No receipt makes it `delivered`: only the recipient's word that the hash matched.
+ */
+export async function followPart(
+	core: Core,
+	tx: Transaction,
+	attachment: Attachment,
+	piece: number | null,
+	progress: Exclude<Progress, "expired">,
+): Promise<void> {
+	const { id, transferId, sizeBytes, status, failure } = attachment;
+	const inGroup = attachment.groupRank !== null;
+	// The cancellation may have overtaken the message, and meant nothing then.
+	if (failure === "withdrawn" && piece === null && progress === "delivered")
+		await tellOffer(core, tx, attachment, true);
+	if (failure) return;
+
+	const announced = attachment.announced || piece === null;
+	if (announced !== attachment.announced)
+		await updateAttachment(tx, id, { announced });
+	const pieces =
+		piece === null ? attachment.pieces : withPiece(attachment.pieces, piece);
+	const bytesTransferred = bytesIn(pieces, sizeBytes);
+	if (status !== "done" && pieces !== attachment.pieces)
+		await updateTransfer(tx, transferId, {
+			pieces,
+			bytesTransferred,
+			status: "transferring",
+		});
+	if (!announced || bytesTransferred < sizeBytes) return;
+	await advanceMessage(tx, id, "relayed");
+	if (inGroup) await endTransfer(core, tx, transferId, null);
+}
+
+export async function afterSending(
+	core: Core,
+	tx: Transaction,
+	attachment: Attachment,
+): Promise<void> {
+	const { id, failure, groupRank } = attachment;
+	// A group's pieces stay on offer for the members who have not had them.
+	if (!failure && groupRank !== null) return;
+	await withdrawPieces(core, tx, attachment);
+	await advanceMessage(tx, id, failure ? "failed" : "delivered", failure);
+	if (failure) await core.mesh.cancel(tx, { ref: messageRef(id) });
+	if (failure === "withdrawn") await tellOffer(core, tx, attachment, true);
+}

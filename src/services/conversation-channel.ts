@@ -1,0 +1,52 @@
+import { channelOf } from "@/src/protocol/channels";
+import type { Payload } from "@/src/protocol/payload";
+import { type Conversation, getConversation } from "@/src/stores/conversations";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Core } from "./core";
+import { type Delivery, refOf, sendPayload } from "./sending";
+import { isChannelOpen } from "./standing";
+
+export const MESSAGE_TOPIC = "message";
+
+/** Names the sending of a message, or of one piece of its file. */
+export function messageRef(messageId: string, piece?: number): string {
+	return refOf(
+		MESSAGE_TOPIC,
+		piece === undefined ? messageId : `${messageId}/${piece}`,
+	);
+}
+
+function channelOfConversation({ id, kind }: Conversation): string {
+	return channelOf(kind === "group" ? "group" : "contact", id);
+}
+
+export async function isConversationOpen(
+	core: Core,
+	db: Reader,
+	conversationId: string,
+): Promise<boolean> {
+	const conversation = await getConversation(db, conversationId);
+	return conversation
+		? isChannelOpen(core, db, channelOfConversation(conversation))
+		: false;
+}
+
+/** Nobody confirms a group's packets, so they get no further than `relayed`. */
+export async function sendToConversation(
+	core: Core,
+	tx: Transaction,
+	conversationId: string,
+	payload: Payload,
+	delivery: Delivery,
+): Promise<void> {
+	const conversation = await getConversation(tx, conversationId);
+	if (!conversation) return;
+	const confirm = delivery.confirm && conversation.kind === "direct";
+	await sendPayload(
+		core,
+		tx,
+		{ kind: "channel", channel: channelOfConversation(conversation) },
+		payload,
+		{ ...delivery, confirm },
+	);
+}
