@@ -42,6 +42,7 @@ const NEEDED = {
 const UNWANTED = [
 	"android.permission.SYSTEM_ALERT_WINDOW",
 	"android.permission.READ_EXTERNAL_STORAGE",
+	"android.permission.READ_MEDIA_IMAGES",
 	"android.permission.RECEIVE_BOOT_COMPLETED",
 	"com.google.android.c2dm.permission.RECEIVE",
 	"com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",

@@ -1,8 +1,6 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAction } from "@/hooks/useAction";
-import { usePhone } from "@/hooks/usePhone";
-import { useWatch } from "@/hooks/useWatch";
+import { useLooking } from "@/hooks/useLooking";
 import { markRead } from "@/src/actions/messages";
 import type { HistoryWindow } from "@/src/stores/history-window";
 import { useSoon } from "../useSoon";
@@ -26,8 +24,7 @@ export function useReading(
 	shown: HistoryWindow | undefined,
 	viewport: Viewport,
 ): Unseen | null {
-	const inFront = useWatch(usePhone().platform.foreground);
-	const looking = useIsFocused() && inFront;
+	const looking = useLooking();
 	const read = useAction(markRead, { inline: true }).run;
 	const [count, setCount] = useState(0);
 	const [earlier, setEarlier] = useState(false);

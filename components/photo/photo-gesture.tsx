@@ -1,0 +1,193 @@
+import type { LucideIcon } from "lucide-react-native";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Column } from "@/components/ui/layout";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Springy } from "@/components/ui/springy";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useLooking } from "@/hooks/useLooking";
+import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
+import { BlurLayer, SharpLayer } from "./photo-layers";
+
+const SHAPES = { tallest: 0.6, widest: 2 };
+
+/** Why a photo that was asked for is not showing. */
+export interface PhotoStatus {
+	title: string;
+	detail?: string;
+	icon?: LucideIcon;
+	/** From 0 to 1. */
+	progress?: number;
+	/** Nothing more will happen without another tap. */
+	ended?: boolean;
+}
+
+export const UNDRAWABLE: PhotoStatus = {
+	icon: ImageOff,
+	title: "This photo can't be shown",
+	detail: "It is damaged, or not safe to open.",
+	ended: true,
+};
+
+interface PhotoGestureProps {
+	/** Whose photo it is, as a screen reader goes on after "Show photo": "of Ana", "from Ben". */
+	whose: string;
+	/** Its name in the phone's files, once all of it is here. */
+	file: string | null;
+	/** Width over height. */
+	shape: number;
+	/** The 16 px picture, in base64. */
+	blur?: string;
+	/** Shown after the tap while there is no file. */
+	status?: PhotoStatus;
+	onShow?(): void;
+	/** Also called on leaving the screen or the app. */
+	onHide?(): void;
+	style?: StyleProp<ViewStyle>;
+}
+
+/** Draws nothing of a photo until a tap, and hides it again when the user looks away. Key it by the photo. */
+export function PhotoGesture({
+	whose,
+	file,
+	shape,
+	blur,
+	status,
+	onShow,
+	onHide,
+	style,
+}: PhotoGestureProps): ReactElement {
+	const palette = usePalette();
+	const [asked, setAsked] = useState(false);
+	const [refused, setRefused] = useState(false);
+	const looking = useLooking();
+	if (asked && !looking) setAsked(false);
+
+	const report = useEffectEvent((wanted: boolean) =>
+		(wanted ? onShow : onHide)?.(),
+	);
+	useEffect(() => {
+		if (!asked) return;
+		report(true);
+		return () => void report(false);
+	}, [asked]);
+
+	const shown = asked && !refused ? file : null;
+	const obstacle = refused ? UNDRAWABLE : status;
+	const note = asked && !shown ? obstacle : undefined;
+	const waysBack = note?.ended ? "Close" : "Cancel";
+	const verb = asked ? (shown ? "Hide" : waysBack) : "Show";
+	useAnnouncement(shown ? "Photo shown" : note?.title);
+	const raised = { backgroundColor: palette.raised };
+	const aspectRatio = Math.min(
+		SHAPES.widest,
+		Math.max(SHAPES.tallest, shape || 1),
+	);
+
+	return (
+		<View style={[styles.frame, { backgroundColor: palette.fill }, style]}>
+			{blur ? <BlurLayer blur={blur} /> : null}
+			{shown ? (
+				<SharpLayer
+					key={shown}
+					file={shown}
+					label={`Photo ${whose}`}
+					onRefused={() => setRefused(true)}
+				/>
+			) : null}
+			<View style={[styles.strut, { aspectRatio }]} />
+			<Column
+				gap="sm"
+				centered
+				style={[styles.controls, shown !== null && styles.cornered]}
+			>
+				{note && <StatusCard {...note} style={raised} />}
+				{/* One button in every state, so that a screen reader keeps its place. */}
+				<Springy
+					aria-label={`${verb} photo ${whose}`}
+					onPress={() => {
+						setRefused(false);
+						setAsked(!asked);
+					}}
+					style={[styles.button, raised, !shown && styles.worded]}
+				>
+					{!note && <Icon icon={asked ? EyeOff : Eye} size={20} />}
+					{!shown && (
+						<Text variant="detail" centered style={styles.label}>
+							{asked ? verb : "Show photo"}
+						</Text>
+					)}
+				</Springy>
+			</Column>
+		</View>
+	);
+}
+
+function StatusCard({
+	icon,
+	title,
+	detail,
+	progress,
+	style,
+}: PhotoStatus & { style: ViewStyle }): ReactElement {
+	return (
+		<Column gap="sm" role="status" style={[styles.status, style]}>
+			{icon && (
+				<Column centered>
+					<Icon icon={icon} ink="muted" />
+				</Column>
+			)}
+			<Text variant="strong" centered>
+				{title}
+			</Text>
+			{detail ? (
+				<Text variant="detail" ink="muted" centered>
+					{detail}
+				</Text>
+			) : null}
+			{progress !== undefined && (
+				<ProgressBar label="Photo received" value={progress} />
+			)}
+		</Column>
+	);
+}
+
+const styles = StyleSheet.create({
+	frame: {
+		flexDirection: "row",
+		borderRadius: RADIUS.card,
+		overflow: "hidden",
+	},
+	// The photo's shape is the least height: large text may need more.
+	strut: { width: "100%", alignSelf: "flex-start", pointerEvents: "none" },
+	controls: {
+		width: "100%",
+		marginLeft: "-100%",
+		padding: SPACE.md,
+		pointerEvents: "box-none",
+	},
+	cornered: { alignItems: "flex-end", justifyContent: "flex-end" },
+	status: {
+		width: 260,
+		maxWidth: "100%",
+		padding: SPACE.lg,
+		borderRadius: RADIUS.bubble,
+	},
+	button: {
+		minWidth: SIZE.target,
+		minHeight: SIZE.target,
+		maxWidth: "100%",
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: SPACE.sm,
+		borderRadius: RADIUS.card,
+	},
+	worded: { paddingHorizontal: SPACE.card, paddingVertical: SPACE.sm },
+	label: { flexShrink: 1, fontWeight: "600" },
+});

@@ -1,0 +1,84 @@
+import { Image } from "expo-image";
+import { usePreventScreenCapture } from "expo-screen-capture";
+import {
+	type ReactElement,
+	useEffect,
+	useEffectEvent,
+	useId,
+	useState,
+} from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { usePhone } from "@/hooks/usePhone";
+import { PICTURE_MIME } from "@/src/protocol/picture";
+import { drawableUri } from "@/src/services/pictures";
+import { PALETTES } from "@/theme/colors";
+
+export function BlurLayer({ blur }: { blur: string }): ReactElement {
+	return (
+		<View aria-hidden style={[styles.layer, styles.blurred]}>
+			<Image
+				source={{ uri: `data:${PICTURE_MIME};base64,${blur}` }}
+				// iOS has no blur filter, and counts this radius in the picture's own pixels.
+				blurRadius={Platform.select({ ios: 2 })}
+				cachePolicy="none"
+				accessibilityLabel=""
+				style={styles.picture}
+			/>
+		</View>
+	);
+}
+
+/** Also keeps the photo out of Android's recent apps, whose snapshot can come before a redraw. */
+function CaptureGuard(): null {
+	usePreventScreenCapture(useId());
+	return null;
+}
+
+interface SharpLayerProps {
+	file: string;
+	label: string;
+	onRefused(): void;
+}
+
+export function SharpLayer({
+	file,
+	label,
+	onRefused,
+}: SharpLayerProps): ReactElement | null {
+	const phone = usePhone();
+	const [uri, setUri] = useState<string>();
+	const refuse = useEffectEvent(onRefused);
+	useEffect(() => {
+		drawableUri(phone, file).then(
+			(safe) => (safe ? setUri(safe) : refuse()),
+			() => refuse(),
+		);
+	}, [phone, file]);
+	if (!uri) return null;
+	return (
+		<View style={styles.layer}>
+			{Platform.OS !== "web" && <CaptureGuard />}
+			<Image
+				accessible
+				accessibilityLabel={label}
+				source={{ uri }}
+				contentFit="contain"
+				cachePolicy="none"
+				draggable={false}
+				onError={onRefused}
+				style={styles.picture}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	// With no touches there is no menu to save it from. Transparent parts show white in both looks.
+	layer: {
+		...StyleSheet.absoluteFill,
+		pointerEvents: "none",
+		backgroundColor: PALETTES.light.background,
+	},
+	blurred: { filter: "blur(12px)", transform: [{ scale: 1.25 }] },
+	picture: { flex: 1 },
+});

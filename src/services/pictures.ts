@@ -1,0 +1,16 @@
+import { isBarePicture, PHOTO_EDGE_LIMIT } from "@/src/protocol/picture";
+import { fitsMesh } from "@/src/rules/transfers";
+import type { Core } from "./core";
+
+/** The only way from a file to the screen. Null unless it is a picture that is safe to decode. */
+export async function drawableUri(
+	{ platform: { files } }: Core,
+	name: string,
+): Promise<string | null> {
+	const size = await files.size(name);
+	const safe =
+		size &&
+		fitsMesh(size) &&
+		isBarePicture(await files.read(name, 0, size), PHOTO_EDGE_LIMIT);
+	return safe ? files.uri(name) : null;
+}
