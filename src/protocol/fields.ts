@@ -2,6 +2,7 @@ import { z } from "zod";
 import { NICKNAME_LIMIT, readNickname } from "@/src/rules/nickname";
 import { fitsLimit, type TextLimit } from "@/src/rules/text";
 import { KEY_BYTES, SEAL_OVERHEAD } from "./crypto";
+import { BLUR_BUDGET, isBarePicture } from "./picture";
 
 export function bytesField(
 	least: number,
@@ -37,3 +38,8 @@ export const nicknameField = z
 		return reading.ok ? reading.nickname : "";
 	})
 	.refine((nickname) => nickname !== "");
+
+/** Measured from its own pixels, so that no sender can pass a sharp picture off as the blur. */
+export const blurField = bytesField(1, BLUR_BUDGET.bytes).refine((blur) =>
+	isBarePicture(blur, BLUR_BUDGET.edge),
+);
