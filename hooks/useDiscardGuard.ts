@@ -3,20 +3,24 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { askToConfirm } from "@/components/ui/confirm";
 
+const TYPING = { title: "Discard what you wrote?", cancel: "Keep writing" };
+
 /**
  * Asks before a screen with unsaved typing is left. Call the function that it
  * returns after a save, to leave with no question.
  */
-export function useDiscardGuard(unsaved: boolean): () => void {
+export function useDiscardGuard(
+	unsaved: boolean,
+	wording = TYPING,
+): () => void {
 	const navigation = useNavigation();
 	const saved = useRef(false);
 	usePreventRemove(unsaved, async ({ data }) => {
 		const leave =
 			saved.current ||
 			(await askToConfirm({
-				title: "Discard what you wrote?",
+				...wording,
 				action: "Discard",
-				cancel: "Keep writing",
 				danger: true,
 			}));
 		if (leave) navigation.dispatch(data.action);

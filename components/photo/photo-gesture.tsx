@@ -16,6 +16,11 @@ import { BlurLayer, SharpLayer } from "./photo-layers";
 
 const SHAPES = { tallest: 0.6, widest: 2 };
 
+/** Keeps a very long or tall photo from taking over the screen. */
+export function frameShape(shape: number): number {
+	return Math.min(SHAPES.widest, Math.max(SHAPES.tallest, shape || 1));
+}
+
 /** Why a photo that was asked for is not showing. */
 export interface PhotoStatus {
 	title: string;
@@ -84,10 +89,7 @@ export function PhotoGesture({
 	const verb = asked ? (shown ? "Hide" : waysBack) : "Show";
 	useAnnouncement(shown ? "Photo shown" : note?.title);
 	const raised = { backgroundColor: palette.raised };
-	const aspectRatio = Math.min(
-		SHAPES.widest,
-		Math.max(SHAPES.tallest, shape || 1),
-	);
+	const aspectRatio = frameShape(shape);
 
 	return (
 		<View style={[styles.frame, { backgroundColor: palette.fill }, style]}>

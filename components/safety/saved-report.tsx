@@ -1,6 +1,7 @@
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
+import { EvidenceFile } from "@/components/media/attachment-body";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { askToConfirm } from "@/components/ui/confirm";
@@ -66,6 +67,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 						<Card key={id}>
 							<Column gap="xs">
 								<UserText selectable>{summaryOfMessage(type, body)}</UserText>
+								<EvidenceFile id={id} type={type} />
 								<Text variant="caption" ink="muted">
 									{when(sentOn)}
 								</Text>

@@ -1,3 +1,4 @@
+import { base64 } from "@scure/base";
 import {
 	attachmentDetail,
 	mimeField,
@@ -24,9 +25,10 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 
 /** What a picker or recorder produced. */
-export interface ChosenFile extends Partial<FileDescription> {
+export interface ChosenFile extends Partial<Omit<FileDescription, "blur">> {
 	type: AttachmentType;
 	uri: string;
+	blur?: Uint8Array;
 	/** When it is known, a file that cannot go is refused before it is copied. */
 	sizeBytes?: number;
 }
@@ -47,6 +49,7 @@ function describe(chosen: ChosenFile): FileDescription {
 		durationMs: Math.min(Math.round(durationMs), longest),
 		width,
 		height,
+		blur: chosen.blur ? base64.encode(chosen.blur) : "",
 	};
 }
 
@@ -95,7 +98,11 @@ export async function sendAttachment(
 		const content = {
 			type: chosen.type,
 			body: description.name,
-			detail: attachmentDetail.encode({ ...manifest, ...description }),
+			detail: attachmentDetail.encode({
+				...manifest,
+				...description,
+				blur: chosen.blur ?? null,
+			}),
 		};
 		const message = await composeMessage(
 			phone,

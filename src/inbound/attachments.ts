@@ -1,4 +1,5 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
+import { base64 } from "@scure/base";
 import type { PayloadFields } from "@/src/protocol/payload";
 import {
 	attachmentDetail,
@@ -49,15 +50,18 @@ export function attachmentReader(type: AttachmentType): DetailReader {
 			whyTooLarge(type, fields.sizeBytes, conversationKind)
 		)
 			return null;
-		const name = body && safeFileName(body);
+		const description = {
+			...fields,
+			name: type === "document" ? safeFileName(body) : "",
+			blur: fields.blur ? base64.encode(fields.blur) : "",
+		};
 		return (phone, tx, message) =>
 			expectFile(
 				phone,
 				tx,
 				{ scope: message.conversationId, authorId: message.senderId },
 				{ ...fields, serial: message.sequence },
-				(transferId) =>
-					insertAttachment(tx, message, transferId, { ...fields, name }),
+				(transferId) => insertAttachment(tx, message, transferId, description),
 			);
 	};
 }

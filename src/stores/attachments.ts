@@ -10,6 +10,8 @@ export interface FileDescription {
 	durationMs: number;
 	width: number;
 	height: number;
+	/** A photo at 16 px, in base64. */
+	blur: string;
 }
 
 /** From the message. Both phones name the file by its sequence number. */
@@ -105,7 +107,7 @@ export async function insertAttachment(
 	tx: Transaction,
 	{ id, conversationId, senderId, sequence }: Belonging,
 	transferId: string,
-	{ name, mime, durationMs, width, height }: FileDescription,
+	{ name, mime, durationMs, width, height, blur }: FileDescription,
 ): Promise<void> {
 	await insertRow(tx, "attachments", {
 		id,
@@ -118,6 +120,7 @@ export async function insertAttachment(
 		durationMs,
 		width,
 		height,
+		blur,
 	});
 }
 

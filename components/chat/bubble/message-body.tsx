@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PointBody } from "@/components/guidance/point-body";
+import { AttachmentBody } from "@/components/media/attachment-body";
 import { UserText } from "@/components/ui/text";
 import { summaryOfMessage } from "@/src/rules/wording";
 import type { Message } from "@/src/stores/messages";
@@ -14,6 +15,10 @@ export interface BodyProps {
 
 /** The types that draw more than words. Each may hold buttons of its own. */
 const BODIES: Partial<Record<Message["type"], ComponentType<BodyProps>>> = {
+	photo: AttachmentBody,
+	document: AttachmentBody,
+	voice: AttachmentBody,
+	walkie: AttachmentBody,
 	point: PointBody,
 };
 

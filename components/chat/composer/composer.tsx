@@ -1,8 +1,13 @@
 import { useFocusEffect } from "expo-router";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Keyboard from "lucide-react-native/icons/keyboard";
+import Mic from "lucide-react-native/icons/mic";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
+import { RecordingBar } from "@/components/media/recording-bar";
+import { useRecorder } from "@/components/media/useRecorder";
+import { WalkieButton } from "@/components/media/walkie-button";
 import { IconButton } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
@@ -11,10 +16,15 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
 import { useWatch } from "@/hooks/useWatch";
+import { sendAttachment } from "@/src/actions/attachments";
 import { openDraft } from "@/src/actions/draft";
+import { VOICE_LIMIT } from "@/src/rules/attachments";
 import { countCharacters, MESSAGE_LIMIT } from "@/src/rules/text";
 import { SIZE, SPACE } from "@/theme";
+import { AttachButton } from "./attach-button";
+import { FilePreview } from "./file-preview";
 import { MessageField } from "./message-field";
+import { useChosenFile } from "./useChosenFile";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
 
@@ -43,39 +53,85 @@ export function Composer({
 	const text = useWatch(draft.text);
 	// Numbered, so that a quick second message is not taken for a double tap.
 	const sends = useRef(0);
-	const { run, problem, clearProblem } = useTask<[serial: number], void>(
-		draft.send,
-		{ inline: true },
+	const texting = useTask<[serial: number], void>(draft.send, { inline: true });
+	const choice = useChosenFile(conversationId);
+	const voice = useRecorder(VOICE_LIMIT, (clip) =>
+		sendAttachment(phone, conversationId, { ...clip, type: "voice" }),
 	);
+	const [walkie, setWalkie] = useState(false);
+	const problem = choice.problem ?? texting.problem;
 	useFocusEffect(draft.resume);
 	useAnnouncement(problem);
 
-	function send(): void {
+	async function send(): Promise<void> {
+		choice.clearProblem();
+		if (choice.file && (!(await choice.send()) || text.trim() === "")) return;
 		sends.current += 1;
-		void run(sends.current);
+		await texting.run(sends.current);
 	}
 
 	function edit(typed: string): void {
-		clearProblem();
+		texting.clearProblem();
+		choice.clearProblem();
 		draft.edit(typed);
 	}
 
+	if (voice.phase !== "idle") return <RecordingBar recorder={voice} />;
+	if (walkie)
+		return (
+			<WalkieButton
+				onClip={(clip) =>
+					sendAttachment(phone, conversationId, { ...clip, type: "walkie" })
+				}
+				leading={
+					<IconButton
+						icon={Keyboard}
+						label="Write instead"
+						variant="secondary"
+						size={SIZE.control}
+						onPress={() => setWalkie(false)}
+					/>
+				}
+			/>
+		);
 	return (
 		<Column gap="xs">
 			{problem && (
 				<NoticeStrip tone="danger" icon={CircleAlert} text={problem} />
 			)}
+			{choice.busy && <NoticeStrip text="Getting the file ready…" />}
+			{choice.file && (
+				<FilePreview
+					file={choice.file}
+					busy={choice.busy}
+					onRemove={choice.remove}
+				/>
+			)}
 			<LengthCounter text={text} />
 			<Row style={styles.bar}>
-				<MessageField text={text} onEdit={edit} onSend={send} />
-				<IconButton
-					icon={ArrowUp}
-					label="Send"
-					variant="primary"
-					size={SIZE.control}
-					disabled={text.trim() === ""}
-					onPress={send}
+				<AttachButton
+					disabled={choice.busy}
+					onChoose={choice.choose}
+					onWalkie={() => setWalkie(true)}
 				/>
+				<MessageField text={text} onEdit={edit} onSend={send} />
+				{choice.file || text.trim() !== "" ? (
+					<IconButton
+						icon={ArrowUp}
+						label="Send"
+						variant="primary"
+						size={SIZE.control}
+						onPress={send}
+					/>
+				) : (
+					<IconButton
+						icon={Mic}
+						label="Record a voice note"
+						variant="secondary"
+						size={SIZE.control}
+						onPress={() => voice.start("tapped")}
+					/>
+				)}
 			</Row>
 		</Column>
 	);

@@ -37,6 +37,7 @@ const manifest = (type, fields = {}, body = "") =>
 			durationMs: 0,
 			width: 0,
 			height: 0,
+			blur: null,
 			...fields,
 		}),
 	});
@@ -82,6 +83,7 @@ test("pieces with no manifest are capped, and erased after 72 hours", async () =
 test.each([
 	["a photo above the mesh limit", manifest("photo", { sizeBytes: 262_145 })],
 	["a walkie clip over 60 s", manifest("walkie", { durationMs: 60_001 })],
+	["a blur that is no picture", manifest("photo", { blur: FILE.slice(0, 90) })],
 	["an empty file", manifest("document", { sizeBytes: 0 }, "a")],
 	[
 		"a type that is no media type",

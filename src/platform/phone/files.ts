@@ -1,6 +1,7 @@
 import { File, type FileHandle, FileMode, Paths } from "expo-file-system";
 import { nearbyRadio } from "@/modules/nearby-radio";
 import type { Files } from "@/src/platform/types";
+import { clearLent } from "./lent";
 import { privateFolder } from "./storage";
 
 const fileNamed = (name: string): File =>
@@ -44,6 +45,7 @@ export const files: Files = {
 	async remove(name) {
 		const file = fileNamed(name);
 		if (file.exists) file.delete();
+		clearLent(name);
 	},
 	async list() {
 		return privateFolder("files")

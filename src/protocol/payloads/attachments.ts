@@ -1,12 +1,11 @@
 import { z } from "zod";
 import { VOICE_LIMIT } from "@/src/rules/attachments";
 import { FILE_LIMIT } from "@/src/rules/transfers";
-import { countField, keyField } from "../fields";
+import { blurField, countField, keyField } from "../fields";
 import { definePayload } from "../payload";
+import { PHOTO_EDGE_LIMIT } from "../picture";
 import { defineRecord } from "../record";
 import { manifestFields, pieceFields } from "../transfer";
-
-const LONGEST_EDGE = 4096;
 
 export const mimeField = z.string().regex(/^[\w.+-]{1,40}\/[\w.+-]{1,100}$/);
 const pieceSetField = countField.lt(2 ** 32);
@@ -16,8 +15,9 @@ export const attachmentDetail = defineRecord({
 	...manifestFields(FILE_LIMIT),
 	mime: mimeField,
 	durationMs: countField.max(VOICE_LIMIT),
-	width: countField.max(LONGEST_EDGE),
-	height: countField.max(LONGEST_EDGE),
+	width: countField.max(PHOTO_EDGE_LIMIT),
+	height: countField.max(PHOTO_EDGE_LIMIT),
+	blur: blurField.nullable(),
 });
 
 export const piecePayload = definePayload(30, "unsigned", pieceFields);

@@ -30,6 +30,7 @@ CREATE TABLE attachments (
 	durationMs INTEGER NOT NULL,
 	width INTEGER NOT NULL,
 	height INTEGER NOT NULL,
+	blur TEXT NOT NULL,
 	toldRevision INTEGER NOT NULL DEFAULT 0,
 	heardRevision INTEGER NOT NULL DEFAULT 0,
 	announced INTEGER NOT NULL DEFAULT 0,

@@ -1,0 +1,49 @@
+import Camera from "lucide-react-native/icons/camera";
+import FileText from "lucide-react-native/icons/file-text";
+import ImageIcon from "lucide-react-native/icons/image";
+import Plus from "lucide-react-native/icons/plus";
+import Radio from "lucide-react-native/icons/radio";
+import type { ReactElement } from "react";
+import { IconButton } from "@/components/ui/button";
+import { openMenu } from "@/components/ui/menu";
+import { SIZE } from "@/theme";
+import type { FileSource } from "./useChosenFile";
+
+interface AttachButtonProps {
+	disabled: boolean;
+	onChoose(source: FileSource): void;
+	onWalkie(): void;
+}
+
+export function AttachButton({
+	disabled,
+	onChoose,
+	onWalkie,
+}: AttachButtonProps): ReactElement {
+	function open(): void {
+		openMenu({
+			title: "Send",
+			items: [
+				{ label: "Photo", icon: ImageIcon, onPress: () => onChoose("library") },
+				{ label: "Camera", icon: Camera, onPress: () => onChoose("camera") },
+				{
+					label: "Document",
+					icon: FileText,
+					onPress: () => onChoose("document"),
+				},
+				{ label: "Walkie-talkie", icon: Radio, onPress: onWalkie },
+			],
+		});
+	}
+
+	return (
+		<IconButton
+			icon={Plus}
+			label="Photo, document or walkie-talkie"
+			variant="secondary"
+			size={SIZE.control}
+			disabled={disabled}
+			onPress={open}
+		/>
+	);
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { BodyProps } from "@/components/chat/bubble/message-body";
+import { Column } from "@/components/ui/layout";
+import { useQuery } from "@/hooks/useQuery";
+import { getAttachment } from "@/src/stores/attachments";
+import { SPACE } from "@/theme";
+import { AttachmentContent } from "./attachment-content";
+import { TransferState } from "./transfer-state";
+
+export function AttachmentBody({ message, ink }: BodyProps): ReactElement {
+	const attachment = useQuery(getAttachment, message.id);
+	return (
+		<Column gap="sm" style={styles.body}>
+			{attachment && (
+				<AttachmentContent
+					type={message.type}
+					attachment={attachment}
+					ink={ink}
+				/>
+			)}
+			{attachment && message.state !== "read" && (
+				<TransferState attachment={attachment} ink={ink} />
+			)}
+		</Column>
+	);
+}
+
+/** The file that a report keeps with this piece of evidence, if it has one. */
+export function EvidenceFile({
+	id,
+	type,
+}: {
+	id: string;
+	type: string;
+}): ReactElement | null {
+	const attachment = useQuery(getAttachment, id);
+	return attachment ? (
+		<AttachmentContent type={type} attachment={attachment} ink="text" />
+	) : null;
+}
+
+const styles = StyleSheet.create({
+	body: { width: 240, maxWidth: "100%", paddingVertical: SPACE.xs },
+});

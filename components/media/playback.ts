@@ -1,0 +1,66 @@
+import {
+	type AudioPlayer,
+	createAudioPlayer,
+	setAudioModeAsync,
+} from "expo-audio";
+import { showToast } from "@/components/ui/toast";
+import { playableUri } from "@/src/platform/lending";
+import type { Files } from "@/src/platform/types";
+import { SECOND } from "@/src/rules/durations";
+import { createWritable } from "@/src/watchable";
+
+interface Playback {
+	fileId: string;
+	playing: boolean;
+	positionMs: number;
+}
+
+/** The one clip that is playing or paused. A long chat could not afford a player for each. */
+export const playback = createWritable<Playback | null>(null);
+let player: AudioPlayer | null = null;
+
+export function stopPlayback(): void {
+	player?.removeAllListeners("playbackStatusUpdate");
+	player?.pause();
+	player?.remove();
+	player?.release();
+	player = null;
+	playback.set(null);
+}
+
+function giveUp(): void {
+	stopPlayback();
+	showToast("This recording can't be played.", "problem");
+}
+
+async function begin(files: Files, fileId: string): Promise<void> {
+	stopPlayback();
+	const loading = { fileId, playing: true, positionMs: 0 };
+	playback.set(loading);
+	const uri = await playableUri(files, fileId);
+	await setAudioModeAsync({
+		playsInSilentMode: true,
+		interruptionMode: "duckOthers",
+	});
+	if (playback.get() !== loading) return;
+	player = createAudioPlayer({ uri }, { updateInterval: 200 });
+	player.addListener("playbackStatusUpdate", (status) => {
+		if (status.error) giveUp();
+		else if (status.didJustFinish) stopPlayback();
+		else if (status.currentTime > 0)
+			playback.set({
+				fileId,
+				playing: status.playing,
+				positionMs: status.currentTime * SECOND,
+			});
+	});
+	player.play();
+}
+
+export function togglePlayback(files: Files, fileId: string): void {
+	const current = playback.get();
+	if (current?.fileId !== fileId) begin(files, fileId).catch(giveUp);
+	else if (current.positionMs === 0) stopPlayback();
+	else if (current.playing) player?.pause();
+	else player?.play();
+}

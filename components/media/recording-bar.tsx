@@ -1,0 +1,85 @@
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Mic from "lucide-react-native/icons/mic";
+import MicOff from "lucide-react-native/icons/mic-off";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { KeepAwake } from "@/components/keep-awake";
+import { IconButton } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useHaptic } from "@/hooks/useHaptic";
+import { formatTimer } from "@/src/rules/format";
+import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
+import type { Recorder } from "./useRecorder";
+
+export function timerOf({ elapsedMs, limitMs }: Recorder): string {
+	return `${formatTimer(elapsedMs)} / ${formatTimer(limitMs)}`;
+}
+
+/** A recording that needs no finger on it, until it is sent or discarded. */
+export function RecordingBar({
+	recorder,
+}: {
+	recorder: Recorder;
+}): ReactElement {
+	const palette = usePalette();
+	const live = recorder.phase === "recording";
+	useDiscardGuard(!recorder.sending, {
+		title: "Discard the recording?",
+		cancel: "Keep it",
+	});
+	useHaptic(live ? "heavy" : "warning");
+	// Nothing is spoken while the microphone would pick it up.
+	useAnnouncement(
+		live || recorder.sending ? null : "Recording stopped. Send or discard it.",
+	);
+	return (
+		<Row>
+			<IconButton
+				icon={Trash}
+				label="Discard recording"
+				variant="dangerSoft"
+				size={SIZE.control}
+				onPress={recorder.discard}
+			/>
+			<Row
+				wrap
+				role="timer"
+				style={[styles.pill, { backgroundColor: palette.card }]}
+			>
+				<Icon
+					icon={live ? Mic : MicOff}
+					label={live ? "Recording" : "Stopped"}
+					ink={live ? "danger" : "muted"}
+					size={20}
+				/>
+				<Text style={styles.timer}>{timerOf(recorder)}</Text>
+			</Row>
+			<IconButton
+				icon={ArrowUp}
+				label="Send recording"
+				variant="primary"
+				size={SIZE.control}
+				disabled={recorder.sending}
+				onPress={recorder.send}
+			/>
+			{live && <KeepAwake />}
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	pill: {
+		flex: 1,
+		minHeight: SIZE.control,
+		justifyContent: "center",
+		alignContent: "center",
+		padding: SPACE.sm,
+		borderRadius: RADIUS.card,
+	},
+	timer: { fontVariant: ["tabular-nums"], textAlign: "center" },
+});

@@ -1,0 +1,155 @@
+import {
+	AudioQuality,
+	type AudioRecorder,
+	IOSOutputFormat,
+	type RecordingOptions,
+	setAudioModeAsync,
+} from "expo-audio";
+import { Platform } from "react-native";
+import { discardCached } from "@/src/platform/photo/cached-file";
+import type { Clock } from "@/src/platform/types";
+import { Refusal } from "@/src/rules/refusal";
+import {
+	createWritable,
+	type Unsubscribe,
+	type Watchable,
+} from "@/src/watchable";
+import { stopPlayback } from "./playback";
+
+/** About 120 KB a minute, so that a clip fits the mesh. */
+export const SPEECH: RecordingOptions = {
+	extension: ".m4a",
+	sampleRate: 16_000,
+	numberOfChannels: 1,
+	bitRate: 16_000,
+	android: { outputFormat: "mpeg4", audioEncoder: "aac" },
+	ios: {
+		outputFormat: IOSOutputFormat.MPEG4AAC,
+		audioQuality: AudioQuality.MEDIUM,
+	},
+	web: { mimeType: "audio/webm" },
+};
+
+const MIME = Platform.OS === "web" ? "audio/webm" : "audio/mp4";
+const SHORTEST_MS = 500;
+const TICK_MS = 250;
+
+export interface Clip {
+	uri: string;
+	mime: string;
+	durationMs: number;
+}
+
+export interface Take {
+	/** `stopped`: recorded, and neither sent nor discarded yet. */
+	phase: "idle" | "recording" | "stopped";
+	elapsedMs: number;
+}
+
+interface Recording {
+	take: Watchable<Take>;
+	start(): Promise<void>;
+	stop(): Promise<void>;
+	/** If `deliver` rejects, the clip is kept for another try. */
+	send(deliver: (clip: Clip) => Promise<unknown>): Promise<void>;
+	discard(): Promise<void>;
+}
+
+const IDLE: Take = { phase: "idle", elapsedMs: 0 };
+
+/** On an iPhone, playing a clip would end the recording without a word. */
+export const microphoneInUse = createWritable(false);
+
+export function openRecording(
+	recorder: AudioRecorder,
+	clock: Clock,
+	limitMs: number,
+): Recording {
+	const take = createWritable(IDLE);
+	let uri: string | null = null;
+	let startedAt = 0;
+	let cancelTick: Unsubscribe | undefined;
+	let steps: Promise<unknown> = Promise.resolve();
+
+	// A finger can lift before the microphone has opened.
+	function queue(step: () => Promise<void>): Promise<void> {
+		const done = steps.then(step, step);
+		steps = done;
+		return done;
+	}
+
+	const elapsed = (): number =>
+		Math.min(Math.round(clock.monotonic() - startedAt), limitMs);
+
+	function tick(): void {
+		const elapsedMs = elapsed();
+		take.set({ phase: "recording", elapsedMs });
+		if (elapsedMs === limitMs) void queue(stop);
+		else cancelTick = clock.after(Math.min(TICK_MS, limitMs - elapsedMs), tick);
+	}
+
+	async function start(): Promise<void> {
+		if (take.get().phase !== "idle") return;
+		stopPlayback();
+		try {
+			// The Find ring and playback each set a mode that forbids recording.
+			await setAudioModeAsync({
+				allowsRecording: true,
+				playsInSilentMode: true,
+				interruptionMode: "doNotMix",
+			});
+			// Given its options again, iOS records to a new file.
+			await recorder.prepareToRecordAsync(SPEECH);
+			recorder.record();
+		} catch {
+			throw new Refusal(
+				"The microphone didn't start. A call or another app may be using it.",
+			);
+		}
+		uri = recorder.uri;
+		startedAt = clock.monotonic();
+		microphoneInUse.set(true);
+		tick();
+	}
+
+	async function stop(): Promise<void> {
+		if (take.get().phase !== "recording") return;
+		cancelTick?.();
+		take.set({ phase: "stopped", elapsedMs: elapsed() });
+		microphoneInUse.set(false);
+		try {
+			await recorder.stop();
+			uri = recorder.uri;
+		} catch {
+			// On a phone, a recorder is stopped and released along with its screen.
+		}
+	}
+
+	async function discard(): Promise<void> {
+		await stop();
+		take.set(IDLE);
+		if (uri) discardCached(uri);
+		uri = null;
+	}
+
+	async function send(
+		deliver: (clip: Clip) => Promise<unknown>,
+	): Promise<void> {
+		await stop();
+		const { phase, elapsedMs: durationMs } = take.get();
+		if (phase === "idle") return;
+		const clip = uri &&
+			durationMs >= SHORTEST_MS && { uri, mime: MIME, durationMs };
+		if (clip) await deliver(clip);
+		await discard();
+		if (!clip) throw new Refusal("That was too short, so nothing was sent.");
+	}
+
+	return {
+		take,
+		start: () => queue(start),
+		stop: () => queue(stop),
+		send: (deliver) => queue(() => send(deliver)),
+		discard: () => queue(discard),
+	};
+}

@@ -1,0 +1,97 @@
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Column, Row } from "@/components/ui/layout";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { cancelAttachment, requestAttachment } from "@/src/actions/attachments";
+import { formatSize } from "@/src/rules/format";
+import type { Attachment } from "@/src/stores/attachments";
+import type { TransferFailure } from "@/src/stores/transfers";
+import type { AttachmentProps } from "./attachment-content";
+import { InkButton } from "./ink-button";
+
+const WHY_NOT_RECEIVED: Record<TransferFailure, string> = {
+	withdrawn: "The sender cancelled it",
+	declined: "You cancelled it",
+	diskFull: "This phone is full. Free some space first.",
+	damaged: "It arrived damaged",
+	expired: "The rest of it never came",
+};
+
+function progressOf({
+	mine,
+	status,
+	bytesTransferred,
+	sizeBytes,
+}: Attachment): string {
+	const moving = mine ? "Sending" : "Receiving";
+	const still = status === "paused" ? "Paused" : "Waiting";
+	const verb = status === "transferring" ? moving : still;
+	return `${verb}, ${Math.floor((100 * bytesTransferred) / sizeBytes)}% of ${formatSize(sizeBytes)}`;
+}
+
+function NotReceived({
+	id,
+	failure,
+}: {
+	id: string;
+	failure: TransferFailure;
+}): ReactElement {
+	const request = useAction(requestAttachment).run;
+	const chosen = failure === "withdrawn" || failure === "declined";
+	return (
+		<Row>
+			<Text
+				variant="caption"
+				ink={chosen ? "muted" : "danger"}
+				style={styles.fill}
+			>
+				{WHY_NOT_RECEIVED[failure]}
+			</Text>
+			{failure !== "withdrawn" && (
+				<InkButton
+					icon={RotateCw}
+					ink="text"
+					label="Ask for it again"
+					onPress={() => request(id)}
+				/>
+			)}
+		</Row>
+	);
+}
+
+/** Progress with Cancel, or why it stopped. A sender's failure shows under the bubble, as a text's does. */
+export function TransferState({
+	attachment,
+	ink,
+}: AttachmentProps): ReactElement | null {
+	const cancel = useAction(cancelAttachment).run;
+	const { id, mine, failure, bytesTransferred, sizeBytes } = attachment;
+	if (failure) return mine ? null : <NotReceived id={id} failure={failure} />;
+	if (bytesTransferred === sizeBytes) return null;
+	return (
+		<Row>
+			<Column gap="xs" style={styles.fill}>
+				<Text variant="caption" ink={ink}>
+					{progressOf(attachment)}
+				</Text>
+				<ProgressBar
+					label={mine ? "Sent" : "Received"}
+					ink={ink}
+					value={bytesTransferred / sizeBytes}
+				/>
+			</Column>
+			<InkButton
+				icon={X}
+				ink={ink}
+				label="Cancel transfer"
+				onPress={() => cancel(id)}
+			/>
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,125 @@
+import Mic from "lucide-react-native/icons/mic";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/layout";
+import { Springy } from "@/components/ui/springy";
+import { Text } from "@/components/ui/text";
+import { useHaptic } from "@/hooks/useHaptic";
+import { WALKIE_LIMIT } from "@/src/rules/attachments";
+import {
+	type Ink,
+	type Palette,
+	RADIUS,
+	SIZE,
+	SPACE,
+	usePalette,
+} from "@/theme";
+import type { Clip } from "./recording";
+import { RecordingBar, timerOf } from "./recording-bar";
+import { useRecorder } from "./useRecorder";
+
+const HOLD_AFTER_MS = 200;
+const CANCEL_DISTANCE = 70;
+
+type Finger = "up" | "holding" | "away";
+
+const LOOKS: Record<Finger, { hint: string; ink: Ink; ground: keyof Palette }> =
+	{
+		up: { hint: "Or tap to start", ink: "onPrimary", ground: "primary" },
+		holding: {
+			hint: "Release to send, slide to cancel",
+			ink: "onPrimary",
+			ground: "danger",
+		},
+		away: { hint: "Release to cancel", ink: "danger", ground: "dangerTint" },
+	};
+
+function hasSlid(drag: {
+	translationX: number;
+	translationY: number;
+}): boolean {
+	return Math.hypot(drag.translationX, drag.translationY) > CANCEL_DISTANCE;
+}
+
+interface WalkieButtonProps {
+	onClip(clip: Clip): Promise<unknown>;
+	/** Beside the button, while no clip would be lost by using it. */
+	leading?: ReactNode;
+}
+
+/** Hold to record, release to send. A tap, as a screen reader or keyboard gives, records with no holding. */
+export function WalkieButton({
+	onClip,
+	leading,
+}: WalkieButtonProps): ReactElement {
+	const palette = usePalette();
+	const recorder = useRecorder(WALKIE_LIMIT, onClip);
+	const [finger, setFinger] = useState<Finger>("up");
+	const idle = recorder.phase === "idle" || recorder.sending;
+	const held = finger !== "up" && !idle;
+	const speaking = finger === "holding" && recorder.phase === "recording";
+	useHaptic(held ? (speaking ? "heavy" : "warning") : null);
+
+	const hold = Gesture.Pan()
+		.runOnJS(true)
+		.activateAfterLongPress(HOLD_AFTER_MS)
+		.onStart(() => {
+			setFinger("holding");
+			void recorder.start("holds");
+		})
+		.onUpdate((drag) => setFinger(hasSlid(drag) ? "away" : "holding"))
+		.onEnd((drag, released) => {
+			setFinger("up");
+			// When the system takes the touch, as for a call, the user has not chosen yet.
+			if (!released) void recorder.stop();
+			else if (hasSlid(drag)) void recorder.discard();
+			else recorder.send();
+		});
+
+	if (finger === "up" && !idle) return <RecordingBar recorder={recorder} />;
+	const { hint, ink, ground } = LOOKS[held ? finger : "up"];
+	return (
+		<Row>
+			{leading}
+			<GestureDetector gesture={hold}>
+				<View collapsable={false} style={styles.fill}>
+					<Springy
+						aria-label="Hold to talk, or tap to start"
+						delayLongPress={HOLD_AFTER_MS}
+						// Keeps the end of a hold from counting as a tap.
+						onLongPress={() => {}}
+						onPress={() => recorder.start("tapped")}
+						style={[styles.button, { backgroundColor: palette[ground] }]}
+					>
+						<Icon icon={held && finger === "away" ? Trash : Mic} ink={ink} />
+						<View style={styles.words}>
+							<Text variant="strong" ink={ink}>
+								{held ? timerOf(recorder) : "Hold to talk"}
+							</Text>
+							<Text variant="caption" ink={ink}>
+								{hint}
+							</Text>
+						</View>
+					</Springy>
+				</View>
+			</GestureDetector>
+		</Row>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	button: {
+		minHeight: SIZE.control,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.md,
+		paddingHorizontal: SPACE.card,
+		paddingVertical: SPACE.md,
+		borderRadius: RADIUS.card,
+	},
+	words: { flexShrink: 1 },
+});

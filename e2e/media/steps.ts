@@ -1,0 +1,24 @@
+import type { Page } from "@playwright/test";
+import { choose } from "../chat/steps";
+import type { Phone } from "../support";
+import { tap } from "../support/steps";
+
+export async function chooseToSend(phone: Phone, what: string) {
+	await tap(phone, "Photo, document or walkie-talkie");
+	await choose(phone, what);
+}
+
+/** Leaves the file in the composer, unsent. */
+export async function attach(
+	page: Page,
+	phone: Phone,
+	what: "Photo" | "Document",
+	file: string | { name: string; mimeType: string; buffer: Buffer },
+) {
+	const chooser = page.waitForEvent("filechooser");
+	await chooseToSend(phone, what);
+	await (await chooser).setFiles(file);
+}
+
+export const filesOn = (phone: Phone) =>
+	phone.run((app) => app.phone().platform.files.list());

@@ -1,0 +1,23 @@
+import { Directory, File, Paths } from "expo-file-system";
+import type { Files } from "@/src/platform/types";
+
+const FOLDER = "lent";
+
+/** The address of a copy in the cache, under a name that other code will make sense of. */
+export async function lend(
+	files: Files,
+	fileId: string,
+	name: string,
+): Promise<string> {
+	const folder = new Directory(Paths.cache, FOLDER, fileId);
+	folder.create({ intermediates: true, idempotent: true });
+	const copy = new File(folder, name);
+	await new File(await files.uri(fileId)).copy(copy, { overwrite: true });
+	return copy.uri;
+}
+
+/** Erases the copies of one file, or of all. */
+export function clearLent(fileId = ""): void {
+	const folder = new Directory(Paths.cache, FOLDER, fileId);
+	if (folder.exists) folder.delete();
+}
