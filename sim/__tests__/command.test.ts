@@ -23,11 +23,14 @@ const read = (content) =>
 	readRecording(file(content), undefined, createRandom(1, "test"));
 const CONTACTS = "20 1 2\n40 2 1\n400 2 3\n";
 
-test("pair: meeting and texting cost at most half of the baseline's bytes", async () => {
+test("pair: talk costs at most half of the baseline's bytes, and a file nears the link's limit", async () => {
 	const { app, baseline } = await figures("pair");
 	expect(baseline).toMatchObject({ meetBytes: 1792 + 2 * 178, textBytes: 768 });
 	expect(app.meetBytes).toBeLessThanOrEqual(baseline.meetBytes / 2);
 	expect(app.textBytes).toBeLessThanOrEqual(baseline.textBytes / 2);
+	expect(app.fileSeconds).toBeLessThanOrEqual(6);
+	expect(app.slowFileSeconds).toBeLessThanOrEqual(15);
+	expect(app.textBehindFileMs).toBeLessThanOrEqual(150);
 });
 
 test("crowd: every text arrives, for a fraction of the baseline's bytes", async () => {

@@ -14,6 +14,8 @@ export const BYTES = {
 	routeHop: 8,
 };
 
+export const FILE = { bytesPerFrame: 469, frameEvery: 25 };
+
 export const TTL = 7;
 export const SYNC_EVERY = 15 * SECOND;
 /** How long an announce makes its author count as reachable. */

@@ -3,6 +3,7 @@ import { createBaseline } from "@/sim/networks/baseline";
 import type { Network, Pair } from "@/sim/networks/types";
 import { type Outcome, play } from "@/sim/script";
 import { SECOND } from "@/src/rules/durations";
+import { measureFiles, timeAppFile, timeBaselineFile } from "./pair-files";
 import type { Scenario } from "./types";
 
 export const THE_TWO: Pair = [0, 1];
@@ -36,7 +37,7 @@ async function measureTexting(network: Network): Promise<object> {
 
 export const pair: Scenario = {
 	usage: "pair",
-	summary: "Two verified contacts meet and talk",
+	summary: "Two verified contacts meet, talk and send a file",
 	files: { least: 0, most: 0 },
 	options: [],
 	async run({ seed }) {
@@ -50,8 +51,14 @@ export const pair: Scenario = {
 			friends: [THE_TWO, ...others],
 		});
 		const figures = {
-			app: await measureTexting(app),
-			baseline: await measureTexting(createBaseline(seed)),
+			app: {
+				...(await measureTexting(app)),
+				...(await measureFiles((rate) => timeAppFile(app, THE_TWO, rate))),
+			},
+			baseline: {
+				...(await measureTexting(createBaseline(seed))),
+				...(await measureFiles(timeBaselineFile)),
+			},
 		};
 		await app.world.stop();
 		return { json: figures, table: figures };
