@@ -9,7 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { foldForSearch } from "@/src/rules/search";
+import { withName } from "@/src/rules/search";
 import type { Contact } from "@/src/stores/contacts";
 import { ContactStatus } from "./contact-status";
 
@@ -21,12 +21,7 @@ export function ContactList({
 	typed: string;
 }): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
-	const wanted = foldForSearch(useDeferredValue(typed));
-	const found = wanted
-		? contacts.filter(({ name, nickname }) =>
-				foldForSearch(`${name} ${nickname}`).includes(wanted),
-			)
-		: contacts;
+	const found = withName(contacts, useDeferredValue(typed));
 	return (
 		<CardList
 			data={found}

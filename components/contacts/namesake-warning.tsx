@@ -10,7 +10,7 @@ import { listVerifiedNames } from "@/src/stores/contacts";
 export function NamesakeWarning({
 	contact,
 }: {
-	contact: Contact;
+	contact: Pick<Contact, "nickname">;
 }): ReactElement | null {
 	const namesake = useQuery(listVerifiedNames)?.find(({ name, nickname }) =>
 		[name, nickname].some((theirs) => namesLookAlike(theirs, contact.nickname)),

@@ -13,3 +13,15 @@ export function foldForSearch(text: string): string {
 		.replace(/\s+/g, " ")
 		.trim();
 }
+
+export function withName<Named extends { name: string; nickname: string }>(
+	people: Named[],
+	typed: string,
+): Named[] {
+	const wanted = foldForSearch(typed);
+	return wanted
+		? people.filter(({ name, nickname }) =>
+				foldForSearch(`${name} ${nickname}`).includes(wanted),
+			)
+		: people;
+}
