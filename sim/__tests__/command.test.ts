@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { simulate } from "@/sim/command";
+import { createApp } from "@/sim/networks/app";
 import { planCrowd } from "@/sim/scenarios/crowd-plan";
 import { readRecording } from "@/sim/scenarios/recording";
 import { createRandom } from "@/src/platform/node/random";
@@ -54,6 +55,15 @@ test("crowd: the plan keeps to the link limit and the stated traffic", () => {
 		40, 400, 10,
 	]);
 	expect(Math.max(...texts.map(({ hops }) => hops))).toBeLessThanOrEqual(7);
+});
+
+test("crowd: the app pays for bringing a post to every phone", async () => {
+	const plan = planCrowd(15, createRandom(1, "test"));
+	const app = await createApp({ seed: 1, ...plan });
+	for (const link of plan.links) app.setInRange(link, true);
+	await app.post(0);
+	await app.world.run(10_000);
+	expect(await app.carried()).toBe(14);
 });
 
 test("trace: a text rides forward in time along a chain, as far as each side's rules carry it", async () => {
