@@ -96,11 +96,16 @@ export const SURVEY = {
 	patience: 30 * SECOND,
 };
 
+/** Milliseconds. */
 export const OFFERS_GATHERED_FOR = 40;
+
+/** Channels whose path is remembered. */
 export const ROUTES = 1024;
 /** Packets on a learned path at once. Any more are offered to everyone. */
 export const ROUTED = 1024;
+/** Receipts awaited for packets handed straight to their recipient. */
 export const DIRECT_AWAITED = 1024;
+/** Tags already tried against every key. */
 export const KNOWN_TAGS = 2048;
 
 /** Tag checks spent on carried packets when keys appear. */
@@ -116,7 +121,7 @@ export const RETRY = {
 };
 
 /** Rows in one step of background work. */
-export const BATCH = { attempts: 8, expiries: 32, cleared: 256 };
+export const BATCH = { attempts: 8, spread: 32, expiries: 32, cleared: 256 };
 
 /** How long a receipt may take over eight slow links. */
 export function receiptPatience(bytes: number): number {

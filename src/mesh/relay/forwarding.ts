@@ -81,11 +81,11 @@ export function createForwarding(
 	const spreadUnanswered = createChore(context, "spreading", () =>
 		storage.transact(async (tx) => {
 			const ids = (await unspreadIds(tx)).filter((id) => !routed.has(id));
-			for (const id of ids.slice(0, BATCH.expiries)) {
+			for (const id of ids.slice(0, BATCH.spread)) {
 				const held = await findHead(tx, id);
 				if (held) await spread(tx, held, neighbourhood.link(held.source));
 			}
-			return ids.length > BATCH.expiries ? 0 : null;
+			return ids.length > BATCH.spread ? 0 : null;
 		}),
 	);
 
