@@ -4,7 +4,7 @@ import type { BodyProps } from "@/components/chat/bubble/message-body";
 import { Column } from "@/components/ui/layout";
 import { useQuery } from "@/hooks/useQuery";
 import { getAttachment } from "@/src/stores/attachments";
-import { SPACE } from "@/theme";
+import { SIZE, SPACE } from "@/theme";
 import { AttachmentContent } from "./attachment-content";
 import { TransferState } from "./transfer-state";
 
@@ -41,5 +41,12 @@ export function EvidenceFile({
 }
 
 const styles = StyleSheet.create({
-	body: { width: 240, maxWidth: "100%", paddingVertical: SPACE.xs },
+	// As high before its row has been read as after, but for a photo.
+	body: {
+		width: 280,
+		flexGrow: 1,
+		minHeight: SIZE.target + 2 * SPACE.xs,
+		maxWidth: "100%",
+		paddingVertical: SPACE.xs,
+	},
 });

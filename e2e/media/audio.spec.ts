@@ -75,7 +75,7 @@ test("a walkie clip stops at 60 s and fits the mesh, even when it is all noise",
 	b,
 }) => {
 	await demo.start("verified");
-	await demo.place("Apart");
+	await a.setPermission("microphone", "granted");
 	await a.run(() => {
 		navigator.mediaDevices.getUserMedia = async () => {
 			const audio = new AudioContext();

@@ -3,7 +3,12 @@ import { formatSize } from "./format";
 import { clipToBytes } from "./text";
 import { FILE_LIMIT, fitsMesh, MESH_FILE_LIMIT } from "./transfers";
 
-export type AttachmentType = "photo" | "document" | "voice" | "walkie";
+const ATTACHMENT_TYPES = ["photo", "document", "voice", "walkie"] as const;
+export type AttachmentType = (typeof ATTACHMENT_TYPES)[number];
+
+export function isAttachmentType(type: string): boolean {
+	return ATTACHMENT_TYPES.some((each) => each === type);
+}
 
 export const WALKIE_LIMIT = 60 * SECOND;
 /** The longest that still fits the mesh with room for any recorder's container. */

@@ -8,6 +8,9 @@ export const PIECE_BYTES = 8192;
 /** How long a file may stay unfinished on the mesh, and pieces wait for their manifest. */
 export const TRANSFER_PATIENCE = 72 * HOUR;
 
+/** Pieces never take the last of the disk, so that no sender can stop texts from being stored. */
+export const DISK_RESERVE = 50_000_000;
+
 /** Files of which pieces, but no manifest, have come. */
 export const UNANNOUNCED_FILES = { perAuthor: 16, perScope: 48 };
 

@@ -6,6 +6,7 @@ import Clock from "lucide-react-native/icons/clock";
 import Forward from "lucide-react-native/icons/forward";
 import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
+import { isAttachmentType } from "@/src/rules/attachments";
 import type {
 	Message,
 	MessageFailure,
@@ -96,11 +97,23 @@ const FAILURES: Record<MessageFailure, Wording> = {
 	},
 };
 
+const UNFINISHED_FILE: Wording = {
+	brief: "Queued until all of it has left",
+	meaning:
+		"Some or all of the file is still only on your phone. It goes on from where it stopped whenever it can. Delivery is not guaranteed.",
+};
+
 export function deliveryOf({
+	type,
 	state,
 	failure,
 }: Message): Wording & { name: string } {
-	return { ...STATES[state], ...(failure && FAILURES[failure]) };
+	const unfinished = state === "queued" && isAttachmentType(type);
+	return {
+		...STATES[state],
+		...(unfinished && UNFINISHED_FILE),
+		...(failure && FAILURES[failure]),
+	};
 }
 
 export function DeliveryIcon({

@@ -8,7 +8,7 @@ import {
 } from "@/src/actions/messages";
 import { discardReport, fileReport } from "@/src/actions/reports";
 import { HOUR } from "@/src/rules/durations";
-import { FILE_LIMIT } from "@/src/rules/transfers";
+import { DISK_RESERVE, FILE_LIMIT } from "@/src/rules/transfers";
 import { contactOf, statesOf, verifiedPair } from "../support/scene";
 import {
 	attachmentOn,
@@ -91,7 +91,7 @@ test.each(RETRIES)(
 	"a full disk is told to both, and the %s can go on",
 	async (_who, retry) => {
 		const scene = await midway();
-		scene.b.device.disk.freeBytes = 20_000;
+		scene.b.device.disk.freeBytes = DISK_RESERVE + 20_000;
 		await scene.expectFailed("diskFull");
 		scene.b.device.disk.freeBytes = 1e9;
 		await retry(scene);

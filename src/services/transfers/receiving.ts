@@ -2,6 +2,7 @@ import { bytesToHex, utf8ToBytes } from "@noble/ciphers/utils.js";
 import type { Manifest, Piece } from "@/src/protocol/transfer";
 import {
 	bytesIn,
+	DISK_RESERVE,
 	fitsMesh,
 	hasPiece,
 	PIECE_BYTES,
@@ -86,13 +87,17 @@ export async function expectFile(
 	await takeStock(core, tx, id);
 }
 
-function writePiece(core: Core, id: string, piece: Piece): Promise<boolean> {
-	return core.platform.files
-		.write(id, piece.index * PIECE_BYTES, piece.bytes)
-		.then(
-			() => true,
-			() => false,
-		);
+async function writePiece(
+	core: Core,
+	id: string,
+	piece: Piece,
+): Promise<boolean> {
+	const { files } = core.platform;
+	if ((await files.freeBytes()) < DISK_RESERVE) return false;
+	return files.write(id, piece.index * PIECE_BYTES, piece.bytes).then(
+		() => true,
+		() => false,
+	);
 }
 
 /** Takes a piece of an expected file. The result is the inbound handler's. */
