@@ -5,6 +5,7 @@ import type { Handler } from "./handler";
 import { introductionHandlers } from "./introduction";
 import { keyRenewalHandlers } from "./key-renewal";
 import { messageHandlers } from "./messages";
+import { profileHandlers } from "./profile";
 import { trustHandlers } from "./trust";
 import { waveHandlers } from "./waves";
 
@@ -17,4 +18,5 @@ export const HANDLERS: readonly Handler[] = [
 	...findHandlers,
 	...keyRenewalHandlers,
 	...groupHandlers,
+	...profileHandlers,
 ];

@@ -1,10 +1,9 @@
-import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import { bytesToHex } from "@noble/ciphers/utils.js";
 import {
 	acceptPayload,
 	waveIdOf,
 	wavePayload,
 } from "@/src/protocol/payloads/consent";
-import { avatarFrom } from "@/src/rules/avatar";
 import {
 	MAX_REMEMBERED_WAVES,
 	MAX_WAITING_WAVES,
@@ -17,6 +16,7 @@ import type { Phone } from "@/src/services";
 import { completeConsent } from "@/src/services/consent";
 import { notify, notifyOfChat } from "@/src/services/notices";
 import { takePairSecret } from "@/src/services/pair-keys";
+import { avatarOfWaver } from "@/src/services/profile/cards";
 import { ageOf } from "@/src/services/sending";
 import { recognisedContact, requireContact } from "@/src/services/standing";
 import {
@@ -57,8 +57,9 @@ async function announceChat(
 async function announceWave(
 	phone: Phone,
 	tx: Transaction,
-	{ authorId, nickname, discoveryId }: WaveRow,
+	wave: WaveRow,
 ): Promise<void> {
+	const { authorId, nickname } = wave;
 	const contact = await getContact(tx, authorId);
 	notify(phone, tx, {
 		id: waveNoticeId(authorId),
@@ -68,7 +69,7 @@ async function announceWave(
 			? `${isolated(contact.name)} would like to chat again.`
 			: `They call themselves ${isolated(nickname)}.`,
 		route: "/nearby",
-		avatar: contact?.avatar ?? avatarFrom(hexToBytes(discoveryId ?? authorId)),
+		avatar: contact?.avatar ?? avatarOfWaver(wave, phone.nearby.get()),
 	});
 }
 

@@ -31,3 +31,5 @@ export const pieceFields = {
 	index: countField.lt(MESH_FILE_LIMIT / PIECE_BYTES),
 	bytes: bytesField(1, PIECE_BYTES),
 };
+
+export const pieceSetField = countField.lt(2 ** 32);

@@ -23,8 +23,9 @@ const IDLE_JOINERS =
 const PILED_MARKS = /([\p{M}\p{Join_Control}]{5})[\p{M}\p{Join_Control}]+/gu;
 const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
 
-export function readNickname(typed: string): NicknameReading {
-	const nickname = typed
+/** One line, with nothing invisible in it and no pile of marks. */
+export function tidyLine(typed: string): string {
+	const line = typed
 		.replace(SPACES, " ")
 		.replace(INVISIBLE, "")
 		.replace(IDLE_TAGS, "$1")
@@ -34,7 +35,11 @@ export function readNickname(typed: string): NicknameReading {
 		.replace(SPACES, " ")
 		.trim();
 	// One removal can lay bare another; the receiving phone must find none left.
-	if (nickname !== typed) return readNickname(nickname);
+	return line === typed ? line : tidyLine(line);
+}
+
+export function readNickname(typed: string): NicknameReading {
+	const nickname = tidyLine(typed);
 	if (!VISIBLE.test(nickname)) return { ok: false, reason: "blank" };
 	return fitsLimit(nickname, NICKNAME_LIMIT)
 		? { ok: true, nickname }

@@ -7,6 +7,7 @@ import { avatarFrom } from "@/src/rules/avatar";
 import { requireNickname } from "@/src/rules/nickname";
 import { Refusal } from "@/src/rules/refusal";
 import { type IdentityRow, insertIdentity } from "@/src/stores/identity";
+import { saveAudience } from "@/src/stores/profile";
 import type { Settings, SettingsStore } from "@/src/stores/settings";
 import type { Storage } from "@/src/stores/transaction";
 
@@ -80,8 +81,13 @@ export async function createIdentity(
 		sociable: normal && answers.sociable,
 	});
 	// Last, as this row is what makes the phone count as set up.
-	await storage.transact((tx) =>
-		insertIdentity(tx, {
+	await storage.transact(async (tx) => {
+		await saveAudience(
+			tx,
+			"avatar",
+			settings.get().sociable ? "public" : "contacts",
+		);
+		await insertIdentity(tx, {
 			id,
 			nickname,
 			avatar,
@@ -89,8 +95,8 @@ export async function createIdentity(
 			highestAge,
 			setUpDate,
 			settledMode: mode,
-		}),
-	);
+		});
+	});
 }
 
 /** Null when the secure store does not hold this identity's secret. */

@@ -9,6 +9,7 @@ import { trackMessageStates } from "./messaging";
 import { settleMode } from "./mode";
 import { type NearbyPhone, watchNearby } from "./nearby";
 import { eraseExpiredKeys } from "./pair-keys";
+import { keepProfile, type ProfileKeeper } from "./profile";
 import { keepRecognitionWindows } from "./recognition";
 import { tendTransfers } from "./transfers/upkeep";
 import { shareTrust } from "./trust";
@@ -19,6 +20,7 @@ import { trackSentWaves } from "./waving";
 export interface Phone extends Core, Introducer {
 	nearby: Watchable<readonly NearbyPhone[]>;
 	find: Find;
+	profile: ProfileKeeper;
 }
 
 export function startServices(core: Core): Phone {
@@ -37,6 +39,7 @@ export function startServices(core: Core): Phone {
 		...core,
 		nearby: watchNearby(core),
 		find: startFind(core),
+		profile: keepProfile(core),
 		introduction: startIntroductions(core),
 	};
 }

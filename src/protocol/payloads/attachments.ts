@@ -5,10 +5,9 @@ import { blurField, countField, keyField } from "../fields";
 import { definePayload } from "../payload";
 import { PHOTO_EDGE_LIMIT } from "../picture";
 import { defineRecord } from "../record";
-import { manifestFields, pieceFields } from "../transfer";
+import { manifestFields, pieceFields, pieceSetField } from "../transfer";
 
 export const mimeField = z.string().regex(/^[\w.+-]{1,40}\/[\w.+-]{1,100}$/);
-const pieceSetField = countField.lt(2 ** 32);
 
 /** A message's detail when it has a file. A document's name is the message's body. */
 export const attachmentDetail = defineRecord({

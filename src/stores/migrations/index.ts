@@ -6,6 +6,7 @@ import { conversationTables } from "./004-conversations";
 import { findTables } from "./005-find";
 import { groupTables } from "./006-groups";
 import { transferTables } from "./007-transfers";
+import { profileTables } from "./008-profile";
 
 /** A database's version is how many of these it has had. Released ones never change. */
 const MIGRATIONS: readonly string[] = [
@@ -16,6 +17,7 @@ const MIGRATIONS: readonly string[] = [
 	findTables,
 	groupTables,
 	transferTables,
+	profileTables,
 ];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */

@@ -1,0 +1,140 @@
+import { base64 } from "@scure/base";
+import { requireNickname } from "@/src/rules/nickname";
+import {
+	type FieldAudience,
+	type PhotoOffer,
+	PROFILE_PHOTO_BUDGET,
+	type ProfileField,
+	requireWritten,
+	type WrittenField,
+	whyNotPublic,
+} from "@/src/rules/profile";
+import { Refusal } from "@/src/rules/refusal";
+import type { Phone } from "@/src/services";
+import type { Me } from "@/src/services/identity";
+import { circumstancesOf } from "@/src/services/profile/cards";
+import { requireNormalMode } from "@/src/services/standing";
+import { keepOwnFile } from "@/src/services/transfers/sending";
+import { updateIdentity } from "@/src/stores/identity";
+import { getOwnProfile, saveAudience, saveField } from "@/src/stores/profile";
+import type { Transaction } from "@/src/stores/transaction";
+
+// A value and its audience are saved together, so that nothing goes to a wider audience in between.
+
+function requireAudience(
+	phone: Phone,
+	field: ProfileField,
+	audience: FieldAudience,
+): void {
+	const obstacle =
+		audience === "public" && whyNotPublic(field, circumstancesOf(phone));
+	if (obstacle) throw new Refusal(obstacle);
+}
+
+function edit(
+	phone: Phone,
+	write: (tx: Transaction) => Promise<void>,
+): Promise<void> {
+	return phone.storage.transact((tx) =>
+		phone.profile.edit(tx, () => write(tx)),
+	);
+}
+
+async function changeMe(
+	{ me }: Phone,
+	tx: Transaction,
+	change: Pick<Me, "nickname"> | Pick<Me, "avatar">,
+): Promise<void> {
+	await updateIdentity(tx, me.get().id, change);
+	tx.afterCommit(() => me.set({ ...me.get(), ...change }));
+}
+
+export function saveNickname(phone: Phone, typed: string): Promise<void> {
+	return edit(phone, (tx) =>
+		changeMe(phone, tx, { nickname: requireNickname(typed) }),
+	);
+}
+
+export function saveAvatar(
+	phone: Phone,
+	avatar: number,
+	audience: FieldAudience,
+): Promise<void> {
+	return edit(phone, async (tx) => {
+		requireAudience(phone, "avatar", audience);
+		await changeMe(phone, tx, { avatar });
+		await saveAudience(tx, "avatar", audience);
+	});
+}
+
+/** Blank removes it. */
+export function saveWritten(
+	phone: Phone,
+	field: WrittenField,
+	typed: string,
+	audience: FieldAudience,
+): Promise<void> {
+	return edit(phone, (tx) => {
+		requireAudience(phone, field, audience);
+		return saveField(tx, {
+			id: field,
+			audience,
+			value: requireWritten(field, typed),
+		});
+	});
+}
+
+interface NewPhoto extends Pick<PhotoOffer, "blur" | "width" | "height"> {
+	uri: string;
+}
+
+/** With null the photo stays. `warned`: the user has just read that a public photo's limits can be bypassed. */
+export async function savePhoto(
+	phone: Phone,
+	photo: NewPhoto | null,
+	audience: FieldAudience,
+	warned = false,
+): Promise<void> {
+	requireAudience(phone, "photo", audience);
+	if (audience === "public" && !warned)
+		throw new Refusal("Read the warning about public photos first.");
+	if (!photo) return edit(phone, (tx) => saveAudience(tx, "photo", audience));
+	const { uri, blur, width, height } = photo;
+	await keepOwnFile(phone, uri, (tx, file) => {
+		if (file.sizeBytes > PROFILE_PHOTO_BUDGET.bytes)
+			throw new Refusal("This photo is too large to share.");
+		return phone.profile.edit(tx, () =>
+			saveField(tx, {
+				id: "photo",
+				audience,
+				value: base64.encode(blur),
+				transferId: file.id,
+				width,
+				height,
+			}),
+		);
+	});
+}
+
+/** The next photo keeps a narrow audience, and never starts out public. */
+export function removePhoto(phone: Phone): Promise<void> {
+	return edit(phone, async (tx) => {
+		const { photo } = (await getOwnProfile(tx)).audiences;
+		await saveField(tx, {
+			id: "photo",
+			audience: photo === "public" ? "contacts" : photo,
+		});
+	});
+}
+
+/** Turning it on makes the avatar public. */
+export async function setSociable(
+	phone: Phone,
+	sociable: boolean,
+): Promise<void> {
+	if (sociable) {
+		requireNormalMode(phone);
+		await edit(phone, (tx) => saveAudience(tx, "avatar", "public"));
+	}
+	await phone.settings.update({ sociable });
+}

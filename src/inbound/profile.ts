@@ -1,0 +1,103 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
+import type { Arrival } from "@/src/mesh/types";
+import { channelOf } from "@/src/protocol/channels";
+import {
+	decodeCard,
+	photoPiecePayload,
+	photoRequestPayload,
+	profilePayload,
+	strangerPhotoRequestPayload,
+} from "@/src/protocol/payloads/profile";
+import { standInAvatar } from "@/src/rules/alias";
+import type { Phone } from "@/src/services";
+import { noteNickname } from "@/src/services/consent";
+import { PROFILE_TOPIC } from "@/src/services/profile";
+import {
+	dropCopies,
+	openPhotoChannel,
+	PHOTO_SCOPES,
+} from "@/src/services/profile/fetching";
+import {
+	allowRequest,
+	mayServe,
+	servePhoto,
+} from "@/src/services/profile/serving";
+import { takePiece } from "@/src/services/transfers/receiving";
+import { updateContact } from "@/src/stores/contacts";
+import { getOwnProfile, saveContactCard } from "@/src/stores/profile";
+import { hearRevision } from "@/src/stores/updates";
+import { fromAnyone, fromContact, type Handler } from "./handler";
+
+/** An answer to what was sealed to the identity key would tie the card to that key. */
+function cameToWaveKey(
+	{ crypto, signing }: Phone,
+	{ origin, hops }: Arrival,
+): boolean {
+	const identity = crypto.sealingKeyOf(signing.publicKey);
+	return (
+		hops === 1 &&
+		origin.kind === "sealed" &&
+		identity !== null &&
+		!equalBytes(origin.publicKey, identity)
+	);
+}
+
+export const profileHandlers: Handler[] = [
+	fromContact(profilePayload, async (phone, tx, update, { contact }) => {
+		const card = decodeCard(update.card);
+		if (!card) return false;
+		if (!(await hearRevision(tx, contact.id, PROFILE_TOPIC, update.revision)))
+			return true;
+		const avatar = card.avatar ?? standInAvatar(contact.id);
+		if (avatar !== contact.avatar)
+			await updateContact(tx, contact.id, { avatar });
+		await noteNickname(phone, tx, contact, update.nickname);
+		await saveContactCard(tx, contact.id, update.card);
+		await dropCopies(tx, contact.id, card.photo);
+		return true;
+	}),
+
+	fromContact(
+		photoRequestPayload,
+		async (phone, tx, { sha256, pieces }, { contact }) => {
+			const channel = channelOf("contact", contact.id);
+			if (!(await allowRequest(phone, tx, channel))) return false;
+			const profile = await getOwnProfile(tx);
+			// Removed, replaced or kept from them: the answer is the same, their card as it is now.
+			await ((await mayServe(phone, tx, profile, channel, sha256))
+				? servePhoto(phone, tx, profile, channel, pieces)
+				: phone.profile.tell(tx, contact.id));
+			return true;
+		},
+	),
+
+	fromAnyone(
+		"sealed",
+		strangerPhotoRequestPayload,
+		async (phone, tx, { sha256, pieces, replySecret }, { arrival }) => {
+			if (!cameToWaveKey(phone, arrival)) return false;
+			const channel = channelOf("photo", arrival.link);
+			const profile = await getOwnProfile(tx);
+			const allowed =
+				(await mayServe(phone, tx, profile, channel, sha256)) &&
+				(await allowRequest(phone, tx, channel));
+			if (!allowed) return false;
+			await openPhotoChannel(phone, tx, arrival.link, replySecret, "taker");
+			await servePhoto(phone, tx, profile, channel, pieces);
+			return true;
+		},
+	),
+
+	fromContact(photoPiecePayload, (phone, tx, piece, { authorId }) =>
+		takePiece(phone, tx, { scope: PHOTO_SCOPES.contact, authorId }, piece),
+	),
+
+	fromAnyone("photo", photoPiecePayload, (phone, tx, piece, { subject }) =>
+		takePiece(
+			phone,
+			tx,
+			{ scope: PHOTO_SCOPES.stranger, authorId: subject },
+			piece,
+		),
+	),
+];

@@ -1,0 +1,139 @@
+import { ADULT_AGE } from "./age";
+import { DAY, MINUTE } from "./durations";
+import { tidyLine } from "./nickname";
+import { Refusal } from "./refusal";
+import { countCharacters, fitsLimit, type TextLimit } from "./text";
+import { PIECE_BYTES } from "./transfers";
+
+export const WRITTEN_FIELDS = ["about", "availability", "interests"] as const;
+export const PROFILE_FIELDS = ["avatar", "photo", ...WRITTEN_FIELDS] as const;
+export type WrittenField = (typeof WRITTEN_FIELDS)[number];
+export type ProfileField = (typeof PROFILE_FIELDS)[number];
+
+export type FieldAudience = "nobody" | "verified" | "contacts" | "public";
+/** `contact` is one whom the owner has not verified. */
+export type Viewer = "stranger" | "contact" | "verified";
+
+const VIEWERS_IN: Record<FieldAudience, readonly Viewer[]> = {
+	nobody: [],
+	verified: ["verified"],
+	contacts: ["verified", "contact"],
+	public: ["verified", "contact", "stranger"],
+};
+
+/** With the blur, the fullest profile still fits a public card. */
+export const WRITTEN_LIMITS: Record<WrittenField, TextLimit> = {
+	about: { characters: 160, bytes: 700 },
+	availability: { characters: 40, bytes: 240 },
+	interests: { characters: 80, bytes: 380 },
+};
+
+export const PROFILE_PHOTO_BUDGET = { edge: 800, bytes: 6 * PIECE_BYTES };
+
+/** How long a request for a photo, and its pieces, stay on the mesh. */
+export const PHOTO_PACKET_LIFETIME = 2 * MINUTE;
+/** Requests answered for one contact or link within the window, and links answered at all. */
+export const PHOTO_SERVING = { window: 5 * MINUTE, requests: 12, links: 32 };
+/** An owner who can no longer reach a viewer cannot tell them to drop a copy, so every copy ends by itself. */
+export const PHOTO_COPY_LASTS = { contact: DAY, stranger: 15 * MINUTE };
+export const MAX_HIDDEN_CARDS = 500;
+
+/** All that a viewer has of a photo before asking for it. */
+export interface PhotoOffer {
+	blur: Uint8Array;
+	width: number;
+	height: number;
+	sizeBytes: number;
+	sha256: Uint8Array;
+}
+
+/** A profile as one viewer has it. A field kept from them looks exactly like one never filled in. */
+export interface Card extends Record<WrittenField, string> {
+	avatar: number | null;
+	photo: PhotoOffer | null;
+}
+
+export const BLANK_CARD: Card = {
+	avatar: null,
+	photo: null,
+	about: "",
+	availability: "",
+	interests: "",
+};
+
+export interface OwnProfile {
+	nickname: string;
+	values: Card;
+	audiences: Record<ProfileField, FieldAudience>;
+	/** The photo's name in the phone's files. */
+	photoFile: string | null;
+}
+
+export interface Circumstances {
+	mode: "protected" | "normal";
+	listed: boolean;
+	sociable: boolean;
+	age: number;
+}
+
+/** Null when it may be. */
+export function whyNotPublic(
+	field: ProfileField,
+	{ mode, age }: Circumstances,
+): string | null {
+	if (mode === "protected") return "Protected mode shows strangers nothing.";
+	return field === "photo" && age < ADULT_AGE
+		? `A photo can be public from age ${ADULT_AGE}.`
+		: null;
+}
+
+/** Whether this kind of viewer gets anything at all, be it only a name. */
+export function isSeenBy(
+	viewer: Viewer,
+	{ mode, listed }: Circumstances,
+): boolean {
+	if (viewer === "verified") return true;
+	return mode === "normal" && (viewer === "contact" || listed);
+}
+
+/** The one decision on who gets what: cards, updates, photo requests and previews all ask it. */
+export function cardFor(
+	viewer: Viewer,
+	{ values, audiences }: OwnProfile,
+	circumstances: Circumstances,
+): Card {
+	const stranger = viewer === "stranger";
+	if (!isSeenBy(viewer, circumstances) || (stranger && !circumstances.sociable))
+		return BLANK_CARD;
+
+	function shown<Field extends ProfileField>(field: Field): Card[Field] {
+		const allowed =
+			VIEWERS_IN[audiences[field]].includes(viewer) &&
+			!(stranger && whyNotPublic(field, circumstances));
+		return (allowed ? values : BLANK_CARD)[field];
+	}
+
+	return {
+		avatar: shown("avatar"),
+		photo: shown("photo"),
+		about: shown("about"),
+		availability: shown("availability"),
+		interests: shown("interests"),
+	};
+}
+
+export function filledFields(card: Card): ProfileField[] {
+	return PROFILE_FIELDS.filter((field) => card[field] !== BLANK_CARD[field]);
+}
+
+/** One tidy paragraph, which may be empty. */
+export function requireWritten(field: WrittenField, typed: string): string {
+	const text = tidyLine(typed);
+	const limit = WRITTEN_LIMITS[field];
+	if (fitsLimit(text, limit)) return text;
+	throw new Refusal(
+		countCharacters(text) > limit.characters
+			? `This can have up to ${limit.characters} characters.`
+			: "Emoji and some scripts take more room, so this needs to be a little shorter.",
+	);
+}

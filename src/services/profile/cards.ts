@@ -1,0 +1,73 @@
+import { bytesToHex, equalBytes } from "@noble/ciphers/utils.js";
+import { readCard } from "@/src/protocol/payloads/profile";
+import { standInAvatar } from "@/src/rules/alias";
+import type { Circumstances } from "@/src/rules/profile";
+import type { CardMark } from "@/src/stores/hidden-cards";
+import type { Core } from "../core";
+import type { NearbyPhone } from "../nearby";
+
+const MARK_BYTES = 16;
+
+export function circumstancesOf({ settings, me }: Core): Circumstances {
+	return { ...settings.get(), age: me.get().age };
+}
+
+export function avatarOfStranger({
+	listing,
+	discoveryId,
+}: NearbyPhone): number {
+	return readCard(listing?.card).avatar ?? standInAvatar(discoveryId);
+}
+
+/** The avatar on the card that a wave came from, so that the two can be told to be one person. */
+export function avatarOfWaver(
+	wave: { authorId: string; discoveryId: string | null; link: string },
+	phones: readonly NearbyPhone[],
+): number {
+	const waver = phones.find(
+		({ link, discoveryId }) =>
+			link === wave.link && discoveryId === wave.discoveryId,
+	);
+	return waver
+		? avatarOfStranger(waver)
+		: standInAvatar(wave.discoveryId ?? wave.authorId);
+}
+
+/** The same stranger after a rotation, a new link, or both. */
+export function followStranger(
+	last: NearbyPhone,
+	phones: readonly NearbyPhone[],
+): NearbyPhone | undefined {
+	const card = last.listing?.card;
+	return (
+		phones.find(({ link }) => link === last.link) ??
+		phones.find(({ discoveryId }) => discoveryId === last.discoveryId) ??
+		phones.find(
+			({ listing }) =>
+				card?.length && listing && equalBytes(listing.card, card),
+		)
+	);
+}
+
+/** Blank cards are all alike, so one is known by its ID, and across a rotation by its link. */
+export function markOf(
+	{ crypto }: Core,
+	{ listing, discoveryId, link }: NearbyPhone,
+): CardMark {
+	if (!listing?.card.length) return { id: discoveryId, link };
+	return {
+		id: bytesToHex(crypto.hash("hidden card", MARK_BYTES, null, listing.card)),
+		link: null,
+	};
+}
+
+export function isHidden(
+	core: Core,
+	hidden: readonly CardMark[],
+	stranger: NearbyPhone,
+): boolean {
+	const { id, link } = markOf(core, stranger);
+	return hidden.some(
+		(mark) => mark.id === id || (link !== null && mark.link === link),
+	);
+}

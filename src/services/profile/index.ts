@@ -1,0 +1,121 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
+import type { Payload } from "@/src/protocol/payload";
+import { encodeCardFor, profilePayload } from "@/src/protocol/payloads/profile";
+import type { OwnProfile } from "@/src/rules/profile";
+import { listContacts } from "@/src/stores/contacts";
+import { forgetHiddenLinks } from "@/src/stores/hidden-cards";
+import { getOwnProfile, narrowPublicFields } from "@/src/stores/profile";
+import { listCopies, listServings } from "@/src/stores/profile-photos";
+import type { Transaction } from "@/src/stores/transaction";
+import { createWritable, type Watchable } from "@/src/watchable";
+import type { Core } from "../core";
+import { keepDeadline } from "../deadlines";
+import { keepContactsTold } from "../updates";
+import { circumstancesOf } from "./cards";
+import { dropCopies, reviewStrangersCopies } from "./fetching";
+import { reviewServings } from "./serving";
+
+export const PROFILE_TOPIC = "profile";
+
+export interface ProfileKeeper {
+	/** Null for the moment that it takes to load. */
+	own: Watchable<OwnProfile | null>;
+	/** Runs `write`, then tells everyone whose view it changed, and nobody else. */
+	edit(tx: Transaction, write: () => Promise<void>): Promise<void>;
+	tell(tx: Transaction, contactId: string): Promise<void>;
+}
+
+/** Follows cards, links and settings, but only while a photo is moving or a stranger's is held. */
+function tendPhotos(core: Core): void {
+	const tables = ["photo_copies", "photo_servings"];
+	let idle = false;
+
+	function review(): void {
+		if (idle) return;
+		core.storage.background("reviewing photos", async (tx) => {
+			idle =
+				(await listServings(tx)).length +
+					(await listCopies(tx, null)).length ===
+				0;
+			if (idle) return;
+			await reviewServings(core, tx, await getOwnProfile(tx));
+			await reviewStrangersCopies(core, tx);
+		});
+	}
+
+	review();
+	core.onStop(core.settings.watch(review));
+	core.onStop(core.mesh.neighbours.watch(review));
+	core.onStop(
+		core.storage.onCommit((written) => {
+			if (!tables.some((table) => written.has(table))) return;
+			idle = false;
+			review();
+		}),
+	);
+	core.hooks.recognitionEnded.add((tx, contactId) => dropCopies(tx, contactId));
+	core.hooks.modeChanged.add((tx) => dropCopies(tx, null));
+	for (const table of tables) keepDeadline(core, { table });
+}
+
+export function keepProfile(core: Core): ProfileKeeper {
+	const own = createWritable<OwnProfile | null>(null);
+
+	function publish(profile = own.get()): void {
+		if (!profile) return;
+		own.set(profile);
+		const card = encodeCardFor("stranger", profile, circumstancesOf(core));
+		// Announcing the same card again would betray an edit to a private field.
+		if (!equalBytes(card, core.publicCard.get())) core.publicCard.set(card);
+	}
+
+	function updateFor(
+		profile: OwnProfile,
+		verified: boolean,
+		revision = 0,
+	): Payload {
+		const card = encodeCardFor(
+			verified ? "verified" : "contact",
+			profile,
+			circumstancesOf(core),
+		);
+		return profilePayload.make({ revision, nickname: profile.nickname, card });
+	}
+
+	const tell = keepContactsTold(
+		core,
+		PROFILE_TOPIC,
+		async (tx, { verified }, revision) =>
+			updateFor(await getOwnProfile(tx), verified, revision),
+	);
+
+	async function edit(
+		tx: Transaction,
+		write: () => Promise<void>,
+	): Promise<void> {
+		const before = await getOwnProfile(tx);
+		await write();
+		const after = await getOwnProfile(tx);
+		await reviewServings(core, tx, after, before.values.photo);
+		const affected = [true, false].filter(
+			(verified) =>
+				!equalBytes(
+					updateFor(before, verified).body,
+					updateFor(after, verified).body,
+				),
+		);
+		for (const { id, verified } of await listContacts(tx))
+			if (affected.includes(verified)) await tell(tx, id);
+		tx.afterCommit(() => publish(after));
+	}
+
+	core.storage.background("profile", async (tx) =>
+		publish(await getOwnProfile(tx)),
+	);
+	core.storage.background("hidden cards", forgetHiddenLinks);
+	core.onStop(core.settings.watch(() => publish()));
+	// Nothing turns public again by itself on the way back from protected mode.
+	core.hooks.modeChanged.add((tx) => edit(tx, () => narrowPublicFields(tx)));
+	tendPhotos(core);
+	return { own, edit, tell };
+}
