@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { FindPermission } from "@/components/find/find-permission";
+import { ContactProfile } from "@/components/profile/contact-profile";
 import type { Contact } from "@/src/stores/contacts";
 import { ContactHead } from "./contact-head";
 import { LabelSection } from "./label-section";
@@ -16,6 +17,7 @@ export function ContactDetails({
 		<>
 			<ContactHead contact={contact} />
 			{!contact.verified && <NamesakeWarning contact={contact} />}
+			<ContactProfile contact={contact} />
 			<TrustSection contact={contact} />
 			<FindPermission contact={contact} />
 			<LabelSection contact={contact} />

@@ -1,5 +1,7 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { nameFields } from "@/components/profile/fields";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
@@ -8,12 +10,15 @@ import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { setListed } from "@/src/actions/settings";
+import { readCard } from "@/src/protocol/payloads/profile";
 import { aliasOf, standInAvatar } from "@/src/rules/alias";
 
 export function OwnListing(): ReactElement {
 	const phone = usePhone();
 	const { listed } = useWatch(phone.settings);
 	const discoveryId = bytesToHex(useWatch(phone.mesh.discoveryId));
+	const card = readCard(useWatch(phone.publicCard));
+	const shown = nameFields(card);
 	const list = useAction(setListed);
 	return (
 		<Section>
@@ -29,9 +34,15 @@ export function OwnListing(): ReactElement {
 			/>
 			{listed && (
 				<ListRow
-					leading={<Avatar avatar={standInAvatar(discoveryId)} size={40} />}
+					leading={
+						<Avatar
+							avatar={card.avatar ?? standInAvatar(discoveryId)}
+							size={40}
+						/>
+					}
 					title={`You appear as ${aliasOf(discoveryId)}`}
-					detail="A new name every 15 minutes"
+					detail={shown ? `With your ${shown}` : "A new name every 15 minutes"}
+					onPress={() => router.push("/me/preview")}
 				/>
 			)}
 		</Section>

@@ -1,14 +1,17 @@
 import Ban from "lucide-react-native/icons/ban";
 import EyeOff from "lucide-react-native/icons/eye-off";
+import VenetianMask from "lucide-react-native/icons/venetian-mask";
 import { askToConfirm } from "@/components/ui/confirm";
 import { openMenu } from "@/components/ui/menu";
 import { showToast } from "@/components/ui/toast";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { blockPerson, unblockPerson } from "@/src/actions/contacts";
+import { setSociable } from "@/src/actions/profile";
 import { setListed } from "@/src/actions/settings";
 import { isolated } from "@/src/rules/wording";
 import type { Person } from "@/src/stores/contacts";
+import type { Settings } from "@/src/stores/settings";
 import { StillVisible } from "./still-visible";
 
 /** Each asks first, and resolves to true once it is done. */
@@ -17,10 +20,16 @@ interface Blocking {
 	unblock(person: Person): Promise<boolean>;
 }
 
+const OUTCOMES = {
+	block: "blocked",
+	blockAndHide: "blocked, and Sociable is off",
+	blockAndUnlist: "blocked, and you are unlisted",
+};
+
 function askToBlock(
 	person: Person,
-	listed: boolean,
-): Promise<"block" | "blockAndUnlist" | null> {
+	{ listed, sociable }: Settings,
+): Promise<keyof typeof OUTCOMES | null> {
 	return new Promise((answer) =>
 		openMenu({
 			title: `Block ${isolated(person.name)}?`,
@@ -34,6 +43,15 @@ function askToBlock(
 					danger: true,
 					onPress: () => answer("block"),
 				},
+				listed &&
+					sociable && {
+						label: "Block and hide my public profile",
+						detail:
+							"Turns Sociable off. You stay in Nearby under a made-up name.",
+						icon: VenetianMask,
+						danger: true,
+						onPress: () => answer("blockAndHide"),
+					},
 				listed && {
 					label: "Block and unlist me",
 					detail: "Nobody sees you in Nearby until you list yourself again.",
@@ -51,14 +69,18 @@ export function useBlocking(): Blocking {
 	const { settings } = usePhone();
 	const blocking = useAction(blockPerson);
 	const unblocking = useAction(unblockPerson);
+	const sociable = useAction(setSociable);
 	const listing = useAction(setListed);
 
 	async function block(person: Person): Promise<boolean> {
-		const answer = await askToBlock(person, settings.get().listed);
-		if (!answer || !(await blocking.run(person)).ok) return false;
-		if (answer === "block") showToast(`${isolated(person.name)} is blocked`);
-		else if ((await listing.run(false)).ok)
-			showToast(`${isolated(person.name)} is blocked, and you are unlisted`);
+		const answer = await askToBlock(person, settings.get());
+		if (!answer) return false;
+		// First, so that the new ID that a block brings never carries the old card.
+		const withdrawn =
+			answer === "block" ||
+			(await (answer === "blockAndHide" ? sociable : listing).run(false)).ok;
+		if (!(await blocking.run(person)).ok) return false;
+		if (withdrawn) showToast(`${isolated(person.name)} is ${OUTCOMES[answer]}`);
 		return true;
 	}
 

@@ -1,0 +1,1 @@
+export { ProfilePreview as default } from "@/components/profile/preview";

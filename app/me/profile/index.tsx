@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { FieldList } from "@/components/profile/editor/field-list";
+import { Screen } from "@/components/ui/screen";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+
+export default function ProfileRoute(): ReactElement {
+	const profile = useWatch(usePhone().profile.own);
+	return (
+		<Screen title="Edit profile">
+			{profile && <FieldList profile={profile} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { useAction } from "@/hooks/useAction";
+import { setCardHidden } from "@/src/actions/cards";
+import { aliasOf } from "@/src/rules/alias";
+import type { NearbyPhone } from "@/src/services/nearby";
+
+/** By their made-up names alone: nothing that they chose is shown. */
+export function HiddenCards({
+	strangers,
+}: {
+	strangers: NearbyPhone[];
+}): ReactElement {
+	const hiding = useAction(setCardHidden);
+	return (
+		<Section
+			label="Hidden"
+			note="They aren't told, and can still wave. A card comes back if it changes."
+		>
+			{strangers.map((stranger) => (
+				<ListRow
+					key={stranger.link}
+					title={aliasOf(stranger.discoveryId)}
+					trailing={
+						<Button
+							compact
+							label="Undo"
+							spokenLabel={`Undo hiding ${aliasOf(stranger.discoveryId)}`}
+							variant="secondary"
+							onPress={() => hiding.run(stranger, false)}
+						/>
+					}
+				/>
+			))}
+		</Section>
+	);
+}

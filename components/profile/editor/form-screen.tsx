@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from "react";
+import { Button } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+
+interface FormScreenProps {
+	title: string;
+	changed: boolean;
+	busy: boolean;
+	onSave(): Promise<{ ok: boolean }>;
+	children: ReactNode;
+}
+
+export function FormScreen({
+	title,
+	changed,
+	busy,
+	onSave,
+	children,
+}: FormScreenProps): ReactElement {
+	const allowLeaving = useDiscardGuard(changed, {
+		title: "Discard your changes?",
+		cancel: "Keep editing",
+	});
+
+	async function save(): Promise<void> {
+		if (!(await onSave()).ok) return;
+		allowLeaving();
+		goBack();
+	}
+
+	return (
+		<Screen
+			title={title}
+			footer={
+				<Button label="Save" disabled={!changed} busy={busy} onPress={save} />
+			}
+		>
+			{children}
+		</Screen>
+	);
+}

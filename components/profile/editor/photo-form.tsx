@@ -1,0 +1,170 @@
+import { Image } from "expo-image";
+import Camera from "lucide-react-native/icons/camera";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/button";
+import { askToConfirm } from "@/components/ui/confirm";
+import { Column, Row } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Section, SectionNote } from "@/components/ui/section";
+import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { usePermission } from "@/hooks/usePermission";
+import { useTask } from "@/hooks/useTask";
+import { removePhoto, savePhoto } from "@/src/actions/profile";
+import { type PhotoSource, pickPhoto } from "@/src/platform/photo/pick";
+import type { PreparedPhoto } from "@/src/platform/photo/prepare";
+import { type OwnProfile, PROFILE_PHOTO_BUDGET } from "@/src/rules/profile";
+import { RADIUS } from "@/theme";
+import { PALETTES } from "@/theme/colors";
+import { FIELDS } from "../fields";
+import { ProfilePhoto } from "../profile-photo";
+import { AudienceChoice } from "./audience-choice";
+import { FormScreen } from "./form-screen";
+
+const DRAFT_HEIGHT = 240;
+
+const PUBLIC_WARNING = {
+	title: "Make this photo public?",
+	message:
+		"Any stranger in range can ask for it, even someone you blocked. This app shows it only after a tap and cannot save it, but a modified app can bypass those limits and keep a copy for good.",
+	action: "Make public",
+	danger: true,
+};
+
+const REMOVAL = {
+	title: "Remove your photo?",
+	message:
+		"It is no longer sent, and other phones drop their copy when they next hear from you.",
+	action: "Remove",
+	danger: true,
+};
+
+export function PhotoForm({
+	profile: { values, audiences, photoFile },
+}: {
+	profile: OwnProfile;
+}): ReactElement {
+	const [draft, setDraft] = useState<PreparedPhoto | null>(null);
+	const [chosen, choose] = useState<typeof audiences.photo>();
+	const audience = chosen ?? audiences.photo;
+	const camera = usePermission("camera");
+	const picking = useTask(pickPhoto, { inline: true });
+	const saving = useAction(savePhoto);
+	const removing = useAction(removePhoto);
+	const hasPhoto = Boolean(draft ?? values.photo);
+	useEffect(() => draft?.discard, [draft]);
+	useAnnouncement(picking.problem);
+
+	async function pick(source: PhotoSource): Promise<void> {
+		if (source === "camera" && !(await camera.ask())) return;
+		const outcome = await picking.run(source, PROFILE_PHOTO_BUDGET);
+		if (outcome.ok && outcome.value) setDraft(outcome.value);
+	}
+
+	async function save(): Promise<{ ok: boolean }> {
+		const isPublic = audience === "public";
+		if (isPublic && !(await askToConfirm(PUBLIC_WARNING))) return { ok: false };
+		return saving.run(draft, audience, isPublic);
+	}
+
+	return (
+		<FormScreen
+			title="Edit photo"
+			changed={draft !== null || (hasPhoto && audience !== audiences.photo)}
+			busy={saving.busy}
+			onSave={save}
+		>
+			{draft ? (
+				<Draft photo={draft} />
+			) : (
+				values.photo && (
+					<ProfilePhoto
+						key={photoFile}
+						photo={values.photo}
+						whose="of you"
+						file={photoFile}
+					/>
+				)
+			)}
+			<Column gap="sm">
+				<Row wrap>
+					<Button
+						grow
+						label="Choose"
+						spokenLabel="Choose a photo"
+						icon={FIELDS.photo.icon}
+						variant="secondary"
+						busy={picking.busy}
+						onPress={() => pick("library")}
+					/>
+					<Button
+						grow
+						label="Take"
+						spokenLabel="Take a photo"
+						icon={Camera}
+						variant="secondary"
+						disabled={picking.busy}
+						onPress={() => pick("camera")}
+					/>
+				</Row>
+				{picking.problem ? (
+					<NoticeStrip tone="danger" text={picking.problem} />
+				) : null}
+				<SectionNote>
+					People see a blur until they tap it, and lists show your avatar. Where
+					and when it was taken is removed.
+				</SectionNote>
+			</Column>
+			{hasPhoto && (
+				<AudienceChoice field="photo" value={audience} onChange={choose} />
+			)}
+			{values.photo && !draft && (
+				<Section>
+					<ListRow
+						danger
+						icon={Trash}
+						title="Remove photo"
+						onPress={async () =>
+							(await askToConfirm(REMOVAL)) && removing.run()
+						}
+					/>
+				</Section>
+			)}
+		</FormScreen>
+	);
+}
+
+function Draft({
+	photo: { uri, width, height },
+}: {
+	photo: PreparedPhoto;
+}): ReactElement {
+	return (
+		<Image
+			accessible
+			accessibilityLabel="The photo you chose"
+			source={{ uri }}
+			cachePolicy="none"
+			contentFit="contain"
+			style={[
+				styles.draft,
+				{
+					aspectRatio: width / height,
+					maxWidth: (DRAFT_HEIGHT * width) / height,
+				},
+			]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	draft: {
+		alignSelf: "center",
+		width: "100%",
+		borderRadius: RADIUS.card,
+		backgroundColor: PALETTES.light.background,
+	},
+});

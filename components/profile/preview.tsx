@@ -1,0 +1,95 @@
+import { bytesToHex } from "@noble/ciphers/utils.js";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { type ReactElement, useState } from "react";
+import { ChoicePills } from "@/components/ui/choice";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { SectionNote } from "@/components/ui/section";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { encodeCardFor, readCard } from "@/src/protocol/payloads/profile";
+import { aliasOf, standInAvatar } from "@/src/rules/alias";
+import { isSeenBy, type OwnProfile, type Viewer } from "@/src/rules/profile";
+import { Portrait } from "./portrait";
+import { ProfilePhoto } from "./profile-photo";
+import { useCircumstances } from "./useCircumstances";
+import { WrittenFields } from "./written-fields";
+
+const VIEWERS = [
+	{ value: "stranger", label: "Stranger" },
+	{ value: "contact", label: "Contact" },
+	{ value: "verified", label: "Verified" },
+] as const;
+
+const NOTES = {
+	stranger:
+		"What anyone in range is sent. The name is made up, and changes every 15 minutes.",
+	unsociable:
+		"Sociable is off, so strangers see only a made-up name and avatar, new every 15 minutes.",
+	contact: "What a contact is sent before you verify them.",
+	verified: "What a contact is sent once you have verified them.",
+};
+
+export function ProfilePreview(): ReactElement {
+	const profile = useWatch(usePhone().profile.own);
+	const [viewer, setViewer] = useState<Viewer>("stranger");
+	return (
+		<Screen title="Preview as">
+			<ChoicePills<Viewer>
+				label="Preview as"
+				options={VIEWERS}
+				value={viewer}
+				onChange={setViewer}
+			/>
+			{profile && <SeenBy key={viewer} viewer={viewer} profile={profile} />}
+		</Screen>
+	);
+}
+
+function SeenBy({
+	viewer,
+	profile,
+}: {
+	viewer: Viewer;
+	profile: OwnProfile;
+}): ReactElement {
+	const { me, mesh } = usePhone();
+	const circumstances = useCircumstances();
+	const discoveryId = bytesToHex(useWatch(mesh.discoveryId));
+	if (!isSeenBy(viewer, circumstances))
+		return (
+			<EmptyState
+				icon={EyeOff}
+				title="They see nothing of you"
+				detail={
+					circumstances.mode === "protected"
+						? "Protected mode shows you only to contacts you have verified."
+						: "You are not listed in Nearby."
+				}
+			/>
+		);
+
+	const stranger = viewer === "stranger";
+	const card = readCard(encodeCardFor(viewer, profile, circumstances));
+	return (
+		<>
+			<SectionNote>
+				{NOTES[stranger && !circumstances.sociable ? "unsociable" : viewer]}
+			</SectionNote>
+			<Portrait
+				avatar={
+					card.avatar ?? standInAvatar(stranger ? discoveryId : me.get().id)
+				}
+				name={stranger ? aliasOf(discoveryId) : profile.nickname}
+			/>
+			{card.photo && (
+				<ProfilePhoto
+					photo={card.photo}
+					whose="of you"
+					file={profile.photoFile}
+				/>
+			)}
+			<WrittenFields card={card} />
+		</>
+	);
+}

@@ -1,0 +1,72 @@
+import { bytesToHex } from "@noble/ciphers/utils.js";
+import { base64 } from "@scure/base";
+import ImageOff from "lucide-react-native/icons/image-off";
+import { type ComponentProps, type ReactElement, useState } from "react";
+import { PhotoGesture } from "@/components/photo/photo-gesture";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { PhotoOwner } from "@/src/actions/cards";
+import type { PhotoOffer } from "@/src/rules/profile";
+import { usePhotoFetch } from "./usePhotoFetch";
+
+const TALLEST = 330;
+const NARROWEST = 240;
+const WITHDRAWN = "The photo is no longer shared.";
+
+type GestureProps = ComponentProps<typeof PhotoGesture>;
+
+/** The gesture, at the size that a profile gives it. */
+export function ProfilePhoto({
+	photo: { blur, width, height },
+	...gesture
+}: Omit<GestureProps, "shape" | "blur" | "style"> & {
+	photo: Pick<PhotoOffer, "blur" | "width" | "height">;
+}): ReactElement {
+	const shape = width / height;
+	return (
+		<PhotoGesture
+			{...gesture}
+			blur={base64.encode(blur)}
+			shape={shape}
+			style={{
+				alignSelf: "center",
+				width: "100%",
+				maxWidth: Math.max(NARROWEST, TALLEST * shape),
+			}}
+		/>
+	);
+}
+
+interface TheirPhotoProps {
+	name: string;
+	owner: PhotoOwner;
+}
+
+function FetchedPhoto({
+	name,
+	owner,
+	offer,
+}: TheirPhotoProps & { offer: PhotoOffer }): ReactElement {
+	return (
+		<ProfilePhoto
+			photo={offer}
+			whose={`of ${name}`}
+			{...usePhotoFetch(owner)}
+		/>
+	);
+}
+
+/** Nothing at all without an offer, unless it is withdrawn in front of the user. */
+export function TheirPhoto({
+	offer,
+	...whose
+}: TheirPhotoProps & { offer: PhotoOffer | null }): ReactElement | null {
+	const [offered, setOffered] = useState(false);
+	if (offer && !offered) setOffered(true);
+	useAnnouncement(offered && !offer ? WITHDRAWN : null);
+	if (offer)
+		return (
+			<FetchedPhoto key={bytesToHex(offer.sha256)} offer={offer} {...whose} />
+		);
+	return offered ? <NoticeStrip icon={ImageOff} text={WITHDRAWN} /> : null;
+}

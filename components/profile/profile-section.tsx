@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import Eye from "lucide-react-native/icons/eye";
+import Pencil from "lucide-react-native/icons/pencil";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import type { ReactElement } from "react";
+import { askToConfirm } from "@/components/ui/confirm";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useAction } from "@/hooks/useAction";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { setSociable } from "@/src/actions/profile";
+import { cardFor, type OwnProfile } from "@/src/rules/profile";
+import { nameFields } from "./fields";
+import { useCircumstances } from "./useCircumstances";
+
+export function ProfileSection(): ReactElement {
+	const profile = useWatch(usePhone().profile.own);
+	const { mode } = useCircumstances();
+	return (
+		<Section>
+			<ListRow
+				icon={Pencil}
+				title="Edit profile"
+				onPress={() => router.push("/me/profile")}
+			/>
+			<ListRow
+				icon={Eye}
+				title="Preview"
+				onPress={() => router.push("/me/preview")}
+			/>
+			{mode === "normal" && profile && <SociableSwitch profile={profile} />}
+		</Section>
+	);
+}
+
+function SociableSwitch({ profile }: { profile: OwnProfile }): ReactElement {
+	const circumstances = useCircumstances();
+	const { sociable, listed } = circumstances;
+	const switching = useAction(setSociable);
+	const fields = nameFields({
+		...cardFor("stranger", profile, {
+			...circumstances,
+			sociable: true,
+			listed: true,
+		}),
+		avatar: profile.values.avatar,
+	});
+	const whileOn = `${listed ? "Strangers" : "Once you list yourself in Nearby, strangers"} see your ${fields}.`;
+
+	async function change(on: boolean): Promise<void> {
+		const agreed =
+			!on ||
+			(await askToConfirm({
+				title: "Turn on Sociable?",
+				message: `${whileOn} That lets them recognise you, even when your made-up name changes.`,
+				action: "Turn on",
+			}));
+		if (agreed) await switching.run(on);
+	}
+
+	return (
+		<SwitchRow
+			icon={Sparkles}
+			title="Sociable"
+			detail={sociable ? whileOn : "Strangers see none of your profile."}
+			value={sociable}
+			onChange={change}
+		/>
+	);
+}

@@ -1,0 +1,123 @@
+import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
+import HardDrive from "lucide-react-native/icons/hard-drive";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Radar from "lucide-react-native/icons/radar";
+import { useEffect, useEffectEvent, useState } from "react";
+import { type PhotoStatus, UNDRAWABLE } from "@/components/photo/photo-gesture";
+import { useAction } from "@/hooks/useAction";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { useWatch } from "@/hooks/useWatch";
+import {
+	type PhotoOwner,
+	requestPhoto,
+	withdrawPhotoRequest,
+} from "@/src/actions/cards";
+import { MINUTE, SECOND } from "@/src/rules/durations";
+import { getTransfer } from "@/src/stores/transfers";
+
+const SILENT_AFTER = 10 * SECOND;
+const ASK_AGAIN_AFTER = MINUTE;
+
+const STATUSES = {
+	fetching: { title: "Getting the photo" },
+	unanswered: {
+		icon: Hourglass,
+		title: "No answer yet",
+		detail: "Their phone is in range. Still trying.",
+	},
+	outOfRange: {
+		icon: Radar,
+		title: "Out of range",
+		detail: "It goes on as soon as their phone can be reached.",
+	},
+	radioOff: {
+		icon: BluetoothOff,
+		title: "Bluetooth is needed",
+		detail: "The photo comes from their phone.",
+	},
+	diskFull: {
+		icon: HardDrive,
+		title: "This phone is full",
+		detail: "Free some space, then try again.",
+		ended: true,
+	},
+} satisfies Record<string, PhotoStatus>;
+
+interface PhotoFetch {
+	file: string | null;
+	status?: PhotoStatus;
+	onShow(): void;
+	onHide(): void;
+}
+
+/** Keeps asking for a profile photo from the tap until it is whole or hidden. */
+export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
+	const {
+		nearby,
+		transport,
+		platform: { clock },
+	} = usePhone();
+	const phones = useWatch(nearby);
+	const { bluetooth } = useWatch(transport.state());
+	const request = useAction(requestPhoto);
+	const withdrawal = useAction(withdrawPhotoRequest, { inline: true });
+	const [wanted, setWanted] = useState(false);
+	const [transferId, setTransferId] = useState("");
+	const [silentAt, setSilentAt] = useState<string | null>(null);
+	const [round, setRound] = useState(0);
+	const transfer = useQuery(getTransfer, transferId);
+
+	const isContact = "contactId" in owner;
+	const link = isContact
+		? phones.find(({ contactId }) => contactId === owner.contactId)?.link
+		: owner.link;
+	const file = transfer?.status === "done" ? transfer.id : null;
+	const progress = transfer
+		? transfer.bytesTransferred / transfer.sizeBytes
+		: 0;
+	const waiting = wanted && !file && !transfer?.failure;
+	const lastSign = `${link}/${progress}`;
+
+	const ask = useEffectEvent(async () => {
+		const outcome = await request.run(owner);
+		if (outcome.ok && outcome.value) setTransferId(outcome.value);
+	});
+	useEffect(() => {
+		if (wanted) void ask();
+	}, [wanted, link, round]);
+
+	useEffect(() => {
+		if (waiting) return clock.after(SILENT_AFTER, () => setSilentAt(lastSign));
+	}, [clock, waiting, lastSign]);
+	useEffect(() => {
+		if (waiting) return clock.after(ASK_AGAIN_AFTER, () => setRound(round + 1));
+	}, [clock, waiting, lastSign, round]);
+
+	function status(): PhotoStatus | undefined {
+		if (transfer?.failure)
+			return transfer.failure === "diskFull" ? STATUSES.diskFull : UNDRAWABLE;
+		// The copy may turn out to be here already.
+		if (transfer === undefined || (request.busy && !transfer)) return undefined;
+		const held = progress > 0 ? progress : undefined;
+		if (bluetooth !== "on") return { ...STATUSES.radioOff, progress: held };
+		const reachable = link || (isContact && phones.length > 0);
+		if (reachable && silentAt !== lastSign)
+			return { ...STATUSES.fetching, progress };
+		return {
+			...(link ? STATUSES.unanswered : STATUSES.outOfRange),
+			progress: held,
+		};
+	}
+
+	return {
+		file,
+		status: wanted ? status() : undefined,
+		onShow: () => setWanted(true),
+		onHide() {
+			setWanted(false);
+			setSilentAt(null);
+			if (!file) void withdrawal.run(owner);
+		},
+	};
+}
