@@ -13,6 +13,7 @@ import { ToastHost } from "@/components/ui/toast";
 import { PhoneContext } from "@/contexts/engine";
 import { useInstall } from "@/hooks/useInstall";
 import { useNoticeTaps } from "@/hooks/useNoticeTaps";
+import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { AppearanceProvider } from "@/theme/appearance";
 import { WORDMARK_FONT } from "@/theme/typography";
@@ -48,10 +49,17 @@ export function AppStage(): ReactElement {
 
 function Routes(): ReactElement {
 	const animation = useReducedMotion() ? "none" : "default";
+	const { mode } = useWatch(usePhone().settings);
 	useNoticeTaps();
 	return (
 		<SearchNotices>
-			<Stack screenOptions={{ headerShown: false, animation }} />
+			<Stack screenOptions={{ headerShown: false, animation }}>
+				<Stack.Screen name="(tabs)" />
+				<Stack.Protected guard={mode === "normal"}>
+					<Stack.Screen name="new-post" />
+					<Stack.Screen name="public-walkie" />
+				</Stack.Protected>
+			</Stack>
 		</SearchNotices>
 	);
 }

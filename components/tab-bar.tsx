@@ -11,7 +11,9 @@ import { Icon } from "@/components/ui/icon";
 import { Springy } from "@/components/ui/springy";
 import { Text } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
+import { isEmergency } from "@/src/rules/sos";
 import { countUnread } from "@/src/stores/chat-list";
+import { listSos } from "@/src/stores/sos";
 import { listWaves } from "@/src/stores/waves";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 
@@ -32,6 +34,12 @@ export function TabBar({
 	const badges: Record<string, { count: number; noun: string }> = {
 		index: { count: useQuery(countUnread) ?? 0, noun: "unread" },
 		nearby: { count: useQuery(listWaves)?.length ?? 0, noun: "waving" },
+		help: {
+			count:
+				useQuery(listSos)?.filter(({ status }) => isEmergency(status)).length ??
+				0,
+			noun: "SOS",
+		},
 	};
 	const tabs = TABS.filter((tab) => state.routeNames.includes(tab.name));
 	return (

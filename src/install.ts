@@ -35,7 +35,7 @@ export interface Install {
 	started: Promise<void>;
 	setUp(answers: SetUpAnswers): Promise<void>;
 	retry(): Promise<void>;
-	/** Removes keys, history, files and settings. Nothing else ever does. */
+	/** Removes keys, history, files, settings and notifications. Nothing else ever does. */
 	erase(): Promise<void>;
 	stop(): Promise<void>;
 }
@@ -100,6 +100,9 @@ export function openInstall(device: Device): Install {
 		await platform.deleteDatabase();
 		await eraseSeed(platform);
 		await (await loadSettings(platform.settings)).clear();
+		await platform.notifications.dismissAll();
+		await platform.radioControls?.setPaused(false);
+		await platform.clearCache?.();
 	}
 
 	return {

@@ -1,13 +1,55 @@
-import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import { router } from "expo-router";
+import Mic from "lucide-react-native/icons/mic";
+import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement } from "react";
+import { Feed } from "@/components/help/feed";
 import { RadioBanner } from "@/components/radio-banner";
-import { EmptyState } from "@/components/ui/empty-state";
+import { SosArea } from "@/components/sos/sos-area";
+import { Button, IconButton } from "@/components/ui/button";
+import { Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
+import { SectionNote } from "@/components/ui/section";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { SIZE } from "@/theme";
 
 export default function HelpTab(): ReactElement {
+	const { mode } = useWatch(usePhone().settings);
+	if (mode === "protected")
+		return (
+			<Screen tab title="Help" pinned={<RadioBanner />}>
+				<SosArea />
+				<SectionNote>
+					In protected mode your SOS goes only to contacts you verified, and
+					theirs shows here.
+				</SectionNote>
+			</Screen>
+		);
 	return (
-		<Screen tab title="Help" pinned={<RadioBanner />}>
-			<EmptyState icon={LifeBuoy} title="No posts nearby" />
+		<Screen
+			tab
+			title="Help"
+			scroll={false}
+			pinned={<RadioBanner />}
+			footer={
+				<Row>
+					<Button
+						grow
+						icon={PenLine}
+						label="Write a post"
+						onPress={() => router.push("/new-post")}
+					/>
+					<IconButton
+						icon={Mic}
+						variant="secondary"
+						size={SIZE.control}
+						label="Public walkie-talkie"
+						onPress={() => router.push("/public-walkie")}
+					/>
+				</Row>
+			}
+		>
+			<Feed />
 		</Screen>
 	);
 }

@@ -2,6 +2,10 @@ import { type ReactElement, useDeferredValue, useState } from "react";
 import { ConversationList } from "@/components/chats/conversation-list";
 import { SearchResults } from "@/components/chats/search-results";
 import { UnfindableWarning } from "@/components/find/unfindable-warning";
+import {
+	MomentsButton,
+	NewMomentsStrip,
+} from "@/components/moments/moments-entry";
 import { RadioBanner } from "@/components/radio-banner";
 import { Screen } from "@/components/ui/screen";
 import { SearchPill } from "@/components/ui/search-pill";
@@ -13,6 +17,7 @@ export default function ChatsTab(): ReactElement {
 		<Screen
 			tab
 			title="Chats"
+			actions={<MomentsButton />}
 			glow={0.3}
 			scroll={false}
 			pinned={
@@ -24,6 +29,7 @@ export default function ChatsTab(): ReactElement {
 					/>
 					<RadioBanner />
 					<UnfindableWarning />
+					<NewMomentsStrip />
 				</>
 			}
 		>

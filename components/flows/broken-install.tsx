@@ -1,9 +1,9 @@
 import DatabaseZap from "lucide-react-native/icons/database-zap";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
-import { askToConfirm } from "@/components/ui/confirm";
 import { Emblem } from "@/components/ui/icon";
 import { showToast } from "@/components/ui/toast";
+import { useErasing } from "@/hooks/useErasing";
 import { useInstall } from "@/hooks/useInstall";
 import { useTask } from "@/hooks/useTask";
 import { Page } from "./page";
@@ -42,16 +42,7 @@ export function BrokenInstall({
 		if (install.stage.get().kind === "broken")
 			showToast("It still can't be opened.", "problem");
 	});
-	const erase = useTask(async () => {
-		const agreed = await askToConfirm({
-			title: "Erase everything?",
-			message:
-				"Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again.",
-			action: "Erase everything",
-			danger: true,
-		});
-		if (agreed) await install.erase();
-	});
+	const erase = useErasing();
 	return (
 		<Page
 			picture={<Emblem icon={DatabaseZap} tone="caution" />}

@@ -5,13 +5,16 @@ import Lock from "lucide-react-native/icons/lock";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import MegaphoneOff from "lucide-react-native/icons/megaphone-off";
 import Radar from "lucide-react-native/icons/radar";
+import Siren from "lucide-react-native/icons/siren";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useQuery } from "@/hooks/useQuery";
 import { formatCount } from "@/src/rules/format";
+import { isEmergency } from "@/src/rules/sos";
 import { listContacts } from "@/src/stores/contacts";
+import { getOwnSosSummary } from "@/src/stores/own-sos";
 import type { Mode } from "@/src/stores/settings";
 
 export function ModeChanges({ to }: { to: Mode }): ReactElement {
@@ -19,6 +22,7 @@ export function ModeChanges({ to }: { to: Mode }): ReactElement {
 		useQuery(listContacts)?.filter(
 			({ verified, lapsed, blocked }) => !verified && !lapsed && !blocked,
 		).length ?? 0;
+	const sos = useQuery(getOwnSosSummary);
 	const chats = formatCount(unverified, "chat");
 	return to === "protected" ? (
 		<Section
@@ -40,8 +44,15 @@ export function ModeChanges({ to }: { to: Mode }): ReactElement {
 			<ListRow
 				icon={MegaphoneOff}
 				title="No public posts"
-				detail="Your SOS goes only to verified contacts."
+				detail="Posts on this phone are deleted. Your SOS goes only to verified contacts."
 			/>
+			{sos?.audience === "everyone" && isEmergency(sos.status) && (
+				<ListRow
+					icon={Siren}
+					title="Your public SOS is withdrawn first"
+					detail="That needs a phone in range now. Otherwise strangers may see it for up to 72 hours."
+				/>
+			)}
 			<ListRow
 				icon={UsersRound}
 				title="Some groups pause"

@@ -1,17 +1,15 @@
 import { router } from "expo-router";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { Avatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
 import { ChoiceList } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";
 import { SectionLabel } from "@/components/ui/section";
+import { Submit } from "@/components/ui/submit";
 import { TextField } from "@/components/ui/text-field";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
@@ -44,7 +42,6 @@ export function ReportForm({
 		() => fileReport(phone, person, writeReason(kind, note), chosen),
 		{ inline: true },
 	);
-	useAnnouncement(filing.problem);
 	const letGo = useDiscardGuard(note.trim() !== "");
 
 	async function save(): Promise<void> {
@@ -59,16 +56,12 @@ export function ReportForm({
 			title={`Report ${isolated(person.name)}`}
 			leading={<Avatar avatar={person.avatar} size={36} />}
 			footer={
-				<>
-					{filing.problem && (
-						<NoticeStrip
-							tone="danger"
-							icon={CircleAlert}
-							text={filing.problem}
-						/>
-					)}
-					<Button label="Save report" busy={filing.busy} onPress={save} />
-				</>
+				<Submit
+					label="Save report"
+					busy={filing.busy}
+					problem={filing.problem}
+					onPress={save}
+				/>
 			}
 		>
 			<NoticeStrip

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
+import BellOff from "lucide-react-native/icons/bell-off";
 import Flag from "lucide-react-native/icons/flag";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
@@ -27,6 +28,13 @@ export function SafetySection(): ReactElement {
 					title="Blocked people"
 					onPress={() => router.push("/me/blocked")}
 				/>
+				{mode === "normal" && (
+					<ListRow
+						icon={BellOff}
+						title="Muted in Help"
+						onPress={() => router.push("/me/muted")}
+					/>
+				)}
 				<ListRow
 					icon={Flag}
 					title="Reports"

@@ -144,6 +144,7 @@ export function createCradle(
 			notifications: {
 				show: tray.show,
 				dismiss: tray.dismiss,
+				dismissAll: tray.dismissAll,
 				onResponse: (listener) => hold(tray.onResponse(listener)),
 			},
 			ringer: {

@@ -127,7 +127,7 @@ export function createDemoPhone(letter: Letter, spot: Spot): DemoPhone {
 			const { storageName } = switches.get();
 			activity.update({ ...stopped, launch: null });
 			switches.update(factorySettings());
-			tray.clear();
+			void tray.dismissAll();
 			await navigator.locks.request(storageName, () => erase(storageName));
 			await restart();
 		},

@@ -9,7 +9,6 @@ export interface NoticeTray extends Notifications {
 	/** Newest first. */
 	shown: Watchable<readonly Notice[]>;
 	respond(notice: Notice, action: NoticeResponse["action"]): void;
-	clear(): void;
 }
 
 export function createNoticeTray(allowed: () => boolean): NoticeTray {
@@ -26,7 +25,7 @@ export function createNoticeTray(allowed: () => boolean): NoticeTray {
 			return allowed();
 		},
 		dismiss: async (id) => shown.set(without(id)),
-		clear: () => shown.set([]),
+		dismissAll: async () => shown.set([]),
 		respond({ id, route }, action) {
 			shown.set(without(id));
 			if (listeners.size === 0) launching = { id, route, action };

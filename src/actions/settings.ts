@@ -2,6 +2,7 @@ import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import { settleMode } from "@/src/services/mode";
+import { takeSosOutOfPublic } from "@/src/services/sos/own";
 import { requireNormalMode } from "@/src/services/standing";
 import type { Mode, Settings } from "@/src/stores/settings";
 
@@ -12,6 +13,7 @@ export async function switchMode(phone: Phone, mode: Mode): Promise<void> {
 		return phone.settings.update({ modeSetByAge: !mayChoose });
 	if (mode === "normal" && !mayChoose)
 		throw new Refusal(`Normal mode is available from age ${NORMAL_MODE_AGE}.`);
+	if (mode === "protected") await takeSosOutOfPublic(phone);
 	await phone.settings.update({
 		mode,
 		modeSetByAge: false,

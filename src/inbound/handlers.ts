@@ -5,7 +5,10 @@ import type { Handler } from "./handler";
 import { introductionHandlers } from "./introduction";
 import { keyRenewalHandlers } from "./key-renewal";
 import { messageHandlers } from "./messages";
+import { momentHandlers } from "./moments";
+import { postHandlers } from "./posts";
 import { profileHandlers } from "./profile";
+import { sosHandlers } from "./sos";
 import { trustHandlers } from "./trust";
 import { waveHandlers } from "./waves";
 
@@ -19,4 +22,7 @@ export const HANDLERS: readonly Handler[] = [
 	...keyRenewalHandlers,
 	...groupHandlers,
 	...profileHandlers,
+	...postHandlers,
+	...sosHandlers,
+	...momentHandlers,
 ];

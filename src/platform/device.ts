@@ -18,6 +18,7 @@ import { createPosition } from "./phone/position";
 import { watchRadioConditions } from "./phone/radio-conditions";
 import { createRinger } from "./phone/ringer";
 import {
+	clearCache,
 	deleteDatabase,
 	openDatabase,
 	secrets,
@@ -76,6 +77,7 @@ export function createDevice(): Device {
 			// The engine opens its database first, so it never sees unread permissions.
 			openDatabase: () => permissions.loaded.then(openDatabase),
 			deleteDatabase,
+			clearCache,
 			settings,
 			secrets,
 			files,

@@ -6,6 +6,8 @@ export interface Platform {
 	openDatabase(): Promise<Database>;
 	/** The database must be closed. */
 	deleteDatabase(): Promise<void>;
+	/** Absent where the app has no cache folder. */
+	clearCache?(): Promise<void>;
 	settings: TextStore;
 	secrets: TextStore;
 	files: Files;
@@ -128,6 +130,8 @@ export interface Notifications {
 	/** False when the system will not show it. */
 	show(notice: Notice): Promise<boolean>;
 	dismiss(id: string): Promise<void>;
+	/** Those of earlier runs too. */
+	dismissAll(): Promise<void>;
 	/** A new listener also gets the response that launched the app, if any. */
 	onResponse(listener: (response: NoticeResponse) => void): Unsubscribe;
 }

@@ -7,10 +7,14 @@ import { type Introducer, startIntroductions } from "./introduction";
 import { renewKeysOnMeeting } from "./key-renewal";
 import { trackMessageStates } from "./messaging";
 import { settleMode } from "./mode";
+import { tendMoments } from "./moments";
 import { type NearbyPhone, watchNearby } from "./nearby";
 import { eraseExpiredKeys } from "./pair-keys";
+import { tendPosts } from "./posts";
 import { keepProfile, type ProfileKeeper } from "./profile";
 import { keepRecognitionWindows } from "./recognition";
+import { tendOthersSos } from "./sos/others";
+import { tendOwnSos } from "./sos/own";
 import { tendTransfers } from "./transfers/upkeep";
 import { shareTrust } from "./trust";
 import { tendWaveInbox } from "./wave-inbox";
@@ -35,6 +39,10 @@ export function startServices(core: Core): Phone {
 	tendWaveInbox(core);
 	tendGroups(core);
 	tendTransfers(core);
+	tendPosts(core);
+	tendOwnSos(core);
+	tendOthersSos(core);
+	tendMoments(core);
 	return {
 		...core,
 		nearby: watchNearby(core),

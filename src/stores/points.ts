@@ -22,8 +22,29 @@ async function getMessagePoint(db: Reader, id: string): Promise<Point | null> {
 	return { ...fix, name, takenAt: message.writtenAt };
 }
 
+function pointsIn(
+	table: "posts" | "sos_statuses",
+	unnamed: string,
+): typeof getMessagePoint {
+	return async (db, id) => {
+		const row = await db.get<{
+			point: Uint8Array | null;
+			place: string;
+			writtenAt: number;
+		}>(`SELECT point, place, writtenAt FROM ${table} WHERE id = ?`, id);
+		const fix = row?.point && decodePoint(row.point);
+		return fix
+			? { ...fix, name: row.place || unnamed, takenAt: row.writtenAt }
+			: null;
+	};
+}
+
 /** Whatever can carry a point. Guidance opens a stored one by its id, so a link cannot plant one. */
-const POINT_SOURCES = { message: getMessagePoint };
+const POINT_SOURCES = {
+	message: getMessagePoint,
+	post: pointsIn("posts", "Posted position"),
+	sos: pointsIn("sos_statuses", "SOS position"),
+};
 export type PointSource = keyof typeof POINT_SOURCES;
 
 export async function getPoint(

@@ -31,6 +31,14 @@ export async function insertReport(
 			{ reportId, id, type, body, sentOn },
 			"IGNORE",
 		);
+	// As an attachment, a public clip's file outlives its post.
+	await tx.run(
+		`INSERT OR IGNORE INTO attachments (id, transferId, conversationId, senderId, sequence, name, mime, durationMs, width, height, blur)
+		SELECT id, transferId, '', authorId, 0, '', '', durationMs, 0, 0, '' FROM posts
+		WHERE transferId IN (SELECT id FROM transfers WHERE status = 'done')
+		AND id IN (SELECT id FROM evidence WHERE reportId = ?)`,
+		reportId,
+	);
 	return reportId;
 }
 

@@ -9,6 +9,7 @@ import { createEmitter, type Unsubscribe } from "@/src/watchable";
 
 const log = logFor("storage");
 const BREATHE_AFTER_MS = 8;
+const SCRUB = "PRAGMA incremental_vacuum; PRAGMA wal_checkpoint(TRUNCATE);";
 
 export interface Reader {
 	all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
@@ -33,6 +34,8 @@ export interface Storage {
 	beforeCommit(work: (tx: Transaction) => Promise<void>): void;
 	/** Names the tables that each commit changed. Cascades and triggers go unseen. */
 	onCommit(listener: (tables: ReadonlySet<string>) => void): Unsubscribe;
+	/** Gives freed pages back to the system, and empties the log that still holds deleted rows. */
+	scrub(): void;
 	/** Lets the running transaction finish, and refuses the rest. */
 	close(): Promise<void>;
 }
@@ -99,11 +102,14 @@ export function createStorage(database: Database, clock: Clock): Storage {
 		return result;
 	}
 
+	const background: Storage["background"] = (event, work) => {
+		transact(work).catch((error) => closed || log.failure(event, error));
+	};
+
 	return {
 		transact,
-		background(event, work) {
-			transact(work).catch((error) => closed || log.failure(event, error));
-		},
+		background,
+		scrub: () => background("scrub", () => database.exec(SCRUB)),
 		beforeCommit: (work) => void closingWork.push(work),
 		onCommit: commits.on,
 		async close() {

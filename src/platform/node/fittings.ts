@@ -141,6 +141,10 @@ export function createFittings(): [Fittings, (run: Run) => FittedPlatform] {
 					check();
 					notices.delete(id);
 				},
+				async dismissAll() {
+					check();
+					notices.clear();
+				},
 				onResponse(listener) {
 					function hear(response: NoticeResponse): void {
 						unheard = null;

@@ -98,6 +98,12 @@ export function createNotifications(clock: Clock): Notifications {
 		await remove();
 	}
 
+	async function dismissAll(): Promise<void> {
+		launchResponse = null;
+		for (const id of [...standing.keys()]) await dismiss(id);
+		await System.dismissAllNotificationsAsync();
+	}
+
 	// Asked only while the app is on screen. The engine has already decided.
 	System.setNotificationHandler({
 		async handleNotification({ request }) {
@@ -123,6 +129,7 @@ export function createNotifications(clock: Clock): Notifications {
 	return {
 		show: (notice) => inTurn(() => show(notice)),
 		dismiss: async (id) => void (await inTurn(() => dismiss(id))),
+		dismissAll: async () => void (await inTurn(dismissAll)),
 		onResponse(listener) {
 			if (launchResponse && clock.monotonic() < launchEndsAt)
 				listener(toResponse(launchResponse));

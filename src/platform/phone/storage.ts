@@ -30,13 +30,18 @@ export async function openDatabase(): Promise<Database> {
 		directory: privateFolder("database").uri,
 		// A receipt follows each commit, so a commit must outlast a flat battery.
 		pragmas:
-			"PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA journal_size_limit = 0;",
+			"PRAGMA auto_vacuum = INCREMENTAL; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA journal_size_limit = 0;",
 	});
 }
 
 /** The whole folder, so that no write-ahead log is left behind. */
 export async function deleteDatabase(): Promise<void> {
 	privateFolder("database").delete();
+}
+
+/** Pickers, the recorder, the image loader and other apps are all given copies there. */
+export async function clearCache(): Promise<void> {
+	for (const entry of Paths.cache.list()) entry.delete();
 }
 
 export const settings: TextStore = {

@@ -7,6 +7,7 @@ import { findTables } from "./005-find";
 import { groupTables } from "./006-groups";
 import { transferTables } from "./007-transfers";
 import { profileTables } from "./008-profile";
+import { helpTables } from "./009-help";
 
 /** A database's version is how many of these it has had. Released ones never change. */
 const MIGRATIONS: readonly string[] = [
@@ -18,6 +19,7 @@ const MIGRATIONS: readonly string[] = [
 	groupTables,
 	transferTables,
 	profileTables,
+	helpTables,
 ];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */

@@ -3,7 +3,7 @@ import type { Database, SqlValue } from "@/src/platform/types";
 
 const FILE = "/nearby.db";
 // With no spill, nothing reaches the file before a commit, which runs in one go.
-const PRAGMAS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;
+const PRAGMAS = `PRAGMA auto_vacuum = INCREMENTAL; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;
 	PRAGMA synchronous = OFF; PRAGMA cache_spill = OFF;`;
 
 /** SQLite's own browser build: expo-sqlite's garbles blobs in results of several rows. */

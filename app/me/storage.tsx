@@ -1,0 +1,1 @@
+export { StorageUse as default } from "@/components/me/storage-use";

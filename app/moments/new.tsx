@@ -1,0 +1,1 @@
+export { MomentForm as default } from "@/components/moments/moment-form";

@@ -1,0 +1,1 @@
+export { PostForm as default } from "@/components/help/post-form";

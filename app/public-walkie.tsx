@@ -1,0 +1,47 @@
+import Mic from "lucide-react-native/icons/mic";
+import type { ReactElement } from "react";
+import { PostCard } from "@/components/help/post-card";
+import { PublicReach, PublicWarning } from "@/components/help/public-label";
+import { WalkieButton } from "@/components/media/walkie-button";
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { publishClip } from "@/src/actions/posts";
+import { listFeed } from "@/src/stores/posts";
+
+const LATEST = 30;
+
+export default function PublicWalkieRoute(): ReactElement {
+	const phone = usePhone();
+	const clips = useQuery(listFeed, "walkie", LATEST);
+	return (
+		<Screen
+			title="Public walkie"
+			scroll={false}
+			footer={
+				<>
+					<PublicWarning />
+					<WalkieButton onClip={(clip) => publishClip(phone, clip)} />
+				</>
+			}
+		>
+			<CardList
+				data={clips}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item }) => <PostCard post={item} />}
+				ListHeaderComponent={PublicReach}
+				ListEmptyComponent={
+					clips && (
+						<EmptyState
+							icon={Mic}
+							title="No clips nearby"
+							detail="A clip is recorded, not live, and lasts up to 60 seconds."
+						/>
+					)
+				}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import { SosForm } from "@/components/sos/sos-form";
+import { Screen } from "@/components/ui/screen";
+import { useQuery } from "@/hooks/useQuery";
+import { getOwnSosSummary } from "@/src/stores/own-sos";
+
+export default function SosRoute(): ReactElement {
+	const last = useQuery(getOwnSosSummary);
+	return last === undefined ? <Screen title="SOS" /> : <SosForm last={last} />;
+}

@@ -1,0 +1,57 @@
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { SosArea } from "@/components/sos/sos-area";
+import { CardList } from "@/components/ui/card";
+import { ChoicePills } from "@/components/ui/choice";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Column } from "@/components/ui/layout";
+import { SectionLabel } from "@/components/ui/section";
+import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { type PostType, WRITTEN_TYPES } from "@/src/rules/posts";
+import { listFeed } from "@/src/stores/posts";
+import { PostCard } from "./post-card";
+import { optionsFor } from "./post-types";
+
+const PAGE = 30;
+const FILTERS = [
+	{ value: "all", label: "All" } as const,
+	...optionsFor([...WRITTEN_TYPES, "walkie"]),
+];
+
+export function Feed(): ReactElement {
+	const [filter, setFilter] = useState<PostType | "all">("all");
+	const [shown, setShown] = useState(PAGE);
+	const posts = useFocusedQuery(listFeed, filter, shown);
+	return (
+		<CardList
+			data={posts}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item }) => <PostCard post={item} />}
+			onEndReached={() => posts?.length === shown && setShown(shown + PAGE)}
+			ListHeaderComponent={
+				<Column>
+					<SosArea />
+					<SectionLabel>Posts nearby</SectionLabel>
+					<ChoicePills<PostType | "all">
+						label="Show"
+						options={FILTERS}
+						value={filter}
+						onChange={setFilter}
+					/>
+				</Column>
+			}
+			ListEmptyComponent={
+				posts && (
+					<EmptyState
+						icon={LifeBuoy}
+						title={
+							filter === "all" ? "No posts nearby" : "No posts of this type"
+						}
+						detail="Ask for what you need, or offer what you have."
+					/>
+				)
+			}
+		/>
+	);
+}

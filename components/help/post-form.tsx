@@ -1,0 +1,71 @@
+import { useNavigation } from "expo-router";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { ChoicePills } from "@/components/ui/choice";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { Submit } from "@/components/ui/submit";
+import { TextField } from "@/components/ui/text-field";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { publishPost } from "@/src/actions/posts";
+import { POST_LIMIT, WRITTEN_TYPES, type WrittenType } from "@/src/rules/posts";
+import { optionsFor } from "./post-types";
+import { PublicReach, PublicWarning } from "./public-label";
+import { type Where, WhereFields } from "./where-fields";
+
+export function PostForm(): ReactElement {
+	const [type, setType] = useState<WrittenType>("message");
+	const [text, setText] = useState("");
+	const [where, setWhere] = useState<Where>({
+		place: null,
+		withPosition: false,
+	});
+	const { run, busy, problem } = useAction(publishPost, { inline: true });
+	const letGo = useDiscardGuard(`${text}${where.place ?? ""}`.trim() !== "");
+	const { isFocused } = useNavigation();
+
+	async function post(): Promise<void> {
+		if (!(await run({ type, text, ...where }, isFocused)).ok) return;
+		letGo();
+		goBack();
+	}
+
+	return (
+		<Screen
+			title="New post"
+			footer={
+				<>
+					<PublicWarning />
+					<Submit
+						label={
+							busy && where.withPosition
+								? "Finding your position"
+								: "Post to everyone nearby"
+						}
+						busy={busy}
+						problem={problem}
+						onPress={post}
+					/>
+				</>
+			}
+		>
+			<ChoicePills<WrittenType>
+				label="Type of post"
+				options={optionsFor(WRITTEN_TYPES)}
+				value={type}
+				onChange={setType}
+			/>
+			<TextField
+				multiline
+				label="Your post"
+				editable={!busy}
+				limit={POST_LIMIT.characters}
+				value={text}
+				onChangeText={setText}
+			/>
+			<WhereFields where={where} onChange={setWhere} disabled={busy} />
+			<PublicReach />
+		</Screen>
+	);
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { ContactPicker } from "@/components/contacts/contact-picker";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { Submit } from "@/components/ui/submit";
+import { TextField } from "@/components/ui/text-field";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { shareMoment } from "@/src/actions/moments";
+import { MOMENT_LIMIT } from "@/src/rules/moments";
+
+export function MomentForm(): ReactElement {
+	const [text, setText] = useState("");
+	const [chosen, setChosen] = useState<readonly string[]>([]);
+	const { run, busy, problem, clearProblem } = useAction(shareMoment, {
+		inline: true,
+	});
+	const letGo = useDiscardGuard(text.trim() !== "");
+
+	async function share(): Promise<void> {
+		if (!(await run(text, chosen)).ok) return;
+		letGo();
+		goBack();
+	}
+
+	return (
+		<Screen
+			title="New moment"
+			footer={
+				<Submit label="Share" busy={busy} problem={problem} onPress={share} />
+			}
+		>
+			<TextField
+				multiline
+				label="Your moment"
+				hint="Encrypted for each person you choose, and gone after 24 hours. They could still copy it."
+				limit={MOMENT_LIMIT.characters}
+				value={text}
+				onChangeText={setText}
+			/>
+			<ContactPicker
+				label="Share with"
+				chosen={chosen}
+				onChange={(ids) => {
+					setChosen(ids);
+					clearProblem();
+				}}
+			/>
+		</Screen>
+	);
+}

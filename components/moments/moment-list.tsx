@@ -1,0 +1,37 @@
+import Hourglass from "lucide-react-native/icons/hourglass";
+import type { ReactElement } from "react";
+import { useEffect } from "react";
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { useLooking } from "@/hooks/useLooking";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { markMomentsRead } from "@/src/actions/moments";
+import { countNewMoments, listMoments } from "@/src/stores/moments";
+import { MomentCard } from "./moment-card";
+
+export function MomentList(): ReactElement {
+	const phone = usePhone();
+	const moments = useQuery(listMoments);
+	const unread = useQuery(countNewMoments);
+	const looking = useLooking();
+	useEffect(() => {
+		if (looking && unread) markMomentsRead(phone);
+	}, [looking, unread, phone]);
+	return (
+		<CardList
+			data={moments}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item }) => <MomentCard moment={item} />}
+			ListEmptyComponent={
+				moments && (
+					<EmptyState
+						icon={Hourglass}
+						title="No moments"
+						detail="A moment is a few words for the contacts you choose. It's gone after 24 hours."
+					/>
+				)
+			}
+		/>
+	);
+}

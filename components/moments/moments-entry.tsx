@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import type { ReactElement } from "react";
+import { IconButton } from "@/components/ui/button";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { useQuery } from "@/hooks/useQuery";
+import { formatCount } from "@/src/rules/format";
+import { countNewMoments } from "@/src/stores/moments";
+
+const openMoments = (): void => router.push("/moments");
+
+export function MomentsButton(): ReactElement {
+	return <IconButton icon={Hourglass} label="Moments" onPress={openMoments} />;
+}
+
+/** In place of a notification, which could outlast the moment. */
+export function NewMomentsStrip(): ReactElement | null {
+	const count = useQuery(countNewMoments);
+	return count ? (
+		<NoticeStrip
+			icon={Hourglass}
+			text={formatCount(count, "new moment")}
+			onPress={openMoments}
+		/>
+	) : null;
+}

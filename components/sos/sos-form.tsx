@@ -1,0 +1,161 @@
+import Lock from "lucide-react-native/icons/lock";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import Siren from "lucide-react-native/icons/siren";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { PublicReach, PublicWarning } from "@/components/help/public-label";
+import { type Where, WhereFields } from "@/components/help/where-fields";
+import { ChoiceList, ChoicePills } from "@/components/ui/choice";
+import { Column } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { SectionLabel } from "@/components/ui/section";
+import { Submit } from "@/components/ui/submit";
+import { TextField } from "@/components/ui/text-field";
+import { showToast } from "@/components/ui/toast";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { useWatch } from "@/hooks/useWatch";
+import { addPositionToSos, raiseSos } from "@/src/actions/sos";
+import {
+	EMERGENCIES,
+	type Emergency,
+	isEmergency,
+	SOS_NOTE_LIMIT,
+	SOS_WORDS,
+	type SosAudience,
+} from "@/src/rules/sos";
+import { recognises } from "@/src/services/standing";
+import { listContacts } from "@/src/stores/contacts";
+import type { OwnSosSummary } from "@/src/stores/own-sos";
+import { AUDIENCE_WORDS, NoEmergencyService } from "./status-line";
+
+const STATUSES = EMERGENCIES.map((value) => ({
+	value,
+	label: SOS_WORDS[value],
+}));
+const VERIFIED = {
+	value: "verified",
+	label: AUDIENCE_WORDS.verified,
+	detail: "Encrypted for each of them.",
+	icon: Lock,
+} as const;
+const EVERYONE = {
+	value: "everyone",
+	label: AUDIENCE_WORDS.everyone,
+	detail: "Strangers too, with your nickname.",
+	icon: Megaphone,
+} as const;
+const FRESH = {
+	status: "help",
+	audience: "verified",
+	text: "",
+	place: "",
+	hasPoint: false,
+} as const;
+
+export function SosForm({
+	last,
+}: {
+	last: OwnSosSummary | null;
+}): ReactElement {
+	const phone = usePhone();
+	const { mode } = useWatch(phone.settings);
+	const [start] = useState(
+		last && isEmergency(last.status) ? { ...last, status: last.status } : FRESH,
+	);
+	const [status, setStatus] = useState<Emergency>(start.status);
+	const [audience, setAudience] = useState<SosAudience>(start.audience);
+	const [text, setText] = useState<string>(start.text);
+	const [where, setWhere] = useState<Where>({
+		place: start.place || null,
+		withPosition: start.hasPoint,
+	});
+	const { run, busy, problem } = useAction(raiseSos, { inline: true });
+	const locating = useAction(addPositionToSos);
+	const letGo = useDiscardGuard(
+		text.trim() !== start.text || (where.place ?? "") !== start.place,
+	);
+	const alone = useQuery(listContacts)?.every(
+		(contact) => !(contact.verified && recognises(phone, contact)),
+	);
+
+	function chooseAudience(chosen: SosAudience): void {
+		setAudience(chosen);
+		// A position given to contacts does not go public without a new yes.
+		if (
+			chosen === "everyone" &&
+			audience === "verified" &&
+			start.hasPoint &&
+			start.audience === "verified"
+		)
+			setWhere({ ...where, withPosition: false });
+	}
+
+	async function send(): Promise<void> {
+		const sent = await run({ status, audience, text, place: where.place });
+		if (!sent.ok) return;
+		letGo();
+		goBack();
+		if (!where.withPosition) return;
+		showToast("Your position follows as soon as it's found.");
+		await locating.run(sent.value);
+	}
+
+	return (
+		<Screen
+			title={start === FRESH ? "Raise an SOS" : "Update my SOS"}
+			footer={
+				<>
+					{audience === "everyone" ? (
+						<PublicWarning />
+					) : (
+						alone && (
+							<NoticeStrip
+								tone="caution"
+								text="You have no verified contact yet, so this reaches nobody."
+							/>
+						)
+					)}
+					<Submit
+						variant="danger"
+						icon={Siren}
+						label={start === FRESH ? "Send SOS" : "Send update"}
+						busy={busy}
+						problem={problem}
+						onPress={send}
+					/>
+				</>
+			}
+		>
+			<NoEmergencyService />
+			<ChoicePills<Emergency>
+				label="Status"
+				options={STATUSES}
+				value={status}
+				onChange={setStatus}
+			/>
+			<Column gap="sm">
+				<SectionLabel>Who gets it</SectionLabel>
+				<ChoiceList<SosAudience>
+					label="Who gets it"
+					options={mode === "normal" ? [VERIFIED, EVERYONE] : [VERIFIED]}
+					value={audience}
+					onChange={chooseAudience}
+				/>
+				{audience === "everyone" && <PublicReach />}
+			</Column>
+			<WhereFields where={where} onChange={setWhere} disabled={busy} />
+			<TextField
+				multiline
+				label="Details (optional)"
+				limit={SOS_NOTE_LIMIT.characters}
+				value={text}
+				onChangeText={setText}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,46 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Siren from "lucide-react-native/icons/siren";
+import type { ReactElement } from "react";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { isEmergency, SOS_WORDS, type SosStatus } from "@/src/rules/sos";
+
+export const AUDIENCE_WORDS = {
+	verified: "Verified contacts only",
+	everyone: "Everyone nearby",
+};
+
+export function toneOf(status: SosStatus): "danger" | "verified" | undefined {
+	if (isEmergency(status)) return "danger";
+	return status === "safe" ? "verified" : undefined;
+}
+
+export function StatusLine({ status }: { status: SosStatus }): ReactElement {
+	const ink = toneOf(status) ?? "text";
+	return (
+		<Row>
+			<Icon
+				icon={{ danger: Siren, verified: CircleCheck, text: EyeOff }[ink]}
+				ink={ink}
+			/>
+			<Column grow>
+				<Text variant="strong" ink={ink}>
+					{isEmergency(status)
+						? `SOS: ${SOS_WORDS[status]}`
+						: SOS_WORDS[status]}
+				</Text>
+			</Column>
+		</Row>
+	);
+}
+
+export function NoEmergencyService(): ReactElement {
+	return (
+		<Text variant="detail" ink="muted">
+			This is not an emergency service, and an SOS may reach nobody. Call your
+			emergency number if you can.
+		</Text>
+	);
+}

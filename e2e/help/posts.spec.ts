@@ -1,0 +1,151 @@
+import { choose } from "../chat/steps";
+import { expect, type Phone, test } from "../support";
+import { button, heading, tab, tap } from "../support/steps";
+
+const LABEL = "Signed, not encrypted";
+const posts = (phone: Phone) =>
+	phone.getByTestId("post").filter({ visible: true });
+
+async function onPost(phone: Phone, text: string, choice: string | RegExp) {
+	await posts(phone)
+		.filter({ hasText: text })
+		.getByRole("button", { name: /^Answer, hide/ })
+		.click();
+	await choose(phone, choice);
+}
+
+test("acceptance 9: a need with a meeting point is marked as signed, not encrypted, and can be answered, reported, muted and hidden", async ({
+	demo,
+	a,
+	b,
+}) => {
+	await demo.start("strangers");
+	for (const phone of [a, b]) {
+		await phone.setPermission("location", "granted");
+		await tab(phone, "Help").click();
+	}
+	await a.shoot("help-empty");
+	await tap(a, "Write a post");
+	await expect(a.getByText(LABEL)).toBeVisible();
+	const words = a.getByRole("textbox", { name: "Your post" });
+	await words.fill("x".repeat(503));
+	await tap(a, "Post to everyone nearby");
+	await expect(a.getByText("Too long by 3")).toBeVisible();
+	await words.fill("Drinking water for four");
+	await a.getByRole("radio", { name: "Need" }).click();
+	for (const name of ["Add my position", "Add a meeting point"])
+		await a.getByRole("switch", { name }).click();
+	await a.getByRole("textbox", { name: "Meeting point" }).fill("Gate 3");
+	await a.shoot("post-form");
+	await a.expectAccessible();
+	await tap(a, "Post to everyone nearby");
+
+	for (const part of [
+		"Need",
+		"Drinking water",
+		"Gate 3",
+		LABEL,
+		"Recipients can keep it",
+	])
+		await expect(posts(b)).toContainText(part);
+	await expect(posts(a)).toContainText("Another phone has taken it");
+	await tap(a, "Write a post");
+	await expect(a.getByRole("switch", { checked: false })).toHaveCount(2);
+	await tap(a, "Back");
+	await b.getByRole("radio", { name: "Offer" }).click();
+	await expect(posts(b)).toHaveCount(0);
+	await b.getByRole("radio", { name: "Need" }).click();
+	await expect(b.gpsInUse).toBeHidden();
+	await tap(b, "Guide me there");
+	await expect(b.gpsInUse).toBeVisible();
+	await b.shoot("post-guidance");
+	await tap(b, "Back");
+	await expect(b.gpsInUse).toBeHidden();
+	await b.shoot("post-received");
+	await b.expectAccessible();
+
+	await onPost(b, "Gate 3", /^Ask to chat/);
+	await expect(tab(a, "Nearby, 1 waving")).toBeVisible();
+	await onPost(b, "Gate 3", "Report");
+	await expect(
+		b.getByRole("checkbox", { name: /Drinking water/ }),
+	).toBeChecked();
+	await b.getByRole("radio", { name: "Spam or a scam" }).click();
+	await tap(b, "Save report");
+	await heading(b, "What they sent").waitFor();
+	expect(await b.sql("SELECT body FROM evidence")).toEqual([
+		{ body: "Public need\nDrinking water for four\nGate 3" },
+	]);
+	await tap(b, "Back");
+
+	await onPost(b, "Gate 3", "Mute their posts");
+	await expect(posts(b)).toHaveCount(0);
+	await tab(b, "Me").click();
+	for (const name of ["Muted in Help", "Unmute Ana", "Back"])
+		await tap(b, name);
+	await tab(b, "Help").click();
+	await onPost(b, "Gate 3", "Hide this post");
+	await expect(posts(b)).toHaveCount(0);
+	await b.restart();
+	await tab(b, "Help").click();
+	await expect(b.getByText("No posts nearby")).toBeVisible();
+});
+
+test("field case 9: a verified contact's post has their badge, and a copied name has a warning", async ({
+	demo,
+	a,
+	b,
+	c,
+}) => {
+	await demo.start();
+	await a.setUp();
+	await b.setUp();
+	await c.setUp({ nickname: "Веn" });
+	await demo.linked(a, b);
+	await demo.addInPerson(a, b);
+	await b.act("publishPost", { type: "offer", text: "I have a charger" });
+	await c.act("publishPost", {
+		type: "alert",
+		text: "تعالوا إلى موقف السيارات",
+		place: "W".repeat(60),
+	});
+	await tab(a, "Help").click();
+	const real = posts(a).filter({ hasText: "charger" });
+	const copied = posts(a).filter({ hasText: "Alert" });
+	await expect(real.getByText("Verified", { exact: true })).toBeVisible();
+	await expect(copied).toContainText(
+		/Not verified.*This is not the .Ben. you verified/,
+	);
+	await expect(copied.getByText("Verified", { exact: true })).toHaveCount(0);
+	await real.scrollIntoViewIfNeeded();
+	await a.shoot("post-namesake");
+	await demo.setTextSize("200%");
+	await copied.scrollIntoViewIfNeeded();
+	await a.shoot("post-large");
+	await onPost(a, "Alert", "Block");
+	await heading(a, /^Block .*\?$/).waitFor();
+	await choose(a, "Block");
+	await expect(copied).toHaveCount(0);
+	await expect(real).toHaveCount(1);
+});
+
+test("a public clip is labelled, and plays only when asked", async ({
+	demo,
+	a,
+	b,
+}) => {
+	await demo.start("strangers");
+	await a.setPermission("microphone", "granted");
+	for (const phone of [a, b]) await tab(phone, "Help").click();
+	await tap(a, "Public walkie-talkie");
+	await expect(a.getByText(LABEL)).toBeVisible();
+	await button(a, /^Hold to talk/).press("Enter");
+	await a.getByText(/^0:(?!00|01)\d\d \//).waitFor();
+	await tap(a, "Send recording");
+	await expect(posts(b)).toContainText(LABEL);
+	const played = b.getByRole("progressbar", { name: "Played" });
+	await expect(played).toHaveAttribute("aria-valuenow", "0");
+	await a.shoot("public-walkie");
+	await tap(b, "Play: Walkie-talkie");
+	await expect(played).not.toHaveAttribute("aria-valuenow", "0");
+});

@@ -1,0 +1,18 @@
+import { askToConfirm } from "@/components/ui/confirm";
+import { useInstall } from "./useInstall";
+import { type Task, useTask } from "./useTask";
+
+/** Asks first, then erases everything. */
+export function useErasing(): Task<[], void> {
+	const install = useInstall();
+	return useTask(async () => {
+		const agreed = await askToConfirm({
+			title: "Erase everything?",
+			message:
+				"Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again. What you sent stays on their phones, so end any SOS first.",
+			action: "Erase everything",
+			danger: true,
+		});
+		if (agreed) await install.erase();
+	});
+}

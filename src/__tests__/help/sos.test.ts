@@ -1,0 +1,204 @@
+import { addInPerson, befriend, idOf, meet } from "@/sim/people";
+import { blockPerson, setRevoked } from "@/src/actions/contacts";
+import { setMuted } from "@/src/actions/messages";
+import { setAuthorMuted } from "@/src/actions/posts";
+import { switchMode } from "@/src/actions/settings";
+import {
+	addPositionToSos,
+	hideSos,
+	markSafe,
+	raiseSos,
+} from "@/src/actions/sos";
+import { HOUR, MINUTE } from "@/src/rules/durations";
+import { getOwnSosSummary } from "@/src/stores/own-sos";
+import { getPoint } from "@/src/stores/points";
+import { sendAnyway } from "../support/modified-client";
+import {
+	AGED_13,
+	contactOf,
+	openWorld,
+	read,
+	recordAir,
+	strangers,
+	verifiedPair,
+} from "../support/scene";
+import { alertsOn, EVERYONE, FIX, madeSos, sosOn, WIDE_FRAMES } from "./square";
+
+const TO_ALL = {
+	status: "injured",
+	audience: "everyone",
+	text: "By the tower",
+};
+const TO_VERIFIED = { ...TO_ALL, audience: "verified" };
+
+async function withBystander() {
+	const scene = await verifiedPair(WIDE_FRAMES);
+	const stranger = await scene.world.addPhone("S");
+	for (const other of [scene.a, scene.b])
+		await meet(scene.world, stranger, other);
+	return { ...scene, stranger };
+}
+
+test("an SOS that comes both ways shows and sounds once, through every mute, and its position follows silently", async () => {
+	const { world, a, b, stranger } = await withBystander();
+	await setMuted(b.phone, idOf(a), true);
+	await setAuthorMuted(b.phone, await contactOf(b, a), true);
+	const revision = await raiseSos(a.phone, TO_ALL);
+	await expect(addPositionToSos(a.phone, revision)).rejects.toThrow(
+		"No position",
+	);
+	await world.settle();
+	expect(await sosOn(b)).toMatchObject([{ hasPoint: false }]);
+	a.device.fix.set(FIX);
+	await addPositionToSos(a.phone, revision);
+	await world.settle();
+	for (const reader of [b, stranger]) {
+		expect(await sosOn(reader)).toMatchObject([TO_ALL]);
+		expect(await read(reader, getPoint, "sos", idOf(a))).toMatchObject(FIX);
+		expect(alertsOn(reader)).toMatchObject([
+			{ body: "I'm injured: By the tower" },
+		]);
+	}
+	expect(await read(a, getOwnSosSummary)).toMatchObject({
+		recipients: 1,
+		reached: 1,
+		owedToPublic: false,
+	});
+
+	await markSafe(a.phone);
+	await addPositionToSos(a.phone, revision);
+	await world.settle();
+	for (const reader of [b, stranger])
+		expect(await sosOn(reader)).toMatchObject([
+			{ status: "safe", text: "", hasPoint: false },
+		]);
+	expect([...b.device.notices.values()]).toMatchObject([{ body: "I'm safe" }]);
+	expect(stranger.device.notices.size).toBe(0);
+});
+
+test("a protected SOS reaches verified contacts alone, also one verified later, and shows nothing on the air", async () => {
+	const world = openWorld(WIDE_FRAMES);
+	const child = await world.addPhone("K", AGED_13);
+	const others = [];
+	for (const name of "PRBL") others.push(await world.addPhone(name));
+	const [parent, revoked, blocked, later] = others;
+	for (const other of [parent, revoked, blocked])
+		await addInPerson(world, child, other);
+	await setRevoked(child.phone, idOf(revoked), true);
+	await blockPerson(child.phone, await contactOf(child, blocked));
+	const frames = recordAir(world, child);
+	await raiseSos(child.phone, TO_VERIFIED);
+	await raiseSos(parent.phone, { status: "help", audience: "everyone" });
+	await raiseSos(revoked.phone, { status: "help", audience: "everyone" });
+	await world.run(MINUTE);
+	await addInPerson(world, child, later);
+	await world.settle();
+	expect(
+		others.map(
+			(other) =>
+				alertsOn(other).filter(({ id }) => id.includes(idOf(child))).length,
+		),
+	).toEqual([1, 0, 0, 1]);
+	expect(await sosOn(child)).toMatchObject([{ id: idOf(parent) }]);
+	for (const value of [TO_ALL.text, Buffer.from(idOf(child), "hex")])
+		expect(Buffer.concat(frames).includes(value)).toBe(false);
+});
+
+test("an unverified contact is not among the verified", async () => {
+	const { world, a, b } = await strangers();
+	await befriend(world, a, b);
+	await raiseSos(a.phone, TO_VERIFIED);
+	await world.settle();
+	expect(await sosOn(b)).toEqual([]);
+	expect(await read(a, getOwnSosSummary)).toMatchObject({ recipients: 0 });
+});
+
+test.each(["246", "264", "426", "462", "624", "642"])(
+	"the newest status stands when they arrive as %s, and no other author can touch it",
+	async (order) => {
+		const { world, a, b } = await strangers();
+		const meddler = await world.addPhone("M", { nickname: "A" });
+		for (const other of [a, meddler]) await meet(world, other, b);
+		for (const revision of order) {
+			await sendAnyway(
+				a,
+				EVERYONE,
+				madeSos(Number(revision), { text: revision }),
+			);
+			await world.settle();
+		}
+		await sendAnyway(meddler, EVERYONE, madeSos(99, { status: "safe" }));
+		await world.settle();
+		expect(await sosOn(b)).toMatchObject([
+			{ id: idOf(a), status: "help", text: "6" },
+		]);
+	},
+);
+
+test("narrowing takes the SOS from strangers, also from one who comes later, and not from contacts", async () => {
+	const { world, a, b, stranger } = await withBystander();
+	await raiseSos(a.phone, TO_ALL);
+	await world.settle();
+	await raiseSos(a.phone, TO_VERIFIED);
+	await world.settle();
+	const latecomer = await world.addPhone("L");
+	await meet(world, latecomer, stranger);
+	await world.settle();
+	for (const outsider of [stranger, latecomer])
+		expect([await sosOn(outsider), outsider.device.notices.size]).toEqual([
+			[],
+			0,
+		]);
+	expect(await sosOn(b)).toMatchObject([TO_VERIFIED]);
+	expect([alertsOn(b).length, b.device.notices.size]).toEqual([1, 1]);
+});
+
+test("turning protected withdraws a public SOS first", async () => {
+	const { world, a, b, stranger } = await withBystander();
+	await raiseSos(a.phone, TO_ALL);
+	await world.settle();
+	const switching = switchMode(a.phone, "protected");
+	await world.settle();
+	await switching;
+	expect(await sosOn(stranger)).toEqual([]);
+	expect(await sosOn(b)).toMatchObject([TO_VERIFIED]);
+});
+
+test("with nobody in range, the withdrawal waits for normal mode, and the user is told", async () => {
+	const { world, a, b } = await strangers();
+	await meet(world, a, b);
+	await raiseSos(a.phone, TO_ALL);
+	await world.settle();
+	world.part(a, b);
+	await world.run(2 * MINUTE);
+	await switchMode(a.phone, "protected");
+	await markSafe(a.phone);
+	await meet(world, a, b);
+	await world.settle();
+	expect(await sosOn(b)).toMatchObject([TO_ALL]);
+	expect(await read(a, getOwnSosSummary)).toMatchObject({ owedToPublic: true });
+	await switchMode(a.phone, "normal");
+	await world.settle();
+	expect(await sosOn(b)).toEqual([]);
+});
+
+test("a hidden or expired status never returns, though a newer one shows", async () => {
+	const { world, a, b } = await strangers();
+	await meet(world, a, b);
+	for (const end of [
+		() => hideSos(b.phone, idOf(a)),
+		() => world.run(72 * HOUR),
+	]) {
+		const revision = await raiseSos(a.phone, TO_ALL);
+		await world.settle();
+		expect(await sosOn(b)).toHaveLength(1);
+		await end();
+		await sendAnyway(a, EVERYONE, madeSos(revision));
+		await world.settle();
+		expect([await sosOn(b), b.device.notices.size]).toEqual([[], 0]);
+	}
+	expect(await read(a, getOwnSosSummary)).toBeNull();
+	await raiseSos(a.phone, TO_ALL);
+	await world.settle();
+	expect(await sosOn(b)).toHaveLength(1);
+});

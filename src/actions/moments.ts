@@ -1,0 +1,72 @@
+import { momentPayload } from "@/src/protocol/payloads/help";
+import {
+	MOMENT_LASTS,
+	MOMENT_LIMIT,
+	MOMENTS_PER_AUTHOR,
+} from "@/src/rules/moments";
+import { Refusal } from "@/src/rules/refusal";
+import { requireText } from "@/src/rules/text";
+import { isolated } from "@/src/rules/wording";
+import type { Phone } from "@/src/services";
+import { eraseMoments, keepMoment, MOMENT_TOPIC } from "@/src/services/moments";
+import {
+	PATIENTLY,
+	refOf,
+	sendPayload,
+	toContact,
+} from "@/src/services/sending";
+import { recognises, requireContact } from "@/src/services/standing";
+import {
+	addRecipient,
+	clearNewMoments,
+	countMomentsBy,
+} from "@/src/stores/moments";
+import { nextRevision } from "@/src/stores/updates";
+
+/** Sealed for each contact. None of them learns who else got it. */
+export function shareMoment(
+	phone: Phone,
+	typed: string,
+	contactIds: readonly string[],
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const authorId = phone.me.get().id;
+		const text = requireText(typed, MOMENT_LIMIT);
+		if (contactIds.length === 0) throw new Refusal("Choose who gets it first.");
+		if ((await countMomentsBy(tx, authorId)) >= MOMENTS_PER_AUTHOR)
+			throw new Refusal(
+				`You can share ${MOMENTS_PER_AUTHOR} moments in 24 hours. Try again later.`,
+			);
+		const id = await keepMoment(phone, tx, { authorId, text }, MOMENT_LASTS);
+		for (const contactId of new Set(contactIds)) {
+			const contact = await requireContact(tx, contactId);
+			if (!recognises(phone, contact))
+				throw new Refusal(
+					`You can't write to ${isolated(contact.name)} now. Untick them to share with the others.`,
+				);
+			const sequence = await nextRevision(tx, contactId, MOMENT_TOPIC);
+			await sendPayload(
+				phone,
+				tx,
+				toContact(contactId),
+				momentPayload.make({ sequence, text }),
+				{
+					...PATIENTLY,
+					lifetime: MOMENT_LASTS,
+					ref: refOf(MOMENT_TOPIC, await addRecipient(tx, id, contactId)),
+				},
+			);
+		}
+	});
+}
+
+export function markMomentsRead(phone: Phone): void {
+	phone.storage.background("moments read", clearNewMoments);
+}
+
+/** On this phone only. */
+export function removeMoment(phone: Phone, momentId: string): Promise<void> {
+	return phone.storage.transact((tx) =>
+		eraseMoments(phone, tx, ({ id }) => id === momentId),
+	);
+}

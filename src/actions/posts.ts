@@ -1,0 +1,156 @@
+import {
+	clipPayload,
+	clipPiecePayload,
+	postPayload,
+} from "@/src/protocol/payloads/help";
+import { encodePoint } from "@/src/protocol/point";
+import { WALKIE_LIMIT, whyTooLarge } from "@/src/rules/attachments";
+import {
+	capsFor,
+	POST_LIMIT,
+	requirePlace,
+	type WrittenType,
+} from "@/src/rules/posts";
+import { Refusal } from "@/src/rules/refusal";
+import { requireText } from "@/src/rules/text";
+import type { Phone } from "@/src/services";
+import { withdrawNotice } from "@/src/services/notices";
+import { takeFix } from "@/src/services/position";
+import {
+	erasePosts,
+	lifeOf,
+	POST_TOPIC,
+	postIdOf,
+	postRef,
+	requirePublicArea,
+	sendToEveryone,
+} from "@/src/services/posts";
+import { isTrusted, sosNoticeId } from "@/src/services/sos/others";
+import {
+	keepOwnFile,
+	manifestOf,
+	readPieces,
+} from "@/src/services/transfers/sending";
+import type { Person } from "@/src/stores/contacts";
+import {
+	getPost,
+	insertPost,
+	listPastAuthorsShare,
+	listPostsBy,
+	type PostContent,
+} from "@/src/stores/posts";
+import { rememberForGood, saveAuthorMuted } from "@/src/stores/public-area";
+import type { Transaction } from "@/src/stores/transaction";
+import { nextRevision } from "@/src/stores/updates";
+import { Priority } from "@/src/transport/types";
+
+interface PostDraft {
+	type: WrittenType;
+	text: string;
+	/** A meeting point's name. */
+	place?: string | null;
+	withPosition?: boolean;
+}
+
+async function keepOwnPost(
+	phone: Phone,
+	tx: Transaction,
+	content: PostContent,
+): Promise<{ id: string; serial: number }> {
+	const authorId = phone.me.get().id;
+	const serial = await nextRevision(tx, authorId, POST_TOPIC);
+	const id = postIdOf(phone, authorId, serial);
+	await insertPost(tx, {
+		...content,
+		...lifeOf(phone),
+		id,
+		authorId,
+		source: null,
+	});
+	const displaced = await listPastAuthorsShare(tx, authorId, content.type);
+	// Talk moves on, but an old need may still stand, so its author chooses which goes.
+	if (displaced.length > 0 && content.type !== "walkie")
+		throw new Refusal(
+			`You have ${capsFor(content.type).perAuthor} posts out, the most that phones keep. Remove one first.`,
+		);
+	await erasePosts(phone, tx, displaced);
+	return { id, serial };
+}
+
+/** A fix can be slow, so `stillWanted` is asked once it has come. */
+export async function publishPost(
+	phone: Phone,
+	{ type, text, place = null, withPosition }: PostDraft,
+	stillWanted = (): boolean => true,
+): Promise<void> {
+	requirePublicArea(phone);
+	const content = {
+		type,
+		nickname: phone.me.get().nickname,
+		text: requireText(text, POST_LIMIT),
+		place: requirePlace(place),
+		point: withPosition ? encodePoint(await takeFix(phone)) : null,
+	};
+	if (!stillWanted()) throw new Refusal("You left, so nothing was posted.");
+	await phone.storage.transact(async (tx) => {
+		const { id, serial } = await keepOwnPost(phone, tx, content);
+		await sendToEveryone(phone, tx, postPayload.make({ ...content, serial }), {
+			ref: postRef(id),
+		});
+	});
+}
+
+export async function publishClip(
+	phone: Phone,
+	clip: { uri: string; durationMs: number },
+): Promise<void> {
+	requirePublicArea(phone);
+	const heading = {
+		nickname: phone.me.get().nickname,
+		durationMs: Math.min(Math.round(clip.durationMs), WALKIE_LIMIT),
+	};
+	await keepOwnFile(phone, clip.uri, async (tx, file) => {
+		const problem = whyTooLarge("walkie", file.sizeBytes, "public");
+		if (problem) throw new Refusal(problem);
+		const { id, serial } = await keepOwnPost(phone, tx, {
+			...heading,
+			type: "walkie",
+			transferId: file.id,
+		});
+		await sendToEveryone(
+			phone,
+			tx,
+			clipPayload.make({ ...heading, ...manifestOf(file), serial }),
+			{ ref: postRef(id) },
+		);
+		for (const piece of await readPieces(phone, file, serial))
+			await sendToEveryone(phone, tx, clipPiecePayload.make(piece), {
+				ref: postRef(id, piece.index),
+				priority: Priority.media,
+			});
+	});
+}
+
+/** For good, and on this phone only. The user's own post also stops being sent from here. */
+export function hidePost(phone: Phone, id: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const post = await getPost(tx, id);
+		await rememberForGood(tx, id);
+		if (post) await erasePosts(phone, tx, [post]);
+	});
+}
+
+/** Their posts are kept out of sight, and come back with unmuting. */
+export function setAuthorMuted(
+	phone: Phone,
+	author: Person,
+	muted: boolean,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		await saveAuthorMuted(tx, author, muted);
+		for (const { id } of await listPostsBy(tx, author.id))
+			withdrawNotice(phone, tx, postRef(id));
+		if (!(await isTrusted(phone, tx, author.id)))
+			withdrawNotice(phone, tx, sosNoticeId(author.id));
+	});
+}

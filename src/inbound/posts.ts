@@ -1,0 +1,98 @@
+import {
+	clipPayload,
+	clipPiecePayload,
+	postPayload,
+} from "@/src/protocol/payloads/help";
+import type { Phone } from "@/src/services";
+import {
+	erasePosts,
+	lifeOf,
+	postIdOf,
+	postRef,
+	sourceOf,
+} from "@/src/services/posts";
+import {
+	expectFile,
+	takeOrKeepPiece,
+} from "@/src/services/transfers/receiving";
+import {
+	getPost,
+	insertPost,
+	listPastAuthorsShare,
+	listPastStrangersShare,
+	type PostContent,
+	PUBLIC_SCOPE,
+} from "@/src/stores/posts";
+import { hearOnce, wasHeard } from "@/src/stores/public-area";
+import type { Transaction } from "@/src/stores/transaction";
+import { raiseAlert } from "./alerting";
+import { type Authored, fromAuthor, type Handler } from "./handler";
+
+async function keepPost(
+	phone: Phone,
+	tx: Transaction,
+	id: string,
+	content: PostContent,
+	{ authorId, arrival }: Authored,
+): Promise<void> {
+	const { type } = content;
+	await insertPost(tx, {
+		...content,
+		...lifeOf(phone, arrival),
+		id,
+		authorId,
+		source: sourceOf(arrival),
+	});
+	await erasePosts(phone, tx, await listPastAuthorsShare(tx, authorId, type));
+	await erasePosts(phone, tx, await listPastStrangersShare(tx, type));
+}
+
+export const postHandlers: readonly Handler[] = [
+	fromAuthor("public", postPayload, async (phone, tx, post, from) => {
+		const { serial, ...content } = post;
+		const id = postIdOf(phone, from.authorId, serial);
+		if (!(await hearOnce(tx, id))) return true;
+		await keepPost(phone, tx, id, content, from);
+		if (post.type === "alert" && (await getPost(tx, id)))
+			await raiseAlert(phone, tx, from, {
+				kind: "alert",
+				id: postRef(id),
+				heading: "Alert",
+				body: post.text,
+			});
+		return true;
+	}),
+
+	fromAuthor("public", clipPayload, async (phone, tx, clip, from) => {
+		const { authorId } = from;
+		const { serial, nickname, durationMs } = clip;
+		const id = postIdOf(phone, authorId, serial);
+		if (await hearOnce(tx, id))
+			await expectFile(
+				phone,
+				tx,
+				{ scope: PUBLIC_SCOPE, authorId },
+				clip,
+				(transferId) =>
+					keepPost(
+						phone,
+						tx,
+						id,
+						{ type: "walkie", nickname, durationMs, transferId },
+						from,
+					),
+			);
+		return true;
+	}),
+
+	fromAuthor("public", clipPiecePayload, async (phone, tx, piece, from) => {
+		const { authorId } = from;
+		const id = postIdOf(phone, authorId, piece.serial);
+		const gone =
+			(await wasHeard(tx, id)) && !(await getPost(tx, id))?.transferId;
+		return (
+			!gone &&
+			takeOrKeepPiece(phone, tx, { scope: PUBLIC_SCOPE, authorId }, piece)
+		);
+	}),
+];

@@ -1,0 +1,67 @@
+import { type SosFields, sosPayload } from "@/src/protocol/payloads/help";
+import { isEmergency, SOS_WORDS } from "@/src/rules/sos";
+import type { Phone } from "@/src/services";
+import { withdrawNotice } from "@/src/services/notices";
+import { lifeOf, sourceOf } from "@/src/services/posts";
+import { eraseSos, isTrusted, sosNoticeId } from "@/src/services/sos/others";
+import { hearOnce, rememberForGood } from "@/src/stores/public-area";
+import { getSos, listSurplusSos, saveSos } from "@/src/stores/sos";
+import type { Transaction } from "@/src/stores/transaction";
+import { raiseAlert } from "./alerting";
+import {
+	type Authored,
+	fromAuthor,
+	fromContact,
+	type Handler,
+} from "./handler";
+
+async function takeSos(
+	phone: Phone,
+	tx: Transaction,
+	sos: SosFields,
+	from: Authored,
+): Promise<boolean> {
+	const { authorId: id, arrival } = from;
+	if (!(await hearOnce(tx, id, sos.revision))) return true;
+	const trusted = await isTrusted(phone, tx, id);
+	if (trusted) await rememberForGood(tx, id);
+	const last = await getSos(tx, id);
+	const row = {
+		...sos,
+		...lifeOf(phone, arrival),
+		id,
+		source: last?.source ?? sourceOf(arrival),
+	};
+	const urgent = isEmergency(sos.status);
+
+	if (sos.status === "withdrawn") {
+		// A contact's private copy may still be on its way, so their card stays.
+		if (trusted && last) await saveSos(tx, { ...row, since: last.since });
+		else await eraseSos(phone, tx, id);
+	} else if (urgent || trusted) {
+		await saveSos(tx, row);
+		for (const surplus of await listSurplusSos(tx))
+			await eraseSos(phone, tx, surplus.id);
+		if (last?.since !== sos.since && (await getSos(tx, id)))
+			await raiseAlert(phone, tx, from, {
+				kind: "sos",
+				id: sosNoticeId(id),
+				heading: urgent ? "SOS" : "All clear",
+				body: [SOS_WORDS[sos.status], sos.text].filter(Boolean).join(": "),
+			});
+	} else if (last) {
+		await saveSos(tx, row);
+		withdrawNotice(phone, tx, sosNoticeId(id));
+	}
+	return true;
+}
+
+export const sosHandlers: readonly Handler[] = [
+	fromContact(sosPayload, takeSos),
+	fromAuthor(
+		"public",
+		sosPayload,
+		async (phone, tx, sos, from) =>
+			sos.audience === "everyone" && takeSos(phone, tx, sos, from),
+	),
+];

@@ -1,0 +1,55 @@
+import { z } from "zod";
+import { WALKIE_LIMIT } from "@/src/rules/attachments";
+import { MOMENT_LIMIT } from "@/src/rules/moments";
+import { PLACE_LIMIT, POST_LIMIT, WRITTEN_TYPES } from "@/src/rules/posts";
+import { SOS_AUDIENCES, SOS_NOTE_LIMIT, SOS_STATUSES } from "@/src/rules/sos";
+import { bytesField, countField, nicknameField, textField } from "../fields";
+import { definePayload, type PayloadFields } from "../payload";
+import { decodePoint } from "../point";
+import { manifestFields, pieceFields } from "../transfer";
+
+const LONGEST_POINT = 16;
+const isWritten = (text: string): boolean => text.trim() !== "";
+
+const whereFields = {
+	place: textField(PLACE_LIMIT),
+	point: bytesField(1, LONGEST_POINT)
+		.refine((bytes) => decodePoint(bytes) !== null)
+		.nullable(),
+};
+
+export const postPayload = definePayload(60, "signed", {
+	serial: countField,
+	nickname: nicknameField,
+	type: z.enum(WRITTEN_TYPES),
+	text: textField(POST_LIMIT).refine(isWritten),
+	...whereFields,
+});
+
+export const clipPayload = definePayload(61, "signed", {
+	serial: countField,
+	nickname: nicknameField,
+	durationMs: countField.max(WALKIE_LIMIT),
+	...manifestFields(),
+});
+
+export const clipPiecePayload = definePayload(62, "signed", pieceFields);
+
+/** The same whether it goes to a contact or to everyone. */
+export const sosPayload = definePayload(63, "signed", {
+	revision: countField,
+	/** The revision that first had this status and note. Only a new one is announced. */
+	since: countField,
+	nickname: nicknameField,
+	audience: z.enum(SOS_AUDIENCES),
+	status: z.enum(SOS_STATUSES),
+	text: textField(SOS_NOTE_LIMIT),
+	...whereFields,
+});
+export type SosFields = PayloadFields<typeof sosPayload>;
+
+export const momentPayload = definePayload(64, "signed", {
+	/** Counted for each recipient, so that it tells nothing of the moments that others got. */
+	sequence: countField,
+	text: textField(MOMENT_LIMIT).refine(isWritten),
+});

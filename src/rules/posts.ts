@@ -1,0 +1,51 @@
+import { HOUR, MINUTE } from "./durations";
+import { Refusal } from "./refusal";
+import { fitsLimit, type TextLimit } from "./text";
+
+export const WRITTEN_TYPES = ["message", "alert", "need", "offer"] as const;
+export type WrittenType = (typeof WRITTEN_TYPES)[number];
+export type PostType = WrittenType | "walkie";
+
+export const POST_LASTS = 72 * HOUR;
+export const POST_LIMIT: TextLimit = { characters: 500, bytes: 7500 };
+export const PLACE_LIMIT: TextLimit = { characters: 60, bytes: 360 };
+
+/** What a phone keeps of each. `strangers` is for all of them together. */
+export const POST_CAPS = {
+	written: { perAuthor: 20, strangers: 300 },
+	clips: { perAuthor: 5, strangers: 20 },
+};
+
+export function capsFor(type: PostType): {
+	perAuthor: number;
+	strangers: number;
+} {
+	return type === "walkie" ? POST_CAPS.clips : POST_CAPS.written;
+}
+
+/** Notifications that unverified people can cause. Alerts and SOS are counted apart. */
+export const ALERT_CAPS = { within: 10 * MINUTE, perLink: 2, inAll: 6 };
+
+/** Posts and SOS statuses that are known again after they have gone. */
+export const HEARD_KEPT = 50_000;
+
+/** Empty for no meeting point. */
+export function requirePlace(typed: string | null): string {
+	if (typed === null) return "";
+	const place = typed.trim();
+	if (place === "")
+		throw new Refusal("Name the meeting point, or switch it off.");
+	if (!fitsLimit(place, PLACE_LIMIT))
+		throw new Refusal(
+			`The meeting point is too long: the limit is ${PLACE_LIMIT.characters} characters, or fewer with emoji.`,
+		);
+	return place;
+}
+
+/** Later line breaks become spaces, so that one text cannot fill screen after screen. */
+export function withFewBreaks(text: string, most = 12): string {
+	let breaks = 0;
+	return text.replace(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/g, () =>
+		breaks++ < most ? "\n" : " ",
+	);
+}

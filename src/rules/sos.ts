@@ -1,0 +1,28 @@
+import type { TextLimit } from "./text";
+
+export const EMERGENCIES = ["help", "injured", "stuck", "helped"] as const;
+export type Emergency = (typeof EMERGENCIES)[number];
+
+/** `withdrawn` takes an SOS out of the public area, and says nothing of its author's safety. */
+export const SOS_STATUSES = [...EMERGENCIES, "safe", "withdrawn"] as const;
+export type SosStatus = (typeof SOS_STATUSES)[number];
+
+export const SOS_AUDIENCES = ["verified", "everyone"] as const;
+export type SosAudience = (typeof SOS_AUDIENCES)[number];
+
+export const SOS_WORDS: Record<SosStatus, string> = {
+	help: "I need help",
+	injured: "I'm injured",
+	stuck: "I'm lost or trapped",
+	helped: "Help is on the way",
+	safe: "I'm safe",
+	withdrawn: "No longer shared publicly",
+};
+
+/** Few enough bytes that an SOS does not queue among files. */
+export const SOS_NOTE_LIMIT: TextLimit = { characters: 280, bytes: 1700 };
+export const STRANGERS_SOS_KEPT = 100;
+
+export function isEmergency(status: SosStatus): status is Emergency {
+	return status !== "safe" && status !== "withdrawn";
+}

@@ -1,0 +1,125 @@
+import { bytesToHex, utf8ToBytes } from "@noble/ciphers/utils.js";
+import type { Arrival } from "@/src/mesh/types";
+import type { Payload } from "@/src/protocol/payload";
+import { POST_LASTS } from "@/src/rules/posts";
+import { Refusal } from "@/src/rules/refusal";
+import { MESH_FILE_LIMIT, pieceIndexes } from "@/src/rules/transfers";
+import {
+	deletePost,
+	expireStrayPieces,
+	listExpiredPosts,
+	listPosts,
+	listPostsBy,
+	markPostHandedOver,
+	type Post,
+} from "@/src/stores/posts";
+import type { Transaction } from "@/src/stores/transaction";
+import type { Core } from "./core";
+import { keepDeadline } from "./deadlines";
+import { withdrawNotice } from "./notices";
+import {
+	ageOf,
+	type Delivery,
+	onProgress,
+	PATIENTLY,
+	refOf,
+	sendPayload,
+} from "./sending";
+import { meetsStrangers } from "./standing";
+
+export const POST_TOPIC = "post";
+const POST_ID_BYTES = 16;
+
+/** Covers the author, so that nobody can take the place of another's post. */
+export function postIdOf(
+	{ crypto }: Core,
+	authorId: string,
+	serial: number,
+): string {
+	return bytesToHex(
+		crypto.hash(
+			"post id",
+			POST_ID_BYTES,
+			null,
+			utf8ToBytes(`${authorId} ${serial}`),
+		),
+	);
+}
+
+/** Names a post's sending and its notification or, with an index, one piece of a clip. */
+export function postRef(id: string, piece?: number): string {
+	return refOf(POST_TOPIC, piece === undefined ? id : `${id}/${piece}`);
+}
+
+/** When a post or an SOS was written and when it ends. With no arrival it is written now. */
+export function lifeOf(
+	{ lifetime }: Core,
+	arrival?: Arrival,
+): { writtenAt: number; expiresAt: number } {
+	const writtenAt = lifetime.now() - (arrival ? ageOf(arrival, POST_LASTS) : 0);
+	return { writtenAt, expiresAt: writtenAt + POST_LASTS };
+}
+
+/** Keys cost nothing, so a flood is known by the way it came. */
+export function sourceOf({ link, hops }: Arrival): string {
+	return `${link} ${hops}`;
+}
+
+export function requirePublicArea(core: Core): void {
+	if (!meetsStrangers(core))
+		throw new Refusal("Protected mode sends nothing public.");
+}
+
+/** The one way by which anything of the user's reaches the public area. */
+export function sendToEveryone(
+	core: Core,
+	tx: Transaction,
+	payload: Payload,
+	delivery: Partial<Delivery> & { ref: string },
+): Promise<void> {
+	requirePublicArea(core);
+	return sendPayload(core, tx, { kind: "public" }, payload, {
+		...PATIENTLY,
+		lifetime: POST_LASTS,
+		confirm: false,
+		...delivery,
+	});
+}
+
+/** With each go its notification and, if it is the user's own, whatever of it is still to be sent. */
+export async function erasePosts(
+	core: Core,
+	tx: Transaction,
+	posts: readonly Post[],
+): Promise<void> {
+	for (const { id, mine, type } of posts) {
+		await deletePost(tx, id);
+		if (type === "alert") withdrawNotice(core, tx, postRef(id));
+		if (!mine) continue;
+		await core.mesh.cancel(tx, { ref: postRef(id) });
+		for (const index of type === "walkie" ? pieceIndexes(MESH_FILE_LIMIT) : [])
+			await core.mesh.cancel(tx, { ref: postRef(id, index) });
+	}
+}
+
+export function tendPosts(core: Core): void {
+	keepDeadline(core, {
+		table: "posts",
+		due: async (tx, now) =>
+			erasePosts(core, tx, await listExpiredPosts(tx, now)),
+	});
+	onProgress(
+		core,
+		POST_TOPIC,
+		async (tx, id, progress) =>
+			progress === "relayed" && markPostHandedOver(tx, id),
+	);
+	core.hooks.blocked.add(async (tx, personId) =>
+		erasePosts(core, tx, await listPostsBy(tx, personId)),
+	);
+	core.hooks.modeChanged.add(async (tx, mode) => {
+		if (mode === "normal") return;
+		await erasePosts(core, tx, await listPosts(tx));
+		await expireStrayPieces(tx);
+	});
+}

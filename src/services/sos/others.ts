@@ -1,0 +1,51 @@
+import { deleteSos, getSos, listSosEndingBy } from "@/src/stores/sos";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Core } from "../core";
+import { keepDeadline } from "../deadlines";
+import { withdrawNotice } from "../notices";
+import { meetsStrangers, recognisedContact } from "../standing";
+
+export function sosNoticeId(authorId: string): string {
+	return `sos-${authorId}`;
+}
+
+/** Verified, and neither revoked nor blocked. */
+export async function isTrusted(
+	core: Core,
+	db: Reader,
+	personId: string,
+): Promise<boolean> {
+	return (await recognisedContact(core, db, personId))?.verified === true;
+}
+
+export async function eraseSos(
+	core: Core,
+	tx: Transaction,
+	authorId: string,
+): Promise<void> {
+	await deleteSos(tx, authorId);
+	withdrawNotice(core, tx, sosNoticeId(authorId));
+}
+
+export function tendOthersSos(core: Core): void {
+	const { hooks } = core;
+	keepDeadline(core, {
+		table: "sos_statuses",
+		async due(tx, now) {
+			for (const { id } of await listSosEndingBy(tx, now))
+				await eraseSos(core, tx, id);
+		},
+	});
+	hooks.blocked.add((tx, personId) => eraseSos(core, tx, personId));
+	// No update could reach this phone any more.
+	hooks.recognitionEnded.add(async (tx, contactId) => {
+		const sos = await getSos(tx, contactId);
+		if (sos && !(sos.audience === "everyone" && meetsStrangers(core)))
+			await eraseSos(core, tx, contactId);
+	});
+	hooks.modeChanged.add(async (tx, mode) => {
+		if (mode === "normal") return;
+		for (const { id } of await listSosEndingBy(tx, Number.MAX_SAFE_INTEGER))
+			if (!(await isTrusted(core, tx, id))) await eraseSos(core, tx, id);
+	});
+}

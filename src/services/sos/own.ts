@@ -1,0 +1,169 @@
+import type { Payload } from "@/src/protocol/payload";
+import { sosPayload } from "@/src/protocol/payloads/help";
+import { SECOND } from "@/src/rules/durations";
+import { isEmergency } from "@/src/rules/sos";
+import { listContacts } from "@/src/stores/contacts";
+import {
+	addSosRecipient,
+	dropSosRecipient,
+	getOwnSos,
+	markPublicTold,
+	markSosDelivered,
+	type OwnSos,
+	saveOwnSos,
+} from "@/src/stores/own-sos";
+import type { Transaction } from "@/src/stores/transaction";
+import { nextRevision } from "@/src/stores/updates";
+import { Priority } from "@/src/transport/types";
+import type { Core } from "../core";
+import { keepDeadline } from "../deadlines";
+import { lifeOf, sendToEveryone } from "../posts";
+import {
+	onProgress,
+	PATIENTLY,
+	refOf,
+	sendPayload,
+	toContact,
+} from "../sending";
+import { meetsStrangers, recognisedContact } from "../standing";
+
+const SOS_TOPIC = "sos";
+const EVERYONE = "everyone";
+const PUBLICLY = {
+	ref: refOf(SOS_TOPIC, EVERYONE),
+	priority: Priority.control,
+};
+const HAND_OVER_TIME = 5 * SECOND;
+
+export const NO_DETAILS = { text: "", place: "", point: null };
+
+type SosContent = Pick<
+	OwnSos,
+	"status" | "audience" | "text" | "place" | "point"
+>;
+
+function payloadOf(core: Core, sos: OwnSos): Payload {
+	return sosPayload.make({ ...sos, nickname: core.me.get().nickname });
+}
+
+async function tellContact(
+	core: Core,
+	tx: Transaction,
+	sos: OwnSos,
+	contactId: string,
+): Promise<void> {
+	const contact = await recognisedContact(core, tx, contactId);
+	if (!contact?.verified || !(await addSosRecipient(tx, contactId))) return;
+	await sendPayload(core, tx, toContact(contactId), payloadOf(core, sos), {
+		...PATIENTLY,
+		priority: Priority.control,
+		lifetime: sos.expiresAt - core.lifetime.now(),
+		ref: refOf(SOS_TOPIC, contactId),
+	});
+}
+
+/** Revisions are even, so that a withdrawal fits after the last public one and before any private one. */
+function withdrawFromPublic(
+	core: Core,
+	tx: Transaction,
+	sos: OwnSos,
+): Promise<void> {
+	const revision = sos.publicRevision + 1;
+	const withdrawal = payloadOf(core, {
+		...sos,
+		...NO_DETAILS,
+		revision,
+		since: revision,
+		status: "withdrawn",
+		audience: "everyone",
+	});
+	return sendToEveryone(core, tx, withdrawal, PUBLICLY);
+}
+
+/** Replaces the user's status, here and in all that waits to be sent. Resolves with its revision. */
+export async function publishSos(
+	core: Core,
+	tx: Transaction,
+	content: SosContent,
+): Promise<number> {
+	const last = await getOwnSos(tx);
+	const revision = 2 * (await nextRevision(tx, core.me.get().id, SOS_TOPIC));
+	const isPublic = content.audience === "everyone";
+	const narrowed = !isPublic && last?.audience === "everyone";
+	const sameNews =
+		last?.status === content.status &&
+		last.text === content.text &&
+		last.place === content.place;
+	const sos: OwnSos = {
+		...content,
+		...lifeOf(core),
+		revision,
+		since: sameNews ? last.since : revision,
+		publicRevision: isPublic ? revision : (last?.publicRevision ?? 0),
+		owedToPublic: isPublic || narrowed || last?.owedToPublic === true,
+	};
+	await saveOwnSos(tx, sos);
+	for (const { id } of await listContacts(tx))
+		await tellContact(core, tx, sos, id);
+	if (isPublic) await sendToEveryone(core, tx, payloadOf(core, sos), PUBLICLY);
+	else if (narrowed && meetsStrangers(core))
+		await withdrawFromPublic(core, tx, sos);
+	return revision;
+}
+
+async function narrowSos(core: Core, tx: Transaction): Promise<void> {
+	const sos = await getOwnSos(tx);
+	if (
+		sos?.audience === "everyone" &&
+		(isEmergency(sos.status) || sos.owedToPublic)
+	)
+		await publishSos(core, tx, { ...sos, audience: "verified" });
+}
+
+/** A protected phone can say nothing public, so before the switch a neighbour gets a moment to take the withdrawal. */
+export async function takeSosOutOfPublic(core: Core): Promise<void> {
+	const { storage, platform, mesh } = core;
+	await storage.transact((tx) => narrowSos(core, tx));
+	const sos = await storage.transact(getOwnSos);
+	if (!sos?.owedToPublic || mesh.neighbours.get().length === 0) return;
+	await new Promise<void>((resolve) => {
+		const waits = [
+			platform.clock.after(HAND_OVER_TIME, finish),
+			storage.onCommit((tables) => tables.has("own_sos") && finish()),
+		];
+		function finish(): void {
+			for (const cancel of waits) cancel();
+			resolve();
+		}
+	});
+}
+
+export function tendOwnSos(core: Core): void {
+	const { hooks } = core;
+
+	async function tellNewcomer(
+		tx: Transaction,
+		contactId: string,
+	): Promise<void> {
+		const sos = await getOwnSos(tx);
+		if (sos && isEmergency(sos.status))
+			await tellContact(core, tx, sos, contactId);
+	}
+
+	keepDeadline(core, { table: "own_sos" });
+	hooks.recognitionBegan.add(tellNewcomer);
+	hooks.trustChanged.add(tellNewcomer);
+	hooks.recognitionEnded.add(dropSosRecipient);
+	onProgress(core, SOS_TOPIC, async (tx, whom, progress) => {
+		if (progress === "delivered") await markSosDelivered(tx, whom);
+		if (progress === "relayed" && whom === EVERYONE) await markPublicTold(tx);
+	});
+	hooks.modeChanged.add(async (tx, mode) => {
+		if (mode === "protected") {
+			await narrowSos(core, tx);
+			return core.mesh.cancel(tx, { ref: PUBLICLY.ref });
+		}
+		const sos = await getOwnSos(tx);
+		return sos?.owedToPublic && withdrawFromPublic(core, tx, sos);
+	});
+}

@@ -1,0 +1,78 @@
+import type { SosFields } from "@/src/protocol/payloads/help";
+import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+const ONLY_ROW = 1;
+
+export interface OwnSos extends Omit<SosFields, "nickname"> {
+	/** The last revision that went to everyone; 0 for none. */
+	publicRevision: number;
+	/** No phone has taken the last thing said to everyone. */
+	owedToPublic: boolean;
+	writtenAt: number;
+	expiresAt: number;
+}
+
+export interface OwnSosSummary extends Omit<OwnSos, "point"> {
+	hasPoint: boolean;
+	recipients: number;
+	reached: number;
+}
+
+export async function getOwnSos(db: Reader): Promise<OwnSos | null> {
+	const row = await db.get<Stored<OwnSos>>("SELECT * FROM own_sos");
+	return row ? { ...row, owedToPublic: row.owedToPublic === 1 } : null;
+}
+
+export async function getOwnSosSummary(
+	db: Reader,
+): Promise<OwnSosSummary | null> {
+	const own = await getOwnSos(db);
+	if (!own) return null;
+	const { point, ...rest } = own;
+	const told = await db.all<{ delivered: number }>(
+		"SELECT delivered FROM sos_recipients",
+	);
+	return {
+		...rest,
+		hasPoint: point !== null,
+		recipients: told.length,
+		reached: told.filter(({ delivered }) => delivered).length,
+	};
+}
+
+/** Nobody has been told of a new revision yet. */
+export async function saveOwnSos(tx: Transaction, sos: OwnSos): Promise<void> {
+	await insertRow(tx, "own_sos", { ...sos, id: ONLY_ROW }, "REPLACE");
+	await tx.run("DELETE FROM sos_recipients");
+}
+
+export function markPublicTold(tx: Transaction): Promise<void> {
+	return updateRow(tx, "own_sos", ONLY_ROW, { owedToPublic: false });
+}
+
+/** False if this revision is already on its way to them. */
+export async function addSosRecipient(
+	tx: Transaction,
+	contactId: string,
+): Promise<boolean> {
+	const { changes } = await tx.run(
+		"INSERT OR IGNORE INTO sos_recipients (id) VALUES (?)",
+		contactId,
+	);
+	return changes > 0;
+}
+
+export function markSosDelivered(
+	tx: Transaction,
+	contactId: string,
+): Promise<void> {
+	return updateRow(tx, "sos_recipients", contactId, { delivered: true });
+}
+
+export function dropSosRecipient(
+	tx: Transaction,
+	contactId: string,
+): Promise<void> {
+	return deleteRow(tx, "sos_recipients", contactId);
+}

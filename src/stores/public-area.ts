@@ -1,0 +1,75 @@
+import { ALERT_CAPS, HEARD_KEPT } from "@/src/rules/posts";
+import type { Person } from "./contacts";
+import { deleteExpired, deleteRow, insertRow, updateRow } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+/** False when this revision or a later one was heard before. A post has only one. */
+export async function hearOnce(
+	tx: Transaction,
+	id: string,
+	revision = 0,
+): Promise<boolean> {
+	const { changes } = await tx.run(
+		`INSERT INTO heard (id, revision) VALUES (?, ?)
+		ON CONFLICT DO UPDATE SET revision = excluded.revision WHERE excluded.revision > revision`,
+		id,
+		revision,
+	);
+	if (changes === 0) return false;
+	await tx.run(
+		"DELETE FROM heard WHERE lasting = 0 AND seq <= (SELECT max(seq) FROM heard) - ?",
+		HEARD_KEPT,
+	);
+	return true;
+}
+
+/** No flood makes the phone forget this one. */
+export function rememberForGood(tx: Transaction, id: string): Promise<void> {
+	return updateRow(tx, "heard", id, { lasting: true });
+}
+
+export async function wasHeard(db: Reader, id: string): Promise<boolean> {
+	return (await db.get("SELECT 1 FROM heard WHERE id = ?", id)) !== undefined;
+}
+
+/** Counts one notification, unless that link or all links have had their share. */
+export async function takeAlertTurn(
+	tx: Transaction,
+	kind: "alert" | "sos",
+	link: string,
+	now: number,
+): Promise<boolean> {
+	await deleteExpired(tx, "recent_alerts", now);
+	const recent = await tx.all<{ link: string }>(
+		"SELECT link FROM recent_alerts WHERE kind = ?",
+		kind,
+	);
+	if (
+		recent.length >= ALERT_CAPS.inAll ||
+		recent.filter((alert) => alert.link === link).length >= ALERT_CAPS.perLink
+	)
+		return false;
+	const expiresAt = now + ALERT_CAPS.within;
+	await insertRow(tx, "recent_alerts", { kind, link, expiresAt });
+	return true;
+}
+
+export function listMutedAuthors(db: Reader): Promise<Person[]> {
+	return db.all("SELECT * FROM muted_authors ORDER BY rowid DESC");
+}
+
+export async function isAuthorMuted(db: Reader, id: string): Promise<boolean> {
+	return (
+		(await db.get("SELECT 1 FROM muted_authors WHERE id = ?", id)) !== undefined
+	);
+}
+
+export async function saveAuthorMuted(
+	tx: Transaction,
+	{ id, name, avatar }: Person,
+	muted: boolean,
+): Promise<void> {
+	if (muted)
+		await insertRow(tx, "muted_authors", { id, name, avatar }, "IGNORE");
+	else await deleteRow(tx, "muted_authors", id);
+}

@@ -1,0 +1,64 @@
+import type { SosFields } from "@/src/protocol/payloads/help";
+import { STRANGERS_SOS_KEPT } from "@/src/rules/sos";
+import type { Statement } from "./posts";
+import { deleteRow, insertRow, type Stored } from "./rows";
+import type { Reader, Transaction } from "./transaction";
+
+/** Someone else's newest status. Its id is theirs. */
+export interface Sos
+	extends Statement,
+		Pick<SosFields, "status" | "audience" | "revision"> {
+	fromContact: boolean;
+	expiresAt: number;
+}
+
+type SosRow = SosFields &
+	Pick<Sos, "id" | "writtenAt" | "expiresAt"> & { source: string };
+
+const ENDED = "status IN ('safe', 'withdrawn')";
+const FROM_CONTACT = "id IN (SELECT id FROM contacts)";
+const SOURCE_SHARE = "count(*) OVER (PARTITION BY source)";
+
+/** Emergencies first, contacts before strangers, and a quiet source before one that brought many. */
+export async function listSos(db: Reader): Promise<Sos[]> {
+	const rows = await db.all<Stored<Sos>>(
+		`SELECT id, id AS authorId, nickname, revision, status, audience, text, place, writtenAt, expiresAt,
+		point IS NOT NULL AS hasPoint, ${FROM_CONTACT} AS fromContact FROM sos_statuses
+		WHERE id NOT IN (SELECT id FROM muted_authors)
+		OR id IN (SELECT id FROM contacts WHERE verifiedOn IS NOT NULL AND NOT revoked)
+		ORDER BY ${ENDED}, fromContact DESC, ${SOURCE_SHARE}, writtenAt DESC`,
+	);
+	return rows.map((row) => ({
+		...row,
+		hasPoint: row.hasPoint === 1,
+		fromContact: row.fromContact === 1,
+	}));
+}
+
+export function getSos(db: Reader, id: string): Promise<SosRow | undefined> {
+	return db.get("SELECT * FROM sos_statuses WHERE id = ?", id);
+}
+
+export function listSosEndingBy(
+	db: Reader,
+	time: number,
+): Promise<Pick<Sos, "id">[]> {
+	return db.all("SELECT id FROM sos_statuses WHERE expiresAt <= ?", time);
+}
+
+/** Ended ones go first, then the latest from whichever source brought most: a flood never displaces what came before it. */
+export function listSurplusSos(db: Reader): Promise<Pick<Sos, "id">[]> {
+	return db.all(
+		`SELECT id FROM sos_statuses WHERE NOT ${FROM_CONTACT}
+		ORDER BY ${ENDED}, ${SOURCE_SHARE}, rowid LIMIT -1 OFFSET ?`,
+		STRANGERS_SOS_KEPT,
+	);
+}
+
+export async function saveSos(tx: Transaction, sos: SosRow): Promise<void> {
+	await insertRow(tx, "sos_statuses", sos, "REPLACE");
+}
+
+export function deleteSos(tx: Transaction, id: string): Promise<void> {
+	return deleteRow(tx, "sos_statuses", id);
+}
