@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { formatDay, formatTime } from "@/src/rules/format";
+import type { Unsubscribe } from "@/src/watchable";
 import { useInstall } from "./useInstall";
 
 /** Each takes milliseconds since 1970. */
@@ -11,10 +12,28 @@ interface Dates {
 	stamp(wall: number): string;
 }
 
-/** The phone's date, read again at each draw and on returning to the app. */
+/** The phone's date, read again at each draw, at midnight and on returning to the app. */
 export function useToday(): string {
 	const { clock, foreground } = useInstall().platform;
-	return useSyncExternalStore(foreground.watch, () => clock.today());
+
+	function watch(changed: () => void): Unsubscribe {
+		let cancel: Unsubscribe;
+		function awaitMidnight(): Unsubscribe {
+			const now = clock.wall();
+			return clock.after(new Date(now).setHours(24, 0, 0, 0) - now, () => {
+				cancel = awaitMidnight();
+				changed();
+			});
+		}
+		const stop = foreground.watch(changed);
+		cancel = awaitMidnight();
+		return () => {
+			stop();
+			cancel();
+		};
+	}
+
+	return useSyncExternalStore(watch, () => clock.today());
 }
 
 export function useDates(): Dates {

@@ -3,9 +3,12 @@ import { textScale } from "@/src/platform/text-scale";
 import { TYPE, type TypeVariant } from "@/theme/typography";
 import { useWatch } from "./useWatch";
 
-export function useTypeStyle(variant: TypeVariant): TextStyle {
+export function useTypeStyle(
+	variant: TypeVariant,
+	mostScale?: number | null,
+): TextStyle {
 	const { maxScale, fontSize, lineHeight, ...face } = TYPE[variant];
-	const scale = Math.min(useWatch(textScale), maxScale);
+	const scale = Math.min(useWatch(textScale), mostScale ?? maxScale);
 	return {
 		...face,
 		fontSize: fontSize * scale,

@@ -10,6 +10,7 @@ import { createKeyring } from "./services/keyring";
 import { watchListing } from "./services/listing";
 import type { IdentityRow } from "./stores/identity";
 import { openLifetime } from "./stores/lifetime";
+import type { Message } from "./stores/messages";
 import type { SettingsStore } from "./stores/settings";
 import type { Storage } from "./stores/transaction";
 import { createLiveView } from "./stores/view";
@@ -72,6 +73,7 @@ export async function startPhone(
 			publicCard,
 			hooks,
 			onScreen: createWritable<string | null>(null),
+			lastComposed: createWritable<Message | null>(null),
 			onStop: stopping.on,
 		});
 	});

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
@@ -14,6 +14,8 @@ interface FootCardProps {
 	children: ReactNode;
 }
 
+const MOST_SHARE = 0.38;
+
 /** Under the history: why messages may not pass, and what to do about it. */
 export function FootCard({
 	icon,
@@ -21,11 +23,12 @@ export function FootCard({
 	detail,
 	children,
 }: FootCardProps): ReactElement {
+	const maxHeight = useWindowDimensions().height * MOST_SHARE;
 	return (
 		<ScrollView
 			keyboardShouldPersistTaps="handled"
 			alwaysBounceVertical={false}
-			style={styles.frame}
+			style={[styles.frame, { maxHeight }]}
 		>
 			<Card>
 				<Column gap="xs" role="status">
@@ -46,6 +49,6 @@ export function FootCard({
 }
 
 const styles = StyleSheet.create({
-	frame: { flexGrow: 0, maxHeight: 340 },
+	frame: { flexGrow: 0 },
 	title: { flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ export function Text({
 	...rest
 }: TextProps): ReactElement {
 	const palette = usePalette();
-	const type = useTypeStyle(variant);
+	const type = useTypeStyle(variant, rest.maxFontSizeMultiplier);
 	return (
 		<NativeText
 			maxFontSizeMultiplier={TYPE[variant].maxScale}

@@ -40,6 +40,7 @@ test("acceptance 5: 25 hours after the last outgoing message, an unverified cont
 	await send(b, "Anyone?");
 	// Ana's phone takes it as it would a stranger's packet.
 	await expectState(b, "Anyone?", "Relayed");
+	await expect(b.getByText("Today", { exact: true })).toHaveCount(1);
 	await b.shoot("window-their-side");
 	await expect(a.notices).toHaveCount(0);
 	await openChat(a, b);

@@ -96,6 +96,7 @@ export async function composeMessage(
 	});
 	await storeDetail?.(message);
 	await dispatchMessage(core, tx, message);
+	tx.afterCommit(() => core.lastComposed.set(message));
 	return message;
 }
 

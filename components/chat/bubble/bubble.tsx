@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
-import { useDates } from "@/hooks/useDates";
+import { useInstall } from "@/hooks/useInstall";
+import { formatTime } from "@/src/rules/format";
 import { summaryOfMessage } from "@/src/rules/wording";
 import type { Message } from "@/src/stores/messages";
 import {
@@ -45,7 +46,7 @@ export function Bubble({
 	onOpen,
 }: BubbleProps): ReactElement {
 	const palette = usePalette();
-	const time = useDates().time(message.sentOn);
+	const time = formatTime(message.sentOn, useInstall().platform.locale);
 	const { mine, state } = message;
 	const { ink, ground } = coloursOf(message);
 	const stampInk = ink === "text" ? "muted" : ink;

@@ -107,7 +107,7 @@ export function Composer({
 					onRemove={choice.remove}
 				/>
 			)}
-			<LengthCounter text={text} />
+			<LengthCounter text={text.trim()} />
 			<Row style={styles.bar}>
 				<AttachButton
 					disabled={choice.busy}

@@ -18,6 +18,9 @@ interface ContactHeadingProps extends Person {
 	muted: boolean;
 }
 
+// A header never scrolls away, so larger type would take the room of the messages.
+const MOST_SCALE = 1.3;
+
 export function ContactHeading({
 	id,
 	name,
@@ -37,6 +40,7 @@ export function ContactHeading({
 			<View style={styles.words}>
 				<Row gap="xs">
 					<Text
+						maxFontSizeMultiplier={MOST_SCALE}
 						role="heading"
 						variant="strong"
 						numberOfLines={1}
@@ -49,12 +53,21 @@ export function ContactHeading({
 				<View style={styles.facts}>
 					<Row gap="xs" style={styles.shrink}>
 						<Icon icon={icon} size={13} ink={ink} />
-						<Text variant="caption" ink={ink} style={styles.standing}>
+						<Text
+							maxFontSizeMultiplier={MOST_SCALE}
+							variant="caption"
+							ink={ink}
+							style={styles.standing}
+						>
 							{label}
 						</Text>
 					</Row>
 					{isRecognised(recognition) && (
-						<Text variant="caption" ink="muted">
+						<Text
+							maxFontSizeMultiplier={MOST_SCALE}
+							variant="caption"
+							ink="muted"
+						>
 							{inRange ? "In range" : "Away"}
 						</Text>
 					)}

@@ -12,6 +12,7 @@ import { type Contact, getContact } from "@/src/stores/contacts";
 import { ChatBody } from "../chat-body";
 import { Composer } from "../composer/composer";
 import { NoChat } from "../no-chat";
+import { PinnedNotices } from "../pinned-notices";
 import { ClosedChat } from "./closed-chat";
 import { ContactHeading } from "./contact-heading";
 import { DirectIntro } from "./direct-intro";
@@ -61,11 +62,11 @@ function ChatWith({
 				/>
 			}
 			pinned={
-				<>
+				<PinnedNotices>
 					<RadioBanner />
 					{!verified && <NamesakeWarning contact={contact} />}
 					{open && <UnverifiedNotice contact={contact} />}
-				</>
+				</PinnedNotices>
 			}
 		>
 			<ChatBody

@@ -32,7 +32,7 @@ interface PaneProps extends HistoryProps {
 
 const SHARE_ABOVE = { unread: 0, found: 0.3 };
 /** In screens. */
-const LOAD_WITHIN = 0.75;
+const LOAD_WITHIN = { oldest: 0.75, newest: 1 };
 const AWAY_BEYOND = 0.5;
 
 /** One stretch of history. A jump to another mounts a new pane. */
@@ -70,8 +70,8 @@ export function HistoryPane({
 			viewport.reveal(landmark.id, SHARE_ABOVE[landmark.kind]);
 			return setPlaced(true);
 		}
-		if (viewport.screensTo("oldest") < LOAD_WITHIN) showOlder();
-		else if (viewport.screensTo("newest") < LOAD_WITHIN) showNewer();
+		if (viewport.screensTo("oldest") < LOAD_WITHIN.oldest) showOlder();
+		else if (viewport.screensTo("newest") < LOAD_WITHIN.newest) showNewer();
 		// A browser holds rows in place only while it is scrolled.
 		if (!live && viewport.screensTo("newest") === 0) viewport.scrollTo(1);
 	});
@@ -79,7 +79,7 @@ export function HistoryPane({
 
 	function showLatest(): void {
 		if (live) {
-			viewport.scrollTo(0);
+			if (viewport.screensTo("newest") > 0) viewport.scrollTo(0);
 			shrink();
 		} else onJump("latest");
 	}

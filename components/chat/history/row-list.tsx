@@ -25,7 +25,7 @@ export const RowList = memo(function RowList({
 	const ids = order === "" ? [] : order.split(" ");
 	return (
 		<FlatList
-			ref={viewport.setList}
+			ref={(list) => viewport.setList(list)}
 			testID="history"
 			inverted
 			data={ids}

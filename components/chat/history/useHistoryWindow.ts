@@ -1,5 +1,7 @@
 import { useState } from "react";
-import { useQuery, useSteadyQuery } from "@/hooks/useQuery";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { useWatch } from "@/hooks/useWatch";
 import {
 	HISTORY_PAGE,
 	type HistoryWindow,
@@ -8,11 +10,12 @@ import {
 	placeOf,
 	readWindow,
 } from "@/src/stores/history-window";
+import type { Message } from "@/src/stores/messages";
 
 const MOST_ROWS = 4 * HISTORY_PAGE;
 const LATEST = { end: LIVE_END, size: HISTORY_PAGE };
 
-export interface MovingWindow {
+interface MovingWindow {
 	shown: HistoryWindow | undefined;
 	showOlder(): void;
 	showNewer(): void;
@@ -20,20 +23,47 @@ export interface MovingWindow {
 	shrink(): void;
 }
 
+/** Adds a message that is on disk but not yet read back, which would wait behind the radio's queries. */
+function withComposed(stored: HistoryWindow, composed: Message): HistoryWindow {
+	if (stored.nextEnd || composed.sequence <= stored.written) return stored;
+	const kept = stored.hasOlder ? stored.messages.slice(0, -1) : stored.messages;
+	return { ...stored, messages: [composed, ...kept] };
+}
+
 /** Grows a page at a time, then slides, so that no amount of scrolling makes the list heavy. */
 export function useHistoryWindow(
 	conversationId: string,
 	opening: Opening,
 ): MovingWindow {
-	const [{ end, size }, move] = useState(
+	const [{ end, size }, setBounds] = useState(
 		opening.messageId ? { end: opening.end, size: 2 * HISTORY_PAGE } : LATEST,
 	);
-	const shown = useSteadyQuery(readWindow, conversationId, size, ...end);
+	const [beforeMove, setBeforeMove] = useState<HistoryWindow>();
+	const [position, senderId, sequence] = end;
 	// Undefined while a move loads, so that moves never pile up.
-	const settled = useQuery(readWindow, conversationId, size, ...end);
+	const settled = useQuery(
+		readWindow,
+		conversationId,
+		size,
+		position,
+		senderId,
+		sequence,
+	);
+	const stored = settled ?? beforeMove;
+	const composed = useWatch(usePhone().lastComposed);
 	const grown = Math.min(size + HISTORY_PAGE, MOST_ROWS);
+
+	function move(bounds: typeof LATEST): void {
+		if (bounds.end === end && bounds.size === size) return;
+		setBeforeMove(stored);
+		setBounds(bounds);
+	}
+
 	return {
-		shown,
+		shown:
+			stored && composed?.conversationId === conversationId
+				? withComposed(stored, composed)
+				: stored,
 		showOlder() {
 			if (!settled?.hasOlder) return;
 			const newest = size === MOST_ROWS && settled.messages[HISTORY_PAGE];

@@ -53,7 +53,9 @@ export function createViewport(): Viewport {
 	}
 
 	function scrollTo(target: number): void {
-		list?.scrollToOffset({ offset: Math.max(0, target), animated: false });
+		// The scroll event comes later, and nothing may act on the old offset meanwhile.
+		extent.offset = Math.max(0, Math.min(target, extent.content - extent.room));
+		list?.scrollToOffset({ offset: extent.offset, animated: false });
 	}
 
 	return {
