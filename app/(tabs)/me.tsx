@@ -7,6 +7,7 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { AppearanceChoice } from "@/components/me/appearance-choice";
 import { ProfileHeader } from "@/components/me/profile-header";
+import { ProfileSection } from "@/components/profile/profile-section";
 import { SafetySection } from "@/components/safety/safety-section";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
@@ -18,6 +19,7 @@ export default function MeTab(): ReactElement {
 	return (
 		<Screen tab title="Me">
 			<ProfileHeader />
+			<ProfileSection />
 			<SafetySection />
 			<Section label="This phone">
 				<ListRow
