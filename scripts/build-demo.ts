@@ -32,12 +32,18 @@ function exportApp(): void {
 	const stamp = hash.digest("hex");
 	if (existsSync(APP_STAMP) && readFileSync(APP_STAMP, "utf8") === stamp)
 		return;
+	// Starting workers costs more than transforming a few changed files.
+	const workers = existsSync(APP_STAMP) ? ["--max-workers", "1"] : [];
 	rmSync(DEMO, { recursive: true, force: true });
 	// One bundle and relative addresses let the demo run under any path.
-	run("expo", ["export", "--platform", "web", "--output-dir", APP], {
-		WEB_BASE_URL: ".",
-		EXPO_NO_BUNDLE_SPLITTING: "1",
-	});
+	run(
+		"expo",
+		["export", "--platform", "web", "--output-dir", APP, ...workers],
+		{
+			WEB_BASE_URL: ".",
+			EXPO_NO_BUNDLE_SPLITTING: "1",
+		},
+	);
 	writeFileSync(APP_STAMP, stamp);
 }
 

@@ -181,7 +181,32 @@ button:active {
 	}
 }
 
-@media (width < 1000px) {
+/* Smaller windows shrink the phones, so that all three stay in view. */
+@media (1120px <= width < 1460px) {
+	.phones {
+		zoom: 0.92;
+	}
+}
+
+@media (1120px <= width < 1366px) {
+	.phones {
+		zoom: 0.84;
+	}
+}
+
+@media (1120px <= width < 1280px) {
+	.phones {
+		zoom: 0.7;
+	}
+}
+
+@media (width < 420px) {
+	.phones {
+		margin-inline: -16px;
+	}
+}
+
+@media (width < 1120px) {
 	.stage {
 		flex-direction: column;
 	}

@@ -136,7 +136,7 @@
 }
 
 .settings label + label {
-	box-shadow: 0 -1px var(--card);
+	border-top: 1px solid var(--card);
 }
 
 .settings select,

@@ -34,7 +34,8 @@ export function QuickStart({ world }: { world: World }): ReactElement {
 					type="button"
 					className="primary"
 					aria-disabled={step === "working"}
-					onClick={proceed}
+					// The second half of a double click confirms nothing.
+					onClick={({ detail }) => detail < 2 && proceed()}
 				>
 					{step === "asking" ? "Erase and set up" : "Set up three people"}
 				</button>

@@ -160,7 +160,9 @@ export function SystemSettings({ phone }: { phone: DemoPhone }): ReactElement {
 			<button
 				type="button"
 				className="danger"
-				onClick={resetting ? phone.reset : () => setResetting(true)}
+				onClick={({ detail }) =>
+					resetting && detail < 2 ? phone.reset() : setResetting(true)
+				}
 			>
 				{resetting ? "Erase its keys and chats" : "Reset this phone"}
 			</button>

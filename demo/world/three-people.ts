@@ -42,5 +42,6 @@ export async function setUpThreePeople(world: World): Promise<void> {
 	await say(a, b, "No signal out here. Did you get in?");
 	await say(b, a, "Yes, I’m by the sound desk");
 	await say(a, b, "Stay there, I’ll come and find you");
+	b.open(`/chat/${idOf(a)}`);
 	c.open("/nearby");
 }
