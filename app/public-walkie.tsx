@@ -1,7 +1,7 @@
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
 import { PostCard } from "@/components/help/post-card";
-import { PublicReach, PublicWarning } from "@/components/help/public-label";
+import { PublicLabel, PublicReach } from "@/components/help/public-label";
 import { WalkieButton } from "@/components/media/walkie-button";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -22,7 +22,7 @@ export default function PublicWalkieRoute(): ReactElement {
 			scroll={false}
 			footer={
 				<>
-					<PublicWarning />
+					<PublicLabel />
 					<WalkieButton onClip={(clip) => publishClip(phone, clip)} />
 				</>
 			}

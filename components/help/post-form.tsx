@@ -11,7 +11,7 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { publishPost } from "@/src/actions/posts";
 import { POST_LIMIT, WRITTEN_TYPES, type WrittenType } from "@/src/rules/posts";
 import { optionsFor } from "./post-types";
-import { PublicReach, PublicWarning } from "./public-label";
+import { PublicLabel, PublicReach } from "./public-label";
 import { type Where, WhereFields } from "./where-fields";
 
 export function PostForm(): ReactElement {
@@ -21,7 +21,9 @@ export function PostForm(): ReactElement {
 		place: null,
 		withPosition: false,
 	});
-	const { run, busy, problem } = useAction(publishPost, { inline: true });
+	const { run, busy, problem, clearProblem } = useAction(publishPost, {
+		inline: true,
+	});
 	const letGo = useDiscardGuard(`${text}${where.place ?? ""}`.trim() !== "");
 	const { isFocused } = useNavigation();
 
@@ -36,7 +38,7 @@ export function PostForm(): ReactElement {
 			title="New post"
 			footer={
 				<>
-					<PublicWarning />
+					<PublicLabel />
 					<Submit
 						label={
 							busy && where.withPosition
@@ -62,9 +64,19 @@ export function PostForm(): ReactElement {
 				editable={!busy}
 				limit={POST_LIMIT.characters}
 				value={text}
-				onChangeText={setText}
+				onChangeText={(typed) => {
+					setText(typed);
+					clearProblem();
+				}}
 			/>
-			<WhereFields where={where} onChange={setWhere} disabled={busy} />
+			<WhereFields
+				where={where}
+				onChange={(change) => {
+					setWhere(change);
+					clearProblem();
+				}}
+				disabled={busy}
+			/>
 			<PublicReach />
 		</Screen>
 	);

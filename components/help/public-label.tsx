@@ -2,36 +2,23 @@ import LockOpen from "lucide-react-native/icons/lock-open";
 import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
-import { NoticeStrip } from "@/components/ui/notice-strip";
 import { SectionNote } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { isolated } from "@/src/rules/wording";
 
-const LABEL = "Signed, not encrypted";
-
+/** On everything public, and in a form beside its button, where it cannot be scrolled past. */
 export function PublicLabel(): ReactElement {
 	return (
 		<Row>
 			<Icon icon={LockOpen} size={14} ink="caution" />
 			<Column grow>
 				<Text variant="caption" ink="caution">
-					{LABEL}. Recipients can keep it.
+					Signed, not encrypted. Recipients can keep it.
 				</Text>
 			</Column>
 		</Row>
-	);
-}
-
-/** Before sending. It belongs beside the button, where it cannot be scrolled past. */
-export function PublicWarning(): ReactElement {
-	return (
-		<NoticeStrip
-			tone="caution"
-			icon={LockOpen}
-			text={`${LABEL}. Anyone can read and keep it.`}
-		/>
 	);
 }
 

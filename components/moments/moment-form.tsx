@@ -37,7 +37,10 @@ export function MomentForm(): ReactElement {
 				hint="Encrypted for each person you choose, and gone after 24 hours. They could still copy it."
 				limit={MOMENT_LIMIT.characters}
 				value={text}
-				onChangeText={setText}
+				onChangeText={(typed) => {
+					setText(typed);
+					clearProblem();
+				}}
 			/>
 			<ContactPicker
 				label="Share with"

@@ -3,7 +3,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
 import { useState } from "react";
-import { PublicReach, PublicWarning } from "@/components/help/public-label";
+import { PublicLabel, PublicReach } from "@/components/help/public-label";
 import { type Where, WhereFields } from "@/components/help/where-fields";
 import { ChoiceList, ChoicePills } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
@@ -74,7 +74,9 @@ export function SosForm({
 		place: start.place || null,
 		withPosition: start.hasPoint,
 	});
-	const { run, busy, problem } = useAction(raiseSos, { inline: true });
+	const { run, busy, problem, clearProblem } = useAction(raiseSos, {
+		inline: true,
+	});
 	const locating = useAction(addPositionToSos);
 	const letGo = useDiscardGuard(
 		text.trim() !== start.text || (where.place ?? "") !== start.place,
@@ -111,7 +113,7 @@ export function SosForm({
 			footer={
 				<>
 					{audience === "everyone" ? (
-						<PublicWarning />
+						<PublicLabel />
 					) : (
 						alone && (
 							<NoticeStrip
@@ -148,13 +150,23 @@ export function SosForm({
 				/>
 				{audience === "everyone" && <PublicReach />}
 			</Column>
-			<WhereFields where={where} onChange={setWhere} disabled={busy} />
+			<WhereFields
+				where={where}
+				onChange={(change) => {
+					setWhere(change);
+					clearProblem();
+				}}
+				disabled={busy}
+			/>
 			<TextField
 				multiline
 				label="Details (optional)"
 				limit={SOS_NOTE_LIMIT.characters}
 				value={text}
-				onChangeText={setText}
+				onChangeText={(typed) => {
+					setText(typed);
+					clearProblem();
+				}}
 			/>
 		</Screen>
 	);

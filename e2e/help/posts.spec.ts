@@ -56,8 +56,10 @@ test("acceptance 9: a need with a meeting point is marked as signed, not encrypt
 	await expect(posts(b)).toHaveCount(0);
 	await b.getByRole("radio", { name: "Need" }).click();
 	await expect(b.gpsInUse).toBeHidden();
+	await demo.place("Apart");
 	await tap(b, "Guide me there");
 	await expect(b.gpsInUse).toBeVisible();
+	await expect(b.getByText(/^Go [a-z-]+ · /)).toBeVisible();
 	await b.shoot("post-guidance");
 	await tap(b, "Back");
 	await expect(b.gpsInUse).toBeHidden();

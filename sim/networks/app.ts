@@ -1,13 +1,12 @@
-import { utf8ToBytes } from "@noble/ciphers/utils.js";
 import type { FieldOptions } from "@/sim/field";
 import { addInPerson, chatOf, idOf } from "@/sim/people";
 import { showProgress } from "@/sim/progress";
 import { sum } from "@/sim/statistics";
 import { createWorld, type Handset, type World } from "@/sim/world";
 import { markRead, sendText } from "@/src/actions/messages";
+import { publishPost } from "@/src/actions/posts";
 import { createRandom } from "@/src/platform/node/random";
 import { MINUTE } from "@/src/rules/durations";
-import { PATIENTLY } from "@/src/services/sending";
 import { carriedUsage } from "@/src/stores/mesh/usage";
 import { decodeFrame } from "@/src/transport/framing/frames";
 import type { Pair, PostingNetwork } from "./types";
@@ -103,18 +102,11 @@ export async function createApp(population: Population): Promise<AppNetwork> {
 			readOnArrival(handset(to), handset(from), body, onShown);
 			await sendText(handset(from).phone, idOf(handset(to)), body);
 		},
-		post(from) {
-			const { storage, mesh } = handset(from).phone;
-			const payload = utf8ToBytes("Post".padEnd(POST_LENGTH, "."));
-			return storage.transact((tx) =>
-				mesh.send(tx, {
-					...PATIENTLY,
-					confirm: false,
-					audience: { kind: "public" },
-					payload,
-				}),
-			);
-		},
+		post: (from) =>
+			publishPost(handset(from).phone, {
+				type: "message",
+				text: "Post".padEnd(POST_LENGTH, "."),
+			}),
 		bytes: () => totals.bytes,
 		packetBytes: () => totals.packetBytes,
 		carried: async () => sum(await Promise.all(handsets.map(carriedBy))),

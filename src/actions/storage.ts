@@ -4,6 +4,7 @@ import { erasePosts } from "@/src/services/posts";
 import { expireStrayPieces, listPosts } from "@/src/stores/posts";
 import {
 	type ClearableKind,
+	deleteSettledFiles,
 	listMessagesWithFiles,
 } from "@/src/stores/storage-use";
 
@@ -17,6 +18,7 @@ export function freeStorage(phone: Phone, kind: ClearableKind): Promise<void> {
 			await erasePosts(phone, tx, others);
 			return expireStrayPieces(tx);
 		}
+		await deleteSettledFiles(tx, kind);
 		for (const { id } of await listMessagesWithFiles(tx, kind))
 			await eraseMessage(phone, tx, id);
 	});

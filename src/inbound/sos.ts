@@ -1,5 +1,5 @@
 import { type SosFields, sosPayload } from "@/src/protocol/payloads/help";
-import { isEmergency, SOS_WORDS } from "@/src/rules/sos";
+import { isEmergency, SOS_WORDS, VERIFIED_SOS_STAYS } from "@/src/rules/sos";
 import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
 import { lifeOf, sourceOf } from "@/src/services/posts";
@@ -26,9 +26,12 @@ async function takeSos(
 	const trusted = await isTrusted(phone, tx, id);
 	if (trusted) await rememberForGood(tx, id);
 	const last = await getSos(tx, id);
+	const { writtenAt, expiresAt } = lifeOf(phone, arrival);
+	const soonest = phone.lifetime.now() + (trusted ? VERIFIED_SOS_STAYS : 0);
 	const row = {
 		...sos,
-		...lifeOf(phone, arrival),
+		writtenAt,
+		expiresAt: Math.max(expiresAt, soonest),
 		id,
 		source: last?.source ?? sourceOf(arrival),
 	};

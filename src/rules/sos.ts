@@ -1,3 +1,4 @@
+import { DAY } from "./durations";
 import type { TextLimit } from "./text";
 
 export const EMERGENCIES = ["help", "injured", "stuck", "helped"] as const;
@@ -21,6 +22,8 @@ export const SOS_WORDS: Record<SosStatus, string> = {
 
 /** Few enough bytes that an SOS does not queue among files. */
 export const SOS_NOTE_LIMIT: TextLimit = { characters: 280, bytes: 1700 };
+/** From its arrival, so that no relay can silence it by cutting its lifetime. */
+export const VERIFIED_SOS_STAYS = DAY;
 export const STRANGERS_SOS_KEPT = 100;
 
 export function isEmergency(status: SosStatus): status is Emergency {

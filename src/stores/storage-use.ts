@@ -1,5 +1,6 @@
+import { pruneAttachments } from "./attachments";
 import { carriedUsage, outboxUsage, type Usage } from "./mesh/usage";
-import type { Reader } from "./transaction";
+import type { Reader, Transaction } from "./transaction";
 
 const FILE_TYPES = {
 	photos: "'photo'",
@@ -72,4 +73,14 @@ export function listMessagesWithFiles(
 	kind: FileKind,
 ): Promise<{ id: string }[]> {
 	return db.all(`SELECT messages.id ${chatFiles(kind)}`);
+}
+
+/** In one step, as they have nothing on its way that must be cancelled. */
+export async function deleteSettledFiles(
+	tx: Transaction,
+	kind: FileKind,
+): Promise<void> {
+	await tx.run(`DELETE FROM messages WHERE id IN (SELECT messages.id ${chatFiles(kind)}
+		AND status = 'done' AND state IN ('delivered', 'read'))`);
+	await pruneAttachments(tx);
 }

@@ -202,3 +202,10 @@ test("a hidden or expired status never returns, though a newer one shows", async
 	await world.settle();
 	expect(await sosOn(b)).toHaveLength(1);
 });
+
+test("a verified contact's SOS stays even if its first copy comes with its lifetime cut", async () => {
+	const { world, a, b } = await verifiedPair();
+	await sendAnyway(a, EVERYONE, madeSos(2), { lifetime: 5000 });
+	await world.run(23 * HOUR);
+	expect([(await sosOn(b)).length, b.device.notices.size]).toEqual([1, 1]);
+});

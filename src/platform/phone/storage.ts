@@ -3,6 +3,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
 import { nearbyRadio } from "@/modules/nearby-radio";
+import { logFor } from "@/src/logger";
 import { openExpoDatabase } from "@/src/platform/expo-database";
 import type { Database, TextStore } from "@/src/platform/types";
 
@@ -41,7 +42,14 @@ export async function deleteDatabase(): Promise<void> {
 
 /** Pickers, the recorder, the image loader and other apps are all given copies there. */
 export async function clearCache(): Promise<void> {
-	for (const entry of Paths.cache.list()) entry.delete();
+	for (const entry of Paths.cache.list()) {
+		try {
+			entry.delete();
+		} catch (error) {
+			// The system can keep a folder of its own there, which must not spare the rest.
+			logFor("cache").failure("clear", error);
+		}
+	}
 }
 
 export const settings: TextStore = {

@@ -183,6 +183,21 @@ test("a launch clears a dead search's notice, and hands on the tap that caused i
 	expect(heard.mock.calls).toMatchObject([[{ id: "chat", action: "open" }]]);
 });
 
+test("erasing can clear an earlier run's notifications, and the cache", async () => {
+	const system = fakeSystem("ios", 17);
+	system.granted.add("notifications");
+	await (await system.launch()).notifications.show({ ...RING, kind: "alert" });
+	system.paths.add("cache/lent");
+	const { notifications, clearCache } = await system.launch();
+	expect(system.tray.size).toBe(1);
+	await notifications.dismissAll();
+	await clearCache();
+	expect([system.tray.size, system.paths.has("cache/lent")]).toEqual([
+		0,
+		false,
+	]);
+});
+
 test("one fix is the best fresh one, and GPS stops with or without it", async () => {
 	const system = fakeSystem("ios", 17);
 	const { position } = await system.launch();

@@ -129,6 +129,7 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 			getNotificationChannelAsync: (id) => system.channels.get(id),
 			getPresentedNotificationsAsync: () => [...system.tray.values()],
 			dismissNotificationAsync: (id) => system.tray.delete(id),
+			dismissAllNotificationsAsync: () => system.tray.clear(),
 			scheduleNotificationAsync(request) {
 				system.posts++;
 				system.tray.set(request.identifier, { request });
@@ -150,7 +151,10 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		"expo-file-system": {
 			Directory: Path,
 			File: Path,
-			Paths: { document: { uri: "documents" } },
+			Paths: {
+				document: { uri: "documents" },
+				cache: { list: () => [new Path({ uri: "cache" }, "lent")] },
+			},
 		},
 		"expo-secure-store": store(system.keychain, [
 			"getItemAsync",
