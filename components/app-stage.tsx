@@ -2,11 +2,12 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { SearchNotices } from "@/components/find/search-notices";
 import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
+import { openRoute } from "@/components/open-route";
 import { ConfirmHost } from "@/components/ui/confirm";
 import { MenuHost } from "@/components/ui/menu";
 import { ToastHost } from "@/components/ui/toast";
@@ -27,6 +28,9 @@ export function AppStage(): ReactElement {
 	const drawable =
 		stage.kind !== "starting" && Boolean(phone || fontLoaded || fontError);
 
+	const [justSetUp, setJustSetUp] = useState(false);
+	if (stage.kind === "setup" && !justSetUp) setJustSetUp(true);
+
 	useEffect(() => {
 		if (drawable) hideSplash();
 	}, [drawable]);
@@ -34,7 +38,7 @@ export function AppStage(): ReactElement {
 	return (
 		<AppearanceProvider settings={phone?.settings}>
 			<PhoneContext value={phone}>
-				{phone && <Routes />}
+				{phone && <Routes justSetUp={justSetUp} />}
 				{drawable && stage.kind === "setup" && <SetUpFlow />}
 				{drawable && stage.kind === "broken" && (
 					<BrokenInstall cause={stage.cause} />
@@ -47,9 +51,13 @@ export function AppStage(): ReactElement {
 	);
 }
 
-function Routes(): ReactElement {
+function Routes({ justSetUp }: { justSetUp: boolean }): ReactElement {
 	const animation = useReducedMotion() ? "none" : "default";
 	const { mode } = useWatch(usePhone().settings);
+	useEffect(() => {
+		// Set-up ends at Home, whatever link or screen came before it.
+		if (justSetUp) openRoute("/");
+	}, [justSetUp]);
 	useNoticeTaps();
 	return (
 		<SearchNotices>

@@ -1,5 +1,5 @@
-import { type Href, router } from "expo-router";
 import { useEffect } from "react";
+import { openRoute } from "@/components/open-route";
 import { useInstall } from "./useInstall";
 
 /** Opens the route of a tapped notification, also the one that launched the app. */
@@ -8,8 +8,7 @@ export function useNoticeTaps(): void {
 	useEffect(
 		() =>
 			notifications.onResponse(({ action, route }) => {
-				// The engine knows routes only as text.
-				if (action === "open") router.navigate(route as Href);
+				if (action === "open") openRoute(route);
 			}),
 		[notifications],
 	);

@@ -8,8 +8,8 @@ import { Screen } from "@/components/ui/screen";
 export default function NearbyTab(): ReactElement {
 	return (
 		<Screen tab title="Nearby" glow={0.3} pinned={<RadioBanner />}>
-			<OwnListing />
 			<WaveInbox />
+			<OwnListing />
 			<PeopleInRange />
 		</Screen>
 	);

@@ -14,7 +14,7 @@ import type { SentWave } from "@/src/stores/waves";
 import { PersonCard } from "./person-card";
 
 /** A wave crosses one link at once or never, so this long a silence means never. */
-const HAND_OVER_TIME = 8 * SECOND;
+const HAND_OVER_TIME = 10 * SECOND;
 
 interface StrangerCardProps {
 	stranger: NearbyPhone;

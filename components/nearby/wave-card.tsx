@@ -1,18 +1,12 @@
 import { router } from "expo-router";
-import Ban from "lucide-react-native/icons/ban";
-import EyeOff from "lucide-react-native/icons/eye-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
+import { useBlocking } from "@/components/safety/useBlocking";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
-import { openMenu } from "@/components/ui/menu";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useAction } from "@/hooks/useAction";
 import { useDates } from "@/hooks/useDates";
-import { usePhone } from "@/hooks/usePhone";
-import { useWatch } from "@/hooks/useWatch";
-import { blockPerson } from "@/src/actions/contacts";
-import { setListed } from "@/src/actions/settings";
 import { acceptWave, ignoreWave } from "@/src/actions/waves";
 import { standInAvatar } from "@/src/rules/alias";
 import { namesLookAlike } from "@/src/rules/look-alike";
@@ -28,12 +22,10 @@ export function WaveCard({
 	wave: Wave;
 	contacts: Contact[];
 }): ReactElement {
-	const { listed } = useWatch(usePhone().settings);
 	const dates = useDates();
 	const accept = useAction(acceptWave);
 	const ignore = useAction(ignoreWave);
-	const block = useAction(blockPerson);
-	const list = useAction(setListed);
+	const { block } = useBlocking();
 	const known = contacts.find(({ id }) => id === wave.authorId);
 	const person: Person = known ?? {
 		id: wave.authorId,
@@ -53,27 +45,6 @@ export function WaveCard({
 		if (accepted.ok) router.push(`/chat/${accepted.value}`);
 	}
 
-	function offerBlock(): void {
-		openMenu({
-			title: `Block ${isolated(person.name)}?`,
-			message: `Nothing more from them will reach you, and they aren't told.${listed ? " Like any stranger, they can still see you in Nearby." : ""}`,
-			items: [
-				{
-					label: "Block",
-					icon: Ban,
-					danger: true,
-					onPress: () => block.run(person),
-				},
-				listed && {
-					label: "Block and unlist me",
-					icon: EyeOff,
-					danger: true,
-					onPress: () => Promise.all([block.run(person), list.run(false)]),
-				},
-			],
-		});
-	}
-
 	const answers = [
 		{ label: "Accept", variant: "primary", onPress: openChat },
 		{
@@ -81,7 +52,7 @@ export function WaveCard({
 			variant: "secondary",
 			onPress: () => ignore.run(wave.id),
 		},
-		{ label: "Block", variant: "dangerSoft", onPress: offerBlock },
+		{ label: "Block", variant: "dangerSoft", onPress: () => block(person) },
 	] as const;
 
 	return (

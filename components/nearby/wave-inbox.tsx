@@ -31,8 +31,7 @@ export function WaveInbox(): ReactElement | null {
 				/>
 			)}
 			<SectionNote>
-				Accepting opens a chat and shares your nickname. Nobody is told when you
-				ignore or block.
+				Accepting shares your nickname. Nobody is told when you ignore or block.
 			</SectionNote>
 		</Column>
 	);

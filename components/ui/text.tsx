@@ -23,13 +23,15 @@ export function Text({
 	...rest
 }: TextProps): ReactElement {
 	const palette = usePalette();
+	const writingDirection =
+		typeof rest.children === "string" ? directionOf(rest.children) : "ltr";
 	const type = useTypeStyle(variant, rest.maxFontSizeMultiplier);
 	return (
 		<NativeText
 			maxFontSizeMultiplier={TYPE[variant].maxScale}
 			style={[
 				type,
-				{ color: palette[ink] },
+				{ color: palette[ink], writingDirection },
 				centered ? styles.centered : styles.ltr,
 				style,
 			]}
@@ -38,20 +40,15 @@ export function Text({
 	);
 }
 
-/** A passage that a person wrote, set in the direction of its own script. */
+/** A passage that a person wrote, aligned to the side that its script starts from. */
 export function UserText({
 	children,
 	style,
 	...rest
 }: TextProps & { children: string }): ReactElement {
-	const writingDirection = directionOf(children);
 	return (
 		<Text
-			style={[
-				{ writingDirection },
-				!rest.centered && styles[writingDirection],
-				style,
-			]}
+			style={[!rest.centered && styles[directionOf(children)], style]}
 			{...rest}
 		>
 			{children}

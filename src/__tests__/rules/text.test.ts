@@ -15,7 +15,9 @@ test("a text is trimmed, and a refusal names its cause", () => {
 });
 
 test("a passage runs the way of its first letter", () => {
-	expect(["12 שלום hi", "🙂 مرحبا", "hi שלום", "123"].map(directionOf)).toEqual(
-		["rtl", "rtl", "ltr", "ltr"],
-	);
+	expect(
+		["12 שלום hi", "🙂 مرحبا", "hi שלום", "123", "\u2068نور\u2069 waved"].map(
+			directionOf,
+		),
+	).toEqual(["rtl", "rtl", "ltr", "ltr", "ltr"]);
 });
