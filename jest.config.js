@@ -15,7 +15,7 @@ module.exports = {
 				"\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
 			},
 			transformIgnorePatterns: [
-				"node_modules/(?!(tinybase|uuid|cborg|@scure|@noble|@dicebear)/)",
+				"node_modules/(?!(react-native-tcp-socket|tinybase|uuid|cborg|@scure|@noble|@dicebear)/)",
 			],
 		},
 	],

@@ -118,7 +118,9 @@ test("demo: a phone's switches, prompts, clock and notifications reach its app",
 	await expect(a.getByText("Bluetooth off")).toBeVisible();
 	await a.setBluetooth(true);
 	await a.setWifi(false);
-	expect(await a.run(() => window.handset.wifi.get())).toBe(false);
+	expect(await a.run(() => window.handset.network.survey())).toMatchObject({
+		switchedOn: false,
+	});
 
 	await test.step("permissions", async () => {
 		const askForCamera = () =>

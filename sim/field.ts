@@ -8,14 +8,28 @@ import {
 } from "@/src/platform/node/machine";
 import { createRandom } from "@/src/platform/node/random";
 import { createTimeline, type Timeline } from "@/src/platform/node/timeline";
+import type { Files } from "@/src/platform/types";
 import { createAir } from "@/src/transport/memory/air";
 import { createAntennaPair } from "@/src/transport/memory/antenna";
 import { createMemoryTransport } from "@/src/transport/memory/transport";
 import type { Air, RadioModel } from "@/src/transport/memory/types";
+import {
+	createSimulatedWifi,
+	type SimulatedWifi,
+} from "@/src/transport/memory/wifi";
+import { createWifiTransport } from "@/src/transport/wifi/transport";
+import type { Network } from "@/src/transport/wifi/types";
+
+interface RealParts {
+	network: Network;
+	files?: Files;
+}
 
 export interface FieldOptions {
 	seed?: number;
 	radio?: Partial<RadioModel>;
+	/** In place of a phone's simulated Wi-Fi and files. */
+	realParts?(name: string): RealParts;
 }
 
 /** A simulated phone with its radio. */
@@ -34,6 +48,7 @@ type Named = { name: string };
 export interface Field extends Pick<Timeline, "run" | "until"> {
 	timeline: Timeline;
 	air: Air;
+	wifi: SimulatedWifi;
 	addDevice(name: string): SimulatedDevice;
 	/** Brings two phones into range. Their link is up two seconds later. */
 	link(a: Named, b: Named): void;
@@ -46,7 +61,12 @@ export interface Field extends Pick<Timeline, "run" | "until"> {
 	stop(): Promise<void>;
 }
 
-function fitRadio(name: string, machine: Machine, air: Air): SimulatedDevice {
+function fitRadio(
+	name: string,
+	machine: Machine,
+	{ air, wifi }: Pick<Field, "air" | "wifi">,
+	real?: RealParts,
+): SimulatedDevice {
 	let switchedOn = true;
 
 	function updateState(): void {
@@ -63,8 +83,17 @@ function fitRadio(name: string, machine: Machine, air: Air): SimulatedDevice {
 		name,
 		launch() {
 			const antennas = createAntennaPair();
-			const platform = machine.launch(air.join(name, antennas.air));
-			const transport = createMemoryTransport(antennas.phone, platform.clock);
+			const leaveAir = air.join(name, antennas.air);
+			const { network, release } = wifi.join(name);
+			const platform = machine.launch(() => {
+				leaveAir();
+				release();
+			});
+			if (real?.files) platform.files = real.files;
+			const transport = {
+				...createMemoryTransport(antennas.phone, platform.clock),
+				...createWifiTransport(real?.network ?? network, platform),
+			};
 			return { platform, transport };
 		},
 		setBluetooth(on) {
@@ -78,10 +107,15 @@ function fitRadio(name: string, machine: Machine, air: Air): SimulatedDevice {
 	};
 }
 
-export function createField({ seed = 1, radio }: FieldOptions = {}): Field {
+export function createField({
+	seed = 1,
+	radio,
+	realParts,
+}: FieldOptions = {}): Field {
 	const timeline = createTimeline();
 	const random = createRandom(seed, "air").fraction;
 	const air = createAir({ clock: timeline, random, radio });
+	const wifi = createSimulatedWifi(timeline);
 	const machines = new Map<string, Machine>();
 	const failures: LogLine[] = [];
 	let failuresExpected = false;
@@ -100,9 +134,15 @@ export function createField({ seed = 1, radio }: FieldOptions = {}): Field {
 		});
 	}
 
+	function setInRange(a: Named, b: Named, inRange: boolean): void {
+		for (const medium of [air, wifi])
+			medium.setInRange(a.name, b.name, inRange);
+	}
+
 	return {
 		timeline,
 		air,
+		wifi,
 		addDevice(name) {
 			if (machines.has(name)) throw new Error(`Two phones are called ${name}`);
 			const machine = createMachine(
@@ -110,10 +150,10 @@ export function createField({ seed = 1, radio }: FieldOptions = {}): Field {
 				createRandom(seed, `phone/${name}`),
 			);
 			machines.set(name, machine);
-			return fitRadio(name, machine, air);
+			return fitRadio(name, machine, { air, wifi }, realParts?.(name));
 		},
-		link: (a, b) => air.setInRange(a.name, b.name, true),
-		part: (a, b) => air.setInRange(a.name, b.name, false),
+		link: (a, b) => setInRange(a, b, true),
+		part: (a, b) => setInRange(a, b, false),
 		run: (ms) => timeline.run(ms).finally(throwFailure),
 		until: (condition, limitMs) =>
 			timeline.until(condition, limitMs).finally(throwFailure),

@@ -3,10 +3,12 @@ import { StyleSheet } from "react-native";
 import type { BodyProps } from "@/components/chat/bubble/message-body";
 import { Column } from "@/components/ui/layout";
 import { useQuery } from "@/hooks/useQuery";
+import { awaitsWifi } from "@/src/rules/wifi";
 import { getAttachment } from "@/src/stores/attachments";
 import { SIZE, SPACE } from "@/theme";
 import { AttachmentContent } from "./attachment-content";
 import { TransferState } from "./transfer-state";
+import { WifiState } from "./wifi-state";
 
 export function AttachmentBody({ message, ink }: BodyProps): ReactElement {
 	const attachment = useQuery(getAttachment, message.id);
@@ -21,6 +23,9 @@ export function AttachmentBody({ message, ink }: BodyProps): ReactElement {
 			)}
 			{attachment && message.state !== "read" && (
 				<TransferState attachment={attachment} ink={ink} />
+			)}
+			{attachment && awaitsWifi(attachment) && (
+				<WifiState attachment={attachment} ink={ink} />
 			)}
 		</Column>
 	);

@@ -95,9 +95,8 @@ function SwitchLine({ label, on, onChange }: SwitchLineProps): ReactElement {
 }
 
 export function SystemSettings({ phone }: { phone: DemoPhone }): ReactElement {
-	const { permissions, clockError, gps, compass, heading } = useCurrent(
-		phone.switches,
-	);
+	const { permissions, clockError, gps, compass, heading, router, canHost } =
+		useCurrent(phone.switches);
 	const { update } = phone.switches;
 	const [resetting, setResetting] = useState(false);
 	return (
@@ -156,6 +155,19 @@ export function SystemSettings({ phone }: { phone: DemoPhone }): ReactElement {
 						onChange={({ target }) => update({ heading: target.valueAsNumber })}
 					/>
 				</label>
+			</fieldset>
+			<fieldset>
+				<legend className="label">Large files</legend>
+				<SwitchLine
+					label="On the shared router"
+					on={router}
+					onChange={(on) => update({ router: on })}
+				/>
+				<SwitchLine
+					label="Can host a hotspot (iPhones cannot)"
+					on={canHost}
+					onChange={(on) => update({ canHost: on })}
+				/>
 			</fieldset>
 			<button
 				type="button"

@@ -1,6 +1,7 @@
 import type { Cradle } from "@/demo/frame/bridge";
 import type { Permissions, Position } from "@/src/platform/types";
 import { SECOND } from "@/src/rules/durations";
+import type { SimulatedWifi } from "@/src/transport/memory/wifi";
 import type { Unsubscribe, Watchable } from "@/src/watchable";
 import { film } from "./camera";
 import type { DemoPhone, Prompt } from "./demo-phone";
@@ -106,20 +107,23 @@ function positionOf({ switches, activity }: DemoPhone, hold: Hold): Position {
 
 interface Surroundings {
 	time: Time;
+	wifi: SimulatedWifi;
 	phones: readonly DemoPhone[];
 	display: Watchable<{ textScale: number }>;
 }
 
 export function createCradle(
 	phone: DemoPhone,
-	{ time, phones, display }: Surroundings,
+	{ time, wifi, phones, display }: Surroundings,
 	hold: Hold,
 ): Cradle {
 	const { switches, activity, tray } = phone;
 	const clock = time.clockWrongBy(() => switches.get().clockError);
+	const { network, release } = wifi.join(phone.letter);
+	hold(release);
 	return {
 		storageName: switches.get().storageName,
-		wifi: part(switches, (all) => all.wifi, hold),
+		network,
 		textScale: part(display, (all) => all.textScale, hold),
 		film: (canvas) => hold(film(canvas, phone, phones)),
 		parts: {

@@ -18,6 +18,10 @@ export interface Switches {
 	/** From the app's Connection page. */
 	paused: boolean;
 	wifi: boolean;
+	/** Joined to the one Wi-Fi router there is. */
+	router: boolean;
+	/** Off, it is like an iPhone. */
+	canHost: boolean;
 	gps: boolean;
 	compass: boolean;
 	/** Milliseconds that its clock is fast by. */
@@ -63,6 +67,8 @@ function factorySettings(): Omit<Switches, "spot"> {
 		bluetooth: true,
 		paused: false,
 		wifi: true,
+		router: false,
+		canHost: true,
 		gps: true,
 		compass: true,
 		clockError: 0,

@@ -1,6 +1,10 @@
 import { antennaOn, radioTimers } from "@/demo/frame/bridge";
 import { createAir } from "@/src/transport/memory/air";
 import type { Air } from "@/src/transport/memory/types";
+import {
+	createSimulatedWifi,
+	type SimulatedWifi,
+} from "@/src/transport/memory/wifi";
 import type { RadioState } from "@/src/transport/types";
 import { createCradle, holdForLaunch } from "./cradle";
 import {
@@ -26,6 +30,7 @@ export interface World {
 	phones: readonly [DemoPhone, DemoPhone, DemoPhone];
 	pairs: readonly (readonly [DemoPhone, DemoPhone])[];
 	air: Air;
+	wifi: SimulatedWifi;
 	time: Time;
 	display: State<{ width: number; textScale: number }>;
 	arrange(spots: Record<Letter, Spot>): void;
@@ -41,13 +46,19 @@ function radioOf({
 	return bluetooth ? "on" : "off";
 }
 
-function keepAirCurrent({ air, phones, pairs }: World): void {
+function keepAirCurrent({ air, wifi, phones, pairs }: World): void {
 	for (const { letter, switches } of phones) {
 		let told: RadioState["bluetooth"];
 		const tell = (): void => {
 			const bluetooth = radioOf(switches.get());
 			if (bluetooth !== told) air.setState(letter, { bluetooth });
 			told = bluetooth;
+			const { wifi: switchedOn, router, canHost } = switches.get();
+			wifi.set(letter, {
+				switchedOn,
+				canHost,
+				router: router ? "joined" : "none",
+			});
 		};
 		switches.watch(tell);
 		tell();
@@ -55,8 +66,10 @@ function keepAirCurrent({ air, phones, pairs }: World): void {
 	for (const [a, b] of pairs) {
 		const metres = (): number =>
 			metresBetween(a.switches.get().spot, b.switches.get().spot);
-		const tell = (): void =>
-			air.setInRange(a.letter, b.letter, metres() <= RANGE);
+		const tell = (): void => {
+			for (const medium of [air, wifi])
+				medium.setInRange(a.letter, b.letter, metres() <= RANGE);
+		};
 		air.setSignal(a.letter, b.letter, () => readSignal(metres()));
 		a.switches.watch(tell);
 		b.switches.watch(tell);
@@ -81,6 +94,7 @@ export function createWorld(): World {
 			random: Math.random,
 			radio: { connectMs: CONNECT_MS },
 		}),
+		wifi: createSimulatedWifi(radioTimers),
 		time: createTime(),
 		display: createSavedState("display", { width: 360, textScale: 1 }),
 		arrange(spots) {

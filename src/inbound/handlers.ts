@@ -11,10 +11,12 @@ import { profileHandlers } from "./profile";
 import { sosHandlers } from "./sos";
 import { trustHandlers } from "./trust";
 import { waveHandlers } from "./waves";
+import { wifiHandlers } from "./wifi";
 
 export const HANDLERS: readonly Handler[] = [
 	...messageHandlers,
 	...attachmentHandlers,
+	...wifiHandlers,
 	...waveHandlers,
 	...introductionHandlers,
 	...trustHandlers,

@@ -6,12 +6,14 @@ import { BleManager } from "react-native-ble-plx";
 import * as sodium from "react-native-libsodium";
 import { nearbyRadio } from "@/modules/nearby-radio";
 import { createBluetoothTransport } from "@/src/transport/bluetooth/transport";
+import { createWifiTransport } from "@/src/transport/wifi/transport";
 import { createWritable } from "@/src/watchable";
 import type { Device } from "./device-types";
 import { keepRunningInBackground } from "./phone/background-service";
 import { createClock } from "./phone/clock";
 import { files } from "./phone/files";
 import { watchForeground } from "./phone/foreground";
+import { createNetwork } from "./phone/network";
 import { createNotifications } from "./phone/notifications";
 import { createPermissions } from "./phone/permissions";
 import { createPosition } from "./phone/position";
@@ -72,7 +74,10 @@ export function createDevice(): Device {
 		keepRunningInBackground(transport, clock, serviceRefused);
 
 	return {
-		transport,
+		transport: {
+			...transport,
+			...createWifiTransport(createNetwork(), { files, clock }),
+		},
 		platform: {
 			// The engine opens its database first, so it never sees unread permissions.
 			openDatabase: () => permissions.loaded.then(openDatabase),

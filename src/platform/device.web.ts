@@ -2,20 +2,27 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { randomBytes } from "@noble/hashes/utils.js";
 import { wrap } from "comlink";
 import sodium from "libsodium-wrappers";
+import { createWifiTransport } from "@/src/transport/wifi/transport";
 import type { Device } from "./device-types";
 import { serveCodeDecoder } from "./web/code-decoder";
 import type { Disk } from "./web/disk/worker";
 import { prefixedTextStore } from "./web/text-store";
 
 export function createDevice(): Device {
-	const { storageName, diskWorker, parts, transport } = window.handset;
+	const { storageName, diskWorker, parts, transport, network } = window.handset;
 	// The worker is bundled apart from the app. Comlink's types lose a method's generics.
 	const disk = wrap(
 		new Worker(diskWorker, { name: storageName, type: "module" }),
 	) as unknown as Disk;
 	serveCodeDecoder();
 	return {
-		transport,
+		transport: {
+			...transport,
+			...createWifiTransport(network, {
+				files: disk.files,
+				clock: parts.clock,
+			}),
+		},
 		platform: {
 			...parts,
 			async openDatabase() {

@@ -19,11 +19,13 @@ import { tendTransfers } from "./transfers/upkeep";
 import { shareTrust } from "./trust";
 import { tendWaveInbox } from "./wave-inbox";
 import { trackSentWaves } from "./waving";
+import { startWifi, type Wifi } from "./wifi";
 
 /** One running phone: what actions, inbound handlers and screens are given. */
 export interface Phone extends Core, Introducer {
 	nearby: Watchable<readonly NearbyPhone[]>;
 	find: Find;
+	wifi: Wifi;
 	profile: ProfileKeeper;
 }
 
@@ -43,9 +45,11 @@ export function startServices(core: Core): Phone {
 	tendOwnSos(core);
 	tendOthersSos(core);
 	tendMoments(core);
+	const nearby = watchNearby(core);
 	return {
 		...core,
-		nearby: watchNearby(core),
+		nearby,
+		wifi: startWifi(core, nearby),
 		find: startFind(core),
 		profile: keepProfile(core),
 		introduction: startIntroductions(core),

@@ -1,4 +1,5 @@
 import type { Unsubscribe, Watchable } from "@/src/watchable";
+import type { WifiTransport } from "./wifi/types";
 
 /** Names one link for as long as it is up; never a person, and never reused. */
 export type PeerId = string;
@@ -51,7 +52,7 @@ export interface RadioState {
 }
 
 /** Links are reliable: a packet arrives whole and once, or its link goes down. */
-export interface Transport {
+export interface Radio {
 	/** Starts or restarts the advert. Links that are up stay up. */
 	advertise(id: Uint8Array): void;
 	/** Finds phones and links to them, one link a phone, until stopped. Stopping also ends the advert and every link. */
@@ -65,3 +66,6 @@ export interface Transport {
 	onPacket(listener: (peerId: PeerId, packet: Uint8Array) => void): Unsubscribe;
 	state(): Watchable<RadioState>;
 }
+
+/** Packets over Bluetooth, and `sendFile` over Wi-Fi. */
+export interface Transport extends Radio, WifiTransport {}

@@ -5,12 +5,12 @@ import {
 	MAX_LINKS,
 	MAX_PACKET_BYTES,
 	Priority,
-	type Transport,
+	type Radio,
 } from "@/src/transport/types";
 
 /** The world around the transports under test. */
 export interface Rig extends Pick<Timeline, "run" | "until"> {
-	add(name: string): Transport;
+	add(name: string): Radio;
 	setInRange(a: string, b: string, inRange: boolean): void;
 	setBluetooth(name: string, on: boolean): void;
 	/** Its frames stop both ways, and no disconnection is reported. */
@@ -25,7 +25,7 @@ let adverts = 0;
 const freshId = () => patterned(DISCOVERY_ID_BYTES, ++adverts);
 
 /** Advertises and scans, and records all that the transport reports. */
-export function switchOn(transport: Transport) {
+export function switchOn(transport: Radio) {
 	const links: string[] = [];
 	const everUp: string[] = [];
 	const packets: Uint8Array[] = [];
@@ -65,7 +65,7 @@ export async function linkedPair(rig: Rig) {
 	return { rig, a, b, linksAre };
 }
 
-/** What the mesh may rely on from any Transport. */
+/** What the mesh may rely on from any Radio. */
 export function describeTransport(title: string, createRig: () => Rig) {
 	describe(`the Transport contract: ${title}`, () => {
 		test("phones link only in range, once, and stay linked while idle and rotating", async () => {

@@ -1,5 +1,6 @@
 import type { Platform } from "@/src/platform/types";
-import type { Transport } from "@/src/transport/types";
+import type { Radio } from "@/src/transport/types";
+import type { Network } from "@/src/transport/wifi/types";
 import type { Watchable } from "@/src/watchable";
 
 /** The parts of a phone that a browser lacks. The page around the app simulates them. */
@@ -18,8 +19,8 @@ export interface Handset {
 		| "position"
 		| "foreground"
 	>;
-	transport: Transport;
-	wifi: Watchable<boolean>;
+	transport: Radio;
+	network: Network;
 	textScale: Watchable<number>;
 }
 

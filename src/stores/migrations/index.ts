@@ -8,6 +8,7 @@ import { groupTables } from "./006-groups";
 import { transferTables } from "./007-transfers";
 import { profileTables } from "./008-profile";
 import { helpTables } from "./009-help";
+import { wifiTables } from "./010-wifi";
 
 /** A database's version is how many of these it has had. Released ones never change. */
 const MIGRATIONS: readonly string[] = [
@@ -20,6 +21,7 @@ const MIGRATIONS: readonly string[] = [
 	transferTables,
 	profileTables,
 	helpTables,
+	wifiTables,
 ];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */

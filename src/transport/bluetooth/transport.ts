@@ -3,8 +3,8 @@ import type {
 	LinkListener,
 	LinkPreferences,
 	PeerId,
+	Radio,
 	RadioState,
-	Transport,
 } from "@/src/transport/types";
 import {
 	createEmitter,
@@ -37,7 +37,7 @@ const NO_PREFERENCES: LinkPreferences = {
 	searching: false,
 };
 
-export interface BluetoothTransport extends Transport {
+export interface BluetoothTransport extends Radio {
 	/** True from `scan` until it is stopped, whether or not the radio works. */
 	inUse: Watchable<boolean>;
 }

@@ -1,9 +1,9 @@
-import type { PeerId, Transport } from "@/src/transport/types";
+import type { PeerId, Radio } from "@/src/transport/types";
 import { createEmitter } from "@/src/watchable";
 import { type Link, openLink, type Timers, type Wire } from "./link";
 
 /** A transport's open links. It supplies the wires, and takes `send` and `onPacket` from here. */
-export interface Links extends Pick<Transport, "send" | "onPacket"> {
+export interface Links extends Pick<Radio, "send" | "onPacket"> {
 	open(peerId: PeerId, wire: Wire): Link;
 }
 

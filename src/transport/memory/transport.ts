@@ -3,8 +3,8 @@ import { createLinks } from "@/src/transport/framing/links";
 import type {
 	LinkListener,
 	PeerId,
+	Radio,
 	RadioState,
-	Transport,
 } from "@/src/transport/types";
 import { createWritable } from "@/src/watchable";
 import type { Antenna, FromAir } from "./antenna";
@@ -16,10 +16,7 @@ interface Connection {
 }
 
 /** The in-memory bus as one phone sees it. */
-export function createMemoryTransport(
-	antenna: Antenna,
-	timers: Timers,
-): Transport {
+export function createMemoryTransport(antenna: Antenna, timers: Timers): Radio {
 	const links = createLinks(timers);
 	const connections = new Map<PeerId, Connection>();
 	const state = createWritable<RadioState>({

@@ -90,6 +90,8 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 				},
 			},
 		},
+		"react-native-tcp-socket": {},
+		"react-native-wifi-reborn": {},
 		"react-native-ble-plx": {
 			BleManager: class {
 				number = ++system.centrals;

@@ -1,0 +1,18 @@
+import { awaitsWifi } from "@/src/rules/wifi";
+import type { Phone } from "@/src/services";
+import { requireRecognised } from "@/src/services/standing";
+import { getAttachment } from "@/src/stores/attachments";
+
+/** The user's answer for one large file, on either side. No pauses it; yes goes on, or tries again. */
+export function chooseWifi(
+	phone: Phone,
+	messageId: string,
+	approved: boolean,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const file = await getAttachment(tx, messageId);
+		if (!file || !awaitsWifi(file)) return;
+		await requireRecognised(phone, tx, file.conversationId);
+		await phone.wifi.choose(tx, file, approved);
+	});
+}

@@ -1,0 +1,92 @@
+import ipaddr from "ipaddr.js";
+import { fitsMesh } from "./transfers";
+
+export interface LocalAddress {
+	/** Dotted IPv4. */
+	address: string;
+	prefixLength: number;
+}
+
+/** How a phone's Wi-Fi stands. */
+export interface Survey {
+	switchedOn: boolean;
+	canHost: boolean;
+	addresses: LocalAddress[];
+}
+
+/** Best first. The host listens; on a shared network, the sender. */
+export const ROUTES = ["shared", "senderHosts", "receiverHosts"] as const;
+export type Route = (typeof ROUTES)[number];
+
+/** Why a large file is not moving. */
+export const OBSTACLES = [
+	"undecided",
+	"declined",
+	"permission",
+	"busy",
+	"apart",
+	"wifiOff",
+	"noNetwork",
+	"noHotspot",
+	"cut",
+] as const;
+export type Obstacle = (typeof OBSTACLES)[number];
+
+export function awaitsWifi(file: {
+	sizeBytes: number;
+	status: string;
+}): boolean {
+	return (
+		!fitsMesh(file.sizeBytes) &&
+		file.status !== "done" &&
+		file.status !== "failed"
+	);
+}
+
+const { IPv4 } = ipaddr;
+
+/** The own address from which `target` may be dialled: it must be private, and on that same network. */
+export function addressFacing(
+	target: string,
+	own: readonly LocalAddress[],
+): string | null {
+	if (!IPv4.isValidFourPartDecimal(target)) return null;
+	const parsed = IPv4.parse(target);
+	const range = parsed.range();
+	if (range !== "private" && range !== "linkLocal" && range !== "loopback")
+		return null;
+	const facing = own.find(({ address, prefixLength }) => {
+		const mine = IPv4.parse(address);
+		// Two phones with one address are on two networks.
+		const distinct = address !== target || range === "loopback";
+		return (
+			distinct && mine.range() === range && parsed.match(mine, prefixLength)
+		);
+	});
+	return facing?.address ?? null;
+}
+
+/** The address of `own` that `other` can dial. */
+export function sharedAddress(own: Survey, other: Survey): string | null {
+	return (
+		own.addresses.find(({ address }) => addressFacing(address, other.addresses))
+			?.address ?? null
+	);
+}
+
+/** Both phones work this out alike. */
+export function chooseRoute(
+	sender: Survey,
+	receiver: Survey,
+	failed: readonly Route[],
+): Route | null {
+	const bothOn = sender.switchedOn && receiver.switchedOn;
+	const possible: Record<Route, boolean> = {
+		shared: sharedAddress(sender, receiver) !== null,
+		senderHosts: bothOn && sender.canHost,
+		receiverHosts: bothOn && receiver.canHost,
+	};
+	return (
+		ROUTES.find((route) => possible[route] && !failed.includes(route)) ?? null
+	);
+}

@@ -1,0 +1,98 @@
+import type { Payload } from "@/src/protocol/payload";
+import type { Door } from "@/src/protocol/payloads/wifi";
+import type { Obstacle, Route, Survey } from "@/src/rules/wifi";
+import type { Attachment } from "@/src/stores/attachments";
+import type { FastLink } from "@/src/transport/wifi/types";
+import { createEmitter } from "@/src/watchable";
+import type { Core } from "../core";
+import { DIRECTLY, sendPayload, toContact } from "../sending";
+
+/** What a large file is doing or waiting for, and whether that is on the other phone. */
+export interface WifiState {
+	step: Obstacle | "connecting" | "hosting" | "onNetwork" | "onHotspot";
+	theirs: boolean;
+}
+
+export class Setback extends Error implements WifiState {
+	readonly step: Obstacle;
+	readonly theirs: boolean;
+
+	constructor(step: Obstacle, theirs = false) {
+		super(step);
+		this.step = step;
+		this.theirs = theirs;
+	}
+}
+
+interface Expected<Value> {
+	promise: Promise<Value>;
+	give(value: Value): void;
+}
+
+function expected<Value>(): Expected<Value> {
+	const { on, emit } = createEmitter<[Value]>();
+	return { promise: new Promise<Value>(on), give: emit };
+}
+
+/** One try at moving one file, from the receiver's call until its link is closed. */
+export interface Attempt {
+	id: Uint8Array;
+	file: Attachment;
+	link: FastLink;
+	route: Route | null;
+	reached: "nothing" | "connection" | "progress";
+	answer: Expected<Survey>;
+	door: Expected<Door>;
+	show(state: WifiState): void;
+	/** Sealed under the pair's key, over their own Bluetooth link. */
+	tell(payload: Payload): void;
+	/** Every wait goes through this, which rejects as soon as the attempt is stopped. */
+	wait<Value>(work: Promise<Value>, patienceMs?: number): Promise<Value>;
+	stop(setback: Setback): void;
+}
+
+export function createAttempt(
+	core: Core,
+	id: Uint8Array,
+	file: Attachment,
+	show: Attempt["show"],
+): Attempt {
+	const ending = expected<Setback>();
+	const link = core.transport.wifi.open();
+
+	function stop(setback: Setback): void {
+		ending.give(setback);
+		// At once, so that no record is written after a cancel has erased the file.
+		void link.close();
+	}
+
+	return {
+		id,
+		file,
+		show,
+		link,
+		route: null,
+		reached: "nothing",
+		answer: expected(),
+		door: expected(),
+		stop,
+		tell: (payload) =>
+			core.storage.background("wifi word", (tx) =>
+				sendPayload(
+					core,
+					tx,
+					toContact(file.conversationId),
+					payload,
+					DIRECTLY,
+				),
+			),
+		async wait(work, patienceMs) {
+			const cancel = patienceMs
+				? core.platform.clock.after(patienceMs, () => stop(new Setback("cut")))
+				: undefined;
+			const result = await Promise.race([ending.promise, work]).finally(cancel);
+			if (result instanceof Setback) throw result;
+			return result;
+		},
+	};
+}

@@ -1,0 +1,252 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
+import {
+	ATTEMPT_ID_BYTES,
+	type Call,
+	wifiChoicePayload,
+	wifiGiveUpPayload,
+} from "@/src/protocol/payloads/wifi";
+import { fitsMesh } from "@/src/rules/transfers";
+import type { Obstacle } from "@/src/rules/wifi";
+import {
+	type Attachment,
+	attachmentOfTransfer,
+} from "@/src/stores/attachments";
+import type { Transaction } from "@/src/stores/transaction";
+import { updateTransfer } from "@/src/stores/transfers";
+import {
+	forgetWifiChoice,
+	getWifiChoice,
+	listChosen,
+	markStream,
+	setWifiChoice,
+} from "@/src/stores/wifi";
+import type { Watchable } from "@/src/watchable";
+import type { Core } from "../core";
+import type { NearbyPhone } from "../nearby";
+import { DIRECTLY, sendPayload, toContact } from "../sending";
+import { type Attempt, Setback } from "./attempt";
+import { createLine, type Line } from "./line";
+import { createRetries, type Retries } from "./retries";
+import { answerCall, callForFile } from "./streaming";
+
+const OUT_OF_RANGE = new Setback("apart");
+
+/** Moves the files that are too large for the mesh. */
+export interface Wifi extends Pick<Line, "states"> {
+	/** This user's answer. Approving again tries every route afresh. */
+	choose(tx: Transaction, file: Attachment, approved: boolean): Promise<void>;
+	hearChoice(
+		tx: Transaction,
+		file: Attachment,
+		approved: boolean,
+	): Promise<void>;
+	hearCall(tx: Transaction, file: Attachment, call: Call): Promise<void>;
+	attemptWith(contactId: string, attemptId: Uint8Array): Attempt | null;
+}
+
+export function startWifi(
+	core: Core,
+	nearby: Watchable<readonly NearbyPhone[]>,
+): Wifi {
+	const { storage, hooks, platform, onStop } = core;
+	const line = createLine(core, review);
+	const retries = new Map<string, Retries>();
+
+	const inRange = ({ conversationId }: Attachment): boolean =>
+		nearby.get().some(({ contactId }) => contactId === conversationId);
+
+	function stopIf(
+		applies: (attempt: Attempt) => boolean,
+		setback?: Setback,
+	): void {
+		const attempt = line.current();
+		if (attempt && applies(attempt))
+			attempt.stop(setback ?? new Setback("cut"));
+	}
+
+	function startAfresh({ id }: Attachment): void {
+		retries.get(id)?.hurry();
+		retries.delete(id);
+		if (line.current()?.file.id !== id) line.show(id, null);
+	}
+
+	function callNext(approved: Attachment[]): void {
+		stopIf(({ file }) => !approved.some(({ id }) => id === file.id));
+		const file = approved.find(
+			(each) =>
+				!each.mine && inRange(each) && (retries.get(each.id)?.due ?? true),
+		);
+		if (!file || line.current()) return;
+		const plan = retries.get(file.id) ?? createRetries(core, review);
+		retries.set(file.id, plan);
+		line.begin(
+			core.crypto.random(ATTEMPT_ID_BYTES),
+			file,
+			(attempt) => callForFile(core, attempt, plan.failed),
+			plan.noteFailure,
+		);
+	}
+
+	function review(): void {
+		storage.background("wifi review", async (tx) => {
+			const approved = await listChosen(tx, true);
+			tx.afterCommit(() => callNext(approved));
+		});
+	}
+
+	function tellChoice(
+		tx: Transaction,
+		{ conversationId, sequence, mine }: Attachment,
+		approved: boolean,
+	): Promise<void> {
+		const choice = wifiChoicePayload.make({
+			sequence,
+			fromSender: mine,
+			approved,
+		});
+		return sendPayload(core, tx, toContact(conversationId), choice, DIRECTLY);
+	}
+
+	async function followChoice(
+		tx: Transaction,
+		file: Attachment,
+		approved: boolean,
+		theirs: boolean,
+	): Promise<void> {
+		if (!approved) await markStream(tx, file.transferId, "paused");
+		tx.afterCommit(() => {
+			// Only their own yes takes back their no.
+			const state = line.states.get().get(file.id);
+			const theyDeclined = theirs
+				? !approved
+				: state?.step === "declined" && state.theirs;
+			if (approved) startAfresh(file);
+			else
+				stopIf(
+					(attempt) => attempt.file.id === file.id,
+					new Setback("declined", theirs),
+				);
+			if (theyDeclined) line.show(file.id, { step: "declined", theirs: true });
+			review();
+		});
+	}
+
+	async function choose(
+		tx: Transaction,
+		file: Attachment,
+		approved: boolean,
+	): Promise<void> {
+		await setWifiChoice(tx, file.id, approved);
+		await tellChoice(tx, file, approved);
+		await followChoice(tx, file, approved, false);
+	}
+
+	async function whyNotNow(
+		tx: Transaction,
+		file: Attachment,
+	): Promise<Obstacle | null> {
+		const choice = await getWifiChoice(tx, file.id);
+		if (choice !== "approved") return choice;
+		if (file.status === "failed") return "cut";
+		const running = line.current()?.file;
+		// A receiver that calls again has given up its last call.
+		const replaces =
+			running?.mine && running.conversationId === file.conversationId;
+		return running && !replaces ? "busy" : null;
+	}
+
+	hooks.met.add(async (tx, contactId) => {
+		for (const file of await listChosen(tx, false))
+			if (file.conversationId === contactId) await tellChoice(tx, file, false);
+		const approved = await listChosen(tx, true);
+		tx.afterCommit(() => {
+			for (const { id, conversationId } of approved)
+				if (conversationId === contactId) retries.get(id)?.hurry();
+			callNext(approved);
+		});
+	});
+	hooks.recognitionEnded.add(async (tx, contactId) =>
+		tx.afterCommit(() =>
+			stopIf(({ file }) => file.conversationId === contactId),
+		),
+	);
+	hooks.transferEnded.add(async (tx, transferId, failure) => {
+		const file = await attachmentOfTransfer(tx, transferId);
+		if (!file || fitsMesh(file.sizeBytes)) return;
+		// An approval outlasts a mishap, but not a cancel or the end of the chat.
+		if (failure !== "diskFull" && failure !== "damaged")
+			await forgetWifiChoice(tx, file.id);
+		if (failure && failure !== "diskFull" && failure !== "expired")
+			await updateTransfer(tx, transferId, { bytesTransferred: 0 });
+		tx.afterCommit(() => {
+			stopIf((attempt) => attempt.file.id === file.id);
+			startAfresh(file);
+		});
+	});
+
+	onStop(
+		storage.onCommit(
+			(tables) =>
+				(tables.has("transfers") || tables.has("attachments")) && review(),
+		),
+	);
+	// Once connected, a stream no longer needs Bluetooth.
+	onStop(
+		nearby.watch(() =>
+			stopIf(
+				({ file, reached }) => reached === "nothing" && !inRange(file),
+				OUT_OF_RANGE,
+			),
+		),
+	);
+	onStop(
+		platform.permissions.status.watch(() =>
+			storage.background("wifi permission", async (tx) => {
+				for (const file of await listChosen(tx, true)) {
+					const state = line.states.get().get(file.id);
+					if (state?.step === "permission" && !state.theirs)
+						await choose(tx, file, true);
+				}
+			}),
+		),
+	);
+	onStop(() => {
+		stopIf(() => true, new Setback("undecided"));
+		for (const each of retries.values()) each.hurry();
+	});
+	storage.background("wifi restart", async (tx) => {
+		for (const { transferId, status } of await listChosen(tx, true))
+			if (status === "transferring") await markStream(tx, transferId, "paused");
+	});
+
+	return {
+		states: line.states,
+		choose,
+		hearChoice: (tx, file, approved) => followChoice(tx, file, approved, true),
+		async hearCall(tx, file, call) {
+			const { attemptId } = call;
+			const obstacle = await whyNotNow(tx, file);
+			if (obstacle)
+				await sendPayload(
+					core,
+					tx,
+					toContact(file.conversationId),
+					wifiGiveUpPayload.make({ attemptId, obstacle }),
+					DIRECTLY,
+				);
+			else
+				tx.afterCommit(() =>
+					line.begin(attemptId, file, (attempt) =>
+						answerCall(core, attempt, call),
+					),
+				);
+		},
+		attemptWith(contactId, attemptId) {
+			const attempt = line.current();
+			return attempt?.file.conversationId === contactId &&
+				equalBytes(attempt.id, attemptId)
+				? attempt
+				: null;
+		},
+	};
+}

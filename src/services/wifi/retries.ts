@@ -1,0 +1,59 @@
+import { MINUTE, SECOND } from "@/src/rules/durations";
+import type { Obstacle, Route } from "@/src/rules/wifi";
+import type { Unsubscribe } from "@/src/watchable";
+import type { Core } from "../core";
+import type { Attempt } from "./attempt";
+
+const UP_TO_A_USER: readonly Obstacle[] = [
+	"undecided",
+	"declined",
+	"permission",
+];
+
+/** When the receiver next calls for one file, and which routes it rules out. */
+export interface Retries {
+	failed: Route[];
+	due: boolean;
+	noteFailure(attempt: Attempt, obstacle: Obstacle): void;
+	/** Ends the wait. */
+	hurry(): void;
+}
+
+export function createRetries(
+	{ platform, crypto }: Core,
+	onDue: () => void,
+): Retries {
+	let failures = 0;
+	let cancel: Unsubscribe | undefined;
+
+	const retries: Retries = {
+		failed: [],
+		due: true,
+		hurry() {
+			cancel?.();
+			retries.due = true;
+		},
+		noteFailure({ route, reached }, obstacle) {
+			retries.due = false;
+			if (UP_TO_A_USER.includes(obstacle)) return;
+			failures = reached === "progress" ? 1 : failures + 1;
+			if (reached === "progress" || obstacle === "wifiOff") retries.failed = [];
+			else if (route && obstacle === "cut")
+				retries.failed = [...retries.failed, route];
+			// Joining a hotspot prompts the user, so only the shared network is tried over and over.
+			else if (obstacle === "noNetwork" || obstacle === "noHotspot")
+				retries.failed = retries.failed.filter((each) => each !== "shared");
+
+			// Parts two phones that called each other at once.
+			const [jitter = 0] = crypto.random(1);
+			cancel = platform.clock.after(
+				Math.min(failures * SECOND, MINUTE) + jitter * 4,
+				() => {
+					retries.due = true;
+					onDue();
+				},
+			);
+		},
+	};
+	return retries;
+}

@@ -1,0 +1,50 @@
+import { SECOND } from "@/src/rules/durations";
+import type { Timers } from "@/src/transport/framing/link";
+import type { Socket } from "@/src/transport/wifi/types";
+import { createEmitter } from "@/src/watchable";
+
+const LATENCY_MS = 3;
+const BYTES_PER_SECOND = 10_000_000;
+
+export interface PipeEnd extends Socket {
+	/** Null is the other end's goodbye. */
+	hear(bytes: Uint8Array | null): void;
+}
+
+/** One end of a simulated TCP connection. As on Android, closing it drops what has not left. */
+export function createPipeEnd(timers: Timers, carry: PipeEnd["hear"]): PipeEnd {
+	const data = createEmitter<[Uint8Array]>();
+	const closing = createEmitter();
+	const leaving: Uint8Array[] = [];
+	let freeAt = 0;
+	let closed = false;
+
+	function close(): void {
+		if (closed) return;
+		closed = true;
+		leaving.length = 0;
+		closing.emit();
+		timers.after(LATENCY_MS, () => carry(null));
+	}
+
+	return {
+		close,
+		hear: (bytes) => (bytes && !closed ? data.emit(bytes) : close()),
+		read(onData, onClose) {
+			data.on(onData);
+			closing.on(onClose);
+		},
+		write(bytes) {
+			if (closed) return;
+			const now = timers.monotonic();
+			freeAt =
+				Math.max(now, freeAt) + (bytes.length / BYTES_PER_SECOND) * SECOND;
+			// A queue, since a browser's timers may swap places.
+			leaving.push(bytes);
+			timers.after(freeAt - now + LATENCY_MS, () => {
+				const next = leaving.shift();
+				if (next) carry(next);
+			});
+		},
+	};
+}

@@ -1,0 +1,82 @@
+import type { PermissionName } from "@/src/platform/types";
+import type { StreamCipher } from "@/src/protocol/wifi-cipher";
+import type { Survey } from "@/src/rules/wifi";
+
+export interface Closable {
+	close(): unknown;
+}
+
+/** Safe to write to and to close at any time. It may die without a word. */
+export interface Socket extends Closable {
+	read(onData: (bytes: Uint8Array) => void, onClose: () => void): void;
+	write(bytes: Uint8Array): void;
+}
+
+export interface Hotspot {
+	ssid: string;
+	passphrase: string;
+}
+
+export interface Endpoint {
+	address: string;
+	port: number;
+}
+
+/** What a phone, Node or a simulation provides. Whatever fails rejects. */
+export interface Network {
+	needs: Record<"share" | "host" | "join", readonly PermissionName[]>;
+	survey(): Promise<Survey>;
+	host(): Promise<Closable & { hotspot: Hotspot }>;
+	join(hotspot: Hotspot): Promise<Closable>;
+	/** On a free port of that one address. Closing leaves accepted sockets open. */
+	listen(
+		address: string,
+		onCaller: (socket: Socket) => void,
+	): Promise<Closable & { port: number }>;
+	dial(from: string, to: Endpoint): Promise<Socket>;
+}
+
+/** An encrypted stream whose other end has proved that it holds the key. */
+export interface Connection extends Closable {
+	send(record: Uint8Array): void;
+	/** Rejects on a cut, a silence or a forgery. One call at a time. */
+	receive(length: number, patienceMs?: number): Promise<Uint8Array>;
+}
+
+/** One try at a connection. Closing it ends every socket, listener and hotspot that it opened. */
+export interface FastLink {
+	host(): Promise<{ hotspot: Hotspot; address: string }>;
+	/** Resolves once `address` is on one of this phone's networks. */
+	join(hotspot: Hotspot, address: string): Promise<void>;
+	/** Listens until one caller proves the key. */
+	listen(
+		address: string,
+		newCipher: () => StreamCipher,
+	): Promise<{ port: number; connection: Promise<Connection> }>;
+	dial(to: Endpoint, cipher: StreamCipher): Promise<Connection>;
+	close(): Promise<void>;
+}
+
+export interface StreamedFile {
+	/** In `platform.files`. */
+	name: string;
+	sizeBytes: number;
+	/** How much of the file is on the receiver's disk. */
+	onProgress(bytes: number): void;
+}
+
+export interface WifiTransport {
+	wifi: Pick<Network, "needs" | "survey"> & { open(): FastLink };
+	/** Resolves once the receiver has written the last byte. Rejects on a cut. */
+	sendFile(
+		connection: Connection,
+		file: StreamedFile,
+		offset: number,
+	): Promise<void>;
+	/** False when the disk would take no more. Rejects on a cut. */
+	receiveFile(
+		connection: Connection,
+		file: StreamedFile,
+		offset: number,
+	): Promise<boolean>;
+}
