@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
 import { isEmergency } from "@/src/rules/sos";
 import { countUnread } from "@/src/stores/chat-list";
+import { listGroupInvitations } from "@/src/stores/groups";
 import { listSos } from "@/src/stores/sos";
 import { listWaves } from "@/src/stores/waves";
 import { RADIUS, SPACE, usePalette } from "@/theme";
@@ -31,8 +32,12 @@ export function TabBar({
 	insets,
 }: BottomTabBarProps): ReactElement {
 	const palette = usePalette();
+	const invitations = useQuery(listGroupInvitations)?.length ?? 0;
 	const badges: Record<string, { count: number; noun: string }> = {
-		index: { count: useQuery(countUnread) ?? 0, noun: "unread" },
+		index: {
+			count: (useQuery(countUnread) ?? 0) + invitations,
+			noun: "unread",
+		},
 		nearby: { count: useQuery(listWaves)?.length ?? 0, noun: "waving" },
 		help: {
 			count:

@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue, useState } from "react";
 import { ConversationList } from "@/components/chats/conversation-list";
 import { SearchResults } from "@/components/chats/search-results";
 import { UnfindableWarning } from "@/components/find/unfindable-warning";
+import { NewGroupButton } from "@/components/groups/groups-entry";
 import {
 	MomentsButton,
 	NewMomentsStrip,
@@ -17,7 +18,12 @@ export default function ChatsTab(): ReactElement {
 		<Screen
 			tab
 			title="Chats"
-			actions={<MomentsButton />}
+			actions={
+				<>
+					<MomentsButton />
+					<NewGroupButton />
+				</>
+			}
 			glow={0.3}
 			scroll={false}
 			pinned={

@@ -25,7 +25,7 @@ export function useChatMenuItems(
 		const sure = await askToConfirm({
 			title: "Delete this chat?",
 			message:
-				"Its messages are deleted from this phone only, and any that are waiting will not be sent. Your contacts stay.",
+				"Its messages are deleted from this phone only, and any that are waiting will not be sent. Your contacts and groups stay.",
 			action: "Delete",
 			danger: true,
 		});

@@ -1,9 +1,12 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { type ReactElement, useState } from "react";
+import { InvitationCards } from "@/components/groups/groups-entry";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { useQuery } from "@/hooks/useQuery";
 import { listChats } from "@/src/stores/chat-list";
+import { listGroupInvitations } from "@/src/stores/groups";
 import { ConversationCard } from "./conversation-card";
 import { StartButtons } from "./start-buttons";
 
@@ -12,12 +15,16 @@ const PAGE = 30;
 export function ConversationList(): ReactElement | null {
 	const [limit, setLimit] = useState(PAGE);
 	const chats = useFocusedQuery(listChats, limit);
-	if (!chats) return null;
+	const invitations = useQuery(listGroupInvitations);
+	if (!chats || !invitations) return null;
 	return (
 		<CardList
 			data={chats}
 			renderItem={({ item }) => <ConversationCard {...item} />}
 			onEndReached={() => chats.length === limit && setLimit(limit + PAGE)}
+			ListHeaderComponent={
+				invitations.length > 0 ? <InvitationCards groups={invitations} /> : null
+			}
 			ListEmptyComponent={
 				<EmptyState
 					icon={MessageCircle}

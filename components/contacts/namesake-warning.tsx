@@ -7,20 +7,32 @@ import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
 import { listVerifiedNames } from "@/src/stores/contacts";
 
+/** The name of another, verified contact for whom this person could be taken. */
+export function useNamesake(person: {
+	id?: string;
+	nickname: string;
+}): string | undefined {
+	return useQuery(listVerifiedNames)?.find(
+		({ id, name, nickname }) =>
+			id !== person.id &&
+			[name, nickname].some((theirs) =>
+				namesLookAlike(theirs, person.nickname),
+			),
+	)?.name;
+}
+
 export function NamesakeWarning({
 	contact,
 }: {
 	contact: Pick<Contact, "nickname">;
 }): ReactElement | null {
-	const namesake = useQuery(listVerifiedNames)?.find(({ name, nickname }) =>
-		[name, nickname].some((theirs) => namesLookAlike(theirs, contact.nickname)),
-	);
+	const namesake = useNamesake(contact);
 	if (!namesake) return null;
 	return (
 		<NoticeStrip
 			tone="caution"
 			icon={TriangleAlert}
-			text={`This is not the ${isolated(namesake.name)} you verified. Anyone can pick that name.`}
+			text={`This is not the ${isolated(namesake)} you verified. Anyone can pick that name.`}
 		/>
 	);
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { SharedGroups } from "@/components/groups/shared-groups";
 import { nameFields } from "@/components/profile/fields";
 import { Card } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
@@ -21,7 +22,7 @@ function whatStrangersSee({ mode, listed }: Settings, shown: string): string {
 }
 
 /** What a block does not hide. */
-export function StillVisible(): ReactElement {
+export function StillVisible({ personId }: { personId: string }): ReactElement {
 	const phone = usePhone();
 	const settings = useWatch(phone.settings);
 	const shown = nameFields(readCard(useWatch(phone.publicCard)));
@@ -36,6 +37,7 @@ export function StillVisible(): ReactElement {
 					{whatStrangersSee(settings, shown)}
 				</Text>
 			</Column>
+			<SharedGroups personId={personId} />
 		</Card>
 	);
 }

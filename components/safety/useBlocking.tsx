@@ -35,7 +35,7 @@ function askToBlock(
 			title: `Block ${isolated(person.name)}?`,
 			message:
 				"Their messages, waves and posts won't reach you, and they can't use Find on you. They aren't told.",
-			content: <StillVisible />,
+			content: <StillVisible personId={person.id} />,
 			items: [
 				{
 					label: "Block",

@@ -1,7 +1,7 @@
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { GROUP_NONCE_BYTES, groupIdOf } from "@/src/protocol/payloads/groups";
 import { startClock } from "@/src/rules/conversation-clock";
-import { hasEnded } from "@/src/rules/groups";
+import { hasEnded, ONLY_VERIFIED_GROUPS } from "@/src/rules/groups";
 import { requireNickname } from "@/src/rules/nickname";
 import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
@@ -113,13 +113,12 @@ export function joinGroup(phone: Phone, groupId: string): Promise<void> {
 		if (group?.state !== "invited")
 			throw new Refusal("This invitation was withdrawn.");
 		if (!group.allVerified && !meetsStrangers(phone))
-			throw new Refusal(
-				"Protected mode allows only groups in which you have verified everyone in person.",
-			);
+			throw new Refusal(ONLY_VERIFIED_GROUPS);
 		await updateGroup(tx, groupId, {
 			state: "joining",
 			wrappedSecret: phone.keyring.wrap(phone.crypto.random(KEY_BYTES)),
 		});
+		await saveMember(tx, groupId, phone.me.get());
 		await openConversation(tx, {
 			id: groupId,
 			kind: "group",

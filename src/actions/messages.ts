@@ -1,4 +1,5 @@
 import { readPayload } from "@/src/protocol/payloads/messages";
+import { hasEnded } from "@/src/rules/groups";
 import { MESSAGE_LIMIT, requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import {
@@ -12,7 +13,12 @@ import { withdrawChatNotice } from "@/src/services/notices";
 import { PATIENTLY, sendPayload, toContact } from "@/src/services/sending";
 import { recognisedContact } from "@/src/services/standing";
 import { listUnfinished } from "@/src/stores/attachments";
-import { setDraft, updateConversation } from "@/src/stores/conversations";
+import {
+	raiseConversation,
+	setDraft,
+	updateConversation,
+} from "@/src/stores/conversations";
+import { getGroupRow } from "@/src/stores/groups";
 import { clearUnread, getMessage, requeueMessage } from "@/src/stores/messages";
 
 /** Resolves with the message's id once it is on disk. */
@@ -52,9 +58,13 @@ export function discardConversation(
 	phone: Phone,
 	conversationId: string,
 ): Promise<void> {
-	return phone.storage.transact((tx) =>
-		eraseConversation(phone, tx, conversationId),
-	);
+	return phone.storage.transact(async (tx) => {
+		await eraseConversation(phone, tx, conversationId);
+		// Chats is the only way to a group, so one that goes on stays listed.
+		const group = await getGroupRow(tx, conversationId);
+		if (group && !hasEnded(group.state))
+			await raiseConversation(tx, conversationId);
+	});
 }
 
 function runsOf(

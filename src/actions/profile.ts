@@ -50,9 +50,12 @@ async function changeMe(
 }
 
 export function saveNickname(phone: Phone, typed: string): Promise<void> {
-	return edit(phone, (tx) =>
-		changeMe(phone, tx, { nickname: requireNickname(typed) }),
-	);
+	return edit(phone, async (tx) => {
+		const nickname = requireNickname(typed);
+		await changeMe(phone, tx, { nickname });
+		if (nickname !== phone.me.get().nickname)
+			await phone.hooks.renamed.run(tx, nickname);
+	});
 }
 
 export function saveAvatar(

@@ -2,6 +2,7 @@ import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
 import type { Arrival, Origin } from "@/src/mesh/types";
 import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
 import { type Addressee, openSignedEnvelope } from "@/src/protocol/envelope";
+import { groupFarewellPayload } from "@/src/protocol/payloads/groups";
 import type { Phone } from "@/src/services";
 import { noteKeyHeard } from "@/src/services/pair-keys";
 import {
@@ -13,7 +14,7 @@ import { isBlocked } from "@/src/stores/blocks";
 import { type Contact, getContact } from "@/src/stores/contacts";
 import { isMember } from "@/src/stores/groups";
 import type { Reader, Transaction } from "@/src/stores/transaction";
-import type { Admitted, Source } from "./handler";
+import type { Admitted, Handler } from "./handler";
 import { HANDLERS } from "./handlers";
 
 interface Opened extends Pick<Admitted, "authorId" | "signature"> {
@@ -64,11 +65,13 @@ async function isUnwelcome(
 	phone: Phone,
 	db: Reader,
 	authorId: string,
-	source: Source,
+	{ source, type }: Handler,
 	subject: string,
 ): Promise<boolean> {
-	if (authorId === phone.me.get().id || (await isBlocked(db, authorId)))
-		return true;
+	if (authorId === phone.me.get().id) return true;
+	// Were a blocked member's leaving not heard, they would go on being sent the group's keys.
+	if (await isBlocked(db, authorId))
+		return type.code !== groupFarewellPayload.code;
 	if (source === "group") return !(await isMember(db, subject, authorId));
 	const asksForConsent = source === "sealed" || source === "reply";
 	return asksForConsent && (await getContact(db, authorId))?.revoked === true;
@@ -103,7 +106,7 @@ export async function admit(
 	if (
 		!contact &&
 		authorId &&
-		(await isUnwelcome(phone, tx, authorId, handler.source, subject))
+		(await isUnwelcome(phone, tx, authorId, handler, subject))
 	)
 		return false;
 

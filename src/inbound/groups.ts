@@ -15,6 +15,7 @@ import { isolated } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import {
 	addGroupKey,
+	correctOwnName,
 	endGroup,
 	invitationNoticeId,
 } from "@/src/services/groups/belonging";
@@ -22,7 +23,11 @@ import {
 	dropMembership,
 	openMembership,
 } from "@/src/services/groups/membership";
-import { changeGroupKey, strikeOff } from "@/src/services/groups/owning";
+import {
+	changeGroupKey,
+	sendRosters,
+	strikeOff,
+} from "@/src/services/groups/owning";
 import { addEvent } from "@/src/services/history";
 import { notify } from "@/src/services/notices";
 import { listContacts } from "@/src/stores/contacts";
@@ -95,6 +100,16 @@ async function noteChanges(
 		);
 	for (const { name } of onlyIn(after, before))
 		await addEvent(phone, tx, groupId, `${isolated(name)} joined`);
+	for (const { id, nickname, mine } of after) {
+		const was = before.find((member) => member.id === id);
+		if (was && !was.invited && !mine && was.nickname !== nickname)
+			await addEvent(
+				phone,
+				tx,
+				groupId,
+				`${isolated(was.nickname)} is now called ${isolated(nickname)}`,
+			);
+	}
 }
 
 export const groupHandlers: Handler[] = [
@@ -158,14 +173,26 @@ export const groupHandlers: Handler[] = [
 
 	onMembership(
 		groupJoinPayload,
-		async (phone, tx, { nickname, sealingKey }, membership, group) => {
+		async (
+			phone,
+			tx,
+			{ revision, nickname, sealingKey },
+			membership,
+			group,
+		) => {
 			if (group.ownerId !== phone.me.get().id) return false;
-			if (membership.sealingKey) return true;
+			if (revision <= membership.heardRevision) return true;
 			const before = await listMembers(tx, group.id);
-			await updateMembership(tx, membership.id, { sealingKey });
+			await updateMembership(tx, membership.id, {
+				heardRevision: revision,
+				sealingKey: membership.sealingKey ?? sealingKey,
+			});
 			await saveMember(tx, group.id, { id: membership.peerId, nickname });
 			await noteChanges(phone, tx, group.id, before);
-			await changeGroupKey(phone, tx, group.id);
+			const was = before.find(({ id }) => id === membership.peerId);
+			if (!membership.sealingKey) await changeGroupKey(phone, tx, group.id);
+			else if (was?.nickname !== nickname)
+				await sendRosters(phone, tx, group.id);
 			return true;
 		},
 	),
@@ -193,7 +220,13 @@ export const groupHandlers: Handler[] = [
 				crypto.sealingKeys(keyring.unwrap(group.wrappedSecret)),
 			);
 			if (!secret) return false;
-			if (roster.rank > group.rank) {
+			if (
+				roster.revision > membership.heardRevision &&
+				roster.rank >= group.rank
+			) {
+				await updateMembership(tx, membership.id, {
+					heardRevision: roster.revision,
+				});
 				const before = await listMembers(tx, group.id);
 				await updateGroup(tx, group.id, {
 					state: "active",
@@ -205,6 +238,7 @@ export const groupHandlers: Handler[] = [
 					await noteChanges(phone, tx, group.id, before);
 			}
 			await addGroupKey(phone, tx, group.id, secret, roster.rank);
+			await correctOwnName(phone, tx, group.id);
 			return true;
 		},
 	),

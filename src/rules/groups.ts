@@ -1,10 +1,12 @@
 import { DAY } from "./durations";
+import { clipToBytes } from "./text";
 
 /** The owner and pending invitations count. */
 export const MAX_GROUP_SIZE = 16;
+export const GROUP_FULL = `Group full (${MAX_GROUP_SIZE})`;
 export const MAX_INVITATIONS_PER_CONTACT = 10;
 /** Sixteen names of this size fit one packet. */
-export const ROSTER_NAME_BYTES = 400;
+const ROSTER_NAME_BYTES = 400;
 /** How long a replaced group key still opens, for members who had not heard of the change. */
 export const OLD_GROUP_KEY_LIFETIME = 7 * DAY;
 /** How long a phone keeps trying to say that a membership has ended. */
@@ -21,6 +23,9 @@ export type GroupEnding = keyof typeof GROUP_ENDINGS;
 export type GroupState = "invited" | "joining" | "active" | GroupEnding;
 export type GroupStanding = GroupState | "paused";
 
+export const ONLY_VERIFIED_GROUPS =
+	"Protected mode allows only groups in which you have verified everyone in person.";
+
 export const WHY_GROUP_IS_SHUT: Record<
 	Exclude<GroupStanding, "active">,
 	string
@@ -28,8 +33,7 @@ export const WHY_GROUP_IS_SHUT: Record<
 	...GROUP_ENDINGS,
 	invited: "Accept the invitation first.",
 	joining: "You are in once the owner's phone hears that you accepted.",
-	paused:
-		"Paused: protected mode allows only groups in which you have verified everyone in person.",
+	paused: ONLY_VERIFIED_GROUPS,
 };
 
 export function hasEnded(state: GroupState): state is GroupEnding {
@@ -43,4 +47,9 @@ export function standingInGroup(
 	return group.state === "active" && mode === "protected" && !group.allVerified
 		? "paused"
 		: group.state;
+}
+
+export function rosterName(nickname: string): string {
+	const clipped = clipToBytes(nickname, ROSTER_NAME_BYTES);
+	return clipped === nickname ? nickname : `${clipped}…`;
 }

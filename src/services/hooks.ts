@@ -24,6 +24,8 @@ export interface Hooks {
 	/** A contact came into direct range. */
 	met: Hook<[contactId: string]>;
 	blocked: Hook<[personId: string]>;
+	/** The user took a new nickname, which `me` shows only after the commit. */
+	renamed: Hook<[nickname: string]>;
 	modeChanged: Hook<[mode: Mode]>;
 	progress: Hook<[ref: string, progress: Progress]>;
 	/** A file is whole on the receiver's disk or, with a failure, has stopped moving. */
@@ -47,6 +49,7 @@ export function createHooks(): Hooks {
 		trustChanged: createHook(),
 		met: createHook(),
 		blocked: createHook(),
+		renamed: createHook(),
 		modeChanged: createHook(),
 		progress: createHook(),
 		transferEnded: createHook(),

@@ -60,9 +60,9 @@ export async function listContacts(db: Reader): Promise<Contact[]> {
 
 export function listVerifiedNames(
 	db: Reader,
-): Promise<Pick<Contact, "name" | "nickname">[]> {
+): Promise<Pick<Contact, "id" | "name" | "nickname">[]> {
 	return db.all(
-		"SELECT coalesce(label, nickname) AS name, nickname FROM contacts WHERE verifiedOn IS NOT NULL",
+		"SELECT id, coalesce(label, nickname) AS name, nickname FROM contacts WHERE verifiedOn IS NOT NULL",
 	);
 }
 

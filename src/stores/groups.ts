@@ -24,6 +24,8 @@ export interface Member extends Person {
 	nickname: string;
 	/** Has not answered yet. Only the owner sees these. */
 	invited: boolean;
+	/** No longer in the group, and kept so that their messages have a name. */
+	gone: boolean;
 	mine: boolean;
 	isContact: boolean;
 	/** By this user, who still recognises them. */
@@ -41,13 +43,13 @@ export interface Group
 }
 
 const MEMBERS = `
-	SELECT m.id, m.nickname, m.invited, i.id IS NOT NULL AS mine, c.id IS NOT NULL AS isContact, b.id IS NOT NULL AS blocked,
+	SELECT m.id, m.nickname, m.invited, m.gone, i.id IS NOT NULL AS mine, c.id IS NOT NULL AS isContact, b.id IS NOT NULL AS blocked,
 		coalesce(i.nickname, c.label, c.nickname, m.nickname) AS name, coalesce(i.avatar, c.avatar) AS avatar,
 		c.verifiedOn IS NOT NULL AND NOT c.revoked AND NOT c.lapsed AND b.id IS NULL AS verified
 	FROM members m LEFT JOIN identity i ON i.id = m.id LEFT JOIN contacts c ON c.id = m.id LEFT JOIN blocks b ON b.id = m.id
 	WHERE m.groupId = ? ORDER BY m.rowid`;
 
-export async function listMembers(
+export async function listPastAndPresent(
 	db: Reader,
 	groupId: string,
 ): Promise<Member[]> {
@@ -58,11 +60,19 @@ export async function listMembers(
 		...row,
 		avatar: row.avatar ?? avatarFrom(hexToBytes(row.id)),
 		invited: row.invited === 1,
+		gone: row.gone === 1,
 		mine: row.mine === 1,
 		isContact: row.isContact === 1,
 		verified: row.verified === 1,
 		blocked: row.blocked === 1,
 	}));
+}
+
+export async function listMembers(
+	db: Reader,
+	groupId: string,
+): Promise<Member[]> {
+	return (await listPastAndPresent(db, groupId)).filter(({ gone }) => !gone);
 }
 
 export async function isMember(
@@ -72,7 +82,7 @@ export async function isMember(
 ): Promise<boolean> {
 	return (
 		(await db.get(
-			"SELECT 1 FROM members WHERE groupId = ? AND id = ? AND invited = 0",
+			"SELECT 1 FROM members WHERE groupId = ? AND id = ? AND invited = 0 AND gone = 0",
 			groupId,
 			id,
 		)) !== undefined
@@ -122,8 +132,18 @@ export function listGroupInvitations(db: Reader): Promise<Group[]> {
 export function listGroupsWith(db: Reader, personId: string): Promise<Group[]> {
 	return groupsWhere(
 		db,
-		"SELECT g.id FROM members m JOIN chat_groups g ON g.id = m.groupId WHERE m.id = ? AND g.state IN ('invited', 'joining', 'active')",
+		"SELECT g.id FROM members m JOIN chat_groups g ON g.id = m.groupId WHERE m.id = ? AND m.gone = 0 AND g.state IN ('invited', 'joining', 'active')",
 		personId,
+	);
+}
+
+export function listQueuedIn(
+	db: Reader,
+	groupId: string,
+): Promise<{ id: string }[]> {
+	return db.all(
+		"SELECT id FROM messages WHERE state = 'queued' AND conversationId = ?",
+		groupId,
 	);
 }
 
@@ -148,7 +168,25 @@ export async function saveMember(
 	{ id, nickname }: Pick<Member, "id" | "nickname">,
 	invited = false,
 ): Promise<void> {
-	await insertRow(tx, "members", { groupId, id, nickname, invited }, "REPLACE");
+	await tx.run(
+		`INSERT INTO members (groupId, id, nickname, invited) VALUES (?, ?, ?, ?)
+		ON CONFLICT DO UPDATE SET nickname = excluded.nickname, invited = excluded.invited, gone = 0`,
+		groupId,
+		id,
+		nickname,
+		Number(invited),
+	);
+}
+
+async function forgetSilentLeavers(
+	tx: Transaction,
+	groupId: string,
+): Promise<void> {
+	await tx.run(
+		"DELETE FROM members WHERE groupId = ? AND gone = 1 AND id NOT IN (SELECT senderId FROM messages WHERE conversationId = ?)",
+		groupId,
+		groupId,
+	);
 }
 
 export async function deleteMember(
@@ -156,7 +194,12 @@ export async function deleteMember(
 	groupId: string,
 	id: string,
 ): Promise<void> {
-	await tx.run("DELETE FROM members WHERE groupId = ? AND id = ?", groupId, id);
+	await tx.run(
+		"UPDATE members SET gone = 1 WHERE groupId = ? AND id = ?",
+		groupId,
+		id,
+	);
+	await forgetSilentLeavers(tx, groupId);
 }
 
 export async function replaceMembers(
@@ -164,6 +207,7 @@ export async function replaceMembers(
 	groupId: string,
 	members: readonly Pick<Member, "id" | "nickname">[],
 ): Promise<void> {
-	await tx.run("DELETE FROM members WHERE groupId = ?", groupId);
+	await tx.run("UPDATE members SET gone = 1 WHERE groupId = ?", groupId);
 	for (const member of members) await saveMember(tx, groupId, member);
+	await forgetSilentLeavers(tx, groupId);
 }

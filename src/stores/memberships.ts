@@ -8,6 +8,9 @@ export interface Membership {
 	peerId: string;
 	/** On the owner's phone, once the member has joined: what the group's keys are sealed to. */
 	sealingKey: Uint8Array | null;
+	/** These order the rosters going one way, and the member's nicknames going the other. */
+	toldRevision: number;
+	heardRevision: number;
 	/** Set once it has ended and only the farewell is still to be delivered. */
 	expiresAt: number | null;
 }

@@ -103,16 +103,35 @@ const UNFINISHED_FILE: Wording = {
 		"Some or all of the file is still only on your phone. It goes on from where it stopped whenever it can. Delivery is not guaranteed.",
 };
 
-export function deliveryOf({
-	type,
-	state,
-	failure,
-}: Message): Wording & { name: string } {
+/** Nobody confirms a group's messages. */
+const IN_A_GROUP: Partial<Record<MessageState | MessageFailure, Wording>> = {
+	relayed: {
+		brief: "Relayed",
+		meaning:
+			"Another phone has taken it. Groups send no confirmations, so it stays Relayed even after members have it. Delivery is not guaranteed.",
+	},
+	expired: {
+		brief: "Failed: no phone took it in 72 hours",
+		meaning:
+			"No other phone took it within 72 hours, so your phone stopped sending it.",
+	},
+	recognition: {
+		brief: "Failed: the group closed or paused first",
+		meaning:
+			"The group closed or paused on your phone before another phone had taken it.",
+	},
+};
+
+export function deliveryOf(
+	{ type, state, failure }: Message,
+	inGroup = false,
+): Wording & { name: string } {
 	const unfinished = state === "queued" && isAttachmentType(type);
 	return {
 		...STATES[state],
 		...(unfinished && UNFINISHED_FILE),
 		...(failure && FAILURES[failure]),
+		...(inGroup && IN_A_GROUP[failure ?? state]),
 	};
 }
 

@@ -10,6 +10,7 @@ import { useAction } from "@/hooks/useAction";
 import { usePermission } from "@/hooks/usePermission";
 import { discardMessage, retryMessage } from "@/src/actions/messages";
 import type { Message, MessageState } from "@/src/stores/messages";
+import { useInGroup } from "../group/sender-name";
 import { deliveryOf } from "./delivery";
 
 export interface MessageMenu {
@@ -35,6 +36,7 @@ async function copy({ body }: Message): Promise<void> {
 export function useMessageMenu(writable: boolean): MessageMenu {
 	const retry = useAction(retryMessage).run;
 	const discard = useAction(discardMessage).run;
+	const inGroup = useInGroup();
 	const bluetooth = usePermission("bluetooth");
 
 	function remedyFor({ id, state, failure }: Message): MenuItem | null {
@@ -59,7 +61,7 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 	}
 
 	function open(message: Message): void {
-		const delivery = message.mine ? deliveryOf(message) : null;
+		const delivery = message.mine ? deliveryOf(message, inGroup) : null;
 		openMenu({
 			title: delivery?.name ?? "Message",
 			message: delivery?.meaning,

@@ -13,14 +13,27 @@ import { requestConsent } from "@/src/actions/waves";
 import { WAIT_AFTER_IGNORE } from "@/src/rules/waves";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
 
+const AGAIN = {
+	ask: "Wave again",
+	asked: "You waved. The chat continues if they accept.",
+};
+const FIRST = {
+	ask: "Send a consent request",
+	asked: "Your request left as a wave. A chat opens if they accept.",
+};
+
 /** The way to new consent with someone known: a wave, or in protected mode a meeting. */
 export function WaveAgain({
 	personId,
 	variant,
+	first,
 }: {
 	personId: string;
 	variant?: "secondary";
+	/** They have never been a contact. */
+	first?: boolean;
 }): ReactElement {
+	const words = first ? FIRST : AGAIN;
 	const { mode } = useWatch(usePhone().settings);
 	const { run, busy } = useAction(requestConsent);
 	const theyWaved = useQuery(listWaves)?.some(
@@ -48,7 +61,7 @@ export function WaveAgain({
 			compact
 			variant={variant}
 			icon={Hand}
-			label={theyWaved ? "Accept their wave" : "Wave again"}
+			label={theyWaved ? "Accept their wave" : words.ask}
 			busy={busy}
 			onPress={() => run(personId)}
 		/>
@@ -60,7 +73,7 @@ export function WaveAgain({
 				icon={Hand}
 				text={
 					sent.handedOver
-						? "You waved. The chat continues if they accept."
+						? words.asked
 						: "Your wave will leave when a phone is in range."
 				}
 			/>

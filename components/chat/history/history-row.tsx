@@ -9,6 +9,7 @@ import { SPACE, usePalette } from "@/theme";
 import { Bubble } from "../bubble/bubble";
 import { deliveryOf } from "../bubble/delivery";
 import type { MessageMenu } from "../bubble/useMessageMenu";
+import { SenderName, useInGroup } from "../group/sender-name";
 import { type Line, LinesContext } from "./lines";
 import type { Viewport } from "./viewport";
 
@@ -42,6 +43,7 @@ function DeliveryNote({
 	message: Message;
 	menu: MessageMenu;
 }): ReactElement {
+	const inGroup = useInGroup();
 	const remedy = menu.remedyFor(message);
 	return (
 		<Column gap="xs" style={styles.note}>
@@ -50,7 +52,7 @@ function DeliveryNote({
 				ink={message.state === "failed" ? "danger" : "muted"}
 				style={styles.noteWords}
 			>
-				{deliveryOf(message).brief}
+				{deliveryOf(message, inGroup).brief}
 			</Text>
 			{remedy && (
 				<Button
@@ -85,6 +87,12 @@ const DrawnLine = memo(function DrawnLine({
 		>
 			{startsDay && <DayDivider on={message.sentOn} />}
 			{startsUnread && <UnreadDivider />}
+			{!joinsOlder && (
+				<SenderName
+					conversationId={message.conversationId}
+					senderId={message.senderId}
+				/>
+			)}
 			{message.type === "event" ? (
 				<Text variant="caption" ink="muted" centered style={styles.event}>
 					{message.body}

@@ -7,13 +7,18 @@ import {
 	leaveGroup,
 	removeFromGroup,
 } from "@/src/actions/groups";
-import { sendText } from "@/src/actions/messages";
+import { discardConversation, sendText } from "@/src/actions/messages";
+import { saveNickname } from "@/src/actions/profile";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
 import { signedEnvelope } from "@/src/protocol/envelope";
 import { groupRosterPayload } from "@/src/protocol/payloads/groups";
 import { DAY, MINUTE } from "@/src/rules/durations";
 import { listChats } from "@/src/stores/chat-list";
-import { getGroup, listGroupInvitations } from "@/src/stores/groups";
+import {
+	getGroup,
+	listGroupInvitations,
+	listPastAndPresent,
+} from "@/src/stores/groups";
 import { listMemberships } from "@/src/stores/memberships";
 import { listMessages } from "@/src/stores/messages";
 import { listWaves } from "@/src/stores/waves";
@@ -310,10 +315,84 @@ test("in protected mode a group is joined, and stays open, only while everyone i
 	await bringIn(friend, family);
 	await sendText(friend.phone, family, "a stranger writes");
 	await world.settle();
-	await expect(sendText(child.phone, family, "who?")).rejects.toThrow("Paused");
+	await expect(sendText(child.phone, family, "who?")).rejects.toThrow(
+		"Protected mode",
+	);
+	await saveNickname(child.phone, "Kid");
+	await world.settle();
+	expect(await namesIn(friend, family)).toEqual(["C", "F", "P"]);
 
 	await removeFromGroup(parent.phone, family, idOf(friend));
 	await sendText(parent.phone, family, "just us");
 	await world.settle();
 	expect(await textsIn(child, family)).toEqual(["hi", "just us"]);
+	expect((await read(parent, getGroup, family)).members[1].nickname).toBe(
+		"Kid",
+	);
+});
+
+test("new nicknames reach members who are not contacts, under the same key", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	const keys = keysOf(c, id);
+	for (const nickname of ["Al", "Alma"]) await saveNickname(a.phone, nickname);
+	await saveNickname(owner.phone, "Olu");
+	await world.settle();
+	const { members } = await read(c, getGroup, id);
+	expect(members.map(({ nickname }) => nickname).sort()).toEqual([
+		"Alma",
+		"C",
+		"Olu",
+	]);
+	expect(
+		(await read(c, listMessages, id, 9)).map(({ body }) => body),
+	).toContain("\u2068A\u2069 is now called \u2068Alma\u2069");
+	expect(keysOf(c, id)).toEqual(keys);
+});
+
+test("an owner hears a blocked member leave, and those who read them keep their name", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	await blockPerson(owner.phone, await contactOf(owner, c));
+	await sendText(c.phone, id, "goodbye");
+	await world.run(2 * MINUTE);
+	const [key] = keysOf(a, id);
+	await leaveGroup(c.phone, id);
+	await world.run(2 * MINUTE);
+	expect([
+		await namesIn(owner, id),
+		await namesIn(a, id),
+		await textsIn(owner, id),
+	]).toEqual([["A", "O"], ["A", "O"], []]);
+	expect(keysOf(a, id)[0]).not.toEqual(key);
+	expect(await read(a, listPastAndPresent, id)).toContainEqual(
+		expect.objectContaining({ name: "C", gone: true }),
+	);
+	expect(await read(owner, listPastAndPresent, id)).toHaveLength(2);
+});
+
+test("when a group ends, only the messages that never left have failed", async () => {
+	const { world, owner, a, id } = await groupOfThree();
+	await sendText(a.phone, id, "taken");
+	await world.settle();
+	world.part(owner, a);
+	await world.run(MINUTE);
+	await sendText(a.phone, id, "waiting");
+	await leaveGroup(a.phone, id);
+	expect(
+		(await read(a, listMessages, id, 9)).filter(({ mine }) => mine),
+	).toMatchObject([
+		{ body: "waiting", state: "failed" },
+		{ body: "taken", state: "relayed" },
+	]);
+});
+
+test("deleting a group's chat keeps it in Chats until it is left", async () => {
+	const { a, id } = await groupOfThree();
+	const listed = async () =>
+		(await read(a, listChats, 9)).some((chat) => chat.id === id);
+	await sendText(a.phone, id, "hello");
+	await discardConversation(a.phone, id);
+	expect([await listed(), await textsIn(a, id)]).toEqual([true, []]);
+	await leaveGroup(a.phone, id);
+	await discardConversation(a.phone, id);
+	expect(await listed()).toBe(false);
 });

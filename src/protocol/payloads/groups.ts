@@ -25,13 +25,16 @@ export const groupInvitationPayload = definePayload(40, "signed", {
 	marks: z.array(bytesField(MARK_BYTES)).max(MAX_GROUP_SIZE - 2),
 });
 
+/** Accepts the invitation. It is sent again with each new nickname. */
 export const groupJoinPayload = definePayload(41, "signed", {
+	revision: countField,
 	nickname: nicknameField,
 	sealingKey: keyField,
 });
 
-/** Who is in the group now, and its new key. */
+/** Who is in the group now, and its key. */
 export const groupRosterPayload = definePayload(42, "signed", {
+	revision: countField,
 	...sealedSecretFields,
 	members: z.array(z.tuple([keyField, nicknameField])).max(MAX_GROUP_SIZE),
 });

@@ -1,18 +1,36 @@
 import { channelOf } from "@/src/protocol/channels";
 import { groupJoinPayload } from "@/src/protocol/payloads/groups";
-import { type GroupEnding, OLD_GROUP_KEY_LIFETIME } from "@/src/rules/groups";
+import {
+	GROUP_ENDINGS,
+	type GroupEnding,
+	OLD_GROUP_KEY_LIFETIME,
+	rosterName,
+} from "@/src/rules/groups";
 import {
 	deleteKeysBelow,
 	listKeysOf,
 	retireKeysBelow,
 } from "@/src/stores/channel-keys";
-import { getGroupRow, updateGroup } from "@/src/stores/groups";
+import {
+	getGroupRow,
+	listMembers,
+	listQueuedIn,
+	updateGroup,
+} from "@/src/stores/groups";
 import { listMemberships, type Membership } from "@/src/stores/memberships";
 import type { Transaction } from "@/src/stores/transaction";
+import { messageRef } from "../conversation-channel";
 import type { Core } from "../core";
+import { addEvent } from "../history";
 import { withdrawNotice } from "../notices";
-import { giveUpOn, refOf } from "../sending";
-import { bidFarewell, dropMembership, sendOnMembership } from "./membership";
+import { refOf } from "../sending";
+import { isChannelOpen } from "../standing";
+import {
+	bidFarewell,
+	dropMembership,
+	sendOnMembership,
+	takeRevision,
+} from "./membership";
 
 // Every arriving packet is tried against every key, so an owner cannot be allowed to pile them up.
 const MAX_KEYS_PER_GROUP = 48;
@@ -30,7 +48,7 @@ export async function addGroupKey(
 ): Promise<void> {
 	const channel = channelOf("group", groupId);
 	const ranks = (await listKeysOf(tx, channel)).map((key) => key.rank);
-	if (ranks.includes(rank)) return;
+	if (ranks.includes(rank)) return core.keyring.refresh(tx, channel);
 	const newest = Math.max(rank, ...ranks);
 	await deleteKeysBelow(tx, channel, newest - MAX_KEYS_PER_GROUP);
 	await core.keyring.add(tx, {
@@ -51,10 +69,18 @@ export async function addGroupKey(
 export async function sendJoin(
 	core: Core,
 	tx: Transaction,
-	{ id, groupId }: Membership,
+	membership: Membership,
+	nickname = core.me.get().nickname,
 ): Promise<void> {
+	const { id, groupId } = membership;
 	const group = await getGroupRow(tx, groupId);
-	if (group?.state !== "joining" || !group.wrappedSecret) return;
+	if (!group?.wrappedSecret) return;
+	// A paused group holds people whom protected mode tells nothing.
+	if (
+		group.state !== "joining" &&
+		!(await isChannelOpen(core, tx, channelOf("group", groupId)))
+	)
+		return;
 	const sealingKey = core.crypto.sealingKeys(
 		core.keyring.unwrap(group.wrappedSecret),
 	).publicKey;
@@ -62,9 +88,42 @@ export async function sendJoin(
 		core,
 		tx,
 		id,
-		groupJoinPayload.make({ nickname: core.me.get().nickname, sealingKey }),
+		groupJoinPayload.make({
+			revision: await takeRevision(tx, membership),
+			nickname,
+			sealingKey,
+		}),
 		refOf("group join", id),
 	);
+}
+
+/** For a nickname that changed while the group was paused. */
+export async function correctOwnName(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+): Promise<void> {
+	const me = core.me.get();
+	const listed = (await listMembers(tx, groupId)).find(({ mine }) => mine);
+	if (
+		!listed ||
+		listed.nickname === rosterName(me.nickname) ||
+		(await getGroupRow(tx, groupId))?.ownerId === me.id
+	)
+		return;
+	for (const membership of await listMemberships(tx, groupId))
+		await sendJoin(core, tx, membership);
+}
+
+/** Only what never left has failed: a group's messages end at `relayed`. */
+async function stopSendingTo(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+): Promise<void> {
+	await core.mesh.cancel(tx, { channel: channelOf("group", groupId) });
+	for (const { id } of await listQueuedIn(tx, groupId))
+		await core.hooks.progress.run(tx, messageRef(id), "expired");
 }
 
 /** The history stays. Only leaving is announced. */
@@ -74,10 +133,10 @@ export async function endGroup(
 	groupId: string,
 	ending: GroupEnding,
 ): Promise<void> {
-	const channel = channelOf("group", groupId);
 	await updateGroup(tx, groupId, { state: ending, wrappedSecret: null });
-	await core.keyring.remove(tx, channel);
-	await giveUpOn(core, tx, channel);
+	await core.keyring.remove(tx, channelOf("group", groupId));
+	await stopSendingTo(core, tx, groupId);
+	await addEvent(core, tx, groupId, GROUP_ENDINGS[ending]);
 	for (const membership of await listMemberships(tx, groupId))
 		await (ending === "left" ? bidFarewell : dropMembership)(
 			core,

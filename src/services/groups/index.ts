@@ -1,6 +1,6 @@
 import { channelOf } from "@/src/protocol/channels";
 import { getContact } from "@/src/stores/contacts";
-import { getGroupRow, listGroupsWith } from "@/src/stores/groups";
+import { getGroupRow, listGroupsWith, saveMember } from "@/src/stores/groups";
 import {
 	getMembership,
 	listMemberships,
@@ -9,9 +9,9 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { onProgress } from "../sending";
-import { endGroup, sendJoin } from "./belonging";
+import { correctOwnName, endGroup, sendJoin } from "./belonging";
 import { bidFarewell, dropMembership } from "./membership";
-import { sendRoster, strikeOff } from "./owning";
+import { sendRoster, sendRosters, strikeOff } from "./owning";
 
 /** What settles a membership must arrive however long two phones are apart, so it outlasts its 72 hours. */
 function resendWhatExpired(core: Core): void {
@@ -86,6 +86,7 @@ async function recheckGroupsWith(
 ): Promise<void> {
 	for (const group of await listGroupsWith(tx, personId)) {
 		await core.keyring.refresh(tx, channelOf("group", group.id));
+		await correctOwnName(core, tx, group.id);
 		for (const { id, peerId } of await listMemberships(tx, group.id)) {
 			if (peerId === personId)
 				await core.keyring.refresh(tx, channelOf("membership", id));
@@ -93,10 +94,31 @@ async function recheckGroupsWith(
 	}
 }
 
+async function spreadNickname(
+	core: Core,
+	tx: Transaction,
+	nickname: string,
+): Promise<void> {
+	const { id } = core.me.get();
+	for (const group of await listGroupsWith(tx, id)) {
+		if (group.ownerId === id) {
+			await saveMember(tx, group.id, { id, nickname });
+			await sendRosters(core, tx, group.id);
+		} else
+			for (const membership of await listMemberships(tx, group.id))
+				await sendJoin(core, tx, membership, nickname);
+	}
+}
+
 export function tendGroups(core: Core): void {
 	const { recognitionBegan, recognitionEnded, trustChanged, blocked } =
 		core.hooks;
 	resendWhatExpired(core);
+	core.hooks.renamed.add((tx, nickname) => spreadNickname(core, tx, nickname));
+	core.hooks.modeChanged.add(async (tx) => {
+		for (const { id } of await listGroupsWith(tx, core.me.get().id))
+			await correctOwnName(core, tx, id);
+	});
 	recognitionEnded.add((tx, personId) =>
 		withdrawInvitations(core, tx, personId),
 	);

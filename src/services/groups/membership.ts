@@ -29,6 +29,14 @@ export async function openMembership(
 	return id;
 }
 
+export async function takeRevision(
+	tx: Transaction,
+	{ id, toldRevision }: Membership,
+): Promise<number> {
+	await updateMembership(tx, id, { toldRevision: toldRevision + 1 });
+	return toldRevision + 1;
+}
+
 export function sendOnMembership(
 	core: Core,
 	tx: Transaction,

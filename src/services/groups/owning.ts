@@ -5,9 +5,8 @@ import {
 	groupRosterPayload,
 	memberMark,
 } from "@/src/protocol/payloads/groups";
-import { MAX_GROUP_SIZE, ROSTER_NAME_BYTES } from "@/src/rules/groups";
+import { GROUP_FULL, MAX_GROUP_SIZE, rosterName } from "@/src/rules/groups";
 import { Refusal } from "@/src/rules/refusal";
-import { clipToBytes } from "@/src/rules/text";
 import { isolated } from "@/src/rules/wording";
 import {
 	deleteMember,
@@ -24,7 +23,7 @@ import { addEvent } from "../history";
 import { PATIENTLY, refOf, sendPayload, toContact } from "../sending";
 import { requireRecognised } from "../standing";
 import { addGroupKey } from "./belonging";
-import { openMembership, sendOnMembership } from "./membership";
+import { openMembership, sendOnMembership, takeRevision } from "./membership";
 
 export async function invite(
 	core: Core,
@@ -35,8 +34,7 @@ export async function invite(
 	const row = await getGroupRow(tx, groupId);
 	const everyone = await listMembers(tx, groupId);
 	if (!row || everyone.some(({ id }) => id === contactId)) return;
-	if (everyone.length >= MAX_GROUP_SIZE)
-		throw new Refusal(`Group full (${MAX_GROUP_SIZE})`);
+	if (everyone.length >= MAX_GROUP_SIZE) throw new Refusal(GROUP_FULL);
 	await saveMember(
 		tx,
 		groupId,
@@ -65,16 +63,12 @@ export async function invite(
 	});
 }
 
-function rosterName(nickname: string): string {
-	const clipped = clipToBytes(nickname, ROSTER_NAME_BYTES);
-	return clipped === nickname ? nickname : `${clipped}…`;
-}
-
 export async function sendRoster(
 	core: Core,
 	tx: Transaction,
-	{ id, groupId, sealingKey }: Membership,
+	membership: Membership,
 ): Promise<void> {
+	const { id, groupId, sealingKey } = membership;
 	const row = await getGroupRow(tx, groupId);
 	const everyone = await listMembers(tx, groupId);
 	const sealedSecret =
@@ -93,9 +87,23 @@ export async function sendRoster(
 		core,
 		tx,
 		id,
-		groupRosterPayload.make({ rank: row.rank, sealedSecret, members }),
+		groupRosterPayload.make({
+			revision: await takeRevision(tx, membership),
+			rank: row.rank,
+			sealedSecret,
+			members,
+		}),
 		refOf("group roster", `${id}/${row.rank}`),
 	);
+}
+
+export async function sendRosters(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+): Promise<void> {
+	for (const membership of await listMemberships(tx, groupId))
+		await sendRoster(core, tx, membership);
 }
 
 /** After each change of members: a newcomer cannot open what came before, nor a leaver what comes after. */
@@ -111,8 +119,7 @@ export async function changeGroupKey(
 		wrappedSecret: core.keyring.wrap(secret),
 	});
 	await addGroupKey(core, tx, groupId, secret, rank);
-	for (const membership of await listMemberships(tx, groupId))
-		await sendRoster(core, tx, membership);
+	await sendRosters(core, tx, groupId);
 }
 
 /** `outcome` finishes the line that the owner sees. */

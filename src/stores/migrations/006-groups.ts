@@ -15,6 +15,7 @@ CREATE TABLE members (
 	id TEXT NOT NULL,
 	nickname TEXT NOT NULL,
 	invited INTEGER NOT NULL,
+	gone INTEGER NOT NULL DEFAULT 0,
 	PRIMARY KEY (groupId, id)
 ) STRICT;
 CREATE INDEX members_by_id ON members (id);
@@ -24,6 +25,8 @@ CREATE TABLE memberships (
 	groupId TEXT NOT NULL,
 	peerId TEXT NOT NULL,
 	sealingKey BLOB,
+	toldRevision INTEGER NOT NULL DEFAULT 0,
+	heardRevision INTEGER NOT NULL DEFAULT 0,
 	expiresAt INTEGER
 ) STRICT;
 CREATE INDEX memberships_by_group ON memberships (groupId);`;

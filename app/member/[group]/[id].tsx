@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import {
+	MemberDetails,
+	MissingMember,
+} from "@/components/groups/member-details";
+import { Screen } from "@/components/ui/screen";
+import { useQuery } from "@/hooks/useQuery";
+import { getGroup, listPastAndPresent } from "@/src/stores/groups";
+
+export default function MemberRoute(): ReactElement {
+	const { group: groupId, id } = useLocalSearchParams<{
+		group: string;
+		id: string;
+	}>();
+	const group = useQuery(getGroup, groupId);
+	const everyone = useQuery(listPastAndPresent, groupId);
+	if (group === undefined || !everyone) return <Screen title="Member" />;
+	const member = everyone.find((one) => one.id === id && !one.mine);
+	return group && member ? (
+		<MemberDetails group={group} member={member} />
+	) : (
+		<MissingMember />
+	);
+}

@@ -1,0 +1,138 @@
+import { router } from "expo-router";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import LogOut from "lucide-react-native/icons/log-out";
+import UsersRound from "lucide-react-native/icons/users-round";
+import type { ReactElement } from "react";
+import { STANDINGS } from "@/components/contacts/standing";
+import { headcountOf, useGroupStanding } from "@/components/groups/standing";
+import { useLeaveGroup } from "@/components/groups/useLeaveGroup";
+import { RadioBanner } from "@/components/radio-banner";
+import { IconButton } from "@/components/ui/button";
+import { Emblem } from "@/components/ui/icon";
+import { openMenu } from "@/components/ui/menu";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { useQuery } from "@/hooks/useQuery";
+import { hasEnded } from "@/src/rules/groups";
+import type { ChatHeading } from "@/src/stores/chat-list";
+import { type Group, getGroup, listPastAndPresent } from "@/src/stores/groups";
+import { ChatBody } from "../chat-body";
+import { Composer } from "../composer/composer";
+import { HeadingFrame, type HeadingProps } from "../heading-frame";
+import { NoChat } from "../no-chat";
+import { PinnedNotices } from "../pinned-notices";
+import { useChatMenuItems } from "../useChatMenuItems";
+import { GroupIntro } from "./group-intro";
+import { SendersContext } from "./sender-name";
+import { SHUT_LOOKS, ShutGroup } from "./shut-group";
+
+interface GroupChatProps {
+	chat: ChatHeading;
+	foundId?: string;
+}
+
+export function GroupChat(props: GroupChatProps): ReactElement {
+	const group = useQuery(getGroup, props.chat.id);
+	const senders = useQuery(listPastAndPresent, props.chat.id);
+	if (!group || !senders) return <NoChat loading={group !== null} />;
+	return (
+		<SendersContext value={senders}>
+			<ChatIn group={group} {...props} />
+		</SendersContext>
+	);
+}
+
+function isAlone({ members }: Group): boolean {
+	return members.every(({ mine, invited }) => mine || invited);
+}
+
+function trustIn(group: Group): HeadingProps["standing"] {
+	if (isAlone(group))
+		return { label: "Only you", tone: "neutral", icon: UsersRound };
+	const unverified = group.members.filter(
+		({ mine, invited, verified }) => !mine && !invited && !verified,
+	).length;
+	return unverified === 0
+		? { ...STANDINGS.verified, label: "All verified" }
+		: { ...STANDINGS.window, label: `${unverified} not verified` };
+}
+
+function ChatIn({
+	group,
+	chat,
+	foundId,
+}: GroupChatProps & { group: Group }): ReactElement {
+	const { id, title } = group;
+	const standing = useGroupStanding(group);
+	const open = standing === "active";
+	const { mute, erase } = useChatMenuItems(
+		chat,
+		hasEnded(group.state) ? goBack : undefined,
+	);
+	const leave = useLeaveGroup();
+	const showMembers = (): void => router.navigate(`/group/${id}`);
+
+	function showMenu(): void {
+		const member = !hasEnded(group.state);
+		openMenu({
+			title,
+			message: member ? headcountOf(group) : undefined,
+			items: [
+				{ label: "Members", icon: UsersRound, onPress: showMembers },
+				member && mute,
+				member && {
+					label: "Leave group",
+					icon: LogOut,
+					danger: true,
+					onPress: () => leave(group),
+				},
+				erase,
+			],
+		});
+	}
+
+	return (
+		<Screen
+			scroll={false}
+			title={
+				<HeadingFrame
+					picture={<Emblem icon={UsersRound} size={38} />}
+					name={title}
+					muted={chat.muted}
+					standing={open ? trustIn(group) : SHUT_LOOKS[standing]}
+					onPress={showMembers}
+				/>
+			}
+			actions={
+				<IconButton icon={Ellipsis} label="Chat menu" onPress={showMenu} />
+			}
+			pinned={
+				open && (
+					<PinnedNotices>
+						<RadioBanner />
+						{isAlone(group) && (
+							<NoticeStrip
+								text="Nobody else is in this group yet, so nobody will get what you write now."
+								onPress={showMembers}
+							/>
+						)}
+					</PinnedNotices>
+				)
+			}
+		>
+			<ChatBody
+				conversationId={id}
+				foundId={foundId}
+				writable={open}
+				intro={<GroupIntro title={title} />}
+			>
+				{open ? (
+					<Composer conversationId={id} />
+				) : (
+					<ShutGroup groupId={id} why={standing} erase={erase} />
+				)}
+			</ChatBody>
+		</Screen>
+	);
+}

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { createContext, type ReactElement, use } from "react";
+import { StyleSheet } from "react-native";
+import { MemberBadge } from "@/components/groups/standing";
+import { Avatar } from "@/components/ui/avatar";
+import { Row } from "@/components/ui/layout";
+import { Springy } from "@/components/ui/springy";
+import { Text } from "@/components/ui/text";
+import type { Member } from "@/src/stores/groups";
+import type { Message } from "@/src/stores/messages";
+import { SIZE, SPACE } from "@/theme";
+
+/** Everyone who may have written in the group on screen. Null in a private chat. */
+export const SendersContext = createContext<readonly Member[] | null>(null);
+
+export function useInGroup(): boolean {
+	return use(SendersContext) !== null;
+}
+
+export function SenderName({
+	conversationId,
+	senderId,
+}: Pick<Message, "conversationId" | "senderId">): ReactElement | null {
+	const sender = use(SendersContext)?.find(({ id }) => id === senderId);
+	if (!sender || sender.mine) return null;
+	return (
+		<Springy
+			testID="sender"
+			onPress={() => router.push(`/member/${conversationId}/${senderId}`)}
+			style={styles.sender}
+		>
+			<Avatar avatar={sender.avatar} size={24} />
+			<Row wrap style={styles.words}>
+				<Text variant="caption" numberOfLines={1} style={styles.name}>
+					{sender.name}
+				</Text>
+				<MemberBadge member={sender} />
+			</Row>
+		</Springy>
+	);
+}
+
+const styles = StyleSheet.create({
+	// The target reaches into the gap above, so that it is a thumb high and the history stays dense.
+	sender: {
+		minHeight: SIZE.target,
+		maxWidth: "100%",
+		marginTop: -SPACE.sm,
+		marginBottom: -SPACE.xs,
+		paddingVertical: SPACE.sm,
+		alignSelf: "flex-start",
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.sm,
+	},
+	words: { flexShrink: 1, rowGap: 0 },
+	name: { maxWidth: "100%", fontWeight: "600" },
+});

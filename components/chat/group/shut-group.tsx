@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import Clock from "lucide-react-native/icons/clock";
+import DoorClosed from "lucide-react-native/icons/door-closed";
+import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
+import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
+import type { ReactElement } from "react";
+import { STANDINGS } from "@/components/contacts/standing";
+import { Button } from "@/components/ui/button";
+import type { MenuItem } from "@/components/ui/menu";
+import { hasEnded, WHY_GROUP_IS_SHUT } from "@/src/rules/groups";
+import type { Tone } from "@/theme";
+import { FootCard } from "../foot-card";
+
+type Shut = keyof typeof WHY_GROUP_IS_SHUT;
+
+export const SHUT_LOOKS: Record<
+	Shut,
+	{ label: string; tone: Tone; icon: LucideIcon }
+> = {
+	invited: { label: "Invited again", tone: "neutral", icon: Mail },
+	joining: { label: "Joining", tone: "neutral", icon: Clock },
+	paused: STANDINGS.paused,
+	left: { label: "Not a member", tone: "neutral", icon: LogOut },
+	removed: { label: "Not a member", tone: "neutral", icon: UserRoundMinus },
+	ownerLeft: { label: "Closed", tone: "neutral", icon: DoorClosed },
+	ownerBlocked: { label: "Closed", tone: "neutral", icon: DoorClosed },
+};
+
+export function ShutGroup({
+	groupId,
+	why,
+	erase,
+}: {
+	groupId: string;
+	why: Shut;
+	erase: MenuItem;
+}): ReactElement {
+	const { label, icon } = SHUT_LOOKS[why];
+	const wayOn: MenuItem =
+		why !== "paused" && hasEnded(why)
+			? erase
+			: {
+					label: why === "invited" ? "See the invitation" : "See the members",
+					onPress: () => router.push(`/group/${groupId}`),
+				};
+	return (
+		<FootCard icon={icon} title={label} detail={WHY_GROUP_IS_SHUT[why]}>
+			<Button
+				compact
+				variant="secondary"
+				label={wayOn.label}
+				onPress={wayOn.onPress}
+			/>
+		</FootCard>
+	);
+}

@@ -1,0 +1,89 @@
+import type { LucideIcon } from "lucide-react-native";
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/layout";
+import { Springy } from "@/components/ui/springy";
+import { Text } from "@/components/ui/text";
+import { SIZE, SPACE, TONES, type Tone } from "@/theme";
+
+export interface HeadingProps {
+	picture: ReactElement;
+	name: string;
+	muted: boolean;
+	standing: { label: string; tone: Tone; icon: LucideIcon };
+	/** After the standing. */
+	note?: string;
+	onPress(): void;
+}
+
+// A header never scrolls away, so larger type would take the room of the messages.
+const MOST_SCALE = 1.3;
+
+export function HeadingFrame({
+	picture,
+	name,
+	muted,
+	standing,
+	note,
+	onPress,
+}: HeadingProps): ReactElement {
+	const { label, icon, tone } = standing;
+	const { ink } = TONES[tone];
+	return (
+		<Springy onPress={onPress} style={styles.heading}>
+			{picture}
+			<View style={styles.words}>
+				<Row gap="xs">
+					<Text
+						maxFontSizeMultiplier={MOST_SCALE}
+						role="heading"
+						variant="strong"
+						numberOfLines={1}
+						style={styles.shrink}
+					>
+						{name}
+					</Text>
+					{muted && <Icon icon={BellOff} size={15} ink="muted" label="Muted" />}
+				</Row>
+				<View style={styles.facts}>
+					<Row gap="xs" style={styles.shrink}>
+						<Icon icon={icon} size={13} ink={ink} />
+						<Text
+							maxFontSizeMultiplier={MOST_SCALE}
+							variant="caption"
+							ink={ink}
+							style={styles.standing}
+						>
+							{label}
+						</Text>
+					</Row>
+					{note !== undefined && (
+						<Text
+							maxFontSizeMultiplier={MOST_SCALE}
+							variant="caption"
+							ink="muted"
+						>
+							{note}
+						</Text>
+					)}
+				</View>
+			</View>
+		</Springy>
+	);
+}
+
+const styles = StyleSheet.create({
+	heading: {
+		minHeight: SIZE.target,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.sm,
+		marginRight: -SPACE.md,
+	},
+	words: { flex: 1 },
+	shrink: { flexShrink: 1 },
+	facts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
+	standing: { flexShrink: 1, fontWeight: "600" },
+});

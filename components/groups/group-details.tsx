@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import LogOut from "lucide-react-native/icons/log-out";
+import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import type { ReactElement } from "react";
+import { ListRow } from "@/components/ui/list-row";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { formatCount } from "@/src/rules/format";
+import {
+	GROUP_FULL,
+	hasEnded,
+	MAX_GROUP_SIZE,
+	WHY_GROUP_IS_SHUT,
+} from "@/src/rules/groups";
+import type { Group, Member } from "@/src/stores/groups";
+import { MemberRow } from "./member-row";
+import { headcountOf, mayManage, useGroupStanding } from "./standing";
+import { useLeaveGroup } from "./useLeaveGroup";
+
+export function GroupDetails({ group }: { group: Group }): ReactElement {
+	const { id, ownerId, members } = group;
+	const standing = useGroupStanding(group);
+	const leave = useLeaveGroup();
+	const ended = hasEnded(group.state);
+	const pending = members.filter(({ invited }) => invited);
+	const room = MAX_GROUP_SIZE - members.length;
+	const rowOf = (member: Member): ReactElement => (
+		<MemberRow
+			key={member.id}
+			member={member}
+			ownerId={ownerId}
+			onPress={() => router.push(`/member/${id}/${member.id}`)}
+		/>
+	);
+	return (
+		<Screen title={group.title}>
+			{standing !== "active" && (
+				<NoticeStrip
+					tone={standing === "paused" ? "caution" : "neutral"}
+					text={WHY_GROUP_IS_SHUT[standing]}
+				/>
+			)}
+			{mayManage(group) && standing === "active" && (
+				<Section>
+					<ListRow
+						icon={UserRoundPlus}
+						title="Invite contacts"
+						detail={
+							room > 0 ? `${formatCount(room, "place")} left` : GROUP_FULL
+						}
+						onPress={() => router.push(`/group/invite/${id}`)}
+					/>
+				</Section>
+			)}
+			<Section
+				label={ended ? "Last known members" : headcountOf(group)}
+				note={ended ? undefined : "Only the owner adds or removes people."}
+			>
+				{members.filter(({ invited }) => !invited).map(rowOf)}
+			</Section>
+			{!ended && pending.length > 0 && (
+				<Section
+					label="Invited"
+					note="Each holds a place until they answer or you take the invitation back."
+				>
+					{pending.map(rowOf)}
+				</Section>
+			)}
+			{!ended && (
+				<Section>
+					<ListRow
+						danger
+						icon={LogOut}
+						title="Leave group"
+						onPress={() => leave(group)}
+					/>
+				</Section>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,88 @@
+import { router } from "expo-router";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import UsersRound from "lucide-react-native/icons/users-round";
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { Emblem } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { Section } from "@/components/ui/section";
+import { UserText } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { joinGroup, leaveGroup } from "@/src/actions/groups";
+import { formatCount } from "@/src/rules/format";
+import { ONLY_VERIFIED_GROUPS } from "@/src/rules/groups";
+import type { Group } from "@/src/stores/groups";
+import { MemberRow } from "./member-row";
+import { headcountOf, useGroupStanding } from "./standing";
+
+export function GroupInvitation({ group }: { group: Group }): ReactElement {
+	const { id, ownerId, unknownMembers } = group;
+	const joining = useAction(joinGroup);
+	const declining = useAction(leaveGroup);
+	const barred = useGroupStanding({ ...group, state: "active" }) === "paused";
+
+	async function accept(): Promise<void> {
+		if ((await joining.run(id)).ok) router.dismissTo(`/chat/${id}`);
+	}
+
+	async function decline(): Promise<void> {
+		if ((await declining.run(id)).ok) goBack();
+	}
+
+	return (
+		<Screen
+			title="Group invitation"
+			footer={
+				<Row wrap>
+					<Button
+						grow
+						label="Decline"
+						variant="secondary"
+						disabled={joining.busy}
+						onPress={decline}
+					/>
+					<Button
+						grow
+						label="Accept"
+						busy={joining.busy}
+						disabled={barred}
+						onPress={accept}
+					/>
+				</Row>
+			}
+		>
+			<Column centered>
+				<Emblem icon={UsersRound} size={72} />
+				<UserText variant="title" centered>
+					{group.title}
+				</UserText>
+			</Column>
+			{barred && (
+				<NoticeStrip
+					tone="caution"
+					icon={ShieldAlert}
+					text={ONLY_VERIFIED_GROUPS}
+				/>
+			)}
+			<Section
+				label={headcountOf(group)}
+				note="If you accept, everyone in the group sees your nickname and what you send there, and the owner can add more people. It lets none of them write to you privately."
+			>
+				{group.members.map((member) => (
+					<MemberRow key={member.id} member={member} ownerId={ownerId} />
+				))}
+				{unknownMembers > 0 && (
+					<ListRow
+						leading={<Emblem icon={UsersRound} size={36} />}
+						title={formatCount(unknownMembers, "other person", "other people")}
+						detail="Not among your contacts"
+					/>
+				)}
+			</Section>
+		</Screen>
+	);
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from "react";
+import { ContactPicker } from "@/components/contacts/contact-picker";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { SectionNote } from "@/components/ui/section";
+import { Submit } from "@/components/ui/submit";
+import { useAction } from "@/hooks/useAction";
+import { inviteToGroup } from "@/src/actions/groups";
+import { GROUP_FULL, MAX_GROUP_SIZE } from "@/src/rules/groups";
+import type { Group } from "@/src/stores/groups";
+
+export function InviteForm({ group }: { group: Group }): ReactElement {
+	const [chosen, setChosen] = useState<readonly string[]>([]);
+	const inviting = useAction(inviteToGroup, { inline: true });
+	const taken = group.members.map(({ id }) => id);
+	const overfull = new Set([...taken, ...chosen]).size > MAX_GROUP_SIZE;
+
+	async function invite(): Promise<void> {
+		if ((await inviting.run(group.id, chosen)).ok) goBack();
+	}
+
+	return (
+		<Screen
+			title="Invite contacts"
+			subtitle={`${taken.length} of ${MAX_GROUP_SIZE} places taken`}
+			footer={
+				<Submit
+					label="Invite"
+					busy={inviting.busy}
+					disabled={chosen.length === 0}
+					problem={overfull ? GROUP_FULL : inviting.problem}
+					onPress={invite}
+				/>
+			}
+		>
+			<ContactPicker
+				label="Contacts"
+				except={taken}
+				chosen={chosen}
+				onChange={(ids) => {
+					inviting.clearProblem();
+					setChosen(ids);
+				}}
+			/>
+			<SectionNote>
+				New members can't read what was written before they joined.
+			</SectionNote>
+		</Screen>
+	);
+}

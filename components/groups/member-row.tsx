@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { Row } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import type { Member } from "@/src/stores/groups";
+import { MemberBadge } from "./standing";
+
+interface MemberRowProps {
+	member: Member;
+	ownerId: string;
+	onPress?(): void;
+}
+
+export function MemberRow({
+	member,
+	ownerId,
+	onPress,
+}: MemberRowProps): ReactElement {
+	const { id, name, avatar, mine } = member;
+	return (
+		<ListRow
+			testID="member"
+			title={mine ? "You" : name}
+			lines={2}
+			leading={<Avatar avatar={avatar} size={36} />}
+			detail={
+				<Row wrap>
+					{!mine && <MemberBadge member={member} />}
+					{id === ownerId && (
+						<Text variant="caption" ink="muted">
+							Owner
+						</Text>
+					)}
+				</Row>
+			}
+			onPress={mine ? undefined : onPress}
+		/>
+	);
+}

@@ -1,0 +1,22 @@
+import { router } from "expo-router";
+import UsersRound from "lucide-react-native/icons/users-round";
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+
+export function MissingGroup({ loading }: { loading: boolean }): ReactElement {
+	return (
+		<Screen title="Group">
+			{!loading && (
+				<EmptyState
+					icon={UsersRound}
+					title="This invitation is no longer open"
+					detail="It was declined or withdrawn. The group's owner can invite you again."
+				>
+					<Button label="Go to Chats" onPress={() => router.dismissTo("/")} />
+				</EmptyState>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { ContactPicker } from "@/components/contacts/contact-picker";
+import { Screen } from "@/components/ui/screen";
+import { SectionNote } from "@/components/ui/section";
+import { Submit } from "@/components/ui/submit";
+import { TextField } from "@/components/ui/text-field";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { createGroup } from "@/src/actions/groups";
+import { GROUP_FULL, MAX_GROUP_SIZE } from "@/src/rules/groups";
+import {
+	NICKNAME_LIMIT,
+	NICKNAME_PROBLEMS,
+	readNickname,
+} from "@/src/rules/nickname";
+
+export function NewGroupForm(): ReactElement {
+	const [title, setTitle] = useState("");
+	const [titleProblem, setTitleProblem] = useState<string | null>(null);
+	const [chosen, setChosen] = useState<readonly string[]>([]);
+	const { run, busy, problem, clearProblem } = useAction(createGroup, {
+		inline: true,
+	});
+	const letGo = useDiscardGuard(title.trim() !== "");
+
+	async function create(): Promise<void> {
+		const reading = readNickname(title);
+		if (!reading.ok) return setTitleProblem(NICKNAME_PROBLEMS[reading.reason]);
+		const created = await run(title, chosen);
+		if (!created.ok) return;
+		letGo();
+		router.replace(`/chat/${created.value}`);
+	}
+
+	return (
+		<Screen
+			title="New group"
+			pinned={
+				<TextField
+					label="Group name"
+					limit={NICKNAME_LIMIT.characters}
+					error={titleProblem}
+					value={title}
+					onChangeText={(typed) => {
+						setTitle(typed);
+						setTitleProblem(null);
+					}}
+				/>
+			}
+			footer={
+				<Submit
+					label="Create group"
+					busy={busy}
+					problem={chosen.length >= MAX_GROUP_SIZE ? GROUP_FULL : problem}
+					onPress={create}
+				/>
+			}
+		>
+			<ContactPicker
+				label="Invite"
+				chosen={chosen}
+				onChange={(ids) => {
+					setChosen(ids);
+					clearProblem();
+				}}
+			/>
+			<SectionNote>
+				{`Up to ${MAX_GROUP_SIZE} people, counting you. Each joins only by accepting, and then sees the others' nicknames.`}
+			</SectionNote>
+		</Screen>
+	);
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { useQuery } from "@/hooks/useQuery";
+import { type Group, listGroupsWith } from "@/src/stores/groups";
+import { mayManage } from "./standing";
+import { useLeaveGroup } from "./useLeaveGroup";
+
+function afterBlocking(group: Group, personId: string): string {
+	if (group.ownerId === personId)
+		return "They own this group, so it closes for you.";
+	return mayManage(group)
+		? "They read this group until you remove them."
+		: "They still read what you write in this group.";
+}
+
+/** The groups that the user is in with someone they are about to block. */
+export function SharedGroups({ personId }: { personId: string }): ReactElement {
+	const leave = useLeaveGroup();
+	const shared = useQuery(listGroupsWith, personId)?.filter(
+		({ state, members }) =>
+			state !== "invited" &&
+			members.some(({ id, invited }) => id === personId && !invited),
+	);
+	return (
+		<>
+			{shared?.map((group) => (
+				<Row key={group.id}>
+					<Column grow gap="xs">
+						<Text variant="strong" numberOfLines={2}>
+							{group.title}
+						</Text>
+						<Text variant="caption" ink="muted">
+							{afterBlocking(group, personId)}
+						</Text>
+					</Column>
+					<Button
+						compact
+						variant="dangerSoft"
+						label="Leave"
+						spokenLabel={`Leave ${group.title}`}
+						onPress={() => leave(group)}
+					/>
+				</Row>
+			))}
+		</>
+	);
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useNamesake } from "@/components/contacts/namesake-warning";
+import { STANDINGS } from "@/components/contacts/standing";
+import { Badge } from "@/components/ui/badge";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
+import { formatCount } from "@/src/rules/format";
+import { type GroupStanding, standingInGroup } from "@/src/rules/groups";
+import { isolated } from "@/src/rules/wording";
+import type { Group, Member } from "@/src/stores/groups";
+
+export function useGroupStanding(group: Group): GroupStanding {
+	return standingInGroup(group, useWatch(usePhone().settings).mode);
+}
+
+export function ownerOf({ members, ownerId }: Group): Member | undefined {
+	return members.find(({ id }) => id === ownerId);
+}
+
+export function mayManage(group: Group): boolean {
+	return group.state === "active" && ownerOf(group)?.mine === true;
+}
+
+export function headcountOf({ members, unknownMembers }: Group): string {
+	return formatCount(
+		members.filter(({ invited }) => !invited).length + unknownMembers,
+		"member",
+	);
+}
+
+/** Goes by their key. The nickname is only their own word. */
+export function MemberBadge({ member }: { member: Member }): ReactElement {
+	const namesake = useNamesake(member);
+	if (member.blocked) return <Badge {...STANDINGS.blocked} />;
+	if (member.verified) return <Badge {...STANDINGS.verified} />;
+	const { label, ...look } = STANDINGS.window;
+	return (
+		<Badge
+			{...look}
+			label={namesake ? `Not the ${isolated(namesake)} you verified` : label}
+		/>
+	);
+}
