@@ -15,7 +15,7 @@ import {
 	writeInWords,
 } from "./date-locale";
 
-export const OLDEST_AGE = 120;
+const OLDEST_AGE = 120;
 /** Up to this age, "25" could as well mean the century before. */
 const OLDEST_AGE_BY_SHORT_YEAR = 104;
 const LONGEST_TEXT = 100;
