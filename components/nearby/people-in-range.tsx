@@ -13,18 +13,25 @@ import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { formatCount } from "@/src/rules/format";
+import { isHidden } from "@/src/services/profile/cards";
 import { type Contact, listContacts } from "@/src/stores/contacts";
+import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
+import { HiddenCards } from "./hidden-cards";
 import { StrangerCard } from "./stranger-card";
 
 export function PeopleInRange(): ReactElement | null {
-	const phones = useWatch(usePhone().nearby);
+	const own = usePhone();
+	const phones = useWatch(own.nearby);
+	const marks = useQuery(listHiddenCards);
 	const contacts = useQuery(listContacts);
 	const received = useQuery(listWaves);
 	const sent = useQuery(listSentWaves)?.filter((wave) => !wave.crossed);
-	if (!contacts || !received || !sent) return null;
+	if (!contacts || !received || !sent || !marks) return null;
 
-	const strangers = phones.filter((phone) => phone.listing && !phone.contactId);
+	const listed = phones.filter((phone) => phone.listing && !phone.contactId);
+	const hidden = listed.filter((phone) => isHidden(own, marks, phone));
+	const strangers = listed.filter((phone) => !hidden.includes(phone));
 	const friends = contacts.filter(({ id }) =>
 		phones.some((phone) => phone.contactId === id),
 	);
@@ -43,9 +50,6 @@ export function PeopleInRange(): ReactElement | null {
 						<StrangerCard
 							key={stranger.link}
 							stranger={stranger}
-							sent={sent.find(
-								(wave) => wave.discoveryId === stranger.discoveryId,
-							)}
 							// Anyone can claim an ID, so the wave must have come over their link.
 							wavedAtMe={received.some(
 								(wave) =>
@@ -68,7 +72,8 @@ export function PeopleInRange(): ReactElement | null {
 					))}
 				</Column>
 			)}
-			{strangers.length + friends.length === 0 && (
+			{hidden.length > 0 && <HiddenCards strangers={hidden} />}
+			{listed.length + friends.length === 0 && (
 				<EmptyState
 					icon={Radar}
 					title="Nobody to wave at yet"

@@ -1,62 +1,63 @@
-import Check from "lucide-react-native/icons/check";
-import Hand from "lucide-react-native/icons/hand";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
-import { Badge } from "@/components/ui/badge";
-import { Button } from "@/components/ui/button";
+import { WrittenLines } from "@/components/profile/written-fields";
+import { Button, IconButton } from "@/components/ui/button";
+import { Row } from "@/components/ui/layout";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useTimeLeft } from "@/hooks/useLifetime";
-import { waveAt } from "@/src/actions/waves";
-import { aliasOf, standInAvatar } from "@/src/rules/alias";
-import { SECOND } from "@/src/rules/durations";
+import { setCardHidden } from "@/src/actions/cards";
+import { readCard } from "@/src/protocol/payloads/profile";
+import { aliasOf } from "@/src/rules/alias";
+import { filledFields } from "@/src/rules/profile";
 import type { NearbyPhone } from "@/src/services/nearby";
-import type { SentWave } from "@/src/stores/waves";
+import { avatarOfStranger } from "@/src/services/profile/cards";
 import { PersonCard } from "./person-card";
-
-/** A wave crosses one link at once or never, so this long a silence means never. */
-const HAND_OVER_TIME = 10 * SECOND;
-
-interface StrangerCardProps {
-	stranger: NearbyPhone;
-	/** The latest wave sent to them. */
-	sent?: SentWave;
-	wavedAtMe: boolean;
-}
+import { useSentWave, WaveButton } from "./wave-button";
 
 export function StrangerCard({
 	stranger,
-	sent,
 	wavedAtMe,
-}: StrangerCardProps): ReactElement {
-	const alias = aliasOf(stranger.discoveryId);
-	const wave = useAction(waveAt);
-	const leaving =
-		useTimeLeft(sent && sent.sentAt + HAND_OVER_TIME, HAND_OVER_TIME) > 0;
-	const waiting = sent?.handedOver || leaving;
-	const progress =
-		sent &&
-		(waiting ? "Waiting for an answer" : "Your wave didn't get through");
+}: {
+	stranger: NearbyPhone;
+	wavedAtMe: boolean;
+}): ReactElement {
+	const { discoveryId, listing } = stranger;
+	const alias = aliasOf(discoveryId);
+	const card = readCard(listing?.card);
+	const hiding = useAction(setCardHidden);
+	const { progress } = useSentWave(discoveryId);
+	const otherwise = card.photo ? "Shares a photo" : undefined;
 	useAnnouncement(progress);
 	return (
 		<PersonCard
-			avatar={standInAvatar(stranger.discoveryId)}
+			avatar={avatarOfStranger(stranger)}
 			name={alias}
-			detail={progress ?? (wavedAtMe ? "Waved at you" : undefined)}
+			detail={progress ?? (wavedAtMe ? "Waved at you" : otherwise)}
 			action={
-				waiting ? (
-					<Badge icon={Check} label="Waved" />
-				) : (
-					<Button
-						label="Wave"
-						spokenLabel={`Wave at ${alias}`}
-						icon={Hand}
+				filledFields(card).some((field) => field !== "avatar") && (
+					<IconButton
+						icon={ChevronRight}
 						variant="secondary"
-						compact
-						disabled={wave.busy}
-						onPress={() => wave.run(stranger.discoveryId)}
+						label={`Profile of ${alias}`}
+						onPress={() => router.push(`/stranger/${discoveryId}`)}
 					/>
 				)
 			}
-		/>
+		>
+			<WrittenLines card={card} />
+			<Row wrap>
+				<WaveButton discoveryId={discoveryId} />
+				<Button
+					compact
+					label="Hide"
+					spokenLabel={`Hide ${alias}`}
+					icon={EyeOff}
+					variant="plain"
+					onPress={() => hiding.run(stranger, true)}
+				/>
+			</Row>
+		</PersonCard>
 	);
 }

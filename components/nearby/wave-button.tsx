@@ -11,7 +11,7 @@ import { SECOND } from "@/src/rules/durations";
 import { listSentWaves } from "@/src/stores/waves";
 
 /** A wave crosses one link at once or never, so this long a silence means never. */
-const HAND_OVER_TIME = 8 * SECOND;
+const HAND_OVER_TIME = 10 * SECOND;
 
 /** What became of the latest wave at a card. */
 export function useSentWave(discoveryId: string): {

@@ -7,10 +7,12 @@ import { Row } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useAction } from "@/hooks/useAction";
 import { useDates } from "@/hooks/useDates";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
 import { acceptWave, ignoreWave } from "@/src/actions/waves";
-import { standInAvatar } from "@/src/rules/alias";
 import { namesLookAlike } from "@/src/rules/look-alike";
 import { isolated } from "@/src/rules/wording";
+import { avatarOfWaver } from "@/src/services/profile/cards";
 import type { Contact, Person } from "@/src/stores/contacts";
 import type { Wave } from "@/src/stores/waves";
 import { PersonCard } from "./person-card";
@@ -22,6 +24,7 @@ export function WaveCard({
 	wave: Wave;
 	contacts: Contact[];
 }): ReactElement {
+	const phones = useWatch(usePhone().nearby);
 	const dates = useDates();
 	const accept = useAction(acceptWave);
 	const ignore = useAction(ignoreWave);
@@ -30,7 +33,7 @@ export function WaveCard({
 	const person: Person = known ?? {
 		id: wave.authorId,
 		name: wave.nickname,
-		avatar: standInAvatar(wave.discoveryId ?? wave.authorId),
+		avatar: avatarOfWaver(wave, phones),
 	};
 	const namesake = known
 		? undefined

@@ -85,8 +85,8 @@ export function PhotoGesture({
 	const shown = asked && !refused ? file : null;
 	const obstacle = refused ? UNDRAWABLE : status;
 	const note = asked && !shown ? obstacle : undefined;
-	const waysBack = note?.ended ? "Close" : "Cancel";
-	const verb = asked ? (shown ? "Hide" : waysBack) : "Show";
+	const wayBack = note?.ended ? "Close" : "Cancel";
+	const verb = asked ? (shown ? "Hide" : wayBack) : "Show";
 	useAnnouncement(shown ? "Photo shown" : note?.title);
 	const raised = { backgroundColor: palette.raised };
 	const aspectRatio = frameShape(shape);

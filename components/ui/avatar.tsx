@@ -1,17 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { avatarPart } from "@/src/rules/avatar";
+import { drawingOf } from "@/src/rules/avatar-art";
 import { RADIUS } from "@/theme";
-import {
-	COLOURS,
-	EYES,
-	FACE_INK,
-	type Feature,
-	MOUTHS,
-	SHAPES,
-	TOPS,
-} from "./avatar-art";
 
 /** A composed avatar. It is decoration: a name always stands beside it. */
 export function Avatar({
@@ -21,34 +12,25 @@ export function Avatar({
 	avatar: number;
 	size?: number;
 }): ReactElement {
-	const colours = COLOURS[avatarPart(avatar, "colour")] ?? COLOURS[0];
-	const features = [
-		EYES[avatarPart(avatar, "eyes")],
-		MOUTHS[avatarPart(avatar, "mouth")],
-	];
-	const face = (layer: keyof Feature): string =>
-		features.map((feature) => feature?.[layer] ?? "").join("");
+	const { ground, paths } = drawingOf(avatar);
 	return (
 		<View
 			aria-hidden
 			style={[
 				styles.disc,
-				{ width: size, height: size, backgroundColor: colours.ground },
+				{ width: size, height: size, backgroundColor: ground },
 			]}
 		>
 			<Svg width={size} height={size} viewBox="0 0 64 64">
-				<Path d={TOPS[avatarPart(avatar, "top")]} fill={colours.top} />
-				<Path d={SHAPES[avatarPart(avatar, "shape")]} fill={colours.body} />
-				<Path d={face("white")} fill="white" />
-				<Path d={face("solid")} fill={FACE_INK} />
-				<Path
-					d={face("line")}
-					fill="none"
-					stroke={FACE_INK}
-					strokeWidth={2}
-					strokeLinecap="round"
-					strokeLinejoin="round"
-				/>
+				{paths.map(({ id, ...path }) => (
+					<Path
+						key={id}
+						{...path}
+						strokeWidth={2}
+						strokeLinecap="round"
+						strokeLinejoin="round"
+					/>
+				))}
 			</Svg>
 		</View>
 	);

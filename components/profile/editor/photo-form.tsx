@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { askToConfirm } from "@/components/ui/confirm";
+import { Emblem } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { NoticeStrip } from "@/components/ui/notice-strip";
@@ -77,6 +78,11 @@ export function PhotoForm({
 			busy={saving.busy}
 			onSave={save}
 		>
+			{!hasPhoto && (
+				<Column centered>
+					<Emblem icon={FIELDS.photo.icon} size={120} />
+				</Column>
+			)}
 			{draft ? (
 				<Draft photo={draft} />
 			) : (

@@ -1,13 +1,7 @@
 import fc from "fast-check";
-import {
-	COLOURS,
-	EYES,
-	MOUTHS,
-	SHAPES,
-	TOPS,
-} from "@/components/ui/avatar-art";
 import { aliasOf } from "@/src/rules/alias";
 import { AVATAR_PARTS, avatarPart, withAvatarPart } from "@/src/rules/avatar";
+import { COLOURS, EYES, MOUTHS, SHAPES, TOPS } from "@/src/rules/avatar-art";
 
 const PARTS = Object.keys(AVATAR_PARTS);
 

@@ -10,6 +10,7 @@ import type {
 import { SECOND } from "@/src/rules/durations";
 import { createEmitter } from "@/src/watchable";
 import { delaySuspension } from "./background-service";
+import { avatarAttachments } from "./notice-avatar";
 import { CONTENTS, registerKinds } from "./notice-kinds";
 
 const log = logFor("notifications");
@@ -67,10 +68,24 @@ export function createNotifications(clock: Clock): Notifications {
 		return done;
 	}
 
-	async function post({ id, kind, title, body, route }: Notice): Promise<void> {
+	async function post({
+		id,
+		kind,
+		title,
+		body,
+		route,
+		avatar,
+	}: Notice): Promise<void> {
+		const attachments = await avatarAttachments(clock, avatar);
 		await System.scheduleNotificationAsync({
 			identifier: id,
-			content: { ...CONTENTS[kind], title, body, data: { route } },
+			content: {
+				...CONTENTS[kind],
+				title,
+				body,
+				data: { route },
+				...(attachments && { attachments }),
+			},
 			trigger: Platform.OS === "android" ? { channelId: kind } : null,
 		});
 	}

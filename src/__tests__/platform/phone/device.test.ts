@@ -218,3 +218,18 @@ test("one fix is the best fresh one, and GPS stops with or without it", async ()
 	const [none] = await Promise.all([position.once(), pass(MINUTE)]);
 	expect([none, system.events.listenerCount("fix")]).toEqual([null, 0]);
 });
+
+test.each([
+	["is attached", async () => ({}), ["file:///avatar.png"]],
+	["is left out if it cannot be drawn", () => Promise.reject(new Error()), []],
+	["is not waited for", () => new Promise(() => {}), []],
+])("on an iPhone a notice's avatar %s", async (_outcome, load, urls) => {
+	const system = fakeSystem("ios", 17);
+	system.granted.add("notifications");
+	const { notifications } = await system.launch();
+	require("expo-image").Image.loadAsync = load;
+	void notifications.show({ ...RING, avatar: 7 });
+	await pass(SECOND);
+	const { attachments = [] } = system.tray.get("find").request.content;
+	expect(attachments.map(({ url }) => url)).toEqual(urls);
+});

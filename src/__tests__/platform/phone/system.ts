@@ -173,6 +173,17 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		"expo-localization": { getLocales: () => [{ languageTag: "en-GB" }] },
 		"expo-linking": { createURL: String },
 		"expo-crypto": {},
+		"expo-image": { Image: {} },
+		"expo-image-manipulator": {
+			SaveFormat: {},
+			ImageManipulator: {
+				manipulate: () => ({
+					renderAsync: async () => ({
+						saveAsync: async () => ({ uri: "file:///avatar.png" }),
+					}),
+				}),
+			},
+		},
 		"expo-intent-launcher": {},
 		"expo-sqlite": {},
 		"react-native-get-random-values": {},

@@ -1,7 +1,9 @@
+import { avatarPart } from "./avatar";
+
 // Drawn on a 64 × 64 grid. Each list is as long as AVATAR_PARTS says, and its
 // order is fixed: an avatar travels as a number.
 
-export const FACE_INK = "#1D1B2A";
+const FACE_INK = "#1D1B2A";
 
 export const COLOURS = [
 	{ ground: "#FFE1DA", body: "#FF9580", top: "#D9573F" },
@@ -82,3 +84,28 @@ export const MOUTHS: readonly Feature[] = [
 		line: "M24.5 46h15a7.5 6.5 0 0 1-15 0z",
 	},
 ];
+
+interface Drawing {
+	ground: string;
+	/** From the back to the front. A stroke is 2 wide, with round ends. */
+	paths: { id: string; d?: string; fill: string; stroke?: string }[];
+}
+
+export function drawingOf(avatar: number): Drawing {
+	const { ground, top, body } =
+		COLOURS[avatarPart(avatar, "colour")] ?? COLOURS[0];
+	const features = [
+		EYES[avatarPart(avatar, "eyes")],
+		MOUTHS[avatarPart(avatar, "mouth")],
+	];
+	const face = (layer: keyof Feature): string =>
+		features.map((feature) => feature?.[layer] ?? "").join("");
+	const paths = [
+		{ id: "top", d: TOPS[avatarPart(avatar, "top")], fill: top },
+		{ id: "body", d: SHAPES[avatarPart(avatar, "shape")], fill: body },
+		{ id: "white", d: face("white"), fill: "white" },
+		{ id: "solid", d: face("solid"), fill: FACE_INK },
+		{ id: "line", d: face("line"), fill: "none", stroke: FACE_INK },
+	];
+	return { ground, paths: paths.filter(({ d }) => d) };
+}
