@@ -14,12 +14,12 @@ import {
 	WHY_GROUP_IS_SHUT,
 } from "@/src/rules/groups";
 import type { Group, Member } from "@/src/stores/groups";
-import { MemberRow } from "./member-row";
+import { MemberRow, UnknownMembersRow } from "./member-row";
 import { headcountOf, mayManage, useGroupStanding } from "./standing";
 import { useLeaveGroup } from "./useLeaveGroup";
 
 export function GroupDetails({ group }: { group: Group }): ReactElement {
-	const { id, ownerId, members } = group;
+	const { id, ownerId, members, unknownMembers } = group;
 	const standing = useGroupStanding(group);
 	const leave = useLeaveGroup();
 	const ended = hasEnded(group.state);
@@ -58,6 +58,7 @@ export function GroupDetails({ group }: { group: Group }): ReactElement {
 				note={ended ? undefined : "Only the owner adds or removes people."}
 			>
 				{members.filter(({ invited }) => !invited).map(rowOf)}
+				{unknownMembers > 0 && <UnknownMembersRow count={unknownMembers} />}
 			</Section>
 			{!ended && pending.length > 0 && (
 				<Section

@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
-import { ListRow } from "@/components/ui/list-row";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";
@@ -13,10 +12,9 @@ import { Section } from "@/components/ui/section";
 import { UserText } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { joinGroup, leaveGroup } from "@/src/actions/groups";
-import { formatCount } from "@/src/rules/format";
 import { ONLY_VERIFIED_GROUPS } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
-import { MemberRow } from "./member-row";
+import { MemberRow, UnknownMembersRow } from "./member-row";
 import { headcountOf, useGroupStanding } from "./standing";
 
 export function GroupInvitation({ group }: { group: Group }): ReactElement {
@@ -75,13 +73,7 @@ export function GroupInvitation({ group }: { group: Group }): ReactElement {
 				{group.members.map((member) => (
 					<MemberRow key={member.id} member={member} ownerId={ownerId} />
 				))}
-				{unknownMembers > 0 && (
-					<ListRow
-						leading={<Emblem icon={UsersRound} size={36} />}
-						title={formatCount(unknownMembers, "other person", "other people")}
-						detail="Not among your contacts"
-					/>
-				)}
+				{unknownMembers > 0 && <UnknownMembersRow count={unknownMembers} />}
 			</Section>
 		</Screen>
 	);

@@ -1,8 +1,11 @@
+import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/ui/avatar";
+import { Emblem } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { formatCount } from "@/src/rules/format";
 import type { Member } from "@/src/stores/groups";
 import { MemberBadge } from "./standing";
 
@@ -35,6 +38,16 @@ export function MemberRow({
 				</Row>
 			}
 			onPress={mine ? undefined : onPress}
+		/>
+	);
+}
+
+export function UnknownMembersRow({ count }: { count: number }): ReactElement {
+	return (
+		<ListRow
+			leading={<Emblem icon={UsersRound} size={36} />}
+			title={formatCount(count, "other person", "other people")}
+			detail="Not among your contacts"
 		/>
 	);
 }

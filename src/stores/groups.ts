@@ -1,5 +1,4 @@
-import { hexToBytes } from "@noble/ciphers/utils.js";
-import { avatarFrom } from "@/src/rules/avatar";
+import { standInAvatar } from "@/src/rules/alias";
 import type { GroupState } from "@/src/rules/groups";
 import type { Person } from "./contacts";
 import { insertRow, type Stored, updateRow } from "./rows";
@@ -58,7 +57,7 @@ export async function listPastAndPresent(
 	>(MEMBERS, groupId);
 	return rows.map((row) => ({
 		...row,
-		avatar: row.avatar ?? avatarFrom(hexToBytes(row.id)),
+		avatar: row.avatar ?? standInAvatar(row.id),
 		invited: row.invited === 1,
 		gone: row.gone === 1,
 		mine: row.mine === 1,

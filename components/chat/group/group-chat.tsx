@@ -108,10 +108,10 @@ function ChatIn({
 				<IconButton icon={Ellipsis} label="Chat menu" onPress={showMenu} />
 			}
 			pinned={
-				open && (
+				(open || standing === "joining") && (
 					<PinnedNotices>
 						<RadioBanner />
-						{isAlone(group) && (
+						{open && isAlone(group) && (
 							<NoticeStrip
 								text="Nobody else is in this group yet, so nobody will get what you write now."
 								onPress={showMembers}
