@@ -21,7 +21,7 @@ export function WifiState({
 }: AttachmentProps): ReactElement | null {
 	const { id, mine, conversationId } = attachment;
 	const { wifi, platform } = usePhone();
-	const state = useWatch(wifi.states).get(id);
+	const states = useWatch(wifi.states);
 	const choice = useQuery(getWifiChoice, id);
 	const inRange = useInRange(conversationId);
 	const choose = useAction(chooseWifi).run;
@@ -32,7 +32,7 @@ export function WifiState({
 		text,
 		ways = [],
 		moving,
-	} = wifiWords(attachment, choice, state, inRange);
+	} = wifiWords(attachment, choice, states, inRange);
 	const presses: Record<WayOn, () => unknown> = {
 		"Use Wi-Fi": () => choose(id, true),
 		"Try again": () => choose(id, true),

@@ -78,14 +78,17 @@ function wordsFor({ step, theirs }: WifiState): Words {
 }
 
 export function wifiWords(
-	{ bytesTransferred, sizeBytes }: Attachment,
+	{ id, bytesTransferred, sizeBytes }: Attachment,
 	choice: WifiChoice,
-	state: WifiState | undefined,
+	states: ReadonlyMap<string, WifiState>,
 	inRange: boolean,
 ): Words {
 	if (choice !== "approved") return wordsFor({ step: choice, theirs: false });
 	if (bytesTransferred === sizeBytes) return { text: "Checking the file…" };
-	const words = wordsFor(state ?? { step: "undecided", theirs: true });
+	const busy = [...states.values()].some((state) => wordsFor(state).moving);
+	const words = wordsFor(
+		states.get(id) ?? { step: busy ? "busy" : "undecided", theirs: true },
+	);
 	return words.moving || inRange
 		? words
 		: wordsFor({ step: "apart", theirs: false });

@@ -124,6 +124,18 @@ test.each([
 	expect(Buffer.concat(file.written).length).toBeLessThan(SIZE / 2);
 });
 
+test.each([2, 3, 30, 31, 110, 114, 116, 118, 120])(
+	"a receiver killed at its write %d still gets the whole file",
+	async (count) => {
+		const { world, b, ...file } = await largeFile();
+		await file.approve();
+		b.device.killAtWrite(count);
+		await world.until(() => !b.device.running());
+		await b.restart();
+		await file.expectDelivered();
+	},
+);
+
 test("two iPhones are told to share a network, and go on once they do", async () => {
 	const { world, a, b, ...file } = await largeFile();
 	file.set(IPHONE);

@@ -7,13 +7,17 @@ const SEAL_BYTES = KEY_BYTES + MAC_BYTES;
 
 // Copies into Node's shared pool: handing a small array of its own to native code costs far more.
 function pooled(bytes: Uint8Array): Buffer {
-	return Buffer.from(bytes);
+	return bytes.length > Buffer.poolSize
+		? Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
+		: Buffer.from(bytes);
 }
 
 function output(length: number, fill: (out: Buffer) => unknown): Uint8Array {
 	const out = Buffer.allocUnsafe(length);
 	if (fill(out) === false) throw new Error("Forged ciphertext");
-	return new Uint8Array(out);
+	return length > Buffer.poolSize
+		? new Uint8Array(out.buffer, out.byteOffset, length)
+		: new Uint8Array(out);
 }
 
 function keyPair(

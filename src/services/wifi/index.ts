@@ -211,6 +211,7 @@ export function startWifi(
 		),
 	);
 	onStop(() => {
+		// An obstacle that sets no timer.
 		stopIf(() => true, new Setback("undecided"));
 		for (const each of retries.values()) each.hurry();
 	});
