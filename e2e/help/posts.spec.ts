@@ -56,6 +56,8 @@ test("acceptance 9: a need with a meeting point is marked as signed, not encrypt
 	await expect(posts(b)).toHaveCount(0);
 	await b.getByRole("radio", { name: "Need" }).click();
 	await expect(b.gpsInUse).toBeHidden();
+	await onPost(b, "Gate 3", /^Ask to chat/);
+	await expect(tab(a, "Nearby, 1 waving")).toBeVisible();
 	await demo.place("Apart");
 	await tap(b, "Guide me there");
 	await expect(b.gpsInUse).toBeVisible();
@@ -66,8 +68,6 @@ test("acceptance 9: a need with a meeting point is marked as signed, not encrypt
 	await b.shoot("post-received");
 	await b.expectAccessible();
 
-	await onPost(b, "Gate 3", /^Ask to chat/);
-	await expect(tab(a, "Nearby, 1 waving")).toBeVisible();
 	await onPost(b, "Gate 3", "Report");
 	await expect(
 		b.getByRole("checkbox", { name: /Drinking water/ }),
