@@ -396,3 +396,19 @@ test("deleting a group's chat keeps it in Chats until it is left", async () => {
 	await discardConversation(a.phone, id);
 	expect(await listed()).toBe(false);
 });
+
+test("a member who was away reads what another wrote before leaving", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	world.part(owner, a);
+	await world.run(MINUTE);
+	await sendText(c.phone, id, "going home");
+	await world.settle();
+	await leaveGroup(c.phone, id);
+	await world.settle();
+	await meet(world, owner, a);
+	await world.settle();
+	expect([await namesIn(a, id), await textsIn(a, id)]).toEqual([
+		["A", "O"],
+		["going home"],
+	]);
+});
