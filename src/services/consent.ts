@@ -1,5 +1,4 @@
-import { hexToBytes } from "@noble/ciphers/utils.js";
-import { avatarFrom } from "@/src/rules/avatar";
+import { standInAvatar } from "@/src/rules/alias";
 import { startClock } from "@/src/rules/conversation-clock";
 import { isolated } from "@/src/rules/wording";
 import type { KeyState } from "@/src/stores/channel-keys";
@@ -48,7 +47,7 @@ export async function completeConsent(
 		await insertContact(tx, {
 			id,
 			nickname,
-			avatar: avatarFrom(hexToBytes(id)),
+			avatar: standInAvatar(id),
 			...windows,
 		});
 	}
