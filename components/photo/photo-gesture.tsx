@@ -88,7 +88,9 @@ export function PhotoGesture({
 	const wayBack = note?.ended ? "Close" : "Cancel";
 	const verb = asked ? (shown ? "Hide" : wayBack) : "Show";
 	useAnnouncement(shown ? "Photo shown" : note?.title);
-	const raised = { backgroundColor: palette.raised };
+	// A pale photo would swallow the edges.
+	const edge = { borderWidth: 1, borderColor: palette.line };
+	const raised = { ...edge, backgroundColor: palette.raised };
 	const aspectRatio = frameShape(shape);
 
 	return (
@@ -102,6 +104,7 @@ export function PhotoGesture({
 					onRefused={() => setRefused(true)}
 				/>
 			) : null}
+			<View style={[styles.outline, edge]} />
 			<View style={[styles.strut, { aspectRatio }]} />
 			<Column
 				gap="sm"
@@ -164,6 +167,11 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		borderRadius: RADIUS.card,
 		overflow: "hidden",
+	},
+	outline: {
+		...StyleSheet.absoluteFill,
+		borderRadius: RADIUS.card,
+		pointerEvents: "none",
 	},
 	// The photo's shape is the least height: large text may need more.
 	strut: { width: "100%", alignSelf: "flex-start", pointerEvents: "none" },

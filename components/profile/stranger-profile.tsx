@@ -62,7 +62,7 @@ function Listed({
 	const alias = aliasOf(discoveryId);
 	const card = readCard(listing?.card);
 	const hiding = useAction(setCardHidden);
-	const { progress = "A made-up name. Anyone can write anything here." } =
+	const { progress = "Not verified. The name is made up." } =
 		useSentWave(discoveryId);
 	return (
 		<Screen
@@ -72,7 +72,7 @@ function Listed({
 					{inRange && <WaveButton main discoveryId={discoveryId} />}
 					<Button
 						grow
-						label="Hide"
+						label="Hide card"
 						icon={EyeOff}
 						variant="secondary"
 						onPress={async () =>

@@ -29,7 +29,7 @@ const STATUSES = {
 	outOfRange: {
 		icon: Radar,
 		title: "Out of range",
-		detail: "It goes on as soon as their phone can be reached.",
+		detail: "The photo will come once their phone can be reached.",
 	},
 	radioOff: {
 		icon: BluetoothOff,
@@ -60,7 +60,7 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 	} = usePhone();
 	const phones = useWatch(nearby);
 	const { bluetooth } = useWatch(transport.state());
-	const request = useAction(requestPhoto);
+	const request = useAction(requestPhoto, { inline: true });
 	const withdrawal = useAction(withdrawPhotoRequest, { inline: true });
 	const [wanted, setWanted] = useState(false);
 	const [transferId, setTransferId] = useState("");
@@ -86,6 +86,10 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 	useEffect(() => {
 		if (wanted) void ask();
 	}, [wanted, link, round]);
+	const copyEnded = wanted && transferId !== "" && transfer === null;
+	useEffect(() => {
+		if (copyEnded) void ask();
+	}, [copyEnded]);
 
 	useEffect(() => {
 		if (waiting) return clock.after(SILENT_AFTER, () => setSilentAt(lastSign));
@@ -95,6 +99,7 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 	}, [clock, waiting, lastSign, round]);
 
 	function status(): PhotoStatus | undefined {
+		if (request.problem) return { ...UNDRAWABLE, detail: request.problem };
 		if (transfer?.failure)
 			return transfer.failure === "diskFull" ? STATUSES.diskFull : UNDRAWABLE;
 		// The copy may turn out to be here already.
