@@ -94,7 +94,9 @@ export function PhotoGesture({
 	const aspectRatio = frameShape(shape);
 
 	return (
-		<View style={[styles.frame, { backgroundColor: palette.fill }, style]}>
+		<View
+			style={[styles.frame, edge, { backgroundColor: palette.fill }, style]}
+		>
 			{blur ? <BlurLayer blur={blur} /> : null}
 			{shown ? (
 				<SharpLayer
@@ -104,7 +106,6 @@ export function PhotoGesture({
 					onRefused={() => setRefused(true)}
 				/>
 			) : null}
-			<View style={[styles.outline, edge]} />
 			<View style={[styles.strut, { aspectRatio }]} />
 			<Column
 				gap="sm"
@@ -167,11 +168,6 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		borderRadius: RADIUS.card,
 		overflow: "hidden",
-	},
-	outline: {
-		...StyleSheet.absoluteFill,
-		borderRadius: RADIUS.card,
-		pointerEvents: "none",
 	},
 	// The photo's shape is the least height: large text may need more.
 	strut: { width: "100%", alignSelf: "flex-start", pointerEvents: "none" },

@@ -39,7 +39,7 @@ export function ModeChanges({ to }: { to: Mode }): ReactElement {
 			<ListRow
 				icon={EyeOff}
 				title="Nearby goes away"
-				detail="Strangers can't see you or wave. Waiting waves are deleted."
+				detail="Strangers can't see you or wave. Waiting waves are deleted, and nothing in your profile stays public."
 			/>
 			<ListRow
 				icon={MegaphoneOff}
