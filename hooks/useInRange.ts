@@ -1,5 +1,15 @@
 import { useSyncExternalStore } from "react";
+import { type Contact, listContactsAmong } from "@/src/stores/contacts";
 import { usePhone } from "./usePhone";
+import { useSteadyQuery } from "./useQuery";
+import { useWatch } from "./useWatch";
+
+export function useContactsInRange(): Contact[] | undefined {
+	const ids = useWatch(usePhone().nearby).flatMap(
+		({ contactId }) => contactId ?? [],
+	);
+	return useSteadyQuery(listContactsAmong, ids.join(" "));
+}
 
 /** Whether a contact's phone is linked straight to this one. */
 export function useInRange(contactId: string): boolean {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useCell } from "tinybase/ui-react";
 import {
 	type Query,
@@ -20,11 +20,11 @@ export function useQuery<Args extends QueryArgument[], Result>(
 	const row = view.rowOf(query, args);
 	const watch = useEffectEvent(() => view.watch(query, args));
 	useEffect(() => watch(), [row]);
-	// Only this query writes this row.
-	const cell = useCell(VIEW_TABLE, row, VIEW_CELL, view.store) as
-		| { result: Answer<Result> }
-		| undefined;
-	return cell?.result;
+	const json = useCell(VIEW_TABLE, row, VIEW_CELL, view.store);
+	return useMemo(
+		() => (typeof json === "string" ? JSON.parse(json) : undefined),
+		[json],
+	);
 }
 
 /** Keeps the last result on screen while a new search or page size loads. */

@@ -6,7 +6,12 @@ import { Appearance, Platform } from "react-native";
 import { useWatch } from "@/hooks/useWatch";
 import type { Settings } from "@/src/stores/settings";
 import { createWritable, type Watchable } from "@/src/watchable";
-import { AppearanceContext, usePalette, useScheme } from "./scheme";
+import {
+	SchemeContext,
+	usePalette,
+	useScheme,
+	useSystemScheme,
+} from "./scheme";
 
 type Chosen = Pick<Settings, "appearance">;
 
@@ -20,6 +25,7 @@ export function AppearanceProvider({
 	children: ReactNode;
 }): ReactElement {
 	const { appearance } = useWatch(settings);
+	const system = useSystemScheme();
 	useEffect(() => {
 		// The system's own pickers and prompts follow the choice too.
 		if (Platform.OS !== "web")
@@ -28,9 +34,9 @@ export function AppearanceProvider({
 			);
 	}, [appearance]);
 	return (
-		<AppearanceContext value={appearance}>
+		<SchemeContext value={appearance === "system" ? system : appearance}>
 			<SystemColours>{children}</SystemColours>
-		</AppearanceContext>
+		</SchemeContext>
 	);
 }
 

@@ -1,15 +1,16 @@
 import { createContext, use } from "react";
 import { useColorScheme } from "react-native";
-import type { Settings } from "@/src/stores/settings";
 import { PALETTES, type Palette, type Scheme } from "./colors";
 
-export const AppearanceContext =
-	createContext<Settings["appearance"]>("system");
+/** Worked out once at the root, or every text and icon would listen to the system. */
+export const SchemeContext = createContext<Scheme>("light");
+
+export function useSystemScheme(): Scheme {
+	return useColorScheme() === "dark" ? "dark" : "light";
+}
 
 export function useScheme(): Scheme {
-	const chosen = use(AppearanceContext);
-	const system = useColorScheme() === "dark" ? "dark" : "light";
-	return chosen === "system" ? system : chosen;
+	return use(SchemeContext);
 }
 
 export function usePalette(): Palette {

@@ -7,12 +7,16 @@ import { RadioBanner } from "@/components/radio-banner";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { SearchPill } from "@/components/ui/search-pill";
-import { useQuery } from "@/hooks/useQuery";
-import { listContacts } from "@/src/stores/contacts";
+import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { searchContacts } from "@/src/stores/contacts";
+
+const PAGE = 30;
 
 export default function ContactsTab(): ReactElement {
-	const contacts = useQuery(listContacts);
 	const [typed, setTyped] = useState("");
+	const [limit, setLimit] = useState(PAGE);
+	const contacts = useFocusedQuery(searchContacts, typed, limit);
+	const anyone = useFocusedQuery(searchContacts, "", 1)?.length;
 	return (
 		<Screen
 			tab
@@ -21,7 +25,7 @@ export default function ContactsTab(): ReactElement {
 			pinned={
 				<>
 					<RadioBanner />
-					{contacts?.length ? (
+					{anyone ? (
 						<SearchPill
 							label="Search contacts"
 							value={typed}
@@ -38,7 +42,15 @@ export default function ContactsTab(): ReactElement {
 				/>
 			}
 		>
-			{contacts && <ContactList contacts={contacts} typed={typed} />}
+			{contacts && anyone !== undefined && (
+				<ContactList
+					found={contacts}
+					searchable={anyone > 0}
+					onEndReached={() =>
+						contacts.length === limit && setLimit(limit + PAGE)
+					}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -5,19 +5,17 @@ import type { ReactElement } from "react";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
+import { useContactsInRange } from "@/hooks/useInRange";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { formatCount, formatSize } from "@/src/rules/format";
-import { listContacts } from "@/src/stores/contacts";
 import { carriedUsage, outboxUsage, type Usage } from "@/src/stores/mesh/usage";
 import { MAX_LINKS } from "@/src/transport/types";
 
 export function LinksSection(): ReactElement | null {
 	const phones = useWatch(usePhone().nearby);
-	const linked = useQuery(listContacts)?.filter(({ id }) =>
-		phones.some(({ contactId }) => contactId === id),
-	);
+	const linked = useContactsInRange();
 	if (!linked) return null;
 	// Only counted: protected mode shows no strangers, and some are unlisted.
 	const others = phones.length - linked.length;

@@ -2,33 +2,34 @@ import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
-import { useDeferredValue } from "react";
 import { Avatar } from "@/components/ui/avatar";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { withName } from "@/src/rules/search";
 import type { Contact } from "@/src/stores/contacts";
 import { ContactStatus } from "./contact-status";
 
 export function ContactList({
-	contacts,
-	typed,
+	found,
+	searchable,
+	onEndReached,
 }: {
-	contacts: Contact[];
-	typed: string;
+	found: Contact[];
+	/** There are contacts, even if none was found. */
+	searchable: boolean;
+	onEndReached(): void;
 }): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
-	const found = withName(contacts, useDeferredValue(typed));
 	return (
 		<CardList
 			data={found}
 			keyExtractor={({ id }) => id}
 			renderItem={({ item }) => <ContactRow contact={item} />}
+			onEndReached={onEndReached}
 			ListEmptyComponent={
-				contacts.length > 0 ? (
+				searchable ? (
 					<EmptyState
 						icon={SearchX}
 						title="No contact has that name"

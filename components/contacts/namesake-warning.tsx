@@ -1,24 +1,27 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useQuery } from "@/hooks/useQuery";
-import { namesLookAlike } from "@/src/rules/look-alike";
+import { findNamesake } from "@/src/rules/look-alike";
 import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
 import { listVerifiedNames } from "@/src/stores/contacts";
 
 /** The name of another, verified contact for whom this person could be taken. */
-export function useNamesake(person: {
+export function useNamesake({
+	id,
+	nickname,
+}: {
 	id?: string;
 	nickname: string;
 }): string | undefined {
-	return useQuery(listVerifiedNames)?.find(
-		({ id, name, nickname }) =>
-			id !== person.id &&
-			[name, nickname].some((theirs) =>
-				namesLookAlike(theirs, person.nickname),
-			),
-	)?.name;
+	const verified = useQuery(listVerifiedNames);
+	return useMemo(
+		() =>
+			findNamesake(verified?.filter((other) => other.id !== id) ?? [], nickname)
+				?.name,
+		[verified, id, nickname],
+	);
 }
 
 export function NamesakeWarning({

@@ -6,27 +6,33 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { logFor } from "@/src/logger";
-import { usePalette } from "@/theme";
+import { PALETTES } from "@/theme/colors";
+import { SchemeContext, useSystemScheme } from "@/theme/scheme";
 
 const log = logFor("screens");
 
 /** Drawn in place of the root layout, so it can count on none of its providers. */
 export function CrashPage({ error, retry }: ErrorBoundaryProps): ReactElement {
-	const palette = usePalette();
+	const scheme = useSystemScheme();
 	useEffect(() => {
 		log.failure("draw", error);
 		hideSplash();
 	}, [error]);
 	return (
-		<View role="main" style={{ flex: 1, backgroundColor: palette.background }}>
-			<EmptyState
-				icon={TriangleAlert}
-				tone="caution"
-				title="This screen couldn't be shown"
-				detail="Your chats are safe, and messages still come and go."
+		<SchemeContext value={scheme}>
+			<View
+				role="main"
+				style={{ flex: 1, backgroundColor: PALETTES[scheme].background }}
 			>
-				<Button label="Try again" onPress={retry} />
-			</EmptyState>
-		</View>
+				<EmptyState
+					icon={TriangleAlert}
+					tone="caution"
+					title="This screen couldn't be shown"
+					detail="Your chats are safe, and messages still come and go."
+				>
+					<Button label="Try again" onPress={retry} />
+				</EmptyState>
+			</View>
+		</SchemeContext>
 	);
 }

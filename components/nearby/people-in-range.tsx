@@ -9,12 +9,13 @@ import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionLabel, SectionNote } from "@/components/ui/section";
+import { useContactsInRange } from "@/hooks/useInRange";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { formatCount } from "@/src/rules/format";
 import { isHidden } from "@/src/services/profile/cards";
-import { type Contact, listContacts } from "@/src/stores/contacts";
+import type { Contact } from "@/src/stores/contacts";
 import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
 import { HiddenCards } from "./hidden-cards";
@@ -24,17 +25,14 @@ export function PeopleInRange(): ReactElement | null {
 	const own = usePhone();
 	const phones = useWatch(own.nearby);
 	const marks = useQuery(listHiddenCards);
-	const contacts = useQuery(listContacts);
+	const friends = useContactsInRange();
 	const received = useQuery(listWaves);
 	const sent = useQuery(listSentWaves)?.filter((wave) => !wave.crossed);
-	if (!contacts || !received || !sent || !marks) return null;
+	if (!friends || !received || !sent || !marks) return null;
 
 	const listed = phones.filter((phone) => phone.listing && !phone.contactId);
 	const hidden = listed.filter((phone) => isHidden(own, marks, phone));
 	const strangers = listed.filter((phone) => !hidden.includes(phone));
-	const friends = contacts.filter(({ id }) =>
-		phones.some((phone) => phone.contactId === id),
-	);
 	const outOfSight = sent.filter(
 		(wave) =>
 			wave.handedOver &&

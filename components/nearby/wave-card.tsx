@@ -10,7 +10,7 @@ import { useDates } from "@/hooks/useDates";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { acceptWave, ignoreWave } from "@/src/actions/waves";
-import { namesLookAlike } from "@/src/rules/look-alike";
+import { findNamesake } from "@/src/rules/look-alike";
 import { isolated } from "@/src/rules/wording";
 import { avatarOfWaver } from "@/src/services/profile/cards";
 import type { Contact, Person } from "@/src/stores/contacts";
@@ -35,13 +35,7 @@ export function WaveCard({
 		name: wave.nickname,
 		avatar: avatarOfWaver(wave, phones),
 	};
-	const namesake = known
-		? undefined
-		: contacts.find(({ name, nickname }) =>
-				[name, nickname].some((theirs) =>
-					namesLookAlike(theirs, wave.nickname),
-				),
-			);
+	const namesake = known ? undefined : findNamesake(contacts, wave.nickname);
 
 	async function openChat(): Promise<void> {
 		const accepted = await accept.run(wave.id);

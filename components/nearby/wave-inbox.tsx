@@ -4,16 +4,20 @@ import { Column } from "@/components/ui/layout";
 import { SectionLabel, SectionNote } from "@/components/ui/section";
 import { useQuery } from "@/hooks/useQuery";
 import { listContacts } from "@/src/stores/contacts";
-import { listWaves } from "@/src/stores/waves";
+import { listWaves, type Wave } from "@/src/stores/waves";
 import { WaveCard } from "./wave-card";
 
 const PAGE = 4;
 
 export function WaveInbox(): ReactElement | null {
 	const waves = useQuery(listWaves);
+	return waves?.length ? <WaveList waves={waves} /> : null;
+}
+
+function WaveList({ waves }: { waves: Wave[] }): ReactElement | null {
 	const contacts = useQuery(listContacts);
 	const [shown, setShown] = useState(PAGE);
-	if (!waves?.length || !contacts) return null;
+	if (!contacts) return null;
 	// Oldest first, so that a new wave never slides under a finger about to accept another.
 	const inOrder = [...waves].reverse();
 	return (

@@ -18,6 +18,11 @@ export function Card({
 	return <View style={[styles.card, { backgroundColor }, style]} {...rest} />;
 }
 
+// Not `gap`: a list whose window ends in one takes it for its end, and draws every row.
+function Spacer(): ReactElement {
+	return <View style={styles.spaced} />;
+}
+
 /** A long list of cards that draws only those in view. Goes in `<Screen scroll={false}>`. */
 export function CardList<Item>(props: FlatListProps<Item>): ReactElement {
 	return (
@@ -25,6 +30,8 @@ export function CardList<Item>(props: FlatListProps<Item>): ReactElement {
 			contentContainerStyle={styles.list}
 			keyboardShouldPersistTaps="handled"
 			windowSize={5}
+			ItemSeparatorComponent={Spacer}
+			ListHeaderComponentStyle={styles.spaced}
 			{...props}
 		/>
 	);
@@ -32,5 +39,6 @@ export function CardList<Item>(props: FlatListProps<Item>): ReactElement {
 
 const styles = StyleSheet.create({
 	card: { borderRadius: RADIUS.card, padding: SPACE.card, gap: SPACE.md },
-	list: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xs },
+	spaced: { paddingBottom: SPACE.sm },
+	list: { flexGrow: 1, padding: SPACE.lg, paddingTop: SPACE.xs },
 });

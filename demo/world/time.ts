@@ -22,6 +22,16 @@ interface Timer {
 	handle?: number;
 }
 
+/** A hidden tab draws no frames. */
+const FRAME_WITHIN_MS = 50;
+
+function breathe(fully?: boolean): Promise<void> {
+	return new Promise((resolve) => {
+		setTimeout(resolve, fully ? FRAME_WITHIN_MS : 0);
+		if (fully) requestAnimationFrame(() => setTimeout(resolve));
+	});
+}
+
 export function createTime(): Time {
 	const state = createSavedState("time", { bootedAt: Date.now(), skipped: 0 });
 	const timers = new Set<Timer>();
@@ -67,7 +77,7 @@ export function createTime(): Time {
 						clearTimeout(timer.handle);
 					};
 				},
-				breathe: () => new Promise((resolve) => setTimeout(resolve)),
+				breathe,
 			};
 		},
 	};

@@ -42,9 +42,13 @@ export function retryMessage(phone: Phone, messageId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const message = await getMessage(tx, messageId);
 		if (message?.state !== "failed") return;
-		await requireWritable(phone, tx, message.conversationId);
+		const conversation = await requireWritable(
+			phone,
+			tx,
+			message.conversationId,
+		);
 		await requeueMessage(tx, messageId);
-		await dispatchMessage(phone, tx, message);
+		await dispatchMessage(phone, tx, conversation, message);
 	});
 }
 

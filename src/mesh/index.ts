@@ -1,9 +1,9 @@
 import { MAX_LIFETIME } from "@/src/protocol/wire/packet";
 import { nextExpiry, sweepExpired } from "@/src/stores/mesh/expiry";
+import { removeAllCarried } from "@/src/stores/mesh/relay-packets";
 import { createChore } from "./chore";
 import { createContext } from "./context";
 import { createIntake } from "./intake";
-import { clearCarried } from "./intake/carrying";
 import { watchForLateKeys } from "./intake/late-keys";
 import { BATCH } from "./limits";
 import { startRadio } from "./links/radio";
@@ -45,7 +45,7 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 		cancel: outbox.cancel,
 		neighbours: relay.neighbourhood.neighbours,
 		discoveryId: context.rotation.discoveryId,
-		clearCarried: (tx) => clearCarried(relay, tx),
+		clearCarried: removeAllCarried,
 		stop: () => context.scope.close(),
 	};
 }

@@ -121,7 +121,7 @@ export const RETRY = {
 };
 
 /** Rows in one step of background work. */
-export const BATCH = { attempts: 8, spread: 32, expiries: 32, cleared: 256 };
+export const BATCH = { attempts: 8, spread: 32, expiries: 32 };
 
 /** How long a receipt may take over eight slow links. */
 export function receiptPatience(bytes: number): number {

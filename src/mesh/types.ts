@@ -118,7 +118,7 @@ export interface Mesh {
 		which: { ref: string } | { channel: Channel },
 	): Promise<string[]>;
 	/** Drops the links that proved this channel, and rotates at once. Called after its keys are gone. */
-	shun(channel: Channel): void;
+	shun(...channels: Channel[]): void;
 	/** Links that have said hello. Changes on every rotation, card and proof. */
 	neighbours: Watchable<readonly Neighbour[]>;
 	discoveryId: Watchable<Uint8Array>;

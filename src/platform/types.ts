@@ -78,8 +78,8 @@ export interface Clock {
 	boot(): string;
 	/** Calls back once `monotonic` has advanced by `ms`, or on waking after that. */
 	after(ms: number, callback: () => void): Unsubscribe;
-	/** Lets the screen draw between two pieces of long work. */
-	breathe(): Promise<void>;
+	/** Lets the screen draw between two pieces of work. `fully`: a browser waits for its next frame. */
+	breathe(fully?: boolean): Promise<void>;
 }
 
 export type PermissionName =

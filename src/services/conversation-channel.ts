@@ -31,7 +31,6 @@ export async function isConversationOpen(
 		: false;
 }
 
-/** Nobody confirms a group's packets, so they get no further than `relayed`. */
 export async function sendToConversation(
 	core: Core,
 	tx: Transaction,
@@ -40,7 +39,18 @@ export async function sendToConversation(
 	delivery: Delivery,
 ): Promise<void> {
 	const conversation = await getConversation(tx, conversationId);
-	if (!conversation) return;
+	if (conversation)
+		await sendInConversation(core, tx, conversation, payload, delivery);
+}
+
+/** Nobody confirms a group's packets, so they get no further than `relayed`. */
+export async function sendInConversation(
+	core: Core,
+	tx: Transaction,
+	conversation: Conversation,
+	payload: Payload,
+	delivery: Delivery,
+): Promise<void> {
 	const confirm = delivery.confirm && conversation.kind === "direct";
 	await sendPayload(
 		core,

@@ -15,7 +15,7 @@ import {
 	listKeys,
 	listKeysOf,
 } from "@/src/stores/channel-keys";
-import type { Transaction } from "@/src/stores/transaction";
+import { createGathering, type Transaction } from "@/src/stores/transaction";
 import { createWritable, type Watchable } from "@/src/watchable";
 import { openChannelsAmong, type StandingContext } from "./standing";
 
@@ -28,6 +28,12 @@ interface NewKey extends Partial<Pick<KeyRow, "rank" | "state" | "expiresAt">> {
 	subject: string;
 	secret: Uint8Array;
 	role: ChannelRole;
+}
+
+/** The usable keys of one channel or, with none, of all. */
+interface Refreshed {
+	channel?: Channel;
+	keys: LiveKey[];
 }
 
 /** The stored keys, and which of them the mesh may use now. */
@@ -51,6 +57,7 @@ export function createKeyring(
 	const wrappingKey = crypto.hash("wrapping key", KEY_BYTES, seed);
 	const byChannel = new Map<Channel, LiveKey[]>();
 	const live = createWritable<readonly LiveKey[]>([]);
+	const gather = createGathering<Refreshed>();
 
 	function wrap(secret: Uint8Array): Uint8Array {
 		const nonce = crypto.random(NONCE_BYTES);
@@ -100,7 +107,11 @@ export function createKeyring(
 			...new Set(rows.map((row) => row.channel)),
 		]);
 		const keys = rows.filter((row) => open.has(row.channel)).map(toLive);
-		tx.afterCommit(() => {
+		gather(tx, { channel, keys }, publish);
+	}
+
+	function publish(changes: Refreshed[]): void {
+		for (const { channel, keys } of changes) {
 			if (channel) byChannel.delete(channel);
 			else byChannel.clear();
 			for (const key of keys) {
@@ -109,8 +120,8 @@ export function createKeyring(
 					key.state !== "offered" && !higher.some((other) => other.sends);
 				byChannel.set(key.channel, [...higher, { ...key, sends }]);
 			}
-			live.set([...byChannel.values()].flat());
-		});
+		}
+		live.set([...byChannel.values()].flat());
 	}
 
 	return {

@@ -10,12 +10,11 @@ import { Refusal } from "@/src/rules/refusal";
 import { getAttachment, listUnfinished } from "@/src/stores/attachments";
 import { updateContact } from "@/src/stores/contacts";
 import {
+	advanceConversation,
 	type Conversation,
 	getConversation,
-	raiseConversation,
 	setDraft,
 	unlistConversation,
-	updateConversation,
 } from "@/src/stores/conversations";
 import {
 	advanceMessage,
@@ -39,7 +38,7 @@ import {
 	isConversationOpen,
 	MESSAGE_TOPIC,
 	messageRef,
-	sendToConversation,
+	sendInConversation,
 } from "./conversation-channel";
 import type { Core } from "./core";
 import { recordMessage } from "./history";
@@ -80,8 +79,7 @@ export async function composeMessage(
 	const writtenAt = core.lifetime.now();
 	const { position } = tickClock(conversation, writtenAt);
 	const sequence = conversation.sequence + 1;
-	await updateConversation(tx, conversationId, { position, sequence });
-	await raiseConversation(tx, conversationId);
+	await advanceConversation(tx, { id: conversationId, position, sequence });
 	await updateContact(tx, conversationId, { lastOutgoingAt: writtenAt });
 	const message = await recordMessage(core, tx, {
 		...content,
@@ -95,8 +93,9 @@ export async function composeMessage(
 		signature: null,
 	});
 	await storeDetail?.(message);
-	await dispatchMessage(core, tx, message);
+	await dispatchMessage(core, tx, conversation, message);
 	tx.afterCommit(() => core.lastComposed.set(message));
+	tx.showFirst();
 	return message;
 }
 
@@ -107,6 +106,7 @@ function radioDenied(core: Core): boolean {
 export async function dispatchMessage(
 	core: Core,
 	tx: Transaction,
+	conversation: Conversation,
 	message: MessageRow,
 ): Promise<void> {
 	if (message.type === "event") return;
@@ -118,7 +118,7 @@ export async function dispatchMessage(
 		type: MESSAGE_TYPES.indexOf(message.type),
 		detail: message.detail ?? new Uint8Array(),
 	});
-	await sendToConversation(core, tx, message.conversationId, payload, {
+	await sendInConversation(core, tx, conversation, payload, {
 		...PATIENTLY,
 		ref: messageRef(message.id),
 	});

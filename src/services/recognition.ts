@@ -1,11 +1,14 @@
 import { channelOf } from "@/src/protocol/channels";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import { oldestOpenWindow, updateContact } from "@/src/stores/contacts";
-import type { Transaction } from "@/src/stores/transaction";
+import { createGathering, type Transaction } from "@/src/stores/transaction";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { giveUpOn } from "./sending";
 import { recognisedContact } from "./standing";
+
+// A change of mode can end hundreds at once, and one new ID serves for all.
+const gatherShunned = createGathering<string>();
 
 /** Carries out what follows from a change to a contact's facts, or to the mode. */
 export async function settleRecognition(
@@ -22,7 +25,8 @@ export async function settleRecognition(
 	}
 	await giveUpOn(core, tx, channel);
 	await core.hooks.recognitionEnded.run(tx, contactId);
-	if (wasRecognised) tx.afterCommit(() => core.mesh.shun(channel));
+	if (wasRecognised)
+		gatherShunned(tx, channel, (all) => core.mesh.shun(...all));
 }
 
 /** Erases the pair's keys, so that only new consent brings the chat back. */

@@ -1,4 +1,6 @@
+import type { SqlValue } from "@/src/platform/types";
 import type { RecognitionFacts } from "@/src/rules/recognition";
+import { withName } from "@/src/rules/search";
 import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
@@ -25,6 +27,10 @@ type ContactChange = Partial<
 	Omit<Contact, "id" | "name" | "verified" | "blocked">
 >;
 
+type Named = Pick<Contact, "id" | "name" | "nickname">;
+
+const NAMES =
+	"SELECT id, coalesce(label, nickname) AS name, nickname FROM contacts";
 const CONTACTS = `SELECT *, coalesce(label, nickname) AS name, verifiedOn IS NOT NULL AS verified,
 	EXISTS (SELECT 1 FROM blocks WHERE blocks.id = contacts.id) AS blocked FROM contacts`;
 const WINDOW_OPEN = "verifiedOn IS NULL AND lapsed = 0";
@@ -50,20 +56,47 @@ export async function getContact(
 	return row ? toContact(row) : null;
 }
 
-export async function listContacts(db: Reader): Promise<Contact[]> {
+const BY_NAME = "ORDER BY name COLLATE NOCASE, id";
+
+async function selectContacts(
+	db: Reader,
+	clauses: string,
+	...params: SqlValue[]
+): Promise<Contact[]> {
 	return (
-		await db.all<Stored<Contact>>(
-			`${CONTACTS} ORDER BY name COLLATE NOCASE, id`,
-		)
+		await db.all<Stored<Contact>>(`${CONTACTS} ${clauses}`, ...params)
 	).map(toContact);
 }
 
-export function listVerifiedNames(
-	db: Reader,
-): Promise<Pick<Contact, "id" | "name" | "nickname">[]> {
-	return db.all(
-		"SELECT id, coalesce(label, nickname) AS name, nickname FROM contacts WHERE verifiedOn IS NOT NULL",
+export function listContacts(db: Reader): Promise<Contact[]> {
+	return selectContacts(db, BY_NAME);
+}
+
+/** `ids` are joined by spaces, as a live query takes no lists. */
+export function listContactsAmong(db: Reader, ids: string): Promise<Contact[]> {
+	return selectContacts(
+		db,
+		`WHERE id IN (SELECT value FROM json_each(?)) ${BY_NAME}`,
+		JSON.stringify(ids.split(" ")),
 	);
+}
+
+/** With nothing typed, everyone. */
+export async function searchContacts(
+	db: Reader,
+	typed: string,
+	limit: number,
+): Promise<Contact[]> {
+	if (typed === "") return selectContacts(db, `${BY_NAME} LIMIT ?`, limit);
+	const found = withName(
+		await db.all<Named>(`${NAMES} ${BY_NAME}`),
+		typed,
+	).slice(0, limit);
+	return listContactsAmong(db, found.map(({ id }) => id).join(" "));
+}
+
+export function listVerifiedNames(db: Reader): Promise<Named[]> {
+	return db.all(`${NAMES} WHERE verifiedOn IS NOT NULL`);
 }
 
 export async function insertContact(

@@ -43,12 +43,29 @@ export function updateConversation(
 	return updateRow(tx, "conversations", id, change);
 }
 
+const TO_THE_TOP =
+	"activity = 1 + coalesce((SELECT max(activity) FROM conversations), 0)";
+
 export async function raiseConversation(
 	tx: Transaction,
 	id: string,
 ): Promise<void> {
+	await tx.run(`UPDATE conversations SET ${TO_THE_TOP} WHERE id = ?`, id);
+}
+
+/** Counts a message by the user, and raises the conversation. */
+export async function advanceConversation(
+	tx: Transaction,
+	{
+		id,
+		position,
+		sequence,
+	}: Pick<Conversation, "id" | "position" | "sequence">,
+): Promise<void> {
 	await tx.run(
-		"UPDATE conversations SET activity = 1 + coalesce((SELECT max(activity) FROM conversations), 0) WHERE id = ?",
+		`UPDATE conversations SET position = ?, sequence = ?, ${TO_THE_TOP} WHERE id = ?`,
+		position,
+		sequence,
 		id,
 	);
 }

@@ -9,6 +9,7 @@ import { createEmitter, type Unsubscribe } from "@/src/watchable";
 
 const log = logFor("storage");
 const BREATHE_AFTER_MS = 8;
+const RESTED_AFTER_MS = 50;
 const SCRUB = "PRAGMA incremental_vacuum; PRAGMA wal_checkpoint(TRUNCATE);";
 
 export interface Reader {
@@ -20,7 +21,12 @@ export interface Transaction extends Reader {
 	run(sql: string, ...params: SqlValue[]): Promise<SqlResult>;
 	/** Whatever leaves the database goes here: sends, notices, changes in memory. */
 	afterCommit(effect: () => unknown): void;
+	/** The screen draws this commit before the work that follows from it starts. */
+	showFirst(): void;
 }
+
+/** Changed tables. Columns are named only where all changes were plain updates. */
+export type Written = ReadonlyMap<string, string[] | "all">;
 
 export interface Storage {
 	/**
@@ -33,7 +39,7 @@ export interface Storage {
 	/** Runs last in every transaction that changed something. */
 	beforeCommit(work: (tx: Transaction) => Promise<void>): void;
 	/** Names the tables that each commit changed. Cascades and triggers go unseen. */
-	onCommit(listener: (tables: ReadonlySet<string>) => void): Unsubscribe;
+	onCommit(listener: (tables: Written) => void): Unsubscribe;
 	/** Gives freed pages back to the system, and empties the log that still holds deleted rows. */
 	scrub(): void;
 	/** Lets the running transaction finish, and refuses the rest. */
@@ -42,23 +48,59 @@ export interface Storage {
 
 const WRITTEN_TABLE =
 	/(?:INSERT(?: OR \w+)? INTO|UPDATE(?: OR \w+)?|DELETE FROM)\s+(\w+)/;
+const PLAIN_UPDATE = /^UPDATE \w+ SET ((?:\w+ = \?,? ?)+) WHERE/;
+
+function noteWrite(written: Map<string, string[] | "all">, sql: string): void {
+	const table = WRITTEN_TABLE.exec(sql)?.[1];
+	if (!table) return;
+	const earlier = written.get(table) ?? [];
+	const columns = PLAIN_UPDATE.exec(sql)?.[1]?.match(/\w+/g);
+	written.set(
+		table,
+		columns && earlier !== "all" ? [...earlier, ...columns] : "all",
+	);
+}
+
+/** Makes an `afterCommit` for costly effects: a transaction's first one runs, with the items of all. */
+export function createGathering<Item>(): (
+	tx: Transaction,
+	item: Item,
+	effect: (items: Item[]) => void,
+) => void {
+	const gathered = new WeakMap<Transaction, Item[]>();
+	return (tx, item, effect) => {
+		const items = gathered.get(tx) ?? [];
+		gathered.set(tx, items);
+		if (items.push(item) === 1) tx.afterCommit(() => effect(items));
+	};
+}
 
 export function createStorage(database: Database, clock: Clock): Storage {
-	const commits = createEmitter<[ReadonlySet<string>]>();
+	const commits = createEmitter<[Written]>();
 	const closingWork: ((tx: Transaction) => Promise<void>)[] = [];
 	let queue: Promise<unknown> = Promise.resolve();
 	let closed = false;
 	let breathedAt = clock.monotonic();
+	let endedAt = breathedAt;
+	let drawing: Promise<void> | undefined;
 
 	async function execute<Result>(
 		work: (tx: Transaction) => Promise<Result>,
 	): Promise<Result> {
-		if (clock.monotonic() - breathedAt > BREATHE_AFTER_MS) {
+		if (drawing) {
+			await drawing;
+			drawing = undefined;
+			breathedAt = clock.monotonic();
+		}
+		const now = clock.monotonic();
+		// A tap after a rest must not wait for a timer.
+		if (now - endedAt > RESTED_AFTER_MS) breathedAt = now;
+		if (now - breathedAt > BREATHE_AFTER_MS) {
 			await clock.breathe();
 			breathedAt = clock.monotonic();
 		}
 		if (closed) throw new Error("The database is closed");
-		const written = new Set<string>();
+		const written = new Map<string, string[] | "all">();
 		const effects: (() => unknown)[] = [];
 		// Work runs alone, so reads need no BEGIN.
 		let begun = false;
@@ -72,11 +114,14 @@ export function createStorage(database: Database, clock: Clock): Storage {
 					await database.run("BEGIN", []);
 				}
 				const result = await database.run(sql, params);
-				const table = result.changes > 0 && WRITTEN_TABLE.exec(sql)?.[1];
-				if (table) written.add(table);
+				if (result.changes > 0) noteWrite(written, sql);
 				return result;
 			},
 			afterCommit: (effect) => void effects.push(effect),
+			showFirst: () =>
+				tx.afterCommit(() => {
+					drawing = clock.breathe(true);
+				}),
 		};
 
 		let result: Result;
@@ -88,6 +133,8 @@ export function createStorage(database: Database, clock: Clock): Storage {
 			// SQLite rolls back by itself after some errors, such as a full disk.
 			if (begun) await database.run("ROLLBACK", []).catch(() => {});
 			throw error;
+		} finally {
+			endedAt = clock.monotonic();
 		}
 		for (const effect of effects) runEffect(effect);
 		if (written.size > 0) commits.emit(written);

@@ -1,6 +1,6 @@
 import { createStore, type Store } from "tinybase";
 import type { Unsubscribe } from "@/src/watchable";
-import type { Reader, Storage } from "./transaction";
+import type { Reader, Storage, Written } from "./transaction";
 
 export type QueryArgument = string | number | boolean | null;
 
@@ -16,12 +16,12 @@ export const VIEW_CELL = "answer";
 /** What screens are watching, kept current in TinyBase. SQLite stays the truth. */
 export interface LiveView {
 	store: Store;
-	/** The row whose cell holds `{ result }` while the query is watched. */
+	/** The row whose cell holds the result as JSON, which TinyBase compares far faster than an object. */
 	rowOf<Args extends QueryArgument[]>(
 		query: Query<Args, unknown>,
 		args: Args,
 	): string;
-	/** Reads the query now, and again after each commit to a table that it read. */
+	/** Reads the query now, and again after each commit that may have changed it. */
 	watch<Args extends QueryArgument[]>(
 		query: Query<Args, unknown>,
 		args: Args,
@@ -30,17 +30,36 @@ export interface LiveView {
 
 interface Watched {
 	read(db: Reader): Promise<unknown>;
-	tables: Set<string>;
+	/** Each statement that it has run, with the tables that it reads. */
+	statements: Map<string, string[]>;
 	watchers: number;
 	queued: boolean;
 }
 
 const READ_TABLES = /\b(?:FROM|JOIN)\s+(\w+)/g;
+const EVERY_COLUMN = /[^(]\*/;
 
-function noting(db: Reader, tables: Set<string>): Reader {
+function isOutdated({ statements }: Watched, written: Written): boolean {
+	return [...statements].some(([sql, tables]) =>
+		tables.some((table) => {
+			const columns = written.get(table);
+			return (
+				columns === "all" ||
+				columns?.some(
+					(column) => sql.includes(column) || EVERY_COLUMN.test(sql),
+				)
+			);
+		}),
+	);
+}
+
+function noting(db: Reader, { statements }: Watched): Reader {
 	function note(sql: string): string {
-		for (const [, table] of sql.matchAll(READ_TABLES))
-			if (table) tables.add(table);
+		if (!statements.has(sql))
+			statements.set(
+				sql,
+				[...sql.matchAll(READ_TABLES)].flatMap(([, table]) => table ?? []),
+			);
 		return sql;
 	}
 	return {
@@ -65,16 +84,20 @@ export function createLiveView(storage: Storage): LiveView {
 		storage.background("view", async (tx) => {
 			entry.queued = false;
 			if (entry.watchers === 0) return;
-			const result = await entry.read(noting(tx, entry.tables));
+			const result = await entry.read(noting(tx, entry));
 			if (entry.watchers > 0)
-				store.setCell(VIEW_TABLE, row, VIEW_CELL, { result: result ?? null });
+				store.setCell(
+					VIEW_TABLE,
+					row,
+					VIEW_CELL,
+					JSON.stringify(result ?? null),
+				);
 		});
 	}
 
 	storage.onCommit((written) => {
 		for (const [row, entry] of watched) {
-			if ([...written].some((table) => entry.tables.has(table)))
-				refresh(row, entry);
+			if (isOutdated(entry, written)) refresh(row, entry);
 		}
 	});
 
@@ -85,7 +108,7 @@ export function createLiveView(storage: Storage): LiveView {
 			const row = rowOf(query, args);
 			const entry: Watched = watched.get(row) ?? {
 				read: (db) => query(db, ...args),
-				tables: new Set(),
+				statements: new Map(),
 				watchers: 0,
 				queued: false,
 			};

@@ -53,13 +53,17 @@ export function Composer({
 	const text = useWatch(draft.text);
 	// Numbered, so that a quick second message is not taken for a double tap.
 	const sends = useRef(0);
-	const texting = useTask<[serial: number], void>(draft.send, { inline: true });
+	const {
+		run: sendText,
+		problem: textProblem,
+		clearProblem,
+	} = useTask<[serial: number], void>(draft.send, { inline: true });
 	const choice = useChosenFile(conversationId);
 	const voice = useRecorder(VOICE_LIMIT, (clip) =>
 		sendAttachment(phone, conversationId, { ...clip, type: "voice" }),
 	);
 	const [walkie, setWalkie] = useState(false);
-	const problem = choice.problem ?? texting.problem;
+	const problem = choice.problem ?? textProblem;
 	useFocusEffect(draft.resume);
 	useAnnouncement(problem);
 
@@ -67,11 +71,11 @@ export function Composer({
 		choice.clearProblem();
 		if (choice.file && (!(await choice.send()) || text.trim() === "")) return;
 		sends.current += 1;
-		await texting.run(sends.current);
+		await sendText(sends.current);
 	}
 
 	function edit(typed: string): void {
-		texting.clearProblem();
+		clearProblem();
 		choice.clearProblem();
 		draft.edit(typed);
 	}

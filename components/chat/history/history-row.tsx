@@ -1,4 +1,4 @@
-import { memo, type ReactElement, use } from "react";
+import { createContext, memo, type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
@@ -118,12 +118,12 @@ export interface RowTools {
 	viewport: Viewport;
 }
 
-export function HistoryRow({
-	id,
-	...tools
-}: RowTools & { id: string }): ReactElement | null {
+export const RowToolsContext = createContext<RowTools | null>(null);
+
+export function HistoryRow({ id }: { id: string }): ReactElement | null {
 	const line = use(LinesContext).get(id);
-	return line ? <DrawnLine {...line} {...tools} /> : null;
+	const tools = use(RowToolsContext);
+	return line && tools ? <DrawnLine {...line} {...tools} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,13 @@
 import { memo, type ReactElement } from "react";
-import { FlatList, Platform, StyleSheet } from "react-native";
+import {
+	type CellRendererProps,
+	FlatList,
+	Platform,
+	StyleSheet,
+	View,
+} from "react-native";
 import { SPACE } from "@/theme";
-import { HistoryRow, type RowTools } from "./history-row";
+import { HistoryRow, type RowTools, RowToolsContext } from "./history-row";
 
 interface RowListProps extends RowTools {
 	/** Message ids, newest first, joined by spaces: a string stays equal while only states change. */
@@ -15,6 +21,19 @@ interface RowListProps extends RowTools {
 const KEEP_PLACE = { minIndexForVisible: 0 };
 const FOLLOW_LATEST = { ...KEEP_PLACE, autoscrollToTopThreshold: 80 };
 
+/** A new message changes the index of every cell, and nothing that it draws. */
+const Cell = memo(
+	function Cell({
+		style,
+		onLayout,
+		onFocusCapture,
+		children,
+	}: CellRendererProps<string>): ReactElement {
+		return <View {...{ style, onLayout, onFocusCapture }}>{children}</View>;
+	},
+	(before, after) => before.item === after.item,
+);
+
 export const RowList = memo(function RowList({
 	order,
 	live,
@@ -24,36 +43,37 @@ export const RowList = memo(function RowList({
 }: RowListProps): ReactElement {
 	const ids = order === "" ? [] : order.split(" ");
 	return (
-		<FlatList
-			ref={(list) => viewport.setList(list)}
-			testID="history"
-			inverted
-			data={ids}
-			keyExtractor={(id) => id}
-			renderItem={({ item }) => (
-				<HistoryRow id={item} menu={menu} viewport={viewport} />
-			)}
-			// The window is small, and rows that stay drawn can be measured and held in place.
-			initialNumToRender={ids.length}
-			removeClippedSubviews={false}
-			maintainVisibleContentPosition={live ? FOLLOW_LATEST : KEEP_PLACE}
-			ListFooterComponent={intro}
-			onLayout={({ nativeEvent }) =>
-				viewport.report({ room: nativeEvent.layout.height })
-			}
-			onContentSizeChange={(_width, content) => viewport.report({ content })}
-			onScroll={({ nativeEvent }) =>
-				viewport.report({ offset: nativeEvent.contentOffset.y })
-			}
-			scrollEventThrottle={16}
-			// A browser would take any scroll, also ours after a send, for a drag.
-			keyboardDismissMode={Platform.select({
-				ios: "interactive",
-				android: "on-drag",
-			})}
-			keyboardShouldPersistTaps="handled"
-			contentContainerStyle={styles.content}
-		/>
+		<RowToolsContext value={{ menu, viewport }}>
+			<FlatList
+				ref={(list) => viewport.setList(list)}
+				testID="history"
+				inverted
+				data={ids}
+				keyExtractor={(id) => id}
+				renderItem={({ item }) => <HistoryRow id={item} />}
+				CellRendererComponent={Cell}
+				// The window is small, and rows that stay drawn can be measured and held in place.
+				initialNumToRender={ids.length}
+				removeClippedSubviews={false}
+				maintainVisibleContentPosition={live ? FOLLOW_LATEST : KEEP_PLACE}
+				ListFooterComponent={intro}
+				onLayout={({ nativeEvent }) =>
+					viewport.report({ room: nativeEvent.layout.height })
+				}
+				onContentSizeChange={(_width, content) => viewport.report({ content })}
+				onScroll={({ nativeEvent }) =>
+					viewport.report({ offset: nativeEvent.contentOffset.y })
+				}
+				scrollEventThrottle={16}
+				// A browser would take any scroll, also ours after a send, for a drag.
+				keyboardDismissMode={Platform.select({
+					ios: "interactive",
+					android: "on-drag",
+				})}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.content}
+			/>
+		</RowToolsContext>
 	);
 });
 

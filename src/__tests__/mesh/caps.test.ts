@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { packetId } from "@/src/protocol/wire/packet";
 import { sealToKey } from "@/src/protocol/wire/sealed-packet";
 import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { tallyRange } from "@/src/stores/mesh/ranges";
 import { heldAmong } from "@/src/stores/mesh/relay-packets";
 import { many, plant, postUnderFreshKey, strangersPacket } from "./packets";
 import { createRig, numbered, PUBLIC } from "./rig";
@@ -60,6 +61,11 @@ test("at 50 MB the oldest go first, but not the outbox or what contacts brought"
 	await relay.storage.transact(relay.mesh.clearCarried);
 	expect(await relay.carried()).toEqual({ count: 0, bytes: 0 });
 	expect(await holds(relay, own)).toBe(1);
+	const spread = await relay.storage.transact((db) => tallyRange(db, ""));
+	expect(spread.count).toBe(1);
+	for (const piece of pieces(peer, 2)) peer.push(piece);
+	await rig.run(10 * SECOND);
+	expect(await relay.carried()).toEqual({ count: 2, bytes: 2 * PIECE_BYTES });
 });
 
 test("a link past its share loses its own packets, whoever brings the next", async () => {

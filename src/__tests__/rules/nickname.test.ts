@@ -1,6 +1,9 @@
 import fc from "fast-check";
-import { namesLookAlike } from "@/src/rules/look-alike";
+import { findNamesake } from "@/src/rules/look-alike";
 import { readNickname } from "@/src/rules/nickname";
+
+const namesLookAlike = (name: string, other: string) =>
+	findNamesake([{ name, nickname: name }], other) !== undefined;
 
 const FAMILY = "👨‍👩‍👧‍👦";
 const SCOTLAND = "🏴\u{E0067}\u{E0062}\u{E0073}\u{E0063}\u{E0074}\u{E007F}";

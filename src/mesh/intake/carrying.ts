@@ -7,14 +7,11 @@ import {
 } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
 import { chooseEvicted } from "@/src/stores/mesh/eviction";
-import {
-	removeSomeCarried,
-	storePacket,
-} from "@/src/stores/mesh/relay-packets";
+import { storePacket } from "@/src/stores/mesh/relay-packets";
 import { settleEvicted } from "@/src/stores/mesh/settled-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
-import { BATCH, RECEIPTS, RELAY_STORE } from "../limits";
+import { RECEIPTS, RELAY_STORE } from "../limits";
 import type { Link } from "../links/link";
 import type { Relay } from "../relay";
 
@@ -58,11 +55,4 @@ export async function carry(
 		if (hops === 1) void link.say({ type: "taken", ids: [id] });
 		relay.sweep(expiresAt);
 	});
-}
-
-export async function clearCarried(
-	{ clock }: Relay,
-	tx: Transaction,
-): Promise<void> {
-	while (await removeSomeCarried(tx, BATCH.cleared)) await clock.breathe();
 }

@@ -85,10 +85,11 @@ export function startRadio(
 				if (searches.delete(search)) prefer();
 			};
 		},
-		shun(channel) {
+		shun(...channels) {
 			// First the link, so that the new ID is not sent along it.
 			for (const { link } of [...up.values()])
-				if (link.everShown.has(channel)) link.close();
+				if (channels.some((channel) => link.everShown.has(channel)))
+					link.close();
 			rotation.rotate();
 		},
 	};

@@ -6,6 +6,7 @@ import { nearbyRadio } from "@/modules/nearby-radio";
 import { logFor } from "@/src/logger";
 import { openExpoDatabase } from "@/src/platform/expo-database";
 import type { Database, TextStore } from "@/src/platform/types";
+import { PHONE_PRAGMAS } from "./pragmas";
 
 /** Readable while the phone is locked in a pocket, and never restored to another phone. */
 const KEYCHAIN: SecureStore.SecureStoreOptions = {
@@ -29,9 +30,7 @@ export function privateFolder(
 export async function openDatabase(): Promise<Database> {
 	return openExpoDatabase("nearby.db", {
 		directory: privateFolder("database").uri,
-		// A receipt follows each commit, so a commit must outlast a flat battery.
-		pragmas:
-			"PRAGMA auto_vacuum = INCREMENTAL; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA journal_size_limit = 0;",
+		pragmas: PHONE_PRAGMAS,
 	});
 }
 

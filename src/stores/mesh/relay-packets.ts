@@ -112,15 +112,24 @@ export async function removePacket(
 	await tx.run("DELETE FROM relay_packets WHERE id = ?", id);
 }
 
-/** False once none are left. */
-export async function removeSomeCarried(
-	tx: Transaction,
-	limit: number,
-): Promise<boolean> {
-	const { changes } = await tx.run(
-		`DELETE FROM relay_packets WHERE seq IN
-		(SELECT seq FROM relay_packets WHERE source IS NOT NULL ${LIMIT})`,
-		limit,
+/**
+ * SQLite empties a table at once only if it has no triggers, and deleting a full
+ * store row by row takes many seconds. Putting own packets back restores the tallies.
+ */
+export async function removeAllCarried(tx: Transaction): Promise<void> {
+	const triggers = await tx.all<{ name: string; sql: string }>(
+		"SELECT name, sql FROM sqlite_schema WHERE type = 'trigger' AND tbl_name = 'relay_packets'",
 	);
-	return changes > 0;
+	for (const statement of [
+		"CREATE TABLE own_packets AS SELECT * FROM relay_packets WHERE source IS NULL",
+		...triggers.map(({ name }) => `DROP TRIGGER ${name}`),
+		"DELETE FROM relay_packets",
+		"DELETE FROM packet_ranges",
+		"DELETE FROM carried_sources",
+		"UPDATE carried_totals SET count = 0, bytes = 0",
+		...triggers.map(({ sql }) => sql),
+		"INSERT INTO relay_packets SELECT * FROM own_packets",
+		"DROP TABLE own_packets",
+	])
+		await tx.run(statement);
 }
