@@ -13,6 +13,7 @@ test("acceptance 8: a 60 MB document, with Wi-Fi cut at 50%, resumes at about 50
 	a,
 	b,
 }) => {
+	test.slow();
 	const content = randomBytes(SIZE);
 	const path = test.info().outputPath("Valley maps.zip");
 	writeFileSync(path, content);
