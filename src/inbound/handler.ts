@@ -23,7 +23,7 @@ export interface Admitted {
 
 export interface Handler {
 	source: Source;
-	type: Pick<PayloadType<unknown>, "code" | "signed">;
+	type: Omit<PayloadType<unknown>, "make">;
 	handle(
 		phone: Phone,
 		tx: Transaction,

@@ -12,6 +12,7 @@ export interface PayloadType<Fields> {
 	code: number;
 	/** Signed with the author's identity key inside the encryption. */
 	signed: boolean;
+	shape: z.ZodRawShape;
 	make(fields: Fields): Payload;
 	decode(body: Uint8Array): Fields | null;
 }
@@ -29,6 +30,7 @@ export function definePayload<Shape extends z.ZodRawShape>(
 	return {
 		code,
 		signed,
+		shape,
 		decode,
 		make: (fields) => ({ code, signed, body: encode(fields) }),
 	};

@@ -8,6 +8,8 @@ export interface ClockControls {
 	/** Moves the user's clock either way. Nothing else notices. */
 	shiftWallClock(ms: number): void;
 	setWallClock(date: Date): void;
+	/** Set by this run of the app, and neither fired nor cancelled. */
+	pendingTimers(): number;
 }
 
 interface PhoneClock extends ClockControls {
@@ -26,6 +28,7 @@ export function createPhoneClock(
 	let boots = 0;
 	let bootedAt = timeline.monotonic();
 	let overdue: (() => void)[] | null = null;
+	const pending = new Map<() => void, () => boolean>();
 	const wall = (): number => Math.floor(wallOffset + timeline.monotonic());
 
 	return {
@@ -35,6 +38,8 @@ export function createPhoneClock(
 		setWallClock(date) {
 			wallOffset = date.getTime() - Math.floor(timeline.monotonic());
 		},
+		pendingTimers: () =>
+			[...pending.values()].filter((alive) => alive()).length,
 		reboot() {
 			boots++;
 			bootedAt = timeline.monotonic();
@@ -49,16 +54,16 @@ export function createPhoneClock(
 			monotonic: () => timeline.monotonic() - bootedAt,
 			boot: () => String(boots),
 			after(ms, callback) {
-				let cancelled = false;
 				function fire(): void {
-					if (cancelled || !alive()) return;
 					if (overdue) return void overdue.push(fire);
+					if (!pending.delete(fire) || !alive()) return;
 					onWakeUp();
 					callback();
 				}
+				pending.set(fire, alive);
 				const cancel = timeline.after(ms, fire);
 				return () => {
-					cancelled = true;
+					pending.delete(fire);
 					cancel();
 				};
 			},

@@ -126,6 +126,7 @@ export function createMachine(timeline: Timeline, random: Random): Machine {
 		},
 		shiftWallClock: clock.shiftWallClock,
 		setWallClock: clock.setWallClock,
+		pendingTimers: clock.pendingTimers,
 		setAsleep: clock.setAsleep,
 		setDiskFull(full) {
 			disk.freeBytes = full ? 0 : roomyDisk;
