@@ -1,8 +1,11 @@
 import { DISCOVERY_ID_BYTES } from "@/src/transport/types";
 import type { Ending } from "./types";
 
-/** How far a greeting has got. The link is up once both ends are ready. */
-export const Stage = { greeting: 0, ready: 1, up: 2 } as const;
+/**
+ * How far a greeting has got. The link is up once both ends are ready.
+ * An end is `doubting` when it already has a link to the other's ID.
+ */
+export const Stage = { greeting: 0, doubting: 1, ready: 2, up: 3 } as const;
 export type Stage = (typeof Stage)[keyof typeof Stage];
 
 /** How badly a phone wants a place on a full one. */

@@ -45,9 +45,11 @@ export function createDialler(
 ): Dialler {
 	const { clock } = host;
 	const alarm = createAlarm(clock);
-	const scanner = createScanner(central, host, (device) =>
-		notice(device.id, advertisedHint(device), device.rssi ?? UNKNOWN_SIGNAL),
-	);
+	const scanner = createScanner(central, host, (device) => {
+		// Stacks give 0 or 127 for "unknown".
+		const dBm = device.rssi && device.rssi < 0 ? device.rssi : UNKNOWN_SIGNAL;
+		notice(device.id, advertisedHint(device), dBm);
+	});
 	/** By address, from the dial until the session ends. */
 	const engaged = new Map<string, Candidate>();
 	const dialling = new Map<string, Unsubscribe>();

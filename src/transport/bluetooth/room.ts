@@ -15,6 +15,8 @@ export interface Seat {
 	peerId: PeerId;
 	session: Session;
 	hint: string | null;
+	/** When it was found to claim the ID of a link that is up. */
+	doubtedAt: number | null;
 	admitted: boolean;
 	upAt: number | null;
 }

@@ -6,10 +6,10 @@ import {
 	type PeerId,
 } from "@/src/transport/types";
 import { createEmitter, type Unsubscribe } from "@/src/watchable";
-import { Need } from "./asides";
+import { type Greeting, Need, Stage } from "./asides";
 import { hintOf } from "./gatt";
 import { leastWanted, nextTurn, type Seat } from "./room";
-import { openSession } from "./session";
+import { openSession, ROLL_CALL_TAKES, type Verdict } from "./session";
 import type { Candidate, Sightings } from "./sightings";
 import type { Connection, Ending } from "./types";
 
@@ -80,14 +80,25 @@ export function createRoster(
 		seat?.session.end("full");
 	}
 
-	function admit(seat: Seat, hint: string, need: Need): Ending | null {
+	/** Anyone can claim an ID, so neither claim ends the other unless both phones see a double link. */
+	function contest(seat: Seat, twin: Seat, theirs: Stage): Verdict | null {
+		const now = timers.monotonic();
+		if (seat.doubtedAt === null) twin.session.rollCall();
+		seat.doubtedAt ??= now;
+		if (twin.upAt === null || theirs === Stage.doubting) return "duplicate";
+		// A twin that outlasts its roll call is some other phone.
+		const outlasted = now - seat.doubtedAt > ROLL_CALL_TAKES;
+		return outlasted && theirs >= Stage.ready ? null : "doubting";
+	}
+
+	function admit(seat: Seat, { id, need, stage }: Greeting): Verdict {
 		const twin = twinOf(seat);
-		// Anyone can claim an ID, so the older link stays unless it proves dead.
-		twin?.session.rollCall();
-		if (twin) return "duplicate";
-		if (roomAt(sightings.named(hint), need) > timers.monotonic()) return "full";
+		const objection = twin && contest(seat, twin, stage);
+		if (objection) return objection;
+		if (roomAt(sightings.named(hintOf(id)), need) > timers.monotonic())
+			return "full";
 		seat.admitted = true;
-		return null;
+		return "ready";
 	}
 
 	function bringUp(seat: Seat): void {
@@ -124,13 +135,15 @@ export function createRoster(
 			const seat: Seat = {
 				peerId,
 				hint: dialled?.hint ?? null,
+				doubtedAt: null,
 				admitted: false,
 				upAt: null,
 				session: openSession(connection, timers, self, {
-					admit: ({ id, need }) => admit(seat, hintOf(id), need),
+					admit: (greeting) => admit(seat, greeting),
 					named(id) {
 						const hint = hintOf(id);
-						if (seat.hint && seat.hint !== hint) sightings.forget(seat.hint);
+						if (hint === seat.hint) return;
+						if (seat.hint) sightings.forget(seat.hint);
 						seat.hint = hint;
 						if (dialled) dialled.hint = hint;
 						if (seat.admitted && twinOf(seat)) seat.session.end("duplicate");

@@ -16,12 +16,15 @@ import type { Connection, Ending } from "./types";
 const REPEAT_EVERY = SECOND;
 const GREETINGS = 8;
 const ROLL_CALLS = 4;
+export const ROLL_CALL_TAKES = ROLL_CALLS * REPEAT_EVERY;
 const GOODBYE_PATIENCE = 500;
 const FULL_QUEUE_REST = 40;
 
+export type Verdict = "ready" | "doubting" | Ending;
+
 export interface SessionOwner {
-	/** Holds a place for the other phone, or says why not. */
-	admit(greeting: Greeting): Ending | null;
+	/** `ready` holds a place for the other phone. After `doubting`, it is asked again at each greeting. */
+	admit(greeting: Greeting): Verdict;
 	/** The other phone's discovery ID, at first and after each rotation. */
 	named(id: Uint8Array): void;
 	up(): void;
@@ -119,25 +122,28 @@ export function openSession(
 		owner.up();
 	}
 
+	function follow(verdict: Verdict): void {
+		if (verdict !== "ready" && verdict !== "doubting") end(verdict);
+		else if (stage !== Stage[verdict]) {
+			stage = Stage[verdict];
+			greet();
+		}
+	}
+
 	function onGreeting(theirs: Greeting): void {
+		const theyAreReady = theirs.stage >= Stage.ready;
 		if (stage === Stage.up) {
 			// It has missed our last greeting, or has restarted on the same connection.
 			if (theirs.stage === Stage.ready) greet();
-			else if (theirs.stage === Stage.greeting) end("closed");
+			else if (!theyAreReady) end("closed");
 			return;
 		}
-		const theyAreReady = theirs.stage !== Stage.greeting;
-		const goesFirst = bytesToHex(self.id) < bytesToHex(theirs.id);
+		const hasTurn =
+			theirs.stage !== Stage.greeting ||
+			bytesToHex(self.id) < bytesToHex(theirs.id);
 		owner.named(theirs.id);
-		if (!over && stage === Stage.greeting && (goesFirst || theyAreReady)) {
-			const refusal = owner.admit(theirs);
-			if (refusal) end(refusal);
-			else {
-				stage = Stage.ready;
-				greet();
-			}
-		}
-		if (!over && theyAreReady) goUp();
+		if (!over && stage < Stage.ready && hasTurn) follow(owner.admit(theirs));
+		if (!over && stage === Stage.ready && theyAreReady) goUp();
 	}
 
 	function onAside(bytes: Uint8Array): void {
@@ -159,7 +165,7 @@ export function openSession(
 
 	function onPacket(packet: Uint8Array): void {
 		// A packet stands in for a lost "ready". Before that, it belongs to an earlier link.
-		if (stage === Stage.greeting) end("closed");
+		if (stage < Stage.ready) end("closed");
 		if (!over && stage === Stage.ready) goUp();
 		if (!over) owner.packet(packet);
 	}

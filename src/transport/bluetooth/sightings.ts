@@ -7,6 +7,10 @@ const MOST_REMEMBERED = 512;
 const FRESH_FOR = 15 * SECOND;
 /** A link that ends sooner counts as a failure, so that a flapping one backs off. */
 const STEADY_AFTER = 30 * SECOND;
+/** But only so far: at the edge of range, short links are all that two people have. */
+const MOST_FLAPS = 3;
+/** Adverts carry further than connections. A phone this much louder than when it failed has come nearer. */
+const NEARER_DB = 15;
 
 /** The first and the longest rest after each way that an attempt can end. */
 const RESTS: Record<Ending, [number, number]> = {
@@ -28,11 +32,12 @@ export interface Candidate {
 	lastEnding: Ending | null;
 	failures: number;
 	triedAt: number | null;
+	triedDBm: number;
 	restUntil: number;
 }
 
 export interface Sightings {
-	/** True if it was not in range before. */
+	/** True if it was not in range before, or is worth dialling sooner. */
 	saw(address: string, hint: string | null, dBm: number): boolean;
 	named(hint: string): Candidate;
 	/** `lasted` is how long the link was up, or null if it never was. */
@@ -60,6 +65,7 @@ export function createSightings({
 			lastEnding: null,
 			failures: 0,
 			triedAt: null,
+			triedDBm: 0,
 			restUntil: clock.monotonic(),
 		};
 		known.delete(key);
@@ -80,7 +86,12 @@ export function createSightings({
 			const candidate = recall(hint ?? address, hint);
 			const wasAway = seenAt - candidate.seenAt >= FRESH_FOR;
 			Object.assign(candidate, { address, dBm, seenAt });
-			return wasAway;
+			const cameNearer =
+				candidate.lastEnding === "lost" &&
+				candidate.restUntil > seenAt &&
+				dBm >= candidate.triedDBm + NEARER_DB;
+			if (cameNearer) candidate.restUntil = seenAt;
+			return wasAway || cameNearer;
 		},
 		ended(candidate, ending, lasted) {
 			const steady = ending !== "full" && (lasted ?? 0) >= STEADY_AFTER;
@@ -90,7 +101,10 @@ export function createSightings({
 			// One that has yet to get its turn keeps asking, so that it is ahead of those who have.
 			const queueing = ending === "full" && !candidate.hadTurn;
 			candidate.failures = steady || queueing ? 0 : candidate.failures + 1;
+			if (lasted !== null)
+				candidate.failures = Math.min(candidate.failures, MOST_FLAPS);
 			candidate.triedAt = clock.monotonic();
+			candidate.triedDBm = candidate.dBm;
 			candidate.restUntil =
 				candidate.triedAt +
 				backOff(candidate.failures, ...RESTS[ending]) * (1 + chance / 512);

@@ -10,7 +10,7 @@ function scanning(ether: Ether, self: Handset) {
 
 	function advertOf(other: Handset) {
 		if (!other.advert) return null;
-		const seen = { id: ether.addressOf(other), rssi: -65, mtu: 23 };
+		const seen = { id: ether.addressOf(other), rssi: other.dBm, mtu: 23 };
 		const hint = base64.encode(other.advert);
 		if (other.os === "android")
 			return { ...seen, serviceData: { [SERVICE]: hint } };
@@ -38,7 +38,7 @@ function scanning(ether: Ether, self: Handset) {
 				if (throttled || stale) return;
 				if (self.conditions.get().limits.includes("locationOff"))
 					return listener(new Error("Location services are disabled"), null);
-				cancel = timeline.after(SECOND, report);
+				cancel = timeline.after(self.reportsEvery, report);
 				for (const device of ether.heardBy(self).map(advertOf)) {
 					if (!device || reported.has(device.id)) continue;
 					if (self.os === "ios") reported.add(device.id);

@@ -8,6 +8,10 @@ import { createEmitter, createWritable, type Writable } from "@/src/watchable";
 const NO_QUIRKS = {
 	os: "android" as "android" | "ios",
 	mtu: 517,
+	/** How loud its advert is to others. */
+	dBm: -65,
+	/** How often its scan reports each phone. */
+	reportsEvery: SECOND,
 	/** The share of dials that end in status 133. */
 	status133: 0,
 	/** The share of writes and notifications refused by a full queue. */
