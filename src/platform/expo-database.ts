@@ -1,4 +1,9 @@
-import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import {
+	openDatabaseAsync,
+	type SQLiteExecuteAsyncResult,
+	type SQLiteStatement,
+} from "expo-sqlite";
+import { escapeForNative, unescapeFromNative } from "./phone/native-text";
 import type { Database, SqlValue } from "./types";
 
 const CACHED_STATEMENTS = 256;
@@ -7,7 +12,16 @@ const CACHED_STATEMENTS = 256;
 const discard = (statement: SQLiteStatement): Promise<void> =>
 	statement.finalizeAsync().catch(() => {});
 
-/** Uses only the async API, which is all that expo-sqlite has on the web. */
+function unescapeRow<Row>(row: Row): Row {
+	for (const column in row) {
+		const value = row[column];
+		if (typeof value === "string")
+			Reflect.set(Object(row), column, unescapeFromNative(value));
+	}
+	return row;
+}
+
+/** Uses only the async API, so that the disk never holds up a frame. */
 export async function openExpoDatabase(
 	name: string,
 	{ pragmas, directory }: { pragmas?: string; directory?: string } = {},
@@ -28,6 +42,16 @@ export async function openExpoDatabase(
 		return statement;
 	}
 
+	async function execute<Row>(
+		sql: string,
+		params: readonly SqlValue[],
+	): Promise<SQLiteExecuteAsyncResult<Row>> {
+		const values = params.map((value) =>
+			typeof value === "string" ? escapeForNative(value) : value,
+		);
+		return (await prepared(sql)).executeAsync<Row>(values);
+	}
+
 	try {
 		if (pragmas) await database.execAsync(pragmas);
 	} catch (error) {
@@ -39,8 +63,7 @@ export async function openExpoDatabase(
 	return {
 		exec: (sql) => database.execAsync(sql),
 		async run(sql, params) {
-			const statement = await prepared(sql);
-			const result = await statement.executeAsync([...params]);
+			const result = await execute(sql, params);
 			// A statement left on a row would block the commit. Free when there is none.
 			await result.getAllAsync();
 			return {
@@ -49,8 +72,8 @@ export async function openExpoDatabase(
 			};
 		},
 		async all<Row>(sql: string, params: readonly SqlValue[]) {
-			const statement = await prepared(sql);
-			return (await statement.executeAsync<Row>([...params])).getAllAsync();
+			const result = await execute<Row>(sql, params);
+			return (await result.getAllAsync()).map(unescapeRow);
 		},
 		async close() {
 			for (const statement of statements.values()) await discard(statement);

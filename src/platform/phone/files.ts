@@ -1,6 +1,7 @@
 import { File, type FileHandle, FileMode, Paths } from "expo-file-system";
 import { nearbyRadio } from "@/modules/nearby-radio";
 import type { Files } from "@/src/platform/types";
+import { fitsMesh } from "@/src/rules/transfers";
 import { clearLent } from "./lent";
 import { privateFolder } from "./storage";
 
@@ -38,6 +39,8 @@ export const files: Files = {
 		withHandle(file, FileMode.ReadWrite, offset, (handle) =>
 			handle.writeBytes(bytes),
 		);
+		// A small file's piece is recorded as held for good. A large one resumes from its length.
+		if (fitsMesh(offset + bytes.length)) await nearbyRadio.flush(file.uri);
 	},
 	async adopt(uri, name) {
 		await new File(uri).copy(fileNamed(name), { overwrite: true });
@@ -53,6 +56,11 @@ export const files: Files = {
 			.map(({ name }) => name);
 	},
 	uri: async (name) => fileNamed(name).uri,
-	sha256: async (name) => nearbyRadio.sha256(fileNamed(name).uri),
+	async sha256(name) {
+		const { uri } = fileNamed(name);
+		// A bubble or a receipt follows, so what is hashed must outlast a flat battery.
+		await nearbyRadio.flush(uri);
+		return nearbyRadio.sha256(uri);
+	},
 	freeBytes: async () => Paths.availableDiskSpace,
 };

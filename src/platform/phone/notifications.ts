@@ -10,6 +10,7 @@ import type {
 import { SECOND } from "@/src/rules/durations";
 import { createEmitter } from "@/src/watchable";
 import { delaySuspension } from "./background-service";
+import { escapeForNative } from "./native-text";
 import { avatarAttachments } from "./notice-avatar";
 import { CONTENTS, registerKinds } from "./notice-kinds";
 
@@ -81,8 +82,9 @@ export function createNotifications(clock: Clock): Notifications {
 			identifier: id,
 			content: {
 				...CONTENTS[kind],
-				title,
-				body,
+				// These come back in the notification's events.
+				title: escapeForNative(title),
+				body: escapeForNative(body),
 				data: { route },
 				...(attachments && { attachments }),
 			},

@@ -16,10 +16,11 @@ export function createRinger(): Ringer {
 	return {
 		async start() {
 			if (player) return;
+			// First, so that a phone whose audio fails still buzzes.
+			Vibration.vibrate(VIBRATION, true);
 			const started = createAudioPlayer(require("@/assets/sounds/ring.wav"));
 			player = started;
 			started.loop = true;
-			Vibration.vibrate(VIBRATION, true);
 			await setAudioModeAsync({
 				playsInSilentMode: true,
 				shouldPlayInBackground: true,

@@ -167,6 +167,18 @@ test("a ring sounds as an alarm for a minute at most, and Stop needs no screen",
 	expect(await notifications.show(RING)).toBe(false);
 });
 
+test("a notice never starts with Expo's marker for bytes, which would kill the app on Android", async () => {
+	const system = fakeSystem("android", 34);
+	system.granted.add("notifications");
+	const { notifications } = await system.launch();
+	const text = "__expo_dynamic_extension__#1";
+	await notifications.show({ ...RING, title: text, body: text });
+	expect(system.tray.get("find").request.content).toMatchObject({
+		title: `\u2060${text}`,
+		body: `\u2060${text}`,
+	});
+});
+
 test("a launch clears a dead search's notice, and hands on the tap that caused it", async () => {
 	const system = fakeSystem("ios", 17);
 	system.granted.add("notifications");
