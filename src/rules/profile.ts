@@ -32,8 +32,13 @@ export const PROFILE_PHOTO_BUDGET = { edge: 800, bytes: 6 * PIECE_BYTES };
 
 /** How long a request for a photo, and its pieces, stay on the mesh. */
 export const PHOTO_PACKET_LIFETIME = 2 * MINUTE;
-/** Requests answered for one contact or link within the window, and links answered at all. */
-export const PHOTO_SERVING = { window: 5 * MINUTE, requests: 12, links: 32 };
+/** Requests answered within the window. A stranger can always make a new link, hence a cap on them all. */
+export const PHOTO_SERVING = {
+	window: 5 * MINUTE,
+	contact: 12,
+	stranger: 4,
+	allStrangers: 20,
+};
 /** An owner who can no longer reach a viewer cannot tell them to drop a copy, so every copy ends by itself. */
 export const PHOTO_COPY_LASTS = { contact: DAY, stranger: 15 * MINUTE };
 export const MAX_HIDDEN_CARDS = 500;

@@ -12,6 +12,7 @@ import { type NearbyPhone, watchNearby } from "./nearby";
 import { eraseExpiredKeys } from "./pair-keys";
 import { tendPosts } from "./posts";
 import { keepProfile, type ProfileKeeper } from "./profile";
+import { followHiddenCards } from "./profile/cards";
 import { keepRecognitionWindows } from "./recognition";
 import { tendOthersSos } from "./sos/others";
 import { tendOwnSos } from "./sos/own";
@@ -46,6 +47,7 @@ export function startServices(core: Core): Phone {
 	tendOthersSos(core);
 	tendMoments(core);
 	const nearby = watchNearby(core);
+	followHiddenCards(core, nearby);
 	return {
 		...core,
 		nearby,

@@ -231,3 +231,29 @@ test("a Ring pressed out of range does not sound when the phones meet", async ()
 		false,
 	]);
 });
+
+test("a client that renews its search without ending it cannot hide behind a notification that was swiped away", async () => {
+	const { world, parent, child, find } = await createFamily();
+	await find.start();
+	await child.phone.platform.notifications.dismiss(`find-${find.seekerId}`);
+	await world.run(9 * MINUTE);
+	await parent.phone.storage.transact((tx) =>
+		parent.phone.find.seeking.close(tx, find.soughtId, "timedOut"),
+	);
+	await find.start();
+	expect([find.live()?.level, find.notice()?.kind]).toEqual(["near", "search"]);
+});
+
+test("with only the ring's notifications off, Ring is silenced and the search goes on", async () => {
+	const { child, find } = await createFamily();
+	const { notifications } = child.phone.platform;
+	const { show } = notifications;
+	notifications.show = async (notice) => notice.kind !== "ring" && show(notice);
+	await find.start();
+	await find.ring();
+	expect(find.live()).toMatchObject({ level: "near", ring: "silenced" });
+	expect([child.device.ringing.get(), find.notice()?.kind]).toEqual([
+		false,
+		"search",
+	]);
+});

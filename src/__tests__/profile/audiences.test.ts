@@ -273,6 +273,12 @@ test.each([true, false])(
 		await world.run(16 * MINUTE);
 		expect(sighting(a, b).discoveryId).not.toBe(before.discoveryId);
 		expect(await hidden()).toEqual([true, false]);
+		world.part(a, b);
+		await world.run(2 * MINUTE);
+		await meet(world, a, b);
+		expect(await hidden()).toEqual([true, false]);
+		await world.run(16 * MINUTE);
+		expect(await hidden()).toEqual([true, false]);
 		await setCardHidden(a.phone, sighting(a, b), false);
 		expect(await hidden()).toEqual([false, false]);
 

@@ -5,13 +5,14 @@ import { setListed, switchMode } from "@/src/actions/settings";
 import {
 	photoPiecePayload,
 	photoRequestPayload,
+	strangerPhotoRequestPayload,
 } from "@/src/protocol/payloads/profile";
 import { DAY, MINUTE, SECOND } from "@/src/rules/durations";
 import { PHOTO_SERVING } from "@/src/rules/profile";
 import { PIECE_BYTES } from "@/src/rules/transfers";
 import { fetchFromStranger } from "@/src/services/profile/fetching";
 import { serialOf } from "@/src/services/profile/photo-packets";
-import { toContact } from "@/src/services/sending";
+import { DIRECTLY, toContact } from "@/src/services/sending";
 import { getTransfer } from "@/src/stores/transfers";
 import { hashesOn } from "../attachments/files";
 import {
@@ -263,5 +264,67 @@ test("asking again and again is answered only up to the cap", async () => {
 	for (let tries = 0; tries < 30; tries++)
 		await sendAnyway(b, toContact(idOf(a)), lastPiece);
 	await world.run(MINUTE);
-	expect(sent).toHaveBeenCalledTimes(PHOTO_SERVING.requests);
+	expect(sent).toHaveBeenCalledTimes(PHOTO_SERVING.contact);
+});
+
+/** As a modified client would: it keeps no key, so it confirms no piece. */
+function demand(viewer, offer, { link }, publicKey) {
+	return sendAnyway(
+		viewer,
+		{ kind: "sealed", publicKey, via: link },
+		strangerPhotoRequestPayload.make({
+			...offer,
+			pieces: 0,
+			replySecret: viewer.phone.crypto.random(32),
+		}),
+		DIRECTLY,
+	);
+}
+
+test("strangers who ask without end, on ever new links, get under a fifth of the radio", async () => {
+	const { world, a, b, hash, ask } = await sharing("stranger");
+	const greedy = [];
+	for (const name of "CDE") greedy.push(await world.addPhone(name));
+	const frames = recordAir(world, a);
+	const end = world.timeline.monotonic() + PHOTO_SERVING.window;
+	async function askRepeatedly(askers) {
+		for (const who of askers) await meet(world, a, who);
+		for (let round = 0; round < 6; round++) {
+			if (world.timeline.monotonic() >= end) return;
+			for (const who of askers) {
+				const seen = sighting(who, a);
+				await demand(who, offerOf(a), seen, seen.listing.waveKey);
+			}
+			await world.run(8 * SECOND);
+		}
+		for (const who of askers) await who.restart();
+	}
+
+	await askRepeatedly(greedy);
+	await ask();
+	await world.run(5 * SECOND);
+	expect(hashesOn(b)).toEqual([hash]);
+	while (world.timeline.monotonic() < end) await askRepeatedly(greedy);
+	const radio = (20_000 * PHOTO_SERVING.window) / SECOND;
+	expect(sizeOf(frames) / radio).toBeLessThan(0.2);
+});
+
+test("a request tells a protected phone from an unlisted one by nothing, even with its old key and photo", async () => {
+	async function answersAfter(withdraw) {
+		const { world, a, b } = await sharing("stranger");
+		const { waveKey } = sighting(b, a).listing;
+		await withdraw(a.phone);
+		await world.run(MINUTE);
+		const frames = recordAir(world, a);
+		const before = traceOf(a);
+		const heard = [];
+		for (const key of [waveKey, toIdentityOf(a).publicKey])
+			heard.push(await demand(b, offerOf(a), sighting(b, a), key));
+		await world.run(MINUTE);
+		expect(traceOf(a)).toEqual(before);
+		return [heard, frames.map(({ length }) => length)];
+	}
+	expect(await answersAfter((phone) => switchMode(phone, "protected"))).toEqual(
+		await answersAfter((phone) => setListed(phone, false)),
+	);
 });

@@ -66,7 +66,8 @@ export interface Alerts {
 
 export function createAlerts({ platform, onStop }: Core): Alerts {
 	const { notifications, permissions, foreground, ringer, clock } = platform;
-	const posted = new Map<string, Notice["kind"]>();
+	/** What each standing notice was posted for. */
+	const posted = new Map<string, string>();
 	const ringingFor = new Set<string>();
 	const opened = new Set<string>();
 	const testing = createWritable(false);
@@ -91,17 +92,19 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 			await (on ? ringer.start() : ringer.stop());
 	}
 
-	async function post(notice: Notice): Promise<boolean> {
+	/** Each search is posted afresh, as the last one's notice may have been swiped away. */
+	async function post(notice: Notice, search: number): Promise<boolean> {
+		const occasion = `${notice.kind} ${search}`;
 		if (!foreground.get() && opened.delete(notice.id)) posted.delete(notice.id);
-		if (posted.get(notice.id) === notice.kind)
+		if (posted.get(notice.id) === occasion)
 			return permissions.status.get().notifications === "granted";
 		const shown = await notifications.show(notice);
-		if (shown) posted.set(notice.id, notice.kind);
+		if (shown) posted.set(notice.id, occasion);
 		return shown;
 	}
 
-	async function show(notice: Notice): Promise<boolean> {
-		const seen = inOrder(() => post(notice)).then(
+	async function show(notice: Notice, search = 0): Promise<boolean> {
+		const seen = inOrder(() => post(notice, search)).then(
 			(shown) => shown || foreground.get(),
 		);
 		await inOrder(async () =>
@@ -138,7 +141,7 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 	});
 
 	return {
-		raise: (seeker) => show(searchNotice(seeker)),
+		raise: (seeker) => show(searchNotice(seeker), seeker.search),
 		hush: (seekerId) => hush(NOTICE_PREFIX + seekerId),
 		clear: (seekerId) => hide(NOTICE_PREFIX + seekerId),
 		noteOpened: (id) => void (posted.has(id) && opened.add(id)),

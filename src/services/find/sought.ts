@@ -100,9 +100,10 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 			storage.background("find answer", async (later) => {
 				const seeker = await getSeeker(later, id);
 				if (seeker?.search !== shown.search || seeker.outcome) return;
-				await (seen
-					? answer(later, id, shown.search, shown)
-					: close(later, id, "unseen"));
+				if (seen) await answer(later, id, shown.search, shown);
+				// Android lets the user switch off the ring's notification alone.
+				else if (shown.ringUntil !== null) await endRing(later, id);
+				else await close(later, id, "unseen");
 			});
 		});
 	}

@@ -2,7 +2,14 @@ import { bytesToHex, equalBytes } from "@noble/ciphers/utils.js";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { standInAvatar } from "@/src/rules/alias";
 import type { Circumstances } from "@/src/rules/profile";
-import type { CardMark } from "@/src/stores/hidden-cards";
+import {
+	type CardMark,
+	deleteHiddenCard,
+	forgetHiddenLinks,
+	insertHiddenCard,
+	listHiddenCards,
+} from "@/src/stores/hidden-cards";
+import type { Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
 
@@ -69,5 +76,38 @@ export function isHidden(
 	const { id, link } = markOf(core, stranger);
 	return hidden.some(
 		(mark) => mark.id === id || (link !== null && mark.link === link),
+	);
+}
+
+/** Moves a blank card's mark along as its ID or its link changes, so that the other may change next. */
+export function followHiddenCards(
+	core: Core,
+	nearby: Watchable<readonly NearbyPhone[]>,
+): void {
+	let idle = false;
+
+	function follow(phones: readonly NearbyPhone[]): void {
+		if (idle) return;
+		core.storage.background("hidden cards", async (tx) => {
+			const hidden = await listHiddenCards(tx);
+			idle = hidden.length === 0;
+			for (const phone of phones) {
+				if (phone.listing?.card.length || !isHidden(core, hidden, phone))
+					continue;
+				const mark = markOf(core, phone);
+				if (hidden.some(({ id, link }) => id === mark.id && link === mark.link))
+					continue;
+				await deleteHiddenCard(tx, mark);
+				await insertHiddenCard(tx, mark);
+			}
+		});
+	}
+
+	core.storage.background("hidden cards", forgetHiddenLinks);
+	core.onStop(nearby.watch(follow));
+	core.onStop(
+		core.storage.onCommit((written) => {
+			if (written.has("hidden_cards")) idle = false;
+		}),
 	);
 }

@@ -3,7 +3,6 @@ import type { Payload } from "@/src/protocol/payload";
 import { encodeCardFor, profilePayload } from "@/src/protocol/payloads/profile";
 import type { OwnProfile } from "@/src/rules/profile";
 import { listContacts } from "@/src/stores/contacts";
-import { forgetHiddenLinks } from "@/src/stores/hidden-cards";
 import { getOwnProfile, narrowPublicFields } from "@/src/stores/profile";
 import { listCopies, listServings } from "@/src/stores/profile-photos";
 import type { Transaction } from "@/src/stores/transaction";
@@ -112,7 +111,6 @@ export function keepProfile(core: Core): ProfileKeeper {
 	core.storage.background("profile", async (tx) =>
 		publish(await getOwnProfile(tx)),
 	);
-	core.storage.background("hidden cards", forgetHiddenLinks);
 	core.onStop(core.settings.watch(() => publish()));
 	// Nothing turns public again by itself on the way back from protected mode.
 	core.hooks.modeChanged.add((tx) => edit(tx, () => narrowPublicFields(tx)));

@@ -61,11 +61,14 @@ export async function allowRequest(
 ): Promise<boolean> {
 	const servings = await listServings(tx);
 	const requests = servings.find(({ id }) => id === channel)?.requests ?? 0;
-	const crowded =
-		requests === 0 &&
-		isStrangers(channel) &&
-		servings.filter(({ id }) => isStrangers(id)).length >= PHOTO_SERVING.links;
-	if (crowded || requests >= PHOTO_SERVING.requests) return false;
+	const byStrangers = servings
+		.filter(({ id }) => isStrangers(id))
+		.reduce((sum, serving) => sum + serving.requests, 0);
+	const allowed = isStrangers(channel)
+		? requests < PHOTO_SERVING.stranger &&
+			byStrangers < PHOTO_SERVING.allStrangers
+		: requests < PHOTO_SERVING.contact;
+	if (!allowed) return false;
 	await saveServing(tx, {
 		id: channel,
 		requests: requests + 1,
@@ -93,7 +96,8 @@ export async function servePhoto(
 			{
 				...BRIEFLY,
 				priority: Priority.media,
-				relay: via === undefined,
+				// A stranger who withheld receipts would be sent every piece several times.
+				...(via && { relay: false, confirm: false }),
 				ref: pieceRef(channel, piece.index),
 			},
 		);
