@@ -12,6 +12,8 @@ const SAVE_WITHIN_MS = 300;
 /** What is being typed in one conversation. */
 export interface Draft {
 	text: Watchable<string>;
+	/** The text is in memory only. Each edit, and leaving, tries again. */
+	saveFailed: Watchable<boolean>;
 	/** Takes up the stored draft. Stopping stores what is unsaved. */
 	resume(): Unsubscribe;
 	edit(text: string): void;
@@ -26,18 +28,22 @@ function joinLines(...parts: string[]): string {
 export function openDraft(phone: Phone, conversationId: string): Draft {
 	const { storage, platform } = phone;
 	const text = createWritable("");
+	const saveFailed = createWritable(false);
 	let cancelSave: Unsubscribe | null = null;
 	/** What failed sends have put back, so that several keep their order. */
 	let returned = "";
 
 	function save(): void {
-		if (!cancelSave) return;
-		cancelSave();
+		if (!cancelSave && !saveFailed.get()) return;
+		cancelSave?.();
 		cancelSave = null;
 		const unsaved = text.get();
-		storage.background("save draft", (tx) =>
-			setDraft(tx, conversationId, unsaved),
-		);
+		storage
+			.transact((tx) => setDraft(tx, conversationId, unsaved))
+			.then(
+				() => saveFailed.set(false),
+				() => saveFailed.set(true),
+			);
 	}
 
 	function edit(typed: string): void {
@@ -54,6 +60,7 @@ export function openDraft(phone: Phone, conversationId: string): Draft {
 
 	return {
 		text,
+		saveFailed,
 		edit,
 		resume() {
 			const before = text.get();
@@ -78,6 +85,7 @@ export function openDraft(phone: Phone, conversationId: string): Draft {
 			text.set("");
 			try {
 				await sendText(phone, conversationId, typed);
+				saveFailed.set(false);
 			} catch (error) {
 				putBack(typed);
 				throw error;

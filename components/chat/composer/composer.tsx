@@ -27,6 +27,8 @@ import { MessageField } from "./message-field";
 import { useChosenFile } from "./useChosenFile";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
+const DRAFT_NOT_SAVED =
+	"This draft isn't saved, and may be lost if you leave. Check that the phone has free space.";
 
 function LengthCounter({ text }: { text: string }): ReactElement | null {
 	const count = text.length < COUNT_FROM ? 0 : countCharacters(text);
@@ -63,7 +65,8 @@ export function Composer({
 		sendAttachment(phone, conversationId, { ...clip, type: "voice" }),
 	);
 	const [walkie, setWalkie] = useState(false);
-	const problem = choice.problem ?? textProblem;
+	const unsaved = useWatch(draft.saveFailed) ? DRAFT_NOT_SAVED : null;
+	const problem = choice.problem ?? textProblem ?? unsaved;
 	useFocusEffect(draft.resume);
 	useAnnouncement(problem);
 

@@ -82,3 +82,15 @@ test("refused sends come back in order, ahead of what was typed since", async ()
 	await world.run(SECOND);
 	expect(await scene.afterKill()).toBe("one\ntwo\nthr");
 });
+
+test("a draft that could not be saved says so, and is tried again on leaving", async () => {
+	const { world, ana, draft } = scene;
+	ana.device.setDiskFull(true);
+	draft.edit("Meet at the ");
+	await world.run(SECOND);
+	expect(draft.saveFailed.get()).toBe(true);
+	ana.device.setDiskFull(false);
+	draft.leave();
+	expect(await scene.afterKill()).toBe("Meet at the ");
+	expect(draft.saveFailed.get()).toBe(false);
+});
