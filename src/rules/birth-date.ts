@@ -78,6 +78,9 @@ function guessesIn(text: string, locale: string, calendar: Calendar): Guess[] {
 			),
 		];
 	}
+	// One separator was left out.
+	if (numbers.length === 2 && first.length + second.length === 8)
+		return guessesIn(first + second, locale, calendar);
 	if (numbers.length === 2) {
 		const yearLeads =
 			Number(first) > 31 || (order[0] === "year" && Number(second) <= 31);

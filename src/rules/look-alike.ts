@@ -6,12 +6,14 @@ const DISGUISED = "ABEKMHOPCTYXIJSDIABEZHIKMNOPTYXOIII";
 const ANY_DISGUISE = new RegExp(`[${DISGUISES}]`, "g");
 
 function outline(name: string): string {
-	return foldForSearch(name)
+	const whole = foldForSearch(name)
 		.replace(ANY_DISGUISE, (letter) =>
 			DISGUISED.charAt(DISGUISES.indexOf(letter)),
 		)
 		.replace(/[\s\p{P}]/gu, "")
 		.replace(/RN/g, "M");
+	// A lock or tick beside a name makes it more convincing, not someone else's.
+	return whole.replace(/\p{S}/gu, "") || whole;
 }
 
 /** Adds a warning, and proves nothing: who someone is rests on their key alone. */

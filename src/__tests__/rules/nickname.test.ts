@@ -81,6 +81,7 @@ test("a name that one phone accepts is unchanged on the next", () => {
 test("a copied name is noticed through case, accents and look-alike letters", () => {
 	for (const copy of ["MALIK", "Mаlіk", "Ma1ik.", "Μalík", "rnaIik", "Ｍalik"])
 		expect(namesLookAlike(copy, "Malik")).toBe(true);
+	expect(namesLookAlike("Malik 🔒✔️", "Malik")).toBe(true);
 	expect([
 		namesLookAlike("Marek", "Malik"),
 		namesLookAlike("🌊", "🔥"),
