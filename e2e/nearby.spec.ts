@@ -72,7 +72,19 @@ test("field case 9: an accepted wave opens a chat, and a waver who copies that n
 	await c.setUp({ nickname: "Аnа" });
 	const alias = await openNearby(b);
 	await openNearby(a);
+	const hitOnArrival = b.getByRole("tablist").evaluate(
+		() =>
+			new Promise((report) =>
+				new MutationObserver(() => {
+					const accept = document.querySelector('[aria-label="Accept Ana"]');
+					if (!accept) return;
+					const { x, y } = accept.getBoundingClientRect();
+					report(accept.contains(document.elementFromPoint(x + 30, y + 20)));
+				}).observe(document.body, { childList: true, subtree: true }),
+			),
+	);
 	await wave(a, alias);
+	expect(await hitOnArrival).toBe(false);
 	await b.getByRole("button", { name: "Accept Ana" }).click();
 	await b.getByRole("button", { name: "Back" }).click();
 	await expect(

@@ -8,9 +8,10 @@ import { Screen } from "@/components/ui/screen";
 export default function NearbyTab(): ReactElement {
 	return (
 		<Screen tab title="Nearby" glow={0.3} pinned={<RadioBanner />}>
-			<WaveInbox />
-			<OwnListing />
-			<PeopleInRange />
+			<WaveInbox>
+				<OwnListing />
+				<PeopleInRange />
+			</WaveInbox>
 		</Screen>
 	);
 }

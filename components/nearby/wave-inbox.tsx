@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
 import { SectionLabel, SectionNote } from "@/components/ui/section";
@@ -8,10 +9,34 @@ import { listWaves, type Wave } from "@/src/stores/waves";
 import { WaveCard } from "./wave-card";
 
 const PAGE = 4;
+/** Long enough for a finger that was already on its way to land. */
+const STEADY_AFTER_MS = 800;
 
-export function WaveInbox(): ReactElement | null {
-	const waves = useQuery(listWaves);
-	return waves?.length ? <WaveList waves={waves} /> : null;
+function useJustChanged(value: string): boolean {
+	const [steady, setSteady] = useState(value);
+	useEffect(() => {
+		const timer = setTimeout(() => setSteady(value), STEADY_AFTER_MS);
+		return () => clearTimeout(timer);
+	}, [value]);
+	return steady !== value;
+}
+
+/** A wave that comes or goes moves `children`, so taps wait a moment: consent must not be given by a slip. */
+export function WaveInbox({ children }: { children: ReactNode }): ReactElement {
+	const waves = useQuery(listWaves) ?? [];
+	// Waves past the first page move nothing, so a flood cannot hold the screen.
+	const moved = useJustChanged(
+		waves
+			.slice(-PAGE - 1)
+			.map(({ authorId }) => authorId)
+			.join(),
+	);
+	return (
+		<Column gap="lg" style={[styles.page, moved && styles.moved]}>
+			{waves.length > 0 && <WaveList waves={waves} />}
+			{children}
+		</Column>
+	);
 }
 
 function WaveList({ waves }: { waves: Wave[] }): ReactElement | null {
@@ -24,7 +49,7 @@ function WaveList({ waves }: { waves: Wave[] }): ReactElement | null {
 		<Column gap="sm">
 			<SectionLabel>Waving at you</SectionLabel>
 			{inOrder.slice(0, shown).map((wave) => (
-				<WaveCard key={wave.id} wave={wave} contacts={contacts} />
+				<WaveCard key={wave.authorId} wave={wave} contacts={contacts} />
 			))}
 			{waves.length > shown && (
 				<Button
@@ -40,3 +65,8 @@ function WaveList({ waves }: { waves: Wave[] }): ReactElement | null {
 		</Column>
 	);
 }
+
+const styles = StyleSheet.create({
+	page: { flexGrow: 1 },
+	moved: { pointerEvents: "none" },
+});

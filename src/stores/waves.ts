@@ -48,9 +48,18 @@ export function getWave(db: Reader, id: string): Promise<WaveRow | undefined> {
 	return db.get("SELECT * FROM waves WHERE id = ?", id);
 }
 
-/** Replaces any earlier wave of the same author. */
+/** Takes the place of any earlier wave of the same author, so that nobody can reshuffle the inbox. */
 export async function saveWave(tx: Transaction, wave: WaveRow): Promise<void> {
-	await insertRow(tx, "waves", wave, "REPLACE");
+	const earlier = await tx.get<{ rowid: number }>(
+		"SELECT rowid FROM waves WHERE authorId = ?",
+		wave.authorId,
+	);
+	await insertRow(
+		tx,
+		"waves",
+		{ ...wave, rowid: earlier?.rowid ?? null },
+		"REPLACE",
+	);
 }
 
 export async function deleteWaveFrom(
