@@ -3,6 +3,8 @@ import { SECOND } from "@/src/rules/durations";
 import type { Storage, Transaction } from "./transaction";
 
 const CHECKPOINT_EVERY = 30 * SECOND;
+/** A wall clock that moves this far against the monotonic one has been set. */
+const LEAST_JUMP = 2 * SECOND;
 
 /** The counter that every expiry is measured on, whatever the user's clock does. */
 export interface Lifetime {
@@ -19,10 +21,11 @@ interface Checkpoint {
 
 function resume(last: Checkpoint | undefined, clock: Clock): number {
 	if (!last) return 0;
-	const sameBoot =
-		last.boot === clock.boot() && clock.monotonic() >= last.monotonic;
-	if (sameBoot) return last.counter + clock.monotonic() - last.monotonic;
-	return last.counter + Math.max(0, clock.wall() - last.wall);
+	const uptime = clock.monotonic();
+	const ranOn = uptime >= last.monotonic;
+	const surelyPassed = ranOn ? uptime - last.monotonic : uptime;
+	if (ranOn && last.boot === clock.boot()) return last.counter + surelyPassed;
+	return last.counter + Math.max(surelyPassed, clock.wall() - last.wall);
 }
 
 export async function openLifetime(
@@ -33,8 +36,20 @@ export async function openLifetime(
 		tx.get<Checkpoint>("SELECT * FROM lifetime"),
 	);
 	const offset = resume(last, clock) - clock.monotonic();
-	const now = (): number => Math.floor(offset + clock.monotonic());
 	let savedAt = Number.NEGATIVE_INFINITY;
+	let wallAhead = clock.wall() - clock.monotonic();
+
+	/** A reboot is bridged from the last checkpoint's wall time, so setting the clock calls for a new one. */
+	function now(): number {
+		const monotonic = clock.monotonic();
+		const ahead = clock.wall() - monotonic;
+		if (Math.abs(ahead - wallAhead) > LEAST_JUMP) {
+			wallAhead = ahead;
+			savedAt = Number.NEGATIVE_INFINITY;
+			storage.background("checkpoint", checkpoint);
+		}
+		return Math.floor(offset + monotonic);
+	}
 
 	async function checkpoint(tx: Transaction): Promise<void> {
 		const counter = now();
