@@ -171,4 +171,13 @@ test("field case 9: a look-alike of a verified contact is plainly someone else, 
 		{ nickname: "Ben", lapsed: 0, verified: 1 },
 		{ nickname: lookAlike, lapsed: 1, verified: 0 },
 	]);
+	for (const route of ["contact", "chat"]) {
+		await a.open(`/${route}/${await c.id()}`);
+		await expect(
+			a.getByText(/six words didn't match/).filter({ visible: true }),
+		).toBeVisible();
+		await expect(button(a, "Add in person")).toBeVisible();
+		await expect(button(a, "Wave again")).toHaveCount(0);
+		await a.shoot(`${route}-mismatched`);
+	}
 });

@@ -4,6 +4,7 @@ import CirclePause from "lucide-react-native/icons/circle-pause";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Lock from "lucide-react-native/icons/lock";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import ShieldX from "lucide-react-native/icons/shield-x";
 import TimerOff from "lucide-react-native/icons/timer-off";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/ui/badge";
@@ -25,6 +26,7 @@ export const STANDINGS: Record<
 	verified: { label: "Verified", tone: "verified", icon: Lock },
 	window: { label: "Not verified", tone: "caution", icon: ShieldAlert },
 	lapsed: { label: "Chat ended", tone: "neutral", icon: TimerOff },
+	mismatched: { label: "Words differed", tone: "danger", icon: ShieldX },
 	paused: { label: "Paused", tone: "caution", icon: CirclePause },
 	revoked: { label: "Revoked", tone: "neutral", icon: EyeOff },
 	blocked: { label: "Blocked", tone: "danger", icon: Ban },

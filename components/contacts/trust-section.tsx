@@ -19,6 +19,7 @@ const MEANINGS: Record<Recognition, string> = {
 		"Their phone can tell when you are near and can write to you, for 24 hours after your last message. Verify them to keep it that way.",
 	lapsed:
 		"This chat has ended, so you are a stranger to their phone. Your messages are still here.",
+	mismatched: WHY_UNRECOGNISED.mismatched,
 	paused: WHY_UNRECOGNISED.paused,
 	revoked:
 		"You revoked it. You are a stranger to their phone, and no messages pass.",
@@ -49,9 +50,9 @@ export function TrustSection({ contact }: { contact: Contact }): ReactElement {
 					onPress={() => router.push(`/verify/${contact.id}`)}
 				/>
 			)}
-			{recognition === "lapsed" && (
+			{(recognition === "lapsed" || recognition === "mismatched") && (
 				<Card>
-					<WaveAgain personId={contact.id} />
+					<WaveAgain personId={contact.id} inPersonOnly={contact.mismatched} />
 				</Card>
 			)}
 		</Section>

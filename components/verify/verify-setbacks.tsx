@@ -73,6 +73,7 @@ export function ChatEnded({ contact }: { contact: Contact }): ReactElement {
 const OBSTACLES = {
 	lapsed:
 		"This chat has ended. Add them in person: that brings it back and verifies you both.",
+	mismatched: WHY_UNRECOGNISED.mismatched,
 	revoked: "You revoked their recognition. Restore it first.",
 	blocked: WHY_UNRECOGNISED.blocked,
 };
@@ -88,7 +89,7 @@ export function CannotVerify({
 		<Screen
 			title="Verify"
 			footer={
-				why === "lapsed" ? (
+				why === "lapsed" || why === "mismatched" ? (
 					<AddInPersonButton />
 				) : (
 					<Button

@@ -4,10 +4,11 @@ import type { Phone } from "@/src/services";
 import { eraseConversation } from "@/src/services/messaging";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { endConsent, settleRecognition } from "@/src/services/recognition";
+import { PATIENTLY } from "@/src/services/sending";
 import { requireRecognised } from "@/src/services/standing";
 import { discardWaveFrom } from "@/src/services/wave-inbox";
 import { withdrawWaves } from "@/src/services/waving";
-import { deleteBlock, insertBlock } from "@/src/stores/blocks";
+import { insertBlock, liftBlock } from "@/src/stores/blocks";
 import {
 	deleteContact,
 	type Person,
@@ -67,13 +68,14 @@ export function removeContact(phone: Phone, contactId: string): Promise<void> {
 		await withdrawWaves(phone, tx, contactId);
 		await eraseConversation(phone, tx, contactId);
 		await deleteContact(tx, contactId);
+		tx.afterCommit(phone.storage.scrub);
 	});
 }
 
 /** For anyone known by key. It sends nothing, and also withdraws Find. */
 export function blockPerson(phone: Phone, person: Person): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		await insertBlock(tx, person);
+		await insertBlock(tx, person, phone.lifetime.now());
 		await updateContact(tx, person.id, { findAllowed: false });
 		await settleRecognition(phone, tx, person.id);
 		await phone.hooks.blocked.run(tx, person.id);
@@ -83,7 +85,8 @@ export function blockPerson(phone: Phone, person: Person): Promise<void> {
 
 export function unblockPerson(phone: Phone, personId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		await deleteBlock(tx, personId);
+		const now = phone.lifetime.now();
+		await liftBlock(tx, personId, now, now + PATIENTLY.lifetime);
 		await settleRecognition(phone, tx, personId);
 	});
 }

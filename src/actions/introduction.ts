@@ -7,7 +7,6 @@ import {
 import { SECOND } from "@/src/rules/durations";
 import type { Phone } from "@/src/services";
 import {
-	advanceComparison,
 	beginComparison,
 	FACE_TO_FACE,
 	INTRODUCTION_TOPIC,
@@ -113,7 +112,8 @@ export function confirmIntroduction(phone: Phone): Promise<void> {
 		const current = phone.introduction.get();
 		if (current.step !== "comparing" || current.confirmed) return;
 		await sendAnswer(phone, tx, current, true);
-		await advanceComparison(phone, tx, { ...current, confirmed: true });
+		// Even with their yes in hand, they may have left since: the receipt for ours completes it.
+		moveIntroduction(phone, tx, { ...current, confirmed: true });
 	});
 }
 

@@ -54,7 +54,10 @@ export function retryMessage(phone: Phone, messageId: string): Promise<void> {
 
 /** From this phone only. */
 export function discardMessage(phone: Phone, messageId: string): Promise<void> {
-	return phone.storage.transact((tx) => eraseMessage(phone, tx, messageId));
+	return phone.storage.transact(async (tx) => {
+		await eraseMessage(phone, tx, messageId);
+		tx.afterCommit(phone.storage.scrub);
+	});
 }
 
 /** Deletes the history. The contact stays, and a new message brings the chat back. */
@@ -64,6 +67,7 @@ export function discardConversation(
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await eraseConversation(phone, tx, conversationId);
+		tx.afterCommit(phone.storage.scrub);
 		// Chats is the only way to a group, so one that goes on stays listed.
 		const group = await getGroupRow(tx, conversationId);
 		if (group && !hasEnded(group.state))
@@ -112,14 +116,6 @@ export function markRead(
 				PATIENTLY,
 			);
 	});
-}
-
-export function saveDraft(
-	phone: Phone,
-	conversationId: string,
-	text: string,
-): Promise<void> {
-	return phone.storage.transact((tx) => setDraft(tx, conversationId, text));
 }
 
 export function setMuted(

@@ -13,6 +13,8 @@ import type { Phone } from "@/src/services";
 import { addEvent } from "@/src/services/history";
 import { endConsent, settleRecognition } from "@/src/services/recognition";
 import { requireContact } from "@/src/services/standing";
+import { discardWaveFrom } from "@/src/services/wave-inbox";
+import { withdrawWaves } from "@/src/services/waving";
 import { updateContact } from "@/src/stores/contacts";
 
 export type ScanOutcome = "verified" | "someoneElse" | "ownCode" | "notOurs";
@@ -51,8 +53,11 @@ export function rejectWords(phone: Phone, contactId: string): Promise<void> {
 		await updateContact(tx, contactId, {
 			verifiedOn: null,
 			findAllowed: false,
+			mismatched: true,
 		});
 		await endConsent(phone, tx, contactId);
+		await withdrawWaves(phone, tx, contactId);
+		await discardWaveFrom(phone, tx, contactId);
 		await addEvent(
 			phone,
 			tx,

@@ -1,5 +1,5 @@
-import { hexToBytes } from "@noble/ciphers/utils.js";
-import { WHY_UNRECOGNISED } from "@/src/rules/recognition";
+import { equalBytes, hexToBytes } from "@noble/ciphers/utils.js";
+import { obstacleToWaves, WHY_UNRECOGNISED } from "@/src/rules/recognition";
 import { Refusal } from "@/src/rules/refusal";
 import { MAX_SENT_WAVES, WAIT_AFTER_IGNORE } from "@/src/rules/waves";
 import type { Phone } from "@/src/services";
@@ -28,18 +28,27 @@ async function requireRoomToWave(phone: Phone, db: Reader): Promise<void> {
 export function waveAt(phone: Phone, discoveryId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await requireRoomToWave(phone, tx);
-		const target = phone.nearby
+		const [target, ...doubles] = phone.nearby
 			.get()
-			.find((other) => other.discoveryId === discoveryId);
+			.filter((other) => other.listing && other.discoveryId === discoveryId);
 		if (!target?.listing) throw new Refusal("They are no longer in range.");
+		const sealingKey = target.listing.waveKey;
+		if (
+			doubles.some(
+				({ listing }) => listing && !equalBytes(listing.waveKey, sealingKey),
+			)
+		)
+			throw new Refusal(
+				"Two phones are using this name, so one is a copy. Use Add in person instead.",
+			);
 		const wave = await prepareWave(phone, tx, {
 			discoveryId,
 			personId: null,
-			sealingKey: target.listing.waveKey,
+			sealingKey,
 		});
+		// A wave's ID stands for its author's consent, so it goes back to that author alone.
 		const theirs = (await listWaves(tx)).find(
-			(waiting) =>
-				waiting.discoveryId === discoveryId || waiting.link === target.link,
+			(waiting) => waiting.discoveryId !== null && waiting.link === target.link,
 		);
 		await transmitWave(phone, tx, wave, target.link, theirs?.id);
 	});
@@ -63,8 +72,8 @@ export function requestConsent(phone: Phone, personId: string): Promise<void> {
 		await requireRoomToWave(phone, tx);
 		if (await isBlocked(tx, personId))
 			throw new Refusal(WHY_UNRECOGNISED.blocked);
-		if ((await getContact(tx, personId))?.revoked)
-			throw new Refusal(WHY_UNRECOGNISED.revoked);
+		const obstacle = obstacleToWaves(await getContact(tx, personId));
+		if (obstacle) throw new Refusal(WHY_UNRECOGNISED[obstacle]);
 		const theirs = (await listWaves(tx)).find(
 			(waiting) => waiting.authorId === personId,
 		);

@@ -3,6 +3,7 @@ import type { Arrival, Origin } from "@/src/mesh/types";
 import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
 import { type Addressee, openSignedEnvelope } from "@/src/protocol/envelope";
 import { groupFarewellPayload } from "@/src/protocol/payloads/groups";
+import { obstacleToWaves } from "@/src/rules/recognition";
 import type { Phone } from "@/src/services";
 import { noteKeyHeard } from "@/src/services/pair-keys";
 import {
@@ -74,7 +75,9 @@ async function isUnwelcome(
 		return type.code !== groupFarewellPayload.code;
 	if (source === "group") return !(await isMember(db, subject, authorId));
 	const asksForConsent = source === "sealed" || source === "reply";
-	return asksForConsent && (await getContact(db, authorId))?.revoked === true;
+	return (
+		asksForConsent && obstacleToWaves(await getContact(db, authorId)) !== null
+	);
 }
 
 /** The one check on every arriving payload: mode, consent, recognition or membership, signature, block. */

@@ -4,19 +4,35 @@ import {
 	introductionAnswerPayload,
 	introductionPayload,
 } from "@/src/protocol/payloads/consent";
+import type { Phone } from "@/src/services";
 import {
 	advanceComparison,
 	beginComparison,
 	moveIntroduction,
 } from "@/src/services/introduction";
 import { takePairSecret } from "@/src/services/pair-keys";
-import { type Admitted, fromAuthor, type Handler } from "./handler";
+import {
+	type Admitted,
+	type Authored,
+	fromAuthor,
+	type Handler,
+} from "./handler";
 
 function cameDirectlyOn(
 	channel: string,
 	{ arrival, subject }: Admitted,
 ): boolean {
 	return arrival.hops === 1 && channel === channelOf("introduction", subject);
+}
+
+function endedInContact(
+	{ keyring }: Phone,
+	{ subject, authorId }: Authored,
+): boolean {
+	const [begun] = keyring.liveKeysOf(channelOf("introduction", subject));
+	return keyring
+		.liveKeysOf(channelOf("contact", authorId))
+		.some((key) => begun && key.id > begun.id);
 }
 
 export const introductionHandlers: Handler[] = [
@@ -53,13 +69,10 @@ export const introductionHandlers: Handler[] = [
 		introductionAnswerPayload,
 		async (phone, tx, { nickname }, from) => {
 			const current = phone.introduction.get();
-			if (current.step === "done") return current.contactId === from.authorId;
-			if (
-				current.step !== "comparing" ||
-				current.personId !== from.authorId ||
-				!cameDirectlyOn(current.channel, from)
-			)
-				return false;
+			// A yes whose receipt was lost gets another, as their side completes only with it.
+			if (current.step !== "comparing" || current.personId !== from.authorId)
+				return endedInContact(phone, from);
+			if (!cameDirectlyOn(current.channel, from)) return false;
 			if (nickname === null)
 				moveIntroduction(phone, tx, { step: "failed", cause: "declined" });
 			else

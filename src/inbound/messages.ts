@@ -6,11 +6,12 @@ import {
 } from "@/src/protocol/payloads/messages";
 import { witnessPosition } from "@/src/rules/conversation-clock";
 import { SECOND } from "@/src/rules/durations";
-import { isolated, summaryOfMessage } from "@/src/rules/wording";
+import { nameInNotice, summaryOfMessage } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import { recordMessage } from "@/src/services/history";
 import { notifyOfChat } from "@/src/services/notices";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
+import { wasBlockedAt } from "@/src/stores/blocks";
 import { type Person, updateContact } from "@/src/stores/contacts";
 import {
 	type Conversation,
@@ -34,15 +35,11 @@ function announce(
 	{ type, body }: Message,
 ): void {
 	if (conversation.muted) return;
-	// A notification has no room for the badge, and anyone can take a verified contact's name.
-	const name = sender.verified
-		? sender.name
-		: `${isolated(sender.name)} (unverified)`;
+	const name = nameInNotice(sender);
 	const summary = summaryOfMessage(type, body);
 	notifyOfChat(phone, tx, conversation.id, {
-		title: conversation.title ?? name,
-		body:
-			conversation.kind === "group" ? `${isolated(name)}: ${summary}` : summary,
+		title: conversation.title ?? (sender.verified ? sender.name : name),
+		body: conversation.kind === "group" ? `${name}: ${summary}` : summary,
 		avatar: sender.avatar,
 	});
 }
@@ -67,10 +64,9 @@ export async function receiveMessage(
 	const conversation = await getConversation(tx, conversationId);
 	if (!type || !conversation) return false;
 	const storeDetail = DETAIL_READERS[type]?.(body, detail, conversation.kind);
-	const writtenAt =
-		phone.lifetime.now() -
-		ageOf(from.arrival, PATIENTLY.lifetime) -
-		payload.waited * SECOND;
+	const sentAt = phone.lifetime.now() - ageOf(from.arrival, PATIENTLY.lifetime);
+	if (await wasBlockedAt(tx, senderId, sentAt)) return false;
+	const writtenAt = sentAt - payload.waited * SECOND;
 	const clock = witnessPosition(conversation, position, writtenAt);
 	if (!storeDetail || !clock) return false;
 

@@ -2,6 +2,7 @@ import { momentPayload } from "@/src/protocol/payloads/help";
 import { MOMENT_LASTS, MOMENTS_PER_AUTHOR } from "@/src/rules/moments";
 import { keepMoment, MOMENT_TOPIC } from "@/src/services/moments";
 import { ageOf } from "@/src/services/sending";
+import { wasBlockedAt } from "@/src/stores/blocks";
 import { countMomentsBy } from "@/src/stores/moments";
 import { markSeen, wasSeen } from "@/src/stores/seen-runs";
 import { fromContact, type Handler } from "./handler";
@@ -11,11 +12,14 @@ export const momentHandlers: readonly Handler[] = [
 		momentPayload,
 		async (phone, tx, { sequence, text }, { authorId, arrival }) => {
 			if (await wasSeen(tx, MOMENT_TOPIC, authorId, sequence)) return true;
-			if ((await countMomentsBy(tx, authorId)) >= MOMENTS_PER_AUTHOR)
+			const age = ageOf(arrival, MOMENT_LASTS);
+			if (
+				(await countMomentsBy(tx, authorId)) >= MOMENTS_PER_AUTHOR ||
+				(await wasBlockedAt(tx, authorId, phone.lifetime.now() - age))
+			)
 				return false;
 			await markSeen(tx, MOMENT_TOPIC, authorId, sequence);
-			const remaining = MOMENT_LASTS - ageOf(arrival, MOMENT_LASTS);
-			await keepMoment(phone, tx, { authorId, text }, remaining);
+			await keepMoment(phone, tx, { authorId, text }, MOMENT_LASTS - age);
 			return true;
 		},
 	),

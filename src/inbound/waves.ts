@@ -1,4 +1,5 @@
-import { bytesToHex } from "@noble/ciphers/utils.js";
+import { bytesToHex, equalBytes } from "@noble/ciphers/utils.js";
+import type { Arrival } from "@/src/mesh/types";
 import {
 	acceptPayload,
 	waveIdOf,
@@ -11,7 +12,7 @@ import {
 	MAX_WAVE_NOTICES,
 	WAVE_LIFETIME,
 } from "@/src/rules/waves";
-import { isolated } from "@/src/rules/wording";
+import { isolated, nameInNotice } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import { completeConsent } from "@/src/services/consent";
 import { notify, notifyOfChat } from "@/src/services/notices";
@@ -46,11 +47,11 @@ async function announceChat(
 	tx: Transaction,
 	contactId: string,
 ): Promise<void> {
-	const { name, avatar } = await requireContact(tx, contactId);
+	const contact = await requireContact(tx, contactId);
 	notifyOfChat(phone, tx, contactId, {
 		title: "Your wave was accepted",
-		body: `You can now chat with ${isolated(name)}.`,
-		avatar,
+		body: `You can now chat with ${nameInNotice(contact)}.`,
+		avatar: contact.avatar,
 	});
 }
 
@@ -66,7 +67,7 @@ async function announceWave(
 		kind: "message",
 		title: contact ? "A contact waved" : "Someone new waved",
 		body: contact
-			? `${isolated(contact.name)} would like to chat again.`
+			? `${nameInNotice(contact)} would like to chat again.`
 			: `They call themselves ${isolated(nickname)}.`,
 		route: "/nearby",
 		avatar: contact?.avatar ?? avatarOfWaver(wave, phone.nearby.get()),
@@ -99,6 +100,18 @@ async function putInInbox(
 	return true;
 }
 
+function wasSentToOurKey(
+	{ crypto, signing }: Phone,
+	{ origin }: Arrival,
+): boolean {
+	const ours = crypto.sealingKeyOf(signing.publicKey);
+	return (
+		origin.kind === "sealed" &&
+		ours !== null &&
+		equalBytes(origin.publicKey, ours)
+	);
+}
+
 export const waveHandlers: Handler[] = [
 	fromAuthor(
 		"sealed",
@@ -108,7 +121,11 @@ export const waveHandlers: Handler[] = [
 				id: waveIdOf(phone.crypto, authorId, payload),
 				authorId,
 				nickname: payload.nickname,
-				discoveryId: payload.discoveryId && bytesToHex(payload.discoveryId),
+				// Acting on one in a request would show its sender which neighbour holds the key.
+				discoveryId:
+					payload.discoveryId && !wasSentToOurKey(phone, arrival)
+						? bytesToHex(payload.discoveryId)
+						: null,
 				link: arrival.link,
 				throwAwayKey: payload.throwAwayKey,
 				wrappedReplySecret: phone.keyring.wrap(payload.replySecret),
@@ -123,7 +140,7 @@ export const waveHandlers: Handler[] = [
 				(payload.crosses &&
 					(await getSentWave(tx, bytesToHex(payload.crosses)))) ??
 				(await latestWaveSentTo(tx, authorId));
-			if (ours && !ours.crossed) {
+			if (ours && !ours.crossed && (ours.personId ?? authorId) === authorId) {
 				if (!(await answerWave(phone, tx, wave))) return false;
 				await rememberWave(tx, wave.id, MAX_REMEMBERED_WAVES);
 				await markWaveCrossed(tx, ours.id, authorId);

@@ -8,13 +8,29 @@ export interface RecognitionFacts {
 	revoked: boolean;
 	/** Consent has ended and the pair's keys are gone. */
 	lapsed: boolean;
+	/** It ended because the six words differed. */
+	mismatched: boolean;
 	/** On the lifetime counter: when consent completed, or the user last composed to them. */
 	lastOutgoingAt: number;
 }
 
 /** `window`: unverified, within the 24 hours. `paused`: unverified, in protected mode. */
 export type Recognition =
-	"verified" | "window" | "lapsed" | "paused" | "revoked" | "blocked";
+	| "verified"
+	| "window"
+	| "lapsed"
+	| "mismatched"
+	| "paused"
+	| "revoked"
+	| "blocked";
+
+/** What a new wave, from either side, cannot undo. */
+export function obstacleToWaves(
+	contact: RecognitionFacts | null,
+): "revoked" | "mismatched" | null {
+	if (contact?.revoked) return "revoked";
+	return contact?.mismatched ? "mismatched" : null;
+}
 
 export function recognitionOf(
 	contact: RecognitionFacts,
@@ -22,7 +38,8 @@ export function recognitionOf(
 	now: number,
 ): Recognition {
 	if (contact.blocked) return "blocked";
-	if (contact.revoked) return "revoked";
+	const obstacle = obstacleToWaves(contact);
+	if (obstacle) return obstacle;
 	if (contact.lapsed) return "lapsed";
 	if (contact.verified) return "verified";
 	if (now >= contact.lastOutgoingAt + RECOGNITION_WINDOW) return "lapsed";
@@ -37,6 +54,8 @@ export function isRecognised(
 
 export const WHY_UNRECOGNISED = {
 	lapsed: "This chat has ended. A new wave, once accepted, continues it.",
+	mismatched:
+		"This chat ended because the six words didn't match. Add the real person in person.",
 	paused: "Protected mode allows only contacts you have verified in person.",
 	revoked:
 		"You revoked this contact's recognition. Restore it to write to them.",

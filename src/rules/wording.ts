@@ -3,6 +3,14 @@ export function isolated(name: string): string {
 	return `\u2068${name}\u2069`;
 }
 
+/** A notification has no room for the badge. The warning leads, or a long name could push it out of sight. */
+export function nameInNotice(person: {
+	name: string;
+	verified: boolean;
+}): string {
+	return `${person.verified ? "" : "(unverified) "}${isolated(person.name)}`;
+}
+
 const TYPE_NAMES: Record<string, string> = {
 	photo: "Photo",
 	document: "Document",

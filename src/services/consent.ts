@@ -55,6 +55,7 @@ export async function completeConsent(
 		await updateContact(tx, id, {
 			verifiedOn: Math.floor(core.platform.clock.wall()),
 			verifiedByThem: true,
+			mismatched: false,
 		});
 	await addPairKey(core, tx, id, secret, keyState);
 	await core.hooks.recognitionBegan.run(tx, id);

@@ -13,6 +13,7 @@ import type { PairSecret } from "./pair-keys";
 import { type Delivery, onProgress, refOf, sendPayload } from "./sending";
 
 export const INTRODUCTION_TOPIC = "introduction";
+const ANSWER_TOPIC = "answer";
 export const INTRODUCTION_LIFETIME = 10 * MINUTE;
 
 /** Over a direct link only, but across a hiccup of that link. */
@@ -127,7 +128,7 @@ export function sendAnswer(
 	});
 	return sendPayload(core, tx, audience, answer, {
 		...FACE_TO_FACE,
-		ref: refOf("answer", channel),
+		ref: refOf(ANSWER_TOPIC, channel),
 	});
 }
 
@@ -170,6 +171,15 @@ export function startIntroductions(core: Core): Writable<Introduction> {
 				introduction.set({ step: "failed", cause: "unreachable" });
 		}),
 	);
+	onProgress(core, ANSWER_TOPIC, async (tx, channel, progress) => {
+		const current = introduction.get();
+		if (
+			progress === "delivered" &&
+			current.step === "comparing" &&
+			current.channel === channel
+		)
+			await advanceComparison({ ...core, introduction }, tx, current);
+	});
 	core.onStop(
 		core.storage.onCommit(() => {
 			const current = introduction.get();

@@ -41,6 +41,7 @@ export async function endConsent(
 }
 
 export function keepRecognitionWindows(core: Core): void {
+	keepDeadline(core, { table: "lifted_blocks" });
 	keepDeadline(core, {
 		table: "contacts",
 		async next(db) {

@@ -7,16 +7,43 @@ export async function isBlocked(db: Reader, id: string): Promise<boolean> {
 }
 
 export function listBlocked(db: Reader): Promise<Person[]> {
-	return db.all("SELECT * FROM blocks ORDER BY rowid DESC");
+	return db.all("SELECT id, name, avatar FROM blocks ORDER BY rowid DESC");
 }
 
 export async function insertBlock(
 	tx: Transaction,
 	{ id, name, avatar }: Person,
+	blockedAt: number,
 ): Promise<void> {
-	await insertRow(tx, "blocks", { id, name, avatar }, "IGNORE");
+	await insertRow(tx, "blocks", { id, name, avatar, blockedAt }, "IGNORE");
 }
 
-export function deleteBlock(tx: Transaction, id: string): Promise<void> {
-	return deleteRow(tx, "blocks", id);
+/** Its span is kept until `expiresAt`, as their phone goes on retrying what they sent in it. */
+export async function liftBlock(
+	tx: Transaction,
+	id: string,
+	liftedAt: number,
+	expiresAt: number,
+): Promise<void> {
+	await tx.run(
+		"INSERT INTO lifted_blocks SELECT id, blockedAt, ?, ? FROM blocks WHERE id = ?",
+		liftedAt,
+		expiresAt,
+		id,
+	);
+	await deleteRow(tx, "blocks", id);
+}
+
+export async function wasBlockedAt(
+	db: Reader,
+	id: string,
+	at: number,
+): Promise<boolean> {
+	const span = await db.get(
+		"SELECT 1 FROM lifted_blocks WHERE id = ? AND blockedAt <= ? AND liftedAt > ?",
+		id,
+		at,
+		at,
+	);
+	return span !== undefined;
 }

@@ -42,6 +42,7 @@ function toContact(row: Stored<Contact>): Contact {
 		blocked: row.blocked === 1,
 		revoked: row.revoked === 1,
 		lapsed: row.lapsed === 1,
+		mismatched: row.mismatched === 1,
 		findAllowed: row.findAllowed === 1,
 		verifiedByThem: row.verifiedByThem === 1,
 		findAllowedByThem: row.findAllowedByThem === 1,

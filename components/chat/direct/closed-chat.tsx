@@ -14,6 +14,11 @@ const WORDS = {
 		title: "This chat has ended",
 		detail: "No messages pass until you both agree again. Your history stays.",
 	},
+	mismatched: {
+		title: "The six words didn't match",
+		detail:
+			"This may be someone else, so no messages or waves pass. Add the real person to start a safe chat.",
+	},
 	paused: {
 		title: "Paused in protected mode",
 		detail: "You can chat only with people you have verified in person.",
@@ -42,6 +47,7 @@ export function ClosedChat({
 	return (
 		<FootCard icon={STANDINGS[why].icon} {...WORDS[why]}>
 			{why === "lapsed" && <WaveAgain personId={id} />}
+			{why === "mismatched" && <WaveAgain personId={id} inPersonOnly />}
 			{why === "paused" && (
 				<Button
 					compact

@@ -27,11 +27,13 @@ export function WaveAgain({
 	personId,
 	variant,
 	first,
+	inPersonOnly,
 }: {
 	personId: string;
 	variant?: "secondary";
 	/** They have never been a contact. */
 	first?: boolean;
+	inPersonOnly?: boolean;
 }): ReactElement {
 	const words = first ? FIRST : AGAIN;
 	const { mode } = useWatch(usePhone().settings);
@@ -45,7 +47,7 @@ export function WaveAgain({
 	// Had they ignored it, another would go unheard until then.
 	const tooSoon = useTimeLeft(sent && sent.sentAt + WAIT_AFTER_IGNORE) > 0;
 
-	if (mode === "protected")
+	if (inPersonOnly || mode === "protected")
 		return (
 			<Button
 				compact

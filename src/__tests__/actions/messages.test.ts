@@ -4,12 +4,11 @@ import {
 	discardMessage,
 	markRead,
 	retryMessage,
-	saveDraft,
 	setMuted,
 } from "@/src/actions/messages";
 import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
 import { countUnread, searchMessages } from "@/src/stores/chat-list";
-import { getDraft } from "@/src/stores/conversations";
+import { getDraft, setDraft } from "@/src/stores/conversations";
 import {
 	read,
 	say,
@@ -200,7 +199,7 @@ test("a deleted text or chat that had not left is never sent", async () => {
 test("a text past 2,000 characters is refused, and its draft survives that and a restart", async () => {
 	const { world, a, b } = await verifiedPair();
 	const longest = "😀".repeat(2000);
-	await saveDraft(a.phone, idOf(b), `${longest}!`);
+	await read(a, setDraft, idOf(b), `${longest}!`);
 	await expect(say(a, b, `${longest}!`)).rejects.toThrow("Too long by 1");
 	await a.restart();
 	expect(await read(a, getDraft, idOf(b))).toBe(`${longest}!`);

@@ -16,12 +16,14 @@ import {
 	unblockPerson,
 } from "@/src/actions/contacts";
 import { discardConversation, markRead } from "@/src/actions/messages";
+import { shareMoment } from "@/src/actions/moments";
 import { fileReport } from "@/src/actions/reports";
 import { switchMode } from "@/src/actions/settings";
 import { confirmWords } from "@/src/actions/verification";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
 import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
 import { outboxUsage } from "@/src/stores/mesh/usage";
+import { listMoments } from "@/src/stores/moments";
 import { listEvidence } from "@/src/stores/reports";
 import { listWaves } from "@/src/stores/waves";
 import {
@@ -129,6 +131,53 @@ test.each([
 		expect((await contactOf(b, a)).findAllowedByThem).toBe(false);
 	},
 );
+
+test("what was sent during a block stays dropped after it, and nothing else does", async () => {
+	const { world, a, b } = await verifiedPair();
+	world.part(a, b);
+	await world.settle();
+	await say(b, a, "before");
+	await world.settle();
+	await blockPerson(a.phone, await contactOf(a, b));
+	await meet(world, a, b);
+	await say(b, a, "during");
+	await shareMoment(b.phone, "during", [idOf(a)]);
+	await world.run(HOUR);
+	await unblockPerson(a.phone, idOf(b));
+	await say(b, a, "after");
+	await world.settle();
+	await a.restart();
+	await apartFor(world, a, b, HOUR);
+	await world.run(HOUR);
+	expect(await textsOf(a, b)).toEqual(["before", "after"]);
+	expect(await read(a, listMoments)).toEqual([]);
+});
+
+test.each([-400, 400])(
+	"the window keeps its length when the clock is moved by %i days and the phone later reboots",
+	async (days) => {
+		const { world, a, b } = await unverifiedPair();
+		world.part(a, b);
+		await world.run(HOUR);
+		a.device.shiftWallClock(days * DAY);
+		await world.run(20 * HOUR);
+		a.device.reboot();
+		await a.restart();
+		await world.run(3 * HOUR - MINUTE);
+		expect((await contactOf(a, b)).lapsed).toBe(false);
+		await world.run(MINUTE);
+		expect((await contactOf(a, b)).lapsed).toBe(true);
+	},
+);
+
+test("the time since a reboot counts, even on a clock that went back", async () => {
+	const { world, a, b } = await unverifiedPair();
+	a.device.reboot();
+	a.device.shiftWallClock(-400 * DAY);
+	await world.run(25 * HOUR);
+	await a.restart();
+	await expect(say(a, b, "too late")).rejects.toThrow("ended");
+});
 
 test("a removed contact who is added again loses no new message to old numbers", async () => {
 	const { world, a, b } = await verifiedPair();

@@ -1,4 +1,4 @@
-import { addInPerson, idOf, meet } from "@/sim/people";
+import { addInPerson, idOf, meet, sighting } from "@/sim/people";
 import {
 	closeIntroduction,
 	confirmIntroduction,
@@ -12,12 +12,15 @@ import {
 	verifyByCode,
 	wordsWith,
 } from "@/src/actions/verification";
+import { requestConsent, waveAt } from "@/src/actions/waves";
 import { MINUTE } from "@/src/rules/durations";
+import { listWaves } from "@/src/stores/waves";
 import {
 	AGED_13,
 	contactOf,
 	expectTalking,
 	openWorld,
+	read,
 	say,
 	strangers,
 	textsOf,
@@ -87,7 +90,32 @@ test("words that do not match end the chat", async () => {
 	await expect(confirmWords(a.phone, idOf(b))).rejects.toThrow("ended");
 });
 
+test("after words that did not match no wave passes either way, and only Add in person leads back", async () => {
+	const { world, a, b } = await unverifiedPair();
+	await requestConsent(b.phone, idOf(a));
+	await world.settle();
+	await rejectWords(a.phone, idOf(b));
+	await world.run(MINUTE);
+	await waveAt(b.phone, sighting(b, a).discoveryId);
+	await world.settle();
+	expect(await read(a, listWaves)).toEqual([]);
+	await expect(requestConsent(a.phone, idOf(b))).rejects.toThrow("six words");
+
+	await addInPerson(world, a, b);
+	await expectTalking(world, a, b);
+});
+
 describe("Add in person", () => {
+	async function confirmedByA() {
+		const { world, a, b } = await strangers();
+		await meet(world, a, b);
+		await scanInvitation(b.phone, await codeShownBy(a));
+		await world.settle();
+		await confirmIntroduction(a.phone);
+		await world.settle();
+		return { world, a, b };
+	}
+
 	test("makes a 13-year-old and a parent verified contacts", async () => {
 		const world = openWorld();
 		const [child, parent] = [
@@ -124,6 +152,36 @@ describe("Add in person", () => {
 			await expectTalking(world, a, b);
 		},
 	);
+
+	test.each([
+		["leaves the screen", (a) => closeIntroduction(a.phone)],
+		["loses the app", (a) => a.restart()],
+	])(
+		"nobody is added if the first to confirm %s as the second does",
+		async (_name, leave) => {
+			const { world, a, b } = await confirmedByA();
+			await Promise.all([leave(a), confirmIntroduction(b.phone)]);
+			await world.run(11 * MINUTE);
+			expect([await contactOf(a, b), await contactOf(b, a)]).toEqual([
+				null,
+				null,
+			]);
+			expect(stateOf(b).step).toBe("failed");
+		},
+	);
+
+	test("both are added if the link drops before the last receipt and the first closes the screen", async () => {
+		const { world, a, b } = await confirmedByA();
+		a.phone.introduction.watch(
+			({ step }) => step === "done" && world.part(a, b),
+		);
+		await confirmIntroduction(b.phone);
+		await world.settle();
+		await closeIntroduction(a.phone);
+		await meet(world, a, b);
+		await world.settle();
+		await expectTalking(world, a, b);
+	});
 
 	test("a code works once, and whoever snapped it gets no name and no contact", async () => {
 		const { world, a, b } = await strangers();

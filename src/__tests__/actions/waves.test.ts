@@ -1,4 +1,4 @@
-import { idOf, meet, sighting, wave } from "@/sim/people";
+import { befriend, idOf, meet, sighting, wave } from "@/sim/people";
 import { blockPerson } from "@/src/actions/contacts";
 import { setListed } from "@/src/actions/settings";
 import {
@@ -117,4 +117,15 @@ test("an unlisted phone can wave but cannot be waved at", async () => {
 	await wave(world, a, b);
 	expect(sighting(b, a).listing).toBeNull();
 	await expect(waveAtCard(b, a)).rejects.toThrow();
+});
+
+test("no notification names an unverified person without saying so first", async () => {
+	const { world, a, b } = await strangers();
+	await befriend(world, a, b);
+	await say(b, a, "hello");
+	await requestConsent(b.phone, idOf(a));
+	await world.settle();
+	expect(
+		a.device.noticeHistory.map(({ title, body }) => `${title} ${body}`),
+	).toEqual(Array(3).fill(expect.stringContaining("(unverified) \u2068B")));
 });

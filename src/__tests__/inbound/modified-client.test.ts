@@ -4,11 +4,12 @@ import { blockPerson, setRevoked } from "@/src/actions/contacts";
 import { showInvitation } from "@/src/actions/introduction";
 import { discardConversation } from "@/src/actions/messages";
 import { confirmWords, wordsWith } from "@/src/actions/verification";
-import { ignoreWave, waveAt } from "@/src/actions/waves";
+import { ignoreWave, requestConsent, waveAt } from "@/src/actions/waves";
 import { plainEnvelope, signedEnvelope } from "@/src/protocol/envelope";
 import {
 	acceptPayload,
 	introductionPayload,
+	waveIdOf,
 	wavePayload,
 } from "@/src/protocol/payloads/consent";
 import { readPayload } from "@/src/protocol/payloads/messages";
@@ -342,4 +343,56 @@ test("waves under fresh keys fill only their own link's share of the inbox", asy
 	await wave(world, await world.addPhone("H"), a);
 	expect(await read(a, listWaves)).toHaveLength(MAX_WAITING_WAVES_PER_LINK + 1);
 	expect(a.device.noticeHistory).toHaveLength(MAX_WAVE_NOTICES);
+});
+
+test("it gains no consent by carrying someone's request and being waved at", async () => {
+	const { world, a, b } = await strangers();
+	const rogue = await world.addPhone("R");
+	for (const other of [a, b]) await meet(world, rogue, other);
+	await requestConsent(a.phone, idOf(b));
+	await world.settle();
+	const decoding = jest.spyOn(wavePayload, "decode");
+	await wave(world, b, rogue);
+	const { crosses } = decoding.mock.results.at(-1).value;
+	decoding.mockRestore();
+	const [request] = await read(b, listWaves);
+	await sendAnyway(
+		rogue,
+		toIdentityOf(a),
+		waveFrom(rogue, { crosses: hexToBytes(request.id) }),
+	);
+	await world.settle();
+	expect([crosses, await contactOf(a, rogue)]).toEqual([null, null]);
+});
+
+test("it cannot tell which neighbour holds a key by sending a request to it", async () => {
+	const { world, a, b } = await strangers();
+	const rogue = await world.addPhone("R");
+	await wave(world, a, b);
+	await meet(world, rogue, a);
+	const { id } = (await read(b, listWaves))[0];
+	const discoveryId = b.phone.mesh.discoveryId.get();
+	let probe = waveFrom(rogue, { discoveryId });
+	while (
+		waveIdOf(a.phone.crypto, idOf(rogue), wavePayload.decode(probe.body)) < id
+	)
+		probe = waveFrom(rogue, { discoveryId });
+	const sending = jest.spyOn(a.phone.mesh, "send");
+	await sendAnyway(rogue, toIdentityOf(a), probe);
+	await world.settle();
+	expect(await read(a, listWaves)).toHaveLength(1);
+	expect(sending).toHaveBeenCalledTimes(0);
+});
+
+test("it cannot catch a wave by copying a neighbour's discovery ID", async () => {
+	const { world, a, b } = await strangers();
+	const rogue = await world.addPhone("R");
+	rogue.phone.mesh.discoveryId.get().set(b.phone.mesh.discoveryId.get());
+	for (const other of [rogue, b]) {
+		world.link(a, other);
+		await world.settle();
+	}
+	await expect(waveAt(a.phone, sighting(a, b).discoveryId)).rejects.toThrow(
+		"one is a copy",
+	);
 });

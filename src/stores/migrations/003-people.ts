@@ -18,6 +18,7 @@ CREATE TABLE contacts (
 	verifiedOn INTEGER,
 	revoked INTEGER NOT NULL DEFAULT 0,
 	lapsed INTEGER NOT NULL DEFAULT 0,
+	mismatched INTEGER NOT NULL DEFAULT 0,
 	findAllowed INTEGER NOT NULL DEFAULT 0,
 	verifiedByThem INTEGER NOT NULL DEFAULT 0,
 	findAllowedByThem INTEGER NOT NULL DEFAULT 0,
@@ -29,7 +30,15 @@ CREATE INDEX open_windows ON contacts (lastOutgoingAt) WHERE verifiedOn IS NULL 
 CREATE TABLE blocks (
 	id TEXT PRIMARY KEY,
 	name TEXT NOT NULL,
-	avatar INTEGER NOT NULL
+	avatar INTEGER NOT NULL,
+	blockedAt INTEGER NOT NULL
+) STRICT;
+
+CREATE TABLE lifted_blocks (
+	id TEXT NOT NULL,
+	blockedAt INTEGER NOT NULL,
+	liftedAt INTEGER NOT NULL,
+	expiresAt INTEGER NOT NULL
 ) STRICT;
 
 CREATE TABLE channel_keys (
