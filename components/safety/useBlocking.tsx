@@ -87,7 +87,8 @@ export function useBlocking(): Blocking {
 	async function unblock({ id, name }: Person): Promise<boolean> {
 		const agreed = await askToConfirm({
 			title: `Unblock ${isolated(name)}?`,
-			message: "They can reach you again. Find stays off until you allow it.",
+			message:
+				"They can reach you again. What they sent meanwhile stays dropped, and Find stays off until you allow it.",
 			action: "Unblock",
 		});
 		return agreed && (await unblocking.run(id)).ok;
