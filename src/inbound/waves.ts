@@ -16,7 +16,7 @@ import { isolated, nameInNotice } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import { completeConsent } from "@/src/services/consent";
 import { notify, notifyOfChat } from "@/src/services/notices";
-import { takePairSecret } from "@/src/services/pair-keys";
+import { addPairKey, takePairSecret } from "@/src/services/pair-keys";
 import { avatarOfWaver } from "@/src/services/profile/cards";
 import { ageOf } from "@/src/services/sending";
 import { recognisedContact, requireContact } from "@/src/services/standing";
@@ -172,7 +172,14 @@ export const waveHandlers: Handler[] = [
 				secretsOfWave(phone, wave.wrappedSeed).throwAwaySeed,
 			);
 			if (!secret) return false;
+			if (wave.crossed && !(await recognisedContact(phone, tx, authorId)))
+				return false;
 			await deleteSentWave(tx, wave.id);
+			// Consent completed when the waves crossed, and must not start the window twice.
+			if (wave.crossed) {
+				await addPairKey(phone, tx, authorId, secret, "held");
+				return true;
+			}
 			await completeConsent(phone, tx, {
 				id: authorId,
 				nickname: accept.nickname,

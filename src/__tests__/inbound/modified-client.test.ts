@@ -27,6 +27,7 @@ import { completeConsent } from "@/src/services/consent";
 import { openIntroductionChannel } from "@/src/services/introduction";
 import { makePairSecret } from "@/src/services/pair-keys";
 import { toContact } from "@/src/services/sending";
+import { answerWave } from "@/src/services/wave-inbox";
 import { getWave, listWaves } from "@/src/stores/waves";
 import {
 	expectIgnored,
@@ -395,4 +396,14 @@ test("it cannot catch a wave by copying a neighbour's discovery ID", async () =>
 	await expect(waveAt(a.phone, sighting(a, b).discoveryId)).rejects.toThrow(
 		"one is a copy",
 	);
+});
+
+test("it cannot renew the window by waving back, and accepting the same wave hours later", async () => {
+	const { world, a, b: rogue } = await strangers();
+	const kept = await read(rogue, getWave, (await wave(world, a, rogue)).id);
+	await waveAt(rogue.phone, sighting(rogue, a).discoveryId);
+	await world.run(23 * HOUR);
+	await rogue.phone.storage.transact((tx) => answerWave(rogue.phone, tx, kept));
+	await world.run(HOUR + MINUTE);
+	expect((await contactOf(a, rogue)).lapsed).toBe(true);
 });
