@@ -5,16 +5,14 @@ import type { Link } from "./links/link";
 import type { Relay } from "./relay";
 import type { Audience, ChannelKey } from "./types";
 
-export type Address = Audience & { pinnedKey?: number };
-
 export function sendingKey(
 	{ keyring }: Relay,
-	address: Address,
+	audience: Audience,
 ): ChannelKey | undefined {
-	if (address.kind !== "channel") return undefined;
-	return address.pinnedKey === undefined
-		? keyring.sending(address.channel)
-		: keyring.byId(address.pinnedKey);
+	if (audience.kind !== "channel") return undefined;
+	return audience.pinnedKey === undefined
+		? keyring.sending(audience.channel)
+		: keyring.byId(audience.pinnedKey);
 }
 
 /** The links that get a packet from this phone's own hand. None means relays, or waiting. */
@@ -39,7 +37,7 @@ export function directLinks(
 /** Seals for one link or, with none, for relays. Null when there is no usable key. */
 export function seal(
 	relay: Relay,
-	audience: Address,
+	audience: Audience,
 	payload: Uint8Array,
 	{ store, link }: { store: boolean; link: Link | null },
 ): Uint8Array | null {

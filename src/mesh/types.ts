@@ -31,8 +31,11 @@ export interface ChannelKey {
 }
 
 export type Audience =
-	/** `via` is a link worth trying first when the channel proves none. */
-	| { kind: "channel"; channel: Channel; via?: PeerId }
+	/**
+	 * `via` is a link worth trying first when the channel proves none.
+	 * `pinnedKey` is the id of a shared key to seal under, in place of the newest.
+	 */
+	| { kind: "channel"; channel: Channel; via?: PeerId; pinnedKey?: number }
 	/** Sealed to a wave key or an identity, with no tag and never a receipt. */
 	| { kind: "sealed"; publicKey: Uint8Array; via?: PeerId }
 	/** Signed with the identity key, in the clear. */

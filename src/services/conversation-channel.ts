@@ -8,6 +8,8 @@ import { isChannelOpen } from "./standing";
 
 export const MESSAGE_TOPIC = "message";
 
+type ChatDelivery = Delivery & { pinnedKey?: number };
+
 /** Names the sending of a message, or of one piece of its file. */
 export function messageRef(messageId: string, piece?: number): string {
 	return refOf(
@@ -36,7 +38,7 @@ export async function sendToConversation(
 	tx: Transaction,
 	conversationId: string,
 	payload: Payload,
-	delivery: Delivery,
+	delivery: ChatDelivery,
 ): Promise<void> {
 	const conversation = await getConversation(tx, conversationId);
 	if (conversation)
@@ -49,13 +51,17 @@ export async function sendInConversation(
 	tx: Transaction,
 	conversation: Conversation,
 	payload: Payload,
-	delivery: Delivery,
+	{ pinnedKey, ...delivery }: ChatDelivery,
 ): Promise<void> {
 	const confirm = delivery.confirm && conversation.kind === "direct";
 	await sendPayload(
 		core,
 		tx,
-		{ kind: "channel", channel: channelOfConversation(conversation) },
+		{
+			kind: "channel",
+			channel: channelOfConversation(conversation),
+			pinnedKey,
+		},
 		payload,
 		{ ...delivery, confirm },
 	);

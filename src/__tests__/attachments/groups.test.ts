@@ -87,3 +87,18 @@ test("a member cannot write into another's file, nor a newcomer fetch an earlier
 	await world.run(MINUTE);
 	expect(hashesOn(newcomer)).toEqual([later.hash]);
 });
+
+test("a member can still ask for a file after someone has joined, and the newcomer gets none of it", async () => {
+	const { world, owner, a, c, newcomer, id } = await camp();
+	const { hash } = await sendFile(a, id, 150_000);
+	await untilPartly(world, c);
+	const theirs = await attachmentOn(c);
+	await cancelAttachment(c.phone, theirs.id);
+	await inviteToGroup(owner.phone, id, [idOf(newcomer)]);
+	await world.run(MINUTE);
+	await joinGroup(newcomer.phone, id);
+	await world.run(HOUR);
+	await requestAttachment(c.phone, theirs.id);
+	await world.run(MINUTE);
+	expect([hashesOn(c), hashesOn(newcomer)]).toEqual([[hash], []]);
+});

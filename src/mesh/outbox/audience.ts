@@ -2,11 +2,11 @@ import { receiptSecret } from "@/src/protocol/wire/channel-packet";
 import type { PacketId } from "@/src/protocol/wire/packet";
 import type { AwaitedReceipt } from "@/src/stores/mesh/awaited-receipts";
 import type { OutboxRow } from "@/src/stores/mesh/outbox";
-import { type Address, sendingKey } from "../addressing";
+import { sendingKey } from "../addressing";
 import type { Relay } from "../relay";
-import type { ChannelKey } from "../types";
+import type { Audience, ChannelKey } from "../types";
 
-export function audienceOf(row: OutboxRow): Address {
+export function audienceOf(row: OutboxRow): Audience {
 	const { channel, publicKey } = row;
 	const via = row.via ?? undefined;
 	const pinnedKey = row.pinnedKey ?? undefined;

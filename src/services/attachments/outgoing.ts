@@ -1,4 +1,5 @@
 import type { Progress } from "@/src/mesh/types";
+import { channelOf } from "@/src/protocol/channels";
 import {
 	fileOfferPayload,
 	groupPiecePayload,
@@ -24,6 +25,7 @@ import { updateTransfer } from "@/src/stores/transfers";
 import { Priority } from "@/src/transport/types";
 import { messageRef, sendToConversation } from "../conversation-channel";
 import type { Core } from "../core";
+import type { LiveKey } from "../keyring";
 import { PATIENTLY } from "../sending";
 import { endTransfer, reopenTransfer } from "../transfers/outcome";
 import { readPieces } from "../transfers/sending";
@@ -55,10 +57,13 @@ export async function sendPieces(
 	tx: Transaction,
 	attachment: Attachment,
 	has: PieceSet = 0,
+	groupKey?: LiveKey,
 ): Promise<void> {
 	const { id, transferId, conversationId, sequence, sizeBytes } = attachment;
 	const group = await getGroupRow(tx, conversationId);
-	await updateAttachment(tx, id, { groupRank: group?.rank ?? null });
+	await updateAttachment(tx, id, {
+		groupRank: (groupKey ?? group)?.rank ?? null,
+	});
 	await reopenTransfer(core, tx, transferId);
 	if (fitsMesh(sizeBytes) && attachment.status !== "done")
 		await updateTransfer(tx, transferId, {
@@ -72,6 +77,7 @@ export async function sendPieces(
 			...PATIENTLY,
 			priority: Priority.media,
 			ref: messageRef(id, piece.index),
+			pinnedKey: groupKey?.id,
 		});
 }
 
@@ -87,12 +93,15 @@ export async function resendPieces(
 	if (resends >= MAX_RESENDS) return;
 	const group = await getGroupRow(tx, conversationId);
 	// Under a later key, members who joined since could read it.
-	if (group ? group.rank !== groupRank : attachment.status === "done") return;
+	const firstKey = core.keyring
+		.liveKeysOf(channelOf("group", conversationId))
+		.find(({ rank }) => rank === groupRank);
+	if (group ? !firstKey : attachment.status === "done") return;
 	await updateAttachment(tx, id, { resends: resends + 1, announced: true });
 	if ((await getMessage(tx, id))?.state === "failed")
 		await requeueMessage(tx, id);
 	if (!group) await withdrawPieces(core, tx, attachment);
-	await sendPieces(core, tx, attachment, has);
+	await sendPieces(core, tx, attachment, has, firstKey);
 }
 
 /**
