@@ -11,10 +11,9 @@ import { Icon } from "@/components/ui/icon";
 import { Springy } from "@/components/ui/springy";
 import { Text } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
-import { isEmergency } from "@/src/rules/sos";
 import { countUnread } from "@/src/stores/chat-list";
 import { listGroupInvitations } from "@/src/stores/groups";
-import { listSos } from "@/src/stores/sos";
+import { countEmergencies } from "@/src/stores/sos";
 import { listWaves } from "@/src/stores/waves";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 
@@ -39,12 +38,7 @@ export function TabBar({
 			noun: "unread",
 		},
 		nearby: { count: useQuery(listWaves)?.length ?? 0, noun: "waving" },
-		help: {
-			count:
-				useQuery(listSos)?.filter(({ status }) => isEmergency(status)).length ??
-				0,
-			noun: "SOS",
-		},
+		help: { count: useQuery(countEmergencies) ?? 0, noun: "SOS" },
 	};
 	const tabs = TABS.filter((tab) => state.routeNames.includes(tab.name));
 	return (

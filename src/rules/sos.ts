@@ -24,7 +24,7 @@ export const SOS_WORDS: Record<SosStatus, string> = {
 export const SOS_NOTE_LIMIT: TextLimit = { characters: 280, bytes: 1700 };
 /** From its arrival, so that no relay can silence it by cutting its lifetime. */
 export const VERIFIED_SOS_STAYS = DAY;
-export const STRANGERS_SOS_KEPT = 100;
+export const STRANGERS_SOS_KEPT = 1000;
 
 export function isEmergency(status: SosStatus): status is Emergency {
 	return status !== "safe" && status !== "withdrawn";

@@ -18,21 +18,30 @@ type SosRow = SosFields &
 const ENDED = "status IN ('safe', 'withdrawn')";
 const FROM_CONTACT = "id IN (SELECT id FROM contacts)";
 const SOURCE_SHARE = "count(*) OVER (PARTITION BY source)";
+const DEPTH_IN_SOURCE = `min(row_number() OVER (PARTITION BY source ORDER BY rowid),
+	row_number() OVER (PARTITION BY source ORDER BY rowid DESC))`;
+const UNMUTED = `(id NOT IN (SELECT id FROM muted_authors)
+	OR id IN (SELECT id FROM contacts WHERE verifiedOn IS NOT NULL AND NOT revoked))`;
 
 /** Emergencies first, contacts before strangers, and a quiet source before one that brought many. */
 export async function listSos(db: Reader): Promise<Sos[]> {
 	const rows = await db.all<Stored<Sos>>(
 		`SELECT id, id AS authorId, nickname, revision, status, audience, text, place, writtenAt, expiresAt,
 		point IS NOT NULL AS hasPoint, ${FROM_CONTACT} AS fromContact FROM sos_statuses
-		WHERE id NOT IN (SELECT id FROM muted_authors)
-		OR id IN (SELECT id FROM contacts WHERE verifiedOn IS NOT NULL AND NOT revoked)
-		ORDER BY ${ENDED}, fromContact DESC, ${SOURCE_SHARE}, writtenAt DESC`,
+		WHERE ${UNMUTED} ORDER BY ${ENDED}, fromContact DESC, ${SOURCE_SHARE}, writtenAt DESC`,
 	);
 	return rows.map((row) => ({
 		...row,
 		hasPoint: row.hasPoint === 1,
 		fromContact: row.fromContact === 1,
 	}));
+}
+
+export async function countEmergencies(db: Reader): Promise<number> {
+	const row = await db.get<{ count: number }>(
+		`SELECT count(*) AS count FROM sos_statuses WHERE NOT ${ENDED} AND ${UNMUTED}`,
+	);
+	return row?.count ?? 0;
 }
 
 export function getSos(db: Reader, id: string): Promise<SosRow | undefined> {
@@ -46,11 +55,11 @@ export function listSosEndingBy(
 	return db.all("SELECT id FROM sos_statuses WHERE expiresAt <= ?", time);
 }
 
-/** Ended ones go first, then the latest from whichever source brought most: a flood never displaces what came before it. */
+/** Ended ones go first, then the middle one from whichever source brought most, so that what came before a flood stays and what comes after gets in. */
 export function listSurplusSos(db: Reader): Promise<Pick<Sos, "id">[]> {
 	return db.all(
 		`SELECT id FROM sos_statuses WHERE NOT ${FROM_CONTACT}
-		ORDER BY ${ENDED}, ${SOURCE_SHARE}, rowid LIMIT -1 OFFSET ?`,
+		ORDER BY ${ENDED}, ${DEPTH_IN_SOURCE}, rowid LIMIT -1 OFFSET ?`,
 		STRANGERS_SOS_KEPT,
 	);
 }
