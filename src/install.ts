@@ -10,6 +10,7 @@ import {
 	loadSeed,
 	type SetUpAnswers,
 } from "./services/identity";
+import { takeSosOutOfPublic } from "./services/sos/own";
 import { getIdentity } from "./stores/identity";
 import { migrate } from "./stores/migrations";
 import { loadSettings } from "./stores/settings";
@@ -94,6 +95,14 @@ export function openInstall(device: Device): Install {
 		await closing?.close();
 	}
 
+	/** Only this key can ever withdraw it. A failure, as on a full disk, must not stop the erasing. */
+	async function withdrawSos(): Promise<void> {
+		if (running)
+			await takeSosOutOfPublic(running.phone).catch((error) =>
+				log.failure("withdrawing the SOS", error),
+			);
+	}
+
 	async function wipe(): Promise<void> {
 		for (const name of await platform.files.list())
 			await platform.files.remove(name);
@@ -116,7 +125,8 @@ export function openInstall(device: Device): Install {
 				stage.set(await run(parts));
 			}),
 		retry: () => inTurn(() => close().then(open)),
-		erase: () => inTurn(() => close().then(wipe).finally(open)),
+		erase: () =>
+			inTurn(() => withdrawSos().then(close).then(wipe).finally(open)),
 		stop: () => inTurn(close),
 	};
 }

@@ -164,6 +164,33 @@ test("turning protected withdraws a public SOS first", async () => {
 	expect(await sosOn(b)).toMatchObject([TO_VERIFIED]);
 });
 
+test("erasing withdraws a public SOS first, and a contact beyond a relay keeps all of it", async () => {
+	const { world, a, b, stranger } = await withBystander();
+	world.part(a, b);
+	await world.run(2 * MINUTE);
+	await raiseSos(a.phone, TO_ALL);
+	await world.settle();
+	const erasing = a.install.erase();
+	await world.run(MINUTE);
+	await erasing;
+	expect([await sosOn(stranger), stranger.device.notices.size]).toEqual([
+		[],
+		0,
+	]);
+	expect(await sosOn(b)).toMatchObject([TO_VERIFIED]);
+});
+
+test("a withdrawal that cannot be saved does not hold up erasing", async () => {
+	const { world, a } = await verifiedPair({ failuresExpected: true });
+	await raiseSos(a.phone, TO_ALL);
+	await world.settle();
+	jest
+		.spyOn(a.phone.storage, "transact")
+		.mockRejectedValueOnce(new Error("Full"));
+	await a.install.erase();
+	expect(a.install.stage.get()).toEqual({ kind: "setup" });
+});
+
 test("with nobody in range, the withdrawal waits for normal mode, and the user is told", async () => {
 	const { world, a, b } = await strangers();
 	await meet(world, a, b);

@@ -120,7 +120,7 @@ async function narrowSos(core: Core, tx: Transaction): Promise<void> {
 		await publishSos(core, tx, { ...sos, audience: "verified" });
 }
 
-/** A protected phone can say nothing public, so before the switch a neighbour gets a moment to take the withdrawal. */
+/** A protected or erased phone can say nothing public, so first a neighbour gets a moment to take the withdrawal. */
 export async function takeSosOutOfPublic(core: Core): Promise<void> {
 	const { storage, platform, mesh } = core;
 	await storage.transact((tx) => narrowSos(core, tx));
