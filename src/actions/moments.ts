@@ -2,6 +2,7 @@ import { momentPayload } from "@/src/protocol/payloads/help";
 import {
 	MOMENT_LASTS,
 	MOMENT_LIMIT,
+	MOMENT_TRAVEL_TIME,
 	MOMENTS_PER_AUTHOR,
 } from "@/src/rules/moments";
 import { Refusal } from "@/src/rules/refusal";
@@ -52,7 +53,7 @@ export function shareMoment(
 				momentPayload.make({ sequence, text }),
 				{
 					...PATIENTLY,
-					lifetime: MOMENT_LASTS,
+					lifetime: MOMENT_LASTS - MOMENT_TRAVEL_TIME,
 					ref: refOf(MOMENT_TOPIC, await addRecipient(tx, id, contactId)),
 				},
 			);

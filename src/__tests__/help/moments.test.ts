@@ -6,9 +6,10 @@ import { addInPerson, idOf, meet } from "@/sim/people";
 import { blockPerson, setRevoked } from "@/src/actions/contacts";
 import { shareMoment } from "@/src/actions/moments";
 import { momentPayload } from "@/src/protocol/payloads/help";
-import { DAY, HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
 import { MOMENTS_PER_AUTHOR } from "@/src/rules/moments";
 import { toContact } from "@/src/services/sending";
+import { carriedUsage } from "@/src/stores/mesh/usage";
 import { listMoments, listRecipients } from "@/src/stores/moments";
 import { expectIgnored, sendAnyway } from "../support/modified-client";
 import {
@@ -42,7 +43,7 @@ test("acceptance 11: a moment goes only to those chosen, and at 24 hours is gone
 	await addInPerson(world, a, unchosen);
 	const frames = recordAir(world, a);
 	await share(a, b);
-	await world.run(DAY - SECOND);
+	await world.run(DAY - MINUTE);
 	expect([await momentsOn(a), await momentsOn(b), await feedOf(b)]).toEqual([
 		[TEXT],
 		[TEXT],
@@ -54,7 +55,7 @@ test("acceptance 11: a moment goes only to those chosen, and at 24 hours is gone
 	]);
 	expect(Buffer.concat(frames).includes(TEXT)).toBe(false);
 	await expectGone(unchosen);
-	await world.run(2 * SECOND);
+	await world.run(MINUTE);
 	await expectGone(a, b);
 
 	await sendAnyway(
@@ -64,6 +65,29 @@ test("acceptance 11: a moment goes only to those chosen, and at 24 hours is gone
 	);
 	await world.settle();
 	await expectGone(b);
+});
+
+test("time on slow links does not carry it past 24 hours, on the reader's phone or in a relay's store", async () => {
+	const { world, a, b } = await verifiedPair({
+		radio: { bytesPerSecond: 2000 },
+	});
+	const [away, relay] = [await world.addPhone("C"), await world.addPhone("R")];
+	await addInPerson(world, a, away);
+	await world.run(MINUTE);
+	for (const other of [b, away]) world.part(a, other);
+	for (const other of [a, b]) await meet(world, relay, other);
+	await world.run(4 * DAY);
+	const longest = "👨‍👩‍👧‍👦".repeat(280);
+	await shareMoment(a.phone, longest, [idOf(b), idOf(away)]);
+	await world.run(DAY - MINUTE);
+	expect(await momentsOn(b)).toEqual([longest]);
+	expect((await read(relay, carriedUsage)).count).toBeGreaterThan(0);
+	await world.run(MINUTE);
+	for (const who of [a, b, relay])
+		expect([await momentsOn(who), await read(who, carriedUsage)]).toEqual([
+			[],
+			{ count: 0, bytes: 0 },
+		]);
 });
 
 test("one that a relay brings 23 hours late has one hour, with the clocks years apart and both apps closed", async () => {
