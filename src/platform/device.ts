@@ -21,6 +21,7 @@ import { watchRadioConditions } from "./phone/radio-conditions";
 import { createRinger } from "./phone/ringer";
 import {
 	clearCache,
+	clearUnsent,
 	deleteDatabase,
 	openDatabase,
 	secrets,
@@ -46,6 +47,7 @@ function dateLocale(): string {
 
 /** A real phone. Call it once; nothing here prompts for a permission. */
 export function createDevice(): Device {
+	clearUnsent();
 	const os = Platform.OS === "ios" ? "ios" : "android";
 	const foreground = watchForeground();
 	const clock = createClock(nearbyRadio, foreground);

@@ -1,7 +1,17 @@
 import type { Files } from "./types";
 
-export function playableUri(files: Files, fileId: string): Promise<string> {
-	return files.uri(fileId);
+/** Tries the file first, as expo-audio leaves the browser's refusal to play unhandled. */
+export async function playableUri(
+	files: Files,
+	fileId: string,
+): Promise<string> {
+	const uri = await files.uri(fileId);
+	const trial = new Audio(uri);
+	await new Promise((resolve, reject) => {
+		trial.onloadedmetadata = resolve;
+		trial.onerror = reject;
+	});
+	return uri;
 }
 
 /** Always a download: opened in a tab, a received page would run with the app's storage. */

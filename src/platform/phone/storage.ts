@@ -13,6 +13,15 @@ const KEYCHAIN: SecureStore.SecureStoreOptions = {
 	keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
+/** Where Expo's modules write in the cache. The recorder has one name on Android and another on iOS. */
+const UNSENT_FOLDERS = [
+	"Audio",
+	"ExpoAudio",
+	"DocumentPicker",
+	"ImageManipulator",
+	"ImagePicker",
+];
+
 /** Creates it if need be, inside the one folder that iCloud is told to leave out. */
 export function privateFolder(
 	name: "database" | "files" | "secrets",
@@ -39,16 +48,25 @@ export async function deleteDatabase(): Promise<void> {
 	privateFolder("database").delete();
 }
 
-/** Pickers, the recorder, the image loader and other apps are all given copies there. */
-export async function clearCache(): Promise<void> {
-	for (const entry of Paths.cache.list()) {
+function eraseCached(entries: (Directory | File)[]): void {
+	for (const entry of entries) {
 		try {
-			entry.delete();
+			if (entry.exists) entry.delete();
 		} catch (error) {
 			// The system can keep a folder of its own there, which must not spare the rest.
 			logFor("cache").failure("clear", error);
 		}
 	}
+}
+
+/** Pickers, the recorder, the image loader and other apps are all given copies there. */
+export async function clearCache(): Promise<void> {
+	eraseCached(Paths.cache.list());
+}
+
+/** A kill leaves behind what was being recorded or chosen, a photo with its EXIF. */
+export function clearUnsent(): void {
+	eraseCached(UNSENT_FOLDERS.map((name) => new Directory(Paths.cache, name)));
 }
 
 export const settings: TextStore = {

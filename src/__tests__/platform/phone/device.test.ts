@@ -210,6 +210,14 @@ test("erasing can clear an earlier run's notifications, and the cache", async ()
 	]);
 });
 
+test("a start erases what a killed run was recording or choosing, and nothing else in the cache", async () => {
+	const system = fakeSystem("android", 34);
+	for (const name of ["Audio", "ImagePicker", "ExponentAsset-font.ttf"])
+		system.paths.add(`cache/${name}`);
+	await system.launch();
+	expect([...system.paths]).toEqual(["cache/ExponentAsset-font.ttf"]);
+});
+
 test("one fix is the best fresh one, and GPS stops with or without it", async () => {
 	const system = fakeSystem("ios", 17);
 	const { position } = await system.launch();

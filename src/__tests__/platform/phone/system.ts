@@ -155,7 +155,10 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 			File: Path,
 			Paths: {
 				document: { uri: "documents" },
-				cache: { list: () => [new Path({ uri: "cache" }, "lent")] },
+				cache: {
+					uri: "cache",
+					list: () => [new Path({ uri: "cache" }, "lent")],
+				},
 			},
 		},
 		"expo-secure-store": store(system.keychain, [
