@@ -181,7 +181,8 @@ test("erasing withdraws a public SOS first, and a contact beyond a relay keeps a
 });
 
 test("a withdrawal that cannot be saved does not hold up erasing", async () => {
-	const { world, a } = await verifiedPair({ failuresExpected: true });
+	const { world, a } = await verifiedPair();
+	world.expectFailures();
 	await raiseSos(a.phone, TO_ALL);
 	await world.settle();
 	jest
