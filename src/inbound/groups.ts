@@ -27,9 +27,11 @@ import {
 	changeGroupKey,
 	sendRosters,
 	strikeOff,
+	takeRenameTurn,
 } from "@/src/services/groups/owning";
 import { addEvent } from "@/src/services/history";
 import { notify } from "@/src/services/notices";
+import { isBlocked } from "@/src/stores/blocks";
 import { listContacts } from "@/src/stores/contacts";
 import {
 	type GroupRow,
@@ -71,9 +73,12 @@ function onMembership<Fields>(
 			const group = membership && (await getGroupRow(tx, membership.groupId));
 			if (!group || membership.peerId !== authorId) return false;
 			// Two farewells that crossed confirm each other.
-			if (membership.expiresAt !== null)
-				return type.code === groupFarewellPayload.code;
-			return handle(phone, tx, payload, membership, group);
+			const taken =
+				membership.expiresAt === null
+					? await handle(phone, tx, payload, membership, group)
+					: type.code === groupFarewellPayload.code;
+			// A blocked member's farewell takes effect, but a receipt would tell them that this phone is near.
+			return taken && !(await isBlocked(tx, authorId));
 		},
 	);
 }
@@ -183,16 +188,22 @@ export const groupHandlers: Handler[] = [
 			if (group.ownerId !== phone.me.get().id) return false;
 			if (revision <= membership.heardRevision) return true;
 			const before = await listMembers(tx, group.id);
+			const renamed = before.some(
+				(was) =>
+					was.id === membership.peerId &&
+					!was.invited &&
+					was.nickname !== nickname,
+			);
+			if (renamed && !(await takeRenameTurn(phone, tx, membership)))
+				return false;
 			await updateMembership(tx, membership.id, {
 				heardRevision: revision,
 				sealingKey: membership.sealingKey ?? sealingKey,
 			});
 			await saveMember(tx, group.id, { id: membership.peerId, nickname });
 			await noteChanges(phone, tx, group.id, before);
-			const was = before.find(({ id }) => id === membership.peerId);
 			if (!membership.sealingKey) await changeGroupKey(phone, tx, group.id);
-			else if (was?.nickname !== nickname)
-				await sendRosters(phone, tx, group.id);
+			else if (renamed) await sendRosters(phone, tx, group.id);
 			return true;
 		},
 	),

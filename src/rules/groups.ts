@@ -1,4 +1,4 @@
-import { DAY } from "./durations";
+import { DAY, HOUR } from "./durations";
 import { clipToBytes } from "./text";
 
 /** The owner and pending invitations count. */
@@ -11,6 +11,9 @@ const ROSTER_NAME_BYTES = 400;
 export const OLD_GROUP_KEY_LIFETIME = 7 * DAY;
 /** How long a phone keeps trying to say that a membership has ended. */
 export const FAREWELL_LIFETIME = 30 * DAY;
+
+/** For each member, as each new nickname costs the owner a roster to everyone. */
+export const RENAMES = { burst: 3, apart: HOUR };
 
 export const GROUP_ENDINGS = {
 	left: "You left this group.",

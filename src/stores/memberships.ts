@@ -11,6 +11,8 @@ export interface Membership {
 	/** These order the rosters going one way, and the member's nicknames going the other. */
 	toldRevision: number;
 	heardRevision: number;
+	/** When the member's new nicknames stop counting against them. */
+	renamesClearAt: number;
 	/** Set once it has ended and only the farewell is still to be delivered. */
 	expiresAt: number | null;
 }

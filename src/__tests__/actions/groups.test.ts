@@ -12,7 +12,8 @@ import { saveNickname } from "@/src/actions/profile";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
 import { signedEnvelope } from "@/src/protocol/envelope";
 import { groupRosterPayload } from "@/src/protocol/payloads/groups";
-import { DAY, MINUTE } from "@/src/rules/durations";
+import { DAY, MINUTE, SECOND } from "@/src/rules/durations";
+import { RENAMES } from "@/src/rules/groups";
 import { listChats } from "@/src/stores/chat-list";
 import {
 	getGroup,
@@ -349,12 +350,27 @@ test("new nicknames reach members who are not contacts, under the same key", asy
 	expect(keysOf(c, id)).toEqual(keys);
 });
 
-test("an owner hears a blocked member leave, and those who read them keep their name", async () => {
+test("a member who keeps renaming gets a few rosters out of the owner, and their last name still arrives", async () => {
+	const { world, a, c, id } = await groupOfThree();
+	for (let count = 1; count <= 10; count++) {
+		await saveNickname(a.phone, `A${count}`);
+		await world.run(5 * SECOND);
+	}
+	expect(await namesIn(c, id)).toEqual([`A${RENAMES.burst}`, "C", "O"]);
+	await world.run(DAY);
+	expect(await namesIn(c, id)).toEqual(["A10", "C", "O"]);
+});
+
+test("an owner hears a blocked member leave and sends no receipt, and those who read them keep their name", async () => {
 	const { world, owner, a, c, id } = await groupOfThree();
 	await blockPerson(owner.phone, await contactOf(owner, c));
 	await sendText(c.phone, id, "goodbye");
 	await world.run(2 * MINUTE);
 	const [key] = keysOf(a, id);
+	const heard = [];
+	c.phone.hooks.progress.add(async (_tx, _ref, progress) =>
+		heard.push(progress),
+	);
 	await leaveGroup(c.phone, id);
 	await world.run(2 * MINUTE);
 	expect([
@@ -367,6 +383,7 @@ test("an owner hears a blocked member leave, and those who read them keep their 
 		expect.objectContaining({ name: "C", gone: true }),
 	);
 	expect(await read(owner, listPastAndPresent, id)).toHaveLength(2);
+	expect(heard).toEqual(["relayed"]);
 });
 
 test("when a group ends, only the messages that never left have failed", async () => {

@@ -5,7 +5,12 @@ import {
 	groupRosterPayload,
 	memberMark,
 } from "@/src/protocol/payloads/groups";
-import { GROUP_FULL, MAX_GROUP_SIZE, rosterName } from "@/src/rules/groups";
+import {
+	GROUP_FULL,
+	MAX_GROUP_SIZE,
+	RENAMES,
+	rosterName,
+} from "@/src/rules/groups";
 import { Refusal } from "@/src/rules/refusal";
 import { isolated } from "@/src/rules/wording";
 import {
@@ -15,7 +20,11 @@ import {
 	saveMember,
 	updateGroup,
 } from "@/src/stores/groups";
-import { listMemberships, type Membership } from "@/src/stores/memberships";
+import {
+	listMemberships,
+	type Membership,
+	updateMembership,
+} from "@/src/stores/memberships";
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
 import type { Core } from "../core";
@@ -104,6 +113,19 @@ export async function sendRosters(
 ): Promise<void> {
 	for (const membership of await listMemberships(tx, groupId))
 		await sendRoster(core, tx, membership);
+}
+
+/** False for a member past their share, whose phone will send the name again later. */
+export async function takeRenameTurn(
+	core: Core,
+	tx: Transaction,
+	{ id, renamesClearAt }: Membership,
+): Promise<boolean> {
+	const now = core.lifetime.now();
+	const clearAt = Math.max(renamesClearAt, now) + RENAMES.apart;
+	if (clearAt > now + RENAMES.burst * RENAMES.apart) return false;
+	await updateMembership(tx, id, { renamesClearAt: clearAt });
+	return true;
 }
 
 /** After each change of members: a newcomer cannot open what came before, nor a leaver what comes after. */

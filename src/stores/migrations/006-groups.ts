@@ -27,6 +27,7 @@ CREATE TABLE memberships (
 	sealingKey BLOB,
 	toldRevision INTEGER NOT NULL DEFAULT 0,
 	heardRevision INTEGER NOT NULL DEFAULT 0,
+	renamesClearAt INTEGER NOT NULL DEFAULT 0,
 	expiresAt INTEGER
 ) STRICT;
 CREATE INDEX memberships_by_group ON memberships (groupId);`;
