@@ -4,6 +4,7 @@ import {
 	type Query,
 	type QueryArgument,
 	VIEW_CELL,
+	VIEW_FAILED,
 	VIEW_TABLE,
 } from "@/src/stores/view";
 import { usePhone } from "./usePhone";
@@ -21,6 +22,8 @@ export function useQuery<Args extends QueryArgument[], Result>(
 	const watch = useEffectEvent(() => view.watch(query, args));
 	useEffect(() => watch(), [row]);
 	const json = useCell(VIEW_TABLE, row, VIEW_CELL, view.store);
+	// The error boundary says so and offers another try.
+	if (json === VIEW_FAILED) throw new Error("A query failed");
 	return useMemo(
 		() => (typeof json === "string" ? JSON.parse(json) : undefined),
 		[json],

@@ -7,10 +7,12 @@ import type { Phone } from "./services";
 import {
 	createIdentity,
 	eraseSeed,
+	hasSeed,
 	loadSeed,
 	type SetUpAnswers,
 } from "./services/identity";
 import { takeSosOutOfPublic } from "./services/sos/own";
+import { showsDamage, watchForDamage } from "./stores/damage";
 import { getIdentity } from "./stores/identity";
 import { migrate } from "./stores/migrations";
 import { loadSettings } from "./stores/settings";
@@ -20,7 +22,7 @@ import { createWritable, type Watchable } from "./watchable";
 const log = logFor("install");
 
 export type BrokenCause =
-	"unreadable" | "upgradeFailed" | "newerRelease" | "keyMissing";
+	"unreadable" | "damaged" | "upgradeFailed" | "newerRelease" | "keyMissing";
 
 export type Stage =
 	| { kind: "starting" }
@@ -67,9 +69,18 @@ export function openInstall(device: Device): Install {
 	async function open(): Promise<void> {
 		let cause: BrokenCause = "unreadable";
 		try {
-			const database = await platform.openDatabase();
-			storage = createStorage(database, platform.clock);
-			await database.all("SELECT count(*) FROM sqlite_schema", []);
+			const database = watchForDamage(await platform.openDatabase(), () =>
+				haltForDamage(opened),
+			);
+			const opened = createStorage(database, platform.clock);
+			storage = opened;
+			const tables = await database.all(
+				"SELECT 1 FROM sqlite_schema LIMIT 1",
+				[],
+			);
+			// SQLite takes an emptied file for a new one, and set-up would replace the key and erase the files.
+			if (tables.length === 0 && (await hasSeed(platform)))
+				return stage.set({ kind: "broken", cause: "damaged" });
 			cause = "upgradeFailed";
 			if (!(await migrate(database)))
 				return stage.set({ kind: "broken", cause: "newerRelease" });
@@ -83,13 +94,24 @@ export function openInstall(device: Device): Install {
 			stage.set(await run(parts));
 		} catch (error) {
 			log.failure("start", error);
-			stage.set({ kind: "broken", cause });
+			stage.set({
+				kind: "broken",
+				cause: showsDamage(error) ? "damaged" : cause,
+			});
 		}
 	}
 
-	async function close(): Promise<void> {
+	/** More writing could spread the damage, and a receipt could confirm what is then lost. */
+	function haltForDamage(damaged: Storage): void {
+		inTurn(async () => {
+			if (storage === damaged)
+				await close({ kind: "broken", cause: "damaged" });
+		}).catch((error) => log.failure("halt", error));
+	}
+
+	async function close(meanwhile: Stage = { kind: "starting" }): Promise<void> {
 		const closing = storage;
-		stage.set({ kind: "starting" });
+		stage.set(meanwhile);
 		running?.stop();
 		storage = parts = running = undefined;
 		await closing?.close();
@@ -126,7 +148,12 @@ export function openInstall(device: Device): Install {
 			}),
 		retry: () => inTurn(() => close().then(open)),
 		erase: () =>
-			inTurn(() => withdrawSos().then(close).then(wipe).finally(open)),
+			inTurn(() =>
+				withdrawSos()
+					.then(() => close())
+					.then(wipe)
+					.finally(open),
+			),
 		stop: () => inTurn(close),
 	};
 }

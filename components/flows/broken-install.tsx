@@ -14,6 +14,11 @@ const CAUSES = {
 		words:
 			"Nothing has been deleted. Check that the phone has free space, restart it, and try again.",
 	},
+	damaged: {
+		title: "Some of your data is damaged",
+		words:
+			"Part of what this phone saved can no longer be read. The app has deleted nothing. Try again to use what still opens, or start over and add your contacts again.",
+	},
 	upgradeFailed: {
 		title: "The update didn't finish",
 		words:

@@ -111,6 +111,10 @@ export async function loadSeed(
 	return bytesToHex(crypto.signingKeys(seed).publicKey) === id ? seed : null;
 }
 
+export async function hasSeed(platform: Platform): Promise<boolean> {
+	return (await platform.secrets.get(SEED_KEY)) !== null;
+}
+
 export function eraseSeed(platform: Platform): Promise<void> {
 	return platform.secrets.remove(SEED_KEY);
 }

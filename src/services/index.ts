@@ -1,6 +1,7 @@
 import type { Watchable } from "@/src/watchable";
 import { keepAgeCurrent } from "./age";
 import type { Core } from "./core";
+import { explainDamagedKeys } from "./damaged-keys";
 import { type Find, startFind } from "./find";
 import { tendGroups } from "./groups";
 import { type Introducer, startIntroductions } from "./introduction";
@@ -36,6 +37,7 @@ export function startServices(core: Core): Phone {
 	trackMessageStates(core);
 	keepRecognitionWindows(core);
 	eraseExpiredKeys(core);
+	explainDamagedKeys(core);
 	renewKeysOnMeeting(core);
 	shareTrust(core);
 	trackSentWaves(core);

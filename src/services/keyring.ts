@@ -39,6 +39,8 @@ interface Refreshed {
 /** The stored keys, and which of them the mesh may use now. */
 export interface Keyring {
 	live: Watchable<readonly LiveKey[]>;
+	/** The latest rows that would not unwrap. They are left out of `live`. */
+	damaged: Watchable<readonly KeyRow[]>;
 	liveKeysOf(channel: Channel): readonly LiveKey[];
 	add(tx: Transaction, key: NewKey): Promise<number>;
 	remove(tx: Transaction, channel: Channel): Promise<void>;
@@ -57,6 +59,7 @@ export function createKeyring(
 	const wrappingKey = crypto.hash("wrapping key", KEY_BYTES, seed);
 	const byChannel = new Map<Channel, LiveKey[]>();
 	const live = createWritable<readonly LiveKey[]>([]);
+	const damaged = createWritable<readonly KeyRow[]>([]);
 	const gather = createGathering<Refreshed>();
 
 	function wrap(secret: Uint8Array): Uint8Array {
@@ -67,26 +70,25 @@ export function createKeyring(
 		);
 	}
 
-	function unwrap(wrapped: Uint8Array): Uint8Array {
-		const secret = crypto.decrypt(
+	function tryUnwrap(wrapped: Uint8Array): Uint8Array | null {
+		return crypto.decrypt(
 			"stored secret",
 			wrapped.slice(NONCE_BYTES),
 			wrapped.slice(0, NONCE_BYTES),
 			wrappingKey,
 		);
+	}
+
+	function unwrap(wrapped: Uint8Array): Uint8Array {
+		const secret = tryUnwrap(wrapped);
 		if (!secret) throw new Error("A stored secret is damaged");
 		return secret;
 	}
 
-	function toLive({
-		id,
-		channel,
-		rank,
-		state,
-		createdAt,
-		wrapped,
-	}: KeyRow): LiveKey {
-		const secrets = unwrap(wrapped);
+	function toLive(
+		{ id, channel, rank, state, createdAt }: KeyRow,
+		secrets: Uint8Array,
+	): LiveKey {
 		return {
 			id,
 			channel,
@@ -106,7 +108,14 @@ export function createKeyring(
 		const open = await openChannelsAmong(standing, tx, [
 			...new Set(rows.map((row) => row.channel)),
 		]);
-		const keys = rows.filter((row) => open.has(row.channel)).map(toLive);
+		const keys: LiveKey[] = [];
+		const unusable: KeyRow[] = [];
+		for (const row of rows.filter((each) => open.has(each.channel))) {
+			const secrets = tryUnwrap(row.wrapped);
+			if (secrets) keys.push(toLive(row, secrets));
+			else unusable.push(row);
+		}
+		if (unusable.length > 0) damaged.set(unusable);
 		gather(tx, { channel, keys }, publish);
 	}
 
@@ -126,6 +135,7 @@ export function createKeyring(
 
 	return {
 		live,
+		damaged,
 		liveKeysOf: (channel) => byChannel.get(channel) ?? [],
 		async add(
 			tx,

@@ -12,6 +12,8 @@ export type Query<Args extends QueryArgument[], Result> = (
 
 export const VIEW_TABLE = "watched";
 export const VIEW_CELL = "answer";
+/** In the cell of a query that threw. */
+export const VIEW_FAILED = false;
 
 /** What screens are watching, kept current in TinyBase. SQLite stays the truth. */
 export interface LiveView {
@@ -84,14 +86,13 @@ export function createLiveView(storage: Storage): LiveView {
 		storage.background("view", async (tx) => {
 			entry.queued = false;
 			if (entry.watchers === 0) return;
-			const result = await entry.read(noting(tx, entry));
-			if (entry.watchers > 0)
-				store.setCell(
-					VIEW_TABLE,
-					row,
-					VIEW_CELL,
-					JSON.stringify(result ?? null),
-				);
+			let answer: string | typeof VIEW_FAILED = VIEW_FAILED;
+			try {
+				answer = JSON.stringify((await entry.read(noting(tx, entry))) ?? null);
+			} finally {
+				if (entry.watchers > 0)
+					store.setCell(VIEW_TABLE, row, VIEW_CELL, answer);
+			}
 		});
 	}
 

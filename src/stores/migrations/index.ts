@@ -11,7 +11,7 @@ import { helpTables } from "./009-help";
 import { wifiTables } from "./010-wifi";
 
 /** A database's version is how many of these it has had. Released ones never change. */
-const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly string[] = [
 	lifetimeTables,
 	meshTables,
 	peopleTables,

@@ -1,0 +1,43 @@
+import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
+import { type KeyRow, listKeysOf } from "@/src/stores/channel-keys";
+import { raiseConversation } from "@/src/stores/conversations";
+import { deleteRow } from "@/src/stores/rows";
+import type { Transaction } from "@/src/stores/transaction";
+import type { Core } from "./core";
+import { addEvent } from "./history";
+import { endConsent } from "./recognition";
+
+const EXPLANATIONS = {
+	contact:
+		"This phone's key for this chat was damaged. Your messages are kept. Add each other again to go on",
+	group:
+		"This phone's key for this group was damaged. Messages come again once the owner adds or removes someone",
+};
+
+async function giveUpKey(
+	core: Core,
+	tx: Transaction,
+	{ id, channel, rank }: KeyRow,
+): Promise<void> {
+	const keys = await listKeysOf(tx, channel);
+	if (!keys.some((key) => key.id === id)) return;
+	await deleteRow(tx, "channel_keys", id);
+	const kind = kindOfChannel(channel);
+	const replaced = keys.some((key) => key.rank > rank);
+	if (replaced || (kind !== "contact" && kind !== "group")) return;
+	const chatId = subjectOfChannel(channel);
+	if (kind === "contact") await endConsent(core, tx, chatId);
+	await addEvent(core, tx, chatId, EXPLANATIONS[kind]);
+	await raiseConversation(tx, chatId);
+}
+
+/** A key that no longer opens stops its own chat, which says why, and nothing else. */
+export function explainDamagedKeys(core: Core): void {
+	const { damaged } = core.keyring;
+	function explain(keys: readonly KeyRow[]): void {
+		for (const key of keys)
+			core.storage.background("damaged key", (tx) => giveUpKey(core, tx, key));
+	}
+	explain(damaged.get());
+	core.onStop(damaged.watch(explain));
+}

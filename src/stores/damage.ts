@@ -1,0 +1,27 @@
+import type { Database } from "@/src/platform/types";
+
+// SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB. Only they come through every binding.
+const DAMAGE =
+	/disk image is malformed|malformed database schema|file is not a database|unsupported file format/;
+
+export function showsDamage(error: unknown): boolean {
+	return DAMAGE.test(String(error));
+}
+
+/** SQLite meets a damaged page only when a statement reads it, which may be days after the start. */
+export function watchForDamage(
+	database: Database,
+	onDamage: () => void,
+): Database {
+	function notice(error: unknown): never {
+		if (showsDamage(error)) onDamage();
+		throw error;
+	}
+	return {
+		exec: (sql) => database.exec(sql).catch(notice),
+		run: (sql, params) => database.run(sql, params).catch(notice),
+		all: <Row>(...query: Parameters<Database["all"]>) =>
+			database.all<Row>(...query).catch(notice),
+		close: () => database.close(),
+	};
+}
