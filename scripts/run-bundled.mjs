@@ -14,6 +14,8 @@ await build({
 	platform: "node",
 	format: "esm",
 	packages: "external",
+	// Bundled, as Node misreads the default exports of its CommonJS files.
+	alias: { geolib: "./node_modules/geolib" },
 	sourcemap: "inline",
 });
 process.setSourceMapsEnabled(true);

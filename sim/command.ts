@@ -12,9 +12,10 @@ import {
 	type Scenario,
 	UsageError,
 } from "./scenarios/types";
+import { week } from "./scenarios/week";
 
 const SCENARIOS = new Map<string, Scenario>(
-	Object.entries({ pair, crowd, trace, find, "find-score": findScore }),
+	Object.entries({ pair, crowd, trace, find, "find-score": findScore, week }),
 );
 const FEWEST_PHONES = 5;
 

@@ -1,9 +1,8 @@
+export { LOSSY_16_BY_12 } from "@/sim/picked-files";
+
 const webp = (text) => new Uint8Array(Buffer.from(text, "base64"));
 
 // Flat colours, encoded by libwebp 1.2.4.
-export const LOSSY_16_BY_12 = webp(
-	"UklGRjgAAABXRUJQVlA4ICwAAACQAQCdASoQAAwAAgA0JaACdLoAA5gA/u8pR8TxdvIb/6MP/xpH/GkfDmAAAA==",
-);
 export const LOSSY_17_BY_12 = webp(
 	"UklGRkIAAABXRUJQVlA4IDYAAADwAgCdASoRAAwAPpE4l0eloyIhMAgAsBIJQA7AACBsAAD+7CZf+tC0IHP//lK/nz8g+GQAAAA=",
 );

@@ -1,0 +1,171 @@
+import { sighting } from "@/sim/people";
+import {
+	blockPerson,
+	removeContact,
+	setFindAllowed,
+	setLabel,
+	setRevoked,
+	unblockPerson,
+} from "@/src/actions/contacts";
+import {
+	endSearch,
+	setRinging,
+	startSearch,
+	stopSeeker,
+} from "@/src/actions/find";
+import {
+	closeIntroduction,
+	confirmIntroduction,
+	scanInvitation,
+	showInvitation,
+} from "@/src/actions/introduction";
+import { discardReport, fileReport } from "@/src/actions/reports";
+import { confirmWords, rejectWords } from "@/src/actions/verification";
+import {
+	acceptWave,
+	ignoreWave,
+	requestConsent,
+	waveAt,
+} from "@/src/actions/waves";
+import { SECOND } from "@/src/rules/durations";
+import { listBlocked } from "@/src/stores/blocks";
+import { type Contact, listContacts } from "@/src/stores/contacts";
+import { listRunningSearches, listRunningSeekers } from "@/src/stores/find";
+import { listReports, listWrittenBy } from "@/src/stores/reports";
+import { listWaves } from "@/src/stores/waves";
+import type { Deeds, Turn } from "./turn";
+
+export function aContact({ find }: Turn): Promise<Contact> {
+	return find(listContacts);
+}
+
+function anAcquaintance({ find, spared }: Turn): Promise<Contact> {
+	return find(listContacts, ({ id }) => !spared.includes(id));
+}
+
+/** Unlike `addInPerson`, it may fail at any step. */
+async function tryAddingInPerson({
+	world,
+	actor,
+	phone,
+	everyone,
+	oneOf,
+}: Turn): Promise<void> {
+	const other = oneOf(
+		everyone.filter(
+			(each) =>
+				each.install.stage.get().kind === "ready" && sighting(actor, each),
+		),
+	).phone;
+	await showInvitation(phone);
+	const shown = phone.introduction.get();
+	if (shown.step === "showing") await scanInvitation(other, shown.code);
+	for (const step of [confirmIntroduction, closeIntroduction]) {
+		await world.run(5 * SECOND);
+		await step(phone);
+		await step(other);
+	}
+}
+
+export const MEETING: Deeds = {
+	wave: [
+		6,
+		({ phone, oneOf }) =>
+			waveAt(
+				phone,
+				oneOf(phone.nearby.get().filter(({ contactId }) => !contactId))
+					.discoveryId,
+			),
+	],
+	waveAgain: [
+		1,
+		async (turn) => requestConsent(turn.phone, (await anAcquaintance(turn)).id),
+	],
+	answerWave: [
+		10,
+		async ({ phone, find, oneOf }) =>
+			oneOf([acceptWave, acceptWave, ignoreWave])(
+				phone,
+				(await find(listWaves)).id,
+			),
+	],
+	addInPerson: [1, tryAddingInPerson],
+	compareWords: [
+		2,
+		async (turn) =>
+			turn.oneOf([confirmWords, confirmWords, rejectWords])(
+				turn.phone,
+				(await anAcquaintance(turn)).id,
+			),
+	],
+	label: [
+		1,
+		async (turn) => setLabel(turn.phone, (await aContact(turn)).id, turn.words),
+	],
+	revoke: [
+		1,
+		async (turn) => {
+			const { id, revoked } = await anAcquaintance(turn);
+			await setRevoked(turn.phone, id, !revoked);
+		},
+	],
+	block: [
+		1,
+		async (turn) => blockPerson(turn.phone, await anAcquaintance(turn)),
+	],
+	unblock: [
+		1,
+		async ({ phone, find }) =>
+			unblockPerson(phone, (await find(listBlocked)).id),
+	],
+	removeContact: [
+		1,
+		async (turn) => removeContact(turn.phone, (await anAcquaintance(turn)).id),
+	],
+	report: [
+		1,
+		async (turn) => {
+			const { phone, words } = turn;
+			const person = await aContact(turn);
+			const evidence = await phone.storage.transact((db) =>
+				listWrittenBy(db, person.id, 3),
+			);
+			await fileReport(phone, person, words, evidence);
+		},
+	],
+	deleteReport: [
+		1,
+		async ({ phone, find }) =>
+			discardReport(phone, (await find(listReports)).id),
+	],
+	allowFind: [
+		4,
+		async (turn) =>
+			setFindAllowed(
+				turn.phone,
+				(await aContact(turn)).id,
+				turn.oneOf([true, true, false]),
+			),
+	],
+	ring: [
+		2,
+		async ({ phone, find }) => {
+			const { id } = await find(
+				listContacts,
+				(contact) => contact.findAllowedByThem,
+			);
+			await startSearch(phone, id);
+			await setRinging(phone, id, true);
+		},
+	],
+	endSearch: [
+		10,
+		async ({ phone, find }) =>
+			endSearch(phone, (await find(listRunningSearches)).id),
+	],
+	stopSeeker: [
+		20,
+		async ({ phone, find }) =>
+			stopSeeker(phone, (await find(listRunningSeekers)).id),
+	],
+};

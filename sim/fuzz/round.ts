@@ -1,0 +1,111 @@
+import assert from "node:assert/strict";
+import { createActivity } from "@/sim/activity";
+import { overhear } from "@/sim/forging";
+import { inspectDisk } from "@/sim/inspection";
+import { addInPerson, chatOf, idOf } from "@/sim/people";
+import { readScreens } from "@/sim/screen-reading";
+import { tourFeatures } from "@/sim/tour";
+import { createWorld, type Handset } from "@/sim/world";
+import { sendText } from "@/src/actions/messages";
+import { createRandom } from "@/src/platform/node/random";
+import { DAY, MINUTE, SECOND } from "@/src/rules/durations";
+import { decoderTargets } from "./decoders";
+import { meshTargets } from "./mesh";
+import { type Overheard, payloadTargets } from "./payloads";
+import { streamTargets } from "./streams";
+import type { Round, Targets } from "./types";
+
+export type Tally = Record<string, { tried: number; accepted: number }>;
+
+const SHARES = { payloads: 0.15, mesh: 0.03, streams: 0.07, decoders: 0.75 };
+
+async function expectUnharmed(
+	{ world, user }: Round,
+	everyone: Handset[],
+): Promise<void> {
+	for (const other of everyone) if (other !== user) other.device.kill();
+	await world.run(SECOND);
+	inspectDisk(user);
+	await readScreens(user.phone);
+	await user.restart();
+	user.device.setSuspended(true);
+	await world.run(4 * DAY);
+	user.device.setSuspended(false);
+	await world.run(SECOND);
+	inspectDisk(user);
+	const newcomer = await world.addPhone("Newcomer");
+	await addInPerson(world, user, newcomer);
+	await sendText(newcomer.phone, idOf(user), "Still there?");
+	await world.run(MINUTE);
+	assert.equal((await chatOf(user, newcomer)).length, 1);
+}
+
+/** Gives a phone that is using every feature this many hostile inputs, and throws on the first fault. */
+export async function fuzzRound(
+	seed: number,
+	inputs: number,
+	tally: Tally,
+): Promise<void> {
+	const world = createWorld({ seed });
+	const random = createRandom(seed, "fuzz");
+	const overheard: Overheard = [];
+	let unresponsive: Handset[] = [];
+	const stopOverhearing = overhear((fields, handler, phone) => {
+		overheard.push([fields, handler]);
+		return unresponsive.some((each) => each.phone === phone)
+			? "ignore"
+			: "handle";
+	});
+
+	async function feed(
+		share: number,
+		targets: Targets,
+		between?: () => Promise<void>,
+	): Promise<void> {
+		const named = random.shuffled(Object.entries(targets));
+		const count = Math.round(inputs * share);
+		for (let done = 0; done < count; done++) {
+			// Targets join one by one, or those that end a group or a search would always cut the others short.
+			const [name, attempt] = random.pick(
+				named.slice(0, 3 + (2 * named.length * done) / count),
+			);
+			const counts = tally[name] ?? { tried: 0, accepted: 0 };
+			tally[name] = counts;
+			counts.tried++;
+			try {
+				if (await attempt()) counts.accepted++;
+			} catch (cause) {
+				throw new Error(`${name}: ${cause}`, { cause });
+			}
+			await between?.();
+		}
+	}
+
+	try {
+		const cast = await tourFeatures(world);
+		const round = { ...cast, world, random };
+		const everyone = Object.values(cast);
+		const activity = createActivity({ world, random, everyone });
+		const spared = seed % 4 ? everyone.map(idOf) : [];
+		const mesh = await meshTargets(round);
+		await feed(SHARES.decoders, decoderTargets(round, mesh.sample));
+		await feed(SHARES.streams, streamTargets(round));
+		// Left unanswered, the user's exchanges stay open to hostile answers.
+		if (seed % 2) unresponsive = [cast.friend, cast.stranger];
+		// The user goes on using the app, and so acts on whatever was stored.
+		await feed(
+			SHARES.payloads,
+			await payloadTargets(round, overheard),
+			async () => {
+				if (random.between(0, 9) > 0) return;
+				await activity.takeTurn(cast.user, spared);
+				await world.run(random.pick([0, 50, SECOND]));
+			},
+		);
+		await feed(SHARES.mesh, mesh.targets);
+		await expectUnharmed(round, everyone);
+	} finally {
+		stopOverhearing();
+		await world.stop();
+	}
+}

@@ -1,0 +1,49 @@
+import type { Handset, World } from "@/sim/world";
+import type { Random } from "@/src/platform/node/random";
+import { HOUR } from "@/src/rules/durations";
+import { STANDARD_RADIO } from "@/src/transport/memory/types";
+
+type Fault = (victim: Handset, random: Random, world: World) => unknown;
+
+/** The app runs on through these, so whatever it hoards in memory stays there to be found. */
+export const SURVIVABLE: Fault[] = [
+	({ device }) => device.setDiskFull(true),
+	({ device }) => device.setSuspended(true),
+	({ device }) => device.setBluetooth(false),
+	({ device }) => device.foreground.set(false),
+	({ device }, random) =>
+		device.shiftWallClock(random.between(-3 * HOUR, 3 * HOUR)),
+	(_victim, { pick }, { air }) =>
+		air.tune({
+			loss: pick([0, 0.05, 0.3]),
+			duplication: pick([0, 0.2]),
+			jitterMs: pick([0, 80]),
+		}),
+];
+
+export const FATAL: Fault[] = [
+	({ device }, random) => device.killAtWrite(random.between(1, 30)),
+	({ device }) => device.kill(),
+	({ device }) => device.reboot(),
+];
+
+export function isUsable({ device, install }: Handset): boolean {
+	return device.running() && install.stage.get().kind === "ready";
+}
+
+/** Ends every fault, and opens the app again where it died. */
+export async function mend(
+	world: World,
+	everyone: readonly Handset[],
+): Promise<void> {
+	world.air.tune(STANDARD_RADIO);
+	for (const handset of everyone) {
+		const { device } = handset;
+		device.killAtWrite(Number.POSITIVE_INFINITY);
+		device.setDiskFull(false);
+		device.setSuspended(false);
+		device.setBluetooth(true);
+		device.foreground.set(true);
+		if (!isUsable(handset)) await handset.restart();
+	}
+}

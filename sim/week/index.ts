@@ -1,0 +1,126 @@
+import { createActivity } from "@/sim/activity";
+import { inspectDisk, valuesOn } from "@/sim/inspection";
+import { idOf } from "@/sim/people";
+import { showProgress } from "@/sim/progress";
+import { createWorld, type Handset, type World } from "@/sim/world";
+import { createRandom } from "@/src/platform/node/random";
+import { DAY, HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { FAREWELL_LIFETIME } from "@/src/rules/groups";
+import { FATAL, isUsable, mend, SURVIVABLE } from "./faults";
+import { formHousehold, gather, type Household } from "./households";
+import { audit, keepLedger } from "./ledger";
+import { collectionsMadeBy, watchLeftovers } from "./leftovers";
+
+const HOUSEHOLD_SIZE = 4;
+const HOURS_OUT = 12;
+const TURNS_AN_HOUR = 4;
+const FAULTS_A_TURN = 0.08;
+const PAUSES = [0, 30, 200, 3 * SECOND, MINUTE];
+const CHILD = { birthDate: "2011-01-01", mode: "protected" } as const;
+
+interface Week {
+	/** How often each deed was done. */
+	deeds: Record<string, number>;
+	faults: number;
+	received: number;
+	problems: Record<"lost" | "doubled" | "stuck" | "leftovers", string[]>;
+}
+
+/** For longer than anything waits. The phones sleep through most of it, which spares thousands of rotations. */
+async function rest(world: World, everyone: readonly Handset[]): Promise<void> {
+	for (let left = FAREWELL_LIFETIME + 8 * DAY; left > 0; left -= DAY)
+		for (const asleep of [true, false]) {
+			for (const { device } of everyone) device.setSuspended(asleep);
+			await world.run(asleep ? DAY : HOUR);
+		}
+}
+
+/** People mingle by day among faults and go home at night. Then each phone rests alone, and is searched. */
+export async function liveWeek({
+	seed,
+	phones,
+	days,
+}: Record<"seed" | "phones" | "days", number>): Promise<Week> {
+	const world = createWorld({ seed });
+	const random = createRandom(seed, "week");
+	const everyone: Handset[] = [];
+	const searches: ((people: number) => string[])[] = [];
+	const neverKilled = (handset: Handset): boolean =>
+		everyone.indexOf(handset) % 2 === 0;
+	for (let at = 1; at <= phones; at++) {
+		const [handset, collections] = await collectionsMadeBy(() =>
+			world.addPhone(`Phone ${at}`, at % 7 === 0 ? CHILD : {}),
+		);
+		everyone.push(handset);
+		keepLedger(handset);
+		await world.run(HOUR);
+		searches.push(
+			watchLeftovers(handset, neverKilled(handset) ? collections : []),
+		);
+	}
+	const households: Household[] = [];
+	for (const [at, owner] of everyone.entries())
+		if (at % HOUSEHOLD_SIZE === 0)
+			households.push(
+				await formHousehold(
+					world,
+					owner,
+					everyone.slice(at + 1, at + HOUSEHOLD_SIZE),
+				),
+			);
+
+	const homeOf = (person: Handset): Household | undefined =>
+		households.find(({ members }) => members.includes(person));
+	const kin = new Map(
+		households.map((home) => [home, [home.groupId, ...home.members.map(idOf)]]),
+	);
+	const activity = createActivity({ world, random, everyone });
+	let faults = 0;
+
+	async function spendHourOut(): Promise<void> {
+		const end = world.timeline.monotonic() + HOUR;
+		gather(world, everyone, () => random.between(0, households.length));
+		for (let turn = 0; turn < TURNS_AN_HOUR * phones; turn++) {
+			const actor = random.pick(everyone);
+			if (random.fraction() < FAULTS_A_TURN) {
+				faults++;
+				random.pick(
+					neverKilled(actor) ? SURVIVABLE : [...SURVIVABLE, ...FATAL, ...FATAL],
+				)(actor, random, world);
+			}
+			const home = homeOf(actor);
+			if (isUsable(actor))
+				await activity.takeTurn(actor, home && kin.get(home));
+			await world.run(random.pick(PAUSES));
+		}
+		await mend(world, everyone);
+		await world.run(end - world.timeline.monotonic());
+	}
+
+	for (let hour = 1; hour <= days * HOURS_OUT; hour++) {
+		showProgress("week", hour / (days * HOURS_OUT + 1));
+		await spendHourOut();
+		if (hour % HOURS_OUT > 0) continue;
+		gather(world, everyone, homeOf);
+		await world.run(DAY - HOURS_OUT * HOUR);
+	}
+	gather(world, everyone, (person) => person);
+	await rest(world, everyone);
+
+	everyone.forEach(inspectDisk);
+	const { received, lost, doubled } = audit(households);
+	const stuck = everyone.flatMap((handset) =>
+		valuesOn(
+			handset,
+			`SELECT '${handset.name}: ' || type FROM messages WHERE state = 'queued'`,
+		),
+	);
+	const leftovers = searches.flatMap((search) => search(phones));
+	await world.stop();
+	return {
+		deeds: activity.done,
+		faults,
+		received,
+		problems: { lost, doubled, stuck, leftovers },
+	};
+}

@@ -1,0 +1,136 @@
+import { rowCountsOn, valuesOn } from "@/sim/inspection";
+import type { Handset } from "@/sim/world";
+
+/** What the user wrote, received or chose, and what keeps it from showing twice. Only they delete it. */
+const HISTORY = [
+	"messages",
+	"attachments",
+	"wifi_choices",
+	"seen_runs",
+	"conversations",
+	"chat_groups",
+	"members",
+	"reports",
+	"evidence",
+];
+/** These forget their oldest rows at a stated limit. */
+const CAPPED = [
+	"heard",
+	"seen_waves",
+	"hidden_cards",
+	"packet_ranges",
+	"recent_alerts",
+];
+const SIMULATED = /platform\/node|transport\/memory/;
+const CAPPED_IN_MEMORY = /mesh\/recent\.ts/;
+
+/** The most rows that a table may keep at rest. One that is not named here may keep none. */
+function allowances(handset: Handset, people: number): Record<string, number> {
+	const count = (rows: string): number =>
+		Number(valuesOn(handset, `SELECT count(*) FROM ${rows}`));
+	const memberships = count(
+		"memberships m JOIN chat_groups g ON g.id = groupId WHERE state IN ('invited', 'joining', 'active') AND m.expiresAt IS NULL",
+	);
+	// A pair keeps its last key beside the next until the other side is heard to use that.
+	const keys =
+		3 * count("contacts WHERE NOT lapsed") +
+		count("chat_groups WHERE state = 'active'") +
+		memberships;
+	const each = (rows: number, ...tables: string[]): Record<string, number> =>
+		Object.fromEntries(tables.map((table) => [table, rows]));
+	return {
+		...each(Number.POSITIVE_INFINITY, ...HISTORY, ...CAPPED),
+		...each(
+			5,
+			"identity",
+			"lifetime",
+			"carried_totals",
+			"own_sos",
+			"profile_fields",
+		),
+		...each(people, "contacts", "blocks", "muted_authors", "key_ranks"),
+		...each(
+			count("contacts"),
+			"contact_cards",
+			"searches",
+			"seekers",
+			"sos_recipients",
+		),
+		...each(keys, "channel_keys", "tried_keys"),
+		memberships,
+		drafts: count("conversations"),
+		updates: 6 * people + count("chat_groups"),
+		transfers:
+			count("attachments") +
+			count("profile_fields WHERE transferId IS NOT NULL"),
+	};
+}
+
+interface Collection {
+	madeAt: string;
+	collection: { size: number };
+}
+
+/** Runs `start`, and gives every Map and Set that the engine made meanwhile. */
+export async function collectionsMadeBy<Result>(
+	start: () => Promise<Result>,
+): Promise<[Result, Collection[]]> {
+	const made: Collection[] = [];
+	const plain = { Map, Set };
+	const noting: ProxyHandler<MapConstructor | SetConstructor> = {
+		construct(kind, values) {
+			const collection = Reflect.construct(kind, values);
+			const madeAt = /\bsrc\/[\w/-]+\.ts:\d+/.exec(
+				new Error().stack?.split("\n")[2] ?? "",
+			)?.[0];
+			if (madeAt && !SIMULATED.test(madeAt)) made.push({ madeAt, collection });
+			return collection;
+		},
+	};
+	Object.assign(globalThis, {
+		Map: new Proxy(Map, noting),
+		Set: new Proxy(Set, noting),
+	});
+	try {
+		return [await start(), made];
+	} finally {
+		Object.assign(globalThis, plain);
+	}
+}
+
+/** Measures a new phone. The result names whatever it holds, once at rest again, that it has no more use for. */
+export function watchLeftovers(
+	handset: Handset,
+	collections: Collection[],
+): (people: number) => string[] {
+	const timers = handset.device.pendingTimers();
+	const atFirst = collections.map((each) => ({
+		...each,
+		size: each.collection.size,
+	}));
+	return (people) => {
+		const allowed = allowances(handset, people);
+		const keys = handset.phone.keyring.live.get().length;
+		const gauges = [
+			{ what: "timers", now: handset.device.pendingTimers(), most: timers },
+			...rowCountsOn(handset).map(([what, now]) => ({
+				what,
+				now,
+				most: allowed[what] ?? 0,
+			})),
+			...atFirst
+				.filter(({ madeAt }) => !CAPPED_IN_MEMORY.test(madeAt))
+				.map(({ madeAt, collection, size }) => ({
+					what: madeAt,
+					now: collection.size,
+					most: size + (/key/.test(madeAt) ? keys : 0),
+				})),
+		];
+		return gauges
+			.filter(({ now, most }) => now > most)
+			.map(
+				({ what, now, most }) =>
+					`${handset.name}: ${what} holds ${now}, not ${most}`,
+			);
+	};
+}
