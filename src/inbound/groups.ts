@@ -18,6 +18,7 @@ import {
 	correctOwnName,
 	endGroup,
 	invitationNoticeId,
+	noteGroupKeyHeard,
 } from "@/src/services/groups/belonging";
 import {
 	dropMembership,
@@ -275,8 +276,9 @@ export const groupHandlers: Handler[] = [
 		const sender = (await listMembers(tx, from.subject)).find(
 			({ id }) => id === from.authorId,
 		);
-		return (
-			sender !== undefined && receiveMessage(phone, tx, payload, from, sender)
-		);
+		const { origin } = from.arrival;
+		if (!sender || origin.kind !== "channel") return false;
+		await noteGroupKeyHeard(phone, tx, from.subject, sender.id, origin.key.id);
+		return receiveMessage(phone, tx, payload, from, sender);
 	}),
 ];

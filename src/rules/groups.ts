@@ -7,7 +7,7 @@ export const GROUP_FULL = `Group full (${MAX_GROUP_SIZE})`;
 export const MAX_INVITATIONS_PER_CONTACT = 10;
 /** Sixteen names of this size fit one packet. */
 const ROSTER_NAME_BYTES = 400;
-/** How long a replaced group key still opens, for members who had not heard of the change. */
+/** How long a replaced group key still opens once every member has written under a later one. */
 export const OLD_GROUP_KEY_LIFETIME = 7 * DAY;
 /** How long a phone keeps trying to say that a membership has ended. */
 export const FAREWELL_LIFETIME = 30 * DAY;

@@ -177,6 +177,28 @@ export async function saveMember(
 	);
 }
 
+/** Resolves with the rank of the oldest key that another member may still be writing under, or null if this is no news. */
+export async function noteRankHeard(
+	tx: Transaction,
+	groupId: string,
+	memberId: string,
+	rank: number,
+): Promise<number | null> {
+	const { changes } = await tx.run(
+		"UPDATE members SET heardRank = ? WHERE groupId = ? AND id = ? AND heardRank < ?",
+		rank,
+		groupId,
+		memberId,
+		rank,
+	);
+	if (changes === 0) return null;
+	const oldest = await tx.get<{ rank: number }>(
+		"SELECT min(heardRank) AS rank FROM members WHERE groupId = ? AND invited = 0 AND gone = 0 AND id NOT IN (SELECT id FROM identity)",
+		groupId,
+	);
+	return oldest?.rank ?? null;
+}
+
 async function forgetSilentLeavers(
 	tx: Transaction,
 	groupId: string,

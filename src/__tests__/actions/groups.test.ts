@@ -429,3 +429,39 @@ test("a member who was away reads what another wrote before leaving", async () =
 		["going home"],
 	]);
 });
+
+test("someone who left, deleted the chat and was invited back is heard again, and reads nothing from between", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	await sendText(c.phone, id, "first");
+	await world.settle();
+	await leaveGroup(c.phone, id);
+	await discardConversation(c.phone, id);
+	await world.settle();
+	await sendText(a.phone, id, "between");
+	await inviteToGroup(owner.phone, id, [idOf(c)]);
+	await world.settle();
+	await joinGroup(c.phone, id);
+	await world.settle();
+	await sendText(c.phone, id, "back");
+	await world.settle();
+	expect([await textsIn(a, id), await textsIn(c, id)]).toEqual([
+		["first", "between", "back"],
+		["back"],
+	]);
+});
+
+test("a member who missed a change for over a week is still heard, and the old key goes once all have the new", async () => {
+	const { world, owner, a, c, id } = await groupOfThree();
+	for (const member of [a, c]) world.part(owner, member);
+	await removeFromGroup(owner.phone, id, idOf(a));
+	await world.run(8 * DAY);
+	await sendText(c.phone, id, "back");
+	await meet(world, owner, c);
+	await world.run(MINUTE);
+	await sendText(c.phone, id, "caught up");
+	await world.run(MINUTE);
+	expect(await textsIn(owner, id)).toEqual(["back", "caught up"]);
+	world.part(owner, c);
+	await world.run(7 * DAY);
+	expect(keysOf(owner, id)).toHaveLength(1);
+});

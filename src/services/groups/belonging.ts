@@ -15,6 +15,7 @@ import {
 	getGroupRow,
 	listMembers,
 	listQueuedIn,
+	noteRankHeard,
 	updateGroup,
 } from "@/src/stores/groups";
 import { listMemberships, type Membership } from "@/src/stores/memberships";
@@ -58,12 +59,26 @@ export async function addGroupKey(
 		role: "shared",
 		rank,
 	});
-	await retireKeysBelow(
-		tx,
-		channel,
-		newest,
-		core.lifetime.now() + OLD_GROUP_KEY_LIFETIME,
-	);
+}
+
+/** A replaced key stays until everyone has written under a later one: a member who was away knows no other. */
+export async function noteGroupKeyHeard(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+	memberId: string,
+	keyId: number,
+): Promise<void> {
+	const channel = channelOf("group", groupId);
+	const key = core.keyring.liveKeysOf(channel).find(({ id }) => id === keyId);
+	const oldest = key && (await noteRankHeard(tx, groupId, memberId, key.rank));
+	if (oldest)
+		await retireKeysBelow(
+			tx,
+			channel,
+			oldest,
+			core.lifetime.now() + OLD_GROUP_KEY_LIFETIME,
+		);
 }
 
 export async function sendJoin(

@@ -16,6 +16,8 @@ CREATE TABLE members (
 	nickname TEXT NOT NULL,
 	invited INTEGER NOT NULL,
 	gone INTEGER NOT NULL DEFAULT 0,
+	-- Of the newest key that they have written under.
+	heardRank INTEGER NOT NULL DEFAULT 0,
 	PRIMARY KEY (groupId, id)
 ) STRICT;
 CREATE INDEX members_by_id ON members (id);
