@@ -1,4 +1,12 @@
-const alias = { "^@/(.*)$": "<rootDir>/$1" };
+const moduleNameMapper = {
+	"^@/(.*)$": "<rootDir>/$1",
+	"^cborg$": "<rootDir>/node_modules/cborg/cborg.js",
+};
+const untranspiled = "tinybase|uuid|cborg|@scure|@noble|@dicebear";
+const swc = [
+	"@swc/jest",
+	{ jsc: { target: "es2022", transform: { react: { runtime: "automatic" } } } },
+];
 
 module.exports = {
 	testTimeout: 60_000,
@@ -7,15 +15,29 @@ module.exports = {
 			displayName: "engine",
 			testEnvironment: "node",
 			testMatch: ["<rootDir>/**/__tests__/**/*.test.ts"],
-			moduleNameMapper: {
-				...alias,
-				"^cborg$": "<rootDir>/node_modules/cborg/cborg.js",
-			},
+			moduleNameMapper,
 			transform: {
-				"\\.(ts|m?js)$": ["@swc/jest", { jsc: { target: "es2022" } }],
+				"\\.(ts|m?js)$": swc,
 			},
 			transformIgnorePatterns: [
-				"node_modules/(?!(react-native-tcp-socket|tinybase|uuid|cborg|@scure|@noble|@dicebear)/)",
+				`node_modules/(?!(react-native-tcp-socket|${untranspiled})/)`,
+			],
+		},
+		{
+			// For what a screen does only on a phone. The browser tests cover the rest.
+			displayName: "screens",
+			preset: "jest-expo",
+			testMatch: ["<rootDir>/**/__tests__/**/*.test.tsx"],
+			moduleNameMapper,
+			setupFiles: ["<rootDir>/src/__tests__/support/native-mocks.ts"],
+			testEnvironment: "node",
+			// Babel is far slower, so it gets only the libraries that need its preset.
+			transform: {
+				[`^(?!.*node_modules).*\\.tsx?$|\\.mjs$|node_modules/(${untranspiled})/`]:
+					swc,
+			},
+			transformIgnorePatterns: [
+				`node_modules/(?!([^/]*(react-native|expo)[^/]*|${untranspiled})/)`,
 			],
 		},
 	],

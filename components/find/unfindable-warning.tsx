@@ -14,7 +14,7 @@ export function UnfindableWarning(): ReactElement | null {
 		<NoticeStrip
 			tone="caution"
 			icon={BellOff}
-			text="Notifications are off, so you can be found only while this app is open."
+			text="Notifications are off for searches, so you can be found only while this app is open."
 			action={status === "denied" ? "Open settings" : "Allow notifications"}
 			onPress={status === "denied" ? openSettings : ask}
 		/>

@@ -16,6 +16,7 @@ const SCRIPT_TYPES: Record<string, string> = {
 	URL: "string",
 	ByteArray: "Uint8Array",
 	Data: "Uint8Array",
+	SharedRef: "ImageRef",
 };
 
 const read = (path: string): string =>

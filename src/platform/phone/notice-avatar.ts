@@ -1,6 +1,6 @@
 import { utf8ToBytes } from "@noble/ciphers/utils.js";
 import { base64 } from "@scure/base";
-import { Image } from "expo-image";
+import { Image, type ImageRef } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { NotificationContentAttachmentIos } from "expo-notifications";
 import { Platform } from "react-native";
@@ -19,21 +19,20 @@ function svgOf(avatar: number): string {
 	return `<svg xmlns="http://www.w3.org/2000/svg" width="${SIDE}" height="${SIDE}" viewBox="0 0 64 64"><rect width="64" height="64" fill="${ground}"/>${parts.join("")}</svg>`;
 }
 
-async function drawToFile(avatar: number): Promise<string> {
+export function drawAvatar(avatar: number): Promise<ImageRef> {
 	const uri = `data:image/svg+xml;base64,${base64.encode(utf8ToBytes(svgOf(avatar)))}`;
 	// Only with a size does the loader turn a drawing into pixels.
-	const pixels = await Image.loadAsync(
-		{ uri },
-		{ maxWidth: SIDE, maxHeight: SIDE },
-	);
-	const image = await ImageManipulator.manipulate(pixels).renderAsync();
+	return Image.loadAsync({ uri }, { maxWidth: SIDE, maxHeight: SIDE });
+}
+
+async function drawToFile(avatar: number): Promise<string> {
+	const image = await ImageManipulator.manipulate(
+		await drawAvatar(avatar),
+	).renderAsync();
 	return (await image.saveAsync({ format: SaveFormat.PNG })).uri;
 }
 
-/**
- * A new file each time, as iOS takes it away. A notice goes without rather than wait.
- * On Android, expo-notifications has only one fixed picture for all local notices.
- */
+/** A new file each time, as iOS takes it away. A notice goes without rather than wait. */
 export async function avatarAttachments(
 	clock: Clock,
 	avatar?: number,

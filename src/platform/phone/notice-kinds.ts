@@ -3,6 +3,7 @@ import {
 	AndroidAudioUsage,
 	AndroidImportance,
 	AndroidNotificationVisibility,
+	getNotificationChannelAsync,
 	type NotificationAction,
 	type NotificationChannelInput,
 	type NotificationContentInput,
@@ -64,6 +65,12 @@ function button(
 		buttonTitle,
 		options: { opensAppToForeground: false, isAuthenticationRequired: false },
 	};
+}
+
+export async function isSwitchedOff(kind: Notice["kind"]): Promise<boolean> {
+	if (Platform.OS !== "android") return false;
+	const channel = await getNotificationChannelAsync(kind);
+	return channel?.importance === AndroidImportance.NONE;
 }
 
 export async function registerKinds(): Promise<void> {

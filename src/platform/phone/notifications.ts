@@ -1,5 +1,6 @@
 import * as System from "expo-notifications";
 import { Platform } from "react-native";
+import { nearbyRadio } from "@/modules/nearby-radio";
 import { logFor } from "@/src/logger";
 import type {
 	Clock,
@@ -11,12 +12,14 @@ import { SECOND } from "@/src/rules/durations";
 import { createEmitter } from "@/src/watchable";
 import { delaySuspension } from "./background-service";
 import { escapeForNative } from "./native-text";
-import { avatarAttachments } from "./notice-avatar";
-import { CONTENTS, registerKinds } from "./notice-kinds";
+import { avatarAttachments, drawAvatar } from "./notice-avatar";
+import { CONTENTS, isSwitchedOff, registerKinds } from "./notice-kinds";
 
 const log = logFor("notifications");
 /** A notification plays its sound once, so a ring is posted again as the sound ends. */
 const RING_AGAIN_AT = [20 * SECOND, 40 * SECOND];
+/** Android ends a notification's sound when it is updated, so the avatar waits for the chime. */
+const CHIME_LASTS = 5 * SECOND;
 /** The engine and the screens begin to listen at different moments of a launch. */
 const LAUNCH_TAKES = 15 * SECOND;
 
@@ -36,10 +39,8 @@ function toResponse({
 }
 
 async function willShow(kind: Notice["kind"]): Promise<boolean> {
-	if ((await System.getPermissionsAsync()).status !== "granted") return false;
-	if (Platform.OS !== "android") return true;
-	const channel = await System.getNotificationChannelAsync(kind);
-	return channel?.importance !== System.AndroidImportance.NONE;
+	const { status } = await System.getPermissionsAsync();
+	return status === "granted" && !(await isSwitchedOff(kind));
 }
 
 /** An earlier run's search has no engine behind it, and cannot be swiped away. */
@@ -92,12 +93,30 @@ export function createNotifications(clock: Clock): Notifications {
 		});
 	}
 
+	/** On Android, expo-notifications has only one fixed picture for all local notices. */
+	function addAvatarLater(notice: Notice): void {
+		const { id, kind, avatar } = notice;
+		if (kind === "ring" || avatar === undefined) return;
+		clock.after(CHIME_LASTS, () =>
+			drawAvatar(avatar).then(
+				(picture) =>
+					inTurn(
+						async () =>
+							standing.get(id) === notice &&
+							nearbyRadio.addNoticePicture(id, picture),
+					),
+				(error) => log.failure("avatar", error),
+			),
+		);
+	}
+
 	async function show(notice: Notice): Promise<boolean> {
 		// Replacing a ring may leave its sound playing; removing it does not.
 		if (standing.get(notice.id)?.kind === "ring") await dismiss(notice.id);
 		if (!(await willShow(notice.kind))) return false;
 		standing.set(notice.id, notice);
 		await post(notice);
+		if (Platform.OS === "android") addAvatarLater(notice);
 		for (const ms of notice.kind === "ring" ? RING_AGAIN_AT : [])
 			clock.after(ms, () =>
 				inTurn(async () => standing.get(notice.id) === notice && post(notice)),

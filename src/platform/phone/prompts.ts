@@ -25,6 +25,7 @@ import {
 	isAndroidBefore,
 } from "@/src/platform/android-version";
 import type { PermissionName, PermissionStatus } from "@/src/platform/types";
+import { isSwitchedOff } from "./notice-kinds";
 
 /** Long enough for an iOS alert to have covered the app. */
 const ALERT_APPEARS_MS = 700;
@@ -52,6 +53,19 @@ function expoPrompt(
 			// Android 13 calls notifications denied before it has asked.
 			return refusal(status === "denied" && (asked || !canAskAgain));
 		},
+	};
+}
+
+/** With the search channel off, the phone declines searches just as it does without the permission. */
+function notificationsPrompt(): Prompt {
+	const { ask, read } = expoPrompt(
+		getPermissionsAsync,
+		requestPermissionsAsync,
+	);
+	return {
+		ask,
+		read: async (asked) =>
+			(await isSwitchedOff("search")) ? "denied" : read(asked),
 	};
 }
 
@@ -125,7 +139,7 @@ function radioPrompts(): Record<"bluetooth" | "localNetwork", Prompt> {
 export function systemPrompts(): Record<PermissionName, Prompt> {
 	return {
 		...radioPrompts(),
-		notifications: expoPrompt(getPermissionsAsync, requestPermissionsAsync),
+		notifications: notificationsPrompt(),
 		camera: expoPrompt(
 			Camera.getCameraPermissionsAsync,
 			Camera.requestCameraPermissionsAsync,

@@ -14,6 +14,7 @@ import {
 } from "@/src/protocol/picture";
 import { Refusal } from "@/src/rules/refusal";
 import { discardCached, rewriteCached } from "./cached-file";
+import { CANNOT_ENCODE, fitForEncoder } from "./encoder";
 
 export const NOT_A_PICTURE =
 	"That file is not a picture that this phone can open. Choose a photo, such as a JPEG or PNG.";
@@ -72,6 +73,9 @@ async function encodeWithin(
 	const shrunk = await render(image, stepsDown(image, budget.edge));
 	const saved = await shrunk
 		.saveAsync({ format: SaveFormat.WEBP, compress: QUALITY, base64: true })
+		.catch(() => {
+			throw new Refusal(CANNOT_ENCODE);
+		})
 		.finally(() => shrunk.release());
 	const bare = barePicture(base64.decode(saved.base64 ?? ""));
 	if (bare && bare.bytes.length <= budget.bytes)
@@ -91,10 +95,13 @@ export async function preparePhoto(
 	uri: string,
 	budget: PictureBudget,
 ): Promise<PreparedPhoto> {
-	const original = await render(uri).catch(() => {
-		throw new Refusal(NOT_A_PICTURE);
-	});
-	const steps = stepsDown(original, Math.min(budget.edge, PHOTO_EDGE_LIMIT));
+	const edge = Math.min(budget.edge, PHOTO_EDGE_LIMIT);
+	const original = await fitForEncoder(uri, edge)
+		.then(render)
+		.catch(() => {
+			throw new Refusal(NOT_A_PICTURE);
+		});
+	const steps = stepsDown(original, edge);
 	const image = await render(original, steps).finally(() => original.release());
 	try {
 		const blur = await encodeWithin(image, BLUR_BUDGET);

@@ -253,3 +253,42 @@ test.each([
 	const { attachments = [] } = system.tray.get("find").request.content;
 	expect(attachments.map(({ url }) => url)).toEqual(urls);
 });
+
+test("on Android the avatar follows the chime, and never touches a ring or a newer notice", async () => {
+	const system = fakeSystem("android", 34);
+	system.granted.add("notifications");
+	const { notifications } = await system.launch();
+	require("expo-image").Image.loadAsync = async () => "avatar";
+	const show = (id, kind) =>
+		notifications.show({ ...RING, id, kind, avatar: 7 });
+	const pictured = () =>
+		[...system.tray.keys()].filter((id) => system.tray.get(id).picture);
+
+	await Promise.all([
+		show("quiet", "message"),
+		show("busy", "message"),
+		show("find", "search"),
+	]);
+	await pass(4 * SECOND);
+	expect(pictured()).toEqual([]);
+	await Promise.all([show("busy", "message"), show("find", "ring")]);
+	await pass(4 * SECOND);
+	expect(pictured()).toEqual(["quiet"]);
+	await pass(4 * SECOND);
+	expect([pictured(), system.posts]).toEqual([["quiet", "busy"], 5]);
+});
+
+test("switching off Android's channel for searches counts as denying notifications", async () => {
+	const system = fakeSystem("android", 34);
+	system.granted.add("notifications");
+	const { permissions } = await system.launch();
+	for (const [channel, importance, status] of [
+		["message", 2, "granted"],
+		["search", 2, "denied"],
+		["search", 6, "granted"],
+	]) {
+		system.channels.get(channel).importance = importance;
+		await system.returnToApp();
+		expect(permissions.status.get().notifications).toBe(status);
+	}
+});

@@ -77,6 +77,9 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 			nearbyRadio: {
 				uptime: () => performance.now(),
 				bootId: () => "1",
+				async addNoticePicture(id, picture) {
+					if (system.tray.has(id)) system.tray.get(id).picture = picture;
+				},
 				isBackgroundRestricted: () => false,
 				excludeFromBackup: (uri) => system.excluded.push(uri),
 				bluetoothAuthorization: () => statusOf("bluetooth", "unasked"),
