@@ -31,6 +31,8 @@ const NEEDED = {
 	CAMERA: {},
 	RECORD_AUDIO: {},
 	MODIFY_AUDIO_SETTINGS: {},
+	// expo-screen-capture, which keeps a shown photo out of screenshots, throws at launch without it.
+	DETECT_SCREEN_CAPTURE: {},
 	// expo-image-picker will not open the camera without it on Android 9 and older.
 	WRITE_EXTERNAL_STORAGE: {
 		"android:maxSdkVersion": "28",

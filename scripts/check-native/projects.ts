@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { cpSync, existsSync, readFileSync, rmSync } from "node:fs";
 import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
+import { dependencies } from "@/package.json";
 import { run } from "../run";
 
 /** A copy, so that nobody's own ios/ and android/ are touched. */
@@ -21,6 +22,7 @@ const ANDROID_PERMISSIONS = [
 	"CAMERA",
 	"CHANGE_NETWORK_STATE",
 	"CHANGE_WIFI_STATE",
+	"DETECT_SCREEN_CAPTURE",
 	"FOREGROUND_SERVICE",
 	"FOREGROUND_SERVICE_CONNECTED_DEVICE",
 	"INTERNET",
@@ -43,9 +45,22 @@ const IOS_PERMISSIONS = [
 
 type Attributes = Record<string, string | undefined>;
 
+const { readAndroidManifestAsync, getMainApplicationOrThrow } =
+	AndroidConfig.Manifest;
+const { getPermissions } = AndroidConfig.Permissions;
+
+/** Gradle would add a library's permission unless our manifest names it, to keep or to remove. */
+async function checkLibraries(named: string[]): Promise<void> {
+	for (const library of Object.keys(dependencies)) {
+		const path = `node_modules/${library}/android/src/main/AndroidManifest.xml`;
+		if (!existsSync(path) || !readFileSync(path).includes("uses-permission"))
+			continue;
+		for (const name of getPermissions(await readAndroidManifestAsync(path)))
+			assert(named.includes(name), `${library} adds ${name}`);
+	}
+}
+
 async function checkAndroid(main: string): Promise<void> {
-	const { readAndroidManifestAsync, getMainApplicationOrThrow } =
-		AndroidConfig.Manifest;
 	const parsed = await readAndroidManifestAsync(`${main}/AndroidManifest.xml`);
 	const application = getMainApplicationOrThrow(parsed);
 	const children: { $: Attributes }[] = Object.values(application)
@@ -64,6 +79,7 @@ async function checkAndroid(main: string): Promise<void> {
 			return limit ? `${name} ${limit}` : name;
 		});
 	assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
+	await checkLibraries(getPermissions(parsed));
 
 	assert.equal(
 		entry("RNBackgroundActionsTask")["android:foregroundServiceType"],
