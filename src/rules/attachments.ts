@@ -44,14 +44,14 @@ export function whyTooLarge(
 	sizeBytes: number,
 	conversationKind: string,
 ): string | null {
-	const is = `This is ${formatSize(sizeBytes)}`;
+	const size = formatSize(sizeBytes);
 	const small = formatSize(MESH_FILE_LIMIT);
+	const large = formatSize(FILE_LIMIT);
+	const is = `This is ${size === small || size === large ? "just over " : ""}${size}`;
 	if (fitsMesh(sizeBytes)) return null;
 	if (conversationKind === "group")
 		return `${is}, and a group takes files of up to ${small}. Send it in a private chat, over Wi-Fi.`;
 	if (type === "photo" || type === "walkie")
 		return `${is}, and the limit is ${small}.`;
-	return sizeBytes > FILE_LIMIT
-		? `${is}, and the limit is ${formatSize(FILE_LIMIT)}.`
-		: null;
+	return sizeBytes > FILE_LIMIT ? `${is}, and the limit is ${large}.` : null;
 }

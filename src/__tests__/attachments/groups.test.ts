@@ -41,8 +41,8 @@ test("a file reaches every member, also one who comes by after the sender has go
 	for (const member of [owner, c])
 		expect(hashesOn(member)).toEqual([sent.hash]);
 	expect(hashesOn(newcomer)).toEqual([]);
-	await expect(sendFile(a, id, 300_000, { type: "document" })).rejects.toThrow(
-		"in a private chat",
+	await expect(sendFile(a, id, 262_145, { type: "document" })).rejects.toThrow(
+		/just over 256.KB.*in a private chat/,
 	);
 });
 
