@@ -278,7 +278,8 @@ export const groupHandlers: Handler[] = [
 		);
 		const { origin } = from.arrival;
 		if (!sender || origin.kind !== "channel") return false;
+		if (!(await receiveMessage(phone, tx, payload, from, sender))) return false;
 		await noteGroupKeyHeard(phone, tx, from.subject, sender.id, origin.key.id);
-		return receiveMessage(phone, tx, payload, from, sender);
+		return true;
 	}),
 ];
