@@ -10,7 +10,7 @@ import { showProgress } from "@/sim/progress";
 import { MINUTE, SECOND } from "@/src/rules/durations";
 import { fuzzRound, type Tally } from "./round";
 
-const INPUTS_A_ROUND = 5000;
+const INPUTS_A_ROUND = 10_000;
 const CAPS = { heapMb: 256, processMb: 1024, roundMs: MINUTE };
 const USAGE = "Usage: npm run fuzz -- [--inputs N] [--seed N]";
 

@@ -17,7 +17,7 @@ import type { Round, Targets } from "./types";
 
 export type Tally = Record<string, { tried: number; accepted: number }>;
 
-const SHARES = { payloads: 0.15, mesh: 0.03, streams: 0.07, decoders: 0.75 };
+const SHARES = { payloads: 0.1, mesh: 0.02, streams: 0.05, decoders: 0.83 };
 
 async function expectUnharmed(
 	{ world, user }: Round,

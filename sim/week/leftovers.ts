@@ -31,10 +31,12 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 	const memberships = count(
 		"memberships m JOIN chat_groups g ON g.id = groupId WHERE state IN ('invited', 'joining', 'active') AND m.expiresAt IS NULL",
 	);
-	// A pair keeps its last key beside the next until the other side is heard to use that.
+	// A replaced key stays until the others are heard to use the next.
 	const keys =
 		3 * count("contacts WHERE NOT lapsed") +
-		count("chat_groups WHERE state = 'active'") +
+		count(
+			"channel_keys JOIN chat_groups g ON channel = 'group:' || g.id WHERE g.state = 'active'",
+		) +
 		memberships;
 	const each = (rows: number, ...tables: string[]): Record<string, number> =>
 		Object.fromEntries(tables.map((table) => [table, rows]));

@@ -45,14 +45,18 @@ function wordsIn(text: string): string[] {
 	return plain.match(/[\p{L}\p{M}]+/gu) ?? [];
 }
 
+// Each keystroke needs several, and making one costs far more than using it.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
 function writerFor(
 	locale: string,
 	options: Intl.DateTimeFormatOptions,
 ): (date: CalendarDate) => string {
-	const formatter = new Intl.DateTimeFormat(locale, {
-		...options,
-		timeZone: "UTC",
-	});
+	const key = JSON.stringify([locale, options]);
+	const formatter =
+		formatters.get(key) ??
+		new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+	formatters.set(key, formatter);
 	return (date) => formatter.format(Date.parse(date.toString()));
 }
 

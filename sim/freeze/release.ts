@@ -1,0 +1,88 @@
+import { createHash } from "node:crypto";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { gunzipSync, gzipSync } from "node:zlib";
+import BetterSqlite from "better-sqlite3";
+import { decode, encode } from "cborg";
+import type { Handset, World } from "@/sim/world";
+import { MIGRATIONS } from "@/src/stores/migrations";
+
+export const RELEASES = "src/__tests__/releases";
+
+/** All that a phone had on disk at one moment. */
+export interface FrozenPhone {
+	wall: number;
+	database: Uint8Array;
+	settings: [string, string][];
+	secrets: [string, string][];
+	files: [string, Uint8Array][];
+}
+
+/** What other phones would say to that one. Bytes are in base64. */
+export interface FrozenWire {
+	migrations: string[];
+	greeting: string[];
+	/** A link message for each payload and each way that it may come, and what it holds. */
+	payloads: { name: string; message: string; fields: string }[];
+	/** Link messages with what the friend wrote next. */
+	mail: string[];
+	wifi: { key: string; salt: string; records: string[] };
+}
+
+export function hashMigrations(): string[] {
+	return MIGRATIONS.map((text) =>
+		createHash("sha256").update(text).digest("hex"),
+	);
+}
+
+export function fieldsAsText(fields: unknown): string {
+	return JSON.stringify(fields, (_name, value) =>
+		value instanceof Uint8Array ? Buffer.from(value).toString("base64") : value,
+	);
+}
+
+export function writeRelease(
+	version: string,
+	phone: FrozenPhone,
+	wire: FrozenWire,
+): string {
+	const folder = join(RELEASES, version);
+	mkdirSync(folder, { recursive: true });
+	writeFileSync(
+		join(folder, "phone.cbor.gz"),
+		gzipSync(encode(phone), { level: 9 }),
+	);
+	writeFileSync(
+		join(folder, "wire.json"),
+		`${JSON.stringify(wire, null, "\t")}\n`,
+	);
+	return folder;
+}
+
+export function readWire(version: string): FrozenWire {
+	return JSON.parse(readFileSync(join(RELEASES, version, "wire.json"), "utf8"));
+}
+
+/** Starts today's app on the disk that a release left. */
+export async function thawPhone(
+	world: World,
+	version: string,
+): Promise<Handset> {
+	const packed = gunzipSync(
+		readFileSync(join(RELEASES, version, "phone.cbor.gz")),
+	);
+	const { wall, database, settings, secrets, files }: FrozenPhone = decode(
+		new Uint8Array(packed),
+	);
+	const handset = await world.addPhone(version, null);
+	const { disk, reboot, setWallClock } = handset.device;
+	reboot();
+	setWallClock(new Date(wall));
+	disk.database?.close();
+	disk.database = new BetterSqlite(Buffer.from(database));
+	disk.settings = new Map(settings);
+	disk.secrets = new Map(secrets);
+	disk.files = new Map(files);
+	await handset.restart();
+	return handset;
+}
