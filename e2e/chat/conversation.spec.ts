@@ -75,10 +75,10 @@ test("a notification opens its chat, and only a chat in view is read", async ({
 	await b.setPocketed(true);
 	await send(a, "Three");
 	await expect(b.notices).toContainText("Three");
+	await expectState(a, "Three", "Delivered");
 	await bubble(a, "Three").click();
 	await expect(a.getByText("They may not have seen it yet.")).toBeVisible();
 	await choose(a, "Close");
-	await expectState(a, "Three", "Delivered");
 	await b.setPocketed(false);
 	await expectState(a, "Three", "Read");
 	await expect(b.notices).toHaveCount(0);

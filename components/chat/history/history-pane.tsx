@@ -11,7 +11,7 @@ import { StyleSheet, View } from "react-native";
 import type { Opening } from "@/src/stores/history-window";
 import { useMessageMenu } from "../bubble/useMessageMenu";
 import { LatestButton, UnreadButton } from "./jump-buttons";
-import { type Landmark, LinesContext, linesOf } from "./lines";
+import { type Landmark, LinesContext, linesOf, rowKeysOf } from "./lines";
 import { RowList } from "./row-list";
 import { useHistoryWindow } from "./useHistoryWindow";
 import { useReading } from "./useReading";
@@ -101,7 +101,7 @@ export function HistoryPane({
 			{shown && (
 				<LinesContext value={linesOf(shown, landmark)}>
 					<RowList
-						order={shown.messages.map(({ id }) => id).join(" ")}
+						order={rowKeysOf(shown).join(" ")}
 						live={live}
 						intro={shown.hasOlder ? null : intro}
 						menu={menu}

@@ -120,8 +120,12 @@ export interface RowTools {
 
 export const RowToolsContext = createContext<RowTools | null>(null);
 
-export function HistoryRow({ id }: { id: string }): ReactElement | null {
-	const line = use(LinesContext).get(id);
+export function HistoryRow({
+	rowKey,
+}: {
+	rowKey: string;
+}): ReactElement | null {
+	const line = use(LinesContext).get(rowKey);
 	const tools = use(RowToolsContext);
 	return line && tools ? <DrawnLine {...line} {...tools} /> : null;
 }

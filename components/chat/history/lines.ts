@@ -24,6 +24,25 @@ export interface Landmark {
 /** Rows read their line here, so that a receipt redraws one row and not the list. */
 export const LinesContext = createContext<ReadonlyMap<string, Line>>(new Map());
 
+function ownKey(sequence: number): string {
+	return `own-${sequence}`;
+}
+
+function keyOf({ id, mine, sequence }: Message): string {
+	return mine ? ownKey(sequence) : id;
+}
+
+/** Newest first. An empty row awaits the user's next message, so that its bubble need not wait for the list. */
+export function rowKeysOf({
+	messages,
+	nextEnd,
+	written,
+}: HistoryWindow): string[] {
+	const keys = messages.map(keyOf);
+	const next = ownKey(written + 1);
+	return nextEnd || keys.includes(next) ? keys : [next, ...keys];
+}
+
 function dayOf({ sentOn }: Message): string {
 	return new Date(sentOn).toDateString();
 }
@@ -47,7 +66,7 @@ export function linesOf(
 			older?.senderId === message.senderId &&
 			older.state !== "failed" &&
 			Math.abs(message.sentOn - older.sentOn) < RUN_GAP;
-		lines.set(message.id, {
+		lines.set(keyOf(message), {
 			...message,
 			startsDay,
 			startsUnread,

@@ -10,7 +10,7 @@ import { SPACE } from "@/theme";
 import { HistoryRow, type RowTools, RowToolsContext } from "./history-row";
 
 interface RowListProps extends RowTools {
-	/** Message ids, newest first, joined by spaces: a string stays equal while only states change. */
+	/** Row keys, newest first, joined by spaces: a string stays equal while only states change. */
 	order: string;
 	/** The window holds the latest message. */
 	live: boolean;
@@ -41,19 +41,19 @@ export const RowList = memo(function RowList({
 	menu,
 	viewport,
 }: RowListProps): ReactElement {
-	const ids = order === "" ? [] : order.split(" ");
+	const keys = order === "" ? [] : order.split(" ");
 	return (
 		<RowToolsContext value={{ menu, viewport }}>
 			<FlatList
 				ref={(list) => viewport.setList(list)}
 				testID="history"
 				inverted
-				data={ids}
-				keyExtractor={(id) => id}
-				renderItem={({ item }) => <HistoryRow id={item} />}
+				data={keys}
+				keyExtractor={(key) => key}
+				renderItem={({ item }) => <HistoryRow rowKey={item} />}
 				CellRendererComponent={Cell}
 				// The window is small, and rows that stay drawn can be measured and held in place.
-				initialNumToRender={ids.length}
+				initialNumToRender={keys.length}
 				removeClippedSubviews={false}
 				maintainVisibleContentPosition={live ? FOLLOW_LATEST : KEEP_PLACE}
 				ListFooterComponent={intro}

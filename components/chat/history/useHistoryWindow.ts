@@ -26,8 +26,7 @@ interface MovingWindow {
 /** Adds a message that is on disk but not yet read back, which would wait behind the radio's queries. */
 function withComposed(stored: HistoryWindow, composed: Message): HistoryWindow {
 	if (stored.nextEnd || composed.sequence <= stored.written) return stored;
-	const kept = stored.hasOlder ? stored.messages.slice(0, -1) : stored.messages;
-	return { ...stored, messages: [composed, ...kept] };
+	return { ...stored, messages: [composed, ...stored.messages] };
 }
 
 /** Grows a page at a time, then slides, so that no amount of scrolling makes the list heavy. */

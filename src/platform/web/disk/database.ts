@@ -1,4 +1,7 @@
-import loadSqlite, { type SAHPoolUtil } from "@sqlite.org/sqlite-wasm";
+import loadSqlite, {
+	type PreparedStatement,
+	type SAHPoolUtil,
+} from "@sqlite.org/sqlite-wasm";
 import type { Database, SqlValue } from "@/src/platform/types";
 
 const FILE = "/nearby.db";
@@ -23,23 +26,42 @@ export function openPooledDatabase(pool: SAHPoolUtil): Database {
 		throw error;
 	}
 
-	const all = async <Row>(
+	const statements = new Map<string, PreparedStatement>();
+
+	async function all<Row>(
 		sql: string,
 		params: readonly SqlValue[],
-	): Promise<Row[]> =>
-		database.selectObjects(sql, params.length ? params : undefined) as Row[];
+	): Promise<Row[]> {
+		const statement = statements.get(sql) ?? database.prepare(sql);
+		statements.set(sql, statement);
+		const rows: Record<string, unknown>[] = [];
+		try {
+			if (params.length > 0) statement.bind(params);
+			let columns: string[] | undefined;
+			while (statement.step()) {
+				columns ??= statement.getColumnNames();
+				rows.push(
+					Object.fromEntries(
+						columns.map((name, at) => [name, statement.get(at)]),
+					),
+				);
+			}
+		} finally {
+			statement.reset(true);
+		}
+		return rows as Row[];
+	}
 
 	return {
 		all,
 		exec: async (sql) => void database.exec(sql),
 		async run(sql, params) {
 			await all(sql, params);
-			return {
-				changes: database.changes(),
-				lastInsertRowId: Number(
-					database.selectValue("SELECT last_insert_rowid()"),
-				),
-			};
+			const [last] = await all<{ id: number }>(
+				"SELECT last_insert_rowid() AS id",
+				[],
+			);
+			return { changes: database.changes(), lastInsertRowId: last?.id ?? 0 };
 		},
 		close: async () => database.close(),
 	};
