@@ -14,6 +14,7 @@ import {
 import { takeSosOutOfPublic } from "./services/sos/own";
 import { showsDamage, watchForDamage } from "./stores/damage";
 import { getIdentity } from "./stores/identity";
+import { getCheckpoint } from "./stores/lifetime";
 import { migrate } from "./stores/migrations";
 import { loadSettings } from "./stores/settings";
 import { createStorage, type Storage } from "./stores/transaction";
@@ -29,6 +30,8 @@ export type Stage =
 	| { kind: "setup" }
 	| { kind: "ready"; phone: Phone }
 	| { kind: "broken"; cause: BrokenCause };
+
+const DAMAGED: Stage = { kind: "broken", cause: "damaged" };
 
 /** The app on one device, from before set-up to after erasing. */
 export interface Install {
@@ -59,7 +62,10 @@ export function openInstall(device: Device): Install {
 
 	async function run(opened: PhoneParts): Promise<Stage> {
 		const identity = await opened.storage.transact(getIdentity);
-		if (!identity) return { kind: "setup" };
+		if (!identity)
+			return (await opened.storage.transact(getCheckpoint))
+				? DAMAGED
+				: { kind: "setup" };
 		const seed = await loadSeed(platform, opened.crypto, identity.id);
 		if (!seed) return { kind: "broken", cause: "keyMissing" };
 		running = await startPhone(opened, identity, seed);
@@ -80,7 +86,7 @@ export function openInstall(device: Device): Install {
 			);
 			// SQLite takes an emptied file for a new one, and set-up would replace the key and erase the files.
 			if (tables.length === 0 && (await hasSeed(platform)))
-				return stage.set({ kind: "broken", cause: "damaged" });
+				return stage.set(DAMAGED);
 			cause = "upgradeFailed";
 			if (!(await migrate(database)))
 				return stage.set({ kind: "broken", cause: "newerRelease" });
@@ -104,8 +110,7 @@ export function openInstall(device: Device): Install {
 	/** More writing could spread the damage, and a receipt could confirm what is then lost. */
 	function haltForDamage(damaged: Storage): void {
 		inTurn(async () => {
-			if (storage === damaged)
-				await close({ kind: "broken", cause: "damaged" });
+			if (storage === damaged) await close(DAMAGED);
 		}).catch((error) => log.failure("halt", error));
 	}
 

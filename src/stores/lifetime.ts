@@ -1,6 +1,6 @@
 import type { Clock } from "@/src/platform/types";
 import { SECOND } from "@/src/rules/durations";
-import type { Storage, Transaction } from "./transaction";
+import type { Reader, Storage, Transaction } from "./transaction";
 
 const CHECKPOINT_EVERY = 30 * SECOND;
 /** A wall clock that moves this far against the monotonic one has been set. */
@@ -28,13 +28,16 @@ function resume(last: Checkpoint | undefined, clock: Clock): number {
 	return last.counter + Math.max(surelyPassed, clock.wall() - last.wall);
 }
 
+/** There is one from the first start after set-up. */
+export function getCheckpoint(db: Reader): Promise<Checkpoint | undefined> {
+	return db.get("SELECT * FROM lifetime");
+}
+
 export async function openLifetime(
 	storage: Storage,
 	clock: Clock,
 ): Promise<Lifetime> {
-	const last = await storage.transact((tx) =>
-		tx.get<Checkpoint>("SELECT * FROM lifetime"),
-	);
+	const last = await storage.transact(getCheckpoint);
 	const offset = resume(last, clock) - clock.monotonic();
 	let savedAt = Number.NEGATIVE_INFINITY;
 	let wallAhead = clock.wall() - clock.monotonic();
