@@ -4,7 +4,10 @@ import {
 	messagePayload,
 	readPayload,
 } from "@/src/protocol/payloads/messages";
-import { witnessPosition } from "@/src/rules/conversation-clock";
+import {
+	reachablePosition,
+	witnessPosition,
+} from "@/src/rules/conversation-clock";
 import { SECOND } from "@/src/rules/durations";
 import { nameInNotice, summaryOfMessage } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
@@ -57,7 +60,7 @@ export async function receiveMessage(
 		contact,
 		signature,
 	} = from;
-	const { sequence, position, body, detail } = payload;
+	const { sequence, body, detail } = payload;
 	if (await wasSeen(tx, conversationId, senderId, sequence)) return true;
 
 	const type = MESSAGE_TYPES[payload.type];
@@ -67,8 +70,9 @@ export async function receiveMessage(
 	const sentAt = phone.lifetime.now() - ageOf(from.arrival, PATIENTLY.lifetime);
 	if (await wasBlockedAt(tx, senderId, sentAt)) return false;
 	const writtenAt = sentAt - payload.waited * SECOND;
+	const position = reachablePosition(conversation, payload.position);
 	const clock = witnessPosition(conversation, position, writtenAt);
-	if (!storeDetail || !clock) return false;
+	if (!storeDetail) return false;
 
 	await markSeen(tx, conversationId, senderId, sequence);
 	await updateConversation(tx, conversationId, clock);

@@ -33,13 +33,19 @@ export function tickClock(
 	};
 }
 
-/** Null for a position that no honest phone could have reached. */
+/** Cut short, not refused: an honest member passes on a leap that a newcomer never saw. */
+export function reachablePosition(
+	clock: ConversationClock,
+	claimed: number,
+): number {
+	return Math.min(claimed, clock.position + LONGEST_LEAP);
+}
+
 export function witnessPosition(
 	clock: ConversationClock,
 	position: number,
 	writtenAt: number,
-): ConversationClock | null {
-	if (position > clock.position + LONGEST_LEAP) return null;
+): ConversationClock {
 	return {
 		position: Math.max(clock.position, position),
 		clockOffset: Math.max(clock.clockOffset, position - seconds(writtenAt)),
