@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { formatDay, formatTime } from "@/src/rules/format";
+import { createAlarm } from "@/src/timing";
 import type { Unsubscribe } from "@/src/watchable";
 import { useInstall } from "./useInstall";
 
@@ -17,19 +18,19 @@ export function useToday(): string {
 	const { clock, foreground } = useInstall().platform;
 
 	function watch(changed: () => void): Unsubscribe {
-		let cancel: Unsubscribe;
-		function awaitMidnight(): Unsubscribe {
+		const alarm = createAlarm(clock);
+		function awaitMidnight(): void {
 			const now = clock.wall();
-			return clock.after(new Date(now).setHours(24, 0, 0, 0) - now, () => {
-				cancel = awaitMidnight();
+			alarm.set(new Date(now).setHours(24, 0, 0, 0) - now, () => {
+				awaitMidnight();
 				changed();
 			});
 		}
 		const stop = foreground.watch(changed);
-		cancel = awaitMidnight();
+		awaitMidnight();
 		return () => {
 			stop();
-			cancel();
+			alarm.cancel();
 		};
 	}
 

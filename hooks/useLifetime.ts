@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { MINUTE } from "@/src/rules/durations";
+import { createAlarm } from "@/src/timing";
 import type { Unsubscribe } from "@/src/watchable";
 import { usePhone } from "./usePhone";
 
@@ -17,17 +18,17 @@ function useSteps(
 	}
 
 	function watch(changed: () => void): Unsubscribe {
-		let cancel: Unsubscribe | undefined;
+		const alarm = createAlarm(platform.clock);
 		function wait(): void {
 			if (typeof instant !== "number" || read() >= most) return;
 			const due = instant + (read() + 1) * step;
-			cancel = platform.clock.after(due - lifetime.now(), () => {
+			alarm.set(due - lifetime.now(), () => {
 				wait();
 				changed();
 			});
 		}
 		wait();
-		return () => cancel?.();
+		return alarm.cancel;
 	}
 
 	return useSyncExternalStore(watch, read);

@@ -9,6 +9,7 @@ import { Platform } from "react-native";
 import { discardCached } from "@/src/platform/photo/cached-file";
 import type { Clock } from "@/src/platform/types";
 import { Refusal } from "@/src/rules/refusal";
+import { createTurns } from "@/src/timing";
 import {
 	createWritable,
 	type Unsubscribe,
@@ -69,14 +70,9 @@ export function openRecording(
 	let uri: string | null = null;
 	let startedAt = 0;
 	let cancelTick: Unsubscribe | undefined;
-	let steps: Promise<unknown> = Promise.resolve();
 
 	// A finger can lift before the microphone has opened.
-	function queue(step: () => Promise<void>): Promise<void> {
-		const done = steps.then(step, step);
-		steps = done;
-		return done;
-	}
+	const inTurn = createTurns();
 
 	const elapsed = (): number =>
 		Math.min(Math.round(clock.monotonic() - startedAt), limitMs);
@@ -84,7 +80,7 @@ export function openRecording(
 	function tick(): void {
 		const elapsedMs = elapsed();
 		take.set({ phase: "recording", elapsedMs });
-		if (elapsedMs === limitMs) void queue(stop);
+		if (elapsedMs === limitMs) void inTurn(stop);
 		else cancelTick = clock.after(Math.min(TICK_MS, limitMs - elapsedMs), tick);
 	}
 
@@ -147,9 +143,9 @@ export function openRecording(
 
 	return {
 		take,
-		start: () => queue(start),
-		stop: () => queue(stop),
-		send: (deliver) => queue(() => send(deliver)),
-		discard: () => queue(discard),
+		start: () => inTurn(start),
+		stop: () => inTurn(stop),
+		send: (deliver) => inTurn(() => send(deliver)),
+		discard: () => inTurn(discard),
 	};
 }

@@ -1,5 +1,5 @@
 import type { Handset } from "@/src/platform/web/handset";
-import type { Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
 import type { Antenna } from "@/src/transport/memory/antenna";
 import type { Unsubscribe } from "@/src/watchable";
 

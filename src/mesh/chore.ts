@@ -1,6 +1,6 @@
 import { logFor } from "@/src/logger";
 import { MINUTE } from "@/src/rules/durations";
-import type { Unsubscribe } from "@/src/watchable";
+import { createAlarm } from "@/src/timing";
 import type { Context } from "./context";
 import { backoff } from "./limits";
 
@@ -19,13 +19,13 @@ export function createChore(
 	let dueAt = NEVER;
 	let running = false;
 	let failures = 0;
-	let cancel: Unsubscribe | undefined;
+	const alarm = createAlarm(scope);
 
 	function arm(): void {
-		cancel?.();
+		alarm.cancel();
 		if (running || dueAt === NEVER || !scope.open) return;
 		const wait = dueAt - lifetime.now();
-		if (wait > 0) cancel = scope.after(wait, run);
+		if (wait > 0) alarm.set(wait, run);
 		else void run();
 	}
 

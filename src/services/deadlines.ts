@@ -1,7 +1,7 @@
 import { MINUTE } from "@/src/rules/durations";
 import { deleteExpired, nextExpiry } from "@/src/stores/rows";
 import type { Reader, Transaction } from "@/src/stores/transaction";
-import type { Unsubscribe } from "@/src/watchable";
+import { createAlarm } from "@/src/timing";
 import type { Core } from "./core";
 
 const RETRY_AFTER = MINUTE;
@@ -22,14 +22,13 @@ export function keepDeadline(core: Core, deadline: Deadline): void {
 		next = (db) => nextExpiry(db, table),
 		due = (tx, now) => deleteExpired(tx, table, now),
 	} = deadline;
-	let cancelTimer: Unsubscribe | undefined;
+	const alarm = createAlarm(core.platform.clock);
 	let queued = false;
 	let stopped = false;
 
 	function checkAfter(ms: number | null): void {
-		cancelTimer?.();
-		cancelTimer =
-			ms === null || stopped ? undefined : core.platform.clock.after(ms, check);
+		if (ms === null || stopped) alarm.cancel();
+		else alarm.set(ms, check);
 	}
 
 	function check(): void {

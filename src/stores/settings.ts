@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { TextStore } from "@/src/platform/types";
+import { createTurns } from "@/src/timing";
 import { createWritable, type Watchable } from "@/src/watchable";
 
 const KEY = "settings";
@@ -34,18 +35,16 @@ function parse(stored: string | null): Settings {
 
 export async function loadSettings(store: TextStore): Promise<SettingsStore> {
 	const current = createWritable(parse(await store.get(KEY)));
-	let saving: Promise<unknown> = Promise.resolve();
+	const inTurn = createTurns();
 	return {
 		get: current.get,
 		watch: current.watch,
 		update(change) {
-			const saved = saving.then(async () => {
+			return inTurn(async () => {
 				const next = { ...current.get(), ...change };
 				await store.set(KEY, JSON.stringify(next));
 				current.set(next);
 			});
-			saving = saved.catch(() => {});
-			return saved;
 		},
 		async clear() {
 			await store.remove(KEY);

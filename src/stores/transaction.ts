@@ -5,6 +5,7 @@ import type {
 	SqlResult,
 	SqlValue,
 } from "@/src/platform/types";
+import { createTurns } from "@/src/timing";
 import { createEmitter, type Unsubscribe } from "@/src/watchable";
 
 const log = logFor("storage");
@@ -78,7 +79,7 @@ export function createGathering<Item>(): (
 export function createStorage(database: Database, clock: Clock): Storage {
 	const commits = createEmitter<[Written]>();
 	const closingWork: ((tx: Transaction) => Promise<void>)[] = [];
-	let queue: Promise<unknown> = Promise.resolve();
+	const inTurn = createTurns();
 	let closed = false;
 	let breathedAt = clock.monotonic();
 	let endedAt = breathedAt;
@@ -144,9 +145,7 @@ export function createStorage(database: Database, clock: Clock): Storage {
 	function transact<Result>(
 		work: (tx: Transaction) => Promise<Result>,
 	): Promise<Result> {
-		const result = queue.then(() => execute(work));
-		queue = result.catch(() => {});
-		return result;
+		return inTurn(() => execute(work));
 	}
 
 	const background: Storage["background"] = (event, work) => {
@@ -161,8 +160,7 @@ export function createStorage(database: Database, clock: Clock): Storage {
 		onCommit: commits.on,
 		async close() {
 			closed = true;
-			await queue;
-			await database.close();
+			await inTurn(() => database.close());
 		},
 	};
 }

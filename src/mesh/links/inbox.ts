@@ -1,6 +1,7 @@
 import { logFor } from "@/src/logger";
 import { decodeMessage, type LinkMessage } from "@/src/protocol/wire/messages";
 import type { Transaction } from "@/src/stores/transaction";
+import { pause } from "@/src/timing";
 import { Allowance } from "../allowance";
 import type { Context } from "../context";
 import { INBOX } from "../limits";
@@ -28,7 +29,7 @@ export function createInbox(
 		const cost = COSTS[message.type] ?? 1;
 		while (!work.take(cost)) {
 			if (!link.open) return;
-			await new Promise<void>((resume) => scope.after(work.wait(cost), resume));
+			await pause(scope, work.wait(cost));
 		}
 		try {
 			await storage.transact(async (tx) => scope.open && handle(tx, message));

@@ -3,6 +3,7 @@ import service from "react-native-background-actions";
 import { logFor } from "@/src/logger";
 import type { Clock } from "@/src/platform/types";
 import { SECOND } from "@/src/rules/durations";
+import { createTurns, pause } from "@/src/timing";
 import type { BluetoothTransport } from "@/src/transport/bluetooth/transport";
 import type { RadioState } from "@/src/transport/types";
 import type { Writable } from "@/src/watchable";
@@ -40,8 +41,7 @@ const WORDINGS: Partial<Record<RadioState["bluetooth"], Wording>> = {
 
 /** iOS may suspend the app straight after a notification's button, before Stop has been sent. */
 export function delaySuspension(clock: Clock): void {
-	const wait = (): Promise<void> =>
-		new Promise((done) => clock.after(ANSWERING_TAKES, done));
+	const wait = (): Promise<void> => pause(clock, ANSWERING_TAKES);
 	// iOS shows no notification for this.
 	void service.start(wait, { ...TASK, taskTitle: "", taskDesc: "" });
 }
@@ -52,7 +52,7 @@ export function keepRunningInBackground(
 	clock: Clock,
 	refused: Writable<boolean>,
 ): void {
-	let queue = Promise.resolve();
+	const inTurn = createTurns();
 	let shown: Wording | undefined;
 
 	async function start(wording: Wording): Promise<void> {
@@ -63,7 +63,7 @@ export function keepRunningInBackground(
 			linkingURI: createURL("/me/connection"),
 			foregroundServiceType: ["connectedDevice"],
 		});
-		await new Promise<void>((done) => clock.after(STARTING_TAKES, done));
+		await pause(clock, STARTING_TAKES);
 	}
 
 	async function align(): Promise<void> {
@@ -79,7 +79,7 @@ export function keepRunningInBackground(
 	}
 
 	function review(): void {
-		queue = queue.then(align).catch((error) => {
+		inTurn(align).catch((error) => {
 			// Android 12 refuses a start from the background; the next return tries again.
 			refused.set(!shown);
 			log.failure("foreground service", error);

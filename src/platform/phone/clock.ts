@@ -1,7 +1,7 @@
-import { CalendarDate } from "@internationalized/date";
 import type { System } from "@/modules/nearby-radio/types";
 import type { Clock } from "@/src/platform/types";
 import { MINUTE } from "@/src/rules/durations";
+import { calendarDayOf } from "@/src/rules/format";
 import type { Unsubscribe, Watchable } from "@/src/watchable";
 
 /** A timer this late has been slept through. */
@@ -57,14 +57,7 @@ export function createClock(
 	foreground.watch(release);
 	return {
 		wall: Date.now,
-		today() {
-			const now = new Date();
-			return new CalendarDate(
-				now.getFullYear(),
-				now.getMonth() + 1,
-				now.getDate(),
-			).toString();
-		},
+		today: () => calendarDayOf(new Date()).toString(),
 		boot: () => boot,
 		after,
 		monotonic() {

@@ -9,6 +9,7 @@ import type {
 	Notifications,
 } from "@/src/platform/types";
 import { SECOND } from "@/src/rules/durations";
+import { createTurns } from "@/src/timing";
 import { createEmitter } from "@/src/watchable";
 import { delaySuspension } from "./background-service";
 import { escapeForNative } from "./native-text";
@@ -55,19 +56,17 @@ export function createNotifications(clock: Clock): Notifications {
 	const standing = new Map<string, Notice>();
 	let launchEndsAt = clock.monotonic() + LAUNCH_TAKES;
 	let launchResponse = System.getLastNotificationResponse();
-	let queue: Promise<unknown> = Promise.resolve();
+	const queue = createTurns();
 
 	/** One call at a time, in the order asked. */
 	function inTurn(work: () => Promise<unknown>): Promise<boolean> {
-		const done = queue.then(work).then(
+		return queue(work).then(
 			(result) => result !== false,
 			(error) => {
 				log.failure("notify", error);
 				return false;
 			},
 		);
-		queue = done;
-		return done;
 	}
 
 	async function post({

@@ -13,6 +13,7 @@ import {
 	isAndroidBefore,
 } from "@/src/platform/android-version";
 import type { RadioControls, TextStore } from "@/src/platform/types";
+import { createTurns } from "@/src/timing";
 import type { Conditions } from "@/src/transport/bluetooth/types";
 import type { RadioLimit } from "@/src/transport/types";
 import { createWritable, type Watchable } from "@/src/watchable";
@@ -46,7 +47,7 @@ export function watchRadioConditions(
 ): { conditions: Watchable<Conditions | null>; controls: RadioControls } {
 	const conditions = createWritable<Conditions | null>(null);
 	const android = Platform.OS === "android";
-	let queue = permissions.loaded;
+	const inTurn = createTurns(permissions.loaded);
 
 	async function read(): Promise<void> {
 		const paused = (await settings.get(PAUSED)) !== null;
@@ -56,8 +57,7 @@ export function watchRadioConditions(
 	}
 
 	function refresh(): Promise<unknown> {
-		queue = queue.then(read).catch((error) => log.failure("conditions", error));
-		return queue;
+		return inTurn(read).catch((error) => log.failure("conditions", error));
 	}
 
 	permissions.status.watch(refresh);

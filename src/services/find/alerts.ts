@@ -3,11 +3,8 @@ import type { Notice } from "@/src/platform/types";
 import { SECOND } from "@/src/rules/durations";
 import { isolated } from "@/src/rules/wording";
 import type { Seeker } from "@/src/stores/find";
-import {
-	createWritable,
-	type Unsubscribe,
-	type Watchable,
-} from "@/src/watchable";
+import { createAlarm, createTurns } from "@/src/timing";
+import { createWritable, type Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 
 const log = logFor("find");
@@ -71,17 +68,15 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 	const ringingFor = new Set<string>();
 	const opened = new Set<string>();
 	const testing = createWritable(false);
-	let cancelTest: Unsubscribe | undefined;
-	let steps: Promise<unknown> = Promise.resolve();
+	const testEnd = createAlarm(clock);
+	const inTurn = createTurns();
 
 	/** In order, or a slow start could outlast the Stop that followed it. */
 	function inOrder(step: () => Promise<unknown>): Promise<boolean> {
-		const done = steps.then(step).then(Boolean, (error) => {
+		return inTurn(step).then(Boolean, (error) => {
 			log.failure("alert", error);
 			return false;
 		});
-		steps = done;
-		return done;
 	}
 
 	async function sound(id: string, on: boolean): Promise<void> {
@@ -127,16 +122,16 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 	}
 
 	function setTesting(on: boolean): void {
-		cancelTest?.();
+		testEnd.cancel();
 		testing.set(on);
 		if (on) {
-			cancelTest = clock.after(TEST_LASTS, () => setTesting(false));
+			testEnd.set(TEST_LASTS, () => setTesting(false));
 			void show(TEST_NOTICE);
 		} else hide(TEST_NOTICE.id);
 	}
 
 	onStop(() => {
-		cancelTest?.();
+		testEnd.cancel();
 		for (const id of new Set([...posted.keys(), ...ringingFor])) hide(id);
 	});
 

@@ -1,5 +1,6 @@
 import { wifiGiveUpPayload } from "@/src/protocol/payloads/wifi";
 import type { Attachment } from "@/src/stores/attachments";
+import { createTurns } from "@/src/timing";
 import { createWritable, type Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 import {
@@ -27,7 +28,7 @@ export interface Line {
 export function createLine(core: Core, onFree: () => void): Line {
 	const states = createWritable<ReadonlyMap<string, WifiState>>(new Map());
 	let current: Attempt | null = null;
-	let turn = Promise.resolve();
+	const inTurn = createTurns();
 
 	function show(messageId: string, state: WifiState | null): void {
 		const next = new Map(states.get());
@@ -45,7 +46,7 @@ export function createLine(core: Core, onFree: () => void): Line {
 			);
 			current?.stop(new Setback("cut", true));
 			current = attempt;
-			turn = turn.then(async () => {
+			void inTurn(async () => {
 				try {
 					await work(attempt);
 					show(file.id, null);

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from "@/src/rules/durations";
 import type { Obstacle, Route } from "@/src/rules/wifi";
-import type { Unsubscribe } from "@/src/watchable";
+import { createAlarm } from "@/src/timing";
 import type { Core } from "../core";
 import type { Attempt } from "./attempt";
 
@@ -24,13 +24,13 @@ export function createRetries(
 	onDue: () => void,
 ): Retries {
 	let failures = 0;
-	let cancel: Unsubscribe | undefined;
+	const alarm = createAlarm(platform.clock);
 
 	const retries: Retries = {
 		failed: [],
 		due: true,
 		hurry() {
-			cancel?.();
+			alarm.cancel();
 			retries.due = true;
 		},
 		noteFailure({ route, reached }, obstacle) {
@@ -46,13 +46,10 @@ export function createRetries(
 
 			// Parts two phones that called each other at once.
 			const [jitter = 0] = crypto.random(1);
-			cancel = platform.clock.after(
-				Math.min(failures * SECOND, MINUTE) + jitter * 4,
-				() => {
-					retries.due = true;
-					onDue();
-				},
-			);
+			alarm.set(Math.min(failures * SECOND, MINUTE) + jitter * 4, () => {
+				retries.due = true;
+				onDue();
+			});
 		},
 	};
 	return retries;

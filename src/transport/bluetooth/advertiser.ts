@@ -1,7 +1,8 @@
 import { logFor } from "@/src/logger";
 import { MINUTE, SECOND } from "@/src/rules/durations";
+import { createAlarm, pause } from "@/src/timing";
 import { createWritable, type Watchable } from "@/src/watchable";
-import { backOff, createAlarm } from "./alarm";
+import { backOff } from "./back-off";
 import { hintBytes, INBOX, OUTBOX, SERVICE } from "./gatt";
 import type { BluetoothHost } from "./types";
 
@@ -44,7 +45,7 @@ export function createAdvertiser({
 	}
 
 	async function stop(): Promise<void> {
-		await new Promise<void>((resolve) => clock.after(GOODBYES_MS, resolve));
+		await pause(clock, GOODBYES_MS);
 		stopOwed = serving = false;
 		shown = null;
 		failures = 0;

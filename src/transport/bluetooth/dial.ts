@@ -1,7 +1,7 @@
 import { base64 } from "@scure/base";
 import type { Subscription } from "react-native-ble-plx";
 import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
 import type { Unsubscribe } from "@/src/watchable";
 import { INBOX, OUTBOX, SERVICE } from "./gatt";
 import type { Central, Connection } from "./types";

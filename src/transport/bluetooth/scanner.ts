@@ -1,6 +1,7 @@
 import type { Device, ScanOptions } from "react-native-ble-plx";
 import { MINUTE, SECOND } from "@/src/rules/durations";
-import { backOff, createAlarm } from "./alarm";
+import { createAlarm } from "@/src/timing";
+import { backOff } from "./back-off";
 import { SERVICE } from "./gatt";
 import type { BluetoothHost, Central } from "./types";
 

@@ -1,7 +1,7 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { SECOND } from "@/src/rules/durations";
-import { type Link, openLink, type Timers } from "@/src/transport/framing/link";
-import { createAlarm } from "./alarm";
+import { createAlarm, pause, type Timers } from "@/src/timing";
+import { type Link, openLink } from "@/src/transport/framing/link";
 import {
 	type Aside,
 	decodeAside,
@@ -75,9 +75,7 @@ export function openSession(
 		try {
 			await connection.write(frame);
 		} catch {
-			await new Promise<void>((resolve) =>
-				timers.after(FULL_QUEUE_REST, resolve),
-			);
+			await pause(timers, FULL_QUEUE_REST);
 			await connection.write(frame);
 		}
 	}

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from "@/src/rules/durations";
-import { backOff } from "./alarm";
+import { backOff } from "./back-off";
 import type { BluetoothHost, Ending } from "./types";
 
 const MOST_REMEMBERED = 512;

@@ -1,7 +1,7 @@
 import type { BleManager } from "react-native-ble-plx";
 import type { Peripheral } from "@/modules/nearby-radio/types";
 import type { PermissionStatus, Platform } from "@/src/platform/types";
-import type { Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
 import type { RadioLimit } from "@/src/transport/types";
 import type { Watchable } from "@/src/watchable";
 

@@ -1,5 +1,5 @@
-import type { Clock } from "@/src/platform/types";
 import { SECOND } from "@/src/rules/durations";
+import type { Timers } from "@/src/timing";
 import type { Priority } from "@/src/transport/types";
 import type { Unsubscribe } from "@/src/watchable";
 import {
@@ -21,7 +21,7 @@ const MAX_PROBES = 14;
 const MAX_QUEUED_ASIDES = 8;
 const NEVER = Number.POSITIVE_INFINITY;
 
-export type Timers = Pick<Clock, "monotonic" | "after">;
+export type { Timers };
 
 /** One connection of a radio, which carries frames and may lose some. */
 export interface Wire {

@@ -1,6 +1,7 @@
+import type { Timers } from "@/src/timing";
 import type { PeerId, Radio } from "@/src/transport/types";
 import { createEmitter } from "@/src/watchable";
-import { type Link, openLink, type Timers, type Wire } from "./link";
+import { type Link, openLink, type Wire } from "./link";
 
 /** A transport's open links. It supplies the wires, and takes `send` and `onPacket` from here. */
 export interface Links extends Pick<Radio, "send" | "onPacket"> {

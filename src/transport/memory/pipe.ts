@@ -1,5 +1,5 @@
 import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
 import type { Socket } from "@/src/transport/wifi/types";
 import { createEmitter } from "@/src/watchable";
 

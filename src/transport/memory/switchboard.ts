@@ -1,4 +1,4 @@
-import type { Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
 import { findRoom, isPreferred, longestWaiting } from "./room";
 import {
 	type AirLink,

@@ -1,4 +1,5 @@
-import type { Link, Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
+import type { Link } from "@/src/transport/framing/link";
 import { createLinks } from "@/src/transport/framing/links";
 import type {
 	LinkListener,

@@ -1,4 +1,5 @@
-import type { Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
+import { pause } from "@/src/timing";
 import type { Hotspot, Network, Socket } from "@/src/transport/wifi/types";
 import type { Unsubscribe } from "@/src/watchable";
 import { createPipeEnd, type PipeEnd } from "./pipe";
@@ -57,8 +58,6 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 		};
 	const seatsOf = (name: string): Seat[] =>
 		[...seats].filter(({ owner }) => owner === name);
-	const pause = (ms: number): Promise<void> =>
-		new Promise((resolve) => timers.after(ms, resolve));
 
 	function seatAt(address: string): Seat {
 		const seat = [...seats].find((each) => each.address === address);
@@ -120,7 +119,7 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 
 	function networkOf(name: string, running: () => boolean): Network {
 		async function ready(ms: number, allowed = true): Promise<void> {
-			await pause(ms);
+			await pause(timers, ms);
 			if (!allowed || !running() || !settingsOf(name).switchedOn)
 				throw new Error("Wi-Fi refused");
 		}

@@ -1,6 +1,7 @@
 import { SECOND } from "@/src/rules/durations";
 import { addressFacing, type LocalAddress } from "@/src/rules/wifi";
-import type { Timers } from "@/src/transport/framing/link";
+import type { Timers } from "@/src/timing";
+import { pause } from "@/src/timing";
 import { createEmitter } from "@/src/watchable";
 import { greet } from "./connection";
 import type { Closable, Connection, FastLink, Network } from "./types";
@@ -39,9 +40,7 @@ export function openFastLink(network: Network, timers: Timers): FastLink {
 		for (let look = 0; look < ADDRESS_LOOKS.count && !closed; look++) {
 			const address = pick((await network.survey()).addresses);
 			if (address) return address;
-			await new Promise<void>((resolve) =>
-				timers.after(ADDRESS_LOOKS.apart, resolve),
-			);
+			await pause(timers, ADDRESS_LOOKS.apart);
 		}
 		throw new Error("The network gave no address");
 	}

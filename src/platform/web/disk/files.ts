@@ -1,6 +1,7 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import type { Files } from "@/src/platform/types";
+import { createTurns } from "@/src/timing";
 
 declare global {
 	interface FileSystemFileHandle {
@@ -20,14 +21,8 @@ function nullIfMissing(error: unknown): null {
 
 export function filesIn(folder: Promise<FileSystemDirectoryHandle>): Files {
 	const addresses = new Map<string, string>();
-	let queue: Promise<unknown> = Promise.resolve();
-
 	// A write locks its file and spoils a read under way.
-	function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-		const result = queue.then(work);
-		queue = result.catch(() => {});
-		return result;
-	}
+	const inTurn = createTurns();
 
 	function reading<Result>(
 		name: string,

@@ -1,0 +1,42 @@
+import type { Clock } from "@/src/platform/types";
+import type { Unsubscribe } from "@/src/watchable";
+
+export type Timers = Pick<Clock, "monotonic" | "after">;
+
+export function pause(
+	timers: Pick<Timers, "after">,
+	ms: number,
+): Promise<void> {
+	return new Promise((resume) => timers.after(ms, resume));
+}
+
+/** A timer with one deadline at a time. */
+export interface Alarm {
+	set(ms: number, callback: () => void): void;
+	cancel(): void;
+}
+
+export function createAlarm(timers: Pick<Timers, "after">): Alarm {
+	let cancel: Unsubscribe | undefined;
+	return {
+		set(ms, callback) {
+			cancel?.();
+			cancel = timers.after(ms, callback);
+		},
+		cancel: () => cancel?.(),
+	};
+}
+
+type InTurn = <Result>(step: () => Promise<Result>) => Promise<Result>;
+
+/** Runs steps one at a time, in the order asked, once `ready`. A step that fails holds up no other. */
+export function createTurns(
+	ready: Promise<unknown> = Promise.resolve(),
+): InTurn {
+	let last = ready;
+	return (step) => {
+		const result = last.then(() => step());
+		last = result.catch(() => {});
+		return result;
+	};
+}
