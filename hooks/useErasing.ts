@@ -9,7 +9,7 @@ export function useErasing(): Task<[], void> {
 		const agreed = await askToConfirm({
 			title: "Erase everything?",
 			message:
-				"Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again. What you sent stays on their phones, an SOS too until you mark yourself safe. A public SOS is taken back from strangers only if a phone is in range now.",
+				"Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again. What you sent stays on their phones, so end any SOS first if you are safe. A public SOS is taken back from strangers only if a phone is in range now.",
 			action: "Erase everything",
 			danger: true,
 		});
