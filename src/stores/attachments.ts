@@ -1,5 +1,5 @@
 import type { SqlValue } from "@/src/platform/types";
-import { insertRow, type Stored, updateRow } from "./rows";
+import { insertRow, type Stored, updateRow, withFlags } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 import type { Transfer } from "./transfers";
 
@@ -52,11 +52,7 @@ export async function selectAttachments(
 		FROM attachments JOIN transfers ON transfers.id = transferId WHERE ${clauses}`,
 		...params,
 	);
-	return rows.map((row) => ({
-		...row,
-		mine: row.mine === 1,
-		announced: row.announced === 1,
-	}));
+	return rows.map((row) => withFlags(row, "mine", "announced"));
 }
 
 export async function getAttachment(

@@ -1,9 +1,9 @@
 import type { Person } from "./contacts";
-import { deleteRow, insertRow } from "./rows";
+import { deleteRow, hasRow, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-export async function isBlocked(db: Reader, id: string): Promise<boolean> {
-	return (await db.get("SELECT 1 FROM blocks WHERE id = ?", id)) !== undefined;
+export function isBlocked(db: Reader, id: string): Promise<boolean> {
+	return hasRow(db, "SELECT 1 FROM blocks WHERE id = ?", id);
 }
 
 export function listBlocked(db: Reader): Promise<Person[]> {
@@ -34,16 +34,16 @@ export async function liftBlock(
 	await deleteRow(tx, "blocks", id);
 }
 
-export async function wasBlockedAt(
+export function wasBlockedAt(
 	db: Reader,
 	id: string,
 	at: number,
 ): Promise<boolean> {
-	const span = await db.get(
+	return hasRow(
+		db,
 		"SELECT 1 FROM lifted_blocks WHERE id = ? AND blockedAt <= ? AND liftedAt > ?",
 		id,
 		at,
 		at,
 	);
-	return span !== undefined;
 }

@@ -2,6 +2,7 @@ import { foldForSearch } from "@/src/rules/search";
 import { type Conversation, getConversation } from "./conversations";
 import { type Message, NEWEST_FIRST } from "./messages";
 import type { Stored } from "./rows";
+import { countRows, withFlags } from "./rows";
 import type { Reader } from "./transaction";
 
 export interface ChatSummary
@@ -40,7 +41,7 @@ const SUMMARIES = `
 		(SELECT rowid FROM messages WHERE conversationId = c.id ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
 
 function toSummary(row: Stored<ChatSummary>): ChatSummary {
-	return { ...row, muted: row.muted === 1, verified: row.verified === 1 };
+	return withFlags(row, "muted", "verified");
 }
 
 export async function listChats(
@@ -89,15 +90,15 @@ export async function searchMessages(
 		foldForSearch(typed),
 		limit,
 	);
-	return rows.map((row) => ({ ...row, verified: row.verified === 1 }));
+	return rows.map((row) => withFlags(row, "verified"));
 }
 
 /** For the tab's badge, so muted chats are left out. */
-export async function countUnread(db: Reader): Promise<number> {
-	const row = await db.get<{ unread: number }>(
-		"SELECT count(*) AS unread FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId WHERE m.unread = 1 AND c.muted = 0",
+export function countUnread(db: Reader): Promise<number> {
+	return countRows(
+		db,
+		"FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId WHERE m.unread = 1 AND c.muted = 0",
 	);
-	return row?.unread ?? 0;
 }
 
 export type ChatHeading = Pick<Conversation, "id" | "kind" | "title" | "muted">;

@@ -1,7 +1,13 @@
 import type { SqlValue } from "@/src/platform/types";
 import type { RecognitionFacts } from "@/src/rules/recognition";
 import { withName } from "@/src/rules/search";
-import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import {
+	deleteRow,
+	insertRow,
+	type Stored,
+	updateRow,
+	withFlags,
+} from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /** Anyone known by their key: a contact, a waver, a group member or a post's author. */
@@ -36,17 +42,17 @@ const CONTACTS = `SELECT *, coalesce(label, nickname) AS name, verifiedOn IS NOT
 const WINDOW_OPEN = "verifiedOn IS NULL AND lapsed = 0";
 
 function toContact(row: Stored<Contact>): Contact {
-	return {
-		...row,
-		verified: row.verified === 1,
-		blocked: row.blocked === 1,
-		revoked: row.revoked === 1,
-		lapsed: row.lapsed === 1,
-		mismatched: row.mismatched === 1,
-		findAllowed: row.findAllowed === 1,
-		verifiedByThem: row.verifiedByThem === 1,
-		findAllowedByThem: row.findAllowedByThem === 1,
-	};
+	return withFlags(
+		row,
+		"verified",
+		"blocked",
+		"revoked",
+		"lapsed",
+		"mismatched",
+		"findAllowed",
+		"verifiedByThem",
+		"findAllowedByThem",
+	);
 }
 
 export async function getContact(

@@ -1,5 +1,5 @@
 import type { ConversationClock } from "@/src/rules/conversation-clock";
-import { insertRow, type Stored, updateRow } from "./rows";
+import { insertRow, type Stored, updateRow, withFlags } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /**
@@ -23,7 +23,7 @@ export async function getConversation(
 		"SELECT id, kind, title, muted, sequence, position, clockOffset FROM conversations WHERE id = ?",
 		id,
 	);
-	return row ? { ...row, muted: row.muted === 1 } : null;
+	return row ? withFlags(row, "muted") : null;
 }
 
 /** Creates it unless it exists, and puts it at the top of Chats. */

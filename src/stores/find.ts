@@ -1,6 +1,6 @@
 import type { SearchOutcome } from "@/src/rules/find";
 import type { Person } from "./contacts";
-import { insertRow, updateRow } from "./rows";
+import { hasRow, insertRow, selectValue, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 interface Session {
@@ -97,16 +97,13 @@ export function updateSeeker(
 }
 
 /** When the next ring or search for the user ends. */
-export async function nextSeekerDeadline(db: Reader): Promise<number | null> {
-	const row = await db.get<{ at: number | null }>(
-		"SELECT min(min(expiresAt, coalesce(ringUntil, expiresAt))) AS at FROM seekers",
+export function nextSeekerDeadline(db: Reader): Promise<number | null> {
+	return selectValue(
+		db,
+		"SELECT min(min(expiresAt, coalesce(ringUntil, expiresAt))) FROM seekers",
 	);
-	return row?.at ?? null;
 }
 
-export async function isFindAllowedToAnyone(db: Reader): Promise<boolean> {
-	return (
-		(await db.get("SELECT 1 FROM contacts WHERE findAllowed = 1 LIMIT 1")) !==
-		undefined
-	);
+export function isFindAllowedToAnyone(db: Reader): Promise<boolean> {
+	return hasRow(db, "SELECT 1 FROM contacts WHERE findAllowed = 1 LIMIT 1");
 }

@@ -1,7 +1,7 @@
 import { standInAvatar } from "@/src/rules/alias";
 import type { GroupState } from "@/src/rules/groups";
 import type { Person } from "./contacts";
-import { insertRow, type Stored, updateRow } from "./rows";
+import { hasRow, insertRow, type Stored, updateRow, withFlags } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 export interface GroupRow {
@@ -56,14 +56,16 @@ export async function listPastAndPresent(
 		Omit<Stored<Member>, "avatar"> & { avatar: number | null }
 	>(MEMBERS, groupId);
 	return rows.map((row) => ({
-		...row,
+		...withFlags(
+			row,
+			"invited",
+			"gone",
+			"mine",
+			"isContact",
+			"verified",
+			"blocked",
+		),
 		avatar: row.avatar ?? standInAvatar(row.id),
-		invited: row.invited === 1,
-		gone: row.gone === 1,
-		mine: row.mine === 1,
-		isContact: row.isContact === 1,
-		verified: row.verified === 1,
-		blocked: row.blocked === 1,
 	}));
 }
 
@@ -74,17 +76,16 @@ export async function listMembers(
 	return (await listPastAndPresent(db, groupId)).filter(({ gone }) => !gone);
 }
 
-export async function isMember(
+export function isMember(
 	db: Reader,
 	groupId: string,
 	id: string,
 ): Promise<boolean> {
-	return (
-		(await db.get(
-			"SELECT 1 FROM members WHERE groupId = ? AND id = ? AND invited = 0 AND gone = 0",
-			groupId,
-			id,
-		)) !== undefined
+	return hasRow(
+		db,
+		"SELECT 1 FROM members WHERE groupId = ? AND id = ? AND invited = 0 AND gone = 0",
+		groupId,
+		id,
 	);
 }
 

@@ -2,7 +2,13 @@ import type { SqlValue } from "@/src/platform/types";
 import type { MessageType } from "@/src/protocol/payloads/messages";
 import { foldForSearch } from "@/src/rules/search";
 import { pruneAttachments } from "./attachments";
-import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import {
+	deleteRow,
+	insertRow,
+	type Stored,
+	updateRow,
+	withFlags,
+} from "./rows";
 import type { Reader, Transaction } from "./transaction";
 import type { TransferFailure } from "./transfers";
 
@@ -36,12 +42,6 @@ export interface MessageRow extends Message {
 	signature: Uint8Array | null;
 }
 
-function withFlags<Row extends Stored<Message>>(
-	row: Row,
-): Omit<Row, "mine" | "unread"> & Pick<Message, "mine" | "unread"> {
-	return { ...row, mine: row.mine === 1, unread: row.unread === 1 };
-}
-
 export const NEWEST_FIRST = "position DESC, senderId DESC, sequence DESC";
 
 /** `clauses` follow WHERE, and come from code. */
@@ -55,7 +55,7 @@ export async function selectMessages(
 		FROM messages WHERE ${clauses}`,
 		...params,
 	);
-	return rows.map(withFlags);
+	return rows.map((row) => withFlags(row, "mine", "unread"));
 }
 
 /** Newest first. */
@@ -80,7 +80,7 @@ export async function getMessage(
 		"SELECT * FROM messages WHERE id = ?",
 		id,
 	);
-	return row ? withFlags(row) : null;
+	return row ? withFlags(row, "mine", "unread") : null;
 }
 
 export async function insertMessage(

@@ -1,4 +1,4 @@
-import { deleteRow, insertRow, updateRow } from "./rows";
+import { countRows, deleteRow, insertRow, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 export interface Moment {
@@ -25,16 +25,12 @@ export function listMoments(db: Reader): Promise<MomentRow[]> {
 	return db.all("SELECT * FROM moments ORDER BY expiresAt DESC, rowid DESC");
 }
 
-export async function countMomentsBy(
-	db: Reader,
-	authorId: string,
-): Promise<number> {
-	return (await db.all("SELECT 1 FROM moments WHERE authorId = ?", authorId))
-		.length;
+export function countMomentsBy(db: Reader, authorId: string): Promise<number> {
+	return countRows(db, "FROM moments WHERE authorId = ?", authorId);
 }
 
-export async function countNewMoments(db: Reader): Promise<number> {
-	return (await db.all("SELECT 1 FROM moments WHERE unread")).length;
+export function countNewMoments(db: Reader): Promise<number> {
+	return countRows(db, "FROM moments WHERE unread");
 }
 
 export async function insertMoment(

@@ -1,5 +1,11 @@
 import type { SosFields } from "@/src/protocol/payloads/help";
-import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import {
+	deleteRow,
+	insertRow,
+	type Stored,
+	updateRow,
+	withFlags,
+} from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 const ONLY_ROW = 1;
@@ -21,7 +27,7 @@ export interface OwnSosSummary extends Omit<OwnSos, "point"> {
 
 export async function getOwnSos(db: Reader): Promise<OwnSos | null> {
 	const row = await db.get<Stored<OwnSos>>("SELECT * FROM own_sos");
-	return row ? { ...row, owedToPublic: row.owedToPublic === 1 } : null;
+	return row ? withFlags(row, "owedToPublic") : null;
 }
 
 export async function getOwnSosSummary(

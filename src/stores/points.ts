@@ -2,6 +2,7 @@ import type { Fix } from "@/src/platform/types";
 import { decodePoint } from "@/src/protocol/point";
 import { getContact } from "./contacts";
 import { getMessage, type MessageState } from "./messages";
+import { selectValue } from "./rows";
 import type { Reader } from "./transaction";
 
 /** A position that someone chose to share. */
@@ -64,13 +65,13 @@ export async function getPointState(
 }
 
 /** The message with the last position that this contact sent. */
-export async function getLastPointId(
+export function getLastPointId(
 	db: Reader,
 	contactId: string,
 ): Promise<string | null> {
-	const row = await db.get<{ id: string }>(
+	return selectValue(
+		db,
 		"SELECT id FROM messages INDEXED BY points_received WHERE conversationId = ? AND type = 'point' AND mine = 0 ORDER BY position DESC LIMIT 1",
 		contactId,
 	);
-	return row?.id ?? null;
 }

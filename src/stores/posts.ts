@@ -1,6 +1,12 @@
 import type { SqlValue } from "@/src/platform/types";
 import { capsFor, type PostType } from "@/src/rules/posts";
-import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import {
+	deleteRow,
+	insertRow,
+	type Stored,
+	updateRow,
+	withFlags,
+} from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /** The scope of public clips among transfers. */
@@ -51,12 +57,7 @@ async function selectPosts(
 		source IS NULL AS mine, point IS NOT NULL AS hasPoint FROM posts WHERE ${clauses}`,
 		...params,
 	);
-	return rows.map((row) => ({
-		...row,
-		mine: row.mine === 1,
-		hasPoint: row.hasPoint === 1,
-		handedOver: row.handedOver === 1,
-	}));
+	return rows.map((row) => withFlags(row, "mine", "hasPoint", "handedOver"));
 }
 
 export function listFeed(

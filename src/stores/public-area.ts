@@ -1,6 +1,6 @@
 import { ALERT_CAPS, HEARD_KEPT } from "@/src/rules/posts";
 import type { Person } from "./contacts";
-import { deleteExpired, deleteRow, insertRow, updateRow } from "./rows";
+import { deleteExpired, deleteRow, hasRow, insertRow, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /** False when this revision or a later one was heard before. A post has only one. */
@@ -28,8 +28,8 @@ export function rememberForGood(tx: Transaction, id: string): Promise<void> {
 	return updateRow(tx, "heard", id, { lasting: true });
 }
 
-export async function wasHeard(db: Reader, id: string): Promise<boolean> {
-	return (await db.get("SELECT 1 FROM heard WHERE id = ?", id)) !== undefined;
+export function wasHeard(db: Reader, id: string): Promise<boolean> {
+	return hasRow(db, "SELECT 1 FROM heard WHERE id = ?", id);
 }
 
 /** Counts one notification, unless that link or all links have had their share. */
@@ -58,10 +58,8 @@ export function listMutedAuthors(db: Reader): Promise<Person[]> {
 	return db.all("SELECT * FROM muted_authors ORDER BY rowid DESC");
 }
 
-export async function isAuthorMuted(db: Reader, id: string): Promise<boolean> {
-	return (
-		(await db.get("SELECT 1 FROM muted_authors WHERE id = ?", id)) !== undefined
-	);
+export function isAuthorMuted(db: Reader, id: string): Promise<boolean> {
+	return hasRow(db, "SELECT 1 FROM muted_authors WHERE id = ?", id);
 }
 
 export async function saveAuthorMuted(

@@ -6,6 +6,49 @@ export type Stored<Row> = {
 	[Column in keyof Row]: Row[Column] extends boolean ? number : Row[Column];
 };
 
+/** The row with these columns of 0 or 1 as booleans. */
+export function withFlags<
+	Row extends Record<Flag, number>,
+	Flag extends string,
+>(row: Row, ...flags: Flag[]): Omit<Row, Flag> & Record<Flag, boolean>;
+export function withFlags(
+	row: Record<string, unknown>,
+	...flags: string[]
+): object {
+	const read = { ...row };
+	for (const flag of flags) read[flag] = row[flag] === 1;
+	return read;
+}
+
+export async function hasRow(
+	db: Reader,
+	sql: string,
+	...params: SqlValue[]
+): Promise<boolean> {
+	return (await db.get(sql, ...params)) !== undefined;
+}
+
+/** `rows` is what follows SELECT count(*). */
+export async function countRows(
+	db: Reader,
+	rows: string,
+	...params: SqlValue[]
+): Promise<number> {
+	return (
+		(await selectValue<number>(db, `SELECT count(*) ${rows}`, ...params)) ?? 0
+	);
+}
+
+/** The first row of a query with one column, or null if there is none. */
+export async function selectValue<Value extends SqlValue>(
+	db: Reader,
+	sql: string,
+	...params: SqlValue[]
+): Promise<Value | null> {
+	const row = await db.get<Record<string, Value>>(sql, ...params);
+	return Object.values(row ?? {})[0] ?? null;
+}
+
 type Columns<Row> = { [Column in keyof Row]: SqlValue | boolean };
 
 function valuesOf(row: Record<string, SqlValue | boolean>): SqlValue[] {
@@ -50,14 +93,8 @@ export async function deleteRow(
 	await tx.run(`DELETE FROM ${table} WHERE id = ?`, id);
 }
 
-export async function nextExpiry(
-	db: Reader,
-	table: string,
-): Promise<number | null> {
-	const row = await db.get<{ at: number | null }>(
-		`SELECT min(expiresAt) AS at FROM ${table}`,
-	);
-	return row?.at ?? null;
+export function nextExpiry(db: Reader, table: string): Promise<number | null> {
+	return selectValue(db, `SELECT min(expiresAt) FROM ${table}`);
 }
 
 export async function deleteExpired(

@@ -1,7 +1,13 @@
 import type { SosFields } from "@/src/protocol/payloads/help";
 import { STRANGERS_SOS_KEPT } from "@/src/rules/sos";
 import type { Statement } from "./posts";
-import { deleteRow, insertRow, type Stored } from "./rows";
+import {
+	countRows,
+	deleteRow,
+	insertRow,
+	type Stored,
+	withFlags,
+} from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /** Someone else's newest status. Its id is theirs. */
@@ -30,18 +36,11 @@ export async function listSos(db: Reader): Promise<Sos[]> {
 		point IS NOT NULL AS hasPoint, ${FROM_CONTACT} AS fromContact FROM sos_statuses
 		WHERE ${UNMUTED} ORDER BY ${ENDED}, fromContact DESC, ${SOURCE_SHARE}, writtenAt DESC`,
 	);
-	return rows.map((row) => ({
-		...row,
-		hasPoint: row.hasPoint === 1,
-		fromContact: row.fromContact === 1,
-	}));
+	return rows.map((row) => withFlags(row, "hasPoint", "fromContact"));
 }
 
-export async function countEmergencies(db: Reader): Promise<number> {
-	const row = await db.get<{ count: number }>(
-		`SELECT count(*) AS count FROM sos_statuses WHERE NOT ${ENDED} AND ${UNMUTED}`,
-	);
-	return row?.count ?? 0;
+export function countEmergencies(db: Reader): Promise<number> {
+	return countRows(db, `FROM sos_statuses WHERE NOT ${ENDED} AND ${UNMUTED}`);
 }
 
 export function getSos(db: Reader, id: string): Promise<SosRow | undefined> {

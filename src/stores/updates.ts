@@ -1,3 +1,4 @@
+import { hasRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 export async function nextRevision(
@@ -47,16 +48,15 @@ export async function markOwed(
 	);
 }
 
-export async function isOwed(
+export function isOwed(
 	db: Reader,
 	contactId: string,
 	topic: string,
 ): Promise<boolean> {
-	return (
-		(await db.get(
-			"SELECT 1 FROM updates WHERE contactId = ? AND topic = ? AND owed = 1",
-			contactId,
-			topic,
-		)) !== undefined
+	return hasRow(
+		db,
+		"SELECT 1 FROM updates WHERE contactId = ? AND topic = ? AND owed = 1",
+		contactId,
+		topic,
 	);
 }

@@ -1,4 +1,11 @@
-import { deleteRow, insertRow, type Stored, updateRow } from "./rows";
+import {
+	deleteRow,
+	hasRow,
+	insertRow,
+	type Stored,
+	updateRow,
+	withFlags,
+} from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 export interface WaveRow {
@@ -71,10 +78,8 @@ export async function deleteWaveFrom(
 	);
 }
 
-export async function wasWaveSeen(db: Reader, id: string): Promise<boolean> {
-	return (
-		(await db.get("SELECT 1 FROM seen_waves WHERE id = ?", id)) !== undefined
-	);
+export function wasWaveSeen(db: Reader, id: string): Promise<boolean> {
+	return hasRow(db, "SELECT 1 FROM seen_waves WHERE id = ?", id);
 }
 
 export async function rememberWave(
@@ -97,17 +102,16 @@ export async function ignoreWaver(
 	await insertRow(tx, "ignored_wavers", { id, expiresAt }, "REPLACE");
 }
 
-export async function isWaverIgnored(
+export function isWaverIgnored(
 	db: Reader,
 	id: string,
 	now: number,
 ): Promise<boolean> {
-	return (
-		(await db.get(
-			"SELECT 1 FROM ignored_wavers WHERE id = ? AND expiresAt > ?",
-			id,
-			now,
-		)) !== undefined
+	return hasRow(
+		db,
+		"SELECT 1 FROM ignored_wavers WHERE id = ? AND expiresAt > ?",
+		id,
+		now,
 	);
 }
 
@@ -116,11 +120,7 @@ export async function listSentWaves(db: Reader): Promise<SentWave[]> {
 	const rows = await db.all<Stored<SentWave>>(
 		"SELECT id, discoveryId, personId, sentAt, handedOver, crossed FROM sent_waves ORDER BY rowid DESC",
 	);
-	return rows.map((row) => ({
-		...row,
-		handedOver: row.handedOver === 1,
-		crossed: row.crossed === 1,
-	}));
+	return rows.map((row) => withFlags(row, "handedOver", "crossed"));
 }
 
 export function getSentWave(

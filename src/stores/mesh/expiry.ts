@@ -1,3 +1,4 @@
+import { selectValue } from "@/src/stores/rows";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import { LIMIT } from "./sql";
 
@@ -18,12 +19,9 @@ export async function sweepExpired(
 		);
 }
 
-export async function nextExpiry(db: Reader): Promise<number | null> {
+export function nextExpiry(db: Reader): Promise<number | null> {
 	const firsts = [...SWEPT, "outbox"].map(
 		(table) => `SELECT min(expires_at) AS at FROM ${table}`,
 	);
-	const row = await db.get<{ at: number | null }>(
-		`SELECT min(at) AS at FROM (${firsts.join(" UNION ALL ")})`,
-	);
-	return row?.at ?? null;
+	return selectValue(db, `SELECT min(at) FROM (${firsts.join(" UNION ALL ")})`);
 }

@@ -1,4 +1,5 @@
 import type { PacketId } from "@/src/protocol/wire/packet";
+import { selectValue } from "@/src/stores/rows";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority } from "@/src/transport/types";
 import { LIMIT } from "./sql";
@@ -86,11 +87,11 @@ export function expiredRows(
 	return db.all(`${ROWS} WHERE expires_at <= ? ${LIMIT}`, now, limit);
 }
 
-export async function nextDue(db: Reader): Promise<number | null> {
-	const row = await db.get<{ at: number | null }>(
-		"SELECT min(due_at) AS at FROM outbox WHERE due_at IS NOT NULL",
+export function nextDue(db: Reader): Promise<number | null> {
+	return selectValue(
+		db,
+		"SELECT min(due_at) FROM outbox WHERE due_at IS NOT NULL",
 	);
-	return row?.at ?? null;
 }
 
 export async function payloadOf(
