@@ -1,3 +1,4 @@
+import { createTurns } from "@/src/timing";
 import { logFor } from "./logger";
 import { type PhoneParts, type RunningPhone, startPhone } from "./phone";
 import type { Device } from "./platform/device-types";
@@ -52,13 +53,7 @@ export function openInstall(device: Device): Install {
 	let storage: Storage | undefined;
 	let parts: PhoneParts | undefined;
 	let running: RunningPhone | undefined;
-	let steps: Promise<unknown> = Promise.resolve();
-
-	function inTurn(step: () => Promise<void>): Promise<void> {
-		const done = steps.then(step);
-		steps = done.catch(() => {});
-		return done;
-	}
+	const inTurn = createTurns();
 
 	async function run(opened: PhoneParts): Promise<Stage> {
 		const identity = await opened.storage.transact(getIdentity);

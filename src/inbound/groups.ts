@@ -11,7 +11,7 @@ import {
 } from "@/src/protocol/payloads/groups";
 import { messagePayload } from "@/src/protocol/payloads/messages";
 import { hasEnded, MAX_INVITATIONS_PER_CONTACT } from "@/src/rules/groups";
-import { isolated } from "@/src/rules/wording";
+import { isolated, newsOfRenaming } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import {
 	addGroupKey,
@@ -113,7 +113,7 @@ async function noteChanges(
 				phone,
 				tx,
 				groupId,
-				`${isolated(was.nickname)} is now called ${isolated(nickname)}`,
+				newsOfRenaming(was.nickname, nickname),
 			);
 	}
 }

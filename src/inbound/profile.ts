@@ -1,5 +1,3 @@
-import { equalBytes } from "@noble/ciphers/utils.js";
-import type { Arrival } from "@/src/mesh/types";
 import { channelOf } from "@/src/protocol/channels";
 import {
 	decodeCard,
@@ -9,7 +7,6 @@ import {
 	strangerPhotoRequestPayload,
 } from "@/src/protocol/payloads/profile";
 import { standInAvatar } from "@/src/rules/alias";
-import type { Phone } from "@/src/services";
 import { noteNickname } from "@/src/services/consent";
 import { PROFILE_TOPIC } from "@/src/services/profile";
 import {
@@ -27,20 +24,7 @@ import { updateContact } from "@/src/stores/contacts";
 import { getOwnProfile, saveContactCard } from "@/src/stores/profile";
 import { hearRevision } from "@/src/stores/updates";
 import { fromAnyone, fromContact, type Handler } from "./handler";
-
-/** An answer to what was sealed to the identity key would tie the card to that key. */
-function cameToWaveKey(
-	{ crypto, signing }: Phone,
-	{ origin, hops }: Arrival,
-): boolean {
-	const identity = crypto.sealingKeyOf(signing.publicKey);
-	return (
-		hops === 1 &&
-		origin.kind === "sealed" &&
-		identity !== null &&
-		!equalBytes(origin.publicKey, identity)
-	);
-}
+import { sealedTo } from "./sealed-to";
 
 export const profileHandlers: Handler[] = [
 	fromContact(profilePayload, async (phone, tx, update, { contact }) => {
@@ -75,7 +59,9 @@ export const profileHandlers: Handler[] = [
 		"sealed",
 		strangerPhotoRequestPayload,
 		async (phone, tx, { sha256, pieces, replySecret }, { arrival }) => {
-			if (!cameToWaveKey(phone, arrival)) return false;
+			// An answer to what was sealed to the identity key would tie the card to that key.
+			if (arrival.hops !== 1 || sealedTo(phone, arrival) !== "waveKey")
+				return false;
 			const channel = channelOf("photo", arrival.link);
 			const profile = await getOwnProfile(tx);
 			const allowed =

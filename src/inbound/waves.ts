@@ -1,5 +1,4 @@
-import { bytesToHex, equalBytes } from "@noble/ciphers/utils.js";
-import type { Arrival } from "@/src/mesh/types";
+import { bytesToHex } from "@noble/ciphers/utils.js";
 import {
 	acceptPayload,
 	waveIdOf,
@@ -41,6 +40,7 @@ import {
 	wasWaveSeen,
 } from "@/src/stores/waves";
 import { fromAuthor, type Handler } from "./handler";
+import { sealedTo } from "./sealed-to";
 
 async function announceChat(
 	phone: Phone,
@@ -100,18 +100,6 @@ async function putInInbox(
 	return true;
 }
 
-function wasSentToOurKey(
-	{ crypto, signing }: Phone,
-	{ origin }: Arrival,
-): boolean {
-	const ours = crypto.sealingKeyOf(signing.publicKey);
-	return (
-		origin.kind === "sealed" &&
-		ours !== null &&
-		equalBytes(origin.publicKey, ours)
-	);
-}
-
 export const waveHandlers: Handler[] = [
 	fromAuthor(
 		"sealed",
@@ -123,7 +111,7 @@ export const waveHandlers: Handler[] = [
 				nickname: payload.nickname,
 				// Acting on one in a request would show its sender which neighbour holds the key.
 				discoveryId:
-					payload.discoveryId && !wasSentToOurKey(phone, arrival)
+					payload.discoveryId && sealedTo(phone, arrival) === "waveKey"
 						? bytesToHex(payload.discoveryId)
 						: null,
 				link: arrival.link,

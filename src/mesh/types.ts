@@ -1,6 +1,7 @@
 import type { KeyPair } from "@/src/platform/sodium";
 import type { Clock } from "@/src/platform/types";
 import type { Crypto } from "@/src/protocol/crypto";
+import type { Presence } from "@/src/protocol/wire/messages";
 import type { Lifetime } from "@/src/stores/lifetime";
 import type { Storage, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority, Transport } from "@/src/transport/types";
@@ -82,11 +83,8 @@ export interface Arrival {
  */
 export type Progress = "relayed" | "delivered" | "expired";
 
-export interface Neighbour {
+export interface Neighbour extends Presence {
 	link: PeerId;
-	discoveryId: Uint8Array;
-	/** Null when it is not listed in Nearby. */
-	listing: { waveKey: Uint8Array; card: Uint8Array } | null;
 	/** The channels that it has proved, among those whose keys this phone holds. */
 	channels: readonly Channel[];
 }

@@ -1,4 +1,4 @@
-import { concatBytes } from "@noble/ciphers/utils.js";
+import { concatBytes, createView } from "@noble/ciphers/utils.js";
 import { type Crypto, NONCE_BYTES } from "./crypto";
 
 export const SALT_BYTES = 16;
@@ -13,7 +13,7 @@ export interface StreamCipher {
 
 function nonceOf(salt: Uint8Array, count: number): Uint8Array {
 	const nonce = concatBytes(salt, new Uint8Array(NONCE_BYTES - SALT_BYTES));
-	new DataView(nonce.buffer).setUint32(NONCE_BYTES - 4, count);
+	createView(nonce).setUint32(NONCE_BYTES - 4, count);
 	return nonce;
 }
 

@@ -11,6 +11,10 @@ export function nameInNotice(person: {
 	return `${person.verified ? "" : "(unverified) "}${isolated(person.name)}`;
 }
 
+export function newsOfRenaming(before: string, after: string): string {
+	return `${isolated(before)} is now called ${isolated(after)}`;
+}
+
 const TYPE_NAMES: Record<string, string> = {
 	photo: "Photo",
 	document: "Document",

@@ -1,6 +1,6 @@
 import { standInAvatar } from "@/src/rules/alias";
 import { startClock } from "@/src/rules/conversation-clock";
-import { isolated } from "@/src/rules/wording";
+import { newsOfRenaming } from "@/src/rules/wording";
 import type { KeyState } from "@/src/stores/channel-keys";
 import {
 	type Contact,
@@ -74,6 +74,6 @@ export async function noteNickname(
 		core,
 		tx,
 		contact.id,
-		`${isolated(contact.nickname)} is now called ${isolated(nickname)}`,
+		newsOfRenaming(contact.nickname, nickname),
 	);
 }

@@ -1,4 +1,4 @@
-import { v4 as uuid } from "uuid";
+import { randomId } from "@/src/protocol/ids";
 import { tickClock } from "@/src/rules/conversation-clock";
 import {
 	getConversation,
@@ -16,7 +16,7 @@ export async function recordMessage(
 ): Promise<MessageRow> {
 	const message: MessageRow = {
 		...fields,
-		id: uuid({ random: core.crypto.random(16) }),
+		id: randomId(core.crypto),
 		mine: fields.senderId === core.me.get().id,
 		failure: null,
 		sentOn: Math.floor(

@@ -1,6 +1,6 @@
-import { bytesToHex } from "@noble/ciphers/utils.js";
 import type { Audience } from "@/src/mesh/types";
 import { type ChannelRole, channelOf } from "@/src/protocol/channels";
+import { derivedId } from "@/src/protocol/ids";
 import { introductionAnswerPayload } from "@/src/protocol/payloads/consent";
 import { sixWords } from "@/src/protocol/verification";
 import { MINUTE } from "@/src/rules/durations";
@@ -65,7 +65,7 @@ export async function openIntroductionChannel(
 	secret: Uint8Array,
 	role: ChannelRole,
 ): Promise<string> {
-	const subject = bytesToHex(crypto.hash("introduction id", 16, secret));
+	const subject = derivedId(crypto, "introduction id", secret);
 	const channel = channelOf("introduction", subject);
 	// The same code may be scanned again after a failure.
 	await keyring.remove(tx, channel);

@@ -1,4 +1,4 @@
-import { v4 as uuid } from "uuid";
+import { randomId } from "@/src/protocol/ids";
 import {
 	deleteMoment,
 	insertMoment,
@@ -23,7 +23,7 @@ export async function keepMoment(
 	remaining: number,
 ): Promise<string> {
 	const { clock } = core.platform;
-	const id = uuid({ random: core.crypto.random(16) });
+	const id = randomId(core.crypto);
 	await insertMoment(tx, {
 		id,
 		authorId,

@@ -1,5 +1,6 @@
-import { bytesToHex, utf8ToBytes } from "@noble/ciphers/utils.js";
+import { utf8ToBytes } from "@noble/ciphers/utils.js";
 import type { Arrival } from "@/src/mesh/types";
+import { derivedId } from "@/src/protocol/ids";
 import type { Payload } from "@/src/protocol/payload";
 import { POST_LASTS } from "@/src/rules/posts";
 import { Refusal } from "@/src/rules/refusal";
@@ -28,7 +29,6 @@ import {
 import { meetsStrangers } from "./standing";
 
 export const POST_TOPIC = "post";
-const POST_ID_BYTES = 16;
 
 /** Covers the author, so that nobody can take the place of another's post. */
 export function postIdOf(
@@ -36,13 +36,11 @@ export function postIdOf(
 	authorId: string,
 	serial: number,
 ): string {
-	return bytesToHex(
-		crypto.hash(
-			"post id",
-			POST_ID_BYTES,
-			null,
-			utf8ToBytes(`${authorId} ${serial}`),
-		),
+	return derivedId(
+		crypto,
+		"post id",
+		null,
+		utf8ToBytes(`${authorId} ${serial}`),
 	);
 }
 

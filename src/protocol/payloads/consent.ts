@@ -1,4 +1,5 @@
-import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import { derivedId, ID_BYTES } from "@/src/protocol/ids";
 import { DISCOVERY_ID_BYTES } from "@/src/transport/types";
 import type { Crypto } from "../crypto";
 import {
@@ -9,8 +10,6 @@ import {
 } from "../fields";
 import { definePayload } from "../payload";
 
-const WAVE_ID_BYTES = 16;
-
 export const wavePayload = definePayload(1, "signed", {
 	nickname: nicknameField,
 	/** How the waver says they appear in Nearby; null in a request sent to a known key. */
@@ -18,7 +17,7 @@ export const wavePayload = definePayload(1, "signed", {
 	throwAwayKey: keyField,
 	replySecret: keyField,
 	/** The ID of the recipient's own wave, which only the person they waved at can know. */
-	crosses: bytesField(WAVE_ID_BYTES).nullable(),
+	crosses: bytesField(ID_BYTES).nullable(),
 });
 
 export const acceptPayload = definePayload(2, "signed", {
@@ -42,13 +41,11 @@ export function waveIdOf(
 	authorId: string,
 	wave: { throwAwayKey: Uint8Array; replySecret: Uint8Array },
 ): string {
-	return bytesToHex(
-		crypto.hash(
-			"wave id",
-			WAVE_ID_BYTES,
-			wave.replySecret,
-			hexToBytes(authorId),
-			wave.throwAwayKey,
-		),
+	return derivedId(
+		crypto,
+		"wave id",
+		wave.replySecret,
+		hexToBytes(authorId),
+		wave.throwAwayKey,
 	);
 }

@@ -1,5 +1,6 @@
-import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
+import { hexToBytes } from "@noble/ciphers/utils.js";
 import { z } from "zod";
+import { derivedId } from "@/src/protocol/ids";
 import { MAX_GROUP_SIZE } from "@/src/rules/groups";
 import type { Crypto } from "../crypto";
 import {
@@ -12,7 +13,6 @@ import {
 import { definePayload } from "../payload";
 
 export const GROUP_NONCE_BYTES = 16;
-const ID_BYTES = 16;
 const MARK_BYTES = 8;
 
 /** From the owner to a contact. Its secret opens the channel on which the two settle this membership. */
@@ -50,9 +50,7 @@ export function groupIdOf(
 	ownerId: string,
 	nonce: Uint8Array,
 ): string {
-	return bytesToHex(
-		crypto.hash("group id", ID_BYTES, null, hexToBytes(ownerId), nonce),
-	);
+	return derivedId(crypto, "group id", null, hexToBytes(ownerId), nonce);
 }
 
 export function membershipIdOf(
@@ -60,9 +58,7 @@ export function membershipIdOf(
 	groupId: string,
 	secret: Uint8Array,
 ): string {
-	return bytesToHex(
-		crypto.hash("membership id", ID_BYTES, secret, hexToBytes(groupId)),
-	);
+	return derivedId(crypto, "membership id", secret, hexToBytes(groupId));
 }
 
 export function memberMark(

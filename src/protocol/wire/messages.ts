@@ -39,6 +39,7 @@ export const STUB_BYTES = 6;
 
 export interface Presence {
 	discoveryId: Uint8Array;
+	/** Null when it is not listed in Nearby. */
 	listing: { waveKey: Uint8Array; card: Uint8Array } | null;
 }
 

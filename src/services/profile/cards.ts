@@ -1,4 +1,5 @@
-import { bytesToHex, equalBytes } from "@noble/ciphers/utils.js";
+import { equalBytes } from "@noble/ciphers/utils.js";
+import { derivedId } from "@/src/protocol/ids";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { standInAvatar } from "@/src/rules/alias";
 import type { Circumstances } from "@/src/rules/profile";
@@ -12,8 +13,6 @@ import {
 import type { Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
-
-const MARK_BYTES = 16;
 
 export function circumstancesOf({ settings, me }: Core): Circumstances {
 	return { ...settings.get(), age: me.get().age };
@@ -63,7 +62,7 @@ export function markOf(
 ): CardMark {
 	if (!listing?.card.length) return { id: discoveryId, link };
 	return {
-		id: bytesToHex(crypto.hash("hidden card", MARK_BYTES, null, listing.card)),
+		id: derivedId(crypto, "hidden card", null, listing.card),
 		link: null,
 	};
 }

@@ -1,4 +1,5 @@
 import { bytesToHex, utf8ToBytes } from "@noble/ciphers/utils.js";
+import { derivedId } from "@/src/protocol/ids";
 import type { Manifest, Piece } from "@/src/protocol/transfer";
 import {
 	bytesIn,
@@ -21,8 +22,6 @@ import {
 import type { Core } from "../core";
 import { endTransfer, forgetReceived, reopenTransfer } from "./outcome";
 
-const NAME_BYTES = 16;
-
 interface FileSource {
 	/** Where the file belongs: a conversation's id, or the name of a feature. */
 	scope: string;
@@ -36,7 +35,7 @@ function transferIdOf(
 	serial: number,
 ): string {
 	const parts = utf8ToBytes(JSON.stringify([scope, authorId, serial]));
-	return bytesToHex(crypto.hash("file name", NAME_BYTES, null, parts));
+	return derivedId(crypto, "file name", null, parts);
 }
 
 async function takeStock(

@@ -1,5 +1,5 @@
 import { hexToBytes } from "@noble/ciphers/utils.js";
-import { v4 as uuid } from "uuid";
+import { randomId } from "@/src/protocol/ids";
 import type { Manifest, Piece } from "@/src/protocol/transfer";
 import { Refusal } from "@/src/rules/refusal";
 import {
@@ -29,7 +29,7 @@ export async function keepOwnFile<Result>(
 	hold: (tx: Transaction, file: OwnFile) => Promise<Result>,
 ): Promise<Result> {
 	const { files } = core.platform;
-	const id = uuid({ random: core.crypto.random(16) });
+	const id = randomId(core.crypto);
 	try {
 		await files.adopt(uri, id).catch(() => {
 			throw new Refusal(

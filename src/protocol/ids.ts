@@ -1,0 +1,19 @@
+import { bytesToHex } from "@noble/ciphers/utils.js";
+import { v4 as uuid } from "uuid";
+import type { Crypto } from "./crypto";
+
+export const ID_BYTES = 16;
+
+export function randomId(crypto: Crypto): string {
+	return uuid({ random: crypto.random(ID_BYTES) });
+}
+
+/** An ID that whoever knows the key and the parts works out alike. */
+export function derivedId(
+	crypto: Crypto,
+	label: string,
+	key: Uint8Array | null,
+	...parts: Uint8Array[]
+): string {
+	return bytesToHex(crypto.hash(label, ID_BYTES, key, ...parts));
+}
