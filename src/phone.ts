@@ -1,3 +1,4 @@
+import { createKeyring } from "@/src/services/keys/keyring";
 import { admit } from "./inbound/admission";
 import { startMesh } from "./mesh";
 import type { Device } from "./platform/device-types";
@@ -6,7 +7,6 @@ import { NORMAL_MODE_AGE } from "./rules/age";
 import { type Phone, startServices } from "./services";
 import { createHooks } from "./services/hooks";
 import { meOn } from "./services/identity";
-import { createKeyring } from "./services/keyring";
 import { watchListing } from "./services/listing";
 import type { IdentityRow } from "./stores/identity";
 import { openLifetime } from "./stores/lifetime";

@@ -13,7 +13,8 @@ import {
 	MAX_GROUP_SIZE,
 	WHY_GROUP_IS_SHUT,
 } from "@/src/rules/groups";
-import type { Group, Member } from "@/src/stores/groups";
+import type { Group } from "@/src/stores/groups";
+import type { Member } from "@/src/stores/members";
 import { MemberRow, UnknownMembersRow } from "./member-row";
 import { headcountOf, mayManage, useGroupStanding } from "./standing";
 import { useLeaveGroup } from "./useLeaveGroup";

@@ -21,7 +21,8 @@ import { Text, UserText } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { removeFromGroup } from "@/src/actions/groups";
 import { isolated } from "@/src/rules/wording";
-import type { Group, Member } from "@/src/stores/groups";
+import type { Group } from "@/src/stores/groups";
+import type { Member } from "@/src/stores/members";
 import { MemberBadge, mayManage } from "./standing";
 
 interface MemberProps {

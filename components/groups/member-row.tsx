@@ -6,7 +6,7 @@ import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { formatCount } from "@/src/rules/format";
-import type { Member } from "@/src/stores/groups";
+import type { Member } from "@/src/stores/members";
 import { MemberBadge } from "./standing";
 
 interface MemberRowProps {

@@ -7,7 +7,8 @@ import { useWatch } from "@/hooks/useWatch";
 import { formatCount } from "@/src/rules/format";
 import { type GroupStanding, standingInGroup } from "@/src/rules/groups";
 import { isolated } from "@/src/rules/wording";
-import type { Group, Member } from "@/src/stores/groups";
+import type { Group } from "@/src/stores/groups";
+import type { Member } from "@/src/stores/members";
 
 export function useGroupStanding(group: Group): GroupStanding {
 	return standingInGroup(group, useWatch(usePhone().settings).mode);

@@ -15,7 +15,10 @@ import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import { stopAttachment } from "@/src/services/attachments";
 import { askForRest } from "@/src/services/attachments/incoming";
-import { composeMessage, requireWritable } from "@/src/services/messaging";
+import {
+	composeMessage,
+	requireWritable,
+} from "@/src/services/messages/composing";
 import { keepOwnFile, manifestOf } from "@/src/services/transfers/sending";
 import {
 	type FileDescription,

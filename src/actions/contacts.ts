@@ -1,13 +1,13 @@
 import { requireNickname } from "@/src/rules/nickname";
 import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
-import { eraseConversation } from "@/src/services/messaging";
+import { eraseConversation } from "@/src/services/messages/erasing";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { endConsent, settleRecognition } from "@/src/services/recognition";
 import { PATIENTLY } from "@/src/services/sending";
 import { requireRecognised } from "@/src/services/standing";
-import { discardWaveFrom } from "@/src/services/wave-inbox";
-import { withdrawWaves } from "@/src/services/waving";
+import { discardWaveFrom } from "@/src/services/waves/inbox";
+import { withdrawWaves } from "@/src/services/waves/sending";
 import { insertBlock, liftBlock } from "@/src/stores/blocks";
 import {
 	deleteContact,

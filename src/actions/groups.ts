@@ -19,12 +19,8 @@ import {
 import { withdrawNotice } from "@/src/services/notices";
 import { meetsStrangers, requireActiveGroup } from "@/src/services/standing";
 import { openConversation } from "@/src/stores/conversations";
-import {
-	getGroup,
-	saveGroup,
-	saveMember,
-	updateGroup,
-} from "@/src/stores/groups";
+import { getGroup, saveGroup, updateGroup } from "@/src/stores/groups";
+import { saveMember } from "@/src/stores/members";
 import { listMemberships } from "@/src/stores/memberships";
 import type { Reader } from "@/src/stores/transaction";
 

@@ -14,7 +14,7 @@ import {
 	openIntroductionChannel,
 	sendAnswer,
 } from "@/src/services/introduction";
-import { makePairSecret } from "@/src/services/pair-keys";
+import { makePairSecret } from "@/src/services/keys/pair";
 import { refOf, sendPayload } from "@/src/services/sending";
 import { isBlocked } from "@/src/stores/blocks";
 import type { Transaction } from "@/src/stores/transaction";

@@ -5,10 +5,12 @@ import type { Phone } from "@/src/services";
 import {
 	composeMessage,
 	dispatchMessage,
+	requireWritable,
+} from "@/src/services/messages/composing";
+import {
 	eraseConversation,
 	eraseMessage,
-	requireWritable,
-} from "@/src/services/messaging";
+} from "@/src/services/messages/erasing";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { PATIENTLY, sendPayload, toContact } from "@/src/services/sending";
 import { recognisedContact } from "@/src/services/standing";

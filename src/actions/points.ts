@@ -1,7 +1,10 @@
 import { encodePoint } from "@/src/protocol/point";
 import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
-import { composeMessage, requireWritable } from "@/src/services/messaging";
+import {
+	composeMessage,
+	requireWritable,
+} from "@/src/services/messages/composing";
 import { takeFix } from "@/src/services/position";
 import { getSeeker } from "@/src/stores/find";
 import type { Reader } from "@/src/stores/transaction";

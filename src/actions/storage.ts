@@ -1,5 +1,5 @@
 import type { Phone } from "@/src/services";
-import { eraseMessage } from "@/src/services/messaging";
+import { eraseMessage } from "@/src/services/messages/erasing";
 import { erasePosts } from "@/src/services/posts";
 import { expireStrayPieces, listPosts } from "@/src/stores/posts";
 import {

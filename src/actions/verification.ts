@@ -10,11 +10,11 @@ import {
 } from "@/src/rules/recognition";
 import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
-import { addEvent } from "@/src/services/history";
+import { addEvent } from "@/src/services/messages/history";
 import { endConsent, settleRecognition } from "@/src/services/recognition";
 import { requireContact } from "@/src/services/standing";
-import { discardWaveFrom } from "@/src/services/wave-inbox";
-import { withdrawWaves } from "@/src/services/waving";
+import { discardWaveFrom } from "@/src/services/waves/inbox";
+import { withdrawWaves } from "@/src/services/waves/sending";
 import { updateContact } from "@/src/stores/contacts";
 
 export type ScanOutcome = "verified" | "someoneElse" | "ownCode" | "notOurs";

@@ -5,7 +5,7 @@ import { type Addressee, openSignedEnvelope } from "@/src/protocol/envelope";
 import { groupFarewellPayload } from "@/src/protocol/payloads/groups";
 import { obstacleToWaves } from "@/src/rules/recognition";
 import type { Phone } from "@/src/services";
-import { noteKeyHeard } from "@/src/services/pair-keys";
+import { noteKeyHeard } from "@/src/services/keys/pair";
 import {
 	isChannelOpen,
 	meetsStrangers,
@@ -13,7 +13,7 @@ import {
 } from "@/src/services/standing";
 import { isBlocked } from "@/src/stores/blocks";
 import { type Contact, getContact } from "@/src/stores/contacts";
-import { isMember } from "@/src/stores/groups";
+import { isMember } from "@/src/stores/members";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Admitted, Handler } from "./handler";
 import { HANDLERS } from "./handlers";

@@ -2,57 +2,35 @@ import { bytesToHex } from "@noble/ciphers/utils.js";
 import type { PayloadType } from "@/src/protocol/payload";
 import {
 	groupFarewellPayload,
-	groupIdOf,
-	groupInvitationPayload,
 	groupJoinPayload,
 	groupRosterPayload,
-	memberMark,
-	membershipIdOf,
 } from "@/src/protocol/payloads/groups";
 import { messagePayload } from "@/src/protocol/payloads/messages";
-import { hasEnded, MAX_INVITATIONS_PER_CONTACT } from "@/src/rules/groups";
-import { isolated, newsOfRenaming } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import {
 	addGroupKey,
 	correctOwnName,
 	endGroup,
-	invitationNoticeId,
 	noteGroupKeyHeard,
 } from "@/src/services/groups/belonging";
-import {
-	dropMembership,
-	openMembership,
-} from "@/src/services/groups/membership";
+import { noteChanges } from "@/src/services/groups/changes";
+import { dropMembership } from "@/src/services/groups/membership";
 import {
 	changeGroupKey,
 	sendRosters,
 	strikeOff,
 	takeRenameTurn,
 } from "@/src/services/groups/owning";
-import { addEvent } from "@/src/services/history";
-import { notify } from "@/src/services/notices";
 import { isBlocked } from "@/src/stores/blocks";
-import { listContacts } from "@/src/stores/contacts";
-import {
-	type GroupRow,
-	getGroupRow,
-	listGroupInvitations,
-	listMembers,
-	type Member,
-	replaceMembers,
-	saveGroup,
-	saveMember,
-	updateGroup,
-} from "@/src/stores/groups";
+import { type GroupRow, getGroupRow, updateGroup } from "@/src/stores/groups";
+import { listMembers, replaceMembers, saveMember } from "@/src/stores/members";
 import {
 	getMembership,
 	type Membership,
 	updateMembership,
 } from "@/src/stores/memberships";
 import type { Transaction } from "@/src/stores/transaction";
-import { hearRevision } from "@/src/stores/updates";
-import { fromAuthor, fromContact, type Handler } from "./handler";
+import { fromAuthor, type Handler } from "./handler";
 import { receiveMessage } from "./messages";
 
 /** From the other end of a membership that has not ended. */
@@ -84,99 +62,7 @@ function onMembership<Fields>(
 	);
 }
 
-async function noteChanges(
-	phone: Phone,
-	tx: Transaction,
-	groupId: string,
-	before: Member[],
-): Promise<void> {
-	const after = await listMembers(tx, groupId);
-	const onlyIn = (these: Member[], those: Member[]): Member[] =>
-		these.filter(
-			(one) =>
-				!one.invited &&
-				!those.some(({ id, invited }) => id === one.id && !invited),
-		);
-	for (const { name } of onlyIn(before, after))
-		await addEvent(
-			phone,
-			tx,
-			groupId,
-			`${isolated(name)} is no longer in the group`,
-		);
-	for (const { name } of onlyIn(after, before))
-		await addEvent(phone, tx, groupId, `${isolated(name)} joined`);
-	for (const { id, nickname, mine } of after) {
-		const was = before.find((member) => member.id === id);
-		if (was && !was.invited && !mine && was.nickname !== nickname)
-			await addEvent(
-				phone,
-				tx,
-				groupId,
-				newsOfRenaming(was.nickname, nickname),
-			);
-	}
-}
-
 export const groupHandlers: Handler[] = [
-	fromContact(
-		groupInvitationPayload,
-		async (
-			phone,
-			tx,
-			{ revision, nonce, title, secret, marks },
-			{ contact: owner },
-		) => {
-			const { crypto } = phone;
-			const id = groupIdOf(crypto, owner.id, nonce);
-			const waiting = (await listGroupInvitations(tx)).filter(
-				(group) => group.ownerId === owner.id && group.id !== id,
-			);
-			if (waiting.length >= MAX_INVITATIONS_PER_CONTACT) return false;
-			if (
-				(await getMembership(tx, membershipIdOf(crypto, id, secret))) ||
-				!(await hearRevision(tx, owner.id, id, revision))
-			)
-				return true;
-			// A second invitation means that the owner removed us, whether or not that news has come.
-			const earlier = await getGroupRow(tx, id);
-			if (earlier && !hasEnded(earlier.state))
-				await endGroup(phone, tx, id, "removed");
-
-			const marked = new Set(marks.map(bytesToHex));
-			const known = (await listContacts(tx)).filter((contact) =>
-				marked.has(bytesToHex(memberMark(crypto, secret, contact.id))),
-			);
-			await saveGroup(tx, {
-				id,
-				ownerId: owner.id,
-				nonce,
-				title,
-				state: "invited",
-				rank: 0,
-				unknownMembers: marks.length - known.length,
-				wrappedSecret: null,
-			});
-			await replaceMembers(tx, id, [owner, ...known]);
-			await openMembership(
-				phone,
-				tx,
-				{ groupId: id, peerId: owner.id },
-				secret,
-				"taker",
-			);
-			notify(phone, tx, {
-				id: invitationNoticeId(id),
-				kind: "message",
-				title: "Group invitation",
-				body: `${isolated(owner.name)} invited you to ${isolated(title)}.`,
-				route: `/group/${id}`,
-				avatar: owner.avatar,
-			});
-			return true;
-		},
-	),
-
 	onMembership(
 		groupJoinPayload,
 		async (

@@ -1,5 +1,6 @@
 import { attachmentHandlers } from "./attachments";
 import { findHandlers } from "./find";
+import { groupInvitationHandlers } from "./group-invitations";
 import { groupHandlers } from "./groups";
 import type { Handler } from "./handler";
 import { introductionHandlers } from "./introduction";
@@ -22,6 +23,7 @@ export const HANDLERS: readonly Handler[] = [
 	...trustHandlers,
 	...findHandlers,
 	...keyRenewalHandlers,
+	...groupInvitationHandlers,
 	...groupHandlers,
 	...profileHandlers,
 	...postHandlers,

@@ -10,7 +10,7 @@ import {
 	beginComparison,
 	moveIntroduction,
 } from "@/src/services/introduction";
-import { takePairSecret } from "@/src/services/pair-keys";
+import { takePairSecret } from "@/src/services/keys/pair";
 import {
 	type Admitted,
 	type Authored,

@@ -11,7 +11,7 @@ import {
 	makePairSecret,
 	type SealedSecret,
 	takePairSecret,
-} from "@/src/services/pair-keys";
+} from "@/src/services/keys/pair";
 import { DIRECTLY, sendPayload, toContact } from "@/src/services/sending";
 import { listKeysOf, updateKey } from "@/src/stores/channel-keys";
 import type { Transaction } from "@/src/stores/transaction";

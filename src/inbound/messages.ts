@@ -11,7 +11,7 @@ import {
 import { SECOND } from "@/src/rules/durations";
 import { nameInNotice, summaryOfMessage } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
-import { recordMessage } from "@/src/services/history";
+import { recordMessage } from "@/src/services/messages/history";
 import { notifyOfChat } from "@/src/services/notices";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
 import { wasBlockedAt } from "@/src/stores/blocks";

@@ -14,8 +14,8 @@ import {
 import { isolated, nameInNotice } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import { completeConsent } from "@/src/services/consent";
+import { addPairKey, takePairSecret } from "@/src/services/keys/pair";
 import { notify, notifyOfChat } from "@/src/services/notices";
-import { addPairKey, takePairSecret } from "@/src/services/pair-keys";
 import { avatarOfWaver } from "@/src/services/profile/cards";
 import { ageOf } from "@/src/services/sending";
 import { recognisedContact, requireContact } from "@/src/services/standing";
@@ -23,8 +23,8 @@ import {
 	answerWave,
 	discardWaveFrom,
 	waveNoticeId,
-} from "@/src/services/wave-inbox";
-import { secretsOfWave, transmitWave } from "@/src/services/waving";
+} from "@/src/services/waves/inbox";
+import { secretsOfWave, transmitWave } from "@/src/services/waves/sending";
 import { getContact } from "@/src/stores/contacts";
 import type { Transaction } from "@/src/stores/transaction";
 import {

@@ -11,8 +11,8 @@ import {
 import { openConversation } from "@/src/stores/conversations";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "./core";
-import { addEvent } from "./history";
-import { addPairKey, type PairSecret } from "./pair-keys";
+import { addPairKey, type PairSecret } from "./keys/pair";
+import { addEvent } from "./messages/history";
 
 interface Consent {
 	id: string;

@@ -11,7 +11,7 @@ import type { Transport } from "@/src/transport/types";
 import type { Unsubscribe, Writable } from "@/src/watchable";
 import type { Hooks } from "./hooks";
 import type { Me } from "./identity";
-import type { Keyring } from "./keyring";
+import type { Keyring } from "./keys/keyring";
 
 /** What every service is built on. */
 export interface Core {

@@ -1,16 +1,16 @@
 import type { Watchable } from "@/src/watchable";
 import { keepAgeCurrent } from "./age";
 import type { Core } from "./core";
-import { explainDamagedKeys } from "./damaged-keys";
 import { type Find, startFind } from "./find";
 import { tendGroups } from "./groups";
 import { type Introducer, startIntroductions } from "./introduction";
-import { renewKeysOnMeeting } from "./key-renewal";
-import { trackMessageStates } from "./messaging";
+import { explainDamagedKeys } from "./keys/damage";
+import { eraseExpiredKeys } from "./keys/pair";
+import { renewKeysOnMeeting } from "./keys/renewal";
+import { trackMessageStates } from "./messages/states";
 import { settleMode } from "./mode";
 import { tendMoments } from "./moments";
 import { type NearbyPhone, watchNearby } from "./nearby";
-import { eraseExpiredKeys } from "./pair-keys";
 import { tendPosts } from "./posts";
 import { keepProfile, type ProfileKeeper } from "./profile";
 import { followHiddenCards } from "./profile/cards";
@@ -19,8 +19,8 @@ import { tendOthersSos } from "./sos/others";
 import { tendOwnSos } from "./sos/own";
 import { tendTransfers } from "./transfers/upkeep";
 import { shareTrust } from "./trust";
-import { tendWaveInbox } from "./wave-inbox";
-import { trackSentWaves } from "./waving";
+import { tendWaveInbox } from "./waves/inbox";
+import { trackSentWaves } from "./waves/sending";
 import { startWifi, type Wifi } from "./wifi";
 
 /** One running phone: what actions, inbound handlers and screens are given. */

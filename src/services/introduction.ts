@@ -9,7 +9,7 @@ import { Priority } from "@/src/transport/types";
 import { createWritable, type Writable } from "@/src/watchable";
 import { completeConsent } from "./consent";
 import type { Core } from "./core";
-import type { PairSecret } from "./pair-keys";
+import type { PairSecret } from "./keys/pair";
 import { type Delivery, onProgress, refOf, sendPayload } from "./sending";
 
 export const INTRODUCTION_TOPIC = "introduction";

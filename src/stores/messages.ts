@@ -157,6 +157,16 @@ export function listQueued(db: Reader): Promise<Pick<Message, "id">[]> {
 	return db.all("SELECT id FROM messages WHERE state = 'queued'");
 }
 
+export function listQueuedIn(
+	db: Reader,
+	conversationId: string,
+): Promise<{ id: string }[]> {
+	return db.all(
+		"SELECT id FROM messages WHERE state = 'queued' AND conversationId = ?",
+		conversationId,
+	);
+}
+
 export function listUnconfirmed(
 	db: Reader,
 	conversationId: string,

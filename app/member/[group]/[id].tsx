@@ -6,7 +6,8 @@ import {
 } from "@/components/groups/member-details";
 import { Screen } from "@/components/ui/screen";
 import { useQuery } from "@/hooks/useQuery";
-import { getGroup, listPastAndPresent } from "@/src/stores/groups";
+import { getGroup } from "@/src/stores/groups";
+import { listPastAndPresent } from "@/src/stores/members";
 
 export default function MemberRoute(): ReactElement {
 	const { group: groupId, id } = useLocalSearchParams<{

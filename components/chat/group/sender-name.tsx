@@ -6,7 +6,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Row } from "@/components/ui/layout";
 import { Springy } from "@/components/ui/springy";
 import { Text } from "@/components/ui/text";
-import type { Member } from "@/src/stores/groups";
+import type { Member } from "@/src/stores/members";
 import type { Message } from "@/src/stores/messages";
 import { SIZE, SPACE } from "@/theme";
 

@@ -15,11 +15,8 @@ import { groupRosterPayload } from "@/src/protocol/payloads/groups";
 import { DAY, MINUTE, SECOND } from "@/src/rules/durations";
 import { RENAMES } from "@/src/rules/groups";
 import { listChats } from "@/src/stores/chat-list";
-import {
-	getGroup,
-	listGroupInvitations,
-	listPastAndPresent,
-} from "@/src/stores/groups";
+import { getGroup, listGroupInvitations } from "@/src/stores/groups";
+import { listPastAndPresent } from "@/src/stores/members";
 import { listMemberships } from "@/src/stores/memberships";
 import { listMessages } from "@/src/stores/messages";
 import { listWaves } from "@/src/stores/waves";

@@ -3,7 +3,7 @@ import { discardMessage } from "@/src/actions/messages";
 import { sendPosition } from "@/src/actions/points";
 import { encodePoint } from "@/src/protocol/point";
 import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
-import { composeMessage } from "@/src/services/messaging";
+import { composeMessage } from "@/src/services/messages/composing";
 import { getLastPointId, getPoint } from "@/src/stores/points";
 import { createFamily } from "./family";
 

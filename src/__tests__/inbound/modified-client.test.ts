@@ -25,9 +25,9 @@ import {
 } from "@/src/rules/waves";
 import { completeConsent } from "@/src/services/consent";
 import { openIntroductionChannel } from "@/src/services/introduction";
-import { makePairSecret } from "@/src/services/pair-keys";
+import { makePairSecret } from "@/src/services/keys/pair";
 import { toContact } from "@/src/services/sending";
-import { answerWave } from "@/src/services/wave-inbox";
+import { answerWave } from "@/src/services/waves/inbox";
 import { getWave, listWaves } from "@/src/stores/waves";
 import {
 	expectIgnored,

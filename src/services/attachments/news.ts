@@ -1,11 +1,11 @@
 import type { Payload } from "@/src/protocol/payload";
 import { DELETED } from "@/src/protocol/payloads/attachments";
-import { type Attachment, updateAttachment } from "@/src/stores/attachments";
-import type { Transaction } from "@/src/stores/transaction";
 import {
 	isConversationOpen,
 	sendToConversation,
-} from "../conversation-channel";
+} from "@/src/services/messages/channel";
+import { type Attachment, updateAttachment } from "@/src/stores/attachments";
+import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { PATIENTLY, refOf } from "../sending";
 

@@ -13,6 +13,11 @@ import {
 	pieceIndexes,
 	withPiece,
 } from "@/src/rules/transfers";
+import type { LiveKey } from "@/src/services/keys/keyring";
+import {
+	messageRef,
+	sendToConversation,
+} from "@/src/services/messages/channel";
 import { type Attachment, updateAttachment } from "@/src/stores/attachments";
 import { getGroupRow } from "@/src/stores/groups";
 import {
@@ -23,9 +28,7 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import { updateTransfer } from "@/src/stores/transfers";
 import { Priority } from "@/src/transport/types";
-import { messageRef, sendToConversation } from "../conversation-channel";
 import type { Core } from "../core";
-import type { LiveKey } from "../keyring";
 import { PATIENTLY } from "../sending";
 import { endTransfer, reopenTransfer } from "../transfers/outcome";
 import { readPieces } from "../transfers/sending";

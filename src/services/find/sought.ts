@@ -10,6 +10,7 @@ import {
 	type SearchOutcome,
 	STOP_WAIT,
 } from "@/src/rules/find";
+import { addEvent } from "@/src/services/messages/history";
 import {
 	admitSeeker,
 	getSeeker,
@@ -22,7 +23,6 @@ import type { Transaction } from "@/src/stores/transaction";
 import { hearRevision, nextRevision } from "@/src/stores/updates";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
-import { addEvent } from "../history";
 import { notify, withdrawNotice } from "../notices";
 import { refOf, sendPayload, toContact } from "../sending";
 import { recognisedContact } from "../standing";

@@ -6,23 +6,19 @@ import {
 	OLD_GROUP_KEY_LIFETIME,
 	rosterName,
 } from "@/src/rules/groups";
+import { messageRef } from "@/src/services/messages/channel";
+import { addEvent } from "@/src/services/messages/history";
 import {
 	deleteKeysBelow,
 	listKeysOf,
 	retireKeysBelow,
 } from "@/src/stores/channel-keys";
-import {
-	getGroupRow,
-	listMembers,
-	listQueuedIn,
-	noteRankHeard,
-	updateGroup,
-} from "@/src/stores/groups";
+import { getGroupRow, updateGroup } from "@/src/stores/groups";
+import { listMembers, noteRankHeard } from "@/src/stores/members";
 import { listMemberships, type Membership } from "@/src/stores/memberships";
+import { listQueuedIn } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
-import { messageRef } from "../conversation-channel";
 import type { Core } from "../core";
-import { addEvent } from "../history";
 import { withdrawNotice } from "../notices";
 import { refOf } from "../sending";
 import { isChannelOpen } from "../standing";

@@ -1,6 +1,7 @@
 import { channelOf } from "@/src/protocol/channels";
 import { getContact } from "@/src/stores/contacts";
-import { getGroupRow, listGroupsWith, saveMember } from "@/src/stores/groups";
+import { getGroupRow, listGroupsWith } from "@/src/stores/groups";
+import { saveMember } from "@/src/stores/members";
 import {
 	getMembership,
 	listMemberships,

@@ -13,13 +13,9 @@ import {
 } from "@/src/rules/groups";
 import { Refusal } from "@/src/rules/refusal";
 import { isolated } from "@/src/rules/wording";
-import {
-	deleteMember,
-	getGroupRow,
-	listMembers,
-	saveMember,
-	updateGroup,
-} from "@/src/stores/groups";
+import { addEvent } from "@/src/services/messages/history";
+import { getGroupRow, updateGroup } from "@/src/stores/groups";
+import { deleteMember, listMembers, saveMember } from "@/src/stores/members";
 import {
 	listMemberships,
 	type Membership,
@@ -28,7 +24,6 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
 import type { Core } from "../core";
-import { addEvent } from "../history";
 import { PATIENTLY, refOf, sendPayload, toContact } from "../sending";
 import { requireRecognised } from "../standing";
 import { addGroupKey } from "./belonging";

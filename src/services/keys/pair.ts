@@ -1,6 +1,14 @@
 import { channelOf } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { keyInUsePayload } from "@/src/protocol/payloads/pair";
+import type { Core } from "@/src/services/core";
+import { keepDeadline } from "@/src/services/deadlines";
+import {
+	DIRECTLY,
+	PATIENTLY,
+	sendPayload,
+	toContact,
+} from "@/src/services/sending";
 import {
 	highestRank,
 	type KeyState,
@@ -11,9 +19,6 @@ import {
 } from "@/src/stores/channel-keys";
 import { deleteExpired } from "@/src/stores/rows";
 import type { Reader, Transaction } from "@/src/stores/transaction";
-import type { Core } from "./core";
-import { keepDeadline } from "./deadlines";
-import { DIRECTLY, PATIENTLY, sendPayload, toContact } from "./sending";
 
 export interface SealedSecret {
 	rank: number;

@@ -1,10 +1,10 @@
 import { channelOf } from "@/src/protocol/channels";
 import type { Payload } from "@/src/protocol/payload";
+import type { Core } from "@/src/services/core";
+import { type Delivery, refOf, sendPayload } from "@/src/services/sending";
+import { isChannelOpen } from "@/src/services/standing";
 import { type Conversation, getConversation } from "@/src/stores/conversations";
 import type { Reader, Transaction } from "@/src/stores/transaction";
-import type { Core } from "./core";
-import { type Delivery, refOf, sendPayload } from "./sending";
-import { isChannelOpen } from "./standing";
 
 export const MESSAGE_TOPIC = "message";
 

@@ -1,11 +1,11 @@
 import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
+import type { Core } from "@/src/services/core";
+import { addEvent } from "@/src/services/messages/history";
+import { endConsent } from "@/src/services/recognition";
 import { type KeyRow, listKeysOf } from "@/src/stores/channel-keys";
 import { raiseConversation } from "@/src/stores/conversations";
 import { deleteRow } from "@/src/stores/rows";
 import type { Transaction } from "@/src/stores/transaction";
-import type { Core } from "./core";
-import { addEvent } from "./history";
-import { endConsent } from "./recognition";
 
 const EXPLANATIONS = {
 	contact:

@@ -1,16 +1,21 @@
 import { channelOf } from "@/src/protocol/channels";
 import { acceptPayload } from "@/src/protocol/payloads/consent";
 import { WAVE_LIFETIME } from "@/src/rules/waves";
+import { completeConsent } from "@/src/services/consent";
+import type { Core } from "@/src/services/core";
+import { keepDeadline } from "@/src/services/deadlines";
+import { makePairSecret } from "@/src/services/keys/pair";
+import { withdrawNotice } from "@/src/services/notices";
+import {
+	onProgress,
+	PATIENTLY,
+	refOf,
+	sendPayload,
+} from "@/src/services/sending";
 import { stopExpectingKeys } from "@/src/stores/channel-keys";
 import type { Transaction } from "@/src/stores/transaction";
 import { deleteWaveFrom, listWaves, type WaveRow } from "@/src/stores/waves";
 import { Priority } from "@/src/transport/types";
-import { completeConsent } from "./consent";
-import type { Core } from "./core";
-import { keepDeadline } from "./deadlines";
-import { withdrawNotice } from "./notices";
-import { makePairSecret } from "./pair-keys";
-import { onProgress, PATIENTLY, refOf, sendPayload } from "./sending";
 
 const TOPIC = "accept";
 

@@ -3,6 +3,15 @@ import { channelOf } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { waveIdOf, wavePayload } from "@/src/protocol/payloads/consent";
 import { WAVE_LIFETIME } from "@/src/rules/waves";
+import type { Core } from "@/src/services/core";
+import { keepDeadline } from "@/src/services/deadlines";
+import {
+	DIRECTLY,
+	onProgress,
+	PATIENTLY,
+	refOf,
+	sendPayload,
+} from "@/src/services/sending";
 import type { Transaction } from "@/src/stores/transaction";
 import {
 	deleteSentWave,
@@ -12,9 +21,6 @@ import {
 	type SentWaveRow,
 } from "@/src/stores/waves";
 import type { PeerId } from "@/src/transport/types";
-import type { Core } from "./core";
-import { keepDeadline } from "./deadlines";
-import { DIRECTLY, onProgress, PATIENTLY, refOf, sendPayload } from "./sending";
 
 const TOPIC = "wave";
 

@@ -2,10 +2,10 @@ import { channelOf, subjectOfChannel } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { renewalOfferPayload } from "@/src/protocol/payloads/pair";
 import { DAY, SECOND } from "@/src/rules/durations";
+import type { Core } from "@/src/services/core";
+import { DIRECTLY, sendPayload, toContact } from "@/src/services/sending";
 import { listKeysOf, updateKey } from "@/src/stores/channel-keys";
 import type { Transaction } from "@/src/stores/transaction";
-import type { Core } from "./core";
-import { DIRECTLY, sendPayload, toContact } from "./sending";
 
 const RENEW_AFTER = DAY;
 const OFFER_AGAIN_AFTER = 30 * SECOND;

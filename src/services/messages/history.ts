@@ -1,12 +1,12 @@
 import { randomId } from "@/src/protocol/ids";
 import { tickClock } from "@/src/rules/conversation-clock";
+import type { Core } from "@/src/services/core";
 import {
 	getConversation,
 	updateConversation,
 } from "@/src/stores/conversations";
 import { insertMessage, type MessageRow } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
-import type { Core } from "./core";
 
 /** Times come from this phone's clock and the message's age, never from the sender's clock. */
 export async function recordMessage(

@@ -9,6 +9,10 @@ import {
 } from "@/src/protocol/channels";
 import { type Crypto, KEY_BYTES, NONCE_BYTES } from "@/src/protocol/crypto";
 import {
+	openChannelsAmong,
+	type StandingContext,
+} from "@/src/services/standing";
+import {
 	deleteKeysOf,
 	insertKey,
 	type KeyRow,
@@ -17,7 +21,6 @@ import {
 } from "@/src/stores/channel-keys";
 import { createGathering, type Transaction } from "@/src/stores/transaction";
 import { createWritable, type Watchable } from "@/src/watchable";
-import { openChannelsAmong, type StandingContext } from "./standing";
 
 export interface LiveKey
 	extends ChannelKey,

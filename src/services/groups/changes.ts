@@ -1,0 +1,39 @@
+import { isolated, newsOfRenaming } from "@/src/rules/wording";
+import type { Phone } from "@/src/services";
+import { addEvent } from "@/src/services/messages/history";
+import { listMembers, type Member } from "@/src/stores/members";
+import type { Transaction } from "@/src/stores/transaction";
+
+export async function noteChanges(
+	phone: Phone,
+	tx: Transaction,
+	groupId: string,
+	before: Member[],
+): Promise<void> {
+	const after = await listMembers(tx, groupId);
+	const onlyIn = (these: Member[], those: Member[]): Member[] =>
+		these.filter(
+			(one) =>
+				!one.invited &&
+				!those.some(({ id, invited }) => id === one.id && !invited),
+		);
+	for (const { name } of onlyIn(before, after))
+		await addEvent(
+			phone,
+			tx,
+			groupId,
+			`${isolated(name)} is no longer in the group`,
+		);
+	for (const { name } of onlyIn(after, before))
+		await addEvent(phone, tx, groupId, `${isolated(name)} joined`);
+	for (const { id, nickname, mine } of after) {
+		const was = before.find((member) => member.id === id);
+		if (was && !was.invited && !mine && was.nickname !== nickname)
+			await addEvent(
+				phone,
+				tx,
+				groupId,
+				newsOfRenaming(was.nickname, nickname),
+			);
+	}
+}

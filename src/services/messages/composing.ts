@@ -1,0 +1,102 @@
+import {
+	MAX_WAITED_SECONDS,
+	MESSAGE_TYPES,
+	type MessageType,
+	messagePayload,
+} from "@/src/protocol/payloads/messages";
+import { tickClock } from "@/src/rules/conversation-clock";
+import { SECOND } from "@/src/rules/durations";
+import { Refusal } from "@/src/rules/refusal";
+import { sendPieces, tellOffer } from "@/src/services/attachments/outgoing";
+import type { Core } from "@/src/services/core";
+import { PATIENTLY } from "@/src/services/sending";
+import { requireActiveGroup, requireRecognised } from "@/src/services/standing";
+import { getAttachment } from "@/src/stores/attachments";
+import { updateContact } from "@/src/stores/contacts";
+import {
+	advanceConversation,
+	type Conversation,
+	getConversation,
+} from "@/src/stores/conversations";
+import type { MessageRow } from "@/src/stores/messages";
+import type { Transaction } from "@/src/stores/transaction";
+import { messageRef, sendInConversation } from "./channel";
+import { recordMessage } from "./history";
+import { failMessage, radioDenied } from "./states";
+
+export interface MessageContent {
+	type: MessageType;
+	body: string;
+	detail: Uint8Array | null;
+}
+
+/** The conversation, or a Refusal that says why the user cannot write in it. */
+export async function requireWritable(
+	core: Core,
+	tx: Transaction,
+	conversationId: string,
+): Promise<Conversation> {
+	const conversation = await getConversation(tx, conversationId);
+	if (conversation?.kind === "group")
+		await requireActiveGroup(core, tx, conversationId);
+	else await requireRecognised(core, tx, conversationId);
+	if (!conversation) throw new Refusal("This conversation no longer exists.");
+	return conversation;
+}
+
+/** A new message by the user: the one thing that renews a recognition window. */
+export async function composeMessage(
+	core: Core,
+	tx: Transaction,
+	conversationId: string,
+	content: MessageContent,
+	storeDetail?: (message: MessageRow) => Promise<void>,
+): Promise<MessageRow> {
+	const conversation = await requireWritable(core, tx, conversationId);
+	const writtenAt = core.lifetime.now();
+	const { position } = tickClock(conversation, writtenAt);
+	const sequence = conversation.sequence + 1;
+	await advanceConversation(tx, { id: conversationId, position, sequence });
+	await updateContact(tx, conversationId, { lastOutgoingAt: writtenAt });
+	const message = await recordMessage(core, tx, {
+		...content,
+		conversationId,
+		senderId: core.me.get().id,
+		sequence,
+		position,
+		state: "queued",
+		unread: false,
+		writtenAt,
+		signature: null,
+	});
+	await storeDetail?.(message);
+	await dispatchMessage(core, tx, conversation, message);
+	tx.afterCommit(() => core.lastComposed.set(message));
+	tx.showFirst();
+	return message;
+}
+
+export async function dispatchMessage(
+	core: Core,
+	tx: Transaction,
+	conversation: Conversation,
+	message: MessageRow,
+): Promise<void> {
+	if (message.type === "event") return;
+	if (radioDenied(core)) return failMessage(core, tx, message.id, "permission");
+	const waited = Math.floor((core.lifetime.now() - message.writtenAt) / SECOND);
+	const payload = messagePayload.make({
+		...message,
+		waited: Math.min(Math.max(waited, 0), MAX_WAITED_SECONDS),
+		type: MESSAGE_TYPES.indexOf(message.type),
+		detail: message.detail ?? new Uint8Array(),
+	});
+	await sendInConversation(core, tx, conversation, payload, {
+		...PATIENTLY,
+		ref: messageRef(message.id),
+	});
+	const attachment = message.detail && (await getAttachment(tx, message.id));
+	if (!attachment) return;
+	if (attachment.failure) await tellOffer(core, tx, attachment, false);
+	await sendPieces(core, tx, attachment);
+}
