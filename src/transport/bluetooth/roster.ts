@@ -1,4 +1,4 @@
-import type { Timers } from "@/src/transport/framing/link";
+import { bytesToHex } from "@noble/ciphers/utils.js";
 import {
 	type LinkListener,
 	type LinkPreferences,
@@ -11,11 +11,12 @@ import { hintOf } from "./gatt";
 import { leastWanted, nextTurn, type Seat } from "./room";
 import { openSession, ROLL_CALL_TAKES, type Verdict } from "./session";
 import type { Candidate, Sightings } from "./sightings";
-import type { Connection, Ending } from "./types";
+import type { BluetoothHost, Connection, Ending } from "./types";
 
 const FEW_LINKS = 2;
 /** Room for every link and as many again in greeting. */
 const MOST_SEATS = 2 * MAX_LINKS;
+const LAUNCH_BYTES = 6;
 
 export interface RosterOwner extends LinkListener {
 	id(): Uint8Array;
@@ -40,12 +41,14 @@ export interface Roster {
 }
 
 export function createRoster(
-	timers: Timers,
+	{ clock: timers, randomBytes }: BluetoothHost,
 	sightings: Sightings,
 	owner: RosterOwner,
 ): Roster {
 	const seats = new Map<PeerId, Seat>();
 	const changes = createEmitter();
+	// Link names are stored, so a count alone would give a new neighbour an old one's rows.
+	const launch = bytesToHex(randomBytes(LAUNCH_BYTES));
 	let seated = 0;
 	let displacedAt = Number.NEGATIVE_INFINITY;
 
@@ -130,7 +133,7 @@ export function createRoster(
 		},
 		seat(connection, dialled, onEnd) {
 			if (!dialled && seats.size >= MOST_SEATS) return connection.hangUp();
-			const peerId = `bluetooth-${++seated}`;
+			const peerId = `${launch}-${++seated}`;
 			const self = { id: owner.id(), need: ownNeed() };
 			const seat: Seat = {
 				peerId,

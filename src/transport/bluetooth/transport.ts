@@ -67,7 +67,7 @@ export function createBluetoothTransport(
 	let dialler: Dialler | null = null;
 	let stopAnswering: Unsubscribe | null = null;
 
-	const roster = createRoster(host.clock, sightings, {
+	const roster = createRoster(host, sightings, {
 		id: () => id,
 		preferences: () => preferences,
 		packet: packets.emit,

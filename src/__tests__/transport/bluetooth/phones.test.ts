@@ -86,6 +86,17 @@ test("two locked iPhones, which cannot see each other, talk through a locked And
 	expect(sighting(ana, ben)).toBeUndefined();
 });
 
+test("a link's name, which stored packets and requests keep, is not used again after a restart", async () => {
+	const [ana, ben] = await friends();
+	const { link } = sighting(ana, ben);
+	const cem = await world.add("Cem");
+	world.part(ana, ben);
+	await ana.restart();
+	world.link(ana, cem);
+	await world.until(() => sighting(ana, cem));
+	expect(sighting(ana, cem).link).not.toBe(link);
+});
+
 test("field case 4: over Bluetooth, a chat runs across two rotations with no delay", async () => {
 	const [ana, ben] = await friends();
 	const { link } = sighting(ana, ben);

@@ -186,6 +186,8 @@ test("with Location off a phone says so, and can still be dialled", async () => 
 test("a stranger who copies a linked phone's ID does not displace it", async () => {
 	const rig = createRig(() => ({}));
 	const { a, b } = await linkedPair(rig);
+	// Lets a crossed dial end first.
+	await rig.run(10 * SECOND);
 	const [copier] = gather(rig, ["copier"], ["a"]);
 	for (const phone of [b, copier]) phone.transport.advertise(patterned(8, 99));
 	await rig.run(5 * MINUTE);
