@@ -4,8 +4,10 @@ import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { simulate } from "@/sim/command";
 import { createApp } from "@/sim/networks/app";
+import { createBaseline } from "@/sim/networks/baseline";
 import { planCrowd } from "@/sim/scenarios/crowd-plan";
 import { readRecording } from "@/sim/scenarios/recording";
+import { play } from "@/sim/script";
 import { createRandom } from "@/src/platform/node/random";
 
 const folder = mkdtempSync(join(tmpdir(), "sim-"));
@@ -64,6 +66,20 @@ test("crowd: the app pays for bringing a post to every phone", async () => {
 	await app.post(0);
 	await app.world.run(10_000);
 	expect(await app.carried()).toBe(14);
+});
+
+test("crowd: the baseline sends at once to a phone seven hops away, beyond its announces", async () => {
+	const baseline = createBaseline(1);
+	// A line of eight, each with a bystander, so that announces are cut to six hops.
+	for (let phone = 0; phone < 7; phone++)
+		for (const other of [phone + 1, phone + 100])
+			baseline.setInRange([phone, other], true);
+	const { delays } = await play(baseline, {
+		title: "line",
+		duration: 61_000,
+		texts: [{ at: 60_000, pair: [0, 7] }],
+	});
+	expect(delays[0]).toBeLessThan(1000);
 });
 
 test("trace: a text rides forward in time along a chain, as far as each side's rules carry it", async () => {

@@ -5,12 +5,13 @@ import { MINUTE } from "@/src/rules/durations";
 import { createEmitter, type Unsubscribe } from "@/src/watchable";
 import type { Relay } from "./relay";
 import {
+	ANNOUNCE_LASTS,
 	announceBytes,
 	announceWait,
 	BYTES,
-	REACHABLE_FOR,
 	ROUTE,
 	SYNC_EVERY,
+	TTL,
 } from "./rules";
 
 interface Announce {
@@ -20,6 +21,7 @@ interface Announce {
 
 /** The baseline's steady traffic, and what each phone learns from it. */
 export interface Presence {
+	/** The better case: whoever a text can reach now, even beyond the range of announces. */
 	reachable(phone: number, other: number): boolean;
 	/** The relays of a source route; empty when none is known. */
 	route(phone: number, other: number): number[];
@@ -39,7 +41,7 @@ export function createPresence(
 
 	function heard(phone: number, author: number): Announce | undefined {
 		const last = latest.get(author)?.get(phone);
-		const oldest = timeline.monotonic() - REACHABLE_FOR;
+		const oldest = timeline.monotonic() - ANNOUNCE_LASTS;
 		return last && last.at > oldest ? last : undefined;
 	}
 
@@ -91,7 +93,7 @@ export function createPresence(
 
 	return {
 		reachable: (phone, other) =>
-			neighbours(phone).has(other) || heard(phone, other) !== undefined,
+			shortestPaths(phone, TTL, neighbours).has(other),
 		route(phone, other) {
 			const known = (at: number): Iterable<number> =>
 				at === phone ? neighbours(at) : (heard(phone, at)?.neighbours ?? []);

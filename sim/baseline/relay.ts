@@ -8,6 +8,7 @@ import {
 	broadcastTtl,
 	broadcastWait,
 	DIRECTED_WAIT,
+	duplicateCancelsRelay,
 	postFanOut,
 	TTL,
 } from "./rules";
@@ -86,14 +87,14 @@ export function createRelay(
 	): void {
 		const { packet, seen } = journey;
 		const waiting = seen.get(at);
+		const degree = neighbours(at).size;
+		if (waiting && !duplicateCancelsRelay(degree)) return;
 		seen.set(at, null);
-		// A duplicate cancels a waiting relay.
 		if (waiting !== undefined) return void waiting?.();
 
 		const directed = packet.kind === "directed";
 		if (directed && packet.to === at) return void packet.onArrival(at);
 		if (!directed) packet.onArrival(at);
-		const degree = neighbours(at).size;
 		const left = (directed ? ttl : Math.min(ttl, broadcastTtl(degree))) - 1;
 		if (left < 1) return;
 		const wait = directed ? DIRECTED_WAIT : broadcastWait(degree);

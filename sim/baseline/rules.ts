@@ -18,8 +18,8 @@ export const FILE = { bytesPerFrame: 469, frameEvery: 25 };
 
 export const TTL = 7;
 export const SYNC_EVERY = 15 * SECOND;
-/** How long an announce makes its author count as reachable. */
-export const REACHABLE_FOR = MINUTE;
+/** How long routes are drawn from an announce. */
+export const ANNOUNCE_LASTS = MINUTE;
 export const DIRECTED_WAIT: Span = [20, 60];
 
 export const ROUTE = { relays: 4, patience: 10 * SECOND, floodFor: MINUTE };
@@ -50,6 +50,10 @@ export function broadcastTtl(neighbours: number): number {
 export function broadcastWait(neighbours: number): Span {
 	if (neighbours <= 2) return [10, 40];
 	return neighbours <= 5 ? [60, 150] : [80, 180];
+}
+
+export function duplicateCancelsRelay(neighbours: number): boolean {
+	return neighbours > 2;
 }
 
 export function postFanOut(links: number): number {
