@@ -15,8 +15,6 @@ export const RELAY_STORE = {
 	bytes: 50_000_000,
 	linkShare: 6_250_000,
 	contactsShare: 12_500_000,
-	/** A smaller packet counts as this much, which bounds the number of rows. */
-	leastCharge: 160,
 };
 
 export const RECEIPTS = {

@@ -3,12 +3,13 @@ import fc from "fast-check";
 import { packetId } from "@/src/protocol/wire/packet";
 import { sealToKey } from "@/src/protocol/wire/sealed-packet";
 import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { chargeFor } from "@/src/stores/mesh/charge";
 import { tallyRange } from "@/src/stores/mesh/ranges";
 import { heldAmong } from "@/src/stores/mesh/relay-packets";
 import { many, plant, postUnderFreshKey, strangersPacket } from "./packets";
 import { createRig, numbered, PUBLIC } from "./rig";
 
-const PIECE_BYTES = 8061;
+const PIECE_BYTES = chargeFor(8061);
 const FULL = Math.floor(50_000_000 / PIECE_BYTES);
 const pieces = ({ crypto }, count) =>
 	many(count, () => strangersPacket(crypto, 8000));
@@ -67,6 +68,20 @@ test("at 50 MB the oldest go first, but not the outbox or what contacts brought"
 	await rig.run(10 * SECOND);
 	expect(await relay.carried()).toEqual({ count: 2, bytes: 2 * PIECE_BYTES });
 });
+
+test.each([20, 125, 1400, 2100, 8000])(
+	"packets of %i bytes count for the disk that they take",
+	async (bytes) => {
+		const [relay] = await createRig().add("r");
+		const onDisk = () => relay.device.disk.database.serialize().length;
+		const before = onDisk();
+		const packets = many(1000, () => strangersPacket(relay.crypto, bytes));
+		await plant(relay, packets, "0123456789ab-100");
+		const ratio = (onDisk() - before) / (await relay.carried()).bytes;
+		expect(ratio).toBeLessThanOrEqual(1);
+		expect(ratio).toBeGreaterThan(0.75);
+	},
+);
 
 test("a link past its share loses its own packets, whoever brings the next", async () => {
 	const { rig, relay, peer } = await relayWithNeighbour();

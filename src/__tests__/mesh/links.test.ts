@@ -167,6 +167,34 @@ test("a packet that nobody has taken is offered under a new ID after a rotation"
 });
 
 test.each([
+	["a rotation", (rig) => rig.run(15 * MINUTE)],
+	["a restart", (_, author) => author.restart()],
+])(
+	"field case 14: after %s, an unlisted author offers its relayed packet just as its relay does",
+	async (_, changeId) => {
+		const rig = createRig();
+		const [a, relay, carrier, away] = await rig.add("arcw");
+		const stranger = rig.addScripted("x");
+		rig.pair(a, away);
+		await a.send("w", "waiting");
+		await rig.meet(a, relay);
+		await changeId(rig, a);
+		async function offersOf(node) {
+			await rig.chain(node, stranger);
+			stranger.say({ type: "survey", ranges: [{ prefix: "", sum: 0 }] });
+			await rig.meet(node, stranger);
+			return stranger.heard.splice(0).flatMap((m) => m.offers ?? []);
+		}
+		const carried = await offersOf(relay);
+		expect(carried).toHaveLength(1);
+		expect(await offersOf(a)).toEqual(carried);
+
+		for (const end of [a, away, a]) await rig.meet(carrier, end);
+		expect(a.progress("waiting")).toEqual(["relayed", "delivered"]);
+	},
+);
+
+test.each([
 	["stored", {}],
 	["passing", PASSING],
 	["direct", { relay: false }],

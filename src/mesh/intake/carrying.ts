@@ -35,10 +35,7 @@ export async function carry(
 	await storePacket(
 		tx,
 		{ id, content, hops, spread, expiresAt, source: link.id },
-		{
-			charge: Math.max(content.length, RELAY_STORE.leastCharge),
-			fromContact: link.channels.length > 0,
-		},
+		link.channels.length > 0,
 	);
 	// Remembered, or two full stores would trade their evicted packets for ever.
 	await settleEvicted(tx, await chooseEvicted(tx, RELAY_STORE), RECEIPTS.kept);

@@ -24,6 +24,7 @@ import type { Link } from "../links/link";
 import type { Relay } from "../relay";
 import type { Way } from "../relay/forwarding";
 import type { Mesh, Progress } from "../types";
+import { hideAuthorship } from "./authorship";
 import { dropCopy } from "./copies";
 import { startDispatch } from "./dispatch";
 
@@ -42,6 +43,7 @@ export interface Outbox extends Pick<Mesh, "send" | "cancel"> {
 export function createOutbox(relay: Relay): Outbox {
 	const { lifetime, settlement } = relay;
 	const { dispatch, direct } = startDispatch(relay);
+	hideAuthorship(relay);
 
 	async function report(
 		tx: Transaction,

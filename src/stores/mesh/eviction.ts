@@ -1,12 +1,12 @@
 import type { PacketId } from "@/src/protocol/wire/packet";
 import type { Reader } from "@/src/stores/transaction";
+import { chargeFor } from "./charge";
 import { LIMIT } from "./sql";
 
 interface Shares {
 	bytes: number;
 	linkShare: number;
 	contactsShare: number;
-	leastCharge: number;
 }
 
 interface Evictable {
@@ -56,7 +56,7 @@ export async function chooseEvicted(
 	);
 	if (!totals || totals.bytes <= shares.bytes) return [];
 	let excess = totals.bytes - shares.bytes;
-	const most = Math.ceil(excess / shares.leastCharge);
+	const most = Math.ceil(excess / chargeFor(0));
 	const evicted: PacketId[] = [];
 	for (const packet of await candidates(
 		db,

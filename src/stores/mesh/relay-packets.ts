@@ -3,6 +3,7 @@ import { MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
 import { weightOf } from "@/src/protocol/wire/ranges";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId } from "@/src/transport/types";
+import { chargeFor } from "./charge";
 import { LIMIT } from "./sql";
 
 export interface HeldPacket {
@@ -28,11 +29,10 @@ interface PacketHead extends HeldPacket {
 const COLUMNS = "id, hops, spread, source, expires_at AS expiresAt";
 const HEADS = `SELECT ${COLUMNS}, seq, substr(content, 1, ${HEAD_BYTES}) AS head FROM relay_packets`;
 
-/** `charge` is what it counts for against the store's size. */
 export async function storePacket(
 	tx: Transaction,
 	packet: RelayPacket,
-	{ charge, fromContact } = { charge: 0, fromContact: false },
+	fromContact = false,
 ): Promise<void> {
 	await tx.run(
 		"INSERT INTO relay_packets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
@@ -42,7 +42,7 @@ export async function storePacket(
 		packet.spread,
 		packet.source,
 		Number(fromContact),
-		charge,
+		chargeFor(packet.content.length),
 		packet.expiresAt,
 		packet.content,
 	);
@@ -95,6 +95,18 @@ export async function markSpread(
 		hops,
 		id,
 	);
+}
+
+/** Gives own private packets that were sealed before then, and taken, the hops that their first relay shows. */
+export async function passOffAsCarried(
+	tx: Transaction,
+	sealedBefore: number,
+): Promise<void> {
+	const own = `WHERE hops = 0 AND id IN (SELECT copy_id FROM outbox
+		WHERE relayed AND copied_at < ? AND coalesce(channel, public_key) IS NOT NULL)`;
+	// Usually there are none, and then a rotation writes nothing.
+	if (await tx.get(`SELECT 1 FROM relay_packets ${own}`, sealedBefore))
+		await tx.run(`UPDATE relay_packets SET hops = 1 ${own}`, sealedBefore);
 }
 
 /** The packets that were sent along a path, and could still be offered to everyone. */
