@@ -18,7 +18,7 @@ export default function PublicWalkieRoute(): ReactElement {
 	const clips = useQuery(listFeed, "walkie", LATEST);
 	return (
 		<Screen
-			title="Public walkie"
+			title="Public walkie-talkie"
 			scroll={false}
 			footer={
 				<>

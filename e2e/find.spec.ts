@@ -25,7 +25,7 @@ test("acceptance 10: a ring ends with Stop in the notification, and the seeker s
 	await demo.start("family");
 	await a.open(`/contact/${await b.id()}`);
 	await tap(a, "Find");
-	await shows(a, "Find is not open to you");
+	await shows(a, "They haven't allowed Find");
 	await a.shoot("find-closed");
 
 	await b.open(`/verify/${await a.id()}`);

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import QrCode from "lucide-react-native/icons/qr-code";
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { ContactList } from "@/components/contacts/contact-list";
@@ -37,7 +37,7 @@ export default function ContactsTab(): ReactElement {
 			footer={
 				<Button
 					label="Add in person"
-					icon={UserRoundPlus}
+					icon={QrCode}
 					onPress={() => router.push("/add-in-person")}
 				/>
 			}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
-import { Text } from "@/components/ui/text";
+import { PinnedText, Text } from "@/components/ui/text";
 
 interface FootCardProps {
 	icon: LucideIcon;
@@ -14,7 +14,7 @@ interface FootCardProps {
 	children: ReactNode;
 }
 
-const MOST_SHARE = 0.38;
+const MOST_SHARE = 0.46;
 
 /** Under the history: why messages may not pass, and what to do about it. */
 export function FootCard({
@@ -30,20 +30,22 @@ export function FootCard({
 			alwaysBounceVertical={false}
 			style={[styles.frame, { maxHeight }]}
 		>
-			<Card>
-				<Column gap="xs" role="status">
-					<Row>
-						<Icon icon={icon} size={18} />
-						<Text variant="strong" style={styles.title}>
-							{title}
+			<PinnedText>
+				<Card>
+					<Column gap="xs" role="status">
+						<Row>
+							<Icon icon={icon} size={18} />
+							<Text variant="strong" style={styles.title}>
+								{title}
+							</Text>
+						</Row>
+						<Text variant="detail" ink="muted">
+							{detail}
 						</Text>
-					</Row>
-					<Text variant="detail" ink="muted">
-						{detail}
-					</Text>
-				</Column>
-				{children}
-			</Card>
+					</Column>
+					{children}
+				</Card>
+			</PinnedText>
 		</ScrollView>
 	);
 }

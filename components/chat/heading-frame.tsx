@@ -18,9 +18,6 @@ export interface HeadingProps {
 	onPress(): void;
 }
 
-// A header never scrolls away, so larger type would take the room of the messages.
-const MOST_SCALE = 1.3;
-
 export function HeadingFrame({
 	picture,
 	name,
@@ -37,7 +34,6 @@ export function HeadingFrame({
 			<View style={styles.words}>
 				<Row gap="xs">
 					<Text
-						maxFontSizeMultiplier={MOST_SCALE}
 						role="heading"
 						variant="strong"
 						numberOfLines={1}
@@ -50,21 +46,12 @@ export function HeadingFrame({
 				<View style={styles.facts}>
 					<Row gap="xs" style={styles.shrink}>
 						<Icon icon={icon} size={13} ink={ink} />
-						<Text
-							maxFontSizeMultiplier={MOST_SCALE}
-							variant="caption"
-							ink={ink}
-							style={styles.standing}
-						>
+						<Text variant="caption" ink={ink} style={styles.standing}>
 							{label}
 						</Text>
 					</Row>
 					{note !== undefined && (
-						<Text
-							maxFontSizeMultiplier={MOST_SCALE}
-							variant="caption"
-							ink="muted"
-						>
+						<Text variant="caption" ink="muted">
 							{note}
 						</Text>
 					)}
@@ -80,10 +67,11 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACE.sm,
+		marginLeft: -SPACE.xs,
 		marginRight: -SPACE.md,
 	},
 	words: { flex: 1 },
 	shrink: { flexShrink: 1 },
-	facts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
+	facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 	standing: { flexShrink: 1, fontWeight: "600" },
 });

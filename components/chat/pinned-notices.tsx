@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { SPACE } from "@/theme";
 
-const MOST_SHARE = 0.24;
+const MOST_SHARE = 0.26;
 
 /** They scroll among themselves when large text would otherwise crowd out the messages. */
 export function PinnedNotices({

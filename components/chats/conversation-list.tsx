@@ -4,7 +4,9 @@ import { InvitationCards } from "@/components/groups/groups-entry";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
+import { useWatch } from "@/hooks/useWatch";
 import { listChats } from "@/src/stores/chat-list";
 import { listGroupInvitations } from "@/src/stores/groups";
 import { ConversationCard } from "./conversation-card";
@@ -16,6 +18,7 @@ export function ConversationList(): ReactElement | null {
 	const [limit, setLimit] = useState(PAGE);
 	const chats = useFocusedQuery(listChats, limit);
 	const invitations = useQuery(listGroupInvitations);
+	const { mode } = useWatch(usePhone().settings);
 	if (!chats || !invitations) return null;
 	return (
 		<CardList
@@ -28,7 +31,7 @@ export function ConversationList(): ReactElement | null {
 			ListEmptyComponent={
 				<EmptyState
 					icon={MessageCircle}
-					title="No conversations yet — wave or add a contact."
+					title={`No conversations yet — ${mode === "normal" ? "wave or " : ""}add a contact.`}
 				>
 					<StartButtons />
 				</EmptyState>

@@ -20,7 +20,7 @@ export function StartButtons(): ReactElement {
 			)}
 			<Button
 				icon={QrCode}
-				label="Add a contact"
+				label="Add in person"
 				variant={normal ? "secondary" : "primary"}
 				onPress={() => router.push("/add-in-person")}
 			/>

@@ -22,7 +22,7 @@ const MEANINGS: Record<Recognition, string> = {
 	mismatched: WHY_UNRECOGNISED.mismatched,
 	paused: WHY_UNRECOGNISED.paused,
 	revoked:
-		"You revoked it. You are a stranger to their phone, and no messages pass.",
+		"You revoked their recognition. You are a stranger to their phone, and no messages pass.",
 	blocked: "You blocked them. Nothing from them reaches you.",
 };
 

@@ -44,7 +44,7 @@ export function FindPermission({
 					detail={
 						possible
 							? undefined
-							: "Only for a verified contact whom you recognise"
+							: "Only for a verified contact who isn't blocked or revoked"
 					}
 					value={allowed}
 					disabled={!possible}

@@ -17,6 +17,7 @@ import { useTimeLeft } from "@/hooks/useLifetime";
 import { startSearch } from "@/src/actions/find";
 import { SECOND } from "@/src/rules/durations";
 import {
+	type FindObstacle,
 	findObstacle,
 	SEARCH_LASTS,
 	type SearchOutcome,
@@ -60,12 +61,19 @@ const OUTCOMES: Record<SearchOutcome, Standing> = {
 	withdrawn: READY,
 };
 
+const OBSTACLES: Record<FindObstacle, string> = {
+	unrecognised: "Find is off",
+	unverified: "Verify them first",
+	unverifiedByThem: "They haven't verified you",
+	notAllowed: "They haven't allowed Find",
+};
+
 function standingOf(contact: Contact, search: Search | null): Standing {
 	const obstacle = findObstacle(contact);
 	if (obstacle)
 		return {
 			icon: Lock,
-			title: "Find is not open to you",
+			title: OBSTACLES[obstacle],
 			detail: WHY_NO_FIND[obstacle],
 		};
 	return search?.outcome ? OUTCOMES[search.outcome] : READY;

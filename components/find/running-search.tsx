@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useTimeLeft } from "@/hooks/useLifetime";
-import { useWatch } from "@/hooks/useWatch";
-import { textScale } from "@/src/platform/text-scale";
+import { useTextScale } from "@/hooks/useRoom";
 import { SECOND } from "@/src/rules/durations";
 import { formatTimer } from "@/src/rules/format";
 import type { Search } from "@/src/stores/find";
@@ -38,9 +37,9 @@ export function RunningSearch({
 	const tracking = useTracking(search.id);
 	const { glow, rings } = lookOf(tracking);
 	const taken = HEIGHTS.words + (pointId ? HEIGHTS.point : 0);
-	const { height, fontScale } = useWindowDimensions();
+	const { height } = useWindowDimensions();
 	const { top, bottom } = useSafeAreaInsets();
-	const room = height - top - bottom - taken * fontScale * useWatch(textScale);
+	const room = height - top - bottom - taken * useTextScale();
 	return (
 		<FindFrame
 			person={search}

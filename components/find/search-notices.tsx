@@ -8,6 +8,7 @@ import {
 } from "react-native-safe-area-context";
 import { KeepAwake } from "@/components/keep-awake";
 import { NoticeStrip } from "@/components/ui/notice-strip";
+import { PinnedText } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
 import { isolated } from "@/src/rules/wording";
 import {
@@ -59,12 +60,14 @@ export function SearchNotices({
 					style={[styles.notices, { marginTop: insets.top }]}
 					contentContainerStyle={styles.content}
 				>
-					{seekers.map((seeker) => (
-						<SeekerCard key={seeker.id} seeker={seeker} />
-					))}
-					{elsewhere.map((search) => (
-						<SearchStrip key={search.id} search={search} />
-					))}
+					<PinnedText>
+						{seekers.map((seeker) => (
+							<SeekerCard key={seeker.id} seeker={seeker} />
+						))}
+						{elsewhere.map((search) => (
+							<SearchStrip key={search.id} search={search} />
+						))}
+					</PinnedText>
 				</ScrollView>
 			)}
 			<SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>

@@ -6,6 +6,7 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { Wordmark } from "@/components/wordmark";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useCramped } from "@/hooks/useRoom";
 import { SPACE } from "@/theme";
 
 /** What the flow adds to every page: the way back, and a set-up that failed. */
@@ -34,6 +35,7 @@ export function Page({
 	children,
 }: PageProps): ReactElement {
 	const { back, problem } = use(FlowContext);
+	const cramped = useCramped();
 	useAnnouncement(title);
 	return (
 		<Screen
@@ -43,9 +45,9 @@ export function Page({
 			pinned={problem && <NoticeStrip tone="danger" text={problem} />}
 			footer={buttons}
 		>
-			<Column gap="xl" style={styles.page}>
+			<Column gap="lg" style={styles.page}>
 				<Column centered style={styles.idea}>
-					{picture}
+					{!cramped && picture}
 					<Text role="heading" variant="heading" centered style={styles.title}>
 						{title}
 					</Text>
@@ -60,7 +62,7 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
-	page: { flexGrow: 1, justifyContent: "center", paddingBottom: SPACE.lg },
+	page: { flexGrow: 1, justifyContent: "center" },
 	idea: { paddingHorizontal: SPACE.sm },
 	title: { paddingTop: SPACE.sm },
 });

@@ -33,12 +33,15 @@ export function Feed(): ReactElement {
 				<Column>
 					<SosArea />
 					<SectionLabel>Posts nearby</SectionLabel>
-					<ChoicePills<PostType | "all">
-						label="Show"
-						options={FILTERS}
-						value={filter}
-						onChange={setFilter}
-					/>
+					{(filter !== "all" || posts?.length !== 0) && (
+						<ChoicePills<PostType | "all">
+							label="Show"
+							perRow={3}
+							options={FILTERS}
+							value={filter}
+							onChange={setFilter}
+						/>
+					)}
 				</Column>
 			}
 			ListEmptyComponent={

@@ -77,7 +77,7 @@ export function ModeChanges({ to }: { to: Mode }): ReactElement {
 			<ListRow
 				icon={Lock}
 				title="You can chat without verifying"
-				detail="Someone with no lock may not be who they say they are."
+				detail="Someone you haven't verified may not be who they say they are."
 			/>
 			{unverified > 0 && (
 				<ListRow icon={CirclePlay} title={`${chats} will continue`} />

@@ -136,6 +136,7 @@ export function SosForm({
 			<NoEmergencyService />
 			<ChoicePills<Emergency>
 				label="Status"
+				perRow={2}
 				options={STATUSES}
 				value={status}
 				onChange={setStatus}

@@ -1,8 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { useTypeStyle } from "@/hooks/useTypeStyle";
+import { useMostScale, useTypeStyle } from "@/hooks/useTypeStyle";
 import { RADIUS, SIZE, SPACE, usePalette, useScheme } from "@/theme";
-import { TYPE } from "@/theme/typography";
 
 export interface BareInputProps extends TextInputProps {
 	ref?: Ref<TextInput>;
@@ -14,12 +13,13 @@ export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
 	const scheme = useScheme();
 	// A line height pushes one-line text off centre on iOS.
 	const { fontSize } = useTypeStyle("body");
+	const mostScale = useMostScale("body");
 	return (
 		<TextInput
 			placeholderTextColor={palette.muted}
 			cursorColor={palette.text}
 			keyboardAppearance={scheme}
-			maxFontSizeMultiplier={TYPE.body.maxScale}
+			maxFontSizeMultiplier={mostScale}
 			style={[
 				styles.pill,
 				{ fontSize, color: palette.text, backgroundColor: palette.fill },

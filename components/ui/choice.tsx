@@ -36,7 +36,11 @@ export function ChoicePills<Value extends string>({
 	options,
 	value,
 	onChange,
-}: ChoiceProps<Value>): ReactElement {
+	perRow,
+}: ChoiceProps<Value> & {
+	/** For answers too many for one row, so that none is left alone on the last. */
+	perRow?: 2 | 3;
+}): ReactElement {
 	const palette = usePalette();
 	return (
 		<Row wrap role="radiogroup" aria-label={label}>
@@ -51,6 +55,7 @@ export function ChoicePills<Value extends string>({
 						onPress={() => onChange(option.value)}
 						style={[
 							styles.pill,
+							perRow && { minWidth: `${90 / perRow}%` },
 							{ backgroundColor: chosen ? palette.primary : palette.fill },
 						]}
 					>

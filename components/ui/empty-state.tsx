@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useCramped } from "@/hooks/useRoom";
 import { SPACE, type Tone } from "@/theme";
 import { Emblem } from "./icon";
 import { Column } from "./layout";
@@ -23,9 +24,10 @@ export function EmptyState({
 	detail,
 	children,
 }: EmptyStateProps): ReactElement {
+	const cramped = useCramped();
 	return (
 		<Column gap="lg" centered style={styles.room}>
-			<Emblem icon={icon} tone={tone} size={72} />
+			{!cramped && <Emblem icon={icon} tone={tone} size={72} />}
 			<Column gap="sm" style={styles.block}>
 				<Text variant="strong" centered>
 					{title}

@@ -132,6 +132,7 @@ function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 const styles = StyleSheet.create({
 	sheet: {
 		maxWidth: SIZE.column,
+		maxHeight: "90%",
 		borderTopLeftRadius: RADIUS.card,
 		borderTopRightRadius: RADIUS.card,
 	},

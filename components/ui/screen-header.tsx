@@ -59,7 +59,7 @@ export function ScreenHeader({
 					title
 				)}
 				{typeof subtitle === "string" ? (
-					<Text variant="caption" ink="muted" numberOfLines={1}>
+					<Text variant="caption" ink="muted" numberOfLines={2}>
 						{subtitle}
 					</Text>
 				) : (

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, SPACE, usePalette } from "@/theme";
 import { Glow } from "./glow";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
+import { PinnedText } from "./text";
 
 interface ScreenProps extends ScreenHeaderProps {
 	/** Stays under the header: notice strips, a search pill. */
@@ -47,8 +48,10 @@ export function Screen({
 		>
 			{glow !== undefined && <Glow strength={glow} />}
 			<View style={styles.column}>
-				<ScreenHeader {...header} />
-				{pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+				<PinnedText>
+					<ScreenHeader {...header} />
+					{pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+				</PinnedText>
 				{scroll ? (
 					<KeyboardAwareScrollView
 						// Room for the footer, and for the error under the field.
@@ -71,7 +74,7 @@ export function Screen({
 						}
 						style={styles.footer}
 					>
-						{footer}
+						<PinnedText>{footer}</PinnedText>
 					</KeyboardStickyView>
 				) : null}
 			</View>

@@ -1,18 +1,33 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import {
 	Text as NativeText,
 	type TextProps as NativeTextProps,
 	StyleSheet,
 } from "react-native";
-import { useTypeStyle } from "@/hooks/useTypeStyle";
+import {
+	MostScaleContext,
+	useMostScale,
+	useTypeStyle,
+} from "@/hooks/useTypeStyle";
 import { directionOf } from "@/src/rules/direction";
 import { type Ink, usePalette } from "@/theme";
-import { TYPE, type TypeVariant } from "@/theme/typography";
+import type { TypeVariant } from "@/theme/typography";
 
 interface TextProps extends NativeTextProps {
 	variant?: TypeVariant;
 	ink?: Ink;
 	centered?: boolean;
+}
+
+const PINNED_SCALE = 1.3;
+
+/** Around what never scrolls away: its text grows less, or it would take the room of the content. */
+export function PinnedText({
+	children,
+}: {
+	children: ReactNode;
+}): ReactElement {
+	return <MostScaleContext value={PINNED_SCALE}>{children}</MostScaleContext>;
 }
 
 export function Text({
@@ -25,10 +40,11 @@ export function Text({
 	const palette = usePalette();
 	const writingDirection =
 		typeof rest.children === "string" ? directionOf(rest.children) : "ltr";
-	const type = useTypeStyle(variant, rest.maxFontSizeMultiplier);
+	const mostScale = useMostScale(variant);
+	const type = useTypeStyle(variant);
 	return (
 		<NativeText
-			maxFontSizeMultiplier={TYPE[variant].maxScale}
+			maxFontSizeMultiplier={mostScale}
 			style={[
 				type,
 				{ color: palette[ink], writingDirection },

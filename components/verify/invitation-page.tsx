@@ -8,6 +8,7 @@ import { Column } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
+import { useCramped } from "@/hooks/useRoom";
 import { scanInvitation } from "@/src/actions/introduction";
 import { BluetoothNeeded } from "./bluetooth-needed";
 import { CodeCard } from "./code-card";
@@ -25,6 +26,7 @@ export function InvitationPage({
 	const [scanning, setScanning] = useState(false);
 	const [wrongCode, setWrongCode] = useState<WrongCode | null>(null);
 	const scan = useAction(scanInvitation);
+	const cramped = useCramped();
 
 	async function take(scanned: string): Promise<void> {
 		const outcome = await scan.run(scanned);
@@ -57,7 +59,7 @@ export function InvitationPage({
 				</>
 			}
 		>
-			<Column gap="xl" style={styles.middle}>
+			<Column gap="xl" style={[styles.middle, cramped && styles.codeFirst]}>
 				{scanning ? (
 					<>
 						<Instruction
@@ -90,4 +92,5 @@ export function InvitationPage({
 
 const styles = StyleSheet.create({
 	middle: { flexGrow: 1, justifyContent: "center" },
+	codeFirst: { flexDirection: "column-reverse" },
 });

@@ -72,7 +72,7 @@ export function MatchButtons({
 				compact
 				grow
 				label="They match"
-				busy={waiting}
+				disabled={waiting}
 				style={styles.answer}
 				onPress={onMatch}
 			/>

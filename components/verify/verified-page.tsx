@@ -1,10 +1,11 @@
 import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { StandingBadge } from "@/components/contacts/standing";
 import { FindPermission } from "@/components/find/find-permission";
-import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
+import { Emblem } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";
@@ -41,7 +42,10 @@ export function VerifiedPage({
 			}
 		>
 			<Column centered style={styles.head}>
-				{contact.verifiedByThem && <Avatar avatar={contact.avatar} size={96} />}
+				{/* Not their avatar, which changes a moment later when their profile arrives. */}
+				{contact.verifiedByThem && (
+					<Emblem icon={Check} tone="verified" size={72} />
+				)}
 				<StandingBadge contact={contact} />
 				<Instruction
 					title={`${isolated(contact.name)} is verified`}

@@ -136,6 +136,10 @@ button:active {
 	gap: 8px;
 }
 
+h1 + p {
+	font-size: 14px;
+}
+
 .quick-start button {
 	font-size: 15px;
 }
@@ -164,6 +168,7 @@ button:active {
 	justify-content: safe center;
 	gap: 12px;
 	overflow-x: auto;
+	zoom: var(--zoom, 1);
 }
 
 .explanation {
@@ -184,19 +189,19 @@ button:active {
 /* Smaller windows shrink the phones, so that all three stay in view. */
 @media (1120px <= width < 1460px) {
 	.phones {
-		zoom: 0.92;
+		--zoom: 0.92;
 	}
 }
 
 @media (1120px <= width < 1366px) {
 	.phones {
-		zoom: 0.84;
+		--zoom: 0.84;
 	}
 }
 
 @media (1120px <= width < 1280px) {
 	.phones {
-		zoom: 0.7;
+		--zoom: 0.7;
 	}
 }
 

@@ -40,7 +40,6 @@
 .case {
 	width: max-content;
 	overflow: clip;
-	padding-bottom: 10px;
 	border: 6px solid light-dark(var(--text), var(--line));
 	border-radius: 38px;
 }
@@ -77,7 +76,7 @@
 /* Short enough to leave the first notification in view. */
 .glass {
 	position: relative;
-	max-height: max(548px, 100vh - 200px);
+	max-height: max(548px, 100vh / var(--zoom, 1) - 190px);
 }
 
 .glass iframe,

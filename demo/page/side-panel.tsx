@@ -28,7 +28,8 @@ export function SidePanel({ world }: { world: World }): ReactElement {
 					Nearby Chat
 				</h1>
 				<p>
-					Three copies of the real app, each with its own keys and storage.{" "}
+					Messages hop from phone to phone, with no internet or account. These
+					are three copies of the real app.{" "}
 					<strong>The radio is simulated</strong>, and nothing leaves this page.
 				</p>
 				<QuickStart world={world} />
@@ -36,8 +37,8 @@ export function SidePanel({ world }: { world: World }): ReactElement {
 			<section className="card" aria-label="Map">
 				<GroundMap world={world} />
 				<p id="map-help">
-					Drag a phone, or use the arrow keys; [ and ] turn it. Bluetooth
-					reaches {RANGE} m.
+					Drag a phone. Bluetooth reaches {RANGE}&nbsp;m. Keys: arrows move,
+					[&nbsp;]&nbsp;turn.
 				</p>
 				<Choices
 					label="Place them"

@@ -75,7 +75,7 @@ export function film(
 			stopWebcam = undefined;
 			caption =
 				camera === "nothing"
-					? "Point the camera, under this phone"
+					? "Aim it with the buttons below"
 					: `Phone ${camera} is showing no code`;
 		} else if (!stopWebcam) {
 			caption = "Waiting for the webcam";

@@ -28,7 +28,7 @@ test("acceptance 5: 25 hours after the last outgoing message, an unverified cont
 	await expectState(b, "Still here", "Read");
 	await button(
 		a,
-		/doesn't prove who this is.*you 4 h, them about 2[34] h/,
+		/doesn't prove who this is.*ends in 4 h, theirs in about 2[34] h/,
 	).click();
 	await expect(a.getByText(/Your side: 4 h \d+ min left/)).toBeVisible();
 	await a.shoot("window-sheet");
@@ -75,7 +75,9 @@ test("a paused, revoked or blocked chat says why, keeps its draft and offers the
 	await expect(button(a, "Chat menu")).toBeHidden();
 	await a.act("confirmWords", await b.id());
 	await button(a, "Back").click();
-	await expect(button(a, /haven't verified you.*you no limit/)).toBeVisible();
+	await expect(
+		button(a, /haven't verified you yet. Their side ends in about/),
+	).toBeVisible();
 	await a.shoot("window-one-sided");
 
 	await a.act("setRevoked", await b.id(), true);

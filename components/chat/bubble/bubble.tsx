@@ -76,6 +76,7 @@ export function Bubble({
 			onLongPress={open}
 			style={({ pressed }) => [
 				styles.bubble,
+				!whole && styles.stacked,
 				{ backgroundColor: palette[ground] },
 				mine
 					? {
@@ -96,7 +97,7 @@ export function Bubble({
 			{whole ? (
 				stamp
 			) : (
-				<Pressable {...button} onPress={open}>
+				<Pressable {...button} onPress={open} style={styles.stampTarget}>
 					{stamp}
 				</Pressable>
 			)}
@@ -127,6 +128,19 @@ const styles = StyleSheet.create({
 		gap: 3,
 		paddingBottom: 1,
 	},
+	// It reaches into the bubble's padding, but not over the body's own buttons.
+	stampTarget: {
+		minWidth: SIZE.target,
+		minHeight: SIZE.target,
+		marginHorizontal: -SPACE.md,
+		paddingHorizontal: SPACE.md,
+		marginTop: -SPACE.xs,
+		marginBottom: -10,
+		paddingBottom: 10,
+		justifyContent: "flex-end",
+	},
+	// Or a wide screen would put the stamp in an empty column beside a photo.
+	stacked: { flexDirection: "column", flexWrap: "nowrap" },
 	soft: { opacity: 0.75 },
 	found: {
 		outlineWidth: 2,

@@ -1,23 +1,22 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import TimerOff from "lucide-react-native/icons/timer-off";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useWindowLeft } from "@/components/contacts/standing";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
 import { openMenu } from "@/components/ui/menu";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Springy } from "@/components/ui/springy";
-import { Text } from "@/components/ui/text";
+import { PinnedText, Text } from "@/components/ui/text";
 import { useTimeLeft } from "@/hooks/useLifetime";
+import { useCramped } from "@/hooks/useRoom";
 import { HOUR } from "@/src/rules/durations";
 import { formatDuration } from "@/src/rules/format";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
 import { RADIUS, SIZE, SPACE, TONES, usePalette } from "@/theme";
-import { FootCard } from "../foot-card";
 import { WaveAgain } from "./wave-again";
 
 /** Milliseconds left on each side; null on a side that has verified the other. */
@@ -38,11 +37,16 @@ function useTheirWindow({
 }
 
 /** Rounded down, so that it never promises time that is not there. */
-function briefly(left: number | null): string {
-	if (left === null) return "no limit";
-	return left === 0
-		? "none"
-		: formatDuration(left < HOUR ? left : left - (left % HOUR));
+function briefly(left: number): string {
+	return formatDuration(left < HOUR ? left : left - (left % HOUR));
+}
+
+function whenItEnds({ yours, theirs }: Windows): string {
+	if (yours === null)
+		return theirs ? `Their side ends in about ${briefly(theirs)}. ` : "";
+	return theirs
+		? `Your side ends in ${briefly(yours)}, theirs in about ${briefly(theirs)}. `
+		: `Your side ends in ${briefly(yours)}. `;
 }
 
 function inFull(left: number | null): string {
@@ -113,25 +117,21 @@ function WindowStrip({
 }: Windows & { contactId: string }): ReactElement {
 	const { ink, ground } = TONES[yours === null ? "neutral" : "caution"];
 	const backgroundColor = usePalette()[ground];
+	const cramped = useCramped();
 	return (
 		<Springy
 			onPress={() => explain(contactId, { yours, theirs })}
 			style={[styles.strip, { backgroundColor }]}
 		>
-			<View style={styles.words}>
-				<Text variant="caption" ink={ink}>
-					{yours === null
-						? "They haven't verified you yet."
-						: "Encryption doesn't prove who this is."}{" "}
-					<Text variant="caption" ink={ink} style={styles.bold}>
-						Verify
-					</Text>
+			<Text variant="caption" ink={ink} style={styles.words}>
+				{yours === null
+					? "They haven't verified you yet."
+					: "Encryption doesn't prove who this is."}{" "}
+				{!cramped && whenItEnds({ yours, theirs })}
+				<Text variant="caption" ink={ink} style={styles.bold}>
+					Verify
 				</Text>
-				<Text variant="caption" ink={ink}>
-					Time left: you {briefly(yours)}, them {theirs ? "about " : ""}
-					{briefly(theirs)}
-				</Text>
-			</View>
+			</Text>
 			<Icon icon={ChevronRight} size={18} ink={ink} />
 		</Springy>
 	);
@@ -162,13 +162,12 @@ export function TheirSideEnded({
 }): ReactElement | null {
 	if (useTheirWindow(contact) !== 0) return null;
 	return (
-		<FootCard
-			icon={TimerOff}
-			title="Their side may have ended"
-			detail="Nothing has come from them in 24 hours, so your messages may not reach them."
-		>
+		<PinnedText>
+			<Text role="status" variant="caption" ink="caution" centered>
+				Their side may have ended, so your messages may not reach them.
+			</Text>
 			<WaveAgain personId={contact.id} variant="secondary" />
-		</FootCard>
+		</PinnedText>
 	);
 }
 

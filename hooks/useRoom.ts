@@ -1,0 +1,16 @@
+import { useWindowDimensions } from "react-native";
+import { textScale } from "@/src/platform/text-scale";
+import { TYPE } from "@/theme/typography";
+import { useWatch } from "./useWatch";
+
+const FEWEST_LINES = 17;
+
+export function useTextScale(): number {
+	return useWindowDimensions().fontScale * useWatch(textScale);
+}
+
+/** Large text on a small screen: decoration and detail make way for what matters. */
+export function useCramped(): boolean {
+	const line = TYPE.body.lineHeight * useTextScale();
+	return useWindowDimensions().height < FEWEST_LINES * line;
+}
