@@ -9,6 +9,7 @@ interface Dates {
 	time(wall: number): string;
 	/** For a divider: "Today", "Monday", "3 Jan". */
 	day(wall: number): string;
+	dayAndTime(wall: number): string;
 	/** For a list: the time today, the day before that. */
 	stamp(wall: number): string;
 }
@@ -45,6 +46,7 @@ export function useDates(): Dates {
 	return {
 		time,
 		day,
+		dayAndTime: (wall) => `${day(wall)}, ${time(wall)}`,
 		stamp: (wall) => (day(wall) === "Today" ? time(wall) : day(wall)),
 	};
 }

@@ -14,7 +14,6 @@ export default function BlockedRoute(): ReactElement {
 			{blocked && (
 				<CardList
 					data={blocked}
-					keyExtractor={({ id }) => id}
 					renderItem={({ item }) => <BlockedCard person={item} />}
 					ListEmptyComponent={
 						<EmptyState

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -8,6 +8,7 @@ import { Column } from "@/components/ui/layout";
 import { SectionLabel } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { usePaging } from "@/hooks/usePaging";
 import { excerptOf } from "@/src/rules/excerpt";
 import {
 	type FoundMessage,
@@ -16,8 +17,6 @@ import {
 } from "@/src/stores/chat-list";
 import { ChatCard } from "./chat-card";
 import { ConversationCard } from "./conversation-card";
-
-const PAGE = 30;
 
 function FoundCard({
 	message,
@@ -52,7 +51,7 @@ export function SearchResults({
 }: {
 	typed: string;
 }): ReactElement | null {
-	const [limit, setLimit] = useState(PAGE);
+	const { limit, readPast } = usePaging();
 	const chats = useFocusedQuery(searchChats, typed, limit);
 	const messages = useFocusedQuery(searchMessages, typed, limit);
 	if (!chats || !messages) return null;
@@ -70,7 +69,7 @@ export function SearchResults({
 					<ConversationCard {...item} />
 				)
 			}
-			onEndReached={() => results.length === limit && setLimit(limit + PAGE)}
+			onEndReached={() => readPast(results)}
 			ListEmptyComponent={
 				<EmptyState
 					icon={SearchX}

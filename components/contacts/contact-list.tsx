@@ -25,7 +25,6 @@ export function ContactList({
 	return (
 		<CardList
 			data={found}
-			keyExtractor={({ id }) => id}
 			renderItem={({ item }) => <ContactRow contact={item} />}
 			onEndReached={onEndReached}
 			ListEmptyComponent={

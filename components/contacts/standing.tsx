@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import Ban from "lucide-react-native/icons/ban";
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -7,7 +6,7 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import ShieldX from "lucide-react-native/icons/shield-x";
 import TimerOff from "lucide-react-native/icons/timer-off";
 import type { ReactElement } from "react";
-import { Badge } from "@/components/ui/badge";
+import { Badge, type BadgeLook } from "@/components/ui/badge";
 import { useTimeLeft } from "@/hooks/useLifetime";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
@@ -17,12 +16,8 @@ import {
 	type RecognitionFacts,
 	recognitionOf,
 } from "@/src/rules/recognition";
-import type { Tone } from "@/theme";
 
-export const STANDINGS: Record<
-	Recognition,
-	{ label: string; tone: Tone; icon: LucideIcon }
-> = {
+export const STANDINGS: Record<Recognition, BadgeLook> = {
 	verified: { label: "Verified", tone: "verified", icon: Lock },
 	window: { label: "Not verified", tone: "caution", icon: ShieldAlert },
 	lapsed: { label: "Chat ended", tone: "neutral", icon: TimerOff },

@@ -1,8 +1,7 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
+import { useLooking } from "@/hooks/useLooking";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
-import { useWatch } from "@/hooks/useWatch";
 import type { Fix } from "@/src/platform/types";
 import {
 	type Course,
@@ -40,10 +39,9 @@ function wordsFor(
 
 /** GPS and the compass run only while the calling screen is in view. */
 export function useGuidance(point: Fix): Guidance {
-	const { position, foreground } = usePhone().platform;
+	const { position } = usePhone().platform;
 	const allowed = usePermission("location").status === "granted";
-	const focused = useIsFocused();
-	const sensing = useWatch(foreground) && focused && allowed;
+	const sensing = useLooking() && allowed;
 	const [fix, setFix] = useState<Fix | null>(null);
 	const [heading, setHeading] = useState<number | null>(null);
 

@@ -1,19 +1,15 @@
-import { hexToBytes } from "@noble/ciphers/utils.js";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
+import { Byline } from "@/components/contacts/byline";
 import { NamesakeWarning } from "@/components/contacts/namesake-warning";
 import { StandingBadge } from "@/components/contacts/standing";
-import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/button";
-import { Column, Row } from "@/components/ui/layout";
-import { Text } from "@/components/ui/text";
 import { useTimeSince } from "@/hooks/useLifetime";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
-import { avatarFrom } from "@/src/rules/avatar";
+import { standInAvatar } from "@/src/rules/alias";
 import { formatAgo } from "@/src/rules/format";
-import { isolated } from "@/src/rules/wording";
 import { getContact } from "@/src/stores/contacts";
 import type { Statement } from "@/src/stores/posts";
 import { type Handling, useAuthorMenu } from "./useAuthorMenu";
@@ -29,25 +25,17 @@ export function AuthorLine({
 	const mine = id === me.id;
 	const author = mine
 		? { ...me, name: "You" }
-		: (contact ?? { id, name: nickname, avatar: avatarFrom(hexToBytes(id)) });
+		: (contact ?? { id, name: nickname, avatar: standInAvatar(id) });
 	const openAuthorMenu = useAuthorMenu(statement, author, contact, handling);
 	const ago = formatAgo(useTimeSince(writtenAt));
 	const unverified = !mine && contact !== undefined && !contact?.verified;
 	return (
 		<>
-			<Row gap="md">
-				<Avatar avatar={author.avatar} size={40} />
-				<Column grow gap="xs">
-					<Text variant="strong" numberOfLines={2}>
-						{isolated(author.name)}
-					</Text>
-					<Row wrap>
-						{contact?.verified && <StandingBadge contact={contact} />}
-						<Text variant="caption" ink="muted">
-							{unverified ? `Not verified · ${ago}` : ago}
-						</Text>
-					</Row>
-				</Column>
+			<Byline
+				author={author}
+				badge={contact?.verified && <StandingBadge contact={contact} />}
+				note={unverified ? `Not verified · ${ago}` : ago}
+			>
 				<IconButton
 					icon={Ellipsis}
 					label={
@@ -57,7 +45,7 @@ export function AuthorLine({
 					}
 					onPress={openAuthorMenu}
 				/>
-			</Row>
+			</Byline>
 			{unverified && <NamesakeWarning contact={contact ?? statement} />}
 		</>
 	);

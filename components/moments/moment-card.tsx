@@ -1,11 +1,10 @@
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
+import { Byline } from "@/components/contacts/byline";
 import { StandingBadge } from "@/components/contacts/standing";
-import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { askToConfirm } from "@/components/ui/confirm";
-import { Column, Row } from "@/components/ui/layout";
 import { Text, UserText } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { useTimeLeft } from "@/hooks/useLifetime";
@@ -57,21 +56,13 @@ export function MomentCard({
 
 	return (
 		<Card testID="moment">
-			<Row gap="md">
-				<Avatar avatar={author.avatar} size={40} />
-				<Column grow gap="xs">
-					<Text variant="strong" numberOfLines={2}>
-						{isolated(author.name)}
-					</Text>
-					<Row wrap>
-						{contact && <StandingBadge contact={contact} />}
-						<Text variant="caption" ink="muted">
-							{formatDuration(left)} left
-						</Text>
-					</Row>
-				</Column>
+			<Byline
+				author={author}
+				badge={contact && <StandingBadge contact={contact} />}
+				note={`${formatDuration(left)} left`}
+			>
 				<IconButton icon={Trash} label="Remove this moment" onPress={remove} />
-			</Row>
+			</Byline>
 			<UserText>{withFewBreaks(moment.text)}</UserText>
 			{mine && <Recipients momentId={moment.id} />}
 		</Card>

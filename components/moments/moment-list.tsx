@@ -21,7 +21,6 @@ export function MomentList(): ReactElement {
 	return (
 		<CardList
 			data={moments}
-			keyExtractor={({ id }) => id}
 			renderItem={({ item }) => <MomentCard moment={item} />}
 			ListEmptyComponent={
 				moments && (

@@ -26,7 +26,7 @@ export function EvidencePicker({
 	chosen,
 	onChange,
 }: EvidencePickerProps): ReactElement | null {
-	const { day, time } = useDates();
+	const { dayAndTime } = useDates();
 	const [shown, setShown] = useState(FIRST_PAGE);
 	const written = useSteadyQuery(listWrittenBy, personId, shown + 1) ?? [];
 	const offered = [
@@ -45,7 +45,7 @@ export function EvidencePicker({
 				<CheckRow
 					key={piece.id}
 					title={summaryOfMessage(piece.type, piece.body)}
-					detail={`${day(piece.sentOn)}, ${time(piece.sentOn)}`}
+					detail={dayAndTime(piece.sentOn)}
 					checked={chosen.some(({ id }) => id === piece.id)}
 					onChange={(checked) =>
 						onChange(

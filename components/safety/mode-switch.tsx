@@ -15,12 +15,12 @@ import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import type { Mode } from "@/src/stores/settings";
 import { useNormalModeOffer, WrongDateNotice } from "./age-notices";
 import { ModeChanges } from "./mode-changes";
-import { MODES } from "./modes";
+import { modesOpenAt } from "./modes";
 
 export function ModeSwitch(): ReactElement {
 	const phone = usePhone();
 	const { mode } = useWatch(phone.settings);
-	const mayChoose = useWatch(phone.me).age >= NORMAL_MODE_AGE;
+	const { age } = useWatch(phone.me);
 	const offered = useNormalModeOffer();
 	const [picked, setPicked] = useState<Mode>(offered ? "normal" : mode);
 	const switching = useAction(switchMode);
@@ -57,13 +57,11 @@ export function ModeSwitch(): ReactElement {
 			<WrongDateNotice />
 			<ChoiceList<Mode>
 				label="Mode"
-				options={
-					mayChoose ? [MODES.normal, MODES.protected] : [MODES.protected]
-				}
+				options={modesOpenAt(age)}
 				value={picked}
 				onChange={setPicked}
 			/>
-			{!mayChoose && (
+			{age < NORMAL_MODE_AGE && (
 				<NoticeStrip
 					icon={Lock}
 					text={`Normal mode is available from age ${NORMAL_MODE_AGE}. You'll be asked then. It never switches by itself.`}

@@ -1,3 +1,6 @@
+import { NORMAL_MODE_AGE } from "@/src/rules/age";
+import type { Mode } from "@/src/stores/settings";
+
 export const MODES = {
 	normal: {
 		value: "normal",
@@ -12,3 +15,9 @@ export const MODES = {
 			"Talk only with people you verify in person. Strangers can't see you.",
 	},
 } as const;
+
+export function modesOpenAt(age: number): (typeof MODES)[Mode][] {
+	return age >= NORMAL_MODE_AGE
+		? [MODES.normal, MODES.protected]
+		: [MODES.protected];
+}

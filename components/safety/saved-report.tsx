@@ -26,8 +26,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 	const { kind, note } = readReason(report.reason);
 	const evidence = useQuery(listEvidence, report.id) ?? [];
 	const discarding = useAction(discardReport);
-	const { day, time } = useDates();
-	const when = (wall: number): string => `${day(wall)}, ${time(wall)}`;
+	const { dayAndTime } = useDates();
 
 	async function discard(): Promise<void> {
 		const agreed = await askToConfirm({
@@ -49,7 +48,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 				card
 				title={name}
 				leading={<Avatar avatar={avatar} />}
-				detail={`${kind}\n${when(report.createdOn)}`}
+				detail={`${kind}\n${dayAndTime(report.createdOn)}`}
 			/>
 			<BlockButton person={{ id: targetId, name, avatar }} />
 			{note !== "" && (
@@ -69,7 +68,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 								<UserText selectable>{summaryOfMessage(type, body)}</UserText>
 								<EvidenceFile id={id} type={type} />
 								<Text variant="caption" ink="muted">
-									{when(sentOn)}
+									{dayAndTime(sentOn)}
 								</Text>
 							</Column>
 						</Card>

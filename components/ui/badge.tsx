@@ -12,6 +12,8 @@ interface BadgeProps {
 	icon?: LucideIcon;
 }
 
+export type BadgeLook = Required<BadgeProps>;
+
 export function Badge({
 	label,
 	tone = "neutral",

@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAction } from "@/hooks/useAction";
+import { useLooking } from "@/hooks/useLooking";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { closeIntroduction, showInvitation } from "@/src/actions/introduction";
@@ -19,15 +20,14 @@ interface Introducing {
 export function useIntroduction(): Introducing {
 	const phone = usePhone();
 	const introduction = useWatch(phone.introduction);
-	const foreground = useWatch(phone.platform.foreground);
 	const focused = useIsFocused();
+	const looking = useLooking();
 	const showing = useAction(showInvitation, { inline: true });
 	const closing = useAction(closeIntroduction);
 	const [rejected, setRejected] = useState(false);
 
 	const show = useEffectEvent(() => void showing.run());
-	const needsCode =
-		focused && foreground && !rejected && introduction.step === "closed";
+	const needsCode = looking && !rejected && introduction.step === "closed";
 	useEffect(() => {
 		if (needsCode) show();
 	}, [needsCode]);

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import type { LucideIcon } from "lucide-react-native";
 import Clock from "lucide-react-native/icons/clock";
 import DoorClosed from "lucide-react-native/icons/door-closed";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -7,18 +6,15 @@ import Mail from "lucide-react-native/icons/mail";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import type { ReactElement } from "react";
 import { STANDINGS } from "@/components/contacts/standing";
+import type { BadgeLook } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import type { MenuItem } from "@/components/ui/menu";
 import { hasEnded, WHY_GROUP_IS_SHUT } from "@/src/rules/groups";
-import type { Tone } from "@/theme";
 import { FootCard } from "../foot-card";
 
 type Shut = keyof typeof WHY_GROUP_IS_SHUT;
 
-export const SHUT_LOOKS: Record<
-	Shut,
-	{ label: string; tone: Tone; icon: LucideIcon }
-> = {
+export const SHUT_LOOKS: Record<Shut, BadgeLook> = {
 	invited: { label: "Invited again", tone: "neutral", icon: Mail },
 	joining: { label: "Joining", tone: "neutral", icon: Clock },
 	paused: STANDINGS.paused,

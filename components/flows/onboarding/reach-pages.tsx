@@ -2,7 +2,7 @@ import Radar from "lucide-react-native/icons/radar";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
-import { MODES } from "@/components/safety/modes";
+import { modesOpenAt } from "@/components/safety/modes";
 import { Button } from "@/components/ui/button";
 import { ChoiceList } from "@/components/ui/choice";
 import { Emblem } from "@/components/ui/icon";
@@ -30,9 +30,7 @@ export function ModePage({ answers, change, next }: StepProps): ReactElement {
 		>
 			<ChoiceList
 				label="Mode"
-				options={
-					mayChoose ? [MODES.normal, MODES.protected] : [MODES.protected]
-				}
+				options={modesOpenAt(answers.age)}
 				value={answers.mode}
 				onChange={(mode) => change({ mode })}
 			/>

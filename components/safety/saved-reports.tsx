@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import Flag from "lucide-react-native/icons/flag";
+import type { ReactElement } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { CardList } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { useDates } from "@/hooks/useDates";
+import { useQuery } from "@/hooks/useQuery";
+import { readReason } from "@/src/rules/report";
+import { listReports } from "@/src/stores/reports";
+
+export function SavedReports(): ReactElement {
+	const reports = useQuery(listReports);
+	const { day } = useDates();
+	return (
+		<Screen title="Reports" subtitle="Kept only on this phone" scroll={false}>
+			{reports && (
+				<CardList
+					data={reports}
+					keyExtractor={({ id }) => String(id)}
+					renderItem={({ item }) => (
+						<ListRow
+							card
+							title={item.name}
+							leading={<Avatar avatar={item.avatar} />}
+							detail={`${readReason(item.reason).kind} · ${day(item.createdOn)}`}
+							onPress={() => router.push(`/me/reports/${item.id}`)}
+						/>
+					)}
+					ListEmptyComponent={
+						<EmptyState
+							icon={Flag}
+							title="No reports"
+							detail="If someone treats you badly, choose Report in their chat to keep a record of it here."
+						/>
+					}
+				/>
+			)}
+		</Screen>
+	);
+}
