@@ -29,6 +29,7 @@ import {
 	AGED_13,
 	contactOf,
 	expectTalking,
+	groupOfThree,
 	openWorld,
 	read,
 	say,
@@ -44,22 +45,6 @@ const namesIn = async (who, id) =>
 const stateIn = async (who, id) => (await read(who, getGroup, id)).state;
 const keysOf = (who, id) =>
 	who.phone.keyring.liveKeysOf(`group:${id}`).map(({ inbound }) => inbound);
-
-/** A and C are each the owner's contact, strangers to each other, and in range of the owner only. */
-async function groupOfThree() {
-	const world = openWorld();
-	const [owner, a, c] = [
-		await world.addPhone("O"),
-		await world.addPhone("A"),
-		await world.addPhone("C"),
-	];
-	for (const member of [a, c]) await befriend(world, owner, member);
-	const id = await createGroup(owner.phone, "Camp", [a, c].map(idOf));
-	await world.settle();
-	for (const member of [a, c]) await joinGroup(member.phone, id);
-	await world.settle();
-	return { world, owner, a, c, id };
-}
 
 test("members talk through a relay, also after their private windows have lapsed", async () => {
 	const { world, owner, a, c, id } = await groupOfThree();

@@ -9,13 +9,19 @@ let made = 0;
 export const hashOf = (bytes) =>
 	createHash("sha256").update(bytes).digest("hex");
 
-/** Sends bytes that no other file shares, to a person or a group's id. */
-export async function sendFile(from, to, size, fields = {}) {
-	const uri = `picked:${made++}`;
+/** Puts a file where a picker or recorder would leave it. Its bytes follow from its address. */
+export function placeFile({ device }, uri, size) {
 	const bytes = createHash("shake128", { outputLength: size })
 		.update(uri)
 		.digest();
-	from.device.disk.outside.set(uri, bytes);
+	device.disk.outside.set(uri, bytes);
+	return bytes;
+}
+
+/** Sends bytes that no other file shares, to a person or a group's id. */
+export async function sendFile(from, to, size, fields = {}) {
+	const uri = `picked:${made++}`;
+	const bytes = placeFile(from, uri, size);
 	const id = await sendAttachment(
 		from.phone,
 		typeof to === "string" ? to : idOf(to),

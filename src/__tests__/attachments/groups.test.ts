@@ -1,6 +1,6 @@
 import { befriend, idOf, meet } from "@/sim/people";
 import { cancelAttachment, requestAttachment } from "@/src/actions/attachments";
-import { createGroup, inviteToGroup, joinGroup } from "@/src/actions/groups";
+import { inviteToGroup, joinGroup } from "@/src/actions/groups";
 import {
 	groupFileRequestPayload,
 	groupPiecePayload,
@@ -8,20 +8,14 @@ import {
 import { HOUR, MINUTE } from "@/src/rules/durations";
 import { getMessage } from "@/src/stores/messages";
 import { sendAnyway } from "../support/modified-client";
-import { openWorld, read } from "../support/scene";
+import { groupOfThree, read } from "../support/scene";
 import { attachmentOn, hashesOn, sendFile, untilPartly } from "./files";
 
 /** A and C reach each other only through the owner. */
 async function camp() {
-	const world = openWorld();
-	const phones = [];
-	for (const name of "OACN") phones.push(await world.addPhone(name));
-	const [owner, a, c, newcomer] = phones;
-	for (const other of [a, c, newcomer]) await befriend(world, owner, other);
-	const id = await createGroup(owner.phone, "Camp", [idOf(a), idOf(c)]);
-	await world.settle();
-	await Promise.all([a, c].map(({ phone }) => joinGroup(phone, id)));
-	await world.settle();
+	const { world, owner, a, c, id } = await groupOfThree();
+	const newcomer = await world.addPhone("N");
+	await befriend(world, owner, newcomer);
 	const everyone = { kind: "channel", channel: `group:${id}` };
 	const tellGroup = (who, payload) =>
 		sendAnyway(who, everyone, payload, { confirm: false });

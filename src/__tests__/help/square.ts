@@ -1,8 +1,8 @@
-import { createHash } from "node:crypto";
 import { publishClip, publishPost } from "@/src/actions/posts";
 import { postPayload, sosPayload } from "@/src/protocol/payloads/help";
 import { listFeed } from "@/src/stores/posts";
 import { listSos } from "@/src/stores/sos";
+import { placeFile } from "../attachments/files";
 import { read } from "../support/scene";
 
 export const EVERYONE = { kind: "public" };
@@ -25,10 +25,7 @@ let recorded = 0;
 
 export async function talk(who, size) {
 	const uri = `recorded:${recorded++}`;
-	const bytes = new Uint8Array(
-		createHash("shake128", { outputLength: size }).update(uri).digest(),
-	);
-	who.device.disk.outside.set(uri, bytes);
+	const bytes = new Uint8Array(placeFile(who, uri, size));
 	await publishClip(who.phone, { uri, durationMs: 5000 });
 	return bytes;
 }

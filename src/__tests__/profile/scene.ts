@@ -1,11 +1,10 @@
-import { createHash } from "node:crypto";
 import { base64 } from "@scure/base";
 import { idOf, sighting } from "@/sim/people";
 import { requestPhoto } from "@/src/actions/cards";
 import { savePhoto } from "@/src/actions/profile";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { getContactCard } from "@/src/stores/profile";
-import { hashOf } from "../attachments/files";
+import { hashOf, placeFile } from "../attachments/files";
 import { read } from "../support/scene";
 import { LOSSY_16_BY_12 } from "./pictures";
 
@@ -13,10 +12,7 @@ export const PHOTO_BYTES = 48_000;
 
 /** Resolves with the photo's hash. */
 export async function givePhoto(owner, audience, uri = "picked:portrait") {
-	const bytes = createHash("shake128", { outputLength: PHOTO_BYTES })
-		.update(uri)
-		.digest();
-	owner.device.disk.outside.set(uri, bytes);
+	const bytes = placeFile(owner, uri, PHOTO_BYTES);
 	await savePhoto(
 		owner.phone,
 		{ uri, blur: LOSSY_16_BY_12, width: 800, height: 600 },

@@ -1,5 +1,6 @@
 import { addInPerson, befriend, chatOf, idOf } from "@/sim/people";
 import { createWorld } from "@/sim/world";
+import { createGroup, joinGroup } from "@/src/actions/groups";
 import { sendText } from "@/src/actions/messages";
 import { SECOND } from "@/src/rules/durations";
 import { getContact } from "@/src/stores/contacts";
@@ -31,6 +32,22 @@ export async function verifiedPair(options) {
 	const scene = await strangers(options);
 	await addInPerson(scene.world, scene.a, scene.b);
 	return scene;
+}
+
+/** A and C are each the owner's contact, strangers to each other, and in range of the owner only. */
+export async function groupOfThree() {
+	const world = openWorld();
+	const [owner, a, c] = [
+		await world.addPhone("O"),
+		await world.addPhone("A"),
+		await world.addPhone("C"),
+	];
+	for (const member of [a, c]) await befriend(world, owner, member);
+	const id = await createGroup(owner.phone, "Camp", [a, c].map(idOf));
+	await world.settle();
+	for (const member of [a, c]) await joinGroup(member.phone, id);
+	await world.settle();
+	return { world, owner, a, c, id };
 }
 
 export const read = (who, query, ...args) =>
