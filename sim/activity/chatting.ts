@@ -72,7 +72,7 @@ async function sendFile(
 	});
 }
 
-const AWAITING_WIFI = `sizeBytes > ${MESH_FILE_LIMIT} AND status IN ('pending', 'paused')`;
+export const AWAITING_WIFI = `sizeBytes > ${MESH_FILE_LIMIT} AND status IN ('pending', 'paused')`;
 
 export const CHATTING: Deeds = {
 	text: [

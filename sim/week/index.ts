@@ -9,7 +9,7 @@ import { FAREWELL_LIFETIME } from "@/src/rules/groups";
 import { FATAL, isUsable, mend, SURVIVABLE } from "./faults";
 import { formHousehold, gather, type Household } from "./households";
 import { audit, keepLedger } from "./ledger";
-import { collectionsMadeBy, watchLeftovers } from "./leftovers";
+import { collectionsMadeBy, WAITING_FILES, watchLeftovers } from "./leftovers";
 
 const HOUSEHOLD_SIZE = 4;
 const HOURS_OUT = 12;
@@ -112,7 +112,7 @@ export async function liveWeek({
 	const stuck = everyone.flatMap((handset) =>
 		valuesOn(
 			handset,
-			`SELECT '${handset.name}: ' || type FROM messages WHERE state = 'queued'`,
+			`SELECT '${handset.name}: ' || type FROM messages WHERE state = 'queued' AND id NOT IN (SELECT attachments.id FROM ${WAITING_FILES})`,
 		),
 	);
 	const leftovers = searches.flatMap((search) => search(phones));

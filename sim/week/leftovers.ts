@@ -1,3 +1,4 @@
+import { AWAITING_WIFI } from "@/sim/activity/chatting";
 import { rowCountsOn, valuesOn } from "@/sim/inspection";
 import type { Handset } from "@/sim/world";
 
@@ -21,6 +22,8 @@ const CAPPED = [
 	"packet_ranges",
 	"recent_alerts",
 ];
+/** Only a large file waits with no end, as it waits for both users. */
+export const WAITING_FILES = `attachments JOIN transfers ON transfers.id = transferId WHERE ${AWAITING_WIFI}`;
 const SIMULATED = /platform\/node|transport\/memory/;
 const CAPPED_IN_MEMORY = /mesh\/recent\.ts/;
 
@@ -113,6 +116,7 @@ export function watchLeftovers(
 	return (people) => {
 		const allowed = allowances(handset, people);
 		const keys = handset.phone.keyring.live.get().length;
+		const files = valuesOn(handset, `SELECT 1 FROM ${WAITING_FILES}`).length;
 		const gauges = [
 			{ what: "timers", now: handset.device.pendingTimers(), most: timers },
 			...rowCountsOn(handset).map(([what, now]) => ({
@@ -125,7 +129,10 @@ export function watchLeftovers(
 				.map(({ madeAt, collection, size }) => ({
 					what: madeAt,
 					now: collection.size,
-					most: size + (/key/.test(madeAt) ? keys : 0),
+					most:
+						size +
+						(/key/.test(madeAt) ? keys : 0) +
+						(/wifi/.test(madeAt) ? files : 0),
 				})),
 		];
 		return gauges

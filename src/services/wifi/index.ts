@@ -10,6 +10,7 @@ import type { Obstacle } from "@/src/rules/wifi";
 import {
 	type Attachment,
 	attachmentOfTransfer,
+	getAttachment,
 } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
 import { updateTransfer } from "@/src/stores/transfers";
@@ -64,7 +65,7 @@ export function startWifi(
 			attempt.stop(setback ?? new Setback("cut"));
 	}
 
-	function startAfresh({ id }: Attachment): void {
+	function startAfresh({ id }: { id: string }): void {
 		retries.get(id)?.hurry();
 		retries.delete(id);
 		if (line.current()?.file.id !== id) line.show(id, null);
@@ -89,6 +90,11 @@ export function startWifi(
 
 	function review(): void {
 		storage.background("wifi review", async (tx) => {
+			for (const id of new Set([
+				...retries.keys(),
+				...line.states.get().keys(),
+			]))
+				if (!(await getAttachment(tx, id))) startAfresh({ id });
 			const approved = await listChosen(tx, true);
 			tx.afterCommit(() => callNext(approved));
 		});
