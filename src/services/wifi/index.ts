@@ -10,7 +10,6 @@ import type { Obstacle } from "@/src/rules/wifi";
 import {
 	type Attachment,
 	attachmentOfTransfer,
-	getAttachment,
 } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
 import { updateTransfer } from "@/src/stores/transfers";
@@ -65,7 +64,7 @@ export function startWifi(
 			attempt.stop(setback ?? new Setback("cut"));
 	}
 
-	function startAfresh({ id }: { id: string }): void {
+	function startAfresh({ id }: Attachment): void {
 		retries.get(id)?.hurry();
 		retries.delete(id);
 		if (line.current()?.file.id !== id) line.show(id, null);
@@ -90,11 +89,6 @@ export function startWifi(
 
 	function review(): void {
 		storage.background("wifi review", async (tx) => {
-			for (const id of new Set([
-				...retries.keys(),
-				...line.states.get().keys(),
-			]))
-				if (!(await getAttachment(tx, id))) startAfresh({ id });
 			const approved = await listChosen(tx, true);
 			tx.afterCommit(() => callNext(approved));
 		});
