@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from "react";
+import { phoneOfContact } from "@/src/services/nearby";
 import { type Contact, listContactsAmong } from "@/src/stores/contacts";
 import { usePhone } from "./usePhone";
 import { useSteadyQuery } from "./useQuery";
@@ -15,6 +16,6 @@ export function useContactsInRange(): Contact[] | undefined {
 export function useInRange(contactId: string): boolean {
 	const { nearby } = usePhone();
 	return useSyncExternalStore(nearby.watch, () =>
-		nearby.get().some((other) => other.contactId === contactId),
+		Boolean(phoneOfContact(nearby.get(), contactId)),
 	);
 }

@@ -14,6 +14,7 @@ import {
 	withdrawPhotoRequest,
 } from "@/src/actions/cards";
 import { MINUTE, SECOND } from "@/src/rules/durations";
+import { phoneOfContact } from "@/src/services/nearby";
 import { getTransfer } from "@/src/stores/transfers";
 
 const SILENT_AFTER = 10 * SECOND;
@@ -70,7 +71,7 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 
 	const isContact = "contactId" in owner;
 	const link = isContact
-		? phones.find(({ contactId }) => contactId === owner.contactId)?.link
+		? phoneOfContact(phones, owner.contactId)?.link
 		: owner.link;
 	const file = transfer?.status === "done" ? transfer.id : null;
 	const progress = transfer

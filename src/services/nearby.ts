@@ -12,6 +12,14 @@ export interface NearbyPhone extends Pick<Neighbour, "link" | "listing"> {
 	contactId: string | null;
 }
 
+/** The contact's phone, if it is in direct range. */
+export function phoneOfContact(
+	phones: readonly NearbyPhone[],
+	contactId: string,
+): NearbyPhone | undefined {
+	return phones.find((phone) => phone.contactId === contactId);
+}
+
 function toNearby({
 	link,
 	listing,
@@ -33,8 +41,7 @@ export function watchNearby(core: Core): Watchable<readonly NearbyPhone[]> {
 			const before = nearby.get();
 			nearby.set(neighbours.map(toNearby));
 			for (const { contactId } of nearby.get()) {
-				if (!contactId || before.some((phone) => phone.contactId === contactId))
-					continue;
+				if (!contactId || phoneOfContact(before, contactId)) continue;
 				core.storage.background("meeting", (tx) =>
 					core.hooks.met.run(tx, contactId),
 				);

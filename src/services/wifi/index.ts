@@ -1,6 +1,5 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
 import {
-	ATTEMPT_ID_BYTES,
 	type Call,
 	wifiChoicePayload,
 	wifiGiveUpPayload,
@@ -25,11 +24,9 @@ import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
 import { DIRECTLY, sendPayload, toContact } from "../sending";
 import { type Attempt, Setback } from "./attempt";
-import { createLine, type Line } from "./line";
-import { createRetries, type Retries } from "./retries";
-import { answerCall, callForFile } from "./streaming";
-
-const OUT_OF_RANGE = new Setback("apart");
+import type { Line } from "./line";
+import { startQueue } from "./queue";
+import { answerCall } from "./streaming";
 
 /** Moves the files that are too large for the mesh. */
 export interface Wifi extends Pick<Line, "states"> {
@@ -49,50 +46,7 @@ export function startWifi(
 	nearby: Watchable<readonly NearbyPhone[]>,
 ): Wifi {
 	const { storage, hooks, platform, onStop } = core;
-	const line = createLine(core, review);
-	const retries = new Map<string, Retries>();
-
-	const inRange = ({ conversationId }: Attachment): boolean =>
-		nearby.get().some(({ contactId }) => contactId === conversationId);
-
-	function stopIf(
-		applies: (attempt: Attempt) => boolean,
-		setback?: Setback,
-	): void {
-		const attempt = line.current();
-		if (attempt && applies(attempt))
-			attempt.stop(setback ?? new Setback("cut"));
-	}
-
-	function startAfresh({ id }: Attachment): void {
-		retries.get(id)?.hurry();
-		retries.delete(id);
-		if (line.current()?.file.id !== id) line.show(id, null);
-	}
-
-	function callNext(approved: Attachment[]): void {
-		stopIf(({ file }) => !approved.some(({ id }) => id === file.id));
-		const file = approved.find(
-			(each) =>
-				!each.mine && inRange(each) && (retries.get(each.id)?.due ?? true),
-		);
-		if (!file || line.current()) return;
-		const plan = retries.get(file.id) ?? createRetries(core, review);
-		retries.set(file.id, plan);
-		line.begin(
-			core.crypto.random(ATTEMPT_ID_BYTES),
-			file,
-			(attempt) => callForFile(core, attempt, plan.failed),
-			plan.noteFailure,
-		);
-	}
-
-	function review(): void {
-		storage.background("wifi review", async (tx) => {
-			const approved = await listChosen(tx, true);
-			tx.afterCommit(() => callNext(approved));
-		});
-	}
+	const { line, review, stopIf, startAfresh, hurry } = startQueue(core, nearby);
 
 	function tellChoice(
 		tx: Transaction,
@@ -159,11 +113,7 @@ export function startWifi(
 		for (const file of await listChosen(tx, false))
 			if (file.conversationId === contactId) await tellChoice(tx, file, false);
 		const approved = await listChosen(tx, true);
-		tx.afterCommit(() => {
-			for (const { id, conversationId } of approved)
-				if (conversationId === contactId) retries.get(id)?.hurry();
-			callNext(approved);
-		});
+		tx.afterCommit(() => hurry(contactId, approved));
 	});
 	hooks.recognitionEnded.add(async (tx, contactId) =>
 		tx.afterCommit(() =>
@@ -185,21 +135,6 @@ export function startWifi(
 	});
 
 	onStop(
-		storage.onCommit(
-			(tables) =>
-				(tables.has("transfers") || tables.has("attachments")) && review(),
-		),
-	);
-	// Once connected, a stream no longer needs Bluetooth.
-	onStop(
-		nearby.watch(() =>
-			stopIf(
-				({ file, reached }) => reached === "nothing" && !inRange(file),
-				OUT_OF_RANGE,
-			),
-		),
-	);
-	onStop(
 		platform.permissions.status.watch(() =>
 			storage.background("wifi permission", async (tx) => {
 				for (const file of await listChosen(tx, true)) {
@@ -210,11 +145,6 @@ export function startWifi(
 			}),
 		),
 	);
-	onStop(() => {
-		// An obstacle that sets no timer.
-		stopIf(() => true, new Setback("undecided"));
-		for (const each of retries.values()) each.hurry();
-	});
 	storage.background("wifi restart", async (tx) => {
 		for (const { transferId, status } of await listChosen(tx, true))
 			if (status === "transferring") await markStream(tx, transferId, "paused");

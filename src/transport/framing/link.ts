@@ -21,8 +21,6 @@ const MAX_PROBES = 14;
 const MAX_QUEUED_ASIDES = 8;
 const NEVER = Number.POSITIVE_INFINITY;
 
-export type { Timers };
-
 /** One connection of a radio, which carries frames and may lose some. */
 export interface Wire {
 	/** Read before each frame, and held to 20 to 512. */

@@ -1,0 +1,110 @@
+import { ATTEMPT_ID_BYTES } from "@/src/protocol/payloads/wifi";
+import { phoneOfContact } from "@/src/services/nearby";
+import type { Attachment } from "@/src/stores/attachments";
+import { listChosen } from "@/src/stores/wifi";
+import type { Watchable } from "@/src/watchable";
+import type { Core } from "../core";
+import type { NearbyPhone } from "../nearby";
+import { type Attempt, Setback } from "./attempt";
+import { createLine, type Line } from "./line";
+import { createRetries, type Retries } from "./retries";
+import { callForFile } from "./streaming";
+
+const OUT_OF_RANGE = new Setback("apart");
+
+/** The approved files that wait for the line. */
+interface Queue {
+	line: Line;
+	/** Calls for the next file that is due. */
+	review(): void;
+	/** Ends the attempt under way, if this applies to it. */
+	stopIf(applies: (attempt: Attempt) => boolean, setback?: Setback): void;
+	/** Forgets the file's failures. */
+	startAfresh(file: Attachment): void;
+	/** Ends the waits of this contact's files. */
+	hurry(contactId: string, approved: Attachment[]): void;
+}
+
+export function startQueue(
+	core: Core,
+	nearby: Watchable<readonly NearbyPhone[]>,
+): Queue {
+	const { storage, onStop } = core;
+	const line = createLine(core, review);
+	const retries = new Map<string, Retries>();
+
+	const inRange = ({ conversationId }: Attachment): boolean =>
+		phoneOfContact(nearby.get(), conversationId) !== undefined;
+
+	function stopIf(
+		applies: (attempt: Attempt) => boolean,
+		setback?: Setback,
+	): void {
+		const attempt = line.current();
+		if (attempt && applies(attempt))
+			attempt.stop(setback ?? new Setback("cut"));
+	}
+
+	function startAfresh({ id }: Attachment): void {
+		retries.get(id)?.hurry();
+		retries.delete(id);
+		if (line.current()?.file.id !== id) line.show(id, null);
+	}
+
+	function callNext(approved: Attachment[]): void {
+		stopIf(({ file }) => !approved.some(({ id }) => id === file.id));
+		const file = approved.find(
+			(each) =>
+				!each.mine && inRange(each) && (retries.get(each.id)?.due ?? true),
+		);
+		if (!file || line.current()) return;
+		const plan = retries.get(file.id) ?? createRetries(core, review);
+		retries.set(file.id, plan);
+		line.begin(
+			core.crypto.random(ATTEMPT_ID_BYTES),
+			file,
+			(attempt) => callForFile(core, attempt, plan.failed),
+			plan.noteFailure,
+		);
+	}
+
+	function review(): void {
+		storage.background("wifi review", async (tx) => {
+			const approved = await listChosen(tx, true);
+			tx.afterCommit(() => callNext(approved));
+		});
+	}
+
+	onStop(
+		storage.onCommit(
+			(tables) =>
+				(tables.has("transfers") || tables.has("attachments")) && review(),
+		),
+	);
+	// Once connected, a stream no longer needs Bluetooth.
+	onStop(
+		nearby.watch(() =>
+			stopIf(
+				({ file, reached }) => reached === "nothing" && !inRange(file),
+				OUT_OF_RANGE,
+			),
+		),
+	);
+	onStop(() => {
+		// An obstacle that sets no timer.
+		stopIf(() => true, new Setback("undecided"));
+		for (const each of retries.values()) each.hurry();
+	});
+
+	return {
+		line,
+		review,
+		stopIf,
+		startAfresh,
+		hurry(contactId, approved) {
+			for (const { id, conversationId } of approved)
+				if (conversationId === contactId) retries.get(id)?.hurry();
+			callNext(approved);
+		},
+	};
+}
