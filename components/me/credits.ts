@@ -20,7 +20,7 @@ export const CREDITS: Record<string, Credit[]> = {
 		{ work: "libsodium", terms: "ISC" },
 		{ work: "SQLite", terms: "Public domain" },
 		{ work: "react-native-ble-plx", terms: "Apache 2.0" },
-		{ work: "Reanimated, Gesture Handler, Gifted Chat", terms: "MIT" },
+		{ work: "Reanimated, Gesture Handler", terms: "MIT" },
 		{ work: "TinyBase, Zod, noble, geolib", terms: "MIT" },
 		{ work: "cborg, Internationalized", terms: "Apache 2.0" },
 	],

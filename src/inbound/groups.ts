@@ -6,6 +6,10 @@ import {
 	groupRosterPayload,
 } from "@/src/protocol/payloads/groups";
 import { messagePayload } from "@/src/protocol/payloads/messages";
+import {
+	reachablePosition,
+	witnessPosition,
+} from "@/src/rules/conversation-clock";
 import type { Phone } from "@/src/services";
 import {
 	addGroupKey,
@@ -21,7 +25,12 @@ import {
 	strikeOff,
 	takeRenameTurn,
 } from "@/src/services/groups/owning";
+import { ageOf, PATIENTLY } from "@/src/services/sending";
 import { isBlocked } from "@/src/stores/blocks";
+import {
+	getConversation,
+	updateConversation,
+} from "@/src/stores/conversations";
 import { type GroupRow, getGroupRow, updateGroup } from "@/src/stores/groups";
 import { listMembers, replaceMembers, saveMember } from "@/src/stores/members";
 import {
@@ -42,24 +51,42 @@ function onMembership<Fields>(
 		payload: Fields,
 		membership: Membership,
 		group: GroupRow,
+		sentAt: number,
 	) => Promise<boolean>,
 ): Handler {
 	return fromAuthor(
 		"membership",
 		type,
-		async (phone, tx, payload, { subject, authorId }) => {
+		async (phone, tx, payload, { subject, authorId, arrival }) => {
 			const membership = await getMembership(tx, subject);
 			const group = membership && (await getGroupRow(tx, membership.groupId));
 			if (!group || membership.peerId !== authorId) return false;
+			const sentAt = phone.lifetime.now() - ageOf(arrival, PATIENTLY.lifetime);
 			// Two farewells that crossed confirm each other.
 			const taken =
 				membership.expiresAt === null
-					? await handle(phone, tx, payload, membership, group)
+					? await handle(phone, tx, payload, membership, group, sentAt)
 					: type.code === groupFarewellPayload.code;
 			// A blocked member's farewell takes effect, but a receipt would tell them that this phone is near.
 			return taken && !(await isBlocked(tx, authorId));
 		},
 	);
+}
+
+/** A newcomer has seen none of the messages that would have set their clock. */
+async function catchUpClock(
+	tx: Transaction,
+	groupId: string,
+	claimed: number,
+	sentAt: number,
+): Promise<void> {
+	const clock = await getConversation(tx, groupId);
+	if (clock)
+		await updateConversation(
+			tx,
+			groupId,
+			witnessPosition(clock, reachablePosition(clock, claimed), sentAt),
+		);
 }
 
 export const groupHandlers: Handler[] = [
@@ -97,7 +124,7 @@ export const groupHandlers: Handler[] = [
 
 	onMembership(
 		groupRosterPayload,
-		async (phone, tx, roster, membership, group) => {
+		async (phone, tx, roster, membership, group, sentAt) => {
 			const { crypto, keyring, me } = phone;
 			const members = roster.members.map(([key, nickname]) => ({
 				id: bytesToHex(key),
@@ -134,6 +161,7 @@ export const groupHandlers: Handler[] = [
 				await replaceMembers(tx, group.id, members);
 				if (group.state === "active")
 					await noteChanges(phone, tx, group.id, before);
+				else await catchUpClock(tx, group.id, roster.position, sentAt);
 			}
 			await addGroupKey(phone, tx, group.id, secret, roster.rank);
 			await correctOwnName(phone, tx, group.id);

@@ -192,6 +192,7 @@ test("a member can neither write as another nor change the roster", async () => 
 	);
 	const [membership] = await read(c, listMemberships, id);
 	const roster = groupRosterPayload.make({
+		position: 0,
 		rank: 9,
 		sealedSecret: new Uint8Array(80),
 		members: [owner, c].map(({ phone, name }) => [
@@ -209,6 +210,22 @@ test("a member can neither write as another nor change the roster", async () => 
 	await expect(removeFromGroup(c.phone, id, idOf(a))).rejects.toThrow(
 		"Only the group's owner",
 	);
+});
+
+test("a latecomer's first message follows what the group wrote before", async () => {
+	const { world, owner, a, id } = await groupOfThree();
+	const late = await world.addPhone("L");
+	await befriend(world, owner, late);
+	await world.run(10 * MINUTE);
+	await sendText(owner.phone, id, "earlier");
+	await inviteToGroup(owner.phone, id, [idOf(late)]);
+	await world.settle();
+	await joinGroup(late.phone, id);
+	await world.settle();
+	await sendText(late.phone, id, "hello");
+	await world.settle();
+	for (const member of [owner, a])
+		expect((await read(member, listMessages, id, 1))[0].body).toBe("hello");
 });
 
 test("a member away through two changes reads what was written between them", async () => {

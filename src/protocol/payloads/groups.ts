@@ -37,6 +37,8 @@ export const groupRosterPayload = definePayload(42, "signed", {
 	revision: countField,
 	...sealedSecretFields,
 	members: z.array(z.tuple([keyField, nicknameField])).max(MAX_GROUP_SIZE),
+	/** Where the conversation has got to, so that what a newcomer writes sorts after it. */
+	position: countField,
 });
 
 /** From a member: declined or left. From the owner: removed or, with `closed`, no more group. */

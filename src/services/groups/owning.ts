@@ -5,6 +5,7 @@ import {
 	groupRosterPayload,
 	memberMark,
 } from "@/src/protocol/payloads/groups";
+import { tickClock } from "@/src/rules/conversation-clock";
 import {
 	GROUP_FULL,
 	MAX_GROUP_SIZE,
@@ -14,6 +15,7 @@ import {
 import { Refusal } from "@/src/rules/refusal";
 import { isolated } from "@/src/rules/wording";
 import { addEvent } from "@/src/services/messages/history";
+import { getConversation } from "@/src/stores/conversations";
 import { getGroupRow, updateGroup } from "@/src/stores/groups";
 import { deleteMember, listMembers, saveMember } from "@/src/stores/members";
 import {
@@ -79,7 +81,8 @@ export async function sendRoster(
 		sealingKey &&
 		row?.wrappedSecret &&
 		core.crypto.seal(core.keyring.unwrap(row.wrappedSecret), sealingKey);
-	if (!row || !sealedSecret) return;
+	const conversation = await getConversation(tx, groupId);
+	if (!row || !sealedSecret || !conversation) return;
 	const members = everyone
 		.filter(({ invited }) => !invited)
 		.map((member): [Uint8Array, string] => [
@@ -96,6 +99,7 @@ export async function sendRoster(
 			rank: row.rank,
 			sealedSecret,
 			members,
+			position: tickClock(conversation, core.lifetime.now()).position,
 		}),
 		refOf("group roster", `${id}/${row.rank}`),
 	);
