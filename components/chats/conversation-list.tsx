@@ -1,9 +1,10 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { InvitationCards } from "@/components/groups/groups-entry";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { usePaging } from "@/hooks/usePaging";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
@@ -12,10 +13,8 @@ import { listGroupInvitations } from "@/src/stores/groups";
 import { ConversationCard } from "./conversation-card";
 import { StartButtons } from "./start-buttons";
 
-const PAGE = 30;
-
 export function ConversationList(): ReactElement | null {
-	const [limit, setLimit] = useState(PAGE);
+	const { limit, readPast } = usePaging();
 	const chats = useFocusedQuery(listChats, limit);
 	const invitations = useQuery(listGroupInvitations);
 	const { mode } = useWatch(usePhone().settings);
@@ -24,7 +23,7 @@ export function ConversationList(): ReactElement | null {
 		<CardList
 			data={chats}
 			renderItem={({ item }) => <ConversationCard {...item} />}
-			onEndReached={() => chats.length === limit && setLimit(limit + PAGE)}
+			onEndReached={() => readPast(chats)}
 			ListHeaderComponent={
 				invitations.length > 0 ? <InvitationCards groups={invitations} /> : null
 			}

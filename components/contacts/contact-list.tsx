@@ -6,27 +6,31 @@ import { Avatar } from "@/components/ui/avatar";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
+import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { usePaging } from "@/hooks/usePaging";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import type { Contact } from "@/src/stores/contacts";
+import { searchContacts } from "@/src/stores/contacts";
 import { ContactStatus } from "./contact-status";
 
-export function ContactList({
-	found,
-	searchable,
-	onEndReached,
-}: {
-	found: Contact[];
-	/** There are contacts, even if none was found. */
-	searchable: boolean;
-	onEndReached(): void;
-}): ReactElement {
+/** Undefined while it first loads. */
+export function useHasContacts(): boolean | undefined {
+	const first = useFocusedQuery(searchContacts, "", 1);
+	return first && first.length > 0;
+}
+
+export function ContactList({ typed }: { typed: string }): ReactElement | null {
 	const { mode } = useWatch(usePhone().settings);
+	const { limit, readPast } = usePaging();
+	const found = useFocusedQuery(searchContacts, typed, limit);
+	const searchable = useHasContacts();
+	if (!found || searchable === undefined) return null;
 	return (
 		<CardList
 			data={found}
 			renderItem={({ item }) => <ContactRow contact={item} />}
-			onEndReached={onEndReached}
+			onEndReached={() => readPast(found)}
 			ListEmptyComponent={
 				searchable ? (
 					<EmptyState

@@ -8,12 +8,12 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Column } from "@/components/ui/layout";
 import { SectionLabel } from "@/components/ui/section";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { usePaging } from "@/hooks/usePaging";
 import { type PostType, WRITTEN_TYPES } from "@/src/rules/posts";
 import { listFeed } from "@/src/stores/posts";
 import { PostCard } from "./post-card";
 import { optionsFor } from "./post-types";
 
-const PAGE = 30;
 const FILTERS = [
 	{ value: "all", label: "All" } as const,
 	...optionsFor([...WRITTEN_TYPES, "walkie"]),
@@ -21,14 +21,13 @@ const FILTERS = [
 
 export function Feed(): ReactElement {
 	const [filter, setFilter] = useState<PostType | "all">("all");
-	const [shown, setShown] = useState(PAGE);
-	const posts = useFocusedQuery(listFeed, filter, shown);
+	const { limit, readPast } = usePaging();
+	const posts = useFocusedQuery(listFeed, filter, limit);
 	return (
 		<CardList
 			data={posts}
-			keyExtractor={({ id }) => id}
 			renderItem={({ item }) => <PostCard post={item} />}
-			onEndReached={() => posts?.length === shown && setShown(shown + PAGE)}
+			onEndReached={() => readPast(posts)}
 			ListHeaderComponent={
 				<Column>
 					<SosArea />

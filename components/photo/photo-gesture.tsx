@@ -4,6 +4,7 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { TitleAndDetail } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -148,14 +149,7 @@ function StatusCard({
 					<Icon icon={icon} ink="muted" />
 				</Column>
 			)}
-			<Text variant="strong" centered>
-				{title}
-			</Text>
-			{detail ? (
-				<Text variant="detail" ink="muted" centered>
-					{detail}
-				</Text>
-			) : null}
+			<TitleAndDetail title={title} detail={detail} />
 			{progress !== undefined && (
 				<ProgressBar label="Photo received" value={progress} />
 			)}

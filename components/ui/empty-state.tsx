@@ -29,14 +29,7 @@ export function EmptyState({
 		<Column gap="lg" centered style={styles.room}>
 			{!cramped && <Emblem icon={icon} tone={tone} size={72} />}
 			<Column gap="sm" style={styles.block}>
-				<Text variant="strong" centered>
-					{title}
-				</Text>
-				{detail ? (
-					<Text variant="detail" ink="muted" centered>
-						{detail}
-					</Text>
-				) : null}
+				<TitleAndDetail title={title} detail={detail} />
 			</Column>
 			{children ? (
 				<Column gap="sm" style={styles.block}>
@@ -44,6 +37,24 @@ export function EmptyState({
 				</Column>
 			) : null}
 		</Column>
+	);
+}
+
+export function TitleAndDetail({
+	title,
+	detail,
+}: Pick<EmptyStateProps, "title" | "detail">): ReactElement {
+	return (
+		<>
+			<Text variant="strong" centered>
+				{title}
+			</Text>
+			{detail ? (
+				<Text variant="detail" ink="muted" centered>
+					{detail}
+				</Text>
+			) : null}
+		</>
 	);
 }
 
