@@ -178,7 +178,7 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		"expo-camera": { Camera: expoPermission("camera", "Camera") },
 		"expo-localization": { getLocales: () => [{ languageTag: "en-GB" }] },
 		"expo-linking": { createURL: String },
-		"expo-crypto": {},
+		"expo-crypto": { getRandomValues: (bytes) => bytes.fill(1) },
 		"expo-image": { Image: {} },
 		"expo-image-manipulator": {
 			SaveFormat: {},
