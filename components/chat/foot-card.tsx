@@ -1,10 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { PinnedText, Text } from "@/components/ui/text";
+import { CappedScroll } from "./capped-scroll";
 
 interface FootCardProps {
 	icon: LucideIcon;
@@ -23,13 +24,8 @@ export function FootCard({
 	detail,
 	children,
 }: FootCardProps): ReactElement {
-	const maxHeight = useWindowDimensions().height * MOST_SHARE;
 	return (
-		<ScrollView
-			keyboardShouldPersistTaps="handled"
-			alwaysBounceVertical={false}
-			style={[styles.frame, { maxHeight }]}
-		>
+		<CappedScroll share={MOST_SHARE} style={styles.frame}>
 			<PinnedText>
 				<Card>
 					<Column gap="xs" role="status">
@@ -46,7 +42,7 @@ export function FootCard({
 					{children}
 				</Card>
 			</PinnedText>
-		</ScrollView>
+		</CappedScroll>
 	);
 }
 

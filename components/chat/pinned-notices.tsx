@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "@/theme";
+import { CappedScroll } from "./capped-scroll";
 
 const MOST_SHARE = 0.26;
 
@@ -10,16 +11,10 @@ export function PinnedNotices({
 }: {
 	children: ReactNode;
 }): ReactElement {
-	const maxHeight = useWindowDimensions().height * MOST_SHARE;
 	return (
-		<ScrollView
-			keyboardShouldPersistTaps="handled"
-			alwaysBounceVertical={false}
-			style={{ maxHeight }}
-			contentContainerStyle={styles.notices}
-		>
+		<CappedScroll share={MOST_SHARE} contentContainerStyle={styles.notices}>
 			{children}
-		</ScrollView>
+		</CappedScroll>
 	);
 }
 

@@ -3,13 +3,13 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
-import { WaveAgain } from "@/components/chat/direct/wave-again";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import type { Recognition } from "@/src/rules/recognition";
 import { isRecognised, WHY_UNRECOGNISED } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
+import { ConsentButton } from "./consent-button";
 import { useRecognition } from "./standing";
 
 const MEANINGS: Record<Recognition, string> = {
@@ -52,7 +52,10 @@ export function TrustSection({ contact }: { contact: Contact }): ReactElement {
 			)}
 			{(recognition === "lapsed" || recognition === "mismatched") && (
 				<Card>
-					<WaveAgain personId={contact.id} inPersonOnly={contact.mismatched} />
+					<ConsentButton
+						personId={contact.id}
+						inPersonOnly={contact.mismatched}
+					/>
 				</Card>
 			)}
 		</Section>

@@ -5,7 +5,7 @@ import Flag from "lucide-react-native/icons/flag";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import type { ReactElement } from "react";
-import { WaveAgain } from "@/components/chat/direct/wave-again";
+import { ConsentButton } from "@/components/contacts/consent-button";
 import { openReport } from "@/components/safety/open-report";
 import { useBlocking } from "@/components/safety/useBlocking";
 import { Avatar } from "@/components/ui/avatar";
@@ -86,7 +86,7 @@ function PrivateChat({ id, isContact }: Member): ReactElement {
 					agree to it.
 				</Text>
 			</Column>
-			<WaveAgain personId={id} first />
+			<ConsentButton personId={id} first />
 		</Card>
 	);
 }

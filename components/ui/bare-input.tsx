@@ -1,14 +1,10 @@
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { useMostScale, useTypeStyle } from "@/hooks/useTypeStyle";
 import { RADIUS, SIZE, SPACE, usePalette, useScheme } from "@/theme";
 
-export interface BareInputProps extends TextInputProps {
-	ref?: Ref<TextInput>;
-}
-
 /** The pill that is typed in, with no label around it. Give it an `aria-label`. */
-export function BareInput({ style, ...rest }: BareInputProps): ReactElement {
+export function BareInput({ style, ...rest }: TextInputProps): ReactElement {
 	const palette = usePalette();
 	const scheme = useScheme();
 	// A line height pushes one-line text off centre on iOS.

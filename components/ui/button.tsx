@@ -34,7 +34,6 @@ interface CommonProps {
 	variant?: Variant;
 	disabled?: boolean;
 	style?: StyleProp<ViewStyle>;
-	testID?: string;
 }
 
 interface ButtonProps extends CommonProps {

@@ -19,7 +19,6 @@ interface Option<Value> {
 	/** ChoiceList shows these two; ChoicePills has no room. */
 	detail?: string;
 	icon?: LucideIcon;
-	disabled?: boolean;
 }
 
 interface ChoiceProps<Value> {
@@ -51,7 +50,6 @@ export function ChoicePills<Value extends string>({
 						key={option.value}
 						role="radio"
 						aria-checked={chosen}
-						disabled={option.disabled}
 						onPress={() => onChange(option.value)}
 						style={[
 							styles.pill,
@@ -109,10 +107,8 @@ interface CheckRowProps {
 	detail?: string;
 	icon?: LucideIcon;
 	leading?: ReactNode;
-	mark?: ReactNode;
 	kind?: keyof typeof MARKS;
 	checked: boolean;
-	disabled?: boolean;
 	onChange(checked: boolean): void;
 }
 
@@ -128,7 +124,6 @@ export function CheckRow({
 		<Pressable
 			role={kind}
 			aria-checked={checked}
-			disabled={row.disabled}
 			onPress={() => onChange(!checked)}
 			style={({ pressed }) =>
 				(pressed || checked) && { backgroundColor: palette.fill }

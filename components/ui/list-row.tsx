@@ -22,10 +22,8 @@ interface ListRowProps {
 	/** A card of its own, rather than a line of a Section. */
 	card?: boolean;
 	danger?: boolean;
-	disabled?: boolean;
 	onPress?(): void;
 	onLongPress?(): void;
-	spokenLabel?: string;
 	testID?: string;
 }
 
@@ -38,11 +36,9 @@ export function ListRow({
 	mark,
 	card,
 	danger,
-	disabled,
 	onPress,
 	onLongPress,
 	trailing,
-	spokenLabel,
 	testID,
 }: ListRowProps): ReactElement {
 	const palette = usePalette();
@@ -51,7 +47,6 @@ export function ListRow({
 	const frame = [
 		styles.row,
 		card && [styles.card, { backgroundColor: palette.card }],
-		disabled && styles.disabled,
 	];
 	const content = (
 		<>
@@ -88,8 +83,6 @@ export function ListRow({
 	return (
 		<Pressable
 			role="button"
-			aria-label={spokenLabel}
-			disabled={disabled}
 			onPress={() => onPress()}
 			onLongPress={onLongPress}
 			testID={testID}
@@ -115,5 +108,4 @@ const styles = StyleSheet.create({
 	card: { borderRadius: RADIUS.card, paddingVertical: 14, paddingLeft: 14 },
 	words: { flex: 1, gap: 2 },
 	title: { flexShrink: 1 },
-	disabled: { opacity: 0.4 },
 });

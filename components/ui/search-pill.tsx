@@ -12,7 +12,6 @@ interface SearchPillProps {
 	label: string;
 	value: string;
 	onChangeText(text: string): void;
-	autoFocus?: boolean;
 }
 
 export function SearchPill({ label, ...input }: SearchPillProps): ReactElement {

@@ -1,15 +1,15 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextInputProps } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { countCharacters } from "@/src/rules/text";
 import { SPACE, usePalette } from "@/theme";
-import { BareInput, type BareInputProps } from "./bare-input";
+import { BareInput } from "./bare-input";
 import { Icon } from "./icon";
 import { Column, Row } from "./layout";
 import { Text } from "./text";
 
-interface TextFieldProps extends BareInputProps {
+interface TextFieldProps extends TextInputProps {
 	label: string;
 	value: string;
 	hint?: string;

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { ConsentButton } from "@/components/contacts/consent-button";
 import { STANDINGS } from "@/components/contacts/standing";
 import { useBlocking } from "@/components/safety/useBlocking";
 import { Button } from "@/components/ui/button";
@@ -7,7 +8,6 @@ import { useAction } from "@/hooks/useAction";
 import { setRevoked } from "@/src/actions/contacts";
 import type { Contact } from "@/src/stores/contacts";
 import { FootCard } from "../foot-card";
-import { WaveAgain } from "./wave-again";
 
 const WORDS = {
 	lapsed: {
@@ -46,8 +46,8 @@ export function ClosedChat({
 	const { id } = contact;
 	return (
 		<FootCard icon={STANDINGS[why].icon} {...WORDS[why]}>
-			{why === "lapsed" && <WaveAgain personId={id} />}
-			{why === "mismatched" && <WaveAgain personId={id} inPersonOnly />}
+			{why === "lapsed" && <ConsentButton personId={id} />}
+			{why === "mismatched" && <ConsentButton personId={id} inPersonOnly />}
 			{why === "paused" && (
 				<Button
 					compact

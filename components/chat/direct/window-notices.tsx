@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { ConsentButton } from "@/components/contacts/consent-button";
 import { useWindowLeft } from "@/components/contacts/standing";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
@@ -17,7 +18,6 @@ import { formatDuration } from "@/src/rules/format";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
 import { RADIUS, SIZE, SPACE, TONES, usePalette } from "@/theme";
-import { WaveAgain } from "./wave-again";
 
 /** Milliseconds left on each side; null on a side that has verified the other. */
 interface Windows {
@@ -166,7 +166,7 @@ export function TheirSideEnded({
 			<Text role="status" variant="caption" ink="caution" centered>
 				Their side may have ended, so your messages may not reach them.
 			</Text>
-			<WaveAgain personId={contact.id} variant="secondary" />
+			<ConsentButton personId={contact.id} variant="secondary" />
 		</PinnedText>
 	);
 }

@@ -23,7 +23,7 @@ const FIRST = {
 };
 
 /** The way to new consent with someone known: a wave, or in protected mode a meeting. */
-export function WaveAgain({
+export function ConsentButton({
 	personId,
 	variant,
 	first,
