@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import QrCode from "lucide-react-native/icons/qr-code";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import {
 	ContactList,
 	useHasContacts,

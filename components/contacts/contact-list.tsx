@@ -10,8 +10,7 @@ import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { usePaging } from "@/hooks/usePaging";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import type { Contact } from "@/src/stores/contacts";
-import { searchContacts } from "@/src/stores/contacts";
+import { type Contact, searchContacts } from "@/src/stores/contacts";
 import { ContactStatus } from "./contact-status";
 
 /** Undefined while it first loads. */

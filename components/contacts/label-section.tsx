@@ -1,6 +1,5 @@
 import Tag from "lucide-react-native/icons/tag";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";

@@ -4,8 +4,7 @@ import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useQuery } from "@/hooks/useQuery";
 import { findNamesake } from "@/src/rules/look-alike";
 import { isolated } from "@/src/rules/wording";
-import type { Contact } from "@/src/stores/contacts";
-import { listVerifiedNames } from "@/src/stores/contacts";
+import { type Contact, listVerifiedNames } from "@/src/stores/contacts";
 
 /** The name of another, verified contact for whom this person could be taken. */
 export function useNamesake({

@@ -6,8 +6,11 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import type { Recognition } from "@/src/rules/recognition";
-import { isRecognised, WHY_UNRECOGNISED } from "@/src/rules/recognition";
+import {
+	isRecognised,
+	type Recognition,
+	WHY_UNRECOGNISED,
+} from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
 import { ConsentButton } from "./consent-button";
 import { useRecognition } from "./standing";

@@ -1,6 +1,5 @@
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { SosArea } from "@/components/sos/sos-area";
 import { CardList } from "@/components/ui/card";
 import { ChoicePills } from "@/components/ui/choice";

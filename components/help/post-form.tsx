@@ -1,6 +1,5 @@
 import { useNavigation } from "expo-router";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { ChoicePills } from "@/components/ui/choice";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";

@@ -1,5 +1,4 @@
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { ContactPicker } from "@/components/contacts/contact-picker";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";

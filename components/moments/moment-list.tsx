@@ -1,6 +1,5 @@
 import Hourglass from "lucide-react-native/icons/hourglass";
-import type { ReactElement } from "react";
-import { useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useLooking } from "@/hooks/useLooking";

@@ -1,14 +1,12 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { CheckRow } from "@/components/ui/choice";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useDates } from "@/hooks/useDates";
 import { useSteadyQuery } from "@/hooks/useQuery";
 import { summaryOfMessage } from "@/src/rules/wording";
-import type { Evidence } from "@/src/stores/reports";
-import { listWrittenBy } from "@/src/stores/reports";
+import { type Evidence, listWrittenBy } from "@/src/stores/reports";
 
 const FIRST_PAGE = 5;
 const PAGE = 20;

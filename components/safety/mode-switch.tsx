@@ -1,6 +1,5 @@
 import Lock from "lucide-react-native/icons/lock";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { ChoiceList } from "@/components/ui/choice";
 import { NoticeStrip } from "@/components/ui/notice-strip";

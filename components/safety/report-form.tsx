@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Avatar } from "@/components/ui/avatar";
 import { ChoiceList } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
@@ -14,10 +13,10 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
 import { fileReport } from "@/src/actions/reports";
-import type { ReportKind } from "@/src/rules/report";
 import {
 	REPORT_KINDS,
 	REPORT_NOTE_LIMIT,
+	type ReportKind,
 	writeReason,
 } from "@/src/rules/report";
 import { isolated } from "@/src/rules/wording";

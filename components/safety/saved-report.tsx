@@ -17,8 +17,7 @@ import { useQuery } from "@/hooks/useQuery";
 import { discardReport } from "@/src/actions/reports";
 import { readReason } from "@/src/rules/report";
 import { summaryOfMessage } from "@/src/rules/wording";
-import type { Report } from "@/src/stores/reports";
-import { listEvidence } from "@/src/stores/reports";
+import { listEvidence, type Report } from "@/src/stores/reports";
 import { BlockButton } from "./block-button";
 
 export function SavedReport({ report }: { report: Report }): ReactElement {

@@ -1,5 +1,4 @@
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { AuthorLine } from "@/components/help/author-line";
 import { PublicLabel } from "@/components/help/public-label";
 import { StatementBody } from "@/components/help/statement-body";

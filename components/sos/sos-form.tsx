@@ -1,8 +1,7 @@
 import Lock from "lucide-react-native/icons/lock";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Siren from "lucide-react-native/icons/siren";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { PublicLabel, PublicReach } from "@/components/help/public-label";
 import { type Where, WhereFields } from "@/components/help/where-fields";
 import { ChoiceList, ChoicePills } from "@/components/ui/choice";

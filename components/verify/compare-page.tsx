@@ -1,7 +1,6 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { NamesakeWarning } from "@/components/contacts/namesake-warning";
 import { Avatar } from "@/components/ui/avatar";
@@ -22,8 +21,7 @@ import type { Contact } from "@/src/stores/contacts";
 import { CodeCard } from "./code-card";
 import { MatchButtons, WordsWith } from "./six-words";
 import { Viewfinder } from "./viewfinder";
-import type { WrongCode } from "./wrong-code";
-import { WrongCodeStrip } from "./wrong-code";
+import { type WrongCode, WrongCodeStrip } from "./wrong-code";
 
 const WAYS = [
 	{ value: "words", label: "Words" },

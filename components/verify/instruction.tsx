@@ -5,8 +5,7 @@ import { Emblem } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import type { Tone } from "@/theme";
-import { SPACE } from "@/theme";
+import { SPACE, type Tone } from "@/theme";
 
 export function Instruction({
 	title,

@@ -13,8 +13,10 @@ import { useAction } from "@/hooks/useAction";
 import { useQuery } from "@/hooks/useQuery";
 import { confirmIntroduction } from "@/src/actions/introduction";
 import { formatDuration } from "@/src/rules/format";
-import type { Comparison } from "@/src/services/introduction";
-import { INTRODUCTION_LIFETIME } from "@/src/services/introduction";
+import {
+	type Comparison,
+	INTRODUCTION_LIFETIME,
+} from "@/src/services/introduction";
 import { getContact } from "@/src/stores/contacts";
 import { BluetoothNeeded } from "./bluetooth-needed";
 import { Instruction, Verdict } from "./instruction";

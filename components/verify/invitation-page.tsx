@@ -1,7 +1,6 @@
 import QrCode from "lucide-react-native/icons/qr-code";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
@@ -14,8 +13,7 @@ import { BluetoothNeeded } from "./bluetooth-needed";
 import { CodeCard } from "./code-card";
 import { Instruction } from "./instruction";
 import { Viewfinder } from "./viewfinder";
-import type { WrongCode } from "./wrong-code";
-import { WrongCodeStrip } from "./wrong-code";
+import { type WrongCode, WrongCodeStrip } from "./wrong-code";
 
 /** Shows the code or the camera, never both, so that two scans cannot cross. */
 export function InvitationPage({

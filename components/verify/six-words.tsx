@@ -1,5 +1,4 @@
-import type { ReactElement } from "react";
-import { useEffect, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";

@@ -1,5 +1,4 @@
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useRecognition } from "@/components/contacts/standing";
 import { Button } from "@/components/ui/button";
 import { askToConfirm } from "@/components/ui/confirm";
@@ -10,8 +9,7 @@ import { rejectWords, verificationCode } from "@/src/actions/verification";
 import { isRecognised } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
 import { CodeCard } from "./code-card";
-import type { Way } from "./compare-page";
-import { ComparePage } from "./compare-page";
+import { ComparePage, type Way } from "./compare-page";
 import { WordsWith } from "./six-words";
 import { VerifiedPage } from "./verified-page";
 import { CannotVerify, ChatEnded, SomeoneElse } from "./verify-setbacks";

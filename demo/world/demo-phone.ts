@@ -1,3 +1,4 @@
+import { everyPermission } from "@/src/platform/permission-names";
 import type { PermissionName, PermissionStatus } from "@/src/platform/types";
 import type { Spot } from "./ground";
 import { createNoticeTray, type NoticeTray } from "./notices";
@@ -72,14 +73,7 @@ function factorySettings(): Omit<Switches, "spot"> {
 		gps: true,
 		compass: true,
 		clockError: 0,
-		permissions: {
-			bluetooth: "unasked",
-			localNetwork: "unasked",
-			notifications: "unasked",
-			camera: "unasked",
-			microphone: "unasked",
-			location: "unasked",
-		},
+		permissions: everyPermission("unasked"),
 		storageName: `${STORAGE_PREFIX}-${crypto.randomUUID()}`,
 	};
 }

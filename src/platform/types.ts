@@ -1,4 +1,5 @@
 import type { Unsubscribe, Watchable } from "@/src/watchable";
+import type { PERMISSION_NAMES } from "./permission-names";
 import type { Sodium } from "./sodium";
 
 /** All that the engine needs from a phone, a browser or Node, the radio aside. */
@@ -82,13 +83,7 @@ export interface Clock {
 	breathe(fully?: boolean): Promise<void>;
 }
 
-export type PermissionName =
-	| "bluetooth"
-	| "localNetwork"
-	| "notifications"
-	| "camera"
-	| "microphone"
-	| "location";
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
 export type PermissionStatus = "unasked" | "granted" | "denied";
 
 export interface Permissions {

@@ -1,8 +1,7 @@
 import { foldForSearch } from "@/src/rules/search";
 import { type Conversation, getConversation } from "./conversations";
 import { type Message, NEWEST_FIRST } from "./messages";
-import type { Stored } from "./rows";
-import { countRows, withFlags } from "./rows";
+import { countRows, type Stored, withFlags } from "./rows";
 import type { Reader } from "./transaction";
 
 export interface ChatSummary

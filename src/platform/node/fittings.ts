@@ -1,3 +1,4 @@
+import { everyPermission } from "@/src/platform/permission-names";
 import type {
 	Fix,
 	Notice,
@@ -56,14 +57,9 @@ type FittedPlatform = Pick<
 
 export function createFittings(): [Fittings, (run: Run) => FittedPlatform] {
 	const responses = createEmitter<[NoticeResponse]>();
-	const permissions = createWritable<Record<PermissionName, PermissionStatus>>({
-		bluetooth: "granted",
-		localNetwork: "granted",
-		notifications: "granted",
-		camera: "granted",
-		microphone: "granted",
-		location: "granted",
-	});
+	const permissions = createWritable<Record<PermissionName, PermissionStatus>>(
+		everyPermission("granted"),
+	);
 	let unheard: NoticeResponse | null = null;
 
 	const fittings: Fittings = {

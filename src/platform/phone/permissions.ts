@@ -1,5 +1,9 @@
 import { openSettings } from "expo-linking";
 import { logFor } from "@/src/logger";
+import {
+	everyPermission,
+	PERMISSION_NAMES,
+} from "@/src/platform/permission-names";
 import type {
 	PermissionName,
 	PermissionStatus,
@@ -12,16 +16,6 @@ import { systemPrompts } from "./prompts";
 
 const log = logFor("permissions");
 
-const UNREAD: Record<PermissionName, PermissionStatus> = {
-	bluetooth: "unasked",
-	localNetwork: "unasked",
-	notifications: "unasked",
-	camera: "unasked",
-	microphone: "unasked",
-	location: "unasked",
-};
-const NAMES = Object.keys(UNREAD) as PermissionName[];
-
 export interface PhonePermissions extends Permissions {
 	/** Resolves once `status` holds the system's answers. */
 	loaded: Promise<unknown>;
@@ -29,7 +23,7 @@ export interface PhonePermissions extends Permissions {
 
 export function createPermissions(settings: TextStore): PhonePermissions {
 	const prompts = systemPrompts();
-	const status = createWritable(UNREAD);
+	const status = createWritable(everyPermission("unasked"));
 	const askedKey = (name: PermissionName): string => `asked.${name}`;
 
 	async function refresh(name: PermissionName): Promise<PermissionStatus> {
@@ -44,7 +38,8 @@ export function createPermissions(settings: TextStore): PhonePermissions {
 		return status.get()[name];
 	}
 
-	const refreshAll = (): Promise<unknown> => Promise.all(NAMES.map(refresh));
+	const refreshAll = (): Promise<unknown> =>
+		Promise.all(PERMISSION_NAMES.map(refresh));
 	onReturn(refreshAll);
 
 	return {

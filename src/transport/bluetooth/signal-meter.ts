@@ -1,6 +1,5 @@
 import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/timing";
-import { createAlarm } from "@/src/timing";
+import { createAlarm, type Timers } from "@/src/timing";
 import type { Aside } from "./asides";
 import type { Connection } from "./types";
 

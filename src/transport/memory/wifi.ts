@@ -1,5 +1,4 @@
-import type { Timers } from "@/src/timing";
-import { pause } from "@/src/timing";
+import { pause, type Timers } from "@/src/timing";
 import type { Hotspot, Network, Socket } from "@/src/transport/wifi/types";
 import type { Unsubscribe } from "@/src/watchable";
 import { createPipeEnd, type PipeEnd } from "./pipe";

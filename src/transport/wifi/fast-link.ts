@@ -1,7 +1,6 @@
 import { SECOND } from "@/src/rules/durations";
 import { addressFacing, type LocalAddress } from "@/src/rules/wifi";
-import type { Timers } from "@/src/timing";
-import { pause } from "@/src/timing";
+import { pause, type Timers } from "@/src/timing";
 import { createEmitter } from "@/src/watchable";
 import { greet } from "./connection";
 import type { Closable, Connection, FastLink, Network } from "./types";
