@@ -76,13 +76,13 @@ export function TabBar({
 								]}
 							>
 								<Icon icon={icon} ink={ink} />
-								<View style={styles.badge}>
-									{badge && <CountBadge {...badge} />}
-								</View>
 							</View>
 							<Text variant="tiny" ink={ink} centered numberOfLines={1}>
 								{label}
 							</Text>
+							<View style={styles.badge}>
+								{badge && <CountBadge {...badge} />}
+							</View>
 						</Springy>
 					);
 				})}
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACE.xs,
 		borderRadius: RADIUS.strip,
 	},
-	badge: { position: "absolute", top: -SPACE.xs, left: 32 },
+	badge: { position: "absolute", top: SPACE.xs, left: "50%", marginLeft: 5 },
 });

@@ -30,7 +30,6 @@ test("acceptance 4, field case 7: fresh installs with Bluetooth only wave, compa
 	await b.open(`/verify/${await a.id()}`);
 	await expectSameWords(a, b);
 	await a.shoot("verify-words");
-	await a.expectAccessible();
 
 	await tap(a, "They match");
 	await expect(b.getByText("They have verified you")).toBeVisible();

@@ -44,7 +44,6 @@ test("photo gesture: a contact holds only the blur until the tap, and the photo 
 
 	await b.open(`/contact/${await a.id()}`);
 	await expect.poll(() => picturesIn(b)).toEqual([16]);
-	await b.expectAccessible();
 	await b.shoot("gesture-blur");
 	expect(await filesOn(b)).toEqual([]);
 	expect(await bytesToB()).toBeLessThan(1500);

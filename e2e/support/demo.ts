@@ -30,7 +30,7 @@ export function createDemo(page: Page, webcamFile: string) {
 					const apps = indexes.map((index) =>
 						people.appOn(world.phones[index]),
 					);
-					await people[step](await apps[0], await apps[1]);
+					return people[step](await apps[0], await apps[1]);
 				},
 				[step, x.index, y.index] as const,
 			);
@@ -66,7 +66,7 @@ export function createDemo(page: Page, webcamFile: string) {
 			if (opening === "contacts") await demo.befriend(a, b);
 			else if (opening !== "strangers") await demo.addInPerson(a, b);
 		},
-		/** Waits until two set-up phones see each other. */
+		/** Waits until two set-up phones see each other, and gives how the first sees the second. */
 		linked: between("meeting"),
 		/** The first waves and the second accepts. */
 		befriend: between("befriend"),

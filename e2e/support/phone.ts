@@ -1,10 +1,10 @@
 import { join } from "node:path";
-import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page, test } from "@playwright/test";
 import QRCode from "qrcode";
 import type { Remote } from "@/demo/frame/remote";
 import type { Letter, Switches } from "@/demo/world/demo-phone";
 import type { PermissionName, PermissionStatus } from "@/src/platform/types";
+import { axeFaults } from "./access";
 import { writeWebcamPicture } from "./webcam";
 
 /** The app's frame locator, with the demo's controls for that phone. */
@@ -137,24 +137,23 @@ export function createPhone(
 			test.setTimeout(test.info().timeout + 5000);
 			for (const colorScheme of ["dark", "light"] as const) {
 				await page.emulateMedia({ colorScheme });
-				await page.waitForTimeout(250);
+				// The frame hears of the change later than the page, and redraws later still.
+				await frame.locator("html").evaluate(async (_, scheme) => {
+					while (!matchMedia(`(prefers-color-scheme: ${scheme})`).matches)
+						await new Promise(requestAnimationFrame);
+					await new Promise(requestAnimationFrame);
+					await new Promise((done) =>
+						requestIdleCallback(done, { timeout: 2000 }),
+					);
+				}, colorScheme);
 				await system
 					.locator(".glass")
 					.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
 			}
 		},
-		/** Fails on anything that axe finds serious on the current screen. */
+		/** Fails on anything that axe finds serious. For states that e2e/screens/ does not reach. */
 		async expectAccessible() {
-			const { violations } = await new AxeBuilder({ page })
-				.include([selector, "body"])
-				.analyze();
-			expect(
-				violations
-					.filter(({ impact }) => impact === "serious" || impact === "critical")
-					.flatMap(({ help, nodes }) =>
-						nodes.map(({ html }) => `${help}: ${html}`),
-					),
-			).toEqual([]);
+			expect(await axeFaults(frame.locator("body"))).toEqual([]);
 		},
 	});
 }

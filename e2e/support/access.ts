@@ -1,0 +1,57 @@
+import type { Locator } from "@playwright/test";
+import axe from "axe-core";
+import { SIZE } from "@/theme/metrics";
+
+/** What axe finds in one document, which includes a control with no label. */
+export async function axeFaults(
+	root: Locator,
+	impacts = ["serious", "critical"],
+) {
+	if (!(await root.evaluate(() => "axe" in window)))
+		await root.evaluate(axe.source);
+	return root.evaluate(async (root, impacts) => {
+		const { violations } = await window.axe.run(
+			{ include: root, exclude: "iframe" },
+			{
+				resultTypes: ["violations"],
+				selectors: false,
+				preload: false,
+			},
+		);
+		return violations
+			.filter(({ impact }) => impacts.includes(impact))
+			.flatMap(({ help, nodes }) =>
+				nodes.map(({ html }) => `${help}: ${html}`),
+			);
+	}, impacts);
+}
+
+/** Controls too small for a thumb, and text or controls that run off the side. */
+export const layoutFaults = (body: Locator) =>
+	body.evaluate((body, least) => {
+		const shown = (selector: string) =>
+			[...body.querySelectorAll<HTMLElement>(selector)].filter(
+				(element) =>
+					element.checkVisibility({
+						opacityProperty: true,
+						visibilityProperty: true,
+					}) && !element.closest("[aria-hidden=true]"),
+			);
+		const nameOf = (element: HTMLElement) =>
+			element.ariaLabel ?? element.textContent;
+		const controls = shown(
+			"a, button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]",
+		);
+		const small = controls.filter(
+			({ offsetWidth, offsetHeight }) =>
+				Math.min(offsetWidth, offsetHeight) < least,
+		);
+		const outside = [...controls, ...shown("[dir=auto]")].filter((element) => {
+			const { left, right } = element.getBoundingClientRect();
+			return left < -1 || right > innerWidth + 1;
+		});
+		return [
+			...small.map((element) => `Under ${least} px: ${nameOf(element)}`),
+			...outside.map((element) => `Off the side: ${nameOf(element)}`),
+		];
+	}, SIZE.target);
