@@ -1,5 +1,9 @@
 import { momentPayload } from "@/src/protocol/payloads/help";
-import { MOMENT_LASTS, MOMENTS_PER_AUTHOR } from "@/src/rules/moments";
+import {
+	MOMENT_LASTS,
+	MOMENT_TRAVEL_TIME,
+	MOMENTS_PER_AUTHOR,
+} from "@/src/rules/moments";
 import { keepMoment, MOMENT_TOPIC } from "@/src/services/moments";
 import { ageOf } from "@/src/services/sending";
 import { wasBlockedAt } from "@/src/stores/blocks";
@@ -13,9 +17,12 @@ export const momentHandlers: readonly Handler[] = [
 		async (phone, tx, { sequence, text }, { authorId, arrival }) => {
 			if (await wasSeen(tx, MOMENT_TOPIC, authorId, sequence)) return true;
 			const age = ageOf(arrival, MOMENT_LASTS);
+			const sentAt =
+				phone.lifetime.now() -
+				ageOf(arrival, MOMENT_LASTS - MOMENT_TRAVEL_TIME);
 			if (
 				(await countMomentsBy(tx, authorId)) >= MOMENTS_PER_AUTHOR ||
-				(await wasBlockedAt(tx, authorId, phone.lifetime.now() - age))
+				(await wasBlockedAt(tx, authorId, sentAt))
 			)
 				return false;
 			await markSeen(tx, MOMENT_TOPIC, authorId, sequence);
