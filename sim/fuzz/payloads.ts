@@ -2,13 +2,15 @@ import assert from "node:assert/strict";
 import { encode } from "cborg";
 import { nameOf, waysOf } from "@/sim/forging";
 import { databaseOf } from "@/sim/inspection";
-import { sighting } from "@/sim/people";
+import { idOf, sighting } from "@/sim/people";
 import type { Handset } from "@/sim/world";
 import { admit } from "@/src/inbound/admission";
 import type { Handler } from "@/src/inbound/handler";
 import { HANDLERS } from "@/src/inbound/handlers";
 import { MAX_PAYLOAD_BYTES } from "@/src/mesh/types";
+import { groupFarewellPayload } from "@/src/protocol/payloads/groups";
 import { MAX_HOPS, MAX_LIFETIME } from "@/src/protocol/wire/packet";
+import { isBlocked } from "@/src/stores/blocks";
 import { updateKey } from "@/src/stores/channel-keys";
 import { createInventor } from "./fields";
 import type { Round, Targets } from "./types";
@@ -71,8 +73,11 @@ export async function payloadTargets(
 				const taken = await admit(phone, tx, arrival);
 				// Some hostile values are kept, so that later payloads can build on them.
 				if (between(0, 3)) overheard.length = 0;
+				// A blocked member's farewell is acted on, but gets no receipt.
+				const unconfirmed =
+					type === groupFarewellPayload && (await isBlocked(tx, idOf(author)));
 				assert(
-					taken || changes.get() === before,
+					taken || unconfirmed || changes.get() === before,
 					"A refused payload wrote something",
 				);
 				return taken;
