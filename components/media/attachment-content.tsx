@@ -62,7 +62,7 @@ function Document({ attachment, ink }: AttachmentProps): ReactElement {
 		return <FileLabel icon={FileText} name={name} detail={size} ink={ink} />;
 	return (
 		<Springy
-			aria-label={`Open ${name}, ${size}`}
+			aria-label={`${name}, ${size}, Open`}
 			disabled={opening.busy}
 			onPress={opening.run}
 		>

@@ -82,7 +82,7 @@ test("a document is cancelled and tried again on each side, then opens under a s
 	await a.expectAccessible();
 	await tap(a, "Send");
 	await expect(b.getByText(/Receiving, \d+% of 244 KB/)).toBeVisible();
-	await expect(button(b, /^Open Shelter/)).toHaveCount(0);
+	await expect(button(b, /^Shelter.*, Open$/)).toHaveCount(0);
 	await a.shoot("document-sending");
 
 	await tap(a, "Cancel transfer");
@@ -99,7 +99,7 @@ test("a document is cancelled and tried again on each side, then opens under a s
 	await b.restart();
 	await b.open(`/chat/${await a.id()}`);
 	const opening = page.waitForEvent("download");
-	await tap(b, /^Open Shelter/);
+	await tap(b, /^Shelter.*, Open$/);
 	const opened = await opening;
 	expect(opened.suggestedFilename()).toBe("Shelter_ north side_.pdf");
 	expect(readFileSync(await opened.path()).equals(buffer)).toBe(true);

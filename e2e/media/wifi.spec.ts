@@ -67,7 +67,7 @@ test("acceptance 8: a 60 MB document, with Wi-Fi cut at 50%, resumes at about 50
 		sockets: 0,
 	});
 	const opening = page.waitForEvent("download");
-	await tap(b, /^Open Valley maps/);
+	await tap(b, /^Valley maps.*, Open$/);
 	expect(readFileSync(await (await opening).path()).equals(content)).toBe(true);
 });
 
@@ -110,5 +110,5 @@ test("declined Wi-Fi, distance, two iPhones and a denied permission each show a 
 	await tap(b, "Open settings");
 	await b.setPermission("localNetwork", "granted");
 	await b.backToApp();
-	await expect(button(b, /^Open Shelters/)).toBeVisible();
+	await expect(button(b, /^Shelters.*, Open$/)).toBeVisible();
 });
