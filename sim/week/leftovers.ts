@@ -63,6 +63,10 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 		),
 		...each(keys, "channel_keys", "tried_keys"),
 		memberships,
+		// A join or roster is sent until it is confirmed.
+		outbox: count(
+			"memberships WHERE expiresAt IS NULL AND 'membership:' || id IN (SELECT channel FROM outbox)",
+		),
 		drafts: count("conversations"),
 		updates: 6 * people + count("chat_groups"),
 		transfers:
@@ -118,7 +122,11 @@ export function watchLeftovers(
 		const keys = handset.phone.keyring.live.get().length;
 		const files = valuesOn(handset, `SELECT 1 FROM ${WAITING_FILES}`).length;
 		const gauges = [
-			{ what: "timers", now: handset.device.pendingTimers(), most: timers },
+			{
+				what: "timers",
+				now: handset.device.pendingTimers(),
+				most: timers + (allowed.outbox ? 1 : 0),
+			},
 			...rowCountsOn(handset).map(([what, now]) => ({
 				what,
 				now,
