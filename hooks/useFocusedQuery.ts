@@ -15,6 +15,8 @@ export function useFocusedQuery<Args extends QueryArgument[], Row>(
 		...args,
 	);
 	const [kept, keep] = useState<Row[]>();
-	if (fresh && fresh !== kept) keep(fresh);
-	return fresh ?? kept;
+	// Coming back to an unchanged list must not draw its rows again.
+	if (!fresh || JSON.stringify(fresh) === JSON.stringify(kept)) return kept;
+	keep(fresh);
+	return fresh;
 }
