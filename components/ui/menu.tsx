@@ -1,6 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import {
+	Keyboard,
+	Platform,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+} from "react-native";
 import ActionSheet, {
 	type ActionSheetRef,
 	ScrollView,
@@ -34,6 +40,9 @@ interface Menu {
 	onDismiss?(): void;
 }
 
+/** Leaves some of the screen above a long sheet, to tap to close it. */
+const MOST_SHARE = 0.85;
+
 const shown = createWritable<(Menu & { serial: number }) | null>(null);
 let opened = 0;
 
@@ -58,6 +67,7 @@ function nameDialog(title: string): void {
 
 function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 	const palette = usePalette();
+	const maxHeight = useWindowDimensions().height * MOST_SHARE;
 	const sheet = useRef<ActionSheetRef>(null);
 	const chosen = useRef<MenuItem>(undefined);
 	useEffect(() => sheet.current?.show(), []);
@@ -94,7 +104,7 @@ function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 				indicatorStyle={[styles.grip, { backgroundColor: palette.line }]}
 				containerStyle={[styles.sheet, { backgroundColor: palette.raised }]}
 			>
-				<ScrollView>
+				<ScrollView style={{ maxHeight }}>
 					<Column gap="sm" style={styles.block}>
 						<Text role="heading" variant="strong" numberOfLines={2}>
 							{menu.title}
@@ -132,7 +142,6 @@ function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 const styles = StyleSheet.create({
 	sheet: {
 		maxWidth: SIZE.column,
-		maxHeight: "90%",
 		borderTopLeftRadius: RADIUS.card,
 		borderTopRightRadius: RADIUS.card,
 	},
