@@ -57,6 +57,7 @@ export function Composer({
 	const sends = useRef(0);
 	const {
 		run: sendText,
+		busy: sending,
 		problem: textProblem,
 		clearProblem,
 	} = useTask<[serial: number], void>(draft.send, { inline: true });
@@ -122,7 +123,7 @@ export function Composer({
 					onWalkie={() => setWalkie(true)}
 				/>
 				<MessageField text={text} onEdit={edit} onSend={send} />
-				{choice.file || text.trim() !== "" ? (
+				{choice.file || sending || text.trim() !== "" ? (
 					<IconButton
 						icon={ArrowUp}
 						label="Send"
