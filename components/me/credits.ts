@@ -13,7 +13,7 @@ export const CREDITS: Record<string, Credit[]> = {
 			work: "Inter",
 			terms: "The Inter Project Authors · SIL Open Font License",
 		},
-		{ work: "Lucide", terms: "ISC" },
+		{ work: "Lucide", terms: "ISC · icons from Feather, MIT" },
 	],
 	Software: [
 		{ work: "React Native and Expo", terms: "MIT" },
@@ -23,5 +23,8 @@ export const CREDITS: Record<string, Credit[]> = {
 		{ work: "Reanimated, Gesture Handler", terms: "MIT" },
 		{ work: "TinyBase, Zod, noble, geolib", terms: "MIT" },
 		{ work: "cborg, Internationalized", terms: "Apache 2.0" },
+		{ work: "scure, uuid, ipaddr.js, unicode-segmenter", terms: "MIT" },
+		{ work: "react-native-wifi-reborn", terms: "ISC" },
+		{ work: "Other React Native libraries", terms: "MIT" },
 	],
 };
