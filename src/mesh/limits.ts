@@ -35,8 +35,6 @@ export const INBOX = {
 	work: { burst: 2000, perSecond: 500 },
 	/** Any other message costs 1. */
 	costs: { proofs: 100, presence: 50, survey: 20 },
-	/** Strangers' packets that share a commit, which costs more than the rest of carrying one. */
-	carriedTogether: 3,
 };
 
 const PRIVATE = { burst: 2000, perSecond: 250 };
