@@ -70,6 +70,7 @@ export function createPhone(
 			run((app, sql) => app.phone().storage.transact((tx) => tx.all(sql)), sql),
 		open: (route: string) => run((app, route) => app.open(route), route),
 		async setUp(answers: { nickname?: string; age?: number } = {}) {
+			await started();
 			await page.evaluate(
 				async ({ index, nickname, age }) => {
 					await window.people.setUp(window.world.phones[index], nickname, age);
