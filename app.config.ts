@@ -63,8 +63,16 @@ const config: ExpoConfig = {
 		"./plugins/without-cloud",
 		"./plugins/with-android-permissions",
 		"./plugins/with-background-service",
+		"./plugins/with-background-launch",
 		"expo-router",
-		["expo-build-properties", { android: { minSdkVersion: 26 } }],
+		[
+			"expo-build-properties",
+			{
+				android: { minSdkVersion: 26 },
+				// Without scenes, an app built with Xcode 27 does not launch on iOS 27.
+				ios: { enableSceneSupport: true },
+			},
+		],
 		[
 			"expo-audio",
 			{

@@ -112,6 +112,11 @@ function checkIos(folder: string): void {
 		"bluetooth-peripheral",
 		"audio",
 	]);
+	assert(info.UIApplicationSceneManifest, "iOS 27 would not launch the app");
+	assert.match(
+		readFileSync(`${folder}/AppDelegate.swift`, "utf8"),
+		/ExpoReactNativeFactoryProvider.*let factory.*initializeReactHost/s,
+	);
 	assert(!info.UIFileSharingEnabled, "The Files app would show our data");
 	assert.deepEqual(Object.keys(read("NearbyChat.entitlements")).sort(), [
 		"com.apple.developer.networking.HotspotConfiguration",
