@@ -75,12 +75,11 @@ export function openInstall(device: Device): Install {
 			);
 			const opened = createStorage(database, platform.clock);
 			storage = opened;
-			const tables = await database.all(
-				"SELECT 1 FROM sqlite_schema LIMIT 1",
-				[],
-			);
+			const [tables] = await database.run([
+				{ sql: "SELECT 1 FROM sqlite_schema LIMIT 1" },
+			]);
 			// SQLite takes an emptied file for a new one, and set-up would replace the key and erase the files.
-			if (tables.length === 0 && (await hasSeed(platform)))
+			if (tables?.rows.length === 0 && (await hasSeed(platform)))
 				return stage.set(DAMAGED);
 			cause = "upgradeFailed";
 			if (!(await migrate(database)))

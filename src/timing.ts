@@ -40,3 +40,13 @@ export function createTurns(
 		return result;
 	};
 }
+
+/** Each waits for the one before it, and a failure stops the rest. */
+export async function mapInTurn<Item, Result>(
+	items: readonly Item[],
+	step: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+	const results: Result[] = [];
+	for (const item of items) results.push(await step(item));
+	return results;
+}

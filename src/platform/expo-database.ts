@@ -1,10 +1,7 @@
-import {
-	openDatabaseAsync,
-	type SQLiteExecuteAsyncResult,
-	type SQLiteStatement,
-} from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import { mapInTurn } from "@/src/timing";
 import { escapeForNative, unescapeFromNative } from "./phone/native-text";
-import type { Database, SqlValue } from "./types";
+import type { Database, SqlResult, Statement } from "./types";
 
 const CACHED_STATEMENTS = 256;
 
@@ -42,14 +39,20 @@ export async function openExpoDatabase(
 		return statement;
 	}
 
-	async function execute<Row>(
-		sql: string,
-		params: readonly SqlValue[],
-	): Promise<SQLiteExecuteAsyncResult<Row>> {
+	async function execute<Row>({
+		sql,
+		params = [],
+	}: Statement): Promise<SqlResult<Row>> {
 		const values = params.map((value) =>
 			typeof value === "string" ? escapeForNative(value) : value,
 		);
-		return (await prepared(sql)).executeAsync<Row>(values);
+		const result = await (await prepared(sql)).executeAsync<Row>(values);
+		return {
+			// Free when there are none.
+			rows: (await result.getAllAsync()).map(unescapeRow),
+			changes: result.changes,
+			lastInsertRowId: result.lastInsertRowId,
+		};
 	}
 
 	try {
@@ -62,19 +65,7 @@ export async function openExpoDatabase(
 
 	return {
 		exec: (sql) => database.execAsync(sql),
-		async run(sql, params) {
-			const result = await execute(sql, params);
-			// A statement left on a row would block the commit. Free when there is none.
-			await result.getAllAsync();
-			return {
-				changes: result.changes,
-				lastInsertRowId: result.lastInsertRowId,
-			};
-		},
-		async all<Row>(sql: string, params: readonly SqlValue[]) {
-			const result = await execute<Row>(sql, params);
-			return (await result.getAllAsync()).map(unescapeRow);
-		},
+		run: <Row>(trip: readonly Statement[]) => mapInTurn(trip, execute<Row>),
 		async close() {
 			for (const statement of statements.values()) await discard(statement);
 			statements.clear();

@@ -34,12 +34,19 @@ export type SqlValue = string | number | Uint8Array | null;
 export interface Database {
 	/** Runs statements that take no parameters. */
 	exec(sql: string): Promise<void>;
-	run(sql: string, params: readonly SqlValue[]): Promise<SqlResult>;
-	all<Row>(sql: string, params: readonly SqlValue[]): Promise<Row[]>;
+	/** Runs them in order, and stops at the first that fails. */
+	run<Row>(statements: readonly Statement[]): Promise<SqlResult<Row>[]>;
 	close(): Promise<void>;
 }
 
-export interface SqlResult {
+export interface Statement {
+	sql: string;
+	params?: readonly SqlValue[];
+}
+
+export interface SqlResult<Row = unknown> {
+	rows: Row[];
+	/** These two mean something only for a write. */
 	changes: number;
 	lastInsertRowId: number;
 }

@@ -1,4 +1,4 @@
-import { insertRow, updateRow } from "./rows";
+import { insertNumbered, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /**
@@ -42,7 +42,7 @@ export function insertKey(
 		"channel" | "wrapped" | "rank" | "state" | "createdAt" | "expiresAt"
 	>,
 ): Promise<number> {
-	return insertRow(tx, "channel_keys", key);
+	return insertNumbered(tx, "channel_keys", key);
 }
 
 export function updateKey(
@@ -70,7 +70,7 @@ export async function retireKeysBelow(
 	rank: number,
 	expiresAt: number,
 ): Promise<boolean> {
-	const { changes } = await tx.run(
+	const { changes } = await tx.runNow(
 		"UPDATE channel_keys SET expiresAt = ? WHERE channel = ? AND rank < ? AND expiresAt IS NULL",
 		expiresAt,
 		channel,

@@ -1,4 +1,4 @@
-import type { Database } from "@/src/platform/types";
+import type { Database, Statement } from "@/src/platform/types";
 
 // SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB. Only they come through every binding.
 const DAMAGE =
@@ -19,9 +19,8 @@ export function watchForDamage(
 	}
 	return {
 		exec: (sql) => database.exec(sql).catch(notice),
-		run: (sql, params) => database.run(sql, params).catch(notice),
-		all: <Row>(...query: Parameters<Database["all"]>) =>
-			database.all<Row>(...query).catch(notice),
+		run: <Row>(statements: readonly Statement[]) =>
+			database.run<Row>(statements).catch(notice),
 		close: () => database.close(),
 	};
 }

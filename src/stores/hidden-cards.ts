@@ -1,5 +1,5 @@
 import { MAX_HIDDEN_CARDS } from "@/src/rules/profile";
-import { insertRow } from "./rows";
+import { insertNumbered } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /** What a card is known again by: either of the two. */
@@ -16,7 +16,7 @@ export async function insertHiddenCard(
 	tx: Transaction,
 	mark: CardMark,
 ): Promise<void> {
-	const newest = await insertRow(tx, "hidden_cards", mark, "REPLACE");
+	const newest = await insertNumbered(tx, "hidden_cards", mark, "REPLACE");
 	await tx.run(
 		"DELETE FROM hidden_cards WHERE rowid <= ?",
 		newest - MAX_HIDDEN_CARDS,

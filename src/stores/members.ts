@@ -87,7 +87,7 @@ export async function noteRankHeard(
 	memberId: string,
 	rank: number,
 ): Promise<number | null> {
-	const { changes } = await tx.run(
+	const { changes } = await tx.runNow(
 		"UPDATE members SET heardRank = ? WHERE groupId = ? AND id = ? AND heardRank < ?",
 		rank,
 		groupId,

@@ -62,7 +62,7 @@ export async function addSosRecipient(
 	tx: Transaction,
 	contactId: string,
 ): Promise<boolean> {
-	const { changes } = await tx.run(
+	const { changes } = await tx.runNow(
 		"INSERT OR IGNORE INTO sos_recipients (id) VALUES (?)",
 		contactId,
 	);

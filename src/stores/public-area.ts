@@ -9,7 +9,7 @@ export async function hearOnce(
 	id: string,
 	revision = 0,
 ): Promise<boolean> {
-	const { changes } = await tx.run(
+	const { changes } = await tx.runNow(
 		`INSERT INTO heard (id, revision) VALUES (?, ?)
 		ON CONFLICT DO UPDATE SET revision = excluded.revision WHERE excluded.revision > revision`,
 		id,

@@ -1,6 +1,6 @@
 import { pruneAttachments } from "./attachments";
 import type { Person } from "./contacts";
-import { deleteRow, insertRow } from "./rows";
+import { deleteRow, insertNumbered, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /** A copy of a message or post, so that it outlives the original. */
@@ -23,7 +23,7 @@ export async function insertReport(
 	report: Omit<Report, "id">,
 	evidence: readonly Evidence[],
 ): Promise<number> {
-	const reportId = await insertRow(tx, "reports", report);
+	const reportId = await insertNumbered(tx, "reports", report);
 	for (const { id, type, body, sentOn } of evidence)
 		await insertRow(
 			tx,

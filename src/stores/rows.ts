@@ -57,19 +57,39 @@ function valuesOf(row: Record<string, SqlValue | boolean>): SqlValue[] {
 	);
 }
 
-/** Table and column names come from code, never from input. Returns the new rowid. */
+type OnConflict = "ABORT" | "IGNORE" | "REPLACE";
+
+/** Table and column names come from code, never from input. */
+function insertion<Row extends Columns<Row>>(
+	table: string,
+	row: Row,
+	onConflict: OnConflict = "ABORT",
+): [string, ...SqlValue[]] {
+	const columns = Object.keys(row);
+	return [
+		`INSERT OR ${onConflict} INTO ${table} (${columns}) VALUES (${columns.map(() => "?")})`,
+		...valuesOf(row),
+	];
+}
+
 export async function insertRow<Row extends Columns<Row>>(
 	tx: Transaction,
 	table: string,
 	row: Row,
-	onConflict: "ABORT" | "IGNORE" | "REPLACE" = "ABORT",
+	onConflict?: OnConflict,
+): Promise<void> {
+	await tx.run(...insertion(table, row, onConflict));
+}
+
+/** Resolves with the new rowid. */
+export async function insertNumbered<Row extends Columns<Row>>(
+	tx: Transaction,
+	table: string,
+	row: Row,
+	onConflict?: OnConflict,
 ): Promise<number> {
-	const columns = Object.keys(row);
-	const result = await tx.run(
-		`INSERT OR ${onConflict} INTO ${table} (${columns}) VALUES (${columns.map(() => "?")})`,
-		...valuesOf(row),
-	);
-	return result.lastInsertRowId;
+	return (await tx.runNow(...insertion(table, row, onConflict)))
+		.lastInsertRowId;
 }
 
 export async function updateRow<Row extends Columns<Row>>(

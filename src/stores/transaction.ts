@@ -7,6 +7,8 @@ import type {
 } from "@/src/platform/types";
 import { createTurns } from "@/src/timing";
 import { createEmitter, type Unsubscribe } from "@/src/watchable";
+import { createFlushSwitch } from "./pragmas";
+import { startStatements, type Written } from "./statements";
 
 const log = logFor("storage");
 const BREATHE_AFTER_MS = 8;
@@ -19,15 +21,17 @@ export interface Reader {
 }
 
 export interface Transaction extends Reader {
-	run(sql: string, ...params: SqlValue[]): Promise<SqlResult>;
+	/** A write. It goes with the next read or the commit, which fails if the write does. */
+	run(sql: string, ...params: SqlValue[]): Promise<void>;
+	/** A write whose result is needed. */
+	runNow(sql: string, ...params: SqlValue[]): Promise<SqlResult>;
 	/** Whatever leaves the database goes here: sends, notices, changes in memory. */
 	afterCommit(effect: () => unknown): void;
 	/** The screen draws this commit before the work that follows from it starts. */
 	showFirst(): void;
+	/** Unless it has written already, its commit does not wait for the disk: a power cut may undo it, though a kill cannot. */
+	skipFlush(): void;
 }
-
-/** Changed tables. Columns are named only where all changes were plain updates. */
-export type Written = ReadonlyMap<string, string[] | "all">;
 
 export interface Storage {
 	/**
@@ -45,21 +49,6 @@ export interface Storage {
 	scrub(): void;
 	/** Lets the running transaction finish, and refuses the rest. */
 	close(): Promise<void>;
-}
-
-const WRITTEN_TABLE =
-	/(?:INSERT(?: OR \w+)? INTO|UPDATE(?: OR \w+)?|DELETE FROM)\s+(\w+)/;
-const PLAIN_UPDATE = /^UPDATE \w+ SET ((?:\w+ = \?,? ?)+) WHERE/;
-
-function noteWrite(written: Map<string, string[] | "all">, sql: string): void {
-	const table = WRITTEN_TABLE.exec(sql)?.[1];
-	if (!table) return;
-	const earlier = written.get(table) ?? [];
-	const columns = PLAIN_UPDATE.exec(sql)?.[1]?.match(/\w+/g);
-	written.set(
-		table,
-		columns && earlier !== "all" ? [...earlier, ...columns] : "all",
-	);
 }
 
 /** Makes an `afterCommit` for costly effects: a transaction's first one runs, with the items of all. */
@@ -80,6 +69,7 @@ export function createStorage(database: Database, clock: Clock): Storage {
 	const commits = createEmitter<[Written]>();
 	const closingWork: ((tx: Transaction) => Promise<void>)[] = [];
 	const inTurn = createTurns();
+	const setFlushing = createFlushSwitch(database);
 	let closed = false;
 	let breathedAt = clock.monotonic();
 	let endedAt = breathedAt;
@@ -101,44 +91,46 @@ export function createStorage(database: Database, clock: Clock): Storage {
 			breathedAt = clock.monotonic();
 		}
 		if (closed) throw new Error("The database is closed");
-		const written = new Map<string, string[] | "all">();
+		const statements = startStatements(database, setFlushing);
 		const effects: (() => unknown)[] = [];
-		// Work runs alone, so reads need no BEGIN.
-		let begun = false;
+		let flush = true;
 		const tx: Transaction = {
-			all: (sql, ...params) => database.all(sql, params),
+			all: async <Row>(sql: string, ...params: SqlValue[]) =>
+				(await statements.ask<Row>({ sql, params })).rows,
 			get: async <Row>(sql: string, ...params: SqlValue[]) =>
-				(await database.all<Row>(sql, params))[0],
+				(await statements.ask<Row>({ sql, params })).rows[0],
+			runNow(sql, ...params) {
+				statements.begin(flush);
+				return statements.ask({ sql, params });
+			},
 			async run(sql, ...params) {
-				if (!begun) {
-					begun = true;
-					await database.run("BEGIN", []);
-				}
-				const result = await database.run(sql, params);
-				if (result.changes > 0) noteWrite(written, sql);
-				return result;
+				statements.begin(flush);
+				statements.queue({ sql, params });
 			},
 			afterCommit: (effect) => void effects.push(effect),
 			showFirst: () =>
 				tx.afterCommit(() => {
 					drawing = clock.breathe(true);
 				}),
+			skipFlush() {
+				flush = false;
+			},
 		};
 
 		let result: Result;
 		try {
 			result = await work(tx);
-			if (written.size > 0) for (const last of closingWork) await last(tx);
-			if (begun) await database.run("COMMIT", []);
+			if (statements.mayHaveWritten())
+				for (const last of closingWork) await last(tx);
+			await statements.commit();
 		} catch (error) {
-			// SQLite rolls back by itself after some errors, such as a full disk.
-			if (begun) await database.run("ROLLBACK", []).catch(() => {});
+			await statements.rollBack();
 			throw error;
 		} finally {
 			endedAt = clock.monotonic();
 		}
 		for (const effect of effects) runEffect(effect);
-		if (written.size > 0) commits.emit(written);
+		if (statements.written.size > 0) commits.emit(statements.written);
 		return result;
 	}
 

@@ -26,7 +26,7 @@ export async function hearRevision(
 	topic: string,
 	revision: number,
 ): Promise<boolean> {
-	const { changes } = await tx.run(
+	const { changes } = await tx.runNow(
 		`INSERT INTO updates (contactId, topic, heardRevision) VALUES (?, ?, ?)
 		ON CONFLICT DO UPDATE SET heardRevision = excluded.heardRevision WHERE excluded.heardRevision > heardRevision`,
 		contactId,

@@ -1,6 +1,7 @@
 import { createStore, type Store } from "tinybase";
 import type { Unsubscribe } from "@/src/watchable";
-import type { Reader, Storage, Written } from "./transaction";
+import type { Written } from "./statements";
+import type { Reader, Storage } from "./transaction";
 
 export type QueryArgument = string | number | boolean | null;
 

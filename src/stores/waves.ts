@@ -74,7 +74,8 @@ export async function deleteWaveFrom(
 	authorId: string,
 ): Promise<boolean> {
 	return (
-		(await tx.run("DELETE FROM waves WHERE authorId = ?", authorId)).changes > 0
+		(await tx.runNow("DELETE FROM waves WHERE authorId = ?", authorId))
+			.changes > 0
 	);
 }
 

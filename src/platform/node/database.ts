@@ -1,5 +1,11 @@
 import BetterSqlite from "better-sqlite3";
-import type { Database, SqlValue } from "@/src/platform/types";
+import type {
+	Database,
+	SqlResult,
+	SqlValue,
+	Statement,
+} from "@/src/platform/types";
+import { mapInTurn } from "@/src/timing";
 import type { DiskAccess } from "./disk";
 
 interface Prepared {
@@ -40,22 +46,22 @@ export function openDatabase({ disk, read, write }: DiskAccess): Database {
 		return ONLY_READS.test(sql) ? read(work) : write(work);
 	}
 
-	const cached = (sql: string): Prepared => statements.get(sql) ?? prepare(sql);
+	function execute<Row>({ sql, params = [] }: Statement): SqlResult<Row> {
+		const { statement, columns } = statements.get(sql) ?? prepare(sql);
+		if (columns.length > 0) {
+			const rows = statement
+				.all(params)
+				.map((values) => toRow<Row>(columns, values));
+			return { rows, changes: 0, lastInsertRowId: 0 };
+		}
+		const { changes, lastInsertRowid } = statement.run(params);
+		return { rows: [], changes, lastInsertRowId: Number(lastInsertRowid) };
+	}
 
 	return {
 		exec: (sql) => access(sql, () => void sqlite.exec(sql)),
-		run: (sql, params) =>
-			access(sql, () => {
-				const { changes, lastInsertRowid } = cached(sql).statement.run(params);
-				return { changes, lastInsertRowId: Number(lastInsertRowid) };
-			}),
-		all: <Row>(sql: string, params: readonly SqlValue[]) =>
-			access(sql, () => {
-				const { statement, columns } = cached(sql);
-				return statement
-					.all(params)
-					.map((values) => toRow<Row>(columns, values));
-			}),
+		run: <Row>(trip: readonly Statement[]) =>
+			mapInTurn(trip, (each) => access(each.sql, () => execute<Row>(each))),
 		async close() {
 			open = false;
 		},

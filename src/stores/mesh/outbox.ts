@@ -149,7 +149,7 @@ export async function hastenChannel(
 	channel: string,
 	dueAt: number,
 ): Promise<boolean> {
-	const { changes } = await tx.run(
+	const { changes } = await tx.runNow(
 		"UPDATE outbox SET due_at = ? WHERE channel = ? AND copy_id IS NOT NULL AND due_at > ?",
 		dueAt,
 		channel,

@@ -22,7 +22,7 @@ export async function storeSettled(
 	settled: Settled & { owed: boolean; expiresAt: number },
 	most: number,
 ): Promise<void> {
-	const { lastInsertRowId } = await tx.run(
+	const { lastInsertRowId } = await tx.runNow(
 		"INSERT OR REPLACE INTO settled_packets VALUES (NULL, ?, ?, ?, ?, ?)",
 		settled.id,
 		settled.secret,
@@ -42,7 +42,7 @@ export async function settleEvicted(
 	if (ids.length === 0) return;
 	const chosen =
 		"FROM relay_packets WHERE id IN (SELECT value FROM json_each(?))";
-	const { lastInsertRowId } = await tx.run(
+	const { lastInsertRowId } = await tx.runNow(
 		`INSERT OR REPLACE INTO settled_packets SELECT NULL, id, NULL, NULL, 0, expires_at ${chosen}`,
 		JSON.stringify(ids),
 	);

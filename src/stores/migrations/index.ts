@@ -1,4 +1,5 @@
 import type { Database } from "@/src/platform/types";
+import { readPragma } from "../pragmas";
 import { lifetimeTables } from "./001-lifetime";
 import { meshTables } from "./002-mesh";
 import { peopleTables } from "./003-people";
@@ -26,11 +27,7 @@ export const MIGRATIONS: readonly string[] = [
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */
 export async function migrate(database: Database): Promise<boolean> {
-	const [row] = await database.all<{ user_version: number }>(
-		"PRAGMA user_version",
-		[],
-	);
-	const version = row?.user_version ?? 0;
+	const version = await readPragma(database, "user_version");
 	if (version > MIGRATIONS.length) return false;
 	await database.exec("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
 	for (const [index, statements] of MIGRATIONS.entries()) {

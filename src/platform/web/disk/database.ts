@@ -2,7 +2,7 @@ import loadSqlite, {
 	type PreparedStatement,
 	type SAHPoolUtil,
 } from "@sqlite.org/sqlite-wasm";
-import type { Database, SqlValue } from "@/src/platform/types";
+import type { Database, SqlResult, Statement } from "@/src/platform/types";
 
 const FILE = "/nearby.db";
 // With no spill, nothing reaches the file before a commit, which runs in one go.
@@ -28,10 +28,7 @@ export function openPooledDatabase(pool: SAHPoolUtil): Database {
 
 	const statements = new Map<string, PreparedStatement>();
 
-	async function all<Row>(
-		sql: string,
-		params: readonly SqlValue[],
-	): Promise<Row[]> {
+	function rowsOf<Row>({ sql, params = [] }: Statement): Row[] {
 		const statement = statements.get(sql) ?? database.prepare(sql);
 		statements.set(sql, statement);
 		const rows: Record<string, unknown>[] = [];
@@ -52,17 +49,21 @@ export function openPooledDatabase(pool: SAHPoolUtil): Database {
 		return rows as Row[];
 	}
 
+	function execute<Row>(statement: Statement): SqlResult<Row> {
+		const rows = rowsOf<Row>(statement);
+		const [last] = rowsOf<{ id: number }>({
+			sql: "SELECT last_insert_rowid() AS id",
+		});
+		return {
+			rows,
+			changes: database.changes(),
+			lastInsertRowId: last?.id ?? 0,
+		};
+	}
+
 	return {
-		all,
 		exec: async (sql) => void database.exec(sql),
-		async run(sql, params) {
-			await all(sql, params);
-			const [last] = await all<{ id: number }>(
-				"SELECT last_insert_rowid() AS id",
-				[],
-			);
-			return { changes: database.changes(), lastInsertRowId: last?.id ?? 0 };
-		},
+		run: async <Row>(trip: readonly Statement[]) => trip.map(execute<Row>),
 		close: async () => database.close(),
 	};
 }
