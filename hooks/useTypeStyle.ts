@@ -1,8 +1,11 @@
 import { createContext, use } from "react";
 import type { TextStyle } from "react-native";
 import { textScale } from "@/src/platform/text-scale";
+import { sheetOf } from "@/theme";
 import { TYPE, type TypeVariant } from "@/theme/typography";
 import { useWatch } from "./useWatch";
+
+const TYPE_STYLES = sheetOf(TYPE, ({ maxScale: _, ...style }) => style);
 
 export const MostScaleContext = createContext(Number.POSITIVE_INFINITY);
 
@@ -11,11 +14,12 @@ export function useMostScale(variant: TypeVariant): number {
 }
 
 export function useTypeStyle(variant: TypeVariant): TextStyle {
-	const { maxScale: _, fontSize, lineHeight, ...face } = TYPE[variant];
+	const style = TYPE_STYLES[variant];
 	const scale = Math.min(useWatch(textScale), useMostScale(variant));
+	if (scale === 1) return style;
 	return {
-		...face,
-		fontSize: fontSize * scale,
-		lineHeight: lineHeight * scale,
+		...style,
+		fontSize: style.fontSize * scale,
+		lineHeight: style.lineHeight * scale,
 	};
 }

@@ -1,3 +1,4 @@
 export { type Ink, type Palette, TONES, type Tone } from "./colors";
 export { RADIUS, SIZE, SPACE } from "./metrics";
-export { usePalette, useScheme } from "./scheme";
+export { useGrounds, useInk, usePalette, useScheme } from "./scheme";
+export { sheetOf } from "./sheet";

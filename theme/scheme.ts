@@ -1,6 +1,19 @@
 import { createContext, use } from "react";
-import { useColorScheme } from "react-native";
-import { PALETTES, type Palette, type Scheme } from "./colors";
+import { type TextStyle, useColorScheme, type ViewStyle } from "react-native";
+import { type Ink, PALETTES, type Palette, type Scheme } from "./colors";
+import { sheetOf } from "./sheet";
+
+function inBothSchemes<Style extends TextStyle>(
+	styleOf: (color: string) => Style,
+): Record<Scheme, Record<keyof Palette, Style>> {
+	return {
+		light: sheetOf(PALETTES.light, styleOf),
+		dark: sheetOf(PALETTES.dark, styleOf),
+	};
+}
+
+const INKS = inBothSchemes((color) => ({ color }));
+const GROUNDS = inBothSchemes((backgroundColor) => ({ backgroundColor }));
 
 /** Worked out once at the root, or every text and icon would listen to the system. */
 export const SchemeContext = createContext<Scheme>("light");
@@ -15,4 +28,12 @@ export function useScheme(): Scheme {
 
 export function usePalette(): Palette {
 	return PALETTES[useScheme()];
+}
+
+export function useInk(ink: Ink): TextStyle {
+	return INKS[useScheme()][ink];
+}
+
+export function useGrounds(): Record<keyof Palette, ViewStyle> {
+	return GROUNDS[useScheme()];
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { SPACE } from "@/theme";
+import { SPACE, sheetOf } from "@/theme";
+
+const GAPS = sheetOf(SPACE, (gap) => ({ gap }));
 
 interface LayoutProps extends ViewProps {
 	gap?: keyof typeof SPACE;
@@ -19,7 +21,7 @@ export function Row({
 		<View
 			style={[
 				styles.row,
-				{ gap: SPACE[gap] },
+				GAPS[gap],
 				grow && styles.grow,
 				wrap && styles.wrap,
 				style,
@@ -39,7 +41,7 @@ export function Column({
 	return (
 		<View
 			style={[
-				{ gap: SPACE[gap] },
+				GAPS[gap],
 				grow && styles.grow,
 				centered && styles.centered,
 				style,

@@ -10,7 +10,7 @@ import {
 	useTypeStyle,
 } from "@/hooks/useTypeStyle";
 import { directionOf } from "@/src/rules/direction";
-import { type Ink, usePalette } from "@/theme";
+import { type Ink, useInk } from "@/theme";
 import type { TypeVariant } from "@/theme/typography";
 
 interface TextProps extends NativeTextProps {
@@ -37,8 +37,8 @@ export function Text({
 	style,
 	...rest
 }: TextProps): ReactElement {
-	const palette = usePalette();
-	const writingDirection =
+	const color = useInk(ink);
+	const direction =
 		typeof rest.children === "string" ? directionOf(rest.children) : "ltr";
 	const mostScale = useMostScale(variant);
 	const type = useTypeStyle(variant);
@@ -47,7 +47,8 @@ export function Text({
 			maxFontSizeMultiplier={mostScale}
 			style={[
 				type,
-				{ color: palette[ink], writingDirection },
+				color,
+				directions[direction],
 				centered ? styles.centered : styles.ltr,
 				style,
 			]}
@@ -76,4 +77,9 @@ const styles = StyleSheet.create({
 	centered: { textAlign: "center" },
 	ltr: { textAlign: "left" },
 	rtl: { textAlign: "right" },
+});
+
+const directions = StyleSheet.create({
+	ltr: { writingDirection: "ltr" },
+	rtl: { writingDirection: "rtl" },
 });

@@ -11,6 +11,7 @@ import {
 	RADIUS,
 	SIZE,
 	SPACE,
+	useGrounds,
 	usePalette,
 } from "@/theme";
 import { DeliveryIcon, deliveryOf } from "./delivery";
@@ -46,12 +47,12 @@ export function Bubble({
 	onOpen,
 }: BubbleProps): ReactElement {
 	const palette = usePalette();
+	const grounds = useGrounds();
 	const time = formatTime(message.sentOn, useInstall().platform.locale);
 	const { mine, state } = message;
 	const { ink, ground } = coloursOf(message);
 	const stampInk = ink === "text" ? "muted" : ink;
-	const top = joinsOlder ? JOINED_CORNER : RADIUS.bubble;
-	const bottom = joinsNewer ? JOINED_CORNER : RADIUS.bubble;
+	const side = mine ? right : left;
 	const spoken = `${summaryOfMessage(message.type, message.body)}, ${time}`;
 	const open = (): void => onOpen(message);
 	const button: PressableProps = {
@@ -77,18 +78,10 @@ export function Bubble({
 			style={({ pressed }) => [
 				styles.bubble,
 				!whole && styles.stacked,
-				{ backgroundColor: palette[ground] },
-				mine
-					? {
-							alignSelf: "flex-end",
-							borderTopRightRadius: top,
-							borderBottomRightRadius: bottom,
-						}
-					: {
-							alignSelf: "flex-start",
-							borderTopLeftRadius: top,
-							borderBottomLeftRadius: bottom,
-						},
+				grounds[ground],
+				side.bubble,
+				joinsOlder && side.joinsOlder,
+				joinsNewer && side.joinsNewer,
 				found && [styles.found, { outlineColor: palette.text }],
 				pressed && styles.soft,
 			]}
@@ -148,4 +141,16 @@ const styles = StyleSheet.create({
 		outlineStyle: "solid",
 		marginVertical: SPACE.xs,
 	},
+});
+
+const left = StyleSheet.create({
+	bubble: { alignSelf: "flex-start" },
+	joinsOlder: { borderTopLeftRadius: JOINED_CORNER },
+	joinsNewer: { borderBottomLeftRadius: JOINED_CORNER },
+});
+
+const right = StyleSheet.create({
+	bubble: { alignSelf: "flex-end" },
+	joinsOlder: { borderTopRightRadius: JOINED_CORNER },
+	joinsNewer: { borderBottomRightRadius: JOINED_CORNER },
 });

@@ -3,7 +3,12 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import Mic from "lucide-react-native/icons/mic";
-import { type ReactElement, useRef, useState } from "react";
+import {
+	type ReactElement,
+	useRef,
+	useState,
+	useSyncExternalStore,
+} from "react";
 import { StyleSheet } from "react-native";
 import { RecordingBar } from "@/components/media/recording-bar";
 import { useRecorder } from "@/components/media/useRecorder";
@@ -17,20 +22,24 @@ import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
 import { useWatch } from "@/hooks/useWatch";
 import { sendAttachment } from "@/src/actions/attachments";
-import { openDraft } from "@/src/actions/draft";
+import { type Draft, openDraft } from "@/src/actions/draft";
 import { VOICE_LIMIT } from "@/src/rules/attachments";
 import { countCharacters, MESSAGE_LIMIT } from "@/src/rules/text";
 import { SIZE, SPACE } from "@/theme";
+import { useSoon } from "../useSoon";
 import { AttachButton } from "./attach-button";
 import { FilePreview } from "./file-preview";
 import { MessageField } from "./message-field";
 import { useChosenFile } from "./useChosenFile";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
+/** The second tap of a double tap must not start a recording. */
+const SEND_STAYS_MS = 400;
 const DRAFT_NOT_SAVED =
 	"This draft isn't saved, and may be lost if you leave. Check that the phone has free space.";
 
-function LengthCounter({ text }: { text: string }): ReactElement | null {
+function LengthCounter({ draft }: { draft: Draft }): ReactElement | null {
+	const text = useWatch(draft.text).trim();
 	const count = text.length < COUNT_FROM ? 0 : countCharacters(text);
 	if (count < COUNT_FROM) return null;
 	return (
@@ -44,7 +53,7 @@ function LengthCounter({ text }: { text: string }): ReactElement | null {
 	);
 }
 
-/** Holds the typed text itself, so that a keystroke redraws nothing else. */
+/** Only the field and the counter follow the typed text, so that a keystroke redraws nothing else. */
 export function Composer({
 	conversationId,
 }: {
@@ -52,15 +61,17 @@ export function Composer({
 }): ReactElement {
 	const phone = usePhone();
 	const [draft] = useState(() => openDraft(phone, conversationId));
-	const text = useWatch(draft.text);
+	const isBlank = (): boolean => draft.text.get().trim() === "";
+	const blank = useSyncExternalStore(draft.text.watch, isBlank);
 	// Numbered, so that a quick second message is not taken for a double tap.
 	const sends = useRef(0);
 	const {
 		run: sendText,
-		busy: sending,
 		problem: textProblem,
 		clearProblem,
 	} = useTask<[serial: number], void>(draft.send, { inline: true });
+	const [justSent, setJustSent] = useState(false);
+	const offerMicSoon = useSoon(SEND_STAYS_MS, () => setJustSent(false));
 	const choice = useChosenFile(conversationId);
 	const voice = useRecorder(VOICE_LIMIT, (clip) =>
 		sendAttachment(phone, conversationId, { ...clip, type: "voice" }),
@@ -73,7 +84,10 @@ export function Composer({
 
 	async function send(): Promise<void> {
 		choice.clearProblem();
-		if (choice.file && (!(await choice.send()) || text.trim() === "")) return;
+		setJustSent(true);
+		offerMicSoon();
+		const fileOnly = isBlank();
+		if (choice.file && (!(await choice.send()) || fileOnly)) return;
 		sends.current += 1;
 		await sendText(sends.current);
 	}
@@ -115,15 +129,15 @@ export function Composer({
 					onRemove={choice.remove}
 				/>
 			)}
-			<LengthCounter text={text.trim()} />
+			<LengthCounter draft={draft} />
 			<Row style={styles.bar}>
 				<AttachButton
 					disabled={choice.busy}
 					onChoose={choice.choose}
 					onWalkie={() => setWalkie(true)}
 				/>
-				<MessageField text={text} onEdit={edit} onSend={send} />
-				{choice.file || sending || text.trim() !== "" ? (
+				<MessageField text={draft.text} onEdit={edit} onSend={send} />
+				{choice.file || justSent || !blank ? (
 					<IconButton
 						icon={ArrowUp}
 						label="Send"

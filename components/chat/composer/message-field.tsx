@@ -5,9 +5,11 @@ import {
 	type TextInputKeyPressEvent,
 } from "react-native";
 import { BareInput } from "@/components/ui/bare-input";
+import { useWatch } from "@/hooks/useWatch";
+import type { Watchable } from "@/src/watchable";
 
 interface MessageFieldProps {
-	text: string;
+	text: Watchable<string>;
 	onEdit(text: string): void;
 	onSend(): void;
 }
@@ -28,6 +30,8 @@ export function MessageField({
 	onEdit,
 	onSend,
 }: MessageFieldProps): ReactElement {
+	const typed = useWatch(text);
+
 	function sendOnEnter(event: TextInputKeyPressEvent): void {
 		if (!isPlainEnter(event.nativeEvent)) return;
 		event.preventDefault();
@@ -39,7 +43,7 @@ export function MessageField({
 			multiline
 			aria-label="Message"
 			placeholder="Message"
-			value={text}
+			value={typed}
 			onChangeText={onEdit}
 			onKeyPress={IN_BROWSER ? sendOnEnter : undefined}
 			style={styles.field}

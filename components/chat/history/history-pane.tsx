@@ -11,7 +11,7 @@ import { StyleSheet, View } from "react-native";
 import type { Opening } from "@/src/stores/history-window";
 import { useMessageMenu } from "../bubble/useMessageMenu";
 import { LatestButton, UnreadButton } from "./jump-buttons";
-import { type Landmark, LinesContext, linesOf, rowKeysOf } from "./lines";
+import { type Landmark, LinesContext, readerOf, rowKeysOf } from "./lines";
 import { RowList } from "./row-list";
 import { useHistoryWindow } from "./useHistoryWindow";
 import { useReading } from "./useReading";
@@ -99,7 +99,7 @@ export function HistoryPane({
 			style={[styles.frame, !placed && styles.unplaced]}
 		>
 			{shown && (
-				<LinesContext value={linesOf(shown, landmark)}>
+				<LinesContext value={readerOf(conversationId, shown, landmark)}>
 					<RowList
 						order={rowKeysOf(shown).join(" ")}
 						live={live}

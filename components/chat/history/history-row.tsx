@@ -1,9 +1,16 @@
-import { createContext, memo, type ReactElement, use } from "react";
+import {
+	createContext,
+	memo,
+	type ReactElement,
+	use,
+	useSyncExternalStore,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useDates } from "@/hooks/useDates";
+import { usePhone } from "@/hooks/usePhone";
 import type { Message } from "@/src/stores/messages";
 import { SPACE, usePalette } from "@/theme";
 import { Bubble } from "../bubble/bubble";
@@ -125,7 +132,11 @@ export function HistoryRow({
 }: {
 	rowKey: string;
 }): ReactElement | null {
-	const line = use(LinesContext).get(rowKey);
+	const { lastComposed } = usePhone();
+	const readLine = use(LinesContext);
+	const line = useSyncExternalStore(lastComposed.watch, () =>
+		readLine(rowKey, lastComposed.get()),
+	);
 	const tools = use(RowToolsContext);
 	return line && tools ? <DrawnLine {...line} {...tools} /> : null;
 }

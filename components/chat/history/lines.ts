@@ -21,8 +21,11 @@ export interface Landmark {
 	kind: "unread" | "found";
 }
 
+/** A row's line, given the last message that the user composed. It is the same object until it changes. */
+type LineReader = (key: string, composed: Message | null) => Line | undefined;
+
 /** Rows read their line here, so that a receipt redraws one row and not the list. */
-export const LinesContext = createContext<ReadonlyMap<string, Line>>(new Map());
+export const LinesContext = createContext<LineReader>(() => undefined);
 
 function ownKey(sequence: number): string {
 	return `own-${sequence}`;
@@ -47,7 +50,7 @@ function dayOf({ sentOn }: Message): string {
 	return new Date(sentOn).toDateString();
 }
 
-export function linesOf(
+function linesOf(
 	{ messages, hasOlder, nextEnd }: HistoryWindow,
 	landmark: Landmark | null,
 ): Map<string, Line> {
@@ -78,4 +81,31 @@ export function linesOf(
 		joinsNewer = joinsOlder;
 	}
 	return lines;
+}
+
+/** Adds the user's next message once it is on disk, as reading it back would wait behind the radio's queries. */
+export function readerOf(
+	conversationId: string,
+	stored: HistoryWindow,
+	landmark: Landmark | null,
+): LineReader {
+	const lines = linesOf(stored, landmark);
+	const isAwaited = (composed: Message): boolean =>
+		composed.conversationId === conversationId &&
+		composed.sequence === stored.written + 1 &&
+		!stored.nextEnd &&
+		!lines.has(keyOf(composed));
+
+	return (key, composed) => {
+		if (composed && isAwaited(composed)) {
+			// It changes only its neighbour's line, which depends on one message more.
+			const messages = [composed, ...stored.messages.slice(0, 2)];
+			const changed = [...linesOf({ ...stored, messages }, landmark)].slice(
+				0,
+				2,
+			);
+			for (const entry of changed) lines.set(...entry);
+		}
+		return lines.get(key);
+	};
 }

@@ -78,5 +78,10 @@ export const RowList = memo(function RowList({
 });
 
 const styles = StyleSheet.create({
-	content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+	content: {
+		paddingHorizontal: SPACE.lg,
+		paddingVertical: SPACE.sm,
+		// In a flex column, a browser lays out every row again for each new one.
+		...Platform.select<object>({ web: { display: "block" } }),
+	},
 });

@@ -1,7 +1,5 @@
 import { useState } from "react";
-import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
-import { useWatch } from "@/hooks/useWatch";
 import {
 	HISTORY_PAGE,
 	type HistoryWindow,
@@ -10,7 +8,6 @@ import {
 	placeOf,
 	readWindow,
 } from "@/src/stores/history-window";
-import type { Message } from "@/src/stores/messages";
 
 const MOST_ROWS = 4 * HISTORY_PAGE;
 const LATEST = { end: LIVE_END, size: HISTORY_PAGE };
@@ -21,12 +18,6 @@ interface MovingWindow {
 	showNewer(): void;
 	/** Lets go of all but the latest page. */
 	shrink(): void;
-}
-
-/** Adds a message that is on disk but not yet read back, which would wait behind the radio's queries. */
-function withComposed(stored: HistoryWindow, composed: Message): HistoryWindow {
-	if (stored.nextEnd || composed.sequence <= stored.written) return stored;
-	return { ...stored, messages: [composed, ...stored.messages] };
 }
 
 /** Grows a page at a time, then slides, so that no amount of scrolling makes the list heavy. */
@@ -48,21 +39,17 @@ export function useHistoryWindow(
 		senderId,
 		sequence,
 	);
-	const stored = settled ?? beforeMove;
-	const composed = useWatch(usePhone().lastComposed);
+	const shown = settled ?? beforeMove;
 	const grown = Math.min(size + HISTORY_PAGE, MOST_ROWS);
 
 	function move(bounds: typeof LATEST): void {
 		if (bounds.end === end && bounds.size === size) return;
-		setBeforeMove(stored);
+		setBeforeMove(shown);
 		setBounds(bounds);
 	}
 
 	return {
-		shown:
-			stored && composed?.conversationId === conversationId
-				? withComposed(stored, composed)
-				: stored,
+		shown,
 		showOlder() {
 			if (!settled?.hasOlder) return;
 			const newest = size === MOST_ROWS && settled.messages[HISTORY_PAGE];
