@@ -1,14 +1,11 @@
 import DateTimePicker, {
 	DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { type ReactElement, useState } from "react";
 import { Keyboard, Platform } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Column } from "@/components/ui/layout";
 import { calendarDayOf } from "@/src/rules/format";
 import { useScheme } from "@/theme";
-import type { DatePickerProps } from "./date-picker-props";
+import { DatePickerFrame, type DatePickerProps } from "./date-picker-frame";
 
 /** A dialog on Android; wheels under the button on iOS. */
 export function DatePicker({
@@ -35,17 +32,10 @@ export function DatePicker({
 	}
 
 	return (
-		<Column centered>
-			<Button
-				label={label}
-				icon={CalendarDays}
-				variant="plain"
-				compact
-				onPress={open}
-			/>
+		<DatePickerFrame label={label} onOpen={open}>
 			{wheelsShown && (
 				<DateTimePicker {...picker} display="spinner" themeVariant={scheme} />
 			)}
-		</Column>
+		</DatePickerFrame>
 	);
 }

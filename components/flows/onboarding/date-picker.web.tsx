@@ -1,8 +1,5 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { type ReactElement, useRef } from "react";
-import { Button } from "@/components/ui/button";
-import { Column } from "@/components/ui/layout";
-import type { DatePickerProps } from "./date-picker-props";
+import { DatePickerFrame, type DatePickerProps } from "./date-picker-frame";
 
 /** The browser's own calendar, opened from an input that is never seen. */
 export function DatePicker({
@@ -13,14 +10,7 @@ export function DatePicker({
 }: DatePickerProps): ReactElement {
 	const input = useRef<HTMLInputElement>(null);
 	return (
-		<Column centered>
-			<Button
-				label={label}
-				icon={CalendarDays}
-				variant="plain"
-				compact
-				onPress={() => input.current?.showPicker()}
-			/>
+		<DatePickerFrame label={label} onOpen={() => input.current?.showPicker()}>
 			<input
 				ref={input}
 				type="date"
@@ -29,6 +19,6 @@ export function DatePicker({
 				onChange={({ target }) => target.value && onPick(target.value)}
 				style={{ position: "absolute", visibility: "hidden" }}
 			/>
-		</Column>
+		</DatePickerFrame>
 	);
 }
