@@ -4,7 +4,7 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement } from "react";
 import { Feed } from "@/components/help/feed";
 import { RadioBanner } from "@/components/radio-banner";
-import { SosArea } from "@/components/sos/sos-area";
+import { SosList } from "@/components/sos/sos-list";
 import { Button, IconButton } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
@@ -17,12 +17,15 @@ export default function HelpTab(): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
 	if (mode === "protected")
 		return (
-			<Screen tab title="Help" pinned={<RadioBanner />}>
-				<SosArea />
-				<SectionNote>
-					In protected mode your SOS goes only to contacts you verified, and
-					theirs shows here.
-				</SectionNote>
+			<Screen tab title="Help" scroll={false} pinned={<RadioBanner />}>
+				<SosList
+					below={[
+						<SectionNote key="reach">
+							In protected mode your SOS goes only to contacts you verified, and
+							theirs shows here.
+						</SectionNote>,
+					]}
+				/>
 			</Screen>
 		);
 	return (

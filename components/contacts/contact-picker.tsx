@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { Avatar } from "@/components/ui/avatar";
 import { CheckRow } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
@@ -12,6 +12,7 @@ import { listContacts } from "@/src/stores/contacts";
 import { STANDINGS } from "./standing";
 
 const SEARCH_ABOVE = 8;
+const SCREENFUL = 10;
 const MOST_SHOWN = 50;
 
 interface ContactPickerProps {
@@ -32,6 +33,8 @@ export function ContactPicker({
 	const phone = usePhone();
 	const contacts = useQuery(listContacts);
 	const [typed, setTyped] = useState("");
+	// The rows below the fold follow the first frame.
+	const shown = useDeferredValue(contacts ? MOST_SHOWN : SCREENFUL);
 	if (!contacts) return null;
 	// One whose chat ends meanwhile stays, so that they can be unticked.
 	const offered = contacts.filter(
@@ -64,7 +67,7 @@ export function ContactPicker({
 						found.length > MOST_SHOWN ? "Search to find the others." : undefined
 					}
 				>
-					{found.slice(0, MOST_SHOWN).map(({ id, name, avatar, verified }) => (
+					{found.slice(0, shown).map(({ id, name, avatar, verified }) => (
 						<CheckRow
 							key={id}
 							title={name}

@@ -1,7 +1,6 @@
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { type ReactElement, useState } from "react";
-import { SosArea } from "@/components/sos/sos-area";
-import { CardList } from "@/components/ui/card";
+import { SosList } from "@/components/sos/sos-list";
 import { ChoicePills } from "@/components/ui/choice";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Column } from "@/components/ui/layout";
@@ -22,37 +21,32 @@ export function Feed(): ReactElement {
 	const [filter, setFilter] = useState<PostType | "all">("all");
 	const { limit, readPast } = usePaging();
 	const posts = useFocusedQuery(listFeed, filter, limit);
+	const heading = (
+		<Column key="heading">
+			<SectionLabel>Posts nearby</SectionLabel>
+			{(filter !== "all" || posts?.length !== 0) && (
+				<ChoicePills<PostType | "all">
+					label="Show"
+					perRow={3}
+					options={FILTERS}
+					value={filter}
+					onChange={setFilter}
+				/>
+			)}
+			{posts?.length === 0 && (
+				<EmptyState
+					icon={LifeBuoy}
+					title={filter === "all" ? "No posts nearby" : "No posts of this type"}
+					detail="Ask for what you need, or offer what you have."
+				/>
+			)}
+		</Column>
+	);
+	const cards = posts?.map((post) => <PostCard key={post.id} post={post} />);
 	return (
-		<CardList
-			data={posts}
-			renderItem={({ item }) => <PostCard post={item} />}
+		<SosList
+			below={[heading, ...(cards ?? [])]}
 			onEndReached={() => readPast(posts)}
-			ListHeaderComponent={
-				<Column>
-					<SosArea />
-					<SectionLabel>Posts nearby</SectionLabel>
-					{(filter !== "all" || posts?.length !== 0) && (
-						<ChoicePills<PostType | "all">
-							label="Show"
-							perRow={3}
-							options={FILTERS}
-							value={filter}
-							onChange={setFilter}
-						/>
-					)}
-				</Column>
-			}
-			ListEmptyComponent={
-				posts && (
-					<EmptyState
-						icon={LifeBuoy}
-						title={
-							filter === "all" ? "No posts nearby" : "No posts of this type"
-						}
-						detail="Ask for what you need, or offer what you have."
-					/>
-				)
-			}
 		/>
 	);
 }

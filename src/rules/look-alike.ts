@@ -16,6 +16,15 @@ function outline(name: string): string {
 	return whole.replace(/\p{S}/gu, "") || whole;
 }
 
+/** Every card on a screen is compared with the same contacts. */
+const knownOutlines = new Map<string, string>();
+
+function knownOutline(name: string): string {
+	const known = knownOutlines.get(name) ?? outline(name);
+	knownOutlines.set(name, known);
+	return known;
+}
+
 /** Adds a warning, and proves nothing: who someone is rests on their key alone. */
 export function findNamesake<Named extends { name: string; nickname: string }>(
 	people: readonly Named[],
@@ -24,7 +33,6 @@ export function findNamesake<Named extends { name: string; nickname: string }>(
 	const wanted = outline(claimed);
 	return people.find(
 		({ name, nickname }) =>
-			outline(name) === wanted ||
-			(nickname !== name && outline(nickname) === wanted),
+			knownOutline(name) === wanted || knownOutline(nickname) === wanted,
 	);
 }

@@ -13,7 +13,7 @@ import {
 } from "@/src/rules/recognition";
 import { Refusal } from "@/src/rules/refusal";
 import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
-import { getGroup } from "@/src/stores/groups";
+import { getGroup, getGroupRow } from "@/src/stores/groups";
 import type { Lifetime } from "@/src/stores/lifetime";
 import { getMembership } from "@/src/stores/memberships";
 import type { SettingsStore } from "@/src/stores/settings";
@@ -101,18 +101,19 @@ export async function isChannelOpen(
 				null
 			);
 		case "group": {
-			const group = await getGroup(db, subjectOfChannel(channel));
-			return (
-				group !== null &&
-				standingInGroup(group, context.settings.get().mode) === "active"
-			);
+			const id = subjectOfChannel(channel);
+			// Its members matter only in protected mode, and reading them all would slow the start.
+			if (meetsStrangers(context))
+				return (await getGroupRow(db, id))?.state === "active";
+			const group = await getGroup(db, id);
+			return group !== null && standingInGroup(group, "protected") === "active";
 		}
 		case "membership": {
+			if (meetsStrangers(context)) return true;
 			const membership = await getMembership(db, subjectOfChannel(channel));
 			return (
-				meetsStrangers(context) ||
 				(await recognisedContact(context, db, membership?.peerId ?? "")) !==
-					null
+				null
 			);
 		}
 		case "introduction":

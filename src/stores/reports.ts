@@ -63,10 +63,11 @@ export function listWrittenBy(
 	limit: number,
 ): Promise<Evidence[]> {
 	return db.all(
-		`SELECT id, type, body, sentOn FROM messages
-		WHERE conversationId IN (SELECT id FROM conversations WHERE id = ? OR kind = 'group') AND senderId = ?
-		ORDER BY sentOn DESC, position DESC LIMIT ?`,
+		`SELECT m.id, m.type, m.body, m.sentOn FROM conversations c CROSS JOIN messages m ON m.rowid IN
+			(SELECT rowid FROM messages WHERE conversationId = c.id AND senderId = ? ORDER BY position DESC LIMIT ?)
+		WHERE c.id = ? OR c.kind = 'group' ORDER BY m.sentOn DESC, m.position DESC LIMIT ?`,
 		personId,
+		limit,
 		personId,
 		limit,
 	);

@@ -3,8 +3,7 @@ import { AuthorLine } from "@/components/help/author-line";
 import { PublicLabel } from "@/components/help/public-label";
 import { StatementBody } from "@/components/help/statement-body";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { Column } from "@/components/ui/layout";
+import { Card, CardList } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
@@ -16,6 +15,7 @@ import { StatusLine, toneOf } from "./status-line";
 
 const FIRST_PAGE = 3;
 const PAGE = 20;
+const SCREENFUL = 5;
 
 function SosCard({ sos }: { sos: Sos }): ReactElement {
 	const { id, revision, status } = sos;
@@ -51,26 +51,41 @@ function SosCard({ sos }: { sos: Sos }): ReactElement {
 	);
 }
 
-export function SosArea(): ReactElement {
+interface SosListProps {
+	/** Further rows, each with a key. */
+	below?: ReactElement[];
+	onEndReached?(): void;
+}
+
+/** The user's own SOS, every contact's, and strangers' a page at a time. */
+export function SosList({
+	below = [],
+	onEndReached,
+}: SosListProps): ReactElement {
 	const statuses = useFocusedQuery(listSos) ?? [];
 	const [room, setRoom] = useState(FIRST_PAGE);
-	const folded = statuses.filter(({ fromContact }) => !fromContact).slice(room);
+	const folded = new Set(
+		statuses.filter(({ fromContact }) => !fromContact).slice(room),
+	);
+	const cards = statuses
+		.filter((sos) => !folded.has(sos))
+		.map((sos) => <SosCard key={sos.id} sos={sos} />);
+	const more = (
+		<Button
+			key="more"
+			compact
+			variant="dangerSoft"
+			label={`Show more SOS (${folded.size})`}
+			onPress={() => setRoom(room + PAGE)}
+		/>
+	);
 	return (
-		<Column gap="sm">
-			<OwnSosCard />
-			{statuses
-				.filter((sos) => !folded.includes(sos))
-				.map((sos) => (
-					<SosCard key={sos.id} sos={sos} />
-				))}
-			{folded.length > 0 && (
-				<Button
-					compact
-					variant="dangerSoft"
-					label={`Show more SOS (${folded.length})`}
-					onPress={() => setRoom(room + PAGE)}
-				/>
-			)}
-		</Column>
+		<CardList
+			data={cards.concat(folded.size > 0 ? more : [], below)}
+			renderItem={({ item }) => item}
+			onEndReached={onEndReached}
+			initialNumToRender={SCREENFUL}
+			ListHeaderComponent={OwnSosCard}
+		/>
 	);
 }
