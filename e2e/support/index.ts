@@ -1,56 +1,18 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { test as base, expect } from "@playwright/test";
-import { findBrowser } from "@/scripts/browser";
-import { serveDemo } from "@/scripts/serve-demo";
+import { expect } from "@playwright/test";
+import { browserTest } from "./browser";
 import { createDemo, type Demo } from "./demo";
 import type { Phone } from "./phone";
-import { writeWebcamPicture } from "./webcam";
 
 export type { Phone };
 export { expect };
 
 /** Only the phones that a test names among its fixtures are started. */
-export const test = base.extend<
-	{ demo: Demo; a: Phone; b: Phone; c: Phone },
-	{ demoUrl: string; webcamFile: string }
->({
-	demoUrl: [
-		async ({ browserName: _ }, use) => {
-			const server = await serveDemo(0);
-			await use(server.url);
-			server.close();
-		},
-		{ scope: "worker" },
-	],
-	webcamFile: [
-		async ({ browserName }, use) => {
-			const folder = mkdtempSync(join(tmpdir(), `${browserName}-webcam-`));
-			const file = join(folder, "picture.y4m");
-			writeWebcamPicture(file);
-			await use(file);
-			rmSync(folder, { recursive: true });
-		},
-		{ scope: "worker" },
-	],
-	launchOptions: [
-		({ launchOptions, webcamFile }, use) =>
-			use({
-				...launchOptions,
-				executablePath: findBrowser(),
-				args: [
-					"--disable-gpu",
-					"--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
-					"--use-fake-ui-for-media-stream",
-					"--use-fake-device-for-media-stream",
-					`--use-file-for-fake-video-capture=${webcamFile}`,
-					"--autoplay-policy=no-user-gesture-required",
-				],
-			}),
-		{ scope: "worker" },
-	],
-	baseURL: ({ demoUrl }, use) => use(demoUrl),
+export const test = browserTest.extend<{
+	demo: Demo;
+	a: Phone;
+	b: Phone;
+	c: Phone;
+}>({
 	demo: [
 		async ({ page, context, webcamFile }, use) => {
 			const demo = createDemo(page, webcamFile);
