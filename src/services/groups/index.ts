@@ -12,7 +12,7 @@ import type { Core } from "../core";
 import { onProgress } from "../sending";
 import { correctOwnName, endGroup, sendJoin } from "./belonging";
 import { bidFarewell, dropMembership } from "./membership";
-import { sendRoster, sendRosters, strikeOff } from "./owning";
+import { sendRosters, strikeOff } from "./owning";
 
 /** What settles a membership must arrive however long two phones are apart, so it outlasts its 72 hours. */
 function resendWhatExpired(core: Core): void {
@@ -38,7 +38,7 @@ function resendWhatExpired(core: Core): void {
 		"group roster",
 		async (tx, membership, rank) =>
 			(await getGroupRow(tx, membership.groupId))?.rank === rank &&
-			sendRoster(core, tx, membership),
+			sendRosters(core, tx, membership.groupId, membership),
 	);
 	onExpiry("group invitation", async (tx, membership) => {
 		if (membership.sealingKey) return;

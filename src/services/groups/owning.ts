@@ -69,49 +69,42 @@ export async function invite(
 	});
 }
 
-export async function sendRoster(
+/** To every member who has joined, or to `only`. */
+export async function sendRosters(
 	core: Core,
 	tx: Transaction,
-	membership: Membership,
+	groupId: string,
+	only?: Membership,
 ): Promise<void> {
-	const { id, groupId, sealingKey } = membership;
 	const row = await getGroupRow(tx, groupId);
-	const everyone = await listMembers(tx, groupId);
-	const sealedSecret =
-		sealingKey &&
-		row?.wrappedSecret &&
-		core.crypto.seal(core.keyring.unwrap(row.wrappedSecret), sealingKey);
 	const conversation = await getConversation(tx, groupId);
-	if (!row || !sealedSecret || !conversation) return;
-	const members = everyone
+	if (!row?.wrappedSecret || !conversation) return;
+	const secret = core.keyring.unwrap(row.wrappedSecret);
+	const members = (await listMembers(tx, groupId))
 		.filter(({ invited }) => !invited)
 		.map((member): [Uint8Array, string] => [
 			hexToBytes(member.id),
 			rosterName(member.nickname),
 		]);
-	// Named by rank, so that a later roster does not replace the key to what was written in between.
-	await sendOnMembership(
-		core,
-		tx,
-		id,
-		groupRosterPayload.make({
-			revision: await takeRevision(tx, membership),
-			rank: row.rank,
-			sealedSecret,
-			members,
-			position: tickClock(conversation, core.lifetime.now()).position,
-		}),
-		refOf("group roster", `${id}/${row.rank}`),
-	);
-}
-
-export async function sendRosters(
-	core: Core,
-	tx: Transaction,
-	groupId: string,
-): Promise<void> {
-	for (const membership of await listMemberships(tx, groupId))
-		await sendRoster(core, tx, membership);
+	for (const membership of only ? [only] : await listMemberships(tx, groupId)) {
+		const { id, sealingKey } = membership;
+		const sealedSecret = sealingKey && core.crypto.seal(secret, sealingKey);
+		if (!sealedSecret) continue;
+		// Named by rank, so that a later roster does not replace the key to what was written in between.
+		await sendOnMembership(
+			core,
+			tx,
+			id,
+			groupRosterPayload.make({
+				revision: await takeRevision(tx, membership),
+				rank: row.rank,
+				sealedSecret,
+				members,
+				position: tickClock(conversation, core.lifetime.now()).position,
+			}),
+			refOf("group roster", `${id}/${row.rank}`),
+		);
+	}
 }
 
 /** False for a member past their share, whose phone will send the name again later. */
