@@ -26,10 +26,10 @@ import { type Draft, openDraft } from "@/src/actions/draft";
 import { VOICE_LIMIT } from "@/src/rules/attachments";
 import { countCharacters, MESSAGE_LIMIT } from "@/src/rules/text";
 import { SIZE, SPACE } from "@/theme";
-import { useSoon } from "../useSoon";
 import { AttachButton } from "./attach-button";
 import { FilePreview } from "./file-preview";
 import { MessageField } from "./message-field";
+import { useAftermath } from "./useAftermath";
 import { useChosenFile } from "./useChosenFile";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
@@ -70,8 +70,7 @@ export function Composer({
 		problem: textProblem,
 		clearProblem,
 	} = useTask<[serial: number], void>(draft.send, { inline: true });
-	const [justSent, setJustSent] = useState(false);
-	const offerMicSoon = useSoon(SEND_STAYS_MS, () => setJustSent(false));
+	const [justSent, noteSend] = useAftermath(SEND_STAYS_MS);
 	const choice = useChosenFile(conversationId);
 	const voice = useRecorder(VOICE_LIMIT, (clip) =>
 		sendAttachment(phone, conversationId, { ...clip, type: "voice" }),
@@ -84,8 +83,7 @@ export function Composer({
 
 	async function send(): Promise<void> {
 		choice.clearProblem();
-		setJustSent(true);
-		offerMicSoon();
+		noteSend();
 		const fileOnly = isBlank();
 		if (choice.file && (!(await choice.send()) || fileOnly)) return;
 		sends.current += 1;

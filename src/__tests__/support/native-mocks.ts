@@ -6,6 +6,7 @@ jest.mock("expo-screen-capture", () => ({
 }));
 jest.mock("expo-router", () => ({
 	router: { canGoBack: () => true },
+	useFocusEffect() {},
 	useIsFocused: () => true,
 	useLocalSearchParams: jest.fn(),
 	usePathname: () => "/",
