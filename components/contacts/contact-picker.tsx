@@ -43,6 +43,9 @@ export function ContactPicker({
 			(chosen.includes(contact.id) || recognises(phone, contact)),
 	);
 	const found = withName(offered, typed);
+	const listed = found.filter(
+		({ id }, at) => at < shown || chosen.includes(id),
+	);
 	return (
 		<Column gap="sm">
 			<SectionLabel>
@@ -67,7 +70,7 @@ export function ContactPicker({
 						found.length > MOST_SHOWN ? "Search to find the others." : undefined
 					}
 				>
-					{found.slice(0, shown).map(({ id, name, avatar, verified }) => (
+					{listed.map(({ id, name, avatar, verified }) => (
 						<CheckRow
 							key={id}
 							title={name}
