@@ -1,8 +1,8 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { keysFitting } from "@/src/protocol/wire/channel-packet";
+import { Recent } from "@/src/recent";
 import { createEmitter, type Unsubscribe } from "@/src/watchable";
 import { KNOWN_TAGS } from "./limits";
-import { Recent } from "./recent";
 import type { Scope } from "./scope";
 import type { Channel, ChannelKey, MeshHost } from "./types";
 

@@ -6,6 +6,7 @@ import {
 	type PacketId,
 	packetId,
 } from "@/src/protocol/wire/packet";
+import { Recent } from "@/src/recent";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import { directLinks, seal } from "./addressing";
@@ -13,7 +14,6 @@ import { Allowance } from "./allowance";
 import { present } from "./intake/opening";
 import { PASSING } from "./limits";
 import { type Link, perLink } from "./links/link";
-import { Recent } from "./recent";
 import type { Relay } from "./relay";
 import type { Sending } from "./types";
 

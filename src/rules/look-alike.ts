@@ -1,3 +1,4 @@
+import { Recent } from "@/src/recent";
 import { foldForSearch } from "./search";
 
 // Cyrillic and Greek capitals, and marks, over the Latin capitals that they pass for.
@@ -16,13 +17,16 @@ function outline(name: string): string {
 	return whole.replace(/\p{S}/gu, "") || whole;
 }
 
-/** Every card on a screen is compared with the same contacts. */
-const knownOutlines = new Map<string, string>();
+const MOST_OUTLINES = 4096;
+/** Every card on a screen is compared with the same contacts, who can change their nicknames without end. */
+const knownOutlines = new Recent<string, string>(MOST_OUTLINES);
 
 function knownOutline(name: string): string {
-	const known = knownOutlines.get(name) ?? outline(name);
-	knownOutlines.set(name, known);
-	return known;
+	const known = knownOutlines.get(name);
+	if (known !== undefined) return known;
+	const fresh = outline(name);
+	knownOutlines.set(name, fresh);
+	return fresh;
 }
 
 /** Adds a warning, and proves nothing: who someone is rests on their key alone. */

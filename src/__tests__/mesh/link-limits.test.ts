@@ -1,7 +1,7 @@
 import { bareRadioBeside } from "@/sim/bare-radio";
-import { Recent } from "@/src/mesh/recent";
 import { sealForChannel } from "@/src/protocol/wire/channel-packet";
 import { decodeMessage } from "@/src/protocol/wire/messages";
+import { Recent } from "@/src/recent";
 import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { many, plant, postUnderFreshKey, strangersPacket } from "./packets";
 import { createRig } from "./rig";

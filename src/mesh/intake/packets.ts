@@ -7,13 +7,13 @@ import {
 	packetId,
 } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
+import { Recent } from "@/src/recent";
 import { findHead } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { RECEIPTS } from "../limits";
 import { type Link, perLink } from "../links/link";
 import type { Outbox } from "../outbox";
 import type { Passing } from "../passing";
-import { Recent } from "../recent";
 import type { Relay } from "../relay";
 import { giveReceipts } from "../relay/settlement";
 import { carry } from "./carrying";

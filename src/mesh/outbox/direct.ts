@@ -1,11 +1,11 @@
 import { type PacketId, packetId } from "@/src/protocol/wire/packet";
+import { Recent } from "@/src/recent";
 import type { AwaitedReceipt } from "@/src/stores/mesh/awaited-receipts";
 import { type OutboxRow, payloadOf } from "@/src/stores/mesh/outbox";
 import type { Unsubscribe } from "@/src/watchable";
 import { seal } from "../addressing";
 import { DIRECT_AWAITED } from "../limits";
 import type { Link } from "../links/link";
-import { Recent } from "../recent";
 import type { Relay } from "../relay";
 import { audienceOf, receiptFor } from "./audience";
 

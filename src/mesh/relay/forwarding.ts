@@ -2,6 +2,7 @@ import { bytesToHex } from "@noble/ciphers/utils.js";
 import type { Offer } from "@/src/protocol/wire/messages";
 import { gradeOf, MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
+import { Recent } from "@/src/recent";
 import {
 	findHead,
 	findPacket,
@@ -17,7 +18,6 @@ import { BATCH, ROUTED, receiptPatience } from "../limits";
 import type { Feeder } from "../links/feeder";
 import type { Link } from "../links/link";
 import type { Neighbourhood } from "../links/neighbourhood";
-import { Recent } from "../recent";
 import { MAX_PAYLOAD_BYTES } from "../types";
 
 const FILE_PATIENCE = receiptPatience(MAX_PAYLOAD_BYTES);

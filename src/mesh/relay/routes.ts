@@ -1,9 +1,9 @@
 import type { Path } from "@/src/protocol/wire/path";
+import { Recent } from "@/src/recent";
 import type { PeerId } from "@/src/transport/types";
 import type { Context } from "../context";
 import { ROUTES } from "../limits";
 import type { Neighbourhood } from "../links/neighbourhood";
-import { Recent } from "../recent";
 import type { Channel } from "../types";
 import type { Way } from "./forwarding";
 
