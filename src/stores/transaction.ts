@@ -41,7 +41,7 @@ export interface Storage {
 	transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
 	/** `transact` for work that nobody waits for: a failure is logged. */
 	background(event: string, work: (tx: Transaction) => Promise<unknown>): void;
-	/** Runs last in every transaction that changed something. */
+	/** Runs last in every transaction that may have changed something. */
 	beforeCommit(work: (tx: Transaction) => Promise<void>): void;
 	/** Names the tables that each commit changed. Cascades and triggers go unseen. */
 	onCommit(listener: (tables: Written) => void): Unsubscribe;

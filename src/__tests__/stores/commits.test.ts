@@ -1,6 +1,14 @@
 import { idOf, meet } from "@/sim/people";
+import { sendText } from "@/src/actions/messages";
 import { getDraft, setDraft } from "@/src/stores/conversations";
-import { read, say, statesOf, textsOf, verifiedPair } from "../support/scene";
+import {
+	groupOfThree,
+	read,
+	say,
+	statesOf,
+	textsOf,
+	verifiedPair,
+} from "../support/scene";
 
 const FULL = 2;
 
@@ -50,4 +58,12 @@ test("a write that fails after its caller has moved on undoes the whole transact
 	).rejects.toMatchObject({ code: "SQLITE_CONSTRAINT_PRIMARYKEY" });
 	expect(await read(a, getDraft, idOf(b))).toBe("");
 	expect(effect).not.toHaveBeenCalled();
+});
+
+test("a group's message waits for the disk, though it came from a relay and is carried on", async () => {
+	const { world, a, c, id } = await groupOfThree();
+	const received = flushesOf(c, "messages");
+	await sendText(a.phone, id, "Gate 4");
+	await world.settle();
+	expect(received).toEqual([true]);
 });
