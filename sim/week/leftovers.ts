@@ -77,6 +77,8 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 
 interface Collection {
 	madeAt: string;
+	/** It holds a way to cancel each of the mesh's timers. */
+	ofScope: boolean;
 	collection: { size: number };
 }
 
@@ -89,10 +91,12 @@ export async function collectionsMadeBy<Result>(
 	const noting: ProxyHandler<MapConstructor | SetConstructor> = {
 		construct(kind, values) {
 			const collection = Reflect.construct(kind, values);
-			const madeAt = /\bsrc\/[\w/-]+\.ts:\d+/.exec(
-				new Error().stack?.split("\n")[2] ?? "",
-			)?.[0];
-			if (madeAt && !SIMULATED.test(madeAt)) made.push({ madeAt, collection });
+			const [, , maker = "", caller = ""] =
+				new Error().stack?.split("\n") ?? [];
+			const madeAt = /\bsrc\/[\w/-]+\.ts:\d+/.exec(maker)?.[0];
+			const ofScope = caller.includes("mesh/scope.ts");
+			if (madeAt && !SIMULATED.test(madeAt))
+				made.push({ madeAt, ofScope, collection });
 			return collection;
 		},
 	};
@@ -121,11 +125,12 @@ export function watchLeftovers(
 		const allowed = allowances(handset, people);
 		const keys = handset.phone.keyring.live.get().length;
 		const files = valuesOn(handset, `SELECT 1 FROM ${WAITING_FILES}`).length;
+		const outboxTimers = allowed.outbox ? 1 : 0;
 		const gauges = [
 			{
 				what: "timers",
 				now: handset.device.pendingTimers(),
-				most: timers + (allowed.outbox ? 1 : 0),
+				most: timers + outboxTimers,
 			},
 			...rowCountsOn(handset).map(([what, now]) => ({
 				what,
@@ -134,11 +139,12 @@ export function watchLeftovers(
 			})),
 			...atFirst
 				.filter(({ madeAt }) => !CAPPED_IN_MEMORY.test(madeAt))
-				.map(({ madeAt, collection, size }) => ({
+				.map(({ madeAt, ofScope, collection, size }) => ({
 					what: madeAt,
 					now: collection.size,
 					most:
 						size +
+						(ofScope ? outboxTimers : 0) +
 						(/key/.test(madeAt) ? keys : 0) +
 						(/wifi/.test(madeAt) ? files : 0),
 				})),
