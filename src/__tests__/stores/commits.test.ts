@@ -1,6 +1,8 @@
-import { idOf, meet } from "@/sim/people";
+import BetterSqlite from "better-sqlite3";
+import { addInPerson, idOf, meet } from "@/sim/people";
 import { sendText } from "@/src/actions/messages";
 import { getDraft, setDraft } from "@/src/stores/conversations";
+import { listMessages } from "@/src/stores/messages";
 import {
 	groupOfThree,
 	read,
@@ -22,26 +24,43 @@ function flushesOf({ phone, device }, table) {
 	return flushes;
 }
 
-test("a commit waits for the disk whenever another phone is told of it", async () => {
+test("a phone that has carried a packet waits for the disk again before it confirms a message", async () => {
 	const { world, a, b } = await verifiedPair();
-	const first = await world.addPhone("First");
-	const second = await world.addPhone("Second");
-	world.part(a, b);
-	await meet(world, a, first);
-	await meet(world, first, second);
+	const away = await world.addPhone("Away");
+	await addInPerson(world, a, away);
+	world.part(a, away);
 	await world.settle();
-	const carried = [first, second].map((who) => flushesOf(who, "relay_packets"));
-	await say(a, b, "Gate 4");
-	await world.settle();
-	expect(await statesOf(a, b)).toEqual(["relayed"]);
-	expect(carried).toEqual([[true], [false]]);
-
+	const carried = flushesOf(b, "relay_packets");
 	const received = flushesOf(b, "messages");
-	await meet(world, second, b);
+	for (const to of [away, b]) {
+		await say(a, to, "Gate 4");
+		await world.settle();
+	}
+	expect({ carried, received }).toEqual({ carried: [false], received: [true] });
+});
+
+test("what a relay loses to a power cut comes again from its author, a group's message too", async () => {
+	const { world, owner, a, id } = await groupOfThree();
+	const relay = await world.addPhone("Relay");
+	world.part(owner, a);
+	await meet(world, a, relay);
 	await world.settle();
-	expect(await textsOf(b, a)).toEqual(["Gate 4"]);
-	expect(received).toEqual([true]);
-	expect(carried[1]).toEqual([false, true]);
+	const flushed = relay.device.disk.database.serialize();
+	await say(a, owner, "Gate 4");
+	await sendText(a.phone, id, "Dinner at 7");
+	await world.settle();
+	expect(await statesOf(a, owner)).toEqual(["relayed"]);
+
+	relay.device.kill();
+	relay.device.disk.database = new BetterSqlite(flushed);
+	await relay.restart();
+	await meet(world, a, relay);
+	await meet(world, relay, owner);
+	await world.settle();
+	expect(await textsOf(owner, a)).toEqual(["Gate 4"]);
+	expect(await read(owner, listMessages, id, 1)).toMatchObject([
+		{ body: "Dinner at 7" },
+	]);
 });
 
 test("a write that fails after its caller has moved on undoes the whole transaction, effects included", async () => {

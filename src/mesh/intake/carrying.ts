@@ -31,10 +31,9 @@ export async function carry(
 		.find((other) => other !== link && other.turn === turn);
 	const spread = onward && !next ? 1 : 0;
 	const expiresAt = lifetime.now() + remaining;
-	const fromAuthor = hops === 1;
 
-	// Only an author is told that it was taken, and any other neighbour keeps its copy.
-	if (!fromAuthor) tx.skipFlush();
+	// Whoever brought it keeps a copy, so a power cut only means fetching it again.
+	tx.skipFlush();
 	await storePacket(
 		tx,
 		{ id, content, hops, spread, expiresAt, source: link.id },
@@ -52,7 +51,7 @@ export async function carry(
 				{ id, priority, tag: tagOf(content) },
 			);
 		else if (onward) forwarding.offer({ id, hops }, holders);
-		if (fromAuthor) void link.say({ type: "taken", ids: [id] });
+		if (hops === 1) void link.say({ type: "taken", ids: [id] });
 		relay.sweep(expiresAt);
 	});
 }
