@@ -1,43 +1,55 @@
 /** From the top down: a layer imports only those after it. */
 const LAYERS = [
-	"^src/(install|phone)\\.ts$",
+	"^app/",
+	"^components/(?!people/|ui/)",
+	"^components/people/",
+	"^components/ui/",
+	"^hooks/",
+	"^(contexts|theme)/",
+	"^src/api/",
+	"^src/(app|install|phone)\\.ts$",
 	"^src/(actions|inbound)/",
 	"^src/services/",
 	"^src/mesh/",
 	"^src/stores/",
+	"^src/device/",
+	"^src/transport/",
 	"^src/protocol/",
+	"^src/platform/",
 	"^src/rules/",
+	"^src/text/",
+	"^src/lib/",
 ];
-const TESTS = "(^|/)__tests__/|^e2e/";
 const SCREENS = "^(app|components|contexts|hooks|theme)/";
-const DEVICE_CODE = "^src/(platform|transport/(bluetooth|wifi))/";
-const NOT_ON_PHONES = `^(demo|sim|bench|scripts|plugins)/|^src/(platform/(web|node)|transport/memory)/|\\.(web|config)\\.[jt]sx?$|${TESTS}`;
+const DEVICE_CODE =
+	"^src/(platform|device|transport/(bluetooth|wifi|phone|node))/";
+const NOT_ON_PHONES =
+	"^(demo|sim|bench|scripts|plugins)/|^src/(platform/(web|node)|transport/(memory|node))/|\\.(web|config)\\.[jt]sx?$";
 const atRunTime = { dependencyTypesNot: ["type-only"] };
 
 const rules = {
 	"no-cycles": { from: {}, to: { circular: true, viaOnly: atRunTime } },
+	"no-two-folders-import-each-other": {
+		scope: "folder",
+		from: {},
+		to: { circular: true },
+	},
 	"actions-and-inbound-stay-apart": {
 		from: { path: "^src/(actions|inbound)/" },
 		to: { path: "^src/(actions|inbound)/", pathNot: "^src/$1/" },
 	},
-	"engine-knows-no-screens": {
-		from: { path: "^src/", pathNot: TESTS },
-		to: { path: SCREENS },
-	},
 	"engine-runs-anywhere": {
-		from: { path: "^src/", pathNot: [DEVICE_CODE, TESTS] },
+		from: { path: "^src/", pathNot: [DEVICE_CODE, "^src/app\\.ts$"] },
 		to: {
 			path: [DEVICE_CODE, "^modules/", "^node_modules/@?(react|expo)"],
 			...atRunTime,
 		},
 	},
-	"devices-know-no-engine": {
-		from: { path: "^src/(platform|transport)/" },
-		to: { path: LAYERS.slice(0, -2), ...atRunTime },
-	},
-	"screens-read-stores-and-call-actions": {
+	"screens-reach-the-engine-through-its-api": {
 		from: { path: SCREENS },
-		to: { path: "^src/(inbound|mesh)/", ...atRunTime },
+		to: {
+			path: "^src/((app|install|phone|stores/transaction)\\.ts$|(inbound|services|mesh|device)/)",
+		},
 	},
 	"phones-get-no-tooling": {
 		from: { pathNot: NOT_ON_PHONES },
@@ -51,7 +63,7 @@ const rules = {
 
 const downwardsOnly = LAYERS.slice(1).map((path, index) => [
 	"layers-import-downwards",
-	{ from: { path }, to: { path: LAYERS.slice(0, index + 1), ...atRunTime } },
+	{ from: { path }, to: { path: LAYERS.slice(0, index + 1) } },
 ]);
 
 module.exports = {
@@ -60,7 +72,7 @@ module.exports = {
 	),
 	options: {
 		doNotFollow: { path: "node_modules" },
-		exclude: { path: "^(dist|ios|android|test-results|\\.)" },
+		exclude: { path: "^(dist|ios|android|test-results|e2e|\\.)|/__tests__/" },
 		tsPreCompilationDeps: true,
 		tsConfig: { fileName: "tsconfig.json" },
 		enhancedResolveOptions: {

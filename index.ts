@@ -1,2 +1,2 @@
-import "./contexts/install";
+import "./src/app";
 import "expo-router/entry";

@@ -3,10 +3,7 @@ const moduleNameMapper = {
 	"^cborg$": "<rootDir>/node_modules/cborg/cborg.js",
 };
 const untranspiled = "tinybase|uuid|cborg|@scure|@noble";
-const swc = [
-	"@swc/jest",
-	{ jsc: { target: "es2022", transform: { react: { runtime: "automatic" } } } },
-];
+const swc = "<rootDir>/scripts/jest-transform.js";
 
 module.exports = {
 	testTimeout: 240_000,

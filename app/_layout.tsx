@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppStage } from "@/components/app-stage";
 import { InstallContext } from "@/contexts/engine";
-import { install } from "@/contexts/install";
+import { installApi } from "@/src/api";
 
 export { CrashPage as ErrorBoundary } from "@/components/flows/crash-page";
 
@@ -17,7 +17,7 @@ export default function AppRoot(): ReactElement {
 	return (
 		<GestureHandlerRootView>
 			<KeyboardProvider>
-				<InstallContext value={install}>
+				<InstallContext value={installApi}>
 					<AppStage />
 				</InstallContext>
 			</KeyboardProvider>

@@ -1,8 +1,8 @@
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
 import { PostCard } from "@/components/help/post-card";
-import { PublicLabel, PublicReach } from "@/components/help/public-label";
 import { WalkieButton } from "@/components/media/walkie-button";
+import { PublicLabel, PublicReach } from "@/components/posts/public-label";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -23,7 +23,7 @@ export default function PublicWalkieRoute(): ReactElement {
 			footer={
 				<>
 					<PublicLabel />
-					<WalkieButton onClip={(clip) => publishClip(phone, clip)} />
+					<WalkieButton onClip={(clip) => phone.call(publishClip, clip)} />
 				</>
 			}
 		>

@@ -7,17 +7,17 @@ import { useReducedMotion } from "react-native-reanimated";
 import { SearchNotices } from "@/components/find/search-notices";
 import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
-import { openRoute } from "@/components/open-route";
 import { ConfirmHost } from "@/components/ui/confirm";
 import { MenuHost } from "@/components/ui/menu";
 import { ToastHost } from "@/components/ui/toast";
 import { PhoneContext } from "@/contexts/engine";
+import { openRoute } from "@/contexts/open-route";
 import { useInstall } from "@/hooks/useInstall";
 import { useNoticeTaps } from "@/hooks/useNoticeTaps";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { AppearanceProvider } from "@/theme/appearance";
 import { WORDMARK_FONT } from "@/theme/typography";
+import { AppearanceProvider } from "./appearance-provider";
 
 /** Routes exist only once the phone is ready, so no link can open one before set-up. */
 export function AppStage(): ReactElement {

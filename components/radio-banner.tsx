@@ -10,7 +10,7 @@ import { useWatch } from "@/hooks/useWatch";
 /** Says why nothing can be sent just now, and nothing when it can. */
 export function RadioBanner(): ReactElement | null {
 	const phone = usePhone();
-	const state = useWatch(phone.transport.state());
+	const state = useWatch(phone.radio);
 	const alone = useWatch(phone.nearby).length === 0;
 	const apply = useRadioRemedy();
 	const notice = noticesFor(state).find(({ minor }) => alone || !minor);

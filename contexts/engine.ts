@@ -1,6 +1,6 @@
 import { createContext } from "react";
-import type { Install } from "@/src/install";
-import type { Phone } from "@/src/services";
+import type { InstallApi } from "@/src/api/install";
+import type { PhoneApi } from "@/src/api/phone";
 
-export const InstallContext = createContext<Install | null>(null);
-export const PhoneContext = createContext<Phone | null>(null);
+export const InstallContext = createContext<InstallApi | null>(null);
+export const PhoneContext = createContext<PhoneApi | null>(null);

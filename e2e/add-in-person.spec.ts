@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "@/src/rules/durations";
+import { DAY, MINUTE } from "@/src/lib/durations";
 import { expect, type Phone, test } from "./support";
 import {
 	button,

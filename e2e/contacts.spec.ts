@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from "@/src/rules/durations";
+import { HOUR, SECOND } from "@/src/lib/durations";
 import { decodeFrame } from "@/src/transport/framing/frames";
 import { expect, test } from "./support";
 import { button, heading, tab, tap } from "./support/steps";

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { DAY, HOUR } from "@/src/rules/durations";
+import { DAY, HOUR } from "@/src/lib/durations";
 import { expect, type Phone, test } from "./support";
 import { axeFaults } from "./support/access";
 

@@ -1,4 +1,4 @@
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import { expect, test } from "./support";
 
 const tab = (phone, name) => phone.getByRole("tab", { name });

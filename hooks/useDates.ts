@@ -1,7 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { useSyncExternalStore } from "react";
-import { formatDay, formatTime } from "@/src/rules/format";
-import { createAlarm } from "@/src/timing";
-import type { Unsubscribe } from "@/src/watchable";
+import { calendarDayOf } from "@/src/lib/calendar";
+import { createAlarm } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
+import { formatDay, formatTime } from "@/src/text/format";
 import { useInstall } from "./useInstall";
 
 /** Each takes milliseconds since 1970. */
@@ -46,7 +48,10 @@ export function useDates(): Dates {
 	return {
 		time,
 		day,
-		dayAndTime: (wall) => `${day(wall)}, ${time(wall)}`,
-		stamp: (wall) => (day(wall) === "Today" ? time(wall) : day(wall)),
+		dayAndTime: (wall) => t`${{ day: day(wall) }}, ${{ time: time(wall) }}`,
+		stamp: (wall) =>
+			calendarDayOf(new Date(wall)).toString() === today
+				? time(wall)
+				: day(wall),
 	};
 }

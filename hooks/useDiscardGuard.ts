@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
-import { askToConfirm } from "@/components/ui/confirm";
+import { askToConfirm } from "@/contexts/confirm";
 
 const TYPING = { title: "Discard what you wrote?", cancel: "Keep writing" };
 

@@ -1,4 +1,4 @@
-import { askToConfirm } from "@/components/ui/confirm";
+import { askToConfirm } from "@/contexts/confirm";
 import { useInstall } from "./useInstall";
 import { type Task, useTask } from "./useTask";
 

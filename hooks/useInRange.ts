@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from "react";
-import { phoneOfContact } from "@/src/services/nearby";
+import { phoneOfContact } from "@/src/api/people";
 import { type Contact, listContactsAmong } from "@/src/stores/contacts";
 import { usePhone } from "./usePhone";
 import { useSteadyQuery } from "./useQuery";

@@ -1,8 +1,8 @@
 import { use } from "react";
 import { InstallContext } from "@/contexts/engine";
-import type { Install } from "@/src/install";
+import type { InstallApi } from "@/src/api/install";
 
-export function useInstall(): Install {
+export function useInstall(): InstallApi {
 	const install = use(InstallContext);
 	if (!install) throw new Error("The root layout provides the install");
 	return install;

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
-import { MINUTE } from "@/src/rules/durations";
-import { createAlarm } from "@/src/timing";
-import type { Unsubscribe } from "@/src/watchable";
+import { MINUTE } from "@/src/lib/durations";
+import { createAlarm } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import { usePhone } from "./usePhone";
 
 /** Whole steps since an instant on the lifetime counter, up to `most`. Wakes once a step. */

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { openRoute } from "@/components/open-route";
+import { openRoute } from "@/contexts/open-route";
 import { useInstall } from "./useInstall";
 
 /** Opens the route of a tapped notification, also the one that launched the app. */

@@ -1,4 +1,4 @@
-import { askToConfirm } from "@/components/ui/confirm";
+import { askToConfirm } from "@/contexts/confirm";
 import type { PermissionName, PermissionStatus } from "@/src/platform/types";
 import { useInstall } from "./useInstall";
 import { useWatch } from "./useWatch";

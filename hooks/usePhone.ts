@@ -1,9 +1,9 @@
 import { use } from "react";
 import { PhoneContext } from "@/contexts/engine";
-import type { Phone } from "@/src/services";
+import type { PhoneApi } from "@/src/api/phone";
 
 /** Every route has one: none is mounted before set-up. */
-export function usePhone(): Phone {
+export function usePhone(): PhoneApi {
 	const phone = use(PhoneContext);
 	if (!phone) throw new Error("There is no phone before set-up");
 	return phone;

@@ -1,7 +1,9 @@
-import type { Remedy } from "@/components/connection/notices";
 import { useInstall } from "./useInstall";
 import { usePermission } from "./usePermission";
 import { useTask } from "./useTask";
+
+export type Remedy =
+	"ask" | "settings" | "resume" | "bluetooth" | "location" | "battery";
 
 export function useRadioRemedy(): (remedy: Remedy) => unknown {
 	const { radioControls } = useInstall().platform;

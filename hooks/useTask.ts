@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
-import { showToast } from "@/components/ui/toast";
-import { logFor } from "@/src/logger";
-import { Refusal } from "@/src/rules/refusal";
+import { showToast } from "@/contexts/toast";
+import { logFor } from "@/src/lib/logger";
+import { Refusal } from "@/src/text/refusal";
 
 const log = logFor("screens");
 

@@ -1,9 +1,19 @@
 // Runs a TypeScript entry that uses the engine. tsx would load it as CommonJS, which
 // cborg refuses, and would slow it by wrapping every closure and import.
-import { rmSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
 import { resolve } from "node:path";
 import { pathToFileURL } from "node:url";
 import { build } from "esbuild";
+import expandMacros from "./expand-macros.js";
+
+const macros = {
+	name: "macros",
+	setup: (bundler) =>
+		bundler.onLoad({ filter: /\.ts$/ }, ({ path }) => ({
+			contents: expandMacros(readFileSync(path, "utf8"), path),
+			loader: "ts",
+		})),
+};
 
 const outfile = resolve(`.cache/bundled-${process.pid}.mjs`);
 
@@ -16,6 +26,7 @@ await build({
 	packages: "external",
 	// Bundled, as Node misreads the default exports of its CommonJS files.
 	alias: { geolib: "./node_modules/geolib" },
+	plugins: [macros],
 	sourcemap: "inline",
 });
 process.setSourceMapsEnabled(true);

@@ -1,9 +1,6 @@
-import { SECOND } from "@/src/rules/durations";
-import {
-	DISCOVERY_ID_BYTES,
-	type PeerId,
-	Priority,
-} from "@/src/transport/types";
+import { SECOND } from "@/src/lib/durations";
+import { DISCOVERY_ID_BYTES } from "@/src/protocol/ids";
+import { type PeerId, Priority } from "@/src/transport/types";
 import type { Handset, World } from "./world";
 
 /** A neighbour with no app, which says exactly the bytes that it is given. */

@@ -1,5 +1,5 @@
-import { type LogLine, redirectLogs } from "@/src/logger";
-import type { Device } from "@/src/platform/device-types";
+import type { Device } from "@/src/device/types";
+import { type LogLine, redirectLogs } from "@/src/lib/logger";
 import {
 	createMachine,
 	DiskFull,

@@ -1,5 +1,6 @@
-import type { Handler, Source } from "@/src/inbound/handler";
+import type { PayloadHandler, Source } from "@/src/inbound/handler";
 import { HANDLERS } from "@/src/inbound/handlers";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Origin } from "@/src/mesh/types";
 import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
 import {
@@ -12,7 +13,6 @@ import { makeTag, sealForChannel } from "@/src/protocol/wire/channel-packet";
 import { signPublic } from "@/src/protocol/wire/public-packet";
 import { sealToKey } from "@/src/protocol/wire/sealed-packet";
 import type { Phone } from "@/src/services";
-import type { Unsubscribe } from "@/src/watchable";
 import { idOf, sighting } from "./people";
 import type { Handset } from "./world";
 
@@ -76,7 +76,7 @@ export function waysOf(
 	}));
 }
 
-export function nameOf({ source, type }: Handler): string {
+export function nameOf({ source, type }: PayloadHandler): string {
 	return `${type.code} ${source}`;
 }
 
@@ -84,7 +84,7 @@ export function nameOf({ source, type }: Handler): string {
 export function overhear(
 	listener: (
 		fields: object,
-		handler: Handler,
+		handler: PayloadHandler,
 		phone: Phone,
 	) => "handle" | "ignore",
 ): Unsubscribe {

@@ -6,7 +6,7 @@ import {
 	showInvitation,
 } from "@/src/actions/introduction";
 import { acceptWave, waveAt } from "@/src/actions/waves";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import type { NearbyPhone } from "@/src/services/nearby";
 import { listMessages, type Message } from "@/src/stores/messages";
 import { listWaves, type Wave } from "@/src/stores/waves";

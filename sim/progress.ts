@@ -1,4 +1,4 @@
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 
 const EVERY = 5 * SECOND;
 let shownAt = performance.now();

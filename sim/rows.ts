@@ -16,14 +16,14 @@ export interface Row<Column extends string> {
 	refuse(problem: string): never;
 }
 
-interface Line {
+interface TableRow {
 	number: number;
 	cells: string[];
 	mark: string | undefined;
 }
 
-function readLines(path: string): Line[] {
-	const lines: Line[] = [];
+function readLines(path: string): TableRow[] {
+	const lines: TableRow[] = [];
 	try {
 		const bytes = readFileSync(path);
 		const text = new TextDecoder("utf-8", { fatal: true }).decode(

@@ -2,14 +2,6 @@ import assert from "node:assert/strict";
 import { base64 } from "@scure/base";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { excerptOf } from "@/src/rules/excerpt";
-import {
-	formatAgo,
-	formatDay,
-	formatDuration,
-	formatSize,
-	formatTime,
-	formatTimer,
-} from "@/src/rules/format";
 import { courseTo, formatAccuracy, formatDistance } from "@/src/rules/guidance";
 import type { Phone } from "@/src/services";
 import { getAttachment } from "@/src/stores/attachments";
@@ -34,6 +26,14 @@ import { listSos } from "@/src/stores/sos";
 import { getStorageUse } from "@/src/stores/storage-use";
 import type { Reader } from "@/src/stores/transaction";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
+import {
+	formatAgo,
+	formatDay,
+	formatDuration,
+	formatSize,
+	formatTime,
+	formatTimer,
+} from "@/src/text/format";
 
 const ALL = 100_000;
 const HERE = { lat: 48.85, lon: 2.35, accuracy: 5 };

@@ -1,4 +1,4 @@
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import type { Network, Pair } from "./networks/types";
 import { showProgress } from "./progress";
 

@@ -15,7 +15,7 @@ import { chooseAppearance } from "@/src/actions/settings";
 import { raiseSos } from "@/src/actions/sos";
 import { ignoreWave } from "@/src/actions/waves";
 import { chooseWifi } from "@/src/actions/wifi";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { MESH_FILE_LIMIT, PIECE_BYTES } from "@/src/rules/transfers";
 import { selectAttachments } from "@/src/stores/attachments";
 import type { Person } from "@/src/stores/contacts";

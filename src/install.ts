@@ -1,7 +1,8 @@
-import { createTurns } from "@/src/timing";
-import { logFor } from "./logger";
+import type { Device } from "./device/types";
+import { logFor } from "./lib/logger";
+import { createTurns } from "./lib/timing";
+import { createWritable, type Watchable } from "./lib/watchable";
 import { type PhoneParts, type RunningPhone, startPhone } from "./phone";
-import type { Device } from "./platform/device-types";
 import type { Platform } from "./platform/types";
 import { createCrypto } from "./protocol/crypto";
 import type { Phone } from "./services";
@@ -19,25 +20,24 @@ import { getCheckpoint } from "./stores/lifetime";
 import { migrate } from "./stores/migrations";
 import { loadSettings } from "./stores/settings";
 import { createStorage, type Storage } from "./stores/transaction";
-import { createWritable, type Watchable } from "./watchable";
 
 const log = logFor("install");
 
 export type BrokenCause =
 	"unreadable" | "damaged" | "upgradeFailed" | "newerRelease" | "keyMissing";
 
-export type Stage =
+export type InstallStage<Running = Phone> =
 	| { kind: "starting" }
 	| { kind: "setup" }
-	| { kind: "ready"; phone: Phone }
+	| { kind: "ready"; phone: Running }
 	| { kind: "broken"; cause: BrokenCause };
 
-const DAMAGED: Stage = { kind: "broken", cause: "damaged" };
+const DAMAGED: InstallStage = { kind: "broken", cause: "damaged" };
 
 /** The app on one device, from before set-up to after erasing. */
 export interface Install {
 	platform: Platform;
-	stage: Watchable<Stage>;
+	stage: Watchable<InstallStage>;
 	/** Resolves when the first start has reached a stage. */
 	started: Promise<void>;
 	setUp(answers: SetUpAnswers): Promise<void>;
@@ -49,13 +49,13 @@ export interface Install {
 
 export function openInstall(device: Device): Install {
 	const { platform } = device;
-	const stage = createWritable<Stage>({ kind: "starting" });
+	const stage = createWritable<InstallStage>({ kind: "starting" });
 	let storage: Storage | undefined;
 	let parts: PhoneParts | undefined;
 	let running: RunningPhone | undefined;
 	const inTurn = createTurns();
 
-	async function run(opened: PhoneParts): Promise<Stage> {
+	async function run(opened: PhoneParts): Promise<InstallStage> {
 		const identity = await opened.storage.transact(getIdentity);
 		if (!identity)
 			return (await opened.storage.transact(getCheckpoint))
@@ -108,7 +108,9 @@ export function openInstall(device: Device): Install {
 		}).catch((error) => log.failure("halt", error));
 	}
 
-	async function close(meanwhile: Stage = { kind: "starting" }): Promise<void> {
+	async function close(
+		meanwhile: InstallStage = { kind: "starting" },
+	): Promise<void> {
 		const closing = storage;
 		stage.set(meanwhile);
 		running?.stop();

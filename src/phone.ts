@@ -1,7 +1,8 @@
 import { createKeyring } from "@/src/services/keys/keyring";
+import type { Device } from "./device/types";
 import { admit } from "./inbound/admission";
+import { createEmitter, createWritable } from "./lib/watchable";
 import { startMesh } from "./mesh";
-import type { Device } from "./platform/device-types";
 import type { Crypto } from "./protocol/crypto";
 import { NORMAL_MODE_AGE } from "./rules/age";
 import { type Phone, startServices } from "./services";
@@ -10,11 +11,9 @@ import { meOn } from "./services/identity";
 import { watchListing } from "./services/listing";
 import type { IdentityRow } from "./stores/identity";
 import { openLifetime } from "./stores/lifetime";
-import type { Message } from "./stores/messages";
 import type { SettingsStore } from "./stores/settings";
 import type { Storage } from "./stores/transaction";
 import { createLiveView } from "./stores/view";
-import { createEmitter, createWritable } from "./watchable";
 
 export interface PhoneParts extends Device {
 	storage: Storage;
@@ -73,7 +72,6 @@ export async function startPhone(
 			publicCard,
 			hooks,
 			onScreen: createWritable<string | null>(null),
-			lastComposed: createWritable<Message | null>(null),
 			onStop: stopping.on,
 		});
 	});

@@ -1,8 +1,8 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { ConversationList } from "@/components/chats/conversation-list";
+import { NewGroupButton } from "@/components/chats/groups-entry";
 import { SearchResults } from "@/components/chats/search-results";
 import { UnfindableWarning } from "@/components/find/unfindable-warning";
-import { NewGroupButton } from "@/components/groups/groups-entry";
 import {
 	MomentsButton,
 	NewMomentsStrip,

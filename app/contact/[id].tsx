@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { ContactDetails } from "@/components/contacts/contact-details";
-import { MissingPerson } from "@/components/contacts/missing-person";
+import { MissingPerson } from "@/components/people/missing-person";
 import { Screen } from "@/components/ui/screen";
 import { useQuery } from "@/hooks/useQuery";
 import { getContact } from "@/src/stores/contacts";

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { MissingPerson } from "@/components/contacts/missing-person";
 import { RestingSearch } from "@/components/find/resting-search";
 import { RunningSearch } from "@/components/find/running-search";
+import { MissingPerson } from "@/components/people/missing-person";
 import { Screen } from "@/components/ui/screen";
 import { useQuery } from "@/hooks/useQuery";
 import { getContact } from "@/src/stores/contacts";

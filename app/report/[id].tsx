@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { MissingPerson } from "@/components/contacts/missing-person";
+import { MissingPerson } from "@/components/people/missing-person";
 import { useReportSubject } from "@/components/safety/open-report";
 import { ReportForm } from "@/components/safety/report-form";
 import { Screen } from "@/components/ui/screen";

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { MissingPerson } from "@/components/contacts/missing-person";
+import { MissingPerson } from "@/components/people/missing-person";
 import { Screen } from "@/components/ui/screen";
 import { VerifyFlow } from "@/components/verify/verify-flow";
 import { useQuery } from "@/hooks/useQuery";

@@ -9,6 +9,7 @@ import { Platform, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Column } from "@/components/ui/layout";
 import { usePhone } from "@/hooks/usePhone";
+import { lookAtChat } from "@/src/actions/messages";
 import { SPACE } from "@/theme";
 import { History } from "./history/history";
 
@@ -17,15 +18,10 @@ export function ChatBody({
 	children,
 	...history
 }: ComponentProps<typeof History> & { children: ReactNode }): ReactElement {
-	const { onScreen } = usePhone();
+	const { call } = usePhone();
 	const { conversationId } = history;
 	useFocusEffect(
-		useCallback(() => {
-			onScreen.set(conversationId);
-			return () => {
-				if (onScreen.get() === conversationId) onScreen.set(null);
-			};
-		}, [onScreen, conversationId]),
+		useCallback(() => call(lookAtChat, conversationId), [call, conversationId]),
 	);
 	return (
 		<KeyboardAvoidingView

@@ -1,6 +1,6 @@
 import MessageCircleOff from "lucide-react-native/icons/message-circle-off";
 import type { ReactElement } from "react";
-import { StartButtons } from "@/components/chats/start-buttons";
+import { StartButtons } from "@/components/people/start-buttons";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 

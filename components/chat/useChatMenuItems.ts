@@ -2,8 +2,8 @@ import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Trash from "lucide-react-native/icons/trash";
-import { askToConfirm } from "@/components/ui/confirm";
 import type { MenuItem } from "@/components/ui/menu";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import {
 	discardConversation,

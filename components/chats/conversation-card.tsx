@@ -11,8 +11,8 @@ import { Row } from "@/components/ui/layout";
 import { openMenu } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import { useInRange } from "@/hooks/useInRange";
-import { summaryOfMessage } from "@/src/rules/wording";
 import type { ChatSummary } from "@/src/stores/chat-list";
+import { summaryOfMessage } from "@/src/text/people";
 import { ChatCard } from "./chat-card";
 
 function LastWords({

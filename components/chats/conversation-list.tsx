@@ -1,6 +1,6 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
-import { InvitationCards } from "@/components/groups/groups-entry";
+import { StartButtons } from "@/components/people/start-buttons";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
@@ -11,7 +11,7 @@ import { useWatch } from "@/hooks/useWatch";
 import { listChats } from "@/src/stores/chat-list";
 import { listGroupInvitations } from "@/src/stores/groups";
 import { ConversationCard } from "./conversation-card";
-import { StartButtons } from "./start-buttons";
+import { InvitationCards } from "./groups-entry";
 
 export function ConversationList(): ReactElement | null {
 	const { limit, readPast } = usePaging();

@@ -5,10 +5,8 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Pause from "lucide-react-native/icons/pause";
 import Smartphone from "lucide-react-native/icons/smartphone";
+import type { Remedy } from "@/hooks/useRadioRemedy";
 import type { RadioLimit, RadioState } from "@/src/transport/types";
-
-export type Remedy =
-	"ask" | "settings" | "resume" | "bluetooth" | "location" | "battery";
 
 export interface RadioNotice {
 	icon: LucideIcon;

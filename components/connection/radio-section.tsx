@@ -27,8 +27,8 @@ const IN_A_WORD: Record<RadioState["bluetooth"], string> = {
 };
 
 export function RadioSection(): ReactElement {
-	const { transport, platform } = usePhone();
-	const state = useWatch(transport.state());
+	const { radio, platform } = usePhone();
+	const state = useWatch(radio);
 	const pause = useTask(async (paused: boolean) =>
 		platform.radioControls?.setPaused(paused),
 	);

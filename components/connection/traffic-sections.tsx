@@ -9,8 +9,8 @@ import { useContactsInRange } from "@/hooks/useInRange";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
-import { formatCount, formatSize } from "@/src/rules/format";
 import { carriedUsage, outboxUsage, type Usage } from "@/src/stores/mesh/usage";
+import { formatCount, formatSize } from "@/src/text/format";
 import { MAX_LINKS } from "@/src/transport/types";
 
 export function LinksSection(): ReactElement | null {

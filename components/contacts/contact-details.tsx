@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { FindPermission } from "@/components/find/find-permission";
+import { NamesakeWarning } from "@/components/people/namesake-warning";
 import { ContactProfile } from "@/components/profile/contact-profile";
 import type { Contact } from "@/src/stores/contacts";
 import { ContactHead } from "./contact-head";
 import { LabelSection } from "./label-section";
-import { NamesakeWarning } from "./namesake-warning";
 import { PartingSection } from "./parting-section";
 import { TrustSection } from "./trust-section";
 

@@ -5,16 +5,16 @@ import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useOpenFind } from "@/components/find/useOpenFind";
+import { useRecognition } from "@/components/people/standing";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Text, UserText } from "@/components/ui/text";
 import { findObstacle } from "@/src/rules/find";
 import { isRecognised } from "@/src/rules/recognition";
-import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 import { ContactStatus } from "./contact-status";
-import { useRecognition } from "./standing";
 
 export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 	const recognition = useRecognition(contact);

@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import {
+	StandingBadge,
+	useRecognition,
+	useWindowLeft,
+} from "@/components/people/standing";
 import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useInRange } from "@/hooks/useInRange";
-import { formatDuration } from "@/src/rules/format";
 import type { Contact } from "@/src/stores/contacts";
-import { StandingBadge, useRecognition, useWindowLeft } from "./standing";
+import { formatDuration } from "@/src/text/format";
 
 /** The badge, when recognition runs out, and whether they are near. */
 export function ContactStatus({

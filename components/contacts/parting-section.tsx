@@ -5,17 +5,17 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
+import { useRecognition } from "@/components/people/standing";
 import { openReport } from "@/components/safety/open-report";
 import { useBlocking } from "@/components/safety/useBlocking";
-import { askToConfirm } from "@/components/ui/confirm";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { showToast } from "@/components/ui/toast";
+import { askToConfirm } from "@/contexts/confirm";
+import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
 import { removeContact, setRevoked } from "@/src/actions/contacts";
-import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
-import { useRecognition } from "./standing";
+import { isolated } from "@/src/text/people";
 
 /** The ways to keep someone away, from mildest to final. */
 export function PartingSection({

@@ -3,6 +3,8 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
+import { ConsentButton } from "@/components/people/consent-button";
+import { useRecognition } from "@/components/people/standing";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
@@ -12,8 +14,6 @@ import {
 	WHY_UNRECOGNISED,
 } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
-import { ConsentButton } from "./consent-button";
-import { useRecognition } from "./standing";
 
 const MEANINGS: Record<Recognition, string> = {
 	verified:

@@ -6,8 +6,8 @@ import { IconButton } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { isolated } from "@/src/rules/wording";
 import type { Person } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 
 type FindFrameProps = { person: Person } & Pick<
 	ComponentProps<typeof Screen>,
@@ -16,7 +16,7 @@ type FindFrameProps = { person: Person } & Pick<
 
 /** What the Find screen shows whether or not a search runs. */
 export function FindFrame({ person, ...screen }: FindFrameProps): ReactElement {
-	const { bluetooth } = useWatch(usePhone().transport.state());
+	const { bluetooth } = useWatch(usePhone().radio);
 	return (
 		<Screen
 			title={`Find ${isolated(person.name)}`}

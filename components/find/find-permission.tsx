@@ -24,7 +24,7 @@ export function FindPermission({
 	const phone = usePhone();
 	const allow = useAction(setFindAllowed);
 	const notifications = usePermission("notifications");
-	const testing = useWatch(phone.find.alerts.testing);
+	const testing = useWatch(phone.testRing);
 	const allowed = mayFindMe(contact);
 	const possible = mayFindMe({ ...contact, findAllowed: true });
 
@@ -55,7 +55,7 @@ export function FindPermission({
 						icon={testing ? BellOff : BellRing}
 						title={testing ? "End the test ring" : "Test the ring"}
 						trailing={null}
-						onPress={() => setTestRing(phone, !testing)}
+						onPress={() => phone.call(setTestRing, !testing)}
 					/>
 				)}
 			</Section>

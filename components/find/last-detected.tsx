@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Text } from "@/components/ui/text";
 import { useTimeSince } from "@/hooks/useLifetime";
-import { SECOND } from "@/src/rules/durations";
-import { formatDuration } from "@/src/rules/format";
+import { SECOND } from "@/src/lib/durations";
+import { formatDuration } from "@/src/text/format";
 
 export function LastDetected({ at }: { at: number }): ReactElement {
 	const ago = useTimeSince(at, SECOND);

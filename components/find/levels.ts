@@ -1,6 +1,6 @@
 import type { Haptic } from "@/hooks/useHaptic";
+import type { Tracking } from "@/src/api/find";
 import type { Level } from "@/src/rules/proximity";
-import type { Tracking } from "@/src/services/find/tracker";
 
 interface LevelLook {
 	word: string;

@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useHaptic } from "@/hooks/useHaptic";
-import type { Tracking } from "@/src/services/find/tracker";
+import type { Tracking } from "@/src/api/find";
 import { LastDetected } from "./last-detected";
 import { lookOf } from "./levels";
 

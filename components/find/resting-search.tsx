@@ -15,7 +15,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useHaptic } from "@/hooks/useHaptic";
 import { useTimeLeft } from "@/hooks/useLifetime";
 import { startSearch } from "@/src/actions/find";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import {
 	type FindObstacle,
 	findObstacle,
@@ -23,9 +23,9 @@ import {
 	type SearchOutcome,
 	WHY_NO_FIND,
 } from "@/src/rules/find";
-import { formatDuration, formatTimer } from "@/src/rules/format";
 import type { Contact } from "@/src/stores/contacts";
 import type { Search } from "@/src/stores/find";
+import { formatDuration, formatTimer } from "@/src/text/format";
 import { FindFrame } from "./find-frame";
 import { LastDetected } from "./last-detected";
 import { LastPoint } from "./last-point";

@@ -8,7 +8,7 @@ import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { endSearch, setRinging } from "@/src/actions/find";
-import { type Tracking, wantsRing } from "@/src/services/find/tracker";
+import { type Tracking, wantsRing } from "@/src/api/find";
 import { SPACE, type Tone } from "@/theme";
 
 const RING_NEWS: Record<

@@ -10,12 +10,12 @@ import { KeepAwake } from "@/components/keep-awake";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { PinnedText } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
-import { isolated } from "@/src/rules/wording";
 import {
 	listRunningSearches,
 	listRunningSeekers,
 	type Search,
 } from "@/src/stores/find";
+import { isolated } from "@/src/text/people";
 import { SIZE, SPACE, usePalette } from "@/theme";
 import { lookOf } from "./levels";
 import { SeekerCard } from "./seeker-card";

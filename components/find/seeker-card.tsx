@@ -12,7 +12,7 @@ import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useQuery } from "@/hooks/useQuery";
 import { silenceSeeker, stopSeeker } from "@/src/actions/find";
-import { searchNotice } from "@/src/services/find/alerts";
+import { searchNotice } from "@/src/api/find";
 import type { Seeker } from "@/src/stores/find";
 import type { MessageState } from "@/src/stores/messages";
 import { getPointState } from "@/src/stores/points";

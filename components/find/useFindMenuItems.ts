@@ -1,8 +1,8 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
-import { useRecognition } from "@/components/contacts/standing";
-import { askToConfirm } from "@/components/ui/confirm";
+import { useRecognition } from "@/components/people/standing";
 import type { MenuItem } from "@/components/ui/menu";
+import { askToConfirm } from "@/contexts/confirm";
 import type { Contact } from "@/src/stores/contacts";
 import { useOpenFind } from "./useOpenFind";
 

@@ -2,7 +2,7 @@ import DatabaseZap from "lucide-react-native/icons/database-zap";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
-import { showToast } from "@/components/ui/toast";
+import { showToast } from "@/contexts/toast";
 import { useErasing } from "@/hooks/useErasing";
 import { useInstall } from "@/hooks/useInstall";
 import { useTask } from "@/hooks/useTask";

@@ -5,7 +5,7 @@ import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { logFor } from "@/src/logger";
+import { logFor } from "@/src/lib/logger";
 import { PALETTES } from "@/theme/colors";
 import { SchemeContext, useSystemScheme } from "@/theme/scheme";
 

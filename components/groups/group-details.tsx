@@ -6,7 +6,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { formatCount } from "@/src/rules/format";
 import {
 	GROUP_FULL,
 	hasEnded,
@@ -15,6 +14,7 @@ import {
 } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
 import type { Member } from "@/src/stores/members";
+import { formatCount } from "@/src/text/format";
 import { MemberRow, UnknownMembersRow } from "./member-row";
 import { headcountOf, mayManage, useGroupStanding } from "./standing";
 import { useLeaveGroup } from "./useLeaveGroup";

@@ -5,8 +5,8 @@ import { Emblem } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { formatCount } from "@/src/rules/format";
 import type { Member } from "@/src/stores/members";
+import { formatCount } from "@/src/text/format";
 import { MemberBadge } from "./standing";
 
 interface MemberRowProps {

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { ContactPicker } from "@/components/contacts/contact-picker";
+import { ContactPicker } from "@/components/people/contact-picker";
 import { Screen } from "@/components/ui/screen";
 import { SectionNote } from "@/components/ui/section";
 import { Submit } from "@/components/ui/submit";

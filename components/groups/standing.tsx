@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { useNamesake } from "@/components/contacts/namesake-warning";
-import { STANDINGS } from "@/components/contacts/standing";
+import { useNamesake } from "@/components/people/namesake-warning";
+import { STANDINGS } from "@/components/people/standing";
 import { Badge } from "@/components/ui/badge";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { formatCount } from "@/src/rules/format";
 import { type GroupStanding, standingInGroup } from "@/src/rules/groups";
-import { isolated } from "@/src/rules/wording";
 import type { Group } from "@/src/stores/groups";
 import type { Member } from "@/src/stores/members";
+import { formatCount } from "@/src/text/format";
+import { isolated } from "@/src/text/people";
 
 export function useGroupStanding(group: Group): GroupStanding {
 	return standingInGroup(group, useWatch(usePhone().settings).mode);

@@ -1,8 +1,8 @@
-import { askToConfirm } from "@/components/ui/confirm";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { leaveGroup } from "@/src/actions/groups";
-import { isolated } from "@/src/rules/wording";
 import type { Group } from "@/src/stores/groups";
+import { isolated } from "@/src/text/people";
 import { mayManage } from "./standing";
 
 export function useLeaveGroup(): (group: Group) => Promise<void> {

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Text } from "@/components/ui/text";
 import { useTimeSince } from "@/hooks/useLifetime";
-import { MINUTE } from "@/src/rules/durations";
-import { formatAgo } from "@/src/rules/format";
+import { MINUTE } from "@/src/lib/durations";
 import { formatAccuracy } from "@/src/rules/guidance";
 import type { Point } from "@/src/stores/points";
+import { formatAgo } from "@/src/text/format";
 
 const OLD_AFTER = 10 * MINUTE;
 

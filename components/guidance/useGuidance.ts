@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useLooking } from "@/hooks/useLooking";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
-import type { Fix } from "@/src/platform/types";
+import type { Fix } from "@/src/rules/guidance";
 import {
 	type Course,
 	compassDirection,

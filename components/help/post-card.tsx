@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
 import { AudioPlayer } from "@/components/media/audio-player";
+import { AuthorLine } from "@/components/posts/author-line";
+import { PublicLabel } from "@/components/posts/public-label";
+import { StatementBody } from "@/components/posts/statement-body";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
@@ -10,10 +13,7 @@ import { useQuery } from "@/hooks/useQuery";
 import { hidePost } from "@/src/actions/posts";
 import type { Post } from "@/src/stores/posts";
 import { getTransfer } from "@/src/stores/transfers";
-import { AuthorLine } from "./author-line";
 import { POST_TYPES } from "./post-types";
-import { PublicLabel } from "./public-label";
-import { StatementBody } from "./statement-body";
 
 function PublicClip({
 	post,

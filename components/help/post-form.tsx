@@ -1,5 +1,7 @@
 import { useNavigation } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { PublicLabel, PublicReach } from "@/components/posts/public-label";
+import { type Where, WhereFields } from "@/components/posts/where-fields";
 import { ChoicePills } from "@/components/ui/choice";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";
@@ -10,8 +12,6 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { publishPost } from "@/src/actions/posts";
 import { POST_LIMIT, WRITTEN_TYPES, type WrittenType } from "@/src/rules/posts";
 import { optionsFor } from "./post-types";
-import { PublicLabel, PublicReach } from "./public-label";
-import { type Where, WhereFields } from "./where-fields";
 
 export function PostForm(): ReactElement {
 	const [type, setType] = useState<WrittenType>("message");

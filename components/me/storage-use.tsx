@@ -1,19 +1,19 @@
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/button";
-import { askToConfirm } from "@/components/ui/confirm";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import { showToast } from "@/components/ui/toast";
+import { askToConfirm } from "@/contexts/confirm";
+import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { freeStorage } from "@/src/actions/storage";
-import { formatCount, formatSize } from "@/src/rules/format";
 import type { Usage } from "@/src/stores/mesh/usage";
 import { type ClearableKind, getStorageUse } from "@/src/stores/storage-use";
+import { formatCount, formatSize } from "@/src/text/format";
 
 const FROM_CHATS =
 	"They go from every chat on this phone, and any still on their way are cancelled. Reports keep their evidence.";

@@ -1,16 +1,22 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { BodyProps } from "@/components/chat/bubble/message-body";
 import { Column } from "@/components/ui/layout";
 import { useQuery } from "@/hooks/useQuery";
 import { awaitsWifi } from "@/src/rules/wifi";
 import { getAttachment } from "@/src/stores/attachments";
-import { SIZE, SPACE } from "@/theme";
+import type { Message } from "@/src/stores/messages";
+import { type Ink, SIZE, SPACE } from "@/theme";
 import { AttachmentContent } from "./attachment-content";
 import { TransferState } from "./transfer-state";
 import { WifiState } from "./wifi-state";
 
-export function AttachmentBody({ message, ink }: BodyProps): ReactElement {
+export function AttachmentBody({
+	message,
+	ink,
+}: {
+	message: Message;
+	ink: Ink;
+}): ReactElement {
 	const attachment = useQuery(getAttachment, message.id);
 	return (
 		<Column gap="sm" style={styles.body}>

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useLooking } from "@/hooks/useLooking";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { formatTimer } from "@/src/rules/format";
+import { formatTimer } from "@/src/text/format";
 import type { Ink } from "@/theme";
 import { InkButton } from "./ink-button";
 import { playback, stopPlayback, togglePlayback } from "./playback";

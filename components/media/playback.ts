@@ -3,11 +3,11 @@ import {
 	createAudioPlayer,
 	setAudioModeAsync,
 } from "expo-audio";
-import { showToast } from "@/components/ui/toast";
+import { showToast } from "@/contexts/toast";
+import { SECOND } from "@/src/lib/durations";
+import { createWritable } from "@/src/lib/watchable";
 import { playableUri } from "@/src/platform/lending";
 import type { Files } from "@/src/platform/types";
-import { SECOND } from "@/src/rules/durations";
-import { createWritable } from "@/src/watchable";
 
 interface Playback {
 	fileId: string;

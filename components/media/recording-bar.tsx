@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useHaptic } from "@/hooks/useHaptic";
-import { formatTimer } from "@/src/rules/format";
+import { formatTimer } from "@/src/text/format";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import type { Recorder } from "./useRecorder";
 

@@ -6,15 +6,15 @@ import {
 	setAudioModeAsync,
 } from "expo-audio";
 import { Platform } from "react-native";
-import { discardCached } from "@/src/platform/photo/cached-file";
-import type { Clock } from "@/src/platform/types";
-import { Refusal } from "@/src/rules/refusal";
-import { createTurns } from "@/src/timing";
+import { createTurns } from "@/src/lib/timing";
 import {
 	createWritable,
 	type Unsubscribe,
 	type Watchable,
-} from "@/src/watchable";
+} from "@/src/lib/watchable";
+import { discardCached } from "@/src/platform/photo/cached-file";
+import type { Clock } from "@/src/platform/types";
+import { Refusal } from "@/src/text/refusal";
 import { stopPlayback } from "./playback";
 
 /** About 120 KB a minute, so that a clip fits the mesh. */

@@ -7,9 +7,9 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { cancelAttachment, requestAttachment } from "@/src/actions/attachments";
-import { formatSize } from "@/src/rules/format";
 import type { Attachment } from "@/src/stores/attachments";
 import type { TransferFailure } from "@/src/stores/transfers";
+import { formatSize } from "@/src/text/format";
 import type { AttachmentProps } from "./attachment-content";
 import { InkButton } from "./ink-button";
 

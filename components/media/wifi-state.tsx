@@ -20,8 +20,8 @@ export function WifiState({
 	ink,
 }: AttachmentProps): ReactElement | null {
 	const { id, mine, conversationId } = attachment;
-	const { wifi, platform } = usePhone();
-	const states = useWatch(wifi.states);
+	const { wifiStates, platform } = usePhone();
+	const states = useWatch(wifiStates);
 	const choice = useQuery(getWifiChoice, id);
 	const inRange = useInRange(conversationId);
 	const choose = useAction(chooseWifi).run;

@@ -1,4 +1,4 @@
-import type { WifiState } from "@/src/services/wifi/attempt";
+import type { WifiState } from "@/src/api/media";
 import type { Attachment } from "@/src/stores/attachments";
 import type { WifiChoice } from "@/src/stores/wifi";
 

@@ -1,22 +1,22 @@
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
-import { Byline } from "@/components/contacts/byline";
-import { StandingBadge } from "@/components/contacts/standing";
+import { Byline } from "@/components/people/byline";
+import { StandingBadge } from "@/components/people/standing";
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { askToConfirm } from "@/components/ui/confirm";
 import { Text, UserText } from "@/components/ui/text";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { useTimeLeft } from "@/hooks/useLifetime";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { removeMoment } from "@/src/actions/moments";
-import { formatDuration } from "@/src/rules/format";
 import { withFewBreaks } from "@/src/rules/posts";
-import { isolated } from "@/src/rules/wording";
 import { getContact } from "@/src/stores/contacts";
 import { listRecipients, type Moment } from "@/src/stores/moments";
+import { formatDuration } from "@/src/text/format";
+import { isolated } from "@/src/text/people";
 
 function Recipients({ momentId }: { momentId: string }): ReactElement {
 	const names = useQuery(listRecipients, momentId)?.map(

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { ContactPicker } from "@/components/contacts/contact-picker";
+import { ContactPicker } from "@/components/people/contact-picker";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";
 import { Submit } from "@/components/ui/submit";

@@ -15,7 +15,7 @@ export function MomentList(): ReactElement {
 	const unread = useQuery(countNewMoments);
 	const looking = useLooking();
 	useEffect(() => {
-		if (looking && unread) markMomentsRead(phone);
+		if (looking && unread) phone.call(markMomentsRead);
 	}, [looking, unread, phone]);
 	return (
 		<CardList

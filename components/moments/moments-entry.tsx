@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/button";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useQuery } from "@/hooks/useQuery";
-import { formatCount } from "@/src/rules/format";
 import { countNewMoments } from "@/src/stores/moments";
+import { formatCount } from "@/src/text/format";
 
 const openMoments = (): void => router.push("/moments");
 

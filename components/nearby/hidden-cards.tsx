@@ -4,8 +4,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useAction } from "@/hooks/useAction";
 import { setCardHidden } from "@/src/actions/cards";
+import type { NearbyPhone } from "@/src/api/people";
 import { aliasOf } from "@/src/rules/alias";
-import type { NearbyPhone } from "@/src/services/nearby";
 
 /** By their made-up names alone: nothing that they chose is shown. */
 export function HiddenCards({

@@ -16,7 +16,7 @@ import { aliasOf, standInAvatar } from "@/src/rules/alias";
 export function OwnListing(): ReactElement {
 	const phone = usePhone();
 	const { listed } = useWatch(phone.settings);
-	const discoveryId = bytesToHex(useWatch(phone.mesh.discoveryId));
+	const discoveryId = bytesToHex(useWatch(phone.discoveryId));
 	const card = readCard(useWatch(phone.publicCard));
 	const shown = nameFields(card);
 	const list = useAction(setListed);

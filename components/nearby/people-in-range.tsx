@@ -13,11 +13,11 @@ import { useContactsInRange } from "@/hooks/useInRange";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
-import { formatCount } from "@/src/rules/format";
-import { isHidden } from "@/src/services/profile/cards";
+import { isHidden } from "@/src/api/people";
 import type { Contact } from "@/src/stores/contacts";
 import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
+import { formatCount } from "@/src/text/format";
 import { HiddenCards } from "./hidden-cards";
 import { StrangerCard } from "./stranger-card";
 
@@ -31,7 +31,7 @@ export function PeopleInRange(): ReactElement | null {
 	if (!friends || !received || !sent || !marks) return null;
 
 	const listed = phones.filter((phone) => phone.listing && !phone.contactId);
-	const hidden = listed.filter((phone) => isHidden(own, marks, phone));
+	const hidden = listed.filter((phone) => own.call(isHidden, marks, phone));
 	const strangers = listed.filter((phone) => !hidden.includes(phone));
 	const outOfSight = sent.filter(
 		(wave) =>

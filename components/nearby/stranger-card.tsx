@@ -2,19 +2,19 @@ import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactElement } from "react";
+import { PersonCard } from "@/components/people/person-card";
+import { useSentWave, WaveButton } from "@/components/people/wave-button";
 import { WrittenLines } from "@/components/profile/written-fields";
 import { Button, IconButton } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { setCardHidden } from "@/src/actions/cards";
+import type { NearbyPhone } from "@/src/api/people";
+import { avatarOfStranger } from "@/src/api/people";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { aliasOf } from "@/src/rules/alias";
 import { filledFields } from "@/src/rules/profile";
-import type { NearbyPhone } from "@/src/services/nearby";
-import { avatarOfStranger } from "@/src/services/profile/cards";
-import { PersonCard } from "./person-card";
-import { useSentWave, WaveButton } from "./wave-button";
 
 export function StrangerCard({
 	stranger,

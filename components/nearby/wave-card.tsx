@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
+import { PersonCard } from "@/components/people/person-card";
 import { useBlocking } from "@/components/safety/useBlocking";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
@@ -10,12 +11,11 @@ import { useDates } from "@/hooks/useDates";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { acceptWave, ignoreWave } from "@/src/actions/waves";
+import { avatarOfWaver } from "@/src/api/people";
 import { findNamesake } from "@/src/rules/look-alike";
-import { isolated } from "@/src/rules/wording";
-import { avatarOfWaver } from "@/src/services/profile/cards";
 import type { Contact, Person } from "@/src/stores/contacts";
 import type { Wave } from "@/src/stores/waves";
-import { PersonCard } from "./person-card";
+import { isolated } from "@/src/text/people";
 
 export function WaveCard({
 	wave,

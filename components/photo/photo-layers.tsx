@@ -9,8 +9,8 @@ import {
 } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { usePhone } from "@/hooks/usePhone";
-import { PICTURE_MIME } from "@/src/protocol/picture";
-import { drawableUri } from "@/src/services/pictures";
+import { drawableUri } from "@/src/api/media";
+import { PICTURE_MIME } from "@/src/rules/picture";
 import { PALETTES } from "@/theme/colors";
 
 export function BlurLayer({ blur }: { blur: string }): ReactElement {
@@ -49,7 +49,7 @@ export function SharpLayer({
 	const [uri, setUri] = useState<string>();
 	const refuse = useEffectEvent(onRefused);
 	useEffect(() => {
-		drawableUri(phone, file).then(
+		phone.call(drawableUri, file).then(
 			(safe) => (safe ? setUri(safe) : refuse()),
 			() => refuse(),
 		);

@@ -1,6 +1,6 @@
 import { base64 } from "@scure/base";
 import type { ReactElement } from "react";
-import { useRecognition } from "@/components/contacts/standing";
+import { useRecognition } from "@/components/people/standing";
 import { useQuery } from "@/hooks/useQuery";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { isRecognised } from "@/src/rules/recognition";

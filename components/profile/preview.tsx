@@ -31,7 +31,7 @@ const NOTES = {
 };
 
 export function ProfilePreview(): ReactElement {
-	const profile = useWatch(usePhone().profile.own);
+	const profile = useWatch(usePhone().ownProfile);
 	const [viewer, setViewer] = useState<Viewer>("stranger");
 	return (
 		<Screen title="Preview as">
@@ -53,9 +53,9 @@ function SeenBy({
 	viewer: Viewer;
 	profile: OwnProfile;
 }): ReactElement {
-	const { me, mesh } = usePhone();
+	const { me } = usePhone();
 	const circumstances = useCircumstances();
-	const discoveryId = bytesToHex(useWatch(mesh.discoveryId));
+	const discoveryId = bytesToHex(useWatch(usePhone().discoveryId));
 	if (!isSeenBy(viewer, circumstances))
 		return (
 			<EmptyState

@@ -3,10 +3,10 @@ import Eye from "lucide-react-native/icons/eye";
 import Pencil from "lucide-react-native/icons/pencil";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
-import { askToConfirm } from "@/components/ui/confirm";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
@@ -16,7 +16,7 @@ import { nameFields } from "./fields";
 import { useCircumstances } from "./useCircumstances";
 
 export function ProfileSection(): ReactElement {
-	const profile = useWatch(usePhone().profile.own);
+	const profile = useWatch(usePhone().ownProfile);
 	const { mode } = useCircumstances();
 	return (
 		<Section>

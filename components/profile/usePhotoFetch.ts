@@ -13,8 +13,8 @@ import {
 	requestPhoto,
 	withdrawPhotoRequest,
 } from "@/src/actions/cards";
-import { MINUTE, SECOND } from "@/src/rules/durations";
-import { phoneOfContact } from "@/src/services/nearby";
+import { phoneOfContact } from "@/src/api/people";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { getTransfer } from "@/src/stores/transfers";
 
 const SILENT_AFTER = 10 * SECOND;
@@ -56,11 +56,11 @@ interface PhotoFetch {
 export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 	const {
 		nearby,
-		transport,
+		radio,
 		platform: { clock },
 	} = usePhone();
 	const phones = useWatch(nearby);
-	const { bluetooth } = useWatch(transport.state());
+	const { bluetooth } = useWatch(radio);
 	const request = useAction(requestPhoto, { inline: true });
 	const withdrawal = useAction(withdrawPhotoRequest, { inline: true });
 	const [wanted, setWanted] = useState(false);

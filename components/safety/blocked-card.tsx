@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { PersonCard } from "@/components/nearby/person-card";
+import { PersonCard } from "@/components/people/person-card";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import type { Person } from "@/src/stores/contacts";

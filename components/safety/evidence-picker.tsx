@@ -5,8 +5,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useDates } from "@/hooks/useDates";
 import { useSteadyQuery } from "@/hooks/useQuery";
-import { summaryOfMessage } from "@/src/rules/wording";
 import { type Evidence, listWrittenBy } from "@/src/stores/reports";
+import { summaryOfMessage } from "@/src/text/people";
 
 const FIRST_PAGE = 5;
 const PAGE = 20;

@@ -11,11 +11,11 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useQuery } from "@/hooks/useQuery";
-import { formatCount } from "@/src/rules/format";
 import { isEmergency } from "@/src/rules/sos";
 import { listContacts } from "@/src/stores/contacts";
 import { getOwnSosSummary } from "@/src/stores/own-sos";
 import type { Mode } from "@/src/stores/settings";
+import { formatCount } from "@/src/text/format";
 
 export function ModeChanges({ to }: { to: Mode }): ReactElement {
 	const unverified =

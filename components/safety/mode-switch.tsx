@@ -5,7 +5,7 @@ import { ChoiceList } from "@/components/ui/choice";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";
-import { showToast } from "@/components/ui/toast";
+import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useWatch } from "@/hooks/useWatch";
+import { createWritable } from "@/src/lib/watchable";
 import type { Person } from "@/src/stores/contacts";
 import type { Evidence } from "@/src/stores/reports";
-import { createWritable } from "@/src/watchable";
 
 interface ReportSubject {
 	person: Person;

@@ -19,9 +19,9 @@ import {
 	type ReportKind,
 	writeReason,
 } from "@/src/rules/report";
-import { isolated } from "@/src/rules/wording";
 import type { Person } from "@/src/stores/contacts";
 import type { Evidence } from "@/src/stores/reports";
+import { isolated } from "@/src/text/people";
 import { EvidencePicker } from "./evidence-picker";
 
 const KINDS = REPORT_KINDS.map((kind) => ({ value: kind, label: kind }));
@@ -38,7 +38,7 @@ export function ReportForm({
 	const [note, setNote] = useState("");
 	const [chosen, setChosen] = useState(attached);
 	const filing = useTask(
-		() => fileReport(phone, person, writeReason(kind, note), chosen),
+		() => phone.call(fileReport, person, writeReason(kind, note), chosen),
 		{ inline: true },
 	);
 	const letGo = useDiscardGuard(note.trim() !== "");

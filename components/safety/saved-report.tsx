@@ -4,20 +4,20 @@ import type { ReactElement } from "react";
 import { EvidenceFile } from "@/components/media/attachment-body";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
-import { askToConfirm } from "@/components/ui/confirm";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { goBack } from "@/components/ui/screen-header";
 import { Section, SectionLabel } from "@/components/ui/section";
 import { Text, UserText } from "@/components/ui/text";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { useDates } from "@/hooks/useDates";
 import { useQuery } from "@/hooks/useQuery";
 import { discardReport } from "@/src/actions/reports";
 import { readReason } from "@/src/rules/report";
-import { summaryOfMessage } from "@/src/rules/wording";
 import { listEvidence, type Report } from "@/src/stores/reports";
+import { summaryOfMessage } from "@/src/text/people";
 import { BlockButton } from "./block-button";
 
 export function SavedReport({ report }: { report: Report }): ReactElement {

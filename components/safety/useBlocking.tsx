@@ -1,17 +1,17 @@
 import Ban from "lucide-react-native/icons/ban";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import VenetianMask from "lucide-react-native/icons/venetian-mask";
-import { askToConfirm } from "@/components/ui/confirm";
 import { openMenu } from "@/components/ui/menu";
-import { showToast } from "@/components/ui/toast";
+import { askToConfirm } from "@/contexts/confirm";
+import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { blockPerson, unblockPerson } from "@/src/actions/contacts";
 import { setSociable } from "@/src/actions/profile";
 import { setListed } from "@/src/actions/settings";
-import { isolated } from "@/src/rules/wording";
 import type { Person } from "@/src/stores/contacts";
 import type { Settings } from "@/src/stores/settings";
+import { isolated } from "@/src/text/people";
 import { StillVisible } from "./still-visible";
 
 /** Each asks first, and resolves to true once it is done. */

@@ -1,19 +1,19 @@
 import { router } from "expo-router";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
-import { PublicLabel } from "@/components/help/public-label";
-import { WordsAndPlace } from "@/components/help/statement-body";
+import { PublicLabel } from "@/components/posts/public-label";
+import { WordsAndPlace } from "@/components/posts/statement-body";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { askToConfirm } from "@/components/ui/confirm";
 import { Column } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { useQuery } from "@/hooks/useQuery";
 import { markSafe } from "@/src/actions/sos";
-import { formatCount } from "@/src/rules/format";
 import { isEmergency } from "@/src/rules/sos";
 import { getOwnSosSummary, type OwnSosSummary } from "@/src/stores/own-sos";
+import { formatCount } from "@/src/text/format";
 import { AUDIENCE_WORDS, NoEmergencyService, StatusLine } from "./status-line";
 
 function reachOf({

@@ -2,8 +2,8 @@ import Lock from "lucide-react-native/icons/lock";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Siren from "lucide-react-native/icons/siren";
 import { type ReactElement, useState } from "react";
-import { PublicLabel, PublicReach } from "@/components/help/public-label";
-import { type Where, WhereFields } from "@/components/help/where-fields";
+import { PublicLabel, PublicReach } from "@/components/posts/public-label";
+import { type Where, WhereFields } from "@/components/posts/where-fields";
 import { ChoiceList, ChoicePills } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
@@ -12,13 +12,14 @@ import { goBack } from "@/components/ui/screen-header";
 import { SectionLabel } from "@/components/ui/section";
 import { Submit } from "@/components/ui/submit";
 import { TextField } from "@/components/ui/text-field";
-import { showToast } from "@/components/ui/toast";
+import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { addPositionToSos, raiseSos } from "@/src/actions/sos";
+import { recognises } from "@/src/api/people";
 import {
 	EMERGENCIES,
 	type Emergency,
@@ -27,7 +28,6 @@ import {
 	SOS_WORDS,
 	type SosAudience,
 } from "@/src/rules/sos";
-import { recognises } from "@/src/services/standing";
 import { listContacts } from "@/src/stores/contacts";
 import type { OwnSosSummary } from "@/src/stores/own-sos";
 import { AUDIENCE_WORDS, NoEmergencyService } from "./status-line";
@@ -81,7 +81,7 @@ export function SosForm({
 		text.trim() !== start.text || (where.place ?? "") !== start.place,
 	);
 	const alone = useQuery(listContacts)?.every(
-		(contact) => !(contact.verified && recognises(phone, contact)),
+		(contact) => !(contact.verified && phone.call(recognises, contact)),
 	);
 
 	function chooseAudience(chosen: SosAudience): void {

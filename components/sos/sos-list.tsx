@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { AuthorLine } from "@/components/help/author-line";
-import { PublicLabel } from "@/components/help/public-label";
-import { StatementBody } from "@/components/help/statement-body";
+import { AuthorLine } from "@/components/posts/author-line";
+import { PublicLabel } from "@/components/posts/public-label";
+import { StatementBody } from "@/components/posts/statement-body";
 import { Button } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";

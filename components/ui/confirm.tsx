@@ -1,45 +1,17 @@
 import type { ReactElement } from "react";
-import { Keyboard, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { openQuestion } from "@/contexts/confirm";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useWatch } from "@/hooks/useWatch";
-import { createWritable } from "@/src/watchable";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 import { Button } from "./button";
 import { Column } from "./layout";
 import { OVERLAYS_ARE_MODALS } from "./overlay";
 import { Text } from "./text";
 
-interface Question {
-	title: string;
-	message?: string;
-	/** The verb on the button that says yes. */
-	action: string;
-	cancel?: string;
-	danger?: boolean;
-}
-
-const asked = createWritable<
-	(Question & { answer(yes: boolean): void }) | null
->(null);
-
-/** Asks in a dialog; true if the person agrees. */
-export function askToConfirm(question: Question): Promise<boolean> {
-	Keyboard.dismiss();
-	asked.get()?.answer(false);
-	return new Promise((resolve) =>
-		asked.set({
-			...question,
-			answer(yes) {
-				asked.set(null);
-				resolve(yes);
-			},
-		}),
-	);
-}
-
 export function ConfirmHost(): ReactElement | null {
 	const palette = usePalette();
-	const question = useWatch(asked);
+	const question = useWatch(openQuestion);
 	useAnnouncement(question?.title);
 	if (!question) return null;
 	const {

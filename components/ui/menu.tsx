@@ -12,7 +12,7 @@ import ActionSheet, {
 	ScrollView,
 } from "react-native-actions-sheet";
 import { useWatch } from "@/hooks/useWatch";
-import { createWritable } from "@/src/watchable";
+import { createWritable } from "@/src/lib/watchable";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import { Button } from "./button";
 import { Column } from "./layout";

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, {
 	type ToastConfig,
@@ -11,21 +11,6 @@ import { RADIUS, SPACE, usePalette } from "@/theme";
 import { Icon } from "./icon";
 import { Row } from "./layout";
 import { Text } from "./text";
-
-const READING_MS_PER_CHARACTER = 55;
-
-/** A passing notice, shown for as long as it takes to read. */
-export function showToast(
-	text: string,
-	kind: "done" | "problem" = "done",
-): void {
-	AccessibilityInfo.announceForAccessibility(text);
-	Toast.show({
-		type: kind === "done" ? "success" : "error",
-		text1: text,
-		visibilityTime: 2000 + text.length * READING_MS_PER_CHARACTER,
-	});
-}
 
 function Pill({
 	type,

@@ -5,7 +5,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 
 export function BluetoothNeeded(): ReactElement | null {
-	const { bluetooth } = useWatch(usePhone().transport.state());
+	const { bluetooth } = useWatch(usePhone().radio);
 	if (bluetooth === "on" || bluetooth === "starting") return null;
 	return (
 		<>

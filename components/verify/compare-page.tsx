@@ -2,7 +2,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
-import { NamesakeWarning } from "@/components/contacts/namesake-warning";
+import { NamesakeWarning } from "@/components/people/namesake-warning";
 import { Avatar } from "@/components/ui/avatar";
 import { ChoicePills } from "@/components/ui/choice";
 import { Icon } from "@/components/ui/icon";
@@ -16,8 +16,8 @@ import {
 	verificationCode,
 	verifyByCode,
 } from "@/src/actions/verification";
-import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 import { CodeCard } from "./code-card";
 import { MatchButtons, WordsWith } from "./six-words";
 import { Viewfinder } from "./viewfinder";
@@ -90,7 +90,7 @@ export function ComparePage({
 				{STEPS[way]}
 			</Text>
 			{way === "words" && <WordsWith contactId={contact.id} />}
-			{way === "code" && <CodeCard code={verificationCode(phone)} />}
+			{way === "code" && <CodeCard code={phone.call(verificationCode)} />}
 			{way === "scan" && (
 				<Viewfinder
 					onCode={check}

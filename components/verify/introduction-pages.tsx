@@ -12,12 +12,9 @@ import { Screen } from "@/components/ui/screen";
 import { useAction } from "@/hooks/useAction";
 import { useQuery } from "@/hooks/useQuery";
 import { confirmIntroduction } from "@/src/actions/introduction";
-import { formatDuration } from "@/src/rules/format";
-import {
-	type Comparison,
-	INTRODUCTION_LIFETIME,
-} from "@/src/services/introduction";
+import { type Comparison, INTRODUCTION_LIFETIME } from "@/src/api/introduction";
 import { getContact } from "@/src/stores/contacts";
+import { formatDuration } from "@/src/text/format";
 import { BluetoothNeeded } from "./bluetooth-needed";
 import { Instruction, Verdict } from "./instruction";
 import { MatchButtons, SixWords } from "./six-words";

@@ -41,7 +41,7 @@ export function WordsWith({ contactId }: { contactId: string }): ReactElement {
 	const phone = usePhone();
 	const [words, setWords] = useState<string[]>([]);
 	useEffect(
-		() => void wordsWith(phone, contactId).then(setWords),
+		() => void phone.call(wordsWith, contactId).then(setWords),
 		[phone, contactId],
 	);
 	return <SixWords words={words} />;

@@ -5,7 +5,7 @@ import { useLooking } from "@/hooks/useLooking";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { closeIntroduction, showInvitation } from "@/src/actions/introduction";
-import type { Introduction } from "@/src/services/introduction";
+import type { Introduction } from "@/src/api/introduction";
 
 interface Introducing {
 	introduction:

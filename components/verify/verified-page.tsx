@@ -2,15 +2,15 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { StandingBadge } from "@/components/contacts/standing";
 import { FindPermission } from "@/components/find/find-permission";
+import { StandingBadge } from "@/components/people/standing";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";
-import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 import { Instruction } from "./instruction";
 
 interface VerifiedPageProps {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useRecognition } from "@/components/contacts/standing";
+import { useRecognition } from "@/components/people/standing";
 import { Button } from "@/components/ui/button";
-import { askToConfirm } from "@/components/ui/confirm";
 import { Column } from "@/components/ui/layout";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { rejectWords, verificationCode } from "@/src/actions/verification";
@@ -81,7 +81,7 @@ function TheirTurn({
 			{byWords ? (
 				<WordsWith contactId={contact.id} />
 			) : (
-				<CodeCard code={verificationCode(phone)} />
+				<CodeCard code={phone.call(verificationCode)} />
 			)}
 			<Button
 				compact

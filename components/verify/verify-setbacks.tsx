@@ -7,8 +7,8 @@ import { BlockButton } from "@/components/safety/block-button";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { WHY_UNRECOGNISED } from "@/src/rules/recognition";
-import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 import { Verdict } from "./instruction";
 
 function AddInPersonButton(): ReactElement {

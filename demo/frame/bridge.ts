@@ -1,7 +1,7 @@
-import type { Handset } from "@/src/platform/web/handset";
-import type { Timers } from "@/src/timing";
+import type { Handset } from "@/src/device/handset";
+import type { Timers } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Antenna } from "@/src/transport/memory/antenna";
-import type { Unsubscribe } from "@/src/watchable";
 
 /** What the page lends to one launch of the app. */
 export interface Cradle extends Omit<Handset, "transport" | "diskWorker"> {

@@ -1,7 +1,7 @@
 import { type Href, router } from "expo-router";
-import { install } from "@/contexts/install";
+import { install } from "@/src/app";
 import type { Install } from "@/src/install";
-import { redirectLogs } from "@/src/logger";
+import { redirectLogs } from "@/src/lib/logger";
 import type { Phone } from "@/src/services";
 
 /** How the page and browser tests reach the engine in a frame. */

@@ -3,7 +3,7 @@ import * as people from "@/demo/world/people";
 import { STORAGE_PREFIX } from "@/demo/world/saved";
 import { createWorld, type World } from "@/demo/world/world";
 import { PALETTES } from "@/theme/colors";
-import { Stage } from "./stage";
+import { DemoLayout } from "./layout";
 import "./page.css";
 
 declare global {
@@ -48,7 +48,7 @@ function startInOneTab(): void {
 		const wanted = new URLSearchParams(location.search).get("phones") ?? "ABC";
 		for (const phone of window.world.phones)
 			if (wanted.includes(phone.letter)) phone.restart();
-		root.render(<Stage world={window.world} />);
+		root.render(<DemoLayout world={window.world} />);
 		return new Promise(() => {});
 	});
 }

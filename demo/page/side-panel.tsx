@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { RANGE } from "@/demo/world/ground";
 import { ARRANGEMENTS, type World } from "@/demo/world/world";
-import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
+import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 import { MARK } from "@/theme/mark";
 import { Choices } from "./choices";
 import { GroundMap } from "./ground-map";

@@ -8,7 +8,7 @@ import {
 import { type ReactElement, useSyncExternalStore } from "react";
 import type { DemoPhone } from "@/demo/world/demo-phone";
 import type { Time } from "@/demo/world/time";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { useCurrent } from "./useCurrent";
 
 const DATE_AND_TIME = new Intl.DateTimeFormat(undefined, {

@@ -1,8 +1,8 @@
 import { Lock } from "lucide-react";
 import { type ReactElement, useState } from "react";
 import type { DemoPhone, Prompt } from "@/demo/world/demo-phone";
+import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 import type { PermissionName } from "@/src/platform/types";
-import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
 import { useCurrent } from "./useCurrent";
 
 const PERMISSIONS: [PermissionName, label: string, asks: string][] = [

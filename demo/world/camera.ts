@@ -1,4 +1,4 @@
-import type { Unsubscribe } from "@/src/watchable";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { DemoPhone } from "./demo-phone";
 
 const SIDE = 640;

@@ -1,8 +1,8 @@
 import type { Cradle } from "@/demo/frame/bridge";
+import { SECOND } from "@/src/lib/durations";
+import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { Permissions, Position } from "@/src/platform/types";
-import { SECOND } from "@/src/rules/durations";
 import type { SimulatedWifi } from "@/src/transport/memory/wifi";
-import type { Unsubscribe, Watchable } from "@/src/watchable";
 import { film } from "./camera";
 import type { DemoPhone, Prompt } from "./demo-phone";
 import { fixAt } from "./ground";

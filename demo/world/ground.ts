@@ -1,5 +1,5 @@
 import { computeDestinationPoint } from "geolib";
-import type { Fix } from "@/src/platform/types";
+import type { Fix } from "@/src/rules/guidance";
 
 /** Metres east and south of the map's top left corner. */
 export interface Spot {

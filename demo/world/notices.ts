@@ -1,9 +1,9 @@
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type {
 	Notice,
 	NoticeResponse,
 	Notifications,
 } from "@/src/platform/types";
-import { createWritable, type Watchable } from "@/src/watchable";
 
 export interface NoticeTray extends Notifications {
 	/** Newest first. */

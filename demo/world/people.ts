@@ -1,8 +1,8 @@
 import { parseDate } from "@internationalized/date";
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import type { Remote } from "@/demo/frame/remote";
+import { SECOND } from "@/src/lib/durations";
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
-import { SECOND } from "@/src/rules/durations";
 import type { NearbyPhone } from "@/src/services/nearby";
 import { listWaves } from "@/src/stores/waves";
 import type { DemoPhone } from "./demo-phone";

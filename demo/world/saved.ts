@@ -1,4 +1,4 @@
-import { createWritable, type Watchable } from "@/src/watchable";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 
 export const STORAGE_PREFIX = "nearby-demo";
 

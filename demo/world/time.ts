@@ -3,9 +3,9 @@ import {
 	getLocalTimeZone,
 	toCalendarDate,
 } from "@internationalized/date";
+import { DAY } from "@/src/lib/durations";
+import type { Watchable } from "@/src/lib/watchable";
 import type { Clock } from "@/src/platform/types";
-import { DAY } from "@/src/rules/durations";
-import type { Watchable } from "@/src/watchable";
 import { createSavedState } from "./saved";
 
 /** True time, which all the phones share. */
@@ -20,16 +20,6 @@ interface Timer {
 	due: number;
 	callback(): void;
 	handle?: number;
-}
-
-/** A hidden tab draws no frames. */
-const FRAME_WITHIN_MS = 50;
-
-function breathe(fully?: boolean): Promise<void> {
-	return new Promise((resolve) => {
-		setTimeout(resolve, fully ? FRAME_WITHIN_MS : 0);
-		if (fully) requestAnimationFrame(() => setTimeout(resolve));
-	});
 }
 
 export function createTime(): Time {
@@ -77,7 +67,7 @@ export function createTime(): Time {
 						clearTimeout(timer.handle);
 					};
 				},
-				breathe,
+				breathe: () => new Promise((resume) => setTimeout(resume)),
 			};
 		},
 	};

@@ -1,4 +1,4 @@
-import { HOUR } from "@/src/rules/durations";
+import { HOUR } from "@/src/lib/durations";
 import { expect, test } from "../support";
 import {
 	bubble,

@@ -1,4 +1,4 @@
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import { expect, type Phone, test } from "../support";
 import {
 	bubble,

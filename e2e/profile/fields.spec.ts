@@ -1,4 +1,4 @@
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import { expect, test } from "../support";
 import { button, heading, tab, tap } from "../support/steps";
 import { pickOption, save } from "./steps";

@@ -14,7 +14,7 @@ const NOT_FOR_PHONES = [
 ];
 const NEEDED = [
 	"modules/nearby-radio/index.ts",
-	"src/platform/device.ts",
+	"src/device/index.ts",
 	"src/transport/bluetooth/transport.ts",
 	"node_modules/react-native-libsodium/src/lib.native.ts",
 ];

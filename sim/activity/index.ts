@@ -1,6 +1,6 @@
 import type { Handset } from "@/sim/world";
 import { DiskFull, Killed } from "@/src/platform/node/machine";
-import { Refusal } from "@/src/rules/refusal";
+import { Refusal } from "@/src/text/refusal";
 import { CHATTING } from "./chatting";
 import { MEETING } from "./meeting";
 import { SHARING } from "./sharing";

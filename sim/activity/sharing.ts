@@ -22,7 +22,7 @@ import {
 	raiseSos,
 } from "@/src/actions/sos";
 import { freeStorage } from "@/src/actions/storage";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import { WRITTEN_TYPES } from "@/src/rules/posts";
 import { WRITTEN_FIELDS } from "@/src/rules/profile";
 import { EMERGENCIES, SOS_AUDIENCES } from "@/src/rules/sos";

@@ -1,8 +1,8 @@
 import type { LinkGraph } from "@/sim/networks/link-graph";
 import { shortestPaths } from "@/sim/paths";
+import { MINUTE } from "@/src/lib/durations";
+import { createEmitter, type Unsubscribe } from "@/src/lib/watchable";
 import type { Random } from "@/src/platform/node/random";
-import { MINUTE } from "@/src/rules/durations";
-import { createEmitter, type Unsubscribe } from "@/src/watchable";
 import type { Relay } from "./relay";
 import {
 	ANNOUNCE_LASTS,

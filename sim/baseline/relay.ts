@@ -1,8 +1,8 @@
 import type { LinkGraph } from "@/sim/networks/link-graph";
+import { SECOND } from "@/src/lib/durations";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Random } from "@/src/platform/node/random";
-import { SECOND } from "@/src/rules/durations";
 import { STANDARD_RADIO } from "@/src/transport/memory/types";
-import type { Unsubscribe } from "@/src/watchable";
 import {
 	BYTES,
 	broadcastTtl,

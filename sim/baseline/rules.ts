@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 
 // Sizes and timing worked out from permissionlesstech/bitchat at 9b84b361 (iOS).
 

@@ -15,14 +15,14 @@ import { sendAttachment } from "@/src/actions/attachments";
 import { sendText } from "@/src/actions/messages";
 import { sendPosition } from "@/src/actions/points";
 import { saveWritten } from "@/src/actions/profile";
-import type { Handler } from "@/src/inbound/handler";
+import type { PayloadHandler } from "@/src/inbound/handler";
 import { HANDLERS } from "@/src/inbound/handlers";
+import { MINUTE } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { subjectOfChannel } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { createStreamCipher } from "@/src/protocol/wifi-cipher";
 import { encodePacket, MAX_LIFETIME } from "@/src/protocol/wire/packet";
-import { MINUTE } from "@/src/rules/durations";
 import {
 	type FrozenPhone,
 	type FrozenWire,
@@ -56,7 +56,7 @@ function freezePhone(handset: Handset): FrozenPhone {
 /** A payload that the tour never sent is made up from its schema. */
 function samplePayloads(
 	{ user, friend }: Cast,
-	sent: Map<Handler["type"], Uint8Array>,
+	sent: Map<PayloadHandler["type"], Uint8Array>,
 ): FrozenWire["payloads"] {
 	const { invent } = createInventor(
 		createRandom(1, "samples"),
@@ -114,7 +114,7 @@ function sampleWifi({ phone: { crypto } }: Handset): FrozenWire["wifi"] {
 	return { key: base64.encode(key), salt: base64.encode(salt), records };
 }
 
-const sent = new Map<Handler["type"], Uint8Array>();
+const sent = new Map<PayloadHandler["type"], Uint8Array>();
 overhear((fields, { type }) => {
 	if (bodyOf(fields).length <= LONGEST_SAMPLE) sent.set(type, bodyOf(fields));
 	return "handle";

@@ -7,7 +7,6 @@ import { verificationCode } from "@/src/actions/verification";
 import { HANDLERS } from "@/src/inbound/handlers";
 import { attachmentDetail } from "@/src/protocol/payloads/attachments";
 import { decodeCard } from "@/src/protocol/payloads/profile";
-import { barePicture, isBarePicture } from "@/src/protocol/picture";
 import { decodePoint, encodePoint } from "@/src/protocol/point";
 import {
 	readPersonalCode,
@@ -22,7 +21,8 @@ import {
 	readBirthDate,
 } from "@/src/rules/birth-date";
 import { readNickname } from "@/src/rules/nickname";
-import { decodeAside } from "@/src/transport/bluetooth/asides";
+import { barePicture, isBarePicture } from "@/src/rules/picture";
+import { decodeLinkControl } from "@/src/transport/bluetooth/link-control";
 import { decodeFrame, encodeFrame } from "@/src/transport/framing/frames";
 import { createInventor } from "./fields";
 import { hostileText, mutateBytes, mutateRecord, mutateText } from "./mutation";
@@ -86,8 +86,8 @@ export function decoderTargets(
 			if (frame) assert.deepEqual(decodeFrame(encodeFrame(frame)), frame);
 			return frame !== null;
 		},
-		"Bluetooth aside": () =>
-			decodeAside(
+		"Bluetooth linkControl": () =>
+			decodeLinkControl(
 				mutateBytes(
 					random,
 					random.bytes(between(0, 11)).map((byte) => byte % 5),

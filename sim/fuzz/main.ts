@@ -7,7 +7,7 @@ import {
 } from "node:worker_threads";
 import { z } from "zod";
 import { showProgress } from "@/sim/progress";
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { fuzzRound, type Tally } from "./round";
 
 const INPUTS_A_ROUND = 10_000;

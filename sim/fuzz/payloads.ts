@@ -5,7 +5,7 @@ import { databaseOf } from "@/sim/inspection";
 import { idOf, sighting } from "@/sim/people";
 import type { Handset } from "@/sim/world";
 import { admit } from "@/src/inbound/admission";
-import type { Handler } from "@/src/inbound/handler";
+import type { PayloadHandler } from "@/src/inbound/handler";
 import { HANDLERS } from "@/src/inbound/handlers";
 import { MAX_PAYLOAD_BYTES } from "@/src/mesh/types";
 import { groupFarewellPayload } from "@/src/protocol/payloads/groups";
@@ -15,7 +15,7 @@ import { updateKey } from "@/src/stores/channel-keys";
 import { createInventor } from "./fields";
 import type { Round, Targets } from "./types";
 
-export type Overheard = [fields: object, handler: Handler][];
+export type Overheard = [fields: object, handler: PayloadHandler][];
 
 /** Starts a key renewal with each contact, and gives the keys to which a new secret may now be sealed. */
 async function openOffers({ phone }: Handset): Promise<object[]> {
@@ -41,7 +41,7 @@ export async function payloadTargets(
 	const changes = databaseOf(user).prepare("SELECT total_changes()").pluck();
 
 	async function attempt(
-		handler: Handler,
+		handler: PayloadHandler,
 		examples: object[],
 	): Promise<boolean> {
 		const { type, source } = handler;

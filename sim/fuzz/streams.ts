@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { concatBytes } from "@noble/ciphers/utils.js";
+import { createEmitter } from "@/src/lib/watchable";
 import { createTimeline } from "@/src/platform/node/timeline";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { createStreamCipher } from "@/src/protocol/wifi-cipher";
@@ -11,7 +12,6 @@ import {
 import { type Link, openLink } from "@/src/transport/framing/link";
 import { MAX_PACKET_BYTES, Priority } from "@/src/transport/types";
 import { greet, NOD } from "@/src/transport/wifi/connection";
-import { createEmitter } from "@/src/watchable";
 import { mutateBytes } from "./mutation";
 import type { Round, Targets } from "./types";
 

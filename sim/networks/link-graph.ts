@@ -1,7 +1,7 @@
+import { createEmitter, type Unsubscribe } from "@/src/lib/watchable";
 import { createTimeline, type Timeline } from "@/src/platform/node/timeline";
 import { createAir } from "@/src/transport/memory/air";
 import { createAntennaPair } from "@/src/transport/memory/antenna";
-import { createEmitter, type Unsubscribe } from "@/src/watchable";
 import type { Pair } from "./types";
 
 /** The links that the app's air would make, for models that need no frames. */

@@ -1,8 +1,8 @@
 import type { Pair } from "@/sim/networks/types";
 import { shortestPaths } from "@/sim/paths";
 import type { PlannedText } from "@/sim/script";
+import { SECOND } from "@/src/lib/durations";
 import type { Random } from "@/src/platform/node/random";
-import { SECOND } from "@/src/rules/durations";
 import { MAX_LINKS } from "@/src/transport/types";
 
 const MEAN_IN_RANGE = 12;

@@ -1,10 +1,10 @@
+import { createBaseline } from "@/sim/baseline";
 import { type AppNetwork, createApp } from "@/sim/networks/app";
-import { createBaseline } from "@/sim/networks/baseline";
 import type { PostingNetwork } from "@/sim/networks/types";
 import { type Outcome, play } from "@/sim/script";
 import { deliveredShare, percentile, sum } from "@/sim/statistics";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
-import { MINUTE, SECOND } from "@/src/rules/durations";
 import { type CrowdPlan, planCrowd } from "./crowd-plan";
 import { playMeeting, playText, THE_TWO } from "./pair";
 import type { Scenario } from "./types";

@@ -1,4 +1,4 @@
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { type Level, SIGNAL_LOST_AFTER } from "@/src/rules/proximity";
 import { readRows } from "../rows";
 import { percentile, sum } from "../statistics";

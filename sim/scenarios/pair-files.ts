@@ -4,7 +4,7 @@ import type { Pair } from "@/sim/networks/types";
 import { idOf } from "@/sim/people";
 import { play } from "@/sim/script";
 import { sendAttachment } from "@/src/actions/attachments";
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { STANDARD_RADIO } from "@/src/transport/memory/types";
 
 const FILE_BYTES = 250_000;

@@ -1,8 +1,8 @@
+import { createBaseline } from "@/sim/baseline";
 import { createApp } from "@/sim/networks/app";
-import { createBaseline } from "@/sim/networks/baseline";
 import type { Network, Pair } from "@/sim/networks/types";
 import { type Outcome, play } from "@/sim/script";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { measureFiles, timeAppFile, timeBaselineFile } from "./pair-files";
 import type { Scenario } from "./types";
 

@@ -1,8 +1,8 @@
 import type { Pair } from "@/sim/networks/types";
 import { type Row, readRows } from "@/sim/rows";
 import type { PlannedText } from "@/sim/script";
+import { DAY, SECOND } from "@/src/lib/durations";
 import type { Random } from "@/src/platform/node/random";
-import { DAY, SECOND } from "@/src/rules/durations";
 import { MAX_PHONES, UsageError } from "./types";
 
 const ROW_COVERS = 20 * SECOND;

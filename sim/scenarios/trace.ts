@@ -1,13 +1,13 @@
 import { writeFileSync } from "node:fs";
+import { createBaseline } from "@/sim/baseline";
 import { drawDeliveryChart } from "@/sim/chart";
 import { createApp } from "@/sim/networks/app";
-import { createBaseline } from "@/sim/networks/baseline";
 import { createPerfectFlooding } from "@/sim/networks/flooding";
 import type { Network } from "@/sim/networks/types";
 import { type Cue, play } from "@/sim/script";
 import { type Delays, deliveredShare } from "@/sim/statistics";
+import { HOUR, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
-import { HOUR, SECOND } from "@/src/rules/durations";
 import { type Recording, readRecording } from "./recording";
 import type { Scenario } from "./types";
 

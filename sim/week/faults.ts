@@ -1,6 +1,6 @@
 import type { Handset, World } from "@/sim/world";
+import { HOUR } from "@/src/lib/durations";
 import type { Random } from "@/src/platform/node/random";
-import { HOUR } from "@/src/rules/durations";
 import { STANDARD_RADIO } from "@/src/transport/memory/types";
 
 type Fault = (victim: Handset, random: Random, world: World) => unknown;

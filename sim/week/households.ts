@@ -1,7 +1,7 @@
 import { addInPerson, idOf } from "@/sim/people";
 import type { Handset, World } from "@/sim/world";
 import { createGroup, joinGroup } from "@/src/actions/groups";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 
 /** People who have verified each other, share a group and meet every evening. */
 export interface Household {

@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { addInPerson, chatOf, idOf } from "@/sim/people";
 import { createWorld, type Handset } from "@/sim/world";
 import { markRead, retryMessage, sendText } from "@/src/actions/messages";
+import { DAY, HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { DiskFull, Killed } from "@/src/platform/node/machine";
-import { DAY, HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { STANDARD_RADIO } from "@/src/transport/memory/types";
 
 // Phones 0 to 2 are each other's contacts. The rest are strangers, who only relay.

@@ -1,6 +1,6 @@
 import { idOf } from "@/sim/people";
 import { switchMode } from "@/src/actions/settings";
-import { DAY } from "@/src/rules/durations";
+import { DAY } from "@/src/lib/durations";
 import {
 	AGED_13,
 	openWorld,

@@ -12,6 +12,7 @@ import { fileReport } from "@/src/actions/reports";
 import { raiseSos } from "@/src/actions/sos";
 import { requestConsent } from "@/src/actions/waves";
 import { admit } from "@/src/inbound/admission";
+import { DAY, HOUR } from "@/src/lib/durations";
 import {
 	attachmentDetail,
 	fileAnswerPayload,
@@ -19,7 +20,6 @@ import {
 import { wavePayload } from "@/src/protocol/payloads/consent";
 import { clipPiecePayload } from "@/src/protocol/payloads/help";
 import { renewalOfferPayload } from "@/src/protocol/payloads/pair";
-import { DAY, HOUR } from "@/src/rules/durations";
 import { changeGroupKey } from "@/src/services/groups/owning";
 import { insertHiddenCard } from "@/src/stores/hidden-cards";
 import { hearOnce, rememberForGood } from "@/src/stores/public-area";

@@ -1,6 +1,6 @@
 import { addInPerson, befriend, idOf, meet } from "@/sim/people";
 import { requestConsent } from "@/src/actions/waves";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import {
 	AGED_13,
 	expectTalking,

@@ -10,8 +10,6 @@ import {
 	WALKIE_LIMIT,
 	whyTooLarge,
 } from "@/src/rules/attachments";
-import { formatSize } from "@/src/rules/format";
-import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import { stopAttachment } from "@/src/services/attachments";
 import { askForRest } from "@/src/services/attachments/incoming";
@@ -26,6 +24,8 @@ import {
 	insertAttachment,
 } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
+import { formatSize } from "@/src/text/format";
+import { Refusal } from "@/src/text/refusal";
 
 /** What a picker or recorder produced. */
 export interface ChosenFile extends Partial<Omit<FileDescription, "blur">> {

@@ -1,5 +1,4 @@
 import { requireNickname } from "@/src/rules/nickname";
-import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import { eraseConversation } from "@/src/services/messages/erasing";
 import { withdrawChatNotice } from "@/src/services/notices";
@@ -14,6 +13,7 @@ import {
 	type Person,
 	updateContact,
 } from "@/src/stores/contacts";
+import { Refusal } from "@/src/text/refusal";
 
 /** A name of the user's own for a contact, never sent. Blank removes it. */
 export function setLabel(

@@ -1,10 +1,10 @@
-import type { Phone } from "@/src/services";
-import { getDraft, setDraft } from "@/src/stores/conversations";
 import {
 	createWritable,
 	type Unsubscribe,
 	type Watchable,
-} from "@/src/watchable";
+} from "@/src/lib/watchable";
+import type { Phone } from "@/src/services";
+import { getDraft, setDraft } from "@/src/stores/conversations";
 import { sendText } from "./messages";
 
 const SAVE_WITHIN_MS = 300;

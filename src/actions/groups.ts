@@ -3,7 +3,6 @@ import { GROUP_NONCE_BYTES, groupIdOf } from "@/src/protocol/payloads/groups";
 import { startClock } from "@/src/rules/conversation-clock";
 import { hasEnded, ONLY_VERIFIED_GROUPS } from "@/src/rules/groups";
 import { requireNickname } from "@/src/rules/nickname";
-import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import {
 	endGroup,
@@ -23,6 +22,7 @@ import { getGroup, saveGroup, updateGroup } from "@/src/stores/groups";
 import { saveMember } from "@/src/stores/members";
 import { listMemberships } from "@/src/stores/memberships";
 import type { Reader } from "@/src/stores/transaction";
+import { Refusal } from "@/src/text/refusal";
 
 async function requireOwned(
 	phone: Phone,

@@ -1,10 +1,10 @@
+import { SECOND } from "@/src/lib/durations";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { introductionPayload } from "@/src/protocol/payloads/consent";
 import {
 	readPersonalCode,
 	writePersonalCode,
 } from "@/src/protocol/verification";
-import { SECOND } from "@/src/rules/durations";
 import type { Phone } from "@/src/services";
 import {
 	beginComparison,

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from "@/src/lib/watchable";
 import { readPayload } from "@/src/protocol/payloads/messages";
 import { hasEnded } from "@/src/rules/groups";
 import { MESSAGE_LIMIT, requireText } from "@/src/rules/text";
@@ -128,4 +129,15 @@ export function setMuted(
 	return phone.storage.transact((tx) =>
 		updateConversation(tx, conversationId, { muted }),
 	);
+}
+
+/** Holds back this chat's notifications until the result is called. */
+export function lookAtChat(
+	{ onScreen }: Phone,
+	conversationId: string,
+): Unsubscribe {
+	onScreen.set(conversationId);
+	return () => {
+		if (onScreen.get() === conversationId) onScreen.set(null);
+	};
 }

@@ -5,9 +5,7 @@ import {
 	MOMENT_TRAVEL_TIME,
 	MOMENTS_PER_AUTHOR,
 } from "@/src/rules/moments";
-import { Refusal } from "@/src/rules/refusal";
 import { requireText } from "@/src/rules/text";
-import { isolated } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import { eraseMoments, keepMoment, MOMENT_TOPIC } from "@/src/services/moments";
 import {
@@ -23,6 +21,8 @@ import {
 	countMomentsBy,
 } from "@/src/stores/moments";
 import { nextRevision } from "@/src/stores/updates";
+import { isolated } from "@/src/text/people";
+import { Refusal } from "@/src/text/refusal";
 
 /** Sealed for each contact. None of them learns who else got it. */
 export function shareMoment(

@@ -1,5 +1,4 @@
 import { encodePoint } from "@/src/protocol/point";
-import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import {
 	composeMessage,
@@ -8,6 +7,7 @@ import {
 import { takeFix } from "@/src/services/position";
 import { getSeeker } from "@/src/stores/find";
 import type { Reader } from "@/src/stores/transaction";
+import { Refusal } from "@/src/text/refusal";
 
 /** Takes one fix and sends it as a private message. Resolves with the message's id. */
 export async function sendPosition(

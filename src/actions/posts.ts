@@ -11,7 +11,6 @@ import {
 	requirePlace,
 	type WrittenType,
 } from "@/src/rules/posts";
-import { Refusal } from "@/src/rules/refusal";
 import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
@@ -42,6 +41,7 @@ import {
 import { rememberForGood, saveAuthorMuted } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
+import { Refusal } from "@/src/text/refusal";
 import { Priority } from "@/src/transport/types";
 
 interface PostDraft {

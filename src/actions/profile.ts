@@ -9,7 +9,6 @@ import {
 	type WrittenField,
 	whyNotPublic,
 } from "@/src/rules/profile";
-import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import type { Me } from "@/src/services/identity";
 import { circumstancesOf } from "@/src/services/profile/cards";
@@ -18,6 +17,7 @@ import { keepOwnFile } from "@/src/services/transfers/sending";
 import { updateIdentity } from "@/src/stores/identity";
 import { getOwnProfile, saveAudience, saveField } from "@/src/stores/profile";
 import type { Transaction } from "@/src/stores/transaction";
+import { Refusal } from "@/src/text/refusal";
 
 // A value and its audience are saved together, so that nothing goes to a wider audience in between.
 

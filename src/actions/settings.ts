@@ -1,10 +1,10 @@
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
-import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
 import { settleMode } from "@/src/services/mode";
 import { takeSosOutOfPublic } from "@/src/services/sos/own";
 import { requireNormalMode } from "@/src/services/standing";
 import type { Mode, Settings } from "@/src/stores/settings";
+import { Refusal } from "@/src/text/refusal";
 
 /** Either way the phone ends up unlisted and not Sociable, until the user says otherwise. */
 export async function switchMode(phone: Phone, mode: Mode): Promise<void> {

@@ -8,14 +8,14 @@ import {
 	recognitionOf,
 	WHY_UNRECOGNISED,
 } from "@/src/rules/recognition";
-import { Refusal } from "@/src/rules/refusal";
 import type { Phone } from "@/src/services";
-import { addEvent } from "@/src/services/messages/history";
+import { addEvent } from "@/src/services/conversations/history";
 import { endConsent, settleRecognition } from "@/src/services/recognition";
 import { requireContact } from "@/src/services/standing";
 import { discardWaveFrom } from "@/src/services/waves/inbox";
 import { withdrawWaves } from "@/src/services/waves/sending";
 import { updateContact } from "@/src/stores/contacts";
+import { Refusal } from "@/src/text/refusal";
 
 export type ScanOutcome = "verified" | "someoneElse" | "ownCode" | "notOurs";
 

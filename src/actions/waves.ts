@@ -1,6 +1,5 @@
 import { equalBytes, hexToBytes } from "@noble/ciphers/utils.js";
 import { obstacleToWaves, WHY_UNRECOGNISED } from "@/src/rules/recognition";
-import { Refusal } from "@/src/rules/refusal";
 import { MAX_SENT_WAVES, WAIT_AFTER_IGNORE } from "@/src/rules/waves";
 import type { Phone } from "@/src/services";
 import { requireNormalMode } from "@/src/services/standing";
@@ -15,6 +14,7 @@ import {
 	listSentWaves,
 	listWaves,
 } from "@/src/stores/waves";
+import { Refusal } from "@/src/text/refusal";
 
 async function requireRoomToWave(phone: Phone, db: Reader): Promise<void> {
 	requireNormalMode(phone);

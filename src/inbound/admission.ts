@@ -15,7 +15,7 @@ import { isBlocked } from "@/src/stores/blocks";
 import { type Contact, getContact } from "@/src/stores/contacts";
 import { isMember } from "@/src/stores/members";
 import type { Reader, Transaction } from "@/src/stores/transaction";
-import type { Admitted, Handler } from "./handler";
+import type { Admitted, PayloadHandler } from "./handler";
 import { HANDLERS } from "./handlers";
 
 interface Opened extends Pick<Admitted, "authorId" | "signature"> {
@@ -66,7 +66,7 @@ async function isUnwelcome(
 	phone: Phone,
 	db: Reader,
 	authorId: string,
-	{ source, type }: Handler,
+	{ source, type }: PayloadHandler,
 	subject: string,
 ): Promise<boolean> {
 	if (authorId === phone.me.get().id) return true;

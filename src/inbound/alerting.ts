@@ -1,9 +1,9 @@
-import { isolated } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import { notify } from "@/src/services/notices";
 import { recognisedContact } from "@/src/services/standing";
 import { isAuthorMuted, takeAlertTurn } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
+import { isolated } from "@/src/text/people";
 import type { Authored } from "./handler";
 
 interface Alert {

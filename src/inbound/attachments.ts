@@ -35,7 +35,7 @@ import {
 	type DetailReader,
 	fromAuthor,
 	fromContact,
-	type Handler,
+	type PayloadHandler,
 } from "./handler";
 
 const LONGEST_NAME = 255;
@@ -136,7 +136,7 @@ async function receiveRequest(
 		await tellOffer(phone, tx, { conversationId, senderId, sequence }, true);
 }
 
-export const attachmentHandlers: Handler[] = [
+export const attachmentHandlers: PayloadHandler[] = [
 	fromContact(piecePayload, receivePiece),
 	fromAuthor("group", groupPiecePayload, receivePiece),
 	fromContact(fileOfferPayload, receiveOffer),

@@ -7,9 +7,9 @@ import {
 import { mayFindMe } from "@/src/rules/find";
 import { REQUEST_TOPIC } from "@/src/services/find/delivery";
 import { hearRevision } from "@/src/stores/updates";
-import { fromContact, type Handler } from "./handler";
+import { fromContact, type PayloadHandler } from "./handler";
 
-export const findHandlers: Handler[] = [
+export const findHandlers: PayloadHandler[] = [
 	fromContact(
 		findRequestPayload,
 		async ({ find }, tx, request, { contact }) =>

@@ -6,7 +6,6 @@ import {
 	membershipIdOf,
 } from "@/src/protocol/payloads/groups";
 import { hasEnded, MAX_INVITATIONS_PER_CONTACT } from "@/src/rules/groups";
-import { isolated } from "@/src/rules/wording";
 import { endGroup, invitationNoticeId } from "@/src/services/groups/belonging";
 import { openMembership } from "@/src/services/groups/membership";
 import { notify } from "@/src/services/notices";
@@ -19,9 +18,10 @@ import {
 import { replaceMembers } from "@/src/stores/members";
 import { getMembership } from "@/src/stores/memberships";
 import { hearRevision } from "@/src/stores/updates";
-import { fromContact, type Handler } from "./handler";
+import { isolated } from "@/src/text/people";
+import { fromContact, type PayloadHandler } from "./handler";
 
-export const groupInvitationHandlers: Handler[] = [
+export const groupInvitationHandlers: PayloadHandler[] = [
 	fromContact(
 		groupInvitationPayload,
 		async (

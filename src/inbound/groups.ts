@@ -39,7 +39,7 @@ import {
 	updateMembership,
 } from "@/src/stores/memberships";
 import type { Transaction } from "@/src/stores/transaction";
-import { fromAuthor, type Handler } from "./handler";
+import { fromAuthor, type PayloadHandler } from "./handler";
 import { receiveMessage } from "./messages";
 
 /** From the other end of a membership that has not ended. */
@@ -53,7 +53,7 @@ function onMembership<Fields>(
 		group: GroupRow,
 		sentAt: number,
 	) => Promise<boolean>,
-): Handler {
+): PayloadHandler {
 	return fromAuthor(
 		"membership",
 		type,
@@ -89,7 +89,7 @@ async function catchUpClock(
 		);
 }
 
-export const groupHandlers: Handler[] = [
+export const groupHandlers: PayloadHandler[] = [
 	onMembership(
 		groupJoinPayload,
 		async (

@@ -21,7 +21,7 @@ export interface Admitted {
 	signature: Uint8Array | null;
 }
 
-export interface Handler {
+export interface PayloadHandler {
 	source: Source;
 	type: Omit<PayloadType<unknown>, "make">;
 	handle(
@@ -44,7 +44,7 @@ export function fromAnyone<Fields>(
 	source: Source,
 	type: PayloadType<Fields>,
 	handle: Handle<Fields, Admitted>,
-): Handler {
+): PayloadHandler {
 	return {
 		source,
 		type,
@@ -61,7 +61,7 @@ export function fromAuthor<Fields>(
 	source: Source,
 	type: PayloadType<Fields>,
 	handle: Handle<Fields, Authored>,
-): Handler {
+): PayloadHandler {
 	return fromAnyone(
 		source,
 		type,
@@ -74,7 +74,7 @@ export function fromAuthor<Fields>(
 export function fromContact<Fields>(
 	type: PayloadType<Fields>,
 	handle: Handle<Fields, Authored & { contact: Contact }>,
-): Handler {
+): PayloadHandler {
 	return fromAuthor(
 		"contact",
 		type,

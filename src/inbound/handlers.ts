@@ -2,7 +2,7 @@ import { attachmentHandlers } from "./attachments";
 import { findHandlers } from "./find";
 import { groupInvitationHandlers } from "./group-invitations";
 import { groupHandlers } from "./groups";
-import type { Handler } from "./handler";
+import type { PayloadHandler } from "./handler";
 import { introductionHandlers } from "./introduction";
 import { keyRenewalHandlers } from "./key-renewal";
 import { messageHandlers } from "./messages";
@@ -14,7 +14,7 @@ import { trustHandlers } from "./trust";
 import { waveHandlers } from "./waves";
 import { wifiHandlers } from "./wifi";
 
-export const HANDLERS: readonly Handler[] = [
+export const HANDLERS: readonly PayloadHandler[] = [
 	...messageHandlers,
 	...attachmentHandlers,
 	...wifiHandlers,

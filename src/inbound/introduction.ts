@@ -15,7 +15,7 @@ import {
 	type Admitted,
 	type Authored,
 	fromAuthor,
-	type Handler,
+	type PayloadHandler,
 } from "./handler";
 
 function cameDirectlyOn(
@@ -35,7 +35,7 @@ function endedInContact(
 		.some((key) => begun && key.id > begun.id);
 }
 
-export const introductionHandlers: Handler[] = [
+export const introductionHandlers: PayloadHandler[] = [
 	fromAuthor(
 		"introduction",
 		introductionPayload,

@@ -15,7 +15,7 @@ import {
 import { DIRECTLY, sendPayload, toContact } from "@/src/services/sending";
 import { listKeysOf, updateKey } from "@/src/stores/channel-keys";
 import type { Transaction } from "@/src/stores/transaction";
-import { fromContact, type Handler } from "./handler";
+import { fromContact, type PayloadHandler } from "./handler";
 
 // Daily renewal leaves five at most; more is a contact trying to fill the table.
 const MAX_KEYS_PER_PAIR = 12;
@@ -46,7 +46,7 @@ async function answerOffer(
 	return secret;
 }
 
-export const keyRenewalHandlers: Handler[] = [
+export const keyRenewalHandlers: PayloadHandler[] = [
 	fromContact(
 		renewalOfferPayload,
 		async (phone, tx, { throwAwayKey }, { contact }) => {

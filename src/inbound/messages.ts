@@ -1,3 +1,4 @@
+import { SECOND } from "@/src/lib/durations";
 import type { PayloadFields } from "@/src/protocol/payload";
 import {
 	MESSAGE_TYPES,
@@ -8,10 +9,8 @@ import {
 	reachablePosition,
 	witnessPosition,
 } from "@/src/rules/conversation-clock";
-import { SECOND } from "@/src/rules/durations";
-import { nameInNotice, summaryOfMessage } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
-import { recordMessage } from "@/src/services/messages/history";
+import { recordMessage } from "@/src/services/conversations/history";
 import { notifyOfChat } from "@/src/services/notices";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
 import { wasBlockedAt } from "@/src/stores/blocks";
@@ -25,7 +24,8 @@ import {
 import { type Message, markReadByThem } from "@/src/stores/messages";
 import { markSeen, wasSeen } from "@/src/stores/seen-runs";
 import type { Transaction } from "@/src/stores/transaction";
-import { type Authored, fromContact, type Handler } from "./handler";
+import { nameInNotice, summaryOfMessage } from "@/src/text/people";
+import { type Authored, fromContact, type PayloadHandler } from "./handler";
 import { DETAIL_READERS } from "./message-details";
 
 type Sender = Person & { verified: boolean };
@@ -97,7 +97,7 @@ export async function receiveMessage(
 	return true;
 }
 
-export const messageHandlers: Handler[] = [
+export const messageHandlers: PayloadHandler[] = [
 	fromContact(messagePayload, (phone, tx, payload, from) =>
 		receiveMessage(phone, tx, payload, from, from.contact),
 	),

@@ -9,9 +9,9 @@ import { ageOf } from "@/src/services/sending";
 import { wasBlockedAt } from "@/src/stores/blocks";
 import { countMomentsBy } from "@/src/stores/moments";
 import { markSeen, wasSeen } from "@/src/stores/seen-runs";
-import { fromContact, type Handler } from "./handler";
+import { fromContact, type PayloadHandler } from "./handler";
 
-export const momentHandlers: readonly Handler[] = [
+export const momentHandlers: readonly PayloadHandler[] = [
 	fromContact(
 		momentPayload,
 		async (phone, tx, { sequence, text }, { authorId, arrival }) => {

@@ -26,7 +26,7 @@ import {
 import { hearOnce, wasHeard } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
 import { raiseAlert } from "./alerting";
-import { type Authored, fromAuthor, type Handler } from "./handler";
+import { type Authored, fromAuthor, type PayloadHandler } from "./handler";
 
 async function keepPost(
 	phone: Phone,
@@ -47,7 +47,7 @@ async function keepPost(
 	await erasePosts(phone, tx, await listPastStrangersShare(tx, type));
 }
 
-export const postHandlers: readonly Handler[] = [
+export const postHandlers: readonly PayloadHandler[] = [
 	fromAuthor("public", postPayload, async (phone, tx, post, from) => {
 		const { serial, ...content } = post;
 		const id = postIdOf(phone, from.authorId, serial);

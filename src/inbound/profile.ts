@@ -23,10 +23,10 @@ import { takePiece } from "@/src/services/transfers/receiving";
 import { updateContact } from "@/src/stores/contacts";
 import { getOwnProfile, saveContactCard } from "@/src/stores/profile";
 import { hearRevision } from "@/src/stores/updates";
-import { fromAnyone, fromContact, type Handler } from "./handler";
+import { fromAnyone, fromContact, type PayloadHandler } from "./handler";
 import { sealedTo } from "./sealed-to";
 
-export const profileHandlers: Handler[] = [
+export const profileHandlers: PayloadHandler[] = [
 	fromContact(profilePayload, async (phone, tx, update, { contact }) => {
 		const card = decodeCard(update.card);
 		if (!card) return false;

@@ -12,7 +12,7 @@ import {
 	type Authored,
 	fromAuthor,
 	fromContact,
-	type Handler,
+	type PayloadHandler,
 } from "./handler";
 
 async function takeSos(
@@ -59,7 +59,7 @@ async function takeSos(
 	return true;
 }
 
-export const sosHandlers: readonly Handler[] = [
+export const sosHandlers: readonly PayloadHandler[] = [
 	fromContact(sosPayload, takeSos),
 	fromAuthor(
 		"public",

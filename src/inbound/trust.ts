@@ -2,9 +2,9 @@ import { trustPayload } from "@/src/protocol/payloads/pair";
 import { TRUST_TOPIC } from "@/src/services/trust";
 import { updateContact } from "@/src/stores/contacts";
 import { hearRevision } from "@/src/stores/updates";
-import { fromContact, type Handler } from "./handler";
+import { fromContact, type PayloadHandler } from "./handler";
 
-export const trustHandlers: Handler[] = [
+export const trustHandlers: PayloadHandler[] = [
 	fromContact(
 		trustPayload,
 		async (_phone, tx, { revision, verified, findAllowed }, { contact }) => {

@@ -11,7 +11,6 @@ import {
 	MAX_WAVE_NOTICES,
 	WAVE_LIFETIME,
 } from "@/src/rules/waves";
-import { isolated, nameInNotice } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
 import { completeConsent } from "@/src/services/consent";
 import { addPairKey, takePairSecret } from "@/src/services/keys/pair";
@@ -39,7 +38,8 @@ import {
 	type WaveRow,
 	wasWaveSeen,
 } from "@/src/stores/waves";
-import { fromAuthor, type Handler } from "./handler";
+import { isolated, nameInNotice } from "@/src/text/people";
+import { fromAuthor, type PayloadHandler } from "./handler";
 import { sealedTo } from "./sealed-to";
 
 async function announceChat(
@@ -100,7 +100,7 @@ async function putInInbox(
 	return true;
 }
 
-export const waveHandlers: Handler[] = [
+export const waveHandlers: PayloadHandler[] = [
 	fromAuthor(
 		"sealed",
 		wavePayload,

@@ -12,7 +12,7 @@ import type { Phone } from "@/src/services";
 import { type Attempt, Setback } from "@/src/services/wifi/attempt";
 import { type Attachment, findAttachment } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
-import { fromContact, type Handler } from "./handler";
+import { fromContact, type PayloadHandler } from "./handler";
 
 /** Taken only from the contact's own link, never through a relay. */
 function fromNeighbour<Fields>(
@@ -23,7 +23,7 @@ function fromNeighbour<Fields>(
 		payload: Fields,
 		contactId: string,
 	) => Promise<boolean>,
-): Handler {
+): PayloadHandler {
 	return fromContact(type, async (phone, tx, payload, { contact, arrival }) => {
 		const neighbour = phone.mesh.neighbours
 			.get()
@@ -37,7 +37,7 @@ function fromNeighbour<Fields>(
 function withinAttempt<Fields extends { attemptId: Uint8Array }>(
 	type: PayloadType<Fields>,
 	hear: (attempt: Attempt, payload: Fields) => void,
-): Handler {
+): PayloadHandler {
 	return fromNeighbour(type, async ({ wifi }, tx, payload, contactId) => {
 		const attempt = wifi.attemptWith(contactId, payload.attemptId);
 		if (attempt) tx.afterCommit(() => hear(attempt, payload));
@@ -49,7 +49,7 @@ function needsWifi(file: Attachment | null): file is Attachment {
 	return file !== null && !fitsMesh(file.sizeBytes) && file.status !== "done";
 }
 
-export const wifiHandlers: Handler[] = [
+export const wifiHandlers: PayloadHandler[] = [
 	fromNeighbour(
 		wifiChoicePayload,
 		async ({ wifi, me }, tx, choice, contactId) => {

@@ -6,18 +6,18 @@ import type { Relay } from "./relay";
 import type { Audience, ChannelKey } from "./types";
 
 export function sendingKey(
-	{ keyring }: Relay,
+	{ keyIndex }: Relay,
 	audience: Audience,
 ): ChannelKey | undefined {
 	if (audience.kind !== "channel") return undefined;
 	return audience.pinnedKey === undefined
-		? keyring.sending(audience.channel)
-		: keyring.byId(audience.pinnedKey);
+		? keyIndex.sending(audience.channel)
+		: keyIndex.byId(audience.pinnedKey);
 }
 
 /** The links that get a packet from this phone's own hand. None means relays, or waiting. */
 export function directLinks(
-	{ keyring, neighbourhood }: Relay,
+	{ keyIndex, neighbourhood }: Relay,
 	audience: Audience,
 	mayRelay: boolean,
 ): Link[] {
@@ -29,7 +29,7 @@ export function directLinks(
 	if (via) return [via];
 	const couldBeAnyone =
 		audience.kind === "channel"
-			? !keyring.sending(audience.channel)?.provesLinks
+			? !keyIndex.sending(audience.channel)?.provesLinks
 			: audience.via === undefined;
 	return couldBeAnyone ? neighbourhood.links() : [];
 }

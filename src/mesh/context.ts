@@ -1,14 +1,14 @@
+import { Scope } from "@/src/lib/scope";
 import type { Transaction } from "@/src/stores/transaction";
-import { createKeyring, type Keyring } from "./keyring";
+import { createKeyIndex, type KeyIndex } from "./key-index";
 import { type Rotation, startRotation } from "./rotation";
-import { Scope } from "./scope";
 import type { MeshHost } from "./types";
 
 /** What every part of the mesh works with. */
 export interface Context extends MeshHost {
 	/** Closes when the mesh stops. */
 	scope: Scope;
-	keyring: Keyring;
+	keyIndex: KeyIndex;
 	rotation: Rotation;
 	/** A transaction that nobody waits for, skipped once the mesh has stopped. */
 	later(event: string, work: (tx: Transaction) => Promise<unknown>): void;
@@ -19,7 +19,7 @@ export function createContext(host: MeshHost): Context {
 	return {
 		...host,
 		scope,
-		keyring: createKeyring(host, scope),
+		keyIndex: createKeyIndex(host, scope),
 		rotation: startRotation(host, scope),
 		later(event, work) {
 			host.storage.background(event, async (tx) => scope.open && work(tx));

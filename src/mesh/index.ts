@@ -1,21 +1,21 @@
+import { createJob } from "@/src/lib/scheduler";
 import { MAX_LIFETIME } from "@/src/protocol/wire/packet";
 import { nextExpiry, sweepExpired } from "@/src/stores/mesh/expiry";
 import { removeAllCarried } from "@/src/stores/mesh/relay-packets";
-import { createChore } from "./chore";
 import { createContext } from "./context";
+import { createDatagrams } from "./datagrams";
 import { createIntake } from "./intake";
 import { watchForLateKeys } from "./intake/late-keys";
 import { BATCH } from "./limits";
 import { startRadio } from "./links/radio";
 import { createOutbox } from "./outbox";
-import { createPassing } from "./passing";
 import { createRelay } from "./relay";
 import { MAX_PAYLOAD_BYTES, type Mesh, type MeshHost } from "./types";
 
 export async function startMesh(host: MeshHost): Promise<Mesh> {
 	const { lifetime, storage } = host;
 	const context = createContext(host);
-	const sweep = createChore(context, "expiring", async () => {
+	const sweep = createJob(context, "expiring", async () => {
 		await storage.transact((tx) =>
 			sweepExpired(tx, lifetime.now(), BATCH.expiries),
 		);
@@ -24,8 +24,8 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 	});
 	const relay = createRelay(context, sweep);
 	const outbox = createOutbox(relay);
-	const passing = createPassing(relay);
-	const intake = createIntake(relay, outbox, passing);
+	const datagrams = createDatagrams(relay);
+	const intake = createIntake(relay, outbox, datagrams);
 	watchForLateKeys(relay);
 	sweep();
 
@@ -39,7 +39,7 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 			if (sending.store) return outbox.send(tx, sending);
 			// A step later, so that keys written by the same transaction are in place.
 			tx.afterCommit(() =>
-				context.later("sending", async () => passing.send(sending)),
+				context.later("sending", async () => datagrams.send(sending)),
 			);
 		},
 		cancel: outbox.cancel,

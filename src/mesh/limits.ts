@@ -1,10 +1,6 @@
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
+import type { Rate } from "@/src/lib/token-bucket";
 import type { Grade } from "@/src/protocol/wire/packet";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
-
-export interface Rate {
-	burst: number;
-	perSecond: number;
-}
 
 export const ROTATION_PERIOD = 15 * MINUTE;
 /** Wave keys that still open, when blocks have brought rotations forward. */
@@ -58,7 +54,7 @@ export const INTAKE: Record<Grade, { own: Rate; passed: Rate }> = {
 };
 
 /** Packets that are never stored. */
-export const PASSING = {
+export const DATAGRAMS = {
 	/** Bytes passed on. Each goes to up to seven links, ahead of text. */
 	forOneLink: { burst: 9000, perSecond: 400 },
 	forAllLinks: { burst: 18_000, perSecond: 1000 },
@@ -112,6 +108,7 @@ export const LATE_KEYS = { checks: 8192, leastPackets: 64, checksAStep: 256 };
 export const RETRY = {
 	first: 5 * SECOND,
 	longest: HOUR,
+	factor: 3,
 	/** A copy that has brought no receipt for this long is sealed afresh. */
 	copyLasts: 12 * HOUR,
 	/** Media waits this long for a text to find the path. */
@@ -124,8 +121,4 @@ export const BATCH = { attempts: 8, spread: 32, expiries: 32 };
 /** How long a receipt may take over eight slow links. */
 export function receiptPatience(bytes: number): number {
 	return 2 * SECOND + 2 * bytes;
-}
-
-export function backoff(tries: number, longest = RETRY.longest): number {
-	return Math.min(RETRY.first * 3 ** tries, longest);
 }

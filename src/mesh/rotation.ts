@@ -1,14 +1,14 @@
-import type { KeyPair } from "@/src/platform/sodium";
-import { KEY_BYTES } from "@/src/protocol/crypto";
-import { makeTag } from "@/src/protocol/wire/channel-packet";
-import { DISCOVERY_ID_BYTES } from "@/src/transport/types";
+import type { Scope } from "@/src/lib/scope";
 import {
 	createWritable,
 	type Unsubscribe,
 	type Watchable,
-} from "@/src/watchable";
+} from "@/src/lib/watchable";
+import type { KeyPair } from "@/src/platform/sodium";
+import { KEY_BYTES } from "@/src/protocol/crypto";
+import { DISCOVERY_ID_BYTES } from "@/src/protocol/ids";
+import { makeTag } from "@/src/protocol/wire/channel-packet";
 import { RETIRED_WAVE_KEYS, ROTATION_PERIOD } from "./limits";
-import type { Scope } from "./scope";
 import type { ChannelKey, MeshHost } from "./types";
 
 /** All that a stranger can see of this phone for a quarter of an hour. */

@@ -1,3 +1,4 @@
+import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { KeyPair } from "@/src/platform/sodium";
 import type { Clock } from "@/src/platform/types";
 import type { Crypto } from "@/src/protocol/crypto";
@@ -5,7 +6,6 @@ import type { Presence } from "@/src/protocol/wire/messages";
 import type { Lifetime } from "@/src/stores/lifetime";
 import type { Storage, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority, Transport } from "@/src/transport/types";
-import type { Unsubscribe, Watchable } from "@/src/watchable";
 
 export { MAX_CARD_BYTES } from "@/src/protocol/wire/messages";
 export const MAX_PAYLOAD_BYTES = 8500;
@@ -119,7 +119,7 @@ export interface Mesh {
 		which: { ref: string } | { channel: Channel },
 	): Promise<string[]>;
 	/** Drops the links that proved this channel, and rotates at once. Called after its keys are gone. */
-	shun(...channels: Channel[]): void;
+	disconnect(...channels: Channel[]): void;
 	/** Links that have said hello. Changes on every rotation, card and proof. */
 	neighbours: Watchable<readonly Neighbour[]>;
 	discoveryId: Watchable<Uint8Array>;

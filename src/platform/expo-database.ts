@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
-import { mapInTurn } from "@/src/timing";
+import { mapInTurn } from "@/src/lib/timing";
 import { escapeForNative, unescapeFromNative } from "./phone/native-text";
 import type { Database, SqlResult, Statement } from "./types";
 

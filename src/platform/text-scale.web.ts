@@ -1,3 +1,3 @@
-import type { Watchable } from "@/src/watchable";
+import type { Watchable } from "@/src/lib/watchable";
 
 export const textScale: Watchable<number> = window.handset.textScale;

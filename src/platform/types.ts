@@ -1,4 +1,6 @@
-import type { Unsubscribe, Watchable } from "@/src/watchable";
+import type { Timers } from "@/src/lib/timing";
+import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
+import type { Fix } from "@/src/rules/guidance";
 import type { PERMISSION_NAMES } from "./permission-names";
 import type { Sodium } from "./sodium";
 
@@ -75,19 +77,15 @@ export interface Files {
 	freeBytes(): Promise<number>;
 }
 
-export interface Clock {
+export interface Clock extends Timers {
 	/** Milliseconds since 1970 by the user's clock, which may be wrong. */
 	wall(): number;
 	/** The user's calendar date, YYYY-MM-DD. */
 	today(): string;
-	/** Milliseconds since the phone booted, sleep included. */
-	monotonic(): number;
 	/** The same for as long as `monotonic` keeps counting from one start. */
 	boot(): string;
-	/** Calls back once `monotonic` has advanced by `ms`, or on waking after that. */
-	after(ms: number, callback: () => void): Unsubscribe;
-	/** Lets the screen draw between two pieces of work. `fully`: a browser waits for its next frame. */
-	breathe(fully?: boolean): Promise<void>;
+	/** Lets the screen draw between two pieces of work. */
+	breathe(): Promise<void>;
 }
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
@@ -142,13 +140,6 @@ export interface Notifications {
 export interface Ringer {
 	start(): Promise<void>;
 	stop(): Promise<void>;
-}
-
-export interface Fix {
-	lat: number;
-	lon: number;
-	/** Metres; null when the phone does not say. */
-	accuracy: number | null;
 }
 
 /** Callers hold the location permission. */

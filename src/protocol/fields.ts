@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { NICKNAME_LIMIT, readNickname } from "@/src/rules/nickname";
+import { BLUR_BUDGET, isBarePicture } from "@/src/rules/picture";
 import { fitsLimit, type TextLimit } from "@/src/rules/text";
 import { KEY_BYTES, SEAL_OVERHEAD } from "./crypto";
-import { BLUR_BUDGET, isBarePicture } from "./picture";
 
 export function bytesField(
 	least: number,

@@ -3,6 +3,7 @@ import { v4 as uuid } from "uuid";
 import type { Crypto } from "./crypto";
 
 export const ID_BYTES = 16;
+export const DISCOVERY_ID_BYTES = 8;
 
 export function randomId(crypto: Crypto): string {
 	return uuid({ random: crypto.random(ID_BYTES) });

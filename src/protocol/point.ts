@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Fix } from "@/src/platform/types";
+import type { Fix } from "@/src/rules/guidance";
 import { countField } from "./fields";
 import { defineRecord } from "./record";
 

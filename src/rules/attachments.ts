@@ -1,5 +1,5 @@
-import { SECOND } from "./durations";
-import { formatSize } from "./format";
+import { SECOND } from "@/src/lib/durations";
+import { formatSize } from "@/src/text/format";
 import { clipToBytes } from "./text";
 import { FILE_LIMIT, fitsMesh, MESH_FILE_LIMIT } from "./transfers";
 

@@ -1,4 +1,4 @@
-import { SECOND } from "./durations";
+import { SECOND } from "@/src/lib/durations";
 
 /**
  * Orders a conversation the same way on every phone without anyone's wall clock.

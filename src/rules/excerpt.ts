@@ -11,7 +11,7 @@ interface Excerpt {
 }
 
 /** The least number up to `most` that passes, where all above it pass too. */
-function leastPassing(
+function smallestWhere(
 	most: number,
 	passes: (number: number) => boolean,
 ): number {
@@ -35,8 +35,8 @@ export function excerptOf(text: string, typed: string): Excerpt {
 	if (!holds(0)) return { before: "", match: "", after: cut(0, LEAD_OUT) };
 
 	// Folding changes lengths, so the match is narrowed down in the text itself.
-	const end = leastPassing(characters.length, (to) => holds(0, to));
-	const start = end - leastPassing(end, (length) => holds(end - length, end));
+	const end = smallestWhere(characters.length, (to) => holds(0, to));
+	const start = end - smallestWhere(end, (length) => holds(end - length, end));
 	const before =
 		start > LEAD_IN
 			? `…${cut(start - LEAD_IN, start).replace(/^\S* /, "")}`

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "./durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { RecognitionFacts } from "./recognition";
 
 export const SEARCH_LASTS = 10 * MINUTE;

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "./durations";
+import { DAY, HOUR } from "@/src/lib/durations";
 import { clipToBytes } from "./text";
 
 /** The owner and pending invitations count. */

@@ -1,6 +1,5 @@
 import getDistance from "geolib/es/getDistance";
 import getGreatCircleBearing from "geolib/es/getGreatCircleBearing";
-import type { Fix } from "@/src/platform/types";
 
 /** In metres. Arrival is declared within the two fixes' error, kept between these. */
 const ARRIVAL = { least: 5, most: 20 };
@@ -14,6 +13,13 @@ const DIRECTIONS = [
 	"west",
 	"north-west",
 ];
+
+export interface Fix {
+	lat: number;
+	lon: number;
+	/** Metres; null when the phone does not say. */
+	accuracy: number | null;
+}
 
 export interface Course {
 	metres: number;

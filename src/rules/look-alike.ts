@@ -1,4 +1,4 @@
-import { Recent } from "@/src/recent";
+import { BoundedMap } from "@/src/lib/bounded-map";
 import { foldForSearch } from "./search";
 
 // Cyrillic and Greek capitals, and marks, over the Latin capitals that they pass for.
@@ -19,7 +19,7 @@ function outline(name: string): string {
 
 const MOST_OUTLINES = 4096;
 /** Every card on a screen is compared with the same contacts, who can change their nicknames without end. */
-const knownOutlines = new Recent<string, string>(MOST_OUTLINES);
+const knownOutlines = new BoundedMap<string, string>(MOST_OUTLINES);
 
 function knownOutline(name: string): string {
 	const known = knownOutlines.get(name);

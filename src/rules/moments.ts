@@ -1,4 +1,4 @@
-import { DAY, SECOND } from "./durations";
+import { DAY, SECOND } from "@/src/lib/durations";
 import type { TextLimit } from "./text";
 
 export const MOMENT_LASTS = DAY;

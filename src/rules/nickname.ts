@@ -1,4 +1,4 @@
-import { Refusal } from "./refusal";
+import { Refusal } from "@/src/text/refusal";
 import { fitsLimit, type TextLimit } from "./text";
 
 export const NICKNAME_LIMIT: TextLimit = { characters: 24, bytes: 840 };

@@ -1,5 +1,5 @@
-import { HOUR, MINUTE } from "./durations";
-import { Refusal } from "./refusal";
+import { HOUR, MINUTE } from "@/src/lib/durations";
+import { Refusal } from "@/src/text/refusal";
 import { fitsLimit, type TextLimit } from "./text";
 
 export const WRITTEN_TYPES = ["message", "alert", "need", "offer"] as const;

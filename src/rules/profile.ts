@@ -1,7 +1,7 @@
+import { DAY, MINUTE } from "@/src/lib/durations";
+import { Refusal } from "@/src/text/refusal";
 import { ADULT_AGE } from "./age";
-import { DAY, MINUTE } from "./durations";
 import { tidyLine } from "./nickname";
-import { Refusal } from "./refusal";
 import { countCharacters, fitsLimit, type TextLimit } from "./text";
 import { PIECE_BYTES } from "./transfers";
 

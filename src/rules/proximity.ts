@@ -1,4 +1,4 @@
-import { SECOND } from "./durations";
+import { SECOND } from "@/src/lib/durations";
 
 export type Level = "near" | "medium" | "far" | "none";
 export type Trend = "stronger" | "weaker" | "steady";

@@ -1,4 +1,4 @@
-import { DAY } from "./durations";
+import { DAY } from "@/src/lib/durations";
 
 export const RECOGNITION_WINDOW = DAY;
 

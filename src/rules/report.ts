@@ -1,4 +1,4 @@
-import { Refusal } from "./refusal";
+import { Refusal } from "@/src/text/refusal";
 import { requireText, type TextLimit } from "./text";
 
 export const REPORT_KINDS = [

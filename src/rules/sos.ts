@@ -1,4 +1,4 @@
-import { DAY } from "./durations";
+import { DAY } from "@/src/lib/durations";
 import type { TextLimit } from "./text";
 
 export const EMERGENCIES = ["help", "injured", "stuck", "helped"] as const;

@@ -1,6 +1,6 @@
 import { utf8ToBytes } from "@noble/ciphers/utils.js";
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
-import { Refusal } from "./refusal";
+import { Refusal } from "@/src/text/refusal";
 
 /** One character can hold any number of marks, so each limit caps bytes too. */
 export interface TextLimit {

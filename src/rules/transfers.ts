@@ -1,4 +1,4 @@
-import { HOUR } from "./durations";
+import { HOUR } from "@/src/lib/durations";
 
 /** At or below this a file may cross the mesh; above it, never. */
 export const MESH_FILE_LIMIT = 262_144;

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "./durations";
+import { DAY, HOUR } from "@/src/lib/durations";
 
 export const WAVE_LIFETIME = DAY;
 export const WAIT_AFTER_IGNORE = HOUR;

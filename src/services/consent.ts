@@ -1,6 +1,5 @@
 import { standInAvatar } from "@/src/rules/alias";
 import { startClock } from "@/src/rules/conversation-clock";
-import { newsOfRenaming } from "@/src/rules/wording";
 import type { KeyState } from "@/src/stores/channel-keys";
 import {
 	type Contact,
@@ -10,9 +9,10 @@ import {
 } from "@/src/stores/contacts";
 import { openConversation } from "@/src/stores/conversations";
 import type { Transaction } from "@/src/stores/transaction";
+import { newsOfRenaming } from "@/src/text/people";
+import { addEvent } from "./conversations/history";
 import type { Core } from "./core";
 import { addPairKey, type PairSecret } from "./keys/pair";
-import { addEvent } from "./messages/history";
 
 interface Consent {
 	id: string;

@@ -1,14 +1,13 @@
+import type { Unsubscribe, Writable } from "@/src/lib/watchable";
 import type { Mesh } from "@/src/mesh/types";
 import type { KeyPair } from "@/src/platform/sodium";
 import type { Platform } from "@/src/platform/types";
 import type { Crypto } from "@/src/protocol/crypto";
 import type { Lifetime } from "@/src/stores/lifetime";
-import type { Message } from "@/src/stores/messages";
 import type { SettingsStore } from "@/src/stores/settings";
 import type { Storage } from "@/src/stores/transaction";
 import type { LiveView } from "@/src/stores/view";
 import type { Transport } from "@/src/transport/types";
-import type { Unsubscribe, Writable } from "@/src/watchable";
 import type { Hooks } from "./hooks";
 import type { Me } from "./identity";
 import type { Keyring } from "./keys/keyring";
@@ -30,8 +29,6 @@ export interface Core {
 	publicCard: Writable<Uint8Array>;
 	/** The conversation whose screen is open. */
 	onScreen: Writable<string | null>;
-	/** The user's latest message, from the moment that it is on disk. */
-	lastComposed: Writable<Message | null>;
 	hooks: Hooks;
 	/** Ties a subscription or timer to the phone's life. */
 	onStop(cleanUp: Unsubscribe): void;

@@ -1,10 +1,8 @@
-import { MINUTE } from "@/src/rules/durations";
+import { createJob } from "@/src/lib/scheduler";
+import { Scope } from "@/src/lib/scope";
 import { deleteExpired, nextExpiry } from "@/src/stores/rows";
 import type { Reader, Transaction } from "@/src/stores/transaction";
-import { createAlarm } from "@/src/timing";
 import type { Core } from "./core";
-
-const RETRY_AFTER = MINUTE;
 
 interface Deadline {
 	/** A change to this table may move the deadline. */
@@ -22,34 +20,20 @@ export function keepDeadline(core: Core, deadline: Deadline): void {
 		next = (db) => nextExpiry(db, table),
 		due = (tx, now) => deleteExpired(tx, table, now),
 	} = deadline;
-	const alarm = createAlarm(core.platform.clock);
-	let queued = false;
-	let stopped = false;
-
-	function checkAfter(ms: number | null): void {
-		if (ms === null || stopped) alarm.cancel();
-		else alarm.set(ms, check);
-	}
-
-	function check(): void {
-		if (queued) return;
-		queued = true;
-		core.storage.background(`deadline of ${table}`, async (tx) => {
-			queued = false;
+	const { storage, lifetime } = core;
+	const scope = new Scope(core.platform.clock);
+	const check = createJob({ scope, lifetime }, `deadline of ${table}`, () =>
+		storage.transact(async (tx) => {
 			const at = await next(tx);
-			const now = core.lifetime.now();
-			if (at === null || at > now)
-				return checkAfter(at === null ? null : at - now);
-			// In case this fails, as on a full disk.
-			checkAfter(RETRY_AFTER);
+			const now = lifetime.now();
+			if (at === null || at > now) return at;
+			// Its change to the table asks for the next check.
 			await due(tx, now);
-		});
-	}
+			return null;
+		}),
+	);
 
 	check();
-	core.onStop(core.storage.onCommit((tables) => tables.has(table) && check()));
-	core.onStop(() => {
-		stopped = true;
-		checkAfter(null);
-	});
+	core.onStop(storage.onCommit((tables) => tables.has(table) && check()));
+	core.onStop(() => scope.close());
 }

@@ -5,11 +5,11 @@ import { type Crypto, KEY_BYTES } from "@/src/protocol/crypto";
 import { ageOn, MINIMUM_AGE, NORMAL_MODE_AGE } from "@/src/rules/age";
 import { avatarFrom } from "@/src/rules/avatar";
 import { requireNickname } from "@/src/rules/nickname";
-import { Refusal } from "@/src/rules/refusal";
 import { type IdentityRow, insertIdentity } from "@/src/stores/identity";
 import { saveAudience } from "@/src/stores/profile";
 import type { Settings, SettingsStore } from "@/src/stores/settings";
 import type { Storage } from "@/src/stores/transaction";
+import { Refusal } from "@/src/text/refusal";
 
 const SEED_KEY = "identity-seed";
 const SEED_FORM = /^[0-9a-f]{64}$/;

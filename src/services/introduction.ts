@@ -1,12 +1,12 @@
+import { MINUTE } from "@/src/lib/durations";
+import { createWritable, type Writable } from "@/src/lib/watchable";
 import type { Audience } from "@/src/mesh/types";
 import { type ChannelRole, channelOf } from "@/src/protocol/channels";
 import { derivedId } from "@/src/protocol/ids";
 import { introductionAnswerPayload } from "@/src/protocol/payloads/consent";
 import { sixWords } from "@/src/protocol/verification";
-import { MINUTE } from "@/src/rules/durations";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
-import { createWritable, type Writable } from "@/src/watchable";
 import { completeConsent } from "./consent";
 import type { Core } from "./core";
 import type { PairSecret } from "./keys/pair";

@@ -1,9 +1,9 @@
-import type { SettingsStore } from "@/src/stores/settings";
 import {
 	createWritable,
 	type Unsubscribe,
 	type Watchable,
-} from "@/src/watchable";
+} from "@/src/lib/watchable";
+import type { SettingsStore } from "@/src/stores/settings";
 
 /** The card on the air. A protected phone has none, exactly like an unlisted one. */
 export function watchListing(

@@ -51,7 +51,7 @@ export async function eraseMoments(
 	if (ended.length > 0) tx.afterCommit(core.storage.scrub);
 }
 
-export function tendMoments(core: Core): void {
+export function maintainMoments(core: Core): void {
 	const { clock } = core.platform;
 	core.storage.background("moments of unknown age", async (tx) => {
 		// After a reboot with the clock set back, nothing tells how long the phone was off.

@@ -1,7 +1,7 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Neighbour } from "@/src/mesh/types";
 import { subjectOfChannel } from "@/src/protocol/channels";
-import { createWritable, type Watchable } from "@/src/watchable";
 import type { Core } from "./core";
 
 /** A phone in direct range. */

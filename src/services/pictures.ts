@@ -1,4 +1,4 @@
-import { isBarePicture, PHOTO_EDGE_LIMIT } from "@/src/protocol/picture";
+import { isBarePicture, PHOTO_EDGE_LIMIT } from "@/src/rules/picture";
 import { fitsMesh } from "@/src/rules/transfers";
 import type { Core } from "./core";
 

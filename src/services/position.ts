@@ -1,5 +1,5 @@
-import type { Fix } from "@/src/platform/types";
-import { Refusal } from "@/src/rules/refusal";
+import type { Fix } from "@/src/rules/guidance";
+import { Refusal } from "@/src/text/refusal";
 import type { Core } from "./core";
 
 /** Only for an action that the user tapped. It can take a while, so call it outside a transaction. */

@@ -3,7 +3,6 @@ import type { Arrival } from "@/src/mesh/types";
 import { derivedId } from "@/src/protocol/ids";
 import type { Payload } from "@/src/protocol/payload";
 import { POST_LASTS } from "@/src/rules/posts";
-import { Refusal } from "@/src/rules/refusal";
 import { MESH_FILE_LIMIT, pieceIndexes } from "@/src/rules/transfers";
 import {
 	deletePost,
@@ -15,6 +14,7 @@ import {
 	type Post,
 } from "@/src/stores/posts";
 import type { Transaction } from "@/src/stores/transaction";
+import { Refusal } from "@/src/text/refusal";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { withdrawNotice } from "./notices";
@@ -100,7 +100,7 @@ export async function erasePosts(
 	}
 }
 
-export function tendPosts(core: Core): void {
+export function maintainPosts(core: Core): void {
 	keepDeadline(core, {
 		table: "posts",
 		due: async (tx, now) =>

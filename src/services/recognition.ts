@@ -8,7 +8,7 @@ import { giveUpOn } from "./sending";
 import { recognisedContact } from "./standing";
 
 // A change of mode can end hundreds at once, and one new ID serves for all.
-const gatherShunned = createGathering<string>();
+const gatherDisconnected = createGathering<string>();
 
 /** Carries out what follows from a change to a contact's facts, or to the mode. */
 export async function settleRecognition(
@@ -26,7 +26,7 @@ export async function settleRecognition(
 	await giveUpOn(core, tx, channel);
 	await core.hooks.recognitionEnded.run(tx, contactId);
 	if (wasRecognised)
-		gatherShunned(tx, channel, (all) => core.mesh.shun(...all));
+		gatherDisconnected(tx, channel, (all) => core.mesh.disconnect(...all));
 }
 
 /** Erases the pair's keys, so that only new consent brings the chat back. */

@@ -1,4 +1,5 @@
 import { hexToBytes } from "@noble/ciphers/utils.js";
+import { HOUR, SECOND } from "@/src/lib/durations";
 import type { Arrival, Audience, Progress, Sending } from "@/src/mesh/types";
 import {
 	channelOf,
@@ -11,7 +12,6 @@ import {
 	signedEnvelope,
 } from "@/src/protocol/envelope";
 import type { Payload } from "@/src/protocol/payload";
-import { HOUR, SECOND } from "@/src/rules/durations";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import type { Core } from "./core";

@@ -11,13 +11,13 @@ import {
 	recognitionOf,
 	WHY_UNRECOGNISED,
 } from "@/src/rules/recognition";
-import { Refusal } from "@/src/rules/refusal";
 import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
 import { getGroup, getGroupRow } from "@/src/stores/groups";
 import type { Lifetime } from "@/src/stores/lifetime";
 import { getMembership } from "@/src/stores/memberships";
 import type { SettingsStore } from "@/src/stores/settings";
 import type { Reader } from "@/src/stores/transaction";
+import { Refusal } from "@/src/text/refusal";
 
 export interface StandingContext {
 	settings: SettingsStore;

@@ -1,5 +1,5 @@
+import { SECOND } from "@/src/lib/durations";
 import type { Clock } from "@/src/platform/types";
-import { SECOND } from "@/src/rules/durations";
 import type { Reader, Storage, Transaction } from "./transaction";
 
 const CHECKPOINT_EVERY = 30 * SECOND;

@@ -1,5 +1,5 @@
-import type { Fix } from "@/src/platform/types";
 import { decodePoint } from "@/src/protocol/point";
+import type { Fix } from "@/src/rules/guidance";
 import { getContact } from "./contacts";
 import { getMessage, type MessageState } from "./messages";
 import { selectValue } from "./rows";

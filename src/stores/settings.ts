@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { createTurns } from "@/src/lib/timing";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { TextStore } from "@/src/platform/types";
-import { createTurns } from "@/src/timing";
-import { createWritable, type Watchable } from "@/src/watchable";
 
 const KEY = "settings";
 

@@ -1,12 +1,12 @@
-import { logFor } from "@/src/logger";
+import { logFor } from "@/src/lib/logger";
+import { createTurns } from "@/src/lib/timing";
+import { createEmitter, type Unsubscribe } from "@/src/lib/watchable";
 import type {
 	Clock,
 	Database,
 	SqlResult,
 	SqlValue,
 } from "@/src/platform/types";
-import { createTurns } from "@/src/timing";
-import { createEmitter, type Unsubscribe } from "@/src/watchable";
 import { createFlushSwitch } from "./pragmas";
 import { startStatements, type Written } from "./statements";
 
@@ -27,8 +27,6 @@ export interface Transaction extends Reader {
 	runNow(sql: string, ...params: SqlValue[]): Promise<SqlResult>;
 	/** Whatever leaves the database goes here: sends, notices, changes in memory. */
 	afterCommit(effect: () => unknown): void;
-	/** The screen draws this commit before the work that follows from it starts. */
-	showFirst(): void;
 	/** Unless it has written already, its commit does not wait for the disk: a power cut may undo it, though a kill cannot. */
 	skipFlush(): void;
 }
@@ -73,16 +71,10 @@ export function createStorage(database: Database, clock: Clock): Storage {
 	let closed = false;
 	let breathedAt = clock.monotonic();
 	let endedAt = breathedAt;
-	let drawing: Promise<void> | undefined;
 
 	async function execute<Result>(
 		work: (tx: Transaction) => Promise<Result>,
 	): Promise<Result> {
-		if (drawing) {
-			await drawing;
-			drawing = undefined;
-			breathedAt = clock.monotonic();
-		}
 		const now = clock.monotonic();
 		// A tap after a rest must not wait for a timer.
 		if (now - endedAt > RESTED_AFTER_MS) breathedAt = now;
@@ -108,10 +100,6 @@ export function createStorage(database: Database, clock: Clock): Storage {
 				statements.queue({ sql, params });
 			},
 			afterCommit: (effect) => void effects.push(effect),
-			showFirst: () =>
-				tx.afterCommit(() => {
-					drawing = clock.breathe(true);
-				}),
 			skipFlush() {
 				flush = false;
 			},

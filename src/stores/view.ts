@@ -1,12 +1,12 @@
 import { createStore, type Store } from "tinybase";
-import type { Unsubscribe } from "@/src/watchable";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Written } from "./statements";
 import type { Reader, Storage } from "./transaction";
 
 export type QueryArgument = string | number | boolean | null;
 
 /** Any store function that only reads, and whose result is plain JSON. */
-export type Query<Args extends QueryArgument[], Result> = (
+export type Query<Args extends (QueryArgument | undefined)[], Result> = (
 	db: Reader,
 	...args: Args
 ) => Promise<Result>;

@@ -1,4 +1,4 @@
-import type { Unsubscribe, Watchable } from "@/src/watchable";
+import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { WifiTransport } from "./wifi/types";
 
 /** Names one link for as long as it is up; never a person, and never reused. */
@@ -10,7 +10,6 @@ export type Priority = (typeof Priority)[keyof typeof Priority];
 
 export const MAX_PACKET_BYTES = 9000;
 export const MAX_LINKS = 8;
-export const DISCOVERY_ID_BYTES = 8;
 
 export interface LinkListener {
 	up(peerId: PeerId): void;

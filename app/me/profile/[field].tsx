@@ -12,7 +12,7 @@ import { WRITTEN_FIELDS } from "@/src/rules/profile";
 
 export default function ProfileFieldRoute(): ReactElement | null {
 	const { field } = useLocalSearchParams<{ field: string }>();
-	const profile = useWatch(usePhone().profile.own);
+	const profile = useWatch(usePhone().ownProfile);
 	if (!profile) return null;
 	if (field === "nickname") return <NicknameForm profile={profile} />;
 	if (field === "avatar") return <AvatarForm profile={profile} />;

@@ -5,7 +5,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 
 export default function ProfileRoute(): ReactElement {
-	const profile = useWatch(usePhone().profile.own);
+	const profile = useWatch(usePhone().ownProfile);
 	return (
 		<Screen title="Edit profile">
 			{profile && <FieldList profile={profile} />}

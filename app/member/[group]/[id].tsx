@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import {
 	MemberDetails,
 	MissingMember,
-} from "@/components/groups/member-details";
+} from "@/components/contacts/member-details";
 import { Screen } from "@/components/ui/screen";
 import { useQuery } from "@/hooks/useQuery";
 import { getGroup } from "@/src/stores/groups";

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useInstall } from "@/hooks/useInstall";
-import { formatTime } from "@/src/rules/format";
-import { summaryOfMessage } from "@/src/rules/wording";
 import type { Message } from "@/src/stores/messages";
+import { formatTime } from "@/src/text/format";
+import { summaryOfMessage } from "@/src/text/people";
 import {
 	type Ink,
 	type Palette,

@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 import { PointBody } from "@/components/guidance/point-body";
 import { AttachmentBody } from "@/components/media/attachment-body";
 import { UserText } from "@/components/ui/text";
-import { summaryOfMessage } from "@/src/rules/wording";
 import type { Message } from "@/src/stores/messages";
+import { summaryOfMessage } from "@/src/text/people";
 import type { Ink } from "@/theme";
 
-export interface BodyProps {
+interface BodyProps {
 	message: Message;
 	/** Readable on this bubble. */
 	ink: Ink;

@@ -18,6 +18,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useCooldown } from "@/hooks/useCooldown";
 import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
 import { useWatch } from "@/hooks/useWatch";
@@ -29,7 +30,6 @@ import { SIZE, SPACE } from "@/theme";
 import { AttachButton } from "./attach-button";
 import { FilePreview } from "./file-preview";
 import { MessageField } from "./message-field";
-import { useAftermath } from "./useAftermath";
 import { useChosenFile } from "./useChosenFile";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
@@ -60,7 +60,7 @@ export function Composer({
 	conversationId: string;
 }): ReactElement {
 	const phone = usePhone();
-	const [draft] = useState(() => openDraft(phone, conversationId));
+	const [draft] = useState(() => phone.call(openDraft, conversationId));
 	const isBlank = (): boolean => draft.text.get().trim() === "";
 	const blank = useSyncExternalStore(draft.text.watch, isBlank);
 	// Numbered, so that a quick second message is not taken for a double tap.
@@ -70,10 +70,10 @@ export function Composer({
 		problem: textProblem,
 		clearProblem,
 	} = useTask<[serial: number], void>(draft.send, { inline: true });
-	const [justSent, noteSend] = useAftermath(SEND_STAYS_MS);
+	const [justSent, noteSend] = useCooldown(SEND_STAYS_MS);
 	const choice = useChosenFile(conversationId);
 	const voice = useRecorder(VOICE_LIMIT, (clip) =>
-		sendAttachment(phone, conversationId, { ...clip, type: "voice" }),
+		phone.call(sendAttachment, conversationId, { ...clip, type: "voice" }),
 	);
 	const [walkie, setWalkie] = useState(false);
 	const unsaved = useWatch(draft.saveFailed) ? DRAFT_NOT_SAVED : null;
@@ -101,7 +101,10 @@ export function Composer({
 		return (
 			<WalkieButton
 				onClip={(clip) =>
-					sendAttachment(phone, conversationId, { ...clip, type: "walkie" })
+					phone.call(sendAttachment, conversationId, {
+						...clip,
+						type: "walkie",
+					})
 				}
 				leading={
 					<IconButton

@@ -9,8 +9,8 @@ import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import type { ChosenFile } from "@/src/actions/attachments";
 import { safeFileName } from "@/src/rules/attachments";
-import { formatSize } from "@/src/rules/format";
 import { fitsMesh } from "@/src/rules/transfers";
+import { formatSize } from "@/src/text/format";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 
 interface FilePreviewProps {

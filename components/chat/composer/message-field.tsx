@@ -6,7 +6,7 @@ import {
 } from "react-native";
 import { BareInput } from "@/components/ui/bare-input";
 import { useWatch } from "@/hooks/useWatch";
-import type { Watchable } from "@/src/watchable";
+import type { Watchable } from "@/src/lib/watchable";
 
 interface MessageFieldProps {
 	text: Watchable<string>;

@@ -11,7 +11,7 @@ import {
 } from "@/src/actions/attachments";
 import { discardCached } from "@/src/platform/photo/cached-file";
 import { type PhotoSource, pickPhoto } from "@/src/platform/photo/pick";
-import { Refusal } from "@/src/rules/refusal";
+import { Refusal } from "@/src/text/refusal";
 
 /** Half of what the mesh allows: about seven seconds a hop on an ordinary link. */
 const CHAT_PHOTO = { edge: 1280, bytes: 131_072 };
@@ -69,7 +69,7 @@ export function useChosenFile(conversationId: string): FileChoice {
 		if (source === "camera" && !(await camera.ask())) return;
 		const picked = await pick(source);
 		if (!picked) return;
-		await checkAttachment(phone, conversationId, picked).catch((error) => {
+		await phone.call(checkAttachment, conversationId, picked).catch((error) => {
 			discardCached(picked.uri);
 			throw error;
 		});
@@ -78,7 +78,7 @@ export function useChosenFile(conversationId: string): FileChoice {
 
 	async function send(): Promise<void> {
 		if (!file) return;
-		const sent = sendAttachment(phone, conversationId, file);
+		const sent = phone.call(sendAttachment, conversationId, file);
 		copying.set(file.uri, sent);
 		await sent;
 		setFile(null);

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ConsentButton } from "@/components/contacts/consent-button";
-import { STANDINGS } from "@/components/contacts/standing";
+import { ConsentButton } from "@/components/people/consent-button";
+import { STANDINGS } from "@/components/people/standing";
 import { useBlocking } from "@/components/safety/useBlocking";
 import { Button } from "@/components/ui/button";
 import { useAction } from "@/hooks/useAction";

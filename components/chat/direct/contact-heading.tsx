@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { STANDINGS } from "@/components/contacts/standing";
+import { STANDINGS } from "@/components/people/standing";
 import { Avatar } from "@/components/ui/avatar";
 import { useInRange } from "@/hooks/useInRange";
 import { isRecognised, type Recognition } from "@/src/rules/recognition";

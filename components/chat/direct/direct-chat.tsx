@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { NamesakeWarning } from "@/components/contacts/namesake-warning";
-import { useRecognition } from "@/components/contacts/standing";
 import { useSendPosition } from "@/components/guidance/useSendPosition";
+import { NamesakeWarning } from "@/components/people/namesake-warning";
+import { useRecognition } from "@/components/people/standing";
 import { RadioBanner } from "@/components/radio-banner";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Column } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
-import { isolated } from "@/src/rules/wording";
 import type { Contact } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 import { SPACE } from "@/theme";
 
 export function DirectIntro({

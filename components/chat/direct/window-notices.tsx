@@ -3,8 +3,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ConsentButton } from "@/components/contacts/consent-button";
-import { useWindowLeft } from "@/components/contacts/standing";
+import { ConsentButton } from "@/components/people/consent-button";
+import { useWindowLeft } from "@/components/people/standing";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
 import { openMenu } from "@/components/ui/menu";
@@ -13,10 +13,10 @@ import { Springy } from "@/components/ui/springy";
 import { PinnedText, Text } from "@/components/ui/text";
 import { useTimeLeft } from "@/hooks/useLifetime";
 import { useCramped } from "@/hooks/useRoom";
-import { HOUR } from "@/src/rules/durations";
-import { formatDuration } from "@/src/rules/format";
+import { HOUR } from "@/src/lib/durations";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
+import { formatDuration } from "@/src/text/format";
 import { RADIUS, SIZE, SPACE, TONES, usePalette } from "@/theme";
 
 /** Milliseconds left on each side; null on a side that has verified the other. */

@@ -5,7 +5,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import type { ReactElement } from "react";
-import { STANDINGS } from "@/components/contacts/standing";
+import { STANDINGS } from "@/components/people/standing";
 import type { BadgeLook } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import type { MenuItem } from "@/components/ui/menu";

@@ -11,7 +11,7 @@ import { StyleSheet, View } from "react-native";
 import type { Opening } from "@/src/stores/history-window";
 import { useMessageMenu } from "../bubble/useMessageMenu";
 import { LatestButton, UnreadButton } from "./jump-buttons";
-import { type Landmark, LinesContext, readerOf, rowKeysOf } from "./lines";
+import { type Landmark, LinesContext, linesOf } from "./lines";
 import { RowList } from "./row-list";
 import { useHistoryWindow } from "./useHistoryWindow";
 import { useReading } from "./useReading";
@@ -99,9 +99,9 @@ export function HistoryPane({
 			style={[styles.frame, !placed && styles.unplaced]}
 		>
 			{shown && (
-				<LinesContext value={readerOf(conversationId, shown, landmark)}>
+				<LinesContext value={linesOf(shown, landmark)}>
 					<RowList
-						order={rowKeysOf(shown).join(" ")}
+						order={shown.messages.map(({ id }) => id).join(" ")}
 						live={live}
 						intro={shown.hasOlder ? null : intro}
 						menu={menu}

@@ -1,16 +1,9 @@
-import {
-	createContext,
-	memo,
-	type ReactElement,
-	use,
-	useSyncExternalStore,
-} from "react";
+import { createContext, memo, type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useDates } from "@/hooks/useDates";
-import { usePhone } from "@/hooks/usePhone";
 import type { Message } from "@/src/stores/messages";
 import { SPACE, usePalette } from "@/theme";
 import { Bubble } from "../bubble/bubble";
@@ -128,15 +121,11 @@ export interface RowTools {
 export const RowToolsContext = createContext<RowTools | null>(null);
 
 export function HistoryRow({
-	rowKey,
+	messageId,
 }: {
-	rowKey: string;
+	messageId: string;
 }): ReactElement | null {
-	const { lastComposed } = usePhone();
-	const readLine = use(LinesContext);
-	const line = useSyncExternalStore(lastComposed.watch, () =>
-		readLine(rowKey, lastComposed.get()),
-	);
+	const line = use(LinesContext).get(messageId);
 	const tools = use(RowToolsContext);
 	return line && tools ? <DrawnLine {...line} {...tools} /> : null;
 }

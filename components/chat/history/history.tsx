@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { Column } from "@/components/ui/layout";
 import { usePhone } from "@/hooks/usePhone";
+import { useTask } from "@/hooks/useTask";
 import {
 	findOpening,
 	LIVE_END,
@@ -20,7 +21,7 @@ export function History({
 	foundId,
 	...pane
 }: HistoryProps & { foundId?: string }): ReactElement {
-	const { storage } = usePhone();
+	const { read } = usePhone();
 	const [visit, setVisit] = useState<Visit | null>(null);
 
 	function show(opening: Opening, reason: Visit["reason"]): void {
@@ -28,17 +29,15 @@ export function History({
 	}
 
 	// Read once and not watched: the first unread message changes as it is read.
-	function openAt(messageId?: string): void {
-		storage.background("open history", async (db) =>
-			show(
-				await findOpening(db, pane.conversationId, messageId),
-				messageId ? "found" : "unread",
-			),
-		);
-	}
+	const openAt = useTask(async (messageId?: string) =>
+		show(
+			await read(findOpening, pane.conversationId, messageId),
+			messageId ? "found" : "unread",
+		),
+	).run;
 
 	const arrive = useEffectEvent(openAt);
-	useEffect(() => arrive(foundId), [foundId]);
+	useEffect(() => void arrive(foundId), [foundId]);
 
 	if (!visit) return <Column grow />;
 	return (

@@ -1,5 +1,5 @@
 import { createContext } from "react";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import type { HistoryWindow } from "@/src/stores/history-window";
 import type { Message } from "@/src/stores/messages";
 
@@ -21,36 +21,14 @@ export interface Landmark {
 	kind: "unread" | "found";
 }
 
-/** A row's line, given the last message that the user composed. It is the same object until it changes. */
-type LineReader = (key: string, composed: Message | null) => Line | undefined;
-
-/** Rows read their line here, so that a receipt redraws one row and not the list. */
-export const LinesContext = createContext<LineReader>(() => undefined);
-
-function ownKey(sequence: number): string {
-	return `own-${sequence}`;
-}
-
-function keyOf({ id, mine, sequence }: Message): string {
-	return mine ? ownKey(sequence) : id;
-}
-
-/** Newest first. An empty row awaits the user's next message, so that its bubble need not wait for the list. */
-export function rowKeysOf({
-	messages,
-	nextEnd,
-	written,
-}: HistoryWindow): string[] {
-	const keys = messages.map(keyOf);
-	const next = ownKey(written + 1);
-	return nextEnd || keys.includes(next) ? keys : [next, ...keys];
-}
+/** By message id. Rows read their line here, so that a receipt redraws one row and not the list. */
+export const LinesContext = createContext<ReadonlyMap<string, Line>>(new Map());
 
 function dayOf({ sentOn }: Message): string {
 	return new Date(sentOn).toDateString();
 }
 
-function linesOf(
+export function linesOf(
 	{ messages, hasOlder, nextEnd }: HistoryWindow,
 	landmark: Landmark | null,
 ): Map<string, Line> {
@@ -69,7 +47,7 @@ function linesOf(
 			older?.senderId === message.senderId &&
 			older.state !== "failed" &&
 			Math.abs(message.sentOn - older.sentOn) < RUN_GAP;
-		lines.set(keyOf(message), {
+		lines.set(message.id, {
 			...message,
 			startsDay,
 			startsUnread,
@@ -81,31 +59,4 @@ function linesOf(
 		joinsNewer = joinsOlder;
 	}
 	return lines;
-}
-
-/** Adds the user's next message once it is on disk, as reading it back would wait behind the radio's queries. */
-export function readerOf(
-	conversationId: string,
-	stored: HistoryWindow,
-	landmark: Landmark | null,
-): LineReader {
-	const lines = linesOf(stored, landmark);
-	const isAwaited = (composed: Message): boolean =>
-		composed.conversationId === conversationId &&
-		composed.sequence === stored.written + 1 &&
-		!stored.nextEnd &&
-		!lines.has(keyOf(composed));
-
-	return (key, composed) => {
-		if (composed && isAwaited(composed)) {
-			// It changes only its neighbour's line, which depends on one message more.
-			const messages = [composed, ...stored.messages.slice(0, 2)];
-			const changed = [...linesOf({ ...stored, messages }, landmark)].slice(
-				0,
-				2,
-			);
-			for (const entry of changed) lines.set(...entry);
-		}
-		return lines.get(key);
-	};
 }

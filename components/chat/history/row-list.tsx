@@ -10,7 +10,7 @@ import { SPACE } from "@/theme";
 import { HistoryRow, type RowTools, RowToolsContext } from "./history-row";
 
 interface RowListProps extends RowTools {
-	/** Row keys, newest first, joined by spaces: a string stays equal while only states change. */
+	/** Message ids, newest first, joined by spaces: a string stays equal while only states change. */
 	order: string;
 	/** The window holds the latest message. */
 	live: boolean;
@@ -50,7 +50,7 @@ export const RowList = memo(function RowList({
 				inverted
 				data={keys}
 				keyExtractor={(key) => key}
-				renderItem={({ item }) => <HistoryRow rowKey={item} />}
+				renderItem={({ item }) => <HistoryRow messageId={item} />}
 				CellRendererComponent={Cell}
 				// The window is small, and rows that stay drawn can be measured and held in place.
 				initialNumToRender={keys.length}

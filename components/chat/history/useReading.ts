@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAction } from "@/hooks/useAction";
 import { useLooking } from "@/hooks/useLooking";
+import { useThrottle } from "@/hooks/useThrottle";
 import { markRead } from "@/src/actions/messages";
 import type { HistoryWindow } from "@/src/stores/history-window";
-import { useSoon } from "../useSoon";
 import type { Viewport } from "./viewport";
 
 const GLANCE_MS = 150;
@@ -29,7 +29,7 @@ export function useReading(
 	const [count, setCount] = useState(0);
 	const [earlier, setEarlier] = useState(false);
 
-	const glance = useSoon(GLANCE_MS, () => {
+	const glance = useThrottle(GLANCE_MS, () => {
 		if (!shown || !looking) return;
 		const unread = shown.messages
 			.filter((message) => message.unread)

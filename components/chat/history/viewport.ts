@@ -1,5 +1,5 @@
 import type { FlatList, View } from "react-native";
-import { createEmitter, type Emitter } from "@/src/watchable";
+import { createEmitter, type Emitter } from "@/src/lib/watchable";
 
 /** A row counts as in view once about a line of it shows. */
 const LEAST_SHOWN = 28;

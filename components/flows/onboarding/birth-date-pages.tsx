@@ -18,7 +18,7 @@ import {
 	explainBirthDate,
 	readBirthDate,
 } from "@/src/rules/birth-date";
-import { isolated } from "@/src/rules/wording";
+import { isolated } from "@/src/text/people";
 import { Page } from "../page";
 import { DatePicker } from "./date-picker";
 import type { StepProps } from "./steps";

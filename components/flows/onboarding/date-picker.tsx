@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { type ReactElement, useState } from "react";
 import { Keyboard, Platform } from "react-native";
-import { calendarDayOf } from "@/src/rules/format";
+import { calendarDayOf } from "@/src/lib/calendar";
 import { useScheme } from "@/theme";
 import { DatePickerFrame, type DatePickerProps } from "./date-picker-frame";
 

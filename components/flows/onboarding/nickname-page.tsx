@@ -8,7 +8,7 @@ import {
 	NICKNAME_PROBLEMS,
 	readNickname,
 } from "@/src/rules/nickname";
-import { isolated } from "@/src/rules/wording";
+import { isolated } from "@/src/text/people";
 import { Page } from "../page";
 import type { StepProps } from "./steps";
 

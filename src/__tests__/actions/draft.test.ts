@@ -2,7 +2,7 @@ import { befriend, chatOf, idOf } from "@/sim/people";
 import { createWorld } from "@/sim/world";
 import { blockPerson } from "@/src/actions/contacts";
 import { openDraft } from "@/src/actions/draft";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 
 async function setUp() {
 	const world = createWorld();

@@ -10,9 +10,9 @@ import {
 import { discardConversation, sendText } from "@/src/actions/messages";
 import { saveNickname } from "@/src/actions/profile";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
+import { DAY, MINUTE, SECOND } from "@/src/lib/durations";
 import { signedEnvelope } from "@/src/protocol/envelope";
 import { groupRosterPayload } from "@/src/protocol/payloads/groups";
-import { DAY, MINUTE, SECOND } from "@/src/rules/durations";
 import { RENAMES } from "@/src/rules/groups";
 import { listChats } from "@/src/stores/chat-list";
 import { getGroup, listGroupInvitations } from "@/src/stores/groups";

@@ -6,7 +6,7 @@ import {
 	retryMessage,
 	setMuted,
 } from "@/src/actions/messages";
-import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
+import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 import { countUnread, searchMessages } from "@/src/stores/chat-list";
 import { getDraft, setDraft } from "@/src/stores/conversations";
 import {

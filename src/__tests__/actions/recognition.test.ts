@@ -21,7 +21,7 @@ import { fileReport } from "@/src/actions/reports";
 import { switchMode } from "@/src/actions/settings";
 import { confirmWords } from "@/src/actions/verification";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
-import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
+import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 import { outboxUsage } from "@/src/stores/mesh/usage";
 import { listMoments } from "@/src/stores/moments";
 import { listEvidence } from "@/src/stores/reports";

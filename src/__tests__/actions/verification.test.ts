@@ -13,7 +13,7 @@ import {
 	wordsWith,
 } from "@/src/actions/verification";
 import { requestConsent, waveAt } from "@/src/actions/waves";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import { listWaves } from "@/src/stores/waves";
 import {
 	AGED_13,

@@ -7,7 +7,7 @@ import {
 	requestConsent,
 	waveAt,
 } from "@/src/actions/waves";
-import { DAY, HOUR } from "@/src/rules/durations";
+import { DAY, HOUR } from "@/src/lib/durations";
 import { listChats } from "@/src/stores/chat-list";
 import { listWaves } from "@/src/stores/waves";
 import { expectTalking, read, say, strangers, textsOf } from "../support/scene";

@@ -1,6 +1,6 @@
 import { addInPerson, idOf, meet } from "@/sim/people";
 import { markRead } from "@/src/actions/messages";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { MESH_FILE_LIMIT } from "@/src/rules/transfers";
 import {
 	AGED_13,

@@ -1,11 +1,11 @@
 import { befriend, idOf, meet } from "@/sim/people";
 import { cancelAttachment, requestAttachment } from "@/src/actions/attachments";
 import { inviteToGroup, joinGroup } from "@/src/actions/groups";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import {
 	groupFileRequestPayload,
 	groupPiecePayload,
 } from "@/src/protocol/payloads/attachments";
-import { HOUR, MINUTE } from "@/src/rules/durations";
 import { getMessage } from "@/src/stores/messages";
 import { sendAnyway } from "../support/modified-client";
 import { groupOfThree, read } from "../support/scene";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { cancelAttachment, requestAttachment } from "@/src/actions/attachments";
 import { retryMessage } from "@/src/actions/messages";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import { verifiedPair } from "../support/scene";
 import { attachmentOn, hashesOn, lastMessage, sendFile } from "./files";
 

@@ -1,11 +1,11 @@
 import { idOf } from "@/sim/people";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import {
 	attachmentDetail,
 	piecePayload,
 } from "@/src/protocol/payloads/attachments";
 import { MESSAGE_TYPES } from "@/src/protocol/payloads/messages";
 import { safeFileName } from "@/src/rules/attachments";
-import { HOUR, MINUTE } from "@/src/rules/durations";
 import { UNANNOUNCED_FILES } from "@/src/rules/transfers";
 import { toContact } from "@/src/services/sending";
 import {

@@ -7,7 +7,7 @@ import {
 	retryMessage,
 } from "@/src/actions/messages";
 import { discardReport, fileReport } from "@/src/actions/reports";
-import { HOUR } from "@/src/rules/durations";
+import { HOUR } from "@/src/lib/durations";
 import { DISK_RESERVE, FILE_LIMIT } from "@/src/rules/transfers";
 import { contactOf, statesOf, verifiedPair } from "../support/scene";
 import {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { fill, SMALL } from "@/bench/fill";
-import { ContactPicker } from "@/components/contacts/contact-picker";
+import { ContactPicker } from "@/components/people/contact-picker";
 import { listContacts } from "@/src/stores/contacts";
 import { hold } from "../support/hand";
 import { openWorld, read } from "../support/scene";

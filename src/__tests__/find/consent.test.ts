@@ -7,8 +7,8 @@ import {
 	setRevoked,
 } from "@/src/actions/contacts";
 import { endSearch, startSearch } from "@/src/actions/find";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { Sending } from "@/src/mesh/types";
-import { MINUTE, SECOND } from "@/src/rules/durations";
 import { CHALLENGE_LASTS, STOP_WAIT } from "@/src/rules/find";
 import type { Phone } from "@/src/services";
 import { updateContact } from "@/src/stores/contacts";

@@ -2,7 +2,7 @@ import { addInPerson, idOf } from "@/sim/people";
 import { createWorld, type Handset, type World } from "@/sim/world";
 import { setFindAllowed } from "@/src/actions/contacts";
 import { setRinging, startSearch } from "@/src/actions/find";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { getSearch } from "@/src/stores/find";
 
 let world: World;

@@ -1,8 +1,8 @@
 import { chatOf } from "@/sim/people";
 import { discardMessage } from "@/src/actions/messages";
 import { sendPosition } from "@/src/actions/points";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { encodePoint } from "@/src/protocol/point";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { composeMessage } from "@/src/services/messages/composing";
 import { getLastPointId, getPoint } from "@/src/stores/points";
 import { createFamily } from "./family";

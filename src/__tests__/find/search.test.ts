@@ -5,7 +5,7 @@ import {
 	setTestRing,
 	startSearch,
 } from "@/src/actions/find";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { RING_LASTS, SEARCH_LASTS } from "@/src/rules/find";
 import { listMessages } from "@/src/stores/messages";
 import { MAX_LINKS } from "@/src/transport/types";

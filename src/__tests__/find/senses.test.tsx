@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import FindRoute from "@/app/find/[id]";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { hold } from "../support/hand";
 import { createFamily } from "./family";
 

@@ -1,10 +1,10 @@
 import { addInPerson, idOf, meet } from "@/sim/people";
 import { raiseSos } from "@/src/actions/sos";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import { plainEnvelope, signedEnvelope } from "@/src/protocol/envelope";
 import { wavePayload } from "@/src/protocol/payloads/consent";
 import { packetId } from "@/src/protocol/wire/packet";
 import { signPublic } from "@/src/protocol/wire/public-packet";
-import { HOUR, MINUTE } from "@/src/rules/durations";
 import { ALERT_CAPS, POST_CAPS, POST_LASTS } from "@/src/rules/posts";
 import { STRANGERS_SOS_KEPT } from "@/src/rules/sos";
 import { storePacket } from "@/src/stores/mesh/relay-packets";

@@ -9,7 +9,7 @@ import {
 import { discardReport, fileReport } from "@/src/actions/reports";
 import { switchMode } from "@/src/actions/settings";
 import { raiseSos } from "@/src/actions/sos";
-import { HOUR, MINUTE } from "@/src/rules/durations";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import { POST_CAPS } from "@/src/rules/posts";
 import { getPoint } from "@/src/stores/points";
 import { expectIgnored, sendAnyway } from "../support/modified-client";

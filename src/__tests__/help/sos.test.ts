@@ -9,7 +9,7 @@ import {
 	markSafe,
 	raiseSos,
 } from "@/src/actions/sos";
-import { HOUR, MINUTE } from "@/src/rules/durations";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import { getOwnSosSummary } from "@/src/stores/own-sos";
 import { getPoint } from "@/src/stores/points";
 import { sendAnyway } from "../support/modified-client";

@@ -3,7 +3,7 @@ import { setFindAllowed } from "@/src/actions/contacts";
 import { setRinging, startSearch } from "@/src/actions/find";
 import { raiseSos } from "@/src/actions/sos";
 import { freeStorage } from "@/src/actions/storage";
-import { HOUR, MINUTE } from "@/src/rules/durations";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import { getStorageUse } from "@/src/stores/storage-use";
 import { sendFile } from "../attachments/files";
 import { read, recordAir, say, verifiedPair } from "../support/scene";

@@ -5,6 +5,7 @@ import { showInvitation } from "@/src/actions/introduction";
 import { discardConversation } from "@/src/actions/messages";
 import { confirmWords, wordsWith } from "@/src/actions/verification";
 import { ignoreWave, requestConsent, waveAt } from "@/src/actions/waves";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import { plainEnvelope, signedEnvelope } from "@/src/protocol/envelope";
 import {
 	acceptPayload,
@@ -18,7 +19,6 @@ import {
 	trustPayload,
 } from "@/src/protocol/payloads/pair";
 import { readPersonalCode } from "@/src/protocol/verification";
-import { HOUR, MINUTE } from "@/src/rules/durations";
 import {
 	MAX_WAITING_WAVES_PER_LINK,
 	MAX_WAVE_NOTICES,

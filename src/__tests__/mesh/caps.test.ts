@@ -1,8 +1,8 @@
 import { utf8ToBytes } from "@noble/ciphers/utils.js";
 import fc from "fast-check";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { packetId } from "@/src/protocol/wire/packet";
 import { sealToKey } from "@/src/protocol/wire/sealed-packet";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { chargeFor } from "@/src/stores/mesh/charge";
 import { tallyRange } from "@/src/stores/mesh/ranges";
 import { heldAmong } from "@/src/stores/mesh/relay-packets";

@@ -1,6 +1,6 @@
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { Priority } from "@/src/transport/types";
-import { createRig, numbered, PASSING, PUBLIC } from "./rig";
+import { createRig, DATAGRAM, numbered, PUBLIC } from "./rig";
 
 test("a contact in range gets a text at once, and no bystander sees it", async () => {
 	const rig = createRig();
@@ -81,7 +81,7 @@ test("a pocket carries a text there and its receipt back, across reboots", async
 
 test.each([
 	["stored", {}],
-	["passing", PASSING],
+	["datagram", DATAGRAM],
 ])(
 	"a %s packet crosses eight links in two seconds, and never nine",
 	async (_, how) => {
@@ -260,7 +260,7 @@ test("a wave is relayed when its neighbour has it, and expires when nobody does"
 	await rig.chain(c, a, b);
 	const { link, listing } = a.mesh.neighbours.get().find((n) => n.listing);
 	const audience = { kind: "sealed", publicKey: listing.waveKey, via: link };
-	const wave = { ...PASSING, relay: false, audience };
+	const wave = { ...DATAGRAM, relay: false, audience };
 	await a.send(null, "seen", wave);
 	await rig.run(SECOND);
 	rig.air.setVanished("b", true);

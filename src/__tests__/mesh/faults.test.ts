@@ -1,5 +1,5 @@
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { createRig, numbered, PUBLIC } from "./rig";
 
 const PLACES = [

@@ -1,8 +1,8 @@
 import { bareRadioBeside } from "@/sim/bare-radio";
+import { BoundedMap } from "@/src/lib/bounded-map";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { sealForChannel } from "@/src/protocol/wire/channel-packet";
 import { decodeMessage } from "@/src/protocol/wire/messages";
-import { Recent } from "@/src/recent";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { many, plant, postUnderFreshKey, strangersPacket } from "./packets";
 import { createRig } from "./rig";
 
@@ -72,17 +72,17 @@ test("few unstored packets are passed on", async () => {
 	const listener = rig.addScripted("l");
 	for (const other of [...others, listener]) await rig.chain(relay, other);
 	const { crypto } = peer;
-	const passing = () =>
+	const datagram = () =>
 		sealForChannel(crypto, new Uint8Array(950), {
 			key: crypto.random(32),
 			tag: crypto.random(8),
 			store: false,
 			challenge: null,
 		});
-	await pour(many(30, passing));
+	await pour(many(30, datagram));
 	expect(listener.got("packet")).toHaveLength(9);
 	await rig.run(MINUTE);
-	for (const each of [peer, ...others]) many(30, () => each.push(passing()));
+	for (const each of [peer, ...others]) many(30, () => each.push(datagram()));
 	await rig.run(SECOND);
 	expect(listener.got("packet")).toHaveLength(9 + 18);
 });
@@ -140,7 +140,7 @@ test("only the newest receipts are remembered and told", async () => {
 });
 
 test("a cache forgets its oldest entry", () => {
-	const recent = new Recent(2);
+	const recent = new BoundedMap(2);
 	for (const key of "abac") recent.set(key, true);
 	expect([..."abc"].filter((key) => recent.get(key))).toEqual(["a", "c"]);
 });

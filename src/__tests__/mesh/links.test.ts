@@ -1,8 +1,8 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { packetId } from "@/src/protocol/wire/packet";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { Priority } from "@/src/transport/types";
-import { createRig, forgetSaid, numbered, PASSING } from "./rig";
+import { createRig, DATAGRAM, forgetSaid, numbered } from "./rig";
 
 const channelsSeenBy = (node) =>
 	node.mesh.neighbours.get().map(({ channels }) => channels);
@@ -38,7 +38,7 @@ test("recorded and reflected proofs prove nothing", async () => {
 	}
 });
 
-test("shunning drops only that link, and its holder never hears the new ID on it", async () => {
+test("disconnecting a channel drops only that link, and its holder never hears the new ID on it", async () => {
 	const rig = createRig();
 	const [a, b, c] = await rig.add("abc");
 	rig.pair(a, b);
@@ -47,7 +47,7 @@ test("shunning drops only that link, and its holder never hears the new ID on it
 	const before = idOf(a);
 	forgetSaid([a]);
 	a.dropKeys("b");
-	a.mesh.shun("b");
+	a.mesh.disconnect("b");
 	await rig.run(200);
 	expect(idOf(a)).not.toBe(before);
 	expect(["b", "c"].map((n) => rig.air.linked("a", n))).toEqual([false, true]);
@@ -101,7 +101,7 @@ test("a wave key opens for one period after its rotation, sleep included", async
 	const listedKey = () => a.mesh.neighbours.get()[0].listing.waveKey;
 	async function wave(text, publicKey) {
 		const audience = { kind: "sealed", publicKey };
-		await a.send(null, text, { ...PASSING, relay: false, audience });
+		await a.send(null, text, { ...DATAGRAM, relay: false, audience });
 		await rig.run(SECOND);
 	}
 	const first = listedKey();
@@ -196,7 +196,7 @@ test.each([
 
 test.each([
 	["stored", {}],
-	["passing", PASSING],
+	["datagram", DATAGRAM],
 	["direct", { relay: false }],
 ])("refusing a %s packet sounds the same as having no key", async (_, how) => {
 	async function heardFromMiddle(holdsKey) {
@@ -226,7 +226,7 @@ test("a packet recorded between two contacts opens on no other link", async () =
 	rig.pair(a, b);
 	await rig.chain(a, b, stranger);
 	await a.send("b", "stored");
-	await a.send("b", "passing", PASSING);
+	await a.send("b", "datagram", DATAGRAM);
 	await rig.run(SECOND);
 	await b.restart();
 	await rig.run(MINUTE);

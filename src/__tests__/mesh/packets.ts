@@ -1,8 +1,8 @@
 import { utf8ToBytes } from "@noble/ciphers/utils.js";
+import { HOUR } from "@/src/lib/durations";
 import { sealForChannel } from "@/src/protocol/wire/channel-packet";
 import { packetId } from "@/src/protocol/wire/packet";
 import { signPublic } from "@/src/protocol/wire/public-packet";
-import { HOUR } from "@/src/rules/durations";
 import { storePacket } from "@/src/stores/mesh/relay-packets";
 
 /** A packet between two people who are not in the test. */

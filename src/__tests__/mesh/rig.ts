@@ -1,19 +1,19 @@
 import { bytesToUtf8, utf8ToBytes } from "@noble/ciphers/utils.js";
 import { createField } from "@/sim/field";
+import { HOUR } from "@/src/lib/durations";
+import { createWritable } from "@/src/lib/watchable";
 import { startMesh } from "@/src/mesh";
 import { createCrypto } from "@/src/protocol/crypto";
 import { decodeMessage, encodeMessage } from "@/src/protocol/wire/messages";
 import { makeProofs } from "@/src/protocol/wire/proofs";
-import { HOUR } from "@/src/rules/durations";
 import { openLifetime } from "@/src/stores/lifetime";
 import { carriedUsage, outboxUsage } from "@/src/stores/mesh/usage";
 import { migrate } from "@/src/stores/migrations";
 import { createStorage } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
-import { createWritable } from "@/src/watchable";
 
 export const PUBLIC = { audience: { kind: "public" }, confirm: false };
-export const PASSING = { store: false, confirm: false, lifetime: 30_000 };
+export const DATAGRAM = { store: false, confirm: false, lifetime: 30_000 };
 
 /** The real mesh on a simulated phone, under a host that writes down what it is told. */
 async function bareMesh(device) {

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { chargeFor } from "@/src/stores/mesh/charge";
 import { many, plant, strangersPacket } from "./packets";
 import { createRig, forgetSaid, numbered, PUBLIC, total } from "./rig";

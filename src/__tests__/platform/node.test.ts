@@ -1,8 +1,8 @@
 import { createField } from "@/sim/field";
-import { logFor } from "@/src/logger";
+import { HOUR } from "@/src/lib/durations";
+import { logFor } from "@/src/lib/logger";
 import { DiskFull, Killed } from "@/src/platform/node/machine";
 import { createCrypto } from "@/src/protocol/crypto";
-import { HOUR } from "@/src/rules/durations";
 import { createStorage } from "@/src/stores/transaction";
 
 async function launchWithTable(device) {

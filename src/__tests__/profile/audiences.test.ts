@@ -8,9 +8,9 @@ import {
 	setSociable,
 } from "@/src/actions/profile";
 import { setListed, switchMode } from "@/src/actions/settings";
+import { DAY, MINUTE } from "@/src/lib/durations";
 import { encodeCardFor, readCard } from "@/src/protocol/payloads/profile";
 import { standInAvatar } from "@/src/rules/alias";
-import { DAY, MINUTE } from "@/src/rules/durations";
 import {
 	BLANK_CARD,
 	filledFields,

@@ -5,12 +5,8 @@ import {
 	encodeCardFor,
 	profilePayload,
 } from "@/src/protocol/payloads/profile";
-import {
-	BLUR_BUDGET,
-	barePicture,
-	isBarePicture,
-} from "@/src/protocol/picture";
 import { MAX_CARD_BYTES } from "@/src/protocol/wire/messages";
+import { BLUR_BUDGET, barePicture, isBarePicture } from "@/src/rules/picture";
 import {
 	BLANK_CARD,
 	PROFILE_FIELDS,

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { TheirPhoto } from "@/components/profile/profile-photo";
 import { idOf } from "@/sim/people";
 import { savePhoto } from "@/src/actions/profile";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { hold } from "../support/hand";
 import { verifiedPair } from "../support/scene";
 import { LOSSY_16_BY_12 } from "./pictures";

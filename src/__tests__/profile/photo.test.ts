@@ -2,12 +2,12 @@ import { idOf, meet, sighting } from "@/sim/people";
 import { blockPerson } from "@/src/actions/contacts";
 import { removePhoto, savePhoto, setSociable } from "@/src/actions/profile";
 import { setListed, switchMode } from "@/src/actions/settings";
+import { DAY, MINUTE, SECOND } from "@/src/lib/durations";
 import {
 	photoPiecePayload,
 	photoRequestPayload,
 	strangerPhotoRequestPayload,
 } from "@/src/protocol/payloads/profile";
-import { DAY, MINUTE, SECOND } from "@/src/rules/durations";
 import { PHOTO_SERVING } from "@/src/rules/profile";
 import { PIECE_BYTES } from "@/src/rules/transfers";
 import { fetchFromStranger } from "@/src/services/profile/fetching";

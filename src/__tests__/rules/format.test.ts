@@ -1,11 +1,11 @@
-import { DAY, HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { DAY, HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import {
 	formatAgo,
 	formatDay,
 	formatDuration,
 	formatSize,
 	formatTimer,
-} from "@/src/rules/format";
+} from "@/src/text/format";
 
 test("durations roll over into the next unit", () => {
 	expect(

@@ -1,6 +1,6 @@
 import { idOf, meet } from "@/sim/people";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
-import { DAY, HOUR, MINUTE } from "@/src/rules/durations";
+import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 import { listWaves } from "@/src/stores/waves";
 import {
 	expectTalking,

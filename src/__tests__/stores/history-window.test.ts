@@ -1,7 +1,7 @@
 import { befriend, chatOf, idOf, meet } from "@/sim/people";
 import { createWorld, type Handset, type World } from "@/sim/world";
 import { markRead, sendText } from "@/src/actions/messages";
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import {
 	findOpening,
 	HISTORY_PAGE,

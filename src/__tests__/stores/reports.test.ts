@@ -1,6 +1,6 @@
 import { idOf } from "@/sim/people";
 import { sendText } from "@/src/actions/messages";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import { listWrittenBy } from "@/src/stores/reports";
 import { groupOfThree, read } from "../support/scene";
 

@@ -1,6 +1,6 @@
 import { idOf } from "@/sim/people";
 import { setLabel } from "@/src/actions/contacts";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import {
 	getContact,
 	listVerifiedNames,

@@ -8,6 +8,8 @@ import { AccessibilityInfo } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { SearchNotices } from "@/components/find/search-notices";
 import { InstallContext, PhoneContext } from "@/contexts/engine";
+import { exposeInstall } from "@/src/api/install";
+import { exposePhone } from "@/src/api/phone";
 
 function watchMounts(hook) {
 	let mounts = 0;
@@ -27,8 +29,8 @@ export function hold({ install, phone }, content, id?: string) {
 	const guarded = watchMounts(usePreventScreenCapture);
 	render(
 		<SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
-			<InstallContext value={install}>
-				<PhoneContext value={phone}>
+			<InstallContext value={exposeInstall(install)}>
+				<PhoneContext value={exposePhone(phone)}>
 					<SearchNotices>{content}</SearchNotices>
 				</PhoneContext>
 			</InstallContext>

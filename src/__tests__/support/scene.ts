@@ -2,7 +2,7 @@ import { addInPerson, befriend, chatOf, idOf } from "@/sim/people";
 import { createWorld } from "@/sim/world";
 import { createGroup, joinGroup } from "@/src/actions/groups";
 import { sendText } from "@/src/actions/messages";
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { getContact } from "@/src/stores/contacts";
 
 export const AGED_13 = { birthDate: "2012-01-01", mode: "protected" };

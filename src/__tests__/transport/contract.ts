@@ -1,7 +1,7 @@
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { Timeline } from "@/src/platform/node/timeline";
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { DISCOVERY_ID_BYTES } from "@/src/protocol/ids";
 import {
-	DISCOVERY_ID_BYTES,
 	MAX_LINKS,
 	MAX_PACKET_BYTES,
 	Priority,

@@ -1,7 +1,7 @@
 import fc from "fast-check";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { createTimeline } from "@/src/platform/node/timeline";
-import { MINUTE, SECOND } from "@/src/rules/durations";
 import { encodeFrame } from "@/src/transport/framing/frames";
 import { openLink } from "@/src/transport/framing/link";
 import { MAX_PACKET_BYTES, Priority } from "@/src/transport/types";

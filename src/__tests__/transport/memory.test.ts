@@ -1,5 +1,5 @@
 import { createField } from "@/sim/field";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { MAX_PACKET_BYTES, Priority } from "@/src/transport/types";
 import { describeTransport, linkedPair, patterned, switchOn } from "./contract";
 

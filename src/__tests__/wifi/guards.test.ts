@@ -1,7 +1,7 @@
 import { idOf } from "@/sim/people";
+import { MINUTE } from "@/src/lib/durations";
 import { wifiCallPayload } from "@/src/protocol/payloads/wifi";
 import { createStreamCipher } from "@/src/protocol/wifi-cipher";
-import { MINUTE } from "@/src/rules/durations";
 import { addressFacing } from "@/src/rules/wifi";
 import { toContact } from "@/src/services/sending";
 import { openFastLink } from "@/src/transport/wifi/fast-link";

@@ -1,5 +1,5 @@
 import { chooseWifi } from "@/src/actions/wifi";
-import { MINUTE } from "@/src/rules/durations";
+import { MINUTE } from "@/src/lib/durations";
 import {
 	attachmentOn,
 	hashesOn,

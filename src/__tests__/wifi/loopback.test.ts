@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { connect } from "node:net";
 import { join } from "node:path";
 import { openLoopbackPair } from "@/sim/loopback";
-import { loopbackNetwork } from "@/src/platform/node/network";
+import { loopbackNetwork } from "@/src/transport/node/network";
 import { hashOf, lastMessage } from "../attachments/files";
 
 let pair;

@@ -145,5 +145,5 @@ export function phoneNetwork(os, wifi, system) {
 			},
 		},
 	}));
-	return require("@/src/platform/phone/network").createNetwork();
+	return require("@/src/transport/phone/network").createNetwork();
 }

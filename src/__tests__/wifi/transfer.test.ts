@@ -2,7 +2,7 @@ import { addInPerson, idOf } from "@/sim/people";
 import { cancelAttachment, requestAttachment } from "@/src/actions/attachments";
 import { blockPerson, removeContact, setRevoked } from "@/src/actions/contacts";
 import { chooseWifi } from "@/src/actions/wifi";
-import { HOUR, MINUTE } from "@/src/rules/durations";
+import { HOUR, MINUTE } from "@/src/lib/durations";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import { DISK_RESERVE, FILE_LIMIT } from "@/src/rules/transfers";
 import {

@@ -1,6 +1,6 @@
-import type { Handler } from "../links/radio";
+import type { Datagrams } from "@/src/mesh/datagrams";
+import type { LinkMessageHandler } from "../links/radio";
 import type { Outbox } from "../outbox";
-import type { Passing } from "../passing";
 import type { Relay } from "../relay";
 import { createInventory } from "../relay/inventory";
 import { startSurveys } from "../relay/reconciliation";
@@ -11,10 +11,10 @@ import { createPacketIntake } from "./packets";
 export function createIntake(
 	relay: Relay,
 	outbox: Outbox,
-	passing: Passing,
-): Handler {
+	datagrams: Datagrams,
+): LinkMessageHandler {
 	const { fetcher, neighbourhood } = relay;
-	const take = createPacketIntake(relay, outbox, passing);
+	const take = createPacketIntake(relay, outbox, datagrams);
 	const inventory = createInventory(relay);
 	const takeSplits = startSurveys(relay, neighbourhood, fetcher, inventory);
 
@@ -40,7 +40,7 @@ export function createIntake(
 				return fetcher.gone(link, message.ids);
 			case "taken":
 				for (const id of message.ids) {
-					await passing.taken(tx, id);
+					await datagrams.taken(tx, id);
 					await outbox.taken(tx, id);
 				}
 				return;

@@ -1,3 +1,4 @@
+import { createJob } from "@/src/lib/scheduler";
 import { keysFitting, tagOf } from "@/src/protocol/wire/channel-packet";
 import { handlingOf, type PacketId } from "@/src/protocol/wire/packet";
 import { findPacket, headsBefore } from "@/src/stores/mesh/relay-packets";
@@ -7,7 +8,6 @@ import {
 	triedKeys,
 } from "@/src/stores/mesh/tried-keys";
 import type { Transaction } from "@/src/stores/transaction";
-import { createChore } from "../chore";
 import { LATE_KEYS } from "../limits";
 import type { Relay } from "../relay";
 import type { ChannelKey } from "../types";
@@ -15,13 +15,13 @@ import { present } from "./opening";
 
 /** Opens the carried packets that came before their key did. */
 export function watchForLateKeys(relay: Relay): void {
-	const { crypto, keyring, lifetime, scope, settlement, storage } = relay;
+	const { crypto, keyIndex, lifetime, scope, tombstones, storage } = relay;
 
 	async function untried(tx: Transaction): Promise<ChannelKey[]> {
 		const tried = await triedKeys(tx);
-		const gone = [...tried].filter((id) => !keyring.byId(id));
+		const gone = [...tried].filter((id) => !keyIndex.byId(id));
 		if (gone.length > 0) await forgetTried(tx, gone);
-		return keyring.all().filter((key) => !tried.has(key.id));
+		return keyIndex.all().filter((key) => !tried.has(key.id));
 	}
 
 	/** Oldest first. */
@@ -51,11 +51,11 @@ export function watchForLateKeys(relay: Relay): void {
 		if (!scope.open || !packet?.source || remaining <= 0) return;
 		const link = { id: packet.source, challenge: null };
 		const verdict = await present(relay, tx, { ...packet, remaining }, link);
-		if (verdict.fate === "home") await settlement.end(tx, packet, verdict);
+		if (verdict.fate === "home") await tombstones.end(tx, packet, verdict);
 	}
 
 	// Keys count as tried only at the end, so a kill or a failure repeats the search.
-	const tryKeys = createChore(relay, "trying new keys", async () => {
+	const tryKeys = createJob(relay, "trying new keys", async () => {
 		const keys = await storage.transact(untried);
 		if (keys.length === 0) return null;
 		const failures: unknown[] = [];
@@ -69,6 +69,6 @@ export function watchForLateKeys(relay: Relay): void {
 		return null;
 	});
 
-	keyring.onChange(() => tryKeys());
+	keyIndex.onChange(() => tryKeys());
 	tryKeys();
 }

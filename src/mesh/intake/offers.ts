@@ -1,3 +1,4 @@
+import { giveReceipts } from "@/src/mesh/relay/tombstones";
 import type { Offer, Receipt } from "@/src/protocol/wire/messages";
 import {
 	gradeOf,
@@ -11,11 +12,10 @@ import { Priority } from "@/src/transport/types";
 import type { Link } from "../links/link";
 import type { Outbox } from "../outbox";
 import type { Relay } from "../relay";
-import { giveReceipts } from "../relay/settlement";
 
 /** Deals with the packets that a neighbour holds and this phone already knows. Returns the rest. */
 export async function siftKnown(
-	{ forwarding, keyring }: Relay,
+	{ forwarding, keyIndex }: Relay,
 	outbox: Outbox,
 	tx: Transaction,
 	link: Link,
@@ -29,7 +29,8 @@ export async function siftKnown(
 	for (const offer of await offersOfNote(tx, [...distinct.values()])) {
 		const { id, heldHops, secret, channel } = offer;
 		// Knowing a former contact's packet would let them recognise this phone.
-		const settled = offer.settled && (channel === null || keyring.has(channel));
+		const settled =
+			offer.settled && (channel === null || keyIndex.has(channel));
 		if (heldHops !== null) {
 			if (heldHops === 0) await outbox.taken(tx, id);
 			if (offer.hops === 0) taken.push(id);
@@ -48,7 +49,7 @@ export async function siftKnown(
 }
 
 export async function answerWant(
-	{ feeder }: Relay,
+	{ sendQueue }: Relay,
 	outbox: Outbox,
 	db: Reader,
 	link: Link,
@@ -64,7 +65,7 @@ export async function answerWant(
 		const served =
 			packet?.spread &&
 			!(packet.source === null && (await outbox.goesDirectly(db, id, link))) &&
-			feeder.serve(link, priority, (reader) => findPacket(reader, id));
+			sendQueue.serve(link, priority, (reader) => findPacket(reader, id));
 		if (!served) gone.push(id);
 	}
 	if (gone.length > 0) void link.say({ type: "gone", ids: gone });

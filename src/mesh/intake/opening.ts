@@ -19,7 +19,7 @@ type Verdict =
 	| { fate: "home"; channel: Channel; secret: Uint8Array };
 
 function open(
-	{ crypto, identity, keyring, rotation }: Context,
+	{ crypto, identity, keyIndex, rotation }: Context,
 	content: Uint8Array,
 	challenge: Uint8Array | null,
 ): Opened | null {
@@ -38,7 +38,7 @@ function open(
 		}
 		return null;
 	}
-	for (const key of keyring.fitting(tagOf(content))) {
+	for (const key of keyIndex.fitting(tagOf(content))) {
 		const payload = openFromChannel(crypto, content, key.inbound, challenge);
 		if (payload) return { origin: { kind, key }, payload };
 	}

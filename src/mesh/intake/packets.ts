@@ -1,3 +1,6 @@
+import { BoundedMap } from "@/src/lib/bounded-map";
+import type { Datagrams } from "@/src/mesh/datagrams";
+import { giveReceipts } from "@/src/mesh/relay/tombstones";
 import { tagOf, unlocks } from "@/src/protocol/wire/channel-packet";
 import type { Receipt } from "@/src/protocol/wire/messages";
 import {
@@ -7,15 +10,12 @@ import {
 	packetId,
 } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
-import { Recent } from "@/src/recent";
 import { findHead } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { RECEIPTS } from "../limits";
 import { type Link, perLink } from "../links/link";
 import type { Outbox } from "../outbox";
-import type { Passing } from "../passing";
 import type { Relay } from "../relay";
-import { giveReceipts } from "../relay/settlement";
 import { carry } from "./carrying";
 import { siftKnown } from "./offers";
 import { present } from "./opening";
@@ -42,11 +42,11 @@ interface PacketIntake {
 export function createPacketIntake(
 	relay: Relay,
 	outbox: Outbox,
-	passing: Passing,
+	datagrams: Datagrams,
 ): PacketIntake {
-	const { crypto, fetcher, forwarding, settlement } = relay;
+	const { crypto, fetcher, forwarding, tombstones } = relay;
 	const earlyReceipts = perLink(
-		() => new Recent<PacketId, Uint8Array>(RECEIPTS.early),
+		() => new BoundedMap<PacketId, Uint8Array>(RECEIPTS.early),
 	);
 
 	const takeDirect: Take = async (tx, link, id, packet) => {
@@ -62,7 +62,7 @@ export function createPacketIntake(
 		const verdict = unknown && (await present(relay, tx, packet, link));
 		if (verdict?.fate === "home") {
 			const { secret, channel } = verdict;
-			await settlement.remember(tx, { id, secret, channel });
+			await tombstones.remember(tx, { id, secret, channel });
 			tx.afterCommit(() => {
 				for (const holder of new Set([link, ...fetcher.arrived(id)]))
 					giveReceipts(holder, [{ id, secret }]);
@@ -70,7 +70,7 @@ export function createPacketIntake(
 		} else if (verdict?.fate === "onward") {
 			const secret = earlyReceipts(link).get(id);
 			if (secret && unlocks(crypto, packet.content, secret))
-				await settlement.remember(tx, { id, secret, channel: null });
+				await tombstones.remember(tx, { id, secret, channel: null });
 			else await carry(relay, tx, link, id, packet, path);
 		}
 	};
@@ -84,7 +84,7 @@ export function createPacketIntake(
 			if (!allowed) return;
 			const handling = handlingOf(sent.content);
 			const stored = handling.relay ? takeRelayed : takeDirect;
-			const take: Take = handling.store ? stored : passing.take;
+			const take: Take = handling.store ? stored : datagrams.take;
 			await take(tx, link, id, { ...sent, hops: sent.hops + 1 }, path);
 			tx.afterCommit(() => fetcher.arrived(id));
 		},
@@ -97,7 +97,7 @@ export function createPacketIntake(
 				if (!unlocks(crypto, held.head, secret)) return;
 				forwarding.heard(id, tagOf(held.head));
 				if (held.source !== null)
-					await settlement.end(tx, held, { secret, from });
+					await tombstones.end(tx, held, { secret, from });
 			} else if (fetcher.wasAsked(link, id)) {
 				earlyReceipts(link).set(id, secret);
 				fetcher.gone(link, [id]);

@@ -1,8 +1,8 @@
-import { logFor } from "@/src/logger";
+import { logFor } from "@/src/lib/logger";
+import { pause } from "@/src/lib/timing";
+import { TokenBucket } from "@/src/lib/token-bucket";
 import { decodeMessage, type LinkMessage } from "@/src/protocol/wire/messages";
 import type { Transaction } from "@/src/stores/transaction";
-import { pause } from "@/src/timing";
-import { Allowance } from "../allowance";
 import type { Context } from "../context";
 import { INBOX } from "../limits";
 import type { Link } from "./link";
@@ -19,7 +19,7 @@ export function createInbox(
 	link: Link,
 	handle: (tx: Transaction, message: LinkMessage) => Promise<void>,
 ): (bytes: Uint8Array) => void {
-	const work = new Allowance(clock, INBOX.work);
+	const work = new TokenBucket(clock, INBOX.work);
 	const waiting: Uint8Array[] = [];
 	let waitingBytes = 0;
 

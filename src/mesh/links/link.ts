@@ -1,3 +1,5 @@
+import { Scope } from "@/src/lib/scope";
+import { createEmitter } from "@/src/lib/watchable";
 import {
 	CHALLENGE_BYTES,
 	encodeMessage,
@@ -7,10 +9,8 @@ import {
 	type Presence,
 } from "@/src/protocol/wire/messages";
 import { type PeerId, Priority } from "@/src/transport/types";
-import { createEmitter } from "@/src/watchable";
 import type { Context } from "../context";
 import { OFFERS_GATHERED_FOR } from "../limits";
-import { Scope } from "../scope";
 import type { Channel } from "../types";
 
 /** One neighbour, for as long as its link is up. Closing it drops the link. */

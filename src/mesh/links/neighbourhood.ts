@@ -1,11 +1,11 @@
-import type { LinkMessage } from "@/src/protocol/wire/messages";
-import type { PeerId } from "@/src/transport/types";
 import {
 	createEmitter,
 	createWritable,
 	type Unsubscribe,
 	type Watchable,
-} from "@/src/watchable";
+} from "@/src/lib/watchable";
+import type { LinkMessage } from "@/src/protocol/wire/messages";
+import type { PeerId } from "@/src/transport/types";
 import type { Context } from "../context";
 import { GREETING_PATIENCE } from "../limits";
 import { type Channel, MAX_CARD_BYTES, type Neighbour } from "../types";
@@ -27,7 +27,7 @@ export interface Neighbourhood {
 }
 
 export function createNeighbourhood(context: Context): Neighbourhood {
-	const { card, keyring, rotation, scope } = context;
+	const { card, keyIndex, rotation, scope } = context;
 	const greeted = new Set<Link>();
 	const ready = new Map<PeerId, Link>();
 	const owedProofs = new Set<Link>();
@@ -81,7 +81,7 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 
 	scope.onClose(card.watch(announce));
 	rotation.discoveryId.watch(announce);
-	keyring.onChange(({ added, proofsChanged }) => {
+	keyIndex.onChange(({ added, proofsChanged }) => {
 		for (const link of greeted) {
 			if (proofsChanged && link.theirChallenge) proveAgain(link);
 			recognition.review(link, added);

@@ -7,7 +7,7 @@ import { createInbox } from "./inbox";
 import { Link } from "./link";
 import type { Neighbourhood } from "./neighbourhood";
 
-export type Handler = (
+export type LinkMessageHandler = (
 	tx: Transaction,
 	link: Link,
 	message: LinkMessage,
@@ -22,8 +22,8 @@ interface Search {
 export function startRadio(
 	context: Context,
 	neighbourhood: Neighbourhood,
-	handle: Handler,
-): Pick<Mesh, "seek" | "shun"> {
+	handle: LinkMessageHandler,
+): Pick<Mesh, "seek" | "disconnect"> {
 	const { rotation, scope, transport } = context;
 	const up = new Map<PeerId, { link: Link; take(bytes: Uint8Array): void }>();
 	const searches = new Set<Search>();
@@ -85,7 +85,7 @@ export function startRadio(
 				if (searches.delete(search)) prefer();
 			};
 		},
-		shun(...channels) {
+		disconnect(...channels) {
 			// First the link, so that the new ID is not sent along it.
 			for (const { link } of [...up.values()])
 				if (channels.some((channel) => link.everShown.has(channel)))

@@ -23,7 +23,7 @@ interface Heard {
 
 /** Keeps `link.channels` true, and reports each change with the channels gained. */
 export function createRecognition(
-	{ crypto, keyring }: Context,
+	{ crypto, keyIndex }: Context,
 	changed: (gained: Channel[]) => void,
 ): Recognition {
 	const heardOn = perLink((): Heard => ({ proves: () => false, keyIds: [] }));
@@ -31,7 +31,7 @@ export function createRecognition(
 	function review(link: Link, added: readonly ChannelKey[]): void {
 		const heard = heardOn(link);
 		const proved = [
-			...heard.keyIds.flatMap((id) => keyring.byId(id) ?? []),
+			...heard.keyIds.flatMap((id) => keyIndex.byId(id) ?? []),
 			...added.filter((key) => !key.shared && heard.proves(key.inbound)),
 		];
 		heard.keyIds = proved.map((key) => key.id);
@@ -50,7 +50,7 @@ export function createRecognition(
 			const proofs = makeProofs(
 				crypto,
 				{ prover: link.challenge, verifier: link.theirChallenge },
-				keyring.proving().map((key) => key.outbound),
+				keyIndex.proving().map((key) => key.outbound),
 			);
 			void link.say({ type: "proofs", proofs });
 		},
@@ -63,7 +63,7 @@ export function createRecognition(
 				{ prover: link.theirChallenge, verifier: link.challenge },
 				proofs,
 			);
-			review(link, keyring.all());
+			review(link, keyIndex.all());
 		},
 	};
 }

@@ -1,9 +1,10 @@
+import { backOff } from "@/src/lib/back-off";
 import { isBulk } from "@/src/protocol/wire/packet";
 import type { OutboxRow } from "@/src/stores/mesh/outbox";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import { directLinks } from "../addressing";
-import { backoff, RETRY, receiptPatience } from "../limits";
+import { RETRY, receiptPatience } from "../limits";
 import type { Relay } from "../relay";
 import { audienceOf, sendingKeyOf } from "./audience";
 import { dropCopy, launchCopy } from "./copies";
@@ -19,7 +20,10 @@ interface Outcome {
 const REST: Outcome = { dueAt: null };
 
 function retryLater({ lifetime }: Relay, row: OutboxRow): Outcome {
-	return { dueAt: lifetime.now() + backoff(row.attempts), tried: true };
+	return {
+		dueAt: lifetime.now() + backOff(row.attempts + 1, RETRY),
+		tried: true,
+	};
 }
 
 /**
@@ -29,7 +33,8 @@ function retryLater({ lifetime }: Relay, row: OutboxRow): Outcome {
 function nextCopyAt(row: OutboxRow, heardAt = -1): number {
 	const blindly = row.copiedAt + RETRY.copyLasts;
 	if (heardAt < row.copiedAt) return blindly;
-	const earliest = row.copiedAt + backoff(row.copies - 1, RETRY.copyLasts);
+	const earliest =
+		row.copiedAt + backOff(row.copies, { ...RETRY, longest: RETRY.copyLasts });
 	const quiet = heardAt + receiptPatience(row.bytes);
 	return Math.min(blindly, Math.max(earliest, quiet));
 }
@@ -60,7 +65,7 @@ async function throughRelays(
 			if (row.relayed && !current) return { dueAt: copyAt };
 			const offer = { id: row.copyId, hops: 0 };
 			tx.afterCommit(() => forwarding.offer(offer));
-			const dueAt = Math.min(copyAt, now + backoff(row.attempts));
+			const dueAt = Math.min(copyAt, now + backOff(row.attempts + 1, RETRY));
 			return { dueAt, tried: true };
 		}
 	} else if (pairKey && !way && row.attempts === 0) {
@@ -78,9 +83,9 @@ export async function attempt(
 	tx: Transaction,
 	row: OutboxRow,
 ): Promise<Outcome> {
-	const { keyring, lifetime, neighbourhood } = relay;
+	const { keyIndex, lifetime, neighbourhood } = relay;
 	const now = lifetime.now();
-	if (row.copyKey !== null && !keyring.byId(row.copyKey)) {
+	if (row.copyKey !== null && !keyIndex.byId(row.copyKey)) {
 		await dropCopy(relay, tx, row);
 		return { dueAt: 0 };
 	}

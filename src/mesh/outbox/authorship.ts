@@ -1,5 +1,5 @@
+import { createJob } from "@/src/lib/scheduler";
 import { passOffAsCarried } from "@/src/stores/mesh/relay-packets";
-import { createChore } from "../chore";
 import type { Context } from "../context";
 
 /**
@@ -8,7 +8,7 @@ import type { Context } from "../context";
  */
 export function hideAuthorship(context: Context): void {
 	const { card, rotation, scope, storage } = context;
-	const hide = createChore(context, "hiding authorship", async () => {
+	const hide = createJob(context, "hiding authorship", async () => {
 		if (card.get() === null)
 			await storage.transact((tx) =>
 				passOffAsCarried(tx, rotation.period().startedAt),

@@ -1,3 +1,4 @@
+import { receiptExpiry } from "@/src/mesh/relay/tombstones";
 import { tagOf } from "@/src/protocol/wire/channel-packet";
 import { packetId } from "@/src/protocol/wire/packet";
 import { awaitReceipt } from "@/src/stores/mesh/awaited-receipts";
@@ -8,19 +9,18 @@ import { seal } from "../addressing";
 import { RECEIPTS } from "../limits";
 import type { Relay } from "../relay";
 import type { Way } from "../relay/forwarding";
-import { receiptExpiry } from "../relay/settlement";
 import { audienceOf, receiptFor, sendingKeyOf } from "./audience";
 
 /** Takes a row's copy out of the relay store. */
 export async function dropCopy(
-	{ forwarding, settlement }: Relay,
+	{ forwarding, tombstones }: Relay,
 	tx: Transaction,
 	{ id, copyId, channel }: OutboxRow,
 ): Promise<void> {
 	if (!copyId) return;
 	await removePacket(tx, copyId);
 	await noteCopy(tx, id, null);
-	await settlement.remember(tx, { id: copyId, secret: null, channel });
+	await tombstones.remember(tx, { id: copyId, secret: null, channel });
 	tx.afterCommit(() => forwarding.forget(copyId));
 }
 

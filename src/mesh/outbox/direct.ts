@@ -1,8 +1,8 @@
+import { BoundedMap } from "@/src/lib/bounded-map";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import { type PacketId, packetId } from "@/src/protocol/wire/packet";
-import { Recent } from "@/src/recent";
 import type { AwaitedReceipt } from "@/src/stores/mesh/awaited-receipts";
 import { type OutboxRow, payloadOf } from "@/src/stores/mesh/outbox";
-import type { Unsubscribe } from "@/src/watchable";
 import { seal } from "../addressing";
 import { DIRECT_AWAITED } from "../limits";
 import type { Link } from "../links/link";
@@ -27,13 +27,13 @@ export function createDirect(
 	onSilence: (row: OutboxRow, link: Link) => void,
 ): Direct {
 	const underWay = new Map<number, Map<Link, Unsubscribe>>();
-	const receipts = new Recent<PacketId, AwaitedReceipt>(DIRECT_AWAITED);
+	const receipts = new BoundedMap<PacketId, AwaitedReceipt>(DIRECT_AWAITED);
 
 	return {
 		handOver(row, link) {
 			const links = underWay.get(row.id) ?? new Map<Link, Unsubscribe>();
 			if (links.has(link)) return;
-			const cancel = relay.feeder.push(
+			const cancel = relay.sendQueue.push(
 				link,
 				row.priority,
 				async (db) => {

@@ -1,3 +1,4 @@
+import { createJob, type Job } from "@/src/lib/scheduler";
 import {
 	copiedChannels,
 	dueRows,
@@ -8,7 +9,6 @@ import {
 	wakeWaiting,
 } from "@/src/stores/mesh/outbox";
 import type { Transaction } from "@/src/stores/transaction";
-import { type Chore, createChore } from "../chore";
 import { BATCH } from "../limits";
 import type { Relay } from "../relay";
 import type { Channel } from "../types";
@@ -19,10 +19,10 @@ type Waking = (tx: Transaction) => Promise<void>;
 
 /** Attempts each outbox row when its time comes, or when a link or a key gives it a new chance. */
 export function startDispatch(relay: Relay): {
-	dispatch: Chore;
+	dispatch: Job;
 	direct: Direct;
 } {
-	const { keyring, lifetime, neighbourhood, storage } = relay;
+	const { keyIndex, lifetime, neighbourhood, storage } = relay;
 	// Kept until they are committed, so that a full disk only delays them.
 	const wakings = new Map<string, Waking>();
 
@@ -31,7 +31,7 @@ export function startDispatch(relay: Relay): {
 			wake(`row ${row.id}`, (tx) => wakeRow(tx, row.id));
 	});
 
-	const dispatch = createChore(relay, "sending", () =>
+	const dispatch = createJob(relay, "sending", () =>
 		storage.transact(async (tx) => {
 			for (const [name, waking] of [...wakings]) {
 				await waking(tx);
@@ -59,13 +59,13 @@ export function startDispatch(relay: Relay): {
 	function wakeOrphans(): void {
 		wake("orphans", async (tx) => {
 			for (const { channel, copyKey } of await copiedChannels(tx))
-				if (!keyring.byId(copyKey)) await wakeChannel(tx, channel);
+				if (!keyIndex.byId(copyKey)) await wakeChannel(tx, channel);
 		});
 	}
 
 	neighbourhood.onMet(() => wake("waiting", (tx) => wakeWaiting(tx)));
 	neighbourhood.onProved(wakeFor);
-	keyring.onChange(({ sendsAnew }) => {
+	keyIndex.onChange(({ sendsAnew }) => {
 		sendsAnew.forEach(wakeFor);
 		wakeOrphans();
 	});

@@ -41,7 +41,7 @@ export interface Outbox extends Pick<Mesh, "send" | "cancel"> {
 }
 
 export function createOutbox(relay: Relay): Outbox {
-	const { lifetime, settlement } = relay;
+	const { lifetime, tombstones } = relay;
 	const { dispatch, direct } = startDispatch(relay);
 	hideAuthorship(relay);
 
@@ -76,8 +76,8 @@ export function createOutbox(relay: Relay): Outbox {
 		for (const copy of await closeAccount(tx, outboxId)) {
 			const held = await findHead(tx, copy.id);
 			const from = copy.id === id ? way : undefined;
-			if (held) await settlement.end(tx, held, { ...copy, from });
-			else await settlement.remember(tx, copy);
+			if (held) await tombstones.end(tx, held, { ...copy, from });
+			else await tombstones.remember(tx, copy);
 		}
 		await report(tx, ref, "delivered");
 	}

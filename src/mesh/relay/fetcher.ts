@@ -1,3 +1,5 @@
+import { TokenBucket } from "@/src/lib/token-bucket";
+import { createEmitter, type Unsubscribe } from "@/src/lib/watchable";
 import type { Offer } from "@/src/protocol/wire/messages";
 import {
 	type Grade,
@@ -5,8 +7,6 @@ import {
 	isBulkGrade,
 	type PacketId,
 } from "@/src/protocol/wire/packet";
-import { createEmitter, type Unsubscribe } from "@/src/watchable";
-import { Allowance } from "../allowance";
 import type { Context } from "../context";
 import { FETCH, INTAKE } from "../limits";
 import { type Link, perLink } from "../links/link";
@@ -14,7 +14,7 @@ import { type Link, perLink } from "../links/link";
 /** One link's offers of one grade: either its own packets, or those it passes on. */
 interface Queue {
 	link: Link;
-	allowance: Allowance;
+	bucket: TokenBucket;
 	pace: { window: number; patience: number };
 	offered: Set<PacketId>;
 	/** Those of `offered` that this link has been asked for, oldest first. */
@@ -53,7 +53,7 @@ export function createFetcher({ clock }: Context): Fetcher {
 		const whose = hops === 0 ? "own" : "passed";
 		const queue = queuesOf(link).get(grade + whose) ?? {
 			link,
-			allowance: new Allowance(clock, INTAKE[grade][whose]),
+			bucket: new TokenBucket(clock, INTAKE[grade][whose]),
 			pace: isBulkGrade(grade) ? FETCH.bulk : FETCH.small,
 			offered: new Set(),
 			asked: [],
@@ -75,7 +75,7 @@ export function createFetcher({ clock }: Context): Fetcher {
 
 	function rest(queue: Queue): void {
 		queue.resting = true;
-		queue.link.after(queue.allowance.wait(), () => {
+		queue.link.after(queue.bucket.wait(), () => {
 			queue.resting = false;
 			ask(queue);
 		});
@@ -88,7 +88,7 @@ export function createFetcher({ clock }: Context): Fetcher {
 		for (const id of queue.offered) {
 			const packet = missing.get(id);
 			if (!packet || packet.asked) continue;
-			if (!queue.allowance.take()) {
+			if (!queue.bucket.take()) {
 				rest(queue);
 				break;
 			}
@@ -143,7 +143,7 @@ export function createFetcher({ clock }: Context): Fetcher {
 			affected.forEach(ask);
 		},
 		wasAsked: (link, id) => missing.get(id)?.asked?.link === link,
-		allows: (link, packet) => queueFor(link, packet).allowance.take(),
+		allows: (link, packet) => queueFor(link, packet).bucket.take(),
 		arrived(id) {
 			const queues = missing.get(id)?.from ?? [];
 			missing.delete(id);

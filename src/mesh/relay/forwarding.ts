@@ -1,8 +1,11 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
+import { BoundedMap } from "@/src/lib/bounded-map";
+import { createJob } from "@/src/lib/scheduler";
+import type { Unsubscribe } from "@/src/lib/watchable";
+import type { SendQueue } from "@/src/mesh/links/send-queue";
 import type { Offer } from "@/src/protocol/wire/messages";
 import { gradeOf, MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
-import { Recent } from "@/src/recent";
 import {
 	findHead,
 	findPacket,
@@ -11,11 +14,8 @@ import {
 } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Priority } from "@/src/transport/types";
-import type { Unsubscribe } from "@/src/watchable";
-import { createChore } from "../chore";
 import type { Context } from "../context";
 import { BATCH, ROUTED, receiptPatience } from "../limits";
-import type { Feeder } from "../links/feeder";
 import type { Link } from "../links/link";
 import type { Neighbourhood } from "../links/neighbourhood";
 import { MAX_PAYLOAD_BYTES } from "../types";
@@ -52,10 +52,10 @@ export interface Forwarding {
 export function createForwarding(
 	context: Context,
 	neighbourhood: Neighbourhood,
-	feeder: Feeder,
+	sendQueue: SendQueue,
 ): Forwarding {
 	const { lifetime, scope, storage } = context;
-	const piecesHeardAt = new Recent<string, number>(ROUTED);
+	const piecesHeardAt = new BoundedMap<string, number>(ROUTED);
 	const routed = new Map<PacketId, Unsubscribe>();
 
 	function forget(id: PacketId): void {
@@ -78,7 +78,7 @@ export function createForwarding(
 	};
 
 	// Going by the store, not by memory, also finds what a kill or a full disk left behind.
-	const spreadUnanswered = createChore(context, "spreading", () =>
+	const spreadUnanswered = createJob(context, "spreading", () =>
 		storage.transact(async (tx) => {
 			const ids = (await unspreadIds(tx)).filter((id) => !routed.has(id));
 			for (const id of ids.slice(0, BATCH.spread)) {
@@ -114,7 +114,7 @@ export function createForwarding(
 		spread,
 		push({ link, path }, packet) {
 			if (routed.size >= ROUTED) return spreadUnanswered();
-			const cancel = feeder.push(
+			const cancel = sendQueue.push(
 				link,
 				packet.priority,
 				async (db) => {

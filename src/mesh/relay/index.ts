@@ -1,6 +1,6 @@
-import type { Chore } from "../chore";
+import type { Job } from "@/src/lib/scheduler";
+import { createSendQueue, type SendQueue } from "@/src/mesh/links/send-queue";
 import type { Context } from "../context";
-import { createFeeder, type Feeder } from "../links/feeder";
 import {
 	createNeighbourhood,
 	type Neighbourhood,
@@ -8,32 +8,32 @@ import {
 import { createFetcher, type Fetcher } from "./fetcher";
 import { createForwarding, type Forwarding } from "./forwarding";
 import { createRoutes, type Routes } from "./routes";
-import { createSettlement, type Settlement } from "./settlement";
+import { createTombstones, type Tombstones } from "./tombstones";
 
 /** The machinery that moves packets, whoever wrote them. */
 export interface Relay extends Context {
 	neighbourhood: Neighbourhood;
-	feeder: Feeder;
+	sendQueue: SendQueue;
 	fetcher: Fetcher;
 	forwarding: Forwarding;
-	settlement: Settlement;
+	tombstones: Tombstones;
 	routes: Routes;
 	/** Told each new expiry time. */
-	sweep: Chore;
+	sweep: Job;
 }
 
-export function createRelay(context: Context, sweep: Chore): Relay {
+export function createRelay(context: Context, sweep: Job): Relay {
 	const neighbourhood = createNeighbourhood(context);
-	const feeder = createFeeder(context);
-	const forwarding = createForwarding(context, neighbourhood, feeder);
+	const sendQueue = createSendQueue(context);
+	const forwarding = createForwarding(context, neighbourhood, sendQueue);
 	return {
 		...context,
 		neighbourhood,
-		feeder,
+		sendQueue,
 		fetcher: createFetcher(context),
 		routes: createRoutes(context, neighbourhood),
 		forwarding,
-		settlement: createSettlement(context, neighbourhood, forwarding, sweep),
+		tombstones: createTombstones(context, neighbourhood, forwarding, sweep),
 		sweep,
 	};
 }

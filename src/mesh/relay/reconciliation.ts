@@ -1,10 +1,11 @@
+import { backOff } from "@/src/lib/back-off";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import { MAX_RANGES } from "@/src/protocol/wire/messages";
 import { gradeOf } from "@/src/protocol/wire/packet";
 import type { Range, Split } from "@/src/protocol/wire/ranges";
 import type { Reader } from "@/src/stores/transaction";
-import type { Unsubscribe } from "@/src/watchable";
 import type { Context } from "../context";
-import { backoff, ROTATION_PERIOD, SURVEY } from "../limits";
+import { RETRY, ROTATION_PERIOD, SURVEY } from "../limits";
 import { type Link, perLink } from "../links/link";
 import type { Neighbourhood } from "../links/neighbourhood";
 import type { Fetcher } from "./fetcher";
@@ -64,7 +65,7 @@ export function startSurveys(
 	function repeatSoon(link: Link): void {
 		const walk = walkOf(link);
 		walk.cancelRepeat ??= link.after(
-			backoff(walk.repeats++, ROTATION_PERIOD),
+			backOff(++walk.repeats, { ...RETRY, longest: ROTATION_PERIOD }),
 			() => begin(link),
 		);
 	}

@@ -1,5 +1,5 @@
+import { BoundedMap } from "@/src/lib/bounded-map";
 import type { Path } from "@/src/protocol/wire/path";
-import { Recent } from "@/src/recent";
 import type { PeerId } from "@/src/transport/types";
 import type { Context } from "../context";
 import { ROUTES } from "../limits";
@@ -19,7 +19,7 @@ export function createRoutes(
 	{ lifetime }: Context,
 	neighbourhood: Neighbourhood,
 ): Routes {
-	const routes = new Recent<
+	const routes = new BoundedMap<
 		Channel,
 		{ via: PeerId; path: Path; heardAt: number }
 	>(ROUTES);

@@ -1,11 +1,11 @@
 import BetterSqlite from "better-sqlite3";
+import { mapInTurn } from "@/src/lib/timing";
 import type {
 	Database,
 	SqlResult,
 	SqlValue,
 	Statement,
 } from "@/src/platform/types";
-import { mapInTurn } from "@/src/timing";
 import type { DiskAccess } from "./disk";
 
 interface Prepared {

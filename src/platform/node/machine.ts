@@ -1,11 +1,11 @@
 import { createHash } from "node:crypto";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Platform } from "@/src/platform/types";
-import type { Unsubscribe } from "@/src/watchable";
 import { type ClockControls, createPhoneClock } from "./clock";
+import { createControls, type MachineControls, type Run } from "./controls";
 import { openDatabase } from "./database";
 import { createDisk, type Disk, type DiskAccess, openTextStore } from "./disk";
 import { openFiles } from "./files";
-import { createFittings, type Fittings, type Run } from "./fittings";
 import type { Random } from "./random";
 import { createSodium } from "./sodium";
 import type { Timeline } from "./timeline";
@@ -21,7 +21,7 @@ export class DiskFull extends Error {
 }
 
 /** A simulated phone, its radio aside. Nothing in it waits for real time. */
-export interface Machine extends Fittings, ClockControls {
+export interface Machine extends MachineControls, ClockControls {
 	disk: Disk;
 	/** Starts a run of the app, and kills the last one. */
 	launch(onKilled?: () => void): Platform;
@@ -39,8 +39,8 @@ export interface Machine extends Fittings, ClockControls {
 export function createMachine(timeline: Timeline, random: Random): Machine {
 	const disk = createDisk();
 	const roomyDisk = disk.freeBytes;
-	const [fittings, fit] = createFittings();
-	const clock = createPhoneClock(timeline, () => fittings.counts.wakeUps++);
+	const [controls, fit] = createControls();
+	const clock = createPhoneClock(timeline, () => controls.counts.wakeUps++);
 	let endings: Set<Unsubscribe> | null = null;
 	let writesLeft = Number.POSITIVE_INFINITY;
 
@@ -112,7 +112,7 @@ export function createMachine(timeline: Timeline, random: Random): Machine {
 	}
 
 	return {
-		...fittings,
+		...controls,
 		disk,
 		launch,
 		kill,

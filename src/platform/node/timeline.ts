@@ -1,7 +1,7 @@
 import { setImmediate as settle } from "node:timers/promises";
 import TinyQueue from "tinyqueue";
+import { MINUTE } from "@/src/lib/durations";
 import type { Clock } from "@/src/platform/types";
-import { MINUTE } from "@/src/rules/durations";
 
 /** Virtual time. It moves only in `run` and `until`, and only once every promise has settled. */
 export interface Timeline extends Pick<Clock, "monotonic" | "after"> {

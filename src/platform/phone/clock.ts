@@ -1,8 +1,8 @@
 import type { System } from "@/modules/nearby-radio/types";
+import { calendarDayOf } from "@/src/lib/calendar";
+import { MINUTE } from "@/src/lib/durations";
+import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { Clock } from "@/src/platform/types";
-import { MINUTE } from "@/src/rules/durations";
-import { calendarDayOf } from "@/src/rules/format";
-import type { Unsubscribe, Watchable } from "@/src/watchable";
 
 /** A timer this late has been slept through. */
 const SLACK = 250;

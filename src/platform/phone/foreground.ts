@@ -1,5 +1,5 @@
 import { AppState, Platform } from "react-native";
-import { createWritable, type Watchable } from "@/src/watchable";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 
 export function watchForeground(): Watchable<boolean> {
 	const foreground = createWritable(AppState.currentState === "active");

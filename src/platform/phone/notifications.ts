@@ -1,20 +1,20 @@
 import * as System from "expo-notifications";
 import { Platform } from "react-native";
 import { nearbyRadio } from "@/modules/nearby-radio";
-import { logFor } from "@/src/logger";
+import { SECOND } from "@/src/lib/durations";
+import { logFor } from "@/src/lib/logger";
+import { createTurns } from "@/src/lib/timing";
+import { createEmitter } from "@/src/lib/watchable";
 import type {
 	Clock,
 	Notice,
 	NoticeResponse,
 	Notifications,
 } from "@/src/platform/types";
-import { SECOND } from "@/src/rules/durations";
-import { createTurns } from "@/src/timing";
-import { createEmitter } from "@/src/watchable";
-import { delaySuspension } from "./background-service";
 import { escapeForNative } from "./native-text";
 import { avatarAttachments, drawAvatar } from "./notice-avatar";
 import { CONTENTS, isSwitchedOff, registerKinds } from "./notice-kinds";
+import { delaySuspension } from "./suspension";
 
 const log = logFor("notifications");
 /** A notification plays its sound once, so a ring is posted again as the sound ends. */

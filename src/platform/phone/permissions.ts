@@ -1,5 +1,6 @@
 import { openSettings } from "expo-linking";
-import { logFor } from "@/src/logger";
+import { logFor } from "@/src/lib/logger";
+import { createWritable } from "@/src/lib/watchable";
 import {
 	everyPermission,
 	PERMISSION_NAMES,
@@ -10,7 +11,6 @@ import type {
 	Permissions,
 	TextStore,
 } from "@/src/platform/types";
-import { createWritable } from "@/src/watchable";
 import { onReturn } from "./foreground";
 import { systemPrompts } from "./prompts";
 

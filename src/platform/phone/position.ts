@@ -6,10 +6,11 @@ import {
 	watchPositionAsync,
 } from "expo-location";
 import { Platform } from "react-native";
-import { logFor } from "@/src/logger";
-import type { Clock, Fix, Position } from "@/src/platform/types";
-import { SECOND } from "@/src/rules/durations";
-import type { Unsubscribe } from "@/src/watchable";
+import { SECOND } from "@/src/lib/durations";
+import { logFor } from "@/src/lib/logger";
+import type { Unsubscribe } from "@/src/lib/watchable";
+import type { Clock, Position } from "@/src/platform/types";
+import type { Fix } from "@/src/rules/guidance";
 
 const log = logFor("position");
 /** With no network to help it, GPS is slow to start. */

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
 import { nearbyRadio } from "@/modules/nearby-radio";
-import { logFor } from "@/src/logger";
+import { logFor } from "@/src/lib/logger";
 import { openExpoDatabase } from "@/src/platform/expo-database";
 import type { Database, TextStore } from "@/src/platform/types";
 import { PHONE_PRAGMAS } from "./pragmas";

@@ -1,6 +1,6 @@
 import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
-import type { PictureBudget } from "@/src/protocol/picture";
-import { Refusal } from "@/src/rules/refusal";
+import type { PictureBudget } from "@/src/rules/picture";
+import { Refusal } from "@/src/text/refusal";
 import { discardCached } from "./cached-file";
 import { NOT_A_PICTURE, type PreparedPhoto, preparePhoto } from "./prepare";
 

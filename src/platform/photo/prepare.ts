@@ -11,8 +11,8 @@ import {
 	PICTURE_MIME,
 	type PictureBudget,
 	type PictureSize,
-} from "@/src/protocol/picture";
-import { Refusal } from "@/src/rules/refusal";
+} from "@/src/rules/picture";
+import { Refusal } from "@/src/text/refusal";
 import { discardCached, rewriteCached } from "./cached-file";
 import { CANNOT_ENCODE, fitForEncoder } from "./encoder";
 

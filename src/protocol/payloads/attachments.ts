@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { VOICE_LIMIT } from "@/src/rules/attachments";
+import { PHOTO_EDGE_LIMIT } from "@/src/rules/picture";
 import { FILE_LIMIT } from "@/src/rules/transfers";
 import { blurField, countField, keyField } from "../fields";
 import { definePayload } from "../payload";
-import { PHOTO_EDGE_LIMIT } from "../picture";
 import { defineRecord } from "../record";
 import { manifestFields, pieceFields, pieceSetField } from "../transfer";
 

@@ -1,6 +1,5 @@
 import { hexToBytes } from "@noble/ciphers/utils.js";
-import { derivedId, ID_BYTES } from "@/src/protocol/ids";
-import { DISCOVERY_ID_BYTES } from "@/src/transport/types";
+import { DISCOVERY_ID_BYTES, derivedId, ID_BYTES } from "@/src/protocol/ids";
 import type { Crypto } from "../crypto";
 import {
 	bytesField,

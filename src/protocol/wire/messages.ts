@@ -1,6 +1,6 @@
 import { bytesToHex, concatBytes, hexToBytes } from "@noble/ciphers/utils.js";
 import { KEY_BYTES } from "@/src/protocol/crypto";
-import { DISCOVERY_ID_BYTES } from "@/src/transport/types";
+import { DISCOVERY_ID_BYTES } from "@/src/protocol/ids";
 import { RECEIPT_SECRET_BYTES } from "./channel-packet";
 import { FieldReader } from "./fields";
 import {

@@ -1,4 +1,5 @@
 import { bytesToHex, concatBytes } from "@noble/ciphers/utils.js";
+import { HOUR } from "@/src/lib/durations";
 import {
 	type Crypto,
 	KEY_BYTES,
@@ -6,7 +7,6 @@ import {
 	SEAL_OVERHEAD,
 	SIGNATURE_BYTES,
 } from "@/src/protocol/crypto";
-import { HOUR } from "@/src/rules/durations";
 import { FieldReader, uintBytes } from "./fields";
 import { PADDING_STEP } from "./padding";
 

@@ -3,7 +3,7 @@ import { DELETED } from "@/src/protocol/payloads/attachments";
 import {
 	isConversationOpen,
 	sendToConversation,
-} from "@/src/services/messages/channel";
+} from "@/src/services/conversations/channel";
 import { type Attachment, updateAttachment } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";

@@ -13,11 +13,11 @@ import {
 	pieceIndexes,
 	withPiece,
 } from "@/src/rules/transfers";
-import type { LiveKey } from "@/src/services/keys/keyring";
 import {
 	messageRef,
 	sendToConversation,
-} from "@/src/services/messages/channel";
+} from "@/src/services/conversations/channel";
+import type { LiveKey } from "@/src/services/keys/keyring";
 import { type Attachment, updateAttachment } from "@/src/stores/attachments";
 import { getGroupRow } from "@/src/stores/groups";
 import {

@@ -1,10 +1,10 @@
-import { logFor } from "@/src/logger";
+import { SECOND } from "@/src/lib/durations";
+import { logFor } from "@/src/lib/logger";
+import { createAlarm, createTurns } from "@/src/lib/timing";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Notice } from "@/src/platform/types";
-import { SECOND } from "@/src/rules/durations";
-import { isolated } from "@/src/rules/wording";
 import type { Seeker } from "@/src/stores/find";
-import { createAlarm, createTurns } from "@/src/timing";
-import { createWritable, type Watchable } from "@/src/watchable";
+import { isolated } from "@/src/text/people";
 import type { Core } from "../core";
 
 const log = logFor("find");

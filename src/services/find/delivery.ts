@@ -1,4 +1,4 @@
-import { HOUR } from "@/src/rules/durations";
+import { HOUR } from "@/src/lib/durations";
 import { Priority } from "@/src/transport/types";
 import { type Delivery, DIRECTLY, PATIENTLY } from "../sending";
 

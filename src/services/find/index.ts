@@ -1,4 +1,4 @@
-import { logFor } from "@/src/logger";
+import { logFor } from "@/src/lib/logger";
 import { mayFindMe } from "@/src/rules/find";
 import type { Core } from "../core";
 import { requireContact } from "../standing";

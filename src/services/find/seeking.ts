@@ -1,3 +1,4 @@
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Arrival } from "@/src/mesh/types";
 import {
 	type FindAnswer,
@@ -11,8 +12,6 @@ import {
 	type SearchOutcome,
 	WHY_NO_FIND,
 } from "@/src/rules/find";
-import { formatDuration } from "@/src/rules/format";
-import { Refusal } from "@/src/rules/refusal";
 import {
 	getSearch,
 	listRunningSearches,
@@ -21,7 +20,8 @@ import {
 } from "@/src/stores/find";
 import type { Transaction } from "@/src/stores/transaction";
 import { hearRevision, nextRevision } from "@/src/stores/updates";
-import { createWritable, type Watchable } from "@/src/watchable";
+import { formatDuration } from "@/src/text/format";
+import { Refusal } from "@/src/text/refusal";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
 import { ageOf, refOf, sendPayload, toContact } from "../sending";

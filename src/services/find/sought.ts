@@ -10,7 +10,7 @@ import {
 	type SearchOutcome,
 	STOP_WAIT,
 } from "@/src/rules/find";
-import { addEvent } from "@/src/services/messages/history";
+import { addEvent } from "@/src/services/conversations/history";
 import {
 	admitSeeker,
 	getSeeker,

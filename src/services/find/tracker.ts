@@ -1,6 +1,7 @@
+import { SECOND } from "@/src/lib/durations";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import { channelOf } from "@/src/protocol/channels";
 import type { FindAnswer, FindRequest } from "@/src/protocol/payloads/find";
-import { SECOND } from "@/src/rules/durations";
 import { RING_LASTS } from "@/src/rules/find";
 import {
 	hearSignal,
@@ -9,7 +10,6 @@ import {
 	SIGNAL_LOST_AFTER,
 	type Trend,
 } from "@/src/rules/proximity";
-import type { Unsubscribe } from "@/src/watchable";
 import type { Core } from "../core";
 
 const ASK_EVERY = 4 * SECOND;

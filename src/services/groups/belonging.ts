@@ -6,8 +6,8 @@ import {
 	OLD_GROUP_KEY_LIFETIME,
 	rosterName,
 } from "@/src/rules/groups";
-import { messageRef } from "@/src/services/messages/channel";
-import { addEvent } from "@/src/services/messages/history";
+import { messageRef } from "@/src/services/conversations/channel";
+import { addEvent } from "@/src/services/conversations/history";
 import {
 	deleteKeysBelow,
 	listKeysOf,

@@ -1,8 +1,8 @@
-import { isolated, newsOfRenaming } from "@/src/rules/wording";
 import type { Phone } from "@/src/services";
-import { addEvent } from "@/src/services/messages/history";
+import { addEvent } from "@/src/services/conversations/history";
 import { listMembers, type Member } from "@/src/stores/members";
 import type { Transaction } from "@/src/stores/transaction";
+import { isolated, newsOfRenaming } from "@/src/text/people";
 
 export async function noteChanges(
 	phone: Phone,

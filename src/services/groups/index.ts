@@ -111,7 +111,7 @@ async function spreadNickname(
 	}
 }
 
-export function tendGroups(core: Core): void {
+export function maintainGroups(core: Core): void {
 	const { recognitionBegan, recognitionEnded, trustChanged, blocked } =
 		core.hooks;
 	resendWhatExpired(core);

@@ -12,9 +12,7 @@ import {
 	RENAMES,
 	rosterName,
 } from "@/src/rules/groups";
-import { Refusal } from "@/src/rules/refusal";
-import { isolated } from "@/src/rules/wording";
-import { addEvent } from "@/src/services/messages/history";
+import { addEvent } from "@/src/services/conversations/history";
 import { getConversation } from "@/src/stores/conversations";
 import { getGroupRow, updateGroup } from "@/src/stores/groups";
 import { deleteMember, listMembers, saveMember } from "@/src/stores/members";
@@ -25,6 +23,8 @@ import {
 } from "@/src/stores/memberships";
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
+import { isolated } from "@/src/text/people";
+import { Refusal } from "@/src/text/refusal";
 import type { Core } from "../core";
 import { PATIENTLY, refOf, sendPayload, toContact } from "../sending";
 import { requireRecognised } from "../standing";

@@ -1,6 +1,6 @@
 import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
+import { addEvent } from "@/src/services/conversations/history";
 import type { Core } from "@/src/services/core";
-import { addEvent } from "@/src/services/messages/history";
 import { endConsent } from "@/src/services/recognition";
 import { type KeyRow, listKeysOf } from "@/src/stores/channel-keys";
 import { raiseConversation } from "@/src/stores/conversations";

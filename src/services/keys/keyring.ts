@@ -1,4 +1,5 @@
 import { concatBytes } from "@noble/ciphers/utils.js";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Channel, ChannelKey } from "@/src/mesh/types";
 import {
 	type ChannelKind,
@@ -20,7 +21,6 @@ import {
 	listKeysOf,
 } from "@/src/stores/channel-keys";
 import { createGathering, type Transaction } from "@/src/stores/transaction";
-import { createWritable, type Watchable } from "@/src/watchable";
 
 export interface LiveKey
 	extends ChannelKey,

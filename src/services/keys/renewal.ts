@@ -1,7 +1,7 @@
+import { DAY, SECOND } from "@/src/lib/durations";
 import { channelOf, subjectOfChannel } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { renewalOfferPayload } from "@/src/protocol/payloads/pair";
-import { DAY, SECOND } from "@/src/rules/durations";
 import type { Core } from "@/src/services/core";
 import { DIRECTLY, sendPayload, toContact } from "@/src/services/sending";
 import { listKeysOf, updateKey } from "@/src/stores/channel-keys";

@@ -1,3 +1,4 @@
+import { SECOND } from "@/src/lib/durations";
 import {
 	MAX_WAITED_SECONDS,
 	MESSAGE_TYPES,
@@ -5,9 +6,12 @@ import {
 	messagePayload,
 } from "@/src/protocol/payloads/messages";
 import { tickClock } from "@/src/rules/conversation-clock";
-import { SECOND } from "@/src/rules/durations";
-import { Refusal } from "@/src/rules/refusal";
 import { sendPieces, tellOffer } from "@/src/services/attachments/outgoing";
+import {
+	messageRef,
+	sendInConversation,
+} from "@/src/services/conversations/channel";
+import { recordMessage } from "@/src/services/conversations/history";
 import type { Core } from "@/src/services/core";
 import { PATIENTLY } from "@/src/services/sending";
 import { requireActiveGroup, requireRecognised } from "@/src/services/standing";
@@ -20,8 +24,7 @@ import {
 } from "@/src/stores/conversations";
 import type { MessageRow } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
-import { messageRef, sendInConversation } from "./channel";
-import { recordMessage } from "./history";
+import { Refusal } from "@/src/text/refusal";
 import { failMessage, radioDenied } from "./states";
 
 export interface MessageContent {
@@ -71,8 +74,6 @@ export async function composeMessage(
 	});
 	await storeDetail?.(message);
 	await dispatchMessage(core, tx, conversation, message);
-	tx.afterCommit(() => core.lastComposed.set(message));
-	tx.showFirst();
 	return message;
 }
 

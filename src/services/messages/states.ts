@@ -3,6 +3,11 @@ import {
 	followPart,
 	withdrawPieces,
 } from "@/src/services/attachments/outgoing";
+import {
+	isConversationOpen,
+	MESSAGE_TOPIC,
+	messageRef,
+} from "@/src/services/conversations/channel";
 import type { Core } from "@/src/services/core";
 import { onProgress } from "@/src/services/sending";
 import { endTransfer } from "@/src/services/transfers/outcome";
@@ -14,7 +19,6 @@ import {
 	type MessageFailure,
 } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
-import { isConversationOpen, MESSAGE_TOPIC, messageRef } from "./channel";
 
 export function radioDenied(core: Core): boolean {
 	return core.transport.state().get().bluetooth === "denied";

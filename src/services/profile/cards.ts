@@ -1,4 +1,5 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
+import type { Watchable } from "@/src/lib/watchable";
 import { derivedId } from "@/src/protocol/ids";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { standInAvatar } from "@/src/rules/alias";
@@ -10,7 +11,6 @@ import {
 	insertHiddenCard,
 	listHiddenCards,
 } from "@/src/stores/hidden-cards";
-import type { Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
 

@@ -1,4 +1,5 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Payload } from "@/src/protocol/payload";
 import { encodeCardFor, profilePayload } from "@/src/protocol/payloads/profile";
 import type { OwnProfile } from "@/src/rules/profile";
@@ -6,7 +7,6 @@ import { listContacts } from "@/src/stores/contacts";
 import { getOwnProfile, narrowPublicFields } from "@/src/stores/profile";
 import { listCopies, listServings } from "@/src/stores/profile-photos";
 import type { Transaction } from "@/src/stores/transaction";
-import { createWritable, type Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
 import { keepContactsTold } from "../updates";
@@ -25,7 +25,7 @@ export interface ProfileKeeper {
 }
 
 /** Follows cards, links and settings, but only while a photo is moving or a stranger's is held. */
-function tendPhotos(core: Core): void {
+function maintainPhotos(core: Core): void {
 	const tables = ["photo_copies", "photo_servings"];
 	let idle = false;
 
@@ -114,6 +114,6 @@ export function keepProfile(core: Core): ProfileKeeper {
 	core.onStop(core.settings.watch(() => publish()));
 	// Nothing turns public again by itself on the way back from protected mode.
 	core.hooks.modeChanged.add((tx) => edit(tx, () => narrowPublicFields(tx)));
-	tendPhotos(core);
+	maintainPhotos(core);
 	return { own, edit, tell };
 }

@@ -27,7 +27,7 @@ export async function eraseSos(
 	withdrawNotice(core, tx, sosNoticeId(authorId));
 }
 
-export function tendOthersSos(core: Core): void {
+export function maintainOthersSos(core: Core): void {
 	const { hooks } = core;
 	keepDeadline(core, {
 		table: "sos_statuses",

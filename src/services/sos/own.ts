@@ -1,6 +1,6 @@
+import { SECOND } from "@/src/lib/durations";
 import type { Payload } from "@/src/protocol/payload";
 import { sosPayload } from "@/src/protocol/payloads/help";
-import { SECOND } from "@/src/rules/durations";
 import { isEmergency } from "@/src/rules/sos";
 import { listContacts } from "@/src/stores/contacts";
 import {
@@ -138,7 +138,7 @@ export async function takeSosOutOfPublic(core: Core): Promise<void> {
 	});
 }
 
-export function tendOwnSos(core: Core): void {
+export function maintainOwnSos(core: Core): void {
 	const { hooks } = core;
 
 	async function tellNewcomer(

@@ -1,7 +1,6 @@
 import { hexToBytes } from "@noble/ciphers/utils.js";
 import { randomId } from "@/src/protocol/ids";
 import type { Manifest, Piece } from "@/src/protocol/transfer";
-import { Refusal } from "@/src/rules/refusal";
 import {
 	hasPiece,
 	PIECE_BYTES,
@@ -11,6 +10,7 @@ import {
 } from "@/src/rules/transfers";
 import type { Transaction } from "@/src/stores/transaction";
 import { insertTransfer, type Transfer } from "@/src/stores/transfers";
+import { Refusal } from "@/src/text/refusal";
 import type { Core } from "../core";
 
 type OwnFile = Pick<Transfer, "id" | "sizeBytes" | "sha256">;

@@ -12,7 +12,7 @@ import { keepDeadline } from "../deadlines";
 import { endTransfer } from "./outcome";
 
 /** Ends transfers whose time is up, and erases every file that nothing refers to. */
-export function tendTransfers(core: Core): void {
+export function maintainTransfers(core: Core): void {
 	const { storage } = core;
 	const { files } = core.platform;
 	let holders: Holder[] = [];

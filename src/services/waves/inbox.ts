@@ -72,7 +72,7 @@ export async function answerWave(
 	return true;
 }
 
-export function tendWaveInbox(core: Core): void {
+export function maintainWaveInbox(core: Core): void {
 	/** The pair goes back to the keys it had, unless the new one turns out to have arrived. */
 	async function abandonAccept(
 		tx: Transaction,

@@ -1,9 +1,9 @@
+import { createEmitter } from "@/src/lib/watchable";
 import type { Payload } from "@/src/protocol/payload";
 import type { Door } from "@/src/protocol/payloads/wifi";
 import type { Obstacle, Route, Survey } from "@/src/rules/wifi";
 import type { Attachment } from "@/src/stores/attachments";
 import type { FastLink } from "@/src/transport/wifi/types";
-import { createEmitter } from "@/src/watchable";
 import type { Core } from "../core";
 import { DIRECTLY, sendPayload, toContact } from "../sending";
 

@@ -1,7 +1,7 @@
+import { MINUTE } from "@/src/lib/durations";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { MAX_ADDRESSES, wifiDoorPayload } from "@/src/protocol/payloads/wifi";
 import { createStreamCipher } from "@/src/protocol/wifi-cipher";
-import { MINUTE } from "@/src/rules/durations";
 import {
 	chooseRoute,
 	type Route,

@@ -1,4 +1,5 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
+import type { Watchable } from "@/src/lib/watchable";
 import {
 	type Call,
 	wifiChoicePayload,
@@ -19,17 +20,16 @@ import {
 	markStream,
 	setWifiChoice,
 } from "@/src/stores/wifi";
-import type { Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
 import { DIRECTLY, sendPayload, toContact } from "../sending";
 import { type Attempt, Setback } from "./attempt";
-import type { Line } from "./line";
+import type { AttemptRunner } from "./attempt-runner";
 import { startQueue } from "./queue";
 import { answerCall } from "./streaming";
 
 /** Moves the files that are too large for the mesh. */
-export interface Wifi extends Pick<Line, "states"> {
+export interface Wifi extends Pick<AttemptRunner, "states"> {
 	/** This user's answer. Approving again tries every route afresh. */
 	choose(tx: Transaction, file: Attachment, approved: boolean): Promise<void>;
 	hearChoice(
@@ -46,7 +46,10 @@ export function startWifi(
 	nearby: Watchable<readonly NearbyPhone[]>,
 ): Wifi {
 	const { storage, hooks, platform, onStop } = core;
-	const { line, review, stopIf, startAfresh, hurry } = startQueue(core, nearby);
+	const { runner, review, stopIf, startAfresh, hurry } = startQueue(
+		core,
+		nearby,
+	);
 
 	function tellChoice(
 		tx: Transaction,
@@ -70,7 +73,7 @@ export function startWifi(
 		if (!approved) await markStream(tx, file.transferId, "paused");
 		tx.afterCommit(() => {
 			// Only their own yes takes back their no.
-			const state = line.states.get().get(file.id);
+			const state = runner.states.get().get(file.id);
 			const theyDeclined = theirs
 				? !approved
 				: state?.step === "declined" && state.theirs;
@@ -80,7 +83,8 @@ export function startWifi(
 					(attempt) => attempt.file.id === file.id,
 					new Setback("declined", theirs),
 				);
-			if (theyDeclined) line.show(file.id, { step: "declined", theirs: true });
+			if (theyDeclined)
+				runner.show(file.id, { step: "declined", theirs: true });
 			review();
 		});
 	}
@@ -102,7 +106,7 @@ export function startWifi(
 		const choice = await getWifiChoice(tx, file.id);
 		if (choice !== "approved") return choice;
 		if (file.status === "failed") return "cut";
-		const running = line.current()?.file;
+		const running = runner.current()?.file;
 		// A receiver that calls again has given up its last call.
 		const replaces =
 			running?.mine && running.conversationId === file.conversationId;
@@ -138,7 +142,7 @@ export function startWifi(
 		platform.permissions.status.watch(() =>
 			storage.background("wifi permission", async (tx) => {
 				for (const file of await listChosen(tx, true)) {
-					const state = line.states.get().get(file.id);
+					const state = runner.states.get().get(file.id);
 					if (state?.step === "permission" && !state.theirs)
 						await choose(tx, file, true);
 				}
@@ -151,7 +155,7 @@ export function startWifi(
 	});
 
 	return {
-		states: line.states,
+		states: runner.states,
 		choose,
 		hearChoice: (tx, file, approved) => followChoice(tx, file, approved, true),
 		async hearCall(tx, file, call) {
@@ -167,13 +171,13 @@ export function startWifi(
 				);
 			else
 				tx.afterCommit(() =>
-					line.begin(attemptId, file, (attempt) =>
+					runner.begin(attemptId, file, (attempt) =>
 						answerCall(core, attempt, call),
 					),
 				);
 		},
 		attemptWith(contactId, attemptId) {
-			const attempt = line.current();
+			const attempt = runner.current();
 			return attempt?.file.conversationId === contactId &&
 				equalBytes(attempt.id, attemptId)
 				? attempt

@@ -1,20 +1,20 @@
+import type { Watchable } from "@/src/lib/watchable";
 import { ATTEMPT_ID_BYTES } from "@/src/protocol/payloads/wifi";
 import { phoneOfContact } from "@/src/services/nearby";
 import type { Attachment } from "@/src/stores/attachments";
 import { listChosen } from "@/src/stores/wifi";
-import type { Watchable } from "@/src/watchable";
 import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
 import { type Attempt, Setback } from "./attempt";
-import { createLine, type Line } from "./line";
+import { type AttemptRunner, createAttemptRunner } from "./attempt-runner";
 import { createRetries, type Retries } from "./retries";
 import { callForFile } from "./streaming";
 
 const OUT_OF_RANGE = new Setback("apart");
 
-/** The approved files that wait for the line. */
+/** The approved files that wait their turn. */
 interface Queue {
-	line: Line;
+	runner: AttemptRunner;
 	/** Calls for the next file that is due. */
 	review(): void;
 	/** Ends the attempt under way, if this applies to it. */
@@ -30,7 +30,7 @@ export function startQueue(
 	nearby: Watchable<readonly NearbyPhone[]>,
 ): Queue {
 	const { storage, onStop } = core;
-	const line = createLine(core, review);
+	const runner = createAttemptRunner(core, review);
 	const retries = new Map<string, Retries>();
 
 	const inRange = ({ conversationId }: Attachment): boolean =>
@@ -40,7 +40,7 @@ export function startQueue(
 		applies: (attempt: Attempt) => boolean,
 		setback?: Setback,
 	): void {
-		const attempt = line.current();
+		const attempt = runner.current();
 		if (attempt && applies(attempt))
 			attempt.stop(setback ?? new Setback("cut"));
 	}
@@ -48,7 +48,7 @@ export function startQueue(
 	function startAfresh({ id }: Attachment): void {
 		retries.get(id)?.hurry();
 		retries.delete(id);
-		if (line.current()?.file.id !== id) line.show(id, null);
+		if (runner.current()?.file.id !== id) runner.show(id, null);
 	}
 
 	function callNext(approved: Attachment[]): void {
@@ -57,10 +57,10 @@ export function startQueue(
 			(each) =>
 				!each.mine && inRange(each) && (retries.get(each.id)?.due ?? true),
 		);
-		if (!file || line.current()) return;
+		if (!file || runner.current()) return;
 		const plan = retries.get(file.id) ?? createRetries(core, review);
 		retries.set(file.id, plan);
-		line.begin(
+		runner.begin(
 			core.crypto.random(ATTEMPT_ID_BYTES),
 			file,
 			(attempt) => callForFile(core, attempt, plan.failed),
@@ -97,7 +97,7 @@ export function startQueue(
 	});
 
 	return {
-		line,
+		runner,
 		review,
 		stopIf,
 		startAfresh,

@@ -1,6 +1,6 @@
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
+import { createAlarm } from "@/src/lib/timing";
 import type { Obstacle, Route } from "@/src/rules/wifi";
-import { createAlarm } from "@/src/timing";
 import type { Core } from "../core";
 import type { Attempt } from "./attempt";
 

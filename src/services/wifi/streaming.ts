@@ -1,9 +1,9 @@
+import { SECOND } from "@/src/lib/durations";
 import {
 	type Call,
 	wifiAnswerPayload,
 	wifiCallPayload,
 } from "@/src/protocol/payloads/wifi";
-import { SECOND } from "@/src/rules/durations";
 import { DISK_RESERVE } from "@/src/rules/transfers";
 import type { Route } from "@/src/rules/wifi";
 import { getTransfer, type TransferFailure } from "@/src/stores/transfers";

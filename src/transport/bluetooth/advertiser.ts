@@ -1,8 +1,8 @@
-import { logFor } from "@/src/logger";
-import { MINUTE, SECOND } from "@/src/rules/durations";
-import { createAlarm, pause } from "@/src/timing";
-import { createWritable, type Watchable } from "@/src/watchable";
-import { backOff } from "./back-off";
+import { backOff } from "@/src/lib/back-off";
+import { MINUTE, SECOND } from "@/src/lib/durations";
+import { logFor } from "@/src/lib/logger";
+import { createAlarm, pause } from "@/src/lib/timing";
+import { createWritable, type Watchable } from "@/src/lib/watchable";
 import { hintBytes, INBOX, OUTBOX, SERVICE } from "./gatt";
 import type { BluetoothHost } from "./types";
 
@@ -81,7 +81,10 @@ export function createAdvertiser({
 			for (let step = nextStep(); step; step = nextStep()) await step;
 		} catch {
 			if (++failures === FAILURES_TO_REPORT) log.warn("cannot advertise");
-			retry.set(backOff(failures, 2 * SECOND, 10 * MINUTE), catchUp);
+			retry.set(
+				backOff(failures, { first: 2 * SECOND, longest: 10 * MINUTE }),
+				catchUp,
+			);
 		}
 		working = false;
 		failing.set(failures >= FAILURES_TO_REPORT);

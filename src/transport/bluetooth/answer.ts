@@ -1,6 +1,6 @@
-import { SECOND } from "@/src/rules/durations";
-import { type Alarm, createAlarm } from "@/src/timing";
-import type { Unsubscribe } from "@/src/watchable";
+import { SECOND } from "@/src/lib/durations";
+import { type Alarm, createAlarm } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { BluetoothHost, Connection } from "./types";
 
 /** A caller hangs up on a goodbye. One that has not by then is cut off. */

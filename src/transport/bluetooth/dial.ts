@@ -1,8 +1,8 @@
 import { base64 } from "@scure/base";
 import type { Subscription } from "react-native-ble-plx";
-import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/timing";
-import type { Unsubscribe } from "@/src/watchable";
+import { SECOND } from "@/src/lib/durations";
+import type { Timers } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import { INBOX, OUTBOX, SERVICE } from "./gatt";
 import type { Central, Connection } from "./types";
 

@@ -1,7 +1,7 @@
-import { SECOND } from "@/src/rules/durations";
-import { createAlarm } from "@/src/timing";
+import { SECOND } from "@/src/lib/durations";
+import { createAlarm } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import { MAX_LINKS } from "@/src/transport/types";
-import type { Unsubscribe } from "@/src/watchable";
 import { dial } from "./dial";
 import { advertisedHint } from "./gatt";
 import type { Roster } from "./roster";

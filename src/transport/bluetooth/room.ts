@@ -1,6 +1,6 @@
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { LinkPreferences, PeerId } from "@/src/transport/types";
-import { Need } from "./asides";
+import { Need } from "./link-control";
 import type { Session } from "./session";
 
 /** How long a link stays before it can be displaced, and how often any may be. */

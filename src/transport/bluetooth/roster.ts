@@ -1,13 +1,13 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
+import { createEmitter, type Unsubscribe } from "@/src/lib/watchable";
 import {
 	type LinkListener,
 	type LinkPreferences,
 	MAX_LINKS,
 	type PeerId,
 } from "@/src/transport/types";
-import { createEmitter, type Unsubscribe } from "@/src/watchable";
-import { type Greeting, Need, Stage } from "./asides";
 import { hintOf } from "./gatt";
+import { type Greeting, HandshakeStep, Need } from "./link-control";
 import { leastWanted, nextTurn, type Seat } from "./room";
 import { openSession, ROLL_CALL_TAKES, type Verdict } from "./session";
 import type { Candidate, Sightings } from "./sightings";
@@ -84,19 +84,24 @@ export function createRoster(
 	}
 
 	/** Anyone can claim an ID, so neither claim ends the other unless both phones see a double link. */
-	function contest(seat: Seat, twin: Seat, theirs: Stage): Verdict | null {
+	function contest(
+		seat: Seat,
+		twin: Seat,
+		theirs: HandshakeStep,
+	): Verdict | null {
 		const now = timers.monotonic();
 		if (seat.doubtedAt === null) twin.session.rollCall();
 		seat.doubtedAt ??= now;
-		if (twin.upAt === null || theirs === Stage.doubting) return "duplicate";
+		if (twin.upAt === null || theirs === HandshakeStep.doubting)
+			return "duplicate";
 		// A twin that outlasts its roll call is some other phone.
 		const outlasted = now - seat.doubtedAt > ROLL_CALL_TAKES;
-		return outlasted && theirs >= Stage.ready ? null : "doubting";
+		return outlasted && theirs >= HandshakeStep.ready ? null : "doubting";
 	}
 
-	function admit(seat: Seat, { id, need, stage }: Greeting): Verdict {
+	function admit(seat: Seat, { id, need, step }: Greeting): Verdict {
 		const twin = twinOf(seat);
-		const objection = twin && contest(seat, twin, stage);
+		const objection = twin && contest(seat, twin, step);
 		if (objection) return objection;
 		if (roomAt(sightings.named(hintOf(id)), need) > timers.monotonic())
 			return "full";

@@ -1,7 +1,7 @@
 import type { Device, ScanOptions } from "react-native-ble-plx";
-import { MINUTE, SECOND } from "@/src/rules/durations";
-import { createAlarm } from "@/src/timing";
-import { backOff } from "./back-off";
+import { backOff } from "@/src/lib/back-off";
+import { MINUTE, SECOND } from "@/src/lib/durations";
+import { createAlarm } from "@/src/lib/timing";
 import { SERVICE } from "./gatt";
 import type { BluetoothHost, Central } from "./types";
 
@@ -69,7 +69,8 @@ export function createScanner(
 	}
 
 	function fail(): void {
-		if (scanning) rest(backOff(++failures, 5 * SECOND, MINUTE));
+		if (scanning)
+			rest(backOff(++failures, { first: 5 * SECOND, longest: MINUTE }));
 	}
 
 	function begin(): void {

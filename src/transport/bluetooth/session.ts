@@ -1,15 +1,15 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
-import { SECOND } from "@/src/rules/durations";
-import { createAlarm, pause, type Timers } from "@/src/timing";
+import { SECOND } from "@/src/lib/durations";
+import { createAlarm, pause, type Timers } from "@/src/lib/timing";
 import { type Link, openLink } from "@/src/transport/framing/link";
 import {
-	type Aside,
-	decodeAside,
-	encodeAside,
+	decodeLinkControl,
+	encodeLinkControl,
 	type Greeting,
+	HandshakeStep,
+	type LinkControl,
 	type Need,
-	Stage,
-} from "./asides";
+} from "./link-control";
 import { createSignalMeter, type SignalMeter } from "./signal-meter";
 import type { Connection, Ending } from "./types";
 
@@ -57,7 +57,7 @@ export function openSession(
 		{
 			frameBytes: connection.frameBytes,
 			write,
-			onAside,
+			onLinkControl,
 			closed() {
 				finish("lost");
 				connection.hangUp();
@@ -66,7 +66,7 @@ export function openSession(
 		timers,
 		onPacket,
 	);
-	let stage: Stage = Stage.greeting;
+	let step: HandshakeStep = HandshakeStep.greeting;
 	let currentId = self.id;
 	let calling = false;
 	let over = false;
@@ -80,11 +80,11 @@ export function openSession(
 		}
 	}
 
-	function say(aside: Aside): Promise<boolean> {
-		return link.aside(encodeAside(aside));
+	function say(linkControl: LinkControl): Promise<boolean> {
+		return link.linkControl(encodeLinkControl(linkControl));
 	}
 
-	const greet = (): unknown => say({ kind: "greeting", stage, ...self });
+	const greet = (): unknown => say({ kind: "greeting", step, ...self });
 	const sayPresent = (asks: boolean): unknown =>
 		say({ kind: "present", asks, id: currentId });
 
@@ -114,7 +114,7 @@ export function openSession(
 	}
 
 	function goUp(): void {
-		stage = Stage.up;
+		step = HandshakeStep.up;
 		repeater.cancel();
 		if (currentId !== self.id) sayPresent(false);
 		owner.up();
@@ -122,49 +122,50 @@ export function openSession(
 
 	function follow(verdict: Verdict): void {
 		if (verdict !== "ready" && verdict !== "doubting") end(verdict);
-		else if (stage !== Stage[verdict]) {
-			stage = Stage[verdict];
+		else if (step !== HandshakeStep[verdict]) {
+			step = HandshakeStep[verdict];
 			greet();
 		}
 	}
 
 	function onGreeting(theirs: Greeting): void {
-		const theyAreReady = theirs.stage >= Stage.ready;
-		if (stage === Stage.up) {
+		const theyAreReady = theirs.step >= HandshakeStep.ready;
+		if (step === HandshakeStep.up) {
 			// It has missed our last greeting, or has restarted on the same connection.
-			if (theirs.stage === Stage.ready) greet();
+			if (theirs.step === HandshakeStep.ready) greet();
 			else if (!theyAreReady) end("closed");
 			return;
 		}
 		const hasTurn =
-			theirs.stage !== Stage.greeting ||
+			theirs.step !== HandshakeStep.greeting ||
 			bytesToHex(self.id) < bytesToHex(theirs.id);
 		owner.named(theirs.id);
-		if (!over && stage < Stage.ready && hasTurn) follow(owner.admit(theirs));
-		if (!over && stage === Stage.ready && theyAreReady) goUp();
+		if (!over && step < HandshakeStep.ready && hasTurn)
+			follow(owner.admit(theirs));
+		if (!over && step === HandshakeStep.ready && theyAreReady) goUp();
 	}
 
-	function onAside(bytes: Uint8Array): void {
-		const aside = over ? null : decodeAside(bytes);
-		if (aside?.kind === "greeting") onGreeting(aside);
-		else if (aside?.kind === "goodbye") {
-			finish(aside.ending);
+	function onLinkControl(bytes: Uint8Array): void {
+		const linkControl = over ? null : decodeLinkControl(bytes);
+		if (linkControl?.kind === "greeting") onGreeting(linkControl);
+		else if (linkControl?.kind === "goodbye") {
+			finish(linkControl.ending);
 			link.close();
-		} else if (stage !== Stage.up) return;
-		else if (aside?.kind === "measuring") meter.asked();
-		else if (aside?.kind === "signal") meter.told(aside.dBm);
-		else if (aside?.kind === "present") {
+		} else if (step !== HandshakeStep.up) return;
+		else if (linkControl?.kind === "measuring") meter.asked();
+		else if (linkControl?.kind === "signal") meter.told(linkControl.dBm);
+		else if (linkControl?.kind === "present") {
 			calling = false;
 			repeater.cancel();
-			if (aside.asks) sayPresent(false);
-			owner.named(aside.id);
+			if (linkControl.asks) sayPresent(false);
+			owner.named(linkControl.id);
 		}
 	}
 
 	function onPacket(packet: Uint8Array): void {
 		// A packet stands in for a lost "ready". Before that, it belongs to an earlier link.
-		if (stage < Stage.ready) end("closed");
-		if (!over && stage === Stage.ready) goUp();
+		if (step < HandshakeStep.ready) end("closed");
+		if (!over && step === HandshakeStep.ready) goUp();
 		if (!over) owner.packet(packet);
 	}
 
@@ -176,10 +177,10 @@ export function openSession(
 		end,
 		rename(id) {
 			currentId = id;
-			if (stage === Stage.up) sayPresent(false);
+			if (step === HandshakeStep.up) sayPresent(false);
 		},
 		rollCall() {
-			if (stage !== Stage.up || calling) return;
+			if (step !== HandshakeStep.up || calling) return;
 			calling = true;
 			insist(() => sayPresent(true), ROLL_CALLS);
 		},

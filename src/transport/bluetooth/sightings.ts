@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from "@/src/rules/durations";
-import { backOff } from "./back-off";
+import { type BackOff, backOff } from "@/src/lib/back-off";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { BluetoothHost, Ending } from "./types";
 
 const MOST_REMEMBERED = 512;
@@ -13,11 +13,11 @@ const MOST_FLAPS = 3;
 const NEARER_DB = 15;
 
 /** The first and the longest rest after each way that an attempt can end. */
-const RESTS: Record<Ending, [number, number]> = {
-	closed: [SECOND, MINUTE],
-	lost: [SECOND, 5 * MINUTE],
-	duplicate: [5 * SECOND, 5 * MINUTE],
-	full: [MINUTE, 5 * MINUTE],
+const RESTS: Record<Ending, BackOff> = {
+	closed: { first: SECOND, longest: MINUTE },
+	lost: { first: SECOND, longest: 5 * MINUTE },
+	duplicate: { first: 5 * SECOND, longest: 5 * MINUTE },
+	full: { first: MINUTE, longest: 5 * MINUTE },
 };
 
 /** A phone that has been seen or met. */
@@ -107,7 +107,7 @@ export function createSightings({
 			candidate.triedDBm = candidate.dBm;
 			candidate.restUntil =
 				candidate.triedAt +
-				backOff(candidate.failures, ...RESTS[ending]) * (1 + chance / 512);
+				backOff(candidate.failures, RESTS[ending]) * (1 + chance / 512);
 		},
 		inRange() {
 			const since = clock.monotonic() - FRESH_FOR;

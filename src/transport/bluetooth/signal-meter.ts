@@ -1,6 +1,6 @@
-import { SECOND } from "@/src/rules/durations";
-import { createAlarm, type Timers } from "@/src/timing";
-import type { Aside } from "./asides";
+import { SECOND } from "@/src/lib/durations";
+import { createAlarm, type Timers } from "@/src/lib/timing";
+import type { LinkControl } from "./link-control";
 import type { Connection } from "./types";
 
 const READING_EVERY = 500;
@@ -20,7 +20,7 @@ export interface SignalMeter {
 export function createSignalMeter(
 	{ readSignal }: Connection,
 	timers: Timers,
-	say: (aside: Aside) => void,
+	say: (linkControl: LinkControl) => void,
 	report: (dBm: number) => void,
 ): SignalMeter {
 	const alarm = createAlarm(timers);

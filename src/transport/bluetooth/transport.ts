@@ -1,4 +1,10 @@
 import type { State } from "react-native-ble-plx";
+import {
+	createEmitter,
+	createWritable,
+	type Unsubscribe,
+	type Watchable,
+} from "@/src/lib/watchable";
 import type {
 	LinkListener,
 	LinkPreferences,
@@ -6,12 +12,6 @@ import type {
 	Radio,
 	RadioState,
 } from "@/src/transport/types";
-import {
-	createEmitter,
-	createWritable,
-	type Unsubscribe,
-	type Watchable,
-} from "@/src/watchable";
 import { createAdvertiser } from "./advertiser";
 import { answerCalls } from "./answer";
 import { createDialler, type Dialler } from "./dialler";

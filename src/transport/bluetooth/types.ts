@@ -1,9 +1,9 @@
 import type { BleManager } from "react-native-ble-plx";
 import type { Peripheral } from "@/modules/nearby-radio/types";
+import type { Timers } from "@/src/lib/timing";
+import type { Watchable } from "@/src/lib/watchable";
 import type { PermissionStatus, Platform } from "@/src/platform/types";
-import type { Timers } from "@/src/timing";
 import type { RadioLimit } from "@/src/transport/types";
-import type { Watchable } from "@/src/watchable";
 
 export type Central = Pick<
 	BleManager,

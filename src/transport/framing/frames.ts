@@ -27,7 +27,7 @@ export type Frame =
 	| { kind: "data"; sequence: number; piece: Piece }
 	| Ack
 	| { kind: "probe" }
-	| { kind: "aside"; bytes: Uint8Array };
+	| { kind: "linkControl"; bytes: Uint8Array };
 
 // The first four bits give the kind. In data they are 1, the lane, and "last".
 // In data and acks, twelve bits of sequence number follow.
@@ -35,7 +35,7 @@ const DATA = 0b1000;
 const ACK = 0b0010;
 const ANSWER = 0b0011;
 const PROBE = 0b0100;
-const ASIDE = 0b0101;
+const LINK_CONTROL = 0b0101;
 const SEQUENCE_MASK = 0xfff;
 
 /** How far `sequence` is past `base`, as the twelve bits wrap. */
@@ -81,8 +81,8 @@ export function encodeFrame(frame: Frame): Uint8Array {
 		}
 		case "probe":
 			return Uint8Array.of(PROBE << 4);
-		case "aside":
-			return concatBytes(Uint8Array.of(ASIDE << 4), frame.bytes);
+		case "linkControl":
+			return concatBytes(Uint8Array.of(LINK_CONTROL << 4), frame.bytes);
 	}
 }
 
@@ -93,7 +93,8 @@ export function decodeFrame(bytes: Uint8Array): Frame | null {
 	if (first === undefined || bytes.length > MAX_FRAME_BYTES) return null;
 	if (second === undefined)
 		return first === PROBE << 4 ? { kind: "probe" } : null;
-	if (first === ASIDE << 4) return { kind: "aside", bytes: bytes.subarray(1) };
+	if (first === LINK_CONTROL << 4)
+		return { kind: "linkControl", bytes: bytes.subarray(1) };
 
 	const code = first >> 4;
 	const sequence = ((first << 8) | second) & SEQUENCE_MASK;

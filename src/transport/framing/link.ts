@@ -1,7 +1,7 @@
-import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/timing";
+import { SECOND } from "@/src/lib/durations";
+import type { Timers } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Priority } from "@/src/transport/types";
-import type { Unsubscribe } from "@/src/watchable";
 import {
 	decodeFrame,
 	encodeFrame,
@@ -18,7 +18,7 @@ const IDLE_PATIENCE = 36 * SECOND;
 const PROBE_EVERY = 500;
 // Probes are counted, not timed, so a phone that slept asks before it gives up.
 const MAX_PROBES = 14;
-const MAX_QUEUED_ASIDES = 8;
+const MAX_QUEUED_LINK_CONTROLS = 8;
 const NEVER = Number.POSITIVE_INFINITY;
 
 /** One connection of a radio, which carries frames and may lose some. */
@@ -29,7 +29,7 @@ export interface Wire {
 	write(frame: Uint8Array): Promise<unknown>;
 	/** Called once when the link ends, whatever ended it. */
 	closed(): void;
-	onAside?(bytes: Uint8Array): void;
+	onLinkControl?(bytes: Uint8Array): void;
 }
 
 export interface Link {
@@ -37,7 +37,7 @@ export interface Link {
 	/** Takes each frame that the wire brings. */
 	receive(frame: Uint8Array): void;
 	/** 1 to 19 bytes for the transport at the other end, ahead of packets and never resent. True once written. */
-	aside(bytes: Uint8Array): Promise<boolean>;
+	linkControl(bytes: Uint8Array): Promise<boolean>;
 	close(): void;
 }
 
@@ -49,7 +49,7 @@ export function openLink(
 ): Link {
 	const sender = createSender();
 	const receiver = createReceiver((packet) => open && deliver(packet));
-	const asides: Outgoing[] = [];
+	const linkControls: Outgoing[] = [];
 	let open = true;
 	let writing: Outgoing | null = null;
 	let owed: "ack" | "answer" | null = null;
@@ -64,7 +64,8 @@ export function openLink(
 		if (!open) return;
 		open = false;
 		cancelAlarm?.();
-		for (const unwritten of [writing, ...asides]) unwritten?.settle?.(false);
+		for (const unwritten of [writing, ...linkControls])
+			unwritten?.settle?.(false);
 		sender.abandon();
 		wire.closed();
 	}
@@ -105,7 +106,7 @@ export function openLink(
 			sender.probed();
 			return { frame: encodeFrame({ kind: "probe" }) };
 		}
-		return asides.shift() ?? nextData();
+		return linkControls.shift() ?? nextData();
 	}
 
 	function nextData(): Outgoing | null {
@@ -144,7 +145,7 @@ export function openLink(
 	function handle(frame: Frame): boolean {
 		if (frame.kind === "ack") return sender.acknowledge(frame);
 		if (frame.kind === "probe") owed = "answer";
-		else if (frame.kind === "aside") wire.onAside?.(frame.bytes);
+		else if (frame.kind === "linkControl") wire.onLinkControl?.(frame.bytes);
 		else {
 			const verdict = receiver.take(frame.sequence, frame.piece);
 			if (verdict === "oversize") close();
@@ -163,12 +164,16 @@ export function openLink(
 			proceed();
 			return written;
 		},
-		aside(bytes) {
+		linkControl(bytes) {
 			const fits =
-				bytes.length < MIN_FRAME_BYTES && asides.length < MAX_QUEUED_ASIDES;
+				bytes.length < MIN_FRAME_BYTES &&
+				linkControls.length < MAX_QUEUED_LINK_CONTROLS;
 			if (!open || !fits) return Promise.resolve(false);
 			return new Promise((settle) => {
-				asides.push({ frame: encodeFrame({ kind: "aside", bytes }), settle });
+				linkControls.push({
+					frame: encodeFrame({ kind: "linkControl", bytes }),
+					settle,
+				});
 				proceed();
 			});
 		},

@@ -1,6 +1,6 @@
-import type { Timers } from "@/src/timing";
+import type { Timers } from "@/src/lib/timing";
+import { createEmitter } from "@/src/lib/watchable";
 import type { PeerId, Radio } from "@/src/transport/types";
-import { createEmitter } from "@/src/watchable";
 import { type Link, openLink, type Wire } from "./link";
 
 /** A transport's open links. It supplies the wires, and takes `send` and `onPacket` from here. */

@@ -1,6 +1,6 @@
-import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/timing";
-import { createEmitter } from "@/src/watchable";
+import { SECOND } from "@/src/lib/durations";
+import type { Timers } from "@/src/lib/timing";
+import { createEmitter } from "@/src/lib/watchable";
 import type { ToAir } from "./antenna";
 import {
 	type AirLink,

@@ -1,9 +1,9 @@
+import { createEmitter, type Unsubscribe } from "@/src/lib/watchable";
 import type {
 	LinkPreferences,
 	PeerId,
 	RadioState,
 } from "@/src/transport/types";
-import { createEmitter, type Unsubscribe } from "@/src/watchable";
 
 export type ToAir =
 	/** A transport has started: whatever the phone's last one held is gone. */

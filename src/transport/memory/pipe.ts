@@ -1,7 +1,7 @@
-import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/timing";
+import { SECOND } from "@/src/lib/durations";
+import type { Timers } from "@/src/lib/timing";
+import { createEmitter } from "@/src/lib/watchable";
 import type { Socket } from "@/src/transport/wifi/types";
-import { createEmitter } from "@/src/watchable";
 
 const LATENCY_MS = 3;
 const BYTES_PER_SECOND = 10_000_000;

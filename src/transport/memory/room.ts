@@ -1,4 +1,4 @@
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
 import { MAX_LINKS } from "@/src/transport/types";
 import type { AirLink, Path, Station } from "./stations";
 

@@ -1,9 +1,9 @@
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type {
 	LinkPreferences,
 	PeerId,
 	RadioState,
 } from "@/src/transport/types";
-import type { Unsubscribe } from "@/src/watchable";
 import type { AirAntenna } from "./antenna";
 
 const USUAL_DBM = -70;

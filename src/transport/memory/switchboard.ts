@@ -1,4 +1,4 @@
-import type { Timers } from "@/src/timing";
+import type { Timers } from "@/src/lib/timing";
 import { findRoom, isPreferred, longestWaiting } from "./room";
 import {
 	type AirLink,

@@ -1,4 +1,5 @@
-import type { Timers } from "@/src/timing";
+import type { Timers } from "@/src/lib/timing";
+import { createWritable } from "@/src/lib/watchable";
 import type { Link } from "@/src/transport/framing/link";
 import { createLinks } from "@/src/transport/framing/links";
 import type {
@@ -7,7 +8,6 @@ import type {
 	Radio,
 	RadioState,
 } from "@/src/transport/types";
-import { createWritable } from "@/src/watchable";
 import type { Antenna, FromAir } from "./antenna";
 
 interface Connection {

@@ -1,5 +1,5 @@
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { PeerId, RadioState } from "@/src/transport/types";
-import type { Unsubscribe } from "@/src/watchable";
 import type { AirAntenna } from "./antenna";
 
 export interface RadioModel {

@@ -1,6 +1,6 @@
-import { pause, type Timers } from "@/src/timing";
+import { pause, type Timers } from "@/src/lib/timing";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Hotspot, Network, Socket } from "@/src/transport/wifi/types";
-import type { Unsubscribe } from "@/src/watchable";
 import { createPipeEnd, type PipeEnd } from "./pipe";
 
 const HOTSPOT_MS = 800;

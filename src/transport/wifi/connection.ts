@@ -1,8 +1,8 @@
 import { concatBytes } from "@noble/ciphers/utils.js";
+import { SECOND } from "@/src/lib/durations";
+import type { Timers } from "@/src/lib/timing";
 import { MAC_BYTES } from "@/src/protocol/crypto";
 import { SALT_BYTES, type StreamCipher } from "@/src/protocol/wifi-cipher";
-import { SECOND } from "@/src/rules/durations";
-import type { Timers } from "@/src/timing";
 import type { Closable, Connection, Socket } from "./types";
 
 /** The most that a sender may have unacknowledged. */

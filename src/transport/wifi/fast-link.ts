@@ -1,7 +1,7 @@
-import { SECOND } from "@/src/rules/durations";
+import { SECOND } from "@/src/lib/durations";
+import { pause, type Timers } from "@/src/lib/timing";
+import { createEmitter } from "@/src/lib/watchable";
 import { addressFacing, type LocalAddress } from "@/src/rules/wifi";
-import { pause, type Timers } from "@/src/timing";
-import { createEmitter } from "@/src/watchable";
 import { greet } from "./connection";
 import type { Closable, Connection, FastLink, Network } from "./types";
 

@@ -1,5 +1,5 @@
+import { SECOND } from "@/src/lib/durations";
 import type { Clock, Platform } from "@/src/platform/types";
-import { SECOND } from "@/src/rules/durations";
 import { NOD, WINDOW_BYTES } from "./connection";
 import { openFastLink } from "./fast-link";
 import type { Network, WifiTransport } from "./types";

@@ -1,6 +1,6 @@
+import { HOUR, MINUTE } from "@/src/lib/durations";
+import { createWritable } from "@/src/lib/watchable";
 import { createClock } from "@/src/platform/phone/clock";
-import { HOUR, MINUTE } from "@/src/rules/durations";
-import { createWritable } from "@/src/watchable";
 
 jest.useFakeTimers();
 

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { fakeSystem } from "./system";
 
 jest.useFakeTimers();

@@ -203,7 +203,7 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 			jest.resetModules();
 			for (const [name, library] of Object.entries(libraries))
 				jest.doMock(name, () => library);
-			const device = require("@/src/platform/device").createDevice();
+			const device = require("@/src/device").createDevice();
 			await jest.advanceTimersByTimeAsync(0);
 			return { ...device.platform, transport: device.transport };
 		},

@@ -62,7 +62,7 @@ test("no member can give a receipt for a group's packet", () => {
 	);
 });
 
-test("fixed vector: a passing packet for one link", () => {
+test("fixed vector: a datagram for one link", () => {
 	const content = sealForChannel(crypto, hello, {
 		...sealing,
 		store: false,

@@ -1,5 +1,5 @@
 import { base64 } from "@scure/base";
-import { MINUTE, SECOND } from "@/src/rules/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { INBOX, OUTBOX, SERVICE } from "@/src/transport/bluetooth/gatt";
 import type { Ether, Handset } from "./ether";
 

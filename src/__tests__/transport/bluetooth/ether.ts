@@ -1,8 +1,12 @@
+import { MINUTE, SECOND } from "@/src/lib/durations";
+import {
+	createEmitter,
+	createWritable,
+	type Writable,
+} from "@/src/lib/watchable";
 import type { Random } from "@/src/platform/node/random";
 import type { Timeline } from "@/src/platform/node/timeline";
-import { MINUTE, SECOND } from "@/src/rules/durations";
 import type { Conditions } from "@/src/transport/bluetooth/types";
-import { createEmitter, createWritable, type Writable } from "@/src/watchable";
 
 /** A sound Android phone. */
 const NO_QUIRKS = {

@@ -1,6 +1,6 @@
+import { SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { createTimeline } from "@/src/platform/node/timeline";
-import { SECOND } from "@/src/rules/durations";
 import { createBluetoothTransport } from "@/src/transport/bluetooth/transport";
 import type { BluetoothHost } from "@/src/transport/bluetooth/types";
 import { createCentralDouble } from "./central-double";

@@ -1,8 +1,8 @@
-import { redirectLogs } from "@/src/logger";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
+import { redirectLogs } from "@/src/lib/logger";
+import { createEmitter } from "@/src/lib/watchable";
 import { createPhoneClock } from "@/src/platform/node/clock";
-import { HOUR, MINUTE, SECOND } from "@/src/rules/durations";
 import { MAX_LINKS } from "@/src/transport/types";
-import { createEmitter } from "@/src/watchable";
 import { linkedPair, patterned, switchOn } from "../contract";
 import { createCentralDouble } from "./central-double";
 import { createRig, fitBluetooth, IPHONE } from "./rig";

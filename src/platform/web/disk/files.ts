@@ -1,7 +1,7 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { sha256 } from "@noble/hashes/sha2.js";
+import { createTurns } from "@/src/lib/timing";
 import type { Files } from "@/src/platform/types";
-import { createTurns } from "@/src/timing";
 
 declare global {
 	interface FileSystemFileHandle {

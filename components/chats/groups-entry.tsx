@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import MessageCirclePlus from "lucide-react-native/icons/message-circle-plus";
+import type { ReactElement } from "react";
+import { ownerOf } from "@/components/groups/standing";
+import { CountBadge } from "@/components/ui/badge";
+import { IconButton } from "@/components/ui/button";
+import { Column, Row } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import type { Group } from "@/src/stores/groups";
+import { isolated } from "@/src/text/people";
+import { ChatCard } from "./chat-card";
+
+export function NewGroupButton(): ReactElement {
+	return (
+		<IconButton
+			icon={MessageCirclePlus}
+			label="New group"
+			onPress={() => router.push("/group/new")}
+		/>
+	);
+}
+
+export function InvitationCards({
+	groups,
+}: {
+	groups: readonly Group[];
+}): ReactElement {
+	return (
+		<Column gap="sm">
+			{groups.map((group) => (
+				<ChatCard
+					key={group.id}
+					chat={{ name: group.title, avatar: null, verified: false }}
+					sentOn={null}
+					onPress={() => router.navigate(`/group/${group.id}`)}
+				>
+					<Row gap="xs">
+						<Column grow>
+							<Text variant="detail" numberOfLines={1}>
+								Invitation from {isolated(ownerOf(group)?.name ?? "")}
+							</Text>
+						</Column>
+						<CountBadge count={1} noun="invitation" />
+					</Row>
+				</ChatCard>
+			))}
+		</Column>
+	);
+}

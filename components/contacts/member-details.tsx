@@ -1,0 +1,151 @@
+import { router } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
+import CircleUserRound from "lucide-react-native/icons/circle-user-round";
+import Flag from "lucide-react-native/icons/flag";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
+import type { ReactElement } from "react";
+import { MemberBadge, mayManage } from "@/components/groups/standing";
+import { ConsentButton } from "@/components/people/consent-button";
+import { openReport } from "@/components/safety/open-report";
+import { useBlocking } from "@/components/safety/useBlocking";
+import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Column } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { goBack } from "@/components/ui/screen-header";
+import { Section } from "@/components/ui/section";
+import { Text, UserText } from "@/components/ui/text";
+import { askToConfirm } from "@/contexts/confirm";
+import { useAction } from "@/hooks/useAction";
+import { removeFromGroup } from "@/src/actions/groups";
+import type { Group } from "@/src/stores/groups";
+import type { Member } from "@/src/stores/members";
+import { isolated } from "@/src/text/people";
+
+interface MemberProps {
+	group: Group;
+	member: Member;
+}
+
+const REMOVING = {
+	label: "Remove from group",
+	action: "Remove",
+	message:
+		"They are told, and keep what they already have. The group's key changes, and each member stops writing to them once the news reaches their phone.",
+};
+
+const UNINVITING = {
+	label: "Take back invitation",
+	action: "Uninvite",
+	message: "This frees their place. You can invite them again.",
+};
+
+function RemoveRow({ group, member }: MemberProps): ReactElement {
+	const { run } = useAction(removeFromGroup);
+	const { label, ...question } = member.invited ? UNINVITING : REMOVING;
+
+	async function remove(): Promise<void> {
+		const sure = await askToConfirm({
+			...question,
+			title: `${question.action} ${isolated(member.name)}?`,
+			danger: true,
+		});
+		if (sure && (await run(group.id, member.id)).ok) goBack();
+	}
+
+	return (
+		<ListRow danger icon={UserRoundMinus} title={label} onPress={remove} />
+	);
+}
+
+function PrivateChat({ id, isContact }: Member): ReactElement {
+	if (isContact)
+		return (
+			<Section>
+				<ListRow
+					icon={MessageCircle}
+					title="Open private chat"
+					onPress={() => router.push(`/chat/${id}`)}
+				/>
+				<ListRow
+					icon={CircleUserRound}
+					title="Contact details"
+					onPress={() => router.push(`/contact/${id}`)}
+				/>
+			</Section>
+		);
+	return (
+		<Card>
+			<Column gap="xs">
+				<Text variant="strong">Not one of your contacts</Text>
+				<Text variant="detail" ink="muted">
+					Sharing a group gives no private chat. One opens only after you both
+					agree to it.
+				</Text>
+			</Column>
+			<ConsentButton personId={id} first />
+		</Card>
+	);
+}
+
+function placeOf({ group, member }: MemberProps): string {
+	if (member.gone) return "Former member";
+	if (member.invited) return "Invited";
+	return member.id === group.ownerId ? "Owner" : "Member";
+}
+
+export function MemberDetails(props: MemberProps): ReactElement {
+	const { group, member } = props;
+	const { block, unblock } = useBlocking();
+	const person = { id: member.id, name: member.name, avatar: member.avatar };
+	return (
+		<Screen title={placeOf(props)} subtitle={group.title}>
+			<Column centered gap="sm">
+				<Avatar avatar={member.avatar} size={88} />
+				<UserText variant="title" centered>
+					{member.name}
+				</UserText>
+				<MemberBadge member={member} />
+			</Column>
+			{!member.blocked && <PrivateChat {...member} />}
+			<Section>
+				<ListRow
+					icon={Flag}
+					title="Report"
+					onPress={() => openReport(person)}
+				/>
+				{member.blocked ? (
+					<ListRow
+						icon={Ban}
+						title="Unblock"
+						trailing={null}
+						onPress={() => unblock(person)}
+					/>
+				) : (
+					<ListRow
+						danger
+						icon={Ban}
+						title="Block"
+						onPress={() => block(person)}
+					/>
+				)}
+				{mayManage(group) && !member.gone && <RemoveRow {...props} />}
+			</Section>
+		</Screen>
+	);
+}
+
+export function MissingMember(): ReactElement {
+	return (
+		<Screen title="Member">
+			<EmptyState
+				icon={UserRoundMinus}
+				title="They are not in this group"
+				detail="They left, declined or were removed."
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,93 @@
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { CheckRow } from "@/components/ui/choice";
+import { Column } from "@/components/ui/layout";
+import { SearchPill } from "@/components/ui/search-pill";
+import { Section, SectionLabel, SectionNote } from "@/components/ui/section";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { recognises } from "@/src/api/people";
+import { withName } from "@/src/rules/search";
+import { listContacts } from "@/src/stores/contacts";
+import { STANDINGS } from "./standing";
+
+const SEARCH_ABOVE = 8;
+const SCREENFUL = 10;
+const MOST_SHOWN = 50;
+
+interface ContactPickerProps {
+	label: string;
+	chosen: readonly string[];
+	onChange(chosen: readonly string[]): void;
+	/** Contacts not to offer. */
+	except?: readonly string[];
+}
+
+/** Picks several of the contacts who can be written to now. */
+export function ContactPicker({
+	label,
+	chosen,
+	onChange,
+	except = [],
+}: ContactPickerProps): ReactElement | null {
+	const phone = usePhone();
+	const contacts = useQuery(listContacts);
+	const [typed, setTyped] = useState("");
+	// The rows below the fold follow the first frame.
+	const shown = useDeferredValue(contacts ? MOST_SHOWN : SCREENFUL);
+	if (!contacts) return null;
+	// One whose chat ends meanwhile stays, so that they can be unticked.
+	const offered = contacts.filter(
+		(contact) =>
+			!except.includes(contact.id) &&
+			(chosen.includes(contact.id) || phone.call(recognises, contact)),
+	);
+	const found = withName(offered, typed);
+	const listed = found.filter(
+		({ id }, at) => at < shown || chosen.includes(id),
+	);
+	return (
+		<Column gap="sm">
+			<SectionLabel>
+				{chosen.length > 0 ? `${label} · ${chosen.length} chosen` : label}
+			</SectionLabel>
+			{offered.length > SEARCH_ABOVE && (
+				<SearchPill
+					label="Search contacts"
+					value={typed}
+					onChangeText={setTyped}
+				/>
+			)}
+			{found.length === 0 ? (
+				<SectionNote>
+					{offered.length > 0
+						? "No contact has that name."
+						: "There is nobody to choose. Add a contact first."}
+				</SectionNote>
+			) : (
+				<Section
+					note={
+						found.length > MOST_SHOWN ? "Search to find the others." : undefined
+					}
+				>
+					{listed.map(({ id, name, avatar, verified }) => (
+						<CheckRow
+							key={id}
+							title={name}
+							detail={STANDINGS[verified ? "verified" : "window"].label}
+							leading={<Avatar avatar={avatar} size={36} />}
+							checked={chosen.includes(id)}
+							onChange={(checked) =>
+								onChange(
+									checked
+										? [...chosen, id]
+										: chosen.filter((other) => other !== id),
+								)
+							}
+						/>
+					))}
+				</Section>
+			)}
+		</Column>
+	);
+}

@@ -1,0 +1,40 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { type ReactElement, useMemo } from "react";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { useQuery } from "@/hooks/useQuery";
+import { findNamesake } from "@/src/rules/look-alike";
+import { type Contact, listVerifiedNames } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
+
+/** The name of another, verified contact for whom this person could be taken. */
+export function useNamesake({
+	id,
+	nickname,
+}: {
+	id?: string;
+	nickname: string;
+}): string | undefined {
+	const verified = useQuery(listVerifiedNames);
+	return useMemo(
+		() =>
+			findNamesake(verified?.filter((other) => other.id !== id) ?? [], nickname)
+				?.name,
+		[verified, id, nickname],
+	);
+}
+
+export function NamesakeWarning({
+	contact,
+}: {
+	contact: Pick<Contact, "nickname">;
+}): ReactElement | null {
+	const namesake = useNamesake(contact);
+	if (!namesake) return null;
+	return (
+		<NoticeStrip
+			tone="caution"
+			icon={TriangleAlert}
+			text={`This is not the ${isolated(namesake)} you verified. Anyone can pick that name.`}
+		/>
+	);
+}

@@ -1,0 +1,57 @@
+import Check from "lucide-react-native/icons/check";
+import Hand from "lucide-react-native/icons/hand";
+import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
+import { useAction } from "@/hooks/useAction";
+import { useTimeLeft } from "@/hooks/useLifetime";
+import { useQuery } from "@/hooks/useQuery";
+import { waveAt } from "@/src/actions/waves";
+import { SECOND } from "@/src/lib/durations";
+import { aliasOf } from "@/src/rules/alias";
+import { listSentWaves } from "@/src/stores/waves";
+
+/** A wave crosses one link at once or never, so this long a silence means never. */
+const HAND_OVER_TIME = 10 * SECOND;
+
+/** What became of the latest wave at a card. */
+export function useSentWave(discoveryId: string): {
+	waiting: boolean;
+	progress?: string;
+} {
+	const sent = useQuery(listSentWaves)?.find(
+		(wave) => !wave.crossed && wave.discoveryId === discoveryId,
+	);
+	const leaving =
+		useTimeLeft(sent && sent.sentAt + HAND_OVER_TIME, HAND_OVER_TIME) > 0;
+	const waiting = Boolean(sent?.handedOver) || leaving;
+	return {
+		waiting,
+		progress:
+			sent &&
+			(waiting ? "Waiting for an answer" : "Your wave didn't get through"),
+	};
+}
+
+export function WaveButton({
+	discoveryId,
+	main,
+}: {
+	discoveryId: string;
+	main?: boolean;
+}): ReactElement {
+	const wave = useAction(waveAt);
+	const { waiting } = useSentWave(discoveryId);
+	const label = waiting ? "Waved" : "Wave";
+	return (
+		<Button
+			grow
+			label={label}
+			spokenLabel={`${label} at ${aliasOf(discoveryId)}`}
+			icon={waiting ? Check : Hand}
+			variant={main ? "primary" : "secondary"}
+			compact={!main}
+			disabled={waiting || wave.busy}
+			onPress={() => wave.run(discoveryId)}
+		/>
+	);
+}

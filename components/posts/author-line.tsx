@@ -1,0 +1,52 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import type { ReactElement } from "react";
+import { Byline } from "@/components/people/byline";
+import { NamesakeWarning } from "@/components/people/namesake-warning";
+import { StandingBadge } from "@/components/people/standing";
+import { IconButton } from "@/components/ui/button";
+import { useTimeSince } from "@/hooks/useLifetime";
+import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
+import { useWatch } from "@/hooks/useWatch";
+import { standInAvatar } from "@/src/rules/alias";
+import { getContact } from "@/src/stores/contacts";
+import type { Statement } from "@/src/stores/posts";
+import { formatAgo } from "@/src/text/format";
+import { type Handling, useAuthorMenu } from "./useAuthorMenu";
+
+/** Who wrote it goes by their key. The nickname in a post is only their own word. */
+export function AuthorLine({
+	statement,
+	...handling
+}: Handling & { statement: Statement }): ReactElement {
+	const { authorId: id, nickname, writtenAt } = statement;
+	const me = useWatch(usePhone().me);
+	const contact = useQuery(getContact, id);
+	const mine = id === me.id;
+	const author = mine
+		? { ...me, name: "You" }
+		: (contact ?? { id, name: nickname, avatar: standInAvatar(id) });
+	const openAuthorMenu = useAuthorMenu(statement, author, contact, handling);
+	const ago = formatAgo(useTimeSince(writtenAt));
+	const unverified = !mine && contact !== undefined && !contact?.verified;
+	return (
+		<>
+			<Byline
+				author={author}
+				badge={contact?.verified && <StandingBadge contact={contact} />}
+				note={unverified ? `Not verified · ${ago}` : ago}
+			>
+				<IconButton
+					icon={Ellipsis}
+					label={
+						mine
+							? "Options for your post"
+							: `Answer, hide or report ${author.name}`
+					}
+					onPress={openAuthorMenu}
+				/>
+			</Byline>
+			{unverified && <NamesakeWarning contact={contact ?? statement} />}
+		</>
+	);
+}

@@ -1,0 +1,12 @@
+import { useEffect, useState } from "react";
+
+/** Whether the function that it gives was last called under `ms` ago. */
+export function useCooldown(ms: number): [boolean, () => void] {
+	const [calls, setCalls] = useState(0);
+	useEffect(() => {
+		if (calls === 0) return;
+		const timer = setTimeout(() => setCalls(0), ms);
+		return () => clearTimeout(timer);
+	}, [calls, ms]);
+	return [calls > 0, () => setCalls((before) => before + 1)];
+}

@@ -1,0 +1,4 @@
+import { install } from "@/src/app";
+import { exposeInstall } from "./install";
+
+export const installApi = exposeInstall(install);

@@ -1,0 +1,5 @@
+export {
+	type Comparison,
+	INTRODUCTION_LIFETIME,
+	type Introduction,
+} from "@/src/services/introduction";

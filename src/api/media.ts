@@ -1,0 +1,2 @@
+export { drawableUri } from "@/src/services/pictures";
+export type { WifiState } from "@/src/services/wifi/attempt";

@@ -1,0 +1,56 @@
+import type { Unsubscribe } from "./watchable";
+
+export interface Timers {
+	/** Milliseconds since the phone booted, sleep included. */
+	monotonic(): number;
+	/** Calls back once `monotonic` has advanced by `ms`, or on waking after that. */
+	after(ms: number, callback: () => void): Unsubscribe;
+}
+
+export function pause(
+	timers: Pick<Timers, "after">,
+	ms: number,
+): Promise<void> {
+	return new Promise((resume) => timers.after(ms, resume));
+}
+
+/** A timer with one deadline at a time. */
+export interface Alarm {
+	set(ms: number, callback: () => void): void;
+	cancel(): void;
+}
+
+export function createAlarm(timers: Pick<Timers, "after">): Alarm {
+	let cancel: Unsubscribe | undefined;
+	return {
+		set(ms, callback) {
+			cancel?.();
+			cancel = timers.after(ms, callback);
+		},
+		cancel: () => cancel?.(),
+	};
+}
+
+type InTurn = <Result>(step: () => Promise<Result>) => Promise<Result>;
+
+/** Runs steps one at a time, in the order asked, once `ready`. A step that fails holds up no other. */
+export function createTurns(
+	ready: Promise<unknown> = Promise.resolve(),
+): InTurn {
+	let last = ready;
+	return (step) => {
+		const result = last.then(() => step());
+		last = result.catch(() => {});
+		return result;
+	};
+}
+
+/** Each waits for the one before it, and a failure stops the rest. */
+export async function mapInTurn<Item, Result>(
+	items: readonly Item[],
+	step: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+	const results: Result[] = [];
+	for (const item of items) results.push(await step(item));
+	return results;
+}

@@ -1,0 +1,130 @@
+import { logFor } from "@/src/lib/logger";
+import type { Unsubscribe } from "@/src/lib/watchable";
+import type { Context } from "@/src/mesh/context";
+import { FEED, receiptPatience } from "@/src/mesh/limits";
+import type { Packet } from "@/src/protocol/wire/packet";
+import type { Path } from "@/src/protocol/wire/path";
+import type { Reader } from "@/src/stores/transaction";
+import { Priority } from "@/src/transport/types";
+import { type Link, perLink } from "./link";
+
+const log = logFor("mesh");
+
+interface Loaded extends Omit<Packet, "remaining"> {
+	expiresAt: number;
+	/** The way on from the neighbour. */
+	path?: Path;
+}
+
+/** Runs when the link has room. Gives nothing if the packet has gone meanwhile. */
+type Load = (db: Reader) => Promise<Loaded | undefined>;
+
+interface Job {
+	load: Load;
+	written?(bytes: number): void;
+}
+
+interface Lane {
+	pushed: Job[];
+	wanted: Job[];
+	/** Handed to the transport, and not yet written. */
+	bytes: number;
+	loading: boolean;
+}
+
+/** Moves packets from disk to links no faster than the links take them. */
+export interface SendQueue {
+	/** Queues a packet that the neighbour asked for. False if it has asked for too many. */
+	serve(link: Link, priority: Priority, load: Load): boolean;
+	/**
+	 * Sends a packet unasked, ahead of those asked for. Unless cancelled, calls
+	 * `onSilence` once: when its receipt is overdue, or the link has gone.
+	 */
+	push(
+		link: Link,
+		priority: Priority,
+		load: Load,
+		onSilence: () => void,
+	): Unsubscribe;
+}
+
+export function createSendQueue({ storage, lifetime }: Context): SendQueue {
+	const lanesOf = perLink((): Lane[] => []);
+
+	function laneOf(link: Link, priority: Priority): Lane {
+		const lanes = lanesOf(link);
+		lanes[priority] ??= { pushed: [], wanted: [], bytes: 0, loading: false };
+		return lanes[priority];
+	}
+
+	async function write(
+		link: Link,
+		priority: Priority,
+		{ content, hops, expiresAt, path }: Loaded,
+	): Promise<void> {
+		const packet = { content, hops, remaining: expiresAt - lifetime.now() };
+		if (packet.remaining <= 0) return;
+		await link.say(
+			path?.length
+				? { type: "routed", path, packet }
+				: { type: "packet", packet },
+			priority,
+		);
+	}
+
+	async function feed(link: Link, priority: Priority): Promise<void> {
+		const lane = laneOf(link, priority);
+		const room = priority < Priority.media ? FEED.textWindow : FEED.mediaWindow;
+		if (!link.open || lane.loading || lane.bytes >= room) return;
+		const job = lane.pushed.shift() ?? lane.wanted.shift();
+		if (!job) return;
+		lane.loading = true;
+		const packet = await storage.transact(job.load).catch((error) => {
+			if (link.open) log.failure("reading a packet", error);
+			return undefined;
+		});
+		const bytes = packet?.content.length ?? 0;
+		lane.loading = false;
+		lane.bytes += bytes;
+		const writing = packet && write(link, priority, packet);
+		void feed(link, priority);
+		await writing;
+		lane.bytes -= bytes;
+		job.written?.(bytes);
+		void feed(link, priority);
+	}
+
+	return {
+		serve(link, priority, load) {
+			const { wanted } = laneOf(link, priority);
+			if (wanted.length >= FEED.wanted) return false;
+			wanted.push({ load });
+			void feed(link, priority);
+			return true;
+		},
+		push(link, priority, load, onSilence) {
+			let waiting = true;
+			let cancelTimer: Unsubscribe | undefined;
+			const release = link.onClose(giveUp);
+			function cancel(): void {
+				waiting = false;
+				release();
+				cancelTimer?.();
+			}
+			function giveUp(): void {
+				if (!waiting) return;
+				cancel();
+				onSilence();
+			}
+			laneOf(link, priority).pushed.push({
+				load,
+				written(bytes) {
+					if (waiting) cancelTimer = link.after(receiptPatience(bytes), giveUp);
+				},
+			});
+			// The link may have gone while the transaction that chose it was committing.
+			void (link.open ? feed(link, priority) : Promise.resolve().then(giveUp));
+			return cancel;
+		},
+	};
+}

@@ -1,0 +1,68 @@
+import "react-native-get-random-values";
+import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
+import { getLocales } from "expo-localization";
+import * as sodium from "react-native-libsodium";
+import { nearbyRadio } from "@/modules/nearby-radio";
+import type { Platform } from "@/src/platform/types";
+import { createClock } from "./clock";
+import { files } from "./files";
+import { watchForeground } from "./foreground";
+import { createNotifications } from "./notifications";
+import { createPermissions, type PhonePermissions } from "./permissions";
+import { createPosition } from "./position";
+import { createRinger } from "./ringer";
+import {
+	clearCache,
+	clearUnsent,
+	deleteDatabase,
+	openDatabase,
+	secrets,
+	settings,
+} from "./storage";
+
+export interface PhonePlatform extends Platform {
+	permissions: PhonePermissions;
+}
+
+const randomBytes = (length: number): Uint8Array =>
+	getRandomValues(new Uint8Array(length));
+
+async function sha256(bytes: Uint8Array): Promise<Uint8Array> {
+	return new Uint8Array(
+		await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes)),
+	);
+}
+
+/** An iPhone writes dates by its Region setting, which can differ from its language's. */
+function dateLocale(): string {
+	const [{ languageTag, languageCode, regionCode }] = getLocales();
+	return languageCode && regionCode
+		? `${languageCode}-${regionCode}`
+		: languageTag;
+}
+
+export function createPhonePlatform(): PhonePlatform {
+	clearUnsent();
+	const foreground = watchForeground();
+	const clock = createClock(nearbyRadio, foreground);
+	const permissions = createPermissions(settings);
+	return {
+		// The engine opens its database first, so it never sees unread permissions.
+		openDatabase: () => permissions.loaded.then(openDatabase),
+		deleteDatabase,
+		clearCache,
+		settings,
+		secrets,
+		files,
+		clock,
+		randomBytes,
+		sodium,
+		sha256,
+		permissions,
+		notifications: createNotifications(clock),
+		ringer: createRinger(),
+		position: createPosition(clock),
+		foreground,
+		locale: dateLocale(),
+	};
+}

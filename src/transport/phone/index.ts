@@ -1,0 +1,54 @@
+import { Platform } from "react-native";
+import { BleManager } from "react-native-ble-plx";
+import { nearbyRadio } from "@/modules/nearby-radio";
+import { createWritable } from "@/src/lib/watchable";
+import type { PhonePlatform } from "@/src/platform/phone";
+import type { RadioControls } from "@/src/platform/types";
+import { createBluetoothTransport } from "../bluetooth/transport";
+import type { Transport } from "../types";
+import { createWifiTransport } from "../wifi/transport";
+import { keepRunningInBackground } from "./background-service";
+import { createNetwork } from "./network";
+import { watchRadioConditions } from "./radio-conditions";
+
+/** Bluetooth and Wi-Fi on the phone's own radios. */
+export function createPhoneRadios({
+	clock,
+	files,
+	foreground,
+	permissions,
+	randomBytes,
+	settings,
+}: PhonePlatform): { transport: Transport; controls: RadioControls } {
+	const os = Platform.OS === "ios" ? "ios" : "android";
+	const serviceRefused = createWritable(false);
+	const { conditions, controls } = watchRadioConditions(
+		permissions,
+		settings,
+		serviceRefused,
+	);
+	const transport = createBluetoothTransport({
+		os,
+		clock,
+		foreground,
+		randomBytes,
+		conditions,
+		peripheral: nearbyRadio,
+		createCentral: (onRestored) =>
+			new BleManager({
+				restoreStateIdentifier: "app.nearbychat.central",
+				restoreStateFunction: (state) =>
+					onRestored(state?.connectedPeripherals.map(({ id }) => id) ?? []),
+			}),
+	});
+	if (os === "android")
+		keepRunningInBackground(transport, clock, serviceRefused);
+
+	return {
+		transport: {
+			...transport,
+			...createWifiTransport(createNetwork(), { files, clock }),
+		},
+		controls,
+	};
+}
