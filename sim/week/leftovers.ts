@@ -94,7 +94,7 @@ export async function collectionsMadeBy<Result>(
 			const [, , maker = "", caller = ""] =
 				new Error().stack?.split("\n") ?? [];
 			const madeAt = /\bsrc\/[\w/-]+\.ts:\d+/.exec(maker)?.[0];
-			const ofScope = caller.includes("mesh/scope.ts");
+			const ofScope = caller.includes("lib/scope.ts");
 			if (madeAt && !SIMULATED.test(madeAt))
 				made.push({ madeAt, ofScope, collection });
 			return collection;

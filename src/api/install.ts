@@ -3,8 +3,6 @@ import { createWritable, type Watchable } from "@/src/lib/watchable";
 import { exposePhone, type PhoneApi } from "./phone";
 import { exposePlatform, type PlatformApi } from "./platform";
 
-export type { BrokenCause } from "@/src/install";
-
 /** All that screens get of the install. */
 export interface InstallApi extends Pick<Install, "setUp" | "retry" | "erase"> {
 	platform: PlatformApi;
