@@ -25,7 +25,7 @@ const CAPPED = [
 /** Only a large file waits with no end, as it waits for both users. */
 export const WAITING_FILES = `attachments JOIN transfers ON transfers.id = transferId WHERE ${AWAITING_WIFI}`;
 const SIMULATED = /platform\/node|transport\/memory/;
-const CAPPED_IN_MEMORY = /src\/bounded-map\.ts/;
+const CAPPED_IN_MEMORY = /src\/lib\/bounded-map\.ts/;
 
 /** The most rows that a table may keep at rest. One that is not named here may keep none. */
 function allowances(handset: Handset, people: number): Record<string, number> {
