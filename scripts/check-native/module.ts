@@ -14,6 +14,8 @@ const SIDES = [
 const SCRIPT_TYPES: Record<string, string> = {
 	String: "string",
 	URL: "string",
+	Double: "number",
+	Boolean: "boolean",
 	ByteArray: "Uint8Array",
 	Data: "Uint8Array",
 	SharedRef: "ImageRef",

@@ -24,6 +24,8 @@ export type Central = Pick<
 export interface Conditions {
 	permission: PermissionStatus;
 	paused: boolean;
+	/** The battery is low, or Battery Saver or Low Power Mode is on. */
+	saving: boolean;
 	limits: readonly RadioLimit[];
 }
 

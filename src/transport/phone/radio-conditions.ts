@@ -1,7 +1,3 @@
-import {
-	addLowPowerModeListener,
-	isLowPowerModeEnabledAsync,
-} from "expo-battery";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { hasServicesEnabledAsync } from "expo-location";
 import { Platform } from "react-native";
@@ -19,6 +15,7 @@ import type { PhonePermissions } from "@/src/platform/phone/permissions";
 import type { RadioControls, TextStore } from "@/src/platform/types";
 import type { Conditions } from "@/src/transport/bluetooth/types";
 import type { RadioLimit } from "@/src/transport/types";
+import { isSaving, onBatteryChange } from "./battery";
 
 const log = logFor("radio");
 const PAUSED = "radio.paused";
@@ -29,11 +26,7 @@ async function androidLimits(serviceRefused: boolean): Promise<RadioLimit[]> {
 	const scansNeedLocation = isAndroidBefore(ANDROID_12);
 	if (scansNeedLocation && !(await hasServicesEnabledAsync()))
 		limits.push("locationOff");
-	if (
-		nearbyRadio.isBackgroundRestricted() ||
-		(await isLowPowerModeEnabledAsync())
-	)
-		limits.push("batteryRestricted");
+	if (nearbyRadio.isBackgroundRestricted()) limits.push("batteryRestricted");
 	// Android 10 and 11 would need background location, which the app never asks for.
 	if (serviceRefused || (scansNeedLocation && !isAndroidBefore(ANDROID_10)))
 		limits.push("foregroundOnly");
@@ -52,8 +45,9 @@ export function watchRadioConditions(
 	async function read(): Promise<void> {
 		const paused = (await settings.get(PAUSED)) !== null;
 		const limits = android ? await androidLimits(serviceRefused.get()) : [];
+		const saving = await isSaving();
 		const permission = permissions.status.get().bluetooth;
-		conditions.set({ permission, paused, limits });
+		conditions.set({ permission, paused, saving, limits });
 	}
 
 	function refresh(): Promise<unknown> {
@@ -62,7 +56,7 @@ export function watchRadioConditions(
 
 	permissions.status.watch(refresh);
 	serviceRefused.watch(refresh);
-	addLowPowerModeListener(refresh);
+	onBatteryChange(refresh);
 	onReturn(refresh);
 	void refresh();
 
@@ -75,15 +69,11 @@ export function watchRadioConditions(
 			},
 			async openSwitch(name) {
 				// iOS lets an app open only its own page of the settings.
-				const ownPage =
-					!android ||
-					(name === "battery" && nearbyRadio.isBackgroundRestricted());
-				if (ownPage) return permissions.openSettings();
+				if (!android || name === "battery") return permissions.openSettings();
 				await startActivityAsync(
 					{
 						bluetooth: ASK_TO_TURN_ON,
 						location: ActivityAction.LOCATION_SOURCE_SETTINGS,
-						battery: ActivityAction.BATTERY_SAVER_SETTINGS,
 					}[name],
 				);
 			},

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from "@/src/lib/durations";
+import { createWritable } from "@/src/lib/watchable";
 import { fakeSystem } from "./system";
 
 jest.useFakeTimers();
@@ -81,14 +82,39 @@ test.each([
 	[30, ["locationOff", "batteryRestricted", "foregroundOnly"]],
 	[34, ["batteryRestricted"]],
 ])(
-	"Android %i with Location off and Battery Saver on reports %j",
+	"Android %i with Location off and its battery use restricted reports %j",
 	async (version, limits) => {
 		const system = fakeSystem("android", version);
 		const { transport } = await system.launch();
-		Object.assign(system, { locationOn: false, batterySaver: true });
+		Object.assign(system, { locationOn: false, restricted: true });
 		system.events.emit("focus");
 		await pass(0);
 		expect(transport.state().get().limits).toEqual(limits);
+	},
+);
+
+test.each([
+	[{ lowPowerMode: true }, true],
+	[{ batteryLevel: 0.15 }, true],
+	[{ batteryLevel: 0.15, batteryState: 2 }, false],
+	[{ batteryLevel: -1 }, false],
+])(
+	"in a pocket, a battery that turns to %j means saving is %s, and is no fault to mend",
+	async (battery, saving) => {
+		const system = fakeSystem("android", 34);
+		const { permissions, settings } = await system.launch();
+		const { conditions } =
+			require("@/src/transport/phone/radio-conditions").watchRadioConditions(
+				permissions,
+				settings,
+				createWritable(false),
+			);
+		await pass(0);
+		Object.assign(system.battery, battery);
+		await pass(6 * MINUTE);
+		system.events.emit("onDeadline", {});
+		await pass(0);
+		expect(conditions.get()).toMatchObject({ saving, limits: [] });
 	},
 );
 

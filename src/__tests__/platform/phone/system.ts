@@ -9,7 +9,10 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		userAllows: true,
 		prompts: [] as string[],
 		locationOn: true,
-		batterySaver: false,
+		battery: { batteryLevel: 0.8, batteryState: 1, lowPowerMode: false },
+		restricted: false,
+		awakeUntil: 0,
+		hiddenInSwitcher: false,
 		onWifi: true,
 		centrals: 0,
 		service: null as string | null,
@@ -51,6 +54,16 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 	});
 	const short = (name: string) => name.replace("android.permission.", "");
 	const done = async () => {};
+	function deadline() {
+		let timeout: ReturnType<typeof setTimeout>;
+		return (atUptime: number) => {
+			clearTimeout(timeout);
+			timeout = setTimeout(
+				() => events.emit("onDeadline", {}),
+				Math.ceil(atUptime - performance.now()),
+			);
+		};
+	}
 
 	class Path {
 		uri: string;
@@ -77,10 +90,21 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 			nearbyRadio: {
 				uptime: () => performance.now(),
 				bootId: () => "1",
+				addListener: listen,
+				setTimer: deadline(),
+				stayAwake(ms) {
+					system.awakeUntil = performance.now() + ms;
+				},
+				...(OS === "android" && {
+					setAlarm: deadline(),
+					hideInSwitcher(hidden) {
+						system.hiddenInSwitcher = hidden;
+					},
+				}),
 				async addNoticePicture(id, picture) {
 					if (system.tray.has(id)) system.tray.get(id).picture = picture;
 				},
-				isBackgroundRestricted: () => false,
+				isBackgroundRestricted: () => system.restricted,
 				excludeFromBackup: (uri) => system.excluded.push(uri),
 				bluetoothAuthorization: () => statusOf("bluetooth", "unasked"),
 				askForBluetooth: () => prompt("bluetooth"),
@@ -150,8 +174,12 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 			watchPositionAsync: async (_options, listener) => listen("fix", listener),
 		},
 		"expo-battery": {
-			isLowPowerModeEnabledAsync: async () => system.batterySaver,
+			BatteryState: { UNPLUGGED: 1 },
+			getPowerStateAsync: async () => system.battery,
+			// Silent, as they are on Android in a pocket.
 			addLowPowerModeListener: done,
+			addBatteryLevelListener: done,
+			addBatteryStateListener: done,
 		},
 		"expo-file-system": {
 			Directory: Path,

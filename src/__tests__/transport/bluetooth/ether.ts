@@ -41,6 +41,7 @@ function createHandset(quirks: Quirks, foreground: Writable<boolean>) {
 		conditions: createWritable<Conditions>({
 			permission: "granted",
 			paused: false,
+			saving: false,
 			limits: [],
 		}),
 		vanished: false,
