@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { equalBytes } from "@noble/ciphers/utils.js";
 import { encode } from "cborg";
 import { valuesOn } from "@/sim/inspection";
 import { LOSSY_16_BY_12 } from "@/sim/picked-files";
@@ -39,7 +38,7 @@ const DATES = [
 	"١٢/٠٥/٢٠٠٩",
 ];
 
-/** Decoders that keep no state. What one accepts must be what its encoder would have written. */
+/** Decoders that keep no state. What one accepts must mean the same once it is written again. */
 export function decoderTargets(
 	{ user, friend, random }: Round,
 	linkMessage: () => Uint8Array,
@@ -71,10 +70,7 @@ export function decoderTargets(
 		write: (value: Value) => Uint8Array,
 	): boolean {
 		const value = read(bytes);
-		assert(
-			!value || equalBytes(write(value), bytes),
-			"It has a second encoding",
-		);
+		if (value) assert.deepEqual(read(write(value)), value);
 		return value !== null;
 	}
 

@@ -9,11 +9,13 @@ import {
 	readWire,
 	thawPhone,
 } from "@/sim/freeze/release";
-import { inspectDisk } from "@/sim/inspection";
+import { inspectDisk, valuesOn } from "@/sim/inspection";
 import { readScreens } from "@/sim/screen-reading";
 import { acceptWave } from "@/src/actions/waves";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { createStreamCipher } from "@/src/protocol/wifi-cipher";
+import { agreeOnVersion } from "@/src/protocol/wire/hello";
+import { decodeMessage } from "@/src/protocol/wire/messages";
 import { selectAttachments } from "@/src/stores/attachments";
 import { listBlocked } from "@/src/stores/blocks";
 import { listChats } from "@/src/stores/chat-list";
@@ -144,6 +146,21 @@ describe.each(readdirSync(RELEASES))("what release %s wrote", (version) => {
 		await acceptWave(user.phone, ...(await all("id", listWaves)));
 		expect(await all("name", listContacts)).toContain("Waver");
 	});
+
+	const { versions } = decodeMessage(base64.decode(wire.greeting[0]));
+	if (agreeOnVersion(versions) === null) {
+		test("a neighbour that runs it is listed as outdated, and nothing that it says is taken", async () => {
+			const { user, hear } = await thawed();
+			await hear(wire.mail);
+			const { mismatches, neighbours } = user.phone.mesh;
+			expect(mismatches.get()).toMatchObject([{ outdated: "theirs" }]);
+			expect(neighbours.get()).toEqual([]);
+			expect(valuesOn(user, "SELECT body FROM messages")).not.toContain(
+				"Written before the update",
+			);
+		});
+		return;
+	}
 
 	test("a packet of each of its payloads is admitted, and means the same", async () => {
 		const { hear } = await thawed();

@@ -44,6 +44,7 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 		},
 		cancel: outbox.cancel,
 		neighbours: relay.neighbourhood.neighbours,
+		mismatches: relay.neighbourhood.mismatches,
 		discoveryId: context.rotation.discoveryId,
 		clearCarried: removeAllCarried,
 		stop: () => context.scope.close(),

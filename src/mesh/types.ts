@@ -89,6 +89,14 @@ export interface Neighbour extends Presence {
 	channels: readonly Channel[];
 }
 
+/** A neighbour that has no wire version in common with this phone. */
+export interface Mismatch {
+	link: PeerId;
+	discoveryId: Uint8Array;
+	/** Whose app needs the update. */
+	outdated: "theirs" | "ours";
+}
+
 /** What the mesh is given. It knows nothing of contacts, modes or payloads. */
 export interface MeshHost {
 	transport: Transport;
@@ -122,6 +130,7 @@ export interface Mesh {
 	disconnect(...channels: Channel[]): void;
 	/** Links that have said hello. Changes on every rotation, card and proof. */
 	neighbours: Watchable<readonly Neighbour[]>;
+	mismatches: Watchable<readonly Mismatch[]>;
 	discoveryId: Watchable<Uint8Array>;
 	/** Wins and keeps a link to the channel's other end, and reports its signal. */
 	seek(channel: Channel, onSignal: (dBm: number) => void): Unsubscribe;

@@ -4,7 +4,7 @@ import { z } from "zod";
 
 export interface RecordFormat<Fields> {
 	encode(fields: Fields): Uint8Array;
-	/** Null unless the bytes are the one valid encoding of valid fields. */
+	/** Null unless the bytes are canonical CBOR and every known field is valid. */
 	decode(bytes: Uint8Array): Fields | null;
 }
 
@@ -32,21 +32,32 @@ function decodeList(bytes: Uint8Array): unknown[] | null {
 	}
 }
 
-/** A CBOR array of the fields in the order given, so that their names cost no airtime. */
+/**
+ * A CBOR array of the fields in the order given, so that their names cost no airtime.
+ *
+ * To add a field to a released record, put it last and make it `.nullable()`.
+ * Older releases skip it, and it is null in whatever they wrote.
+ */
 export function defineRecord<Shape extends z.ZodRawShape>(
 	shape: Shape,
 ): RecordFormat<FieldsOf<Shape>> {
 	const names = Object.keys(shape);
 	const schema = z.object(shape);
 	return {
-		encode: (fields: Record<string, unknown>) =>
-			encode(names.map((name) => fields[name])),
+		encode(fields: Record<string, unknown>) {
+			const values = names.map((name) => fields[name] ?? null);
+			// An added field that is not in use must not show which release wrote the record.
+			while (values.at(-1) === null) values.pop();
+			return encode(values);
+		},
 		decode(bytes) {
 			const values = decodeList(bytes);
-			if (values?.length !== names.length) return null;
+			if (!values) return null;
 			return (
 				schema.safeParse(
-					Object.fromEntries(names.map((name, index) => [name, values[index]])),
+					Object.fromEntries(
+						names.map((name, index) => [name, values[index] ?? null]),
+					),
 				).data ?? null
 			);
 		},

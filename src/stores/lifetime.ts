@@ -58,7 +58,7 @@ export async function openLifetime(
 		const counter = now();
 		if (counter - savedAt < CHECKPOINT_EVERY) return;
 		await tx.run(
-			"INSERT OR REPLACE INTO lifetime VALUES (1, ?, ?, ?, ?)",
+			"INSERT OR REPLACE INTO lifetime VALUES (1, ?, ?, ?, ?, NULL)",
 			counter,
 			clock.boot(),
 			clock.monotonic(),

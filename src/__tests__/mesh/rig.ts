@@ -4,6 +4,7 @@ import { HOUR } from "@/src/lib/durations";
 import { createWritable } from "@/src/lib/watchable";
 import { startMesh } from "@/src/mesh";
 import { createCrypto } from "@/src/protocol/crypto";
+import { WIRE_VERSIONS } from "@/src/protocol/wire/hello";
 import { decodeMessage, encodeMessage } from "@/src/protocol/wire/messages";
 import { makeProofs } from "@/src/protocol/wire/proofs";
 import { openLifetime } from "@/src/stores/lifetime";
@@ -133,7 +134,7 @@ function scriptedPeer(device) {
 	transport.scan({
 		up(link) {
 			peer.link = link;
-			peer.say({ type: "hello", challenge });
+			peer.say({ type: "hello", versions: WIRE_VERSIONS, challenge });
 			const presence = { discoveryId: crypto.random(8), listing: null };
 			peer.say({ type: "presence", presence });
 		},

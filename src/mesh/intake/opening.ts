@@ -24,6 +24,7 @@ function open(
 	challenge: Uint8Array | null,
 ): Opened | null {
 	const { kind } = handlingOf(content);
+	if (kind === "unknown") return null;
 	if (kind === "public") {
 		const post = openPublic(crypto, content);
 		return (

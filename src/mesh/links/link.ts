@@ -1,7 +1,7 @@
 import { Scope } from "@/src/lib/scope";
 import { createEmitter } from "@/src/lib/watchable";
+import { CHALLENGE_BYTES } from "@/src/protocol/wire/hello";
 import {
-	CHALLENGE_BYTES,
 	encodeMessage,
 	type LinkMessage,
 	MAX_ENTRIES,
@@ -17,6 +17,8 @@ import type { Channel } from "../types";
 export class Link extends Scope {
 	readonly challenge: Uint8Array;
 	theirChallenge: Uint8Array | null = null;
+	/** The wire version agreed in the hellos. */
+	version: number | null = null;
 	presence: Presence | null = null;
 	/** Its hello, presence and first proofs have come. */
 	met = false;

@@ -4,17 +4,25 @@ import {
 	type Unsubscribe,
 	type Watchable,
 } from "@/src/lib/watchable";
+import { agreeOnVersion, WIRE_VERSIONS } from "@/src/protocol/wire/hello";
 import type { LinkMessage } from "@/src/protocol/wire/messages";
 import type { PeerId } from "@/src/transport/types";
 import type { Context } from "../context";
 import { GREETING_PATIENCE } from "../limits";
-import { type Channel, MAX_CARD_BYTES, type Neighbour } from "../types";
+import {
+	type Channel,
+	MAX_CARD_BYTES,
+	type Mismatch,
+	type Neighbour,
+} from "../types";
 import type { Link } from "./link";
+import { createMismatches } from "./mismatches";
 import { createRecognition } from "./recognition";
 
 /** Greets each link, and knows who is on it. */
 export interface Neighbourhood {
 	neighbours: Watchable<readonly Neighbour[]>;
+	mismatches: Watchable<readonly Mismatch[]>;
 	/** The links that have finished their greeting. */
 	links(): Link[];
 	link(id: PeerId | null | undefined): Link | undefined;
@@ -32,6 +40,7 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 	const ready = new Map<PeerId, Link>();
 	const owedProofs = new Set<Link>();
 	const neighbours = createWritable<readonly Neighbour[]>([]);
+	const mismatches = createMismatches(context);
 	const met = createEmitter<[Link]>();
 	const proved = createEmitter<[Channel]>();
 	const links = (): Link[] => [...ready.values()];
@@ -90,12 +99,17 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 
 	return {
 		neighbours,
+		mismatches: mismatches.listed,
 		links,
 		link: (id) => (id ? ready.get(id) : undefined),
 		proving: (channel) =>
 			links().filter((link) => link.channels.includes(channel)),
 		greet(link) {
-			void link.say({ type: "hello", challenge: link.challenge });
+			void link.say({
+				type: "hello",
+				versions: WIRE_VERSIONS,
+				challenge: link.challenge,
+			});
 			void link.say(presence());
 			greeted.add(link);
 			link.after(GREETING_PATIENCE, () => ready.has(link.id) || link.close());
@@ -106,6 +120,9 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 		},
 		hear(link, message) {
 			if (!link.open) return;
+			if (message.type === "hello")
+				link.version ??= agreeOnVersion(message.versions);
+			if (link.version === null) return mismatches.hear(link, message);
 			if (message.type === "hello" && !link.theirChallenge) {
 				link.theirChallenge = message.challenge;
 				recognition.prove(link);

@@ -8,7 +8,8 @@ import { definePayload, type PayloadFields } from "../payload";
 import { decodePoint } from "../point";
 import { manifestFields, pieceFields } from "../transfer";
 
-const LONGEST_POINT = 16;
+/** A point takes 16 bytes at most. The rest is room for added fields. */
+const LONGEST_POINT = 64;
 const isWritten = (text: string): boolean => text.trim() !== "";
 
 const whereFields = {

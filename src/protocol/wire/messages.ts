@@ -3,6 +3,7 @@ import { KEY_BYTES } from "@/src/protocol/crypto";
 import { DISCOVERY_ID_BYTES } from "@/src/protocol/ids";
 import { RECEIPT_SECRET_BYTES } from "./channel-packet";
 import { FieldReader } from "./fields";
+import { type Hello, helloFields, readHello } from "./hello";
 import {
 	decodePacket,
 	encodePacket,
@@ -28,8 +29,6 @@ import {
 	splitFields,
 } from "./ranges";
 
-const VERSION = 1;
-export const CHALLENGE_BYTES = 16;
 export const MAX_CARD_BYTES = 2000;
 /** The most IDs, offers or receipts in one message. */
 export const MAX_ENTRIES = 64;
@@ -58,7 +57,7 @@ export interface Receipt {
 
 /** Everything that two neighbours say to each other. */
 export type LinkMessage =
-	| { type: "hello"; challenge: Uint8Array }
+	| ({ type: "hello" } & Hello)
 	| { type: "presence"; presence: Presence }
 	| { type: "proofs"; proofs: Proofs }
 	| { type: "offer"; offers: Offer[] }
@@ -70,28 +69,31 @@ export type LinkMessage =
 	| { type: "routed"; path: Path; packet: Packet }
 	| { type: "packet"; packet: Packet };
 
-/** A message's first byte is its place here, from 1. Packets have their own. */
-const TYPES = [
-	"hello",
-	"presence",
-	"proofs",
-	"offer",
-	"want",
-	"gone",
-	"taken",
-	"receipt",
-	"survey",
-	"split",
-	"routed",
-	"owed",
-] as const;
-
 type Control = Exclude<LinkMessage, { type: "packet" }>;
+
+/** Each message's first byte. Packets have 16 to 63, and any other that is not here is ignored. */
+const CODES: Record<Control["type"], number> = {
+	hello: 1,
+	presence: 2,
+	proofs: 3,
+	offer: 4,
+	want: 5,
+	gone: 6,
+	taken: 7,
+	receipt: 8,
+	survey: 9,
+	split: 10,
+	routed: 11,
+	owed: 12,
+};
+const TYPES = new Map(
+	Object.entries(CODES).map(([type, code]) => [code, type as Control["type"]]),
+);
 
 function fieldsOf(message: Control): Uint8Array[] {
 	switch (message.type) {
 		case "hello":
-			return [Uint8Array.of(VERSION), message.challenge];
+			return helloFields(message);
 		case "presence": {
 			const { discoveryId, listing } = message.presence;
 			return listing
@@ -129,10 +131,7 @@ function fieldsOf(message: Control): Uint8Array[] {
 
 export function encodeMessage(message: LinkMessage): Uint8Array {
 	if (message.type === "packet") return encodePacket(message.packet);
-	return concatBytes(
-		Uint8Array.of(TYPES.indexOf(message.type) + 1),
-		...fieldsOf(message),
-	);
+	return concatBytes(Uint8Array.of(CODES[message.type]), ...fieldsOf(message));
 }
 
 function readPresence(fields: FieldReader): Presence {
@@ -181,8 +180,7 @@ function readControl(
 ): Control | null {
 	switch (type) {
 		case "hello":
-			fields.require(fields.uint(1) === VERSION);
-			return { type, challenge: fields.bytes(CHALLENGE_BYTES) };
+			return { type, ...readHello(fields) };
 		case "presence":
 			return { type, presence: readPresence(fields) };
 		case "proofs": {
@@ -209,10 +207,10 @@ function readControl(
 	}
 }
 
-/** Null for anything but the one valid encoding of a message. */
+/** Null for a malformed message, and for one of a type that a later release added. */
 export function decodeMessage(bytes: Uint8Array): LinkMessage | null {
 	const fields = new FieldReader(bytes);
-	const type = TYPES[fields.uint(1) - 1];
+	const type = TYPES.get(fields.uint(1));
 	if (!type) {
 		const packet = decodePacket(bytes);
 		return packet && { type: "packet", packet };

@@ -22,6 +22,8 @@ const TRAVEL_BYTES = 4;
 const HOP_UNIT = 2 ** 28;
 const FIRST_TYPE = 0x10;
 const KINDS = ["channel", "sealed", "public"] as const;
+/** Those past `KINDS` are left for later releases. This one carries them unread. */
+const KINDS_IN_ALL = 12;
 
 /** What a packet's first byte says. */
 export interface Handling {
@@ -53,10 +55,12 @@ export function typeByte({ kind, store, relay }: Handling): Uint8Array {
 }
 
 /** For content that was sealed here or has passed `decodePacket`. */
-export function handlingOf(content: Uint8Array): Handling {
+export function handlingOf(
+	content: Uint8Array,
+): Omit<Handling, "kind"> & { kind: Handling["kind"] | "unknown" } {
 	const type = (content[0] ?? FIRST_TYPE) - FIRST_TYPE;
 	return {
-		kind: KINDS[type >> 2] ?? "channel",
+		kind: KINDS[type >> 2] ?? "unknown",
 		store: (type & 2) !== 0,
 		relay: (type & 1) !== 0,
 	};
@@ -73,6 +77,8 @@ export function isBulkGrade(grade: Grade): boolean {
 function gradeOfContent(content: Uint8Array): Grade {
 	const { kind } = handlingOf(content);
 	if (kind === "sealed") return "sealed";
+	// Every release must work out the same ID, so a later kind keeps these grades for good.
+	if (kind === "unknown") return isBulk(content.length) ? "clip" : "sealed";
 	if (kind === "public") return isBulk(content.length) ? "clip" : "post";
 	return isBulk(content.length) ? "file" : "text";
 }
@@ -100,6 +106,7 @@ export function encodePacket({ content, hops, remaining }: Packet): Uint8Array {
 function hasValidLength(content: Uint8Array): boolean {
 	const { kind, store } = handlingOf(content);
 	const body = content.length - 1;
+	if (kind === "unknown") return true;
 	if (kind === "public")
 		return body >= KEY_BYTES + SALT_BYTES + SIGNATURE_BYTES;
 	const padded =
@@ -112,7 +119,7 @@ function hasValidLength(content: Uint8Array): boolean {
 export function decodePacket(bytes: Uint8Array): Packet | null {
 	const type = (bytes[0] ?? 0) - FIRST_TYPE;
 	const length = bytes.length - TRAVEL_BYTES;
-	if (type < 0 || type >= KINDS.length * 4) return null;
+	if (type < 0 || type >= KINDS_IN_ALL * 4) return null;
 	if (length < 1 || length > MAX_CONTENT_BYTES) return null;
 	const fields = new FieldReader(bytes);
 	const content = fields.bytes(length);

@@ -10,6 +10,7 @@ import { transferTables } from "./007-transfers";
 import { profileTables } from "./008-profile";
 import { helpTables } from "./009-help";
 import { wifiTables } from "./010-wifi";
+import { wire2Tables } from "./011-wire-2";
 
 /** A database's version is how many of these it has had. Released ones never change. */
 export const MIGRATIONS: readonly string[] = [
@@ -23,6 +24,7 @@ export const MIGRATIONS: readonly string[] = [
 	profileTables,
 	helpTables,
 	wifiTables,
+	wire2Tables,
 ];
 
 /** Each step is whole or undone. False, with nothing touched, for a later release's database. */

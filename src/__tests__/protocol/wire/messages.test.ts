@@ -8,8 +8,15 @@ const id = "0123456789abcdef";
 const sums = Object.assign(new Array(16).fill(0), { 1: 5, 15: 2 ** 40 - 1 });
 const content = hexToBytes(`13${"aa".repeat(60)}`);
 
+const hello = (oldest, newest) => ({
+	type: "hello",
+	versions: { oldest, newest },
+	challenge: filled(16, 7),
+});
+
 const VECTORS = [
-	[`0101${"07".repeat(16)}`, { type: "hello", challenge: filled(16, 7) }],
+	[`0102${"07".repeat(16)}`, hello(2, 2)],
+	[`0102${"07".repeat(16)}05`, hello(2, 5)],
 	[
 		`02${"01".repeat(8)}`,
 		{
@@ -73,10 +80,10 @@ test.each(VECTORS)("fixed vector %#", (hex, message) => {
 
 test.each([
 	["nothing", ""],
-	["an unknown type", "0d"],
+	["an unknown type", "ff"],
 	["an empty path", `0b0013${"aa".repeat(60)}00000001`],
 	["a path past the eighth hop", `0b02c80113${"aa".repeat(60)}60000001`],
-	["another version", `0102${"07".repeat(16)}`],
+	["versions in the wrong order", `0103${"07".repeat(16)}02`],
 	["a byte too many", `05${id}00`],
 	["an empty list", "05"],
 	["65 entries", `05${id.repeat(65)}`],
@@ -95,7 +102,12 @@ test.each([
 	expect(decodeMessage(hexToBytes(hex))).toBeNull();
 });
 
-test("whatever decodes has no other encoding", () => {
+test("a hello may have more at its end", () => {
+	const longer = hexToBytes(`0102${"07".repeat(16)}03abcdef`);
+	expect(decodeMessage(longer)).toEqual(hello(2, 3));
+});
+
+test("whatever decodes, but for a hello, has no other encoding", () => {
 	const edits = fc.array(
 		fc.tuple(fc.nat(), fc.nat(2), fc.array(fc.nat(255), { maxLength: 2 })),
 		{ maxLength: 2 },
@@ -108,7 +120,9 @@ test("whatever decodes has no other encoding", () => {
 			const bytes = Uint8Array.from(values);
 			const message = decodeMessage(bytes);
 			return (
-				!message || bytesToHex(encodeMessage(message)) === bytesToHex(bytes)
+				!message ||
+				message.type === "hello" ||
+				bytesToHex(encodeMessage(message)) === bytesToHex(bytes)
 			);
 		}),
 		{ seed: 1, numRuns: 10_000 },
