@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
 import { PostCard } from "@/components/help/post-card";
@@ -18,7 +19,7 @@ export default function PublicWalkieRoute(): ReactElement {
 	const clips = useQuery(listFeed, "walkie", LATEST);
 	return (
 		<Screen
-			title="Public walkie-talkie"
+			title={t`Public walkie-talkie`}
 			scroll={false}
 			footer={
 				<>
@@ -36,8 +37,8 @@ export default function PublicWalkieRoute(): ReactElement {
 					clips && (
 						<EmptyState
 							icon={Mic}
-							title="No clips nearby"
-							detail="A clip is recorded, not live, and lasts up to 60 seconds."
+							title={t`No clips nearby`}
+							detail={t`A clip is recorded, not live, and lasts up to 60 seconds.`}
 						/>
 					)
 				}

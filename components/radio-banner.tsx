@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import RadioTower from "lucide-react-native/icons/radio-tower";
 import type { ReactElement } from "react";
@@ -30,6 +31,9 @@ export function RadioBanner(): ReactElement | null {
 		);
 	}
 	return alone && state.bluetooth === "on" ? (
-		<NoticeStrip icon={RadioTower} text="No one in range; messages will wait" />
+		<NoticeStrip
+			icon={RadioTower}
+			text={t`No one in range; messages will wait`}
+		/>
 	) : null;
 }

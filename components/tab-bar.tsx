@@ -1,4 +1,6 @@
+import { plural, t } from "@lingui/core/macro";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { LucideIcon } from "lucide-react-native";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -15,15 +17,18 @@ import { countUnread } from "@/src/stores/chat-list";
 import { listGroupInvitations } from "@/src/stores/groups";
 import { countEmergencies } from "@/src/stores/sos";
 import { listWaves } from "@/src/stores/waves";
+import { joinWithCommas } from "@/src/text/lists";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 
-const TABS = [
-	{ name: "index", label: "Chats", icon: MessageCircle },
-	{ name: "nearby", label: "Nearby", icon: Radar },
-	{ name: "help", label: "Help", icon: LifeBuoy },
-	{ name: "contacts", label: "Contacts", icon: UsersRound },
-	{ name: "me", label: "Me", icon: CircleUserRound },
-];
+function listTabs(): { name: string; label: string; icon: LucideIcon }[] {
+	return [
+		{ name: "index", label: t`Chats`, icon: MessageCircle },
+		{ name: "nearby", label: t`Nearby`, icon: Radar },
+		{ name: "help", label: t`Help`, icon: LifeBuoy },
+		{ name: "contacts", label: t`Contacts`, icon: UsersRound },
+		{ name: "me", label: t`Me`, icon: CircleUserRound },
+	];
+}
 
 export function TabBar({
 	state,
@@ -32,15 +37,24 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
 	const palette = usePalette();
 	const invitations = useQuery(listGroupInvitations)?.length ?? 0;
-	const badges: Record<string, { count: number; noun: string }> = {
+	const unread = (useQuery(countUnread) ?? 0) + invitations;
+	const waves = useQuery(listWaves)?.length ?? 0;
+	const emergencies = useQuery(countEmergencies) ?? 0;
+	const badges: Record<string, { count: number; label: string }> = {
 		index: {
-			count: (useQuery(countUnread) ?? 0) + invitations,
-			noun: "unread",
+			count: unread,
+			label: plural({ count: unread }, { other: "# unread" }),
 		},
-		nearby: { count: useQuery(listWaves)?.length ?? 0, noun: "waving" },
-		help: { count: useQuery(countEmergencies) ?? 0, noun: "SOS" },
+		nearby: {
+			count: waves,
+			label: plural({ people: waves }, { other: "# waving" }),
+		},
+		help: {
+			count: emergencies,
+			label: plural(emergencies, { other: "# SOS" }),
+		},
 	};
-	const tabs = TABS.filter((tab) => state.routeNames.includes(tab.name));
+	const tabs = listTabs().filter((tab) => state.routeNames.includes(tab.name));
 	return (
 		<View
 			role="navigation"
@@ -64,7 +78,7 @@ export function TabBar({
 							role="tab"
 							aria-selected={selected}
 							aria-label={
-								badge?.count ? `${label}, ${badge.count} ${badge.noun}` : label
+								badge?.count ? joinWithCommas([label, badge.label]) : label
 							}
 							onPress={() => navigation.navigate(name)}
 							style={styles.tab}
@@ -100,5 +114,5 @@ const styles = StyleSheet.create({
 		paddingVertical: SPACE.xs,
 		borderRadius: RADIUS.strip,
 	},
-	badge: { position: "absolute", top: SPACE.xs, left: "50%", marginLeft: 5 },
+	badge: { position: "absolute", top: SPACE.xs, start: "50%", marginStart: 5 },
 });

@@ -1,9 +1,8 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { askToConfirm } from "@/contexts/confirm";
-
-const TYPING = { title: "Discard what you wrote?", cancel: "Keep writing" };
 
 /**
  * Asks before a screen with unsaved typing is left. Call the function that it
@@ -11,7 +10,7 @@ const TYPING = { title: "Discard what you wrote?", cancel: "Keep writing" };
  */
 export function useDiscardGuard(
 	unsaved: boolean,
-	wording = TYPING,
+	wording?: { title: string; cancel: string },
 ): () => void {
 	const navigation = useNavigation();
 	const saved = useRef(false);
@@ -19,8 +18,10 @@ export function useDiscardGuard(
 		const leave =
 			saved.current ||
 			(await askToConfirm({
+				title: t`Discard what you wrote?`,
+				cancel: t`Keep writing`,
 				...wording,
-				action: "Discard",
+				action: t`Discard`,
 				danger: true,
 			}));
 		if (leave) navigation.dispatch(data.action);

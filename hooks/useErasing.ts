@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { askToConfirm } from "@/contexts/confirm";
 import { useInstall } from "./useInstall";
 import { type Task, useTask } from "./useTask";
@@ -7,10 +8,9 @@ export function useErasing(): Task<[], void> {
 	const install = useInstall();
 	return useTask(async () => {
 		const agreed = await askToConfirm({
-			title: "Erase everything?",
-			message:
-				"Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again. What you sent stays on their phones, so end any SOS first if you are safe. A public SOS is taken back from strangers only if a phone is in range now.",
-			action: "Erase everything",
+			title: t`Erase everything?`,
+			message: t`Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again. What you sent stays on their phones, so end any SOS first if you are safe. A public SOS is taken back from strangers only if a phone is in range now.`,
+			action: t`Erase everything`,
 			danger: true,
 		});
 		if (agreed) await install.erase();

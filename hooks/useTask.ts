@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRef, useState } from "react";
 import { showToast } from "@/contexts/toast";
 import { logFor } from "@/src/lib/logger";
@@ -24,7 +25,7 @@ export interface TaskOptions {
 function wordsFor(error: unknown): string {
 	if (error instanceof Refusal) return error.message;
 	log.failure("action", error);
-	return "That wasn't saved. Check that the phone has free space, then try again.";
+	return t`That wasn't saved. Check that the phone has free space, then try again.`;
 }
 
 export function useTask<Args extends unknown[], Value>(

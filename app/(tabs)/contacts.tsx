@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { type ReactElement, useState } from "react";
@@ -16,14 +17,14 @@ export default function ContactsTab(): ReactElement {
 	return (
 		<Screen
 			tab
-			title="Contacts"
+			title={t`Contacts`}
 			scroll={false}
 			pinned={
 				<>
 					<RadioBanner />
 					{anyone ? (
 						<SearchPill
-							label="Search contacts"
+							label={t`Search contacts`}
 							value={typed}
 							onChangeText={setTyped}
 						/>
@@ -32,7 +33,7 @@ export default function ContactsTab(): ReactElement {
 			}
 			footer={
 				<Button
-					label="Add in person"
+					label={t`Add in person`}
 					icon={QrCode}
 					onPress={() => router.push("/add-in-person")}
 				/>

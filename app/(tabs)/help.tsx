@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Mic from "lucide-react-native/icons/mic";
 import PenLine from "lucide-react-native/icons/pen-line";
@@ -17,12 +18,19 @@ export default function HelpTab(): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
 	if (mode === "protected")
 		return (
-			<Screen tab title="Help" scroll={false} pinned={<RadioBanner />}>
+			<Screen
+				tab
+				title={t({
+					message: "Help",
+					comment: "The tab for SOS and mutual aid",
+				})}
+				scroll={false}
+				pinned={<RadioBanner />}
+			>
 				<SosList
 					below={[
 						<SectionNote key="reach">
-							In protected mode your SOS goes only to contacts you verified, and
-							theirs shows here.
+							{t`In protected mode your SOS goes only to contacts you verified, and theirs shows here.`}
 						</SectionNote>,
 					]}
 				/>
@@ -31,7 +39,7 @@ export default function HelpTab(): ReactElement {
 	return (
 		<Screen
 			tab
-			title="Help"
+			title={t`Help`}
 			scroll={false}
 			pinned={<RadioBanner />}
 			footer={
@@ -39,14 +47,14 @@ export default function HelpTab(): ReactElement {
 					<Button
 						grow
 						icon={PenLine}
-						label="Write a post"
+						label={t`Write a post`}
 						onPress={() => router.push("/new-post")}
 					/>
 					<IconButton
 						icon={Mic}
 						variant="secondary"
 						size={SIZE.control}
-						label="Public walkie-talkie"
+						label={t`Public walkie-talkie`}
 						onPress={() => router.push("/public-walkie")}
 					/>
 				</Row>

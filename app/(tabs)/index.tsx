@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { ConversationList } from "@/components/chats/conversation-list";
 import { NewGroupButton } from "@/components/chats/groups-entry";
@@ -17,7 +18,7 @@ export default function ChatsTab(): ReactElement {
 	return (
 		<Screen
 			tab
-			title="Chats"
+			title={t`Chats`}
 			actions={
 				<>
 					<MomentsButton />
@@ -29,7 +30,7 @@ export default function ChatsTab(): ReactElement {
 			pinned={
 				<>
 					<SearchPill
-						label="Search chats"
+						label={t`Search chats`}
 						value={typed}
 						onChangeText={setTyped}
 					/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import HardDrive from "lucide-react-native/icons/hard-drive";
@@ -17,32 +18,35 @@ import { useErasing } from "@/hooks/useErasing";
 export default function MeTab(): ReactElement {
 	const erasing = useErasing();
 	return (
-		<Screen tab title="Me">
+		<Screen
+			tab
+			title={t({ message: "Me", comment: "The tab for profile and settings" })}
+		>
 			<ProfileHeader />
 			<ProfileSection />
 			<SafetySection />
-			<Section label="This phone">
+			<Section label={t`This phone`}>
 				<ListRow
 					icon={Bluetooth}
-					title="Connection"
+					title={t`Connection`}
 					onPress={() => router.push("/me/connection")}
 				/>
 				<ListRow
 					icon={HardDrive}
-					title="Storage"
+					title={t`Storage`}
 					onPress={() => router.push("/me/storage")}
 				/>
 			</Section>
 			<AppearanceChoice />
-			<Section label="About">
+			<Section label={t`About`}>
 				<ListRow
 					icon={Info}
-					title="Privacy and limits"
+					title={t`Privacy and limits`}
 					onPress={() => router.push("/me/limits")}
 				/>
 				<ListRow
 					icon={Heart}
-					title="Credits"
+					title={t({ message: "Credits", comment: "Acknowledgements" })}
 					onPress={() => router.push("/me/credits")}
 				/>
 			</Section>
@@ -50,7 +54,7 @@ export default function MeTab(): ReactElement {
 				<ListRow
 					danger
 					icon={Trash}
-					title="Erase everything"
+					title={t`Erase everything`}
 					onPress={erasing.run}
 				/>
 			</Section>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { OwnListing } from "@/components/nearby/own-listing";
 import { PeopleInRange } from "@/components/nearby/people-in-range";
@@ -7,7 +8,12 @@ import { Screen } from "@/components/ui/screen";
 
 export default function NearbyTab(): ReactElement {
 	return (
-		<Screen tab title="Nearby" glow={0.3} pinned={<RadioBanner />}>
+		<Screen
+			tab
+			title={t({ message: "Nearby", comment: "The tab of people in range" })}
+			glow={0.3}
+			pinned={<RadioBanner />}
+		>
 			<WaveInbox>
 				<OwnListing />
 				<PeopleInRange />

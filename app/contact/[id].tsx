@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { ContactDetails } from "@/components/contacts/contact-details";
@@ -11,9 +12,14 @@ export default function ContactRoute(): ReactElement {
 		getContact,
 		useLocalSearchParams<{ id: string }>().id,
 	);
-	if (contact === null) return <MissingPerson title="Contact" />;
+	if (contact === null)
+		return (
+			<MissingPerson
+				title={t({ message: "Contact", comment: "Noun: a person" })}
+			/>
+		);
 	return (
-		<Screen title="Contact">
+		<Screen title={t`Contact`}>
 			{contact && <ContactDetails key={contact.id} contact={contact} />}
 		</Screen>
 	);

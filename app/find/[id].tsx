@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { RestingSearch } from "@/components/find/resting-search";
@@ -15,9 +16,17 @@ export default function FindRoute(): ReactElement {
 	const contact = useQuery(getContact, id);
 	const search = useQuery(getSearch, id);
 	const pointId = useQuery(getLastPointId, id);
-	if (contact === null) return <MissingPerson title="Find" />;
+	if (contact === null)
+		return (
+			<MissingPerson
+				title={t({
+					message: "Find",
+					comment: "The feature that finds a contact by signal",
+				})}
+			/>
+		);
 	if (!contact || search === undefined || pointId === undefined)
-		return <Screen title="Find" />;
+		return <Screen title={t`Find`} />;
 	return search && !search.outcome ? (
 		<RunningSearch search={search} pointId={pointId} />
 	) : (

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Ban from "lucide-react-native/icons/ban";
 import type { ReactElement } from "react";
 import { BlockedCard } from "@/components/safety/blocked-card";
@@ -10,7 +11,7 @@ import { listBlocked } from "@/src/stores/blocks";
 export default function BlockedRoute(): ReactElement {
 	const blocked = useQuery(listBlocked);
 	return (
-		<Screen title="Blocked people" scroll={false}>
+		<Screen title={t`Blocked people`} scroll={false}>
 			{blocked && (
 				<CardList
 					data={blocked}
@@ -18,8 +19,8 @@ export default function BlockedRoute(): ReactElement {
 					ListEmptyComponent={
 						<EmptyState
 							icon={Ban}
-							title="Nobody is blocked"
-							detail="You can block someone from their chat or their contact page. They aren't told."
+							title={t`Nobody is blocked`}
+							detail={t`You can block someone from their chat or their contact page. They aren't told.`}
 						/>
 					}
 				/>

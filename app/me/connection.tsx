@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { PermissionsSection } from "@/components/connection/permissions-section";
 import { RadioSection } from "@/components/connection/radio-section";
@@ -9,7 +10,7 @@ import { Screen } from "@/components/ui/screen";
 
 export default function ConnectionPage(): ReactElement {
 	return (
-		<Screen title="Connection">
+		<Screen title={t`Connection`}>
 			<RadioSection />
 			<LinksSection />
 			<WaitingSection />

@@ -1,6 +1,7 @@
+import { t } from "@lingui/core/macro";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
-import { CREDITS } from "@/components/me/credits";
+import { listCredits } from "@/components/me/credits";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
@@ -10,14 +11,14 @@ import { Wordmark } from "@/components/wordmark";
 
 export default function CreditsPage(): ReactElement {
 	return (
-		<Screen title="Credits">
+		<Screen title={t`Credits`}>
 			<Column centered gap="xs">
 				<Wordmark />
 				<Text variant="detail" ink="muted">
-					Version {Constants.expoConfig?.version}
+					{t`Version ${{ version: Constants.expoConfig?.version ?? "" }}`}
 				</Text>
 			</Column>
-			{Object.entries(CREDITS).map(([label, credits]) => (
+			{listCredits().map(({ label, credits }) => (
 				<Section key={label} label={label}>
 					{credits.map(({ work, terms }) => (
 						<ListRow key={work} title={work} detail={terms} />

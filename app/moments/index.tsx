@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement } from "react";
@@ -9,13 +10,16 @@ import { Screen } from "@/components/ui/screen";
 export default function MomentsRoute(): ReactElement {
 	return (
 		<Screen
-			title="Moments"
+			title={t({
+				message: "Moments",
+				comment: "Notes for contacts that last 24 hours",
+			})}
 			scroll={false}
 			pinned={<RadioBanner />}
 			footer={
 				<Button
 					icon={PenLine}
-					label="Write a moment"
+					label={t`Write a moment`}
 					onPress={() => router.push("/moments/new")}
 				/>
 			}

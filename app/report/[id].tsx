@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { MissingPerson } from "@/components/people/missing-person";
@@ -11,11 +12,16 @@ export default function ReportRoute(): ReactElement {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const contact = useQuery(getContact, id);
 	const subject = useReportSubject(id);
-	if (contact === undefined) return <Screen title="Report" />;
+	if (contact === undefined)
+		return (
+			<Screen
+				title={t({ message: "Report", comment: "Verb: report a person" })}
+			/>
+		);
 	const person = contact ?? subject?.person;
 	return person ? (
 		<ReportForm key={id} person={person} attached={subject?.attached ?? []} />
 	) : (
-		<MissingPerson title="Report" />
+		<MissingPerson title={t`Report`} />
 	);
 }

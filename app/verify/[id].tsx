@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { MissingPerson } from "@/components/people/missing-person";
@@ -11,10 +12,18 @@ export default function VerifyRoute(): ReactElement {
 		getContact,
 		useLocalSearchParams<{ id: string }>().id,
 	);
-	if (contact === null) return <MissingPerson title="Verify" />;
+	if (contact === null)
+		return (
+			<MissingPerson
+				title={t({
+					message: "Verify",
+					comment: "Verb: check in person who someone is",
+				})}
+			/>
+		);
 	return contact ? (
 		<VerifyFlow key={contact.id} contact={contact} />
 	) : (
-		<Screen title="Verify" />
+		<Screen title={t`Verify`} />
 	);
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { LucideIcon } from "lucide-react-native";
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
@@ -41,7 +42,14 @@ export function HeadingFrame({
 					>
 						{name}
 					</Text>
-					{muted && <Icon icon={BellOff} size={15} ink="muted" label="Muted" />}
+					{muted && (
+						<Icon
+							icon={BellOff}
+							size={15}
+							ink="muted"
+							label={t({ message: "Muted", comment: "Said of a chat" })}
+						/>
+					)}
 				</Row>
 				<View style={styles.facts}>
 					<Row gap="xs" style={styles.shrink}>
@@ -67,8 +75,8 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACE.sm,
-		marginLeft: -SPACE.xs,
-		marginRight: -SPACE.md,
+		marginStart: -SPACE.xs,
+		marginEnd: -SPACE.md,
 	},
 	words: { flex: 1 },
 	shrink: { flexShrink: 1 },

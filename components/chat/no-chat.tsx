@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import MessageCircleOff from "lucide-react-native/icons/message-circle-off";
 import type { ReactElement } from "react";
 import { StartButtons } from "@/components/people/start-buttons";
@@ -8,11 +9,11 @@ import { Screen } from "@/components/ui/screen";
 export function NoChat({ loading }: { loading: boolean }): ReactElement {
 	if (loading) return <Screen title={null} scroll={false} />;
 	return (
-		<Screen title="Chat">
+		<Screen title={t({ message: "Chat", comment: "Noun" })}>
 			<EmptyState
 				icon={MessageCircleOff}
-				title="There is no chat here"
-				detail="A private chat starts only after both people agree to it."
+				title={t`There is no chat here`}
+				detail={t`A private chat starts only after both people agree to it.`}
 			>
 				<StartButtons />
 			</EmptyState>

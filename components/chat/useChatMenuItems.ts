@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import CheckCheck from "lucide-react-native/icons/check-check";
@@ -23,24 +24,25 @@ export function useChatMenuItems(
 
 	async function askToDelete(): Promise<void> {
 		const sure = await askToConfirm({
-			title: "Delete this chat?",
-			message:
-				"Its messages are deleted from this phone only, and any that are waiting will not be sent. Your contacts and groups stay.",
-			action: "Delete",
+			title: t`Delete this chat?`,
+			message: t`Its messages are deleted from this phone only, and any that are waiting will not be sent. Your contacts and groups stay.`,
+			action: t`Delete`,
 			danger: true,
 		});
 		if (sure && (await discard(id)).ok) afterDeleting?.();
 	}
 
 	return {
-		read: { label: "Mark as read", icon: CheckCheck, onPress: () => read(id) },
+		read: { label: t`Mark as read`, icon: CheckCheck, onPress: () => read(id) },
 		mute: {
-			label: muted ? "Unmute" : "Mute",
+			label: muted
+				? t`Unmute`
+				: t({ message: "Mute", comment: "Verb: silence a chat" }),
 			icon: muted ? Bell : BellOff,
 			onPress: () => mute(id, !muted),
 		},
 		erase: {
-			label: "Delete chat",
+			label: t`Delete chat`,
 			icon: Trash,
 			danger: true,
 			onPress: askToDelete,

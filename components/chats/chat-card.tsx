@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Lock from "lucide-react-native/icons/lock";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement, ReactNode } from "react";
@@ -45,7 +46,12 @@ export function ChatCard({
 			mark={
 				<>
 					{chat.verified && (
-						<Icon icon={Lock} size={15} ink="verified" label="Verified" />
+						<Icon
+							icon={Lock}
+							size={15}
+							ink="verified"
+							label={t({ message: "Verified", comment: "Said of a person" })}
+						/>
 					)}
 					{marks}
 					{sentOn !== null && (
@@ -62,5 +68,5 @@ export function ChatCard({
 }
 
 const styles = StyleSheet.create({
-	stamp: { marginLeft: "auto", paddingLeft: SPACE.xs, flexShrink: 0 },
+	stamp: { marginStart: "auto", paddingStart: SPACE.xs, flexShrink: 0 },
 });

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import BellOff from "lucide-react-native/icons/bell-off";
 import Radio from "lucide-react-native/icons/radio";
@@ -25,12 +26,14 @@ function LastWords({
 	const unsent = unread === 0 && draft?.trim();
 	const words =
 		unsent ||
-		(lastType ? summaryOfMessage(lastType, lastBody ?? "") : "No messages yet");
+		(lastType
+			? summaryOfMessage(lastType, lastBody ?? "")
+			: t`No messages yet`);
 	return (
 		<Row gap="xs">
 			{unsent ? (
 				<Text variant="detail" style={styles.draft}>
-					Draft:
+					{t`Draft:`}
 				</Text>
 			) : (
 				lastState && <DeliveryIcon state={lastState} ink="muted" size={16} />
@@ -43,7 +46,10 @@ function LastWords({
 			>
 				{words.replace(/\s+/g, " ")}
 			</Text>
-			<CountBadge count={unread} noun="unread" />
+			<CountBadge
+				count={unread}
+				label={plural({ count: unread }, { other: "# unread" })}
+			/>
 		</Row>
 	);
 }
@@ -60,10 +66,10 @@ export const ConversationCard = memo(function ConversationCard(
 			marks={
 				<>
 					{inRange && (
-						<Icon icon={Radio} size={16} ink="muted" label="In range" />
+						<Icon icon={Radio} size={16} ink="muted" label={t`In range`} />
 					)}
 					{chat.muted && (
-						<Icon icon={BellOff} size={15} ink="muted" label="Muted" />
+						<Icon icon={BellOff} size={15} ink="muted" label={t`Muted`} />
 					)}
 				</>
 			}

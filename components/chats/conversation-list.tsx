@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
 import { StartButtons } from "@/components/people/start-buttons";
@@ -30,7 +31,11 @@ export function ConversationList(): ReactElement | null {
 			ListEmptyComponent={
 				<EmptyState
 					icon={MessageCircle}
-					title={`No conversations yet — ${mode === "normal" ? "wave or " : ""}add a contact.`}
+					title={
+						mode === "normal"
+							? t`No conversations yet — wave or add a contact.`
+							: t`No conversations yet — add a contact.`
+					}
 				>
 					<StartButtons />
 				</EmptyState>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import MessageCirclePlus from "lucide-react-native/icons/message-circle-plus";
 import type { ReactElement } from "react";
@@ -14,7 +15,7 @@ export function NewGroupButton(): ReactElement {
 	return (
 		<IconButton
 			icon={MessageCirclePlus}
-			label="New group"
+			label={t`New group`}
 			onPress={() => router.push("/group/new")}
 		/>
 	);
@@ -37,10 +38,10 @@ export function InvitationCards({
 					<Row gap="xs">
 						<Column grow>
 							<Text variant="detail" numberOfLines={1}>
-								Invitation from {isolated(ownerOf(group)?.name ?? "")}
+								{t`Invitation from ${{ name: isolated(ownerOf(group)?.name ?? "") }}`}
 							</Text>
 						</Column>
-						<CountBadge count={1} noun="invitation" />
+						<CountBadge count={1} label={t`1 invitation`} />
 					</Row>
 				</ChatCard>
 			))}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
@@ -62,7 +63,9 @@ export function SearchResults({
 			renderItem={({ item, index }) =>
 				"conversationId" in item ? (
 					<Column gap="sm">
-						{index === chats.length && <SectionLabel>Messages</SectionLabel>}
+						{index === chats.length && (
+							<SectionLabel>{t`Messages`}</SectionLabel>
+						)}
 						<FoundCard message={item} typed={typed} />
 					</Column>
 				) : (
@@ -73,8 +76,8 @@ export function SearchResults({
 			ListEmptyComponent={
 				<EmptyState
 					icon={SearchX}
-					title="Nothing found"
-					detail="Try another name or word."
+					title={t`Nothing found`}
+					detail={t`Try another name or word.`}
 				/>
 			}
 		/>

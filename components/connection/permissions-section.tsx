@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/ui/badge";
 import { Column } from "@/components/ui/layout";
@@ -13,37 +14,45 @@ interface Use {
 	purpose: string;
 }
 
-const USES: Use[] = [
-	{ name: "bluetooth", title: "Bluetooth", purpose: "All messages" },
-	{
-		name: "notifications",
-		title: "Notifications",
-		purpose: "New messages, and being found",
-	},
-	{ name: "localNetwork", title: "Local network", purpose: "Large files" },
-	{ name: "camera", title: "Camera", purpose: "Codes and photos" },
-	{
-		name: "microphone",
-		title: "Microphone",
-		purpose: "Voice notes and walkie-talkie",
-	},
-	{
-		name: "location",
-		title: "Location",
-		purpose: "Sending your position, and guidance",
-	},
-];
+function permissionUses(): Use[] {
+	return [
+		{ name: "bluetooth", title: t`Bluetooth`, purpose: t`All messages` },
+		{
+			name: "notifications",
+			title: t`Notifications`,
+			purpose: t`New messages, and being found`,
+		},
+		{ name: "localNetwork", title: t`Local network`, purpose: t`Large files` },
+		{ name: "camera", title: t`Camera`, purpose: t`Codes and photos` },
+		{
+			name: "microphone",
+			title: t`Microphone`,
+			purpose: t`Voice notes and walkie-talkie`,
+		},
+		{
+			name: "location",
+			title: t`Location`,
+			purpose: t`Sending your position, and guidance`,
+		},
+	];
+}
 
 const BADGES = {
-	granted: { label: "Allowed", tone: "verified" },
-	denied: { label: "Denied. Tap to open settings", tone: "caution" },
-	unasked: { label: "Not asked yet. Tap to allow", tone: "neutral" },
+	granted: () =>
+		({
+			label: t({ message: "Allowed", comment: "Said of a permission" }),
+			tone: "verified",
+		}) as const,
+	denied: () =>
+		({ label: t`Denied. Tap to open settings`, tone: "caution" }) as const,
+	unasked: () =>
+		({ label: t`Not asked yet. Tap to allow`, tone: "neutral" }) as const,
 } as const;
 
 export function PermissionsSection(): ReactElement {
 	return (
-		<Section label="Permissions">
-			{USES.map((use) => (
+		<Section label={t`Permissions`}>
+			{permissionUses().map((use) => (
 				<PermissionRow key={use.name} {...use} />
 			))}
 		</Section>
@@ -63,7 +72,7 @@ function PermissionRow({ name, title, purpose }: Use): ReactElement {
 					<Text variant="detail" ink="muted">
 						{purpose}
 					</Text>
-					<Badge {...BADGES[status]} />
+					<Badge {...BADGES[status]()} />
 				</Column>
 			}
 		/>

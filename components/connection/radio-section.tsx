@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Pause from "lucide-react-native/icons/pause";
 import type { ReactElement } from "react";
@@ -16,14 +17,14 @@ import { useWatch } from "@/hooks/useWatch";
 import type { RadioState } from "@/src/transport/types";
 import { noticesFor, type RadioNotice } from "./notices";
 
-const IN_A_WORD: Record<RadioState["bluetooth"], string> = {
-	starting: "Starting",
-	on: "On",
-	off: "Off",
-	unasked: "Not allowed",
-	denied: "Not allowed",
-	unsupported: "Missing",
-	paused: "Paused",
+const IN_A_WORD: Record<RadioState["bluetooth"], () => string> = {
+	starting: () => t({ message: "Starting", context: "Bluetooth state" }),
+	on: () => t({ message: "On", context: "Bluetooth state" }),
+	off: () => t({ message: "Off", context: "Bluetooth state" }),
+	unasked: () => t({ message: "Not allowed", context: "Bluetooth state" }),
+	denied: () => t({ message: "Not allowed", context: "Bluetooth state" }),
+	unsupported: () => t({ message: "Missing", context: "Bluetooth state" }),
+	paused: () => t({ message: "Paused", context: "Bluetooth state" }),
 };
 
 export function RadioSection(): ReactElement {
@@ -38,14 +39,14 @@ export function RadioSection(): ReactElement {
 			<Section>
 				<ListRow
 					icon={Bluetooth}
-					title="Bluetooth"
-					detail={IN_A_WORD[state.bluetooth]}
+					title={t`Bluetooth`}
+					detail={IN_A_WORD[state.bluetooth]()}
 				/>
 				{platform.radioControls && pausable && (
 					<SwitchRow
 						icon={Pause}
-						title="Pause"
-						detail="Saves battery. Nothing is sent, received or carried."
+						title={t({ message: "Pause", comment: "Verb" })}
+						detail={t`Saves battery. Nothing is sent, received or carried.`}
 						value={state.bluetooth === "paused"}
 						onChange={pause.run}
 					/>

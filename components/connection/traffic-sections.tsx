@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import Clock from "lucide-react-native/icons/clock";
 import Package from "lucide-react-native/icons/package";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -10,7 +11,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { carriedUsage, outboxUsage, type Usage } from "@/src/stores/mesh/usage";
-import { formatCount, formatSize } from "@/src/text/format";
+import { formatSize } from "@/src/text/format";
 import { MAX_LINKS } from "@/src/transport/types";
 
 export function LinksSection(): ReactElement | null {
@@ -21,22 +22,34 @@ export function LinksSection(): ReactElement | null {
 	const others = phones.length - linked.length;
 	return (
 		<Section
-			label="Links"
-			note={`A phone links to ${MAX_LINKS} others at most, contacts first. Messages reach the rest through them.`}
+			label={t({ message: "Links", comment: "Bluetooth connections" })}
+			note={plural(
+				{ count: MAX_LINKS },
+				{
+					other:
+						"A phone links to # others at most, contacts first. Messages reach the rest through them.",
+				},
+			)}
 		>
 			{linked.map(({ id, name, avatar, verified }) => (
 				<ListRow
 					key={id}
 					leading={<Avatar avatar={avatar} size={36} />}
 					title={name}
-					detail={verified ? "Verified contact" : "Contact, not verified"}
+					detail={verified ? t`Verified contact` : t`Contact, not verified`}
 				/>
 			))}
 			{others > 0 && (
-				<ListRow icon={Smartphone} title={formatCount(others, "other phone")} />
+				<ListRow
+					icon={Smartphone}
+					title={plural(others, {
+						one: "# other phone",
+						other: "# other phones",
+					})}
+				/>
 			)}
 			{phones.length === 0 && (
-				<ListRow icon={Smartphone} title="No phones linked" />
+				<ListRow icon={Smartphone} title={t`No phones linked`} />
 			)}
 		</Section>
 	);
@@ -44,8 +57,13 @@ export function LinksSection(): ReactElement | null {
 
 function inWords(usage: Usage | undefined): string {
 	if (!usage) return " ";
-	if (usage.count === 0) return "Nothing";
-	return `${formatCount(usage.count, "packet")}, ${formatSize(usage.bytes)}`;
+	if (usage.count === 0) return t`Nothing`;
+	const { count } = usage;
+	const size = formatSize(usage.bytes);
+	return plural(count, {
+		one: `# packet, ${size}`,
+		other: `# packets, ${size}`,
+	});
 }
 
 export function WaitingSection(): ReactElement {
@@ -53,13 +71,17 @@ export function WaitingSection(): ReactElement {
 	const carried = useQuery(carriedUsage);
 	return (
 		<Section
-			label="Waiting to be sent"
-			note="A packet is a message, a receipt or a piece of a file. Each waits up to 72 hours, and delivery is not guaranteed."
+			label={t`Waiting to be sent`}
+			note={t`A packet is a message, a receipt or a piece of a file. Each waits up to 72 hours, and delivery is not guaranteed.`}
 		>
-			<ListRow icon={Clock} title="Yours" detail={inWords(own)} />
+			<ListRow
+				icon={Clock}
+				title={t({ message: "Yours", comment: "The user's own packets" })}
+				detail={inWords(own)}
+			/>
 			<ListRow
 				icon={Package}
-				title="Carried for others"
+				title={t`Carried for others`}
 				detail={inWords(carried)}
 			/>
 		</Section>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -36,7 +37,7 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 				</UserText>
 				{contact.label !== null && (
 					<Text variant="detail" ink="muted" centered style={styles.name}>
-						Their nickname is {isolated(contact.nickname)}
+						{t`Their nickname is ${{ nickname: isolated(contact.nickname) }}`}
 					</Text>
 				)}
 				<ContactStatus contact={contact} centered />
@@ -45,21 +46,25 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 				{toVerify && (
 					<Button
 						grow
-						label="Verify"
+						label={t`Verify`}
 						icon={ShieldCheck}
 						onPress={() => router.push(`/verify/${contact.id}`)}
 					/>
 				)}
 				<Button
 					grow
-					label={isRecognised(recognition) ? "Message" : "Open chat"}
+					label={
+						isRecognised(recognition)
+							? t({ message: "Message", context: "verb" })
+							: t`Open chat`
+					}
 					icon={MessageCircle}
 					variant="secondary"
 					onPress={() => router.dismissTo(`/chat/${contact.id}`)}
 				/>
 				<Button
 					grow
-					label="Find"
+					label={t`Find`}
 					icon={UserRoundSearch}
 					variant={findable ? "primary" : "secondary"}
 					onPress={openFind}
@@ -68,8 +73,8 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 			{recognition === "verified" && (
 				<Text variant="caption" ink="muted" centered>
 					{findable
-						? "They allow you to find them, and are told when you do."
-						: "They have not allowed you to find them."}
+						? t`They allow you to find them, and are told when you do.`
+						: t`They have not allowed you to find them.`}
 				</Text>
 			)}
 		</Column>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import UsersRound from "lucide-react-native/icons/users-round";
@@ -34,17 +35,17 @@ export function ContactList({ typed }: { typed: string }): ReactElement | null {
 				searchable ? (
 					<EmptyState
 						icon={SearchX}
-						title="No contact has that name"
-						detail="Try a part of their nickname, or your label for them."
+						title={t`No contact has that name`}
+						detail={t`Try a part of their nickname, or your label for them.`}
 					/>
 				) : (
 					<EmptyState
 						icon={UsersRound}
-						title="No contacts yet"
+						title={t`No contacts yet`}
 						detail={
 							mode === "protected"
-								? "Stand next to a parent or friend who has this app, and both tap Add in person."
-								: "Add someone who is next to you, or wave at people in Nearby."
+								? t`Stand next to a parent or friend who has this app, and both tap Add in person.`
+								: t`Add someone who is next to you, or wave at people in Nearby.`
 						}
 					/>
 				)

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -23,8 +24,9 @@ export function ContactStatus({
 	const left = useWindowLeft(contact);
 	const inRange = useInRange(contact.id);
 	const notes = [
-		recognition === "window" && `Ends in ${formatDuration(left)}`,
-		inRange && "In range",
+		recognition === "window" &&
+			t`Ends in ${{ duration: formatDuration(left) }}`,
+		inRange && t`In range`,
 	].filter(Boolean);
 	return (
 		<Row wrap style={[styles.status, centered && styles.centered]}>

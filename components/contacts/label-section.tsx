@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Tag from "lucide-react-native/icons/tag";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
@@ -11,8 +12,6 @@ import { setLabel } from "@/src/actions/contacts";
 import { NICKNAME_LIMIT } from "@/src/rules/nickname";
 import type { Contact } from "@/src/stores/contacts";
 
-const HINT = "Your own name for them. Only you see it.";
-
 export function LabelSection({ contact }: { contact: Contact }): ReactElement {
 	const [editing, setEditing] = useState(false);
 	if (editing)
@@ -21,8 +20,8 @@ export function LabelSection({ contact }: { contact: Contact }): ReactElement {
 		<Section>
 			<ListRow
 				icon={Tag}
-				title="Private label"
-				detail={contact.label ?? HINT}
+				title={t`Private label`}
+				detail={contact.label ?? t`Your own name for them. Only you see it.`}
 				onPress={() => setEditing(true)}
 			/>
 		</Section>
@@ -49,8 +48,8 @@ function LabelForm({
 		<Column>
 			<TextField
 				autoFocus
-				label="Private label"
-				hint={`${HINT} Leave it empty to use their nickname.`}
+				label={t`Private label`}
+				hint={t`Your own name for them. Only you see it. Leave it empty to use their nickname.`}
 				value={typed}
 				onChangeText={(text) => {
 					setTyped(text);
@@ -64,8 +63,8 @@ function LabelForm({
 				onSubmitEditing={save}
 			/>
 			<Row wrap>
-				<Button grow label="Cancel" variant="secondary" onPress={onClose} />
-				<Button grow label="Save" busy={saving.busy} onPress={save} />
+				<Button grow label={t`Cancel`} variant="secondary" onPress={onClose} />
+				<Button grow label={t`Save`} busy={saving.busy} onPress={save} />
 			</Row>
 		</Column>
 	);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
@@ -30,34 +31,37 @@ interface MemberProps {
 	member: Member;
 }
 
-const REMOVING = {
-	label: "Remove from group",
-	action: "Remove",
-	message:
-		"They are told, and keep what they already have. The group's key changes, and each member stops writing to them once the news reaches their phone.",
-};
-
-const UNINVITING = {
-	label: "Take back invitation",
-	action: "Uninvite",
-	message: "This frees their place. You can invite them again.",
-};
+function confirmRemoval(member: Member): Promise<boolean> {
+	const name = isolated(member.name);
+	const question = member.invited
+		? {
+				title: t`Uninvite ${name}?`,
+				message: t`This frees their place. You can invite them again.`,
+				action: t({ message: "Uninvite", comment: "Take back an invitation" }),
+			}
+		: {
+				title: t`Remove ${name}?`,
+				message: t`They are told, and keep what they already have. The group's key changes, and each member stops writing to them once the news reaches their phone.`,
+				action: t`Remove`,
+			};
+	return askToConfirm({ ...question, danger: true });
+}
 
 function RemoveRow({ group, member }: MemberProps): ReactElement {
 	const { run } = useAction(removeFromGroup);
-	const { label, ...question } = member.invited ? UNINVITING : REMOVING;
 
 	async function remove(): Promise<void> {
-		const sure = await askToConfirm({
-			...question,
-			title: `${question.action} ${isolated(member.name)}?`,
-			danger: true,
-		});
+		const sure = await confirmRemoval(member);
 		if (sure && (await run(group.id, member.id)).ok) goBack();
 	}
 
 	return (
-		<ListRow danger icon={UserRoundMinus} title={label} onPress={remove} />
+		<ListRow
+			danger
+			icon={UserRoundMinus}
+			title={member.invited ? t`Take back invitation` : t`Remove from group`}
+			onPress={remove}
+		/>
 	);
 }
 
@@ -67,12 +71,12 @@ function PrivateChat({ id, isContact }: Member): ReactElement {
 			<Section>
 				<ListRow
 					icon={MessageCircle}
-					title="Open private chat"
+					title={t`Open private chat`}
 					onPress={() => router.push(`/chat/${id}`)}
 				/>
 				<ListRow
 					icon={CircleUserRound}
-					title="Contact details"
+					title={t`Contact details`}
 					onPress={() => router.push(`/contact/${id}`)}
 				/>
 			</Section>
@@ -80,10 +84,9 @@ function PrivateChat({ id, isContact }: Member): ReactElement {
 	return (
 		<Card>
 			<Column gap="xs">
-				<Text variant="strong">Not one of your contacts</Text>
+				<Text variant="strong">{t`Not one of your contacts`}</Text>
 				<Text variant="detail" ink="muted">
-					Sharing a group gives no private chat. One opens only after you both
-					agree to it.
+					{t`Sharing a group gives no private chat. One opens only after you both agree to it.`}
 				</Text>
 			</Column>
 			<ConsentButton personId={id} first />
@@ -92,9 +95,12 @@ function PrivateChat({ id, isContact }: Member): ReactElement {
 }
 
 function placeOf({ group, member }: MemberProps): string {
-	if (member.gone) return "Former member";
-	if (member.invited) return "Invited";
-	return member.id === group.ownerId ? "Owner" : "Member";
+	if (member.gone) return t`Former member`;
+	if (member.invited)
+		return t({ message: "Invited", comment: "Said of one person" });
+	return member.id === group.ownerId
+		? t({ message: "Owner", comment: "Of a group" })
+		: t`Member`;
 }
 
 export function MemberDetails(props: MemberProps): ReactElement {
@@ -114,13 +120,13 @@ export function MemberDetails(props: MemberProps): ReactElement {
 			<Section>
 				<ListRow
 					icon={Flag}
-					title="Report"
+					title={t`Report`}
 					onPress={() => openReport(person)}
 				/>
 				{member.blocked ? (
 					<ListRow
 						icon={Ban}
-						title="Unblock"
+						title={t`Unblock`}
 						trailing={null}
 						onPress={() => unblock(person)}
 					/>
@@ -128,7 +134,7 @@ export function MemberDetails(props: MemberProps): ReactElement {
 					<ListRow
 						danger
 						icon={Ban}
-						title="Block"
+						title={t`Block`}
 						onPress={() => block(person)}
 					/>
 				)}
@@ -140,11 +146,11 @@ export function MemberDetails(props: MemberProps): ReactElement {
 
 export function MissingMember(): ReactElement {
 	return (
-		<Screen title="Member">
+		<Screen title={t`Member`}>
 			<EmptyState
 				icon={UserRoundMinus}
-				title="They are not in this group"
-				detail="They left, declined or were removed."
+				title={t`They are not in this group`}
+				detail={t`They left, declined or were removed.`}
 			/>
 		</Screen>
 	);

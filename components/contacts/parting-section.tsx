@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import Eye from "lucide-react-native/icons/eye";
@@ -31,26 +32,25 @@ export function PartingSection({
 
 	async function revoke(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: "Revoke recognition?",
-			message: `${name} can no longer tell when you are near. Messages and Find stop at once. They aren't told, and you can restore it later.`,
-			action: "Revoke",
+			title: t`Revoke recognition?`,
+			message: t`${name} can no longer tell when you are near. Messages and Find stop at once. They aren't told, and you can restore it later.`,
+			action: t`Revoke`,
 			danger: true,
 		});
 		if (agreed && (await revoking.run(contact.id, true)).ok)
-			showToast("Recognition revoked");
+			showToast(t`Recognition revoked`);
 	}
 
 	async function restore(): Promise<void> {
 		if ((await revoking.run(contact.id, false)).ok)
-			showToast("Restored. Find stays off until you allow it.");
+			showToast(t`Restored. Find stays off until you allow it.`);
 	}
 
 	async function remove(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: `Remove ${name}?`,
-			message:
-				"This deletes the contact and your whole chat from this phone, for good. They aren't told, and they keep their copy.",
-			action: "Remove",
+			title: t`Remove ${name}?`,
+			message: t`This deletes the contact and your whole chat from this phone, for good. They aren't told, and they keep their copy.`,
+			action: t`Remove`,
 			danger: true,
 		});
 		if (agreed && (await removing.run(contact.id)).ok)
@@ -58,11 +58,11 @@ export function PartingSection({
 	}
 
 	return (
-		<Section label="Safety">
+		<Section label={t`Safety`}>
 			{contact.revoked && (
 				<ListRow
 					icon={Eye}
-					title="Restore recognition"
+					title={t`Restore recognition`}
 					trailing={null}
 					onPress={restore}
 				/>
@@ -70,17 +70,21 @@ export function PartingSection({
 			{contact.blocked && (
 				<ListRow
 					icon={Ban}
-					title="Unblock"
+					title={t`Unblock`}
 					trailing={null}
 					onPress={() => unblock(contact)}
 				/>
 			)}
-			<ListRow icon={Flag} title="Report" onPress={() => openReport(contact)} />
+			<ListRow
+				icon={Flag}
+				title={t`Report`}
+				onPress={() => openReport(contact)}
+			/>
 			{recognition === "verified" && (
 				<ListRow
 					danger
 					icon={EyeOff}
-					title="Revoke recognition"
+					title={t`Revoke recognition`}
 					onPress={revoke}
 				/>
 			)}
@@ -88,11 +92,11 @@ export function PartingSection({
 				<ListRow
 					danger
 					icon={Ban}
-					title="Block"
+					title={t`Block`}
 					onPress={() => block(contact)}
 				/>
 			)}
-			<ListRow danger icon={Trash} title="Remove contact" onPress={remove} />
+			<ListRow danger icon={Trash} title={t`Remove contact`} onPress={remove} />
 		</Section>
 	);
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -15,41 +16,41 @@ import {
 } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
 
-const MEANINGS: Record<Recognition, string> = {
-	verified:
-		"Their phone can tell when you are near and can write to you, until you revoke that.",
-	window:
-		"Their phone can tell when you are near and can write to you, for 24 hours after your last message. Verify them to keep it that way.",
-	lapsed:
-		"This chat has ended, so you are a stranger to their phone. Your messages are still here.",
-	mismatched: WHY_UNRECOGNISED.mismatched,
-	paused: WHY_UNRECOGNISED.paused,
-	revoked:
-		"You revoked their recognition. You are a stranger to their phone, and no messages pass.",
-	blocked: "You blocked them. Nothing from them reaches you.",
+const MEANINGS: Record<Recognition, () => string> = {
+	verified: () =>
+		t`Their phone can tell when you are near and can write to you, until you revoke that.`,
+	window: () =>
+		t`Their phone can tell when you are near and can write to you, for 24 hours after your last message. Verify them to keep it that way.`,
+	lapsed: () =>
+		t`This chat has ended, so you are a stranger to their phone. Your messages are still here.`,
+	mismatched: () => WHY_UNRECOGNISED.mismatched,
+	paused: () => WHY_UNRECOGNISED.paused,
+	revoked: () =>
+		t`You revoked their recognition. You are a stranger to their phone, and no messages pass.`,
+	blocked: () => t`You blocked them. Nothing from them reaches you.`,
 };
 
 export function TrustSection({ contact }: { contact: Contact }): ReactElement {
 	const recognition = useRecognition(contact);
 	const recognised = isRecognised(recognition);
 	return (
-		<Section label="Trust">
+		<Section label={t({ message: "Trust", comment: "Noun" })}>
 			<ListRow
 				icon={recognised ? Eye : EyeOff}
 				title={
-					recognised ? "They can recognise you" : "They can't recognise you"
+					recognised ? t`They can recognise you` : t`They can't recognise you`
 				}
-				detail={MEANINGS[recognition]}
+				detail={MEANINGS[recognition]()}
 			/>
 			{recognition === "verified" && (
 				<ListRow
 					icon={ShieldCheck}
 					title={
 						contact.verifiedByThem
-							? "You verified each other"
-							: "They haven't verified you yet"
+							? t`You verified each other`
+							: t`They haven't verified you yet`
 					}
-					detail="See your six words and code"
+					detail={t`See your six words and code`}
 					onPress={() => router.push(`/verify/${contact.id}`)}
 				/>
 			)}

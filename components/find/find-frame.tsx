@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ComponentProps, ReactElement } from "react";
@@ -19,11 +20,11 @@ export function FindFrame({ person, ...screen }: FindFrameProps): ReactElement {
 	const { bluetooth } = useWatch(usePhone().radio);
 	return (
 		<Screen
-			title={`Find ${isolated(person.name)}`}
+			title={t`Find ${{ name: isolated(person.name) }}`}
 			actions={
 				<IconButton
 					icon={MessageCircle}
-					label="Message"
+					label={t({ message: "Message", context: "verb" })}
 					variant="secondary"
 					onPress={() => router.dismissTo(`/chat/${person.id}`)}
 				/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
@@ -35,16 +36,16 @@ export function FindPermission({
 	return (
 		<Column gap="sm">
 			<Section
-				label="Find"
-				note="They can see roughly how near you are and ring your phone, but get your position only if you send it. You are told each time, and can stop it."
+				label={t`Find`}
+				note={t`They can see roughly how near you are and ring your phone, but get your position only if you send it. You are told each time, and can stop it.`}
 			>
 				<SwitchRow
 					icon={UserRoundSearch}
-					title="Allow to find me"
+					title={t`Allow to find me`}
 					detail={
 						possible
 							? undefined
-							: "Only for a verified contact who isn't blocked or revoked"
+							: t`Only for a verified contact who isn't blocked or revoked`
 					}
 					value={allowed}
 					disabled={!possible}
@@ -53,7 +54,7 @@ export function FindPermission({
 				{allowed && (
 					<ListRow
 						icon={testing ? BellOff : BellRing}
-						title={testing ? "End the test ring" : "Test the ring"}
+						title={testing ? t`End the test ring` : t`Test the ring`}
 						trailing={null}
 						onPress={() => phone.call(setTestRing, !testing)}
 					/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Text } from "@/components/ui/text";
 import { useTimeSince } from "@/hooks/useLifetime";
@@ -8,8 +9,9 @@ export function LastDetected({ at }: { at: number }): ReactElement {
 	const ago = useTimeSince(at, SECOND);
 	return (
 		<Text variant="strong" centered>
-			Last detected{" "}
-			{ago < 5 * SECOND ? "just now" : `${formatDuration(ago)} ago`}
+			{ago < 5 * SECOND
+				? t`Last detected just now`
+				: t`Last detected ${{ duration: formatDuration(ago) }} ago`}
 		</Text>
 	);
 }

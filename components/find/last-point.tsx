@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { GuidanceCard } from "@/components/guidance/guidance-card";
 import { openGuidance } from "@/components/guidance/open-guidance";
@@ -12,7 +13,7 @@ export function LastPoint({
 	const point = useQuery(getPoint, "message", messageId);
 	return point ? (
 		<GuidanceCard
-			label="Last sent point"
+			label={t`Last sent point`}
 			point={point}
 			onPress={() => openGuidance("message", messageId)}
 		/>

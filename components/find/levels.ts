@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { Haptic } from "@/hooks/useHaptic";
 import type { Tracking } from "@/src/api/find";
 import type { Level } from "@/src/rules/proximity";
@@ -12,47 +13,44 @@ interface LevelLook {
 	haptic: Haptic | null;
 }
 
-const LEVELS: Record<Level, LevelLook> = {
-	near: {
-		word: "Near",
-		advice: "Look around, or ring their phone.",
+const LEVELS: Record<Level, () => LevelLook> = {
+	near: () => ({
+		word: t({ message: "Near", context: "distance" }),
+		advice: t`Look around, or ring their phone.`,
 		rings: 3,
 		glow: 1,
 		haptic: "success",
-	},
-	medium: {
-		word: "Medium",
-		advice:
-			"Walk slowly. Pockets and bodies weaken the signal, so they may be nearer.",
+	}),
+	medium: () => ({
+		word: t({ message: "Medium", context: "distance" }),
+		advice: t`Walk slowly. Pockets and bodies weaken the signal, so they may be nearer.`,
 		rings: 2,
 		glow: 0.6,
 		haptic: "heavy",
-	},
-	far: {
-		word: "Far",
-		advice:
-			"Try a few steps each way. Pockets and bodies weaken the signal, so they may be nearer.",
+	}),
+	far: () => ({
+		word: t({ message: "Far", context: "distance" }),
+		advice: t`Try a few steps each way. Pockets and bodies weaken the signal, so they may be nearer.`,
 		rings: 1,
 		glow: 0.28,
 		haptic: "light",
-	},
-	none: {
-		word: "Not detected",
-		advice:
-			"Keep moving. Their phone may be out of range or off, or behind walls and people.",
+	}),
+	none: () => ({
+		word: t`Not detected`,
+		advice: t`Keep moving. Their phone may be out of range or off, or behind walls and people.`,
 		rings: 0,
 		glow: 0,
 		haptic: "warning",
-	},
+	}),
 };
 
 export function lookOf({ level, reach }: Tracking): LevelLook {
-	const look = LEVELS[level];
+	const look = LEVELS[level]();
 	if (reach === "waiting")
 		return {
 			...look,
-			word: "Searching",
-			advice: "Their phone will tell them that you are looking.",
+			word: t({ message: "Searching", comment: "For a person" }),
+			advice: t`Their phone will tell them that you are looking.`,
 			haptic: null,
 		};
 	if (level !== "none" || reach === "none") return look;
@@ -60,8 +58,8 @@ export function lookOf({ level, reach }: Tracking): LevelLook {
 		...look,
 		contact:
 			reach === "relayed"
-				? "Reachable only through other phones"
-				: "Connected, with no signal reading yet",
-		advice: "You can still ring their phone or write to them.",
+				? t`Reachable only through other phones`
+				: t`Connected, with no signal reading yet`,
+		advice: t`You can still ring their phone or write to them.`,
 	};
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Minus from "lucide-react-native/icons/minus";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
@@ -12,9 +13,9 @@ import { LastDetected } from "./last-detected";
 import { lookOf } from "./levels";
 
 const TRENDS = {
-	stronger: { icon: TrendingUp, words: "Getting stronger" },
-	weaker: { icon: TrendingDown, words: "Getting weaker" },
-	steady: { icon: Minus, words: "Detected now, steady" },
+	stronger: () => ({ icon: TrendingUp, words: t`Getting stronger` }),
+	weaker: () => ({ icon: TrendingDown, words: t`Getting weaker` }),
+	steady: () => ({ icon: Minus, words: t`Detected now, steady` }),
 };
 
 export function Nearness({
@@ -25,7 +26,7 @@ export function Nearness({
 	detectedAt: number | null;
 }): ReactElement {
 	const { word, contact, advice, haptic } = lookOf(tracking);
-	const trend = TRENDS[tracking.trend];
+	const trend = TRENDS[tracking.trend]();
 	useHaptic(haptic);
 	useAnnouncement(contact);
 	useAnnouncement(

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import BellOff from "lucide-react-native/icons/bell-off";
@@ -36,36 +37,40 @@ interface Standing {
 	detail: string;
 }
 
-const READY: Standing = {
-	icon: UserRoundSearch,
-	title: "Ready to search",
-	detail: `They are told of each search and can stop it. It ends by itself after ${formatDuration(SEARCH_LASTS)}.`,
-};
+function readyToSearch(): Standing {
+	return {
+		icon: UserRoundSearch,
+		title: t`Ready to search`,
+		detail: t`They are told of each search and can stop it. It ends by itself after ${{ duration: formatDuration(SEARCH_LASTS) }}.`,
+	};
+}
 
-const OUTCOMES: Record<SearchOutcome, Standing> = {
-	stopped: {
+const OUTCOMES: Record<SearchOutcome, () => Standing> = {
+	stopped: () => ({
 		icon: Hand,
-		title: "Stopped",
-		detail:
-			"The search was stopped on their phone. You can still write to them.",
-	},
-	unseen: {
+		title: t({ message: "Stopped", context: "search" }),
+		detail: t`The search was stopped on their phone. You can still write to them.`,
+	}),
+	unseen: () => ({
 		icon: BellOff,
-		title: "Declined",
-		detail:
-			"Their phone could not tell them about the search. Ask them to open the app or allow its notifications.",
-	},
-	timedOut: { ...READY, icon: TimerOff, title: "Time is up" },
-	ended: { ...READY, title: "Search ended" },
+		title: t({ message: "Declined", context: "search" }),
+		detail: t`Their phone could not tell them about the search. Ask them to open the app or allow its notifications.`,
+	}),
+	timedOut: () => ({
+		...readyToSearch(),
+		icon: TimerOff,
+		title: t`Time is up`,
+	}),
+	ended: () => ({ ...readyToSearch(), title: t`Search ended` }),
 	// Shown once they allow it again.
-	withdrawn: READY,
+	withdrawn: readyToSearch,
 };
 
-const OBSTACLES: Record<FindObstacle, string> = {
-	unrecognised: "Find is off",
-	unverified: "Verify them first",
-	unverifiedByThem: "They haven't verified you",
-	notAllowed: "They haven't allowed Find",
+const OBSTACLES: Record<FindObstacle, () => string> = {
+	unrecognised: () => t`Find is off`,
+	unverified: () => t`Verify them first`,
+	unverifiedByThem: () => t`They haven't verified you`,
+	notAllowed: () => t`They haven't allowed Find`,
 };
 
 function standingOf(contact: Contact, search: Search | null): Standing {
@@ -73,10 +78,10 @@ function standingOf(contact: Contact, search: Search | null): Standing {
 	if (obstacle)
 		return {
 			icon: Lock,
-			title: OBSTACLES[obstacle],
+			title: OBSTACLES[obstacle](),
 			detail: WHY_NO_FIND[obstacle],
 		};
-	return search?.outcome ? OUTCOMES[search.outcome] : READY;
+	return search?.outcome ? OUTCOMES[search.outcome]() : readyToSearch();
 }
 
 function NextStep({
@@ -92,7 +97,7 @@ function NextStep({
 	if (obstacle === "unverified")
 		return (
 			<Button
-				label="Verify"
+				label={t`Verify`}
 				onPress={() => router.push(`/verify/${contact.id}`)}
 			/>
 		);
@@ -102,7 +107,7 @@ function NextStep({
 			{wait > 0 && (
 				<Column gap="xs">
 					<Text variant="detail" ink="muted" centered>
-						They stopped two searches, so you must wait
+						{t`They stopped two searches, so you must wait`}
 					</Text>
 					<Text role="timer" variant="title" centered>
 						{formatTimer(wait)}
@@ -110,7 +115,7 @@ function NextStep({
 				</Column>
 			)}
 			<Button
-				label={search ? "Search again" : "Start search"}
+				label={search ? t`Search again` : t`Start search`}
 				icon={UserRoundSearch}
 				disabled={wait > 0}
 				onPress={() => start.run(contact.id)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,7 +23,7 @@ const HEIGHTS = { words: 420, point: 160, leastHalo: 88, mostHalo: 220 };
 function TimeLeft({ until }: { until: number | null }): ReactElement {
 	return (
 		<Text variant="caption" ink="muted">
-			Ends in {formatTimer(useTimeLeft(until, SECOND))}
+			{t`Ends in ${{ timer: formatTimer(useTimeLeft(until, SECOND)) }}`}
 		</Text>
 	);
 }

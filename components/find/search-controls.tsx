@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import type { ReactElement } from "react";
@@ -13,17 +14,20 @@ import { SPACE, type Tone } from "@/theme";
 
 const RING_NEWS: Record<
 	Tracking["ring"],
-	{ text: string; tone?: Tone } | null
+	() => { text: string; tone?: Tone } | null
 > = {
-	off: null,
-	asking: { text: "Asking their phone to ring…" },
-	ringing: { text: "Ringing", tone: "verified" },
-	ending: { text: "Ending the ring…" },
-	silenced: { text: "The ring was silenced on their phone." },
-	unanswered: {
-		text: "Their phone did not answer. Move, and ring again.",
+	off: () => null,
+	asking: () => ({ text: t`Asking their phone to ring…` }),
+	ringing: () => ({
+		text: t({ message: "Ringing", comment: "Their phone is ringing" }),
+		tone: "verified",
+	}),
+	ending: () => ({ text: t`Ending the ring…` }),
+	silenced: () => ({ text: t`The ring was silenced on their phone.` }),
+	unanswered: () => ({
+		text: t`Their phone did not answer. Move, and ring again.`,
 		tone: "caution",
-	},
+	}),
 };
 
 export function SearchControls({
@@ -35,7 +39,7 @@ export function SearchControls({
 }): ReactElement {
 	const ring = useAction(setRinging);
 	const end = useAction(endSearch);
-	const news = RING_NEWS[tracking.ring];
+	const news = RING_NEWS[tracking.ring]();
 	const ringing = wantsRing(tracking);
 	useAnnouncement(news?.text);
 	return (
@@ -43,14 +47,18 @@ export function SearchControls({
 			{news && <NoticeStrip icon={ringing ? BellRing : BellOff} {...news} />}
 			<Row wrap>
 				<Button
-					label="End search"
+					label={t`End search`}
 					variant="secondary"
 					grow
 					style={styles.button}
 					onPress={() => end.run(contactId)}
 				/>
 				<Button
-					label={ringing ? "End ring" : "Ring"}
+					label={
+						ringing
+							? t`End ring`
+							: t({ message: "Ring", comment: "Verb: make their phone ring" })
+					}
 					icon={ringing ? BellOff : BellRing}
 					style={[styles.button, styles.main]}
 					onPress={() => ring.run(contactId, !ringing)}

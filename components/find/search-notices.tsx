@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { usePathname } from "expo-router";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement, ReactNode } from "react";
@@ -30,7 +31,7 @@ function SearchStrip({
 	return (
 		<NoticeStrip
 			icon={UserRoundSearch}
-			text={`Looking for ${isolated(name)}`}
+			text={t`Looking for ${{ name: isolated(name) }}`}
 			action={lookOf(useTracking(id)).word}
 			onPress={() => showFind(id)}
 		/>
@@ -55,7 +56,10 @@ export function SearchNotices({
 			{shown && (
 				<ScrollView
 					role="region"
-					aria-label="Searches"
+					aria-label={t({
+						message: "Searches",
+						comment: "Searches for a person",
+					})}
 					keyboardShouldPersistTaps="handled"
 					style={[styles.notices, { marginTop: insets.top }]}
 					contentContainerStyle={styles.content}

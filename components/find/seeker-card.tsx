@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import BellOff from "lucide-react-native/icons/bell-off";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
@@ -18,12 +19,12 @@ import type { MessageState } from "@/src/stores/messages";
 import { getPointState } from "@/src/stores/points";
 import { SPACE } from "@/theme";
 
-const POSITION_NEWS: Record<MessageState, string> = {
-	queued: "Your position will go when a phone is in range.",
-	relayed: "Your position is on its way.",
-	delivered: "They have your position.",
-	read: "They have your position.",
-	failed: "Your position could not be sent.",
+const POSITION_NEWS: Record<MessageState, () => string> = {
+	queued: () => t`Your position will go when a phone is in range.`,
+	relayed: () => t`Your position is on its way.`,
+	delivered: () => t`They have your position.`,
+	read: () => t`They have your position.`,
+	failed: () => t`Your position could not be sent.`,
 };
 
 /** The notification's twin inside the app. */
@@ -34,7 +35,7 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 	// A toast would cover Stop.
 	const position = useSendPosition(seeker.id, { inline: true });
 	const state = useQuery(getPointState, position.sentId ?? "");
-	const news = position.problem ?? (state && POSITION_NEWS[state]);
+	const news = position.problem ?? (state && POSITION_NEWS[state]());
 	useAnnouncement(news);
 	useAnnouncement(`${title}. ${body}`);
 	return (
@@ -45,11 +46,21 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 					<Text variant="strong" numberOfLines={1}>
 						{seeker.name}
 					</Text>
-					<Text variant="detail">is looking for you</Text>
+					<Text variant="detail">
+						{t({
+							message: "is looking for you",
+							comment: "On a line of its own, under a contact's name",
+						})}
+					</Text>
 				</View>
 			</Row>
 			<Row wrap>
-				<Button compact grow label="Stop" onPress={() => stop.run(seeker.id)} />
+				<Button
+					compact
+					grow
+					label={t({ message: "Stop", comment: "Verb: stop a search" })}
+					onPress={() => stop.run(seeker.id)}
+				/>
 				{/* It stays after the ring, or a second tap would land on Send my position. */}
 				{seeker.ring > 0 && (
 					<Button
@@ -57,7 +68,7 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 						grow
 						variant="secondary"
 						icon={BellOff}
-						label="Silence"
+						label={t({ message: "Silence", comment: "Verb: stop the ringing" })}
 						disabled={kind !== "ring"}
 						onPress={() => silence.run(seeker.id)}
 					/>
@@ -67,7 +78,7 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 					grow
 					variant="secondary"
 					icon={MapPin}
-					label={position.locating ? "Waiting for GPS" : "Send my position"}
+					label={position.locating ? t`Waiting for GPS` : t`Send my position`}
 					busy={position.locating}
 					onPress={position.send}
 				/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { NoticeStrip } from "@/components/ui/notice-strip";
@@ -14,8 +15,8 @@ export function UnfindableWarning(): ReactElement | null {
 		<NoticeStrip
 			tone="caution"
 			icon={BellOff}
-			text="Notifications are off for searches, so you can be found only while this app is open."
-			action={status === "denied" ? "Open settings" : "Allow notifications"}
+			text={t`Notifications are off for searches, so you can be found only while this app is open.`}
+			action={status === "denied" ? t`Open settings` : t`Allow notifications`}
 			onPress={status === "denied" ? openSettings : ask}
 		/>
 	);

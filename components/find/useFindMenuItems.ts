@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import MapPin from "lucide-react-native/icons/map-pin";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import { useRecognition } from "@/components/people/standing";
@@ -13,22 +14,21 @@ export function useFindMenuItems(
 ): MenuItem[] {
 	const recognition = useRecognition(contact);
 	const find = {
-		label: "Find",
+		label: t`Find`,
 		icon: UserRoundSearch,
 		onPress: useOpenFind(contact.id),
 	};
 	const send = {
-		label: "Send my position",
+		label: t`Send my position`,
 		icon: MapPin,
 		onPress: sendPosition,
 	};
 
 	async function askFirst(): Promise<void> {
 		const sure = await askToConfirm({
-			title: "Send your position?",
-			message:
-				"You have not verified who this is. They will know where you are now, and can keep it.",
-			action: "Send position",
+			title: t`Send your position?`,
+			message: t`You have not verified who this is. They will know where you are now, and can keep it.`,
+			action: t`Send position`,
 		});
 		if (sure) await sendPosition();
 	}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import DatabaseZap from "lucide-react-native/icons/database-zap";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
@@ -9,31 +10,26 @@ import { useTask } from "@/hooks/useTask";
 import { Page } from "./page";
 
 const CAUSES = {
-	unreadable: {
-		title: "Your data can't be opened",
-		words:
-			"Nothing has been deleted. Check that the phone has free space, restart it, and try again.",
-	},
-	damaged: {
-		title: "Some of your data is damaged",
-		words:
-			"Part of what this phone saved can no longer be read. The app has deleted nothing. Try again to use what still opens, or start over and add your contacts again.",
-	},
-	upgradeFailed: {
-		title: "The update didn't finish",
-		words:
-			"Your chats are as they were. Free some space on the phone, and try again.",
-	},
-	newerRelease: {
-		title: "Update Nearby Chat",
-		words:
-			"A newer version saved your chats, and this one can't read them. They are untouched.",
-	},
-	keyMissing: {
-		title: "Your key is missing",
-		words:
-			"Your chats are here, but the key that proves who you are isn't. Restart and unlock the phone, then try again.",
-	},
+	unreadable: () => ({
+		title: t`Your data can't be opened`,
+		words: t`Nothing has been deleted. Check that the phone has free space, restart it, and try again.`,
+	}),
+	damaged: () => ({
+		title: t`Some of your data is damaged`,
+		words: t`Part of what this phone saved can no longer be read. The app has deleted nothing. Try again to use what still opens, or start over and add your contacts again.`,
+	}),
+	upgradeFailed: () => ({
+		title: t`The update didn't finish`,
+		words: t`Your chats are as they were. Free some space on the phone, and try again.`,
+	}),
+	newerRelease: () => ({
+		title: t`Update Nearby Chat`,
+		words: t`A newer version saved your chats, and this one can't read them. They are untouched.`,
+	}),
+	keyMissing: () => ({
+		title: t`Your key is missing`,
+		words: t`Your chats are here, but the key that proves who you are isn't. Restart and unlock the phone, then try again.`,
+	}),
 };
 
 export function BrokenInstall({
@@ -45,18 +41,18 @@ export function BrokenInstall({
 	const retry = useTask(async () => {
 		await install.retry();
 		if (install.stage.get().kind === "broken")
-			showToast("It still can't be opened.", "problem");
+			showToast(t`It still can't be opened.`, "problem");
 	});
 	const erase = useErasing();
 	return (
 		<Page
 			picture={<Emblem icon={DatabaseZap} tone="caution" />}
-			{...CAUSES[cause]}
+			{...CAUSES[cause]()}
 			buttons={
 				<>
-					<Button label="Try again" busy={retry.busy} onPress={retry.run} />
+					<Button label={t`Try again`} busy={retry.busy} onPress={retry.run} />
 					<Button
-						label="Erase and start over"
+						label={t`Erase and start over`}
 						variant="plain"
 						onPress={erase.run}
 					/>

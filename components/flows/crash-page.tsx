@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ErrorBoundaryProps } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -27,10 +28,10 @@ export function CrashPage({ error, retry }: ErrorBoundaryProps): ReactElement {
 				<EmptyState
 					icon={TriangleAlert}
 					tone="caution"
-					title="This screen couldn't be shown"
-					detail="Your chats are safe, and messages still come and go."
+					title={t`This screen couldn't be shown`}
+					detail={t`Your chats are safe, and messages still come and go.`}
 				>
-					<Button label="Try again" onPress={retry} />
+					<Button label={t`Try again`} onPress={retry} />
 				</EmptyState>
 			</View>
 		</SchemeContext>

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import LogOut from "lucide-react-native/icons/log-out";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
@@ -14,7 +15,6 @@ import {
 } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
 import type { Member } from "@/src/stores/members";
-import { formatCount } from "@/src/text/format";
 import { MemberRow, UnknownMembersRow } from "./member-row";
 import { headcountOf, mayManage, useGroupStanding } from "./standing";
 import { useLeaveGroup } from "./useLeaveGroup";
@@ -46,25 +46,33 @@ export function GroupDetails({ group }: { group: Group }): ReactElement {
 				<Section>
 					<ListRow
 						icon={UserRoundPlus}
-						title="Invite contacts"
+						title={t`Invite contacts`}
 						detail={
-							room > 0 ? `${formatCount(room, "place")} left` : GROUP_FULL
+							room > 0
+								? plural(
+										{ count: room },
+										{ one: "# place left", other: "# places left" },
+									)
+								: GROUP_FULL
 						}
 						onPress={() => router.push(`/group/invite/${id}`)}
 					/>
 				</Section>
 			)}
 			<Section
-				label={ended ? "Last known members" : headcountOf(group)}
-				note={ended ? undefined : "Only the owner adds or removes people."}
+				label={ended ? t`Last known members` : headcountOf(group)}
+				note={ended ? undefined : t`Only the owner adds or removes people.`}
 			>
 				{members.filter(({ invited }) => !invited).map(rowOf)}
 				{unknownMembers > 0 && <UnknownMembersRow count={unknownMembers} />}
 			</Section>
 			{!ended && pending.length > 0 && (
 				<Section
-					label="Invited"
-					note="Each holds a place until they answer or you take the invitation back."
+					label={t({
+						message: "Invited",
+						context: "heading of a list of people",
+					})}
+					note={t`Each holds a place until they answer or you take the invitation back.`}
 				>
 					{pending.map(rowOf)}
 				</Section>
@@ -74,7 +82,7 @@ export function GroupDetails({ group }: { group: Group }): ReactElement {
 					<ListRow
 						danger
 						icon={LogOut}
-						title="Leave group"
+						title={t`Leave group`}
 						onPress={() => leave(group)}
 					/>
 				</Section>

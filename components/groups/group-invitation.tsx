@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import UsersRound from "lucide-react-native/icons/users-round";
@@ -33,19 +34,19 @@ export function GroupInvitation({ group }: { group: Group }): ReactElement {
 
 	return (
 		<Screen
-			title="Group invitation"
+			title={t`Group invitation`}
 			footer={
 				<Row wrap>
 					<Button
 						grow
-						label="Decline"
+						label={t`Decline`}
 						variant="secondary"
 						disabled={joining.busy}
 						onPress={decline}
 					/>
 					<Button
 						grow
-						label="Accept"
+						label={t`Accept`}
 						busy={joining.busy}
 						disabled={barred}
 						onPress={accept}
@@ -68,7 +69,7 @@ export function GroupInvitation({ group }: { group: Group }): ReactElement {
 			)}
 			<Section
 				label={headcountOf(group)}
-				note="If you accept, everyone in the group sees your nickname and what you send there, and the owner can add more people. It lets none of them write to you privately."
+				note={t`If you accept, everyone in the group sees your nickname and what you send there, and the owner can add more people. It lets none of them write to you privately.`}
 			>
 				{group.members.map((member) => (
 					<MemberRow key={member.id} member={member} ownerId={ownerId} />

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { ContactPicker } from "@/components/people/contact-picker";
 import { Screen } from "@/components/ui/screen";
@@ -21,11 +22,14 @@ export function InviteForm({ group }: { group: Group }): ReactElement {
 
 	return (
 		<Screen
-			title="Invite contacts"
-			subtitle={`${taken.length} of ${MAX_GROUP_SIZE} places taken`}
+			title={t`Invite contacts`}
+			subtitle={plural(
+				{ count: taken.length },
+				{ other: `# of ${{ total: MAX_GROUP_SIZE }} places taken` },
+			)}
 			footer={
 				<Submit
-					label="Invite"
+					label={t`Invite`}
 					busy={inviting.busy}
 					disabled={chosen.length === 0}
 					problem={overfull ? GROUP_FULL : inviting.problem}
@@ -34,7 +38,7 @@ export function InviteForm({ group }: { group: Group }): ReactElement {
 			}
 		>
 			<ContactPicker
-				label="Contacts"
+				label={t`Contacts`}
 				except={taken}
 				chosen={chosen}
 				onChange={(ids) => {
@@ -43,7 +47,7 @@ export function InviteForm({ group }: { group: Group }): ReactElement {
 				}}
 			/>
 			<SectionNote>
-				New members can't read what was written before they joined.
+				{t`New members can't read what was written before they joined.`}
 			</SectionNote>
 		</Screen>
 	);

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/ui/avatar";
@@ -6,7 +7,6 @@ import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import type { Member } from "@/src/stores/members";
-import { formatCount } from "@/src/text/format";
 import { MemberBadge } from "./standing";
 
 interface MemberRowProps {
@@ -24,7 +24,7 @@ export function MemberRow({
 	return (
 		<ListRow
 			testID="member"
-			title={mine ? "You" : name}
+			title={mine ? t`You` : name}
 			lines={2}
 			leading={<Avatar avatar={avatar} size={36} />}
 			detail={
@@ -32,7 +32,7 @@ export function MemberRow({
 					{!mine && <MemberBadge member={member} />}
 					{id === ownerId && (
 						<Text variant="caption" ink="muted">
-							Owner
+							{t`Owner`}
 						</Text>
 					)}
 				</Row>
@@ -46,8 +46,8 @@ export function UnknownMembersRow({ count }: { count: number }): ReactElement {
 	return (
 		<ListRow
 			leading={<Emblem icon={UsersRound} size={36} />}
-			title={formatCount(count, "other person", "other people")}
-			detail="Not among your contacts"
+			title={plural(count, { one: "# other person", other: "# other people" })}
+			detail={t`Not among your contacts`}
 		/>
 	);
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
@@ -7,14 +8,17 @@ import { Screen } from "@/components/ui/screen";
 
 export function MissingGroup({ loading }: { loading: boolean }): ReactElement {
 	return (
-		<Screen title="Group">
+		<Screen title={t`Group`}>
 			{!loading && (
 				<EmptyState
 					icon={UsersRound}
-					title="This invitation is no longer open"
-					detail="It was declined or withdrawn. The group's owner can invite you again."
+					title={t`This invitation is no longer open`}
+					detail={t`It was declined or withdrawn. The group's owner can invite you again.`}
 				>
-					<Button label="Go to Chats" onPress={() => router.dismissTo("/")} />
+					<Button
+						label={t`Go to Chats`}
+						onPress={() => router.dismissTo("/")}
+					/>
 				</EmptyState>
 			)}
 		</Screen>

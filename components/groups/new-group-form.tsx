@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { ContactPicker } from "@/components/people/contact-picker";
@@ -35,10 +36,10 @@ export function NewGroupForm(): ReactElement {
 
 	return (
 		<Screen
-			title="New group"
+			title={t`New group`}
 			pinned={
 				<TextField
-					label="Group name"
+					label={t`Group name`}
 					limit={NICKNAME_LIMIT.characters}
 					error={titleProblem}
 					value={title}
@@ -50,7 +51,7 @@ export function NewGroupForm(): ReactElement {
 			}
 			footer={
 				<Submit
-					label="Create group"
+					label={t`Create group`}
 					busy={busy}
 					problem={chosen.length >= MAX_GROUP_SIZE ? GROUP_FULL : problem}
 					onPress={create}
@@ -58,7 +59,7 @@ export function NewGroupForm(): ReactElement {
 			}
 		>
 			<ContactPicker
-				label="Invite"
+				label={t({ message: "Invite", context: "heading of a list of people" })}
 				chosen={chosen}
 				onChange={(ids) => {
 					setChosen(ids);
@@ -66,7 +67,13 @@ export function NewGroupForm(): ReactElement {
 				}}
 			/>
 			<SectionNote>
-				{`Up to ${MAX_GROUP_SIZE} people, counting you. Each joins only by accepting, and then sees the others' nicknames.`}
+				{plural(
+					{ count: MAX_GROUP_SIZE },
+					{
+						other:
+							"Up to # people, counting you. Each joins only by accepting, and then sees the others' nicknames.",
+					},
+				)}
 			</SectionNote>
 		</Screen>
 	);

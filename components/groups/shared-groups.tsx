@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
@@ -9,10 +10,10 @@ import { useLeaveGroup } from "./useLeaveGroup";
 
 function afterBlocking(group: Group, personId: string): string {
 	if (group.ownerId === personId)
-		return "They own this group, so it closes for you.";
+		return t`They own this group, so it closes for you.`;
 	return mayManage(group)
-		? "They read this group until you remove them."
-		: "They still read what you write in this group.";
+		? t`They read this group until you remove them.`
+		: t`They still read what you write in this group.`;
 }
 
 /** The groups that the user is in with someone they are about to block. */
@@ -38,8 +39,8 @@ export function SharedGroups({ personId }: { personId: string }): ReactElement {
 					<Button
 						compact
 						variant="dangerSoft"
-						label="Leave"
-						spokenLabel={`Leave ${group.title}`}
+						label={t({ message: "Leave", comment: "Verb: leave a group" })}
+						spokenLabel={t`Leave ${{ group: group.title }}`}
 						onPress={() => leave(group)}
 					/>
 				</Row>

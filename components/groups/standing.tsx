@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { useNamesake } from "@/components/people/namesake-warning";
 import { STANDINGS } from "@/components/people/standing";
@@ -7,7 +8,6 @@ import { useWatch } from "@/hooks/useWatch";
 import { type GroupStanding, standingInGroup } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
 import type { Member } from "@/src/stores/members";
-import { formatCount } from "@/src/text/format";
 import { isolated } from "@/src/text/people";
 
 export function useGroupStanding(group: Group): GroupStanding {
@@ -23,22 +23,25 @@ export function mayManage(group: Group): boolean {
 }
 
 export function headcountOf({ members, unknownMembers }: Group): string {
-	return formatCount(
-		members.filter(({ invited }) => !invited).length + unknownMembers,
-		"member",
-	);
+	const count =
+		members.filter(({ invited }) => !invited).length + unknownMembers;
+	return plural(count, { one: "# member", other: "# members" });
 }
 
 /** Goes by their key. The nickname is only their own word. */
 export function MemberBadge({ member }: { member: Member }): ReactElement {
 	const namesake = useNamesake(member);
-	if (member.blocked) return <Badge {...STANDINGS.blocked} />;
-	if (member.verified) return <Badge {...STANDINGS.verified} />;
-	const { label, ...look } = STANDINGS.window;
+	if (member.blocked) return <Badge {...STANDINGS.blocked()} />;
+	if (member.verified) return <Badge {...STANDINGS.verified()} />;
+	const { label, ...look } = STANDINGS.window();
 	return (
 		<Badge
 			{...look}
-			label={namesake ? `Not the ${isolated(namesake)} you verified` : label}
+			label={
+				namesake
+					? t`Not the ${{ name: isolated(namesake) }} you verified`
+					: label
+			}
 		/>
 	);
 }

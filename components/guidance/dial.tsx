@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Locate from "lucide-react-native/icons/locate";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
@@ -73,7 +74,7 @@ export function Dial({
 		<View
 			accessible
 			role="img"
-			aria-label={`Arrow pointing ${way}`}
+			aria-label={t`Arrow pointing ${way}`}
 			style={{ width: size, height: size, overflow: "hidden" }}
 		>
 			<Turning degrees={north}>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
@@ -29,12 +30,12 @@ export function GuidanceCard({
 				detail={
 					<>
 						<Text variant="detail">
-							{guidance.allowed ? guidance.detail : "Tap to be guided there."}
+							{guidance.allowed ? guidance.detail : t`Tap to be guided there.`}
 						</Text>
 						{guidance.course?.arrived === false &&
 							guidance.heading === null && (
 								<Text variant="caption" ink="caution">
-									No compass: north is up.
+									{t`No compass: north is up.`}
 								</Text>
 							)}
 						<PointAge point={point} />

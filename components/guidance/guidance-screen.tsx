@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Compass from "lucide-react-native/icons/compass";
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
@@ -24,20 +25,22 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 	const walking = course !== null && !course.arrived;
 	// The distance changes with every step, which would be too much to listen to.
 	useAnnouncement(
-		walking ? `Go ${compassDirection(course.bearing)}` : headline,
+		walking
+			? t`Go ${{ direction: compassDirection(course.bearing) }}`
+			: headline,
 	);
 	useHaptic(course?.arrived ? "success" : null);
 
 	const remedy = {
-		unasked: <Button label="Allow location" onPress={location.ask} />,
-		denied: <Button label="Open settings" onPress={location.openSettings} />,
+		unasked: <Button label={t`Allow location`} onPress={location.ask} />,
+		denied: <Button label={t`Open settings`} onPress={location.openSettings} />,
 		granted: null,
 	}[location.status];
 
 	return (
 		<Screen
 			title={point.name}
-			subtitle="A sent point, not a live position"
+			subtitle={t`A sent point, not a live position`}
 			footer={remedy}
 		>
 			{guidance.allowed && <KeepAwake />}
@@ -55,27 +58,27 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 			{location.status === "denied" && (
 				<NoticeStrip
 					tone="caution"
-					text="Permission denied. Allow location in settings to be guided."
+					text={t`Permission denied. Allow location in settings to be guided.`}
 				/>
 			)}
 			{walking && heading === null && (
 				<NoticeStrip
 					icon={Compass}
 					tone="caution"
-					text="No compass reading. Face north, then follow the arrow."
+					text={t`No compass reading. Face north, then follow the arrow.`}
 				/>
 			)}
 			{walking && course.rough && (
 				<NoticeStrip
 					tone="caution"
-					text="GPS is rough here, so the arrow may be wrong."
+					text={t`GPS is rough here, so the arrow may be wrong.`}
 				/>
 			)}
 			<Column gap="xs">
 				<PointAge point={point} centered />
 				{fix && (
 					<Text variant="detail" ink="muted" centered>
-						Your position: {formatAccuracy(fix)}
+						{t`Your position: ${{ accuracy: formatAccuracy(fix) }}`}
 					</Text>
 				)}
 			</Column>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Text } from "@/components/ui/text";
 import { useTimeSince } from "@/hooks/useLifetime";
@@ -17,14 +18,17 @@ export function PointAge({
 }): ReactElement {
 	const age = useTimeSince(point.takenAt);
 	const old = age >= OLD_AFTER;
+	const ago = formatAgo(age);
+	const accuracy = formatAccuracy(point);
 	return (
 		<Text
 			variant={centered ? "detail" : "caption"}
 			ink={old ? "caution" : "muted"}
 			centered={centered}
 		>
-			Sent {formatAgo(age)}, {formatAccuracy(point)}
-			{old && "\nThey may have moved since"}
+			{old
+				? t`Sent ${ago}, ${accuracy}\nThey may have moved since`
+				: t`Sent ${ago}, ${accuracy}`}
 		</Text>
 	);
 }

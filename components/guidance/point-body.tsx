@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -28,13 +29,15 @@ export function PointBody({
 			<Icon icon={MapPin} size={28} ink={ink} />
 			<View style={styles.words}>
 				<Text variant="strong" ink={ink}>
-					{message.mine ? "My position" : "Their position"}
+					{message.mine ? t`My position` : t`Their position`}
 				</Text>
 				<Text variant="caption" ink={ink}>
-					Sent once{point && `, ${formatAccuracy(point)}`}
+					{point
+						? t`Sent once, ${{ accuracy: formatAccuracy(point) }}`
+						: t`Sent once`}
 				</Text>
 				<Text variant="detail" ink={ink} style={styles.link}>
-					Guide me there
+					{t`Guide me there`}
 				</Text>
 			</View>
 		</Springy>

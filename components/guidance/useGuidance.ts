@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
 import { useLooking } from "@/hooks/useLooking";
 import { usePermission } from "@/hooks/usePermission";
@@ -26,14 +27,14 @@ function wordsFor(
 	course: Course | null,
 ): [headline: string, detail: string] {
 	if (!allowed)
-		return ["Location needed", "Your own position stays on this phone."];
+		return [t`Location needed`, t`Your own position stays on this phone.`];
 	if (!course)
-		return ["Waiting for GPS", "Check that location is on. Open sky helps."];
+		return [t`Waiting for GPS`, t`Check that location is on. Open sky helps.`];
 	if (course.arrived)
-		return ["You have arrived", "The point is a few steps from you."];
+		return [t`You have arrived`, t`The point is a few steps from you.`];
 	return [
 		formatDistance(course.metres),
-		`Go ${compassDirection(course.bearing)} · ${course.bearing}°`,
+		t`Go ${{ direction: compassDirection(course.bearing) }} · ${{ bearing: course.bearing }}°`,
 	];
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { type ReactElement, useState } from "react";
 import { SosList } from "@/components/sos/sos-list";
@@ -12,23 +13,24 @@ import { listFeed } from "@/src/stores/posts";
 import { PostCard } from "./post-card";
 import { optionsFor } from "./post-types";
 
-const FILTERS = [
-	{ value: "all", label: "All" } as const,
-	...optionsFor([...WRITTEN_TYPES, "walkie"]),
-];
-
 export function Feed(): ReactElement {
 	const [filter, setFilter] = useState<PostType | "all">("all");
 	const { limit, readPast } = usePaging();
 	const posts = useFocusedQuery(listFeed, filter, limit);
 	const heading = (
 		<Column key="heading">
-			<SectionLabel>Posts nearby</SectionLabel>
+			<SectionLabel>{t`Posts nearby`}</SectionLabel>
 			{(filter !== "all" || posts?.length !== 0) && (
 				<ChoicePills<PostType | "all">
-					label="Show"
+					label={t({ message: "Show", context: "filter of posts" })}
 					perRow={3}
-					options={FILTERS}
+					options={[
+						{
+							value: "all",
+							label: t({ message: "All", comment: "All posts" }),
+						},
+						...optionsFor([...WRITTEN_TYPES, "walkie"]),
+					]}
 					value={filter}
 					onChange={setFilter}
 				/>
@@ -36,8 +38,10 @@ export function Feed(): ReactElement {
 			{posts?.length === 0 && (
 				<EmptyState
 					icon={LifeBuoy}
-					title={filter === "all" ? "No posts nearby" : "No posts of this type"}
-					detail="Ask for what you need, or offer what you have."
+					title={
+						filter === "all" ? t`No posts nearby` : t`No posts of this type`
+					}
+					detail={t`Ask for what you need, or offer what you have.`}
 				/>
 			)}
 		</Column>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/ui/avatar";
@@ -16,7 +17,7 @@ export function MutedAuthors(): ReactElement {
 	const muted = useQuery(listMutedAuthors);
 	const { run } = useAction(setAuthorMuted);
 	return (
-		<Screen title="Muted in Help" scroll={false}>
+		<Screen title={t`Muted in Help`} scroll={false}>
 			<CardList
 				data={muted}
 				renderItem={({ item }) => (
@@ -29,8 +30,8 @@ export function MutedAuthors(): ReactElement {
 								<Button
 									compact
 									variant="secondary"
-									label="Unmute"
-									spokenLabel={`Unmute ${item.name}`}
+									label={t`Unmute`}
+									spokenLabel={t`Unmute ${{ name: item.name }}`}
 									onPress={() => run(item, false)}
 								/>
 							</Row>
@@ -41,8 +42,8 @@ export function MutedAuthors(): ReactElement {
 					muted && (
 						<EmptyState
 							icon={BellOff}
-							title="Nobody is muted"
-							detail="You can mute someone from the menu on their post. They aren't told."
+							title={t`Nobody is muted`}
+							detail={t`You can mute someone from the menu on their post. They aren't told.`}
 						/>
 					)
 				}

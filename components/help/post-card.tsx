@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { AudioPlayer } from "@/components/media/audio-player";
 import { AuthorLine } from "@/components/posts/author-line";
@@ -15,6 +16,14 @@ import type { Post } from "@/src/stores/posts";
 import { getTransfer } from "@/src/stores/transfers";
 import { POST_TYPES } from "./post-types";
 
+const EVIDENCE_HEADINGS: Record<Post["type"], () => string> = {
+	message: () => t`Public message`,
+	alert: () => t`Public alert`,
+	need: () => t`Public need`,
+	offer: () => t`Public offer`,
+	walkie: () => t`Public walkie`,
+};
+
 function PublicClip({
 	post,
 	fileId,
@@ -28,7 +37,7 @@ function PublicClip({
 			<AudioPlayer
 				fileId={fileId}
 				durationMs={post.durationMs}
-				label="Walkie-talkie"
+				label={t`Walkie-talkie`}
 			/>
 		);
 	if (!transfer) return null;
@@ -36,11 +45,11 @@ function PublicClip({
 		<Column gap="xs">
 			<Text variant="detail" ink="muted">
 				{transfer.failure
-					? "This clip didn't arrive whole."
-					: "This clip is still arriving."}
+					? t`This clip didn't arrive whole.`
+					: t`This clip is still arriving.`}
 			</Text>
 			<ProgressBar
-				label="Received"
+				label={t({ message: "Received", comment: "Progress of a file" })}
 				value={transfer.bytesTransferred / transfer.sizeBytes}
 			/>
 		</Column>
@@ -52,29 +61,29 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 	const hiding = useAction(hidePost);
 	const hide = mine
 		? {
-				label: "Remove from this phone",
-				detail: "Phones that already have it keep it and pass it on.",
+				label: t`Remove from this phone`,
+				detail: t`Phones that already have it keep it and pass it on.`,
 			}
-		: { label: "Hide this post" };
+		: { label: t`Hide this post` };
 	return (
 		<Card testID="post">
 			<AuthorLine
 				statement={post}
-				evidence={{ id, type, heading: `Public ${type}` }}
+				evidence={{ id, type, heading: EVIDENCE_HEADINGS[type]() }}
 				hide={{ ...hide, onPress: () => hiding.run(id) }}
 			/>
 			{transferId ? (
 				<PublicClip post={post} fileId={transferId} />
 			) : (
-				<Badge {...POST_TYPES[type]} />
+				<Badge {...POST_TYPES[type]()} />
 			)}
 			<StatementBody statement={post} source="post" />
 			<PublicLabel />
 			{mine && (
 				<Text variant="caption" ink="muted">
 					{post.handedOver
-						? "Another phone has taken it."
-						: "Waiting for a phone in range."}
+						? t`Another phone has taken it.`
+						: t`Waiting for a phone in range.`}
 				</Text>
 			)}
 		</Card>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { PublicLabel, PublicReach } from "@/components/posts/public-label";
@@ -34,15 +35,15 @@ export function PostForm(): ReactElement {
 
 	return (
 		<Screen
-			title="New post"
+			title={t`New post`}
 			footer={
 				<>
 					<PublicLabel />
 					<Submit
 						label={
 							busy && where.withPosition
-								? "Finding your position"
-								: "Post to everyone nearby"
+								? t`Finding your position`
+								: t`Post to everyone nearby`
 						}
 						busy={busy}
 						problem={problem}
@@ -52,14 +53,14 @@ export function PostForm(): ReactElement {
 			}
 		>
 			<ChoicePills<WrittenType>
-				label="Type of post"
+				label={t`Type of post`}
 				options={optionsFor(WRITTEN_TYPES)}
 				value={type}
 				onChange={setType}
 			/>
 			<TextField
 				multiline
-				label="Your post"
+				label={t`Your post`}
 				editable={!busy}
 				limit={POST_LIMIT.characters}
 				value={text}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { LucideIcon } from "lucide-react-native";
 import HandHeart from "lucide-react-native/icons/hand-heart";
 import HandHelping from "lucide-react-native/icons/hand-helping";
@@ -9,17 +10,30 @@ import type { Tone } from "@/theme";
 
 export const POST_TYPES: Record<
 	PostType,
-	{ label: string; icon: LucideIcon; tone?: Tone }
+	() => { label: string; icon: LucideIcon; tone?: Tone }
 > = {
-	message: { label: "Message", icon: MessageSquare },
-	alert: { label: "Alert", icon: TriangleAlert, tone: "danger" },
-	need: { label: "Need", icon: HandHelping },
-	offer: { label: "Offer", icon: HandHeart },
-	walkie: { label: "Walkie", icon: Mic },
+	message: () => ({ label: t`Message`, icon: MessageSquare }),
+	alert: () => ({
+		label: t({ message: "Alert", context: "type of post" }),
+		icon: TriangleAlert,
+		tone: "danger",
+	}),
+	need: () => ({
+		label: t({ message: "Need", context: "type of post" }),
+		icon: HandHelping,
+	}),
+	offer: () => ({
+		label: t({ message: "Offer", context: "type of post" }),
+		icon: HandHeart,
+	}),
+	walkie: () => ({
+		label: t({ message: "Walkie", context: "type of post" }),
+		icon: Mic,
+	}),
 };
 
 export function optionsFor<Type extends PostType>(
 	types: readonly Type[],
 ): { value: Type; label: string }[] {
-	return types.map((value) => ({ value, label: POST_TYPES[value].label }));
+	return types.map((value) => ({ value, label: POST_TYPES[value]().label }));
 }

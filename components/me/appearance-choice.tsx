@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { ChoicePills } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
@@ -7,21 +8,28 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { chooseAppearance } from "@/src/actions/settings";
 
-const OPTIONS = [
-	{ value: "system", label: "System" },
-	{ value: "light", label: "Light" },
-	{ value: "dark", label: "Dark" },
-] as const;
-
 export function AppearanceChoice(): ReactElement {
 	const { appearance } = useWatch(usePhone().settings);
 	const choose = useAction(chooseAppearance);
 	return (
 		<Column gap="sm">
-			<SectionLabel>Appearance</SectionLabel>
+			<SectionLabel>{t`Appearance`}</SectionLabel>
 			<ChoicePills
-				label="Appearance"
-				options={OPTIONS}
+				label={t`Appearance`}
+				options={[
+					{
+						value: "system",
+						label: t({ message: "System", context: "appearance" }),
+					},
+					{
+						value: "light",
+						label: t({ message: "Light", context: "appearance" }),
+					},
+					{
+						value: "dark",
+						label: t({ message: "Dark", context: "appearance" }),
+					},
+				]}
 				value={appearance}
 				onChange={choose.run}
 			/>

@@ -1,30 +1,42 @@
+import { t } from "@lingui/core/macro";
+
 interface Credit {
 	work: string;
 	terms: string;
 }
 
-export const CREDITS: Record<string, Credit[]> = {
-	"Words, type and icons": [
+// untranslated: the names of libraries and licences
+const LIBRARIES: Credit[] = [
+	{ work: "React Native and Expo", terms: "MIT" },
+	{ work: "libsodium", terms: "ISC" },
+	{ work: "react-native-ble-plx", terms: "Apache 2.0" },
+	{ work: "Reanimated, Gesture Handler", terms: "MIT" },
+	{ work: "TinyBase, Zod, noble, geolib", terms: "MIT" },
+	{ work: "cborg, Internationalized", terms: "Apache 2.0" },
+	{ work: "scure, uuid, ipaddr.js, unicode-segmenter", terms: "MIT" },
+	{ work: "react-native-wifi-reborn", terms: "ISC" },
+];
+
+export function listCredits(): { label: string; credits: Credit[] }[] {
+	// untranslated: the names of works, authors and licences
+	const assets = [
 		{
-			work: "EFF long word list",
+			work: t`EFF long word list`,
 			terms: "Electronic Frontier Foundation · CC BY",
 		},
 		{
 			work: "Inter",
 			terms: "The Inter Project Authors · SIL Open Font License",
 		},
-		{ work: "Lucide", terms: "ISC · icons from Feather, MIT" },
-	],
-	Software: [
-		{ work: "React Native and Expo", terms: "MIT" },
-		{ work: "libsodium", terms: "ISC" },
-		{ work: "SQLite", terms: "Public domain" },
-		{ work: "react-native-ble-plx", terms: "Apache 2.0" },
-		{ work: "Reanimated, Gesture Handler", terms: "MIT" },
-		{ work: "TinyBase, Zod, noble, geolib", terms: "MIT" },
-		{ work: "cborg, Internationalized", terms: "Apache 2.0" },
-		{ work: "scure, uuid, ipaddr.js, unicode-segmenter", terms: "MIT" },
-		{ work: "react-native-wifi-reborn", terms: "ISC" },
-		{ work: "Other React Native libraries", terms: "MIT" },
-	],
-};
+		{ work: "Lucide", terms: t`ISC · icons from Feather, MIT` },
+	];
+	const software = [
+		...LIBRARIES,
+		{ work: "SQLite", terms: t`Public domain` },
+		{ work: t`Other React Native libraries`, terms: "MIT" },
+	];
+	return [
+		{ label: t`Words, type and icons`, credits: assets },
+		{ label: t`Software`, credits: software },
+	];
+}

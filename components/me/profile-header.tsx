@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { Portrait } from "@/components/profile/portrait";
@@ -16,7 +17,7 @@ export function ProfileHeader(): ReactElement {
 			<Portrait avatar={avatar} name={nickname} />
 			{mode === "protected" && (
 				<Column centered>
-					<Badge icon={ShieldCheck} tone="verified" label="Protected mode" />
+					<Badge icon={ShieldCheck} tone="verified" label={t`Protected mode`} />
 				</Column>
 			)}
 			<WrongDateNotice />

@@ -1,8 +1,13 @@
+import { t } from "@lingui/core/macro";
 import FileText from "lucide-react-native/icons/file-text";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PhotoGesture } from "@/components/photo/photo-gesture";
+import {
+	labelsForPhotoFrom,
+	labelsForPhotoFromUnknown,
+} from "@/components/photo/photo-labels";
 import { Springy } from "@/components/ui/springy";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
@@ -34,12 +39,14 @@ function Photo({ attachment }: AttachmentProps): ReactElement {
 	return (
 		<PhotoGesture
 			key={transferId}
-			whose={sender ? `from ${sender.name}` : "that was sent to you"}
+			labels={
+				sender ? labelsForPhotoFrom(sender.name) : labelsForPhotoFromUnknown()
+			}
 			file={isHere(attachment) ? transferId : null}
 			shape={width / height}
 			blur={blur}
 			status={{
-				title: failure ? "It has not arrived" : "Still arriving",
+				title: failure ? t`It has not arrived` : t`Still arriving`,
 				ended: true,
 			}}
 			style={styles.photo}
@@ -62,14 +69,14 @@ function Document({ attachment, ink }: AttachmentProps): ReactElement {
 		return <FileLabel icon={FileText} name={name} detail={size} ink={ink} />;
 	return (
 		<Springy
-			aria-label={`${name}, ${size}, Open`}
+			aria-label={t`${name}, ${size}, Open`}
 			disabled={opening.busy}
 			onPress={opening.run}
 		>
 			<FileLabel
 				icon={FileText}
 				name={name}
-				detail={`${size} · Open`}
+				detail={t`${size} · Open`}
 				ink={ink}
 			/>
 		</Springy>
@@ -85,7 +92,7 @@ export function AttachmentContent({
 	const { transferId, durationMs } = attachment;
 	if (type === "photo") return <Photo {...props} />;
 	if (type === "document") return <Document {...props} />;
-	const label = type === "walkie" ? "Walkie-talkie" : "Voice note";
+	const label = type === "walkie" ? t`Walkie-talkie` : t`Voice note`;
 	return isHere(attachment) ? (
 		<AudioPlayer
 			fileId={transferId}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { type ReactElement, useEffect } from "react";
@@ -48,7 +49,11 @@ export function AudioPlayer({
 			<InkButton
 				icon={own?.playing ? Pause : Play}
 				ink={ink}
-				label={`${own?.playing ? "Pause" : "Play"}: ${label}`}
+				label={
+					own?.playing
+						? t`Pause: ${{ recording: label }}`
+						: t`Play: ${{ recording: label }}`
+				}
 				disabled={recording}
 				onPress={() => togglePlayback(files, fileId)}
 			/>
@@ -56,7 +61,11 @@ export function AudioPlayer({
 				<Text variant="detail" ink={ink}>
 					{label} · {formatTimer(durationMs - positionMs)}
 				</Text>
-				<ProgressBar label="Played" ink={ink} value={positionMs / durationMs} />
+				<ProgressBar
+					label={t({ message: "Played", comment: "Progress of a recording" })}
+					ink={ink}
+					value={positionMs / durationMs}
+				/>
 			</Column>
 		</Row>
 	);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Image } from "expo-image";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -22,7 +23,7 @@ export function OwnPhoto({
 	return (
 		<Image
 			accessible
-			accessibilityLabel="Your photo"
+			accessibilityLabel={t`Your photo`}
 			source={uri}
 			cachePolicy="none"
 			style={[styles.photo, { aspectRatio: frameShape(shape) }]}

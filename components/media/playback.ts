@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import {
 	type AudioPlayer,
 	createAudioPlayer,
@@ -30,7 +31,7 @@ export function stopPlayback(): void {
 
 function giveUp(): void {
 	stopPlayback();
-	showToast("This recording can't be played.", "problem");
+	showToast(t`This recording can't be played.`, "problem");
 }
 
 async function begin(files: Files, fileId: string): Promise<void> {

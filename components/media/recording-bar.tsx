@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Mic from "lucide-react-native/icons/mic";
 import MicOff from "lucide-react-native/icons/mic-off";
@@ -29,19 +30,19 @@ export function RecordingBar({
 	const palette = usePalette();
 	const live = recorder.phase === "recording";
 	useDiscardGuard(!recorder.sending, {
-		title: "Discard the recording?",
-		cancel: "Keep it",
+		title: t`Discard the recording?`,
+		cancel: t`Keep it`,
 	});
 	useHaptic(live ? "heavy" : "warning");
 	// Nothing is spoken while the microphone would pick it up.
 	useAnnouncement(
-		live || recorder.sending ? null : "Recording stopped. Send or discard it.",
+		live || recorder.sending ? null : t`Recording stopped. Send or discard it.`,
 	);
 	return (
 		<Row>
 			<IconButton
 				icon={Trash}
-				label="Discard recording"
+				label={t`Discard recording`}
 				variant="dangerSoft"
 				size={SIZE.control}
 				onPress={recorder.discard}
@@ -53,7 +54,11 @@ export function RecordingBar({
 			>
 				<Icon
 					icon={live ? Mic : MicOff}
-					label={live ? "Recording" : "Stopped"}
+					label={
+						live
+							? t({ message: "Recording", context: "in progress" })
+							: t({ message: "Stopped", context: "recording" })
+					}
 					ink={live ? "danger" : "muted"}
 					size={20}
 				/>
@@ -61,7 +66,7 @@ export function RecordingBar({
 			</Row>
 			<IconButton
 				icon={ArrowUp}
-				label="Send recording"
+				label={t`Send recording`}
 				variant="primary"
 				size={SIZE.control}
 				disabled={recorder.sending}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
@@ -13,12 +14,12 @@ import { formatSize } from "@/src/text/format";
 import type { AttachmentProps } from "./attachment-content";
 import { InkButton } from "./ink-button";
 
-const WHY_NOT_RECEIVED: Record<TransferFailure, string> = {
-	withdrawn: "The sender cancelled it",
-	declined: "You cancelled it",
-	diskFull: "This phone is full. Free some space first.",
-	damaged: "It arrived damaged",
-	expired: "The rest of it never came",
+const WHY_NOT_RECEIVED: Record<TransferFailure, () => string> = {
+	withdrawn: () => t`The sender cancelled it`,
+	declined: () => t`You cancelled it`,
+	diskFull: () => t`This phone is full. Free some space first.`,
+	damaged: () => t`It arrived damaged`,
+	expired: () => t`The rest of it never came`,
 };
 
 function progressOf({
@@ -27,10 +28,13 @@ function progressOf({
 	bytesTransferred,
 	sizeBytes,
 }: Attachment): string {
-	const moving = mine ? "Sending" : "Receiving";
-	const still = status === "paused" ? "Paused" : "Waiting";
-	const verb = status === "transferring" ? moving : still;
-	return `${verb}, ${Math.floor((100 * bytesTransferred) / sizeBytes)}% of ${formatSize(sizeBytes)}`;
+	const percent = Math.floor((100 * bytesTransferred) / sizeBytes);
+	const size = formatSize(sizeBytes);
+	if (status === "paused") return t`Paused, ${percent}% of ${size}`;
+	if (status !== "transferring") return t`Waiting, ${percent}% of ${size}`;
+	return mine
+		? t`Sending, ${percent}% of ${size}`
+		: t`Receiving, ${percent}% of ${size}`;
 }
 
 function NotReceived({
@@ -49,13 +53,13 @@ function NotReceived({
 				ink={chosen ? "muted" : "danger"}
 				style={styles.fill}
 			>
-				{WHY_NOT_RECEIVED[failure]}
+				{WHY_NOT_RECEIVED[failure]()}
 			</Text>
 			{failure !== "withdrawn" && (
 				<InkButton
 					icon={RotateCw}
 					ink="text"
-					label="Ask for it again"
+					label={t`Ask for it again`}
 					onPress={() => request(id)}
 				/>
 			)}
@@ -79,7 +83,11 @@ export function TransferState({
 					{progressOf(attachment)}
 				</Text>
 				<ProgressBar
-					label={mine ? "Sent" : "Received"}
+					label={
+						mine
+							? t({ message: "Sent", comment: "Progress of a file" })
+							: t`Received`
+					}
 					ink={ink}
 					value={bytesTransferred / sizeBytes}
 				/>
@@ -87,7 +95,7 @@ export function TransferState({
 			<InkButton
 				icon={X}
 				ink={ink}
-				label="Cancel transfer"
+				label={t`Cancel transfer`}
 				onPress={() => cancel(id)}
 			/>
 		</Row>

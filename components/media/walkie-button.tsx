@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Mic from "lucide-react-native/icons/mic";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, type ReactNode, useState } from "react";
@@ -26,16 +27,22 @@ const CANCEL_DISTANCE = 70;
 
 type Finger = "up" | "holding" | "away";
 
-const LOOKS: Record<Finger, { hint: string; ink: Ink; ground: keyof Palette }> =
-	{
-		up: { hint: "Or tap to start", ink: "onPrimary", ground: "primary" },
-		holding: {
-			hint: "Release to send, slide to cancel",
-			ink: "onPrimary",
-			ground: "danger",
-		},
-		away: { hint: "Release to cancel", ink: "danger", ground: "dangerTint" },
-	};
+const LOOKS: Record<
+	Finger,
+	() => { hint: string; ink: Ink; ground: keyof Palette }
+> = {
+	up: () => ({ hint: t`Or tap to start`, ink: "onPrimary", ground: "primary" }),
+	holding: () => ({
+		hint: t`Release to send, slide to cancel`,
+		ink: "onPrimary",
+		ground: "danger",
+	}),
+	away: () => ({
+		hint: t`Release to cancel`,
+		ink: "danger",
+		ground: "dangerTint",
+	}),
+};
 
 function hasSlid(drag: {
 	translationX: number;
@@ -80,14 +87,14 @@ export function WalkieButton({
 		});
 
 	if (finger === "up" && !idle) return <RecordingBar recorder={recorder} />;
-	const { hint, ink, ground } = LOOKS[held ? finger : "up"];
+	const { hint, ink, ground } = LOOKS[held ? finger : "up"]();
 	return (
 		<Row>
 			{leading}
 			<GestureDetector gesture={hold}>
 				<View collapsable={false} style={styles.fill}>
 					<Springy
-						aria-label="Hold to talk, or tap to start"
+						aria-label={t`Hold to talk, or tap to start`}
 						delayLongPress={HOLD_AFTER_MS}
 						// Keeps the end of a hold from counting as a tap.
 						onLongPress={() => {}}
@@ -97,7 +104,7 @@ export function WalkieButton({
 						<Icon icon={held && finger === "away" ? Trash : Mic} ink={ink} />
 						<View style={styles.words}>
 							<Text variant="strong" ink={ink}>
-								{held ? timerOf(recorder) : "Hold to talk"}
+								{held ? timerOf(recorder) : t`Hold to talk`}
 							</Text>
 							<Text variant="caption" ink={ink}>
 								{hint}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { KeepAwake } from "@/components/keep-awake";
 import { Button } from "@/components/ui/button";
@@ -12,7 +13,7 @@ import { chooseWifi } from "@/src/actions/wifi";
 import { getWifiChoice } from "@/src/stores/wifi";
 import { usePalette } from "@/theme";
 import type { AttachmentProps } from "./attachment-content";
-import { type WayOn, wifiWords } from "./wifi-words";
+import { type WifiAction, wifiWords } from "./wifi-words";
 
 /** What an unfinished large file is doing or waiting for, and the way on. */
 export function WifiState({
@@ -30,15 +31,18 @@ export function WifiState({
 
 	const {
 		text,
-		ways = [],
+		actions = [],
 		moving,
 	} = wifiWords(attachment, choice, states, inRange);
-	const presses: Record<WayOn, () => unknown> = {
-		"Use Wi-Fi": () => choose(id, true),
-		"Try again": () => choose(id, true),
-		"Not now": () => choose(id, false),
-		Pause: () => choose(id, false),
-		"Open settings": () => platform.permissions.openSettings(),
+	const buttons: Record<WifiAction, { label: string; onPress(): unknown }> = {
+		approve: { label: t`Use Wi-Fi`, onPress: () => choose(id, true) },
+		retry: { label: t`Try again`, onPress: () => choose(id, true) },
+		decline: { label: t`Not now`, onPress: () => choose(id, false) },
+		pause: { label: t`Pause`, onPress: () => choose(id, false) },
+		settings: {
+			label: t`Open settings`,
+			onPress: () => platform.permissions.openSettings(),
+		},
 	};
 	return (
 		<Column gap="sm">
@@ -46,16 +50,15 @@ export function WifiState({
 			<Text variant="detail" ink={ink} aria-live="polite">
 				{text}
 			</Text>
-			{ways.length > 0 && (
+			{actions.length > 0 && (
 				<Row wrap>
-					{ways.map((way, index) => (
+					{actions.map((action, index) => (
 						<Button
-							key={way}
+							key={action}
 							compact
-							label={way}
 							variant={mine ? "primary" : "plain"}
 							style={index === 0 && outline}
-							onPress={presses[way]}
+							{...buttons[action]}
 						/>
 					))}
 				</Row>

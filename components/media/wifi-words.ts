@@ -1,79 +1,79 @@
+import { t } from "@lingui/core/macro";
 import type { WifiState } from "@/src/api/media";
 import type { Attachment } from "@/src/stores/attachments";
 import type { WifiChoice } from "@/src/stores/wifi";
 
-export type WayOn =
-	"Use Wi-Fi" | "Not now" | "Pause" | "Try again" | "Open settings";
+export type WifiAction = "approve" | "decline" | "pause" | "retry" | "settings";
 
 interface Words {
 	text: string;
-	ways?: WayOn[];
+	actions?: WifiAction[];
 	moving?: boolean;
 }
 
 const moving = (text: string): Words => ({
 	text,
-	ways: ["Pause"],
+	actions: ["pause"],
 	moving: true,
 });
-const stuck = (text: string): Words => ({ text, ways: ["Try again"] });
+const stuck = (text: string): Words => ({ text, actions: ["retry"] });
 
 /** For this phone and, where they differ, for the other. */
-const WORDS: Record<WifiState["step"], [own: Words, theirs?: Words]> = {
-	undecided: [
+const WORDS: Record<WifiState["step"], () => [own: Words, theirs?: Words]> = {
+	undecided: () => [
 		{
-			text: "Too large for Bluetooth. Link the two phones by Wi-Fi for this file? Yours may leave its network until it is done.",
-			ways: ["Use Wi-Fi", "Not now"],
+			text: t`Too large for Bluetooth. Link the two phones by Wi-Fi for this file? Yours may leave its network until it is done.`,
+			actions: ["approve", "decline"],
 		},
-		{ text: "Waiting for them to approve Wi-Fi", ways: ["Pause"] },
+		{ text: t`Waiting for them to approve Wi-Fi`, actions: ["pause"] },
 	],
-	declined: [
-		{ text: "It waits until you approve Wi-Fi", ways: ["Use Wi-Fi"] },
-		{ text: "They declined Wi-Fi for now. It goes on when they approve." },
+	declined: () => [
+		{ text: t`It waits until you approve Wi-Fi`, actions: ["approve"] },
+		{ text: t`They declined Wi-Fi for now. It goes on when they approve.` },
 	],
-	permission: [
+	permission: () => [
 		{
-			text: "Permission denied. Allow Local network on an iPhone, or Nearby devices and Location on Android.",
-			ways: ["Open settings", "Try again"],
+			text: t`Permission denied. Allow Local network on an iPhone, or Nearby devices and Location on Android.`,
+			actions: ["settings", "retry"],
 		},
-		stuck("Their phone needs a permission for Wi-Fi"),
+		stuck(t`Their phone needs a permission for Wi-Fi`),
 	],
-	busy: [{ text: "Waiting for another file to finish" }],
-	apart: [
+	busy: () => [{ text: t`Waiting for another file to finish` }],
+	apart: () => [
 		{
-			text: "Move closer. It goes on when their phone is in direct range.",
-			ways: ["Pause"],
+			text: t`Move closer. It goes on when their phone is in direct range.`,
+			actions: ["pause"],
 		},
 	],
-	wifiOff: [
-		stuck("Switch Wi-Fi on to go on. No internet is needed."),
-		stuck("Their Wi-Fi is off"),
+	wifiOff: () => [
+		stuck(t`Switch Wi-Fi on to go on. No internet is needed.`),
+		stuck(t`Their Wi-Fi is off`),
 	],
-	noNetwork: [
+	noNetwork: () => [
 		stuck(
-			"Two iPhones need a shared network. Join the same Wi-Fi, or one of you opens Settings, Personal Hotspot, Allow Others to Join, and the other joins it.",
+			t`Two iPhones need a shared network. Join the same Wi-Fi, or one of you opens Settings, Personal Hotspot, Allow Others to Join, and the other joins it.`,
 		),
 	],
-	noHotspot: [
+	noHotspot: () => [
 		stuck(
-			"The hotspot did not connect. Switch on Wi-Fi, and Location on Android, keep the app open on both phones and agree to join. Or join the same Wi-Fi.",
+			t`The hotspot did not connect. Switch on Wi-Fi, and Location on Android, keep the app open on both phones and agree to join. Or join the same Wi-Fi.`,
 		),
 	],
-	cut: [{ text: "No Wi-Fi link. Trying again…", ways: ["Pause"] }],
-	connecting: [moving("Connecting over Wi-Fi…")],
-	hosting: [
-		moving("Starting a hotspot for this file…"),
-		moving("Joining their hotspot…"),
+	cut: () => [{ text: t`No Wi-Fi link. Trying again…`, actions: ["pause"] }],
+	connecting: () => [moving(t`Connecting over Wi-Fi…`)],
+	hosting: () => [
+		moving(t`Starting a hotspot for this file…`),
+		moving(t`Joining their hotspot…`),
 	],
-	onNetwork: [moving("Over the Wi-Fi that you share")],
-	onHotspot: [
-		moving("Over this phone's hotspot"),
-		moving("Over their hotspot"),
+	onNetwork: () => [moving(t`Over the Wi-Fi that you share`)],
+	onHotspot: () => [
+		moving(t`Over this phone's hotspot`),
+		moving(t`Over their hotspot`),
 	],
 };
 
 function wordsFor({ step, theirs }: WifiState): Words {
-	const [own, other = own] = WORDS[step];
+	const [own, other = own] = WORDS[step]();
 	return theirs ? other : own;
 }
 
@@ -84,7 +84,7 @@ export function wifiWords(
 	inRange: boolean,
 ): Words {
 	if (choice !== "approved") return wordsFor({ step: choice, theirs: false });
-	if (bytesTransferred === sizeBytes) return { text: "Checking the file…" };
+	if (bytesTransferred === sizeBytes) return { text: t`Checking the file…` };
 	const busy = [...states.values()].some((state) => wordsFor(state).moving);
 	const words = wordsFor(
 		states.get(id) ?? { step: busy ? "busy" : "undecided", theirs: true },

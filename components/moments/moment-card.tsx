@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { Byline } from "@/components/people/byline";
@@ -16,16 +17,21 @@ import { withFewBreaks } from "@/src/rules/posts";
 import { getContact } from "@/src/stores/contacts";
 import { listRecipients, type Moment } from "@/src/stores/moments";
 import { formatDuration } from "@/src/text/format";
+import { joinWithCommas } from "@/src/text/lists";
 import { isolated } from "@/src/text/people";
 
 function Recipients({ momentId }: { momentId: string }): ReactElement {
-	const names = useQuery(listRecipients, momentId)?.map(
-		({ name, delivered }) =>
-			`${isolated(name ?? "a removed contact")} (${delivered ? "delivered" : "waiting"})`,
+	const recipients = (useQuery(listRecipients, momentId) ?? []).map(
+		(recipient) => {
+			const name = isolated(recipient.name ?? t`a removed contact`);
+			return recipient.delivered
+				? t`${name} (delivered)`
+				: t`${name} (waiting)`;
+		},
 	);
 	return (
 		<Text variant="caption" ink="muted">
-			To {names?.join(", ")}
+			{t`To ${{ recipients: joinWithCommas(recipients) }}`}
 		</Text>
 	);
 }
@@ -40,15 +46,15 @@ export function MomentCard({
 	const left = useTimeLeft(moment.expiresAt);
 	const removing = useAction(removeMoment);
 	const mine = moment.authorId === me.id;
-	const author = mine ? { name: "You", avatar: me.avatar } : contact;
+	const author = mine ? { name: t`You`, avatar: me.avatar } : contact;
 	// A full disk can delay the erasing, but not this.
 	if (!author || left === 0) return null;
 
 	async function remove(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: "Remove this moment?",
-			message: "Other phones that have it keep it until its 24 hours end.",
-			action: "Remove",
+			title: t`Remove this moment?`,
+			message: t`Other phones that have it keep it until its 24 hours end.`,
+			action: t`Remove`,
 			danger: true,
 		});
 		if (agreed) await removing.run(moment.id);
@@ -59,9 +65,13 @@ export function MomentCard({
 			<Byline
 				author={author}
 				badge={contact && <StandingBadge contact={contact} />}
-				note={`${formatDuration(left)} left`}
+				note={t`${{ duration: formatDuration(left) }} left`}
 			>
-				<IconButton icon={Trash} label="Remove this moment" onPress={remove} />
+				<IconButton
+					icon={Trash}
+					label={t`Remove this moment`}
+					onPress={remove}
+				/>
 			</Byline>
 			<UserText>{withFewBreaks(moment.text)}</UserText>
 			{mine && <Recipients momentId={moment.id} />}

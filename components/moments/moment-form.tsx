@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { ContactPicker } from "@/components/people/contact-picker";
 import { Screen } from "@/components/ui/screen";
@@ -25,15 +26,20 @@ export function MomentForm(): ReactElement {
 
 	return (
 		<Screen
-			title="New moment"
+			title={t`New moment`}
 			footer={
-				<Submit label="Share" busy={busy} problem={problem} onPress={share} />
+				<Submit
+					label={t({ message: "Share", comment: "Verb" })}
+					busy={busy}
+					problem={problem}
+					onPress={share}
+				/>
 			}
 		>
 			<TextField
 				multiline
-				label="Your moment"
-				hint="Encrypted for each person you choose, and gone after 24 hours. They could still copy it."
+				label={t`Your moment`}
+				hint={t`Encrypted for each person you choose, and gone after 24 hours. They could still copy it.`}
 				limit={MOMENT_LIMIT.characters}
 				value={text}
 				onChangeText={(typed) => {
@@ -42,7 +48,7 @@ export function MomentForm(): ReactElement {
 				}}
 			/>
 			<ContactPicker
-				label="Share with"
+				label={t`Share with`}
 				chosen={chosen}
 				onChange={(ids) => {
 					setChosen(ids);

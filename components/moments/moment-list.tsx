@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { type ReactElement, useEffect } from "react";
 import { CardList } from "@/components/ui/card";
@@ -25,8 +26,8 @@ export function MomentList(): ReactElement {
 				moments && (
 					<EmptyState
 						icon={Hourglass}
-						title="No moments"
-						detail="A moment is a few words for the contacts you choose. It's gone after 24 hours."
+						title={t`No moments`}
+						detail={t`A moment is a few words for the contacts you choose. It's gone after 24 hours.`}
 					/>
 				)
 			}

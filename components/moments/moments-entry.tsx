@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
@@ -5,12 +6,13 @@ import { IconButton } from "@/components/ui/button";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useQuery } from "@/hooks/useQuery";
 import { countNewMoments } from "@/src/stores/moments";
-import { formatCount } from "@/src/text/format";
 
 const openMoments = (): void => router.push("/moments");
 
 export function MomentsButton(): ReactElement {
-	return <IconButton icon={Hourglass} label="Moments" onPress={openMoments} />;
+	return (
+		<IconButton icon={Hourglass} label={t`Moments`} onPress={openMoments} />
+	);
 }
 
 /** In place of a notification, which could outlast the moment. */
@@ -19,7 +21,7 @@ export function NewMomentsStrip(): ReactElement | null {
 	return count ? (
 		<NoticeStrip
 			icon={Hourglass}
-			text={formatCount(count, "new moment")}
+			text={plural(count, { one: "# new moment", other: "# new moments" })}
 			onPress={openMoments}
 		/>
 	) : null;

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
@@ -16,8 +17,8 @@ export function HiddenCards({
 	const hiding = useAction(setCardHidden);
 	return (
 		<Section
-			label="Hidden"
-			note="They aren't told, and can still wave. A card comes back if it changes."
+			label={t({ message: "Hidden", comment: "Heading over hidden strangers" })}
+			note={t`They aren't told, and can still wave. A card comes back if it changes.`}
 		>
 			{strangers.map((stranger) => (
 				<ListRow
@@ -26,8 +27,8 @@ export function HiddenCards({
 					trailing={
 						<Button
 							compact
-							label="Undo"
-							spokenLabel={`Undo hiding ${aliasOf(stranger.discoveryId)}`}
+							label={t`Undo`}
+							spokenLabel={t`Undo hiding ${{ name: aliasOf(stranger.discoveryId) }}`}
 							variant="secondary"
 							onPress={() => hiding.run(stranger, false)}
 						/>

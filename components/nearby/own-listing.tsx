@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -18,16 +19,16 @@ export function OwnListing(): ReactElement {
 	const { listed } = useWatch(phone.settings);
 	const discoveryId = bytesToHex(useWatch(phone.discoveryId));
 	const card = readCard(useWatch(phone.publicCard));
-	const shown = nameFields(card);
+	const fields = nameFields(card);
 	const list = useAction(setListed);
 	return (
 		<Section>
 			<SwitchRow
-				title="List me in Nearby"
+				title={t`List me in Nearby`}
 				detail={
 					listed
 						? undefined
-						: "Strangers can't see you. You can still wave at them."
+						: t`Strangers can't see you. You can still wave at them.`
 				}
 				value={listed}
 				onChange={list.run}
@@ -40,8 +41,16 @@ export function OwnListing(): ReactElement {
 							size={40}
 						/>
 					}
-					title={`You appear as ${aliasOf(discoveryId)}`}
-					detail={shown ? `With your ${shown}` : "A new name every 15 minutes"}
+					title={t`You appear as ${{ name: aliasOf(discoveryId) }}`}
+					detail={
+						fields
+							? t({
+									message: `With your ${fields}`,
+									comment:
+										"{fields} lists parts of a profile: avatar, photo and interests",
+								})
+							: t`A new name every 15 minutes`
+					}
 					onPress={() => router.push("/me/preview")}
 				/>
 			)}

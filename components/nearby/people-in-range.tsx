@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -17,7 +18,6 @@ import { isHidden } from "@/src/api/people";
 import type { Contact } from "@/src/stores/contacts";
 import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
-import { formatCount } from "@/src/text/format";
 import { HiddenCards } from "./hidden-cards";
 import { StrangerCard } from "./stranger-card";
 
@@ -43,7 +43,7 @@ export function PeopleInRange(): ReactElement | null {
 		<>
 			{strangers.length > 0 && (
 				<Column gap="sm">
-					<SectionLabel>People in range</SectionLabel>
+					<SectionLabel>{t`People in range`}</SectionLabel>
 					{strangers.map((stranger) => (
 						<StrangerCard
 							key={stranger.link}
@@ -57,14 +57,13 @@ export function PeopleInRange(): ReactElement | null {
 						/>
 					))}
 					<SectionNote>
-						A wave shares your nickname and offers a chat. It starts only if
-						they accept.
+						{t`A wave shares your nickname and offers a chat. It starts only if they accept.`}
 					</SectionNote>
 				</Column>
 			)}
 			{friends.length > 0 && (
 				<Column gap="sm">
-					<SectionLabel>Contacts in range</SectionLabel>
+					<SectionLabel>{t`Contacts in range`}</SectionLabel>
 					{friends.map((contact) => (
 						<ContactInRange key={contact.id} contact={contact} />
 					))}
@@ -74,13 +73,19 @@ export function PeopleInRange(): ReactElement | null {
 			{listed.length + friends.length === 0 && (
 				<EmptyState
 					icon={Radar}
-					title="Nobody to wave at yet"
-					detail="People show up here when they are within Bluetooth range and have listed themselves."
+					title={t`Nobody to wave at yet`}
+					detail={t`People show up here when they are within Bluetooth range and have listed themselves.`}
 				/>
 			)}
 			{outOfSight.length > 0 && (
 				<SectionNote>
-					{`${formatCount(outOfSight.length, "earlier wave")} can still be accepted, for up to a day.`}
+					{plural(
+						{ count: outOfSight.length },
+						{
+							one: "# earlier wave can still be accepted, for up to a day.",
+							other: "# earlier waves can still be accepted, for up to a day.",
+						},
+					)}
 				</SectionNote>
 			)}
 		</>
@@ -94,7 +99,7 @@ function ContactInRange({ contact }: { contact: Contact }): ReactElement {
 			leading={<Avatar avatar={contact.avatar} />}
 			title={contact.name}
 			mark={contact.verified && <Icon icon={Lock} size={15} ink="verified" />}
-			detail={contact.verified ? "Verified" : "Not verified"}
+			detail={contact.verified ? t`Verified` : t`Not verified`}
 			trailing={<Icon icon={MessageCircle} ink="muted" />}
 			onPress={() => router.push(`/chat/${contact.id}`)}
 		/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -28,19 +29,19 @@ export function StrangerCard({
 	const card = readCard(listing?.card);
 	const hiding = useAction(setCardHidden);
 	const { progress } = useSentWave(discoveryId);
-	const otherwise = card.photo ? "Shares a photo" : undefined;
+	const otherwise = card.photo ? t`Shares a photo` : undefined;
 	useAnnouncement(progress);
 	return (
 		<PersonCard
 			avatar={avatarOfStranger(stranger)}
 			name={alias}
-			detail={progress ?? (wavedAtMe ? "Waved at you" : otherwise)}
+			detail={progress ?? (wavedAtMe ? t`Waved at you` : otherwise)}
 			action={
 				filledFields(card).some((field) => field !== "avatar") && (
 					<IconButton
 						icon={ChevronRight}
 						variant="secondary"
-						label={`Profile of ${alias}`}
+						label={t`Profile of ${alias}`}
 						onPress={() => router.push(`/stranger/${discoveryId}`)}
 					/>
 				)
@@ -51,8 +52,8 @@ export function StrangerCard({
 				<WaveButton discoveryId={discoveryId} />
 				<Button
 					compact
-					label="Hide"
-					spokenLabel={`Hide ${alias}`}
+					label={t`Hide`}
+					spokenLabel={t`Hide ${alias}`}
 					icon={EyeOff}
 					variant="plain"
 					onPress={() => hiding.run(stranger, true)}

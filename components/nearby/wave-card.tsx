@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
@@ -25,7 +26,7 @@ export function WaveCard({
 	contacts: Contact[];
 }): ReactElement {
 	const phones = useWatch(usePhone().nearby);
-	const dates = useDates();
+	const time = useDates().stamp(wave.receivedOn);
 	const accept = useAction(acceptWave);
 	const ignore = useAction(ignoreWave);
 	const { block } = useBlocking();
@@ -43,26 +44,37 @@ export function WaveCard({
 	}
 
 	const answers = [
-		{ label: "Accept", variant: "primary", onPress: openChat },
 		{
-			label: "Ignore",
+			label: t`Accept`,
+			spokenLabel: t`Accept ${{ name: person.name }}`,
+			variant: "primary",
+			onPress: openChat,
+		},
+		{
+			label: t`Ignore`,
+			spokenLabel: t`Ignore ${{ name: person.name }}`,
 			variant: "secondary",
 			onPress: () => ignore.run(wave.id),
 		},
-		{ label: "Block", variant: "dangerSoft", onPress: () => block(person) },
+		{
+			label: t`Block`,
+			spokenLabel: t`Block ${{ name: person.name }}`,
+			variant: "dangerSoft",
+			onPress: () => block(person),
+		},
 	] as const;
 
 	return (
 		<PersonCard
 			avatar={person.avatar}
 			name={person.name}
-			detail={`${known ? "Your contact" : "Someone new"} · ${dates.stamp(wave.receivedOn)}`}
+			detail={known ? t`Your contact · ${time}` : t`Someone new · ${time}`}
 		>
 			{namesake && (
 				<NoticeStrip
 					tone="caution"
 					icon={TriangleAlert}
-					text={`This is not your contact ${isolated(namesake.name)}. Anyone can pick that name.`}
+					text={t`This is not your contact ${{ name: isolated(namesake.name) }}. Anyone can pick that name.`}
 				/>
 			)}
 			<Row wrap>
@@ -70,7 +82,6 @@ export function WaveCard({
 					<Button
 						key={answer.label}
 						{...answer}
-						spokenLabel={`${answer.label} ${person.name}`}
 						disabled={accept.busy}
 						compact
 						grow

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -47,20 +48,20 @@ function WaveList({ waves }: { waves: Wave[] }): ReactElement | null {
 	const inOrder = [...waves].reverse();
 	return (
 		<Column gap="sm">
-			<SectionLabel>Waving at you</SectionLabel>
+			<SectionLabel>{t`Waving at you`}</SectionLabel>
 			{inOrder.slice(0, shown).map((wave) => (
 				<WaveCard key={wave.authorId} wave={wave} contacts={contacts} />
 			))}
 			{waves.length > shown && (
 				<Button
-					label={`Show more (${waves.length - shown})`}
+					label={t`Show more (${{ count: waves.length - shown }})`}
 					variant="secondary"
 					compact
 					onPress={() => setShown(shown * 3)}
 				/>
 			)}
 			<SectionNote>
-				Accepting shares your nickname. Nobody is told when you ignore or block.
+				{t`Accepting shares your nickname. Nobody is told when you ignore or block.`}
 			</SectionNote>
 		</Column>
 	);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Hand from "lucide-react-native/icons/hand";
 import QrCode from "lucide-react-native/icons/qr-code";
@@ -13,15 +14,6 @@ import { requestConsent } from "@/src/actions/waves";
 import { WAIT_AFTER_IGNORE } from "@/src/rules/waves";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
 
-const AGAIN = {
-	ask: "Wave again",
-	asked: "You waved. The chat continues if they accept.",
-};
-const FIRST = {
-	ask: "Send a consent request",
-	asked: "Your request left as a wave. A chat opens if they accept.",
-};
-
 /** The way to new consent with someone known: a wave, or in protected mode a meeting. */
 export function ConsentButton({
 	personId,
@@ -35,7 +27,15 @@ export function ConsentButton({
 	first?: boolean;
 	inPersonOnly?: boolean;
 }): ReactElement {
-	const words = first ? FIRST : AGAIN;
+	const words = first
+		? {
+				ask: t`Send a consent request`,
+				asked: t`Your request left as a wave. A chat opens if they accept.`,
+			}
+		: {
+				ask: t`Wave again`,
+				asked: t`You waved. The chat continues if they accept.`,
+			};
 	const { mode } = useWatch(usePhone().settings);
 	const { run, busy } = useAction(requestConsent);
 	const theyWaved = useQuery(listWaves)?.some(
@@ -53,7 +53,7 @@ export function ConsentButton({
 				compact
 				variant={variant}
 				icon={QrCode}
-				label="Add in person"
+				label={t`Add in person`}
 				onPress={() => router.push("/add-in-person")}
 			/>
 		);
@@ -63,7 +63,7 @@ export function ConsentButton({
 			compact
 			variant={variant}
 			icon={Hand}
-			label={theyWaved ? "Accept their wave" : words.ask}
+			label={theyWaved ? t`Accept their wave` : words.ask}
 			busy={busy}
 			onPress={() => run(personId)}
 		/>
@@ -76,7 +76,7 @@ export function ConsentButton({
 				text={
 					sent.handedOver
 						? words.asked
-						: "Your wave will leave when a phone is in range."
+						: t`Your wave will leave when a phone is in range.`
 				}
 			/>
 			{!tooSoon && button}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { Avatar } from "@/components/ui/avatar";
 import { CheckRow } from "@/components/ui/choice";
@@ -49,11 +50,13 @@ export function ContactPicker({
 	return (
 		<Column gap="sm">
 			<SectionLabel>
-				{chosen.length > 0 ? `${label} · ${chosen.length} chosen` : label}
+				{chosen.length > 0
+					? plural({ count: chosen.length }, { other: `${label} · # chosen` })
+					: label}
 			</SectionLabel>
 			{offered.length > SEARCH_ABOVE && (
 				<SearchPill
-					label="Search contacts"
+					label={t`Search contacts`}
 					value={typed}
 					onChangeText={setTyped}
 				/>
@@ -61,20 +64,22 @@ export function ContactPicker({
 			{found.length === 0 ? (
 				<SectionNote>
 					{offered.length > 0
-						? "No contact has that name."
-						: "There is nobody to choose. Add a contact first."}
+						? t`No contact has that name.`
+						: t`There is nobody to choose. Add a contact first.`}
 				</SectionNote>
 			) : (
 				<Section
 					note={
-						found.length > MOST_SHOWN ? "Search to find the others." : undefined
+						found.length > MOST_SHOWN
+							? t`Search to find the others.`
+							: undefined
 					}
 				>
 					{listed.map(({ id, name, avatar, verified }) => (
 						<CheckRow
 							key={id}
 							title={name}
-							detail={STANDINGS[verified ? "verified" : "window"].label}
+							detail={STANDINGS[verified ? "verified" : "window"]().label}
 							leading={<Avatar avatar={avatar} size={36} />}
 							checked={chosen.includes(id)}
 							onChange={(checked) =>

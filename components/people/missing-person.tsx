@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import type { ReactElement } from "react";
@@ -11,11 +12,11 @@ export function MissingPerson({ title }: { title: string }): ReactElement {
 		<Screen title={title}>
 			<EmptyState
 				icon={UserRoundX}
-				title="Not one of your contacts"
-				detail="They were removed, or never added on this phone."
+				title={t`Not one of your contacts`}
+				detail={t`They were removed, or never added on this phone.`}
 			>
 				<Button
-					label="Go to Contacts"
+					label={t`Go to Contacts`}
 					onPress={() => router.dismissTo("/contacts")}
 				/>
 			</EmptyState>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactElement, useMemo } from "react";
 import { NoticeStrip } from "@/components/ui/notice-strip";
@@ -34,7 +35,7 @@ export function NamesakeWarning({
 		<NoticeStrip
 			tone="caution"
 			icon={TriangleAlert}
-			text={`This is not the ${isolated(namesake)} you verified. Anyone can pick that name.`}
+			text={t`This is not the ${{ name: isolated(namesake) }} you verified. Anyone can pick that name.`}
 		/>
 	);
 }

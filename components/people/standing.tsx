@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Ban from "lucide-react-native/icons/ban";
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -17,14 +18,37 @@ import {
 	recognitionOf,
 } from "@/src/rules/recognition";
 
-export const STANDINGS: Record<Recognition, BadgeLook> = {
-	verified: { label: "Verified", tone: "verified", icon: Lock },
-	window: { label: "Not verified", tone: "caution", icon: ShieldAlert },
-	lapsed: { label: "Chat ended", tone: "neutral", icon: TimerOff },
-	mismatched: { label: "Words differed", tone: "danger", icon: ShieldX },
-	paused: { label: "Paused", tone: "caution", icon: CirclePause },
-	revoked: { label: "Revoked", tone: "neutral", icon: EyeOff },
-	blocked: { label: "Blocked", tone: "danger", icon: Ban },
+export const STANDINGS: Record<Recognition, () => BadgeLook> = {
+	verified: () => ({ label: t`Verified`, tone: "verified", icon: Lock }),
+	window: () => ({
+		label: t`Not verified`,
+		tone: "caution",
+		icon: ShieldAlert,
+	}),
+	lapsed: () => ({ label: t`Chat ended`, tone: "neutral", icon: TimerOff }),
+	mismatched: () => ({
+		label: t`Words differed`,
+		tone: "danger",
+		icon: ShieldX,
+	}),
+	paused: () => ({
+		label: t({ message: "Paused", comment: "Said of a chat" }),
+		tone: "caution",
+		icon: CirclePause,
+	}),
+	revoked: () => ({
+		label: t({
+			message: "Revoked",
+			comment: "Said of a contact's recognition",
+		}),
+		tone: "neutral",
+		icon: EyeOff,
+	}),
+	blocked: () => ({
+		label: t({ message: "Blocked", comment: "Said of a person" }),
+		tone: "danger",
+		icon: Ban,
+	}),
 };
 
 /** What is left of an unverified contact's 24 hours; 0 when none are running. */
@@ -50,5 +74,5 @@ export function StandingBadge({
 }: {
 	contact: RecognitionFacts;
 }): ReactElement {
-	return <Badge {...STANDINGS[useRecognition(contact)]} />;
+	return <Badge {...STANDINGS[useRecognition(contact)]()} />;
 }

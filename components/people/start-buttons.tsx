@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Hand from "lucide-react-native/icons/hand";
 import QrCode from "lucide-react-native/icons/qr-code";
@@ -14,13 +15,13 @@ export function StartButtons(): ReactElement {
 			{normal && (
 				<Button
 					icon={Hand}
-					label="See who's nearby"
+					label={t`See who's nearby`}
 					onPress={() => router.navigate("/nearby")}
 				/>
 			)}
 			<Button
 				icon={QrCode}
-				label="Add in person"
+				label={t`Add in person`}
 				variant={normal ? "secondary" : "primary"}
 				onPress={() => router.push("/add-in-person")}
 			/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Check from "lucide-react-native/icons/check";
 import Hand from "lucide-react-native/icons/hand";
 import type { ReactElement } from "react";
@@ -28,7 +29,7 @@ export function useSentWave(discoveryId: string): {
 		waiting,
 		progress:
 			sent &&
-			(waiting ? "Waiting for an answer" : "Your wave didn't get through"),
+			(waiting ? t`Waiting for an answer` : t`Your wave didn't get through`),
 	};
 }
 
@@ -41,12 +42,19 @@ export function WaveButton({
 }): ReactElement {
 	const wave = useAction(waveAt);
 	const { waiting } = useSentWave(discoveryId);
-	const label = waiting ? "Waved" : "Wave";
+	const name = aliasOf(discoveryId);
 	return (
 		<Button
 			grow
-			label={label}
-			spokenLabel={`${label} at ${aliasOf(discoveryId)}`}
+			label={
+				waiting
+					? t({ message: "Waved", comment: "The user has waved" })
+					: t({
+							message: "Wave",
+							comment: "Verb: wave a hand, to ask for a chat",
+						})
+			}
+			spokenLabel={waiting ? t`Waved at ${name}` : t`Wave at ${name}`}
 			icon={waiting ? Check : Hand}
 			variant={main ? "primary" : "secondary"}
 			compact={!main}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { LucideIcon } from "lucide-react-native";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -13,6 +14,7 @@ import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLooking } from "@/hooks/useLooking";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
+import type { PhotoLabels } from "./photo-labels";
 import { BlurLayer, SharpLayer } from "./photo-layers";
 
 const SHAPES = { tallest: 0.6, widest: 2 };
@@ -33,16 +35,23 @@ export interface PhotoStatus {
 	ended?: boolean;
 }
 
-export const UNDRAWABLE: PhotoStatus = {
-	icon: ImageOff,
-	title: "This photo can't be shown",
-	detail: "It is damaged, or not safe to open.",
-	ended: true,
+export function undrawableStatus(): PhotoStatus {
+	return {
+		icon: ImageOff,
+		title: t`This photo can't be shown`,
+		detail: t`It is damaged, or not safe to open.`,
+		ended: true,
+	};
+}
+
+const CAPTIONS = {
+	show: () => t`Show photo`,
+	cancel: () => t`Cancel`,
+	close: () => t({ message: "Close", comment: "Verb" }),
 };
 
 interface PhotoGestureProps {
-	/** Whose photo it is, as a screen reader goes on after "Show photo": "of Ana", "from Ben". */
-	whose: string;
+	labels: PhotoLabels;
 	/** Its name in the phone's files, once all of it is here. */
 	file: string | null;
 	/** Width over height. */
@@ -59,7 +68,7 @@ interface PhotoGestureProps {
 
 /** Draws nothing of a photo until a tap, and hides it again when the user looks away. Key it by the photo. */
 export function PhotoGesture({
-	whose,
+	labels,
 	file,
 	shape,
 	blur,
@@ -84,11 +93,11 @@ export function PhotoGesture({
 	}, [asked]);
 
 	const shown = asked && !refused ? file : null;
-	const obstacle = refused ? UNDRAWABLE : status;
+	const obstacle = refused ? undrawableStatus() : status;
 	const note = asked && !shown ? obstacle : undefined;
-	const wayBack = note?.ended ? "Close" : "Cancel";
-	const verb = asked ? (shown ? "Hide" : wayBack) : "Show";
-	useAnnouncement(shown ? "Photo shown" : note?.title);
+	const dismiss = note?.ended ? "close" : "cancel";
+	const action = asked ? (shown ? "hide" : dismiss) : "show";
+	useAnnouncement(shown ? t`Photo shown` : note?.title);
 	// A pale photo would swallow the edges.
 	const edge = { borderWidth: 1, borderColor: palette.line };
 	const raised = { ...edge, backgroundColor: palette.raised };
@@ -103,7 +112,7 @@ export function PhotoGesture({
 				<SharpLayer
 					key={shown}
 					file={shown}
-					label={`Photo ${whose}`}
+					label={labels.photo}
 					onRefused={() => setRefused(true)}
 				/>
 			) : null}
@@ -116,7 +125,7 @@ export function PhotoGesture({
 				{note && <StatusCard {...note} style={raised} />}
 				{/* One button in every state, so that a screen reader keeps its place. */}
 				<Springy
-					aria-label={`${verb} photo ${whose}`}
+					aria-label={labels[action]}
 					onPress={() => {
 						setRefused(false);
 						setAsked(!asked);
@@ -124,9 +133,9 @@ export function PhotoGesture({
 					style={[styles.button, raised, !shown && styles.worded]}
 				>
 					{!note && <Icon icon={asked ? EyeOff : Eye} size={20} />}
-					{!shown && (
+					{action !== "hide" && (
 						<Text variant="detail" centered style={styles.label}>
-							{asked ? verb : "Show photo"}
+							{CAPTIONS[action]()}
 						</Text>
 					)}
 				</Springy>
@@ -151,7 +160,7 @@ function StatusCard({
 			)}
 			<TitleAndDetail title={title} detail={detail} />
 			{progress !== undefined && (
-				<ProgressBar label="Photo received" value={progress} />
+				<ProgressBar label={t`Photo received`} value={progress} />
 			)}
 		</Column>
 	);
@@ -167,7 +176,7 @@ const styles = StyleSheet.create({
 	strut: { width: "100%", alignSelf: "flex-start", pointerEvents: "none" },
 	controls: {
 		width: "100%",
-		marginLeft: "-100%",
+		marginStart: "-100%",
 		padding: SPACE.md,
 		pointerEvents: "box-none",
 	},

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
 import { Byline } from "@/components/people/byline";
@@ -24,7 +25,7 @@ export function AuthorLine({
 	const contact = useQuery(getContact, id);
 	const mine = id === me.id;
 	const author = mine
-		? { ...me, name: "You" }
+		? { ...me, name: t`You` }
 		: (contact ?? { id, name: nickname, avatar: standInAvatar(id) });
 	const openAuthorMenu = useAuthorMenu(statement, author, contact, handling);
 	const ago = formatAgo(useTimeSince(writtenAt));
@@ -34,14 +35,14 @@ export function AuthorLine({
 			<Byline
 				author={author}
 				badge={contact?.verified && <StandingBadge contact={contact} />}
-				note={unverified ? `Not verified · ${ago}` : ago}
+				note={unverified ? t`Not verified · ${ago}` : ago}
 			>
 				<IconButton
 					icon={Ellipsis}
 					label={
 						mine
-							? "Options for your post"
-							: `Answer, hide or report ${author.name}`
+							? t`Options for your post`
+							: t`Answer, hide or report ${{ name: author.name }}`
 					}
 					onPress={openAuthorMenu}
 				/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
@@ -15,7 +16,7 @@ export function PublicLabel(): ReactElement {
 			<Icon icon={LockOpen} size={14} ink="caution" />
 			<Column grow>
 				<Text variant="caption" ink="caution">
-					Signed, not encrypted. Recipients can keep it.
+					{t`Signed, not encrypted. Recipients can keep it.`}
 				</Text>
 			</Column>
 		</Row>
@@ -26,7 +27,7 @@ export function PublicReach(): ReactElement {
 	const { nickname } = useWatch(usePhone().me);
 	return (
 		<SectionNote>
-			{`It passes from phone to phone for 72 hours under your nickname, ${isolated(nickname)}, and copies can't be called back. Everything you make public can be linked together, and people who know you can tell that it's yours.`}
+			{t`It passes from phone to phone for 72 hours under your nickname, ${{ nickname: isolated(nickname) }}, and copies can't be called back. Everything you make public can be linked together, and people who know you can tell that it's yours.`}
 		</SectionNote>
 	);
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactElement } from "react";
@@ -19,7 +20,7 @@ export function WordsAndPlace({
 			{text !== "" && <UserText selectable>{withFewBreaks(text)}</UserText>}
 			{place !== "" && (
 				<Row>
-					<Icon icon={MapPin} size={18} label="Meeting point" />
+					<Icon icon={MapPin} size={18} label={t`Meeting point`} />
 					<Column grow>
 						<UserText variant="detail">{withFewBreaks(place, 0)}</UserText>
 					</Column>
@@ -45,7 +46,7 @@ export function StatementBody({
 					compact
 					variant="secondary"
 					icon={Navigation}
-					label="Guide me there"
+					label={t`Guide me there`}
 					onPress={() => openGuidance(source, statement.id)}
 				/>
 			)}

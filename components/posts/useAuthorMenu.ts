@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import BellOff from "lucide-react-native/icons/bell-off";
@@ -39,12 +40,14 @@ export function useAuthorMenu(
 
 	async function wave(): Promise<void> {
 		if ((await waving.run(author.id)).ok)
-			showToast("You waved. A chat opens if they accept.");
+			showToast(t`You waved. A chat opens if they accept.`);
 	}
 
 	async function mute(): Promise<void> {
 		if ((await muting.run(author, true)).ok)
-			showToast(`${isolated(author.name)} is muted. You can undo it under Me.`);
+			showToast(
+				t`${{ name: isolated(author.name) }} is muted. You can undo it under Me.`,
+			);
 	}
 
 	function report(): void {
@@ -60,36 +63,36 @@ export function useAuthorMenu(
 	return () => {
 		const hiding = { ...hide, icon: EyeOff };
 		if (author.id === phone.me.get().id)
-			return openMenu({ title: "Your post", items: [hiding] });
+			return openMenu({ title: t`Your post`, items: [hiding] });
 		const known = contact && phone.call(recognises, contact);
 		openMenu({
 			title: author.name,
 			items: [
 				known
 					? {
-							label: "Open chat",
+							label: t`Open chat`,
 							icon: MessageCircle,
 							onPress: () => router.push(`/chat/${author.id}`),
 						}
 					: {
-							label: "Ask to chat",
-							detail: "Sends them a wave with your nickname.",
+							label: t`Ask to chat`,
+							detail: t`Sends them a wave with your nickname.`,
 							icon: Hand,
 							onPress: wave,
 						},
 				hiding,
 				phone.settings.get().mode === "normal" && {
-					label: "Mute their posts",
+					label: t`Mute their posts`,
 					detail:
 						known && contact.verified
-							? "Their SOS still reaches you."
+							? t`Their SOS still reaches you.`
 							: undefined,
 					icon: BellOff,
 					onPress: mute,
 				},
-				{ label: "Report", icon: Flag, onPress: report },
+				{ label: t`Report`, icon: Flag, onPress: report },
 				{
-					label: "Block",
+					label: t`Block`,
 					icon: Ban,
 					danger: true,
 					onPress: () => block(author),

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { Dispatch, ReactElement, SetStateAction } from "react";
@@ -27,12 +28,12 @@ export function WhereFields({
 		onChange((rest) => ({ ...rest, ...part }));
 	return (
 		<>
-			<Section label="Where (optional)">
+			<Section label={t`Where (optional)`}>
 				<SwitchRow
 					disabled={disabled}
 					icon={LocateFixed}
-					title="Add my position"
-					detail="Taken once, when you send."
+					title={t`Add my position`}
+					detail={t`Taken once, when you send.`}
 					value={where.withPosition}
 					onChange={async (on) =>
 						change({ withPosition: on && (await location.ask()) })
@@ -41,7 +42,7 @@ export function WhereFields({
 				<SwitchRow
 					disabled={disabled}
 					icon={MapPin}
-					title="Add a meeting point"
+					title={t`Add a meeting point`}
 					value={where.place !== null}
 					onChange={(on) => change({ place: on ? "" : null })}
 				/>
@@ -49,8 +50,8 @@ export function WhereFields({
 			{where.place !== null && (
 				<TextField
 					editable={!disabled}
-					label="Meeting point"
-					hint="A place that people here would know."
+					label={t`Meeting point`}
+					hint={t`A place that people here would know.`}
 					limit={PLACE_LIMIT.characters}
 					value={where.place}
 					onChangeText={(place) => change({ place })}

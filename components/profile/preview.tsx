@@ -1,6 +1,8 @@
+import { t } from "@lingui/core/macro";
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactElement, useState } from "react";
+import { labelsForOwnPhoto } from "@/components/photo/photo-labels";
 import { ChoicePills } from "@/components/ui/choice";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -15,29 +17,27 @@ import { ProfilePhoto } from "./profile-photo";
 import { useCircumstances } from "./useCircumstances";
 import { WrittenFields } from "./written-fields";
 
-const VIEWERS = [
-	{ value: "stranger", label: "Stranger" },
-	{ value: "contact", label: "Contact" },
-	{ value: "verified", label: "Verified" },
-] as const;
-
 const NOTES = {
-	stranger:
-		"What anyone in range is sent. The name is made up, and changes every 15 minutes.",
-	unsociable:
-		"Sociable is off, so strangers see only a made-up name and avatar, new every 15 minutes.",
-	contact: "What a contact is sent before you verify them.",
-	verified: "What a contact is sent once you have verified them.",
+	stranger: () =>
+		t`What anyone in range is sent. The name is made up, and changes every 15 minutes.`,
+	unsociable: () =>
+		t`Sociable is off, so strangers see only a made-up name and avatar, new every 15 minutes.`,
+	contact: () => t`What a contact is sent before you verify them.`,
+	verified: () => t`What a contact is sent once you have verified them.`,
 };
 
 export function ProfilePreview(): ReactElement {
 	const profile = useWatch(usePhone().ownProfile);
 	const [viewer, setViewer] = useState<Viewer>("stranger");
 	return (
-		<Screen title="Preview as">
+		<Screen title={t`Preview as`}>
 			<ChoicePills<Viewer>
-				label="Preview as"
-				options={VIEWERS}
+				label={t`Preview as`}
+				options={[
+					{ value: "stranger", label: t`Stranger` },
+					{ value: "contact", label: t`Contact` },
+					{ value: "verified", label: t`Verified` },
+				]}
 				value={viewer}
 				onChange={setViewer}
 			/>
@@ -60,11 +60,11 @@ function SeenBy({
 		return (
 			<EmptyState
 				icon={EyeOff}
-				title="They see nothing of you"
+				title={t`They see nothing of you`}
 				detail={
 					circumstances.mode === "protected"
-						? "Protected mode shows you only to contacts you have verified."
-						: "You are not listed in Nearby."
+						? t`Protected mode shows you only to contacts you have verified.`
+						: t`You are not listed in Nearby.`
 				}
 			/>
 		);
@@ -74,7 +74,7 @@ function SeenBy({
 	return (
 		<>
 			<SectionNote>
-				{NOTES[stranger && !circumstances.sociable ? "unsociable" : viewer]}
+				{NOTES[stranger && !circumstances.sociable ? "unsociable" : viewer]()}
 			</SectionNote>
 			<Portrait
 				avatar={
@@ -85,7 +85,7 @@ function SeenBy({
 			{card.photo && (
 				<ProfilePhoto
 					photo={card.photo}
-					whose="of you"
+					labels={labelsForOwnPhoto()}
 					file={profile.photoFile}
 				/>
 			)}

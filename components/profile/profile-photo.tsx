@@ -1,8 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { base64 } from "@scure/base";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { PhotoGesture } from "@/components/photo/photo-gesture";
+import { labelsForPhotoOf } from "@/components/photo/photo-labels";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { PhotoOwner } from "@/src/actions/cards";
@@ -11,7 +13,6 @@ import { usePhotoFetch } from "./usePhotoFetch";
 
 const TALLEST = 330;
 const NARROWEST = 240;
-const WITHDRAWN = "The photo is no longer shared.";
 
 type GestureProps = ComponentProps<typeof PhotoGesture>;
 
@@ -50,7 +51,7 @@ function FetchedPhoto({
 	return (
 		<ProfilePhoto
 			photo={offer}
-			whose={`of ${name}`}
+			labels={labelsForPhotoOf(name)}
 			{...usePhotoFetch(owner)}
 		/>
 	);
@@ -63,10 +64,11 @@ export function TheirPhoto({
 }: TheirPhotoProps & { offer: PhotoOffer | null }): ReactElement | null {
 	const [offered, setOffered] = useState(false);
 	if (offer && !offered) setOffered(true);
-	useAnnouncement(offered && !offer ? WITHDRAWN : null);
+	const withdrawn = t`The photo is no longer shared.`;
+	useAnnouncement(offered && !offer ? withdrawn : null);
 	if (offer)
 		return (
 			<FetchedPhoto key={bytesToHex(offer.sha256)} offer={offer} {...whose} />
 		);
-	return offered ? <NoticeStrip icon={ImageOff} text={WITHDRAWN} /> : null;
+	return offered ? <NoticeStrip icon={ImageOff} text={withdrawn} /> : null;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Eye from "lucide-react-native/icons/eye";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -12,6 +13,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { setSociable } from "@/src/actions/profile";
 import { cardFor, type OwnProfile } from "@/src/rules/profile";
+import { joinSentences } from "@/src/text/lists";
 import { nameFields } from "./fields";
 import { useCircumstances } from "./useCircumstances";
 
@@ -22,12 +24,15 @@ export function ProfileSection(): ReactElement {
 		<Section>
 			<ListRow
 				icon={Pencil}
-				title="Edit profile"
+				title={t`Edit profile`}
 				onPress={() => router.push("/me/profile")}
 			/>
 			<ListRow
 				icon={Eye}
-				title="Preview"
+				title={t({
+					message: "Preview",
+					comment: "See your profile as others do",
+				})}
 				onPress={() => router.push("/me/preview")}
 			/>
 			{mode === "normal" && profile && <SociableSwitch profile={profile} />}
@@ -47,15 +52,20 @@ function SociableSwitch({ profile }: { profile: OwnProfile }): ReactElement {
 		}),
 		avatar: profile.values.avatar,
 	});
-	const whileOn = `${listed ? "Strangers" : "Once you list yourself in Nearby, strangers"} see your ${fields}.`;
+	const whileOn = listed
+		? t`Strangers see your ${fields}.`
+		: t`Once you list yourself in Nearby, strangers see your ${fields}.`;
 
 	async function change(on: boolean): Promise<void> {
 		const agreed =
 			!on ||
 			(await askToConfirm({
-				title: "Turn on Sociable?",
-				message: `${whileOn} That lets them recognise you, even when your made-up name changes.`,
-				action: "Turn on",
+				title: t`Turn on Sociable?`,
+				message: joinSentences(
+					whileOn,
+					t`That lets them recognise you, even when your made-up name changes.`,
+				),
+				action: t`Turn on`,
 			}));
 		if (agreed) await switching.run(on);
 	}
@@ -63,8 +73,11 @@ function SociableSwitch({ profile }: { profile: OwnProfile }): ReactElement {
 	return (
 		<SwitchRow
 			icon={Sparkles}
-			title="Sociable"
-			detail={sociable ? whileOn : "Strangers see none of your profile."}
+			title={t({
+				message: "Sociable",
+				comment: "The setting that shows strangers a profile",
+			})}
+			detail={sociable ? whileOn : t`Strangers see none of your profile.`}
 			value={sociable}
 			onChange={change}
 		/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Redirect } from "expo-router";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Radar from "lucide-react-native/icons/radar";
@@ -41,11 +42,11 @@ export function StrangerProfile({
 	if (last?.listing)
 		return <Listed stranger={last} inRange={present !== undefined} />;
 	return (
-		<Screen title="Profile">
+		<Screen title={t`Profile`}>
 			<EmptyState
 				icon={Radar}
-				title="No longer in Nearby"
-				detail="They have moved on, or stopped sharing their profile."
+				title={t`No longer in Nearby`}
+				detail={t`They have moved on, or stopped sharing their profile.`}
 			/>
 		</Screen>
 	);
@@ -62,17 +63,17 @@ function Listed({
 	const alias = aliasOf(discoveryId);
 	const card = readCard(listing?.card);
 	const hiding = useAction(setCardHidden);
-	const { progress = "Not verified. The name is made up." } =
-		useSentWave(discoveryId);
+	const progress =
+		useSentWave(discoveryId).progress ?? t`Not verified. The name is made up.`;
 	return (
 		<Screen
-			title="Profile"
+			title={t`Profile`}
 			footer={
 				<Row wrap>
 					{inRange && <WaveButton main discoveryId={discoveryId} />}
 					<Button
 						grow
-						label="Hide card"
+						label={t`Hide card`}
 						icon={EyeOff}
 						variant="secondary"
 						onPress={async () =>
@@ -85,7 +86,7 @@ function Listed({
 			<Portrait
 				avatar={avatarOfStranger(stranger)}
 				name={alias}
-				note={inRange ? progress : "No longer in range"}
+				note={inRange ? progress : t`No longer in range`}
 			/>
 			<TheirPhoto
 				name={alias}

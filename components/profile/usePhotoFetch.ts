@@ -1,9 +1,13 @@
+import { t } from "@lingui/core/macro";
 import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Radar from "lucide-react-native/icons/radar";
 import { useEffect, useEffectEvent, useState } from "react";
-import { type PhotoStatus, UNDRAWABLE } from "@/components/photo/photo-gesture";
+import {
+	type PhotoStatus,
+	undrawableStatus,
+} from "@/components/photo/photo-gesture";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
@@ -21,29 +25,29 @@ const SILENT_AFTER = 10 * SECOND;
 const ASK_AGAIN_AFTER = MINUTE;
 
 const STATUSES = {
-	fetching: { title: "Getting the photo" },
-	unanswered: {
+	fetching: () => ({ title: t`Getting the photo` }),
+	unanswered: () => ({
 		icon: Hourglass,
-		title: "No answer yet",
-		detail: "Their phone is in range. Still trying.",
-	},
-	outOfRange: {
+		title: t`No answer yet`,
+		detail: t`Their phone is in range. Still trying.`,
+	}),
+	outOfRange: () => ({
 		icon: Radar,
-		title: "Out of range",
-		detail: "The photo will come once their phone can be reached.",
-	},
-	radioOff: {
+		title: t`Out of range`,
+		detail: t`The photo will come once their phone can be reached.`,
+	}),
+	radioOff: () => ({
 		icon: BluetoothOff,
-		title: "Bluetooth is needed",
-		detail: "The photo comes from their phone.",
-	},
-	diskFull: {
+		title: t`Bluetooth is needed`,
+		detail: t`The photo comes from their phone.`,
+	}),
+	diskFull: () => ({
 		icon: HardDrive,
-		title: "This phone is full",
-		detail: "Free some space, then try again.",
+		title: t`This phone is full`,
+		detail: t`Free some space, then try again.`,
 		ended: true,
-	},
-} satisfies Record<string, PhotoStatus>;
+	}),
+} satisfies Record<string, () => PhotoStatus>;
 
 interface PhotoFetch {
 	file: string | null;
@@ -100,18 +104,21 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 	}, [clock, waiting, lastSign, round]);
 
 	function status(): PhotoStatus | undefined {
-		if (request.problem) return { ...UNDRAWABLE, detail: request.problem };
+		if (request.problem)
+			return { ...undrawableStatus(), detail: request.problem };
 		if (transfer?.failure)
-			return transfer.failure === "diskFull" ? STATUSES.diskFull : UNDRAWABLE;
+			return transfer.failure === "diskFull"
+				? STATUSES.diskFull()
+				: undrawableStatus();
 		// The copy may turn out to be here already.
 		if (transfer === undefined || (request.busy && !transfer)) return undefined;
 		const held = progress > 0 ? progress : undefined;
-		if (bluetooth !== "on") return { ...STATUSES.radioOff, progress: held };
+		if (bluetooth !== "on") return { ...STATUSES.radioOff(), progress: held };
 		const reachable = link || (isContact && phones.length > 0);
 		if (reachable && silentAt !== lastSign)
-			return { ...STATUSES.fetching, progress };
+			return { ...STATUSES.fetching(), progress };
 		return {
-			...(link ? STATUSES.unanswered : STATUSES.outOfRange),
+			...(link ? STATUSES.unanswered() : STATUSES.outOfRange()),
 			progress: held,
 		};
 	}

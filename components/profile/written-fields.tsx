@@ -23,7 +23,7 @@ export function WrittenFields({ card }: { card: Card }): ReactElement | null {
 			{fields.map((field) => (
 				<Column key={field} gap="xs">
 					<Text variant="label" ink="muted">
-						{FIELDS[field].label}
+						{FIELDS[field]().label}
 					</Text>
 					<UserText>{card[field]}</UserText>
 				</Column>
@@ -41,7 +41,7 @@ export function WrittenLines({ card }: { card: Card }): ReactElement | null {
 			{fields.map((field) => (
 				<Row key={field}>
 					{field !== "about" && (
-						<Icon {...FIELDS[field]} size={16} ink="muted" />
+						<Icon {...FIELDS[field]()} size={16} ink="muted" />
 					)}
 					<UserText
 						variant="detail"

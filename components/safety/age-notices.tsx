@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Cake from "lucide-react-native/icons/cake";
 import CalendarX from "lucide-react-native/icons/calendar-x";
@@ -13,7 +14,7 @@ export function WrongDateNotice(): ReactElement | null {
 		<NoticeStrip
 			tone="caution"
 			icon={CalendarX}
-			text="This phone's date looks wrong. Check it in the phone's settings. Your age and mode haven't changed."
+			text={t`This phone's date looks wrong. Check it in the phone's settings. Your age and mode haven't changed.`}
 		/>
 	);
 }
@@ -31,8 +32,8 @@ export function NormalModeOffer(): ReactElement | null {
 	return (
 		<NoticeStrip
 			icon={Cake}
-			text="You're old enough for normal mode."
-			action="See what changes"
+			text={t`You're old enough for normal mode.`}
+			action={t`See what changes`}
 			onPress={() => router.push("/me/mode")}
 		/>
 	);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Ban from "lucide-react-native/icons/ban";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
@@ -10,10 +11,10 @@ import { useBlocking } from "./useBlocking";
 export function BlockButton({ person }: { person: Person }): ReactElement {
 	const { block } = useBlocking();
 	return useQuery(isBlocked, person.id) ? (
-		<NoticeStrip icon={Ban} text="You have blocked them." />
+		<NoticeStrip icon={Ban} text={t`You have blocked them.`} />
 	) : (
 		<Button
-			label="Block them"
+			label={t`Block them`}
 			icon={Ban}
 			variant="dangerSoft"
 			onPress={() => block(person)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { PersonCard } from "@/components/people/person-card";
 import { Button } from "@/components/ui/button";
@@ -12,23 +13,23 @@ export function BlockedCard({ person }: { person: Person }): ReactElement {
 		<PersonCard
 			avatar={person.avatar}
 			name={person.name}
-			detail="Can't reach you"
+			detail={t`Can't reach you`}
 		>
 			<Row wrap>
 				<Button
 					compact
 					grow
 					variant="secondary"
-					label="Report"
-					spokenLabel={`Report ${person.name}`}
+					label={t`Report`}
+					spokenLabel={t`Report ${{ name: person.name }}`}
 					onPress={() => openReport(person)}
 				/>
 				<Button
 					compact
 					grow
 					variant="secondary"
-					label="Unblock"
-					spokenLabel={`Unblock ${person.name}`}
+					label={t`Unblock`}
+					spokenLabel={t`Unblock ${{ name: person.name }}`}
 					onPress={() => unblock(person)}
 				/>
 			</Row>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactElement, useState } from "react";
 import { CheckRow } from "@/components/ui/choice";
@@ -36,8 +37,8 @@ export function EvidencePicker({
 	if (offered.length === 0) return null;
 	return (
 		<Section
-			label="Keep as evidence"
-			note="What you tick is copied into the report. It stays even if the chat is deleted."
+			label={t`Keep as evidence`}
+			note={t`What you tick is copied into the report. It stays even if the chat is deleted.`}
 		>
 			{offered.map((piece) => (
 				<CheckRow
@@ -57,7 +58,7 @@ export function EvidencePicker({
 			{written.length > shown && (
 				<ListRow
 					icon={ChevronDown}
-					title="Show older messages"
+					title={t`Show older messages`}
 					trailing={null}
 					onPress={() => setShown(shown + PAGE)}
 				/>

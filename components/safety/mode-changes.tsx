@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -15,7 +16,6 @@ import { isEmergency } from "@/src/rules/sos";
 import { listContacts } from "@/src/stores/contacts";
 import { getOwnSosSummary } from "@/src/stores/own-sos";
 import type { Mode } from "@/src/stores/settings";
-import { formatCount } from "@/src/text/format";
 
 export function ModeChanges({ to }: { to: Mode }): ReactElement {
 	const unverified =
@@ -23,64 +23,73 @@ export function ModeChanges({ to }: { to: Mode }): ReactElement {
 			({ verified, lapsed, blocked }) => !verified && !lapsed && !blocked,
 		).length ?? 0;
 	const sos = useQuery(getOwnSosSummary);
-	const chats = formatCount(unverified, "chat");
+
 	return to === "protected" ? (
 		<Section
-			label="What will change"
-			note="With verified contacts, messages, photos, voice and Find work as before."
+			label={t`What will change`}
+			note={t`With verified contacts, messages, photos, voice and Find work as before.`}
 		>
 			{unverified > 0 && (
 				<ListRow
 					icon={CirclePause}
-					title={`${chats} will pause`}
-					detail="Verify those people in person to keep talking."
+					title={plural(unverified, {
+						one: "# chat will pause",
+						other: "# chats will pause",
+					})}
+					detail={t`Verify those people in person to keep talking.`}
 				/>
 			)}
 			<ListRow
 				icon={EyeOff}
-				title="Nearby goes away"
-				detail="Strangers can't see you or wave. Waiting waves are deleted, and nothing in your profile stays public."
+				title={t`Nearby goes away`}
+				detail={t`Strangers can't see you or wave. Waiting waves are deleted, and nothing in your profile stays public.`}
 			/>
 			<ListRow
 				icon={MegaphoneOff}
-				title="No public posts"
-				detail="Posts on this phone are deleted. Your SOS goes only to verified contacts."
+				title={t`No public posts`}
+				detail={t`Posts on this phone are deleted. Your SOS goes only to verified contacts.`}
 			/>
 			{sos?.audience === "everyone" && isEmergency(sos.status) && (
 				<ListRow
 					icon={Siren}
-					title="Your public SOS is withdrawn first"
-					detail="That needs a phone in range now. Otherwise strangers may see it for up to 72 hours."
+					title={t`Your public SOS is withdrawn first`}
+					detail={t`That needs a phone in range now. Otherwise strangers may see it for up to 72 hours.`}
 				/>
 			)}
 			<ListRow
 				icon={UsersRound}
-				title="Some groups pause"
-				detail="A group works only if you have verified everyone in it."
+				title={t`Some groups pause`}
+				detail={t`A group works only if you have verified everyone in it.`}
 			/>
 		</Section>
 	) : (
 		<Section
-			label="What will change"
-			note="You can go back to protected mode at any time."
+			label={t`What will change`}
+			note={t`You can go back to protected mode at any time.`}
 		>
 			<ListRow
 				icon={Radar}
-				title="You get the Nearby tab"
-				detail="Strangers see you there only if you list yourself."
+				title={t`You get the Nearby tab`}
+				detail={t`Strangers see you there only if you list yourself.`}
 			/>
 			<ListRow
 				icon={Megaphone}
-				title="You see public posts"
-				detail="Anyone nearby can write them, and read yours."
+				title={t`You see public posts`}
+				detail={t`Anyone nearby can write them, and read yours.`}
 			/>
 			<ListRow
 				icon={Lock}
-				title="You can chat without verifying"
-				detail="Someone you haven't verified may not be who they say they are."
+				title={t`You can chat without verifying`}
+				detail={t`Someone you haven't verified may not be who they say they are.`}
 			/>
 			{unverified > 0 && (
-				<ListRow icon={CirclePlay} title={`${chats} will continue`} />
+				<ListRow
+					icon={CirclePlay}
+					title={plural(unverified, {
+						one: "# chat will continue",
+						other: "# chats will continue",
+					})}
+				/>
 			)}
 		</Section>
 	);

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import Lock from "lucide-react-native/icons/lock";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
@@ -16,6 +17,11 @@ import { useNormalModeOffer, WrongDateNotice } from "./age-notices";
 import { ModeChanges } from "./mode-changes";
 import { modesOpenAt } from "./modes";
 
+const CURRENT_MODE: Record<Mode, () => string> = {
+	normal: () => t`You're in normal mode`,
+	protected: () => t`You're in protected mode`,
+};
+
 export function ModeSwitch(): ReactElement {
 	const phone = usePhone();
 	const { mode } = useWatch(phone.settings);
@@ -26,25 +32,29 @@ export function ModeSwitch(): ReactElement {
 
 	async function settle(chosen: Mode): Promise<void> {
 		if (!(await switching.run(chosen)).ok) return;
-		showToast(`You're in ${chosen} mode`);
+		showToast(CURRENT_MODE[chosen]());
 		goBack();
 	}
 
 	return (
 		<Screen
-			title="Mode"
-			subtitle={`You're in ${mode} mode`}
+			title={t`Mode`}
+			subtitle={CURRENT_MODE[mode]()}
 			footer={
 				picked !== mode && (
 					<>
 						<Button
-							label={`Switch to ${picked} mode`}
+							label={
+								picked === "normal"
+									? t`Switch to normal mode`
+									: t`Switch to protected mode`
+							}
 							busy={switching.busy}
 							onPress={() => settle(picked)}
 						/>
 						{offered && (
 							<Button
-								label="Stay protected"
+								label={t`Stay protected`}
 								variant="plain"
 								onPress={() => settle("protected")}
 							/>
@@ -55,7 +65,7 @@ export function ModeSwitch(): ReactElement {
 		>
 			<WrongDateNotice />
 			<ChoiceList<Mode>
-				label="Mode"
+				label={t`Mode`}
 				options={modesOpenAt(age)}
 				value={picked}
 				onChange={setPicked}
@@ -63,7 +73,13 @@ export function ModeSwitch(): ReactElement {
 			{age < NORMAL_MODE_AGE && (
 				<NoticeStrip
 					icon={Lock}
-					text={`Normal mode is available from age ${NORMAL_MODE_AGE}. You'll be asked then. It never switches by itself.`}
+					text={plural(
+						{ age: NORMAL_MODE_AGE },
+						{
+							other:
+								"Normal mode is available from age #. You'll be asked then. It never switches by itself.",
+						},
+					)}
 				/>
 			)}
 			{picked !== mode && <ModeChanges to={picked} />}

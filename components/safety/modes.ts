@@ -1,23 +1,28 @@
+import { t } from "@lingui/core/macro";
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import type { Mode } from "@/src/stores/settings";
 
-export const MODES = {
-	normal: {
-		value: "normal",
-		label: "Normal",
-		detail:
-			"Wave at people nearby and read public posts. A chat needs your yes.",
-	},
-	protected: {
-		value: "protected",
-		label: "Protected",
-		detail:
-			"Talk only with people you verify in person. Strangers can't see you.",
-	},
-} as const;
+interface ModeOption {
+	value: Mode;
+	label: string;
+	detail: string;
+}
 
-export function modesOpenAt(age: number): (typeof MODES)[Mode][] {
+export const MODES: Record<Mode, () => ModeOption> = {
+	normal: () => ({
+		value: "normal",
+		label: t({ message: "Normal", comment: "A mode" }),
+		detail: t`Wave at people nearby and read public posts. A chat needs your yes.`,
+	}),
+	protected: () => ({
+		value: "protected",
+		label: t({ message: "Protected", comment: "A mode" }),
+		detail: t`Talk only with people you verify in person. Strangers can't see you.`,
+	}),
+};
+
+export function modesOpenAt(age: number): ModeOption[] {
 	return age >= NORMAL_MODE_AGE
-		? [MODES.normal, MODES.protected]
-		: [MODES.protected];
+		? [MODES.normal(), MODES.protected()]
+		: [MODES.protected()];
 }

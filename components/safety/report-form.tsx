@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { type ReactElement, useState } from "react";
@@ -52,11 +53,11 @@ export function ReportForm({
 
 	return (
 		<Screen
-			title={`Report ${isolated(person.name)}`}
+			title={t`Report ${{ name: isolated(person.name) }}`}
 			leading={<Avatar avatar={person.avatar} size={36} />}
 			footer={
 				<Submit
-					label="Save report"
+					label={t`Save report`}
 					busy={filing.busy}
 					problem={filing.problem}
 					onPress={save}
@@ -65,12 +66,12 @@ export function ReportForm({
 		>
 			<NoticeStrip
 				icon={Smartphone}
-				text="Nobody receives this report. It stays on your phone, so that you can show it to someone you trust."
+				text={t`Nobody receives this report. It stays on your phone, so that you can show it to someone you trust.`}
 			/>
 			<Column gap="sm">
-				<SectionLabel>What happened?</SectionLabel>
+				<SectionLabel>{t`What happened?`}</SectionLabel>
 				<ChoiceList
-					label="What happened?"
+					label={t`What happened?`}
 					options={KINDS}
 					value={kind}
 					onChange={(picked) => {
@@ -87,7 +88,7 @@ export function ReportForm({
 			/>
 			<TextField
 				multiline
-				label="Your own words (optional)"
+				label={t`Your own words (optional)`}
 				value={note}
 				onChangeText={setNote}
 				limit={REPORT_NOTE_LIMIT.characters}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import BellOff from "lucide-react-native/icons/bell-off";
@@ -16,28 +17,28 @@ export function SafetySection(): ReactElement {
 	return (
 		<>
 			<NormalModeOffer />
-			<Section label="Safety">
+			<Section label={t`Safety`}>
 				<ListRow
 					icon={ShieldCheck}
-					title="Mode"
-					detail={MODES[mode].label}
+					title={t`Mode`}
+					detail={MODES[mode]().label}
 					onPress={() => router.push("/me/mode")}
 				/>
 				<ListRow
 					icon={Ban}
-					title="Blocked people"
+					title={t`Blocked people`}
 					onPress={() => router.push("/me/blocked")}
 				/>
 				{mode === "normal" && (
 					<ListRow
 						icon={BellOff}
-						title="Muted in Help"
+						title={t`Muted in Help`}
 						onPress={() => router.push("/me/muted")}
 					/>
 				)}
 				<ListRow
 					icon={Flag}
-					title="Reports"
+					title={t`Reports`}
 					onPress={() => router.push("/me/reports")}
 				/>
 			</Section>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
@@ -29,9 +30,9 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 
 	async function discard(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: "Delete this report?",
-			message: "Its evidence goes too. There is no other copy.",
-			action: "Delete",
+			title: t`Delete this report?`,
+			message: t`Its evidence goes too. There is no other copy.`,
+			action: t`Delete`,
 			danger: true,
 		});
 		if (agreed && (await discarding.run(report.id)).ok) goBack();
@@ -41,7 +42,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 		<>
 			<NoticeStrip
 				icon={Smartphone}
-				text="Saved under Me, in Reports. Nobody was told. If you feel unsafe, show it to an adult you trust or to the police."
+				text={t`Saved under Me, in Reports. Nobody was told. If you feel unsafe, show it to an adult you trust or to the police.`}
 			/>
 			<ListRow
 				card
@@ -52,7 +53,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 			<BlockButton person={{ id: targetId, name, avatar }} />
 			{note !== "" && (
 				<Column gap="sm">
-					<SectionLabel>Your own words</SectionLabel>
+					<SectionLabel>{t`Your own words`}</SectionLabel>
 					<Card>
 						<UserText selectable>{note}</UserText>
 					</Card>
@@ -60,7 +61,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 			)}
 			{evidence.length > 0 && (
 				<Column gap="sm">
-					<SectionLabel>What they sent</SectionLabel>
+					<SectionLabel>{t`What they sent`}</SectionLabel>
 					{evidence.map(({ id, type, body, sentOn }) => (
 						<Card key={id}>
 							<Column gap="xs">
@@ -75,7 +76,12 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 				</Column>
 			)}
 			<Section>
-				<ListRow danger icon={Trash} title="Delete report" onPress={discard} />
+				<ListRow
+					danger
+					icon={Trash}
+					title={t`Delete report`}
+					onPress={discard}
+				/>
 			</Section>
 		</>
 	);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement } from "react";
@@ -15,7 +16,11 @@ export function SavedReports(): ReactElement {
 	const reports = useQuery(listReports);
 	const { day } = useDates();
 	return (
-		<Screen title="Reports" subtitle="Kept only on this phone" scroll={false}>
+		<Screen
+			title={t`Reports`}
+			subtitle={t`Kept only on this phone`}
+			scroll={false}
+		>
 			{reports && (
 				<CardList
 					data={reports}
@@ -32,8 +37,8 @@ export function SavedReports(): ReactElement {
 					ListEmptyComponent={
 						<EmptyState
 							icon={Flag}
-							title="No reports"
-							detail="If someone treats you badly, choose Report in their chat to keep a record of it here."
+							title={t`No reports`}
+							detail={t`If someone treats you badly, choose Report in their chat to keep a record of it here.`}
 						/>
 					}
 				/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { SharedGroups } from "@/components/groups/shared-groups";
 import { nameFields } from "@/components/profile/fields";
@@ -8,33 +9,34 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { readCard } from "@/src/protocol/payloads/profile";
 import type { Settings } from "@/src/stores/settings";
+import { joinSentences } from "@/src/text/lists";
 
-function whatStrangersSee({ mode, listed }: Settings, shown: string): string {
+function whatStrangersSee({ mode, listed }: Settings, fields: string): string {
 	if (mode === "protected")
-		return "Nothing else: protected mode hides you from strangers.";
+		return t`Nothing else: protected mode hides you from strangers.`;
 	if (!listed)
-		return "Like any stranger, they can read your public posts. You are not listed in Nearby.";
-	return `Like any stranger, they can read your public posts and see you in Nearby, ${
-		shown
-			? `where your public ${shown} can give you away`
-			: "under a made-up name"
-	}.`;
+		return t`Like any stranger, they can read your public posts. You are not listed in Nearby.`;
+	return fields
+		? t`Like any stranger, they can read your public posts and see you in Nearby, where your public ${fields} can give you away.`
+		: t`Like any stranger, they can read your public posts and see you in Nearby, under a made-up name.`;
 }
 
 /** What a block does not hide. */
 export function StillVisible({ personId }: { personId: string }): ReactElement {
 	const phone = usePhone();
 	const settings = useWatch(phone.settings);
-	const shown = nameFields(readCard(useWatch(phone.publicCard)));
+	const fields = nameFields(readCard(useWatch(phone.publicCard)));
 	return (
 		<Card>
 			<Column gap="xs">
 				<Text variant="label" ink="muted">
-					What they can still see
+					{t`What they can still see`}
 				</Text>
 				<Text variant="detail">
-					They keep what you already sent them.{" "}
-					{whatStrangersSee(settings, shown)}
+					{joinSentences(
+						t`They keep what you already sent them.`,
+						whatStrangersSee(settings, fields),
+					)}
 				</Text>
 			</Column>
 			<SharedGroups personId={personId} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Ban from "lucide-react-native/icons/ban";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import VenetianMask from "lucide-react-native/icons/venetian-mask";
@@ -21,9 +22,9 @@ interface Blocking {
 }
 
 const OUTCOMES = {
-	block: "blocked",
-	blockAndHide: "blocked, and Sociable is off",
-	blockAndUnlist: "blocked, and you are unlisted",
+	block: (name: string) => t`${name} is blocked`,
+	blockAndHide: (name: string) => t`${name} is blocked, and Sociable is off`,
+	blockAndUnlist: (name: string) => t`${name} is blocked, and you are unlisted`,
 };
 
 function askToBlock(
@@ -32,29 +33,27 @@ function askToBlock(
 ): Promise<keyof typeof OUTCOMES | null> {
 	return new Promise((answer) =>
 		openMenu({
-			title: `Block ${isolated(person.name)}?`,
-			message:
-				"Their messages, waves and posts won't reach you, and they can't use Find on you. They aren't told.",
+			title: t`Block ${{ name: isolated(person.name) }}?`,
+			message: t`Their messages, waves and posts won't reach you, and they can't use Find on you. They aren't told.`,
 			content: <StillVisible personId={person.id} />,
 			items: [
 				{
-					label: "Block",
+					label: t`Block`,
 					icon: Ban,
 					danger: true,
 					onPress: () => answer("block"),
 				},
 				listed &&
 					sociable && {
-						label: "Block and hide my public profile",
-						detail:
-							"Turns Sociable off. You stay in Nearby under a made-up name.",
+						label: t`Block and hide my public profile`,
+						detail: t`Turns Sociable off. You stay in Nearby under a made-up name.`,
 						icon: VenetianMask,
 						danger: true,
 						onPress: () => answer("blockAndHide"),
 					},
 				listed && {
-					label: "Block and unlist me",
-					detail: "Nobody sees you in Nearby until you list yourself again.",
+					label: t`Block and unlist me`,
+					detail: t`Nobody sees you in Nearby until you list yourself again.`,
 					icon: EyeOff,
 					danger: true,
 					onPress: () => answer("blockAndUnlist"),
@@ -80,16 +79,15 @@ export function useBlocking(): Blocking {
 			answer === "block" ||
 			(await (answer === "blockAndHide" ? sociable : listing).run(false)).ok;
 		if (!(await blocking.run(person)).ok) return false;
-		if (withdrawn) showToast(`${isolated(person.name)} is ${OUTCOMES[answer]}`);
+		if (withdrawn) showToast(OUTCOMES[answer](isolated(person.name)));
 		return true;
 	}
 
 	async function unblock({ id, name }: Person): Promise<boolean> {
 		const agreed = await askToConfirm({
-			title: `Unblock ${isolated(name)}?`,
-			message:
-				"They can reach you again. What they sent meanwhile stays dropped, and Find stays off until you allow it.",
-			action: "Unblock",
+			title: t`Unblock ${{ name: isolated(name) }}?`,
+			message: t`They can reach you again. What they sent meanwhile stays dropped, and Find stays off until you allow it.`,
+			action: t`Unblock`,
 		});
 		return agreed && (await unblocking.run(id)).ok;
 	}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
@@ -13,8 +14,8 @@ import { useQuery } from "@/hooks/useQuery";
 import { markSafe } from "@/src/actions/sos";
 import { isEmergency } from "@/src/rules/sos";
 import { getOwnSosSummary, type OwnSosSummary } from "@/src/stores/own-sos";
-import { formatCount } from "@/src/text/format";
-import { AUDIENCE_WORDS, NoEmergencyService, StatusLine } from "./status-line";
+import { joinSentences } from "@/src/text/lists";
+import { NoEmergencyService, StatusLine } from "./status-line";
 
 function reachOf({
 	audience,
@@ -24,19 +25,26 @@ function reachOf({
 	hasPoint,
 }: OwnSosSummary): string {
 	const inPublic = owedToPublic
-		? "No phone nearby has taken it yet."
-		: "A phone nearby has taken it.";
-	return [
-		`${AUDIENCE_WORDS[audience]}${hasPoint ? ", with your position" : ""}.`,
+		? t`No phone nearby has taken it yet.`
+		: t`A phone nearby has taken it.`;
+	const withPosition =
+		audience === "everyone"
+			? t`Everyone nearby, with your position.`
+			: t`Verified contacts only, with your position.`;
+	const withoutPosition =
+		audience === "everyone" ? t`Everyone nearby.` : t`Verified contacts only.`;
+	return joinSentences(
+		hasPoint ? withPosition : withoutPosition,
 		recipients > 0
-			? `Reached ${reached} of ${formatCount(recipients, "verified contact")}.`
-			: "You have no verified contact to tell.",
+			? plural(recipients, {
+					one: `Reached ${reached} of # verified contact.`,
+					other: `Reached ${reached} of # verified contacts.`,
+				})
+			: t`You have no verified contact to tell.`,
 		audience === "everyone"
 			? inPublic
-			: owedToPublic && "Strangers may still see your earlier SOS.",
-	]
-		.filter(Boolean)
-		.join(" ");
+			: owedToPublic && t`Strangers may still see your earlier SOS.`,
+	);
 }
 
 export function OwnSosCard(): ReactElement {
@@ -46,9 +54,9 @@ export function OwnSosCard(): ReactElement {
 
 	async function end(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: "Mark yourself safe?",
-			message: "This ends your SOS, and tells the people it went to.",
-			action: "Mark me safe",
+			title: t`Mark yourself safe?`,
+			message: t`This ends your SOS, and tells the people it went to.`,
+			action: t`Mark me safe`,
 		});
 		if (agreed) await ending.run();
 	}
@@ -57,7 +65,7 @@ export function OwnSosCard(): ReactElement {
 		<Card testID="own-sos" tone={raised ? "danger" : undefined}>
 			{sos && (
 				<>
-					<Text variant="label">Your status</Text>
+					<Text variant="label">{t`Your status`}</Text>
 					<StatusLine status={sos.status} />
 					<WordsAndPlace text={sos.text} place={sos.place} />
 					<Text variant="detail" aria-live="polite">
@@ -71,13 +79,13 @@ export function OwnSosCard(): ReactElement {
 					<Button
 						compact
 						variant="secondary"
-						label="Update my SOS"
+						label={t`Update my SOS`}
 						onPress={() => router.push("/sos")}
 					/>
 					<Button
 						compact
 						variant="secondary"
-						label="I'm safe"
+						label={t`I'm safe`}
 						busy={ending.busy}
 						onPress={end}
 					/>
@@ -86,7 +94,7 @@ export function OwnSosCard(): ReactElement {
 				<Button
 					variant="danger"
 					icon={Siren}
-					label="Raise an SOS"
+					label={t`Raise an SOS`}
 					onPress={() => router.push("/sos")}
 				/>
 			)}

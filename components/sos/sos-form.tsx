@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Lock from "lucide-react-native/icons/lock";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Siren from "lucide-react-native/icons/siren";
@@ -30,23 +31,27 @@ import {
 } from "@/src/rules/sos";
 import { listContacts } from "@/src/stores/contacts";
 import type { OwnSosSummary } from "@/src/stores/own-sos";
-import { AUDIENCE_WORDS, NoEmergencyService } from "./status-line";
+import { NoEmergencyService } from "./status-line";
 
 const STATUSES = EMERGENCIES.map((value) => ({
 	value,
 	label: SOS_WORDS[value],
 }));
-const VERIFIED = {
-	value: "verified",
-	label: AUDIENCE_WORDS.verified,
-	detail: "Encrypted for each of them.",
-	icon: Lock,
-} as const;
-const EVERYONE = {
-	value: "everyone",
-	label: AUDIENCE_WORDS.everyone,
-	detail: "Strangers too, with your nickname.",
-	icon: Megaphone,
+const AUDIENCES = {
+	verified: () =>
+		({
+			value: "verified",
+			label: t`Verified contacts only`,
+			detail: t`Encrypted for each of them.`,
+			icon: Lock,
+		}) as const,
+	everyone: () =>
+		({
+			value: "everyone",
+			label: t`Everyone nearby`,
+			detail: t`Strangers too, with your nickname.`,
+			icon: Megaphone,
+		}) as const,
 } as const;
 const FRESH = {
 	status: "help",
@@ -102,13 +107,13 @@ export function SosForm({
 		letGo();
 		goBack();
 		if (!where.withPosition) return;
-		showToast("Your position follows as soon as it's found.");
+		showToast(t`Your position follows as soon as it's found.`);
 		await locating.run(sent.value);
 	}
 
 	return (
 		<Screen
-			title={start === FRESH ? "Raise an SOS" : "Update my SOS"}
+			title={start === FRESH ? t`Raise an SOS` : t`Update my SOS`}
 			footer={
 				<>
 					{audience === "everyone" ? (
@@ -117,14 +122,14 @@ export function SosForm({
 						alone && (
 							<NoticeStrip
 								tone="caution"
-								text="You have no verified contact yet, so this reaches nobody."
+								text={t`You have no verified contact yet, so this reaches nobody.`}
 							/>
 						)
 					)}
 					<Submit
 						variant="danger"
 						icon={Siren}
-						label={start === FRESH ? "Send SOS" : "Send update"}
+						label={start === FRESH ? t`Send SOS` : t`Send update`}
 						busy={busy}
 						problem={problem}
 						onPress={send}
@@ -134,17 +139,21 @@ export function SosForm({
 		>
 			<NoEmergencyService />
 			<ChoicePills<Emergency>
-				label="Status"
+				label={t({ message: "Status", comment: "Of an SOS" })}
 				perRow={2}
 				options={STATUSES}
 				value={status}
 				onChange={setStatus}
 			/>
 			<Column gap="sm">
-				<SectionLabel>Who gets it</SectionLabel>
+				<SectionLabel>{t`Who gets it`}</SectionLabel>
 				<ChoiceList<SosAudience>
-					label="Who gets it"
-					options={mode === "normal" ? [VERIFIED, EVERYONE] : [VERIFIED]}
+					label={t`Who gets it`}
+					options={
+						mode === "normal"
+							? [AUDIENCES.verified(), AUDIENCES.everyone()]
+							: [AUDIENCES.verified()]
+					}
 					value={audience}
 					onChange={chooseAudience}
 				/>
@@ -160,7 +169,7 @@ export function SosForm({
 			/>
 			<TextField
 				multiline
-				label="Details (optional)"
+				label={t`Details (optional)`}
 				limit={SOS_NOTE_LIMIT.characters}
 				value={text}
 				onChangeText={(typed) => {

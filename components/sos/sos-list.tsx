@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { AuthorLine } from "@/components/posts/author-line";
 import { PublicLabel } from "@/components/posts/public-label";
@@ -27,24 +28,24 @@ function SosCard({ sos }: { sos: Sos }): ReactElement {
 				evidence={{
 					id: `${id}/${revision}`,
 					type: "sos",
-					heading: `SOS: ${SOS_WORDS[status]}`,
+					heading: t`SOS: ${{ status: SOS_WORDS[status] }}`,
 				}}
 				hide={{
-					label: "Hide this status",
-					detail: "A newer one will still show.",
+					label: t`Hide this status`,
+					detail: t`A newer one will still show.`,
 					onPress: () => hiding.run(id),
 				}}
 			/>
 			<StatusLine status={status} />
 			{status === "withdrawn" && (
-				<Text variant="detail">They may still need help. Ask them.</Text>
+				<Text variant="detail">{t`They may still need help. Ask them.`}</Text>
 			)}
 			<StatementBody statement={sos} source="sos" />
 			{sos.audience === "everyone" ? (
 				<PublicLabel />
 			) : (
 				<Text variant="caption" ink="muted">
-					Sent privately to their verified contacts.
+					{t`Sent privately to their verified contacts.`}
 				</Text>
 			)}
 		</Card>
@@ -75,7 +76,7 @@ export function SosList({
 			key="more"
 			compact
 			variant="dangerSoft"
-			label={`Show more SOS (${folded.size})`}
+			label={t`Show more SOS (${{ count: folded.size }})`}
 			onPress={() => setRoom(room + PAGE)}
 		/>
 	);

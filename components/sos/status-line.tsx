@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Siren from "lucide-react-native/icons/siren";
@@ -6,11 +7,6 @@ import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { isEmergency, SOS_WORDS, type SosStatus } from "@/src/rules/sos";
-
-export const AUDIENCE_WORDS = {
-	verified: "Verified contacts only",
-	everyone: "Everyone nearby",
-};
 
 export function toneOf(status: SosStatus): "danger" | "verified" | undefined {
 	if (isEmergency(status)) return "danger";
@@ -28,7 +24,7 @@ export function StatusLine({ status }: { status: SosStatus }): ReactElement {
 			<Column grow>
 				<Text variant="strong" ink={ink}>
 					{isEmergency(status)
-						? `SOS: ${SOS_WORDS[status]}`
+						? t`SOS: ${{ status: SOS_WORDS[status] }}`
 						: SOS_WORDS[status]}
 				</Text>
 			</Column>
@@ -39,8 +35,7 @@ export function StatusLine({ status }: { status: SosStatus }): ReactElement {
 export function NoEmergencyService(): ReactElement {
 	return (
 		<Text variant="detail" ink="muted">
-			This is not an emergency service, and an SOS may reach nobody. Call your
-			emergency number if you can.
+			{t`This is not an emergency service, and an SOS may reach nobody. Call your emergency number if you can.`}
 		</Text>
 	);
 }

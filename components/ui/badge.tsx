@@ -37,13 +37,13 @@ export function Badge({
 	);
 }
 
-/** Nothing at zero. `noun` completes what is spoken: "3 unread". */
+/** Hidden at zero. Screen readers say `label`: "3 unread". */
 export function CountBadge({
 	count,
-	noun,
+	label,
 }: {
 	count: number;
-	noun: string;
+	label: string;
 }): ReactElement | null {
 	const palette = usePalette();
 	if (count === 0) return null;
@@ -51,7 +51,7 @@ export function CountBadge({
 		<View
 			accessible
 			role="img"
-			aria-label={`${count} ${noun}`}
+			aria-label={label}
 			style={[styles.count, { backgroundColor: palette.primary }]}
 		>
 			<Text variant="tiny" ink="onPrimary" centered>

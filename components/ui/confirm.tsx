@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { openQuestion } from "@/contexts/confirm";
@@ -14,14 +15,7 @@ export function ConfirmHost(): ReactElement | null {
 	const question = useWatch(openQuestion);
 	useAnnouncement(question?.title);
 	if (!question) return null;
-	const {
-		title,
-		message,
-		action,
-		cancel = "Cancel",
-		danger,
-		answer,
-	} = question;
+	const { title, message, action, cancel, danger, answer } = question;
 	const decline = (): void => answer(false);
 	const dialog = (
 		<View
@@ -45,7 +39,11 @@ export function ConfirmHost(): ReactElement | null {
 					{message ? <Text ink="muted">{message}</Text> : null}
 				</Column>
 				<Column gap="sm" style={styles.buttons}>
-					<Button label={cancel} variant="secondary" onPress={decline} />
+					<Button
+						label={cancel ?? t`Cancel`}
+						variant="secondary"
+						onPress={decline}
+					/>
 					<Button
 						label={action}
 						variant={danger ? "danger" : "primary"}

@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACE.card,
 		paddingVertical: SPACE.md,
 	},
-	card: { borderRadius: RADIUS.card, paddingVertical: 14, paddingLeft: 14 },
+	card: { borderRadius: RADIUS.card, paddingVertical: 14, paddingStart: 14 },
 	words: { flex: 1, gap: 2 },
 	title: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import {
@@ -131,7 +132,7 @@ function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 							),
 					)}
 					<View style={styles.block}>
-						<Button label="Close" variant="secondary" onPress={close} />
+						<Button label={t`Close`} variant="secondary" onPress={close} />
 					</View>
 				</ScrollView>
 			</ActionSheet>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
@@ -40,7 +41,7 @@ export function ScreenHeader({
 			{!tab && onBack && (
 				<IconButton
 					icon={ChevronLeft}
-					label="Back"
+					label={t({ message: "Back", comment: "To the previous screen" })}
 					variant="secondary"
 					onPress={onBack}
 				/>

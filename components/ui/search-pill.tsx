@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
@@ -33,7 +34,7 @@ export function SearchPill({ label, ...input }: SearchPillProps): ReactElement {
 			{input.value !== "" && (
 				<IconButton
 					icon={X}
-					label="Clear search"
+					label={t`Clear search`}
 					onPress={() => input.onChangeText("")}
 					style={styles.clear}
 				/>
@@ -45,6 +46,6 @@ export function SearchPill({ label, ...input }: SearchPillProps): ReactElement {
 const styles = StyleSheet.create({
 	frame: { justifyContent: "center" },
 	input: { paddingHorizontal: SIZE.target + 2 },
-	lens: { position: "absolute", left: SPACE.lg, pointerEvents: "none" },
-	clear: { position: "absolute", right: 2 },
+	lens: { position: "absolute", start: SPACE.lg, pointerEvents: "none" },
+	clear: { position: "absolute", end: 2 },
 });

@@ -43,6 +43,6 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", paddingRight: SPACE.card },
+	row: { flexDirection: "row", alignItems: "center", paddingEnd: SPACE.card },
 	words: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { plural } from "@lingui/core/macro";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
 import { StyleSheet, type TextInputProps } from "react-native";
@@ -75,7 +76,9 @@ function Counter({
 	const over = count > limit;
 	return (
 		<Text variant="caption" ink={over ? "danger" : "muted"}>
-			{over ? `${count - limit} too many` : `${count}/${limit}`}
+			{over
+				? plural({ characters: count - limit }, { other: "# too many" })
+				: `${count}/${limit}`}
 		</Text>
 	);
 }

@@ -11,6 +11,7 @@ import {
 } from "@/hooks/useTypeStyle";
 import { directionOf } from "@/src/rules/direction";
 import { type Ink, useInk } from "@/theme";
+import { ALIGN } from "@/theme/alignment";
 import type { TypeVariant } from "@/theme/typography";
 
 interface TextProps extends NativeTextProps {
@@ -38,8 +39,12 @@ export function Text({
 	...rest
 }: TextProps): ReactElement {
 	const color = useInk(ink);
-	const direction =
-		typeof rest.children === "string" ? directionOf(rest.children) : "ltr";
+	const direction = directionOf(
+		[rest.children]
+			.flat()
+			.filter((child) => typeof child === "string")
+			.join(""),
+	);
 	const mostScale = useMostScale(variant);
 	const type = useTypeStyle(variant);
 	return (
@@ -49,7 +54,7 @@ export function Text({
 				type,
 				color,
 				directions[direction],
-				centered ? styles.centered : styles.ltr,
+				centered ? ALIGN.center : ALIGN.start,
 				style,
 			]}
 			{...rest}
@@ -65,19 +70,13 @@ export function UserText({
 }: TextProps & { children: string }): ReactElement {
 	return (
 		<Text
-			style={[!rest.centered && styles[directionOf(children)], style]}
+			style={[!rest.centered && ALIGN[directionOf(children)], style]}
 			{...rest}
 		>
 			{children}
 		</Text>
 	);
 }
-
-const styles = StyleSheet.create({
-	centered: { textAlign: "center" },
-	ltr: { textAlign: "left" },
-	rtl: { textAlign: "right" },
-});
 
 const directions = StyleSheet.create({
 	ltr: { writingDirection: "ltr" },

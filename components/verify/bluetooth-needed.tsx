@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { RadioBanner } from "@/components/radio-banner";
 import { Text } from "@/components/ui/text";
@@ -11,7 +12,7 @@ export function BluetoothNeeded(): ReactElement | null {
 		<>
 			<RadioBanner />
 			<Text variant="caption" ink="caution" centered>
-				Both phones need Bluetooth to add each other.
+				{t`Both phones need Bluetooth to add each other.`}
 			</Text>
 		</>
 	);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import { type ReactElement, useState } from "react";
@@ -23,19 +24,14 @@ import { MatchButtons, WordsWith } from "./six-words";
 import { Viewfinder } from "./viewfinder";
 import { type WrongCode, WrongCodeStrip } from "./wrong-code";
 
-const WAYS = [
-	{ value: "words", label: "Words" },
-	{ value: "code", label: "My code" },
-	{ value: "scan", label: "Scan" },
-] as const;
+export type Way = "words" | "code" | "scan";
 
-export type Way = (typeof WAYS)[number]["value"];
-
-const STEPS: Record<Way, string> = {
-	words:
-		"Stand together and both open Verify. If all six words are the same, this chat really is with them.",
-	code: "Ask them to open Verify, tap Scan and point their camera here.",
-	scan: "Ask them to open Verify and tap My code. Scan it from their own phone, never from a picture.",
+const STEPS: Record<Way, () => string> = {
+	words: () =>
+		t`Stand together and both open Verify. If all six words are the same, this chat really is with them.`,
+	code: () => t`Ask them to open Verify, tap Scan and point their camera here.`,
+	scan: () =>
+		t`Ask them to open Verify and tap My code. Scan it from their own phone, never from a picture.`,
 };
 
 interface ComparePageProps {
@@ -72,13 +68,26 @@ export function ComparePage({
 
 	return (
 		<Screen
-			title={`Verify ${isolated(contact.name)}`}
+			title={t`Verify ${{ name: isolated(contact.name) }}`}
 			leading={<Avatar avatar={contact.avatar} size={36} />}
 			footer={wrongCode && <WrongCodeStrip kind={wrongCode} />}
 		>
-			<ChoicePills
-				label="How to verify"
-				options={WAYS}
+			<ChoicePills<Way>
+				label={t`How to verify`}
+				options={[
+					{
+						value: "words",
+						label: t({
+							message: "Words",
+							comment: "The six words that two people compare",
+						}),
+					},
+					{ value: "code", label: t`My code` },
+					{
+						value: "scan",
+						label: t({ message: "Scan", comment: "Verb: scan a QR code" }),
+					},
+				]}
 				value={way}
 				onChange={(chosen) => {
 					setWrongCode(null);
@@ -87,14 +96,14 @@ export function ComparePage({
 			/>
 			{!contact.verified && <NamesakeWarning contact={contact} />}
 			<Text variant="detail" centered>
-				{STEPS[way]}
+				{STEPS[way]()}
 			</Text>
 			{way === "words" && <WordsWith contactId={contact.id} />}
 			{way === "code" && <CodeCard code={phone.call(verificationCode)} />}
 			{way === "scan" && (
 				<Viewfinder
 					onCode={check}
-					otherWay="You can compare the six words instead. That is just as safe."
+					otherWay={t`You can compare the six words instead. That is just as safe.`}
 				/>
 			)}
 			<Column gap="xs" style={styles.sides}>
@@ -102,16 +111,16 @@ export function ComparePage({
 					done={contact.verified}
 					text={
 						contact.verified
-							? "You have verified them"
-							: "You haven't verified them yet"
+							? t`You have verified them`
+							: t`You haven't verified them yet`
 					}
 				/>
 				<Side
 					done={contact.verifiedByThem}
 					text={
 						contact.verifiedByThem
-							? "They have verified you"
-							: "They haven't verified you yet"
+							? t`They have verified you`
+							: t`They haven't verified you yet`
 					}
 				/>
 			</Column>

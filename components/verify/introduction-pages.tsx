@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
 import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -20,8 +21,6 @@ import { Instruction, Verdict } from "./instruction";
 import { MatchButtons, SixWords } from "./six-words";
 import { VerifiedPage } from "./verified-page";
 
-const TITLE = "Add in person";
-
 interface IntroductionWordsProps {
 	comparison: Comparison;
 	onMismatch(): void;
@@ -37,11 +36,11 @@ export function IntroductionWords({
 	const confirming = useAction(confirmIntroduction);
 	return (
 		<Screen
-			title={TITLE}
+			title={t`Add in person`}
 			pinned={<BluetoothNeeded />}
 			footer={
 				!reached && (
-					<Button label="Cancel" variant="secondary" onPress={onCancel} />
+					<Button label={t`Cancel`} variant="secondary" onPress={onCancel} />
 				)
 			}
 		>
@@ -50,13 +49,13 @@ export function IntroductionWords({
 					<Column gap="xl" style={styles.middle}>
 						{confirmed ? (
 							<Instruction
-								title="Waiting for them"
-								words="They need to tap “They match” too. Keep the phones close and this screen open."
+								title={t`Waiting for them`}
+								words={t`They need to tap “They match” too. Keep the phones close and this screen open.`}
 							/>
 						) : (
 							<Instruction
-								title="Same six words?"
-								words="Look at their phone. If it shows other words, or none, tap “They don't match”."
+								title={t`Same six words?`}
+								words={t`Look at their phone. If it shows other words, or none, tap “They don't match”.`}
 							/>
 						)}
 						<SixWords words={words} />
@@ -70,8 +69,8 @@ export function IntroductionWords({
 			) : (
 				<Verdict
 					icon={BluetoothSearching}
-					title="Reaching their phone…"
-					words="Got the code. Keep the phones close, with this screen open on both."
+					title={t`Reaching their phone…`}
+					words={t`Got the code. Keep the phones close, with this screen open on both.`}
 				/>
 			)}
 		</Screen>
@@ -79,39 +78,41 @@ export function IntroductionWords({
 }
 
 const FAILURES = {
-	unreachable: {
-		icon: BluetoothOff,
-		tone: "caution",
-		title: "Their phone didn't answer",
-		words:
-			"Check that Bluetooth is on for both of you, and that their code stays on screen. A picture of an old code won't work.",
-	},
-	declined: {
-		icon: UserRoundX,
-		tone: "caution",
-		title: "They stopped",
-		words:
-			"They left the screen, or said that the words don't match. Nobody was added.",
-	},
-	timedOut: {
-		icon: TimerOff,
-		tone: "neutral",
-		title: "Time ran out",
-		words: `To keep you safe, a code lasts only ${formatDuration(INTRODUCTION_LIFETIME)}. Nobody was added.`,
-	},
-	mismatch: {
-		icon: ShieldX,
-		tone: "danger",
-		title: "Nobody was added",
-		words:
-			"Different words mean that another phone got in between. Try again where nobody else can see your screens.",
-	},
-	notSaved: {
-		icon: CircleAlert,
-		tone: "danger",
-		title: "No code could be made",
-		words: "Check that the phone has free space.",
-	},
+	unreachable: () =>
+		({
+			icon: BluetoothOff,
+			tone: "caution",
+			title: t`Their phone didn't answer`,
+			words: t`Check that Bluetooth is on for both of you, and that their code stays on screen. A picture of an old code won't work.`,
+		}) as const,
+	declined: () =>
+		({
+			icon: UserRoundX,
+			tone: "caution",
+			title: t`They stopped`,
+			words: t`They left the screen, or said that the words don't match. Nobody was added.`,
+		}) as const,
+	timedOut: () =>
+		({
+			icon: TimerOff,
+			tone: "neutral",
+			title: t`Time ran out`,
+			words: t`To keep you safe, a code lasts only ${{ duration: formatDuration(INTRODUCTION_LIFETIME) }}. Nobody was added.`,
+		}) as const,
+	mismatch: () =>
+		({
+			icon: ShieldX,
+			tone: "danger",
+			title: t`Nobody was added`,
+			words: t`Different words mean that another phone got in between. Try again where nobody else can see your screens.`,
+		}) as const,
+	notSaved: () =>
+		({
+			icon: CircleAlert,
+			tone: "danger",
+			title: t`No code could be made`,
+			words: t`Check that the phone has free space.`,
+		}) as const,
 } as const;
 
 export function IntroductionFailed({
@@ -123,11 +124,11 @@ export function IntroductionFailed({
 }): ReactElement {
 	return (
 		<Screen
-			title={TITLE}
+			title={t`Add in person`}
 			pinned={<BluetoothNeeded />}
-			footer={<Button label="Start again" onPress={onRestart} />}
+			footer={<Button label={t`Start again`} onPress={onRestart} />}
 		>
-			<Verdict {...FAILURES[cause]} />
+			<Verdict {...FAILURES[cause]()} />
 		</Screen>
 	);
 }
@@ -139,9 +140,9 @@ export function IntroductionDone({
 }): ReactElement {
 	const contact = useQuery(getContact, contactId);
 	return contact ? (
-		<VerifiedPage title={TITLE} contact={contact} />
+		<VerifiedPage title={t`Add in person`} contact={contact} />
 	) : (
-		<Screen title={TITLE} />
+		<Screen title={t`Add in person`} />
 	);
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import QrCode from "lucide-react-native/icons/qr-code";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { type ReactElement, useState } from "react";
@@ -39,20 +40,20 @@ export function InvitationPage({
 
 	return (
 		<Screen
-			title="Add in person"
+			title={t`Add in person`}
 			pinned={<BluetoothNeeded />}
 			footer={
 				<>
 					{wrongCode && <WrongCodeStrip kind={wrongCode} />}
 					{scanning ? (
 						<Button
-							label="Show my code"
+							label={t`Show my code`}
 							icon={QrCode}
 							variant="secondary"
 							onPress={swap}
 						/>
 					) : (
-						<Button label="Scan their code" icon={ScanLine} onPress={swap} />
+						<Button label={t`Scan their code`} icon={ScanLine} onPress={swap} />
 					)}
 				</>
 			}
@@ -61,24 +62,24 @@ export function InvitationPage({
 				{scanning ? (
 					<>
 						<Instruction
-							title="Scan their code"
-							words="Only one of you scans. If their camera is open too, show your code instead."
+							title={t`Scan their code`}
+							words={t`Only one of you scans. If their camera is open too, show your code instead.`}
 						/>
 						<Viewfinder
 							onCode={take}
-							otherWay="Show your code and let them scan it instead."
+							otherWay={t`Show your code and let them scan it instead.`}
 						/>
 					</>
 				) : (
 					<>
 						<Instruction
-							title="One shows, one scans"
-							words="Both open Add in person, in Contacts. Then one of you scans the other's code."
+							title={t`One shows, one scans`}
+							words={t`Both open Add in person, in Contacts. Then one of you scans the other's code.`}
 						/>
 						<Column>
 							<CodeCard code={code} />
 							<Text variant="caption" ink="muted" centered>
-								This code works once, while this screen is open.
+								{t`This code works once, while this screen is open.`}
 							</Text>
 						</Column>
 					</>

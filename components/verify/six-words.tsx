@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -17,7 +18,7 @@ export function SixWords({
 	const numbered = words.map((word, index) => ({ word, place: index + 1 }));
 	return (
 		<Card style={styles.card}>
-			<Column gap="xs" role="list" aria-label="Six words">
+			<Column gap="xs" role="list" aria-label={t`Six words`}>
 				{numbered.map(({ word, place }) => (
 					<Row
 						key={place}
@@ -62,7 +63,7 @@ export function MatchButtons({
 			<Button
 				compact
 				grow
-				label="They don't match"
+				label={t`They don't match`}
 				variant="secondary"
 				style={styles.answer}
 				onPress={onMismatch}
@@ -70,7 +71,7 @@ export function MatchButtons({
 			<Button
 				compact
 				grow
-				label="They match"
+				label={t`They match`}
 				disabled={waiting}
 				style={styles.answer}
 				onPress={onMatch}

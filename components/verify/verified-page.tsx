@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
@@ -33,11 +34,11 @@ export function VerifiedPage({
 				<Row wrap>
 					<Button
 						grow
-						label="Message"
+						label={t({ message: "Message", context: "verb" })}
 						variant="secondary"
 						onPress={() => router.dismissTo(`/chat/${contact.id}`)}
 					/>
-					<Button grow label="Done" onPress={goBack} />
+					<Button grow label={t`Done`} onPress={goBack} />
 				</Row>
 			}
 		>
@@ -48,11 +49,11 @@ export function VerifiedPage({
 				)}
 				<StandingBadge contact={contact} />
 				<Instruction
-					title={`${isolated(contact.name)} is verified`}
+					title={t`${{ name: isolated(contact.name) }} is verified`}
 					words={
 						contact.verifiedByThem
-							? "They have verified you too. The lock shows that it's really them, even if someone copies their name."
-							: "Now it's their turn. Show them this so that they can verify you too."
+							? t`They have verified you too. The lock shows that it's really them, even if someone copies their name.`
+							: t`Now it's their turn. Show them this so that they can verify you too.`
 					}
 				/>
 			</Column>

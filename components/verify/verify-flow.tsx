@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { useRecognition } from "@/components/people/standing";
 import { Button } from "@/components/ui/button";
@@ -24,11 +25,10 @@ export function VerifyFlow({ contact }: { contact: Contact }): ReactElement {
 
 	async function endChat(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: "End this chat?",
-			message:
-				"First check that they opened Verify for you, and not for another contact. If it still doesn't match, this chat is with someone else.",
-			action: "End chat",
-			cancel: "Check again",
+			title: t`End this chat?`,
+			message: t`First check that they opened Verify for you, and not for another contact. If it still doesn't match, this chat is with someone else.`,
+			action: t`End chat`,
+			cancel: t`Check again`,
 			danger: true,
 		});
 		if (agreed && (await rejecting.run(contact.id)).ok) setResult("ended");
@@ -47,7 +47,7 @@ export function VerifyFlow({ contact }: { contact: Contact }): ReactElement {
 		);
 	if (result === "verified")
 		return (
-			<VerifiedPage title="Verify" contact={contact}>
+			<VerifiedPage title={t`Verify`} contact={contact}>
 				{!contact.verifiedByThem && (
 					<TheirTurn contact={contact} way={way} onSwitch={setWay} />
 				)}
@@ -86,7 +86,7 @@ function TheirTurn({
 			<Button
 				compact
 				variant="plain"
-				label={byWords ? "Show my code instead" : "Show the words instead"}
+				label={byWords ? t`Show my code instead` : t`Show the words instead`}
 				onPress={() => onSwitch(byWords ? "code" : "words")}
 			/>
 		</Column>

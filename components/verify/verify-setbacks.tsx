@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import ShieldOff from "lucide-react-native/icons/shield-off";
@@ -14,7 +15,7 @@ import { Verdict } from "./instruction";
 function AddInPersonButton(): ReactElement {
 	return (
 		<Button
-			label="Add in person"
+			label={t`Add in person`}
 			onPress={() => router.replace("/add-in-person")}
 		/>
 	);
@@ -31,19 +32,23 @@ export function SomeoneElse({
 }): ReactElement {
 	return (
 		<Screen
-			title="Verify"
+			title={t`Verify`}
 			footer={
 				<>
-					<Button label="Scan again" onPress={onRetry} />
-					<Button label="End this chat" variant="dangerSoft" onPress={onEnd} />
+					<Button label={t`Scan again`} onPress={onRetry} />
+					<Button
+						label={t`End this chat`}
+						variant="dangerSoft"
+						onPress={onEnd}
+					/>
 				</>
 			}
 		>
 			<Verdict
 				icon={ShieldAlert}
 				tone="danger"
-				title="That's someone else's code"
-				words={`It isn't from the phone that you chat with as ${isolated(contact.name)}. If you scanned the right person, someone may be pretending to be them in this chat.`}
+				title={t`That's someone else's code`}
+				words={t`It isn't from the phone that you chat with as ${{ name: isolated(contact.name) }}. If you scanned the right person, someone may be pretending to be them in this chat.`}
 			/>
 		</Screen>
 	);
@@ -52,7 +57,7 @@ export function SomeoneElse({
 export function ChatEnded({ contact }: { contact: Contact }): ReactElement {
 	return (
 		<Screen
-			title="Verify"
+			title={t`Verify`}
 			footer={
 				<>
 					<AddInPersonButton />
@@ -63,19 +68,19 @@ export function ChatEnded({ contact }: { contact: Contact }): ReactElement {
 			<Verdict
 				icon={ShieldX}
 				tone="danger"
-				title="Chat ended"
-				words="It wasn't with the person next to you, so someone else may have read it. Nothing more can be sent in it. Add the real person to start a safe chat."
+				title={t`Chat ended`}
+				words={t`It wasn't with the person next to you, so someone else may have read it. Nothing more can be sent in it. Add the real person to start a safe chat.`}
 			/>
 		</Screen>
 	);
 }
 
 const OBSTACLES = {
-	lapsed:
-		"This chat has ended. Add them in person: that brings it back and verifies you both.",
-	mismatched: WHY_UNRECOGNISED.mismatched,
-	revoked: "You revoked their recognition. Restore it first.",
-	blocked: WHY_UNRECOGNISED.blocked,
+	lapsed: () =>
+		t`This chat has ended. Add them in person: that brings it back and verifies you both.`,
+	mismatched: () => WHY_UNRECOGNISED.mismatched,
+	revoked: () => t`You revoked their recognition. Restore it first.`,
+	blocked: () => WHY_UNRECOGNISED.blocked,
 };
 
 export function CannotVerify({
@@ -87,13 +92,13 @@ export function CannotVerify({
 }): ReactElement {
 	return (
 		<Screen
-			title="Verify"
+			title={t`Verify`}
 			footer={
 				why === "lapsed" || why === "mismatched" ? (
 					<AddInPersonButton />
 				) : (
 					<Button
-						label="Open contact"
+						label={t`Open contact`}
 						onPress={() => router.dismissTo(`/contact/${contact.id}`)}
 					/>
 				)
@@ -101,8 +106,8 @@ export function CannotVerify({
 		>
 			<Verdict
 				icon={ShieldOff}
-				title={`You can't verify ${isolated(contact.name)} now`}
-				words={OBSTACLES[why]}
+				title={t`You can't verify ${{ name: isolated(contact.name) }} now`}
+				words={OBSTACLES[why]()}
 			/>
 		</Screen>
 	);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
@@ -40,7 +41,7 @@ export function Viewfinder({
 			<View
 				accessible
 				role="img"
-				aria-label="Camera"
+				aria-label={t`Camera`}
 				style={[styles.lens, { backgroundColor: palette.card }]}
 			>
 				{focused && (
@@ -55,23 +56,23 @@ export function Viewfinder({
 	const { label, onPress, ...obstacle } = {
 		unasked: {
 			icon: Camera,
-			title: "Scanning needs the camera",
-			detail: "It only reads the code. No picture is kept.",
-			label: "Allow the camera",
+			title: t`Scanning needs the camera`,
+			detail: t`It only reads the code. No picture is kept.`,
+			label: t`Allow the camera`,
 			onPress: ask,
 		},
 		denied: {
 			icon: CameraOff,
-			title: "The camera isn't allowed",
+			title: t`The camera isn't allowed`,
 			detail: otherWay,
-			label: "Open settings",
+			label: t`Open settings`,
 			onPress: openSettings,
 		},
 		granted: {
 			icon: CameraOff,
-			title: "The camera won't start",
+			title: t`The camera won't start`,
 			detail: otherWay,
-			label: "Try again",
+			label: t`Try again`,
 			onPress: () => setBroken(false),
 		},
 	}[status];

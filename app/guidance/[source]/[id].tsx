@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactElement } from "react";
@@ -12,12 +13,14 @@ export default function GuidanceRoute(): ReactElement {
 	const point = useQuery(getPoint, source, id);
 	if (point) return <GuidanceScreen point={point} />;
 	return (
-		<Screen title="Guidance">
+		<Screen
+			title={t({ message: "Guidance", comment: "Directions to a place" })}
+		>
 			{point === null && (
 				<EmptyState
 					icon={MapPinOff}
-					title="This point is no longer on this phone"
-					detail="Ask for the position again."
+					title={t`This point is no longer on this phone`}
+					detail={t`Ask for the position again.`}
 				/>
 			)}
 		</Screen>

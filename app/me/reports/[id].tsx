@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement } from "react";
@@ -12,12 +13,12 @@ export default function SavedReportRoute(): ReactElement {
 	const reports = useQuery(listReports);
 	const report = reports?.find((saved) => String(saved.id) === id);
 	return (
-		<Screen title="Saved report">
+		<Screen title={t`Saved report`}>
 			{report ? (
 				<SavedReport report={report} />
 			) : (
 				reports && (
-					<EmptyState icon={Flag} title="This report isn't on your phone" />
+					<EmptyState icon={Flag} title={t`This report isn't on your phone`} />
 				)
 			)}
 		</Screen>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import {
@@ -16,7 +17,7 @@ export default function MemberRoute(): ReactElement {
 	}>();
 	const group = useQuery(getGroup, groupId);
 	const everyone = useQuery(listPastAndPresent, groupId);
-	if (group === undefined || !everyone) return <Screen title="Member" />;
+	if (group === undefined || !everyone) return <Screen title={t`Member`} />;
 	const member = everyone.find((one) => one.id === id && !one.mine);
 	return group && member ? (
 		<MemberDetails group={group} member={member} />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
@@ -52,12 +53,14 @@ export function Bubble({
 	const { mine, state } = message;
 	const { ink, ground } = coloursOf(message);
 	const stampInk = ink === "text" ? "muted" : ink;
-	const side = mine ? right : left;
-	const spoken = `${summaryOfMessage(message.type, message.body)}, ${time}`;
+	const side = mine ? outgoing : incoming;
+	const summary = summaryOfMessage(message.type, message.body);
 	const open = (): void => onOpen(message);
 	const button: PressableProps = {
 		role: "button",
-		"aria-label": mine ? `You: ${spoken}, ${deliveryOf(message).name}` : spoken,
+		"aria-label": mine
+			? t`You: ${summary}, ${time}, ${{ state: deliveryOf(message).name }}`
+			: t`${summary}, ${time}`,
 	};
 	const stamp = (
 		<View style={[styles.stamp, ink === "onPrimary" && styles.soft]}>
@@ -143,14 +146,14 @@ const styles = StyleSheet.create({
 	},
 });
 
-const left = StyleSheet.create({
+const incoming = StyleSheet.create({
 	bubble: { alignSelf: "flex-start" },
-	joinsOlder: { borderTopLeftRadius: JOINED_CORNER },
-	joinsNewer: { borderBottomLeftRadius: JOINED_CORNER },
+	joinsOlder: { borderTopStartRadius: JOINED_CORNER },
+	joinsNewer: { borderBottomStartRadius: JOINED_CORNER },
 });
 
-const right = StyleSheet.create({
+const outgoing = StyleSheet.create({
 	bubble: { alignSelf: "flex-end" },
-	joinsOlder: { borderTopRightRadius: JOINED_CORNER },
-	joinsNewer: { borderBottomRightRadius: JOINED_CORNER },
+	joinsOlder: { borderTopEndRadius: JOINED_CORNER },
+	joinsNewer: { borderBottomEndRadius: JOINED_CORNER },
 });

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
@@ -22,104 +23,94 @@ interface Wording {
 
 const STATES: Record<
 	MessageState,
-	Wording & { name: string; icon: LucideIcon }
+	() => Wording & { name: string; icon: LucideIcon }
 > = {
-	queued: {
-		name: "Queued",
+	queued: () => ({
+		name: t({ message: "Queued", context: "message state" }),
 		icon: Clock,
-		brief: "Queued on your phone",
-		meaning:
-			"It is only on your phone. It leaves by itself when another phone comes in range, and waits for up to 72 hours. Delivery is not guaranteed.",
-	},
-	relayed: {
-		name: "Relayed",
+		brief: t`Queued on your phone`,
+		meaning: t`It is only on your phone. It leaves by itself when another phone comes in range, and waits for up to 72 hours. Delivery is not guaranteed.`,
+	}),
+	relayed: () => ({
+		name: t({ message: "Relayed", context: "message state" }),
 		icon: Forward,
-		brief: "Relayed, not yet confirmed",
-		meaning:
-			"Another phone has taken it. Phones that carry it cannot read it, and may never meet the person it is for. Delivery is not guaranteed.",
-	},
-	delivered: {
-		name: "Delivered",
+		brief: t`Relayed, not yet confirmed`,
+		meaning: t`Another phone has taken it. Phones that carry it cannot read it, and may never meet the person it is for. Delivery is not guaranteed.`,
+	}),
+	delivered: () => ({
+		name: t({ message: "Delivered", context: "message state" }),
 		icon: Check,
-		brief: "Delivered",
-		meaning:
-			"Their phone confirmed that it arrived. They may not have seen it yet.",
-	},
-	read: {
-		name: "Read",
+		brief: t({ message: "Delivered", context: "message state" }),
+		meaning: t`Their phone confirmed that it arrived. They may not have seen it yet.`,
+	}),
+	read: () => ({
+		name: t({ message: "Read", context: "message state" }),
 		icon: CheckCheck,
-		brief: "Read",
-		meaning: "Their phone confirmed that they read it.",
-	},
-	failed: {
-		name: "Failed",
+		brief: t({ message: "Read", context: "message state" }),
+		meaning: t`Their phone confirmed that they read it.`,
+	}),
+	failed: () => ({
+		name: t({ message: "Failed", context: "message state" }),
 		icon: CircleAlert,
-		brief: "Failed",
-		meaning: "Your phone has stopped trying to send it.",
-	},
+		brief: t({ message: "Failed", context: "message state" }),
+		meaning: t`Your phone has stopped trying to send it.`,
+	}),
 };
 
-const FAILURES: Record<MessageFailure, Wording> = {
-	permission: {
-		brief: "Failed: Bluetooth was not allowed",
-		meaning:
-			"It never left your phone, because this app was not allowed to use Bluetooth. Once that is allowed, try again.",
-	},
-	expired: {
-		brief: "Failed: not confirmed in 72 hours",
-		meaning:
-			"No confirmation came within 72 hours, so your phone stopped sending it. It may still have arrived; if you try again, they will not see it twice.",
-	},
-	recognition: {
-		brief: "Failed: the chat closed first",
-		meaning:
-			"The chat closed before a confirmation came, so your phone stopped sending it. You can try again while the chat is open.",
-	},
-	withdrawn: {
-		brief: "You cancelled it",
-		meaning:
-			"Your phone stopped sending it. If other phones had already taken all of it, it may still arrive.",
-	},
-	declined: {
-		brief: "They cancelled it",
-		meaning:
-			"They stopped the file before it had arrived. If they ask for it again, your phone sends it by itself.",
-	},
-	diskFull: {
-		brief: "Failed: their phone is full",
-		meaning:
-			"Their phone had no room for it. Try again once they have freed some space.",
-	},
-	damaged: {
-		brief: "Failed: it arrived damaged",
-		meaning:
-			"What arrived was not the same as your file, so their phone erased it.",
-	},
+const FAILURES: Record<MessageFailure, () => Wording> = {
+	permission: () => ({
+		brief: t`Failed: Bluetooth was not allowed`,
+		meaning: t`It never left your phone, because this app was not allowed to use Bluetooth. Once that is allowed, try again.`,
+	}),
+	expired: () => ({
+		brief: t`Failed: not confirmed in 72 hours`,
+		meaning: t`No confirmation came within 72 hours, so your phone stopped sending it. It may still have arrived; if you try again, they will not see it twice.`,
+	}),
+	recognition: () => ({
+		brief: t`Failed: the chat closed first`,
+		meaning: t`The chat closed before a confirmation came, so your phone stopped sending it. You can try again while the chat is open.`,
+	}),
+	withdrawn: () => ({
+		brief: t`You cancelled it`,
+		meaning: t`Your phone stopped sending it. If other phones had already taken all of it, it may still arrive.`,
+	}),
+	declined: () => ({
+		brief: t`They cancelled it`,
+		meaning: t`They stopped the file before it had arrived. If they ask for it again, your phone sends it by itself.`,
+	}),
+	diskFull: () => ({
+		brief: t`Failed: their phone is full`,
+		meaning: t`Their phone had no room for it. Try again once they have freed some space.`,
+	}),
+	damaged: () => ({
+		brief: t`Failed: it arrived damaged`,
+		meaning: t`What arrived was not the same as your file, so their phone erased it.`,
+	}),
 };
 
-const UNFINISHED_FILE: Wording = {
-	brief: "Queued until all of it has left",
-	meaning:
-		"Some or all of the file is still only on your phone. It goes on from where it stopped whenever it can. Delivery is not guaranteed.",
-};
+function unfinishedFile(): Wording {
+	return {
+		brief: t`Queued until all of it has left`,
+		meaning: t`Some or all of the file is still only on your phone. It goes on from where it stopped whenever it can. Delivery is not guaranteed.`,
+	};
+}
 
 /** Nobody confirms a group's messages. */
-const IN_A_GROUP: Partial<Record<MessageState | MessageFailure, Wording>> = {
-	relayed: {
-		brief: "Relayed",
-		meaning:
-			"Another phone has taken it. Groups send no confirmations, so it stays Relayed even after members have it. Delivery is not guaranteed.",
-	},
-	expired: {
-		brief: "Failed: no phone took it in 72 hours",
-		meaning:
-			"No other phone took it within 72 hours, so your phone stopped sending it.",
-	},
-	recognition: {
-		brief: "Failed: the group closed or paused first",
-		meaning:
-			"The group closed or paused on your phone before another phone had taken it.",
-	},
+const IN_A_GROUP: Partial<
+	Record<MessageState | MessageFailure, () => Wording>
+> = {
+	relayed: () => ({
+		brief: t({ message: "Relayed", context: "message state" }),
+		meaning: t`Another phone has taken it. Groups send no confirmations, so it stays Relayed even after members have it. Delivery is not guaranteed.`,
+	}),
+	expired: () => ({
+		brief: t`Failed: no phone took it in 72 hours`,
+		meaning: t`No other phone took it within 72 hours, so your phone stopped sending it.`,
+	}),
+	recognition: () => ({
+		brief: t`Failed: the group closed or paused first`,
+		meaning: t`The group closed or paused on your phone before another phone had taken it.`,
+	}),
 };
 
 export function deliveryOf(
@@ -128,10 +119,10 @@ export function deliveryOf(
 ): Wording & { name: string } {
 	const unfinished = state === "queued" && isAttachmentType(type);
 	return {
-		...STATES[state],
-		...(unfinished && UNFINISHED_FILE),
-		...(failure && FAILURES[failure]),
-		...(inGroup && IN_A_GROUP[failure ?? state]),
+		...STATES[state](),
+		...(unfinished && unfinishedFile()),
+		...(failure && FAILURES[failure]()),
+		...(inGroup && IN_A_GROUP[failure ?? state]?.()),
 	};
 }
 
@@ -144,7 +135,7 @@ export function DeliveryIcon({
 	ink: Ink;
 	size: number;
 }): ReactElement {
-	const { icon, name } = STATES[state];
+	const { icon, name } = STATES[state]();
 	return (
 		<Icon
 			icon={icon}

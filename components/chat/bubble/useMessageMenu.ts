@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
@@ -19,18 +20,18 @@ export interface MessageMenu {
 	remedyFor(message: Message): MenuItem | null;
 }
 
-const AFTER_DELETING: Record<MessageState, string> = {
-	queued: "Your phone will stop trying to send it.",
-	relayed:
-		"It is deleted from this phone only. A copy is on its way and may still arrive.",
-	delivered: "It is deleted from this phone only.",
-	read: "It is deleted from this phone only.",
-	failed: "It is deleted from this phone only.",
+const AFTER_DELETING: Record<MessageState, () => string> = {
+	queued: () => t`Your phone will stop trying to send it.`,
+	relayed: () =>
+		t`It is deleted from this phone only. A copy is on its way and may still arrive.`,
+	delivered: () => t`It is deleted from this phone only.`,
+	read: () => t`It is deleted from this phone only.`,
+	failed: () => t`It is deleted from this phone only.`,
 };
 
 async function copy({ body }: Message): Promise<void> {
-	if (await setStringAsync(body)) showToast("Copied", "done");
-	else showToast("That couldn't be copied.", "problem");
+	if (await setStringAsync(body)) showToast(t`Copied`, "done");
+	else showToast(t`That couldn't be copied.`, "problem");
 }
 
 export function useMessageMenu(writable: boolean): MessageMenu {
@@ -43,18 +44,18 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 		if (state !== "failed" || failure === "declined" || !writable) return null;
 		return bluetooth.status === "denied"
 			? {
-					label: "Open settings",
+					label: t`Open settings`,
 					icon: Settings,
 					onPress: bluetooth.openSettings,
 				}
-			: { label: "Try again", icon: RotateCw, onPress: () => retry(id) };
+			: { label: t`Try again`, icon: RotateCw, onPress: () => retry(id) };
 	}
 
 	async function askToDelete({ id, state }: Message): Promise<void> {
 		const question = {
-			title: "Delete this message?",
-			message: AFTER_DELETING[state],
-			action: "Delete",
+			title: t`Delete this message?`,
+			message: AFTER_DELETING[state](),
+			action: t`Delete`,
 			danger: true,
 		};
 		if (await askToConfirm(question)) await discard(id);
@@ -63,17 +64,17 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 	function open(message: Message): void {
 		const delivery = message.mine ? deliveryOf(message, inGroup) : null;
 		openMenu({
-			title: delivery?.name ?? "Message",
+			title: delivery?.name ?? t`Message`,
 			message: delivery?.meaning,
 			items: [
 				remedyFor(message),
 				message.body !== "" && {
-					label: "Copy",
+					label: t({ message: "Copy", comment: "Verb" }),
 					icon: Copy,
 					onPress: () => copy(message),
 				},
 				{
-					label: "Delete",
+					label: t`Delete`,
 					icon: Trash,
 					danger: true,
 					onPress: () => askToDelete(message),

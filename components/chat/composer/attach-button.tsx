@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Camera from "lucide-react-native/icons/camera";
 import FileText from "lucide-react-native/icons/file-text";
 import ImageIcon from "lucide-react-native/icons/image";
@@ -22,16 +23,20 @@ export function AttachButton({
 }: AttachButtonProps): ReactElement {
 	function open(): void {
 		openMenu({
-			title: "Send",
+			title: t({ message: "Send", context: "heading of a menu" }),
 			items: [
-				{ label: "Photo", icon: ImageIcon, onPress: () => onChoose("library") },
-				{ label: "Camera", icon: Camera, onPress: () => onChoose("camera") },
 				{
-					label: "Document",
+					label: t`Photo`,
+					icon: ImageIcon,
+					onPress: () => onChoose("library"),
+				},
+				{ label: t`Camera`, icon: Camera, onPress: () => onChoose("camera") },
+				{
+					label: t`Document`,
 					icon: FileText,
 					onPress: () => onChoose("document"),
 				},
-				{ label: "Walkie-talkie", icon: Radio, onPress: onWalkie },
+				{ label: t`Walkie-talkie`, icon: Radio, onPress: onWalkie },
 			],
 		});
 	}
@@ -39,7 +44,7 @@ export function AttachButton({
 	return (
 		<IconButton
 			icon={Plus}
-			label="Photo, document or walkie-talkie"
+			label={t`Photo, document or walkie-talkie`}
 			variant="secondary"
 			size={SIZE.control}
 			disabled={disabled}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFocusEffect } from "expo-router";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -35,8 +36,6 @@ import { useChosenFile } from "./useChosenFile";
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
 /** The second tap of a double tap must not start a recording. */
 const SEND_STAYS_MS = 400;
-const DRAFT_NOT_SAVED =
-	"This draft isn't saved, and may be lost if you leave. Check that the phone has free space.";
 
 function LengthCounter({ draft }: { draft: Draft }): ReactElement | null {
 	const text = useWatch(draft.text).trim();
@@ -76,7 +75,9 @@ export function Composer({
 		phone.call(sendAttachment, conversationId, { ...clip, type: "voice" }),
 	);
 	const [walkie, setWalkie] = useState(false);
-	const unsaved = useWatch(draft.saveFailed) ? DRAFT_NOT_SAVED : null;
+	const unsaved = useWatch(draft.saveFailed)
+		? t`This draft isn't saved, and may be lost if you leave. Check that the phone has free space.`
+		: null;
 	const problem = choice.problem ?? textProblem ?? unsaved;
 	useFocusEffect(draft.resume);
 	useAnnouncement(problem);
@@ -109,7 +110,7 @@ export function Composer({
 				leading={
 					<IconButton
 						icon={Keyboard}
-						label="Write instead"
+						label={t`Write instead`}
 						variant="secondary"
 						size={SIZE.control}
 						onPress={() => setWalkie(false)}
@@ -122,7 +123,7 @@ export function Composer({
 			{problem && (
 				<NoticeStrip tone="danger" icon={CircleAlert} text={problem} />
 			)}
-			{choice.busy && <NoticeStrip text="Getting the file ready…" />}
+			{choice.busy && <NoticeStrip text={t`Getting the file ready…`} />}
 			{choice.file && (
 				<FilePreview
 					file={choice.file}
@@ -141,7 +142,7 @@ export function Composer({
 				{choice.file || justSent || !blank ? (
 					<IconButton
 						icon={ArrowUp}
-						label="Send"
+						label={t`Send`}
 						variant="primary"
 						size={SIZE.control}
 						onPress={send}
@@ -149,7 +150,7 @@ export function Composer({
 				) : (
 					<IconButton
 						icon={Mic}
-						label="Record a voice note"
+						label={t`Record a voice note`}
 						variant="secondary"
 						size={SIZE.control}
 						onPress={() => voice.start("tapped")}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Image } from "expo-image";
 import FileText from "lucide-react-native/icons/file-text";
 import X from "lucide-react-native/icons/x";
@@ -25,13 +26,13 @@ export function FilePreview({
 	onRemove,
 }: FilePreviewProps): ReactElement {
 	const { uri, type, name = "", sizeBytes = 0 } = file;
-	const size = sizeBytes ? formatSize(sizeBytes) : "Size unknown";
+	const size = sizeBytes ? formatSize(sizeBytes) : t`Size unknown`;
 	return (
 		<Row gap="md" style={[styles.card, { backgroundColor: usePalette().card }]}>
 			{type === "photo" && (
 				<Image
 					accessible
-					accessibilityLabel="The photo to send"
+					accessibilityLabel={t`The photo to send`}
 					source={{ uri }}
 					contentFit="contain"
 					cachePolicy="none"
@@ -41,20 +42,20 @@ export function FilePreview({
 			<ScrollView tabIndex={0} style={styles.words}>
 				{type === "photo" ? (
 					<Text variant="caption" ink="muted">
-						{size}, with no place, date or camera details
+						{t`${size}, with no place, date or camera details`}
 					</Text>
 				) : (
 					<FileLabel
 						icon={FileText}
 						name={safeFileName(name)}
-						detail={fitsMesh(sizeBytes) ? size : `${size} · Needs Wi-Fi`}
+						detail={fitsMesh(sizeBytes) ? size : t`${size} · Needs Wi-Fi`}
 						ink="text"
 					/>
 				)}
 			</ScrollView>
 			<IconButton
 				icon={X}
-				label="Remove attachment"
+				label={t`Remove attachment`}
 				variant="secondary"
 				disabled={busy}
 				onPress={onRemove}

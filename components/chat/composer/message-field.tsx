@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import {
 	Platform,
@@ -21,7 +22,7 @@ function isPlainEnter(key: {
 	shiftKey?: boolean;
 	isComposing?: boolean;
 }): boolean {
-	return key.key === "Enter" && !key.shiftKey && !key.isComposing;
+	return key.key === t`Enter` && !key.shiftKey && !key.isComposing;
 }
 
 /** Grows with its text. On a phone Return starts a new line; in a browser it sends. */
@@ -41,8 +42,8 @@ export function MessageField({
 	return (
 		<BareInput
 			multiline
-			aria-label="Message"
-			placeholder="Message"
+			aria-label={t`Message`}
+			placeholder={t`Message`}
 			value={typed}
 			onChangeText={onEdit}
 			onKeyPress={IN_BROWSER ? sendOnEnter : undefined}

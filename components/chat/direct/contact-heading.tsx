@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { STANDINGS } from "@/components/people/standing";
@@ -19,13 +20,15 @@ export function ContactHeading({
 	recognition,
 	muted,
 }: ContactHeadingProps): ReactElement {
-	const reach = useInRange(id) ? "In range" : "Away";
+	const reach = useInRange(id)
+		? t({ message: "In range", comment: "A contact is within Bluetooth range" })
+		: t({ message: "Away", comment: "A contact is out of range" });
 	return (
 		<HeadingFrame
 			picture={<Avatar avatar={avatar} size={38} />}
 			name={name}
 			muted={muted}
-			standing={STANDINGS[recognition]}
+			standing={STANDINGS[recognition]()}
 			note={isRecognised(recognition) ? reach : undefined}
 			onPress={() => router.navigate(`/contact/${id}`)}
 		/>

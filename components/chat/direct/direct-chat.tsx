@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { useSendPosition } from "@/components/guidance/useSendPosition";
 import { NamesakeWarning } from "@/components/people/namesake-warning";
@@ -79,7 +80,7 @@ function ChatWith({
 					<>
 						<TheirSideEnded contact={contact} />
 						{position.locating && (
-							<NoticeStrip text="Waiting for GPS to send your position…" />
+							<NoticeStrip text={t`Waiting for GPS to send your position…`} />
 						)}
 						<Composer conversationId={id} />
 					</>

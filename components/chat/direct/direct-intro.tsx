@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
@@ -17,10 +18,8 @@ export function DirectIntro({
 			<Avatar avatar={avatar} size={72} />
 			<Text variant="detail" ink="muted" centered>
 				{verified
-					? `You verified ${isolated(name)} in person.`
-					: `You and ${isolated(name)} both agreed to chat.`}{" "}
-				Messages are encrypted on their way, so phones that carry them can't
-				read them.
+					? t`You verified ${{ name: isolated(name) }} in person. Messages are encrypted on their way, so phones that carry them can't read them.`
+					: t`You and ${{ name: isolated(name) }} both agreed to chat. Messages are encrypted on their way, so phones that carry them can't read them.`}
 			</Text>
 		</Column>
 	);

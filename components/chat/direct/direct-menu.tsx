@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
@@ -34,25 +35,25 @@ export function DirectMenu({
 			items: [
 				...findItems,
 				{
-					label: "Contact details",
+					label: t`Contact details`,
 					icon: CircleUserRound,
 					onPress: () => router.navigate(`/contact/${id}`),
 				},
 				{
-					label: "Verify",
+					label: t`Verify`,
 					icon: ShieldCheck,
 					onPress: () => router.push(`/verify/${id}`),
 				},
 				mute,
 				{
-					label: "Report",
+					label: t`Report`,
 					icon: Flag,
 					onPress: () => router.push(`/report/${id}`),
 				},
 				contact.blocked
-					? { label: "Unblock", icon: Ban, onPress: () => unblock(contact) }
+					? { label: t`Unblock`, icon: Ban, onPress: () => unblock(contact) }
 					: {
-							label: "Block",
+							label: t({ message: "Block", comment: "Verb: block a person" }),
 							icon: Ban,
 							danger: true,
 							onPress: () => block(contact),
@@ -62,5 +63,5 @@ export function DirectMenu({
 		});
 	}
 
-	return <IconButton icon={Ellipsis} label="Chat menu" onPress={open} />;
+	return <IconButton icon={Ellipsis} label={t`Chat menu`} onPress={open} />;
 }

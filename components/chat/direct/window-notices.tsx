@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -17,6 +18,7 @@ import { HOUR } from "@/src/lib/durations";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
 import { formatDuration } from "@/src/text/format";
+import { joinSentences } from "@/src/text/lists";
 import { RADIUS, SIZE, SPACE, TONES, usePalette } from "@/theme";
 
 /** Milliseconds left on each side; null on a side that has verified the other. */
@@ -41,32 +43,45 @@ function briefly(left: number): string {
 	return formatDuration(left < HOUR ? left : left - (left % HOUR));
 }
 
-function whenItEnds({ yours, theirs }: Windows): string {
+function whenItEnds({ yours, theirs }: Windows): string | null {
 	if (yours === null)
-		return theirs ? `Their side ends in about ${briefly(theirs)}. ` : "";
+		return theirs
+			? t`Their side ends in about ${{ duration: briefly(theirs) }}.`
+			: null;
 	return theirs
-		? `Your side ends in ${briefly(yours)}, theirs in about ${briefly(theirs)}. `
-		: `Your side ends in ${briefly(yours)}. `;
+		? t`Your side ends in ${{ yours: briefly(yours) }}, theirs in about ${{ theirs: briefly(theirs) }}.`
+		: t`Your side ends in ${{ duration: briefly(yours) }}.`;
 }
 
-function inFull(left: number | null): string {
-	if (left === null) return "no limit";
-	return left === 0 ? "may have ended" : `${formatDuration(left)} left`;
+function describeYourSide(left: number | null): string {
+	if (left === null) return t`Your side: no limit`;
+	return left === 0
+		? t`Your side: may have ended`
+		: t`Your side: ${{ duration: formatDuration(left) }} left`;
+}
+
+function describeTheirSide(left: number | null): string {
+	if (left === null) return t`Their side: no limit`;
+	return left === 0
+		? t`Their side: may have ended`
+		: t`Their side: ${{ duration: formatDuration(left) }} left`;
 }
 
 function Side({
 	name,
+	heading,
 	left,
 	rule,
 }: {
 	name: string;
+	heading: string;
 	left: number | null;
 	rule: string;
 }): ReactElement {
 	return (
 		<Column gap="xs" style={styles.side}>
 			<Text variant="detail" style={styles.bold}>
-				{name}: {inFull(left)}
+				{heading}
 			</Text>
 			{left !== null && (
 				<>
@@ -82,27 +97,28 @@ function Side({
 
 function explain(contactId: string, { yours, theirs }: Windows): void {
 	openMenu({
-		title: yours === null ? "They haven't verified you" : "Not verified",
-		message:
-			"Encryption doesn't prove who is at the other end. Until you verify each other, each side of the chat ends 24 hours after its own last message.",
+		title: yours === null ? t`They haven't verified you` : t`Not verified`,
+		message: t`Encryption doesn't prove who is at the other end. Until you verify each other, each side of the chat ends 24 hours after its own last message.`,
 		content: (
 			<>
 				<Side
-					name="Your side"
+					name={t`Your side`}
+					heading={describeYourSide(yours)}
 					left={yours}
-					rule="Each message you write renews it. Theirs don't."
+					rule={t`Each message you write renews it. Theirs don't.`}
 				/>
 				<Side
-					name="Their side"
+					name={t`Their side`}
+					heading={describeTheirSide(theirs)}
 					left={theirs}
-					rule="Counted from the last message of theirs that reached you."
+					rule={t`Counted from the last message of theirs that reached you.`}
 				/>
 			</>
 		),
 		items: [
 			{
-				label: "Verify in person",
-				detail: "Compare six words or scan a code.",
+				label: t`Verify in person`,
+				detail: t`Compare six words or scan a code.`,
 				icon: ShieldCheck,
 				onPress: () => router.push(`/verify/${contactId}`),
 			},
@@ -118,18 +134,19 @@ function WindowStrip({
 	const { ink, ground } = TONES[yours === null ? "neutral" : "caution"];
 	const backgroundColor = usePalette()[ground];
 	const cramped = useCramped();
+	const warning =
+		yours === null
+			? t`They haven't verified you yet.`
+			: t`Encryption doesn't prove who this is.`;
 	return (
 		<Springy
 			onPress={() => explain(contactId, { yours, theirs })}
 			style={[styles.strip, { backgroundColor }]}
 		>
 			<Text variant="caption" ink={ink} style={styles.words}>
-				{yours === null
-					? "They haven't verified you yet."
-					: "Encryption doesn't prove who this is."}{" "}
-				{!cramped && whenItEnds({ yours, theirs })}
+				{joinSentences(warning, !cramped && whenItEnds({ yours, theirs }))}{" "}
 				<Text variant="caption" ink={ink} style={styles.bold}>
-					Verify
+					{t`Verify`}
 				</Text>
 			</Text>
 			<Icon icon={ChevronRight} size={18} ink={ink} />
@@ -164,7 +181,7 @@ export function TheirSideEnded({
 	return (
 		<PinnedText>
 			<Text role="status" variant="caption" ink="caution" centered>
-				Their side may have ended, so your messages may not reach them.
+				{t`Their side may have ended, so your messages may not reach them.`}
 			</Text>
 			<ConsentButton personId={contact.id} variant="secondary" />
 		</PinnedText>
@@ -176,8 +193,8 @@ const styles = StyleSheet.create({
 		minHeight: SIZE.target,
 		flexDirection: "row",
 		alignItems: "center",
-		paddingLeft: 14,
-		paddingRight: SPACE.sm,
+		paddingStart: 14,
+		paddingEnd: SPACE.sm,
 		paddingVertical: 6,
 		borderRadius: RADIUS.strip,
 	},

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -50,13 +51,16 @@ function isAlone({ members }: Group): boolean {
 
 function trustIn(group: Group): HeadingProps["standing"] {
 	if (isAlone(group))
-		return { label: "Only you", tone: "neutral", icon: UsersRound };
+		return { label: t`Only you`, tone: "neutral", icon: UsersRound };
 	const unverified = group.members.filter(
 		({ mine, invited, verified }) => !mine && !invited && !verified,
 	).length;
 	return unverified === 0
-		? { ...STANDINGS.verified, label: "All verified" }
-		: { ...STANDINGS.window, label: `${unverified} not verified` };
+		? { ...STANDINGS.verified(), label: t`All verified` }
+		: {
+				...STANDINGS.window(),
+				label: plural(unverified, { other: "# not verified" }),
+			};
 }
 
 function ChatIn({
@@ -80,10 +84,10 @@ function ChatIn({
 			title,
 			message: member ? headcountOf(group) : undefined,
 			items: [
-				{ label: "Members", icon: UsersRound, onPress: showMembers },
+				{ label: t`Members`, icon: UsersRound, onPress: showMembers },
 				member && mute,
 				member && {
-					label: "Leave group",
+					label: t`Leave group`,
 					icon: LogOut,
 					danger: true,
 					onPress: () => leave(group),
@@ -101,12 +105,12 @@ function ChatIn({
 					picture={<Emblem icon={UsersRound} size={38} />}
 					name={title}
 					muted={chat.muted}
-					standing={open ? trustIn(group) : SHUT_LOOKS[standing]}
+					standing={open ? trustIn(group) : SHUT_LOOKS[standing]()}
 					onPress={showMembers}
 				/>
 			}
 			actions={
-				<IconButton icon={Ellipsis} label="Chat menu" onPress={showMenu} />
+				<IconButton icon={Ellipsis} label={t`Chat menu`} onPress={showMenu} />
 			}
 			pinned={
 				(open || standing === "joining") && (
@@ -114,7 +118,7 @@ function ChatIn({
 						<RadioBanner />
 						{open && isAlone(group) && (
 							<NoticeStrip
-								text="Nobody else is in this group yet, so nobody will get what you write now."
+								text={t`Nobody else is in this group yet, so nobody will get what you write now.`}
 								onPress={showMembers}
 							/>
 						)}

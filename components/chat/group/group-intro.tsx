@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -7,7 +8,7 @@ export function GroupIntro({ title }: { title: string }): ReactElement {
 		<EmptyState
 			icon={UsersRound}
 			title={title}
-			detail="Messages are encrypted for the group's members. People who join later can't read them, nor can the phones that carry them."
+			detail={t`Messages are encrypted for the group's members. People who join later can't read them, nor can the phones that carry them.`}
 		/>
 	);
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
 import DoorClosed from "lucide-react-native/icons/door-closed";
@@ -14,14 +15,22 @@ import { FootCard } from "../foot-card";
 
 type Shut = keyof typeof WHY_GROUP_IS_SHUT;
 
-export const SHUT_LOOKS: Record<Shut, BadgeLook> = {
-	invited: { label: "Invited again", tone: "neutral", icon: Mail },
-	joining: { label: "Joining", tone: "neutral", icon: Clock },
+export const SHUT_LOOKS: Record<Shut, () => BadgeLook> = {
+	invited: () => ({ label: t`Invited again`, tone: "neutral", icon: Mail }),
+	joining: () => ({ label: t`Joining`, tone: "neutral", icon: Clock }),
 	paused: STANDINGS.paused,
-	left: { label: "Not a member", tone: "neutral", icon: LogOut },
-	removed: { label: "Not a member", tone: "neutral", icon: UserRoundMinus },
-	ownerLeft: { label: "Closed", tone: "neutral", icon: DoorClosed },
-	ownerBlocked: { label: "Closed", tone: "neutral", icon: DoorClosed },
+	left: () => ({ label: t`Not a member`, tone: "neutral", icon: LogOut }),
+	removed: () => ({
+		label: t`Not a member`,
+		tone: "neutral",
+		icon: UserRoundMinus,
+	}),
+	ownerLeft: () => ({
+		label: t({ message: "Closed", comment: "Said of a group" }),
+		tone: "neutral",
+		icon: DoorClosed,
+	}),
+	ownerBlocked: () => ({ label: t`Closed`, tone: "neutral", icon: DoorClosed }),
 };
 
 export function ShutGroup({
@@ -33,12 +42,12 @@ export function ShutGroup({
 	why: Shut;
 	erase: MenuItem;
 }): ReactElement {
-	const { label, icon } = SHUT_LOOKS[why];
+	const { label, icon } = SHUT_LOOKS[why]();
 	const wayOn: MenuItem =
 		why !== "paused" && hasEnded(why)
 			? erase
 			: {
-					label: why === "invited" ? "See the invitation" : "See the members",
+					label: why === "invited" ? t`See the invitation` : t`See the members`,
 					onPress: () => router.push(`/group/${groupId}`),
 				};
 	return (

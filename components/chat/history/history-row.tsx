@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { createContext, memo, type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -6,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { useDates } from "@/hooks/useDates";
 import type { Message } from "@/src/stores/messages";
 import { SPACE, usePalette } from "@/theme";
+import { ALIGN } from "@/theme/alignment";
 import { Bubble } from "../bubble/bubble";
 import { deliveryOf } from "../bubble/delivery";
 import type { MessageMenu } from "../bubble/useMessageMenu";
@@ -29,7 +31,7 @@ function UnreadDivider(): ReactElement {
 		<Row gap="md">
 			{rule}
 			<Text variant="caption" style={styles.divider}>
-				New messages
+				{t`New messages`}
 			</Text>
 			{rule}
 		</Row>
@@ -137,5 +139,5 @@ const styles = StyleSheet.create({
 	rule: { flex: 1, height: 1 },
 	event: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.xs },
 	note: { alignItems: "flex-end", paddingTop: SPACE.xs },
-	noteWords: { textAlign: "right", paddingHorizontal: SPACE.sm },
+	noteWords: { ...ALIGN.end, paddingHorizontal: SPACE.sm },
 });

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ChevronsDown from "lucide-react-native/icons/chevrons-down";
@@ -16,8 +17,12 @@ export function UnreadButton({
 	return (
 		<Button
 			compact
-			label={`${count} unread`}
-			spokenLabel={`${count} unread, further ${earlier ? "up" : "down"}`}
+			label={plural(count, { other: "# unread" })}
+			spokenLabel={
+				earlier
+					? plural(count, { other: "# unread, further up" })
+					: plural(count, { other: "# unread, further down" })
+			}
 			icon={earlier ? ArrowUp : ArrowDown}
 			onPress={onPress}
 			style={[
@@ -34,7 +39,7 @@ export function LatestButton({ onPress }: { onPress(): void }): ReactElement {
 	return (
 		<IconButton
 			icon={ChevronsDown}
-			label="Go to the latest message"
+			label={t`Go to the latest message`}
 			onPress={onPress}
 			style={[
 				styles.latest,
@@ -47,7 +52,7 @@ export function LatestButton({ onPress }: { onPress(): void }): ReactElement {
 
 const styles = StyleSheet.create({
 	unread: { position: "absolute", alignSelf: "center", borderWidth: 2 },
-	latest: { position: "absolute", right: SPACE.card, borderWidth: 1 },
+	latest: { position: "absolute", end: SPACE.card, borderWidth: 1 },
 	top: { top: SPACE.sm },
 	bottom: { bottom: SPACE.sm },
 });

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import Cake from "lucide-react-native/icons/cake";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -51,13 +52,13 @@ export function BirthDatePage({
 	return (
 		<Page
 			picture={<Emblem icon={Cake} />}
-			title="When were you born?"
-			words="It sets who can reach you. It stays on this phone and is never sent."
-			buttons={<Button label="Continue" onPress={submit} />}
+			title={t`When were you born?`}
+			words={t`It sets who can reach you. It stays on this phone and is never sent.`}
+			buttons={<Button label={t`Continue`} onPress={submit} />}
 		>
 			<Column>
 				<TextField
-					label="Birth date"
+					label={t`Birth date`}
 					placeholder={pattern}
 					value={answers.typedBirthDate}
 					onChangeText={type}
@@ -74,7 +75,7 @@ export function BirthDatePage({
 					hint={
 						reading.ok
 							? dateInWords(reading.date, locale)
-							: `${pattern}, separators optional`
+							: t`${pattern}, separators optional`
 					}
 					error={
 						submitted && !reading.ok
@@ -83,7 +84,7 @@ export function BirthDatePage({
 					}
 				/>
 				<DatePicker
-					label="Pick from a calendar"
+					label={t`Pick from a calendar`}
 					date={reading.ok ? reading.date : today}
 					latest={today}
 					onPick={(date) => type(birthDateAsTyped(date, locale))}
@@ -105,11 +106,17 @@ export function ReadBackPage({
 		<Page
 			picture={<Emblem icon={CalendarCheck} />}
 			title={dateInWords(answers.birthDate, locale)}
-			words={`That makes you ${answers.age}. Is it right? You can't change it after set-up.`}
+			words={plural(
+				{ age: answers.age },
+				{
+					other:
+						"That makes you #. Is it right? You can't change it after set-up.",
+				},
+			)}
 			buttons={
 				<>
-					<Button label="Yes, that's right" onPress={next} />
-					<Button label="Change the date" variant="plain" onPress={retype} />
+					<Button label={t`Yes, that's right`} onPress={next} />
+					<Button label={t`Change the date`} variant="plain" onPress={retype} />
 				</>
 			}
 		/>
@@ -122,13 +129,20 @@ export function TooYoungPage({ retype }: RetypeProps): ReactElement {
 	return (
 		<Page
 			picture={<Emblem icon={Hourglass} />}
-			title={`You need to be ${MINIMUM_AGE} or older`}
-			words="Nearby Chat can't be set up for you yet. Nothing that you typed was saved."
+			title={plural(
+				{ age: MINIMUM_AGE },
+				{ other: "You need to be # or older" },
+			)}
+			words={t`Nearby Chat can't be set up for you yet. Nothing that you typed was saved.`}
 			buttons={
-				<Button label="Change the date" variant="secondary" onPress={retype} />
+				<Button
+					label={t`Change the date`}
+					variant="secondary"
+					onPress={retype}
+				/>
 			}
 		>
-			<NoticeStrip text={`This phone says that today is ${today}.`} />
+			<NoticeStrip text={t`This phone says that today is ${today}.`} />
 		</Page>
 	);
 }

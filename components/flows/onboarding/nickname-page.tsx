@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import UserRound from "lucide-react-native/icons/user-round";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
@@ -30,12 +31,12 @@ export function NicknamePage({
 	return (
 		<Page
 			picture={<Emblem icon={UserRound} />}
-			title="Pick a nickname"
-			words="It's all the profile you need. An avatar is drawn for you."
-			buttons={<Button label="Continue" onPress={submit} />}
+			title={t`Pick a nickname`}
+			words={t`It's all the profile you need. An avatar is drawn for you.`}
+			buttons={<Button label={t`Continue`} onPress={submit} />}
 		>
 			<TextField
-				label="Nickname"
+				label={t`Nickname`}
 				value={answers.nickname}
 				onChangeText={(nickname) => change({ nickname })}
 				onSubmitEditing={submit}
@@ -47,8 +48,8 @@ export function NicknamePage({
 				autoFocus
 				hint={
 					cleaned
-						? `People will see “${isolated(reading.nickname)}”.`
-						: "Any language or emoji."
+						? t`People will see “${{ nickname: isolated(reading.nickname) }}”.`
+						: t`Any language or emoji.`
 				}
 				error={refused ? NICKNAME_PROBLEMS[reading.reason] : null}
 			/>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Bell from "lucide-react-native/icons/bell";
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Wifi from "lucide-react-native/icons/wifi";
@@ -12,31 +13,27 @@ import { ANDROID_12, isAndroidBefore } from "@/src/platform/android-version";
 import { Page } from "../page";
 import type { PermissionStep, StepProps } from "./steps";
 
-const NEXT_PROMPT = isAndroidBefore(ANDROID_12)
-	? "This version of Android will call it Location. Your position is not read."
-	: "Your phone will ask next.";
-
 const REASONS = {
-	bluetooth: {
+	bluetooth: () => ({
 		icon: Bluetooth,
-		title: "Allow Bluetooth",
-		words: `It finds the phones around you and carries your messages. ${NEXT_PROMPT}`,
-		without: "Without Bluetooth, no message can come or go.",
-	},
-	localNetwork: {
+		title: t`Allow Bluetooth`,
+		words: isAndroidBefore(ANDROID_12)
+			? t`It finds the phones around you and carries your messages. This version of Android will call it Location. Your position is not read.`
+			: t`It finds the phones around you and carries your messages. Your phone will ask next.`,
+		without: t`Without Bluetooth, no message can come or go.`,
+	}),
+	localNetwork: () => ({
 		icon: Wifi,
-		title: "Allow the local network",
-		words:
-			"Large files go straight to the other phone over Wi-Fi, never through the internet.",
-		without: "Without it, only files up to 256 KB can be exchanged.",
-	},
-	notifications: {
+		title: t`Allow the local network`,
+		words: t`Large files go straight to the other phone over Wi-Fi, never through the internet.`,
+		without: t`Without it, only files up to 256 KB can be exchanged.`,
+	}),
+	notifications: () => ({
 		icon: Bell,
-		title: "Allow notifications",
-		words:
-			"Know when a message comes, or when someone you allowed is looking for you.",
-		without: "Without them, you see what's new only when you open the app.",
-	},
+		title: t`Allow notifications`,
+		words: t`Know when a message comes, or when someone you allowed is looking for you.`,
+		without: t`Without them, you see what's new only when you open the app.`,
+	}),
 };
 
 export function PermissionPage({
@@ -47,7 +44,7 @@ export function PermissionPage({
 	const status = useWatch(permissions.status)[name];
 	const [asked, setAsked] = useState(false);
 	const request = useTask(() => permissions.request(name), { inline: true });
-	const { icon, title, words, without } = REASONS[name];
+	const { icon, title, words, without } = REASONS[name]();
 	const refused = asked && status !== "granted";
 
 	async function ask(): Promise<void> {
@@ -63,7 +60,7 @@ export function PermissionPage({
 			words={words}
 			buttons={
 				<Button
-					label={refused ? "Continue without it" : "Continue"}
+					label={refused ? t`Continue without it` : t`Continue`}
 					disabled={request.busy}
 					onPress={asked ? next : ask}
 				/>
@@ -73,7 +70,7 @@ export function PermissionPage({
 				<NoticeStrip
 					tone="caution"
 					text={without}
-					action="Open settings"
+					action={t`Open settings`}
 					onPress={() => permissions.openSettings()}
 				/>
 			)}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import Radar from "lucide-react-native/icons/radar";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Sparkles from "lucide-react-native/icons/sparkles";
@@ -15,21 +16,27 @@ export function ModePage({ answers, change, next }: StepProps): ReactElement {
 	return (
 		<Page
 			picture={<Emblem icon={ShieldCheck} />}
-			title={mayChoose ? "Choose your mode" : "You're in protected mode"}
+			title={mayChoose ? t`Choose your mode` : t`You're in protected mode`}
 			words={
 				mayChoose
-					? "You can switch later, in Me."
-					: `Messages, photos, voice and Find all work. From ${NORMAL_MODE_AGE} you can switch modes.`
+					? t`You can switch later, in Me.`
+					: plural(
+							{ age: NORMAL_MODE_AGE },
+							{
+								other:
+									"Messages, photos, voice and Find all work. From # you can switch modes.",
+							},
+						)
 			}
 			buttons={
 				<Button
-					label="Continue"
+					label={t`Continue`}
 					onPress={() => next({ listed: false, sociable: false })}
 				/>
 			}
 		>
 			<ChoiceList
-				label="Mode"
+				label={t`Mode`}
 				options={modesOpenAt(answers.age)}
 				value={answers.mode}
 				onChange={(mode) => change({ mode })}
@@ -42,13 +49,16 @@ export function NearbyPage({ next }: StepProps): ReactElement {
 	return (
 		<Page
 			picture={<Emblem icon={Radar} />}
-			title="Chat with people nearby?"
-			words="People in range can wave at you. They see a made-up name that changes every 15 minutes."
+			title={t`Chat with people nearby?`}
+			words={t`People in range can wave at you. They see a made-up name that changes every 15 minutes.`}
 			buttons={
 				<>
-					<Button label="Yes, list me" onPress={() => next({ listed: true })} />
 					<Button
-						label="No, stay unlisted"
+						label={t`Yes, list me`}
+						onPress={() => next({ listed: true })}
+					/>
+					<Button
+						label={t`No, stay unlisted`}
 						variant="plain"
 						onPress={() => next({ listed: false, sociable: false })}
 					/>
@@ -62,16 +72,16 @@ export function SociablePage({ next }: StepProps): ReactElement {
 	return (
 		<Page
 			picture={<Emblem icon={Sparkles} />}
-			title="Turn on Sociable?"
-			words="People nearby see your own avatar, and anything that you later make public. Strangers can recognise you by it."
+			title={t`Turn on Sociable?`}
+			words={t`People nearby see your own avatar, and anything that you later make public. Strangers can recognise you by it.`}
 			buttons={
 				<>
 					<Button
-						label="Turn on Sociable"
+						label={t`Turn on Sociable`}
 						onPress={() => next({ sociable: true })}
 					/>
 					<Button
-						label="Not now"
+						label={t`Not now`}
 						variant="plain"
 						onPress={() => next({ sociable: false })}
 					/>

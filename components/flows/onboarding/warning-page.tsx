@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
@@ -10,12 +11,12 @@ export function WarningPage({ next }: StepProps): ReactElement {
 	return (
 		<Page
 			picture={<Emblem icon={Siren} tone="caution" />}
-			title="Not an emergency service"
-			words="Messages hop between nearby phones, with no internet or account. They can come late, or not at all."
-			buttons={<Button label="I understand" onPress={next} />}
+			title={t`Not an emergency service`}
+			words={t`Messages hop between nearby phones, with no internet or account. They can come late, or not at all.`}
+			buttons={<Button label={t`I understand`} onPress={next} />}
 		>
 			<Text variant="strong" centered>
-				In danger, call your local emergency number first.
+				{t`In danger, call your local emergency number first.`}
 			</Text>
 		</Page>
 	);

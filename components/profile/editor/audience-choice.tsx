@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { ChoiceList } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
@@ -10,7 +11,6 @@ import {
 import { AUDIENCES } from "../fields";
 import { useCircumstances } from "../useCircumstances";
 
-const QUESTION = "Who can see it";
 const PRIVATE: FieldAudience[] = ["nobody", "verified", "contacts"];
 
 interface AudienceChoiceProps {
@@ -26,22 +26,22 @@ export function AudienceChoice({
 	const circumstances = useCircumstances();
 	const obstacle = whyNotPublic(field, circumstances);
 	const details: Record<FieldAudience, string> = {
-		nobody: "It stays on this phone",
-		verified: "Contacts you have verified",
-		contacts: "Verified or not",
+		nobody: t`It stays on this phone`,
+		verified: t`Contacts you have verified`,
+		contacts: t`Verified or not`,
 		public: circumstances.sociable
-			? "Anyone in range"
-			: "Anyone in range, once Sociable is on",
+			? t`Anyone in range`
+			: t`Anyone in range, once Sociable is on`,
 	};
 	const offered: FieldAudience[] = obstacle ? PRIVATE : [...PRIVATE, "public"];
 	return (
 		<Column gap="sm">
-			<SectionLabel>{QUESTION}</SectionLabel>
+			<SectionLabel>{t`Who can see it`}</SectionLabel>
 			<ChoiceList
-				label={QUESTION}
+				label={t`Who can see it`}
 				options={offered.map((value) => ({
 					value,
-					...AUDIENCES[value],
+					...AUDIENCES[value](),
 					detail: details[value],
 				}))}
 				{...choice}

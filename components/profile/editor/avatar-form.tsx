@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, useState } from "react";
@@ -18,18 +19,52 @@ import type { OwnProfile } from "@/src/rules/profile";
 import { AudienceChoice } from "./audience-choice";
 import { FormScreen } from "./form-screen";
 
-const PARTS: { part: AvatarPart; title: string }[] = [
-	{ part: "colour", title: "Colour" },
-	{ part: "shape", title: "Shape" },
-	{ part: "top", title: "Top" },
-	{ part: "eyes", title: "Eyes" },
-	{ part: "mouth", title: "Mouth" },
-];
+interface PartRow {
+	part: AvatarPart;
+	title: string;
+	previous: string;
+	next: string;
+}
+
+function partRows(): PartRow[] {
+	return [
+		{
+			part: "colour",
+			title: t`Colour`,
+			previous: t`Previous colour`,
+			next: t`Next colour`,
+		},
+		{
+			part: "shape",
+			title: t`Shape`,
+			previous: t`Previous shape`,
+			next: t`Next shape`,
+		},
+		{
+			part: "top",
+			title: t({ message: "Top", comment: "What is on an avatar's head" }),
+			previous: t`Previous top`,
+			next: t`Next top`,
+		},
+		{
+			part: "eyes",
+			title: t`Eyes`,
+			previous: t`Previous eyes`,
+			next: t`Next eyes`,
+		},
+		{
+			part: "mouth",
+			title: t`Mouth`,
+			previous: t`Previous mouth`,
+			next: t`Next mouth`,
+		},
+	];
+}
 
 const STEPS = [
-	{ by: -1, word: "Previous", icon: ChevronLeft },
-	{ by: 1, word: "Next", icon: ChevronRight },
-];
+	{ by: -1, name: "previous", icon: ChevronLeft },
+	{ by: 1, name: "next", icon: ChevronRight },
+] as const;
 
 export function AvatarForm({
 	profile: { values, audiences },
@@ -41,7 +76,7 @@ export function AvatarForm({
 	const saving = useAction(saveAvatar);
 	return (
 		<FormScreen
-			title="Edit avatar"
+			title={t`Edit avatar`}
 			changed={avatar !== values.avatar || audience !== audiences.avatar}
 			busy={saving.busy}
 			onSave={() => saving.run(avatar, audience)}
@@ -50,20 +85,20 @@ export function AvatarForm({
 				<Avatar avatar={avatar} size={120} />
 			</Column>
 			<Section>
-				{PARTS.map(({ part, title }) => {
+				{partRows().map(({ part, title, ...labels }) => {
 					const look = avatarPart(avatar, part);
 					return (
 						<ListRow
 							key={part}
 							title={title}
-							detail={`${look + 1} of ${AVATAR_PARTS[part]}`}
+							detail={t`${{ position: look + 1 }} of ${{ total: AVATAR_PARTS[part] }}`}
 							trailing={
 								<Row>
-									{STEPS.map(({ by, word, icon }) => (
+									{STEPS.map(({ by, name, icon }) => (
 										<IconButton
 											key={by}
 											icon={icon}
-											label={`${word} ${part}`}
+											label={labels[name]}
 											variant="secondary"
 											onPress={() =>
 												setAvatar(withAvatarPart(avatar, part, look + by))

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Tag from "lucide-react-native/icons/tag";
 import type { ReactElement } from "react";
@@ -18,23 +19,25 @@ export function FieldList({ profile }: { profile: OwnProfile }): ReactElement {
 	const filled = filledFields(profile.values);
 	return (
 		<>
-			<Section note="Your contacts see it, and so does anyone you wave at or accept.">
+			<Section
+				note={t`Your contacts see it, and so does anyone you wave at or accept.`}
+			>
 				<ListRow
 					icon={Tag}
-					title="Nickname"
+					title={t`Nickname`}
 					detail={profile.nickname}
 					onPress={() => router.push("/me/profile/nickname")}
 				/>
 			</Section>
 			<Section
-				label="Optional"
-				note="Each has its own audience, and is never sent outside it."
+				label={t`Optional`}
+				note={t`Each has its own audience, and is never sent outside it.`}
 			>
 				{PROFILE_FIELDS.map((field) => (
 					<ListRow
 						key={field}
-						icon={FIELDS[field].icon}
-						title={FIELDS[field].label}
+						icon={FIELDS[field]().icon}
+						title={FIELDS[field]().label}
 						detail={
 							filled.includes(field) && (
 								<Summary field={field} profile={profile} />
@@ -65,7 +68,7 @@ function Summary({
 				</UserText>
 			)}
 			<Badge
-				{...AUDIENCES[audience]}
+				{...AUDIENCES[audience]()}
 				tone={audience === "public" ? "caution" : "neutral"}
 			/>
 		</Column>

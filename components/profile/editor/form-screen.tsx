@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement, ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -20,8 +21,8 @@ export function FormScreen({
 	children,
 }: FormScreenProps): ReactElement {
 	const allowLeaving = useDiscardGuard(changed, {
-		title: "Discard your changes?",
-		cancel: "Keep editing",
+		title: t`Discard your changes?`,
+		cancel: t`Keep editing`,
 	});
 
 	async function save(): Promise<void> {
@@ -34,7 +35,12 @@ export function FormScreen({
 		<Screen
 			title={title}
 			footer={
-				<Button label="Save" disabled={!changed} busy={busy} onPress={save} />
+				<Button
+					label={t`Save`}
+					disabled={!changed}
+					busy={busy}
+					onPress={save}
+				/>
 			}
 		>
 			{children}

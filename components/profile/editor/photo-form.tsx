@@ -1,8 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { Image } from "expo-image";
 import Camera from "lucide-react-native/icons/camera";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { labelsForOwnPhoto } from "@/components/photo/photo-labels";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
@@ -27,21 +29,23 @@ import { FormScreen } from "./form-screen";
 
 const DRAFT_HEIGHT = 240;
 
-const PUBLIC_WARNING = {
-	title: "Make this photo public?",
-	message:
-		"Any stranger in range can ask for it, even someone you blocked. This app shows it only after a tap and cannot save it, but a modified app can bypass those limits and keep a copy for good.",
-	action: "Make public",
-	danger: true,
-};
+function confirmPublic(): Promise<boolean> {
+	return askToConfirm({
+		title: t`Make this photo public?`,
+		message: t`Any stranger in range can ask for it, even someone you blocked. This app shows it only after a tap and cannot save it, but a modified app can bypass those limits and keep a copy for good.`,
+		action: t`Make public`,
+		danger: true,
+	});
+}
 
-const REMOVAL = {
-	title: "Remove your photo?",
-	message:
-		"It is no longer sent, and other phones drop their copy when they next hear from you.",
-	action: "Remove",
-	danger: true,
-};
+function confirmRemoval(): Promise<boolean> {
+	return askToConfirm({
+		title: t`Remove your photo?`,
+		message: t`It is no longer sent, and other phones drop their copy when they next hear from you.`,
+		action: t`Remove`,
+		danger: true,
+	});
+}
 
 export function PhotoForm({
 	profile: { values, audiences, photoFile },
@@ -67,20 +71,20 @@ export function PhotoForm({
 
 	async function save(): Promise<{ ok: boolean }> {
 		const isPublic = audience === "public";
-		if (isPublic && !(await askToConfirm(PUBLIC_WARNING))) return { ok: false };
+		if (isPublic && !(await confirmPublic())) return { ok: false };
 		return saving.run(draft, audience, isPublic);
 	}
 
 	return (
 		<FormScreen
-			title="Edit photo"
+			title={t`Edit photo`}
 			changed={draft !== null || (hasPhoto && audience !== audiences.photo)}
 			busy={saving.busy}
 			onSave={save}
 		>
 			{!hasPhoto && (
 				<Column centered>
-					<Emblem icon={FIELDS.photo.icon} size={120} />
+					<Emblem icon={FIELDS.photo().icon} size={120} />
 				</Column>
 			)}
 			{draft ? (
@@ -90,7 +94,7 @@ export function PhotoForm({
 					<ProfilePhoto
 						key={photoFile}
 						photo={values.photo}
-						whose="of you"
+						labels={labelsForOwnPhoto()}
 						file={photoFile}
 					/>
 				)
@@ -99,17 +103,17 @@ export function PhotoForm({
 				<Row wrap>
 					<Button
 						grow
-						label="Choose"
-						spokenLabel="Choose a photo"
-						icon={FIELDS.photo.icon}
+						label={t({ message: "Choose", comment: "Choose a photo" })}
+						spokenLabel={t`Choose a photo`}
+						icon={FIELDS.photo().icon}
 						variant="secondary"
 						busy={picking.busy}
 						onPress={() => pick("library")}
 					/>
 					<Button
 						grow
-						label="Take"
-						spokenLabel="Take a photo"
+						label={t({ message: "Take", comment: "Take a photo" })}
+						spokenLabel={t`Take a photo`}
 						icon={Camera}
 						variant="secondary"
 						disabled={picking.busy}
@@ -120,8 +124,7 @@ export function PhotoForm({
 					<NoticeStrip tone="danger" text={picking.problem} />
 				) : null}
 				<SectionNote>
-					People see a blur until they tap it, and lists show your avatar. Where
-					and when it was taken is removed.
+					{t`People see a blur until they tap it, and lists show your avatar. Where and when it was taken is removed.`}
 				</SectionNote>
 			</Column>
 			{hasPhoto && (
@@ -132,10 +135,8 @@ export function PhotoForm({
 					<ListRow
 						danger
 						icon={Trash}
-						title="Remove photo"
-						onPress={async () =>
-							(await askToConfirm(REMOVAL)) && removing.run()
-						}
+						title={t`Remove photo`}
+						onPress={async () => (await confirmRemoval()) && removing.run()}
 					/>
 				</Section>
 			)}
@@ -151,7 +152,7 @@ function Draft({
 	return (
 		<Image
 			accessible
-			accessibilityLabel="The photo you chose"
+			accessibilityLabel={t`The photo you chose`}
 			source={{ uri }}
 			cachePolicy="none"
 			contentFit="contain"

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
 import { TextField } from "@/components/ui/text-field";
 import { useAction } from "@/hooks/useAction";
@@ -12,10 +13,16 @@ import { FIELDS } from "../fields";
 import { AudienceChoice } from "./audience-choice";
 import { FormScreen } from "./form-screen";
 
-const HINTS: Record<WrittenField, string> = {
-	about: "A few words about you.",
-	availability: "Such as “Free to help until 8”.",
-	interests: "Such as “First aid, chess, Spanish”.",
+const TITLES: Record<WrittenField, () => string> = {
+	about: () => t`Edit About`,
+	availability: () => t`Edit availability`,
+	interests: () => t`Edit interests`,
+};
+
+const HINTS: Record<WrittenField, () => string> = {
+	about: () => t`A few words about you.`,
+	availability: () => t`Such as “Free to help until 8”.`,
+	interests: () => t`Such as “First aid, chess, Spanish”.`,
 };
 
 export function NicknameForm({
@@ -27,15 +34,15 @@ export function NicknameForm({
 	const saving = useAction(saveNickname, { inline: true });
 	return (
 		<FormScreen
-			title="Edit nickname"
+			title={t`Edit nickname`}
 			changed={typed !== profile.nickname}
 			busy={saving.busy}
 			onSave={() => saving.run(typed)}
 		>
 			<TextField
 				autoFocus
-				label="Nickname"
-				hint="Your contacts will see that it changed, and what it was before."
+				label={t`Nickname`}
+				hint={t`Your contacts will see that it changed, and what it was before.`}
 				limit={NICKNAME_LIMIT.characters}
 				value={typed}
 				error={saving.problem}
@@ -59,17 +66,17 @@ export function WrittenForm({
 	const [typed, setTyped] = useState(values[field]);
 	const [audience, setAudience] = useState(audiences[field]);
 	const saving = useAction(saveWritten, { inline: true });
-	const { label } = FIELDS[field];
+	const { label } = FIELDS[field]();
 	return (
 		<FormScreen
-			title={`Edit ${field === "about" ? label : field}`}
+			title={TITLES[field]()}
 			changed={typed !== values[field] || audience !== audiences[field]}
 			busy={saving.busy}
 			onSave={() => saving.run(field, typed, audience)}
 		>
 			<TextField
 				label={label}
-				hint={values[field] ? "Leave it empty to remove it." : HINTS[field]}
+				hint={values[field] ? t`Leave it empty to remove it.` : HINTS[field]()}
 				limit={WRITTEN_LIMITS[field].characters}
 				multiline={field !== "availability"}
 				value={typed}
