@@ -5,27 +5,53 @@ import { excerptOf } from "@/src/rules/excerpt";
 import { courseTo, formatAccuracy, formatDistance } from "@/src/rules/guidance";
 import type { Phone } from "@/src/services";
 import { getAttachment } from "@/src/stores/attachments";
-import { listBlocked } from "@/src/stores/blocks";
+import { isBlocked, listBlocked } from "@/src/stores/blocks";
 import {
 	countUnread,
+	getChatHeading,
 	listChats,
 	searchChats,
 	searchMessages,
 } from "@/src/stores/chat-list";
-import { listContacts } from "@/src/stores/contacts";
-import { getSearch, listRunningSeekers } from "@/src/stores/find";
-import { getGroup, listGroupInvitations } from "@/src/stores/groups";
+import {
+	getContact,
+	listContacts,
+	listContactsAmong,
+	listVerifiedNames,
+	searchContacts,
+} from "@/src/stores/contacts";
+import {
+	getSearch,
+	isFindAllowedToAnyone,
+	listRunningSearches,
+	listRunningSeekers,
+} from "@/src/stores/find";
+import {
+	getGroup,
+	listGroupInvitations,
+	listGroupsWith,
+} from "@/src/stores/groups";
+import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { LIVE_END, readWindow } from "@/src/stores/history-window";
-import { listMoments } from "@/src/stores/moments";
+import { listPastAndPresent } from "@/src/stores/members";
+import { carriedUsage, outboxUsage } from "@/src/stores/mesh/usage";
+import {
+	countNewMoments,
+	listMoments,
+	listRecipients,
+} from "@/src/stores/moments";
 import { getOwnSosSummary } from "@/src/stores/own-sos";
-import { getPoint } from "@/src/stores/points";
+import { getLastPointId, getPoint, getPointState } from "@/src/stores/points";
 import { listFeed } from "@/src/stores/posts";
 import { getContactCard } from "@/src/stores/profile";
-import { listEvidence, listReports } from "@/src/stores/reports";
-import { listSos } from "@/src/stores/sos";
+import { listMutedAuthors } from "@/src/stores/public-area";
+import { listEvidence, listReports, listWrittenBy } from "@/src/stores/reports";
+import { countEmergencies, listSos } from "@/src/stores/sos";
 import { getStorageUse } from "@/src/stores/storage-use";
-import type { Reader } from "@/src/stores/transaction";
+import { getTransfer } from "@/src/stores/transfers";
+import type { Query, QueryArgument } from "@/src/stores/view";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
+import { getWifiChoice } from "@/src/stores/wifi";
 import {
 	formatAgo,
 	formatDay,
@@ -37,48 +63,81 @@ import {
 
 const ALL = 100_000;
 const HERE = { lat: 48.85, lon: 2.35, accuracy: 5 };
-const LISTS = [
+const WITHOUT_ARGUMENTS: Query<[], unknown>[] = [
+	carriedUsage,
+	countEmergencies,
+	countNewMoments,
 	countUnread,
 	getOwnSosSummary,
 	getStorageUse,
+	isFindAllowedToAnyone,
 	listBlocked,
 	listGroupInvitations,
-	listMoments,
+	listHiddenCards,
+	listMutedAuthors,
+	listRunningSearches,
 	listRunningSeekers,
 	listSentWaves,
+	listVerifiedNames,
 	listWaves,
+	outboxUsage,
 ];
 
-async function* answers(db: Reader): AsyncGenerator<unknown> {
+type Ask = <Args extends QueryArgument[], Result>(
+	query: Query<Args, Result>,
+	...args: Args
+) => Promise<Result>;
+
+/** Asks every query that a screen watches, about all that the phone holds. A new screen adds its queries here. */
+export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 	async function guidance(source: string, id: string): Promise<unknown> {
-		const point = await getPoint(db, source, id);
+		const point = await ask(getPoint, source, id);
 		return point && [point, courseTo(HERE, point), formatAccuracy(point)];
 	}
 
-	for (const query of LISTS) yield query(db);
-	yield searchChats(db, "a", ALL);
-	for (const found of await searchMessages(db, "a", 20))
+	async function* about(
+		id: string,
+		queries: Query<[string], unknown>[],
+	): AsyncGenerator<unknown> {
+		for (const query of queries) yield ask(query, id);
+	}
+
+	for (const query of WITHOUT_ARGUMENTS) yield ask(query);
+	yield ask(searchChats, "a", ALL);
+	yield ask(searchContacts, "a", ALL);
+	for (const found of await ask(searchMessages, "a", 20))
 		yield [found, excerptOf(found.body, "a")];
-	for (const chat of await listChats(db, ALL)) {
-		yield [chat, await getGroup(db, chat.id)];
-		for (const message of (await readWindow(db, chat.id, ALL, ...LIVE_END))
-			.messages)
-			yield [
-				message,
-				await getAttachment(db, message.id),
-				await guidance("message", message.id),
-			];
+	for (const chat of await ask(listChats, ALL)) {
+		yield chat;
+		yield* about(chat.id, [getChatHeading, getGroup, listPastAndPresent]);
+		const { messages } = await ask(readWindow, chat.id, ALL, ...LIVE_END);
+		for (const message of messages) {
+			const file = await ask(getAttachment, message.id);
+			yield [message, file, await guidance("message", message.id)];
+			yield* about(message.id, [getPointState, getWifiChoice]);
+			if (file) yield ask(getTransfer, file.transferId);
+		}
 	}
-	for (const contact of await listContacts(db)) {
-		const card = readCard(base64.decode(await getContactCard(db, contact.id)));
-		yield [contact, card.about, await getSearch(db, contact.id)];
+	for (const contact of await ask(listContacts)) {
+		const card = readCard(base64.decode(await ask(getContactCard, contact.id)));
+		yield [contact, card.about, await ask(listWrittenBy, contact.id, 20)];
+		yield* about(contact.id, [
+			getContact,
+			getLastPointId,
+			getSearch,
+			isBlocked,
+			listContactsAmong,
+			listGroupsWith,
+		]);
 	}
-	for (const post of await listFeed(db, "all", ALL))
+	for (const moment of await ask(listMoments))
+		yield [moment, await ask(listRecipients, moment.id)];
+	for (const post of await ask(listFeed, "all", ALL))
 		yield [post, await guidance("post", post.id)];
-	for (const sos of await listSos(db))
+	for (const sos of await ask(listSos))
 		yield [sos, await guidance("sos", sos.id)];
-	for (const report of await listReports(db))
-		yield [report, await listEvidence(db, report.id)];
+	for (const report of await ask(listReports))
+		yield [report, await ask(listEvidence, report.id)];
 }
 
 /** Runs the screens' queries over all that a phone holds, and formats each figure as a screen would. Throws on what could not be shown. */
@@ -118,6 +177,9 @@ export function readScreens({
 	}
 
 	return storage.transact(async (db) => {
-		for await (const answer of answers(db)) JSON.stringify(answer, check);
+		for await (const answer of screenAnswers((query, ...args) =>
+			query(db, ...args),
+		))
+			JSON.stringify(answer, check);
 	});
 }

@@ -1,54 +1,53 @@
 import type { Database, SqlResult, Statement } from "@/src/platform/types";
+import { addToFootprint, type Footprint, type Footprints } from "./footprints";
 
-/** Changed tables. Columns are named only where all changes were plain updates. */
-export type Written = ReadonlyMap<string, string[] | "all">;
-
-/** One transaction's trips to the database. Writes wait for the next trip, and go with it. */
+/** One transaction's statements. To save calls to the database, writes are queued and sent with the next read or the commit. */
 export interface Statements {
-	written: Written;
+	written: Footprint;
 	mayHaveWritten(): boolean;
-	ask<Row>(statement: Statement): Promise<SqlResult<Row>>;
-	/** Has the next trip open the transaction. Work runs alone, so reads need none. */
+	/** Sends the queued writes and then this statement, and resolves with its result. */
+	send<Row>(statement: Statement): Promise<SqlResult<Row>>;
+	/** Puts BEGIN before the next batch. Reads alone need none, as only one transaction runs at a time. */
 	begin(flush: boolean): void;
 	queue(statement: Statement): void;
 	commit(): Promise<void>;
 	rollBack(): Promise<void>;
 }
 
-const WRITTEN_TABLE =
-	/(?:INSERT(?: OR \w+)? INTO|UPDATE(?: OR \w+)?|DELETE FROM)\s+(\w+)/;
-const PLAIN_UPDATE = /^UPDATE \w+ SET ((?:\w+ = \?,? ?)+) WHERE/;
-
-function noteWrite(written: Map<string, string[] | "all">, sql: string): void {
-	const table = WRITTEN_TABLE.exec(sql)?.[1];
-	if (!table) return;
-	const earlier = written.get(table) ?? [];
-	const columns = PLAIN_UPDATE.exec(sql)?.[1]?.match(/\w+/g);
-	written.set(
-		table,
-		columns && earlier !== "all" ? [...earlier, ...columns] : "all",
-	);
-}
+const CHANGES_NO_ROWS = /^\s*(SELECT|COMMIT|CREATE|DROP)\b/;
 
 export function startStatements(
 	database: Database,
+	footprints: Footprints,
 	setFlushing: (on: boolean) => Promise<void>,
 ): Statements {
-	const written = new Map<string, string[] | "all">();
+	const written = new Map<string, readonly string[] | "all">();
 	const queued: Statement[] = [];
 	let opening: { flush: boolean } | null = null;
 	let begun = false;
 
-	async function ask<Row>(last: Statement): Promise<SqlResult<Row>> {
-		const trip = [...queued.splice(0), last];
+	async function send<Row>(last: Statement): Promise<SqlResult<Row>> {
+		const batch = [...queued.splice(0), last];
+		// Asked first, so that nothing can fail between a commit and the news of it.
+		const writes = new Map<Statement | undefined, Footprint>();
+		for (const statement of batch) {
+			if (CHANGES_NO_ROWS.test(statement.sql)) continue;
+			const footprint = await footprints.writesOf(statement);
+			writes.set(statement, footprint);
+			// A write with RETURNING may have been sent as a read.
+			if (footprint.size > 0) opening ??= { flush: true };
+		}
 		if (opening && !begun) {
 			begun = true;
 			await setFlushing(opening.flush);
-			trip.unshift({ sql: "BEGIN" });
+			batch.unshift({ sql: "BEGIN" });
 		}
-		const results = await database.run<Row>(trip);
-		trip.forEach(({ sql }, at) => {
-			if (begun && results[at]?.changes) noteWrite(written, sql);
+		const results = await database.run<Row>(batch);
+		results.forEach(({ changes, rows }, at) => {
+			// With RETURNING, only the rows show a change: the bindings' counts are not reliable.
+			if (changes > 0 || rows.length > 0)
+				for (const [table, columns] of writes.get(batch[at]) ?? [])
+					addToFootprint(written, table, columns);
 		});
 		const answer = results.at(-1);
 		if (!answer) throw new Error("The database gave no answer");
@@ -58,13 +57,13 @@ export function startStatements(
 	return {
 		written,
 		mayHaveWritten: () => written.size + queued.length > 0,
-		ask,
+		send,
 		begin(flush) {
 			opening ??= { flush };
 		},
 		queue: (statement) => void queued.push(statement),
 		async commit() {
-			if (opening) await ask({ sql: "COMMIT" });
+			if (opening) await send({ sql: "COMMIT" });
 		},
 		async rollBack() {
 			// SQLite rolls back by itself after some errors, such as a full disk.

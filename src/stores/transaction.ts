@@ -7,8 +7,13 @@ import type {
 	SqlResult,
 	SqlValue,
 } from "@/src/platform/types";
+import {
+	createFootprints,
+	type Footprint,
+	type Footprints,
+} from "./footprints";
 import { createFlushSwitch } from "./pragmas";
-import { startStatements, type Written } from "./statements";
+import { startStatements } from "./statements";
 
 const log = logFor("storage");
 const BREATHE_AFTER_MS = 8;
@@ -21,13 +26,13 @@ export interface Reader {
 }
 
 export interface Transaction extends Reader {
-	/** A write. It goes with the next read or the commit, which fails if the write does. */
+	/** Queues a write. It is sent with the next read or the commit, and any error is thrown there. */
 	run(sql: string, ...params: SqlValue[]): Promise<void>;
-	/** A write whose result is needed. */
+	/** Sends a write at once, for when its result is needed. */
 	runNow(sql: string, ...params: SqlValue[]): Promise<SqlResult>;
-	/** Whatever leaves the database goes here: sends, notices, changes in memory. */
+	/** For effects that a rollback could not undo: sends, notifications and changes in memory. */
 	afterCommit(effect: () => unknown): void;
-	/** Unless it has written already, its commit does not wait for the disk: a power cut may undo it, though a kill cannot. */
+	/** Call before the first write. The commit then does not wait for the disk, so it survives a kill but maybe not a power cut. */
 	skipFlush(): void;
 }
 
@@ -41,15 +46,17 @@ export interface Storage {
 	background(event: string, work: (tx: Transaction) => Promise<unknown>): void;
 	/** Runs last in every transaction that may have changed something. */
 	beforeCommit(work: (tx: Transaction) => Promise<void>): void;
-	/** Names the tables that each commit changed. Cascades and triggers go unseen. */
-	onCommit(listener: (tables: Written) => void): Unsubscribe;
+	/** Names the tables that each commit may have changed, through cascades and triggers too. */
+	onCommit(listener: (tables: Footprint) => void): Unsubscribe;
+	/** What a statement's answer depends on. It may ask the database, so call it inside a transaction. */
+	readsOf: Footprints["readsOf"];
 	/** Gives freed pages back to the system, and empties the log that still holds deleted rows. */
 	scrub(): void;
 	/** Lets the running transaction finish, and refuses the rest. */
 	close(): Promise<void>;
 }
 
-/** Makes an `afterCommit` for costly effects: a transaction's first one runs, with the items of all. */
+/** Batches a costly `afterCommit` effect: it runs once for each transaction, with the items of all the calls. */
 export function createGathering<Item>(): (
 	tx: Transaction,
 	item: Item,
@@ -64,10 +71,11 @@ export function createGathering<Item>(): (
 }
 
 export function createStorage(database: Database, clock: Clock): Storage {
-	const commits = createEmitter<[Written]>();
+	const commits = createEmitter<[Footprint]>();
 	const closingWork: ((tx: Transaction) => Promise<void>)[] = [];
 	const inTurn = createTurns();
 	const setFlushing = createFlushSwitch(database);
+	const footprints = createFootprints(database);
 	let closed = false;
 	let breathedAt = clock.monotonic();
 	let endedAt = breathedAt;
@@ -76,24 +84,24 @@ export function createStorage(database: Database, clock: Clock): Storage {
 		work: (tx: Transaction) => Promise<Result>,
 	): Promise<Result> {
 		const now = clock.monotonic();
-		// A tap after a rest must not wait for a timer.
+		// A long run of transactions pauses now and then so that the screen can draw. The first one after an idle spell never waits.
 		if (now - endedAt > RESTED_AFTER_MS) breathedAt = now;
 		if (now - breathedAt > BREATHE_AFTER_MS) {
 			await clock.breathe();
 			breathedAt = clock.monotonic();
 		}
 		if (closed) throw new Error("The database is closed");
-		const statements = startStatements(database, setFlushing);
+		const statements = startStatements(database, footprints, setFlushing);
 		const effects: (() => unknown)[] = [];
 		let flush = true;
 		const tx: Transaction = {
 			all: async <Row>(sql: string, ...params: SqlValue[]) =>
-				(await statements.ask<Row>({ sql, params })).rows,
+				(await statements.send<Row>({ sql, params })).rows,
 			get: async <Row>(sql: string, ...params: SqlValue[]) =>
-				(await statements.ask<Row>({ sql, params })).rows[0],
+				(await statements.send<Row>({ sql, params })).rows[0],
 			runNow(sql, ...params) {
 				statements.begin(flush);
-				return statements.ask({ sql, params });
+				return statements.send({ sql, params });
 			},
 			async run(sql, ...params) {
 				statements.begin(flush);
@@ -138,6 +146,7 @@ export function createStorage(database: Database, clock: Clock): Storage {
 		scrub: () => background("scrub", () => database.exec(SCRUB)),
 		beforeCommit: (work) => void closingWork.push(work),
 		onCommit: commits.on,
+		readsOf: footprints.readsOf,
 		async close() {
 			closed = true;
 			await inTurn(() => database.close());

@@ -1,6 +1,7 @@
 import { createStore, type Store } from "tinybase";
 import type { Unsubscribe } from "@/src/lib/watchable";
-import type { Written } from "./statements";
+import type { Statement } from "@/src/platform/types";
+import { type Footprint, overlaps, type Reads } from "./footprints";
 import type { Reader, Storage } from "./transaction";
 
 export type QueryArgument = string | number | boolean | null;
@@ -13,7 +14,7 @@ export type Query<Args extends (QueryArgument | undefined)[], Result> = (
 
 export const VIEW_TABLE = "watched";
 export const VIEW_CELL = "answer";
-/** In the cell of a query that threw. */
+/** What the cell holds when its query threw. */
 export const VIEW_FAILED = false;
 
 /** What screens are watching, kept current in TinyBase. SQLite stays the truth. */
@@ -33,41 +34,31 @@ export interface LiveView {
 
 interface Watched {
 	read(db: Reader): Promise<unknown>;
-	/** Each statement that it has run, with the tables that it reads. */
-	statements: Map<string, string[]>;
+	/** What each statement that it has ever run depends on, by its SQL. */
+	reads: Map<string, Reads>;
 	watchers: number;
 	queued: boolean;
 }
 
-const READ_TABLES = /\b(?:FROM|JOIN)\s+(\w+)/g;
-const EVERY_COLUMN = /[^(]\*/;
-
-function isOutdated({ statements }: Watched, written: Written): boolean {
-	return [...statements].some(([sql, tables]) =>
-		tables.some((table) => {
-			const columns = written.get(table);
-			return (
-				columns === "all" ||
-				columns?.some(
-					(column) => sql.includes(column) || EVERY_COLUMN.test(sql),
-				)
-			);
-		}),
-	);
+function isOutdated(entry: Watched, written: Footprint): boolean {
+	for (const reads of entry.reads.values())
+		if (overlaps(reads, written)) return true;
+	return false;
 }
 
-function noting(db: Reader, { statements }: Watched): Reader {
-	function note(sql: string): string {
-		if (!statements.has(sql))
-			statements.set(
-				sql,
-				[...sql.matchAll(READ_TABLES)].flatMap(([, table]) => table ?? []),
-			);
-		return sql;
-	}
+function spyOn(
+	db: Reader,
+	onStatement: (statement: Statement) => void,
+): Reader {
 	return {
-		all: (sql, ...params) => db.all(note(sql), ...params),
-		get: (sql, ...params) => db.get(note(sql), ...params),
+		all(sql, ...params) {
+			onStatement({ sql, params });
+			return db.all(sql, ...params);
+		},
+		get(sql, ...params) {
+			onStatement({ sql, params });
+			return db.get(sql, ...params);
+		},
 	};
 }
 
@@ -87,13 +78,22 @@ export function createLiveView(storage: Storage): LiveView {
 		storage.background("view", async (tx) => {
 			entry.queued = false;
 			if (entry.watchers === 0) return;
+			const unexplained: Statement[] = [];
+			const db = spyOn(tx, (statement) => {
+				if (entry.reads.has(statement.sql)) return;
+				entry.reads.set(statement.sql, "anything");
+				unexplained.push(statement);
+			});
 			let answer: string | typeof VIEW_FAILED = VIEW_FAILED;
 			try {
-				answer = JSON.stringify((await entry.read(noting(tx, entry))) ?? null);
+				answer = JSON.stringify((await entry.read(db)) ?? null);
 			} finally {
 				if (entry.watchers > 0)
 					store.setCell(VIEW_TABLE, row, VIEW_CELL, answer);
 			}
+			// Last, so that the screen does not wait for it.
+			for (const statement of unexplained)
+				entry.reads.set(statement.sql, await storage.readsOf(statement));
 		});
 	}
 
@@ -110,7 +110,7 @@ export function createLiveView(storage: Storage): LiveView {
 			const row = rowOf(query, args);
 			const entry: Watched = watched.get(row) ?? {
 				read: (db) => query(db, ...args),
-				statements: new Map(),
+				reads: new Map(),
 				watchers: 0,
 				queued: false,
 			};

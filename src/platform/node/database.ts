@@ -16,7 +16,24 @@ interface Prepared {
 const ONLY_READS =
 	/^\s*(SELECT|PRAGMA|EXPLAIN|ROLLBACK|BEGIN$|WITH(?!.*\b(INSERT|UPDATE|DELETE)\b))/s;
 
-// Built here, as better-sqlite3 is slow at it and gives Buffers, whose `slice` does not copy.
+/** Answers to EXPLAIN by schema and then by SQL, shared because every simulated phone asks the same. */
+const explanations = new Map<unknown, Map<string, SqlResult>>();
+
+function explanationsFor(
+	sqlite: BetterSqlite.Database,
+): Map<string, SqlResult> {
+	const schema = sqlite
+		.prepare(
+			"SELECT group_concat(concat(rootpage, name, sql)) FROM sqlite_schema",
+		)
+		.pluck()
+		.get();
+	const known = explanations.get(schema) ?? new Map<string, SqlResult>();
+	explanations.set(schema, known);
+	return known;
+}
+
+// better-sqlite3's own row objects are slow to build, and hold Buffers, whose `slice` does not copy.
 function toRow<Row>(columns: string[], values: SqlValue[]): Row {
 	const row: Record<string, unknown> = {};
 	columns.forEach((column, at) => {
@@ -31,6 +48,7 @@ export function openDatabase({ disk, read, write }: DiskAccess): Database {
 	disk.database ??= new BetterSqlite(":memory:");
 	const sqlite = disk.database;
 	const statements = new Map<string, Prepared>();
+	let explained: Map<string, SqlResult> | undefined;
 	let open = true;
 
 	function prepare(sql: string): Prepared {
@@ -58,10 +76,18 @@ export function openDatabase({ disk, read, write }: DiskAccess): Database {
 		return { rows: [], changes, lastInsertRowId: Number(lastInsertRowid) };
 	}
 
+	function answer<Row>(statement: Statement): SqlResult<Row> {
+		if (!statement.sql.startsWith("EXPLAIN")) return execute(statement);
+		explained ??= explanationsFor(sqlite);
+		const result = explained.get(statement.sql) ?? execute(statement);
+		explained.set(statement.sql, result);
+		return result as SqlResult<Row>;
+	}
+
 	return {
 		exec: (sql) => access(sql, () => void sqlite.exec(sql)),
-		run: <Row>(trip: readonly Statement[]) =>
-			mapInTurn(trip, (each) => access(each.sql, () => execute<Row>(each))),
+		run: <Row>(batch: readonly Statement[]) =>
+			mapInTurn(batch, (each) => access(each.sql, () => answer<Row>(each))),
 		async close() {
 			open = false;
 		},
