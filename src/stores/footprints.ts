@@ -1,6 +1,7 @@
 // What a statement reads and writes is taken from the program that SQLite compiles it to,
 // which holds its views, triggers and cascades. Of the ways to ask, only EXPLAIN is offered
 // by all three bindings. The opcodes are described at https://sqlite.org/opcode.html.
+import { BoundedMap } from "@/src/lib/bounded-map";
 import type { Database, Statement } from "@/src/platform/types";
 import {
 	type BTree,
@@ -32,6 +33,8 @@ interface Instruction {
 	p2: number;
 }
 
+/** More than the app has statements. */
+const MOST_REMEMBERED = 1024;
 /** What `updateRow` writes. Any other write counts as changing whole rows. */
 const PLAIN_UPDATE = /^UPDATE \w+ SET ((?:\w+ = \?,? ?)+) WHERE/;
 /** With a generated column or ON CONFLICT REPLACE, an update can change more than it sets. */
@@ -73,7 +76,7 @@ function memoize<Input, Answer>(
 	keyOf: (input: Input) => string,
 	find: (input: Input) => Promise<Answer>,
 ): (input: Input) => Promise<Answer> {
-	const answers = new Map<string, Promise<Answer>>();
+	const answers = new BoundedMap<string, Promise<Answer>>(MOST_REMEMBERED);
 	return (input) => {
 		const key = keyOf(input);
 		const known = answers.get(key);

@@ -6,6 +6,7 @@ import { createWorld } from "@/sim/world";
 import { removeContact } from "@/src/actions/contacts";
 import { switchMode } from "@/src/actions/settings";
 import { freeStorage } from "@/src/actions/storage";
+import { SECOND } from "@/src/lib/durations";
 import { createTurns } from "@/src/lib/timing";
 import { createEmitter } from "@/src/lib/watchable";
 import { openDatabase } from "@/src/platform/node/database";
@@ -82,7 +83,10 @@ test("every watched query equals a fresh read after each commit of a tour of all
 	});
 	await freeStorage(user.phone, "carried");
 	await removeContact(user.phone, idOf(friend));
-	await Promise.all([switchMode(user.phone, "protected"), world.settle()]);
+	await Promise.all([
+		switchMode(user.phone, "protected"),
+		world.run(15 * SECOND),
+	]);
 	await Promise.all(outcome.checks);
 
 	expect([...outcome.stale]).toEqual([]);

@@ -41,8 +41,6 @@ export function maintainTransfers(core: Core): void {
 				holders.some(({ tableName }) => tables.has(tableName)) && sweep(),
 		),
 	);
-	// Rows that go with a removed contact go by cascade, which no commit names.
-	core.hooks.recognitionEnded.add(async (tx) => tx.afterCommit(sweep));
 
 	keepDeadline(core, {
 		table: "transfers",

@@ -143,5 +143,5 @@ export async function removeAllCarried(tx: Transaction): Promise<void> {
 		"INSERT INTO relay_packets SELECT * FROM own_packets",
 		"DROP TABLE own_packets",
 	])
-		await tx.run(statement);
+		await tx.runNow(statement);
 }

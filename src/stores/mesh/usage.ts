@@ -18,10 +18,9 @@ export async function outboxUsage(db: Reader): Promise<Usage> {
 
 /** The packets carried for others. */
 export async function carriedUsage(db: Reader): Promise<Usage> {
-	// A live view cannot see what triggers write, so this names the table that fires them.
 	const usage = await db.get<Usage>(
 		`SELECT coalesce(sum(count), 0) AS count, coalesce(sum(bytes), 0) AS bytes
-		FROM carried_totals WHERE EXISTS (SELECT 1 FROM relay_packets)`,
+		FROM carried_totals`,
 	);
 	return usage ?? NOTHING;
 }
