@@ -2,6 +2,7 @@ import { defineConfig } from "@playwright/test";
 
 export default defineConfig({
 	testDir: "e2e",
+	tsconfig: "e2e/tsconfig.json",
 	reporter: "list",
 	fullyParallel: true,
 	workers: 2,
