@@ -22,7 +22,7 @@ function isPlainEnter(key: {
 	shiftKey?: boolean;
 	isComposing?: boolean;
 }): boolean {
-	return key.key === t`Enter` && !key.shiftKey && !key.isComposing;
+	return key.key === "Enter" && !key.shiftKey && !key.isComposing;
 }
 
 /** Grows with its text. On a phone Return starts a new line; in a browser it sends. */
