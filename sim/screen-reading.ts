@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { base64 } from "@scure/base";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { excerptOf } from "@/src/rules/excerpt";
-import { courseTo, formatAccuracy, formatDistance } from "@/src/rules/guidance";
+import { courseTo } from "@/src/rules/guidance";
 import type { Phone } from "@/src/services";
 import { getAttachment } from "@/src/stores/attachments";
 import { isBlocked, listBlocked } from "@/src/stores/blocks";
@@ -60,6 +60,7 @@ import {
 	formatTime,
 	formatTimer,
 } from "@/src/text/format";
+import { formatAccuracy, formatDistance } from "@/src/text/guidance";
 
 const ALL = 100_000;
 const HERE = { lat: 48.85, lon: 2.35, accuracy: 5 };

@@ -125,7 +125,12 @@ export async function tourFeatures(world: World): Promise<Cast> {
 	const evidence = await phone.storage.transact((db) =>
 		listWrittenBy(db, idOf(acquaintance), 1),
 	);
-	await fileReport(phone, personOf(acquaintance), "Rudeness", evidence);
+	await fileReport(
+		phone,
+		personOf(acquaintance),
+		{ kind: "other", note: "Rudeness" },
+		evidence,
+	);
 	await setLabel(phone, idOf(acquaintance), "From the queue");
 	await createGroup(acquaintance.phone, "Not yet joined", [idOf(user)]);
 	await createGroup(phone, "Nobody has joined", [idOf(acquaintance)]);

@@ -13,7 +13,7 @@ import { openMenu } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import { useInRange } from "@/hooks/useInRange";
 import type { ChatSummary } from "@/src/stores/chat-list";
-import { summaryOfMessage } from "@/src/text/people";
+import { summaryOfMessage } from "@/src/text/messages";
 import { ChatCard } from "./chat-card";
 
 function LastWords({

@@ -9,12 +9,9 @@ import { useRecognition } from "@/components/people/standing";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import {
-	isRecognised,
-	type Recognition,
-	WHY_UNRECOGNISED,
-} from "@/src/rules/recognition";
+import { isRecognised, type Recognition } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
+import { whyUnrecognised } from "@/src/text/consent";
 
 const MEANINGS: Record<Recognition, () => string> = {
 	verified: () =>
@@ -23,8 +20,8 @@ const MEANINGS: Record<Recognition, () => string> = {
 		t`Their phone can tell when you are near and can write to you, for 24 hours after your last message. Verify them to keep it that way.`,
 	lapsed: () =>
 		t`This chat has ended, so you are a stranger to their phone. Your messages are still here.`,
-	mismatched: () => WHY_UNRECOGNISED.mismatched,
-	paused: () => WHY_UNRECOGNISED.paused,
+	mismatched: () => whyUnrecognised("mismatched"),
+	paused: () => whyUnrecognised("paused"),
 	revoked: () =>
 		t`You revoked their recognition. You are a stranger to their phone, and no messages pass.`,
 	blocked: () => t`You blocked them. Nothing from them reaches you.`,

@@ -22,10 +22,10 @@ import {
 	findObstacle,
 	SEARCH_LASTS,
 	type SearchOutcome,
-	WHY_NO_FIND,
 } from "@/src/rules/find";
 import type { Contact } from "@/src/stores/contacts";
 import type { Search } from "@/src/stores/find";
+import { whyNoFind } from "@/src/text/find";
 import { formatDuration, formatTimer } from "@/src/text/format";
 import { FindFrame } from "./find-frame";
 import { LastDetected } from "./last-detected";
@@ -79,7 +79,7 @@ function standingOf(contact: Contact, search: Search | null): Standing {
 		return {
 			icon: Lock,
 			title: OBSTACLES[obstacle](),
-			detail: WHY_NO_FIND[obstacle],
+			detail: whyNoFind(obstacle),
 		};
 	return search?.outcome ? OUTCOMES[search.outcome]() : readyToSearch();
 }

@@ -7,14 +7,11 @@ import { ListRow } from "@/components/ui/list-row";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
-import {
-	GROUP_FULL,
-	hasEnded,
-	MAX_GROUP_SIZE,
-	WHY_GROUP_IS_SHUT,
-} from "@/src/rules/groups";
+import { hasEnded, MAX_GROUP_SIZE } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
 import type { Member } from "@/src/stores/members";
+import { whyGroupIsShut } from "@/src/text/groups";
+import { refusalText } from "@/src/text/refusal";
 import { MemberRow, UnknownMembersRow } from "./member-row";
 import { headcountOf, mayManage, useGroupStanding } from "./standing";
 import { useLeaveGroup } from "./useLeaveGroup";
@@ -39,7 +36,7 @@ export function GroupDetails({ group }: { group: Group }): ReactElement {
 			{standing !== "active" && (
 				<NoticeStrip
 					tone={standing === "paused" ? "caution" : "neutral"}
-					text={WHY_GROUP_IS_SHUT[standing]}
+					text={whyGroupIsShut(standing)}
 				/>
 			)}
 			{mayManage(group) && standing === "active" && (
@@ -53,7 +50,7 @@ export function GroupDetails({ group }: { group: Group }): ReactElement {
 										{ count: room },
 										{ one: "# place left", other: "# places left" },
 									)
-								: GROUP_FULL
+								: refusalText("groupFull", { limit: MAX_GROUP_SIZE })
 						}
 						onPress={() => router.push(`/group/invite/${id}`)}
 					/>

@@ -13,8 +13,8 @@ import { Section } from "@/components/ui/section";
 import { UserText } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { joinGroup, leaveGroup } from "@/src/actions/groups";
-import { ONLY_VERIFIED_GROUPS } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
+import { whyGroupIsShut } from "@/src/text/groups";
 import { MemberRow, UnknownMembersRow } from "./member-row";
 import { headcountOf, useGroupStanding } from "./standing";
 
@@ -64,7 +64,7 @@ export function GroupInvitation({ group }: { group: Group }): ReactElement {
 				<NoticeStrip
 					tone="caution"
 					icon={ShieldAlert}
-					text={ONLY_VERIFIED_GROUPS}
+					text={whyGroupIsShut("paused")}
 				/>
 			)}
 			<Section

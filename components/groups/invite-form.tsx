@@ -7,8 +7,9 @@ import { SectionNote } from "@/components/ui/section";
 import { Submit } from "@/components/ui/submit";
 import { useAction } from "@/hooks/useAction";
 import { inviteToGroup } from "@/src/actions/groups";
-import { GROUP_FULL, MAX_GROUP_SIZE } from "@/src/rules/groups";
+import { MAX_GROUP_SIZE } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
+import { refusalText } from "@/src/text/refusal";
 
 export function InviteForm({ group }: { group: Group }): ReactElement {
 	const [chosen, setChosen] = useState<readonly string[]>([]);
@@ -32,7 +33,11 @@ export function InviteForm({ group }: { group: Group }): ReactElement {
 					label={t`Invite`}
 					busy={inviting.busy}
 					disabled={chosen.length === 0}
-					problem={overfull ? GROUP_FULL : inviting.problem}
+					problem={
+						overfull
+							? refusalText("groupFull", { limit: MAX_GROUP_SIZE })
+							: inviting.problem
+					}
 					onPress={invite}
 				/>
 			}

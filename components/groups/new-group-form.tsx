@@ -9,12 +9,13 @@ import { TextField } from "@/components/ui/text-field";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { createGroup } from "@/src/actions/groups";
-import { GROUP_FULL, MAX_GROUP_SIZE } from "@/src/rules/groups";
+import { MAX_GROUP_SIZE } from "@/src/rules/groups";
 import {
+	explainNickname,
 	NICKNAME_LIMIT,
-	NICKNAME_PROBLEMS,
 	readNickname,
 } from "@/src/rules/nickname";
+import { refusalText } from "@/src/text/refusal";
 
 export function NewGroupForm(): ReactElement {
 	const [title, setTitle] = useState("");
@@ -27,7 +28,7 @@ export function NewGroupForm(): ReactElement {
 
 	async function create(): Promise<void> {
 		const reading = readNickname(title);
-		if (!reading.ok) return setTitleProblem(NICKNAME_PROBLEMS[reading.reason]);
+		if (!reading.ok) return setTitleProblem(explainNickname(reading.reason));
 		const created = await run(title, chosen);
 		if (!created.ok) return;
 		letGo();
@@ -53,7 +54,11 @@ export function NewGroupForm(): ReactElement {
 				<Submit
 					label={t`Create group`}
 					busy={busy}
-					problem={chosen.length >= MAX_GROUP_SIZE ? GROUP_FULL : problem}
+					problem={
+						chosen.length >= MAX_GROUP_SIZE
+							? refusalText("groupFull", { limit: MAX_GROUP_SIZE })
+							: problem
+					}
 					onPress={create}
 				/>
 			}

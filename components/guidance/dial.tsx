@@ -1,4 +1,3 @@
-import { t } from "@lingui/core/macro";
 import Locate from "lucide-react-native/icons/locate";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
@@ -17,6 +16,7 @@ import {
 	nearestAngle,
 	turnTowards,
 } from "@/src/rules/guidance";
+import { arrowLabel } from "@/src/text/guidance";
 import { usePalette } from "@/theme";
 import type { Guidance } from "./useGuidance";
 
@@ -74,7 +74,7 @@ export function Dial({
 		<View
 			accessible
 			role="img"
-			aria-label={t`Arrow pointing ${way}`}
+			aria-label={arrowLabel(way)}
 			style={{ width: size, height: size, overflow: "hidden" }}
 		>
 			<Turning degrees={north}>

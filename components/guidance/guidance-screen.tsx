@@ -11,8 +11,13 @@ import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useHaptic } from "@/hooks/useHaptic";
 import { usePermission } from "@/hooks/usePermission";
-import { compassDirection, formatAccuracy } from "@/src/rules/guidance";
+import { compassDirection } from "@/src/rules/guidance";
 import type { Point } from "@/src/stores/points";
+import {
+	formatAccuracy,
+	pointTitle,
+	walkingInstruction,
+} from "@/src/text/guidance";
 import { Dial } from "./dial";
 import { PointAge } from "./point-age";
 import { useGuidance } from "./useGuidance";
@@ -25,9 +30,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 	const walking = course !== null && !course.arrived;
 	// The distance changes with every step, which would be too much to listen to.
 	useAnnouncement(
-		walking
-			? t`Go ${{ direction: compassDirection(course.bearing) }}`
-			: headline,
+		walking ? walkingInstruction(compassDirection(course.bearing)) : headline,
 	);
 	useHaptic(course?.arrived ? "success" : null);
 
@@ -39,7 +42,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 
 	return (
 		<Screen
-			title={point.name}
+			title={pointTitle(point)}
 			subtitle={t`A sent point, not a live position`}
 			footer={remedy}
 		>

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Text } from "@/components/ui/text";
 import { useTimeSince } from "@/hooks/useLifetime";
 import { MINUTE } from "@/src/lib/durations";
-import { formatAccuracy } from "@/src/rules/guidance";
 import type { Point } from "@/src/stores/points";
 import { formatAgo } from "@/src/text/format";
+import { formatAccuracy } from "@/src/text/guidance";
 
 const OLD_AFTER = 10 * MINUTE;
 

@@ -6,9 +6,9 @@ import { Icon } from "@/components/ui/icon";
 import { Springy } from "@/components/ui/springy";
 import { Text } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
-import { formatAccuracy } from "@/src/rules/guidance";
 import type { Message } from "@/src/stores/messages";
 import { getPoint } from "@/src/stores/points";
+import { formatAccuracy } from "@/src/text/guidance";
 import { type Ink, SIZE, SPACE } from "@/theme";
 import { openGuidance } from "./open-guidance";
 

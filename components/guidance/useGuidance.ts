@@ -4,12 +4,8 @@ import { useLooking } from "@/hooks/useLooking";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
 import type { Fix } from "@/src/rules/guidance";
-import {
-	type Course,
-	compassDirection,
-	courseTo,
-	formatDistance,
-} from "@/src/rules/guidance";
+import { type Course, compassDirection, courseTo } from "@/src/rules/guidance";
+import { formatDistance, walkingInstruction } from "@/src/text/guidance";
 
 export interface Guidance {
 	allowed: boolean;
@@ -34,7 +30,7 @@ function wordsFor(
 		return [t`You have arrived`, t`The point is a few steps from you.`];
 	return [
 		formatDistance(course.metres),
-		t`Go ${{ direction: compassDirection(course.bearing) }} · ${{ bearing: course.bearing }}°`,
+		t`${{ instruction: walkingInstruction(compassDirection(course.bearing)) }} · ${{ bearing: course.bearing }}°`,
 	];
 }
 

@@ -16,14 +16,6 @@ import type { Post } from "@/src/stores/posts";
 import { getTransfer } from "@/src/stores/transfers";
 import { POST_TYPES } from "./post-types";
 
-const EVIDENCE_HEADINGS: Record<Post["type"], () => string> = {
-	message: () => t`Public message`,
-	alert: () => t`Public alert`,
-	need: () => t`Public need`,
-	offer: () => t`Public offer`,
-	walkie: () => t`Public walkie`,
-};
-
 function PublicClip({
 	post,
 	fileId,
@@ -69,7 +61,7 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 		<Card testID="post">
 			<AuthorLine
 				statement={post}
-				evidence={{ id, type, heading: EVIDENCE_HEADINGS[type]() }}
+				evidence={{ id, type, heading: type }}
 				hide={{ ...hide, onPress: () => hiding.run(id) }}
 			/>
 			{transferId ? (

@@ -60,9 +60,7 @@ function Document({ attachment, ink }: AttachmentProps): ReactElement {
 	const size = formatSize(attachment.sizeBytes);
 	const opening = useTask(() =>
 		openInAnotherApp(files, transferId, name).catch(() => {
-			throw new Refusal(
-				"It couldn't be opened. Check that this phone has free space.",
-			);
+			throw new Refusal("fileNotOpened");
 		}),
 	);
 	if (!isHere(attachment))

@@ -98,9 +98,7 @@ export function openRecording(
 			await recorder.prepareToRecordAsync(SPEECH);
 			recorder.record();
 		} catch {
-			throw new Refusal(
-				"The microphone didn't start. A call or another app may be using it.",
-			);
+			throw new Refusal("microphoneFailed");
 		}
 		uri = recorder.uri;
 		startedAt = clock.monotonic();
@@ -138,7 +136,7 @@ export function openRecording(
 			durationMs >= SHORTEST_MS && { uri, mime: MIME, durationMs };
 		if (clip) await deliver(clip);
 		await discard();
-		if (!clip) throw new Refusal("That was too short, so nothing was sent.");
+		if (!clip) throw new Refusal("recordingTooShort");
 	}
 
 	return {

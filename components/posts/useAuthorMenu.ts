@@ -22,7 +22,7 @@ import { isolated } from "@/src/text/people";
 
 export interface Handling {
 	/** What a report would keep of it, but for its words and time. */
-	evidence: Pick<Evidence, "id" | "type"> & { heading: string };
+	evidence: Pick<Evidence, "id" | "type" | "heading">;
 	hide: { label: string; detail?: string; onPress(): unknown };
 }
 
@@ -52,11 +52,14 @@ export function useAuthorMenu(
 
 	function report(): void {
 		const { text, place, writtenAt } = statement;
-		const { id, type, heading } = evidence;
 		const age = phone.lifetime.now() - writtenAt;
-		const body = [heading, text, place].filter(Boolean).join("\n");
+		const body = [text, place].filter(Boolean).join("\n");
 		openReport(author, [
-			{ id, type, body, sentOn: Math.floor(phone.platform.clock.wall() - age) },
+			{
+				...evidence,
+				body,
+				sentOn: Math.floor(phone.platform.clock.wall() - age),
+			},
 		]);
 	}
 

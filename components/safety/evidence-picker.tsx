@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/section";
 import { useDates } from "@/hooks/useDates";
 import { useSteadyQuery } from "@/hooks/useQuery";
 import { type Evidence, listWrittenBy } from "@/src/stores/reports";
-import { summaryOfMessage } from "@/src/text/people";
+import { evidenceText } from "@/src/text/reports";
 
 const FIRST_PAGE = 5;
 const PAGE = 20;
@@ -43,7 +43,7 @@ export function EvidencePicker({
 			{offered.map((piece) => (
 				<CheckRow
 					key={piece.id}
-					title={summaryOfMessage(piece.type, piece.body)}
+					title={evidenceText(piece)}
 					detail={dayAndTime(piece.sentOn)}
 					checked={chosen.some(({ id }) => id === piece.id)}
 					onChange={(checked) =>

@@ -18,14 +18,12 @@ import {
 	REPORT_KINDS,
 	REPORT_NOTE_LIMIT,
 	type ReportKind,
-	writeReason,
 } from "@/src/rules/report";
 import type { Person } from "@/src/stores/contacts";
 import type { Evidence } from "@/src/stores/reports";
 import { isolated } from "@/src/text/people";
+import { reportKindText } from "@/src/text/reports";
 import { EvidencePicker } from "./evidence-picker";
-
-const KINDS = REPORT_KINDS.map((kind) => ({ value: kind, label: kind }));
 
 export function ReportForm({
 	person,
@@ -39,7 +37,7 @@ export function ReportForm({
 	const [note, setNote] = useState("");
 	const [chosen, setChosen] = useState(attached);
 	const filing = useTask(
-		() => phone.call(fileReport, person, writeReason(kind, note), chosen),
+		() => phone.call(fileReport, person, { kind, note }, chosen),
 		{ inline: true },
 	);
 	const letGo = useDiscardGuard(note.trim() !== "");
@@ -72,7 +70,10 @@ export function ReportForm({
 				<SectionLabel>{t`What happened?`}</SectionLabel>
 				<ChoiceList
 					label={t`What happened?`}
-					options={KINDS}
+					options={REPORT_KINDS.map((value) => ({
+						value,
+						label: reportKindText(value),
+					}))}
 					value={kind}
 					onChange={(picked) => {
 						setKind(picked);

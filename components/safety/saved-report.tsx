@@ -16,14 +16,12 @@ import { useAction } from "@/hooks/useAction";
 import { useDates } from "@/hooks/useDates";
 import { useQuery } from "@/hooks/useQuery";
 import { discardReport } from "@/src/actions/reports";
-import { readReason } from "@/src/rules/report";
 import { listEvidence, type Report } from "@/src/stores/reports";
-import { summaryOfMessage } from "@/src/text/people";
+import { evidenceText, reportKindText } from "@/src/text/reports";
 import { BlockButton } from "./block-button";
 
 export function SavedReport({ report }: { report: Report }): ReactElement {
-	const { targetId, name, avatar } = report;
-	const { kind, note } = readReason(report.reason);
+	const { targetId, name, avatar, kind, note } = report;
 	const evidence = useQuery(listEvidence, report.id) ?? [];
 	const discarding = useAction(discardReport);
 	const { dayAndTime } = useDates();
@@ -48,7 +46,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 				card
 				title={name}
 				leading={<Avatar avatar={avatar} />}
-				detail={`${kind}\n${dayAndTime(report.createdOn)}`}
+				detail={`${reportKindText(kind)}\n${dayAndTime(report.createdOn)}`}
 			/>
 			<BlockButton person={{ id: targetId, name, avatar }} />
 			{note !== "" && (
@@ -62,10 +60,12 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 			{evidence.length > 0 && (
 				<Column gap="sm">
 					<SectionLabel>{t`What they sent`}</SectionLabel>
-					{evidence.map(({ id, type, body, sentOn }) => (
+					{evidence.map(({ id, type, heading, body, sentOn }) => (
 						<Card key={id}>
 							<Column gap="xs">
-								<UserText selectable>{summaryOfMessage(type, body)}</UserText>
+								<UserText selectable>
+									{evidenceText({ type, heading, body })}
+								</UserText>
 								<EvidenceFile id={id} type={type} />
 								<Text variant="caption" ink="muted">
 									{dayAndTime(sentOn)}

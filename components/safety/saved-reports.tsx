@@ -9,8 +9,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { useDates } from "@/hooks/useDates";
 import { useQuery } from "@/hooks/useQuery";
-import { readReason } from "@/src/rules/report";
 import { listReports } from "@/src/stores/reports";
+import { reportKindText } from "@/src/text/reports";
 
 export function SavedReports(): ReactElement {
 	const reports = useQuery(listReports);
@@ -30,7 +30,7 @@ export function SavedReports(): ReactElement {
 							card
 							title={item.name}
 							leading={<Avatar avatar={item.avatar} />}
-							detail={`${readReason(item.reason).kind} · ${day(item.createdOn)}`}
+							detail={`${reportKindText(item.kind)} · ${day(item.createdOn)}`}
 							onPress={() => router.push(`/me/reports/${item.id}`)}
 						/>
 					)}

@@ -26,17 +26,13 @@ import {
 	type Emergency,
 	isEmergency,
 	SOS_NOTE_LIMIT,
-	SOS_WORDS,
 	type SosAudience,
 } from "@/src/rules/sos";
 import { listContacts } from "@/src/stores/contacts";
 import type { OwnSosSummary } from "@/src/stores/own-sos";
+import { sosStatusText } from "@/src/text/help";
 import { NoEmergencyService } from "./status-line";
 
-const STATUSES = EMERGENCIES.map((value) => ({
-	value,
-	label: SOS_WORDS[value],
-}));
 const AUDIENCES = {
 	verified: () =>
 		({
@@ -141,7 +137,10 @@ export function SosForm({
 			<ChoicePills<Emergency>
 				label={t({ message: "Status", comment: "Of an SOS" })}
 				perRow={2}
-				options={STATUSES}
+				options={EMERGENCIES.map((value) => ({
+					value,
+					label: sosStatusText(value),
+				}))}
 				value={status}
 				onChange={setStatus}
 			/>

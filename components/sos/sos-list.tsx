@@ -9,7 +9,6 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { hideSos } from "@/src/actions/sos";
-import { SOS_WORDS } from "@/src/rules/sos";
 import { listSos, type Sos } from "@/src/stores/sos";
 import { OwnSosCard } from "./own-sos-card";
 import { StatusLine, toneOf } from "./status-line";
@@ -28,7 +27,7 @@ function SosCard({ sos }: { sos: Sos }): ReactElement {
 				evidence={{
 					id: `${id}/${revision}`,
 					type: "sos",
-					heading: t`SOS: ${{ status: SOS_WORDS[status] }}`,
+					heading: status,
 				}}
 				hide={{
 					label: t`Hide this status`,

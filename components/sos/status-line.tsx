@@ -6,7 +6,8 @@ import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
-import { isEmergency, SOS_WORDS, type SosStatus } from "@/src/rules/sos";
+import { isEmergency, type SosStatus } from "@/src/rules/sos";
+import { sosHeading, sosStatusText } from "@/src/text/help";
 
 export function toneOf(status: SosStatus): "danger" | "verified" | undefined {
 	if (isEmergency(status)) return "danger";
@@ -23,9 +24,7 @@ export function StatusLine({ status }: { status: SosStatus }): ReactElement {
 			/>
 			<Column grow>
 				<Text variant="strong" ink={ink}>
-					{isEmergency(status)
-						? t`SOS: ${{ status: SOS_WORDS[status] }}`
-						: SOS_WORDS[status]}
+					{isEmergency(status) ? sosHeading(status) : sosStatusText(status)}
 				</Text>
 			</Column>
 		</Row>

@@ -7,8 +7,8 @@ import type { ReactElement } from "react";
 import { BlockButton } from "@/components/safety/block-button";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
-import { WHY_UNRECOGNISED } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
+import { whyUnrecognised } from "@/src/text/consent";
 import { isolated } from "@/src/text/people";
 import { Verdict } from "./instruction";
 
@@ -78,9 +78,9 @@ export function ChatEnded({ contact }: { contact: Contact }): ReactElement {
 const OBSTACLES = {
 	lapsed: () =>
 		t`This chat has ended. Add them in person: that brings it back and verifies you both.`,
-	mismatched: () => WHY_UNRECOGNISED.mismatched,
+	mismatched: () => whyUnrecognised("mismatched"),
 	revoked: () => t`You revoked their recognition. Restore it first.`,
-	blocked: () => WHY_UNRECOGNISED.blocked,
+	blocked: () => whyUnrecognised("blocked"),
 };
 
 export function CannotVerify({

@@ -104,7 +104,7 @@ export async function tour(
 	await visit(c, "/public-walkie", "Signed, not encrypted");
 
 	const person = { id: layla, name: LAYLA, avatar: 0 };
-	const report = await a.act("fileReport", person, "Spam", []);
+	const report = await a.act("fileReport", person, { kind: "spam" }, []);
 	await a.act("setAuthorMuted", person, true);
 	await visit(a, "/me/muted", LAYLA);
 	await a.act("blockPerson", person);

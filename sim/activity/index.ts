@@ -19,6 +19,8 @@ interface Activity {
 	done: Record<string, number>;
 }
 
+class NothingToPick extends Error {}
+
 export function createActivity(
 	setting: Pick<Turn, "world" | "random" | "everyone">,
 ): Activity {
@@ -26,7 +28,7 @@ export function createActivity(
 	let turns = 0;
 
 	function oneOf<Item>(items: readonly Item[]): Item {
-		if (items.length === 0) throw new Refusal("There is nothing to do it to.");
+		if (items.length === 0) throw new NothingToPick();
 		return setting.random.pick(items);
 	}
 
@@ -49,7 +51,11 @@ export function createActivity(
 				});
 				done[name] = (done[name] ?? 0) + 1;
 			} catch (cause) {
-				if (![Refusal, Killed, DiskFull].some((kind) => cause instanceof kind))
+				if (
+					![Refusal, NothingToPick, Killed, DiskFull].some(
+						(kind) => cause instanceof kind,
+					)
+				)
 					throw new Error(`"${name}" failed on ${actor.name}: ${cause}`, {
 						cause,
 					});

@@ -130,7 +130,7 @@ export const MEETING: Deeds = {
 			const evidence = await phone.storage.transact((db) =>
 				listWrittenBy(db, person.id, 3),
 			);
-			await fileReport(phone, person, words, evidence);
+			await fileReport(phone, person, { kind: "other", note: words }, evidence);
 		},
 	],
 	deleteReport: [

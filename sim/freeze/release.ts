@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 import BetterSqlite from "better-sqlite3";
@@ -29,9 +29,22 @@ export interface FrozenWire {
 	wifi: { key: string; salt: string; records: string[] };
 }
 
+/** A function's text depends on the compiler, so this reads its file, without the imports. */
+function sourceOfMigration(version: number): string {
+	const folder = "src/stores/migrations";
+	const name = readdirSync(folder).find(
+		(each) => Number.parseInt(each, 10) === version,
+	);
+	return readFileSync(join(folder, `${name}`), "utf8")
+		.replace(/^import [^;]*;/gm, "")
+		.trim();
+}
+
 export function hashMigrations(): string[] {
-	return MIGRATIONS.map((text) =>
-		createHash("sha256").update(text).digest("hex"),
+	return MIGRATIONS.map((step, index) =>
+		createHash("sha256")
+			.update(typeof step === "string" ? step : sourceOfMigration(index + 1))
+			.digest("hex"),
 	);
 }
 
@@ -63,17 +76,17 @@ export function readWire(version: string): FrozenWire {
 	return JSON.parse(readFileSync(join(RELEASES, version, "wire.json"), "utf8"));
 }
 
+export function readPhone(version: string): FrozenPhone {
+	const packed = readFileSync(join(RELEASES, version, "phone.cbor.gz"));
+	return decode(new Uint8Array(gunzipSync(packed)));
+}
+
 /** Starts today's app on the disk that a release left. */
 export async function thawPhone(
 	world: World,
 	version: string,
+	{ wall, database, settings, secrets, files } = readPhone(version),
 ): Promise<Handset> {
-	const packed = gunzipSync(
-		readFileSync(join(RELEASES, version, "phone.cbor.gz")),
-	);
-	const { wall, database, settings, secrets, files }: FrozenPhone = decode(
-		new Uint8Array(packed),
-	);
 	const handset = await world.addPhone(version, null);
 	const { disk, reboot, setWallClock } = handset.device;
 	reboot();

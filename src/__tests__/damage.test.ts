@@ -3,6 +3,7 @@ import { addInPerson, idOf } from "@/sim/people";
 import { sendText } from "@/src/actions/messages";
 import { listMessages } from "@/src/stores/messages";
 import { listReports } from "@/src/stores/reports";
+import { encodeEvent } from "@/src/text/events";
 import { sendFile } from "./attachments/files";
 import {
 	expectTalking,
@@ -109,7 +110,7 @@ test("one damaged key ends only its own chat, which says why once and keeps its 
 	}
 	const history = await read(a, listMessages, idOf(b), 10);
 	expect(history.map(({ body }) => body)).toEqual([
-		expect.stringContaining("was damaged"),
+		encodeEvent("contactKeyDamaged"),
 		"",
 		"keep me",
 	]);

@@ -76,7 +76,7 @@ test("a place, an SOS note and a report have their lengths", async () => {
 			280,
 			(text) => raiseSos(phone, { status: "help", audience: "everyone", text }),
 		],
-		[500, (reason) => fileReport(phone, person, reason, [])],
+		[450, (note) => fileReport(phone, person, { kind: "other", note }, [])],
 	]) {
 		await write("é".repeat(most));
 		await expect(write("é".repeat(most + 1))).rejects.toThrow(`${most}`);

@@ -6,9 +6,9 @@ import {
 import {
 	type AttachmentType,
 	safeFileName,
+	sizeRefusal,
 	VOICE_LIMIT,
 	WALKIE_LIMIT,
-	whyTooLarge,
 } from "@/src/rules/attachments";
 import type { Phone } from "@/src/services";
 import { stopAttachment } from "@/src/services/attachments";
@@ -24,7 +24,6 @@ import {
 	insertAttachment,
 } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
-import { formatSize } from "@/src/text/format";
 import { Refusal } from "@/src/text/refusal";
 
 /** What a picker or recorder produced. */
@@ -63,8 +62,8 @@ async function requireSendable(
 	{ type, sizeBytes = 1 }: ChosenFile,
 ): Promise<void> {
 	const { kind } = await requireWritable(phone, tx, conversationId);
-	const problem = whyTooLarge(type, sizeBytes, kind);
-	if (problem) throw new Refusal(problem);
+	const refusal = sizeRefusal(type, sizeBytes, kind);
+	if (refusal) throw refusal;
 }
 
 /** Rejects with the reason why this file could not be sent now. */
@@ -76,12 +75,9 @@ export async function checkAttachment(
 	await phone.storage.transact((tx) =>
 		requireSendable(phone, tx, conversationId, chosen),
 	);
-	const lacking =
+	const lackingBytes =
 		(chosen.sizeBytes ?? 0) - (await phone.platform.files.freeBytes());
-	if (lacking > 0)
-		throw new Refusal(
-			`This phone needs ${formatSize(lacking)} more free space to send it.`,
-		);
+	if (lackingBytes > 0) throw new Refusal("notEnoughSpace", { lackingBytes });
 }
 
 /** Resolves with the message's id once it and a copy of the file are on disk. */

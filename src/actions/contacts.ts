@@ -55,7 +55,7 @@ export function setFindAllowed(
 			findAllowed &&
 			!(await requireRecognised(phone, tx, contactId)).verified
 		)
-			throw new Refusal("Verify them in person first.");
+			throw new Refusal("notVerified");
 		await updateContact(tx, contactId, { findAllowed });
 		await phone.hooks.trustChanged.run(tx, contactId);
 	});

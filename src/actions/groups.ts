@@ -1,7 +1,7 @@
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { GROUP_NONCE_BYTES, groupIdOf } from "@/src/protocol/payloads/groups";
 import { startClock } from "@/src/rules/conversation-clock";
-import { hasEnded, ONLY_VERIFIED_GROUPS } from "@/src/rules/groups";
+import { hasEnded } from "@/src/rules/groups";
 import { requireNickname } from "@/src/rules/nickname";
 import type { Phone } from "@/src/services";
 import {
@@ -31,7 +31,7 @@ async function requireOwned(
 ): Promise<void> {
 	const group = await getGroup(db, groupId);
 	if (group?.state !== "active" || group.ownerId !== phone.me.get().id)
-		throw new Refusal("Only the group's owner can add or remove members.");
+		throw new Refusal("notGroupOwner");
 }
 
 /** Resolves with the group's id, which is also its conversation's. */
@@ -98,7 +98,7 @@ export function removeFromGroup(
 			phone,
 			tx,
 			membership,
-			membership.sealingKey ? "was removed" : "is no longer invited",
+			membership.sealingKey ? "memberRemoved" : "inviteeRemoved",
 		);
 	});
 }
@@ -106,10 +106,9 @@ export function removeFromGroup(
 export function joinGroup(phone: Phone, groupId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const group = await getGroup(tx, groupId);
-		if (group?.state !== "invited")
-			throw new Refusal("This invitation was withdrawn.");
+		if (group?.state !== "invited") throw new Refusal("invitationWithdrawn");
 		if (!group.allVerified && !meetsStrangers(phone))
-			throw new Refusal(ONLY_VERIFIED_GROUPS);
+			throw new Refusal("groupShut", { standing: "paused" });
 		await updateGroup(tx, groupId, {
 			state: "joining",
 			wrappedSecret: phone.keyring.wrap(phone.crypto.random(KEY_BYTES)),

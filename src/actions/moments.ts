@@ -21,7 +21,6 @@ import {
 	countMomentsBy,
 } from "@/src/stores/moments";
 import { nextRevision } from "@/src/stores/updates";
-import { isolated } from "@/src/text/people";
 import { Refusal } from "@/src/text/refusal";
 
 /** Sealed for each contact. None of them learns who else got it. */
@@ -33,18 +32,14 @@ export function shareMoment(
 	return phone.storage.transact(async (tx) => {
 		const authorId = phone.me.get().id;
 		const text = requireText(typed, MOMENT_LIMIT);
-		if (contactIds.length === 0) throw new Refusal("Choose who gets it first.");
+		if (contactIds.length === 0) throw new Refusal("momentForNobody");
 		if ((await countMomentsBy(tx, authorId)) >= MOMENTS_PER_AUTHOR)
-			throw new Refusal(
-				`You can share ${MOMENTS_PER_AUTHOR} moments in 24 hours. Try again later.`,
-			);
+			throw new Refusal("tooManyMoments", { limit: MOMENTS_PER_AUTHOR });
 		const id = await keepMoment(phone, tx, { authorId, text }, MOMENT_LASTS);
 		for (const contactId of new Set(contactIds)) {
 			const contact = await requireContact(tx, contactId);
 			if (!recognises(phone, contact))
-				throw new Refusal(
-					`You can't write to ${isolated(contact.name)} now. Untick them to share with the others.`,
-				);
+				throw new Refusal("momentForUnrecognised", { name: contact.name });
 			const sequence = await nextRevision(tx, contactId, MOMENT_TOPIC);
 			await sendPayload(
 				phone,

@@ -23,10 +23,7 @@ export async function sendPosition(
 	const detail = encodePoint(await takeFix(phone));
 	return phone.storage.transact(async (tx) => {
 		// A fix can be slow, and a Stop meanwhile is a change of mind.
-		if ((await lastStop(tx)) !== stopBefore)
-			throw new Refusal(
-				"You stopped the search, so your position was not sent.",
-			);
+		if ((await lastStop(tx)) !== stopBefore) throw new Refusal("searchStopped");
 		const content = { type: "point", body: "", detail } as const;
 		return (await composeMessage(phone, tx, conversationId, content)).id;
 	});

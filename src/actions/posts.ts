@@ -4,7 +4,7 @@ import {
 	postPayload,
 } from "@/src/protocol/payloads/help";
 import { encodePoint } from "@/src/protocol/point";
-import { WALKIE_LIMIT, whyTooLarge } from "@/src/rules/attachments";
+import { sizeRefusal, WALKIE_LIMIT } from "@/src/rules/attachments";
 import {
 	capsFor,
 	POST_LIMIT,
@@ -70,9 +70,9 @@ async function keepOwnPost(
 	const displaced = await listPastAuthorsShare(tx, authorId, content.type);
 	// Talk moves on, but an old need may still stand, so its author chooses which goes.
 	if (displaced.length > 0 && content.type !== "walkie")
-		throw new Refusal(
-			`You have ${capsFor(content.type).perAuthor} posts out, the most that phones keep. Remove one first.`,
-		);
+		throw new Refusal("tooManyPosts", {
+			limit: capsFor(content.type).perAuthor,
+		});
 	await erasePosts(phone, tx, displaced);
 	return { id, serial };
 }
@@ -91,7 +91,7 @@ export async function publishPost(
 		place: requirePlace(place),
 		point: withPosition ? encodePoint(await takeFix(phone)) : null,
 	};
-	if (!stillWanted()) throw new Refusal("You left, so nothing was posted.");
+	if (!stillWanted()) throw new Refusal("postAbandoned");
 	await phone.storage.transact(async (tx) => {
 		const { id, serial } = await keepOwnPost(phone, tx, content);
 		await sendToEveryone(phone, tx, postPayload.make({ ...content, serial }), {
@@ -110,8 +110,8 @@ export async function publishClip(
 		durationMs: Math.min(Math.round(clip.durationMs), WALKIE_LIMIT),
 	};
 	await keepOwnFile(phone, clip.uri, async (tx, file) => {
-		const problem = whyTooLarge("walkie", file.sizeBytes, "public");
-		if (problem) throw new Refusal(problem);
+		const refusal = sizeRefusal("walkie", file.sizeBytes, "public");
+		if (refusal) throw refusal;
 		const { id, serial } = await keepOwnPost(phone, tx, {
 			...heading,
 			type: "walkie",

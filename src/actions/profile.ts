@@ -1,13 +1,14 @@
 import { base64 } from "@scure/base";
+import { ADULT_AGE } from "@/src/rules/age";
 import { requireNickname } from "@/src/rules/nickname";
 import {
 	type FieldAudience,
+	obstacleToPublic,
 	type PhotoOffer,
 	PROFILE_PHOTO_BUDGET,
 	type ProfileField,
 	requireWritten,
 	type WrittenField,
-	whyNotPublic,
 } from "@/src/rules/profile";
 import type { Phone } from "@/src/services";
 import type { Me } from "@/src/services/identity";
@@ -27,8 +28,9 @@ function requireAudience(
 	audience: FieldAudience,
 ): void {
 	const obstacle =
-		audience === "public" && whyNotPublic(field, circumstancesOf(phone));
-	if (obstacle) throw new Refusal(obstacle);
+		audience === "public" && obstacleToPublic(field, circumstancesOf(phone));
+	if (obstacle)
+		throw new Refusal("cannotBePublic", { obstacle, age: ADULT_AGE });
 }
 
 function edit(
@@ -99,13 +101,12 @@ export async function savePhoto(
 	warned = false,
 ): Promise<void> {
 	requireAudience(phone, "photo", audience);
-	if (audience === "public" && !warned)
-		throw new Refusal("Read the warning about public photos first.");
+	if (audience === "public" && !warned) throw new Refusal("photoWarningUnread");
 	if (!photo) return edit(phone, (tx) => saveAudience(tx, "photo", audience));
 	const { uri, blur, width, height } = photo;
 	await keepOwnFile(phone, uri, (tx, file) => {
 		if (file.sizeBytes > PROFILE_PHOTO_BUDGET.bytes)
-			throw new Refusal("This photo is too large to share.");
+			throw new Refusal("profilePhotoTooLarge");
 		return phone.profile.edit(tx, () =>
 			saveField(tx, {
 				id: "photo",

@@ -1,4 +1,5 @@
-import { REPORT_REASON_LIMIT, requireText } from "@/src/rules/text";
+import { REPORT_NOTE_LIMIT, type ReportKind } from "@/src/rules/report";
+import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import type { Person } from "@/src/stores/contacts";
 import {
@@ -6,27 +7,30 @@ import {
 	type Evidence,
 	insertReport,
 } from "@/src/stores/reports";
+import { Refusal } from "@/src/text/refusal";
 
 /** A note to self. Nobody receives it. */
 export function fileReport(
 	phone: Phone,
 	{ id, name, avatar }: Person,
-	reason: string,
+	{ kind, note = "" }: { kind: ReportKind | null; note?: string },
 	evidence: readonly Evidence[],
 ): Promise<number> {
-	return phone.storage.transact(async (tx) =>
-		insertReport(
+	return phone.storage.transact(async (tx) => {
+		if (!kind) throw new Refusal("reportKindMissing");
+		return insertReport(
 			tx,
 			{
 				targetId: id,
 				name,
 				avatar,
-				reason: requireText(reason, REPORT_REASON_LIMIT),
+				kind,
+				note: note.trim() && requireText(note, REPORT_NOTE_LIMIT),
 				createdOn: Math.floor(phone.platform.clock.wall()),
 			},
 			evidence,
-		),
-	);
+		);
+	});
 }
 
 export function discardReport(phone: Phone, reportId: number): Promise<void> {

@@ -12,7 +12,7 @@ export async function switchMode(phone: Phone, mode: Mode): Promise<void> {
 	if (mode === phone.settings.get().mode)
 		return phone.settings.update({ modeSetByAge: !mayChoose });
 	if (mode === "normal" && !mayChoose)
-		throw new Refusal(`Normal mode is available from age ${NORMAL_MODE_AGE}.`);
+		throw new Refusal("tooYoungForNormalMode", { age: NORMAL_MODE_AGE });
 	if (mode === "protected") await takeSosOutOfPublic(phone);
 	await phone.settings.update({
 		mode,

@@ -3,11 +3,7 @@ import {
 	sixWords,
 	writePersonalCode,
 } from "@/src/protocol/verification";
-import {
-	isRecognised,
-	recognitionOf,
-	WHY_UNRECOGNISED,
-} from "@/src/rules/recognition";
+import { isRecognised, recognitionOf } from "@/src/rules/recognition";
 import type { Phone } from "@/src/services";
 import { addEvent } from "@/src/services/conversations/history";
 import { endConsent, settleRecognition } from "@/src/services/recognition";
@@ -37,7 +33,7 @@ export function confirmWords(phone: Phone, contactId: string): Promise<void> {
 		// As in normal mode: verifying is how a contact gets past protected mode.
 		const recognition = recognitionOf(contact, "normal", phone.lifetime.now());
 		if (!isRecognised(recognition))
-			throw new Refusal(WHY_UNRECOGNISED[recognition]);
+			throw new Refusal("unrecognised", { recognition });
 		if (contact.verified) return;
 		await updateContact(tx, contactId, {
 			verifiedOn: Math.floor(phone.platform.clock.wall()),
@@ -58,12 +54,7 @@ export function rejectWords(phone: Phone, contactId: string): Promise<void> {
 		await endConsent(phone, tx, contactId);
 		await withdrawWaves(phone, tx, contactId);
 		await discardWaveFrom(phone, tx, contactId);
-		await addEvent(
-			phone,
-			tx,
-			contactId,
-			"The six words did not match, so this chat was ended",
-		);
+		await addEvent(phone, tx, contactId, "wordsMismatched");
 	});
 }
 

@@ -1,5 +1,5 @@
 import { equalBytes, hexToBytes } from "@noble/ciphers/utils.js";
-import { obstacleToWaves, WHY_UNRECOGNISED } from "@/src/rules/recognition";
+import { obstacleToWaves } from "@/src/rules/recognition";
 import { MAX_SENT_WAVES, WAIT_AFTER_IGNORE } from "@/src/rules/waves";
 import type { Phone } from "@/src/services";
 import { requireNormalMode } from "@/src/services/standing";
@@ -19,9 +19,7 @@ import { Refusal } from "@/src/text/refusal";
 async function requireRoomToWave(phone: Phone, db: Reader): Promise<void> {
 	requireNormalMode(phone);
 	if ((await listSentWaves(db)).length >= MAX_SENT_WAVES)
-		throw new Refusal(
-			`${MAX_SENT_WAVES} waves are waiting for an answer. Try again later.`,
-		);
+		throw new Refusal("tooManyWaves", { limit: MAX_SENT_WAVES });
 }
 
 /** Waves at a card in Nearby. */
@@ -31,16 +29,14 @@ export function waveAt(phone: Phone, discoveryId: string): Promise<void> {
 		const [target, ...doubles] = phone.nearby
 			.get()
 			.filter((other) => other.listing && other.discoveryId === discoveryId);
-		if (!target?.listing) throw new Refusal("They are no longer in range.");
+		if (!target?.listing) throw new Refusal("outOfRange");
 		const sealingKey = target.listing.waveKey;
 		if (
 			doubles.some(
 				({ listing }) => listing && !equalBytes(listing.waveKey, sealingKey),
 			)
 		)
-			throw new Refusal(
-				"Two phones are using this name, so one is a copy. Use Add in person instead.",
-			);
+			throw new Refusal("aliasCopied");
 		const wave = await prepareWave(phone, tx, {
 			discoveryId,
 			personId: null,
@@ -62,7 +58,7 @@ async function accept(
 	requireNormalMode(phone);
 	const wave = await getWave(tx, waveId);
 	if (!wave || !(await answerWave(phone, tx, wave)))
-		throw new Refusal("This wave can no longer be accepted.");
+		throw new Refusal("waveGone");
 	return wave.authorId;
 }
 
@@ -71,15 +67,15 @@ export function requestConsent(phone: Phone, personId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await requireRoomToWave(phone, tx);
 		if (await isBlocked(tx, personId))
-			throw new Refusal(WHY_UNRECOGNISED.blocked);
+			throw new Refusal("unrecognised", { recognition: "blocked" });
 		const obstacle = obstacleToWaves(await getContact(tx, personId));
-		if (obstacle) throw new Refusal(WHY_UNRECOGNISED[obstacle]);
+		if (obstacle) throw new Refusal("unrecognised", { recognition: obstacle });
 		const theirs = (await listWaves(tx)).find(
 			(waiting) => waiting.authorId === personId,
 		);
 		if (theirs) return void (await accept(phone, tx, theirs.id));
 		const sealingKey = phone.crypto.sealingKeyOf(hexToBytes(personId));
-		if (!sealingKey) throw new Refusal("This person cannot be reached.");
+		if (!sealingKey) throw new Refusal("unusableKey");
 		await transmitWave(
 			phone,
 			tx,

@@ -3,14 +3,14 @@ import { notify } from "@/src/services/notices";
 import { recognisedContact } from "@/src/services/standing";
 import { isAuthorMuted, takeAlertTurn } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
-import { isolated } from "@/src/text/people";
+import type { NoticeText } from "@/src/text/notifications";
 import type { Authored } from "./handler";
 
 interface Alert {
 	kind: "alert" | "sos";
 	id: string;
-	heading: string;
-	body: string;
+	/** `name` is null for an author whom the user has not verified. */
+	text(name: string | null): NoticeText;
 }
 
 /** Nothing silences a verified contact's SOS. Others are not named, as a notification has no room for a badge. */
@@ -18,7 +18,7 @@ export async function raiseAlert(
 	phone: Phone,
 	tx: Transaction,
 	{ authorId, arrival }: Authored,
-	{ kind, id, heading, body }: Alert,
+	{ kind, id, text }: Alert,
 ): Promise<void> {
 	const contact = await recognisedContact(phone, tx, authorId);
 	const muted = await isAuthorMuted(tx, authorId);
@@ -27,14 +27,10 @@ export async function raiseAlert(
 		: !muted &&
 			(await takeAlertTurn(tx, kind, arrival.link, phone.lifetime.now()));
 	if (!allowed) return;
-	const author = contact?.verified
-		? isolated(contact.name)
-		: "someone you haven't verified";
 	notify(phone, tx, {
+		...text(contact?.verified ? contact.name : null),
 		id,
-		body,
 		kind: "alert",
-		title: `${heading} from ${author}`,
 		route: "/help",
 	});
 }

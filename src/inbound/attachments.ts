@@ -13,8 +13,8 @@ import type { Piece } from "@/src/protocol/transfer";
 import {
 	type AttachmentType,
 	safeFileName,
+	sizeRefusal,
 	WALKIE_LIMIT,
-	whyTooLarge,
 } from "@/src/rules/attachments";
 import type { PieceSet } from "@/src/rules/transfers";
 import type { Phone } from "@/src/services";
@@ -47,7 +47,7 @@ export function attachmentReader(type: AttachmentType): DetailReader {
 			!fields ||
 			body.length > (type === "document" ? LONGEST_NAME : 0) ||
 			(type === "walkie" && fields.durationMs > WALKIE_LIMIT) ||
-			whyTooLarge(type, fields.sizeBytes, conversationKind)
+			sizeRefusal(type, fields.sizeBytes, conversationKind)
 		)
 			return null;
 		const description = {

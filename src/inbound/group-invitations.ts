@@ -18,7 +18,7 @@ import {
 import { replaceMembers } from "@/src/stores/members";
 import { getMembership } from "@/src/stores/memberships";
 import { hearRevision } from "@/src/stores/updates";
-import { isolated } from "@/src/text/people";
+import { invitationNotice } from "@/src/text/groups";
 import { fromContact, type PayloadHandler } from "./handler";
 
 export const groupInvitationHandlers: PayloadHandler[] = [
@@ -71,8 +71,7 @@ export const groupInvitationHandlers: PayloadHandler[] = [
 			notify(phone, tx, {
 				id: invitationNoticeId(id),
 				kind: "message",
-				title: "Group invitation",
-				body: `${isolated(owner.name)} invited you to ${isolated(title)}.`,
+				...invitationNotice(owner.name, title),
 				route: `/group/${id}`,
 				avatar: owner.avatar,
 			});

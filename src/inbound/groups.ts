@@ -180,7 +180,7 @@ export const groupHandlers: PayloadHandler[] = [
 					phone,
 					tx,
 					membership,
-					membership.sealingKey ? "left" : "declined the invitation",
+					membership.sealingKey ? "memberLeft" : "inviteeDeclined",
 				);
 			return true;
 		},

@@ -24,7 +24,9 @@ import {
 import { type Message, markReadByThem } from "@/src/stores/messages";
 import { markSeen, wasSeen } from "@/src/stores/seen-runs";
 import type { Transaction } from "@/src/stores/transaction";
-import { nameInNotice, summaryOfMessage } from "@/src/text/people";
+import { labelled } from "@/src/text/labelled";
+import { summaryOfMessage } from "@/src/text/messages";
+import { nameInNotice } from "@/src/text/people";
 import { type Authored, fromContact, type PayloadHandler } from "./handler";
 import { DETAIL_READERS } from "./message-details";
 
@@ -42,7 +44,7 @@ function announce(
 	const summary = summaryOfMessage(type, body);
 	notifyOfChat(phone, tx, conversation.id, {
 		title: conversation.title ?? (sender.verified ? sender.name : name),
-		body: conversation.kind === "group" ? `${name}: ${summary}` : summary,
+		body: conversation.kind === "group" ? labelled(name, summary) : summary,
 		avatar: sender.avatar,
 	});
 }

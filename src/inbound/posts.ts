@@ -25,6 +25,7 @@ import {
 } from "@/src/stores/posts";
 import { hearOnce, wasHeard } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
+import { alertNotice } from "@/src/text/help";
 import { raiseAlert } from "./alerting";
 import { type Authored, fromAuthor, type PayloadHandler } from "./handler";
 
@@ -57,8 +58,7 @@ export const postHandlers: readonly PayloadHandler[] = [
 			await raiseAlert(phone, tx, from, {
 				kind: "alert",
 				id: postRef(id),
-				heading: "Alert",
-				body: post.text,
+				text: (name) => alertNotice(name, post.text),
 			});
 		return true;
 	}),

@@ -1,5 +1,5 @@
 import { type SosFields, sosPayload } from "@/src/protocol/payloads/help";
-import { isEmergency, SOS_WORDS, VERIFIED_SOS_STAYS } from "@/src/rules/sos";
+import { isEmergency, VERIFIED_SOS_STAYS } from "@/src/rules/sos";
 import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
 import { lifeOf, sourceOf } from "@/src/services/posts";
@@ -7,6 +7,7 @@ import { eraseSos, isTrusted, sosNoticeId } from "@/src/services/sos/others";
 import { hearOnce, rememberForGood } from "@/src/stores/public-area";
 import { getSos, listSurplusSos, saveSos } from "@/src/stores/sos";
 import type { Transaction } from "@/src/stores/transaction";
+import { sosNotice } from "@/src/text/help";
 import { raiseAlert } from "./alerting";
 import {
 	type Authored,
@@ -49,8 +50,7 @@ async function takeSos(
 			await raiseAlert(phone, tx, from, {
 				kind: "sos",
 				id: sosNoticeId(id),
-				heading: urgent ? "SOS" : "All clear",
-				body: [SOS_WORDS[sos.status], sos.text].filter(Boolean).join(": "),
+				text: (name) => sosNotice(name, sos),
 			});
 	} else if (last) {
 		await saveSos(tx, row);

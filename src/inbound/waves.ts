@@ -38,7 +38,11 @@ import {
 	type WaveRow,
 	wasWaveSeen,
 } from "@/src/stores/waves";
-import { isolated, nameInNotice } from "@/src/text/people";
+import {
+	contactWavedNotice,
+	strangerWavedNotice,
+	waveAcceptedNotice,
+} from "@/src/text/consent";
 import { fromAuthor, type PayloadHandler } from "./handler";
 import { sealedTo } from "./sealed-to";
 
@@ -49,8 +53,7 @@ async function announceChat(
 ): Promise<void> {
 	const contact = await requireContact(tx, contactId);
 	notifyOfChat(phone, tx, contactId, {
-		title: "Your wave was accepted",
-		body: `You can now chat with ${nameInNotice(contact)}.`,
+		...waveAcceptedNotice(contact),
 		avatar: contact.avatar,
 	});
 }
@@ -65,10 +68,7 @@ async function announceWave(
 	notify(phone, tx, {
 		id: waveNoticeId(authorId),
 		kind: "message",
-		title: contact ? "A contact waved" : "Someone new waved",
-		body: contact
-			? `${nameInNotice(contact)} would like to chat again.`
-			: `They call themselves ${isolated(nickname)}.`,
+		...(contact ? contactWavedNotice(contact) : strangerWavedNotice(nickname)),
 		route: "/nearby",
 		avatar: contact?.avatar ?? avatarOfWaver(wave, phone.nearby.get()),
 	});

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
@@ -13,7 +14,7 @@ export function CodePicture({
 	size = 240,
 }: CodePictureProps): ReactElement {
 	return (
-		<View accessible role="img" aria-label="QR code">
+		<View accessible role="img" aria-label={t`QR code`}>
 			<QRCode value={value} size={size} quietZone={size / 10} />
 		</View>
 	);

@@ -3,6 +3,7 @@ import { avatarFrom } from "./avatar";
 
 // Weather, plants and wildlife: no pair says anything about a person's body,
 // origin or beliefs. Both phones must agree, so the order is fixed.
+// untranslated: phones in different languages show the same alias
 const FIRST_WORDS = words(`
 Amber Arctic Autumn Azure Bold Brave Breezy Bright Brisk Calm Cheery Clever
 Coastal Copper Coral Cosmic Cozy Curious Dancing Daring Dawn Eager Early
@@ -11,6 +12,7 @@ Jolly Keen Kind Lively Lucky Lunar Mellow Merry Misty Nimble Noble Patient
 Plucky Polar Quick Quiet Roaming Silver Sincere Snowy Solar Steady Sunny
 Swift Tidy Trusty Velvet Winter Wise Witty`);
 
+// untranslated: as above
 const SECOND_WORDS = words(`
 Acorn Alpaca Aspen Badger Bamboo Birch Bison Brook Canyon Cedar Clover Comet
 Condor Crane Dolphin Dune Elk Falcon Fern Finch Fjord Gecko Glacier Harbor

@@ -1,5 +1,5 @@
 import { SECOND } from "@/src/lib/durations";
-import { formatSize } from "@/src/text/format";
+import { Refusal } from "@/src/text/refusal";
 import { clipToBytes } from "./text";
 import { FILE_LIMIT, fitsMesh, MESH_FILE_LIMIT } from "./transfers";
 
@@ -18,6 +18,8 @@ export const VOICE_LIMIT = 90 * SECOND;
 export const MAX_RESENDS = 32;
 
 const STEM_BYTES = 120;
+// untranslated: a file has the same name on both phones
+const NAMELESS = "File";
 const EXTENSION = /\.[a-z0-9]{1,10}$/i;
 // Direction marks could make "gpj.exe" read as "exe.jpg".
 const INVISIBLE =
@@ -35,23 +37,24 @@ export function safeFileName(given: string): string {
 	const stem = name
 		.slice(0, name.length - extension.length)
 		.replace(/^[ .]+/, "");
-	return (clipToBytes(stem, STEM_BYTES).trim() || "File") + extension;
+	return (clipToBytes(stem, STEM_BYTES).trim() || NAMELESS) + extension;
 }
 
 /** Null when a file of this size may go. Sender and receiver both ask. */
-export function whyTooLarge(
+export function sizeRefusal(
 	type: AttachmentType,
 	sizeBytes: number,
 	conversationKind: string,
-): string | null {
-	const size = formatSize(sizeBytes);
-	const small = formatSize(MESH_FILE_LIMIT);
-	const large = formatSize(FILE_LIMIT);
-	const is = `This is ${size === small || size === large ? "just over " : ""}${size}`;
+): Refusal | null {
 	if (fitsMesh(sizeBytes)) return null;
 	if (conversationKind === "group")
-		return `${is}, and a group takes files of up to ${small}. Send it in a private chat, over Wi-Fi.`;
-	if (type === "photo" || type === "walkie")
-		return `${is}, and the limit is ${small}.`;
-	return sizeBytes > FILE_LIMIT ? `${is}, and the limit is ${large}.` : null;
+		return new Refusal("fileTooLargeForGroup", {
+			sizeBytes,
+			limitBytes: MESH_FILE_LIMIT,
+		});
+	const limitBytes =
+		type === "photo" || type === "walkie" ? MESH_FILE_LIMIT : FILE_LIMIT;
+	return sizeBytes > limitBytes
+		? new Refusal("fileTooLarge", { sizeBytes, limitBytes })
+		: null;
 }

@@ -4,6 +4,7 @@ import {
 	parseDate,
 	toCalendar,
 } from "@internationalized/date";
+import { birthDateProblemText, datePattern } from "@/src/text/birth-date";
 import { ageOn } from "./age";
 import {
 	calendarsOf,
@@ -177,13 +178,9 @@ export function readBirthDate(
 	return (!stoppedShort && readings[0]) || { ok: false, reason: "incomplete" };
 }
 
-const PLACEHOLDERS = { day: "DD", month: "MM", year: "YYYY" };
-
 /** The order to type in, such as "DD MM YYYY". */
 export function birthDatePattern(locale: string): string {
-	return fieldOrder(locale)
-		.map((field) => PLACEHOLDERS[field])
-		.join(" ");
+	return datePattern(fieldOrder(locale));
 }
 
 /** A date as it would be typed, for one that was picked. */
@@ -203,12 +200,9 @@ export function explainBirthDate(
 	locale: string,
 	today: string,
 ): string {
-	const pattern = birthDatePattern(locale);
-	return {
-		incomplete: `Type the whole date, as ${pattern}.`,
-		impossible: `There is no such date. Check the order: ${fieldOrder(locale).join(", ")}.`,
-		future: `That date is in the future. This phone says that today is ${dateInWords(today, locale)}.`,
-		ambiguous: `That could be more than one date. Type every digit, as ${pattern}.`,
-		tooOld: `That is over ${OLDEST_AGE} years ago. Check the year.`,
-	}[problem];
+	return birthDateProblemText(problem, {
+		order: fieldOrder(locale),
+		today: dateInWords(today, locale),
+		oldestAge: OLDEST_AGE,
+	});
 }

@@ -36,14 +36,3 @@ export function findObstacle(contact: FindFacts): FindObstacle | null {
 	if (contact.findAllowedByThem) return null;
 	return contact.verifiedByThem ? "notAllowed" : "unverifiedByThem";
 }
-
-export const WHY_NO_FIND: Record<FindObstacle, string> = {
-	unrecognised:
-		"Find is off while this contact is blocked, revoked or no longer recognised.",
-	unverified:
-		"Verify each other in person first. They can then allow you to find them.",
-	unverifiedByThem:
-		"Ask them to verify you on their phone, then turn on “Allow to find me”.",
-	notAllowed:
-		"Ask them to open your name in Contacts and turn on “Allow to find me”.",
-};

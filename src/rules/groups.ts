@@ -3,7 +3,6 @@ import { clipToBytes } from "./text";
 
 /** The owner and pending invitations count. */
 export const MAX_GROUP_SIZE = 16;
-export const GROUP_FULL = `Group full (${MAX_GROUP_SIZE})`;
 export const MAX_INVITATIONS_PER_CONTACT = 10;
 /** Sixteen names of this size fit one packet. */
 const ROSTER_NAME_BYTES = 400;
@@ -15,32 +14,14 @@ export const FAREWELL_LIFETIME = 30 * DAY;
 /** For each member, as each new nickname costs the owner a roster to everyone. */
 export const RENAMES = { burst: 3, apart: HOUR };
 
-export const GROUP_ENDINGS = {
-	left: "You left this group.",
-	removed: "The owner removed you from this group.",
-	ownerLeft: "This group closed when its owner left.",
-	ownerBlocked: "This group closed because you blocked its owner.",
-};
+const GROUP_ENDINGS = ["left", "removed", "ownerLeft", "ownerBlocked"] as const;
 
-export type GroupEnding = keyof typeof GROUP_ENDINGS;
+export type GroupEnding = (typeof GROUP_ENDINGS)[number];
 export type GroupState = "invited" | "joining" | "active" | GroupEnding;
 export type GroupStanding = GroupState | "paused";
 
-export const ONLY_VERIFIED_GROUPS =
-	"Protected mode allows only groups in which you have verified everyone in person.";
-
-export const WHY_GROUP_IS_SHUT: Record<
-	Exclude<GroupStanding, "active">,
-	string
-> = {
-	...GROUP_ENDINGS,
-	invited: "Accept the invitation first.",
-	joining: "You are in once the owner's phone hears that you accepted.",
-	paused: ONLY_VERIFIED_GROUPS,
-};
-
 export function hasEnded(state: GroupState): state is GroupEnding {
-	return state in GROUP_ENDINGS;
+	return GROUP_ENDINGS.some((ending) => ending === state);
 }
 
 export function standingInGroup(

@@ -5,14 +5,15 @@ import getGreatCircleBearing from "geolib/es/getGreatCircleBearing";
 const ARRIVAL = { least: 5, most: 20 };
 const DIRECTIONS = [
 	"north",
-	"north-east",
+	"northEast",
 	"east",
-	"south-east",
+	"southEast",
 	"south",
-	"south-west",
+	"southWest",
 	"west",
-	"north-west",
-];
+	"northWest",
+] as const;
+const TURNS = ["ahead", "right", "behind", "left"] as const;
 
 export interface Fix {
 	lat: number;
@@ -41,28 +42,17 @@ export function courseTo(from: Fix, to: Fix): Course {
 	};
 }
 
-/** "40 m", "1.2 km", "35 km". */
-export function formatDistance(metres: number): string {
-	if (metres < 999.5) return `${Math.round(metres)}\u00a0m`;
-	return `${Number((metres / 1000).toFixed(metres < 10_000 ? 1 : 0))}\u00a0km`;
-}
-
-export function formatAccuracy({ accuracy }: Fix): string {
-	return accuracy === null
-		? "accuracy unknown"
-		: `accurate to ${formatDistance(Math.max(accuracy, 1))}`;
-}
-
-export function compassDirection(bearing: number): string {
+export function compassDirection(bearing: number): (typeof DIRECTIONS)[number] {
 	return DIRECTIONS[Math.round(bearing / 45)] ?? "north";
 }
 
-/** The arrow in words. */
-export function turnTowards(bearing: number, heading: number): string {
+/** Where the bearing lies for someone who faces `heading`. */
+export function turnTowards(
+	bearing: number,
+	heading: number,
+): (typeof TURNS)[number] {
 	const quarter = Math.round(((bearing - heading + 360) % 360) / 90);
-	return (
-		["ahead", "to your right", "behind you", "to your left"][quarter] ?? "ahead"
-	);
+	return TURNS[quarter] ?? "ahead";
 }
 
 /** The angle that equals `to` and lies nearest `from`, so that a needle never spins the long way round. */

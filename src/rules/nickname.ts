@@ -1,15 +1,19 @@
-import { Refusal } from "@/src/text/refusal";
+import { Refusal, refusalText } from "@/src/text/refusal";
 import { fitsLimit, type TextLimit } from "./text";
 
 export const NICKNAME_LIMIT: TextLimit = { characters: 24, bytes: 840 };
 
-export type NicknameReading =
-	{ ok: true; nickname: string } | { ok: false; reason: "blank" | "tooLong" };
+type NicknameProblem = "blank" | "tooLong";
 
-export const NICKNAME_PROBLEMS = {
-	blank: "Type a name that people can see.",
-	tooLong: `A name can have up to ${NICKNAME_LIMIT.characters} characters.`,
-};
+export type NicknameReading =
+	{ ok: true; nickname: string } | { ok: false; reason: NicknameProblem };
+
+export function explainNickname(reason: NicknameProblem): string {
+	return refusalText("badNickname", {
+		reason,
+		limit: NICKNAME_LIMIT.characters,
+	});
+}
 
 const SPACES = /[\p{White_Space}\u2800\uFFFC\u{1D159}]+/gu;
 // Joiners, variation selectors and tags stay: emoji, Persian and Indic names need them.
@@ -48,6 +52,10 @@ export function readNickname(typed: string): NicknameReading {
 
 export function requireNickname(typed: string): string {
 	const reading = readNickname(typed);
-	if (!reading.ok) throw new Refusal(NICKNAME_PROBLEMS[reading.reason]);
+	if (!reading.ok)
+		throw new Refusal("badNickname", {
+			reason: reading.reason,
+			limit: NICKNAME_LIMIT.characters,
+		});
 	return reading.nickname;
 }

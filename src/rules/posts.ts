@@ -33,12 +33,9 @@ export const HEARD_KEPT = 50_000;
 export function requirePlace(typed: string | null): string {
 	if (typed === null) return "";
 	const place = typed.trim();
-	if (place === "")
-		throw new Refusal("Name the meeting point, or switch it off.");
+	if (place === "") throw new Refusal("placeBlank");
 	if (!fitsLimit(place, PLACE_LIMIT))
-		throw new Refusal(
-			`The meeting point is too long: the limit is ${PLACE_LIMIT.characters} characters, or fewer with emoji.`,
-		);
+		throw new Refusal("placeTooLong", { limit: PLACE_LIMIT.characters });
 	return place;
 }
 

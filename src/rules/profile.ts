@@ -82,14 +82,12 @@ export interface Circumstances {
 }
 
 /** Null when it may be. */
-export function whyNotPublic(
+export function obstacleToPublic(
 	field: ProfileField,
 	{ mode, age }: Circumstances,
-): string | null {
-	if (mode === "protected") return "Protected mode shows strangers nothing.";
-	return field === "photo" && age < ADULT_AGE
-		? `A photo can be public from age ${ADULT_AGE}.`
-		: null;
+): "mode" | "age" | null {
+	if (mode === "protected") return "mode";
+	return field === "photo" && age < ADULT_AGE ? "age" : null;
 }
 
 /** Whether this kind of viewer gets anything at all, be it only a name. */
@@ -114,7 +112,7 @@ export function cardFor(
 	function shown<Field extends ProfileField>(field: Field): Card[Field] {
 		const allowed =
 			VIEWERS_IN[audiences[field]].includes(viewer) &&
-			!(stranger && whyNotPublic(field, circumstances));
+			!(stranger && obstacleToPublic(field, circumstances));
 		return (allowed ? values : BLANK_CARD)[field];
 	}
 
@@ -136,9 +134,7 @@ export function requireWritten(field: WrittenField, typed: string): string {
 	const text = tidyLine(typed);
 	const limit = WRITTEN_LIMITS[field];
 	if (fitsLimit(text, limit)) return text;
-	throw new Refusal(
-		countCharacters(text) > limit.characters
-			? `This can have up to ${limit.characters} characters.`
-			: "Emoji and some scripts take more room, so this needs to be a little shorter.",
-	);
+	throw countCharacters(text) > limit.characters
+		? new Refusal("fieldTooLong", { limit: limit.characters })
+		: new Refusal("fieldTooManyBytes");
 }

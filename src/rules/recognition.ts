@@ -51,13 +51,3 @@ export function isRecognised(
 ): recognition is "verified" | "window" {
 	return recognition === "verified" || recognition === "window";
 }
-
-export const WHY_UNRECOGNISED = {
-	lapsed: "This chat has ended. A new wave, once accepted, continues it.",
-	mismatched:
-		"This chat ended because the six words didn't match. To start a safe chat, use Add in person.",
-	paused: "Protected mode allows only contacts you have verified in person.",
-	revoked:
-		"You revoked this contact's recognition. Restore it to write to them.",
-	blocked: "You blocked this person. Unblock them first.",
-};

@@ -11,15 +11,6 @@ export type SosStatus = (typeof SOS_STATUSES)[number];
 export const SOS_AUDIENCES = ["verified", "everyone"] as const;
 export type SosAudience = (typeof SOS_AUDIENCES)[number];
 
-export const SOS_WORDS: Record<SosStatus, string> = {
-	help: "I need help",
-	injured: "I'm injured",
-	stuck: "I'm lost or trapped",
-	helped: "Help is on the way",
-	safe: "I'm safe",
-	withdrawn: "No longer shared publicly",
-};
-
 /** Few enough bytes that an SOS does not queue among files. */
 export const SOS_NOTE_LIMIT: TextLimit = { characters: 280, bytes: 1700 };
 /** From its arrival, so that no relay can silence it by cutting its lifetime. */

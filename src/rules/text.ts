@@ -9,7 +9,6 @@ export interface TextLimit {
 }
 
 export const MESSAGE_LIMIT: TextLimit = { characters: 2000, bytes: 8000 };
-export const REPORT_REASON_LIMIT: TextLimit = { characters: 500, bytes: 8000 };
 
 /** Characters as people see them: a flag or a family emoji is one. */
 export function countCharacters(text: string): number {
@@ -27,14 +26,12 @@ export function fitsLimit(text: string, limit: TextLimit): boolean {
 /** The trimmed text, or a Refusal that names what is wrong with it. */
 export function requireText(typed: string, limit: TextLimit): string {
 	const text = typed.trim();
-	if (text === "") throw new Refusal("Write something first.");
+	if (text === "") throw new Refusal("textBlank");
 	if (fitsLimit(text, limit)) return text;
 	const over = countCharacters(text) - limit.characters;
-	throw new Refusal(
-		over > 0
-			? `Too long by ${over}: the limit is ${limit.characters} characters.`
-			: "Too long: emoji and some scripts take more room. Shorten it or send it in parts.",
-	);
+	throw over > 0
+		? new Refusal("textTooLong", { over, limit: limit.characters })
+		: new Refusal("textTooManyBytes");
 }
 
 /** The longest start of the text that fits, with no character cut in half. */

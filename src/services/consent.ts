@@ -9,7 +9,6 @@ import {
 } from "@/src/stores/contacts";
 import { openConversation } from "@/src/stores/conversations";
 import type { Transaction } from "@/src/stores/transaction";
-import { newsOfRenaming } from "@/src/text/people";
 import { addEvent } from "./conversations/history";
 import type { Core } from "./core";
 import { addPairKey, type PairSecret } from "./keys/pair";
@@ -70,10 +69,8 @@ export async function noteNickname(
 ): Promise<void> {
 	if (nickname === contact.nickname) return;
 	await updateContact(tx, contact.id, { nickname });
-	await addEvent(
-		core,
-		tx,
-		contact.id,
-		newsOfRenaming(contact.nickname, nickname),
-	);
+	await addEvent(core, tx, contact.id, "renamed", {
+		before: contact.nickname,
+		after: nickname,
+	});
 }

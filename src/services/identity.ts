@@ -64,7 +64,7 @@ export async function createIdentity(
 	const setUpDate = platform.clock.today();
 	const highestAge = ageOn(birthDate, setUpDate);
 	if (!(highestAge >= MINIMUM_AGE))
-		throw new Refusal(`This app is for people aged ${MINIMUM_AGE} and over.`);
+		throw new Refusal("tooYoung", { age: MINIMUM_AGE });
 	const nickname = requireNickname(answers.nickname);
 	const normal = answers.mode === "normal" && highestAge >= NORMAL_MODE_AGE;
 	const mode = normal ? "normal" : "protected";

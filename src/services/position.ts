@@ -5,11 +5,8 @@ import type { Core } from "./core";
 /** Only for an action that the user tapped. It can take a while, so call it outside a transaction. */
 export async function takeFix({ platform }: Core): Promise<Fix> {
 	if (platform.permissions.status.get().location !== "granted")
-		throw new Refusal("Allow location in settings to share your position.");
+		throw new Refusal("locationDenied");
 	const fix = await platform.position.once();
-	if (!fix)
-		throw new Refusal(
-			"No position was found, so none was sent. Check that location is on, and try under open sky.",
-		);
+	if (!fix) throw new Refusal("noPosition");
 	return fix;
 }

@@ -64,8 +64,7 @@ export function sourceOf({ link, hops }: Arrival): string {
 }
 
 export function requirePublicArea(core: Core): void {
-	if (!meetsStrangers(core))
-		throw new Refusal("Protected mode sends nothing public.");
+	if (!meetsStrangers(core)) throw new Refusal("publicAreaClosed");
 }
 
 /** The one way by which anything of the user's reaches the public area. */

@@ -4,12 +4,11 @@ import {
 	kindOfChannel,
 	subjectOfChannel,
 } from "@/src/protocol/channels";
-import { standingInGroup, WHY_GROUP_IS_SHUT } from "@/src/rules/groups";
+import { standingInGroup } from "@/src/rules/groups";
 import {
 	isRecognised,
 	type Recognition,
 	recognitionOf,
-	WHY_UNRECOGNISED,
 } from "@/src/rules/recognition";
 import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
 import { getGroup, getGroupRow } from "@/src/stores/groups";
@@ -49,10 +48,7 @@ export async function recognisedContact(
 
 export async function requireContact(db: Reader, id: string): Promise<Contact> {
 	const contact = await getContact(db, id);
-	if (!contact)
-		throw new Refusal(
-			"A private chat needs their consent. Send them a request first.",
-		);
+	if (!contact) throw new Refusal("notAContact");
 	return contact;
 }
 
@@ -64,7 +60,7 @@ export async function requireRecognised(
 	const contact = await requireContact(db, id);
 	const recognition = recognitionNow(context, contact);
 	if (!isRecognised(recognition))
-		throw new Refusal(WHY_UNRECOGNISED[recognition]);
+		throw new Refusal("unrecognised", { recognition });
 	return contact;
 }
 
@@ -77,7 +73,7 @@ export async function requireActiveGroup(
 	const standing = group
 		? standingInGroup(group, context.settings.get().mode)
 		: "left";
-	if (standing !== "active") throw new Refusal(WHY_GROUP_IS_SHUT[standing]);
+	if (standing !== "active") throw new Refusal("groupShut", { standing });
 }
 
 export function meetsStrangers({ settings }: StandingContext): boolean {
@@ -85,7 +81,8 @@ export function meetsStrangers({ settings }: StandingContext): boolean {
 }
 
 export function requireNormalMode(context: StandingContext): void {
-	if (!meetsStrangers(context)) throw new Refusal(WHY_UNRECOGNISED.paused);
+	if (!meetsStrangers(context))
+		throw new Refusal("unrecognised", { recognition: "paused" });
 }
 
 /** Whether this phone speaks and listens on a channel that it has keys for. */

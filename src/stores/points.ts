@@ -7,8 +7,9 @@ import type { Reader } from "./transaction";
 
 /** A position that someone chose to share. */
 export interface Point extends Fix {
-	/** Whose it is, or what the place is called. */
-	name: string;
+	/** Whose it is, or what the place is called, if that is known. */
+	name: string | null;
+	kind: "own" | "received" | "post" | "sos";
 	/** On the lifetime counter. */
 	takenAt: number;
 }
@@ -19,13 +20,17 @@ async function getMessagePoint(db: Reader, id: string): Promise<Point | null> {
 		message?.type === "point" && message.detail && decodePoint(message.detail);
 	if (!fix) return null;
 	const sender = await getContact(db, message.senderId);
-	const name = message.mine ? "You" : (sender?.name ?? "Group member");
-	return { ...fix, name, takenAt: message.writtenAt };
+	return {
+		...fix,
+		name: sender?.name ?? null,
+		kind: message.mine ? "own" : "received",
+		takenAt: message.writtenAt,
+	};
 }
 
 function pointsIn(
 	table: "posts" | "sos_statuses",
-	unnamed: string,
+	kind: Point["kind"],
 ): typeof getMessagePoint {
 	return async (db, id) => {
 		const row = await db.get<{
@@ -35,7 +40,7 @@ function pointsIn(
 		}>(`SELECT point, place, writtenAt FROM ${table} WHERE id = ?`, id);
 		const fix = row?.point && decodePoint(row.point);
 		return fix
-			? { ...fix, name: row.place || unnamed, takenAt: row.writtenAt }
+			? { ...fix, name: row.place || null, kind, takenAt: row.writtenAt }
 			: null;
 	};
 }
@@ -43,8 +48,8 @@ function pointsIn(
 /** Whatever can carry a point. Guidance opens a stored one by its id, so a link cannot plant one. */
 const POINT_SOURCES = {
 	message: getMessagePoint,
-	post: pointsIn("posts", "Posted position"),
-	sos: pointsIn("sos_statuses", "SOS position"),
+	post: pointsIn("posts", "post"),
+	sos: pointsIn("sos_statuses", "sos"),
 };
 export type PointSource = keyof typeof POINT_SOURCES;
 

@@ -1,3 +1,6 @@
+import type { PostType } from "@/src/rules/posts";
+import type { ReportKind } from "@/src/rules/report";
+import type { SosStatus } from "@/src/rules/sos";
 import { pruneAttachments } from "./attachments";
 import type { Person } from "./contacts";
 import { deleteRow, insertNumbered, insertRow } from "./rows";
@@ -7,6 +10,8 @@ import type { Reader, Transaction } from "./transaction";
 export interface Evidence {
 	id: string;
 	type: string;
+	/** A post's type or an SOS's status. A message has none. */
+	heading?: PostType | SosStatus | null;
 	body: string;
 	sentOn: number;
 }
@@ -14,7 +19,9 @@ export interface Evidence {
 export interface Report extends Omit<Person, "id"> {
 	id: number;
 	targetId: string;
-	reason: string;
+	kind: ReportKind;
+	/** The user's own words, or empty. */
+	note: string;
 	createdOn: number;
 }
 
@@ -24,11 +31,11 @@ export async function insertReport(
 	evidence: readonly Evidence[],
 ): Promise<number> {
 	const reportId = await insertNumbered(tx, "reports", report);
-	for (const { id, type, body, sentOn } of evidence)
+	for (const { id, type, heading = null, body, sentOn } of evidence)
 		await insertRow(
 			tx,
 			"evidence",
-			{ reportId, id, type, body, sentOn },
+			{ reportId, id, type, heading, body, sentOn },
 			"IGNORE",
 		);
 	// As an attachment, a public clip's file outlives its post.
@@ -51,7 +58,7 @@ export function listEvidence(
 	reportId: number,
 ): Promise<Evidence[]> {
 	return db.all(
-		"SELECT id, type, body, sentOn FROM evidence WHERE reportId = ? ORDER BY sentOn",
+		"SELECT id, type, heading, body, sentOn FROM evidence WHERE reportId = ? ORDER BY sentOn",
 		reportId,
 	);
 }

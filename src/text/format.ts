@@ -43,15 +43,6 @@ export function formatSize(bytes: number): string {
 	return step === 2 ? t`${size} MB` : t`${size} GB`;
 }
 
-/** "1 wave", "3 waves". */
-export function formatCount(
-	count: number,
-	one: string,
-	many = `${one}s`,
-): string {
-	return `${count} ${count === 1 ? one : many}`;
-}
-
 const DATE_STYLES = {
 	time: { hour: "numeric", minute: "2-digit" },
 	weekday: { weekday: "long" },

@@ -1,4 +1,4 @@
-import { setupI18n } from "@lingui/core";
+import { I18n, type MessageDescriptor } from "@lingui/core";
 import {
 	type CompiledMessage,
 	compileMessage,
@@ -13,8 +13,25 @@ function compileOnce(message: string): CompiledMessage {
 	return result;
 }
 
+/**
+ * Lingui decodes backslash escapes in the finished sentence, so the nickname `\x4dum` would read "Mum".
+ * Escaping each backslash in the values keeps users' text as it was typed.
+ */
+class LiteralValuesI18n extends I18n {
+	override _(message: MessageDescriptor | string): string {
+		const descriptor = typeof message === "string" ? { id: message } : message;
+		const values = Object.entries(descriptor.values ?? {}).map(
+			([name, value]) => [
+				name,
+				typeof value === "string" ? value.replaceAll("\\", "\\x5c") : value,
+			],
+		);
+		return super._({ ...descriptor, values: Object.fromEntries(values) });
+	}
+}
+
 /** What Lingui's `t` and `plural` macros call. */
-export const i18n = setupI18n({
+export const i18n = new LiteralValuesI18n({
 	locale: "en",
 	messages: { en: {} },
 }).setMessagesCompiler(compileOnce);

@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/text";
 import { useInstall } from "@/hooks/useInstall";
 import type { Message } from "@/src/stores/messages";
 import { formatTime } from "@/src/text/format";
-import { summaryOfMessage } from "@/src/text/people";
+import { summaryOfMessage } from "@/src/text/messages";
 import {
 	type Ink,
 	type Palette,

@@ -4,7 +4,7 @@ import { PointBody } from "@/components/guidance/point-body";
 import { AttachmentBody } from "@/components/media/attachment-body";
 import { UserText } from "@/components/ui/text";
 import type { Message } from "@/src/stores/messages";
-import { summaryOfMessage } from "@/src/text/people";
+import { summaryOfMessage } from "@/src/text/messages";
 import type { Ink } from "@/theme";
 
 interface BodyProps {

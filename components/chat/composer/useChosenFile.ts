@@ -24,7 +24,7 @@ async function pickDocument(): Promise<ChosenFile | null> {
 		copyToCacheDirectory: Platform.OS === "ios",
 		base64: false,
 	}).catch(() => {
-		throw new Refusal("That file couldn't be read.");
+		throw new Refusal("fileUnreadable");
 	});
 	const picked = assets?.[0];
 	if (!picked) return null;

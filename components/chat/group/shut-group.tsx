@@ -10,10 +10,9 @@ import { STANDINGS } from "@/components/people/standing";
 import type { BadgeLook } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import type { MenuItem } from "@/components/ui/menu";
-import { hasEnded, WHY_GROUP_IS_SHUT } from "@/src/rules/groups";
+import { hasEnded } from "@/src/rules/groups";
+import { type Shut, whyGroupIsShut } from "@/src/text/groups";
 import { FootCard } from "../foot-card";
-
-type Shut = keyof typeof WHY_GROUP_IS_SHUT;
 
 export const SHUT_LOOKS: Record<Shut, () => BadgeLook> = {
 	invited: () => ({ label: t`Invited again`, tone: "neutral", icon: Mail }),
@@ -51,7 +50,7 @@ export function ShutGroup({
 					onPress: () => router.push(`/group/${groupId}`),
 				};
 	return (
-		<FootCard icon={icon} title={label} detail={WHY_GROUP_IS_SHUT[why]}>
+		<FootCard icon={icon} title={label} detail={whyGroupIsShut(why)}>
 			<Button
 				compact
 				variant="secondary"

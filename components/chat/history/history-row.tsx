@@ -6,6 +6,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useDates } from "@/hooks/useDates";
 import type { Message } from "@/src/stores/messages";
+import { eventText } from "@/src/text/events";
 import { SPACE, usePalette } from "@/theme";
 import { ALIGN } from "@/theme/alignment";
 import { Bubble } from "../bubble/bubble";
@@ -97,7 +98,7 @@ const DrawnLine = memo(function DrawnLine({
 			)}
 			{message.type === "event" ? (
 				<Text variant="caption" ink="muted" centered style={styles.event}>
-					{message.body}
+					{eventText(message.body)}
 				</Text>
 			) : (
 				<Bubble

@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
 import { TextField } from "@/components/ui/text-field";
 import {
+	explainNickname,
 	NICKNAME_LIMIT,
-	NICKNAME_PROBLEMS,
 	readNickname,
 } from "@/src/rules/nickname";
 import { isolated } from "@/src/text/people";
@@ -51,7 +51,7 @@ export function NicknamePage({
 						? t`People will see “${{ nickname: isolated(reading.nickname) }}”.`
 						: t`Any language or emoji.`
 				}
-				error={refused ? NICKNAME_PROBLEMS[reading.reason] : null}
+				error={refused ? explainNickname(reading.reason) : null}
 			/>
 		</Page>
 	);

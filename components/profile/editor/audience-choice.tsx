@@ -3,11 +3,13 @@ import type { ReactElement } from "react";
 import { ChoiceList } from "@/components/ui/choice";
 import { Column } from "@/components/ui/layout";
 import { SectionLabel, SectionNote } from "@/components/ui/section";
+import { ADULT_AGE } from "@/src/rules/age";
 import {
 	type FieldAudience,
+	obstacleToPublic,
 	type ProfileField,
-	whyNotPublic,
 } from "@/src/rules/profile";
+import { refusalText } from "@/src/text/refusal";
 import { AUDIENCES } from "../fields";
 import { useCircumstances } from "../useCircumstances";
 
@@ -24,7 +26,7 @@ export function AudienceChoice({
 	...choice
 }: AudienceChoiceProps): ReactElement {
 	const circumstances = useCircumstances();
-	const obstacle = whyNotPublic(field, circumstances);
+	const obstacle = obstacleToPublic(field, circumstances);
 	const details: Record<FieldAudience, string> = {
 		nobody: t`It stays on this phone`,
 		verified: t`Contacts you have verified`,
@@ -46,7 +48,11 @@ export function AudienceChoice({
 				}))}
 				{...choice}
 			/>
-			{obstacle ? <SectionNote>{obstacle}</SectionNote> : null}
+			{obstacle ? (
+				<SectionNote>
+					{refusalText("cannotBePublic", { obstacle, age: ADULT_AGE })}
+				</SectionNote>
+			) : null}
 		</Column>
 	);
 }

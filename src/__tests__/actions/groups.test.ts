@@ -20,6 +20,7 @@ import { listPastAndPresent } from "@/src/stores/members";
 import { listMemberships } from "@/src/stores/memberships";
 import { listMessages } from "@/src/stores/messages";
 import { listWaves } from "@/src/stores/waves";
+import { eventText } from "@/src/text/events";
 import {
 	expectIgnored,
 	sendAnyway,
@@ -344,7 +345,7 @@ test("new nicknames reach members who are not contacts, under the same key", asy
 		"Olu",
 	]);
 	expect(
-		(await read(c, listMessages, id, 9)).map(({ body }) => body),
+		(await read(c, listMessages, id, 9)).map(({ body }) => eventText(body)),
 	).toContain("\u2068A\u2069 is now called \u2068Alma\u2069");
 	expect(keysOf(c, id)).toEqual(keys);
 });

@@ -234,7 +234,7 @@ test("a report sends nothing, and its evidence outlives the chat", async () => {
 	const id = await fileReport(
 		a.phone,
 		await contactOf(a, b),
-		"Harassment",
+		{ kind: "bullying" },
 		await chatOf(a, b),
 	);
 	expect((await read(a, outboxUsage)).bytes).toBe(0);

@@ -185,9 +185,12 @@ test("files go with their message, chat or contact, unless a report holds them",
 	expect(hashesOn(a)).toEqual([sent[1].hash, sent[2].hash]);
 	await discardConversation(a.phone, idOf(b));
 	const evidence = await lastMessage(b, a);
-	const report = await fileReport(b.phone, await contactOf(b, a), "Abuse", [
-		evidence,
-	]);
+	const report = await fileReport(
+		b.phone,
+		await contactOf(b, a),
+		{ kind: "upsetting" },
+		[evidence],
+	);
 	await removeContact(b.phone, idOf(a));
 	b.device.disk.files.set("left by a kill", new Uint8Array(5));
 	await b.restart();

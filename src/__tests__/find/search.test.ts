@@ -8,6 +8,7 @@ import {
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { RING_LASTS, SEARCH_LASTS } from "@/src/rules/find";
 import { listMessages } from "@/src/stores/messages";
+import { eventText } from "@/src/text/events";
 import { MAX_LINKS } from "@/src/transport/types";
 import { allowSeeker, createFamily } from "./family";
 
@@ -175,7 +176,7 @@ test.each(["ended", "timedOut"])(
 		const [last] = await child.phone.storage.transact((tx) =>
 			listMessages(tx, find.seekerId, 1),
 		);
-		expect(last?.body).toContain("started a search for you");
+		expect(eventText(last.body)).toContain("started a search for you");
 
 		const sends = [parent, child].map(({ phone }) =>
 			jest.spyOn(phone.mesh, "send"),

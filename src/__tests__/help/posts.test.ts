@@ -207,7 +207,7 @@ test("a clip crosses a relay whole; hiding erases its file unless a report keeps
 	await world.run(3 * MINUTE);
 	expect(b.device.disk.files.size).toBe(0);
 
-	const report = await fileReport(c.phone, personOf(a), "Threats", [
+	const report = await fileReport(c.phone, personOf(a), { kind: "bullying" }, [
 		{ id, type: "walkie", body: "", sentOn: 0 },
 	]);
 	await hidePost(c.phone, id);

@@ -26,6 +26,7 @@ import {
 import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { listMessages } from "@/src/stores/messages";
 import { saveAudience } from "@/src/stores/profile";
+import { eventText } from "@/src/text/events";
 import { hashesOn } from "../attachments/files";
 import {
 	contactOf,
@@ -228,8 +229,8 @@ test("a contact who was away for days gets the latest name once, and sees that i
 		nickname: "Ana María",
 		avatar: standInAvatar(idOf(a)),
 	});
-	const lines = (await read(b, listMessages, idOf(a), -1)).map(
-		({ body }) => body,
+	const lines = (await read(b, listMessages, idOf(a), -1)).map(({ body }) =>
+		eventText(body),
 	);
 	expect(lines.filter((line) => line.includes("is now called"))).toEqual([
 		"\u2068A\u2069 is now called \u2068Ana María\u2069",

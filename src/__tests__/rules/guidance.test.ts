@@ -1,10 +1,10 @@
 import {
 	compassDirection,
 	courseTo,
-	formatDistance,
 	nearestAngle,
 	turnTowards,
 } from "@/src/rules/guidance";
+import { formatDistance } from "@/src/text/guidance";
 
 const at = (lat: number, lon: number, accuracy: number | null = 3) => ({
 	lat,
@@ -38,14 +38,14 @@ test("arrival allows for the fixes' error, but a vague fix is never an arrival",
 test("directions wrap round north", () => {
 	expect([350, 23, 200].map(compassDirection)).toEqual([
 		"north",
-		"north-east",
+		"northEast",
 		"south",
 	]);
 	expect([
 		turnTowards(10, 350),
 		turnTowards(350, 10),
 		turnTowards(270, 10),
-	]).toEqual(["ahead", "ahead", "to your left"]);
+	]).toEqual(["ahead", "ahead", "left"]);
 	expect([nearestAngle(350, 10), nearestAngle(10, 350)]).toEqual([370, -10]);
 });
 

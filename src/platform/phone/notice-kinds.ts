@@ -12,29 +12,30 @@ import {
 } from "expo-notifications";
 import { Platform } from "react-native";
 import type { Notice, NoticeAction } from "@/src/platform/types";
+import { BUTTON_TITLES, CHANNEL_NAMES } from "@/src/text/notifications";
 
 const RING_SOUND = "ring.wav";
 const { PRIVATE, PUBLIC } = AndroidNotificationVisibility;
 
 /** On Android each kind is a channel of that name, which the user can tune. */
-const CHANNELS: Record<Notice["kind"], NotificationChannelInput> = {
+const channels = (): Record<Notice["kind"], NotificationChannelInput> => ({
 	message: {
-		name: "Messages and waves",
+		name: CHANNEL_NAMES.message(),
 		importance: AndroidImportance.HIGH,
 		lockscreenVisibility: PRIVATE,
 	},
 	alert: {
-		name: "Alerts and SOS",
+		name: CHANNEL_NAMES.alert(),
 		importance: AndroidImportance.HIGH,
 		lockscreenVisibility: PRIVATE,
 	},
 	search: {
-		name: "Someone is looking for you",
+		name: CHANNEL_NAMES.search(),
 		importance: AndroidImportance.HIGH,
 		lockscreenVisibility: PUBLIC,
 	},
 	ring: {
-		name: "Someone is ringing this phone",
+		name: CHANNEL_NAMES.ring(),
 		importance: AndroidImportance.MAX,
 		lockscreenVisibility: PUBLIC,
 		sound: RING_SOUND,
@@ -44,7 +45,7 @@ const CHANNELS: Record<Notice["kind"], NotificationChannelInput> = {
 			contentType: AndroidAudioContentType.SONIFICATION,
 		},
 	},
-};
+});
 
 // The sought person must keep seeing it, until the search ends.
 const STAYS = { sticky: true, autoDismiss: false };
@@ -56,13 +57,10 @@ export const CONTENTS: Record<Notice["kind"], NotificationContentInput> = {
 	ring: { ...STAYS, sound: RING_SOUND, categoryIdentifier: "ring" },
 };
 
-function button(
-	identifier: NoticeAction,
-	buttonTitle: string,
-): NotificationAction {
+function button(identifier: NoticeAction): NotificationAction {
 	return {
 		identifier,
-		buttonTitle,
+		buttonTitle: BUTTON_TITLES[identifier](),
 		options: { opensAppToForeground: false, isAuthenticationRequired: false },
 	};
 }
@@ -74,14 +72,11 @@ export async function isSwitchedOff(kind: Notice["kind"]): Promise<boolean> {
 }
 
 export async function registerKinds(): Promise<void> {
-	const stop = button("stop", "Stop");
+	const stop = button("stop");
 	await setNotificationCategoryAsync("search", [stop]);
-	await setNotificationCategoryAsync("ring", [
-		stop,
-		button("silence", "Silence"),
-	]);
+	await setNotificationCategoryAsync("ring", [stop, button("silence")]);
 	if (Platform.OS !== "android") return;
-	for (const [kind, channel] of Object.entries(CHANNELS))
+	for (const [kind, channel] of Object.entries(channels()))
 		await setNotificationChannelAsync(kind, {
 			...channel,
 			enableVibrate: true,

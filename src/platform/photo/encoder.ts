@@ -1,5 +1,4 @@
-export const CANNOT_ENCODE =
-	"The photo could not be prepared. Check that the phone has free space, then try again.";
+export const CANNOT_ENCODE = "photoNotEncoded";
 
 /** A phone's encoder is native, and takes a picture at any size. */
 export async function fitForEncoder(

@@ -1,5 +1,4 @@
-export const CANNOT_ENCODE =
-	"This browser cannot make WebP pictures. To add a photo, open the demo in Chrome or Firefox on a computer.";
+export const CANNOT_ENCODE = "browserLacksWebP";
 
 /** The browser shrinks a camera's picture many times faster than the library's script does. */
 export async function fitForEncoder(

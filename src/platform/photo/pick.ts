@@ -2,15 +2,12 @@ import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
 import type { PictureBudget } from "@/src/rules/picture";
 import { Refusal } from "@/src/text/refusal";
 import { discardCached } from "./cached-file";
-import { NOT_A_PICTURE, type PreparedPhoto, preparePhoto } from "./prepare";
+import { type PreparedPhoto, preparePhoto } from "./prepare";
 
 const SOURCES = {
-	library: { launch: launchImageLibraryAsync, problem: NOT_A_PICTURE },
-	camera: {
-		launch: launchCameraAsync,
-		problem: "The camera could not be opened.",
-	},
-};
+	library: { launch: launchImageLibraryAsync, problem: "notAPicture" },
+	camera: { launch: launchCameraAsync, problem: "cameraFailed" },
+} as const;
 
 export type PhotoSource = keyof typeof SOURCES;
 

@@ -16,9 +16,6 @@ import { Refusal } from "@/src/text/refusal";
 import { discardCached, rewriteCached } from "./cached-file";
 import { CANNOT_ENCODE, fitForEncoder } from "./encoder";
 
-export const NOT_A_PICTURE =
-	"That file is not a picture that this phone can open. Choose a photo, such as a JPEG or PNG.";
-
 const QUALITY = 0.72;
 /** Bytes fall more slowly than area does, so each new try aims under the budget. */
 const UNDERSHOOT = 0.9;
@@ -86,7 +83,7 @@ async function encodeWithin(
 		Math.floor(
 			edgeOf(bare) * UNDERSHOOT * Math.sqrt(budget.bytes / bare.bytes.length),
 		);
-	if (!edge) throw new Refusal(NOT_A_PICTURE);
+	if (!edge) throw new Refusal("notAPicture");
 	return encodeWithin(image, { ...budget, edge });
 }
 
@@ -99,7 +96,7 @@ export async function preparePhoto(
 	const original = await fitForEncoder(uri, edge)
 		.then(render)
 		.catch(() => {
-			throw new Refusal(NOT_A_PICTURE);
+			throw new Refusal("notAPicture");
 		});
 	const steps = stepsDown(original, edge);
 	const image = await render(original, steps).finally(() => original.release());

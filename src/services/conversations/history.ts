@@ -7,6 +7,11 @@ import {
 } from "@/src/stores/conversations";
 import { insertMessage, type MessageRow } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
+import {
+	type EventCode,
+	type EventParams,
+	encodeEvent,
+} from "@/src/text/events";
 
 /** Times come from this phone's clock and the message's age, never from the sender's clock. */
 export async function recordMessage(
@@ -27,12 +32,13 @@ export async function recordMessage(
 	return message;
 }
 
-/** Writes a line into a conversation, for this user alone. */
-export async function addEvent(
+/** Adds a line such as "Ana joined" to the history on this phone only. The codes are in src/text/events.ts. */
+export async function addEvent<Code extends EventCode>(
 	core: Core,
 	tx: Transaction,
 	conversationId: string,
-	body: string,
+	code: Code,
+	...params: EventParams<Code>
 ): Promise<void> {
 	const conversation = await getConversation(tx, conversationId);
 	if (!conversation) return;
@@ -45,7 +51,7 @@ export async function addEvent(
 		sequence: 0,
 		position,
 		type: "event",
-		body,
+		body: encodeEvent(code, ...params),
 		state: "read",
 		unread: false,
 		writtenAt,

@@ -4,19 +4,21 @@ import { createAlarm, createTurns } from "@/src/lib/timing";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Notice } from "@/src/platform/types";
 import type { Seeker } from "@/src/stores/find";
-import { isolated } from "@/src/text/people";
+import {
+	lookedForYouNotice,
+	lookingForYouNotice,
+	testRingNotice,
+} from "@/src/text/find";
 import type { Core } from "../core";
 
 const log = logFor("find");
 const NOTICE_PREFIX = "find-";
 const TEST_LASTS = 5 * SECOND;
-const TEST_NOTICE: Notice = {
+const TEST_NOTICE = {
 	id: "test-ring",
 	kind: "ring",
-	title: "Test ring",
-	body: "This is how your phone rings when a contact looks for you.",
 	route: "/contacts",
-};
+} as const;
 
 export function seekerOfNotice(noticeId: string): string | null {
 	return noticeId.startsWith(NOTICE_PREFIX)
@@ -29,10 +31,7 @@ export function searchNotice({ id, name, avatar, ringUntil }: Seeker): Notice {
 	return {
 		id: NOTICE_PREFIX + id,
 		kind: ringing ? "ring" : "search",
-		title: `${isolated(name)} is looking for you`,
-		body: ringing
-			? "They are ringing your phone."
-			: "They can see roughly how near you are, but not where.",
+		...lookingForYouNotice(name, ringing),
 		route: `/chat/${id}`,
 		avatar,
 	};
@@ -44,8 +43,7 @@ export function pastSearchNotice(seeker: Seeker): Notice {
 		...searchNotice(seeker),
 		id: `sought-${seeker.id}`,
 		kind: "message",
-		title: `${isolated(seeker.name)} looked for you`,
-		body: "The search has ended.",
+		...lookedForYouNotice(seeker.name),
 	};
 }
 
@@ -126,7 +124,7 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 		testing.set(on);
 		if (on) {
 			testEnd.set(TEST_LASTS, () => setTesting(false));
-			void show(TEST_NOTICE);
+			void show({ ...TEST_NOTICE, ...testRingNotice() });
 		} else hide(TEST_NOTICE.id);
 	}
 

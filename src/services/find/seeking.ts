@@ -10,7 +10,6 @@ import {
 	findObstacle,
 	SEARCH_LASTS,
 	type SearchOutcome,
-	WHY_NO_FIND,
 } from "@/src/rules/find";
 import {
 	getSearch,
@@ -20,7 +19,6 @@ import {
 } from "@/src/stores/find";
 import type { Transaction } from "@/src/stores/transaction";
 import { hearRevision, nextRevision } from "@/src/stores/updates";
-import { formatDuration } from "@/src/text/format";
 import { Refusal } from "@/src/text/refusal";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
@@ -149,14 +147,12 @@ export function createSeeking(core: Core): Seeking {
 		close,
 		async start(tx, id) {
 			const obstacle = findObstacle(await requireContact(tx, id));
-			if (obstacle) throw new Refusal(WHY_NO_FIND[obstacle]);
+			if (obstacle) throw new Refusal("cannotFind", { obstacle });
 			const now = lifetime.now();
 			const last = await getSearch(tx, id);
 			if (last && !last.outcome) return;
 			if (last && last.waitUntil > now)
-				throw new Refusal(
-					`They stopped two searches. You can search again in ${formatDuration(last.waitUntil - now)}.`,
-				);
+				throw new Refusal("searchTooSoon", { waitMs: last.waitUntil - now });
 			await putSearch(tx, id, {
 				search: await nextRevision(tx, id, REQUEST_TOPIC),
 				expiresAt: now + SEARCH_LASTS,
@@ -168,7 +164,7 @@ export function createSeeking(core: Core): Seeking {
 		},
 		async setRinging(tx, id, on) {
 			const tracker = trackers.get(id);
-			if (!tracker) throw new Refusal("This search has ended.");
+			if (!tracker) throw new Refusal("searchEnded");
 			const ring = on ? await nextRevision(tx, id, REQUEST_TOPIC) : 0;
 			tx.afterCommit(() => {
 				if (on) tracker.startRing(ring);

@@ -147,7 +147,7 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		const seeker = await getSeeker(tx, id);
 		if (!seeker) return;
 		withdrawNotice(core, tx, pastSearchNotice(seeker).id);
-		await addEvent(core, tx, id, "They started a search for you");
+		await addEvent(core, tx, id, "searchStarted");
 	}
 
 	async function hear(

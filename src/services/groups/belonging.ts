@@ -1,7 +1,6 @@
 import { channelOf } from "@/src/protocol/channels";
 import { groupJoinPayload } from "@/src/protocol/payloads/groups";
 import {
-	GROUP_ENDINGS,
 	type GroupEnding,
 	OLD_GROUP_KEY_LIFETIME,
 	rosterName,
@@ -147,7 +146,7 @@ export async function endGroup(
 	await updateGroup(tx, groupId, { state: ending, wrappedSecret: null });
 	await core.keyring.remove(tx, channelOf("group", groupId));
 	await stopSendingTo(core, tx, groupId);
-	await addEvent(core, tx, groupId, GROUP_ENDINGS[ending]);
+	await addEvent(core, tx, groupId, "groupEnded", { ending });
 	for (const membership of await listMemberships(tx, groupId))
 		await (ending === "left" ? bidFarewell : dropMembership)(
 			core,

@@ -2,7 +2,6 @@ import type { Phone } from "@/src/services";
 import { addEvent } from "@/src/services/conversations/history";
 import { listMembers, type Member } from "@/src/stores/members";
 import type { Transaction } from "@/src/stores/transaction";
-import { isolated, newsOfRenaming } from "@/src/text/people";
 
 export async function noteChanges(
 	phone: Phone,
@@ -18,22 +17,15 @@ export async function noteChanges(
 				!those.some(({ id, invited }) => id === one.id && !invited),
 		);
 	for (const { name } of onlyIn(before, after))
-		await addEvent(
-			phone,
-			tx,
-			groupId,
-			`${isolated(name)} is no longer in the group`,
-		);
+		await addEvent(phone, tx, groupId, "memberGone", { name });
 	for (const { name } of onlyIn(after, before))
-		await addEvent(phone, tx, groupId, `${isolated(name)} joined`);
+		await addEvent(phone, tx, groupId, "memberJoined", { name });
 	for (const { id, nickname, mine } of after) {
 		const was = before.find((member) => member.id === id);
 		if (was && !was.invited && !mine && was.nickname !== nickname)
-			await addEvent(
-				phone,
-				tx,
-				groupId,
-				newsOfRenaming(was.nickname, nickname),
-			);
+			await addEvent(phone, tx, groupId, "renamed", {
+				before: was.nickname,
+				after: nickname,
+			});
 	}
 }

@@ -43,7 +43,7 @@ function resendWhatExpired(core: Core): void {
 	onExpiry("group invitation", async (tx, membership) => {
 		if (membership.sealingKey) return;
 		await dropMembership(core, tx, membership);
-		await strikeOff(core, tx, membership, "was not reached by the invitation");
+		await strikeOff(core, tx, membership, "inviteeNotReached");
 	});
 	onProgress(core, "group farewell", async (tx, id, progress) => {
 		const membership = progress !== "relayed" && (await getMembership(tx, id));
@@ -75,7 +75,7 @@ async function withdrawInvitations(
 		);
 		if (!pending) continue;
 		await dropMembership(core, tx, pending);
-		await strikeOff(core, tx, pending, "is no longer invited");
+		await strikeOff(core, tx, pending, "inviteeRemoved");
 	}
 }
 

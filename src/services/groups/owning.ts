@@ -6,12 +6,7 @@ import {
 	memberMark,
 } from "@/src/protocol/payloads/groups";
 import { tickClock } from "@/src/rules/conversation-clock";
-import {
-	GROUP_FULL,
-	MAX_GROUP_SIZE,
-	RENAMES,
-	rosterName,
-} from "@/src/rules/groups";
+import { MAX_GROUP_SIZE, RENAMES, rosterName } from "@/src/rules/groups";
 import { addEvent } from "@/src/services/conversations/history";
 import { getConversation } from "@/src/stores/conversations";
 import { getGroupRow, updateGroup } from "@/src/stores/groups";
@@ -23,7 +18,6 @@ import {
 } from "@/src/stores/memberships";
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
-import { isolated } from "@/src/text/people";
 import { Refusal } from "@/src/text/refusal";
 import type { Core } from "../core";
 import { PATIENTLY, refOf, sendPayload, toContact } from "../sending";
@@ -40,7 +34,8 @@ export async function invite(
 	const row = await getGroupRow(tx, groupId);
 	const everyone = await listMembers(tx, groupId);
 	if (!row || everyone.some(({ id }) => id === contactId)) return;
-	if (everyone.length >= MAX_GROUP_SIZE) throw new Refusal(GROUP_FULL);
+	if (everyone.length >= MAX_GROUP_SIZE)
+		throw new Refusal("groupFull", { limit: MAX_GROUP_SIZE });
 	await saveMember(
 		tx,
 		groupId,
@@ -136,18 +131,25 @@ export async function changeGroupKey(
 	await sendRosters(core, tx, groupId);
 }
 
-/** `outcome` finishes the line that the owner sees. */
+type Departure =
+	| "memberLeft"
+	| "memberRemoved"
+	| "inviteeDeclined"
+	| "inviteeRemoved"
+	| "inviteeNotReached";
+
+/** Takes a member or invitee off the owner's list, and notes why in the chat. */
 export async function strikeOff(
 	core: Core,
 	tx: Transaction,
 	{ groupId, peerId }: Membership,
-	outcome: string,
+	departure: Departure,
 ): Promise<void> {
 	const member = (await listMembers(tx, groupId)).find(
 		({ id }) => id === peerId,
 	);
 	if (!member) return;
 	await deleteMember(tx, groupId, peerId);
-	await addEvent(core, tx, groupId, `${isolated(member.name)} ${outcome}`);
+	await addEvent(core, tx, groupId, departure, { name: member.name });
 	if (!member.invited) await changeGroupKey(core, tx, groupId);
 }

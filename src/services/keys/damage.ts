@@ -7,13 +7,6 @@ import { raiseConversation } from "@/src/stores/conversations";
 import { deleteRow } from "@/src/stores/rows";
 import type { Transaction } from "@/src/stores/transaction";
 
-const EXPLANATIONS = {
-	contact:
-		"This phone's key for this chat was damaged. Your messages are kept. Add each other again to go on",
-	group:
-		"This phone's key for this group was damaged. Messages come again once the owner adds or removes someone",
-};
-
 async function giveUpKey(
 	core: Core,
 	tx: Transaction,
@@ -27,7 +20,12 @@ async function giveUpKey(
 	if (replaced || (kind !== "contact" && kind !== "group")) return;
 	const chatId = subjectOfChannel(channel);
 	if (kind === "contact") await endConsent(core, tx, chatId);
-	await addEvent(core, tx, chatId, EXPLANATIONS[kind]);
+	await addEvent(
+		core,
+		tx,
+		chatId,
+		kind === "contact" ? "contactKeyDamaged" : "groupKeyDamaged",
+	);
 	await raiseConversation(tx, chatId);
 }
 

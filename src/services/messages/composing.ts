@@ -43,7 +43,7 @@ export async function requireWritable(
 	if (conversation?.kind === "group")
 		await requireActiveGroup(core, tx, conversationId);
 	else await requireRecognised(core, tx, conversationId);
-	if (!conversation) throw new Refusal("This conversation no longer exists.");
+	if (!conversation) throw new Refusal("conversationGone");
 	return conversation;
 }
 

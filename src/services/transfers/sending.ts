@@ -32,12 +32,10 @@ export async function keepOwnFile<Result>(
 	const id = randomId(core.crypto);
 	try {
 		await files.adopt(uri, id).catch(() => {
-			throw new Refusal(
-				"The file could not be copied. Check that it still exists and that this phone has free space.",
-			);
+			throw new Refusal("fileNotCopied");
 		});
 		const sizeBytes = await files.size(id);
-		if (!sizeBytes) throw new Refusal("This file is empty.");
+		if (!sizeBytes) throw new Refusal("fileEmpty");
 		const file = { id, sizeBytes, sha256: await files.sha256(id) };
 		return await core.storage.transact(async (tx) => {
 			await insertTransfer(tx, file);

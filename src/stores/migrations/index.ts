@@ -11,9 +11,11 @@ import { profileTables } from "./008-profile";
 import { helpTables } from "./009-help";
 import { wifiTables } from "./010-wifi";
 import { wire2Tables } from "./011-wire-2";
+import { sentencesToCodes } from "./012-codes";
+import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
-export const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly Migration[] = [
 	lifetimeTables,
 	meshTables,
 	peopleTables,
@@ -25,23 +27,15 @@ export const MIGRATIONS: readonly string[] = [
 	helpTables,
 	wifiTables,
 	wire2Tables,
+	sentencesToCodes,
 ];
 
-/** Each step is whole or undone. False, with nothing touched, for a later release's database. */
+/** Brings the database up to date. False, with nothing touched, if a later release wrote it. */
 export async function migrate(database: Database): Promise<boolean> {
 	const version = await readPragma(database, "user_version");
 	if (version > MIGRATIONS.length) return false;
 	await database.exec("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
-	for (const [index, statements] of MIGRATIONS.entries()) {
-		if (index < version) continue;
-		try {
-			await database.exec(
-				`BEGIN; ${statements} PRAGMA user_version = ${index + 1}; COMMIT;`,
-			);
-		} catch (error) {
-			await database.exec("ROLLBACK").catch(() => {});
-			throw error;
-		}
-	}
+	for (const [index, migration] of MIGRATIONS.entries())
+		if (index >= version) await applyMigration(database, migration, index + 1);
 	return true;
 }

@@ -7,6 +7,11 @@ import type { Writable } from "@/src/lib/watchable";
 import { onReturn } from "@/src/platform/phone/foreground";
 import { TASK } from "@/src/platform/phone/suspension";
 import type { Clock } from "@/src/platform/types";
+import {
+	type NoticeText,
+	runningNotice,
+	waitingForBluetoothNotice,
+} from "@/src/text/notifications";
 import type { BluetoothTransport } from "@/src/transport/bluetooth/transport";
 import type { RadioState } from "@/src/transport/types";
 
@@ -14,25 +19,19 @@ const log = logFor("background");
 /** Android kills an app that stops a service before it has shown its notification. */
 const STARTING_TAKES = SECOND;
 
-interface Wording {
-	taskTitle: string;
-	taskDesc: string;
-}
+type Wording = () => NoticeText;
 
-const WAITING: Wording = {
-	taskTitle: "Waiting for Bluetooth",
-	taskDesc: "Messages will wait until it is on. Tap to pause.",
-};
 /** In any other state the service does not run. */
 const WORDINGS: Partial<Record<RadioState["bluetooth"], Wording>> = {
-	on: {
-		taskTitle: "Staying in touch nearby",
-		taskDesc:
-			"Using Bluetooth to receive your messages and carry other people's. Tap to pause.",
-	},
-	off: WAITING,
-	starting: WAITING,
+	on: runningNotice,
+	off: waitingForBluetoothNotice,
+	starting: waitingForBluetoothNotice,
 };
+
+function taskText(wording: Wording): { taskTitle: string; taskDesc: string } {
+	const { title, body } = wording();
+	return { taskTitle: title, taskDesc: body };
+}
 
 /** Android's foreground service. It keeps the engine and its timers running with no screen. */
 export function keepRunningInBackground(
@@ -46,7 +45,7 @@ export function keepRunningInBackground(
 	async function start(wording: Wording): Promise<void> {
 		// The engine is already running; the task has only to last.
 		await service.start(() => new Promise(() => {}), {
-			...wording,
+			...taskText(wording),
 			...TASK,
 			linkingURI: createURL("/me/connection"),
 			foregroundServiceType: ["connectedDevice"],
@@ -60,7 +59,7 @@ export function keepRunningInBackground(
 		// "Starting" may precede the permission check, without which Android 14 throws.
 		if (wanted === shown || (!shown && bluetooth === "starting")) return;
 		if (!wanted) await service.stop();
-		else if (shown) await service.updateNotification(wanted);
+		else if (shown) await service.updateNotification(taskText(wanted));
 		else await start(wanted);
 		shown = wanted;
 		refused.set(false);

@@ -1,0 +1,68 @@
+import { plural, t } from "@lingui/core/macro";
+import type { NoticeText } from "./notifications";
+import { isolated, type NamedPerson, nameInNotice } from "./people";
+
+const UNRECOGNISED = {
+	lapsed: () =>
+		t`This chat has ended. A new wave, once accepted, continues it.`,
+	mismatched: () =>
+		t`This chat ended because the six words didn't match. To start a safe chat, use Add in person.`,
+	paused: () =>
+		t`Protected mode allows only contacts you have verified in person.`,
+	revoked: () =>
+		t`You revoked this contact's recognition. Restore it to write to them.`,
+	blocked: () => t`You blocked this person. Unblock them first.`,
+};
+
+type Unrecognised = keyof typeof UNRECOGNISED;
+
+export function whyUnrecognised(recognition: Unrecognised): string {
+	return UNRECOGNISED[recognition]();
+}
+
+export const consentRefusals = {
+	unrecognised: ({ recognition }: { recognition: Unrecognised }) =>
+		whyUnrecognised(recognition),
+	notAContact: () =>
+		t`A private chat needs their consent. Send them a request first.`,
+	notVerified: () => t`Verify them in person first.`,
+	tooManyWaves: ({ limit }: { limit: number }) =>
+		plural(limit, {
+			one: "# wave is waiting for an answer. Try again later.",
+			other: "# waves are waiting for an answer. Try again later.",
+		}),
+	outOfRange: () => t`They are no longer in range.`,
+	aliasCopied: () =>
+		t`Two phones are using this name, so one is a copy. Use Add in person instead.`,
+	waveGone: () => t`This wave can no longer be accepted.`,
+	unusableKey: () => t`This person cannot be reached.`,
+};
+
+export const consentEvents = {
+	renamed: ({ before, after }: { before: string; after: string }) =>
+		t`${{ before: isolated(before) }} is now called ${{ after: isolated(after) }}`,
+	wordsMismatched: () => t`The six words did not match, so this chat was ended`,
+	contactKeyDamaged: () =>
+		t`This phone's key for this chat was damaged. Your messages are kept. Add each other again to go on`,
+};
+
+export function waveAcceptedNotice(contact: NamedPerson): NoticeText {
+	return {
+		title: t`Your wave was accepted`,
+		body: t`You can now chat with ${{ name: nameInNotice(contact) }}.`,
+	};
+}
+
+export function contactWavedNotice(contact: NamedPerson): NoticeText {
+	return {
+		title: t`A contact waved`,
+		body: t`${{ name: nameInNotice(contact) }} would like to chat again.`,
+	};
+}
+
+export function strangerWavedNotice(nickname: string): NoticeText {
+	return {
+		title: t`Someone new waved`,
+		body: t`They call themselves ${{ name: isolated(nickname) }}.`,
+	};
+}

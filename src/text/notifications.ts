@@ -1,0 +1,36 @@
+import { t } from "@lingui/core/macro";
+
+/** A notification's words. Each feature's file has those of its own notifications. */
+export interface NoticeText {
+	title: string;
+	body: string;
+}
+
+/** What Android's settings call each kind of notification. */
+export const CHANNEL_NAMES = {
+	message: () => t`Messages and waves`,
+	alert: () => t`Alerts and SOS`,
+	search: () => t`Someone is looking for you`,
+	ring: () => t`Someone is ringing this phone`,
+};
+
+export const BUTTON_TITLES = {
+	stop: () => t({ message: "Stop", comment: "Button that ends a search" }),
+	silence: () =>
+		t({ message: "Silence", comment: "Button that stops the ringing" }),
+};
+
+/** The notification that Android shows while the app runs in the background. */
+export function runningNotice(): NoticeText {
+	return {
+		title: t`Staying in touch nearby`,
+		body: t`Using Bluetooth to receive your messages and carry other people's. Tap to pause.`,
+	};
+}
+
+export function waitingForBluetoothNotice(): NoticeText {
+	return {
+		title: t`Waiting for Bluetooth`,
+		body: t`Messages will wait until it is on. Tap to pause.`,
+	};
+}
