@@ -34,7 +34,7 @@ export function QuickStart({ world }: { world: World }): ReactElement {
 					type="button"
 					className="primary"
 					aria-disabled={step === "working"}
-					// The second half of a double click confirms nothing.
+					// Ignores the second click of a double click, which would otherwise confirm the erasing.
 					onClick={({ detail }) => detail < 2 && proceed()}
 				>
 					{step === "asking" ? "Erase and set up" : "Set up three people"}

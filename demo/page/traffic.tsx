@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import type { World } from "@/demo/world/world";
 import type { Air } from "@/src/transport/memory/types";
 
-/** A real hop is too quick to see. */
+/** How long a dot takes between two phones. The real 30 ms would be too quick to see. */
 const FLIGHT_MS = 600;
 /** Frames closer together than this share one dot. */
 const DOT_EVERY_MS = 90;

@@ -8,7 +8,7 @@ import type { DemoPhone, Prompt } from "./demo-phone";
 import { fixAt } from "./ground";
 import type { Time } from "./time";
 
-/** Ties a subscription to one launch: a killed app cannot end its own. */
+/** Has a subscription end when the app is killed, as a killed app cannot unsubscribe by itself. */
 type Hold = (release: Unsubscribe) => Unsubscribe;
 
 export function holdForLaunch({ activity }: DemoPhone): Hold {
@@ -53,7 +53,7 @@ function permissionsOf(phone: DemoPhone, hold: Hold): Permissions {
 	return {
 		status,
 		async request(name) {
-			// Like the systems, it asks only once.
+			// Like Android and iOS, it does not ask again once the user has answered.
 			if (status.get()[name] !== "unasked") return status.get()[name];
 			return new Promise((resolve) => {
 				const prompt: Prompt = {
@@ -142,7 +142,7 @@ export function createCradle(
 			permissions: permissionsOf(phone, hold),
 			radioControls: {
 				setPaused: async (paused) => switches.update({ paused }),
-				// The only one of those switches that can stop a demo phone.
+				// Bluetooth is the only system switch that a demo phone's radio depends on.
 				openSwitch: async () => switches.update({ bluetooth: true }),
 			},
 			notifications: {

@@ -16,12 +16,12 @@ export interface Switches {
 	spot: Spot;
 	heading: number;
 	bluetooth: boolean;
-	/** From the app's Connection page. */
+	/** The user has paused the radio on the app's Connection page. */
 	paused: boolean;
 	wifi: boolean;
-	/** Joined to the one Wi-Fi router there is. */
+	/** Whether the phone is on the demo's only Wi-Fi router. */
 	router: boolean;
-	/** Off, it is like an iPhone. */
+	/** Whether it can start a hotspot, which an iPhone cannot. */
 	canHost: boolean;
 	gps: boolean;
 	compass: boolean;
@@ -39,7 +39,7 @@ export interface Prompt {
 interface Activity {
 	/** Counts the app's starts; null between one and the next. */
 	launch: number | null;
-	/** The app's window, once it has docked. */
+	/** The window of the app's iframe, once the app has connected to this page. */
 	frame: Window | null;
 	screen: "app" | "locked" | "settings";
 	prompts: readonly Prompt[];
@@ -49,7 +49,7 @@ interface Activity {
 	gpsWatchers: number;
 }
 
-/** One simulated phone: all that lies outside the app. */
+/** One simulated phone's hardware and operating system, without the app. */
 export interface DemoPhone {
 	letter: Letter;
 	switches: State<Switches>;
@@ -58,7 +58,7 @@ export interface DemoPhone {
 	setPermission(name: PermissionName, status: PermissionStatus): void;
 	/** Starts the app, first killing it without warning if it runs. */
 	restart(): Promise<void>;
-	/** Back to a fresh install, standing where it stood. */
+	/** Erases the app's data and resets the switches. The phone keeps its place on the map. */
 	reset(): Promise<void>;
 }
 

@@ -12,7 +12,7 @@ export const RANGE = 34;
 
 const CORNER = { lat: 48.856, lon: 2.298 };
 const GPS_ACCURACY = 3;
-// A crowd: the signal fades faster than in open air.
+// These values model a crowd, where the signal fades faster than in open air.
 const DBM_AT_ONE_METRE = -41;
 const DB_LOST_PER_DECADE = 34;
 /** About the spread between readings of two hand-held phones standing still. */

@@ -106,7 +106,7 @@ export function createWorld(): World {
 
 	window.dock = (frame, antenna) => {
 		const phone = phones.find(({ letter }) => letter === frame.name) ?? a;
-		// A frame that reloads itself gives no warning.
+		// The iframe may have reloaded by itself, so first end whatever its previous launch held.
 		phone.activity.update({ frame: null });
 		phone.activity.update({ frame });
 		const hold = holdForLaunch(phone);

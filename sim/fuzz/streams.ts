@@ -11,7 +11,7 @@ import {
 } from "@/src/transport/framing/frames";
 import { type Link, openLink } from "@/src/transport/framing/link";
 import { MAX_PACKET_BYTES, Priority } from "@/src/transport/types";
-import { greet, NOD } from "@/src/transport/wifi/connection";
+import { ACK, greet } from "@/src/transport/wifi/connection";
 import { mutateBytes } from "./mutation";
 import type { Round, Targets } from "./types";
 
@@ -71,7 +71,7 @@ export function streamTargets({ user, random }: Round): Targets {
 			const { salt, seal } = createStreamCipher(crypto, key, "dialler");
 			const stream = mutateBytes(
 				random,
-				concatBytes(salt, seal(NOD), seal(record), seal(record)),
+				concatBytes(salt, seal(ACK), seal(record), seal(record)),
 			);
 			const data = createEmitter<[Uint8Array]>();
 			const { proved, close } = greet(

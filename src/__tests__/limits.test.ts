@@ -22,7 +22,7 @@ import { clipPiecePayload } from "@/src/protocol/payloads/help";
 import { renewalOfferPayload } from "@/src/protocol/payloads/pair";
 import { changeGroupKey } from "@/src/services/groups/owning";
 import { insertHiddenCard } from "@/src/stores/hidden-cards";
-import { hearOnce, rememberForGood } from "@/src/stores/public-area";
+import { hearOnce, rememberPermanently } from "@/src/stores/public-area";
 import { attachmentOn, sendFile } from "./attachments/files";
 import { read, strangers, verifiedPair } from "./support/scene";
 
@@ -222,7 +222,7 @@ test("500 hidden cards and 50,000 posts are known again", async () => {
 	await read(a, async (tx) => {
 		await times(501, (at) => insertHiddenCard(tx, { id: `${at}`, link: null }));
 		for (const id of ["hidden", "oldest", "next"]) await hearOnce(tx, id);
-		await rememberForGood(tx, "hidden");
+		await rememberPermanently(tx, "hidden");
 		await tx.run(
 			"INSERT INTO heard (seq, id, revision) VALUES (50001, 'much later', 0)",
 		);

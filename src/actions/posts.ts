@@ -38,7 +38,7 @@ import {
 	listPostsBy,
 	type PostContent,
 } from "@/src/stores/posts";
-import { rememberForGood, saveAuthorMuted } from "@/src/stores/public-area";
+import { rememberPermanently, saveAuthorMuted } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
 import { Refusal } from "@/src/text/refusal";
@@ -135,7 +135,7 @@ export async function publishClip(
 export function hidePost(phone: Phone, id: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const post = await getPost(tx, id);
-		await rememberForGood(tx, id);
+		await rememberPermanently(tx, id);
 		if (post) await erasePosts(phone, tx, [post]);
 	});
 }

@@ -12,7 +12,7 @@ import { takeFix } from "@/src/services/position";
 import { eraseSos } from "@/src/services/sos/others";
 import { NO_DETAILS, publishSos } from "@/src/services/sos/own";
 import { getOwnSos } from "@/src/stores/own-sos";
-import { rememberForGood } from "@/src/stores/public-area";
+import { rememberPermanently } from "@/src/stores/public-area";
 
 interface SosDraft {
 	status: Emergency;
@@ -67,7 +67,7 @@ export function markSafe(phone: Phone): Promise<void> {
 /** Until its author sends a newer status. */
 export function hideSos(phone: Phone, authorId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		await rememberForGood(tx, authorId);
+		await rememberPermanently(tx, authorId);
 		await eraseSos(phone, tx, authorId);
 	});
 }

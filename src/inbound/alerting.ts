@@ -1,7 +1,7 @@
 import type { Phone } from "@/src/services";
 import { notify } from "@/src/services/notices";
 import { recognisedContact } from "@/src/services/standing";
-import { isAuthorMuted, takeAlertTurn } from "@/src/stores/public-area";
+import { isAuthorMuted, takeAlertQuota } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
 import type { NoticeText } from "@/src/text/notifications";
 import type { Authored } from "./handler";
@@ -25,7 +25,7 @@ export async function raiseAlert(
 	const allowed = contact?.verified
 		? kind === "sos" || !muted
 		: !muted &&
-			(await takeAlertTurn(tx, kind, arrival.link, phone.lifetime.now()));
+			(await takeAlertQuota(tx, kind, arrival.link, phone.lifetime.now()));
 	if (!allowed) return;
 	notify(phone, tx, {
 		...text(contact?.verified ? contact.name : null),

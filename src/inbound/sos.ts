@@ -4,7 +4,7 @@ import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
 import { lifeOf, sourceOf } from "@/src/services/posts";
 import { eraseSos, isTrusted, sosNoticeId } from "@/src/services/sos/others";
-import { hearOnce, rememberForGood } from "@/src/stores/public-area";
+import { hearOnce, rememberPermanently } from "@/src/stores/public-area";
 import { getSos, listSurplusSos, saveSos } from "@/src/stores/sos";
 import type { Transaction } from "@/src/stores/transaction";
 import { sosNotice } from "@/src/text/help";
@@ -25,7 +25,7 @@ async function takeSos(
 	const { authorId: id, arrival } = from;
 	if (!(await hearOnce(tx, id, sos.revision))) return true;
 	const trusted = await isTrusted(phone, tx, id);
-	if (trusted) await rememberForGood(tx, id);
+	if (trusted) await rememberPermanently(tx, id);
 	const last = await getSos(tx, id);
 	const { writtenAt, expiresAt } = lifeOf(phone, arrival);
 	const soonest = phone.lifetime.now() + (trusted ? VERIFIED_SOS_STAYS : 0);

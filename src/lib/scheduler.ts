@@ -9,13 +9,13 @@ const NEVER = Number.POSITIVE_INFINITY;
 const RETRY = { first: 5 * SECOND, longest: MINUTE, factor: 3 };
 
 interface JobHost {
-	/** Closing it ends the job. */
+	/** The job stops when this scope closes. */
 	scope: Scope;
-	/** The counter that the job's times are on. */
+	/** The clock that the job's deadlines are measured on. */
 	lifetime: { now(): number };
 }
 
-/** Asks for a run by that time, or at once. */
+/** Asks for a run no later than `by`. With no time, asks for one at once. */
 export type Job = (by?: number) => void;
 
 /** Runs `work` one run at a time. It returns when to run next; a failed run is tried again. */

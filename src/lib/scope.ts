@@ -1,7 +1,7 @@
 import type { Timers } from "./timing";
 import { createEmitter, type Unsubscribe } from "./watchable";
 
-/** Something that ends, taking its timers with it: a link, or the mesh itself. */
+/** Owns timers and clean-ups, such as those of one link. Closing it cancels the timers and runs the clean-ups. */
 export class Scope {
 	open = true;
 	private readonly closing = createEmitter();

@@ -33,7 +33,7 @@ export function createAlarm(timers: Pick<Timers, "after">): Alarm {
 
 type InTurn = <Result>(step: () => Promise<Result>) => Promise<Result>;
 
-/** Runs steps one at a time, in the order asked, once `ready`. A step that fails holds up no other. */
+/** A queue that runs steps one at a time, in order, starting once `ready` resolves. It carries on after a step fails. */
 export function createTurns(
 	ready: Promise<unknown> = Promise.resolve(),
 ): InTurn {
@@ -45,7 +45,7 @@ export function createTurns(
 	};
 }
 
-/** Each waits for the one before it, and a failure stops the rest. */
+/** Like `map`, but awaits each item before starting the next. A failure stops the rest. */
 export async function mapInTurn<Item, Result>(
 	items: readonly Item[],
 	step: (item: Item) => Promise<Result>,

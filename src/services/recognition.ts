@@ -1,14 +1,17 @@
 import { channelOf } from "@/src/protocol/channels";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import { oldestOpenWindow, updateContact } from "@/src/stores/contacts";
-import { createGathering, type Transaction } from "@/src/stores/transaction";
+import {
+	createBatchedEffect,
+	type Transaction,
+} from "@/src/stores/transaction";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { giveUpOn } from "./sending";
 import { recognisedContact } from "./standing";
 
 // A change of mode can end hundreds at once, and one new ID serves for all.
-const gatherDisconnected = createGathering<string>();
+const gatherDisconnected = createBatchedEffect<string>();
 
 /** Carries out what follows from a change to a contact's facts, or to the mode. */
 export async function settleRecognition(

@@ -3,7 +3,7 @@ import { insertRow, type Stored, updateRow, withFlags } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 import type { Transfer } from "./transfers";
 
-/** As the sender gave it, so only text and numbers. What a type lacks is empty or 0. */
+/** What the sender says about a file. A field that does not apply, such as a photo's duration, is empty or 0. */
 export interface FileDescription {
 	name: string;
 	mime: string;
@@ -14,25 +14,25 @@ export interface FileDescription {
 	blur: string;
 }
 
-/** From the message. Both phones name the file by its sequence number. */
-interface Belonging {
+/** The message that a file belongs to. Between phones, the file is identified by that message's sequence number. */
+interface ParentMessage {
 	id: string;
 	conversationId: string;
 	senderId: string;
 	sequence: number;
 }
 
-interface Exchange {
+interface SendingState {
 	toldRevision: number;
 	heardRevision: number;
-	/** The rest is the sender's. Another phone has taken the message itself. */
+	/** Whether another phone has taken the file's message. This field and those below are used only by the sender. */
 	announced: boolean;
 	resends: number;
-	/** Of the group's key when the file was sent; null in a direct chat. */
+	/** The rank of the group's key when the file was sent; null in a direct chat. */
 	groupRank: number | null;
 }
 
-interface AttachmentRow extends Belonging, FileDescription, Exchange {
+interface AttachmentRow extends ParentMessage, FileDescription, SendingState {
 	/** Also the file's name in `platform.files`. */
 	transferId: string;
 }
@@ -41,7 +41,7 @@ export interface Attachment extends AttachmentRow, Omit<Transfer, "id"> {
 	mine: boolean;
 }
 
-/** `clauses` follow WHERE, and come from code. */
+/** `clauses` is the SQL after WHERE. It must never contain user input. */
 export async function selectAttachments(
 	db: Reader,
 	clauses: string,
@@ -87,7 +87,7 @@ export async function attachmentOfTransfer(
 	return found ?? null;
 }
 
-/** The plus sign has SQLite start from the few unfinished transfers, not from the whole chat. */
+/** The `+` stops SQLite using the index on conversationId, so it starts from the few unfinished transfers instead. */
 export function listUnfinished(
 	db: Reader,
 	conversationId: string,
@@ -101,7 +101,7 @@ export function listUnfinished(
 
 export async function insertAttachment(
 	tx: Transaction,
-	{ id, conversationId, senderId, sequence }: Belonging,
+	{ id, conversationId, senderId, sequence }: ParentMessage,
 	transferId: string,
 	{ name, mime, durationMs, width, height, blur }: FileDescription,
 ): Promise<void> {
@@ -123,12 +123,12 @@ export async function insertAttachment(
 export function updateAttachment(
 	tx: Transaction,
 	id: string,
-	change: Partial<Exchange>,
+	change: Partial<SendingState>,
 ): Promise<void> {
 	return updateRow(tx, "attachments", id, change);
 }
 
-/** Lets go of the files that neither a message nor a report holds any more. */
+/** Deletes the attachments that no message or report refers to. Their files are then erased in the background. */
 export async function pruneAttachments(tx: Transaction): Promise<void> {
 	await tx.run(
 		`DELETE FROM attachments WHERE id NOT IN (SELECT id FROM evidence)

@@ -18,7 +18,7 @@ export async function insertBlock(
 	await insertRow(tx, "blocks", { id, name, avatar, blockedAt }, "IGNORE");
 }
 
-/** Its span is kept until `expiresAt`, as their phone goes on retrying what they sent in it. */
+/** Remembers until `expiresAt` when the block began and ended, so that retries of what was sent during it are still dropped. */
 export async function liftBlock(
 	tx: Transaction,
 	id: string,

@@ -2,8 +2,8 @@ import { insertNumbered, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /**
- * How sure this phone is that the other end has the key. `offered` only opens.
- * `expected`: it is on its way there. `held`: it came from there. `heard`: it was used there.
+ * How sure this phone is that the other phone has the key. `offered`: perhaps not, so it is used only to decrypt.
+ * `expected`: it has been sent to them. `held`: they sent it. `heard`: a packet of theirs has used it.
  */
 export type KeyState = "offered" | "expected" | "held" | "heard";
 
@@ -11,12 +11,12 @@ export interface KeyRow {
 	id: number;
 	channel: string;
 	wrapped: Uint8Array;
-	/** The same at both ends. The highest that is not merely offered seals new packets. */
+	/** Orders a channel's keys alike on both phones. New packets use the highest key whose state is not `offered`. */
 	rank: number;
 	state: KeyState;
-	/** Ours, while we wait for an answer to the offer to renew this key. */
+	/** This phone's throw-away secret, kept while its offer to renew this key waits for an answer. */
 	wrappedThrowAway: Uint8Array | null;
-	/** The offer that this key answers, and the answer, kept in case the offer comes again. */
+	/** The renewal offer that led to this key, and this phone's answer, kept so that a repeated offer gets the same answer. */
 	offeredKey: Uint8Array | null;
 	sealedAnswer: Uint8Array | null;
 	createdAt: number;
@@ -109,7 +109,7 @@ export async function listChannelsExpiring(
 	return rows.map((row) => row.channel);
 }
 
-/** Outlives the keys, so that a later secret outranks any that the other phone still holds. */
+/** The rank is remembered after the keys are deleted, so that a new key ranks above any that the other phone still holds. */
 export async function highestRank(
 	db: Reader,
 	contactId: string,

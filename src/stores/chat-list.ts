@@ -102,7 +102,7 @@ export function countUnread(db: Reader): Promise<number> {
 
 export type ChatHeading = Pick<Conversation, "id" | "kind" | "title" | "muted">;
 
-/** The part of a conversation that no message changes, so that its screen stays still. */
+/** Only the fields that a new message does not change, so that the chat's header is not redrawn for each one. */
 export async function getChatHeading(
 	db: Reader,
 	id: string,

@@ -18,14 +18,14 @@ export interface Person {
 }
 
 export interface Contact extends Person, RecognitionFacts {
-	/** Their own choice. `name` is the user's label for them, or else this. */
+	/** The name that they chose. `name` is the user's label for them if there is one, and otherwise this. */
 	nickname: string;
 	label: string | null;
 	verifiedOn: number | null;
 	findAllowed: boolean;
 	verifiedByThem: boolean;
 	findAllowedByThem: boolean;
-	/** When their own window last began, as far as this phone has heard. */
+	/** When they last renewed their recognition of the user, as far as this phone knows. */
 	lastIncomingAt: number;
 }
 
@@ -88,7 +88,7 @@ export function listContactsAmong(db: Reader, ids: string): Promise<Contact[]> {
 	);
 }
 
-/** With nothing typed, everyone. */
+/** An empty search matches every contact. */
 export async function searchContacts(
 	db: Reader,
 	typed: string,

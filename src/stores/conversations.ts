@@ -4,14 +4,14 @@ import type { Reader, Transaction } from "./transaction";
 
 /**
  * A direct conversation has its contact's id. The row outlives deleting the chat
- * and removing the contact, as the other phone still knows its numbers.
+ * and removing the contact, as the other phone would take reused sequence numbers for replays.
  */
 export interface Conversation extends ConversationClock {
 	id: string;
 	kind: "direct" | "group";
 	title: string | null;
 	muted: boolean;
-	/** Of the last message that this user wrote in it. */
+	/** The sequence number of the last message that the user wrote in it. */
 	sequence: number;
 }
 
@@ -53,7 +53,7 @@ export async function raiseConversation(
 	await tx.run(`UPDATE conversations SET ${TO_THE_TOP} WHERE id = ?`, id);
 }
 
-/** Counts a message by the user, and raises the conversation. */
+/** Records the numbers of the user's new message, and moves the conversation to the top of Chats. */
 export async function advanceConversation(
 	tx: Transaction,
 	{

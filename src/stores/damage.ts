@@ -1,6 +1,6 @@
 import type { Database, Statement } from "@/src/platform/types";
 
-// SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB. Only they come through every binding.
+// SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. Not every binding passes on the error codes.
 const DAMAGE =
 	/disk image is malformed|malformed database schema|file is not a database|unsupported file format/;
 

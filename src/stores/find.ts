@@ -4,7 +4,7 @@ import { hasRow, insertRow, selectValue, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 interface Session {
-	/** Rises with each of the seeker's searches. */
+	/** The search's number, which is higher for each new search by the same person. */
 	search: number;
 	/** Null once it has ended. */
 	expiresAt: number | null;
@@ -77,7 +77,7 @@ export function listRunningSeekers(db: Reader): Promise<Running<Seeker>[]> {
 	);
 }
 
-/** Keeps what is known of their earlier Stops. */
+/** Starts a contact's new search for the user. The record of when the user last stopped them is kept. */
 export async function admitSeeker(
 	tx: Transaction,
 	id: string,

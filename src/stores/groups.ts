@@ -10,11 +10,11 @@ export interface GroupRow {
 	nonce: Uint8Array;
 	title: string;
 	state: GroupState;
-	/** Of its newest key; each change of members adds one. */
+	/** The rank of the group's newest key. Each change of members adds one. */
 	rank: number;
-	/** Until joining, members who are not contacts are only counted. */
+	/** How many members are not the user's contacts. An invitee learns only this number, and their names on joining. */
 	unknownMembers: number;
-	/** The owner keeps the group's key here; a member, the seed of the key that it is sealed to. */
+	/** On the owner's phone, the group's key. On a member's, the seed of the key pair that the owner encrypts group keys for. */
 	wrappedSecret: Uint8Array | null;
 }
 

@@ -2,19 +2,19 @@ import { MAX_HIDDEN_CARDS } from "@/src/rules/profile";
 import { insertNumbered } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-/** What a card is known again by: either of the two. */
-export interface CardMark {
+/** A hidden card is recognised if either its id or its link matches. */
+export interface HiddenCard {
 	id: string;
 	link: string | null;
 }
 
-export function listHiddenCards(db: Reader): Promise<CardMark[]> {
+export function listHiddenCards(db: Reader): Promise<HiddenCard[]> {
 	return db.all("SELECT * FROM hidden_cards");
 }
 
 export async function insertHiddenCard(
 	tx: Transaction,
-	mark: CardMark,
+	mark: HiddenCard,
 ): Promise<void> {
 	const newest = await insertNumbered(tx, "hidden_cards", mark, "REPLACE");
 	await tx.run(
@@ -25,12 +25,12 @@ export async function insertHiddenCard(
 
 export async function deleteHiddenCard(
 	tx: Transaction,
-	{ id, link }: CardMark,
+	{ id, link }: HiddenCard,
 ): Promise<void> {
 	await tx.run("DELETE FROM hidden_cards WHERE id = ? OR link = ?", id, link);
 }
 
-/** After a restart, the same name may be another phone's link. */
+/** Link ids are reused after a restart, so a stored one could hide the wrong person. */
 export async function forgetHiddenLinks(tx: Transaction): Promise<void> {
 	await tx.run("UPDATE hidden_cards SET link = NULL WHERE link IS NOT NULL");
 }

@@ -4,20 +4,20 @@ import type { Reader } from "./transaction";
 export const HISTORY_PAGE = 25;
 
 /** Where a message sorts. Two messages can share a position, so all three count. */
-export type Place = [position: number, senderId: string, sequence: number];
+export type SortKey = [position: number, senderId: string, sequence: number];
 
-/** After every message, so that a window which ends here takes in new ones. */
-export const LIVE_END: Place = [Number.MAX_SAFE_INTEGER, "", 0];
+/** Sorts after every message, so a window that ends here includes new messages as they arrive. */
+export const LIVE_END: SortKey = [Number.MAX_SAFE_INTEGER, "", 0];
 
 export interface HistoryWindow extends Totals {
 	/** Newest first. */
 	messages: Message[];
 	hasOlder: boolean;
-	/** Where the window ends once it has moved a page on; null when nothing is newer. */
-	nextEnd: Place | null;
+	/** The `end` to ask for to slide one page towards newer messages; null when there are none. */
+	nextEnd: SortKey | null;
 }
 
-/** Of the whole conversation. */
+/** Counts for the whole conversation, not only the window. */
 interface Totals {
 	unread: number;
 	firstUnreadPosition: number | null;
@@ -28,29 +28,29 @@ interface Totals {
 export interface Opening {
 	/** The message to bring into view; null for the latest. */
 	messageId: string | null;
-	end: Place;
+	end: SortKey;
 }
 
-const PLACE = "position, senderId, sequence";
+const SORT_KEY = "position, senderId, sequence";
 
 async function pageAfter(
 	db: Reader,
 	conversationId: string,
-	place: Place,
-): Promise<Place | null> {
+	place: SortKey,
+): Promise<SortKey | null> {
 	const newer = await selectMessages(
 		db,
-		`conversationId = ? AND (${PLACE}) > (?, ?, ?) ORDER BY ${PLACE} LIMIT ?`,
+		`conversationId = ? AND (${SORT_KEY}) > (?, ?, ?) ORDER BY ${SORT_KEY} LIMIT ?`,
 		conversationId,
 		...place,
 		HISTORY_PAGE + 1,
 	);
 	if (newer.length === 0) return null;
 	const last = newer.length > HISTORY_PAGE && newer[HISTORY_PAGE - 1];
-	return last ? placeOf(last) : LIVE_END;
+	return last ? sortKeyOf(last) : LIVE_END;
 }
 
-export function placeOf({ position, senderId, sequence }: Message): Place {
+export function sortKeyOf({ position, senderId, sequence }: Message): SortKey {
 	return [position, senderId, sequence];
 }
 
@@ -59,11 +59,11 @@ export async function readWindow(
 	db: Reader,
 	conversationId: string,
 	size: number,
-	...end: Place
+	...end: SortKey
 ): Promise<HistoryWindow> {
 	const messages = await selectMessages(
 		db,
-		`conversationId = ? AND (${PLACE}) <= (?, ?, ?) ORDER BY ${NEWEST_FIRST} LIMIT ?`,
+		`conversationId = ? AND (${SORT_KEY}) <= (?, ?, ?) ORDER BY ${NEWEST_FIRST} LIMIT ?`,
 		conversationId,
 		...end,
 		size + 1,
@@ -87,7 +87,7 @@ export async function readWindow(
 	};
 }
 
-/** At the given message, or else at the first unread one. With neither, at the latest. */
+/** Where a chat opens: at the given message, or else at the first unread one, or else at the latest. */
 export async function findOpening(
 	db: Reader,
 	conversationId: string,
@@ -102,10 +102,10 @@ export async function findOpening(
 			)
 		: selectMessages(
 				db,
-				`conversationId = ? AND unread = 1 ORDER BY ${PLACE} LIMIT 1`,
+				`conversationId = ? AND unread = 1 ORDER BY ${SORT_KEY} LIMIT 1`,
 				conversationId,
 			));
 	const end =
-		message && (await pageAfter(db, conversationId, placeOf(message)));
+		message && (await pageAfter(db, conversationId, sortKeyOf(message)));
 	return { messageId: message?.id ?? null, end: end ?? LIVE_END };
 }

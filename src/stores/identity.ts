@@ -8,7 +8,7 @@ export interface IdentityRow {
 	birthDate: string;
 	highestAge: number;
 	setUpDate: string;
-	/** The mode that the rest of the database was last brought in line with. */
+	/** The last mode whose effects were applied to the database. See `settleMode`. */
 	settledMode: string;
 }
 
@@ -20,7 +20,7 @@ export async function insertIdentity(
 	tx: Transaction,
 	identity: IdentityRow,
 ): Promise<void> {
-	// A set-up that failed after this step is simply done again.
+	// Replaces any identity left by a set-up that failed halfway.
 	await tx.run("DELETE FROM identity");
 	await insertRow(tx, "identity", identity);
 }

@@ -11,7 +11,7 @@ export interface Member extends Person {
 	gone: boolean;
 	mine: boolean;
 	isContact: boolean;
-	/** By this user, who still recognises them. */
+	/** The user has verified them, and still recognises them. */
 	verified: boolean;
 	blocked: boolean;
 }
@@ -80,7 +80,7 @@ export async function saveMember(
 	);
 }
 
-/** Resolves with the rank of the oldest key that another member may still be writing under, or null if this is no news. */
+/** Records that a member has used the key of this rank. Returns the lowest rank that any member may still use, or null if nothing changed. */
 export async function noteRankHeard(
 	tx: Transaction,
 	groupId: string,

@@ -1,19 +1,19 @@
 import { deleteRow, insertRow, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-/** The channel between a group's owner and one member. The owner has one for each; a member, one. */
+/** The channel between a group's owner and one member. The owner's phone has one for each member, and a member's phone only its own. */
 export interface Membership {
 	id: string;
 	groupId: string;
 	peerId: string;
-	/** On the owner's phone, once the member has joined: what the group's keys are sealed to. */
+	/** The member's public key, which the owner encrypts group keys for. Set only on the owner's phone, once they have joined. */
 	sealingKey: Uint8Array | null;
-	/** These order the rosters going one way, and the member's nicknames going the other. */
+	/** The latest revision sent and received. The owner numbers its member lists, and a member its nicknames. */
 	toldRevision: number;
 	heardRevision: number;
-	/** When the member's new nicknames stop counting against them. */
+	/** When the member's recent nickname changes stop counting towards their rate limit. */
 	renamesClearAt: number;
-	/** Set once it has ended and only the farewell is still to be delivered. */
+	/** Set once the membership has ended, and is kept only to tell the other phone so. */
 	expiresAt: number | null;
 }
 

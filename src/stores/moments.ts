@@ -9,7 +9,7 @@ export interface Moment {
 }
 
 export interface MomentRow extends Moment {
-	/** The boot and the wall time at which it was stored. */
+	/** The id of the phone's boot, and the wall-clock time, when the moment was stored. */
 	boot: string;
 	storedOn: number;
 }
@@ -59,7 +59,7 @@ export function listRecipients(
 	);
 }
 
-/** Resolves with the id of that one delivery. */
+/** Returns an id for this moment's delivery to this contact. */
 export async function addRecipient(
 	tx: Transaction,
 	momentId: string,

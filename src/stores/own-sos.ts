@@ -13,7 +13,7 @@ const ONLY_ROW = 1;
 export interface OwnSos extends Omit<SosFields, "nickname"> {
 	/** The last revision that went to everyone; 0 for none. */
 	publicRevision: number;
-	/** No phone has taken the last thing said to everyone. */
+	/** The latest public update has not yet been handed to any other phone. */
 	owedToPublic: boolean;
 	writtenAt: number;
 	expiresAt: number;
@@ -47,7 +47,7 @@ export async function getOwnSosSummary(
 	};
 }
 
-/** Nobody has been told of a new revision yet. */
+/** Also clears the list of recipients, since none of them has the new revision. */
 export async function saveOwnSos(tx: Transaction, sos: OwnSos): Promise<void> {
 	await insertRow(tx, "own_sos", { ...sos, id: ONLY_ROW }, "REPLACE");
 	await tx.run("DELETE FROM sos_recipients");

@@ -1,6 +1,6 @@
 import type { Database } from "@/src/platform/types";
 
-/** At this level, a commit reaches the disk with the next flushed one or checkpoint. */
+/** At this level a commit does not wait for the disk. It gets there with the next commit that does, or the next checkpoint. */
 const SYNCHRONOUS_NORMAL = 1;
 
 export async function readPragma(
@@ -15,7 +15,7 @@ export async function readPragma(
 	return value;
 }
 
-/** Gives a switch for whether commits wait for the disk. SQLite takes it only between transactions. */
+/** Gives a switch for whether commits wait for the disk. It can be used only between transactions. */
 export function createFlushSwitch(
 	database: Database,
 ): (on: boolean) => Promise<void> {

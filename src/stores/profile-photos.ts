@@ -2,7 +2,7 @@ import { deleteRow, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 export interface PhotoCopy {
-	/** The transfer's. */
+	/** The id of the photo's transfer. */
 	id: string;
 	contactId: string | null;
 	link: string | null;
@@ -10,7 +10,7 @@ export interface PhotoCopy {
 	expiresAt: number;
 }
 
-/** With null, those of strangers. */
+/** The stored copies of this contact's photo or, with null, of strangers' photos. */
 export function listCopies(
 	db: Reader,
 	contactId: string | null,
@@ -21,7 +21,7 @@ export function listCopies(
 	);
 }
 
-/** Looking at a whole copy again does not prolong it. */
+/** Viewing a fully downloaded photo again does not extend its expiry. */
 export async function saveCopy(
 	tx: Transaction,
 	copy: Pick<PhotoCopy, "id" | "expiresAt"> & Partial<PhotoCopy>,
@@ -38,7 +38,7 @@ export function deleteCopy(tx: Transaction, id: string): Promise<void> {
 }
 
 interface Serving {
-	/** The channel that the pieces take. */
+	/** The channel on which the photo's pieces are sent. */
 	id: string;
 	requests: number;
 	expiresAt: number;

@@ -3,7 +3,7 @@ import type { Person } from "./contacts";
 import { deleteExpired, deleteRow, hasRow, insertRow, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-/** False when this revision or a later one was heard before. A post has only one. */
+/** Records a revision as seen. False if it or a later one was seen before. A post has a single revision. */
 export async function hearOnce(
 	tx: Transaction,
 	id: string,
@@ -23,8 +23,11 @@ export async function hearOnce(
 	return true;
 }
 
-/** No flood makes the phone forget this one. */
-export function rememberForGood(tx: Transaction, id: string): Promise<void> {
+/** Exempts a seen id from the cap, so that a flood of others cannot push it out. */
+export function rememberPermanently(
+	tx: Transaction,
+	id: string,
+): Promise<void> {
 	return updateRow(tx, "heard", id, { lasting: true });
 }
 
@@ -32,8 +35,8 @@ export function wasHeard(db: Reader, id: string): Promise<boolean> {
 	return hasRow(db, "SELECT 1 FROM heard WHERE id = ?", id);
 }
 
-/** Counts one notification, unless that link or all links have had their share. */
-export async function takeAlertTurn(
+/** Counts one notification against the limits for this link and for all links. False if either is used up. */
+export async function takeAlertQuota(
 	tx: Transaction,
 	kind: "alert" | "sos",
 	link: string,

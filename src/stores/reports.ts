@@ -38,7 +38,7 @@ export async function insertReport(
 			{ reportId, id, type, heading, body, sentOn },
 			"IGNORE",
 		);
-	// As an attachment, a public clip's file outlives its post.
+	// Makes a reported public clip an attachment, so that its file is kept after the post expires.
 	await tx.run(
 		`INSERT OR IGNORE INTO attachments (id, transferId, conversationId, senderId, sequence, name, mime, durationMs, width, height, blur)
 		SELECT id, transferId, '', authorId, 0, '', '', durationMs, 0, 0, '' FROM posts

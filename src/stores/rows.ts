@@ -28,7 +28,7 @@ export async function hasRow(
 	return (await db.get(sql, ...params)) !== undefined;
 }
 
-/** `rows` is what follows SELECT count(*). */
+/** `rows` is the SQL after SELECT count(*), starting with FROM. */
 export async function countRows(
 	db: Reader,
 	rows: string,

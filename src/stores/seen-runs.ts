@@ -30,7 +30,7 @@ export async function wasSeen(
 	return run !== undefined && run.last >= sequence;
 }
 
-/** Numbers are kept as runs, apart from their messages: one row knows a whole history, deleted or not. */
+/** Seen sequence numbers are stored as ranges in their own table, so a replay is noticed even after its message was deleted. */
 export async function markSeen(
 	tx: Transaction,
 	conversationId: string,

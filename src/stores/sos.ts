@@ -10,7 +10,7 @@ import {
 } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-/** Someone else's newest status. Its id is theirs. */
+/** Someone else's newest SOS status. Its id is its author's id. */
 export interface Sos
 	extends Statement,
 		Pick<SosFields, "status" | "audience" | "revision"> {
@@ -29,7 +29,7 @@ const DEPTH_IN_SOURCE = `min(row_number() OVER (PARTITION BY source ORDER BY row
 const UNMUTED = `(id NOT IN (SELECT id FROM muted_authors)
 	OR id IN (SELECT id FROM contacts WHERE verifiedOn IS NOT NULL AND NOT revoked))`;
 
-/** Emergencies first, contacts before strangers, and a quiet source before one that brought many. */
+/** Emergencies first, contacts before strangers, and sources that brought few statuses before those that brought many. */
 export async function listSos(db: Reader): Promise<Sos[]> {
 	const rows = await db.all<Stored<Sos>>(
 		`SELECT id, id AS authorId, nickname, revision, status, audience, text, place, writtenAt, expiresAt,
@@ -54,7 +54,10 @@ export function listSosEndingBy(
 	return db.all("SELECT id FROM sos_statuses WHERE expiresAt <= ?", time);
 }
 
-/** Ended ones go first, then the middle one from whichever source brought most, so that what came before a flood stays and what comes after gets in. */
+/**
+ * The statuses to drop when over the cap: ended ones first, then the middle one from the source that
+ * brought most. That keeps those from before a flood, and lets in those that come after it.
+ */
 export function listSurplusSos(db: Reader): Promise<Pick<Sos, "id">[]> {
 	return db.all(
 		`SELECT id FROM sos_statuses WHERE NOT ${FROM_CONTACT}

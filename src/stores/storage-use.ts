@@ -75,7 +75,7 @@ export function listMessagesWithFiles(
 	return db.all(`SELECT messages.id ${chatFiles(kind)}`);
 }
 
-/** In one step, as they have nothing on its way that must be cancelled. */
+/** Files that have fully arrived can be deleted in bulk, as nothing of them is still being sent. */
 export async function deleteSettledFiles(
 	tx: Transaction,
 	kind: FileKind,

@@ -57,7 +57,7 @@ export interface Storage {
 }
 
 /** Batches a costly `afterCommit` effect: it runs once for each transaction, with the items of all the calls. */
-export function createGathering<Item>(): (
+export function createBatchedEffect<Item>(): (
 	tx: Transaction,
 	item: Item,
 	effect: (items: Item[]) => void,

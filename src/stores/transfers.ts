@@ -11,11 +11,11 @@ export type TransferFailure =
 export interface Transfer {
 	/** Also the file's name in `platform.files`. */
 	id: string;
-	/** 0 while pieces wait for their manifest. */
+	/** 0 while pieces have arrived but the file's description has not. */
 	sizeBytes: number;
 	/** Lower-case hex. */
 	sha256: string;
-	/** Those on this disk or, for the sender, those that other phones have taken. */
+	/** For the receiver, the pieces on this disk. For the sender, the pieces that other phones have taken. */
 	pieces: PieceSet;
 	bytesTransferred: number;
 	status: TransferStatus;
@@ -70,13 +70,15 @@ export function listOverdue(db: Reader, now: number): Promise<Transfer[]> {
 	return db.all("SELECT * FROM transfers WHERE expiresAt <= ?", now);
 }
 
-export interface Holder {
+export interface TransferReference {
 	tableName: string;
 	columnName: string;
 }
 
 /** The columns that the schema declares as referring to a transfer. */
-export function listHolders(db: Reader): Promise<Holder[]> {
+export function listTransferReferences(
+	db: Reader,
+): Promise<TransferReference[]> {
 	return db.all(
 		`SELECT s.name AS tableName, k."from" AS columnName
 		FROM sqlite_schema s, pragma_foreign_key_list(s.name) k
@@ -84,16 +86,16 @@ export function listHolders(db: Reader): Promise<Holder[]> {
 	);
 }
 
-export function listUnheld(
+export function listUnreferenced(
 	db: Reader,
-	holders: readonly Holder[],
+	references: readonly TransferReference[],
 ): Promise<Pick<Transfer, "id">[]> {
-	const unheld = holders.map(
+	const unreferenced = references.map(
 		({ tableName, columnName }) =>
 			`AND id NOT IN (SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL)`,
 	);
 	return db.all(
-		`SELECT id FROM transfers WHERE sizeBytes > 0 ${unheld.join(" ")}`,
+		`SELECT id FROM transfers WHERE sizeBytes > 0 ${unreferenced.join(" ")}`,
 	);
 }
 

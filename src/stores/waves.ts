@@ -30,7 +30,7 @@ export interface SentWaveRow {
 	personId: string | null;
 	sealingKey: Uint8Array;
 	wrappedSeed: Uint8Array;
-	/** Their own wave was accepted in its name, which can happen only once. */
+	/** Both people waved, and this wave has already served as consent to theirs. It can serve only once. */
 	crossed: number;
 	sentAt: number;
 	expiresAt: number;
@@ -40,7 +40,7 @@ export interface SentWave
 	extends Pick<SentWaveRow, "id" | "discoveryId" | "personId" | "sentAt"> {
 	/** Another phone has taken it. Nothing more is ever known, unless it is accepted. */
 	handedOver: boolean;
-	/** Their own wave has answered it, so it no longer waits. */
+	/** The other person waved too, so this wave no longer waits for an answer. */
 	crossed: boolean;
 }
 
@@ -55,7 +55,7 @@ export function getWave(db: Reader, id: string): Promise<WaveRow | undefined> {
 	return db.get("SELECT * FROM waves WHERE id = ?", id);
 }
 
-/** Takes the place of any earlier wave of the same author, so that nobody can reshuffle the inbox. */
+/** Replaces the author's earlier wave and keeps its place in the list, so waving again does not move anyone to the top. */
 export async function saveWave(tx: Transaction, wave: WaveRow): Promise<void> {
 	const earlier = await tx.get<{ rowid: number }>(
 		"SELECT rowid FROM waves WHERE authorId = ?",
@@ -153,7 +153,7 @@ export function markWaveHandedOver(tx: Transaction, id: string): Promise<void> {
 	return updateRow(tx, "sent_waves", id, { handedOver: true });
 }
 
-/** It stays, as they may have accepted it in the same moment. */
+/** The wave is kept, as their acceptance of it may already be on its way. */
 export function markWaveCrossed(
 	tx: Transaction,
 	id: string,

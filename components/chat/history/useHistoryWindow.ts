@@ -5,8 +5,8 @@ import {
 	type HistoryWindow,
 	LIVE_END,
 	type Opening,
-	placeOf,
 	readWindow,
+	sortKeyOf,
 } from "@/src/stores/history-window";
 
 const MOST_ROWS = 4 * HISTORY_PAGE;
@@ -53,7 +53,7 @@ export function useHistoryWindow(
 		showOlder() {
 			if (!settled?.hasOlder) return;
 			const newest = size === MOST_ROWS && settled.messages[HISTORY_PAGE];
-			move({ end: newest ? placeOf(newest) : end, size: grown });
+			move({ end: newest ? sortKeyOf(newest) : end, size: grown });
 		},
 		showNewer() {
 			if (settled?.nextEnd) move({ end: settled.nextEnd, size: grown });

@@ -6,9 +6,9 @@ import {
 	findOpening,
 	HISTORY_PAGE,
 	LIVE_END,
-	type Place,
-	placeOf,
 	readWindow,
+	type SortKey,
+	sortKeyOf,
 } from "@/src/stores/history-window";
 
 let world: World;
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 afterEach(() => world.stop());
 
-const windowAt = (end: Place, size = HISTORY_PAGE) =>
+const windowAt = (end: SortKey, size = HISTORY_PAGE) =>
 	ana.phone.storage.transact((db) => readWindow(db, idOf(ben), size, ...end));
 
 async function write(from: Handset, to: Handset, count: number) {
@@ -45,7 +45,7 @@ test("the window passes over every message both ways, even when all share a posi
 	let shown = await windowAt(LIVE_END);
 	const back = [...shown.messages];
 	while (shown.hasOlder) {
-		shown = await windowAt(placeOf(back[back.length - 1]));
+		shown = await windowAt(sortKeyOf(back[back.length - 1]));
 		back.push(...shown.messages.slice(1));
 	}
 	expect(back.map(({ body }) => body).reverse()).toEqual(bodies);

@@ -1,14 +1,14 @@
 import type { Clock } from "@/src/platform/types";
 import type { Timeline } from "./timeline";
 
-/** What a right wall clock reads when the timeline starts. */
+/** The true date and time at which every simulation starts. */
 const START = Date.parse("2025-06-14T09:00:00Z");
 
 export interface ClockControls {
-	/** Moves the user's clock either way. Nothing else notices. */
+	/** Sets the wall clock forward or back, as a user can. The monotonic clock and timers are not affected. */
 	shiftWallClock(ms: number): void;
 	setWallClock(date: Date): void;
-	/** Set by this run of the app, and neither fired nor cancelled. */
+	/** Counts the timers of the running app that have neither fired nor been cancelled. */
 	pendingTimers(): number;
 }
 

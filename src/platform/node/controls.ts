@@ -18,7 +18,7 @@ import type { Fix } from "@/src/rules/guidance";
 /** What the person holding a simulated phone can see and set. */
 export interface MachineControls {
 	foreground: Writable<boolean>;
-	/** All granted at first. Asking for an unasked one grants it. */
+	/** All start as granted. If a test resets one to "unasked", the app's next request is granted. */
 	permissions: Watchable<Record<PermissionName, PermissionStatus>>;
 	setPermission(name: PermissionName, status: PermissionStatus): void;
 	/** The notifications on show, by id. */
@@ -42,22 +42,22 @@ export interface MachineControls {
 	};
 }
 
-/** One run of the app. */
+/** The app from one launch until it is killed. */
 export interface Run {
 	/** Throws once the run has been killed. */
 	check(): void;
-	/** Ends the subscription with the run. */
+	/** Has the subscription end when the app is killed. */
 	own(unsubscribe: Unsubscribe): Unsubscribe;
 }
 
-type FittedPlatform = Pick<
+type ControlledParts = Pick<
 	Platform,
 	"foreground" | "permissions" | "notifications" | "ringer" | "position"
 >;
 
 export function createControls(): [
 	MachineControls,
-	(run: Run) => FittedPlatform,
+	(run: Run) => ControlledParts,
 ] {
 	const responses = createEmitter<[NoticeResponse]>();
 	const permissions = createWritable<Record<PermissionName, PermissionStatus>>(
@@ -91,7 +91,7 @@ export function createControls(): [
 	};
 	const { notices, counts } = controls;
 
-	function fit({ check, own }: Run): FittedPlatform {
+	function partsFor({ check, own }: Run): ControlledParts {
 		function owned<Value>({ get, watch }: Watchable<Value>): Watchable<Value> {
 			return { get, watch: (listener) => own(watch(listener)) };
 		}
@@ -168,5 +168,5 @@ export function createControls(): [
 		};
 	}
 
-	return [controls, fit];
+	return [controls, partsFor];
 }

@@ -1,7 +1,7 @@
 import type BetterSqlite from "better-sqlite3";
 import type { TextStore } from "@/src/platform/types";
 
-/** All that outlives a run of the app. */
+/** A simulated phone's storage, which survives killing the app. */
 export interface Disk {
 	database: BetterSqlite.Database | null;
 	files: Map<string, Uint8Array>;
@@ -13,11 +13,11 @@ export interface Disk {
 	freeBytes: number;
 }
 
-/** One run's way to the disk. Both calls throw once that run has been killed. */
+/** How one launch of the app uses the disk. Both calls throw once that launch has been killed. */
 export interface DiskAccess {
 	disk: Disk;
 	read<Result>(work: () => Result): Promise<Result>;
-	/** `needs` is the free space without which it fails. */
+	/** Fails with a full disk unless `needs` bytes are free. */
 	write<Result>(work: () => Result, needs?: number): Promise<Result>;
 }
 

@@ -5,7 +5,7 @@ import type { DiskAccess } from "./disk";
 const SCHEME = "memory:///";
 const EMPTY = new Uint8Array(0);
 
-// Spare room behind the view keeps a long run of appends from copying the file each time.
+// Allocates more than is needed, so that most appends do not copy the file.
 function extended(file: Uint8Array, length: number): Uint8Array {
 	if (length <= file.buffer.byteLength)
 		return new Uint8Array(file.buffer, 0, length);

@@ -10,7 +10,7 @@ import type { Random } from "./random";
 import { createSodium } from "./sodium";
 import type { Timeline } from "./timeline";
 
-/** What a killed app's leftover promises get from every call that would have had an effect. */
+/** A killed app's promises keep running in this process. Their calls to the platform throw this, so they have no effect. */
 export class Killed extends Error {
 	override name = "Killed";
 }
@@ -39,7 +39,7 @@ export interface Machine extends MachineControls, ClockControls {
 export function createMachine(timeline: Timeline, random: Random): Machine {
 	const disk = createDisk();
 	const roomyDisk = disk.freeBytes;
-	const [controls, fit] = createControls();
+	const [controls, partsFor] = createControls();
 	const clock = createPhoneClock(timeline, () => controls.counts.wakeUps++);
 	let endings: Set<Unsubscribe> | null = null;
 	let writesLeft = Number.POSITIVE_INFINITY;
@@ -92,7 +92,7 @@ export function createMachine(timeline: Timeline, random: Random): Machine {
 		const access = accessFor(run);
 		if (onKilled) run.own(onKilled);
 		return {
-			...fit(run),
+			...partsFor(run),
 			openDatabase: () => access.read(() => openDatabase(access)),
 			deleteDatabase: () =>
 				access.write(() => {

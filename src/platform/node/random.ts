@@ -3,7 +3,7 @@ import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
 import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { xoroshiro128plusFromState } from "pure-rand/generator/xoroshiro128plus";
 
-/** Repeatable, and so never secret. */
+/** Seeded random numbers for simulations. They are predictable, so never use them for real keys. */
 export interface Random {
 	/** From 0 up to 1. */
 	fraction(): number;
@@ -14,7 +14,7 @@ export interface Random {
 	shuffled<Item>(items: Iterable<Item>): Item[];
 }
 
-/** Each purpose has its own stream, so that one more draw for it disturbs no other. */
+/** Each purpose gets its own sequence, so that drawing an extra number for one does not change the others. */
 export function createRandom(seed: number, purpose: string): Random {
 	const digest = createHash("sha256").update(`${seed}/${purpose}`).digest();
 	const generator = xoroshiro128plusFromState(

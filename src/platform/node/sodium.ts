@@ -5,7 +5,7 @@ const KEY_BYTES = 32;
 const MAC_BYTES = 16;
 const SEAL_BYTES = KEY_BYTES + MAC_BYTES;
 
-// Copies into Node's shared pool: handing a small array of its own to native code costs far more.
+// Small inputs are copied into Node's buffer pool, as passing native code a small Uint8Array is far slower.
 function pooled(bytes: Uint8Array): Buffer {
 	return bytes.length > Buffer.poolSize
 		? Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
@@ -35,7 +35,7 @@ function keyPair(
 
 const boxKeys = keyPair(KEY_BYTES, native.crypto_box_seed_keypair);
 
-/** Gives the same buffer each time for a length, all cut from one. */
+/** Reusable memory: every buffer that it returns is a view of the same bytes, valid until the next call. */
 function scratch(bytes: number): (length: number) => Buffer {
 	const whole = Buffer.allocUnsafeSlow(bytes);
 	const cuts: Buffer[] = [];
@@ -52,7 +52,7 @@ const [hashInput, hashKey, hashOutput] = [
 	scratch(64),
 ];
 
-// A packet's tag is tried against every key, and allocating would cost more than hashing.
+// Reuses its buffers, as it runs once for each key on every packet, and allocating would cost more than hashing.
 const hash: Sodium["crypto_generichash"] = (length, message, key) => {
 	const input = hashInput(message.length);
 	const out = hashOutput(length);

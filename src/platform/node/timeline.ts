@@ -16,11 +16,11 @@ interface Timer {
 	callback: (() => void) | null;
 }
 
-// Whole grains add up exactly, so a timer never fires a rounding error before its deadline.
+// Times are rounded to 1/256 ms, which floats add exactly. Otherwise a rounding error could fire a timer early.
 const GRAINS_PER_MS = 256;
 
-// From inside a promise, the next tick also comes after all others have settled, at a
-// fifth of the cost. A whole turn of the event loop now and then lets output through.
+// To wait until all promises have settled, `nextTick` does as well as a turn of the event loop, at a
+// fifth of the cost. A real turn is still taken now and then, so that output gets printed.
 const { nextTick } = process;
 const STEPS_A_TURN = 1000;
 
@@ -36,7 +36,7 @@ export function createTimeline(): Timeline {
 	let now = 0;
 	let made = 0;
 
-	/** Fires the next timer, or moves to `end` and gives false. */
+	/** Fires the next timer that is due by `end`. If there is none, moves the time to `end` and returns false. */
 	function step(end: number): boolean {
 		for (let due = timers.peek(); due && due.at <= end; due = timers.peek()) {
 			timers.pop();

@@ -17,7 +17,7 @@ export function createWebPlatform(): Platform {
 	return {
 		...parts,
 		async openDatabase() {
-			// The engine opens its database before it uses any key.
+			// Waits for libsodium here, since the engine opens its database before it does any cryptography.
 			const [database] = await Promise.all([disk.openDatabase(), sodium.ready]);
 			return database;
 		},

@@ -20,7 +20,10 @@ import {
 	listKeys,
 	listKeysOf,
 } from "@/src/stores/channel-keys";
-import { createGathering, type Transaction } from "@/src/stores/transaction";
+import {
+	createBatchedEffect,
+	type Transaction,
+} from "@/src/stores/transaction";
 
 export interface LiveKey
 	extends ChannelKey,
@@ -63,7 +66,7 @@ export function createKeyring(
 	const byChannel = new Map<Channel, LiveKey[]>();
 	const live = createWritable<readonly LiveKey[]>([]);
 	const damaged = createWritable<readonly KeyRow[]>([]);
-	const gather = createGathering<Refreshed>();
+	const gather = createBatchedEffect<Refreshed>();
 
 	function wrap(secret: Uint8Array): Uint8Array {
 		const nonce = crypto.random(NONCE_BYTES);

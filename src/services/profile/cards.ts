@@ -5,9 +5,9 @@ import { readCard } from "@/src/protocol/payloads/profile";
 import { standInAvatar } from "@/src/rules/alias";
 import type { Circumstances } from "@/src/rules/profile";
 import {
-	type CardMark,
 	deleteHiddenCard,
 	forgetHiddenLinks,
+	type HiddenCard,
 	insertHiddenCard,
 	listHiddenCards,
 } from "@/src/stores/hidden-cards";
@@ -59,7 +59,7 @@ export function followStranger(
 export function markOf(
 	{ crypto }: Core,
 	{ listing, discoveryId, link }: NearbyPhone,
-): CardMark {
+): HiddenCard {
 	if (!listing?.card.length) return { id: discoveryId, link };
 	return {
 		id: derivedId(crypto, "hidden card", null, listing.card),
@@ -69,7 +69,7 @@ export function markOf(
 
 export function isHidden(
 	core: Core,
-	hidden: readonly CardMark[],
+	hidden: readonly HiddenCard[],
 	stranger: NearbyPhone,
 ): boolean {
 	const { id, link } = markOf(core, stranger);

@@ -1,11 +1,11 @@
 import type { Transaction } from "@/src/stores/transaction";
 import {
 	deleteTransfer,
-	type Holder,
-	listHolders,
 	listOverdue,
-	listUnheld,
+	listTransferReferences,
+	listUnreferenced,
 	namesWithoutTransfer,
+	type TransferReference,
 } from "@/src/stores/transfers";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
@@ -15,7 +15,7 @@ import { endTransfer } from "./outcome";
 export function maintainTransfers(core: Core): void {
 	const { storage } = core;
 	const { files } = core.platform;
-	let holders: Holder[] = [];
+	let references: TransferReference[] = [];
 
 	async function erase(tx: Transaction, id: string): Promise<void> {
 		await deleteTransfer(tx, id);
@@ -24,8 +24,10 @@ export function maintainTransfers(core: Core): void {
 
 	function sweep(): void {
 		storage.background("sweeping files", async (tx) => {
-			if (holders.length === 0) holders = await listHolders(tx);
-			for (const { id } of await listUnheld(tx, holders)) await erase(tx, id);
+			if (references.length === 0)
+				references = await listTransferReferences(tx);
+			for (const { id } of await listUnreferenced(tx, references))
+				await erase(tx, id);
 		});
 	}
 
@@ -38,7 +40,7 @@ export function maintainTransfers(core: Core): void {
 	core.onStop(
 		storage.onCommit(
 			(tables) =>
-				holders.some(({ tableName }) => tables.has(tableName)) && sweep(),
+				references.some(({ tableName }) => tables.has(tableName)) && sweep(),
 		),
 	);
 

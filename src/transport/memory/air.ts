@@ -6,10 +6,10 @@ import {
 	type AirLink,
 	createStations,
 	isAudible,
-	isWhole,
+	isOpenAtBothEnds,
 	NO_PREFERENCES,
 	otherEnd,
-	type Path,
+	type Pair,
 	type Station,
 } from "./stations";
 import { createSwitchboard } from "./switchboard";
@@ -40,35 +40,35 @@ export function createAir({ clock, random, radio: tuning }: AirOptions): Air {
 		from.freeAt = Math.max(now, from.freeAt) + airtime;
 		link.quietAt = Math.max(link.quietAt, from.freeAt + radio.hopMs);
 		clock.after(from.freeAt - now, () => {
-			if (link.path.link !== link) return;
-			radiate(link, from, frame);
+			if (link.pair.link !== link) return;
+			transmit(link, from, frame);
 			from.antenna?.post({ kind: "written", link: link.id });
 		});
 	}
 
-	/** True for the frame that holds the chosen byte, and those after it. */
-	function meetsCut(path: Path, from: Station, bytes: number): boolean {
-		const { cut } = path;
+	/** Whether this frame is lost to `cutAfter`: true from the frame that passes its byte count onwards. */
+	function isCutOff(pair: Pair, from: Station, bytes: number): boolean {
+		const { cut } = pair;
 		if (cut?.from !== from) return false;
 		if (cut.bytesLeft >= 0 && cut.bytesLeft < bytes)
 			clock.after(radio.hopMs, () => {
-				path.cut = null;
-				path.blockedUntil = clock.monotonic() + cut.forMs;
-				board.sever(path);
+				pair.cut = null;
+				pair.blockedUntil = clock.monotonic() + cut.forMs;
+				board.sever(pair);
 			});
 		cut.bytesLeft -= bytes;
 		return cut.bytesLeft < 0;
 	}
 
-	function radiate(
-		{ id: link, path }: AirLink,
+	function transmit(
+		{ id: link, pair }: AirLink,
 		from: Station,
 		frame: Uint8Array,
 	): void {
-		const to = otherEnd(path, from);
+		const to = otherEnd(pair, from);
 		const lost =
-			meetsCut(path, from, frame.length) ||
-			!isAudible(path) ||
+			isCutOff(pair, from, frame.length) ||
+			!isAudible(pair) ||
 			happens(radio.loss);
 		events.emit({
 			kind: "frame",
@@ -123,7 +123,7 @@ export function createAir({ clock, random, radio: tuning }: AirOptions): Air {
 				if (wasSearching === message.preferences.searching) return;
 			}
 		}
-		board.review(station);
+		board.dialNeighbours(station);
 	}
 
 	return {
@@ -142,14 +142,14 @@ export function createAir({ clock, random, radio: tuning }: AirOptions): Air {
 			};
 		},
 		setInRange(a, b, inRange) {
-			const path = between(a, b);
+			const pair = between(a, b);
 			if (inRange) {
-				for (const end of path.ends) end.inRange.add(path);
-				board.review(path.ends[0]);
+				for (const end of pair.ends) end.inRange.add(pair);
+				board.dialNeighbours(pair.ends[0]);
 			} else {
-				for (const end of path.ends) end.inRange.delete(path);
-				path.linkedAt = null;
-				board.sever(path);
+				for (const end of pair.ends) end.inRange.delete(pair);
+				pair.linkedAt = null;
+				board.sever(pair);
 			}
 		},
 		setSignal(a, b, dBm) {
@@ -158,21 +158,21 @@ export function createAir({ clock, random, radio: tuning }: AirOptions): Air {
 		setState(name, change) {
 			const station = named(name);
 			station.state = { ...station.state, ...change };
-			if (station.state.bluetooth === "on") board.review(station);
-			else for (const path of station.inRange) board.sever(path);
+			if (station.state.bluetooth === "on") board.dialNeighbours(station);
+			else for (const pair of station.inRange) board.sever(pair);
 			station.antenna?.post({ kind: "state", state: station.state });
 		},
 		setRejecting(name, rejecting) {
 			named(name).rejecting = rejecting;
-			board.review(named(name));
+			board.dialNeighbours(named(name));
 		},
 		setVanished(name, vanished) {
 			const station = named(name);
 			station.vanished = vanished;
-			for (const path of station.inRange)
-				if (path.link && isAudible(path) && !isWhole(path.link))
-					board.sever(path);
-			board.review(station);
+			for (const pair of station.inRange)
+				if (pair.link && isAudible(pair) && !isOpenAtBothEnds(pair.link))
+					board.sever(pair);
+			board.dialNeighbours(station);
 		},
 		cutAfter(from, to, bytesLeft, forMs = 0) {
 			between(from, to).cut = { from: named(from), bytesLeft, forMs };
@@ -187,7 +187,7 @@ export function createAir({ clock, random, radio: tuning }: AirOptions): Air {
 		},
 		linked(a, b) {
 			const { link } = between(a, b);
-			return link !== null && isWhole(link);
+			return link !== null && isOpenAtBothEnds(link);
 		},
 		tap: events.on,
 	};

@@ -6,7 +6,7 @@ import type {
 } from "@/src/transport/types";
 
 export type ToAir =
-	/** A transport has started: whatever the phone's last one held is gone. */
+	/** The app has started, so any links from its previous launch are dropped. */
 	| { kind: "start" }
 	| { kind: "advertise"; id: Uint8Array }
 	| { kind: "scan" }
@@ -24,7 +24,7 @@ export type FromAir =
 	| { kind: "signal"; link: PeerId; dBm: number }
 	| { kind: "down"; link: PeerId };
 
-/** All that joins a phone to the air. Messages keep their order and survive `postMessage`. */
+/** The message channel between one phone and the simulated radio (`Air`). Messages keep their order and survive `postMessage`. */
 export interface Antenna<Posted = ToAir, Heard = FromAir> {
 	post(message: Posted): void;
 	onMessage(listener: (message: Heard) => void): Unsubscribe;

@@ -7,11 +7,11 @@ const LATENCY_MS = 3;
 const BYTES_PER_SECOND = 10_000_000;
 
 export interface PipeEnd extends Socket {
-	/** Null is the other end's goodbye. */
+	/** Delivers bytes from the other end. Null means that it has closed. */
 	hear(bytes: Uint8Array | null): void;
 }
 
-/** One end of a simulated TCP connection. As on Android, closing it drops what has not left. */
+/** One end of a simulated TCP connection. As on Android, closing it drops the writes not yet sent. */
 export function createPipeEnd(timers: Timers, carry: PipeEnd["hear"]): PipeEnd {
 	const data = createEmitter<[Uint8Array]>();
 	const closing = createEmitter();
@@ -39,7 +39,7 @@ export function createPipeEnd(timers: Timers, carry: PipeEnd["hear"]): PipeEnd {
 			const now = timers.monotonic();
 			freeAt =
 				Math.max(now, freeAt) + (bytes.length / BYTES_PER_SECOND) * SECOND;
-			// A queue, since a browser's timers may swap places.
+			// Queued, so that the bytes stay in order even if a browser fires the timers out of order.
 			leaving.push(bytes);
 			timers.after(freeAt - now + LATENCY_MS, () => {
 				const next = leaving.shift();

@@ -14,7 +14,7 @@ export const NO_PREFERENCES: LinkPreferences = {
 	searching: false,
 };
 
-/** A phone, as the air knows it. */
+/** One phone's simulated radio. */
 export interface Station {
 	name: string;
 	antenna: AirAntenna | null;
@@ -26,13 +26,13 @@ export interface Station {
 	preferences: LinkPreferences;
 	/** When its radio has sent all that it was given. */
 	freeAt: number;
-	paths: Map<Station, Path>;
-	inRange: Set<Path>;
+	pairs: Map<Station, Pair>;
+	inRange: Set<Pair>;
 	links: Map<PeerId, AirLink>;
 }
 
-/** The space between two phones. */
-export interface Path {
+/** Two phones, and the state of the radio between them. */
+export interface Pair {
 	ends: readonly [Station, Station];
 	link: AirLink | null;
 	/** When they last linked; null if they have not since coming into range. */
@@ -45,7 +45,7 @@ export interface Path {
 
 export interface AirLink {
 	id: PeerId;
-	path: Path;
+	pair: Pair;
 	/** When the last frame written so far arrives. */
 	quietAt: number;
 	cancelReading: Unsubscribe | null;
@@ -54,21 +54,21 @@ export interface AirLink {
 export interface Stations {
 	all(): Iterable<Station>;
 	named(name: string): Station;
-	between(a: string, b: string): Path;
+	between(a: string, b: string): Pair;
 }
 
-export function otherEnd({ ends }: Path, station: Station): Station {
+export function otherEnd({ ends }: Pair, station: Station): Station {
 	return ends[0] === station ? ends[1] : ends[0];
 }
 
-/** Whether frames can cross, as far as vanishing goes. */
-export function isAudible({ ends }: Path): boolean {
+/** False while either phone has vanished (see `Air.setVanished`). */
+export function isAudible({ ends }: Pair): boolean {
 	return !ends[0].vanished && !ends[1].vanished;
 }
 
-/** False once either end has let go of it. */
-export function isWhole({ id, path }: AirLink): boolean {
-	return path.ends.every(({ links }) => links.has(id));
+/** False once either phone has closed the link. */
+export function isOpenAtBothEnds({ id, pair }: AirLink): boolean {
+	return pair.ends.every(({ links }) => links.has(id));
 }
 
 export function createStations(): Stations {
@@ -85,7 +85,7 @@ export function createStations(): Stations {
 			vanished: false,
 			preferences: NO_PREFERENCES,
 			freeAt: 0,
-			paths: new Map(),
+			pairs: new Map(),
 			inRange: new Set(),
 			links: new Map(),
 		};
@@ -93,9 +93,9 @@ export function createStations(): Stations {
 		return station;
 	}
 
-	function between(first: string, second: string): Path {
+	function between(first: string, second: string): Pair {
 		const [a, b] = [named(first), named(second)];
-		const path: Path = a.paths.get(b) ?? {
+		const pair: Pair = a.pairs.get(b) ?? {
 			ends: [a, b],
 			link: null,
 			linkedAt: null,
@@ -104,9 +104,9 @@ export function createStations(): Stations {
 			signal: () => USUAL_DBM,
 			cut: null,
 		};
-		a.paths.set(b, path);
-		b.paths.set(a, path);
-		return path;
+		a.pairs.set(b, pair);
+		b.pairs.set(a, pair);
+		return pair;
 	}
 
 	return { all: () => stations.values(), named, between };

@@ -1,10 +1,10 @@
 import type { Timers } from "@/src/lib/timing";
-import { findRoom, isPreferred, longestWaiting } from "./room";
+import { isPreferred, longestWaiting, planEviction } from "./eviction";
 import {
 	type AirLink,
 	isAudible,
-	isWhole,
-	type Path,
+	isOpenAtBothEnds,
+	type Pair,
 	type Station,
 } from "./stations";
 import type { AirEvent, RadioModel } from "./types";
@@ -14,23 +14,23 @@ const READING_EVERY = 500;
 /** Brings links up and down. */
 export interface Switchboard {
 	/** Dials whoever is in range and not linked. Call after any change to the station. */
-	review(station: Station): void;
-	/** One end lets go. The other learns of it after the frames already written, if it can hear. */
+	dialNeighbours(station: Station): void;
+	/** One phone closes the link. The other is told once the frames already written have arrived, unless either has vanished. */
 	hangUp(link: AirLink, station: Station): void;
-	/** Ends the path's link for both at once, and any attempt at one. */
-	sever(path: Path): void;
+	/** Disconnects both phones at once, and cancels any attempt to connect them. */
+	sever(pair: Pair): void;
 	/** Reports the link's signal for as long as either end asks. */
 	measure(link: AirLink): void;
 }
 
-function canLink(path: Path): boolean {
+function canLink(pair: Pair): boolean {
 	return (
-		!path.link &&
-		isAudible(path) &&
-		path.ends.some(({ advertising }) => advertising) &&
-		path.ends.every(
+		!pair.link &&
+		isAudible(pair) &&
+		pair.ends.some(({ advertising }) => advertising) &&
+		pair.ends.every(
 			(end) =>
-				end.inRange.has(path) &&
+				end.inRange.has(pair) &&
 				end.scanning &&
 				end.state.bluetooth === "on" &&
 				!end.rejecting,
@@ -45,81 +45,81 @@ export function createSwitchboard(
 ): Switchboard {
 	let linksMade = 0;
 
-	function reportLink(kind: "up" | "down", { id, path }: AirLink): void {
-		report({ kind, link: id, from: path.ends[0].name, to: path.ends[1].name });
+	function reportLink(kind: "up" | "down", { id, pair }: AirLink): void {
+		report({ kind, link: id, from: pair.ends[0].name, to: pair.ends[1].name });
 	}
 
-	function dial(path: Path, notBefore: number): void {
+	function dial(pair: Pair, notBefore: number): void {
 		const wait = Math.max(0, notBefore - timers.monotonic()) + radio.connectMs;
-		path.cancelDial = timers.after(wait, () => {
-			const room = canLink(path) && findRoom(path);
-			if (room && room.at > Math.max(notBefore, timers.monotonic()))
-				return dial(path, room.at);
-			if (room) connect(path, room.evict);
-			path.cancelDial = null;
+		pair.cancelDial = timers.after(wait, () => {
+			const eviction = canLink(pair) && planEviction(pair);
+			if (eviction && eviction.at > Math.max(notBefore, timers.monotonic()))
+				return dial(pair, eviction.at);
+			if (eviction) connect(pair, eviction.evict);
+			pair.cancelDial = null;
 		});
 	}
 
-	function connect(path: Path, evict: AirLink[]): void {
-		for (const evicted of evict) sever(evicted.path);
+	function connect(pair: Pair, evict: AirLink[]): void {
+		for (const evicted of evict) sever(evicted.pair);
 		const id = `link-${++linksMade}`;
-		const link: AirLink = { id, path, quietAt: 0, cancelReading: null };
-		path.link = link;
-		path.linkedAt = timers.monotonic();
-		for (const end of path.ends) end.links.set(id, link);
+		const link: AirLink = { id, pair, quietAt: 0, cancelReading: null };
+		pair.link = link;
+		pair.linkedAt = timers.monotonic();
+		for (const end of pair.ends) end.links.set(id, link);
 		reportLink("up", link);
-		for (const { antenna } of path.ends)
+		for (const { antenna } of pair.ends)
 			antenna?.post({ kind: "up", link: id, frameBytes: radio.frameBytes });
 	}
 
-	function review(station: Station): void {
+	function dialNeighbours(station: Station): void {
 		const waiting = [...station.inRange].filter(
-			(path) => !path.cancelDial && canLink(path),
+			(pair) => !pair.cancelDial && canLink(pair),
 		);
-		for (const path of waiting.sort(longestWaiting))
-			dial(path, path.blockedUntil);
+		for (const pair of waiting.sort(longestWaiting))
+			dial(pair, pair.blockedUntil);
 	}
 
-	function sever(path: Path): void {
-		const { link } = path;
-		path.cancelDial?.();
-		path.cancelDial = null;
+	function sever(pair: Pair): void {
+		const { link } = pair;
+		pair.cancelDial?.();
+		pair.cancelDial = null;
 		if (!link) return;
-		path.link = null;
+		pair.link = null;
 		link.cancelReading?.();
 		reportLink("down", link);
-		const holders = path.ends.filter(({ links }) => links.delete(link.id));
+		const holders = pair.ends.filter(({ links }) => links.delete(link.id));
 		for (const { antenna } of holders)
 			antenna?.post({ kind: "down", link: link.id });
-		for (const end of path.ends) review(end);
+		for (const end of pair.ends) dialNeighbours(end);
 	}
 
 	function measure(link: AirLink): void {
 		if (link.cancelReading || !isPreferred(link, "measure")) return;
 		link.cancelReading = timers.after(READING_EVERY, () => {
-			const { id, path } = link;
+			const { id, pair } = link;
 			link.cancelReading = null;
 			measure(link);
-			if (!isAudible(path) || !isWhole(link)) return;
-			const dBm = path.signal();
-			for (const { antenna, preferences } of path.ends)
+			if (!isAudible(pair) || !isOpenAtBothEnds(link)) return;
+			const dBm = pair.signal();
+			for (const { antenna, preferences } of pair.ends)
 				if (preferences.measure.includes(id))
 					antenna?.post({ kind: "signal", link: id, dBm });
 		});
 	}
 
 	return {
-		review,
+		dialNeighbours,
 		sever,
 		measure,
 		hangUp(link, station) {
-			const { id, path } = link;
+			const { id, pair } = link;
 			station.links.delete(id);
-			if (!path.ends.some(({ links }) => links.has(id))) return sever(path);
-			review(station);
+			if (!pair.ends.some(({ links }) => links.has(id))) return sever(pair);
+			dialNeighbours(station);
 			const drained = Math.max(0, link.quietAt - timers.monotonic());
 			timers.after(drained + radio.hopMs, () => {
-				if (path.link === link && isAudible(path)) sever(path);
+				if (pair.link === link && isAudible(pair)) sever(pair);
 			});
 		},
 	};

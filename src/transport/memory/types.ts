@@ -27,7 +27,7 @@ export const STANDARD_RADIO: RadioModel = {
 	jitterMs: 0,
 };
 
-/** What a listener beside every phone would notice. */
+/** Everything that an eavesdropper in range of all phones could observe. */
 export type AirEvent =
 	| { kind: "advert"; from: string; id: Uint8Array }
 	| { kind: "up" | "down"; link: PeerId; from: string; to: string }
@@ -42,10 +42,10 @@ export type AirEvent =
 
 /** The simulated radio between named phones. A phone can be set up before it joins. */
 export interface Air {
-	/** Plugs a phone in, in place of any earlier antenna of that name. */
+	/** Connects a phone to the radio, replacing any earlier connection under that name. */
 	join(name: string, antenna: AirAntenna): Unsubscribe;
 	setInRange(a: string, b: string, inRange: boolean): void;
-	/** What the two read of each other: a level, or a source of readings. */
+	/** The signal strength that the two phones measure: a fixed level, or a function that gives each reading. */
 	setSignal(a: string, b: string, dBm: number | (() => number)): void;
 	setState(name: string, state: Partial<RadioState>): void;
 	/** A rejecting phone refuses every new connection. */

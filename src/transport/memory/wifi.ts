@@ -8,7 +8,7 @@ const DIAL_MS = 20;
 
 interface WifiSettings {
 	switchedOn: boolean;
-	/** Joined to the one router there is. An isolated guest reaches nobody through it. */
+	/** Whether the phone is on the simulation's only router. An isolated guest cannot reach other phones through it. */
 	router: "none" | "joined" | "isolated";
 	/** False for an iPhone. */
 	canHost: boolean;
@@ -16,8 +16,8 @@ interface WifiSettings {
 	joins: boolean;
 }
 
-/** A phone's place on one network. */
-interface Seat {
+/** A phone's address on one network. */
+interface Lease {
 	owner: string;
 	address: string;
 	network: "router" | Hotspot;
@@ -41,7 +41,7 @@ export interface SimulatedWifi {
 
 export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 	const settings = new Map<string, WifiSettings>();
-	const seats = new Set<Seat>();
+	const leases = new Set<Lease>();
 	const near = new Set<string>();
 	let meddler: Meddler = (bytes) => bytes;
 	let serial = 0;
@@ -55,45 +55,46 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 			canHost: true,
 			joins: true,
 		};
-	const seatsOf = (name: string): Seat[] =>
-		[...seats].filter(({ owner }) => owner === name);
+	const seatsOf = (name: string): Lease[] =>
+		[...leases].filter(({ owner }) => owner === name);
 
-	function seatAt(address: string): Seat {
-		const seat = [...seats].find((each) => each.address === address);
-		if (!seat) throw new Error("No such address");
-		return seat;
+	function leaseAt(address: string): Lease {
+		const lease = [...leases].find((each) => each.address === address);
+		if (!lease) throw new Error("No such address");
+		return lease;
 	}
 
-	function sit(
+	function assignAddress(
 		owner: string,
-		network: Seat["network"],
+		network: Lease["network"],
 		address: string,
 	): Unsubscribe {
-		const seat: Seat = {
+		const lease: Lease = {
 			owner,
 			network,
 			address,
 			listeners: new Map(),
 			sockets: new Set(),
 		};
-		seats.add(seat);
-		return () => leave(seat);
+		leases.add(lease);
+		return () => leave(lease);
 	}
 
-	function hangUp({ listeners, sockets }: Seat): void {
+	function hangUp({ listeners, sockets }: Lease): void {
 		listeners.clear();
 		for (const socket of sockets) socket.close();
 	}
 
-	function leave(seat: Seat): void {
-		seats.delete(seat);
-		hangUp(seat);
+	function leave(lease: Lease): void {
+		leases.delete(lease);
+		hangUp(lease);
 	}
 
-	function reaches(a: Seat, b: Seat): boolean {
-		const usable = (seat: Seat): boolean =>
-			seats.has(seat) &&
-			(seat.network !== "router" || settingsOf(seat.owner).router === "joined");
+	function reaches(a: Lease, b: Lease): boolean {
+		const usable = (lease: Lease): boolean =>
+			leases.has(lease) &&
+			(lease.network !== "router" ||
+				settingsOf(lease.owner).router === "joined");
 		return (
 			a.network === b.network &&
 			usable(a) &&
@@ -102,7 +103,7 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 		);
 	}
 
-	function plug(from: Seat, to: Seat, otherEnd: () => PipeEnd): PipeEnd {
+	function plug(from: Lease, to: Lease, otherEnd: () => PipeEnd): PipeEnd {
 		let broken = false;
 		const end = createPipeEnd(timers, (bytes) => {
 			broken ||= !reaches(from, to);
@@ -142,11 +143,14 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 					ssid: `AndroidShare_${++serial}`,
 					passphrase: `simulated-${serial}`,
 				};
-				return { hotspot, close: sit(name, hotspot, `10.0.${serial % 256}.1`) };
+				return {
+					hotspot,
+					close: assignAddress(name, hotspot, `10.0.${serial % 256}.1`),
+				};
 			},
 			async join({ ssid, passphrase }) {
 				await ready(HOTSPOT_MS, settingsOf(name).joins);
-				const host = [...seats].find(
+				const host = [...leases].find(
 					({ network }) =>
 						network !== "router" &&
 						network.ssid === ssid &&
@@ -155,19 +159,23 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 				if (!host || !near.has(pairOf(name, host.owner)))
 					throw new Error("No such hotspot");
 				return {
-					close: sit(name, host.network, host.address.replace(/1$/, "2")),
+					close: assignAddress(
+						name,
+						host.network,
+						host.address.replace(/1$/, "2"),
+					),
 				};
 			},
 			async listen(address, onCaller) {
 				await ready(0);
-				const { listeners } = seatAt(address);
+				const { listeners } = leaseAt(address);
 				const port = 40_000 + (++serial % 20_000);
 				listeners.set(port, onCaller);
 				return { port, close: () => listeners.delete(port) };
 			},
 			async dial(from, { address, port }) {
 				await ready(DIAL_MS);
-				const [here, there] = [seatAt(from), seatAt(address)];
+				const [here, there] = [leaseAt(from), leaseAt(address)];
 				const accept = there.listeners.get(port);
 				if (!accept || !reaches(here, there))
 					throw new Error("Nobody answered");
@@ -186,8 +194,8 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 				network: networkOf(name, () => running),
 				release() {
 					running = false;
-					for (const seat of seatsOf(name))
-						(seat.network === "router" ? hangUp : leave)(seat);
+					for (const lease of seatsOf(name))
+						(lease.network === "router" ? hangUp : leave)(lease);
 				},
 			};
 		},
@@ -200,7 +208,7 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 			if (!switchedOn) seatsOf(name).forEach(leave);
 			else if (atRouter && router === "none") leave(atRouter);
 			else if (!atRouter && router !== "none")
-				sit(
+				assignAddress(
 					name,
 					"router",
 					`192.168.1.${[...settings.keys()].indexOf(name) + 2}`,
@@ -212,9 +220,13 @@ export function createSimulatedWifi(timers: Timers): SimulatedWifi {
 			meddler = next;
 		},
 		inUse: () => ({
-			hotspots: [...seats].filter(({ network }) => network !== "router").length,
-			listeners: [...seats].reduce((sum, seat) => sum + seat.listeners.size, 0),
-			sockets: [...seats].reduce((sum, seat) => sum + seat.sockets.size, 0),
+			hotspots: [...leases].filter(({ network }) => network !== "router")
+				.length,
+			listeners: [...leases].reduce(
+				(sum, lease) => sum + lease.listeners.size,
+				0,
+			),
+			sockets: [...leases].reduce((sum, lease) => sum + lease.sockets.size, 0),
 		}),
 	};
 }

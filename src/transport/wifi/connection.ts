@@ -7,12 +7,12 @@ import type { Closable, Connection, Socket } from "./types";
 
 /** The most that a sender may have unacknowledged. */
 export const WINDOW_BYTES = 2 ** 20;
-/** A greeting or an acknowledgement: its place in the stream says which. */
-export const NOD = Uint8Array.of(1);
+/** The first one on a connection is the greeting, and later ones acknowledge data. */
+export const ACK = Uint8Array.of(1);
 const SILENCE = 15 * SECOND;
 
 interface Inbox extends Closable {
-	/** The next bytes, good until the next call. */
+	/** Waits for the next `length` bytes. The result is valid only until the next call. */
 	take(length: number, patienceMs?: number): Promise<Uint8Array>;
 }
 
@@ -73,7 +73,7 @@ export function greet(
 ): Closable & { proved: Promise<Connection> } {
 	const { take, close } = openInbox(socket, timers);
 	const sayHello = (): void =>
-		socket.write(concatBytes(cipher.salt, cipher.seal(NOD)));
+		socket.write(concatBytes(cipher.salt, cipher.seal(ACK)));
 
 	async function prove(): Promise<Connection> {
 		if (end === "dialler") sayHello();
@@ -91,7 +91,7 @@ export function greet(
 				throw new Error("A record was forged");
 			},
 		};
-		await connection.receive(NOD.length);
+		await connection.receive(ACK.length);
 		if (end === "listener") sayHello();
 		return connection;
 	}

@@ -5,9 +5,9 @@ import { addressFacing, type LocalAddress } from "@/src/rules/wifi";
 import { greet } from "./connection";
 import type { Closable, Connection, FastLink, Network } from "./types";
 
-/** One more drops the oldest, so idle strangers cannot keep the contact out. */
+/** Callers that may wait without having proved the key. A new one evicts the oldest, so idle strangers cannot keep the contact out. */
 const UNPROVED_CALLERS = 8;
-/** No system call says when a new network's address has been assigned. */
+/** Polled, as the system sends no event when a newly joined network assigns an address. */
 const ADDRESS_LOOKS = { count: 30, apart: SECOND / 2 };
 
 export function openFastLink(network: Network, timers: Timers): FastLink {
@@ -100,7 +100,7 @@ export function openFastLink(network: Network, timers: Timers): FastLink {
 		async close() {
 			closed = true;
 			greetings.forEach(drop);
-			// A system prompt cannot be withdrawn, so what is still opening is awaited.
+			// Something may still be opening behind a system prompt, which cannot be cancelled. Wait for it, then close it.
 			released ??= Promise.allSettled(
 				holdings.reverse().map(async (held) => (await held).close()),
 			);

@@ -31,7 +31,7 @@ interface Tcp {
 }
 
 function socketOn(tcp: TcpSocket): Socket {
-	// Node throws an error that nobody listens for.
+	// Without a listener, Node would throw the error. The "close" event that follows is enough.
 	tcp.on("error", () => {});
 	tcp.setNoDelay(true);
 	return {
@@ -40,7 +40,7 @@ function socketOn(tcp: TcpSocket): Socket {
 			tcp.on("error", onClose);
 			tcp.on("close", onClose);
 		},
-		// The phone library throws on a closed socket.
+		// react-native-tcp-socket throws when writing to a closed socket.
 		write: (bytes) => void (tcp.destroyed || tcp.write(bytes)),
 		close: () => tcp.destroy(),
 	};
@@ -63,7 +63,7 @@ export function socketsOver(tcp: Tcp): Pick<Network, "listen" | "dial"> {
 					});
 				});
 			}),
-		// So does closing a socket that is still connecting, so none is handed out before.
+		// Closing a socket that is still connecting crashes Android, so it is returned only once connected.
 		dial: (localAddress, { address: host, port }) =>
 			new Promise((resolve, reject) => {
 				const socket = tcp.connect({ host, port, localAddress });

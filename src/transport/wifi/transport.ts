@@ -1,15 +1,15 @@
 import { SECOND } from "@/src/lib/durations";
 import type { Clock, Platform } from "@/src/platform/types";
-import { NOD, WINDOW_BYTES } from "./connection";
+import { ACK, WINDOW_BYTES } from "./connection";
 import { openFastLink } from "./fast-link";
 import type { Network, WifiTransport } from "./types";
 
-/** Both ends know every record's length, so none is sent or trusted. */
+/** Both phones can work out each record's length, so no length is read from the network. */
 const RECORD_BYTES = 65_536;
 const LINGER = 2 * SECOND;
 const LONGEST_STRETCH_MS = 8;
 
-/** A phone's disk answers at once, so without this a whole window would go between two frames. */
+/** Pauses now and then so that the screen can draw. A phone's file calls are synchronous, so sending a megabyte would otherwise freeze it. */
 function breather(clock: Clock): () => Promise<void> {
 	let since = clock.monotonic();
 	return async () => {
@@ -40,7 +40,7 @@ export function createWifiTransport(
 					sent += length;
 					await breathe();
 				} else {
-					await connection.receive(NOD.length);
+					await connection.receive(ACK.length);
 					written = Math.min(written + RECORD_BYTES, sizeBytes);
 					onProgress(written);
 				}
@@ -59,12 +59,12 @@ export function createWifiTransport(
 					return false;
 				}
 				written += record.length;
-				connection.send(NOD);
+				connection.send(ACK);
 				onProgress(written);
 				await breathe();
 			}
 			// Android drops unsent writes on closing, so the sender hangs up first.
-			await connection.receive(NOD.length, LINGER).catch(() => {});
+			await connection.receive(ACK.length, LINGER).catch(() => {});
 			return true;
 		},
 	};

@@ -6,7 +6,7 @@ export interface Closable {
 	close(): unknown;
 }
 
-/** Safe to write to and to close at any time. It may die without a word. */
+/** Safe to write to and to close at any time. The connection may break without any event. */
 export interface Socket extends Closable {
 	read(onData: (bytes: Uint8Array) => void, onClose: () => void): void;
 	write(bytes: Uint8Array): void;
@@ -22,13 +22,13 @@ export interface Endpoint {
 	port: number;
 }
 
-/** What a phone, Node or a simulation provides. Whatever fails rejects. */
+/** The networking that a phone, Node or the simulator provides. Every failure is a rejected promise. */
 export interface Network {
 	needs: Record<"share" | "host" | "join", readonly PermissionName[]>;
 	survey(): Promise<Survey>;
 	host(): Promise<Closable & { hotspot: Hotspot }>;
 	join(hotspot: Hotspot): Promise<Closable>;
-	/** On a free port of that one address. Closing leaves accepted sockets open. */
+	/** Listens on a free port of that address only. Closing leaves accepted sockets open. */
 	listen(
 		address: string,
 		onCaller: (socket: Socket) => void,
@@ -39,7 +39,7 @@ export interface Network {
 /** An encrypted stream whose other end has proved that it holds the key. */
 export interface Connection extends Closable {
 	send(record: Uint8Array): void;
-	/** Rejects on a cut, a silence or a forgery. One call at a time. */
+	/** Rejects if the connection breaks, times out or brings a forged record. One call at a time. */
 	receive(length: number, patienceMs?: number): Promise<Uint8Array>;
 }
 
@@ -58,7 +58,7 @@ export interface FastLink {
 }
 
 export interface StreamedFile {
-	/** In `platform.files`. */
+	/** The file's name in `platform.files`. */
 	name: string;
 	sizeBytes: number;
 	/** How much of the file is on the receiver's disk. */
@@ -67,13 +67,13 @@ export interface StreamedFile {
 
 export interface WifiTransport {
 	wifi: Pick<Network, "needs" | "survey"> & { open(): FastLink };
-	/** Resolves once the receiver has written the last byte. Rejects on a cut. */
+	/** Resolves once the receiver has written the last byte. Rejects if the connection breaks. */
 	sendFile(
 		connection: Connection,
 		file: StreamedFile,
 		offset: number,
 	): Promise<void>;
-	/** False when the disk would take no more. Rejects on a cut. */
+	/** False when the disk is full. Rejects if the connection breaks. */
 	receiveFile(
 		connection: Connection,
 		file: StreamedFile,

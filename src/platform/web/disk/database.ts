@@ -5,13 +5,13 @@ import loadSqlite, {
 import type { Database, SqlResult, Statement } from "@/src/platform/types";
 
 const FILE = "/nearby.db";
-// With no spill, nothing reaches the file before a commit, which runs in one go.
+// With cache_spill off, the file is written only during COMMIT, so closing the tab mid-transaction leaves it intact.
 const PRAGMAS = `PRAGMA auto_vacuum = INCREMENTAL; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;
 	PRAGMA synchronous = OFF; PRAGMA cache_spill = OFF;`;
 
 /** SQLite's own browser build: expo-sqlite's garbles blobs in results of several rows. */
 export async function openPool(directory: string): Promise<SAHPoolUtil> {
-	// These two need headers that a plain static server does not send.
+	// Turns off the two file systems that need cross-origin isolation headers, which a plain static server does not send.
 	const vfs = { opfs: true, "opfs-wl": true };
 	Object.assign(self, { sqlite3ApiConfig: { disable: { vfs } } });
 	return (await loadSqlite()).installOpfsSAHPoolVfs({ directory });

@@ -5,7 +5,7 @@ import type { Files } from "@/src/platform/types";
 
 declare global {
 	interface FileSystemFileHandle {
-		/** In workers only. The one way to write into a file without copying it. */
+		/** Exists only in workers. It is the only browser API that writes into a file without copying the whole file. */
 		createSyncAccessHandle(): Promise<{
 			write(bytes: Uint8Array, options: { at: number }): number;
 			close(): void;
@@ -21,7 +21,7 @@ function nullIfMissing(error: unknown): null {
 
 export function filesIn(folder: Promise<FileSystemDirectoryHandle>): Files {
 	const addresses = new Map<string, string>();
-	// A write locks its file and spoils a read under way.
+	// Calls run one at a time, as a write locks its file and makes a read in progress fail.
 	const inTurn = createTurns();
 
 	function reading<Result>(

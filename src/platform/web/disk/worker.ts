@@ -1,4 +1,4 @@
-// One phone's folder of the browser's private file system, which is the worker's name.
+// Keeps one phone's database and files in the browser's private file system, in a folder named after this worker.
 import { expose, proxy } from "comlink";
 import type { Platform } from "@/src/platform/types";
 import { openPool, openPooledDatabase } from "./database";
@@ -6,7 +6,7 @@ import { filesIn } from "./files";
 
 export type Disk = Pick<Platform, "openDatabase" | "deleteDatabase" | "files">;
 
-// Held for life, so that whoever comes next waits until these files are let go.
+// The lock is held until this worker ends, so a restarted app waits until the files are free.
 const ownership = new Promise((owned) =>
 	navigator.locks.request(self.name, () => new Promise(() => owned(true))),
 );
