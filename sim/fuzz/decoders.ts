@@ -11,6 +11,7 @@ import {
 	readPersonalCode,
 	writePersonalCode,
 } from "@/src/protocol/verification";
+import { CHALLENGE_BYTES } from "@/src/protocol/wire/hello";
 import { decodeMessage, encodeMessage } from "@/src/protocol/wire/messages";
 import { safeFileName } from "@/src/rules/attachments";
 import {
@@ -95,6 +96,18 @@ export function decoderTargets(
 				decodeMessage,
 				encodeMessage,
 			),
+		hello() {
+			const hello = encodeMessage({
+				type: "hello",
+				versions: { oldest: between(0, 4), newest: between(0, 4) },
+				challenge: random.bytes(CHALLENGE_BYTES),
+			});
+			return roundTrip(
+				mutateBytes(random, hello),
+				decodeMessage,
+				encodeMessage,
+			);
+		},
 		record() {
 			const { type, body } = pick(records);
 			return type.decode(mutant(body)) !== null;

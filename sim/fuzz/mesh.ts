@@ -20,7 +20,10 @@ export async function meshTargets(
 		user,
 		"SELECT content FROM relay_packets",
 	);
-	const replayed = (): Uint8Array => pick(carried);
+	const ofAnyKind = (content: Uint8Array): Uint8Array =>
+		Uint8Array.of(between(16, 63), ...content.subarray(1));
+	const replayed = (): Uint8Array =>
+		between(0, 3) ? pick(carried) : ofAnyKind(pick(carried));
 	const sometimesMutated = (bytes: Uint8Array): Uint8Array =>
 		between(0, 2) ? bytes : mutateBytes(random, bytes);
 

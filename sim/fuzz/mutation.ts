@@ -65,7 +65,20 @@ export function mutateText(random: Random, text: string): string {
 	return text.slice(0, at) + inserted + text.slice(at + random.between(0, 2));
 }
 
-/** Changes one value and keeps the CBOR around it whole, however deep the records are nested. */
+/** Something that a later release might put at the end of a record. */
+export function addedField(random: Random): unknown {
+	const value = random.pick([
+		null,
+		true,
+		0.5,
+		hostileNumber(random),
+		random.pick(FRAGMENTS),
+		random.bytes(random.between(0, 40)),
+	]);
+	return random.pick([value, value, [value, [value]], { value }]);
+}
+
+/** Changes, adds or cuts off values, and keeps the CBOR around them whole, however deep the records are nested. */
 export function mutateRecord(random: Random, bytes: Uint8Array): Uint8Array {
 	let values: unknown;
 	try {
@@ -77,7 +90,10 @@ export function mutateRecord(random: Random, bytes: Uint8Array): Uint8Array {
 		return mutateBytes(random, bytes);
 	const at = random.between(0, values.length - 1);
 	const old: unknown = values[at];
-	if (old instanceof Uint8Array) values[at] = mutateRecord(random, old);
+	const change = random.between(0, 7);
+	if (change === 0) values.length = at;
+	else if (change === 1) values.push(addedField(random));
+	else if (old instanceof Uint8Array) values[at] = mutateRecord(random, old);
 	else
 		values[at] =
 			typeof old === "string" ? hostileText(random) : hostileNumber(random);

@@ -13,6 +13,7 @@ import { MAX_HOPS, MAX_LIFETIME } from "@/src/protocol/wire/packet";
 import { isBlocked } from "@/src/stores/blocks";
 import { updateKey } from "@/src/stores/channel-keys";
 import { createInventor } from "./fields";
+import { addedField } from "./mutation";
 import type { Round, Targets } from "./types";
 
 export type Overheard = [fields: object, handler: PayloadHandler][];
@@ -58,7 +59,9 @@ export async function payloadTargets(
 		if (ways.length === 0) return false;
 		const { origin, enclose } = pick(ways);
 		const fields = inventor.invent(type.shape, pick([{}, ...examples]));
-		const payload = enclose({ ...type, body: encode(Object.values(fields)) });
+		const added = between(0, 7) ? [] : [addedField(random)];
+		const body = encode([...Object.values(fields), ...added]);
+		const payload = enclose({ ...type, body });
 		if (payload.length > MAX_PAYLOAD_BYTES) return false;
 		const arrival = {
 			origin,

@@ -1,5 +1,4 @@
 import type { Unsubscribe } from "@/src/lib/watchable";
-import { readPayload } from "@/src/protocol/payloads/messages";
 import { hasEnded } from "@/src/rules/groups";
 import { MESSAGE_LIMIT, requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
@@ -12,10 +11,8 @@ import {
 	eraseConversation,
 	eraseMessage,
 } from "@/src/services/messages/erasing";
+import { sendReadReceipts } from "@/src/services/messages/read-receipts";
 import { withdrawChatNotice } from "@/src/services/notices";
-import { PATIENTLY, sendPayload, toContact } from "@/src/services/sending";
-import { recognisedContact } from "@/src/services/standing";
-import { listUnfinished } from "@/src/stores/attachments";
 import {
 	raiseConversation,
 	setDraft,
@@ -78,18 +75,6 @@ export function discardConversation(
 	});
 }
 
-function runsOf(
-	ascending: readonly number[],
-): { first: number; last: number }[] {
-	const runs: { first: number; last: number }[] = [];
-	for (const number of ascending) {
-		const run = runs.at(-1);
-		if (run?.last === number - 1) run.last = number;
-		else runs.push({ first: number, last: number });
-	}
-	return runs;
-}
-
 /** The given messages, or all of them. */
 export function markRead(
 	phone: Phone,
@@ -98,26 +83,8 @@ export function markRead(
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const seen = await clearUnread(tx, conversationId, messageIds);
-		const unfinished = (await listUnfinished(tx, conversationId)).flatMap(
-			({ mine, sequence }) => (mine ? [] : sequence),
-		);
-		const runs = runsOf(
-			seen.filter((sequence) => !unfinished.includes(sequence)),
-		);
 		withdrawChatNotice(phone, tx, conversationId);
-		if (
-			runs.length === 0 ||
-			!(await recognisedContact(phone, tx, conversationId))
-		)
-			return;
-		for (const run of runs)
-			await sendPayload(
-				phone,
-				tx,
-				toContact(conversationId),
-				readPayload.make(run),
-				PATIENTLY,
-			);
+		await sendReadReceipts(phone, tx, conversationId, seen);
 	});
 }
 

@@ -119,6 +119,7 @@ export async function admit(
 			subject,
 			authorId,
 			contact,
+			record: body,
 			signature,
 		}))
 	)

@@ -18,6 +18,8 @@ export interface Admitted {
 	authorId: string | null;
 	/** Only on a contact's own channel. */
 	contact: Contact | null;
+	/** The payload's fields as they were signed, with any that a later release added. */
+	record: Uint8Array;
 	signature: Uint8Array | null;
 }
 

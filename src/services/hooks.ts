@@ -1,4 +1,5 @@
 import type { Progress } from "@/src/mesh/types";
+import type { Resend } from "@/src/stores/resends";
 import type { Mode } from "@/src/stores/settings";
 import type { Transaction } from "@/src/stores/transaction";
 import type { TransferFailure } from "@/src/stores/transfers";
@@ -28,6 +29,8 @@ export interface Hooks {
 	renamed: Hook<[nickname: string]>;
 	modeChanged: Hook<[mode: Mode]>;
 	progress: Hook<[ref: string, progress: Progress]>;
+	/** See `onResend`. */
+	resend: Hook<[resend: Resend]>;
 	/** A file is whole on the receiver's disk or, with a failure, has stopped moving. */
 	transferEnded: Hook<[transferId: string, failure: TransferFailure | null]>;
 }
@@ -52,6 +55,7 @@ export function createHooks(): Hooks {
 		renamed: createHook(),
 		modeChanged: createHook(),
 		progress: createHook(),
+		resend: createHook(),
 		transferEnded: createHook(),
 	};
 }

@@ -1,4 +1,9 @@
+import { countField } from "@/src/protocol/fields";
 import { randomId } from "@/src/protocol/ids";
+import type { PayloadFields } from "@/src/protocol/payload";
+import { momentPayload } from "@/src/protocol/payloads/help";
+import { defineRecord } from "@/src/protocol/record";
+import { MOMENT_LASTS, MOMENT_TRAVEL_TIME } from "@/src/rules/moments";
 import {
 	deleteMoment,
 	insertMoment,
@@ -11,9 +16,18 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
-import { onProgress, refOf } from "./sending";
+import { onResend } from "./resending";
+import {
+	onProgress,
+	PATIENTLY,
+	refOf,
+	sendPayload,
+	toContact,
+} from "./sending";
+import { recognisedContact } from "./standing";
 
 export const MOMENT_TOPIC = "moment";
+const unsentMoment = defineRecord({ sequence: countField });
 
 /** Resolves with its id, which is this phone's alone. */
 export async function keepMoment(
@@ -34,6 +48,28 @@ export async function keepMoment(
 		expiresAt: core.lifetime.now() + remaining,
 	});
 	return id;
+}
+
+/** `deliveryId` is the moment's id, a slash and the contact's. */
+export function sendMoment(
+	core: Core,
+	tx: Transaction,
+	deliveryId: string,
+	moment: PayloadFields<typeof momentPayload>,
+	lifetime: number = MOMENT_LASTS - MOMENT_TRAVEL_TIME,
+): Promise<void> {
+	const [, contactId = ""] = deliveryId.split("/");
+	return sendPayload(
+		core,
+		tx,
+		toContact(contactId),
+		momentPayload.make(moment),
+		{
+			...PATIENTLY,
+			lifetime,
+			ref: refOf(MOMENT_TOPIC, deliveryId),
+		},
+	);
 }
 
 /** From the table, the outbox and the database's log. */
@@ -71,6 +107,19 @@ export function maintainMoments(core: Core): void {
 	core.hooks.recognitionEnded.add((tx, contactId) =>
 		eraseMoments(core, tx, ({ authorId }) => authorId === contactId),
 	);
+	onResend(core, MOMENT_TOPIC, async (tx, deliveryId, { record, lifetime }) => {
+		const [momentId, contactId = ""] = deliveryId.split("/");
+		const moment = (await listMoments(tx)).find(({ id }) => id === momentId);
+		const unsent = unsentMoment.decode(record);
+		if (moment && unsent && (await recognisedContact(core, tx, contactId)))
+			await sendMoment(
+				core,
+				tx,
+				deliveryId,
+				{ ...moment, ...unsent },
+				lifetime,
+			);
+	});
 	onProgress(
 		core,
 		MOMENT_TOPIC,

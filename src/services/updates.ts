@@ -3,6 +3,7 @@ import type { Contact } from "@/src/stores/contacts";
 import type { Transaction } from "@/src/stores/transaction";
 import { isOwed, markOwed, nextRevision } from "@/src/stores/updates";
 import type { Core } from "./core";
+import { onResend } from "./resending";
 import {
 	onProgress,
 	PATIENTLY,
@@ -44,6 +45,7 @@ export function keepContactsTold(
 
 	core.hooks.recognitionBegan.add(tell);
 	core.hooks.trustChanged.add(tell);
+	onResend(core, topic, tell);
 	core.hooks.met.add(
 		async (tx, contactId) =>
 			(await isOwed(tx, contactId, topic)) && tell(tx, contactId),

@@ -1,10 +1,14 @@
-import { SECOND } from "@/src/lib/durations";
+import { DAY, SECOND } from "@/src/lib/durations";
 import type { Clock } from "@/src/platform/types";
+import { type Jump, reprieve } from "./reprieve";
+import { insertRow } from "./rows";
 import type { Reader, Storage, Transaction } from "./transaction";
 
 const CHECKPOINT_EVERY = 30 * SECOND;
 /** A wall clock that moves this far against the monotonic one has been set. */
 const LEAST_JUMP = 2 * SECOND;
+/** One that goes back this far has been reset, as by a flat battery. */
+const LEAST_RESET = 7 * DAY;
 
 /** The counter that every expiry is measured on, whatever the user's clock does. */
 export interface Lifetime {
@@ -17,15 +21,37 @@ interface Checkpoint {
 	boot: string;
 	monotonic: number;
 	wall: number;
+	/** While the wall clock is reset: how far it was ahead of the counter before. */
+	offsetBeforeReset: number | null;
 }
 
-function resume(last: Checkpoint | undefined, clock: Clock): number {
-	if (!last) return 0;
+/** The counter now: `from` is what the monotonic clock proves, and `to` adds the time spent switched off. */
+function resume(last: Checkpoint | undefined, clock: Clock): Jump {
+	if (!last) return { from: 0, to: 0 };
 	const uptime = clock.monotonic();
 	const ranOn = uptime >= last.monotonic;
-	const surelyPassed = ranOn ? uptime - last.monotonic : uptime;
-	if (ranOn && last.boot === clock.boot()) return last.counter + surelyPassed;
-	return last.counter + Math.max(surelyPassed, clock.wall() - last.wall);
+	const from = Math.ceil(
+		last.counter + (ranOn ? uptime - last.monotonic : uptime),
+	);
+	if (ranOn && last.boot === clock.boot()) return { from, to: from };
+
+	const wall = clock.wall();
+	const offset = last.wall - last.counter;
+	const before = last.offsetBeforeReset ?? offset;
+	// Putting a reset clock right moves it forward by years that never passed.
+	const putRight = wall - before > last.counter - LEAST_RESET;
+	const byWall = Math.floor(wall - (putRight ? before : offset));
+	return { from, to: Math.max(from, byWall) };
+}
+
+/** Remembers the clock's setting from before a reset, until it is put right. */
+function offsetBeforeReset(
+	last: Checkpoint | undefined,
+	offset: number,
+): number | null {
+	if (!last) return null;
+	const before = last.offsetBeforeReset ?? last.wall - last.counter;
+	return offset < before - LEAST_RESET ? before : null;
 }
 
 /** There is one from the first start after set-up. */
@@ -37,8 +63,10 @@ export async function openLifetime(
 	storage: Storage,
 	clock: Clock,
 ): Promise<Lifetime> {
-	const last = await storage.transact(getCheckpoint);
-	const offset = resume(last, clock) - clock.monotonic();
+	const atStart = await storage.transact(getCheckpoint);
+	const jump = resume(atStart, clock);
+	const offset = jump.to - clock.monotonic();
+	let last = atStart;
 	let savedAt = Number.NEGATIVE_INFINITY;
 	let wallAhead = clock.wall() - clock.monotonic();
 
@@ -57,14 +85,18 @@ export async function openLifetime(
 	async function checkpoint(tx: Transaction): Promise<void> {
 		const counter = now();
 		if (counter - savedAt < CHECKPOINT_EVERY) return;
-		await tx.run(
-			"INSERT OR REPLACE INTO lifetime VALUES (1, ?, ?, ?, ?, NULL)",
+		if (last === atStart && jump.to > jump.from) await reprieve(tx, jump);
+		const wall = clock.wall();
+		const next: Checkpoint = {
 			counter,
-			clock.boot(),
-			clock.monotonic(),
-			clock.wall(),
-		);
+			wall,
+			boot: clock.boot(),
+			monotonic: clock.monotonic(),
+			offsetBeforeReset: offsetBeforeReset(last, wall - counter),
+		};
+		await insertRow(tx, "lifetime", { ...next, id: 1 }, "REPLACE");
 		tx.afterCommit(() => {
+			last = next;
 			savedAt = counter;
 		});
 	}

@@ -26,8 +26,11 @@ export interface Message {
 	mine: boolean;
 	sequence: number;
 	position: number;
-	/** An event is a line that this phone writes for itself, and is never sent. */
-	type: MessageType | "event";
+	/**
+	 * An event is a line that this phone writes for itself, and is never sent.
+	 * An unknown message is of a later release's type, and its detail is its whole record.
+	 */
+	type: MessageType | "event" | "unknown";
 	body: string;
 	state: MessageState;
 	failure: MessageFailure | null;
@@ -136,7 +139,7 @@ export async function markReadByThem(
 	);
 }
 
-/** Of the given messages, or of all. Returns the sequence numbers that were unread, in order. */
+/** Of the given messages, or of all. Returns, in order, the sequence numbers of those that the user has now read. */
 export async function clearUnread(
 	tx: Transaction,
 	conversationId: string,
@@ -144,13 +147,28 @@ export async function clearUnread(
 ): Promise<number[]> {
 	const chosen = `conversationId = ? AND unread = 1 ${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""}`;
 	const params = ids ? [conversationId, JSON.stringify(ids)] : [conversationId];
-	const rows = await tx.all<{ sequence: number }>(
-		`SELECT sequence FROM messages WHERE ${chosen} ORDER BY sequence`,
+	const rows = await tx.all<Pick<Message, "sequence" | "type">>(
+		`SELECT sequence, type FROM messages WHERE ${chosen} ORDER BY sequence`,
 		...params,
 	);
 	if (rows.length > 0)
 		await tx.run(`UPDATE messages SET unread = 0 WHERE ${chosen}`, ...params);
-	return rows.map((row) => row.sequence);
+	return rows.flatMap((row) => (row.type === "unknown" ? [] : row.sequence));
+}
+
+/** The sequence numbers of the received messages that were read, among the chat's newest, in order. */
+export async function listLatelyRead(
+	db: Reader,
+	conversationId: string,
+	newest: number,
+): Promise<number[]> {
+	return (await listMessages(db, conversationId, newest))
+		.filter(
+			({ senderId, unread, type }) =>
+				senderId === conversationId && !unread && type !== "unknown",
+		)
+		.map(({ sequence }) => sequence)
+		.sort((a, b) => a - b);
 }
 
 export function listQueued(db: Reader): Promise<Pick<Message, "id">[]> {

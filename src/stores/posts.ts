@@ -1,6 +1,7 @@
 import type { SqlValue } from "@/src/platform/types";
 import { capsFor, type PostType } from "@/src/rules/posts";
 import {
+	countRows,
 	deleteRow,
 	insertRow,
 	type Stored,
@@ -103,27 +104,28 @@ export function listPastAuthorsShare(
 	);
 }
 
-/** The oldest from whichever source brought most, so that a flood pushes out only itself. */
+/**
+ * Half the room is shared evenly among the sources, so that no flood pushes out a quiet one.
+ * Of the other posts the oldest go, so that old ones never keep out fresh news.
+ */
 export async function listPastStrangersShare(
 	db: Reader,
 	type: PostType,
 ): Promise<Post[]> {
-	const sources = await db.all<{ source: string; count: number }>(
-		`SELECT source, count(*) AS count FROM posts WHERE ${FROM_STRANGERS} GROUP BY source ORDER BY count DESC, min(expiresAt)`,
+	const { strangers } = capsFor(type);
+	const all = `FROM posts WHERE ${FROM_STRANGERS}`;
+	const excess = (await countRows(db, all, type)) - strangers;
+	if (excess <= 0) return [];
+	const sharedEvenly = `SELECT rowid ${all}
+		ORDER BY row_number() OVER (PARTITION BY source ${NEWEST_FIRST}), expiresAt DESC LIMIT ?`;
+	return selectPosts(
+		db,
+		`${FROM_STRANGERS} AND rowid NOT IN (${sharedEvenly}) ORDER BY expiresAt, rowid LIMIT ?`,
 		type,
+		type,
+		strangers / 2,
+		excess,
 	);
-	const excess =
-		sources.reduce((sum, { count }) => sum + count, 0) -
-		capsFor(type).strangers;
-	return sources[0] && excess > 0
-		? selectPosts(
-				db,
-				`${FROM_STRANGERS} AND source = ? ORDER BY expiresAt LIMIT ?`,
-				type,
-				sources[0].source,
-				excess,
-			)
-		: [];
 }
 
 export async function insertPost(

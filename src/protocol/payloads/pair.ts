@@ -1,12 +1,14 @@
 import { z } from "zod";
+import { abilitiesField } from "../abilities";
 import { countField, keyField, sealedSecretFields } from "../fields";
 import { definePayload } from "../payload";
 
-/** What the sender has granted the recipient. */
+/** What the sender has granted the recipient, and what its app can do. */
 export const trustPayload = definePayload(5, "unsigned", {
 	revision: countField,
 	verified: z.boolean(),
 	findAllowed: z.boolean(),
+	abilities: abilitiesField.nullable(),
 });
 
 export const renewalOfferPayload = definePayload(6, "signed", {

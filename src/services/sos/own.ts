@@ -18,6 +18,7 @@ import { Priority } from "@/src/transport/types";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
 import { lifeOf, sendToEveryone } from "../posts";
+import { onResend } from "../resending";
 import {
 	onProgress,
 	PATIENTLY,
@@ -157,6 +158,20 @@ export function maintainOwnSos(core: Core): void {
 	onProgress(core, SOS_TOPIC, async (tx, whom, progress) => {
 		if (progress === "delivered") await markSosDelivered(tx, whom);
 		if (progress === "relayed" && whom === EVERYONE) await markPublicTold(tx);
+	});
+	onResend(core, SOS_TOPIC, async (tx, whom, { lifetime }) => {
+		const sos = await getOwnSos(tx);
+		if (!sos) return;
+		if (whom !== EVERYONE) {
+			await dropSosRecipient(tx, whom);
+			await tellContact(core, tx, sos, whom);
+		} else if (meetsStrangers(core))
+			await (sos.audience === "everyone"
+				? sendToEveryone(core, tx, payloadOf(core, sos), {
+						...PUBLICLY,
+						lifetime,
+					})
+				: withdrawFromPublic(core, tx, sos));
 	});
 	hooks.modeChanged.add(async (tx, mode) => {
 		if (mode === "protected") {

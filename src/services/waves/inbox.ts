@@ -1,11 +1,15 @@
+import type { Audience } from "@/src/mesh/types";
 import { channelOf } from "@/src/protocol/channels";
+import { sealedSecretFields } from "@/src/protocol/fields";
 import { acceptPayload } from "@/src/protocol/payloads/consent";
+import { defineRecord } from "@/src/protocol/record";
 import { WAVE_LIFETIME } from "@/src/rules/waves";
 import { completeConsent } from "@/src/services/consent";
 import type { Core } from "@/src/services/core";
 import { keepDeadline } from "@/src/services/deadlines";
-import { makePairSecret } from "@/src/services/keys/pair";
+import { makePairSecret, type SealedSecret } from "@/src/services/keys/pair";
 import { withdrawNotice } from "@/src/services/notices";
+import { onResend } from "@/src/services/resending";
 import {
 	onProgress,
 	PATIENTLY,
@@ -18,6 +22,7 @@ import { deleteWaveFrom, listWaves, type WaveRow } from "@/src/stores/waves";
 import { Priority } from "@/src/transport/types";
 
 const TOPIC = "accept";
+const unsentAccept = defineRecord(sealedSecretFields);
 
 export function waveNoticeId(authorId: string): string {
 	return `wave-${authorId}`;
@@ -30,6 +35,24 @@ export async function discardWaveFrom(
 ): Promise<void> {
 	if (await deleteWaveFrom(tx, authorId))
 		withdrawNotice(core, tx, waveNoticeId(authorId));
+}
+
+function sendAccept(
+	core: Core,
+	tx: Transaction,
+	replyChannel: Audience,
+	authorId: string,
+	secret: SealedSecret,
+	lifetime: number = WAVE_LIFETIME,
+): Promise<void> {
+	const { nickname } = core.me.get();
+	const accept = acceptPayload.make({ ...secret, nickname });
+	return sendPayload(core, tx, replyChannel, accept, {
+		...PATIENTLY,
+		priority: Priority.control,
+		lifetime,
+		ref: refOf(TOPIC, authorId),
+	});
 }
 
 /** Accepts it. False for a wave that cannot be answered. */
@@ -49,17 +72,12 @@ export async function answerWave(
 		role: "taker",
 		expiresAt,
 	});
-	await sendPayload(
+	await sendAccept(
 		core,
 		tx,
 		{ kind: "channel", channel: channelOf("reply", id), via: wave.link },
-		acceptPayload.make({ ...secret, nickname: core.me.get().nickname }),
-		{
-			...PATIENTLY,
-			priority: Priority.control,
-			lifetime: WAVE_LIFETIME,
-			ref: refOf(TOPIC, authorId),
-		},
+		authorId,
+		secret,
 	);
 	await completeConsent(core, tx, {
 		id: authorId,
@@ -97,6 +115,16 @@ export function maintainWaveInbox(core: Core): void {
 		TOPIC,
 		async (tx, contactId, progress) =>
 			progress === "expired" && abandonAccept(tx, contactId),
+	);
+	onResend(
+		core,
+		TOPIC,
+		async (tx, contactId, { channel, record, lifetime }) => {
+			const secret = unsentAccept.decode(record);
+			const replyChannel: Audience = { kind: "channel", channel };
+			if (secret)
+				await sendAccept(core, tx, replyChannel, contactId, secret, lifetime);
+		},
 	);
 	core.hooks.recognitionEnded.add(async (tx, contactId) => {
 		const withdrawn = await core.mesh.cancel(tx, {

@@ -5,6 +5,7 @@ import { waveIdOf, wavePayload } from "@/src/protocol/payloads/consent";
 import { WAVE_LIFETIME } from "@/src/rules/waves";
 import type { Core } from "@/src/services/core";
 import { keepDeadline } from "@/src/services/deadlines";
+import { onResend } from "@/src/services/resending";
 import {
 	DIRECTLY,
 	onProgress,
@@ -15,6 +16,7 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import {
 	deleteSentWave,
+	getSentWave,
 	insertSentWave,
 	listSentWaves,
 	markWaveHandedOver,
@@ -60,7 +62,7 @@ export function transmitWave(
 	const delivery = {
 		...(via ? DIRECTLY : PATIENTLY),
 		confirm: false,
-		lifetime: WAVE_LIFETIME,
+		lifetime: wave.expiresAt - core.lifetime.now(),
 		ref: refOf(TOPIC, wave.id),
 	};
 	return sendPayload(
@@ -121,6 +123,10 @@ export function trackSentWaves(core: Core): void {
 		async (tx, id, progress) =>
 			progress !== "expired" && markWaveHandedOver(tx, id),
 	);
+	onResend(core, TOPIC, async (tx, id) => {
+		const wave = await getSentWave(tx, id);
+		if (wave) await transmitWave(core, tx, wave);
+	});
 	core.hooks.blocked.add((tx, personId) => withdrawWaves(core, tx, personId));
 	core.hooks.modeChanged.add((tx) => withdrawWaves(core, tx));
 }
