@@ -38,6 +38,33 @@ test("the Connection page shows links and what waits, and fixes what stops them"
 	await a.setPermission("bluetooth", "granted");
 	await a.backToApp();
 	await expect(link).toBeVisible();
+
+	// From now on B's hellos name wire version 1.
+	await b.run((app) => {
+		const { transport } = app.phone();
+		const { send } = transport;
+		transport.send = (link, bytes, priority) =>
+			send(link, bytes[0] === 1 ? bytes.with(1, 1) : bytes, priority);
+	});
+	await a.setBluetooth(false);
+	await a.setBluetooth(true);
+	await expect(a.getByText("Their app is too old")).toBeVisible();
+	await a.shoot("connection-update-needed");
+
+	await b.run((app) =>
+		app
+			.phone()
+			.storage.transact((tx) =>
+				tx.run("UPDATE messages SET type = 'unknown', body = ''"),
+			),
+	);
+	const note = b
+		.getByText("Update the app to see this message")
+		.filter({ visible: true });
+	await note.click();
+	await expect(b.getByRole("textbox").filter({ visible: true })).toBeVisible();
+	await expect(note).toBeVisible();
+	await b.shoot("chat-unknown-message");
 });
 
 test("no one is said to be out of range when the cause is on this phone", async ({

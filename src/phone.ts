@@ -1,6 +1,7 @@
 import { createKeyring } from "@/src/services/keys/keyring";
 import type { Device } from "./device/types";
 import { admit } from "./inbound/admission";
+import { openUnknownMessages } from "./inbound/unknown-messages";
 import { createEmitter, createWritable } from "./lib/watchable";
 import { startMesh } from "./mesh";
 import type { Crypto } from "./protocol/crypto";
@@ -75,5 +76,7 @@ export async function startPhone(
 			onStop: stopping.on,
 		});
 	});
-	return { phone: await starting, stop: stopping.emit };
+	const phone = await starting;
+	openUnknownMessages(phone);
+	return { phone, stop: stopping.emit };
 }

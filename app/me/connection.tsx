@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
+import { MismatchesSection } from "@/components/connection/mismatches-section";
 import { PermissionsSection } from "@/components/connection/permissions-section";
 import { RadioSection } from "@/components/connection/radio-section";
 import {
@@ -12,6 +13,7 @@ export default function ConnectionPage(): ReactElement {
 	return (
 		<Screen title={t`Connection`}>
 			<RadioSection />
+			<MismatchesSection />
 			<LinksSection />
 			<WaitingSection />
 			<PermissionsSection />

@@ -23,7 +23,9 @@ import { subjectOfChannel } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { createStreamCipher } from "@/src/protocol/wifi-cipher";
 import { encodePacket, MAX_LIFETIME } from "@/src/protocol/wire/packet";
+import { partFamily } from "./family";
 import {
+	type FrozenFamily,
 	type FrozenPhone,
 	type FrozenWire,
 	fieldsAsText,
@@ -50,6 +52,16 @@ function freezePhone(handset: Handset): FrozenPhone {
 		settings: [...disk.settings],
 		secrets: [...disk.secrets],
 		files: [...disk.files],
+	};
+}
+
+async function freezeFamily(): Promise<FrozenFamily> {
+	const { a, b, c, d } = await partFamily(world);
+	return {
+		a: freezePhone(a),
+		b: freezePhone(b),
+		c: freezePhone(c),
+		d: freezePhone(d),
 	};
 }
 
@@ -114,6 +126,7 @@ function sampleWifi({ phone: { crypto } }: Handset): FrozenWire["wifi"] {
 	return { key: base64.encode(key), salt: base64.encode(salt), records };
 }
 
+const family = await freezeFamily();
 const sent = new Map<PayloadHandler["type"], Uint8Array>();
 overhear((fields, { type }) => {
 	if (bodyOf(fields).length <= LONGEST_SAMPLE) sent.set(type, bodyOf(fields));
@@ -121,7 +134,8 @@ overhear((fields, { type }) => {
 });
 const cast = await tourFeatures(world);
 const payloads = samplePayloads(cast, sent);
-const folder = writeRelease(version, freezePhone(cast.user), {
+const disks = { phone: freezePhone(cast.user), family };
+const folder = writeRelease(version, disks, {
 	migrations: hashMigrations(),
 	greeting: (await greetingOf(world, cast.friend)).map(base64.encode),
 	payloads,

@@ -6,6 +6,7 @@ import BetterSqlite from "better-sqlite3";
 import { decode, encode } from "cborg";
 import type { Handset, World } from "@/sim/world";
 import { MIGRATIONS } from "@/src/stores/migrations";
+import type { Family } from "./family";
 
 export const RELEASES = "src/__tests__/releases";
 
@@ -17,6 +18,8 @@ export interface FrozenPhone {
 	secrets: [string, string][];
 	files: [string, Uint8Array][];
 }
+
+export type FrozenFamily = Record<keyof Family, FrozenPhone>;
 
 /** What other phones would say to that one. Bytes are in base64. */
 export interface FrozenWire {
@@ -56,15 +59,16 @@ export function fieldsAsText(fields: unknown): string {
 
 export function writeRelease(
 	version: string,
-	phone: FrozenPhone,
+	disks: { phone: FrozenPhone; family: FrozenFamily },
 	wire: FrozenWire,
 ): string {
 	const folder = join(RELEASES, version);
 	mkdirSync(folder, { recursive: true });
-	writeFileSync(
-		join(folder, "phone.cbor.gz"),
-		gzipSync(encode(phone), { level: 9 }),
-	);
+	for (const [name, frozen] of Object.entries(disks))
+		writeFileSync(
+			join(folder, `${name}.cbor.gz`),
+			gzipSync(encode(frozen), { level: 9 }),
+		);
 	writeFileSync(
 		join(folder, "wire.json"),
 		`${JSON.stringify(wire, null, "\t")}\n`,
@@ -76,18 +80,21 @@ export function readWire(version: string): FrozenWire {
 	return JSON.parse(readFileSync(join(RELEASES, version, "wire.json"), "utf8"));
 }
 
-export function readPhone(version: string): FrozenPhone {
-	const packed = readFileSync(join(RELEASES, version, "phone.cbor.gz"));
+function readDisks<Frozen>(version: string, name: string): Frozen {
+	const packed = readFileSync(join(RELEASES, version, `${name}.cbor.gz`));
 	return decode(new Uint8Array(gunzipSync(packed)));
 }
 
-/** Starts today's app on the disk that a release left. */
-export async function thawPhone(
+export function readPhone(version: string): FrozenPhone {
+	return readDisks(version, "phone");
+}
+
+async function thaw(
 	world: World,
-	version: string,
-	{ wall, database, settings, secrets, files } = readPhone(version),
+	name: string,
+	{ wall, database, settings, secrets, files }: FrozenPhone,
 ): Promise<Handset> {
-	const handset = await world.addPhone(version, null);
+	const handset = await world.addPhone(name, null);
 	const { disk, reboot, setWallClock } = handset.device;
 	reboot();
 	setWallClock(new Date(wall));
@@ -98,4 +105,26 @@ export async function thawPhone(
 	disk.files = new Map(files);
 	await handset.restart();
 	return handset;
+}
+
+/** Starts today's app on the disk that a release left. */
+export function thawPhone(
+	world: World,
+	version: string,
+	frozen: FrozenPhone = readPhone(version),
+): Promise<Handset> {
+	return thaw(world, version, frozen);
+}
+
+export async function thawFamily(
+	world: World,
+	version: string,
+): Promise<Family> {
+	const { a, b, c, d } = readDisks<FrozenFamily>(version, "family");
+	return {
+		a: await thaw(world, "A", a),
+		b: await thaw(world, "B", b),
+		c: await thaw(world, "C", c),
+		d: await thaw(world, "D", d),
+	};
 }

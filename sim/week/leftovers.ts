@@ -57,6 +57,7 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 		...each(
 			count("contacts"),
 			"contact_cards",
+			"contact_abilities",
 			"searches",
 			"seekers",
 			"sos_recipients",

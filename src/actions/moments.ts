@@ -1,19 +1,16 @@
-import { momentPayload } from "@/src/protocol/payloads/help";
 import {
 	MOMENT_LASTS,
 	MOMENT_LIMIT,
-	MOMENT_TRAVEL_TIME,
 	MOMENTS_PER_AUTHOR,
 } from "@/src/rules/moments";
 import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
-import { eraseMoments, keepMoment, MOMENT_TOPIC } from "@/src/services/moments";
 import {
-	PATIENTLY,
-	refOf,
-	sendPayload,
-	toContact,
-} from "@/src/services/sending";
+	eraseMoments,
+	keepMoment,
+	MOMENT_TOPIC,
+	sendMoment,
+} from "@/src/services/moments";
 import { recognises, requireContact } from "@/src/services/standing";
 import {
 	addRecipient,
@@ -41,17 +38,8 @@ export function shareMoment(
 			if (!recognises(phone, contact))
 				throw new Refusal("momentForUnrecognised", { name: contact.name });
 			const sequence = await nextRevision(tx, contactId, MOMENT_TOPIC);
-			await sendPayload(
-				phone,
-				tx,
-				toContact(contactId),
-				momentPayload.make({ sequence, text }),
-				{
-					...PATIENTLY,
-					lifetime: MOMENT_LASTS - MOMENT_TRAVEL_TIME,
-					ref: refOf(MOMENT_TOPIC, await addRecipient(tx, id, contactId)),
-				},
-			);
+			const deliveryId = await addRecipient(tx, id, contactId);
+			await sendMoment(phone, tx, deliveryId, { sequence, text });
 		}
 	});
 }

@@ -1,8 +1,3 @@
-import {
-	clipPayload,
-	clipPiecePayload,
-	postPayload,
-} from "@/src/protocol/payloads/help";
 import { encodePoint } from "@/src/protocol/point";
 import { sizeRefusal, WALKIE_LIMIT } from "@/src/rules/attachments";
 import {
@@ -14,6 +9,7 @@ import {
 import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
+import { sendOwnPost } from "@/src/services/own-posts";
 import { takeFix } from "@/src/services/position";
 import {
 	erasePosts,
@@ -22,14 +18,9 @@ import {
 	postIdOf,
 	postRef,
 	requirePublicArea,
-	sendToEveryone,
 } from "@/src/services/posts";
 import { isTrusted, sosNoticeId } from "@/src/services/sos/others";
-import {
-	keepOwnFile,
-	manifestOf,
-	readPieces,
-} from "@/src/services/transfers/sending";
+import { keepOwnFile } from "@/src/services/transfers/sending";
 import type { Person } from "@/src/stores/contacts";
 import {
 	getPost,
@@ -42,7 +33,6 @@ import { rememberPermanently, saveAuthorMuted } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
 import { Refusal } from "@/src/text/refusal";
-import { Priority } from "@/src/transport/types";
 
 interface PostDraft {
 	type: WrittenType;
@@ -52,11 +42,11 @@ interface PostDraft {
 	withPosition?: boolean;
 }
 
-async function keepOwnPost(
+async function publish(
 	phone: Phone,
 	tx: Transaction,
 	content: PostContent,
-): Promise<{ id: string; serial: number }> {
+): Promise<void> {
 	const authorId = phone.me.get().id;
 	const serial = await nextRevision(tx, authorId, POST_TOPIC);
 	const id = postIdOf(phone, authorId, serial);
@@ -74,7 +64,7 @@ async function keepOwnPost(
 			limit: capsFor(content.type).perAuthor,
 		});
 	await erasePosts(phone, tx, displaced);
-	return { id, serial };
+	await sendOwnPost(phone, tx, id, serial);
 }
 
 /** A fix can be slow, so `stillWanted` is asked once it has come. */
@@ -92,12 +82,7 @@ export async function publishPost(
 		point: withPosition ? encodePoint(await takeFix(phone)) : null,
 	};
 	if (!stillWanted()) throw new Refusal("postAbandoned");
-	await phone.storage.transact(async (tx) => {
-		const { id, serial } = await keepOwnPost(phone, tx, content);
-		await sendToEveryone(phone, tx, postPayload.make({ ...content, serial }), {
-			ref: postRef(id),
-		});
-	});
+	await phone.storage.transact((tx) => publish(phone, tx, content));
 }
 
 export async function publishClip(
@@ -112,22 +97,11 @@ export async function publishClip(
 	await keepOwnFile(phone, clip.uri, async (tx, file) => {
 		const refusal = sizeRefusal("walkie", file.sizeBytes, "public");
 		if (refusal) throw refusal;
-		const { id, serial } = await keepOwnPost(phone, tx, {
+		await publish(phone, tx, {
 			...heading,
 			type: "walkie",
 			transferId: file.id,
 		});
-		await sendToEveryone(
-			phone,
-			tx,
-			clipPayload.make({ ...heading, ...manifestOf(file), serial }),
-			{ ref: postRef(id) },
-		);
-		for (const piece of await readPieces(phone, file, serial))
-			await sendToEveryone(phone, tx, clipPiecePayload.make(piece), {
-				ref: postRef(id, piece.index),
-				priority: Priority.media,
-			});
 	});
 }
 

@@ -1,4 +1,5 @@
 import type { Watchable } from "@/src/lib/watchable";
+import type { Mismatch } from "@/src/mesh/types";
 import type { OwnProfile } from "@/src/rules/profile";
 import type { Phone } from "@/src/services";
 import type { Me } from "@/src/services/identity";
@@ -35,6 +36,7 @@ export interface PhoneApi {
 	settings: Watchable<Settings>;
 	radio: Watchable<RadioState>;
 	nearby: Watchable<readonly NearbyPhone[]>;
+	mismatches: Watchable<readonly Mismatch[]>;
 	discoveryId: Watchable<Uint8Array>;
 	publicCard: Watchable<Uint8Array>;
 	ownProfile: Watchable<OwnProfile | null>;
@@ -60,6 +62,7 @@ export function exposePhone(phone: Phone): PhoneApi {
 		settings: readOnly(phone.settings),
 		radio: readOnly(phone.transport.state()),
 		nearby: readOnly(phone.nearby),
+		mismatches: readOnly(phone.mesh.mismatches),
 		discoveryId: readOnly(phone.mesh.discoveryId),
 		publicCard: readOnly(phone.publicCard),
 		ownProfile: readOnly(phone.profile.own),

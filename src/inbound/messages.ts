@@ -21,13 +21,22 @@ import {
 	raiseConversation,
 	updateConversation,
 } from "@/src/stores/conversations";
-import { type Message, markReadByThem } from "@/src/stores/messages";
+import {
+	type Message,
+	type MessageRow,
+	markReadByThem,
+} from "@/src/stores/messages";
 import { markSeen, wasSeen } from "@/src/stores/seen-runs";
 import type { Transaction } from "@/src/stores/transaction";
 import { labelled } from "@/src/text/labelled";
 import { summaryOfMessage } from "@/src/text/messages";
 import { nameInNotice } from "@/src/text/people";
-import { type Authored, fromContact, type PayloadHandler } from "./handler";
+import {
+	type Authored,
+	type DetailReader,
+	fromContact,
+	type PayloadHandler,
+} from "./handler";
 import { DETAIL_READERS } from "./message-details";
 
 type Sender = Person & { verified: boolean };
@@ -49,6 +58,23 @@ function announce(
 	});
 }
 
+interface Reading {
+	content: Pick<MessageRow, "type" | "body" | "detail">;
+	storeDetail?: ReturnType<DetailReader>;
+}
+
+/** Null refuses the message. One of a later release's type is kept whole, to be opened after an update. */
+export function readContent(
+	{ type: code, body, detail }: PayloadFields<typeof messagePayload>,
+	{ record }: Pick<Authored, "record">,
+	{ kind }: Conversation,
+): Reading | null {
+	const type = MESSAGE_TYPES[code];
+	if (!type) return { content: { type: "unknown", body: "", detail: record } };
+	const storeDetail = DETAIL_READERS[type]?.(body, detail, kind);
+	return storeDetail ? { content: { type, body, detail }, storeDetail } : null;
+}
+
 export async function receiveMessage(
 	phone: Phone,
 	tx: Transaction,
@@ -62,19 +88,17 @@ export async function receiveMessage(
 		contact,
 		signature,
 	} = from;
-	const { sequence, body, detail } = payload;
+	const { sequence } = payload;
 	if (await wasSeen(tx, conversationId, senderId, sequence)) return true;
 
-	const type = MESSAGE_TYPES[payload.type];
 	const conversation = await getConversation(tx, conversationId);
-	if (!type || !conversation) return false;
-	const storeDetail = DETAIL_READERS[type]?.(body, detail, conversation.kind);
+	const reading = conversation && readContent(payload, from, conversation);
+	if (!reading) return false;
 	const sentAt = phone.lifetime.now() - ageOf(from.arrival, PATIENTLY.lifetime);
 	if (await wasBlockedAt(tx, senderId, sentAt)) return false;
 	const writtenAt = sentAt - payload.waited * SECOND;
 	const position = reachablePosition(conversation, payload.position);
 	const clock = witnessPosition(conversation, position, writtenAt);
-	if (!storeDetail) return false;
 
 	await markSeen(tx, conversationId, senderId, sequence);
 	await updateConversation(tx, conversationId, clock);
@@ -82,19 +106,17 @@ export async function receiveMessage(
 	if (contact && writtenAt > contact.lastIncomingAt)
 		await updateContact(tx, contact.id, { lastIncomingAt: writtenAt });
 	const message = await recordMessage(phone, tx, {
+		...reading.content,
 		conversationId,
 		senderId,
 		sequence,
 		position,
-		type,
-		body,
 		state: "delivered",
 		unread: true,
 		writtenAt,
-		detail,
 		signature,
 	});
-	await storeDetail(phone, tx, message);
+	await reading.storeDetail?.(phone, tx, message);
 	announce(phone, tx, conversation, sender, message);
 	return true;
 }

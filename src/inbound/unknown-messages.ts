@@ -1,7 +1,4 @@
-import {
-	MESSAGE_TYPES,
-	messagePayload,
-} from "@/src/protocol/payloads/messages";
+import { messagePayload } from "@/src/protocol/payloads/messages";
 import type { Phone } from "@/src/services";
 import { answerSender } from "@/src/services/attachments/incoming";
 import { runInSteps } from "@/src/services/steps";
@@ -13,7 +10,7 @@ import {
 	nextUnknownMessage,
 	saveOpenedMessage,
 } from "@/src/stores/unknown-messages";
-import { DETAIL_READERS } from "./message-details";
+import { readContent } from "./messages";
 
 async function tryToOpen(
 	phone: Phone,
@@ -21,18 +18,17 @@ async function tryToOpen(
 	id: string,
 ): Promise<void> {
 	const kept = await getMessage(tx, id);
-	const fields = kept?.detail && messagePayload.decode(kept.detail);
-	const type = fields && MESSAGE_TYPES[fields.type];
-	if (!kept || !fields || !type) return;
-	const { body, detail } = fields;
+	if (!kept?.detail) return;
+	const record = kept.detail;
+	const fields = messagePayload.decode(record);
 	const conversation = await getConversation(tx, kept.conversationId);
-	const storeDetail =
-		conversation && DETAIL_READERS[type]?.(body, detail, conversation.kind);
-	if (!storeDetail) return;
+	const reading =
+		fields && conversation && readContent(fields, { record }, conversation);
+	if (!reading?.storeDetail) return;
 
-	const message = { ...kept, type, body, detail };
+	const message = { ...kept, ...reading.content };
 	await saveOpenedMessage(tx, message);
-	await storeDetail(phone, tx, message);
+	await reading.storeDetail(phone, tx, message);
 	// The pieces of its file were dropped, as no file was expected then.
 	const attachment = await getAttachment(tx, id);
 	if (attachment) await answerSender(phone, tx, attachment);

@@ -12,7 +12,7 @@ export const PLACE_LIMIT: TextLimit = { characters: 60, bytes: 360 };
 
 /** What a phone keeps of each. `strangers` is for all of them together. */
 export const POST_CAPS = {
-	written: { perAuthor: 20, strangers: 300 },
+	written: { perAuthor: 20, strangers: 600 },
 	clips: { perAuthor: 5, strangers: 20 },
 };
 

@@ -7,14 +7,17 @@ import { type Introducer, startIntroductions } from "./introduction";
 import { explainDamagedKeys } from "./keys/damage";
 import { eraseExpiredKeys } from "./keys/pair";
 import { renewKeysOnMeeting } from "./keys/renewal";
+import { resendMessages } from "./messages/resending";
 import { trackMessageStates } from "./messages/states";
 import { settleMode } from "./mode";
 import { maintainMoments } from "./moments";
 import { type NearbyPhone, watchNearby } from "./nearby";
+import { resendOwnPosts } from "./own-posts";
 import { maintainPosts } from "./posts";
 import { keepProfile, type ProfileKeeper } from "./profile";
 import { followHiddenCards } from "./profile/cards";
 import { keepRecognitionWindows } from "./recognition";
+import { startResending } from "./resending";
 import { maintainOthersSos } from "./sos/others";
 import { maintainOwnSos } from "./sos/own";
 import { maintainTransfers } from "./transfers/upkeep";
@@ -35,6 +38,7 @@ export function startServices(core: Core): Phone {
 	core.storage.background("mode", (tx) => settleMode(core, tx));
 	keepAgeCurrent(core);
 	trackMessageStates(core);
+	resendMessages(core);
 	keepRecognitionWindows(core);
 	eraseExpiredKeys(core);
 	explainDamagedKeys(core);
@@ -45,9 +49,11 @@ export function startServices(core: Core): Phone {
 	maintainGroups(core);
 	maintainTransfers(core);
 	maintainPosts(core);
+	resendOwnPosts(core);
 	maintainOwnSos(core);
 	maintainOthersSos(core);
 	maintainMoments(core);
+	startResending(core);
 	const nearby = watchNearby(core);
 	followHiddenCards(core, nearby);
 	return {

@@ -78,6 +78,13 @@ export async function getPost(db: Reader, id: string): Promise<Post | null> {
 	return (await selectPosts(db, "id = ?", id))[0] ?? null;
 }
 
+export function getPostRow(
+	db: Reader,
+	id: string,
+): Promise<Required<PostRow> | undefined> {
+	return db.get("SELECT * FROM posts WHERE id = ?", id);
+}
+
 export function listPosts(db: Reader): Promise<Post[]> {
 	return selectPosts(db, "1");
 }

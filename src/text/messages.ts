@@ -25,6 +25,7 @@ const TYPE_NAMES: Record<string, () => string> = {
 /** A message or chat event in one line, for lists and notifications. */
 export function summaryOfMessage(type: string, body: string): string {
 	if (type === "event") return eventText(body);
+	if (type === "unknown") return t`Update the app to see this message`;
 	const typeName = TYPE_NAMES[type];
 	return typeName ? labelled(typeName(), body) : body;
 }

@@ -131,7 +131,7 @@ test("it cannot get a forged, unsigned, misaddressed or malformed text in", asyn
 		{ body: " " },
 		{ body: "x".repeat(2001) },
 		{ sequence: 0 },
-		{ type: 99 },
+		{ type: -1 },
 		{ waited: -1 },
 	].map(textPayload);
 	for (const payload of [

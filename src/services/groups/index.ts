@@ -13,6 +13,7 @@ import { onProgress } from "../sending";
 import { correctOwnName, endGroup, sendJoin } from "./belonging";
 import { bidFarewell, dropMembership } from "./membership";
 import { sendRosters, strikeOff } from "./owning";
+import { resendMemberships } from "./resending";
 
 /** What settles a membership must arrive however long two phones are apart, so it outlasts its 72 hours. */
 function resendWhatExpired(core: Core): void {
@@ -115,6 +116,7 @@ export function maintainGroups(core: Core): void {
 	const { recognitionBegan, recognitionEnded, trustChanged, blocked } =
 		core.hooks;
 	resendWhatExpired(core);
+	resendMemberships(core);
 	core.hooks.renamed.add((tx, nickname) => spreadNickname(core, tx, nickname));
 	core.hooks.modeChanged.add(async (tx) => {
 		for (const { id } of await listGroupsWith(tx, core.me.get().id))

@@ -43,24 +43,36 @@ export async function invite(
 		true,
 	);
 	const secret = core.crypto.random(KEY_BYTES);
-	const membershipId = await openMembership(
+	const id = await openMembership(
 		core,
 		tx,
 		{ groupId, peerId: contactId },
 		secret,
 		"maker",
 	);
+	await sendInvitation(core, tx, { id, groupId, peerId: contactId }, secret);
+}
+
+export async function sendInvitation(
+	core: Core,
+	tx: Transaction,
+	membership: Pick<Membership, "id" | "groupId" | "peerId">,
+	secret: Uint8Array,
+): Promise<void> {
+	const { groupId, peerId: contactId } = membership;
+	const row = await getGroupRow(tx, groupId);
+	if (!row) return;
 	const invitation = groupInvitationPayload.make({
 		...row,
 		secret,
 		revision: await nextRevision(tx, contactId, groupId),
-		marks: everyone
+		marks: (await listMembers(tx, groupId))
 			.filter(({ mine, invited }) => !mine && !invited)
 			.map(({ id }) => memberMark(core.crypto, secret, id)),
 	});
 	await sendPayload(core, tx, toContact(contactId), invitation, {
 		...PATIENTLY,
-		ref: refOf("group invitation", membershipId),
+		ref: refOf("group invitation", membership.id),
 	});
 }
 

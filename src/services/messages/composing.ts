@@ -13,6 +13,7 @@ import {
 } from "@/src/services/conversations/channel";
 import { recordMessage } from "@/src/services/conversations/history";
 import type { Core } from "@/src/services/core";
+import type { Terms } from "@/src/services/resending";
 import { PATIENTLY } from "@/src/services/sending";
 import { requireActiveGroup, requireRecognised } from "@/src/services/standing";
 import { getAttachment } from "@/src/stores/attachments";
@@ -82,10 +83,13 @@ export async function dispatchMessage(
 	tx: Transaction,
 	conversation: Conversation,
 	message: MessageRow,
+	terms: Terms = { lifetime: PATIENTLY.lifetime },
 ): Promise<void> {
-	if (message.type === "event") return;
+	if (message.type === "event" || message.type === "unknown") return;
 	if (radioDenied(core)) return failMessage(core, tx, message.id, "permission");
-	const waited = Math.floor((core.lifetime.now() - message.writtenAt) / SECOND);
+	// The recipient counts whatever is missing from a full lifetime as time on the way.
+	const sentAt = core.lifetime.now() - (PATIENTLY.lifetime - terms.lifetime);
+	const waited = Math.floor((sentAt - message.writtenAt) / SECOND);
 	const payload = messagePayload.make({
 		...message,
 		waited: Math.min(Math.max(waited, 0), MAX_WAITED_SECONDS),
@@ -94,10 +98,14 @@ export async function dispatchMessage(
 	});
 	await sendInConversation(core, tx, conversation, payload, {
 		...PATIENTLY,
+		...terms,
 		ref: messageRef(message.id),
 	});
 	const attachment = message.detail && (await getAttachment(tx, message.id));
 	if (!attachment) return;
 	if (attachment.failure) await tellOffer(core, tx, attachment, false);
-	await sendPieces(core, tx, attachment);
+	const groupKey = core.keyring.live
+		.get()
+		.find(({ id }) => id === terms.pinnedKey);
+	await sendPieces(core, tx, attachment, 0, groupKey);
 }

@@ -1,6 +1,6 @@
 import type { Audience } from "@/src/mesh/types";
 import { channelOf } from "@/src/protocol/channels";
-import { sealedSecretFields } from "@/src/protocol/fields";
+import { nicknameField, sealedSecretFields } from "@/src/protocol/fields";
 import { acceptPayload } from "@/src/protocol/payloads/consent";
 import { defineRecord } from "@/src/protocol/record";
 import { WAVE_LIFETIME } from "@/src/rules/waves";
@@ -22,7 +22,10 @@ import { deleteWaveFrom, listWaves, type WaveRow } from "@/src/stores/waves";
 import { Priority } from "@/src/transport/types";
 
 const TOPIC = "accept";
-const unsentAccept = defineRecord(sealedSecretFields);
+const unsentAccept = defineRecord({
+	nickname: nicknameField,
+	...sealedSecretFields,
+});
 
 export function waveNoticeId(authorId: string): string {
 	return `wave-${authorId}`;

@@ -1,0 +1,183 @@
+import { readdirSync } from "node:fs";
+import { base64 } from "@scure/base";
+import { RELEASES, thawFamily } from "@/sim/freeze/release";
+import { inspectDisk, valuesOn } from "@/sim/inspection";
+import { chatOf, idOf } from "@/sim/people";
+import { readScreens } from "@/sim/screen-reading";
+import { createWorld } from "@/sim/world";
+import { startSearch } from "@/src/actions/find";
+import { joinGroup } from "@/src/actions/groups";
+import { sendText } from "@/src/actions/messages";
+import { acceptWave } from "@/src/actions/waves";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
+import { readCard } from "@/src/protocol/payloads/profile";
+import { selectAttachments } from "@/src/stores/attachments";
+import { listGroupInvitations } from "@/src/stores/groups";
+import { listMessages } from "@/src/stores/messages";
+import { listMoments } from "@/src/stores/moments";
+import { getPoint } from "@/src/stores/points";
+import { getContactCard } from "@/src/stores/profile";
+import { getTransfer } from "@/src/stores/transfers";
+import { listWaves } from "@/src/stores/waves";
+import { feedOf, sosOn } from "./help/square";
+import {
+	contactOf,
+	expectTalking,
+	read,
+	statesOf,
+	textsOf,
+} from "./support/scene";
+
+// sim/freeze/family.ts has the story. A failure here means that a feature no longer
+// writes again what was waiting: see its `onResend`.
+describe.each(readdirSync(RELEASES))(
+	"a family that parts on release %s, updates and meets again",
+	(version) => {
+		let world, a, b, c, d, group;
+		let overWifi = 0;
+		const bodiesIn = async (who, id) =>
+			(await read(who, listMessages, id, -1))
+				.filter(({ type }) => type !== "event")
+				.map(({ type, body }) => body || type)
+				.reverse();
+		const hoursAgo = (who, at) =>
+			Math.round((who.phone.lifetime.now() - at) / HOUR);
+
+		beforeAll(async () => {
+			// Another seed, or the phones would draw the random values that they drew before.
+			world = createWorld({ seed: 2 });
+			world.settle = () => world.run(20 * SECOND);
+			({ a, b, c, d } = await thawFamily(world, version));
+			[group] = valuesOn(b, "SELECT id FROM chat_groups");
+			world.wifi.meddle((bytes) => {
+				overWifi += bytes.length;
+				return bytes;
+			});
+			for (const other of [b, c, d]) world.link(a, other);
+			await world.run(5 * MINUTE);
+		});
+		afterAll(() => world.stop());
+
+		test("its history is whole, and what waited arrives once, in order and with its age", async () => {
+			const chat = [
+				"Delivered text",
+				"Large.zip",
+				"Carried text",
+				"Waiting text",
+				"Small.pdf",
+			];
+			for (const [who, other] of [
+				[a, b],
+				[b, a],
+			])
+				expect((await textsOf(who, other)).filter(Boolean)).toEqual(chat);
+			expect(await statesOf(a, b)).toEqual([
+				"read",
+				"delivered",
+				"delivered",
+				"delivered",
+				"delivered",
+			]);
+			const [sent, got] = [await chatOf(a, b), await chatOf(b, a)];
+			for (const [index, { sentOn }] of got.entries())
+				expect(Math.abs(sentOn - sent[index].sentOn)).toBeLessThan(5 * SECOND);
+			const point = sent.find(({ type }) => type === "point");
+			expect(await read(a, getPoint, "message", point.id)).toMatchObject({
+				lat: 48.858_37,
+			});
+		});
+
+		test("its files arrive, and the large one goes on from where it stopped", async () => {
+			expect(
+				await read(b, selectAttachments, "name <> '' ORDER BY name"),
+			).toMatchObject([
+				{ name: "Large.zip", status: "done", sizeBytes: 6_000_000 },
+				{ name: "Small.pdf", status: "done" },
+			]);
+			expect(overWifi).toBeLessThan(3_100_000);
+		});
+
+		test("its group gets what waited, and goes on", async () => {
+			await sendText(c.phone, group, "After the update");
+			await world.settle();
+			for (const member of [a, b, c]) {
+				expect(await bodiesIn(member, group)).toEqual([
+					"Delivered group text",
+					"Waiting group text",
+					"photo",
+					"After the update",
+				]);
+				expect(
+					await read(member, selectAttachments, "conversationId = ?", group),
+				).toMatchObject([{ status: "done" }]);
+			}
+		});
+
+		test("its moments, SOS, posts and profile arrive, and are no younger for it", async () => {
+			const moments = await read(b, listMoments);
+			expect(moments.map(({ text }) => text)).toEqual([
+				"Waiting moment",
+				"Delivered moment",
+			]);
+			expect(hoursAgo(b, moments[0].expiresAt)).toBe(-23);
+			const statuses = await sosOn(b);
+			expect(statuses.map(({ text }) => text).sort()).toEqual([
+				"Private SOS",
+				"Public SOS",
+			]);
+			expect(await sosOn(d)).toMatchObject([{ text: "Public SOS" }]);
+			const [[need], [clip]] = [
+				await feedOf(b, "need"),
+				await feedOf(b, "walkie"),
+			];
+			expect(need.text).toBe("Waiting post");
+			expect(await feedOf(c)).toHaveLength(2);
+			expect(await read(b, getTransfer, clip.transferId)).toMatchObject({
+				status: "done",
+			});
+			for (const { writtenAt } of [...statuses, need, clip])
+				expect(hoursAgo(b, writtenAt)).toBe(1);
+			const card = await read(a, getContactCard, idOf(b));
+			expect(readCard(base64.decode(card)).about).toBe("Waiting profile");
+		});
+
+		test("its contacts stay verified, and Find works as it was allowed", async () => {
+			for (const other of [b, c]) {
+				expect(await contactOf(a, other)).toMatchObject({
+					verified: true,
+					verifiedByThem: true,
+					findAllowed: false,
+					findAllowedByThem: true,
+				});
+				expect(await contactOf(other, a)).toMatchObject({
+					verified: true,
+					findAllowed: true,
+					findAllowedByThem: false,
+				});
+			}
+			await startSearch(a.phone, idOf(b));
+			await world.settle();
+			expect(b.device.notices.has(`find-${idOf(a)}`)).toBe(true);
+		});
+
+		test("a wave, a yes to a wave and an invitation that waited all lead to a chat", async () => {
+			await expectTalking(world, a, d);
+			const [wave] = await read(c, listWaves);
+			await acceptWave(c.phone, wave.id);
+			const [invitation] = await read(c, listGroupInvitations);
+			await joinGroup(c.phone, invitation.id);
+			await world.settle();
+			await sendText(c.phone, invitation.id, "Joined");
+			await expectTalking(world, b, c);
+			expect(await bodiesIn(a, invitation.id)).toEqual(["Joined"]);
+		});
+
+		test("every phone's screens and disk are sound", async () => {
+			for (const who of [a, b, c, d]) {
+				await readScreens(who.phone);
+				inspectDisk(who);
+				expect(valuesOn(who, "SELECT id FROM resends")).toEqual([]);
+			}
+		});
+	},
+);
