@@ -1,2 +1,3 @@
+import "./src/platform/phone/plural-rules";
 import "./src/app";
 import "expo-router/entry";
