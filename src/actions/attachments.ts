@@ -31,7 +31,7 @@ export interface ChosenFile extends Partial<Omit<FileDescription, "blur">> {
 	type: AttachmentType;
 	uri: string;
 	blur?: Uint8Array;
-	/** When it is known, a file that cannot go is refused before it is copied. */
+	/** If given, a file that is too large is refused before it is copied. */
 	sizeBytes?: number;
 }
 
@@ -114,7 +114,7 @@ export async function sendAttachment(
 	});
 }
 
-/** On either side. The receiver erases what has come. */
+/** Cancels a file that is being sent or received. The receiver erases the part that has arrived. */
 export function cancelAttachment(
 	phone: Phone,
 	messageId: string,
@@ -125,7 +125,7 @@ export function cancelAttachment(
 	});
 }
 
-/** The receiver's retry. The sender's is `retryMessage`. */
+/** Asks the sender again for a file that failed to arrive. A sender uses `retryMessage` instead. */
 export function requestAttachment(
 	phone: Phone,
 	messageId: string,

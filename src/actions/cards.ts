@@ -13,7 +13,7 @@ import { deleteHiddenCard, insertHiddenCard } from "@/src/stores/hidden-cards";
 import { getContactCard } from "@/src/stores/profile";
 import type { PeerId } from "@/src/transport/types";
 
-/** A contact, wherever they are, or the stranger on a link, if there still is one. */
+/** Whose photo to fetch: a contact, or the stranger on a link. The link is null once they have left range. */
 export type PhotoOwner = { contactId: string } | { link: PeerId | null };
 
 /** Starts or resumes the fetch. Resolves with the transfer's id, or null when no photo is on offer. */
@@ -38,7 +38,7 @@ export function requestPhoto(
 	});
 }
 
-/** A request that is still waiting does not leave. Pieces that have come are kept for the next tap. */
+/** Cancels a request that has not been sent yet. Pieces that have arrived are kept for the next try. */
 export async function withdrawPhotoRequest(
 	phone: Phone,
 	owner: PhotoOwner,
@@ -49,7 +49,7 @@ export async function withdrawPhotoRequest(
 		);
 }
 
-/** Only on this phone. Their waves still arrive. */
+/** Hides or shows a stranger's card on this phone. Their waves still arrive. */
 export function setCardHidden(
 	phone: Phone,
 	stranger: NearbyPhone,

@@ -15,7 +15,7 @@ import {
 } from "@/src/stores/contacts";
 import { Refusal } from "@/src/text/refusal";
 
-/** A name of the user's own for a contact, never sent. Blank removes it. */
+/** Sets the user's private name for a contact. A blank one removes it. */
 export function setLabel(
 	phone: Phone,
 	contactId: string,
@@ -34,7 +34,7 @@ export function setRevoked(
 	revoked: boolean,
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		// Find does not come back by itself with a restored recognition.
+		// Revoking also withdraws Find, and restoring recognition does not allow it again.
 		await updateContact(
 			tx,
 			contactId,
@@ -72,7 +72,7 @@ export function removeContact(phone: Phone, contactId: string): Promise<void> {
 	});
 }
 
-/** For anyone known by key. It sends nothing, and also withdraws Find. */
+/** Blocks anyone whose key is known, contact or not, and withdraws Find. They are not told. */
 export function blockPerson(phone: Phone, person: Person): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await insertBlock(tx, person, phone.lifetime.now());

@@ -12,12 +12,12 @@ const SAVE_WITHIN_MS = 300;
 /** What is being typed in one conversation. */
 export interface Draft {
 	text: Watchable<string>;
-	/** The text is in memory only. Each edit, and leaving, tries again. */
+	/** True while the text could not be saved. Each edit, and leaving the chat, tries again. */
 	saveFailed: Watchable<boolean>;
-	/** Takes up the stored draft. Stopping stores what is unsaved. */
+	/** Loads the saved draft. Call the result on leaving the chat, to save what is unsaved. */
 	resume(): Unsubscribe;
 	edit(text: string): void;
-	/** Empties the draft at once, so that typing can go on. If it rejects, the text is back. */
+	/** Empties the draft at once, so that typing can go on. If sending fails, the text is put back. */
 	send(): Promise<void>;
 }
 
@@ -30,7 +30,7 @@ export function openDraft(phone: Phone, conversationId: string): Draft {
 	const text = createWritable("");
 	const saveFailed = createWritable(false);
 	let cancelSave: Unsubscribe | null = null;
-	/** What failed sends have put back, so that several keep their order. */
+	/** The text that failed sends have put back. A further failure goes after it, to keep the order. */
 	let returned = "";
 
 	function save(): void {

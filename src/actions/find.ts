@@ -23,7 +23,7 @@ export function setRinging(
 	return storage.transact((tx) => find.seeking.setRinging(tx, contactId, on));
 }
 
-/** The sought person's Stop. */
+/** Ends a contact's search for this user. */
 export function stopSeeker({ find }: Phone, seekerId: string): Promise<void> {
 	return find.sought.stop(seekerId);
 }

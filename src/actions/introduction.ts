@@ -21,7 +21,7 @@ import type { Transaction } from "@/src/stores/transaction";
 
 const REACH_WITHIN = 30 * SECOND;
 
-/** `verifyCode`: the code from a contact's Verify screen, which cannot start a contact. */
+/** `verifyCode` means that the code came from a Verify screen, and cannot be used to add a contact. */
 export type InvitationOutcome =
 	"comparing" | "verifyCode" | "ownCode" | "blocked" | "notOurs";
 
@@ -112,7 +112,7 @@ export function confirmIntroduction(phone: Phone): Promise<void> {
 		const current = phone.introduction.get();
 		if (current.step !== "comparing" || current.confirmed) return;
 		await sendAnswer(phone, tx, current, true);
-		// Even with their yes in hand, they may have left since: the receipt for ours completes it.
+		// Even if they have confirmed, they may have left since. The contact is added once they acknowledge our confirmation.
 		moveIntroduction(phone, tx, { ...current, confirmed: true });
 	});
 }

@@ -9,7 +9,7 @@ import { getSeeker } from "@/src/stores/find";
 import type { Reader } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
 
-/** Takes one fix and sends it as a private message. Resolves with the message's id. */
+/** Reads the GPS position once and sends it as a private message. Resolves with the message's id. */
 export async function sendPosition(
 	phone: Phone,
 	conversationId: string,
@@ -22,7 +22,7 @@ export async function sendPosition(
 	});
 	const detail = encodePoint(await takeFix(phone));
 	return phone.storage.transact(async (tx) => {
-		// A fix can be slow, and a Stop meanwhile is a change of mind.
+		// GPS can be slow. A user who stopped this contact's search meanwhile no longer wants to be found.
 		if ((await lastStop(tx)) !== stopBefore) throw new Refusal("searchStopped");
 		const content = { type: "point", body: "", detail } as const;
 		return (await composeMessage(phone, tx, conversationId, content)).id;

@@ -72,7 +72,7 @@ export function saveAvatar(
 	});
 }
 
-/** Blank removes it. */
+/** Saves a text field and who may see it. A blank text removes the field. */
 export function saveWritten(
 	phone: Phone,
 	field: WrittenField,
@@ -93,7 +93,7 @@ interface NewPhoto extends Pick<PhotoOffer, "blur" | "width" | "height"> {
 	uri: string;
 }
 
-/** With null the photo stays. `warned`: the user has just read that a public photo's limits can be bypassed. */
+/** With a null `photo`, only the audience changes. Making it public needs `warned`: the user has just read the warning. */
 export async function savePhoto(
 	phone: Phone,
 	photo: NewPhoto | null,
@@ -120,7 +120,7 @@ export async function savePhoto(
 	});
 }
 
-/** The next photo keeps a narrow audience, and never starts out public. */
+/** Keeps the audience for the next photo, except that public falls back to contacts. */
 export function removePhoto(phone: Phone): Promise<void> {
 	return edit(phone, async (tx) => {
 		const { photo } = (await getOwnProfile(tx)).audiences;

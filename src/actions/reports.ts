@@ -9,7 +9,7 @@ import {
 } from "@/src/stores/reports";
 import { Refusal } from "@/src/text/refusal";
 
-/** A note to self. Nobody receives it. */
+/** Saves a report on this phone. Nobody receives it. */
 export function fileReport(
 	phone: Phone,
 	{ id, name, avatar }: Person,

@@ -6,7 +6,7 @@ import { requireNormalMode } from "@/src/services/standing";
 import type { Mode, Settings } from "@/src/stores/settings";
 import { Refusal } from "@/src/text/refusal";
 
-/** Either way the phone ends up unlisted and not Sociable, until the user says otherwise. */
+/** Any change of mode turns Listed and Sociable off, until the user turns them on again. */
 export async function switchMode(phone: Phone, mode: Mode): Promise<void> {
 	const mayChoose = phone.me.get().age >= NORMAL_MODE_AGE;
 	if (mode === phone.settings.get().mode)

@@ -38,7 +38,7 @@ export function raiseSos(
 	);
 }
 
-/** A fix can be slow. It joins only the status for which it was asked. */
+/** GPS can be slow, so the position is added only if the SOS is still at `revision`. */
 export async function addPositionToSos(
 	phone: Phone,
 	revision: number,
@@ -51,7 +51,7 @@ export async function addPositionToSos(
 	});
 }
 
-/** Goes to whoever the SOS went to, and takes its note and place off their phones. */
+/** Tells everyone who got the SOS that the user is safe, and removes its note and place from their phones. */
 export function markSafe(phone: Phone): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const sos = await getOwnSos(tx);
@@ -64,7 +64,7 @@ export function markSafe(phone: Phone): Promise<void> {
 	});
 }
 
-/** Until its author sends a newer status. */
+/** Hides someone's SOS until they send a newer status. */
 export function hideSos(phone: Phone, authorId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await rememberPermanently(tx, authorId);

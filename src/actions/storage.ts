@@ -8,7 +8,7 @@ import {
 	listMessagesWithFiles,
 } from "@/src/stores/storage-use";
 
-/** Texts, the user's own posts, every SOS and the evidence in reports stay. */
+/** Deletes one kind of stored data. Texts, the user's own posts, every SOS and the evidence in reports are always kept. */
 export function freeStorage(phone: Phone, kind: ClearableKind): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		tx.afterCommit(phone.storage.scrub);

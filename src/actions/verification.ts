@@ -30,7 +30,7 @@ export function verificationCode(phone: Phone): string {
 export function confirmWords(phone: Phone, contactId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const contact = await requireContact(tx, contactId);
-		// As in normal mode: verifying is how a contact gets past protected mode.
+		// Judged as if in normal mode, or a protected user could never verify an unverified contact.
 		const recognition = recognitionOf(contact, "normal", phone.lifetime.now());
 		if (!isRecognised(recognition))
 			throw new Refusal("unrecognised", { recognition });
@@ -43,7 +43,7 @@ export function confirmWords(phone: Phone, contactId: string): Promise<void> {
 	});
 }
 
-/** Someone else holds this chat's other end, so nothing more passes in it. */
+/** Different words mean that someone else is at the other end, so this ends the chat. */
 export function rejectWords(phone: Phone, contactId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await updateContact(tx, contactId, {

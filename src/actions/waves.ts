@@ -42,7 +42,7 @@ export function waveAt(phone: Phone, discoveryId: string): Promise<void> {
 			personId: null,
 			sealingKey,
 		});
-		// A wave's ID stands for its author's consent, so it goes back to that author alone.
+		// Quoting a wave's ID makes its author's phone accept at once, so quote only a wave that came over this same link.
 		const theirs = (await listWaves(tx)).find(
 			(waiting) => waiting.discoveryId !== null && waiting.link === target.link,
 		);
@@ -89,7 +89,7 @@ export function acceptWave(phone: Phone, waveId: string): Promise<string> {
 	return phone.storage.transact((tx) => accept(phone, tx, waveId));
 }
 
-/** Sends nothing, so the waver cannot tell it from distance. */
+/** Sends nothing, so the waver cannot tell being ignored from being out of range. */
 export function ignoreWave(phone: Phone, waveId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const wave = await getWave(tx, waveId);

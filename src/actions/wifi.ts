@@ -3,7 +3,7 @@ import type { Phone } from "@/src/services";
 import { requireRecognised } from "@/src/services/standing";
 import { getAttachment } from "@/src/stores/attachments";
 
-/** The user's answer for one large file, on either side. No pauses it; yes goes on, or tries again. */
+/** Records whether the user, as sender or receiver, allows Wi-Fi for one large file. No pauses it; yes resumes or retries it. */
 export function chooseWifi(
 	phone: Phone,
 	messageId: string,

@@ -13,7 +13,10 @@ interface Alert {
 	text(name: string | null): NoticeText;
 }
 
-/** Nothing silences a verified contact's SOS. Others are not named, as a notification has no room for a badge. */
+/**
+ * Notifies the user of an alert or SOS. A verified contact's SOS always notifies. Unverified authors
+ * are rate-limited, and go unnamed because a notification has no room for a badge.
+ */
 export async function raiseAlert(
 	phone: Phone,
 	tx: Transaction,

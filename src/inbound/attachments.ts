@@ -106,7 +106,7 @@ async function receiveOffer(
 		return true;
 	}
 	if (!(await hearOfFile(tx, attachment, revision))) return true;
-	// Only the user undoes their own cancel.
+	// A file that the user cancelled stays cancelled, even if the sender offers it again.
 	if (attachment.status === "done" || attachment.failure === "declined")
 		await answerSender(phone, tx, attachment);
 	else if (withdrawn)
@@ -156,7 +156,7 @@ export const attachmentHandlers: PayloadHandler[] = [
 			await receiveRequest(phone, tx, contact.id, sequence, pieces);
 		else if (attachment && outcome === "whole")
 			await endTransfer(phone, tx, attachment.transferId, null);
-		// The user's own cancel must stand, or a later `wanted` would send the file after all.
+		// Keep the user's own cancellation, or a later `wanted` answer would send the file after all.
 		else if (
 			attachment &&
 			outcome !== "whole" &&

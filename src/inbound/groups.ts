@@ -42,7 +42,7 @@ import type { Transaction } from "@/src/stores/transaction";
 import { fromAuthor, type PayloadHandler } from "./handler";
 import { receiveMessage } from "./messages";
 
-/** From the other end of a membership that has not ended. */
+/** Handles a payload on the channel between a group's owner and one member, while that membership lasts. */
 function onMembership<Fields>(
 	type: PayloadType<Fields>,
 	handle: (
@@ -62,7 +62,7 @@ function onMembership<Fields>(
 			const group = membership && (await getGroupRow(tx, membership.groupId));
 			if (!group || membership.peerId !== authorId) return false;
 			const sentAt = phone.lifetime.now() - ageOf(arrival, PATIENTLY.lifetime);
-			// Two farewells that crossed confirm each other.
+			// If both sides ended it at once, their farewell is still acknowledged, so that they stop resending it.
 			const taken =
 				membership.expiresAt === null
 					? await handle(phone, tx, payload, membership, group, sentAt)
@@ -73,7 +73,7 @@ function onMembership<Fields>(
 	);
 }
 
-/** A newcomer has seen none of the messages that would have set their clock. */
+/** Sets a new member's conversation clock from the owner's, as they have seen no earlier message. */
 async function catchUpClock(
 	tx: Transaction,
 	groupId: string,

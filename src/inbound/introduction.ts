@@ -51,7 +51,7 @@ export const introductionHandlers: PayloadHandler[] = [
 				equalBytes(ongoing.secret.sealedSecret, sealed.sealedSecret)
 			)
 				return true;
-			// Of two scans that crossed, the lower id's counts. Any other finds the code used.
+			// If both people scanned at once, the scan by the lower id wins. Any other second scan is refused, as a code works once.
 			const givesWay =
 				ongoing && !ongoing.reached && from.authorId < phone.me.get().id;
 			const shown = givesWay ? ongoing.shown : current;
@@ -69,7 +69,7 @@ export const introductionHandlers: PayloadHandler[] = [
 		introductionAnswerPayload,
 		async (phone, tx, { nickname }, from) => {
 			const current = phone.introduction.get();
-			// A yes whose receipt was lost gets another, as their side completes only with it.
+			// A repeated confirmation is acknowledged again: their phone adds the contact only once it has our receipt.
 			if (current.step !== "comparing" || current.personId !== from.authorId)
 				return endedInContact(phone, from);
 			if (!cameDirectlyOn(current.channel, from)) return false;

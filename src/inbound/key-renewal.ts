@@ -20,7 +20,7 @@ import { fromContact, type PayloadHandler } from "./handler";
 // Daily renewal leaves five at most; more is a contact trying to fill the table.
 const MAX_KEYS_PER_PAIR = 12;
 
-/** The new key is stored before the answer leaves, and seals nothing until the other side uses it. */
+/** The new key is stored before the answer is sent, but is not used for sending until the contact has used it. */
 async function answerOffer(
 	phone: Phone,
 	tx: Transaction,

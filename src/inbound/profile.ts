@@ -47,7 +47,7 @@ export const profileHandlers: PayloadHandler[] = [
 			const channel = channelOf("contact", contact.id);
 			if (!(await allowRequest(phone, tx, channel))) return false;
 			const profile = await getOwnProfile(tx);
-			// Removed, replaced or kept from them: the answer is the same, their card as it is now.
+			// Whether the photo was removed, replaced or hidden from them, they just get the current card, and cannot tell which.
 			await ((await mayServe(phone, tx, profile, channel, sha256))
 				? servePhoto(phone, tx, profile, channel, pieces)
 				: phone.profile.tell(tx, contact.id));
@@ -59,7 +59,7 @@ export const profileHandlers: PayloadHandler[] = [
 		"sealed",
 		strangerPhotoRequestPayload,
 		async (phone, tx, { sha256, pieces, replySecret }, { arrival }) => {
-			// An answer to what was sealed to the identity key would tie the card to that key.
+			// Answering a request sealed to the identity key would reveal whose card this is.
 			if (arrival.hops !== 1 || sealedTo(phone, arrival) !== "waveKey")
 				return false;
 			const channel = channelOf("photo", arrival.link);

@@ -39,7 +39,7 @@ async function takeSos(
 	const urgent = isEmergency(sos.status);
 
 	if (sos.status === "withdrawn") {
-		// A contact's private copy may still be on its way, so their card stays.
+		// A verified contact's private SOS may still be on its way, so their card stays.
 		if (trusted && last) await saveSos(tx, { ...row, since: last.since });
 		else await eraseSos(phone, tx, id);
 	} else if (urgent || trusted) {

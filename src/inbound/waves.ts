@@ -109,7 +109,7 @@ export const waveHandlers: PayloadHandler[] = [
 				id: waveIdOf(phone.crypto, authorId, payload),
 				authorId,
 				nickname: payload.nickname,
-				// Acting on one in a request would show its sender which neighbour holds the key.
+				// Ignored in a wave sealed to our identity key: acting on it would show the sender which nearby phone holds that key.
 				discoveryId:
 					payload.discoveryId && sealedTo(phone, arrival) === "waveKey"
 						? bytesToHex(payload.discoveryId)
@@ -123,7 +123,8 @@ export const waveHandlers: PayloadHandler[] = [
 					Math.floor(Math.min(arrival.remaining, WAVE_LIFETIME)),
 			};
 
-			// Anyone can claim a discovery ID, so only a key that we asked, or proof of having our wave, is consent given already.
+			// Their wave counts as accepting ours only if it quotes our wave's ID, or comes from a key
+			// that we waved at. A discovery ID is not enough, as anyone can claim one.
 			const ours =
 				(payload.crosses &&
 					(await getSentWave(tx, bytesToHex(payload.crosses)))) ??
@@ -137,7 +138,7 @@ export const waveHandlers: PayloadHandler[] = [
 			}
 
 			if (!(await putInInbox(phone, tx, wave))) return false;
-			// Of two waves that crossed in the air, the lower goes again with that proof.
+			// If both waved at once, the wave with the lower ID is sent again, quoting the other, which completes consent.
 			const crossed =
 				wave.discoveryId && (await latestWaveSentTo(tx, wave.discoveryId));
 			if (crossed && crossed.id < wave.id)
@@ -151,7 +152,7 @@ export const waveHandlers: PayloadHandler[] = [
 		acceptPayload,
 		async (phone, tx, accept, { authorId, subject, arrival }) => {
 			const wave = await getSentWave(tx, subject);
-			// The reply key outlives its wave, so that an Accept whose receipt was lost gets another.
+			// A repeated Accept is acknowledged again, in case the first receipt was lost. The reply key is kept for this.
 			if (!wave) return (await recognisedContact(phone, tx, authorId)) !== null;
 			if (wave.personId !== null && wave.personId !== authorId) return false;
 			const secret = takePairSecret(
@@ -163,7 +164,7 @@ export const waveHandlers: PayloadHandler[] = [
 			if (wave.crossed && !(await recognisedContact(phone, tx, authorId)))
 				return false;
 			await deleteSentWave(tx, wave.id);
-			// Consent completed when the waves crossed, and must not start the window twice.
+			// Consent was completed when both waved, so this only adds the key and does not restart the 24 hours.
 			if (wave.crossed) {
 				await addPairKey(phone, tx, authorId, secret, "held");
 				return true;

@@ -14,7 +14,7 @@ import { type Attachment, findAttachment } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
 import { fromContact, type PayloadHandler } from "./handler";
 
-/** Taken only from the contact's own link, never through a relay. */
+/** Accepts a payload only over the contact's direct link, never through a relay. */
 function fromNeighbour<Fields>(
 	type: PayloadType<Fields>,
 	handle: (

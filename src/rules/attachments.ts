@@ -14,7 +14,7 @@ export const WALKIE_LIMIT = 60 * SECOND;
 /** The longest that still fits the mesh with room for any recorder's container. */
 export const VOICE_LIMIT = 90 * SECOND;
 
-/** How often receivers can have one file's pieces sent again. */
+/** How many times receivers can ask for one file's pieces again. */
 export const MAX_RESENDS = 32;
 
 const STEM_BYTES = 120;
@@ -26,7 +26,7 @@ const INVISIBLE =
 	/[\p{Cc}\p{Cs}\u061c\u200b\u200e\u200f\u2028-\u202e\u2060-\u2069\ufeff]/gu;
 const RESERVED = /[/\\:*?"<>|%#]/g;
 
-/** A name that shows what it is, and that every file system takes as one plain name. */
+/** Cleans a file name, so that it cannot disguise its extension and is valid on every file system. */
 export function safeFileName(given: string): string {
 	const name = given
 		.replace(INVISIBLE, "")
@@ -40,7 +40,7 @@ export function safeFileName(given: string): string {
 	return (clipToBytes(stem, STEM_BYTES).trim() || NAMELESS) + extension;
 }
 
-/** Null when a file of this size may go. Sender and receiver both ask. */
+/** Null when a file of this size is allowed. Both the sender and the receiver check it. */
 export function sizeRefusal(
 	type: AttachmentType,
 	sizeBytes: number,

@@ -1,11 +1,11 @@
 import { createView } from "@noble/ciphers/utils.js";
 
-/** An avatar is 32 bits, and every value draws one. Takes the first four bytes. */
+/** An avatar is any 32-bit number. This makes one from the first four bytes. */
 export function avatarFrom(bytes: Uint8Array): number {
 	return createView(bytes).getUint32(0);
 }
 
-/** How many looks each part has. The order is fixed: each part is one digit of the number. */
+/** How many variants each part has. Never reorder them: an avatar's number has one mixed-radix digit for each part. */
 export const AVATAR_PARTS = {
 	colour: 12,
 	shape: 6,

@@ -17,7 +17,7 @@ import {
 } from "./date-locale";
 
 const OLDEST_AGE = 120;
-/** Up to this age, "25" could as well mean the century before. */
+/** A two-digit year is also tried in the previous century, if that gives at most this age. */
 const OLDEST_AGE_BY_SHORT_YEAR = 104;
 const LONGEST_TEXT = 100;
 
@@ -26,13 +26,13 @@ type Problem = "incomplete" | "impossible" | "future" | "ambiguous" | "tooOld";
 export type BirthDateReading =
 	{ ok: true; date: string; age: number } | { ok: false; reason: Problem };
 
-/** One way to take what was typed. */
+/** One possible reading of what was typed. */
 type Guess = Record<DateField, string> & { calendar: Calendar };
 
 const YEAR_FIRST: DateField[] = ["year", "month", "day"];
 const WIDTHS = { day: [2, 1], month: [2, 1], year: [4] };
 
-/** Each era with the year before its first. */
+/** Each era's names, and the Gregorian year before its year 1. */
 const ERAS: [RegExp, number][] = [
 	[/令和|^R\.?\d/i, 2018],
 	[/平成|^H\.?\d/i, 1988],
@@ -95,7 +95,7 @@ function guessesIn(text: string, locale: string, calendar: Calendar): Guess[] {
 	if (numbers.length !== 3) return [];
 	if (order[0] !== "year")
 		return [guess(numbers, first.length > 2 ? YEAR_FIRST : order)];
-	// Where the year belongs first but was typed last, nothing says which is the day.
+	// The locale puts the year first but it was typed last, so day and month could be in either order.
 	if (third.length > 2)
 		return [
 			guess(numbers, ["day", "month", "year"]),

@@ -8,11 +8,11 @@ import { SECOND } from "@/src/lib/durations";
 export interface ConversationClock {
 	/** The highest position so far. */
 	position: number;
-	/** The conversation's seconds, less this phone's lifetime seconds. */
+	/** Add this to the phone's lifetime in seconds to get the conversation's time. */
 	clockOffset: number;
 }
 
-// More than a century: any wrong clock passes, but one message cannot use up the numbers.
+// Over a century: enough for any wrong clock, yet one message cannot push positions past the safe integers.
 const LONGEST_LEAP = 2 ** 32;
 
 function seconds(lifetime: number): number {
@@ -33,7 +33,7 @@ export function tickClock(
 	};
 }
 
-/** Cut short, not refused: an honest member passes on a leap that a newcomer never saw. */
+/** Caps a claimed position instead of refusing it: an honest member's clock may include a leap that this phone never saw. */
 export function reachablePosition(
 	clock: ConversationClock,
 	claimed: number,

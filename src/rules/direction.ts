@@ -3,7 +3,7 @@ const RIGHT_TO_LEFT_LETTER =
 
 const ISOLATED = /\u2068[^\u2068\u2069]*\u2069/g;
 
-/** A passage runs the way of its first letter, isolated names aside. */
+/** A text's direction is that of its first letter, ignoring names wrapped by `isolated`. */
 export function directionOf(text: string): "ltr" | "rtl" {
 	const firstLetter = /\p{L}/u.exec(text.replace(ISOLATED, ""))?.[0] ?? "";
 	return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? "rtl" : "ltr";

@@ -10,7 +10,7 @@ interface Excerpt {
 	after: string;
 }
 
-/** The least number up to `most` that passes, where all above it pass too. */
+/** Binary search for the smallest number up to `most` that passes. Every larger number must pass too. */
 function smallestWhere(
 	most: number,
 	passes: (number: number) => boolean,

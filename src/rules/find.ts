@@ -4,10 +4,10 @@ import type { RecognitionFacts } from "./recognition";
 export const SEARCH_LASTS = 10 * MINUTE;
 export const RING_LASTS = 60 * SECOND;
 export const CHALLENGE_LASTS = 30 * SECOND;
-/** A second Stop within this time makes the seeker wait as long again. */
+/** A seeker who is stopped twice within this time must wait this long before searching again. */
 export const STOP_WAIT = 10 * MINUTE;
 
-/** How the sought phone ends a search. `unseen`: it could not tell its owner. */
+/** Why the sought phone ended a search. `unseen` means that it could not show its user the notification. */
 export const DECLINES = ["stopped", "withdrawn", "unseen"] as const;
 export type Decline = (typeof DECLINES)[number];
 export type SearchOutcome = Decline | "ended" | "timedOut";

@@ -1,12 +1,12 @@
 import { DAY, HOUR } from "@/src/lib/durations";
 import { clipToBytes } from "./text";
 
-/** The owner and pending invitations count. */
+/** Includes the owner and those who are invited but have not joined. */
 export const MAX_GROUP_SIZE = 16;
 export const MAX_INVITATIONS_PER_CONTACT = 10;
 /** Sixteen names of this size fit one packet. */
 const ROSTER_NAME_BYTES = 400;
-/** How long a replaced group key still opens once every member has written under a later one. */
+/** How long a replaced group key can still decrypt, once every member has used a newer one. */
 export const OLD_GROUP_KEY_LIFETIME = 7 * DAY;
 /** How long a phone keeps trying to say that a membership has ended. */
 export const FAREWELL_LIFETIME = 30 * DAY;

@@ -1,7 +1,7 @@
 import getDistance from "geolib/es/getDistance";
 import getGreatCircleBearing from "geolib/es/getGreatCircleBearing";
 
-/** In metres. Arrival is declared within the two fixes' error, kept between these. */
+/** In metres. The user has arrived when nearer than the two positions' combined error, clamped to this range. */
 const ARRIVAL = { least: 5, most: 20 };
 const DIRECTIONS = [
 	"north",
@@ -27,7 +27,7 @@ export interface Course {
 	/** Whole degrees clockwise from north. */
 	bearing: number;
 	arrived: boolean;
-	/** The fixes' error exceeds the distance, so the bearing may be far out. */
+	/** The GPS error exceeds the distance, so the bearing may be very wrong. */
 	rough: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { BoundedMap } from "@/src/lib/bounded-map";
 import { foldForSearch } from "./search";
 
-// Cyrillic and Greek capitals, and marks, over the Latin capitals that they pass for.
+// Each character in the first string can pass for the Latin capital below it.
 const DISGUISES = "АВЕКМНОРСТУХІЈЅԀӀΑΒΕΖΗΙΚΜΝΟΡΤΥΧ01L|";
 const DISGUISED = "ABEKMHOPCTYXIJSDIABEZHIKMNOPTYXOIII";
 const ANY_DISGUISE = new RegExp(`[${DISGUISES}]`, "g");
@@ -13,12 +13,12 @@ function outline(name: string): string {
 		)
 		.replace(/[\s\p{P}]/gu, "")
 		.replace(/RN/g, "M");
-	// A lock or tick beside a name makes it more convincing, not someone else's.
+	// Symbols are ignored, so "Ana ✓" counts as a look-alike of "Ana".
 	return whole.replace(/\p{S}/gu, "") || whole;
 }
 
 const MOST_OUTLINES = 4096;
-/** Every card on a screen is compared with the same contacts, who can change their nicknames without end. */
+/** Cached, as every card is compared with the same contacts. Bounded, as contacts can keep changing their nicknames. */
 const knownOutlines = new BoundedMap<string, string>(MOST_OUTLINES);
 
 function knownOutline(name: string): string {
@@ -29,7 +29,7 @@ function knownOutline(name: string): string {
 	return fresh;
 }
 
-/** Adds a warning, and proves nothing: who someone is rests on their key alone. */
+/** Finds someone whose name looks like `claimed`. Use it only to warn: identity rests on keys, never on names. */
 export function findNamesake<Named extends { name: string; nickname: string }>(
 	people: readonly Named[],
 	claimed: string,

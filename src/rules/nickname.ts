@@ -19,7 +19,7 @@ const SPACES = /[\p{White_Space}\u2800\uFFFC\u{1D159}]+/gu;
 // Joiners, variation selectors and tags stay: emoji, Persian and Indic names need them.
 const INVISIBLE =
 	/(?!\p{Join_Control}|\p{Variation_Selector}|[\u{E0020}-\u{E007F}])[\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\uFFF9-\uFFFB]/gu;
-// Anywhere else they would only let two names differ unseen.
+// Outside those uses, they would only let two different names look identical.
 const IDLE_TAGS =
 	/(\u{1F3F4}[\u{E0030}-\u{E007A}]{3,7}\u{E007F})|[\u{E0020}-\u{E007F}]/gu;
 const IDLE_JOINERS =
@@ -27,7 +27,7 @@ const IDLE_JOINERS =
 const PILED_MARKS = /([\p{M}\p{Join_Control}]{5})[\p{M}\p{Join_Control}]+/gu;
 const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
 
-/** One line, with nothing invisible in it and no pile of marks. */
+/** Makes one line of it, without invisible characters or long stacks of combining marks. */
 export function tidyLine(typed: string): string {
 	const line = typed
 		.replace(SPACES, " ")
@@ -38,7 +38,7 @@ export function tidyLine(typed: string): string {
 		.replace(PILED_MARKS, "$1")
 		.replace(SPACES, " ")
 		.trim();
-	// One removal can lay bare another; the receiving phone must find none left.
+	// Removing one character can expose another, so repeat until nothing changes. Receivers refuse an untidy name.
 	return line === typed ? line : tidyLine(line);
 }
 

@@ -103,7 +103,7 @@ export function barePicture(
 	};
 }
 
-/** What a receiver asks before any decoder sees the bytes. */
+/** Whether a received file holds only pixels, within the size limit. Check this before decoding it. */
 export function isBarePicture(file: Uint8Array, edge: number): boolean {
 	const bare = barePicture(file);
 	return (

@@ -21,7 +21,7 @@ const VIEWERS_IN: Record<FieldAudience, readonly Viewer[]> = {
 	public: ["verified", "contact", "stranger"],
 };
 
-/** With the blur, the fullest profile still fits a public card. */
+/** Chosen so that the longest profile, with its blurred photo, still fits a public card. */
 export const WRITTEN_LIMITS: Record<WrittenField, TextLimit> = {
 	about: { characters: 160, bytes: 700 },
 	availability: { characters: 40, bytes: 240 },
@@ -39,7 +39,7 @@ export const PHOTO_SERVING = {
 	stranger: 4,
 	allStrangers: 20,
 };
-/** An owner who can no longer reach a viewer cannot tell them to drop a copy, so every copy ends by itself. */
+/** How long a fetched photo is kept. Copies expire because an owner who is out of reach cannot ask for their removal. */
 export const PHOTO_COPY_LASTS = { contact: DAY, stranger: 15 * MINUTE };
 export const MAX_HIDDEN_CARDS = 500;
 
@@ -81,7 +81,7 @@ export interface Circumstances {
 	age: number;
 }
 
-/** Null when it may be. */
+/** What stops this field from being public, or null if nothing does. */
 export function obstacleToPublic(
 	field: ProfileField,
 	{ mode, age }: Circumstances,
@@ -90,7 +90,7 @@ export function obstacleToPublic(
 	return field === "photo" && age < ADULT_AGE ? "age" : null;
 }
 
-/** Whether this kind of viewer gets anything at all, be it only a name. */
+/** Whether this kind of viewer sees anything of the user, even just a name. */
 export function isSeenBy(
 	viewer: Viewer,
 	{ mode, listed }: Circumstances,
@@ -99,7 +99,7 @@ export function isSeenBy(
 	return mode === "normal" && (viewer === "contact" || listed);
 }
 
-/** The one decision on who gets what: cards, updates, photo requests and previews all ask it. */
+/** The profile as this viewer may see it. Cards, updates, photo requests and previews all go through here. */
 export function cardFor(
 	viewer: Viewer,
 	{ values, audiences }: OwnProfile,

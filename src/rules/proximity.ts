@@ -16,15 +16,21 @@ const NEAR: Band = { level: "near", floor: -70, ceiling: Infinity };
 const MEDIUM: Band = { level: "medium", floor: -84, ceiling: NEAR.floor };
 const FAR: Band = { level: "far", floor: -Infinity, ceiling: MEDIUM.floor };
 
-/** In dB: a reading this close to the band still counts for it, and none counts for more than the cap. */
+/** In dB. A reading within MARGIN of the band counts as inside it, and one outside counts for at most CAP. */
 const MARGIN = 1.5;
 const CAP = 8;
-/** In dB-seconds. A passing body weakens a signal and nothing strengthens one, so farther takes more proof. */
+/**
+ * The evidence needed to change level, in dB-seconds. Farther needs more, as a
+ * passing body weakens a signal but nothing strengthens one.
+ */
 const PROOF = { nearer: 12, farther: 18 };
-/** The seconds that the two averages remember, and the dB between them that begin and end a trend. */
+/** The time constants of the two moving averages, in seconds, then the gap between them, in dB, that begins and ends a trend. */
 const MEMORY = { recent: 2, earlier: 8 };
 const TREND = { begins: 4, ends: 2.5 };
-/** In dB. Without it, one large step would hide a turn for many seconds. */
+/**
+ * The most that the slow average may trail the fast one, in dB. Otherwise one
+ * large jump would hide a change of direction for many seconds.
+ */
 const LONGEST_LAG = 5;
 
 export interface Proximity {
@@ -80,7 +86,7 @@ export function hearSignal(
 		};
 	}
 
-	// A lone reading after a pause says no more than any other.
+	// A reading counts for at most one second, however long the pause before it.
 	const seconds = Math.min(Math.max(at - before.heardAt, 0) / SECOND, 1);
 	const follow = (average: keyof typeof MEMORY): number =>
 		dBm + (before[average] - dBm) * Math.exp(-seconds / MEMORY[average]);

@@ -24,7 +24,7 @@ export type Recognition =
 	| "revoked"
 	| "blocked";
 
-/** What a new wave, from either side, cannot undo. */
+/** What stops a new wave, from either side, from restarting the chat. Null if nothing does. */
 export function obstacleToWaves(
 	contact: RecognitionFacts | null,
 ): "revoked" | "mismatched" | null {

@@ -11,9 +11,12 @@ export type SosStatus = (typeof SOS_STATUSES)[number];
 export const SOS_AUDIENCES = ["verified", "everyone"] as const;
 export type SosAudience = (typeof SOS_AUDIENCES)[number];
 
-/** Few enough bytes that an SOS does not queue among files. */
+/** Small enough for an SOS to be sent ahead of files. */
 export const SOS_NOTE_LIMIT: TextLimit = { characters: 280, bytes: 1700 };
-/** From its arrival, so that no relay can silence it by cutting its lifetime. */
+/**
+ * A verified contact's SOS stays at least this long after arriving, so
+ * that a relay cannot hide it by shortening its lifetime.
+ */
 export const VERIFIED_SOS_STAYS = DAY;
 export const STRANGERS_SOS_KEPT = 1000;
 

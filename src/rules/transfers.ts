@@ -8,10 +8,10 @@ export const PIECE_BYTES = 8192;
 /** How long a file may stay unfinished on the mesh, and pieces wait for their manifest. */
 export const TRANSFER_PATIENCE = 72 * HOUR;
 
-/** Pieces never take the last of the disk, so that no sender can stop texts from being stored. */
+/** Free bytes that incoming files may not use, so that a sender cannot fill the disk and block texts. */
 export const DISK_RESERVE = 50_000_000;
 
-/** Files of which pieces, but no manifest, have come. */
+/** How many files may have pieces stored before their manifest has arrived. */
 export const UNANNOUNCED_FILES = { perAuthor: 16, perScope: 48 };
 
 /** One bit a piece. A file on the mesh has at most 32. */
@@ -21,7 +21,7 @@ export function fitsMesh(sizeBytes: number): boolean {
 	return sizeBytes <= MESH_FILE_LIMIT;
 }
 
-/** None for a file that is too large for the mesh. */
+/** Empty for a file that is too large for the mesh. */
 export function pieceIndexes(sizeBytes: number): number[] {
 	const length = fitsMesh(sizeBytes) ? Math.ceil(sizeBytes / PIECE_BYTES) : 0;
 	return Array.from({ length }, (_, index) => index);

@@ -7,14 +7,14 @@ export interface LocalAddress {
 	prefixLength: number;
 }
 
-/** How a phone's Wi-Fi stands. */
+/** The state of a phone's Wi-Fi. */
 export interface Survey {
 	switchedOn: boolean;
 	canHost: boolean;
 	addresses: LocalAddress[];
 }
 
-/** Best first. The host listens; on a shared network, the sender. */
+/** Ways to connect, best first. The hotspot's host listens for the connection; on a shared network, the sender does. */
 export const ROUTES = ["shared", "senderHosts", "receiverHosts"] as const;
 export type Route = (typeof ROUTES)[number];
 
@@ -45,7 +45,7 @@ export function awaitsWifi(file: {
 
 const { IPv4 } = ipaddr;
 
-/** The own address from which `target` may be dialled: it must be private, and on that same network. */
+/** Which of this phone's addresses may dial `target`. Null unless the target is private and on the same subnet. */
 export function addressFacing(
 	target: string,
 	own: readonly LocalAddress[],
@@ -74,7 +74,7 @@ export function sharedAddress(own: Survey, other: Survey): string | null {
 	);
 }
 
-/** Both phones work this out alike. */
+/** Both phones run this on the same inputs, so they agree on the route. */
 export function chooseRoute(
 	sender: Survey,
 	receiver: Survey,

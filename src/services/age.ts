@@ -2,7 +2,7 @@ import { getIdentity, updateIdentity } from "@/src/stores/identity";
 import type { Core } from "./core";
 import { meOn } from "./identity";
 
-/** Also on each return to the screen, as the app may run for weeks between starts. */
+/** Updates the user's age at start and whenever the app comes to the foreground, as it may run for weeks. */
 export function keepAgeCurrent({ platform, storage, me, onStop }: Core): void {
 	function recheck(): void {
 		storage.background("age", async (tx) => {

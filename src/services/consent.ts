@@ -18,13 +18,13 @@ interface Consent {
 	nickname: string;
 	secret: PairSecret;
 	keyState: KeyState;
-	/** Both compared the six words on the way. */
+	/** True if they compared the six words while adding each other. */
 	inPerson: boolean;
-	/** How long ago the other side gave theirs. */
+	/** How long ago the other person consented, in milliseconds. */
 	age: number;
 }
 
-/** Both have agreed. A key that was a contact before rejoins its history. */
+/** Adds the contact once both people have consented. A former contact gets their old chat back. */
 export async function completeConsent(
 	core: Core,
 	tx: Transaction,

@@ -25,11 +25,11 @@ export interface Core {
 	keyring: Keyring;
 	signing: KeyPair;
 	me: Writable<Me>;
-	/** What strangers get while this phone is listed. */
+	/** The profile card that strangers see while this phone is listed. */
 	publicCard: Writable<Uint8Array>;
 	/** The conversation whose screen is open. */
 	onScreen: Writable<string | null>;
 	hooks: Hooks;
-	/** Ties a subscription or timer to the phone's life. */
+	/** Registers a clean-up to run when the phone stops. */
 	onStop(cleanUp: Unsubscribe): void;
 }

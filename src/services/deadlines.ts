@@ -27,7 +27,7 @@ export function keepDeadline(core: Core, deadline: Deadline): void {
 			const at = await next(tx);
 			const now = lifetime.now();
 			if (at === null || at > now) return at;
-			// Its change to the table asks for the next check.
+			// `due` changes the table, and that commit triggers the next check.
 			await due(tx, now);
 			return null;
 		}),

@@ -19,7 +19,7 @@ export interface Me {
 	nickname: string;
 	avatar: number;
 	age: number;
-	/** The clock has gone back, which lowers nobody's age. */
+	/** True if the phone's date has gone back. The age is not lowered by that. */
 	dateLooksWrong: boolean;
 }
 

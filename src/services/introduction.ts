@@ -16,7 +16,7 @@ export const INTRODUCTION_TOPIC = "introduction";
 const ANSWER_TOPIC = "answer";
 export const INTRODUCTION_LIFETIME = 10 * MINUTE;
 
-/** Over a direct link only, but across a hiccup of that link. */
+/** Sent over a direct link only, and sent again if that link drops for a moment. */
 export const FACE_TO_FACE: Delivery = {
 	priority: Priority.control,
 	lifetime: INTRODUCTION_LIFETIME,
@@ -43,7 +43,7 @@ export interface Comparison {
 	theirNickname: string | null;
 	secret: PairSecret;
 	channel: string;
-	/** The code that this phone had up when it scanned, as they may have scanned too. */
+	/** The code that this phone was showing when it scanned, in case the other person scanned it at the same time. */
 	shown?: Showing;
 }
 
@@ -87,7 +87,7 @@ export function moveIntroduction(
 	tx.afterCommit(() => introduction.set(next));
 }
 
-/** From here on the two talk under their own secret, which the code does not reveal. */
+/** Starts comparing the six words. From here on, both phones use a new secret that the QR code does not reveal. */
 export async function beginComparison(
 	phone: Introducer,
 	tx: Transaction,
@@ -115,7 +115,7 @@ export async function beginComparison(
 	return comparison;
 }
 
-/** The nickname goes only with a yes, so a stranger who snaps the code learns no name. */
+/** The nickname is sent only with a confirmation, so a stranger who photographs the code learns no name. */
 export function sendAnswer(
 	core: Core,
 	tx: Transaction,
@@ -140,7 +140,7 @@ export async function advanceComparison(
 	const { personId, confirmed, theirNickname, secret } = comparison;
 	if (!confirmed || theirNickname === null)
 		return moveIntroduction(phone, tx, comparison);
-	// Their screen may close before our yes gets there, so a working key stays in use until they use this one.
+	// They may close the screen before our confirmation arrives, so an existing key stays in use until they use the new one.
 	const known =
 		phone.keyring.liveKeysOf(channelOf("contact", personId)).length > 0;
 	await completeConsent(phone, tx, {

@@ -5,7 +5,7 @@ import {
 } from "@/src/lib/watchable";
 import type { SettingsStore } from "@/src/stores/settings";
 
-/** The card on the air. A protected phone has none, exactly like an unlisted one. */
+/** The card that this phone shows to strangers. A protected phone has none, so it looks exactly like an unlisted one. */
 export function watchListing(
 	settings: SettingsStore,
 	publicCard: Watchable<Uint8Array>,

@@ -8,7 +8,7 @@ import type { Core } from "./core";
 export interface NearbyPhone extends Pick<Neighbour, "link" | "listing"> {
 	/** In hex. */
 	discoveryId: string;
-	/** Set once it has proved to be a contact who may be recognised. */
+	/** Set once the phone has proved that it belongs to a recognised contact. */
 	contactId: string | null;
 }
 

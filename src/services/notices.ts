@@ -22,7 +22,7 @@ function chatNoticeId(conversationId: string): string {
 	return `chat-${conversationId}`;
 }
 
-/** One notice a conversation, and none while the user is looking at it. */
+/** Each conversation has at most one notification, and gets none while the user is looking at it. */
 export function notifyOfChat(
 	core: Core,
 	tx: Transaction,

@@ -2,7 +2,7 @@ import { isBarePicture, PHOTO_EDGE_LIMIT } from "@/src/rules/picture";
 import { fitsMesh } from "@/src/rules/transfers";
 import type { Core } from "./core";
 
-/** The only way from a file to the screen. Null unless it is a picture that is safe to decode. */
+/** The URI to draw a stored picture from, or null if it is unsafe to decode. Screens must get every picture's URI here. */
 export async function drawableUri(
 	{ platform: { files } }: Core,
 	name: string,

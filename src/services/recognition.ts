@@ -10,10 +10,11 @@ import { keepDeadline } from "./deadlines";
 import { giveUpOn } from "./sending";
 import { recognisedContact } from "./standing";
 
-// A change of mode can end hundreds at once, and one new ID serves for all.
+// A change of mode can end hundreds of recognitions at once. They are
+// disconnected together, so the discovery ID changes only once.
 const gatherDisconnected = createBatchedEffect<string>();
 
-/** Carries out what follows from a change to a contact's facts, or to the mode. */
+/** Call after a change to a contact or to the mode. It updates keys, links and the outbox, and runs the recognition hooks. */
 export async function settleRecognition(
 	core: Core,
 	tx: Transaction,

@@ -18,7 +18,7 @@ import type { Core } from "./core";
 
 export type Delivery = Omit<Sending, "audience" | "payload">;
 
-/** Waits, rides on other phones, and is sent again until it is confirmed. */
+/** Stored for up to 72 hours, carried by other phones, and sent again until it is confirmed. */
 export const PATIENTLY: Delivery = {
 	priority: Priority.text,
 	lifetime: 72 * HOUR,
@@ -27,7 +27,7 @@ export const PATIENTLY: Delivery = {
 	confirm: true,
 };
 
-/** Over the audience's own link, now or never. */
+/** Sent at once over a direct link to the recipient, or dropped. */
 export const DIRECTLY: Delivery = {
 	priority: Priority.control,
 	lifetime: 30 * SECOND,
@@ -83,7 +83,7 @@ export function refOf(topic: string, id: string): string {
 	return `${topic}:${id}`;
 }
 
-/** Follows the sendings named with `refOf(topic, id)`. */
+/** Calls the listener when a payload sent with `refOf(topic, id)` is relayed, delivered or expires. */
 export function onProgress(
 	core: Core,
 	topic: string,
@@ -101,7 +101,7 @@ export function onProgress(
 	);
 }
 
-/** Withdraws all that waits for a channel, and tells its senders that it expired. */
+/** Cancels everything queued for a channel, and reports each as expired. */
 export async function giveUpOn(
 	core: Core,
 	tx: Transaction,

@@ -85,7 +85,7 @@ export function requireNormalMode(context: StandingContext): void {
 		throw new Refusal("unrecognised", { recognition: "paused" });
 }
 
-/** Whether this phone speaks and listens on a channel that it has keys for. */
+/** Whether this phone may now send and receive on a channel that it has keys for. */
 export async function isChannelOpen(
 	context: StandingContext,
 	db: Reader,

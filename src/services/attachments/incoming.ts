@@ -11,7 +11,7 @@ import type { Core } from "../core";
 import { forgetReceived, reopenTransfer } from "../transfers/outcome";
 import { tellOfFile } from "./news";
 
-/** Tells the sender how the file stands here. A group hears only that it is wanted. */
+/** Tells the sender the file's status on this phone. In a group, only requests for missing pieces are sent. */
 export async function answerSender(
 	core: Core,
 	tx: Transaction,
@@ -53,7 +53,7 @@ export async function afterReceiving(
 	attachment: Attachment,
 ): Promise<void> {
 	const { id, transferId, failure } = attachment;
-	// Seeing its bubble fill was not reading it.
+	// The message may have been marked read while its file was still arriving, so mark it unread now that it can be opened.
 	if (!failure) await markUnread(tx, id);
 	if (failure === "withdrawn" || failure === "declined")
 		await forgetReceived(core, tx, transferId);

@@ -54,7 +54,7 @@ export async function withdrawPieces(
 		await core.mesh.cancel(tx, { ref: messageRef(id, index) });
 }
 
-/** Hands the mesh every piece but those that the receiver `has`. */
+/** Sends every piece except those that the receiver `has`. */
 export async function sendPieces(
 	core: Core,
 	tx: Transaction,
@@ -84,7 +84,7 @@ export async function sendPieces(
 		});
 }
 
-/** A receiver asks for the rest. */
+/** Answers a receiver's request for the pieces that it lacks. */
 export async function resendPieces(
 	core: Core,
 	tx: Transaction,
@@ -95,7 +95,7 @@ export async function resendPieces(
 	if (failure === "withdrawn") return tellOffer(core, tx, attachment, true);
 	if (resends >= MAX_RESENDS) return;
 	const group = await getGroupRow(tx, conversationId);
-	// Under a later key, members who joined since could read it.
+	// Resend under the original group key, or members who joined since could read the file.
 	const firstKey = core.keyring
 		.liveKeysOf(channelOf("group", conversationId))
 		.find(({ rank }) => rank === groupRank);
@@ -108,8 +108,9 @@ export async function resendPieces(
 }
 
 /**
- * Follows the message itself, and each `piece`. It is `relayed` once other phones have taken
- * them all. No receipt makes it `delivered`: only the recipient's word that the hash matched.
+ * Tracks the sending of one `piece` or, when that is null, of the message itself. The
+ * message is `relayed` once other phones have taken every part. It is `delivered` only
+ * when the recipient reports that the file's hash matched.
  */
 export async function followPart(
 	core: Core,
@@ -120,7 +121,7 @@ export async function followPart(
 ): Promise<void> {
 	const { id, transferId, sizeBytes, status, failure } = attachment;
 	const inGroup = attachment.groupRank !== null;
-	// The cancellation may have overtaken the message, and meant nothing then.
+	// The cancellation may have arrived before the message and been ignored, so send it again.
 	if (failure === "withdrawn" && piece === null && progress === "delivered")
 		await tellOffer(core, tx, attachment, true);
 	if (failure) return;

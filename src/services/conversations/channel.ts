@@ -10,7 +10,7 @@ export const MESSAGE_TOPIC = "message";
 
 type ChatDelivery = Delivery & { pinnedKey?: number };
 
-/** Names the sending of a message, or of one piece of its file. */
+/** The outbox reference of a message, or of one piece of its file. */
 export function messageRef(messageId: string, piece?: number): string {
 	return refOf(
 		MESSAGE_TOPIC,

@@ -37,7 +37,7 @@ export function searchNotice({ id, name, avatar, ringUntil }: Seeker): Notice {
 	};
 }
 
-/** Left behind by a search that the user did not stop, so that a short one cannot pass unnoticed. */
+/** Shown after a search that the user did not stop, so that even a short one is noticed. */
 export function pastSearchNotice(seeker: Seeker): Notice {
 	return {
 		...searchNotice(seeker),
@@ -49,7 +49,7 @@ export function pastSearchNotice(seeker: Seeker): Notice {
 
 /** The notifications and the one ringer that all seekers share. */
 export interface Alerts {
-	/** Whether the user can see it. The phone rings only if so. */
+	/** Shows the search's notification, and resolves with whether the user can see it. The phone rings only if they can. */
 	raise(seeker: Seeker): Promise<boolean>;
 	hush(seekerId: string): void;
 	clear(seekerId: string): void;
@@ -61,7 +61,7 @@ export interface Alerts {
 
 export function createAlerts({ platform, onStop }: Core): Alerts {
 	const { notifications, permissions, foreground, ringer, clock } = platform;
-	/** What each standing notice was posted for. */
+	/** For each notification on show, the kind and the search that it was posted for. */
 	const posted = new Map<string, string>();
 	const ringingFor = new Set<string>();
 	const opened = new Set<string>();
@@ -69,7 +69,7 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 	const testEnd = createAlarm(clock);
 	const inTurn = createTurns();
 
-	/** In order, or a slow start could outlast the Stop that followed it. */
+	/** Runs steps one at a time, or a ring that is slow to start could begin after its Stop. */
 	function inOrder(step: () => Promise<unknown>): Promise<boolean> {
 		return inTurn(step).then(Boolean, (error) => {
 			log.failure("alert", error);

@@ -10,14 +10,14 @@ interface Challenge {
 }
 
 interface Challenges {
-	/** The same one until it is spent or expires, so that crossing requests do not void each other's. */
+	/** Returns the same challenge until it is used or expires, so that overlapping requests do not invalidate each other. */
 	issue(seekerId: string, search: number): Uint8Array;
 	/** True at most once for each challenge. */
 	spend(seekerId: string, search: number, echo: Uint8Array): boolean;
 	cancel(seekerId: string): void;
 }
 
-/** One for each seeker, in memory only: a restart voids them all. */
+/** A seeker must echo a random challenge, which stops replayed requests. Challenges are kept in memory only. */
 export function createChallenges({ crypto, lifetime }: Core): Challenges {
 	const issued = new Map<string, Challenge>();
 

@@ -5,7 +5,7 @@ import { type Delivery, DIRECTLY, PATIENTLY } from "../sending";
 export const REQUEST_TOPIC = "find request";
 export const ANSWER_TOPIC = "find answer";
 
-/** Requests and answers cross other phones, but wait on none. */
+/** Other phones may relay a request or answer at once, but do not store it for later. */
 export const NOW_OR_NEVER: Delivery = { ...DIRECTLY, relay: true };
 
 /** The end of a search must get through even if the link has dropped. */

@@ -43,7 +43,7 @@ export function startFind(core: Core): Find {
 			else alerts.setTesting(false);
 		}),
 	);
-	// After the Stop that may have launched the app.
+	// Runs last: if a notification's Stop button launched the app, that search must end before the others resume.
 	storage.background("find restart", sought.resume);
 
 	return { seeking, sought, alerts };

@@ -37,14 +37,14 @@ import {
 
 /** This phone's side of the searches for its user. Each `id` is a seeker's. */
 export interface Sought {
-	/** For a seeker whose permission has been checked. */
+	/** Handles a request. The caller has checked that this seeker is allowed to search. */
 	hear(tx: Transaction, id: string, request: FindRequest): Promise<boolean>;
 	close(tx: Transaction, id: string, outcome: SearchOutcome): Promise<void>;
 	/** Tells the user of each running search again, and declines those that cannot be shown. */
 	retell(tx: Transaction): Promise<void>;
 	/** After a restart: the notices come back, but no ring does. */
 	resume(tx: Transaction): Promise<void>;
-	/** These two end the sound before they touch the disk, which may be busy or full. */
+	/** `stop` and `silence` end the sound before they write to the disk, which may be busy or full. */
 	stop(id: string): Promise<void>;
 	silence(id: string): Promise<void>;
 }
@@ -52,7 +52,7 @@ export interface Sought {
 export function createSought(core: Core, alerts: Alerts): Sought {
 	const { lifetime, storage } = core;
 	const challenges = createChallenges(core);
-	/** A Stop holds from the tap, even if the disk will not take it yet. */
+	/** Seekers whom the user has stopped, until that is saved. A Stop must work even if the disk is full. */
 	const unsavedStops = new Set<string>();
 
 	async function answer(
@@ -90,7 +90,7 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		);
 	}
 
-	/** The user first, and only then the seeker. */
+	/** Notifies the user of the search, and answers the seeker only once the user can see it. */
 	async function tell(tx: Transaction, id: string): Promise<void> {
 		if (unsavedStops.has(id)) return close(tx, id, "stopped");
 		const shown = await getSeeker(tx, id);

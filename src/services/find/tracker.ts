@@ -18,7 +18,7 @@ const ANSWER_WITHIN = 14 * SECOND;
 
 /** What the seeker knows just now. */
 export interface Tracking {
-	/** How the last answer came. `waiting`: it is too soon to miss one. */
+	/** How the last answer arrived. `waiting` means that the search has only just started. */
 	reach: "waiting" | "direct" | "relayed" | "none";
 	level: Level;
 	trend: Trend;
@@ -36,9 +36,9 @@ export function wantsRing({ ring }: Tracking): boolean {
 	return ring === "asking" || ring === "ringing";
 }
 
-/** One running search: what is in memory only, and its timers. */
+/** The in-memory state and timers of one running search. */
 export interface Tracker {
-	/** Spends the challenge in hand. */
+	/** The fields for the next request. Each challenge is echoed only once. */
 	wishes(): Pick<FindRequest, "echo" | "ring">;
 	hear(answer: FindAnswer, hops: number): void;
 	startRing(ring: number): void;
@@ -98,7 +98,7 @@ export function startTracker(
 	}
 
 	const stopSeeking = core.mesh.seek(channelOf("contact", contactId), (dBm) => {
-		// No level unless their phone has just said that they are being told.
+		// Show no signal level unless their phone has recently confirmed that its user was notified.
 		if (!told) return;
 		const heard = hearSignal(proximity, core.lifetime.now(), dBm);
 		if (!heard || heard === proximity) return;
@@ -123,7 +123,7 @@ export function startTracker(
 		hear(answer, hops) {
 			challenge = answer.challenge;
 			if (!answer.told) return;
-			// A first direct answer is followed by a reading, so Not detected need not flash in between.
+			// After a first direct answer, wait for the signal reading to set `reach`, or "Not detected" would flash in between.
 			if (hops > 1 || told) set("reach", hops > 1 ? "relayed" : "direct");
 			told = true;
 			restartTimer("reach", ANSWER_WITHIN, loseReach);

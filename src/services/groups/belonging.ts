@@ -85,7 +85,7 @@ export async function sendJoin(
 	const { id, groupId } = membership;
 	const group = await getGroupRow(tx, groupId);
 	if (!group?.wrappedSecret) return;
-	// A paused group holds people whom protected mode tells nothing.
+	// A paused group has unverified members, to whom protected mode sends nothing.
 	if (
 		group.state !== "joining" &&
 		!(await isChannelOpen(core, tx, channelOf("group", groupId)))
@@ -107,7 +107,7 @@ export async function sendJoin(
 	);
 }
 
-/** For a nickname that changed while the group was paused. */
+/** Sends the owner the user's nickname if the roster has an old one, as after a change while the group was paused. */
 export async function correctOwnName(
 	core: Core,
 	tx: Transaction,
@@ -125,7 +125,7 @@ export async function correctOwnName(
 		await sendJoin(core, tx, membership);
 }
 
-/** Only what never left has failed: a group's messages end at `relayed`. */
+/** Fails only the messages that are still queued. For a group's message, `relayed` already counts as sent. */
 async function stopSendingTo(
 	core: Core,
 	tx: Transaction,
@@ -136,7 +136,7 @@ async function stopSendingTo(
 		await core.hooks.progress.run(tx, messageRef(id), "expired");
 }
 
-/** The history stays. Only leaving is announced. */
+/** Ends the group on this phone, and keeps its history. Others are told only when the user leaves. */
 export async function endGroup(
 	core: Core,
 	tx: Transaction,

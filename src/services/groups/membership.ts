@@ -53,7 +53,7 @@ export function sendOnMembership(
 	);
 }
 
-/** Ends it without a word. */
+/** Deletes the membership without telling the other side. */
 export async function dropMembership(
 	core: Core,
 	tx: Transaction,
@@ -66,7 +66,7 @@ export async function dropMembership(
 	await core.mesh.cancel(tx, { ref: refOf("group invitation", id) });
 }
 
-/** Ends it, and keeps the channel just to say so. */
+/** Ends the membership and tells the other side. Its channel is kept until they have been told. */
 export async function bidFarewell(
 	core: Core,
 	tx: Transaction,

@@ -29,7 +29,7 @@ async function giveUpKey(
 	await raiseConversation(tx, chatId);
 }
 
-/** A key that no longer opens stops its own chat, which says why, and nothing else. */
+/** A key that cannot be decrypted stops only its own chat, and a line in that chat says why. */
 export function explainDamagedKeys(core: Core): void {
 	const { damaged } = core.keyring;
 	function explain(keys: readonly KeyRow[]): void {

@@ -36,7 +36,7 @@ interface NewKey extends Partial<Pick<KeyRow, "rank" | "state" | "expiresAt">> {
 	role: ChannelRole;
 }
 
-/** The usable keys of one channel or, with none, of all. */
+/** The usable keys of `channel` or, if that is absent, of every channel. */
 interface Refreshed {
 	channel?: Channel;
 	keys: LiveKey[];
@@ -45,14 +45,14 @@ interface Refreshed {
 /** The stored keys, and which of them the mesh may use now. */
 export interface Keyring {
 	live: Watchable<readonly LiveKey[]>;
-	/** The latest rows that would not unwrap. They are left out of `live`. */
+	/** The keys most recently found to be undecryptable. They are left out of `live`. */
 	damaged: Watchable<readonly KeyRow[]>;
 	liveKeysOf(channel: Channel): readonly LiveKey[];
 	add(tx: Transaction, key: NewKey): Promise<number>;
 	remove(tx: Transaction, channel: Channel): Promise<void>;
-	/** After a change to a channel's keys or to whether it is open. Without a channel, all of them. */
+	/** Reloads `live`. Call it when a channel's keys change, or it opens or closes. Without a channel, it reloads all. */
 	refresh(tx: Transaction, channel?: Channel): Promise<void>;
-	/** A secret as it may lie in the database: under a key from the secure store. */
+	/** Encrypts a secret for the database, under a key from the secure store. */
 	wrap(secret: Uint8Array): Uint8Array;
 	unwrap(wrapped: Uint8Array): Uint8Array;
 }

@@ -30,7 +30,7 @@ export interface PairSecret extends SealedSecret {
 	role: "maker" | "taker";
 }
 
-/** Null for a throw-away key that nothing can be sealed to. */
+/** Makes a secret for this pair, sealed to the contact's throw-away key. Null if that key is invalid. */
 export async function makePairSecret(
 	{ crypto, me }: Core,
 	db: Reader,
@@ -72,7 +72,7 @@ export async function addPairKey(
 	});
 }
 
-/** Once a contact uses a key, the older ones last only as long as packets under them can. */
+/** Once a contact has used a key, older keys are kept only until packets sealed with them have expired. */
 export async function noteKeyHeard(
 	core: Core,
 	tx: Transaction,

@@ -21,7 +21,7 @@ async function offerRenewal(
 		({ id }) => id === keyId,
 	);
 	if (!key) return;
-	// The same offer until it is answered, so that an answer is good whenever it comes.
+	// Repeat the same offer until it is answered, so that a late answer still works.
 	const wrappedThrowAway =
 		key.wrappedThrowAway ?? keyring.wrap(crypto.random(KEY_BYTES));
 	await updateKey(tx, keyId, { wrappedThrowAway });

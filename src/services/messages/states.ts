@@ -66,7 +66,7 @@ export function trackMessageStates(core: Core): void {
 			: advanceMessage(tx, id, progress));
 	});
 
-	// A file may be unfinished with nothing left in the outbox to expire.
+	// An unfinished file may have nothing left in the outbox to expire, so it is failed here.
 	core.hooks.recognitionEnded.add(async (tx, contactId) => {
 		for (const { id, transferId, mine, failure } of await listUnfinished(
 			tx,

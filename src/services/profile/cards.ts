@@ -25,7 +25,7 @@ export function avatarOfStranger({
 	return readCard(listing?.card).avatar ?? standInAvatar(discoveryId);
 }
 
-/** The avatar on the card that a wave came from, so that the two can be told to be one person. */
+/** The avatar on the waver's card in Nearby, so that the user can see which card a wave came from. */
 export function avatarOfWaver(
 	wave: { authorId: string; discoveryId: string | null; link: string },
 	phones: readonly NearbyPhone[],
@@ -39,7 +39,7 @@ export function avatarOfWaver(
 		: standInAvatar(wave.discoveryId ?? wave.authorId);
 }
 
-/** The same stranger after a rotation, a new link, or both. */
+/** Finds the same stranger again after their discovery ID, their link or both have changed. */
 export function followStranger(
 	last: NearbyPhone,
 	phones: readonly NearbyPhone[],
@@ -55,7 +55,7 @@ export function followStranger(
 	);
 }
 
-/** Blank cards are all alike, so one is known by its ID, and across a rotation by its link. */
+/** What identifies a hidden card: its content's hash or, as blank cards are all alike, its discovery ID and link. */
 export function markOf(
 	{ crypto }: Core,
 	{ listing, discoveryId, link }: NearbyPhone,
@@ -78,7 +78,7 @@ export function isHidden(
 	);
 }
 
-/** Moves a blank card's mark along as its ID or its link changes, so that the other may change next. */
+/** Keeps a blank card hidden by updating its mark whenever its discovery ID or its link changes. */
 export function followHiddenCards(
 	core: Core,
 	nearby: Watchable<readonly NearbyPhone[]>,

@@ -26,7 +26,7 @@ import { DIRECTLY, refOf, sendPayload, toContact } from "../sending";
 import { expectFile } from "../transfers/receiving";
 import { BRIEFLY, serialOf } from "./photo-packets";
 
-/** A stranger has no name to file a photo under, so its hash stands in for the author. */
+/** A stranger's key is unknown, so their photo is filed under its own hash in place of an author's id. */
 export const PHOTO_SCOPES = {
 	contact: "contact's photo",
 	stranger: "stranger's photo",
@@ -138,7 +138,7 @@ function isOffered(sha256: string, offer: PhotoOffer | null): boolean {
 	return offer !== null && bytesToHex(offer.sha256) === sha256;
 }
 
-/** Drops what was fetched from a contact, or with null from strangers, but for the photo still on offer. */
+/** Deletes the photos fetched from a contact (from strangers, if `contactId` is null), except the one still offered. */
 export async function dropCopies(
 	tx: Transaction,
 	contactId: string | null,
@@ -148,7 +148,7 @@ export async function dropCopies(
 		if (!isOffered(sha256, offer)) await deleteCopy(tx, id);
 }
 
-/** A stranger tells of a withdrawn photo by a card that lacks it. */
+/** Deletes a stranger's photo once their card no longer offers it. */
 export async function reviewStrangersCopies(
 	core: Core,
 	tx: Transaction,

@@ -17,14 +17,17 @@ import { reviewServings } from "./serving";
 export const PROFILE_TOPIC = "profile";
 
 export interface ProfileKeeper {
-	/** Null for the moment that it takes to load. */
+	/** Null until it has loaded. */
 	own: Watchable<OwnProfile | null>;
 	/** Runs `write`, then tells everyone whose view it changed, and nobody else. */
 	edit(tx: Transaction, write: () => Promise<void>): Promise<void>;
 	tell(tx: Transaction, contactId: string): Promise<void>;
 }
 
-/** Follows cards, links and settings, but only while a photo is moving or a stranger's is held. */
+/**
+ * Rechecks who may have which photo when cards, links or settings change. It
+ * idles while no photo is being served and no stranger's is held.
+ */
 function maintainPhotos(core: Core): void {
 	const tables = ["photo_copies", "photo_servings"];
 	let idle = false;
@@ -64,7 +67,7 @@ export function keepProfile(core: Core): ProfileKeeper {
 		if (!profile) return;
 		own.set(profile);
 		const card = encodeCardFor("stranger", profile, circumstancesOf(core));
-		// Announcing the same card again would betray an edit to a private field.
+		// Announcing an unchanged card would reveal that a private field was edited.
 		if (!equalBytes(card, core.publicCard.get())) core.publicCard.set(card);
 	}
 
@@ -112,7 +115,7 @@ export function keepProfile(core: Core): ProfileKeeper {
 		publish(await getOwnProfile(tx)),
 	);
 	core.onStop(core.settings.watch(() => publish()));
-	// Nothing turns public again by itself on the way back from protected mode.
+	// A change of mode narrows public fields, so that nothing becomes public again without the user choosing it.
 	core.hooks.modeChanged.add((tx) => edit(tx, () => narrowPublicFields(tx)));
 	maintainPhotos(core);
 	return { own, edit, tell };

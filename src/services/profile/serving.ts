@@ -103,7 +103,7 @@ export async function servePhoto(
 		);
 }
 
-/** Takes back the waiting pieces of the photo being `served` from everyone who may no longer have it. */
+/** Cancels the unsent pieces of the `served` photo for everyone who is no longer allowed to see it. */
 export async function reviewServings(
 	core: Core,
 	tx: Transaction,

@@ -37,7 +37,7 @@ export function maintainOthersSos(core: Core): void {
 		},
 	});
 	hooks.blocked.add((tx, personId) => eraseSos(core, tx, personId));
-	// No update could reach this phone any more.
+	// No update to their SOS could reach this phone any more, so remove it rather than show a stale one.
 	hooks.recognitionEnded.add(async (tx, contactId) => {
 		const sos = await getSos(tx, contactId);
 		if (sos && !(sos.audience === "everyone" && meetsStrangers(core)))

@@ -7,7 +7,7 @@ import {
 } from "@/src/stores/transfers";
 import type { Core } from "../core";
 
-/** Done when `failure` is null. Nothing undoes a transfer that is done. */
+/** Ends a transfer as failed or, if `failure` is null, as done. One that is done never changes. */
 export async function endTransfer(
 	core: Core,
 	tx: Transaction,
@@ -25,7 +25,7 @@ export async function endTransfer(
 	await core.hooks.transferEnded.run(tx, id, failure);
 }
 
-/** Gives an unfinished transfer its time, from where it stands. A file that waits for Wi-Fi has no deadline. */
+/** Resumes an unfinished transfer with a new deadline. A file that waits for Wi-Fi has no deadline. */
 export async function reopenTransfer(
 	core: Core,
 	tx: Transaction,
@@ -42,7 +42,7 @@ export async function reopenTransfer(
 	});
 }
 
-/** Erases what has come of someone else's file. */
+/** Erases the part of a file that has been received. */
 export async function forgetReceived(
 	core: Core,
 	tx: Transaction,

@@ -99,7 +99,7 @@ async function writePiece(
 	);
 }
 
-/** Takes a piece of an expected file. The result is the inbound handler's. */
+/** Stores a piece of an expected file. False refuses it, as in an inbound handler. */
 export async function takePiece(
 	core: Core,
 	tx: Transaction,
@@ -128,7 +128,7 @@ export async function takePiece(
 	return true;
 }
 
-/** `takePiece` for files sent unasked, whose pieces may overtake their manifest. */
+/** Like `takePiece`, but also keeps pieces that arrive before their file's manifest. */
 export async function takeOrKeepPiece(
 	core: Core,
 	tx: Transaction,

@@ -47,7 +47,7 @@ export async function keepOwnFile<Result>(
 	}
 }
 
-/** The pieces of a file on this phone, but for those that the receiver `has`. */
+/** Reads a stored file's pieces, except those that the receiver `has`. */
 export async function readPieces(
 	core: Core,
 	{ id, sizeBytes }: Pick<OwnFile, "id" | "sizeBytes">,

@@ -31,7 +31,7 @@ export function maintainTransfers(core: Core): void {
 		});
 	}
 
-	// A kill between a file's writing and its row's leaves the file behind.
+	// If the app was killed after writing a file but before saving its row, the file is left over.
 	storage.background("stray files", async (tx) => {
 		for (const name of await namesWithoutTransfer(tx, await files.list()))
 			await files.remove(name);

@@ -44,7 +44,7 @@ export interface Attempt {
 	answer: Expected<Survey>;
 	door: Expected<Door>;
 	show(state: WifiState): void;
-	/** Sealed under the pair's key, over their own Bluetooth link. */
+	/** Sends a payload to the other phone, over their direct Bluetooth link. */
 	tell(payload: Payload): void;
 	/** Every wait goes through this, which rejects as soon as the attempt is stopped. */
 	wait<Value>(work: Promise<Value>, patienceMs?: number): Promise<Value>;

@@ -15,7 +15,7 @@ import { type Attempt, Setback } from "./attempt";
 /** Time for both users to answer their systems' prompts. */
 const CONNECT_PATIENCE = 2 * MINUTE;
 
-/** No more than the other phone needs to know. */
+/** This phone's Wi-Fi state, cut down to what the other phone needs to know. */
 export async function surveyWifi({ transport }: Core): Promise<Survey> {
 	const { switchedOn, canHost, addresses } = await transport.wifi.survey();
 	return {
@@ -27,7 +27,7 @@ export async function surveyWifi({ transport }: Core): Promise<Survey> {
 	};
 }
 
-/** Only a denial refuses: an iPhone on no network cannot be asked yet. */
+/** Fails only on an outright denial, as an iPhone that is on no network cannot be asked for permission yet. */
 async function requirePermissions(
 	{ platform: { permissions, foreground }, transport }: Core,
 	attempt: Attempt,
@@ -41,7 +41,7 @@ async function requirePermissions(
 	}
 }
 
-/** On the `shared` address or, with none, on a hotspot of its own. */
+/** Listens on the `shared` address or, if that is null, on a new hotspot, and tells the other phone where to connect. */
 async function openDoor(
 	core: Core,
 	attempt: Attempt,

@@ -30,7 +30,7 @@ import { answerCall } from "./streaming";
 
 /** Moves the files that are too large for the mesh. */
 export interface Wifi extends Pick<AttemptRunner, "states"> {
-	/** This user's answer. Approving again tries every route afresh. */
+	/** Records whether this user allows Wi-Fi for the file. Approving again retries every route. */
 	choose(tx: Transaction, file: Attachment, approved: boolean): Promise<void>;
 	hearChoice(
 		tx: Transaction,
@@ -72,7 +72,7 @@ export function startWifi(
 	): Promise<void> {
 		if (!approved) await markStream(tx, file.transferId, "paused");
 		tx.afterCommit(() => {
-			// Only their own yes takes back their no.
+			// If the other person declined, keep showing that until they themselves approve.
 			const state = runner.states.get().get(file.id);
 			const theyDeclined = theirs
 				? !approved
@@ -107,7 +107,7 @@ export function startWifi(
 		if (choice !== "approved") return choice;
 		if (file.status === "failed") return "cut";
 		const running = runner.current()?.file;
-		// A receiver that calls again has given up its last call.
+		// A new request from the same receiver replaces the running attempt, which they have abandoned.
 		const replaces =
 			running?.mine && running.conversationId === file.conversationId;
 		return running && !replaces ? "busy" : null;
@@ -127,7 +127,7 @@ export function startWifi(
 	hooks.transferEnded.add(async (tx, transferId, failure) => {
 		const file = await attachmentOfTransfer(tx, transferId);
 		if (!file || fitsMesh(file.sizeBytes)) return;
-		// An approval outlasts a mishap, but not a cancel or the end of the chat.
+		// The approval is kept after a full disk or a damaged file, so that a retry need not ask again.
 		if (failure !== "diskFull" && failure !== "damaged")
 			await forgetWifiChoice(tx, file.id);
 		if (failure && failure !== "diskFull" && failure !== "expired")

@@ -15,13 +15,13 @@ const OUT_OF_RANGE = new Setback("apart");
 /** The approved files that wait their turn. */
 interface Queue {
 	runner: AttemptRunner;
-	/** Calls for the next file that is due. */
+	/** Requests the next file that is due. */
 	review(): void;
 	/** Ends the attempt under way, if this applies to it. */
 	stopIf(applies: (attempt: Attempt) => boolean, setback?: Setback): void;
 	/** Forgets the file's failures. */
 	startAfresh(file: Attachment): void;
-	/** Ends the waits of this contact's files. */
+	/** Retries this contact's files at once. */
 	hurry(contactId: string, approved: Attachment[]): void;
 }
 
@@ -91,7 +91,7 @@ export function startQueue(
 		),
 	);
 	onStop(() => {
-		// An obstacle that sets no timer.
+		// "undecided" schedules no retry, so no timer outlives the phone.
 		stopIf(() => true, new Setback("undecided"));
 		for (const each of retries.values()) each.hurry();
 	});

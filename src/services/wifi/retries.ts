@@ -10,12 +10,12 @@ const UP_TO_A_USER: readonly Obstacle[] = [
 	"permission",
 ];
 
-/** When the receiver next calls for one file, and which routes it rules out. */
+/** When the receiver next requests one file, and which routes have failed. */
 export interface Retries {
 	failed: Route[];
 	due: boolean;
 	noteFailure(attempt: Attempt, obstacle: Obstacle): void;
-	/** Ends the wait. */
+	/** Cancels the timer, and makes the file due now. */
 	hurry(): void;
 }
 
@@ -44,7 +44,7 @@ export function createRetries(
 			else if (obstacle === "noNetwork" || obstacle === "noHotspot")
 				retries.failed = retries.failed.filter((each) => each !== "shared");
 
-			// Parts two phones that called each other at once.
+			// Jitter stops two phones that request files from each other at once from colliding again.
 			const [jitter = 0] = crypto.random(1);
 			alarm.set(Math.min(failures * SECOND, MINUTE) + jitter * 4, () => {
 				retries.due = true;

@@ -15,7 +15,7 @@ import type { Attempt } from "./attempt";
 import { connect, surveyWifi } from "./connect";
 
 const ANSWER_PATIENCE = 15 * SECOND;
-/** About what a kill can cost. */
+/** Progress is saved this often, so at most about this much is sent again if the app is killed. */
 const CHECKPOINT_BYTES = 2 ** 20;
 
 /** Keeps the transfer's row in step with the stream. */
