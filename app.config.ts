@@ -62,7 +62,6 @@ const config: ExpoConfig = {
 		// The first plugin has the last word on each native file.
 		"./plugins/without-cloud",
 		"./plugins/with-android-permissions",
-		"./plugins/with-background-service",
 		"./plugins/with-background-launch",
 		"expo-router",
 		[

@@ -14,7 +14,7 @@ const REMEDIES: Record<PermissionName, () => string> = {
 	camera: () => t`Allow the camera in settings to scan a code or take a photo.`,
 	microphone: () => t`Allow the microphone in settings to record your voice.`,
 	location: () =>
-		t`Allow location in settings to send your position or be guided to a point.`,
+		t`Allow precise location in settings to send your position or be guided to a point.`,
 };
 
 interface Permission {

@@ -16,6 +16,7 @@ const NEEDED = {
 	// Staying reachable in a pocket.
 	FOREGROUND_SERVICE: {},
 	FOREGROUND_SERVICE_CONNECTED_DEVICE: {},
+	RECEIVE_BOOT_COMPLETED: {},
 	WAKE_LOCK: {},
 	// Messages, searches and the ring.
 	POST_NOTIFICATIONS: {},
@@ -45,7 +46,6 @@ const UNWANTED = [
 	"android.permission.SYSTEM_ALERT_WINDOW",
 	"android.permission.READ_EXTERNAL_STORAGE",
 	"android.permission.READ_MEDIA_IMAGES",
-	"android.permission.RECEIVE_BOOT_COMPLETED",
 	"com.google.android.c2dm.permission.RECEIVE",
 	"com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
 ];

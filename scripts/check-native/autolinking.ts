@@ -5,7 +5,6 @@ import { execSync } from "node:child_process";
 const LIBRARIES = [
 	"react-native-ble-plx",
 	"react-native-libsodium",
-	"react-native-background-actions",
 	"react-native-tcp-socket",
 	"react-native-wifi-reborn",
 ];

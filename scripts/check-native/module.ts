@@ -71,6 +71,17 @@ function defined(source: string): string[] {
 	];
 }
 
+/** Android starts only the services and receivers that the manifest names. */
+function checkManifest(kotlinSource: string): void {
+	const manifest = read("android/src/main/AndroidManifest.xml");
+	assert.deepEqual(
+		manifest.match(/(?<=android:name="\.)\w+/g)?.sort(),
+		kotlinSource
+			.match(/(?<=^class )\w+(?= : (Service|BroadcastReceiver)\()/gm)
+			?.sort(),
+	);
+}
+
 /** The Kotlin and Swift parse, and offer exactly what TypeScript declares. */
 export function checkModule(): void {
 	registerDynamicLanguage({ kotlin, swift });
@@ -87,6 +98,7 @@ export function checkModule(): void {
 		}
 		const source = files.map(read).join("\n");
 		assert.deepEqual(defined(source).sort(), declared(otherSide).sort());
+		if (language === "kotlin") checkManifest(source);
 		assert.deepEqual(
 			quoted(/Name\(".*/.exec(source)?.[0] ?? ""),
 			quoted(read("index.ts")).slice(-1),

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 /** API levels. */
-export const ANDROID_10 = 29;
+export const ANDROID_11 = 30;
 export const ANDROID_12 = 31;
 export const ANDROID_13 = 33;
 

@@ -12,6 +12,7 @@ export const CHANNEL_NAMES = {
 	alert: () => t`Alerts and SOS`,
 	search: () => t`Someone is looking for you`,
 	ring: () => t`Someone is ringing this phone`,
+	service: () => t`Running in the background`,
 };
 
 export const BUTTON_TITLES = {
@@ -32,5 +33,19 @@ export function waitingForBluetoothNotice(): NoticeText {
 	return {
 		title: t`Waiting for Bluetooth`,
 		body: t`Messages will wait until it is on. Tap to pause.`,
+	};
+}
+
+export function openOnceNotice(): NoticeText {
+	return {
+		title: t`Open Nearby Chat once`,
+		body: t`Until you do, other phones can find this one, but it can't look for them.`,
+	};
+}
+
+export function stoppedNotice(): NoticeText {
+	return {
+		title: t`Messages can't reach you`,
+		body: t`Nearby Chat has stopped. Tap to see what to do.`,
 	};
 }

@@ -11,10 +11,10 @@ import type {
 	NoticeResponse,
 	Notifications,
 } from "@/src/platform/types";
+import { i18n } from "@/src/text/i18n";
 import { escapeForNative } from "./native-text";
 import { avatarAttachments, drawAvatar } from "./notice-avatar";
 import { CONTENTS, isSwitchedOff, registerKinds } from "./notice-kinds";
-import { delaySuspension } from "./suspension";
 
 const log = logFor("notifications");
 /** A notification plays its sound once, so a ring is posted again as the sound ends. */
@@ -23,6 +23,7 @@ const RING_AGAIN_AT = [20 * SECOND, 40 * SECOND];
 const CHIME_LASTS = 5 * SECOND;
 /** The engine and the screens begin to listen at different moments of a launch. */
 const LAUNCH_TAKES = 15 * SECOND;
+const ANSWERING_TAKES = 5 * SECOND;
 
 function toResponse({
 	actionIdentifier,
@@ -152,13 +153,15 @@ export function createNotifications(clock: Clock): Notifications {
 		},
 	});
 	System.addNotificationResponseReceivedListener((response) => {
-		if (Platform.OS === "ios") delaySuspension(clock);
+		// A near deadline keeps the phone awake, so that Stop is sent before it sleeps again.
+		clock.after(ANSWERING_TAKES, () => {});
 		// On Android the engine can outlive the screens, which this tap then starts anew.
 		launchResponse = response;
 		launchEndsAt = clock.monotonic() + LAUNCH_TAKES;
 		responses.emit(toResponse(response));
 	});
 	void inTurn(registerKinds);
+	i18n.on("change", () => inTurn(registerKinds));
 	void inTurn(dismissLeftSearches);
 
 	return {

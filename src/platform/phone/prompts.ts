@@ -41,9 +41,14 @@ interface Prompt {
 const refusal = (asked: boolean): PermissionStatus =>
 	asked ? "denied" : "unasked";
 
+interface ExpoAnswer {
+	status: `${PermissionResponse["status"]}`;
+	canAskAgain: boolean;
+}
+
 function expoPrompt(
-	read: () => Promise<PermissionResponse>,
-	ask: () => Promise<PermissionResponse>,
+	read: () => Promise<ExpoAnswer>,
+	ask: () => Promise<unknown>,
 ): Prompt {
 	return {
 		ask,
@@ -67,6 +72,16 @@ function notificationsPrompt(): Prompt {
 		read: async (asked) =>
 			(await isSwitchedOff("search")) ? "denied" : read(asked),
 	};
+}
+
+/** An approximate position is kilometres out, and Android will not join a hotspot with it. */
+async function readPreciseLocation(): Promise<ExpoAnswer> {
+	const answer = await getForegroundPermissionsAsync();
+	const approximate =
+		answer.android?.accuracy === "coarse" || answer.ios?.accuracy === "reduced";
+	return answer.status === "granted" && approximate
+		? { status: "denied", canAskAgain: false }
+		: answer;
 }
 
 function androidPrompt(...needed: Permission[]): Prompt {
@@ -149,7 +164,7 @@ export function systemPrompts(): Record<PermissionName, Prompt> {
 			requestRecordingPermissionsAsync,
 		),
 		location: expoPrompt(
-			getForegroundPermissionsAsync,
+			readPreciseLocation,
 			requestForegroundPermissionsAsync,
 		),
 	};

@@ -1,79 +1,104 @@
 import { createURL } from "expo-linking";
-import service from "react-native-background-actions";
-import { SECOND } from "@/src/lib/durations";
+import { Platform } from "react-native";
+import { nearbyRadio } from "@/modules/nearby-radio";
+import { MINUTE } from "@/src/lib/durations";
 import { logFor } from "@/src/lib/logger";
-import { createTurns, pause } from "@/src/lib/timing";
+import { createTurns } from "@/src/lib/timing";
 import type { Writable } from "@/src/lib/watchable";
+import { ANDROID_11 } from "@/src/platform/android-version";
+import type { PhonePlatform } from "@/src/platform/phone";
 import { onReturn } from "@/src/platform/phone/foreground";
-import { TASK } from "@/src/platform/phone/suspension";
-import type { Clock } from "@/src/platform/types";
+import { i18n } from "@/src/text/i18n";
 import {
+	CHANNEL_NAMES,
 	type NoticeText,
+	openOnceNotice,
 	runningNotice,
+	stoppedNotice,
 	waitingForBluetoothNotice,
 } from "@/src/text/notifications";
 import type { BluetoothTransport } from "@/src/transport/bluetooth/transport";
-import type { RadioState } from "@/src/transport/types";
 
 const log = logFor("background");
-/** Android kills an app that stops a service before it has shown its notification. */
-const STARTING_TAKES = SECOND;
+const ROUTE = "/me/connection";
+const STOPPED = "service-stopped";
+/** An engine that has not started by then has failed. The first start after an update can be slow. */
+const LAUNCH_PATIENCE = 5 * MINUTE;
 
-type Wording = () => NoticeText;
-
-/** In any other state the service does not run. */
-const WORDINGS: Partial<Record<RadioState["bluetooth"], Wording>> = {
-	on: runningNotice,
-	off: waitingForBluetoothNotice,
-	starting: waitingForBluetoothNotice,
-};
-
-function taskText(wording: Wording): { taskTitle: string; taskDesc: string } {
-	const { title, body } = wording();
-	return { taskTitle: title, taskDesc: body };
-}
-
-/** Android's foreground service. It keeps the engine and its timers running with no screen. */
+/** Runs Android's foreground service for as long as the engine wants the radio. */
 export function keepRunningInBackground(
 	transport: BluetoothTransport,
-	clock: Clock,
+	{ clock, foreground, notifications }: PhonePlatform,
 	refused: Writable<boolean>,
 ): void {
 	const inTurn = createTurns();
-	let shown: Wording | undefined;
+	let launching = true;
+	let startedOnScreen = false;
+	let shownBody: string | undefined;
 
-	async function start(wording: Wording): Promise<void> {
-		// The engine is already running; the task has only to last.
-		await service.start(() => new Promise(() => {}), {
-			...taskText(wording),
-			...TASK,
-			linkingURI: createURL("/me/connection"),
-			foregroundServiceType: ["connectedDevice"],
-		});
-		await pause(clock, STARTING_TAKES);
+	/** Null when the service should not run. */
+	function wording(): NoticeText | null {
+		const { bluetooth } = transport.state().get();
+		if (!transport.inUse.get()) return null;
+		if (bluetooth === "off") return waitingForBluetoothNotice();
+		if (bluetooth !== "on") return null;
+		// Android 11 gives no scan results to a service until it has been started from the screen.
+		const mayScan =
+			Platform.Version !== ANDROID_11 || startedOnScreen || foreground.get();
+		return mayScan ? runningNotice() : openOnceNotice();
+	}
+
+	async function start({ title, body }: NoticeText): Promise<void> {
+		startedOnScreen ||= foreground.get();
+		const channel = CHANNEL_NAMES.service();
+		await nearbyRadio.startService(title, body, channel, createURL(ROUTE));
+		shownBody = body;
+		await notifications.dismiss(STOPPED);
+	}
+
+	async function stop(wasRunning: boolean): Promise<void> {
+		const unnoticed =
+			!foreground.get() && transport.state().get().bluetooth !== "paused";
+		// Told first, as Android may end the app once its service has gone.
+		if (wasRunning && unnoticed)
+			await notifications.show({
+				id: STOPPED,
+				kind: "alert",
+				route: ROUTE,
+				...stoppedNotice(),
+			});
+		await nearbyRadio.stopService();
 	}
 
 	async function align(): Promise<void> {
-		const { bluetooth } = transport.state().get();
-		const wanted = transport.inUse.get() ? WORDINGS[bluetooth] : undefined;
-		// "Starting" may precede the permission check, without which Android 14 throws.
-		if (wanted === shown || (!shown && bluetooth === "starting")) return;
-		if (!wanted) await service.stop();
-		else if (shown) await service.updateNotification(taskText(wanted));
-		else await start(wanted);
-		shown = wanted;
+		const running = await nearbyRadio.isServiceRunning();
+		const radioStarting =
+			transport.inUse.get() && transport.state().get().bluetooth === "starting";
+		// The service may be what started the app, and must not be stopped before the answer is known.
+		if (launching || radioStarting) return;
+		const words = wording();
+		if (!words) await stop(running);
+		else if (!running || words.body !== shownBody) await start(words);
 		refused.set(false);
 	}
 
 	function review(): void {
 		inTurn(align).catch((error) => {
-			// Android 12 refuses a start from the background; the next return tries again.
-			refused.set(!shown);
+			// Android 12 refuses a start from the background. The next return tries again.
+			refused.set(true);
 			log.failure("foreground service", error);
 		});
 	}
 
+	function endLaunch(): void {
+		launching = false;
+		stopWaiting();
+		review();
+	}
+
+	const stopWaiting = clock.after(LAUNCH_PATIENCE, endLaunch);
+	transport.inUse.watch(endLaunch);
 	transport.state().watch(review);
-	transport.inUse.watch(review);
+	i18n.on("change", review);
 	onReturn(review);
 }

@@ -12,14 +12,12 @@ import { createNetwork } from "./network";
 import { watchRadioConditions } from "./radio-conditions";
 
 /** Bluetooth and Wi-Fi on the phone's own radios. */
-export function createPhoneRadios({
-	clock,
-	files,
-	foreground,
-	permissions,
-	randomBytes,
-	settings,
-}: PhonePlatform): { transport: Transport; controls: RadioControls } {
+export function createPhoneRadios(platform: PhonePlatform): {
+	transport: Transport;
+	controls: RadioControls;
+} {
+	const { clock, files, foreground, permissions, randomBytes, settings } =
+		platform;
 	const os = Platform.OS === "ios" ? "ios" : "android";
 	const serviceRefused = createWritable(false);
 	const { conditions, controls } = watchRadioConditions(
@@ -42,7 +40,7 @@ export function createPhoneRadios({
 			}),
 	});
 	if (os === "android")
-		keepRunningInBackground(transport, clock, serviceRefused);
+		keepRunningInBackground(transport, platform, serviceRefused);
 
 	return {
 		transport: {

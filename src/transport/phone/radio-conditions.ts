@@ -5,11 +5,7 @@ import { nearbyRadio } from "@/modules/nearby-radio";
 import { logFor } from "@/src/lib/logger";
 import { createTurns } from "@/src/lib/timing";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
-import {
-	ANDROID_10,
-	ANDROID_12,
-	isAndroidBefore,
-} from "@/src/platform/android-version";
+import { ANDROID_12, isAndroidBefore } from "@/src/platform/android-version";
 import { onReturn } from "@/src/platform/phone/foreground";
 import type { PhonePermissions } from "@/src/platform/phone/permissions";
 import type { RadioControls, TextStore } from "@/src/platform/types";
@@ -23,13 +19,10 @@ const ASK_TO_TURN_ON = "android.bluetooth.adapter.action.REQUEST_ENABLE";
 
 async function androidLimits(serviceRefused: boolean): Promise<RadioLimit[]> {
 	const limits: RadioLimit[] = [];
-	const scansNeedLocation = isAndroidBefore(ANDROID_12);
-	if (scansNeedLocation && !(await hasServicesEnabledAsync()))
+	if (isAndroidBefore(ANDROID_12) && !(await hasServicesEnabledAsync()))
 		limits.push("locationOff");
 	if (nearbyRadio.isBackgroundRestricted()) limits.push("batteryRestricted");
-	// Android 10 and 11 would need background location, which the app never asks for.
-	if (serviceRefused || (scansNeedLocation && !isAndroidBefore(ANDROID_10)))
-		limits.push("foregroundOnly");
+	if (serviceRefused) limits.push("foregroundOnly");
 	return limits;
 }
 

@@ -15,8 +15,9 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		hiddenInSwitcher: false,
 		onWifi: true,
 		centrals: 0,
-		service: null as string | null,
-		serviceAllowed: true,
+		preciseLocation: true,
+		/** The notification of Android's service, while that runs. */
+		service: null as { title: string; text: string } | null,
 		keychain: new Map<string, string>(),
 		paths: new Set<string>(),
 		excluded: [] as string[],
@@ -65,6 +66,12 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		};
 	}
 
+	const AppState = { currentState: "active", addEventListener: listen };
+	function moveTo(state: string) {
+		AppState.currentState = state;
+		events.emit("change", state);
+	}
+
 	class Path {
 		uri: string;
 		constructor(parent, name: string) {
@@ -80,7 +87,7 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 	const libraries = {
 		"react-native": {
 			Platform: { OS, Version },
-			AppState: { currentState: "active", addEventListener: listen },
+			AppState,
 			PermissionsAndroid: {
 				check: async (name) => system.granted.has(short(name)),
 				requestMultiple: (names) => Promise.all(names.map(short).map(prompt)),
@@ -97,6 +104,16 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 				},
 				...(OS === "android" && {
 					setAlarm: deadline(),
+					async startService(title, text) {
+						const allowed =
+							system.service || AppState.currentState === "active";
+						if (Version >= 31 && !allowed) throw new Error("Start not allowed");
+						system.service = { title, text };
+					},
+					async stopService() {
+						system.service = null;
+					},
+					isServiceRunning: async () => system.service !== null,
 					hideInSwitcher(hidden) {
 						system.hiddenInSwitcher = hidden;
 					},
@@ -128,18 +145,6 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 				}
 			},
 		},
-		"react-native-background-actions": {
-			async start(_task, { taskTitle }) {
-				if (!system.serviceAllowed) throw new Error("Start not allowed");
-				system.service = taskTitle;
-			},
-			async updateNotification({ taskTitle }) {
-				system.service &&= taskTitle;
-			},
-			async stop() {
-				system.service = null;
-			},
-		},
 		"expo-notifications": {
 			AndroidImportance: { NONE: 2, HIGH: 6, MAX: 7 },
 			AndroidAudioUsage: { ALARM: 4 },
@@ -169,6 +174,16 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		},
 		"expo-location": {
 			...expoPermission("location", "Foreground"),
+			getForegroundPermissionsAsync: async () => ({
+				status: statusOf("location"),
+				canAskAgain: true,
+				[OS]: {
+					accuracy: {
+						android: system.preciseLocation ? "fine" : "coarse",
+						ios: system.preciseLocation ? "full" : "reduced",
+					}[OS],
+				},
+			}),
 			Accuracy: {},
 			hasServicesEnabledAsync: async () => system.locationOn,
 			watchPositionAsync: async (_options, listener) => listen("fix", listener),
@@ -226,8 +241,10 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 
 	return Object.assign(system, {
 		/** Starts the app anew, and lets it read the system. */
-		async launch() {
+		async launch(state = "active") {
+			AppState.currentState = state;
 			events.removeAllListeners();
+			jest.clearAllTimers();
 			jest.resetModules();
 			for (const [name, library] of Object.entries(libraries))
 				jest.doMock(name, () => library);
@@ -236,8 +253,12 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 			return { ...device.platform, transport: device.transport };
 		},
 		async returnToApp() {
-			events.emit("change", "active");
+			moveTo("active");
 			await jest.advanceTimersByTimeAsync(2000);
+		},
+		async leaveApp() {
+			moveTo("background");
+			await jest.advanceTimersByTimeAsync(0);
 		},
 	});
 }
