@@ -8,7 +8,7 @@ import { installApi } from "@/src/api";
 
 export { CrashPage as ErrorBoundary } from "@/components/flows/crash-page";
 
-// A screen that a link opens has the tabs beneath it.
+// A screen opened by a deep link gets the tabs beneath it, so that Back leads there.
 export const unstable_settings = { anchor: "(tabs)" };
 
 void preventAutoHideAsync();

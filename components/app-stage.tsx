@@ -24,7 +24,7 @@ export function AppStage(): ReactElement {
 	const stage = useWatch(useInstall().stage);
 	const phone = stage.kind === "ready" ? stage.phone : null;
 	const [fontLoaded, fontError] = useFonts({ [WORDMARK_FONT]: Inter_700Bold });
-	// Home has no wordmark, and need not wait for its font.
+	// Only the pages before set-up show the wordmark, so the tabs need not wait for its font.
 	const drawable =
 		stage.kind !== "starting" && Boolean(phone || fontLoaded || fontError);
 

@@ -8,7 +8,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { useRadioRemedy } from "@/hooks/useRadioRemedy";
 import { useWatch } from "@/hooks/useWatch";
 
-/** Says why nothing can be sent just now, and nothing when it can. */
+/** Says why nothing can be sent right now. Hidden while all is well. */
 export function RadioBanner(): ReactElement | null {
 	const phone = usePhone();
 	const state = useWatch(phone.radio);

@@ -10,7 +10,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CountBadge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
-import { Springy } from "@/components/ui/springy";
 import { Text } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
 import { countUnread } from "@/src/stores/chat-list";
@@ -19,6 +18,7 @@ import { countEmergencies } from "@/src/stores/sos";
 import { listWaves } from "@/src/stores/waves";
 import { joinWithCommas } from "@/src/text/lists";
 import { RADIUS, SPACE, usePalette } from "@/theme";
+import { PressableScale } from "./ui/pressable-scale";
 
 function listTabs(): { name: string; label: string; icon: LucideIcon }[] {
 	return [
@@ -73,7 +73,7 @@ export function TabBar({
 					const badge = badges[name];
 					const ink = selected ? "text" : "muted";
 					return (
-						<Springy
+						<PressableScale
 							key={name}
 							role="tab"
 							aria-selected={selected}
@@ -97,7 +97,7 @@ export function TabBar({
 							<View style={styles.badge}>
 								{badge && <CountBadge {...badge} />}
 							</View>
-						</Springy>
+						</PressableScale>
 					);
 				})}
 			</View>

@@ -3,7 +3,7 @@ import Toast from "react-native-toast-message";
 
 const READING_MS_PER_CHARACTER = 55;
 
-/** A passing notice, shown for as long as it takes to read. */
+/** Shows a toast for about as long as it takes to read. */
 export function showToast(
 	text: string,
 	kind: "done" | "problem" = "done",

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has a phone's screen reader say each new text. */
+/** Makes the screen reader say `text` whenever it changes. */
 export function useAnnouncement(text: string | null | undefined): void {
 	useEffect(() => {
 		if (text) AccessibilityInfo.announceForAccessibility(text);

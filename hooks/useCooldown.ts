@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-/** Whether the function that it gives was last called under `ms` ago. */
+/** Returns whether a cooldown is running, and a function that starts one of `ms`. */
 export function useCooldown(ms: number): [boolean, () => void] {
 	const [calls, setCalls] = useState(0);
 	useEffect(() => {

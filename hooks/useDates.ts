@@ -12,7 +12,7 @@ interface Dates {
 	/** For a divider: "Today", "Monday", "3 Jan". */
 	day(wall: number): string;
 	dayAndTime(wall: number): string;
-	/** For a list: the time today, the day before that. */
+	/** For a list: the time if it is today, otherwise the day. */
 	stamp(wall: number): string;
 }
 

@@ -5,7 +5,10 @@ import { useQuery } from "./useQuery";
 
 const readNothing = async (): Promise<null> => null;
 
-/** A steady list that rests while its screen is covered, so that it never slows the one in front. */
+/**
+ * A live list that keeps its last rows and stops updating while another screen
+ * covers it, so that it never slows that screen.
+ */
 export function useFocusedQuery<Args extends QueryArgument[], Row>(
 	query: Query<Args, Row[]>,
 	...args: Args

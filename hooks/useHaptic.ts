@@ -15,7 +15,7 @@ const HAPTICS = {
 };
 export type Haptic = keyof typeof HAPTICS;
 
-/** Lets the hand feel each new state. */
+/** Plays `haptic` whenever it changes. */
 export function useHaptic(haptic: Haptic | null): void {
 	useEffect(() => {
 		if (haptic && Platform.OS !== "web") void HAPTICS[haptic]();

@@ -4,7 +4,7 @@ import { createAlarm } from "@/src/lib/timing";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import { usePhone } from "./usePhone";
 
-/** Whole steps since an instant on the lifetime counter, up to `most`. Wakes once a step. */
+/** Whole steps since an instant on the lifetime counter, up to `most`. Redraws once a step. */
 function useSteps(
 	instant: number | null | undefined,
 	step: number,

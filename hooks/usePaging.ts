@@ -6,14 +6,14 @@ interface Paging {
 	/** How many rows to read. */
 	limit: number;
 	/** At the end of a list: asks for another page, unless `rows` fell short of the limit. */
-	readPast(rows: readonly unknown[] | undefined): void;
+	loadMore(rows: readonly unknown[] | undefined): void;
 }
 
 export function usePaging(): Paging {
 	const [limit, setLimit] = useState(PAGE);
 	return {
 		limit,
-		readPast(rows) {
+		loadMore(rows) {
 			if (rows?.length === limit) setLimit(limit + PAGE);
 		},
 	};

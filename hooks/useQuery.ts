@@ -22,7 +22,7 @@ export function useQuery<Args extends QueryArgument[], Result>(
 	const watch = useEffectEvent(() => view.watch(query, args));
 	useEffect(() => watch(), [row]);
 	const json = useCell(VIEW_TABLE, row, VIEW_CELL, view.store);
-	// The error boundary says so and offers another try.
+	// The error boundary reports this and offers another try.
 	if (json === VIEW_FAILED) throw new Error("A query failed");
 	return useMemo(
 		() => (typeof json === "string" ? JSON.parse(json) : undefined),

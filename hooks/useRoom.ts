@@ -9,7 +9,7 @@ export function useTextScale(): number {
 	return useWindowDimensions().fontScale * useWatch(textScale);
 }
 
-/** Large text on a small screen: decoration and detail make way for what matters. */
+/** True when large text on a small screen leaves no room for decoration and detail. */
 export function useCramped(): boolean {
 	const line = TYPE.body.lineHeight * useTextScale();
 	return useWindowDimensions().height < FEWEST_LINES * line;

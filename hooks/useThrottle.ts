@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { createEmitter } from "@/src/lib/watchable";
 
-/** Gives a function that has `work` run within `ms`, once for any number of calls meanwhile. */
+/**
+ * Returns a function that schedules `work` to run after `ms`. Calls made meanwhile
+ * share that run.
+ */
 export function useThrottle(ms: number, work: () => void): () => void {
 	const [requests] = useState(() => createEmitter());
 	const run = useEffectEvent(work);

@@ -7,15 +7,15 @@ import { useWatch } from "./useWatch";
 
 const TYPE_STYLES = sheetOf(TYPE, ({ maxScale: _, ...style }) => style);
 
-export const MostScaleContext = createContext(Number.POSITIVE_INFINITY);
+export const MaxScaleContext = createContext(Number.POSITIVE_INFINITY);
 
-export function useMostScale(variant: TypeVariant): number {
-	return Math.min(use(MostScaleContext), TYPE[variant].maxScale);
+export function useMaxScale(variant: TypeVariant): number {
+	return Math.min(use(MaxScaleContext), TYPE[variant].maxScale);
 }
 
 export function useTypeStyle(variant: TypeVariant): TextStyle {
 	const style = TYPE_STYLES[variant];
-	const scale = Math.min(useWatch(textScale), useMostScale(variant));
+	const scale = Math.min(useWatch(textScale), useMaxScale(variant));
 	if (scale === 1) return style;
 	return {
 		...style,

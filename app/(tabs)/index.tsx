@@ -14,7 +14,7 @@ import { SearchPill } from "@/components/ui/search-pill";
 
 export default function ChatsTab(): ReactElement {
 	const [typed, setTyped] = useState("");
-	const sought = useDeferredValue(typed.trim());
+	const query = useDeferredValue(typed.trim());
 	return (
 		<Screen
 			tab
@@ -40,7 +40,7 @@ export default function ChatsTab(): ReactElement {
 				</>
 			}
 		>
-			{sought ? <SearchResults typed={sought} /> : <ConversationList />}
+			{query ? <SearchResults typed={query} /> : <ConversationList />}
 		</Screen>
 	);
 }

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { RestingSearch } from "@/components/find/resting-search";
+import { IdleSearch } from "@/components/find/idle-search";
 import { RunningSearch } from "@/components/find/running-search";
 import { MissingPerson } from "@/components/people/missing-person";
 import { Screen } from "@/components/ui/screen";
@@ -10,7 +10,7 @@ import { getContact } from "@/src/stores/contacts";
 import { getSearch } from "@/src/stores/find";
 import { getLastPointId } from "@/src/stores/points";
 
-/** Opening it starts nothing, so neither a link nor a reload can alert anyone. */
+/** Opening this route starts no search, so neither a link nor a reload can alert anyone. */
 export default function FindRoute(): ReactElement {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const contact = useQuery(getContact, id);
@@ -30,6 +30,6 @@ export default function FindRoute(): ReactElement {
 	return search && !search.outcome ? (
 		<RunningSearch search={search} pointId={pointId} />
 	) : (
-		<RestingSearch contact={contact} search={search} pointId={pointId} />
+		<IdleSearch contact={contact} search={search} pointId={pointId} />
 	);
 }

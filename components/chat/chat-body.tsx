@@ -13,7 +13,7 @@ import { lookAtChat } from "@/src/actions/messages";
 import { SPACE } from "@/theme";
 import { History } from "./history/history";
 
-/** What every kind of conversation has under its header. `children` stay above the keyboard. */
+/** The history, with `children` (usually the composer) kept above the keyboard. */
 export function ChatBody({
 	children,
 	...history

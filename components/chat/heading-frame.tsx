@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
-import { Springy } from "@/components/ui/springy";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { SIZE, SPACE, TONES, type Tone } from "@/theme";
 
@@ -14,7 +14,7 @@ export interface HeadingProps {
 	name: string;
 	muted: boolean;
 	standing: { label: string; tone: Tone; icon: LucideIcon };
-	/** After the standing. */
+	/** Shown after the standing's label, such as "In range". */
 	note?: string;
 	onPress(): void;
 }
@@ -30,7 +30,7 @@ export function HeadingFrame({
 	const { label, icon, tone } = standing;
 	const { ink } = TONES[tone];
 	return (
-		<Springy onPress={onPress} style={styles.heading}>
+		<PressableScale onPress={onPress} style={styles.heading}>
 			{picture}
 			<View style={styles.words}>
 				<Row gap="xs">
@@ -65,7 +65,7 @@ export function HeadingFrame({
 					)}
 				</View>
 			</View>
-		</Springy>
+		</PressableScale>
 	);
 }
 

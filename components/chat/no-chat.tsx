@@ -5,7 +5,7 @@ import { StartButtons } from "@/components/people/start-buttons";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 
-/** Where an old notification or a link leads to someone who is not a contact. */
+/** Shown when an old notification or a link names a chat that does not exist. */
 export function NoChat({ loading }: { loading: boolean }): ReactElement {
 	if (loading) return <Screen title={null} scroll={false} />;
 	return (

@@ -3,16 +3,22 @@ import { StyleSheet } from "react-native";
 import { SPACE } from "@/theme";
 import { CappedScroll } from "./capped-scroll";
 
-const MOST_SHARE = 0.26;
+const MAX_HEIGHT_SHARE = 0.26;
 
-/** They scroll among themselves when large text would otherwise crowd out the messages. */
+/**
+ * Notices under the header. They scroll when large text would otherwise crowd out
+ * the messages.
+ */
 export function PinnedNotices({
 	children,
 }: {
 	children: ReactNode;
 }): ReactElement {
 	return (
-		<CappedScroll share={MOST_SHARE} contentContainerStyle={styles.notices}>
+		<CappedScroll
+			share={MAX_HEIGHT_SHARE}
+			contentContainerStyle={styles.notices}
+		>
 			{children}
 		</CappedScroll>
 	);

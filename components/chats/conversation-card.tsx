@@ -16,7 +16,7 @@ import type { ChatSummary } from "@/src/stores/chat-list";
 import { summaryOfMessage } from "@/src/text/messages";
 import { ChatCard } from "./chat-card";
 
-function LastWords({
+function MessagePreview({
 	draft,
 	unread,
 	lastType,
@@ -81,7 +81,7 @@ export const ConversationCard = memo(function ConversationCard(
 				})
 			}
 		>
-			<LastWords {...chat} />
+			<MessagePreview {...chat} />
 		</ChatCard>
 	);
 });

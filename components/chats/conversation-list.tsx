@@ -15,7 +15,7 @@ import { ConversationCard } from "./conversation-card";
 import { InvitationCards } from "./groups-entry";
 
 export function ConversationList(): ReactElement | null {
-	const { limit, readPast } = usePaging();
+	const { limit, loadMore } = usePaging();
 	const chats = useFocusedQuery(listChats, limit);
 	const invitations = useQuery(listGroupInvitations);
 	const { mode } = useWatch(usePhone().settings);
@@ -24,7 +24,7 @@ export function ConversationList(): ReactElement | null {
 		<CardList
 			data={chats}
 			renderItem={({ item }) => <ConversationCard {...item} />}
-			onEndReached={() => readPast(chats)}
+			onEndReached={() => loadMore(chats)}
 			ListHeaderComponent={
 				invitations.length > 0 ? <InvitationCards groups={invitations} /> : null
 			}

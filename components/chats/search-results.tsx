@@ -52,7 +52,7 @@ export function SearchResults({
 }: {
 	typed: string;
 }): ReactElement | null {
-	const { limit, readPast } = usePaging();
+	const { limit, loadMore } = usePaging();
 	const chats = useFocusedQuery(searchChats, typed, limit);
 	const messages = useFocusedQuery(searchMessages, typed, limit);
 	if (!chats || !messages) return null;
@@ -72,7 +72,7 @@ export function SearchResults({
 					<ConversationCard {...item} />
 				)
 			}
-			onEndReached={() => readPast(results)}
+			onEndReached={() => loadMore(results)}
 			ListEmptyComponent={
 				<EmptyState
 					icon={SearchX}

@@ -81,7 +81,7 @@ const NOTICES: Record<Cause, () => RadioNotice> = {
 	}),
 };
 
-/** What stands in the radio's way. */
+/** A notice for each problem that stops or limits Bluetooth. */
 export function noticesFor({ bluetooth, limits }: RadioState): RadioNotice[] {
 	if (bluetooth === "starting") return [];
 	return (bluetooth === "on" ? limits : [bluetooth]).map((cause) =>

@@ -8,13 +8,13 @@ import { Text } from "@/components/ui/text";
 import { usePermission } from "@/hooks/usePermission";
 import type { PermissionName } from "@/src/platform/types";
 
-interface Use {
+interface PermissionUse {
 	name: PermissionName;
 	title: string;
 	purpose: string;
 }
 
-function permissionUses(): Use[] {
+function permissionUses(): PermissionUse[] {
 	return [
 		{ name: "bluetooth", title: t`Bluetooth`, purpose: t`All messages` },
 		{
@@ -59,7 +59,7 @@ export function PermissionsSection(): ReactElement {
 	);
 }
 
-function PermissionRow({ name, title, purpose }: Use): ReactElement {
+function PermissionRow({ name, title, purpose }: PermissionUse): ReactElement {
 	const { status, ask, openSettings } = usePermission(name);
 	return (
 		<ListRow

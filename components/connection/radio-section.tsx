@@ -17,7 +17,7 @@ import { useWatch } from "@/hooks/useWatch";
 import type { RadioState } from "@/src/transport/types";
 import { noticesFor, type RadioNotice } from "./notices";
 
-const IN_A_WORD: Record<RadioState["bluetooth"], () => string> = {
+const STATE_LABELS: Record<RadioState["bluetooth"], () => string> = {
 	starting: () => t({ message: "Starting", context: "Bluetooth state" }),
 	on: () => t({ message: "On", context: "Bluetooth state" }),
 	off: () => t({ message: "Off", context: "Bluetooth state" }),
@@ -40,7 +40,7 @@ export function RadioSection(): ReactElement {
 				<ListRow
 					icon={Bluetooth}
 					title={t`Bluetooth`}
-					detail={IN_A_WORD[state.bluetooth]()}
+					detail={STATE_LABELS[state.bluetooth]()}
 				/>
 				{platform.radioControls && pausable && (
 					<SwitchRow

@@ -18,7 +18,8 @@ export function LinksSection(): ReactElement | null {
 	const phones = useWatch(usePhone().nearby);
 	const linked = useContactsInRange();
 	if (!linked) return null;
-	// Only counted: protected mode shows no strangers, and some are unlisted.
+	// Other phones are counted but not named: protected mode shows no strangers, and
+	// some are unlisted.
 	const others = phones.length - linked.length;
 	return (
 		<Section
@@ -55,7 +56,7 @@ export function LinksSection(): ReactElement | null {
 	);
 }
 
-function inWords(usage: Usage | undefined): string {
+function describeUsage(usage: Usage | undefined): string {
 	if (!usage) return " ";
 	if (usage.count === 0) return t`Nothing`;
 	const { count } = usage;
@@ -77,12 +78,12 @@ export function WaitingSection(): ReactElement {
 			<ListRow
 				icon={Clock}
 				title={t({ message: "Yours", comment: "The user's own packets" })}
-				detail={inWords(own)}
+				detail={describeUsage(own)}
 			/>
 			<ListRow
 				icon={Package}
 				title={t`Carried for others`}
-				detail={inWords(carried)}
+				detail={describeUsage(carried)}
 			/>
 		</Section>
 	);

@@ -4,8 +4,8 @@ import { NamesakeWarning } from "@/components/people/namesake-warning";
 import { ContactProfile } from "@/components/profile/contact-profile";
 import type { Contact } from "@/src/stores/contacts";
 import { ContactHead } from "./contact-head";
+import { ContactSafetySection } from "./contact-safety-section";
 import { LabelSection } from "./label-section";
-import { PartingSection } from "./parting-section";
 import { TrustSection } from "./trust-section";
 
 export function ContactDetails({
@@ -21,7 +21,7 @@ export function ContactDetails({
 			<TrustSection contact={contact} />
 			<FindPermission contact={contact} />
 			<LabelSection contact={contact} />
-			<PartingSection contact={contact} />
+			<ContactSafetySection contact={contact} />
 		</>
 	);
 }

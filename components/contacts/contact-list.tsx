@@ -22,7 +22,7 @@ export function useHasContacts(): boolean | undefined {
 
 export function ContactList({ typed }: { typed: string }): ReactElement | null {
 	const { mode } = useWatch(usePhone().settings);
-	const { limit, readPast } = usePaging();
+	const { limit, loadMore } = usePaging();
 	const found = useFocusedQuery(searchContacts, typed, limit);
 	const searchable = useHasContacts();
 	if (!found || searchable === undefined) return null;
@@ -30,7 +30,7 @@ export function ContactList({ typed }: { typed: string }): ReactElement | null {
 		<CardList
 			data={found}
 			renderItem={({ item }) => <ContactRow contact={item} />}
-			onEndReached={() => readPast(found)}
+			onEndReached={() => loadMore(found)}
 			ListEmptyComponent={
 				searchable ? (
 					<EmptyState

@@ -94,7 +94,7 @@ function PrivateChat({ id, isContact }: Member): ReactElement {
 	);
 }
 
-function placeOf({ group, member }: MemberProps): string {
+function roleOf({ group, member }: MemberProps): string {
 	if (member.gone) return t`Former member`;
 	if (member.invited)
 		return t({ message: "Invited", comment: "Said of one person" });
@@ -108,7 +108,7 @@ export function MemberDetails(props: MemberProps): ReactElement {
 	const { block, unblock } = useBlocking();
 	const person = { id: member.id, name: member.name, avatar: member.avatar };
 	return (
-		<Screen title={placeOf(props)} subtitle={group.title}>
+		<Screen title={roleOf(props)} subtitle={group.title}>
 			<Column centered gap="sm">
 				<Avatar avatar={member.avatar} size={88} />
 				<UserText variant="title" centered>

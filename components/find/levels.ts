@@ -5,7 +5,7 @@ import type { Level } from "@/src/rules/proximity";
 
 interface LevelLook {
 	word: string;
-	/** How their phone answers while it gives no signal. */
+	/** How their phone can be reached while there is no signal reading. */
 	contact?: string;
 	advice: string;
 	rings: number;

@@ -17,8 +17,11 @@ import { Nearness } from "./nearness";
 import { SearchControls } from "./search-controls";
 import { useTracking } from "./useTracking";
 
-/** The halo is decoration, and takes only the height that the words and the point leave. */
-const HEIGHTS = { words: 420, point: 160, leastHalo: 88, mostHalo: 220 };
+/**
+ * The halo is decoration, and gets only the height left over by the text and the
+ * last sent point.
+ */
+const HEIGHTS = { words: 420, point: 160, minHalo: 88, maxHalo: 220 };
 
 function TimeLeft({ until }: { until: number | null }): ReactElement {
 	return (
@@ -49,11 +52,11 @@ export function RunningSearch({
 			footer={<SearchControls contactId={search.id} tracking={tracking} />}
 		>
 			<Column grow centered gap="lg">
-				{room >= HEIGHTS.leastHalo && (
+				{room >= HEIGHTS.minHalo && (
 					<Halo
 						avatar={search.avatar}
 						rings={rings}
-						size={Math.min(room, HEIGHTS.mostHalo)}
+						size={Math.min(room, HEIGHTS.maxHalo)}
 					/>
 				)}
 				<Nearness tracking={tracking} detectedAt={search.detectedAt} />

@@ -12,7 +12,7 @@ import { endSearch, setRinging } from "@/src/actions/find";
 import { type Tracking, wantsRing } from "@/src/api/find";
 import { SPACE, type Tone } from "@/theme";
 
-const RING_NEWS: Record<
+const RING_NOTICES: Record<
 	Tracking["ring"],
 	() => { text: string; tone?: Tone } | null
 > = {
@@ -39,7 +39,7 @@ export function SearchControls({
 }): ReactElement {
 	const ring = useAction(setRinging);
 	const end = useAction(endSearch);
-	const news = RING_NEWS[tracking.ring]();
+	const news = RING_NOTICES[tracking.ring]();
 	const ringing = wantsRing(tracking);
 	useAnnouncement(news?.text);
 	return (
@@ -68,7 +68,7 @@ export function SearchControls({
 	);
 }
 
-// Larger than usual, for a thumb on the move.
+// Larger than usual, as they are tapped while walking.
 const styles = StyleSheet.create({
 	button: { minHeight: 56, paddingHorizontal: SPACE.lg },
 	main: { flexGrow: 8, minWidth: 140 },

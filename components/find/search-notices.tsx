@@ -38,7 +38,10 @@ function SearchStrip({
 	);
 }
 
-/** Keeps every running search, for the user or by them, above whatever screen is open. */
+/**
+ * Shows every running search above the open screen, whether the user is searching
+ * or being searched for.
+ */
 export function SearchNotices({
 	children,
 }: {

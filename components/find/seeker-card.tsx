@@ -19,7 +19,7 @@ import type { MessageState } from "@/src/stores/messages";
 import { getPointState } from "@/src/stores/points";
 import { SPACE } from "@/theme";
 
-const POSITION_NEWS: Record<MessageState, () => string> = {
+const POSITION_NOTICES: Record<MessageState, () => string> = {
 	queued: () => t`Your position will go when a phone is in range.`,
 	relayed: () => t`Your position is on its way.`,
 	delivered: () => t`They have your position.`,
@@ -27,15 +27,18 @@ const POSITION_NEWS: Record<MessageState, () => string> = {
 	failed: () => t`Your position could not be sent.`,
 };
 
-/** The notification's twin inside the app. */
+/**
+ * Tells the user that a contact is looking for them, with the same buttons as the
+ * notification.
+ */
 export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 	const { title, body, kind } = searchNotice(seeker);
 	const stop = useAction(stopSeeker);
 	const silence = useAction(silenceSeeker);
-	// A toast would cover Stop.
+	// Problems show in the card, as a toast would cover the Stop button.
 	const position = useSendPosition(seeker.id, { inline: true });
 	const state = useQuery(getPointState, position.sentId ?? "");
-	const news = position.problem ?? (state && POSITION_NEWS[state]());
+	const news = position.problem ?? (state && POSITION_NOTICES[state]());
 	useAnnouncement(news);
 	useAnnouncement(`${title}. ${body}`);
 	return (
@@ -61,7 +64,7 @@ export function SeekerCard({ seeker }: { seeker: Seeker }): ReactElement {
 					label={t({ message: "Stop", comment: "Verb: stop a search" })}
 					onPress={() => stop.run(seeker.id)}
 				/>
-				{/* It stays after the ring, or a second tap would land on Send my position. */}
+				{/* Stays after the ring ends, so that a second tap cannot land on "Send my position". */}
 				{seeker.ring > 0 && (
 					<Button
 						compact

@@ -6,7 +6,10 @@ import { usePermission } from "@/hooks/usePermission";
 import { useQuery } from "@/hooks/useQuery";
 import { isFindAllowedToAnyone } from "@/src/stores/find";
 
-/** For a user who has allowed Find, but whose phone would decline a search for want of notifications. */
+/**
+ * Warns a user who has allowed Find that their phone declines searches while it
+ * cannot notify them.
+ */
 export function UnfindableWarning(): ReactElement | null {
 	const { status, ask, openSettings } = usePermission("notifications");
 	const wanted = useQuery(isFindAllowedToAnyone);

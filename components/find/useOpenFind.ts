@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useAction } from "@/hooks/useAction";
 import { startSearch } from "@/src/actions/find";
 
-/** A second copy of the screen in the stack would double its haptics. */
+/** Reuses a Find screen that is already in the stack, as two would each vibrate. */
 export function showFind(contactId: string): void {
 	router.navigate(`/find/${contactId}`, { dangerouslySingular: true });
 }

@@ -12,7 +12,7 @@ import { SchemeContext, useSystemScheme } from "@/theme/scheme";
 
 const log = logFor("screens");
 
-/** Drawn in place of the root layout, so it can count on none of its providers. */
+/** Drawn in place of the root layout, so none of that layout's providers are available. */
 export function CrashPage({ error, retry }: ErrorBoundaryProps): ReactElement {
 	const scheme = useSystemScheme();
 	useEffect(() => {

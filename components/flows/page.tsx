@@ -9,7 +9,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCramped } from "@/hooks/useRoom";
 import { SPACE } from "@/theme";
 
-/** What the flow adds to every page: the way back, and a set-up that failed. */
+/** What every set-up page needs: the Back handler, and the error if set-up failed. */
 export const FlowContext = createContext<{
 	back: (() => void) | null;
 	problem: string | null;
@@ -26,7 +26,7 @@ interface PageProps {
 	children?: ReactNode;
 }
 
-/** One idea: a picture, a title, a few words and what to press. */
+/** A set-up page: a picture, a title, a short explanation and buttons. */
 export function Page({
 	picture,
 	title,

@@ -24,14 +24,14 @@ export function NewGroupForm(): ReactElement {
 	const { run, busy, problem, clearProblem } = useAction(createGroup, {
 		inline: true,
 	});
-	const letGo = useDiscardGuard(title.trim() !== "");
+	const allowLeaving = useDiscardGuard(title.trim() !== "");
 
 	async function create(): Promise<void> {
 		const reading = readNickname(title);
 		if (!reading.ok) return setTitleProblem(explainNickname(reading.reason));
 		const created = await run(title, chosen);
 		if (!created.ok) return;
-		letGo();
+		allowLeaving();
 		router.replace(`/chat/${created.value}`);
 	}
 

@@ -28,7 +28,7 @@ export function headcountOf({ members, unknownMembers }: Group): string {
 	return plural(count, { one: "# member", other: "# members" });
 }
 
-/** Goes by their key. The nickname is only their own word. */
+/** Verification is looked up by the member's key, as anyone can claim any nickname. */
 export function MemberBadge({ member }: { member: Member }): ReactElement {
 	const namesake = useNamesake(member);
 	if (member.blocked) return <Badge {...STANDINGS.blocked()} />;

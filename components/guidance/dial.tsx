@@ -25,7 +25,7 @@ const LETTER_N = "M-2.6-38.5v-7l5.2 7v-7";
 const FOLLOW = { duration: 200, easing: Easing.out(Easing.quad) };
 const TICKS = Array.from({ length: 11 }, (_, index) => (index + 1) * 30);
 
-function Turning({
+function Rotated({
 	degrees,
 	children,
 }: {
@@ -49,7 +49,10 @@ function Turning({
 	);
 }
 
-/** An arrow on a compass rose, or an emblem while there is no way to point. North is up without a compass. */
+/**
+ * An arrow on a compass rose, or an icon while there is no direction. North is up
+ * without a compass. It must not mirror in a right-to-left layout.
+ */
 export function Dial({
 	guidance: { allowed, course, heading },
 	size,
@@ -77,7 +80,7 @@ export function Dial({
 			aria-label={arrowLabel(way)}
 			style={{ width: size, height: size, overflow: "hidden" }}
 		>
-			<Turning degrees={north}>
+			<Rotated degrees={north}>
 				<Circle r={50} fill={palette.fill} />
 				{TICKS.map((tick) => (
 					<Path
@@ -97,8 +100,8 @@ export function Dial({
 					strokeLinecap="round"
 					strokeLinejoin="round"
 				/>
-			</Turning>
-			<Turning degrees={north + course.bearing}>
+			</Rotated>
+			<Rotated degrees={north + course.bearing}>
 				<Path
 					d={ARROW}
 					fill={palette.primary}
@@ -106,7 +109,7 @@ export function Dial({
 					strokeWidth={5}
 					strokeLinejoin="round"
 				/>
-			</Turning>
+			</Rotated>
 		</View>
 	);
 }

@@ -9,7 +9,10 @@ import { Dial } from "./dial";
 import { PointAge } from "./point-age";
 import { useGuidance } from "./useGuidance";
 
-/** Live guidance in one card. It runs GPS, so a list links to the guidance screen instead. */
+/**
+ * Live guidance in one card. It keeps GPS running, so lists should link to the
+ * guidance screen instead.
+ */
 export function GuidanceCard({
 	label,
 	point,

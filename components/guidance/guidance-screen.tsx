@@ -28,7 +28,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 	const location = usePermission("location");
 	const { height } = useWindowDimensions();
 	const walking = course !== null && !course.arrived;
-	// The distance changes with every step, which would be too much to listen to.
+	// Only the direction is announced: the distance changes with every step.
 	useAnnouncement(
 		walking ? walkingInstruction(compassDirection(course.bearing)) : headline,
 	);

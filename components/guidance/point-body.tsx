@@ -3,7 +3,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { Springy } from "@/components/ui/springy";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
 import type { Message } from "@/src/stores/messages";
@@ -22,7 +22,7 @@ export function PointBody({
 }): ReactElement {
 	const point = useQuery(getPoint, "message", message.id);
 	return (
-		<Springy
+		<PressableScale
 			style={styles.body}
 			onPress={() => openGuidance("message", message.id)}
 		>
@@ -40,7 +40,7 @@ export function PointBody({
 					{t`Guide me there`}
 				</Text>
 			</View>
-		</Springy>
+		</PressableScale>
 	);
 }
 

@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
-import { useLooking } from "@/hooks/useLooking";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
 import type { Fix } from "@/src/rules/guidance";
 import { type Course, compassDirection, courseTo } from "@/src/rules/guidance";
 import { formatDistance, walkingInstruction } from "@/src/text/guidance";
@@ -38,7 +38,7 @@ function wordsFor(
 export function useGuidance(point: Fix): Guidance {
 	const { position } = usePhone().platform;
 	const allowed = usePermission("location").status === "granted";
-	const sensing = useLooking() && allowed;
+	const sensing = useScreenVisible() && allowed;
 	const [fix, setFix] = useState<Fix | null>(null);
 	const [heading, setHeading] = useState<number | null>(null);
 

@@ -15,7 +15,7 @@ import { optionsFor } from "./post-types";
 
 export function Feed(): ReactElement {
 	const [filter, setFilter] = useState<PostType | "all">("all");
-	const { limit, readPast } = usePaging();
+	const { limit, loadMore } = usePaging();
 	const posts = useFocusedQuery(listFeed, filter, limit);
 	const heading = (
 		<Column key="heading">
@@ -50,7 +50,7 @@ export function Feed(): ReactElement {
 	return (
 		<SosList
 			below={[heading, ...(cards ?? [])]}
-			onEndReached={() => readPast(posts)}
+			onEndReached={() => loadMore(posts)}
 		/>
 	);
 }

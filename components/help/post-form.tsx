@@ -24,12 +24,14 @@ export function PostForm(): ReactElement {
 	const { run, busy, problem, clearProblem } = useAction(publishPost, {
 		inline: true,
 	});
-	const letGo = useDiscardGuard(`${text}${where.place ?? ""}`.trim() !== "");
+	const allowLeaving = useDiscardGuard(
+		`${text}${where.place ?? ""}`.trim() !== "",
+	);
 	const { isFocused } = useNavigation();
 
 	async function post(): Promise<void> {
 		if (!(await run({ type, text, ...where }, isFocused)).ok) return;
-		letGo();
+		allowLeaving();
 		goBack();
 	}
 

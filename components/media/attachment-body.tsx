@@ -52,7 +52,8 @@ export function EvidenceFile({
 }
 
 const styles = StyleSheet.create({
-	// As high before its row has been read as after, but for a photo.
+	// The least height keeps the bubble from jumping when its attachment loads. Only
+	// a photo is taller.
 	body: {
 		width: 280,
 		flexGrow: 1,

@@ -8,7 +8,7 @@ import {
 	labelsForPhotoFrom,
 	labelsForPhotoFromUnknown,
 } from "@/components/photo/photo-labels";
-import { Springy } from "@/components/ui/springy";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useTask } from "@/hooks/useTask";
@@ -66,7 +66,7 @@ function Document({ attachment, ink }: AttachmentProps): ReactElement {
 	if (!isHere(attachment))
 		return <FileLabel icon={FileText} name={name} detail={size} ink={ink} />;
 	return (
-		<Springy
+		<PressableScale
 			aria-label={t`${name}, ${size}, Open`}
 			disabled={opening.busy}
 			onPress={opening.run}
@@ -77,7 +77,7 @@ function Document({ attachment, ink }: AttachmentProps): ReactElement {
 				detail={t`${size} · Open`}
 				ink={ink}
 			/>
-		</Springy>
+		</PressableScale>
 	);
 }
 

@@ -6,8 +6,8 @@ import { StyleSheet } from "react-native";
 import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { useLooking } from "@/hooks/useLooking";
 import { usePhone } from "@/hooks/usePhone";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
 import { useWatch } from "@/hooks/useWatch";
 import { formatTimer } from "@/src/text/format";
 import type { Ink } from "@/theme";
@@ -24,7 +24,7 @@ interface AudioPlayerProps {
 	ink?: Ink;
 }
 
-/** Plays only after a tap, and only while it is in front of the user. */
+/** Plays only after a tap, and stops when the user leaves the screen or the app. */
 export function AudioPlayer({
 	fileId,
 	durationMs,
@@ -36,13 +36,13 @@ export function AudioPlayer({
 	const recording = useWatch(microphoneInUse);
 	const own = current?.fileId === fileId ? current : null;
 	const positionMs = own?.positionMs ?? 0;
-	const looking = useLooking();
+	const visible = useScreenVisible();
 	useEffect(() => {
-		if (!looking) return;
+		if (!visible) return;
 		return () => {
 			if (playback.get()?.fileId === fileId) stopPlayback();
 		};
-	}, [looking, fileId]);
+	}, [visible, fileId]);
 
 	return (
 		<Row gap="md">

@@ -8,7 +8,7 @@ import { InkDisc } from "./ink-button";
 
 interface FileLabelProps {
 	icon: LucideIcon;
-	/** Never cut short: its end says what kind of file it is. */
+	/** Never truncated, as the extension tells what kind of file it is. */
 	name: string;
 	detail: string;
 	ink: Ink;

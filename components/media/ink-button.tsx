@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { Springy } from "@/components/ui/springy";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { type Ink, RADIUS, SIZE, usePalette } from "@/theme";
 
 interface InkDiscProps {
@@ -10,7 +10,7 @@ interface InkDiscProps {
 	ink: Ink;
 }
 
-/** An icon on a wash of its own ink, which shows on a bubble of any colour. */
+/** An icon on a faint disc of the same colour, which is visible on any bubble. */
 export function InkDisc({ icon, ink }: InkDiscProps): ReactElement {
 	const backgroundColor = usePalette()[ink];
 	return (
@@ -34,9 +34,9 @@ export function InkButton({
 	onPress(): void;
 }): ReactElement {
 	return (
-		<Springy aria-label={label} disabled={disabled} onPress={onPress}>
+		<PressableScale aria-label={label} disabled={disabled} onPress={onPress}>
 			<InkDisc {...disc} />
-		</Springy>
+		</PressableScale>
 	);
 }
 

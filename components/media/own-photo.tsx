@@ -7,7 +7,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { RADIUS } from "@/theme";
 import { PALETTES } from "@/theme/colors";
 
-/** The user chose it, so it needs no gesture. */
+/** A photo that the user sent. They chose it, so it shows without a tap. */
 export function OwnPhoto({
 	fileId,
 	shape,

@@ -16,7 +16,10 @@ interface Playback {
 	positionMs: number;
 }
 
-/** The one clip that is playing or paused. A long chat could not afford a player for each. */
+/**
+ * The one clip that is playing or paused. A player for each clip would be too
+ * heavy for a long chat.
+ */
 export const playback = createWritable<Playback | null>(null);
 let player: AudioPlayer | null = null;
 

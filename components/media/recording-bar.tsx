@@ -21,7 +21,7 @@ export function timerOf({ elapsedMs, limitMs }: Recorder): string {
 	return `${formatTimer(elapsedMs)} / ${formatTimer(limitMs)}`;
 }
 
-/** A recording that needs no finger on it, until it is sent or discarded. */
+/** The controls of a hands-free recording, shown until it is sent or discarded. */
 export function RecordingBar({
 	recorder,
 }: {

@@ -41,14 +41,14 @@ export interface Clip {
 	durationMs: number;
 }
 
-export interface Take {
+export interface RecordingState {
 	/** `stopped`: recorded, and neither sent nor discarded yet. */
 	phase: "idle" | "recording" | "stopped";
 	elapsedMs: number;
 }
 
 interface Recording {
-	take: Watchable<Take>;
+	state: Watchable<RecordingState>;
 	start(): Promise<void>;
 	stop(): Promise<void>;
 	/** If `deliver` rejects, the clip is kept for another try. */
@@ -56,9 +56,12 @@ interface Recording {
 	discard(): Promise<void>;
 }
 
-const IDLE: Take = { phase: "idle", elapsedMs: 0 };
+const IDLE: RecordingState = { phase: "idle", elapsedMs: 0 };
 
-/** On an iPhone, playing a clip would end the recording without a word. */
+/**
+ * Disables playback while recording, as on an iPhone playing a clip would silently
+ * end the recording.
+ */
 export const microphoneInUse = createWritable(false);
 
 export function openRecording(
@@ -66,12 +69,13 @@ export function openRecording(
 	clock: Clock,
 	limitMs: number,
 ): Recording {
-	const take = createWritable(IDLE);
+	const state = createWritable(IDLE);
 	let uri: string | null = null;
 	let startedAt = 0;
 	let cancelTick: Unsubscribe | undefined;
 
-	// A finger can lift before the microphone has opened.
+	// Steps run one at a time, as the user can release the button before the
+	// microphone has started.
 	const inTurn = createTurns();
 
 	const elapsed = (): number =>
@@ -79,13 +83,13 @@ export function openRecording(
 
 	function tick(): void {
 		const elapsedMs = elapsed();
-		take.set({ phase: "recording", elapsedMs });
+		state.set({ phase: "recording", elapsedMs });
 		if (elapsedMs === limitMs) void inTurn(stop);
 		else cancelTick = clock.after(Math.min(TICK_MS, limitMs - elapsedMs), tick);
 	}
 
 	async function start(): Promise<void> {
-		if (take.get().phase !== "idle") return;
+		if (state.get().phase !== "idle") return;
 		stopPlayback();
 		try {
 			// The Find ring and playback each set a mode that forbids recording.
@@ -94,7 +98,7 @@ export function openRecording(
 				playsInSilentMode: true,
 				interruptionMode: "doNotMix",
 			});
-			// Given its options again, iOS records to a new file.
+			// Passing the options again makes iOS record to a new file.
 			await recorder.prepareToRecordAsync(SPEECH);
 			recorder.record();
 		} catch {
@@ -107,9 +111,9 @@ export function openRecording(
 	}
 
 	async function stop(): Promise<void> {
-		if (take.get().phase !== "recording") return;
+		if (state.get().phase !== "recording") return;
 		cancelTick?.();
-		take.set({ phase: "stopped", elapsedMs: elapsed() });
+		state.set({ phase: "stopped", elapsedMs: elapsed() });
 		microphoneInUse.set(false);
 		try {
 			await recorder.stop();
@@ -121,7 +125,7 @@ export function openRecording(
 
 	async function discard(): Promise<void> {
 		await stop();
-		take.set(IDLE);
+		state.set(IDLE);
 		if (uri) discardCached(uri);
 		uri = null;
 	}
@@ -130,7 +134,7 @@ export function openRecording(
 		deliver: (clip: Clip) => Promise<unknown>,
 	): Promise<void> {
 		await stop();
-		const { phase, elapsedMs: durationMs } = take.get();
+		const { phase, elapsedMs: durationMs } = state.get();
 		if (phase === "idle") return;
 		const clip = uri &&
 			durationMs >= SHORTEST_MS && { uri, mime: MIME, durationMs };
@@ -140,7 +144,7 @@ export function openRecording(
 	}
 
 	return {
-		take,
+		state,
 		start: () => inTurn(start),
 		stop: () => inTurn(stop),
 		send: (deliver) => inTurn(() => send(deliver)),

@@ -67,7 +67,10 @@ function NotReceived({
 	);
 }
 
-/** Progress with Cancel, or why it stopped. A sender's failure shows under the bubble, as a text's does. */
+/**
+ * A transfer's progress with Cancel, or why it stopped. The sender sees a failure
+ * under the bubble instead.
+ */
 export function TransferState({
 	attachment,
 	ink,

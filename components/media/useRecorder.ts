@@ -1,16 +1,24 @@
 import { useAudioRecorder } from "expo-audio";
 import { useEffect, useState } from "react";
-import { useLooking } from "@/hooks/useLooking";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
 import { useTask } from "@/hooks/useTask";
 import { useWatch } from "@/hooks/useWatch";
-import { type Clip, openRecording, SPEECH, type Take } from "./recording";
+import {
+	type Clip,
+	openRecording,
+	type RecordingState,
+	SPEECH,
+} from "./recording";
 
-export interface Recorder extends Take {
+export interface Recorder extends RecordingState {
 	limitMs: number;
 	sending: boolean;
-	/** Asks for the microphone if need be. A finger that `holds` has gone by the time that is answered. */
+	/**
+	 * Asks for the microphone if needed. After that prompt only a tap records, as a
+	 * hold has been released.
+	 */
 	start(how: "holds" | "tapped"): Promise<void>;
 	stop(): Promise<void>;
 	send(): void;
@@ -26,14 +34,14 @@ export function useRecorder(
 	const microphone = usePermission("microphone");
 	const device = useAudioRecorder(SPEECH);
 	const [recording] = useState(() => openRecording(device, clock, limitMs));
-	const take = useWatch(recording.take);
+	const state = useWatch(recording.state);
 	const starting = useTask(recording.start);
 	const sending = useTask(() => recording.send(onClip));
-	const looking = useLooking();
+	const visible = useScreenVisible();
 
 	useEffect(() => {
-		if (!looking) void recording.stop();
-	}, [looking, recording]);
+		if (!visible) void recording.stop();
+	}, [visible, recording]);
 	useEffect(() => () => void recording.discard(), [recording]);
 
 	async function start(how: "holds" | "tapped"): Promise<void> {
@@ -42,7 +50,7 @@ export function useRecorder(
 	}
 
 	return {
-		...take,
+		...state,
 		limitMs,
 		sending: sending.busy,
 		start,

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
-import { Springy } from "@/components/ui/springy";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { useHaptic } from "@/hooks/useHaptic";
 import { WALKIE_LIMIT } from "@/src/rules/attachments";
@@ -53,11 +53,14 @@ function hasSlid(drag: {
 
 interface WalkieButtonProps {
 	onClip(clip: Clip): Promise<unknown>;
-	/** Beside the button, while no clip would be lost by using it. */
+	/** Shown beside the button, except while a recording waits to be sent or discarded. */
 	leading?: ReactNode;
 }
 
-/** Hold to record, release to send. A tap, as a screen reader or keyboard gives, records with no holding. */
+/**
+ * Hold to record, release to send. A tap starts a hands-free recording, which
+ * suits screen readers and keyboards.
+ */
 export function WalkieButton({
 	onClip,
 	leading,
@@ -80,7 +83,8 @@ export function WalkieButton({
 		.onUpdate((drag) => setFinger(hasSlid(drag) ? "away" : "holding"))
 		.onEnd((drag, released) => {
 			setFinger("up");
-			// When the system takes the touch, as for a call, the user has not chosen yet.
+			// If the system cancels the touch, as for a call, keep the clip for the user
+			// to send or discard.
 			if (!released) void recorder.stop();
 			else if (hasSlid(drag)) void recorder.discard();
 			else recorder.send();
@@ -93,7 +97,7 @@ export function WalkieButton({
 			{leading}
 			<GestureDetector gesture={hold}>
 				<View collapsable={false} style={styles.fill}>
-					<Springy
+					<PressableScale
 						aria-label={t`Hold to talk, or tap to start`}
 						delayLongPress={HOLD_AFTER_MS}
 						// Keeps the end of a hold from counting as a tap.
@@ -110,7 +114,7 @@ export function WalkieButton({
 								{hint}
 							</Text>
 						</View>
-					</Springy>
+					</PressableScale>
 				</View>
 			</GestureDetector>
 		</Row>

@@ -15,7 +15,7 @@ import { usePalette } from "@/theme";
 import type { AttachmentProps } from "./attachment-content";
 import { type WifiAction, wifiWords } from "./wifi-words";
 
-/** What an unfinished large file is doing or waiting for, and the way on. */
+/** What an unfinished large file is doing or waiting for, with buttons for what to do next. */
 export function WifiState({
 	attachment,
 	ink,

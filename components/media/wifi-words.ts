@@ -18,7 +18,10 @@ const moving = (text: string): Words => ({
 });
 const stuck = (text: string): Words => ({ text, actions: ["retry"] });
 
-/** For this phone and, where they differ, for the other. */
+/**
+ * The words for each step when this phone is at it and, if they differ, when the
+ * other phone is.
+ */
 const WORDS: Record<WifiState["step"], () => [own: Words, theirs?: Words]> = {
 	undecided: () => [
 		{

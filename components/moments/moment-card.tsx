@@ -47,7 +47,7 @@ export function MomentCard({
 	const removing = useAction(removeMoment);
 	const mine = moment.authorId === me.id;
 	const author = mine ? { name: t`You`, avatar: me.avatar } : contact;
-	// A full disk can delay the erasing, but not this.
+	// An expired moment is hidden at once, even if a full disk delays its deletion.
 	if (!author || left === 0) return null;
 
 	async function remove(): Promise<void> {

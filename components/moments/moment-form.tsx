@@ -16,11 +16,11 @@ export function MomentForm(): ReactElement {
 	const { run, busy, problem, clearProblem } = useAction(shareMoment, {
 		inline: true,
 	});
-	const letGo = useDiscardGuard(text.trim() !== "");
+	const allowLeaving = useDiscardGuard(text.trim() !== "");
 
 	async function share(): Promise<void> {
 		if (!(await run(text, chosen)).ok) return;
-		letGo();
+		allowLeaving();
 		goBack();
 	}
 

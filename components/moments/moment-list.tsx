@@ -3,9 +3,9 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import { type ReactElement, useEffect } from "react";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useLooking } from "@/hooks/useLooking";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
 import { markMomentsRead } from "@/src/actions/moments";
 import { countNewMoments, listMoments } from "@/src/stores/moments";
 import { MomentCard } from "./moment-card";
@@ -14,7 +14,7 @@ export function MomentList(): ReactElement {
 	const phone = usePhone();
 	const moments = useQuery(listMoments);
 	const unread = useQuery(countNewMoments);
-	const looking = useLooking();
+	const looking = useScreenVisible();
 	useEffect(() => {
 		if (looking && unread) phone.call(markMomentsRead);
 	}, [looking, unread, phone]);

@@ -15,7 +15,10 @@ export function MomentsButton(): ReactElement {
 	);
 }
 
-/** In place of a notification, which could outlast the moment. */
+/**
+ * New moments get this strip and no notification, which could stay after the
+ * moment has expired.
+ */
 export function NewMomentsStrip(): ReactElement | null {
 	const count = useQuery(countNewMoments);
 	return count ? (

@@ -8,7 +8,10 @@ import { setCardHidden } from "@/src/actions/cards";
 import type { NearbyPhone } from "@/src/api/people";
 import { aliasOf } from "@/src/rules/alias";
 
-/** By their made-up names alone: nothing that they chose is shown. */
+/**
+ * Lists hidden strangers by their made-up names only, so nothing that they wrote
+ * or chose is shown.
+ */
 export function HiddenCards({
 	strangers,
 }: {

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { nameFields } from "@/components/profile/fields";
+import { listFieldNames } from "@/components/profile/fields";
 import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
@@ -19,7 +19,7 @@ export function OwnListing(): ReactElement {
 	const { listed } = useWatch(phone.settings);
 	const discoveryId = bytesToHex(useWatch(phone.discoveryId));
 	const card = readCard(useWatch(phone.publicCard));
-	const fields = nameFields(card);
+	const fields = listFieldNames(card);
 	const list = useAction(setListed);
 	return (
 		<Section>

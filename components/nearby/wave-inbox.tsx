@@ -10,7 +10,7 @@ import { listWaves, type Wave } from "@/src/stores/waves";
 import { WaveCard } from "./wave-card";
 
 const PAGE = 4;
-/** Long enough for a finger that was already on its way to land. */
+/** How long taps are ignored after the layout shifts. */
 const STEADY_AFTER_MS = 800;
 
 function useJustChanged(value: string): boolean {
@@ -22,10 +22,14 @@ function useJustChanged(value: string): boolean {
 	return steady !== value;
 }
 
-/** A wave that comes or goes moves `children`, so taps wait a moment: consent must not be given by a slip. */
+/**
+ * A wave that arrives or leaves shifts the buttons, so taps are briefly ignored: a
+ * slip must not give consent.
+ */
 export function WaveInbox({ children }: { children: ReactNode }): ReactElement {
 	const waves = useQuery(listWaves) ?? [];
-	// Waves past the first page move nothing, so a flood cannot hold the screen.
+	// Waves past the first page shift nothing and are left out, so a flood of them
+	// cannot keep taps disabled.
 	const moved = useJustChanged(
 		waves
 			.slice(-PAGE - 1)

@@ -9,7 +9,7 @@ interface BylineProps {
 	author: Omit<Person, "id">;
 	badge: ReactNode;
 	note: string;
-	/** The button at its end. */
+	/** A button at the end of the row. */
 	children: ReactNode;
 }
 

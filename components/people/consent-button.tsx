@@ -14,7 +14,7 @@ import { requestConsent } from "@/src/actions/waves";
 import { WAIT_AFTER_IGNORE } from "@/src/rules/waves";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
 
-/** The way to new consent with someone known: a wave, or in protected mode a meeting. */
+/** Asks a known person for a chat: by a wave, or in protected mode by adding them in person. */
 export function ConsentButton({
 	personId,
 	variant,
@@ -44,7 +44,8 @@ export function ConsentButton({
 	const sent = useQuery(listSentWaves)?.find(
 		(wave) => wave.personId === personId && !wave.crossed,
 	);
-	// Had they ignored it, another would go unheard until then.
+	// If they ignored the wave, their phone drops further ones for a while, so none
+	// is offered yet.
 	const tooSoon = useTimeLeft(sent && sent.sentAt + WAIT_AFTER_IGNORE) > 0;
 
 	if (inPersonOnly || mode === "protected")

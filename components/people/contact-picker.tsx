@@ -14,7 +14,7 @@ import { STANDINGS } from "./standing";
 
 const SEARCH_ABOVE = 8;
 const SCREENFUL = 10;
-const MOST_SHOWN = 50;
+const MAX_SHOWN = 50;
 
 interface ContactPickerProps {
 	label: string;
@@ -34,10 +34,10 @@ export function ContactPicker({
 	const phone = usePhone();
 	const contacts = useQuery(listContacts);
 	const [typed, setTyped] = useState("");
-	// The rows below the fold follow the first frame.
-	const shown = useDeferredValue(contacts ? MOST_SHOWN : SCREENFUL);
+	// The first frame draws one screenful, and the other rows follow.
+	const shown = useDeferredValue(contacts ? MAX_SHOWN : SCREENFUL);
 	if (!contacts) return null;
-	// One whose chat ends meanwhile stays, so that they can be unticked.
+	// A ticked contact stays listed even if their chat ends, so that they can be unticked.
 	const offered = contacts.filter(
 		(contact) =>
 			!except.includes(contact.id) &&
@@ -70,9 +70,7 @@ export function ContactPicker({
 			) : (
 				<Section
 					note={
-						found.length > MOST_SHOWN
-							? t`Search to find the others.`
-							: undefined
+						found.length > MAX_SHOWN ? t`Search to find the others.` : undefined
 					}
 				>
 					{listed.map(({ id, name, avatar, verified }) => (

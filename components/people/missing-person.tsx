@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 
-/** Where a link leads when it names nobody that this phone knows. */
+/** Shown when a link names a person whom this phone does not know. */
 export function MissingPerson({ title }: { title: string }): ReactElement {
 	return (
 		<Screen title={title}>

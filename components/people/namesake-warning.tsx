@@ -7,7 +7,7 @@ import { findNamesake } from "@/src/rules/look-alike";
 import { type Contact, listVerifiedNames } from "@/src/stores/contacts";
 import { isolated } from "@/src/text/people";
 
-/** The name of another, verified contact for whom this person could be taken. */
+/** The name of a verified contact whom this person could be mistaken for, if any. */
 export function useNamesake({
 	id,
 	nickname,

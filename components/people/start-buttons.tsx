@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 
-/** The ways to a first conversation that this mode allows. */
+/** Buttons for starting a first conversation, as far as the mode allows. */
 export function StartButtons(): ReactElement {
 	const normal = useWatch(usePhone().settings).mode === "normal";
 	return (

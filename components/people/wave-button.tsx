@@ -11,10 +11,13 @@ import { SECOND } from "@/src/lib/durations";
 import { aliasOf } from "@/src/rules/alias";
 import { listSentWaves } from "@/src/stores/waves";
 
-/** A wave crosses one link at once or never, so this long a silence means never. */
+/**
+ * A wave goes straight to the other phone, so one that has not left after this
+ * long has failed.
+ */
 const HAND_OVER_TIME = 10 * SECOND;
 
-/** What became of the latest wave at a card. */
+/** The state of the user's latest wave at this stranger. */
 export function useSentWave(discoveryId: string): {
 	waiting: boolean;
 	progress?: string;

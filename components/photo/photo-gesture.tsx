@@ -8,11 +8,11 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { TitleAndDetail } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { Springy } from "@/components/ui/springy";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useLooking } from "@/hooks/useLooking";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import type { PhotoLabels } from "./photo-labels";
 import { BlurLayer, SharpLayer } from "./photo-layers";
@@ -66,7 +66,10 @@ interface PhotoGestureProps {
 	style?: StyleProp<ViewStyle>;
 }
 
-/** Draws nothing of a photo until a tap, and hides it again when the user looks away. Key it by the photo. */
+/**
+ * Shows a photo only after a tap, and hides it when the user leaves the screen or
+ * the app. Give each photo its own `key`.
+ */
 export function PhotoGesture({
 	labels,
 	file,
@@ -80,8 +83,8 @@ export function PhotoGesture({
 	const palette = usePalette();
 	const [asked, setAsked] = useState(false);
 	const [refused, setRefused] = useState(false);
-	const looking = useLooking();
-	if (asked && !looking) setAsked(false);
+	const visible = useScreenVisible();
+	if (asked && !visible) setAsked(false);
 
 	const report = useEffectEvent((wanted: boolean) =>
 		(wanted ? onShow : onHide)?.(),
@@ -98,7 +101,7 @@ export function PhotoGesture({
 	const dismiss = note?.ended ? "close" : "cancel";
 	const action = asked ? (shown ? "hide" : dismiss) : "show";
 	useAnnouncement(shown ? t`Photo shown` : note?.title);
-	// A pale photo would swallow the edges.
+	// Borders keep the frame and its button visible against a pale photo.
 	const edge = { borderWidth: 1, borderColor: palette.line };
 	const raised = { ...edge, backgroundColor: palette.raised };
 	const aspectRatio = frameShape(shape);
@@ -124,7 +127,7 @@ export function PhotoGesture({
 			>
 				{note && <StatusCard {...note} style={raised} />}
 				{/* One button in every state, so that a screen reader keeps its place. */}
-				<Springy
+				<PressableScale
 					aria-label={labels[action]}
 					onPress={() => {
 						setRefused(false);
@@ -138,7 +141,7 @@ export function PhotoGesture({
 							{CAPTIONS[action]()}
 						</Text>
 					)}
-				</Springy>
+				</PressableScale>
 			</Column>
 		</View>
 	);
@@ -172,7 +175,7 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.card,
 		overflow: "hidden",
 	},
-	// The photo's shape is the least height: large text may need more.
+	// The photo's aspect ratio sets only the minimum height, as large text may need more.
 	strut: { width: "100%", alignSelf: "flex-start", pointerEvents: "none" },
 	controls: {
 		width: "100%",

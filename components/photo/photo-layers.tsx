@@ -28,7 +28,10 @@ export function BlurLayer({ blur }: { blur: string }): ReactElement {
 	);
 }
 
-/** Also keeps the photo out of Android's recent apps, whose snapshot can come before a redraw. */
+/**
+ * Blocks screenshots, and keeps the photo out of Android's recent apps, whose
+ * snapshot can be taken before the photo is hidden.
+ */
 function CaptureGuard(): null {
 	usePreventScreenCapture(useId());
 	return null;
@@ -73,7 +76,8 @@ export function SharpLayer({
 }
 
 const styles = StyleSheet.create({
-	// With no touches there is no menu to save it from. Transparent parts show white in both looks.
+	// Ignoring touches removes the browser's "Save image" menu. Transparent parts
+	// show white in dark mode too.
 	layer: {
 		...StyleSheet.absoluteFill,
 		pointerEvents: "none",

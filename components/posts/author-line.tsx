@@ -13,13 +13,13 @@ import { standInAvatar } from "@/src/rules/alias";
 import { getContact } from "@/src/stores/contacts";
 import type { Statement } from "@/src/stores/posts";
 import { formatAgo } from "@/src/text/format";
-import { type Handling, useAuthorMenu } from "./useAuthorMenu";
+import { type AuthorMenuOptions, useAuthorMenu } from "./useAuthorMenu";
 
-/** Who wrote it goes by their key. The nickname in a post is only their own word. */
+/** The author is looked up by key, as a post can claim any nickname. */
 export function AuthorLine({
 	statement,
-	...handling
-}: Handling & { statement: Statement }): ReactElement {
+	...options
+}: AuthorMenuOptions & { statement: Statement }): ReactElement {
 	const { authorId: id, nickname, writtenAt } = statement;
 	const me = useWatch(usePhone().me);
 	const contact = useQuery(getContact, id);
@@ -27,7 +27,7 @@ export function AuthorLine({
 	const author = mine
 		? { ...me, name: t`You` }
 		: (contact ?? { id, name: nickname, avatar: standInAvatar(id) });
-	const openAuthorMenu = useAuthorMenu(statement, author, contact, handling);
+	const openAuthorMenu = useAuthorMenu(statement, author, contact, options);
 	const ago = formatAgo(useTimeSince(writtenAt));
 	const unverified = !mine && contact !== undefined && !contact?.verified;
 	return (

@@ -9,7 +9,10 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { isolated } from "@/src/text/people";
 
-/** On everything public, and in a form beside its button, where it cannot be scrolled past. */
+/**
+ * The warning on everything public. Forms put it beside their button, where it
+ * cannot be scrolled past.
+ */
 export function PublicLabel(): ReactElement {
 	return (
 		<Row>

@@ -30,7 +30,10 @@ export function WordsAndPlace({
 	);
 }
 
-/** It uses no GPS until guidance is opened. */
+/**
+ * The text, place and guidance button of a post or an SOS. It uses no GPS until
+ * guidance is opened.
+ */
 export function StatementBody({
 	statement,
 	source,

@@ -20,18 +20,18 @@ import type { Statement } from "@/src/stores/posts";
 import type { Evidence } from "@/src/stores/reports";
 import { isolated } from "@/src/text/people";
 
-export interface Handling {
-	/** What a report would keep of it, but for its words and time. */
+export interface AuthorMenuOptions {
+	/** What a report keeps as evidence, besides the statement's text and time. */
 	evidence: Pick<Evidence, "id" | "type" | "heading">;
 	hide: { label: string; detail?: string; onPress(): unknown };
 }
 
-/** Returns the way to open the sheet for a post or an SOS. */
+/** Returns a function that opens the menu of a post or an SOS. */
 export function useAuthorMenu(
 	statement: Statement,
 	author: Person,
 	contact: Contact | null | undefined,
-	{ evidence, hide }: Handling,
+	{ evidence, hide }: AuthorMenuOptions,
 ): () => void {
 	const phone = usePhone();
 	const { block } = useBlocking();

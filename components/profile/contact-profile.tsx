@@ -9,7 +9,10 @@ import { getContactCard } from "@/src/stores/profile";
 import { TheirPhoto } from "./profile-photo";
 import { WrittenFields } from "./written-fields";
 
-/** Only while they are recognised: after that they could take none of it back. */
+/**
+ * Shown only while the contact is recognised, as after that they could no longer
+ * withdraw any of it.
+ */
 export function ContactProfile({
 	contact,
 }: {

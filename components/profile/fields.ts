@@ -58,7 +58,7 @@ const NAMES_IN_A_LIST: Record<ProfileField, () => string> = {
 };
 
 /** For a sentence: "avatar, photo and About". */
-export function nameFields(card: Card): string {
+export function listFieldNames(card: Card): string {
 	return joinWithAnd(
 		filledFields(card).map((field) => NAMES_IN_A_LIST[field]()),
 	);

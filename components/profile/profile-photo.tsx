@@ -16,7 +16,7 @@ const NARROWEST = 240;
 
 type GestureProps = ComponentProps<typeof PhotoGesture>;
 
-/** The gesture, at the size that a profile gives it. */
+/** A `PhotoGesture` sized for a profile. */
 export function ProfilePhoto({
 	photo: { blur, width, height },
 	...gesture
@@ -57,7 +57,7 @@ function FetchedPhoto({
 	);
 }
 
-/** Nothing at all without an offer, unless it is withdrawn in front of the user. */
+/** Draws nothing if no photo is offered, but says so if it is withdrawn while on screen. */
 export function TheirPhoto({
 	offer,
 	...whose

@@ -14,7 +14,7 @@ import { useWatch } from "@/hooks/useWatch";
 import { setSociable } from "@/src/actions/profile";
 import { cardFor, type OwnProfile } from "@/src/rules/profile";
 import { joinSentences } from "@/src/text/lists";
-import { nameFields } from "./fields";
+import { listFieldNames } from "./fields";
 import { useCircumstances } from "./useCircumstances";
 
 export function ProfileSection(): ReactElement {
@@ -44,7 +44,7 @@ function SociableSwitch({ profile }: { profile: OwnProfile }): ReactElement {
 	const circumstances = useCircumstances();
 	const { sociable, listed } = circumstances;
 	const switching = useAction(setSociable);
-	const fields = nameFields({
+	const fields = listFieldNames({
 		...cardFor("stranger", profile, {
 			...circumstances,
 			sociable: true,

@@ -21,7 +21,7 @@ import { Portrait } from "./portrait";
 import { TheirPhoto } from "./profile-photo";
 import { WrittenFields } from "./written-fields";
 
-/** Opens on an ID, and stays with that phone as its ID and link change. */
+/** Opens by discovery ID, then follows the same phone as its ID and link change. */
 export function StrangerProfile({
 	discoveryId,
 }: {

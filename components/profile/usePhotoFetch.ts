@@ -82,7 +82,7 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 		? transfer.bytesTransferred / transfer.sizeBytes
 		: 0;
 	const waiting = wanted && !file && !transfer?.failure;
-	const lastSign = `${link}/${progress}`;
+	const activityKey = `${link}/${progress}`;
 
 	const ask = useEffectEvent(async () => {
 		const outcome = await request.run(owner);
@@ -97,11 +97,12 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 	}, [copyEnded]);
 
 	useEffect(() => {
-		if (waiting) return clock.after(SILENT_AFTER, () => setSilentAt(lastSign));
-	}, [clock, waiting, lastSign]);
+		if (waiting)
+			return clock.after(SILENT_AFTER, () => setSilentAt(activityKey));
+	}, [clock, waiting, activityKey]);
 	useEffect(() => {
 		if (waiting) return clock.after(ASK_AGAIN_AFTER, () => setRound(round + 1));
-	}, [clock, waiting, lastSign, round]);
+	}, [clock, waiting, activityKey, round]);
 
 	function status(): PhotoStatus | undefined {
 		if (request.problem)
@@ -110,12 +111,12 @@ export function usePhotoFetch(owner: PhotoOwner): PhotoFetch {
 			return transfer.failure === "diskFull"
 				? STATUSES.diskFull()
 				: undrawableStatus();
-		// The copy may turn out to be here already.
+		// No status until it is known whether the photo is already on this phone.
 		if (transfer === undefined || (request.busy && !transfer)) return undefined;
 		const held = progress > 0 ? progress : undefined;
 		if (bluetooth !== "on") return { ...STATUSES.radioOff(), progress: held };
 		const reachable = link || (isContact && phones.length > 0);
-		if (reachable && silentAt !== lastSign)
+		if (reachable && silentAt !== activityKey)
 			return { ...STATUSES.fetching(), progress };
 		return {
 			...(link ? STATUSES.unanswered() : STATUSES.outOfRange()),

@@ -32,7 +32,7 @@ export function WrittenFields({ card }: { card: Card }): ReactElement | null {
 	);
 }
 
-/** The same, cut short for a card in a list. */
+/** `WrittenFields`, shortened for a card in a list. */
 export function WrittenLines({ card }: { card: Card }): ReactElement | null {
 	const fields = writtenIn(card);
 	if (fields.length === 0) return null;

@@ -10,20 +10,21 @@ interface ReportSubject {
 	attached: readonly Evidence[];
 }
 
-/** Handed over in memory, so that no link can put words in someone's mouth. */
+/** Passed in memory and not in the route, so that a link cannot forge evidence. */
 const reportSubject = createWritable<ReportSubject | null>(null);
 
 /** What `openReport` handed over about this person, if anything. */
 export function useReportSubject(personId: string): ReportSubject | null {
 	const handed = useWatch(reportSubject);
-	// Or a later report on the same person would start with this one's post.
+	// Cleared on leaving, or a later report on the same person would start with this
+	// one's evidence.
 	useEffect(() => () => reportSubject.set(null), []);
 	return handed?.person.id === personId ? handed : null;
 }
 
 /**
- * Opens the report form for anyone. It offers what they wrote in chats and groups
- * by itself; `attached`, such as a post, comes first and starts out chosen.
+ * Opens the report form, which offers the person's messages as evidence.
+ * `attached`, such as a post, is listed first and starts out ticked.
  */
 export function openReport(
 	person: Person,

@@ -40,12 +40,12 @@ export function ReportForm({
 		() => phone.call(fileReport, person, { kind, note }, chosen),
 		{ inline: true },
 	);
-	const letGo = useDiscardGuard(note.trim() !== "");
+	const allowLeaving = useDiscardGuard(note.trim() !== "");
 
 	async function save(): Promise<void> {
 		const filed = await filing.run();
 		if (!filed.ok) return;
-		letGo();
+		allowLeaving();
 		router.replace(`/me/reports/${filed.value}`);
 	}
 

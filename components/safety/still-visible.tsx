@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { SharedGroups } from "@/components/groups/shared-groups";
-import { nameFields } from "@/components/profile/fields";
+import { listFieldNames } from "@/components/profile/fields";
 import { Card } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
@@ -25,7 +25,7 @@ function whatStrangersSee({ mode, listed }: Settings, fields: string): string {
 export function StillVisible({ personId }: { personId: string }): ReactElement {
 	const phone = usePhone();
 	const settings = useWatch(phone.settings);
-	const fields = nameFields(readCard(useWatch(phone.publicCard)));
+	const fields = listFieldNames(readCard(useWatch(phone.publicCard)));
 	return (
 		<Card>
 			<Column gap="xs">

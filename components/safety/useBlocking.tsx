@@ -74,7 +74,8 @@ export function useBlocking(): Blocking {
 	async function block(person: Person): Promise<boolean> {
 		const answer = await askToBlock(person, settings.get());
 		if (!answer) return false;
-		// First, so that the new ID that a block brings never carries the old card.
+		// Blocking changes the discovery ID. Withdraw the public card first, or it
+		// would link the new ID to the old.
 		const withdrawn =
 			answer === "block" ||
 			(await (answer === "blockAndHide" ? sociable : listing).run(false)).ok;

@@ -49,7 +49,7 @@ const AUDIENCES = {
 			icon: Megaphone,
 		}) as const,
 } as const;
-const FRESH = {
+const NEW_SOS = {
 	status: "help",
 	audience: "verified",
 	text: "",
@@ -65,7 +65,9 @@ export function SosForm({
 	const phone = usePhone();
 	const { mode } = useWatch(phone.settings);
 	const [start] = useState(
-		last && isEmergency(last.status) ? { ...last, status: last.status } : FRESH,
+		last && isEmergency(last.status)
+			? { ...last, status: last.status }
+			: NEW_SOS,
 	);
 	const [status, setStatus] = useState<Emergency>(start.status);
 	const [audience, setAudience] = useState<SosAudience>(start.audience);
@@ -78,16 +80,16 @@ export function SosForm({
 		inline: true,
 	});
 	const locating = useAction(addPositionToSos);
-	const letGo = useDiscardGuard(
+	const allowLeaving = useDiscardGuard(
 		text.trim() !== start.text || (where.place ?? "") !== start.place,
 	);
-	const alone = useQuery(listContacts)?.every(
+	const hasNoRecipient = useQuery(listContacts)?.every(
 		(contact) => !(contact.verified && phone.call(recognises, contact)),
 	);
 
 	function chooseAudience(chosen: SosAudience): void {
 		setAudience(chosen);
-		// A position given to contacts does not go public without a new yes.
+		// A position that was shared only with contacts must be switched on again to go public.
 		if (
 			chosen === "everyone" &&
 			audience === "verified" &&
@@ -100,7 +102,7 @@ export function SosForm({
 	async function send(): Promise<void> {
 		const sent = await run({ status, audience, text, place: where.place });
 		if (!sent.ok) return;
-		letGo();
+		allowLeaving();
 		goBack();
 		if (!where.withPosition) return;
 		showToast(t`Your position follows as soon as it's found.`);
@@ -109,13 +111,13 @@ export function SosForm({
 
 	return (
 		<Screen
-			title={start === FRESH ? t`Raise an SOS` : t`Update my SOS`}
+			title={start === NEW_SOS ? t`Raise an SOS` : t`Update my SOS`}
 			footer={
 				<>
 					{audience === "everyone" ? (
 						<PublicLabel />
 					) : (
-						alone && (
+						hasNoRecipient && (
 							<NoticeStrip
 								tone="caution"
 								text={t`You have no verified contact yet, so this reaches nobody.`}
@@ -125,7 +127,7 @@ export function SosForm({
 					<Submit
 						variant="danger"
 						icon={Siren}
-						label={start === FRESH ? t`Send SOS` : t`Send update`}
+						label={start === NEW_SOS ? t`Send SOS` : t`Send update`}
 						busy={busy}
 						problem={problem}
 						onPress={send}

@@ -57,15 +57,15 @@ interface SosListProps {
 	onEndReached?(): void;
 }
 
-/** The user's own SOS, every contact's, and strangers' a page at a time. */
+/** Lists the user's own SOS and every contact's. Strangers' are shown a page at a time. */
 export function SosList({
 	below = [],
 	onEndReached,
 }: SosListProps): ReactElement {
 	const statuses = useFocusedQuery(listSos) ?? [];
-	const [room, setRoom] = useState(FIRST_PAGE);
+	const [limit, setLimit] = useState(FIRST_PAGE);
 	const folded = new Set(
-		statuses.filter(({ fromContact }) => !fromContact).slice(room),
+		statuses.filter(({ fromContact }) => !fromContact).slice(limit),
 	);
 	const cards = statuses
 		.filter((sos) => !folded.has(sos))
@@ -76,7 +76,7 @@ export function SosList({
 			compact
 			variant="dangerSoft"
 			label={t`Show more SOS (${{ count: folded.size }})`}
-			onPress={() => setRoom(room + PAGE)}
+			onPress={() => setLimit(limit + PAGE)}
 		/>
 	);
 	return (

@@ -1,21 +1,21 @@
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { useMostScale, useTypeStyle } from "@/hooks/useTypeStyle";
+import { useMaxScale, useTypeStyle } from "@/hooks/useTypeStyle";
 import { RADIUS, SIZE, SPACE, usePalette, useScheme } from "@/theme";
 
-/** The pill that is typed in, with no label around it. Give it an `aria-label`. */
+/** A text input with no visible label. Give it an `aria-label`. */
 export function BareInput({ style, ...rest }: TextInputProps): ReactElement {
 	const palette = usePalette();
 	const scheme = useScheme();
 	// A line height pushes one-line text off centre on iOS.
 	const { fontSize } = useTypeStyle("body");
-	const mostScale = useMostScale("body");
+	const maxScale = useMaxScale("body");
 	return (
 		<TextInput
 			placeholderTextColor={palette.muted}
 			cursorColor={palette.text}
 			keyboardAppearance={scheme}
-			maxFontSizeMultiplier={mostScale}
+			maxFontSizeMultiplier={maxScale}
 			style={[
 				styles.pill,
 				{ fontSize, color: palette.text, backgroundColor: palette.fill },

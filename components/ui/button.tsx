@@ -15,7 +15,7 @@ import {
 	usePalette,
 } from "@/theme";
 import { Icon } from "./icon";
-import { Springy } from "./springy";
+import { PressableScale } from "./pressable-scale";
 import { Text } from "./text";
 
 type Variant = "primary" | "secondary" | "plain" | "danger" | "dangerSoft";
@@ -62,7 +62,7 @@ export function Button({
 	const palette = usePalette();
 	const { ink, ground } = VARIANTS[variant];
 	return (
-		<Springy
+		<PressableScale
 			aria-label={spokenLabel}
 			aria-busy={busy}
 			disabled={disabled || busy}
@@ -88,7 +88,7 @@ export function Button({
 			>
 				{label}
 			</Text>
-		</Springy>
+		</PressableScale>
 	);
 }
 
@@ -104,7 +104,7 @@ export function IconButton({
 	const palette = usePalette();
 	const { ink, ground } = VARIANTS[variant];
 	return (
-		<Springy
+		<PressableScale
 			aria-label={label}
 			style={[
 				styles.disc,
@@ -115,7 +115,7 @@ export function IconButton({
 			{...rest}
 		>
 			<Icon icon={icon} ink={ink} />
-		</Springy>
+		</PressableScale>
 	);
 }
 

@@ -18,7 +18,8 @@ export function Card({
 	return <View style={[styles.card, { backgroundColor }, style]} {...rest} />;
 }
 
-// Not `gap`: a list whose window ends in one takes it for its end, and draws every row.
+// Used in place of `gap`: when FlatList's window ends inside a gap, it takes that
+// for the list's end and draws every row.
 function Spacer(): ReactElement {
 	return <View style={styles.spaced} />;
 }

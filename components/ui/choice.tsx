@@ -9,8 +9,8 @@ import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import { Icon } from "./icon";
 import { Row } from "./layout";
 import { ListRow } from "./list-row";
+import { PressableScale } from "./pressable-scale";
 import { Section } from "./section";
-import { Springy } from "./springy";
 import { Text } from "./text";
 
 interface Option<Value> {
@@ -37,7 +37,7 @@ export function ChoicePills<Value extends string>({
 	onChange,
 	perRow,
 }: ChoiceProps<Value> & {
-	/** For answers too many for one row, so that none is left alone on the last. */
+	/** Wraps at this many a row, so that no answer is left alone on the last row. */
 	perRow?: 2 | 3;
 }): ReactElement {
 	const palette = usePalette();
@@ -46,7 +46,7 @@ export function ChoicePills<Value extends string>({
 			{options.map((option) => {
 				const chosen = option.value === value;
 				return (
-					<Springy
+					<PressableScale
 						key={option.value}
 						role="radio"
 						aria-checked={chosen}
@@ -65,7 +65,7 @@ export function ChoicePills<Value extends string>({
 						>
 							{option.label}
 						</Text>
-					</Springy>
+					</PressableScale>
 				);
 			})}
 		</Row>

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.card,
 	},
 	content: { gap: SPACE.xl, padding: SPACE.xl },
-	// The safe answer takes the focus first, and sits last.
+	// Reversed, so that Cancel is focused first but drawn at the bottom.
 	buttons: { flexDirection: "column-reverse" },
 });

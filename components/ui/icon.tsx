@@ -8,7 +8,7 @@ interface IconProps {
 	size?: number;
 }
 
-/** Decoration: the words beside it, or its button's label, carry the meaning. */
+/** Screen readers skip an icon that has no `label`. */
 export function Icon({
 	icon: Glyph,
 	size = 22,

@@ -15,7 +15,7 @@ interface ListRowProps {
 	lines?: number;
 	icon?: LucideIcon;
 	leading?: ReactNode;
-	/** Right after the title: a lock, a badge. */
+	/** Directly after the title: a lock, a badge. */
 	mark?: ReactNode;
 	/** Replaces the chevron. A row that holds a button takes no `onPress`. */
 	trailing?: ReactNode;
@@ -43,7 +43,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
 	const palette = usePalette();
 	const ink = danger ? "danger" : "text";
-	const leadsOn = onPress && !card && !danger && trailing === undefined;
+	const showsChevron = onPress && !card && !danger && trailing === undefined;
 	const frame = [
 		styles.row,
 		card && [styles.card, { backgroundColor: palette.card }],
@@ -71,7 +71,11 @@ export function ListRow({
 					detail
 				)}
 			</View>
-			{leadsOn ? <Icon icon={ChevronRight} size={18} ink="muted" /> : trailing}
+			{showsChevron ? (
+				<Icon icon={ChevronRight} size={18} ink="muted" />
+			) : (
+				trailing
+			)}
 		</>
 	);
 	if (!onPress)

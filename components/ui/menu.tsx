@@ -42,7 +42,7 @@ interface Menu {
 }
 
 /** Leaves some of the screen above a long sheet, to tap to close it. */
-const MOST_SHARE = 0.85;
+const MAX_HEIGHT_SHARE = 0.85;
 
 const shown = createWritable<(Menu & { serial: number }) | null>(null);
 let opened = 0;
@@ -58,7 +58,7 @@ export function MenuHost(): ReactElement | null {
 	return menu && <MenuSheet key={menu.serial} menu={menu} />;
 }
 
-// The sheet passes no label on to the dialog element that it makes in a browser.
+// In a browser, the sheet library gives its dialog element no accessible name.
 function nameDialog(title: string): void {
 	if (Platform.OS === "web")
 		document
@@ -68,7 +68,7 @@ function nameDialog(title: string): void {
 
 function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 	const palette = usePalette();
-	const maxHeight = useWindowDimensions().height * MOST_SHARE;
+	const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
 	const sheet = useRef<ActionSheetRef>(null);
 	const chosen = useRef<MenuItem>(undefined);
 	useEffect(() => sheet.current?.show(), []);

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SIZE, SPACE, TONES, type Tone, usePalette } from "@/theme";
 import { Icon } from "./icon";
-import { Springy } from "./springy";
+import { PressableScale } from "./pressable-scale";
 import { Text } from "./text";
 
 interface NoticeStripProps {
@@ -50,14 +50,14 @@ export function NoticeStrip({
 			</View>
 		);
 	return (
-		<Springy
+		<PressableScale
 			aria-live="polite"
 			onPress={onPress}
 			style={[frame, styles.target]}
 		>
 			{content}
 			<Icon icon={ChevronRight} size={18} ink={ink} />
-		</Springy>
+		</PressableScale>
 	);
 }
 

@@ -8,7 +8,7 @@ import { IconButton } from "./button";
 import { Row } from "./layout";
 import { Text } from "./text";
 
-/** Goes back, or home from a screen that a link opened. */
+/** Goes back, or to the Chats tab if there is no earlier screen. */
 export function goBack(): void {
 	if (router.canGoBack()) router.back();
 	else router.replace("/");
@@ -24,7 +24,7 @@ export interface ScreenHeaderProps {
 	actions?: ReactNode;
 	/** One of the five tabs: a large title, no Back, and the tab bar below. */
 	tab?: boolean;
-	/** Null leaves Back out. */
+	/** Null hides the Back button. */
 	onBack?: (() => void) | null;
 }
 

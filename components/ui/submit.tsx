@@ -4,7 +4,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Button } from "./button";
 import { NoticeStrip } from "./notice-strip";
 
-/** A form's main button, under the reason why its last press failed. */
+/** A form's main button, with the error from its last press above it. */
 export function Submit({
 	problem,
 	...button

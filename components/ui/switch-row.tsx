@@ -14,7 +14,7 @@ interface SwitchRowProps {
 	disabled?: boolean;
 }
 
-/** A line of a Section. Its words toggle it too. */
+/** A row of a Section. Tapping its text toggles the switch too. */
 export function SwitchRow({
 	value,
 	onChange,

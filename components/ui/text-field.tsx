@@ -15,7 +15,10 @@ interface TextFieldProps extends TextInputProps {
 	value: string;
 	hint?: string;
 	error?: string | null;
-	/** Shows a counter. Typing goes on past it, so that nothing is cut; the action refuses. */
+	/**
+	 * Shows a counter. Typing past the limit is allowed so that nothing is cut off,
+	 * and saving is then refused.
+	 */
 	limit?: number;
 }
 

@@ -5,8 +5,8 @@ import {
 	StyleSheet,
 } from "react-native";
 import {
-	MostScaleContext,
-	useMostScale,
+	MaxScaleContext,
+	useMaxScale,
 	useTypeStyle,
 } from "@/hooks/useTypeStyle";
 import { directionOf } from "@/src/rules/direction";
@@ -22,13 +22,13 @@ interface TextProps extends NativeTextProps {
 
 const PINNED_SCALE = 1.3;
 
-/** Around what never scrolls away: its text grows less, or it would take the room of the content. */
+/** Limits text scaling in headers and footers, which would otherwise crowd out the content. */
 export function PinnedText({
 	children,
 }: {
 	children: ReactNode;
 }): ReactElement {
-	return <MostScaleContext value={PINNED_SCALE}>{children}</MostScaleContext>;
+	return <MaxScaleContext value={PINNED_SCALE}>{children}</MaxScaleContext>;
 }
 
 export function Text({
@@ -45,11 +45,11 @@ export function Text({
 			.filter((child) => typeof child === "string")
 			.join(""),
 	);
-	const mostScale = useMostScale(variant);
+	const maxScale = useMaxScale(variant);
 	const type = useTypeStyle(variant);
 	return (
 		<NativeText
-			maxFontSizeMultiplier={mostScale}
+			maxFontSizeMultiplier={maxScale}
 			style={[
 				type,
 				color,

@@ -5,7 +5,7 @@ import { RADIUS, usePalette } from "@/theme";
 
 const CODE_SIDE = 264;
 
-/** Keeps its room while there is no code yet. */
+/** A QR code in a frame that keeps its size while the code is being made. */
 export function CodeCard({ code }: { code: string | null }): ReactElement {
 	const { card, line } = usePalette();
 	return (

@@ -27,7 +27,7 @@ export function Instruction({
 	);
 }
 
-/** How something ended, in the middle of the screen. */
+/** The result of a step, centred on the screen. */
 export function Verdict({
 	icon,
 	tone,

@@ -27,7 +27,10 @@ interface IntroductionWordsProps {
 	onCancel(): void;
 }
 
-/** Their nickname stays out of sight until the end: anyone can claim one, and only the words count. */
+/**
+ * The nickname is hidden until the end: anyone can claim one, and only the six
+ * words prove who it is.
+ */
 export function IntroductionWords({
 	comparison: { words, reached, confirmed },
 	onMismatch,

@@ -16,7 +16,7 @@ import { Instruction } from "./instruction";
 import { Viewfinder } from "./viewfinder";
 import { type WrongCode, WrongCodeStrip } from "./wrong-code";
 
-/** Shows the code or the camera, never both, so that two scans cannot cross. */
+/** Shows the code or the camera, never both, so that two people cannot scan each other at once. */
 export function InvitationPage({
 	code,
 }: {

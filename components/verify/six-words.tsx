@@ -48,7 +48,10 @@ export function WordsWith({ contactId }: { contactId: string }): ReactElement {
 	return <SixWords words={words} />;
 }
 
-/** Goes after the words, never in a footer: with large text nobody may answer before seeing them. */
+/**
+ * Place these after the words and not in a footer, where large text would let
+ * people answer without seeing all six.
+ */
 export function MatchButtons({
 	waiting,
 	onMatch,

@@ -1,33 +1,33 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAction } from "@/hooks/useAction";
-import { useLooking } from "@/hooks/useLooking";
 import { usePhone } from "@/hooks/usePhone";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
 import { useWatch } from "@/hooks/useWatch";
 import { closeIntroduction, showInvitation } from "@/src/actions/introduction";
 import type { Introduction } from "@/src/api/introduction";
 
-interface Introducing {
+interface IntroductionControls {
 	introduction:
 		| Introduction
 		| { step: "failed"; cause: "mismatch" | "notSaved" };
 	restart(): void;
-	/** The words differ. */
+	/** Ends the attempt because the six words differ. */
 	reject(): void;
 }
 
 /** Keeps a fresh code up while the screen is in view, and ends the attempt when it is left. */
-export function useIntroduction(): Introducing {
+export function useIntroduction(): IntroductionControls {
 	const phone = usePhone();
 	const introduction = useWatch(phone.introduction);
 	const focused = useIsFocused();
-	const looking = useLooking();
+	const visible = useScreenVisible();
 	const showing = useAction(showInvitation, { inline: true });
 	const closing = useAction(closeIntroduction);
 	const [rejected, setRejected] = useState(false);
 
 	const show = useEffectEvent(() => void showing.run());
-	const needsCode = looking && !rejected && introduction.step === "closed";
+	const needsCode = visible && !rejected && introduction.step === "closed";
 	useEffect(() => {
 		if (needsCode) show();
 	}, [needsCode]);

@@ -20,7 +20,7 @@ interface VerifiedPageProps {
 	children?: ReactNode;
 }
 
-/** Ends both Verify and Add in person. */
+/** The last page of both Verify and Add in person. */
 export function VerifiedPage({
 	title,
 	contact,
@@ -43,7 +43,7 @@ export function VerifiedPage({
 			}
 		>
 			<Column centered style={styles.head}>
-				{/* Not their avatar, which changes a moment later when their profile arrives. */}
+				{/* A tick and not their avatar, which would change a moment later when their profile arrives. */}
 				{contact.verifiedByThem && (
 					<Emblem icon={Check} tone="verified" size={72} />
 				)}

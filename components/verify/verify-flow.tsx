@@ -13,7 +13,7 @@ import { CodeCard } from "./code-card";
 import { ComparePage, type Way } from "./compare-page";
 import { WordsWith } from "./six-words";
 import { VerifiedPage } from "./verified-page";
-import { CannotVerify, ChatEnded, SomeoneElse } from "./verify-setbacks";
+import { CannotVerify, ChatEnded, SomeoneElse } from "./verify-failures";
 
 export function VerifyFlow({ contact }: { contact: Contact }): ReactElement {
 	const recognition = useRecognition(contact);
@@ -64,7 +64,10 @@ export function VerifyFlow({ contact }: { contact: Contact }): ReactElement {
 	);
 }
 
-/** Whoever confirms first must not take the words away from the other. */
+/**
+ * Keeps the words or code on screen after the user confirms, as the other person
+ * still needs them.
+ */
 function TheirTurn({
 	contact,
 	way,

@@ -16,14 +16,14 @@ import {
 	usePalette,
 } from "@/theme";
 import { DeliveryIcon, deliveryOf } from "./delivery";
-import { isOnlyWords, MessageBody } from "./message-body";
+import { isTextOnly, MessageBody } from "./message-body";
 
 export interface BubbleProps {
 	message: Message;
-	/** The bubble above or below belongs to the same run. */
+	/** The bubble above or below is from the same sender, and is drawn joined to this one. */
 	joinsOlder: boolean;
 	joinsNewer: boolean;
-	/** A search led here. */
+	/** The chat was opened from a search result for this message. */
 	found: boolean;
 	onOpen(message: Message): void;
 }
@@ -70,8 +70,9 @@ export function Bubble({
 			{mine && <DeliveryIcon state={state} ink={stampInk} size={15} />}
 		</View>
 	);
-	// Buttons cannot nest, so beside a body that has its own, screen readers get the stamp.
-	const whole = isOnlyWords(message);
+	// Buttons cannot nest. If the body has its own, the timestamp is the button that
+	// screen readers use for the menu.
+	const whole = isTextOnly(message);
 	return (
 		<Pressable
 			{...(whole ? button : { accessible: false, tabIndex: -1 })}
@@ -102,7 +103,7 @@ export function Bubble({
 }
 
 const styles = StyleSheet.create({
-	// The stamp shares a short message's line, and wraps under a long one.
+	// The timestamp shares a short message's line, and wraps under a long one.
 	bubble: {
 		maxWidth: "86%",
 		minHeight: SIZE.target,
@@ -115,7 +116,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 14,
 		paddingVertical: 10,
 		borderRadius: RADIUS.bubble,
-		// Stacked accents must not paint over other messages.
+		// Text with many stacked combining marks must not paint over other messages.
 		overflow: "hidden",
 	},
 	stamp: {
@@ -124,7 +125,8 @@ const styles = StyleSheet.create({
 		gap: 3,
 		paddingBottom: 1,
 	},
-	// It reaches into the bubble's padding, but not over the body's own buttons.
+	// The timestamp's tap target extends into the bubble's padding, but not over the
+	// body's buttons.
 	stampTarget: {
 		minWidth: SIZE.target,
 		minHeight: SIZE.target,
@@ -135,7 +137,7 @@ const styles = StyleSheet.create({
 		paddingBottom: 10,
 		justifyContent: "flex-end",
 	},
-	// Or a wide screen would put the stamp in an empty column beside a photo.
+	// Without this, a wide screen would put the timestamp in an empty column beside a photo.
 	stacked: { flexDirection: "column", flexWrap: "nowrap" },
 	soft: { opacity: 0.75 },
 	found: {

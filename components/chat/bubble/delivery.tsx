@@ -16,7 +16,7 @@ import type {
 import type { Ink } from "@/theme";
 
 interface Wording {
-	/** Stands under the bubble. */
+	/** The short form, shown under the bubble. */
 	brief: string;
 	meaning: string;
 }
@@ -95,7 +95,7 @@ function unfinishedFile(): Wording {
 	};
 }
 
-/** Nobody confirms a group's messages. */
+/** Groups send no receipts, so some states are explained differently there. */
 const IN_A_GROUP: Partial<
 	Record<MessageState | MessageFailure, () => Wording>
 > = {

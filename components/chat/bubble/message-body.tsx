@@ -9,11 +9,11 @@ import type { Ink } from "@/theme";
 
 interface BodyProps {
 	message: Message;
-	/** Readable on this bubble. */
+	/** The text colour that is readable on this bubble. */
 	ink: Ink;
 }
 
-/** The types that draw more than words. Each may hold buttons of its own. */
+/** The message types that show more than text. Each may hold buttons of its own. */
 const BODIES: Partial<Record<Message["type"], ComponentType<BodyProps>>> = {
 	photo: AttachmentBody,
 	document: AttachmentBody,
@@ -30,7 +30,7 @@ function Words({ message, ink }: BodyProps): ReactElement {
 	);
 }
 
-export function isOnlyWords({ type }: Message): boolean {
+export function isTextOnly({ type }: Message): boolean {
 	return !BODIES[type];
 }
 

@@ -16,7 +16,7 @@ import { deliveryOf } from "./delivery";
 
 export interface MessageMenu {
 	open(message: Message): void;
-	/** The way on from a failure, if there is one now. */
+	/** What the user can do about a failed message, if anything. */
 	remedyFor(message: Message): MenuItem | null;
 }
 

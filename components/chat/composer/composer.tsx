@@ -34,7 +34,10 @@ import { MessageField } from "./message-field";
 import { useChosenFile } from "./useChosenFile";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
-/** The second tap of a double tap must not start a recording. */
+/**
+ * How long Send stays before the microphone replaces it, so that a double tap
+ * starts no recording.
+ */
 const SEND_STAYS_MS = 400;
 
 function LengthCounter({ draft }: { draft: Draft }): ReactElement | null {
@@ -62,7 +65,8 @@ export function Composer({
 	const [draft] = useState(() => phone.call(openDraft, conversationId));
 	const isBlank = (): boolean => draft.text.get().trim() === "";
 	const blank = useSyncExternalStore(draft.text.watch, isBlank);
-	// Numbered, so that a quick second message is not taken for a double tap.
+	// Each send gets its own number, or `useTask` would drop a quick second message
+	// as a double tap.
 	const sends = useRef(0);
 	const {
 		run: sendText,

@@ -13,13 +13,14 @@ import { discardCached } from "@/src/platform/photo/cached-file";
 import { type PhotoSource, pickPhoto } from "@/src/platform/photo/pick";
 import { Refusal } from "@/src/text/refusal";
 
-/** Half of what the mesh allows: about seven seconds a hop on an ordinary link. */
+/** Half of the mesh's file limit, which takes about seven seconds a hop on an ordinary link. */
 const CHAT_PHOTO = { edge: 1280, bytes: 131_072 };
 
 export type FileSource = PhotoSource | "document";
 
 async function pickDocument(): Promise<ChosenFile | null> {
-	// Android would copy on its main thread, and can be read in place. iOS clones in no time.
+	// Android would copy the file on its main thread, so it is read in place there.
+	// On iOS a copy is instant.
 	const { assets } = await getDocumentAsync({
 		copyToCacheDirectory: Platform.OS === "ios",
 		base64: false,
@@ -45,7 +46,7 @@ interface FileChoice {
 	clearProblem(): void;
 	choose(source: FileSource): void;
 	remove(): void;
-	/** False if there is a file and it has not gone. */
+	/** Resolves to false if the file could not be sent. */
 	send(): Promise<boolean>;
 }
 
@@ -54,7 +55,8 @@ export function useChosenFile(conversationId: string): FileChoice {
 	const phone = usePhone();
 	const camera = usePermission("camera");
 	const [file, setFile] = useState<ChosenFile | null>(null);
-	// Leaving the chat must not pull a file from under its copying.
+	// Sends in progress, by URI. Leaving the chat must not delete a cached file
+	// while it is being copied.
 	const [copying] = useState(() => new Map<string, Promise<unknown>>());
 	const uri = file?.uri;
 	useEffect(() => {

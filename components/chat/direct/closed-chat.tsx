@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { FooterCard } from "@/components/chat/footer-card";
 import { ConsentButton } from "@/components/people/consent-button";
 import { STANDINGS } from "@/components/people/standing";
 import { useBlocking } from "@/components/safety/useBlocking";
@@ -8,7 +9,6 @@ import { Button } from "@/components/ui/button";
 import { useAction } from "@/hooks/useAction";
 import { setRevoked } from "@/src/actions/contacts";
 import type { Contact } from "@/src/stores/contacts";
-import { FootCard } from "../foot-card";
 
 const WORDS = {
 	lapsed: () => ({
@@ -33,7 +33,7 @@ const WORDS = {
 	}),
 };
 
-/** Stands in for the composer. */
+/** Replaces the composer while no messages can be sent to this contact. */
 export function ClosedChat({
 	contact,
 	why,
@@ -45,7 +45,7 @@ export function ClosedChat({
 	const revoke = useAction(setRevoked).run;
 	const { id } = contact;
 	return (
-		<FootCard icon={STANDINGS[why]().icon} {...WORDS[why]()}>
+		<FooterCard icon={STANDINGS[why]().icon} {...WORDS[why]()}>
 			{why === "lapsed" && <ConsentButton personId={id} />}
 			{why === "mismatched" && <ConsentButton personId={id} inPersonOnly />}
 			{why === "paused" && (
@@ -65,6 +65,6 @@ export function ClosedChat({
 			{why === "blocked" && (
 				<Button compact label={t`Unblock`} onPress={() => unblock(contact)} />
 			)}
-		</FootCard>
+		</FooterCard>
 	);
 }

@@ -9,8 +9,8 @@ import { useWindowLeft } from "@/components/people/standing";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
 import { openMenu } from "@/components/ui/menu";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { Springy } from "@/components/ui/springy";
 import { PinnedText, Text } from "@/components/ui/text";
 import { useTimeLeft } from "@/hooks/useLifetime";
 import { useCramped } from "@/hooks/useRoom";
@@ -27,7 +27,7 @@ interface Windows {
 	theirs: number | null;
 }
 
-/** Only as last heard: a later message of theirs may not have arrived. */
+/** An estimate from their last message that arrived. A later one may still be on its way. */
 function useTheirWindow({
 	verifiedByThem,
 	lastIncomingAt,
@@ -39,18 +39,18 @@ function useTheirWindow({
 }
 
 /** Rounded down, so that it never promises time that is not there. */
-function briefly(left: number): string {
+function formatRoughly(left: number): string {
 	return formatDuration(left < HOUR ? left : left - (left % HOUR));
 }
 
 function whenItEnds({ yours, theirs }: Windows): string | null {
 	if (yours === null)
 		return theirs
-			? t`Their side ends in about ${{ duration: briefly(theirs) }}.`
+			? t`Their side ends in about ${{ duration: formatRoughly(theirs) }}.`
 			: null;
 	return theirs
-		? t`Your side ends in ${{ yours: briefly(yours) }}, theirs in about ${{ theirs: briefly(theirs) }}.`
-		: t`Your side ends in ${{ duration: briefly(yours) }}.`;
+		? t`Your side ends in ${{ yours: formatRoughly(yours) }}, theirs in about ${{ theirs: formatRoughly(theirs) }}.`
+		: t`Your side ends in ${{ duration: formatRoughly(yours) }}.`;
 }
 
 function describeYourSide(left: number | null): string {
@@ -139,7 +139,7 @@ function WindowStrip({
 			? t`They haven't verified you yet.`
 			: t`Encryption doesn't prove who this is.`;
 	return (
-		<Springy
+		<PressableScale
 			onPress={() => explain(contactId, { yours, theirs })}
 			style={[styles.strip, { backgroundColor }]}
 		>
@@ -150,7 +150,7 @@ function WindowStrip({
 				</Text>
 			</Text>
 			<Icon icon={ChevronRight} size={18} ink={ink} />
-		</Springy>
+		</PressableScale>
 	);
 }
 

@@ -25,9 +25,9 @@ import { HeadingFrame, type HeadingProps } from "../heading-frame";
 import { NoChat } from "../no-chat";
 import { PinnedNotices } from "../pinned-notices";
 import { useChatMenuItems } from "../useChatMenuItems";
+import { CLOSED_GROUP_BADGES, ClosedGroup } from "./closed-group";
 import { GroupIntro } from "./group-intro";
 import { SendersContext } from "./sender-name";
-import { SHUT_LOOKS, ShutGroup } from "./shut-group";
 
 interface GroupChatProps {
 	chat: ChatHeading;
@@ -105,7 +105,7 @@ function ChatIn({
 					picture={<Emblem icon={UsersRound} size={38} />}
 					name={title}
 					muted={chat.muted}
-					standing={open ? trustIn(group) : SHUT_LOOKS[standing]()}
+					standing={open ? trustIn(group) : CLOSED_GROUP_BADGES[standing]()}
 					onPress={showMembers}
 				/>
 			}
@@ -135,7 +135,7 @@ function ChatIn({
 				{open ? (
 					<Composer conversationId={id} />
 				) : (
-					<ShutGroup groupId={id} why={standing} erase={erase} />
+					<ClosedGroup groupId={id} why={standing} erase={erase} />
 				)}
 			</ChatBody>
 		</Screen>

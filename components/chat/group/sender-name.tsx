@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { MemberBadge } from "@/components/groups/standing";
 import { Avatar } from "@/components/ui/avatar";
 import { Row } from "@/components/ui/layout";
-import { Springy } from "@/components/ui/springy";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import type { Member } from "@/src/stores/members";
 import type { Message } from "@/src/stores/messages";
@@ -24,7 +24,7 @@ export function SenderName({
 	const sender = use(SendersContext)?.find(({ id }) => id === senderId);
 	if (!sender || sender.mine) return null;
 	return (
-		<Springy
+		<PressableScale
 			testID="sender"
 			onPress={() => router.push(`/member/${conversationId}/${senderId}`)}
 			style={styles.sender}
@@ -36,12 +36,12 @@ export function SenderName({
 				</Text>
 				<MemberBadge member={sender} />
 			</Row>
-		</Springy>
+		</PressableScale>
 	);
 }
 
 const styles = StyleSheet.create({
-	// The target reaches into the gap above, so that it is a thumb high and the history stays dense.
+	// Negative margins give the name a full-size tap target without spreading the history out.
 	sender: {
 		minHeight: SIZE.target,
 		maxWidth: "100%",

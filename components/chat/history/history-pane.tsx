@@ -11,10 +11,10 @@ import { StyleSheet, View } from "react-native";
 import type { Opening } from "@/src/stores/history-window";
 import { useMessageMenu } from "../bubble/useMessageMenu";
 import { LatestButton, UnreadButton } from "./jump-buttons";
-import { type Landmark, LinesContext, linesOf } from "./lines";
+import { type Anchor, LinesContext, linesOf } from "./lines";
 import { RowList } from "./row-list";
 import { useHistoryWindow } from "./useHistoryWindow";
-import { useReading } from "./useReading";
+import { useMarkSeenAsRead } from "./useMarkSeenAsRead";
 import { createViewport } from "./viewport";
 
 export interface HistoryProps {
@@ -26,16 +26,19 @@ export interface HistoryProps {
 
 interface PaneProps extends HistoryProps {
 	opening: Opening;
-	reason: Landmark["kind"];
+	reason: Anchor["kind"];
 	onJump(to: "unread" | "latest"): void;
 }
 
-const SHARE_ABOVE = { unread: 0, found: 0.3 };
-/** In screens. */
+const SPACE_ABOVE_ANCHOR = { unread: 0, found: 0.3 };
+/** Distances from an end of the list, in screen heights. */
 const LOAD_WITHIN = { oldest: 0.75, newest: 1 };
-const AWAY_BEYOND = 0.5;
+const SHOW_LATEST_BUTTON_BEYOND = 0.5;
 
-/** One stretch of history. A jump to another mounts a new pane. */
+/**
+ * Shows the messages around one place in the history. A jump to another place
+ * mounts a new pane.
+ */
 export function HistoryPane({
 	conversationId,
 	writable,
@@ -49,11 +52,11 @@ export function HistoryPane({
 		conversationId,
 		opening,
 	);
-	const landmark = opening.messageId
+	const anchor = opening.messageId
 		? { id: opening.messageId, kind: reason }
 		: null;
-	const [placed, setPlaced] = useState(!landmark);
-	const unseen = useReading(
+	const [placed, setPlaced] = useState(!anchor);
+	const unseen = useMarkSeenAsRead(
 		conversationId,
 		placed ? shown : undefined,
 		viewport,
@@ -62,17 +65,18 @@ export function HistoryPane({
 	const live = !shown?.nextEnd;
 	const scrolledAway = useSyncExternalStore(
 		viewport.moved.on,
-		() => viewport.screensTo("newest") > AWAY_BEYOND,
+		() => viewport.screensTo("newest") > SHOW_LATEST_BUTTON_BEYOND,
 	);
 
 	const followMove = useEffectEvent(() => {
-		if (!placed && landmark) {
-			viewport.reveal(landmark.id, SHARE_ABOVE[landmark.kind]);
+		if (!placed && anchor) {
+			viewport.reveal(anchor.id, SPACE_ABOVE_ANCHOR[anchor.kind]);
 			return setPlaced(true);
 		}
 		if (viewport.screensTo("oldest") < LOAD_WITHIN.oldest) showOlder();
 		else if (viewport.screensTo("newest") < LOAD_WITHIN.newest) showNewer();
-		// A browser holds rows in place only while it is scrolled.
+		// Browsers turn scroll anchoring off at offset 0, where newly loaded rows
+		// would shift the view.
 		if (!live && viewport.screensTo("newest") === 0) viewport.scrollTo(1);
 	});
 	useLayoutEffect(() => viewport.moved.on(() => followMove()), [viewport]);
@@ -99,7 +103,7 @@ export function HistoryPane({
 			style={[styles.frame, !placed && styles.unplaced]}
 		>
 			{shown && (
-				<LinesContext value={linesOf(shown, landmark)}>
+				<LinesContext value={linesOf(shown, anchor)}>
 					<RowList
 						order={shown.messages.map(({ id }) => id).join(" ")}
 						live={live}

@@ -8,12 +8,12 @@ import {
 	type Opening,
 } from "@/src/stores/history-window";
 import { HistoryPane, type HistoryProps } from "./history-pane";
-import type { Landmark } from "./lines";
+import type { Anchor } from "./lines";
 
-interface Visit {
+interface Jump {
 	serial: number;
 	opening: Opening;
-	reason: Landmark["kind"];
+	reason: Anchor["kind"];
 }
 
 /** Opens at the message that a search found, else at the first unread one, else at the latest. */
@@ -22,10 +22,10 @@ export function History({
 	...pane
 }: HistoryProps & { foundId?: string }): ReactElement {
 	const { read } = usePhone();
-	const [visit, setVisit] = useState<Visit | null>(null);
+	const [jump, setJump] = useState<Jump | null>(null);
 
-	function show(opening: Opening, reason: Visit["reason"]): void {
-		setVisit((last) => ({ serial: (last?.serial ?? 0) + 1, opening, reason }));
+	function show(opening: Opening, reason: Jump["reason"]): void {
+		setJump((last) => ({ serial: (last?.serial ?? 0) + 1, opening, reason }));
 	}
 
 	// Read once and not watched: the first unread message changes as it is read.
@@ -39,13 +39,13 @@ export function History({
 	const arrive = useEffectEvent(openAt);
 	useEffect(() => void arrive(foundId), [foundId]);
 
-	if (!visit) return <Column grow />;
+	if (!jump) return <Column grow />;
 	return (
 		<HistoryPane
-			key={visit.serial}
+			key={jump.serial}
 			{...pane}
-			opening={visit.opening}
-			reason={visit.reason}
+			opening={jump.opening}
+			reason={jump.reason}
 			onJump={(to) =>
 				to === "unread"
 					? openAt()

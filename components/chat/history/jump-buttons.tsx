@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
 import { SPACE, usePalette } from "@/theme";
-import type { Unseen } from "./useReading";
+import type { Unseen } from "./useMarkSeenAsRead";
 
 export function UnreadButton({
 	count,

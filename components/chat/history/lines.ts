@@ -5,7 +5,10 @@ import type { Message } from "@/src/stores/messages";
 
 const RUN_GAP = 5 * MINUTE;
 
-/** A message, and what its neighbours mean for how it is drawn. Flat, so that `memo` can compare it. */
+/**
+ * A message, with the layout that follows from its neighbours. Flat, so that
+ * `memo` can compare it.
+ */
 export interface Line extends Message {
 	startsDay: boolean;
 	startsUnread: boolean;
@@ -16,7 +19,7 @@ export interface Line extends Message {
 }
 
 /** The message that the history was opened at, and why. */
-export interface Landmark {
+export interface Anchor {
 	id: string;
 	kind: "unread" | "found";
 }
@@ -30,10 +33,10 @@ function dayOf({ sentOn }: Message): string {
 
 export function linesOf(
 	{ messages, hasOlder, nextEnd }: HistoryWindow,
-	landmark: Landmark | null,
+	anchor: Anchor | null,
 ): Map<string, Line> {
-	const marks = (kind: Landmark["kind"], { id }: Message): boolean =>
-		landmark?.kind === kind && landmark.id === id;
+	const marks = (kind: Anchor["kind"], { id }: Message): boolean =>
+		anchor?.kind === kind && anchor.id === id;
 	const days = messages.map(dayOf);
 	const lines = new Map<string, Line>();
 	let joinsNewer = false;

@@ -10,7 +10,10 @@ import { SPACE } from "@/theme";
 import { HistoryRow, type RowTools, RowToolsContext } from "./history-row";
 
 interface RowListProps extends RowTools {
-	/** Message ids, newest first, joined by spaces: a string stays equal while only states change. */
+	/**
+	 * Message ids, newest first, joined by spaces. Unlike an array, a string stays
+	 * equal for `memo`.
+	 */
 	order: string;
 	/** The window holds the latest message. */
 	live: boolean;
@@ -21,7 +24,10 @@ interface RowListProps extends RowTools {
 const KEEP_PLACE = { minIndexForVisible: 0 };
 const FOLLOW_LATEST = { ...KEEP_PLACE, autoscrollToTopThreshold: 80 };
 
-/** A new message changes the index of every cell, and nothing that it draws. */
+/**
+ * A new message shifts every cell's index. Comparing only the item keeps them all
+ * from redrawing.
+ */
 const Cell = memo(
 	function Cell({
 		style,
@@ -52,7 +58,7 @@ export const RowList = memo(function RowList({
 				keyExtractor={(key) => key}
 				renderItem={({ item }) => <HistoryRow messageId={item} />}
 				CellRendererComponent={Cell}
-				// The window is small, and rows that stay drawn can be measured and held in place.
+				// Draw every row of the small window, so that each can be measured and kept in place.
 				initialNumToRender={keys.length}
 				removeClippedSubviews={false}
 				maintainVisibleContentPosition={live ? FOLLOW_LATEST : KEEP_PLACE}
@@ -65,7 +71,7 @@ export const RowList = memo(function RowList({
 					viewport.report({ offset: nativeEvent.contentOffset.y })
 				}
 				scrollEventThrottle={16}
-				// A browser would take any scroll, also ours after a send, for a drag.
+				// Not in a browser, which would dismiss the keyboard on any scroll, even the one after a send.
 				keyboardDismissMode={Platform.select({
 					ios: "interactive",
 					android: "on-drag",

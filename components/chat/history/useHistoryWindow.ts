@@ -9,18 +9,21 @@ import {
 	sortKeyOf,
 } from "@/src/stores/history-window";
 
-const MOST_ROWS = 4 * HISTORY_PAGE;
+const MAX_ROWS = 4 * HISTORY_PAGE;
 const LATEST = { end: LIVE_END, size: HISTORY_PAGE };
 
 interface MovingWindow {
 	shown: HistoryWindow | undefined;
 	showOlder(): void;
 	showNewer(): void;
-	/** Lets go of all but the latest page. */
+	/** Unloads all but the latest page. */
 	shrink(): void;
 }
 
-/** Grows a page at a time, then slides, so that no amount of scrolling makes the list heavy. */
+/**
+ * The loaded messages. The window grows a page at a time, then slides, so the list
+ * stays small.
+ */
 export function useHistoryWindow(
 	conversationId: string,
 	opening: Opening,
@@ -30,7 +33,7 @@ export function useHistoryWindow(
 	);
 	const [beforeMove, setBeforeMove] = useState<HistoryWindow>();
 	const [position, senderId, sequence] = end;
-	// Undefined while a move loads, so that moves never pile up.
+	// Undefined while new bounds load. Requests to move the window are ignored meanwhile.
 	const settled = useQuery(
 		readWindow,
 		conversationId,
@@ -40,7 +43,7 @@ export function useHistoryWindow(
 		sequence,
 	);
 	const shown = settled ?? beforeMove;
-	const grown = Math.min(size + HISTORY_PAGE, MOST_ROWS);
+	const grown = Math.min(size + HISTORY_PAGE, MAX_ROWS);
 
 	function move(bounds: typeof LATEST): void {
 		if (bounds.end === end && bounds.size === size) return;
@@ -52,7 +55,7 @@ export function useHistoryWindow(
 		shown,
 		showOlder() {
 			if (!settled?.hasOlder) return;
-			const newest = size === MOST_ROWS && settled.messages[HISTORY_PAGE];
+			const newest = size === MAX_ROWS && settled.messages[HISTORY_PAGE];
 			move({ end: newest ? sortKeyOf(newest) : end, size: grown });
 		},
 		showNewer() {

@@ -2,7 +2,7 @@ import type { FlatList, View } from "react-native";
 import { createEmitter, type Emitter } from "@/src/lib/watchable";
 
 /** A row counts as in view once about a line of it shows. */
-const LEAST_SHOWN = 28;
+const MIN_VISIBLE_HEIGHT = 28;
 
 interface Extent {
 	/** From the newest row. */
@@ -84,8 +84,8 @@ export function createViewport(): Viewport {
 		sideOf(id) {
 			const row = measure(id);
 			if (!row) return null;
-			if (row.bottom < LEAST_SHOWN) return "above";
-			return row.top > row.room - LEAST_SHOWN ? "below" : "within";
+			if (row.bottom < MIN_VISIBLE_HEIGHT) return "above";
+			return row.top > row.room - MIN_VISIBLE_HEIGHT ? "below" : "within";
 		},
 		reveal(id, share) {
 			const row = measure(id);

@@ -47,7 +47,7 @@ export const NO_ANSWERS: Answers = {
 export interface StepProps {
 	answers: Answers;
 	change(answers: Partial<Answers>): void;
-	/** Takes these answers and turns the page. */
+	/** Saves these answers and goes to the next step. */
 	next(answers?: Partial<Answers>): void;
 }
 

@@ -16,8 +16,8 @@ import Animated, {
 const MovingPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { duration: 140, dampingRatio: 0.7 };
 
-/** What every button is made of: it gives under the finger, with a light haptic. */
-export function Springy({
+/** The base of every button: it shrinks and fades while pressed, with a light haptic. */
+export function PressableScale({
 	style,
 	onPress,
 	disabled,

@@ -6,15 +6,15 @@ import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import type { ReactElement } from "react";
+import { FooterCard } from "@/components/chat/footer-card";
 import { STANDINGS } from "@/components/people/standing";
 import type { BadgeLook } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import type { MenuItem } from "@/components/ui/menu";
 import { hasEnded } from "@/src/rules/groups";
 import { type Shut, whyGroupIsShut } from "@/src/text/groups";
-import { FootCard } from "../foot-card";
 
-export const SHUT_LOOKS: Record<Shut, () => BadgeLook> = {
+export const CLOSED_GROUP_BADGES: Record<Shut, () => BadgeLook> = {
 	invited: () => ({ label: t`Invited again`, tone: "neutral", icon: Mail }),
 	joining: () => ({ label: t`Joining`, tone: "neutral", icon: Clock }),
 	paused: STANDINGS.paused,
@@ -32,7 +32,7 @@ export const SHUT_LOOKS: Record<Shut, () => BadgeLook> = {
 	ownerBlocked: () => ({ label: t`Closed`, tone: "neutral", icon: DoorClosed }),
 };
 
-export function ShutGroup({
+export function ClosedGroup({
 	groupId,
 	why,
 	erase,
@@ -41,8 +41,8 @@ export function ShutGroup({
 	why: Shut;
 	erase: MenuItem;
 }): ReactElement {
-	const { label, icon } = SHUT_LOOKS[why]();
-	const wayOn: MenuItem =
+	const { label, icon } = CLOSED_GROUP_BADGES[why]();
+	const nextStep: MenuItem =
 		why !== "paused" && hasEnded(why)
 			? erase
 			: {
@@ -50,13 +50,13 @@ export function ShutGroup({
 					onPress: () => router.push(`/group/${groupId}`),
 				};
 	return (
-		<FootCard icon={icon} title={label} detail={whyGroupIsShut(why)}>
+		<FooterCard icon={icon} title={label} detail={whyGroupIsShut(why)}>
 			<Button
 				compact
 				variant="secondary"
-				label={wayOn.label}
-				onPress={wayOn.onPress}
+				label={nextStep.label}
+				onPress={nextStep.onPress}
 			/>
-		</FootCard>
+		</FooterCard>
 	);
 }

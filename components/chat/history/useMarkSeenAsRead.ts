@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAction } from "@/hooks/useAction";
-import { useLooking } from "@/hooks/useLooking";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
 import { useThrottle } from "@/hooks/useThrottle";
 import { markRead } from "@/src/actions/messages";
 import type { HistoryWindow } from "@/src/stores/history-window";
 import type { Viewport } from "./viewport";
 
-const GLANCE_MS = 150;
+const CHECK_EVERY_MS = 150;
 
 /** Unread messages that are out of view. */
 export interface Unseen {
@@ -16,21 +16,21 @@ export interface Unseen {
 }
 
 /**
- * Marks read only what has been in front of the user. A late message sorts to
- * when it was written, so it can be far from the latest ones.
+ * Marks messages read once they have been on screen. A delayed message is sorted
+ * by when it was written, so an unread one can be far from the latest.
  */
-export function useReading(
+export function useMarkSeenAsRead(
 	conversationId: string,
 	shown: HistoryWindow | undefined,
 	viewport: Viewport,
 ): Unseen | null {
-	const looking = useLooking();
+	const visible = useScreenVisible();
 	const read = useAction(markRead, { inline: true }).run;
 	const [count, setCount] = useState(0);
 	const [earlier, setEarlier] = useState(false);
 
-	const glance = useThrottle(GLANCE_MS, () => {
-		if (!shown || !looking) return;
+	const scheduleCheck = useThrottle(CHECK_EVERY_MS, () => {
+		if (!shown || !visible) return;
 		const unread = shown.messages
 			.filter((message) => message.unread)
 			.map(({ id }) => id);
@@ -44,12 +44,12 @@ export function useReading(
 		);
 	});
 
-	const look = useEffectEvent(glance);
+	const check = useEffectEvent(scheduleCheck);
 	useEffect(() => {
-		if (!looking || !shown) return;
-		look();
-		if (shown.unread > 0) return viewport.moved.on(() => look());
-	}, [looking, shown, viewport]);
+		if (!visible || !shown) return;
+		check();
+		if (shown.unread > 0) return viewport.moved.on(() => check());
+	}, [visible, shown, viewport]);
 
 	return count > 0 && shown?.unread ? { count, earlier } : null;
 }

@@ -7,25 +7,25 @@ import { Column, Row } from "@/components/ui/layout";
 import { PinnedText, Text } from "@/components/ui/text";
 import { CappedScroll } from "./capped-scroll";
 
-interface FootCardProps {
+interface FooterCardProps {
 	icon: LucideIcon;
 	title: string;
 	detail: string;
-	/** The way on. */
+	/** Buttons for what to do next. */
 	children: ReactNode;
 }
 
-const MOST_SHARE = 0.46;
+const MAX_HEIGHT_SHARE = 0.46;
 
-/** Under the history: why messages may not pass, and what to do about it. */
-export function FootCard({
+/** A card under the history that says why messages cannot be sent, and what to do about it. */
+export function FooterCard({
 	icon,
 	title,
 	detail,
 	children,
-}: FootCardProps): ReactElement {
+}: FooterCardProps): ReactElement {
 	return (
-		<CappedScroll share={MOST_SHARE} style={styles.frame}>
+		<CappedScroll share={MAX_HEIGHT_SHARE} style={styles.frame}>
 			<PinnedText>
 				<Card>
 					<Column gap="xs" role="status">

@@ -18,8 +18,8 @@ import { removeContact, setRevoked } from "@/src/actions/contacts";
 import type { Contact } from "@/src/stores/contacts";
 import { isolated } from "@/src/text/people";
 
-/** The ways to keep someone away, from mildest to final. */
-export function PartingSection({
+/** Report, revoke, block and remove, from the mildest to the most final. */
+export function ContactSafetySection({
 	contact,
 }: {
 	contact: Contact;

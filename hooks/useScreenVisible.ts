@@ -2,8 +2,8 @@ import { useIsFocused } from "expo-router";
 import { usePhone } from "./usePhone";
 import { useWatch } from "./useWatch";
 
-/** Whether this screen is in front, in an app that is on screen. */
-export function useLooking(): boolean {
+/** Whether this screen is focused and the app is in the foreground. */
+export function useScreenVisible(): boolean {
 	const inFront = useWatch(usePhone().platform.foreground);
 	return useIsFocused() && inFront;
 }

@@ -31,13 +31,13 @@ import { FindFrame } from "./find-frame";
 import { LastDetected } from "./last-detected";
 import { LastPoint } from "./last-point";
 
-interface Standing {
+interface SearchStatus {
 	icon: LucideIcon;
 	title: string;
 	detail: string;
 }
 
-function readyToSearch(): Standing {
+function readyToSearch(): SearchStatus {
 	return {
 		icon: UserRoundSearch,
 		title: t`Ready to search`,
@@ -45,7 +45,7 @@ function readyToSearch(): Standing {
 	};
 }
 
-const OUTCOMES: Record<SearchOutcome, () => Standing> = {
+const OUTCOMES: Record<SearchOutcome, () => SearchStatus> = {
 	stopped: () => ({
 		icon: Hand,
 		title: t({ message: "Stopped", context: "search" }),
@@ -62,7 +62,7 @@ const OUTCOMES: Record<SearchOutcome, () => Standing> = {
 		title: t`Time is up`,
 	}),
 	ended: () => ({ ...readyToSearch(), title: t`Search ended` }),
-	// Shown once they allow it again.
+	// They withdrew permission. That shows as an obstacle until they allow Find again.
 	withdrawn: readyToSearch,
 };
 
@@ -73,7 +73,7 @@ const OBSTACLES: Record<FindObstacle, () => string> = {
 	notAllowed: () => t`They haven't allowed Find`,
 };
 
-function standingOf(contact: Contact, search: Search | null): Standing {
+function statusOf(contact: Contact, search: Search | null): SearchStatus {
 	const obstacle = findObstacle(contact);
 	if (obstacle)
 		return {
@@ -124,8 +124,8 @@ function NextStep({
 	);
 }
 
-/** Before a search, after one, and when none is allowed. */
-export function RestingSearch({
+/** The Find screen before a search, after one, and when none is allowed. */
+export function IdleSearch({
 	contact,
 	search,
 	pointId,
@@ -134,7 +134,7 @@ export function RestingSearch({
 	search: Search | null;
 	pointId: string | null;
 }): ReactElement {
-	const { icon, title, detail } = standingOf(contact, search);
+	const { icon, title, detail } = statusOf(contact, search);
 	useAnnouncement(title);
 	useHaptic(search && search.outcome !== "ended" ? "warning" : null);
 	return (
