@@ -5,7 +5,8 @@ module.exports = {
 		{
 			path: "<rootDir>/src/text/catalogs/{locale}",
 			include: ["app", "components", "contexts", "hooks", "src"],
-			exclude: ["**/__tests__/**", "**/*.d.ts"],
+			// Migrations hold only the English that earlier releases stored.
+			exclude: ["**/__tests__/**", "**/*.d.ts", "**/migrations/**"],
 		},
 	],
 	runtimeConfigModule: { i18n: ["@/src/text/i18n", "i18n"] },

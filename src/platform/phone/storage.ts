@@ -15,6 +15,7 @@ const KEYCHAIN: SecureStore.SecureStoreOptions = {
 
 /** Where Expo's modules write in the cache. The recorder has one name on Android and another on iOS. */
 const UNSENT_FOLDERS = [
+	// untranslated: a folder's name
 	"Audio",
 	"ExpoAudio",
 	"DocumentPicker",
