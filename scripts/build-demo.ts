@@ -8,10 +8,12 @@ import {
 	writeFileSync,
 } from "node:fs";
 import { buildSync } from "esbuild";
+import { DEMO_PAGE } from "./demo-page";
 import { run } from "./run";
 
 const DEMO = "dist/demo";
 const APP = `${DEMO}/app`;
+const BUNDLES = `${APP}/_expo/static/js/web`;
 const APP_STAMP = `${APP}/sources.sha256`;
 /** Whatever is not named here counts, so a new folder cannot leave a stale build. */
 const NOT_IN_APP =
@@ -38,28 +40,30 @@ function exportApp(): void {
 	// One bundle and relative addresses let the demo run under any path.
 	run(
 		"expo",
-		["export", "--platform", "web", "--output-dir", APP, ...workers],
+		[
+			"export",
+			"--platform=web",
+			"--no-minify",
+			`--output-dir=${APP}`,
+			...workers,
+		],
 		{
 			WEB_BASE_URL: ".",
 			EXPO_NO_BUNDLE_SPLITTING: "1",
 		},
 	);
+	// Minified here, in a second, as Metro's minifier takes over a minute.
+	buildSync({
+		entryPoints: [`${BUNDLES}/*.js`],
+		outdir: BUNDLES,
+		allowOverwrite: true,
+		minify: true,
+		// The project's tsconfig would put every library in strict mode.
+		tsconfigRaw: {},
+		logLevel: "error",
+	});
 	writeFileSync(APP_STAMP, stamp);
 }
 
 exportApp();
-buildSync({
-	entryPoints: [
-		{ in: "demo/page/index.html", out: "index" },
-		{ in: "demo/page/main.tsx", out: "page" },
-		{ in: "src/platform/web/disk/worker.ts", out: "disk" },
-		{ in: "@sqlite.org/sqlite-wasm/sqlite3.wasm", out: "sqlite3" },
-	],
-	outdir: DEMO,
-	bundle: true,
-	format: "esm",
-	minify: true,
-	jsx: "automatic",
-	loader: { ".html": "copy", ".ttf": "file", ".wasm": "copy" },
-	logLevel: "warning",
-});
+buildSync({ ...DEMO_PAGE, outdir: DEMO, minify: true });
