@@ -12,6 +12,17 @@ module.exports = {
 			displayName: "engine",
 			testEnvironment: "node",
 			testMatch: ["<rootDir>/**/__tests__/**/*.test.ts"],
+			// Looking up a global is slow inside Jest's sandbox.
+			sandboxInjectedGlobals: [
+				"Array",
+				"Map",
+				"Math",
+				"Number",
+				"Object",
+				"Promise",
+				"Set",
+				"Uint8Array",
+			],
 			moduleNameMapper,
 			transform: {
 				"\\.(ts|m?js)$": swc,

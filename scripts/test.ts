@@ -1,19 +1,15 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { constants, getPriority, setPriority } from "node:os";
 import { text } from "node:stream/consumers";
 import { SECOND } from "@/src/lib/durations";
 
-// The browser tests often wait, so the other steps run beside them.
-const LANES = [
-	[
-		"check:style",
-		"check:types",
-		"check:unused",
-		"check:imports",
-		"test:unit",
-		"check:native",
-	],
-	["e2e"],
+const CHECKS = [
+	"check:style",
+	"check:types",
+	"check:unused",
+	"check:imports",
+	"check:native",
 ];
 
 const results: { step: string; passed: boolean; seconds: number }[] = [];
@@ -37,7 +33,13 @@ async function runLane(steps: string[]): Promise<void> {
 	}
 }
 
-void Promise.all(LANES.map(runLane)).then(() => {
+// Each lane is mostly one thread, so three keep two cores busy to the end. Only the
+// browser tests run in real time, so the lanes started after them get a lower priority.
+const browserTests = runLane(["e2e"]);
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+const lanes = [browserTests, runLane(["test:unit"]), runLane(CHECKS)];
+
+void Promise.all(lanes).then(() => {
 	console.table(results);
 	if (results.some(({ passed }) => !passed)) process.exitCode = 1;
 });
