@@ -34,7 +34,9 @@ const antenna = new MessageChannel();
 const cradle = window.parent.dock?.(window, antenna.port2);
 if (!cradle) {
 	document.body.textContent =
-		"The web build runs only inside the demo page: npm run demo";
+		"The web build runs only inside the demo page: npm run demo, or npm run dev";
+	// Expo gives Metro's root as the app's address.
+	if (__DEV__ && location.pathname === "/") location.replace("demo/");
 	throw new Error("No demo page around this frame");
 }
 
@@ -43,6 +45,6 @@ fitCamera(cradle.film);
 followForeground(cradle.parts);
 window.handset = {
 	...cradle,
-	diskWorker: "../disk.js",
+	diskWorker: new URL("disk.js", window.parent.location.href).href,
 	transport: createMemoryTransport(antennaOn(antenna.port1), radioTimers),
 };
