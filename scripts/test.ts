@@ -9,6 +9,7 @@ const CHECKS = [
 	"check:types",
 	"check:unused",
 	"check:imports",
+	"check:words",
 	"check:native",
 ];
 
