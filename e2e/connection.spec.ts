@@ -82,7 +82,7 @@ test("no one is said to be out of range when the cause is on this phone", async 
 	const notices = {
 		locationOff: "Location is off",
 		cannotAdvertise: "can't see this one",
-		batteryRestricted: "Battery saving",
+		batteryRestricted: "may stop the app",
 		foregroundOnly: "only while the app is open",
 	};
 	await expect(shown("No one in range")).toBeVisible();

@@ -68,8 +68,8 @@ const NOTICES: Record<Cause, () => RadioNotice> = {
 	}),
 	batteryRestricted: () => ({
 		icon: BatteryWarning,
-		text: t`Battery saving may hold up messages`,
-		advice: t`The phone may stop the app in your pocket. Turn Battery Saver off, and let the app use the battery in the background.`,
+		text: t`This phone may stop the app in your pocket`,
+		advice: t`In the app's settings, open Battery and allow use in the background. Battery Saver can stay on.`,
 		fix: { remedy: "battery", label: t`Open settings` },
 		minor: true,
 	}),

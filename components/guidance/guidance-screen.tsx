@@ -61,7 +61,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 			{location.status === "denied" && (
 				<NoticeStrip
 					tone="caution"
-					text={t`Permission denied. Allow location in settings to be guided.`}
+					text={t`Allow precise location in settings to be guided.`}
 				/>
 			)}
 			{walking && heading === null && (

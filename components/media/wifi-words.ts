@@ -36,7 +36,7 @@ const WORDS: Record<WifiState["step"], () => [own: Words, theirs?: Words]> = {
 	],
 	permission: () => [
 		{
-			text: t`Permission denied. Allow Local network on an iPhone, or Nearby devices and Location on Android.`,
+			text: t`Permission denied. Allow Local network on an iPhone, or Nearby devices and precise location on Android.`,
 			actions: ["settings", "retry"],
 		},
 		stuck(t`Their phone needs a permission for Wi-Fi`),

@@ -27,7 +27,8 @@ export const findRefusals = {
 	searchEnded: () => t`This search has ended.`,
 	searchStopped: () =>
 		t`You stopped the search, so your position was not sent.`,
-	locationDenied: () => t`Allow location in settings to share your position.`,
+	locationDenied: () =>
+		t`Allow precise location in settings to share your position.`,
 	noPosition: () =>
 		t`No position was found, so none was sent. Check that location is on, and try under open sky.`,
 };

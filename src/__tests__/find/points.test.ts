@@ -47,7 +47,7 @@ test("with no fix, no permission or no chat, nothing is sent and the cause is na
 	await expect(sendPosition(child.phone, "nobody")).rejects.toThrow("consent");
 	child.device.setPermission("location", "denied");
 	await expect(sendPosition(child.phone, find.seekerId)).rejects.toThrow(
-		"Allow location",
+		"Allow precise location",
 	);
 	expect(await chatOf(child, parent)).toEqual([]);
 	expect(child.device.counts.positionUses).toBe(1);
