@@ -15,13 +15,7 @@ const HISTORY = [
 	"evidence",
 ];
 /** These forget their oldest rows at a stated limit. */
-const CAPPED = [
-	"heard",
-	"seen_waves",
-	"hidden_cards",
-	"packet_ranges",
-	"recent_alerts",
-];
+const CAPPED = ["heard", "seen_waves", "hidden_cards", "packet_ranges"];
 /** Only a large file waits with no end, as it waits for both users. */
 export const WAITING_FILES = `attachments JOIN transfers ON transfers.id = transferId WHERE ${AWAITING_WIFI}`;
 const SIMULATED = /platform\/node|transport\/memory/;
@@ -69,7 +63,8 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 			"memberships WHERE expiresAt IS NULL AND 'membership:' || id IN (SELECT channel FROM outbox)",
 		),
 		drafts: count("conversations"),
-		updates: 6 * people + count("chat_groups"),
+		updates:
+			6 * people + count("chat_groups") + memberships + count("attachments"),
 		transfers:
 			count("attachments") +
 			count("profile_fields WHERE transferId IS NOT NULL"),

@@ -1,7 +1,9 @@
+import { ALERT_QUOTA } from "@/src/rules/posts";
 import type { Phone } from "@/src/services";
 import { notify } from "@/src/services/notices";
 import { recognisedContact } from "@/src/services/standing";
-import { isAuthorMuted, takeAlertQuota } from "@/src/stores/public-area";
+import { isAuthorMuted } from "@/src/stores/public-area";
+import { takeQuota } from "@/src/stores/quotas";
 import type { Transaction } from "@/src/stores/transaction";
 import type { NoticeText } from "@/src/text/notifications";
 import type { Authored } from "./handler";
@@ -28,7 +30,12 @@ export async function raiseAlert(
 	const allowed = contact?.verified
 		? kind === "sos" || !muted
 		: !muted &&
-			(await takeAlertQuota(tx, kind, arrival.link, phone.lifetime.now()));
+			(await takeQuota(
+				tx,
+				{ kind, source: arrival.link },
+				ALERT_QUOTA,
+				phone.lifetime.now(),
+			));
 	if (!allowed) return;
 	notify(phone, tx, {
 		...text(contact?.verified ? contact.name : null),

@@ -18,7 +18,10 @@ import {
 	noteGroupKeyHeard,
 } from "@/src/services/groups/belonging";
 import { noteChanges } from "@/src/services/groups/changes";
-import { dropMembership } from "@/src/services/groups/membership";
+import {
+	dropMembership,
+	MEMBERSHIP_TOPIC,
+} from "@/src/services/groups/membership";
 import {
 	changeGroupKey,
 	sendRosters,
@@ -39,6 +42,7 @@ import {
 	updateMembership,
 } from "@/src/stores/memberships";
 import type { Transaction } from "@/src/stores/transaction";
+import { hearRevision, isStaleRevision } from "@/src/stores/updates";
 import { fromAuthor, type PayloadHandler } from "./handler";
 import { receiveMessage } from "./messages";
 
@@ -100,7 +104,8 @@ export const groupHandlers: PayloadHandler[] = [
 			group,
 		) => {
 			if (group.ownerId !== phone.me.get().id) return false;
-			if (revision <= membership.heardRevision) return true;
+			if (await isStaleRevision(tx, membership.id, MEMBERSHIP_TOPIC, revision))
+				return true;
 			const before = await listMembers(tx, group.id);
 			const renamed = before.some(
 				(was) =>
@@ -110,8 +115,8 @@ export const groupHandlers: PayloadHandler[] = [
 			);
 			if (renamed && !(await takeRenameTurn(phone, tx, membership)))
 				return false;
+			await hearRevision(tx, membership.id, MEMBERSHIP_TOPIC, revision);
 			await updateMembership(tx, membership.id, {
-				heardRevision: revision,
 				sealingKey: membership.sealingKey ?? sealingKey,
 			});
 			await saveMember(tx, group.id, { id: membership.peerId, nickname });
@@ -146,12 +151,14 @@ export const groupHandlers: PayloadHandler[] = [
 			);
 			if (!secret) return false;
 			if (
-				roster.revision > membership.heardRevision &&
-				roster.rank >= group.rank
+				roster.rank >= group.rank &&
+				(await hearRevision(
+					tx,
+					membership.id,
+					MEMBERSHIP_TOPIC,
+					roster.revision,
+				))
 			) {
-				await updateMembership(tx, membership.id, {
-					heardRevision: roster.revision,
-				});
 				const before = await listMembers(tx, group.id);
 				await updateGroup(tx, group.id, {
 					state: "active",

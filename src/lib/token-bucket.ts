@@ -11,12 +11,23 @@ export class TokenBucket {
 	private tokens: number;
 	private countedAt: number;
 
+	/** It starts full, or as it was when `fullAt` was read from an earlier bucket. */
 	constructor(
-		private readonly clock: Timers,
+		private readonly clock: Pick<Timers, "monotonic">,
 		private readonly rate: Rate,
+		fullAt = 0,
 	) {
-		this.tokens = rate.burst;
 		this.countedAt = clock.monotonic();
+		const refilling = Math.max(0, fullAt - this.countedAt);
+		this.tokens = rate.burst - (refilling * rate.perSecond) / SECOND;
+	}
+
+	/** When it will be full again. This one number is enough to store it. */
+	fullAt(): number {
+		const { burst, perSecond } = this.rate;
+		return Math.round(
+			this.countedAt + ((burst - this.tokens) * SECOND) / perSecond,
+		);
 	}
 
 	/** Milliseconds until `cost` can be taken. */

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from "@/src/lib/durations";
+import { DAY, HOUR, SECOND } from "@/src/lib/durations";
 import { clipToBytes } from "./text";
 
 /** Includes the owner and those who are invited but have not joined. */
@@ -11,8 +11,8 @@ export const OLD_GROUP_KEY_LIFETIME = 7 * DAY;
 /** How long a phone keeps trying to say that a membership has ended. */
 export const FAREWELL_LIFETIME = 30 * DAY;
 
-/** For each member, as each new nickname costs the owner a roster to everyone. */
-export const RENAMES = { burst: 3, apart: HOUR };
+/** How often one member may change their nickname, as each change makes the owner send everyone a roster. */
+export const RENAME_RATE = { burst: 3, perSecond: SECOND / HOUR };
 
 const GROUP_ENDINGS = ["left", "removed", "ownerLeft", "ownerBlocked"] as const;
 

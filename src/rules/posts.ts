@@ -23,8 +23,8 @@ export function capsFor(type: PostType): {
 	return type === "walkie" ? POST_CAPS.clips : POST_CAPS.written;
 }
 
-/** Notifications that unverified people can cause. Alerts and SOS are counted apart. */
-export const ALERT_CAPS = { within: 10 * MINUTE, perLink: 2, inAll: 6 };
+/** Notifications that unverified people can cause, for each link and in all. Alerts and SOS are counted apart. */
+export const ALERT_QUOTA = { within: 10 * MINUTE, perSource: 2, inAll: 6 };
 
 /** Posts and SOS statuses that are known again after they have gone. */
 export const HEARD_KEPT = 50_000;

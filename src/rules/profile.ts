@@ -32,12 +32,10 @@ export const PROFILE_PHOTO_BUDGET = { edge: 800, bytes: 6 * PIECE_BYTES };
 
 /** How long a request for a photo, and its pieces, stay on the mesh. */
 export const PHOTO_PACKET_LIFETIME = 2 * MINUTE;
-/** Requests answered within the window. A stranger can always make a new link, hence a cap on them all. */
-export const PHOTO_SERVING = {
-	window: 5 * MINUTE,
-	contact: 12,
-	stranger: 4,
-	allStrangers: 20,
+/** How many requests for the photo are answered. A stranger can always make a new link, hence a cap on them all. */
+export const PHOTO_QUOTAS = {
+	contact: { within: 5 * MINUTE, perSource: 12 },
+	stranger: { within: 5 * MINUTE, perSource: 4, inAll: 20 },
 };
 /** How long a fetched photo is kept. Copies expire because an owner who is out of reach cannot ask for their removal. */
 export const PHOTO_COPY_LASTS = { contact: DAY, stranger: 15 * MINUTE };

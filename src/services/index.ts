@@ -1,6 +1,7 @@
 import type { Watchable } from "@/src/lib/watchable";
 import { keepAgeCurrent } from "./age";
 import type { Core } from "./core";
+import { keepDeadline } from "./deadlines";
 import { type Find, startFind } from "./find";
 import { maintainGroups } from "./groups";
 import { type Introducer, startIntroductions } from "./introduction";
@@ -36,6 +37,7 @@ export interface Phone extends Core, Introducer {
 
 export function startServices(core: Core): Phone {
 	core.storage.background("mode", (tx) => settleMode(core, tx));
+	keepDeadline(core, { table: "quota_uses" });
 	keepAgeCurrent(core);
 	trackMessageStates(core);
 	resendMessages(core);

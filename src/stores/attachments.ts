@@ -23,8 +23,6 @@ interface ParentMessage {
 }
 
 interface SendingState {
-	toldRevision: number;
-	heardRevision: number;
 	/** Whether another phone has taken the file's message. This field and those below are used only by the sender. */
 	announced: boolean;
 	resends: number;

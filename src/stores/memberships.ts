@@ -8,10 +8,7 @@ export interface Membership {
 	peerId: string;
 	/** The member's public key, which the owner encrypts group keys for. Set only on the owner's phone, once they have joined. */
 	sealingKey: Uint8Array | null;
-	/** The latest revision sent and received. The owner numbers its member lists, and a member its nicknames. */
-	toldRevision: number;
-	heardRevision: number;
-	/** When the member's recent nickname changes stop counting towards their rate limit. */
+	/** When the token bucket for this member's new nicknames is full again. */
 	renamesClearAt: number;
 	/** Set once the membership has ended, and is kept only to tell the other phone so. */
 	expiresAt: number | null;

@@ -40,7 +40,6 @@ export function deleteCopy(tx: Transaction, id: string): Promise<void> {
 interface Serving {
 	/** The channel on which the photo's pieces are sent. */
 	id: string;
-	requests: number;
 	expiresAt: number;
 }
 

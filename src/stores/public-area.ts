@@ -1,9 +1,12 @@
-import { ALERT_CAPS, HEARD_KEPT } from "@/src/rules/posts";
+import { HEARD_KEPT } from "@/src/rules/posts";
 import type { Person } from "./contacts";
-import { deleteExpired, deleteRow, hasRow, insertRow, updateRow } from "./rows";
+import { deleteRow, hasRow, insertRow, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-/** Records a revision as seen. False if it or a later one was seen before. A post has a single revision. */
+/**
+ * Records a revision as seen. False if it or a later one was seen before. A post has a single revision.
+ * Unlike `hearRevision`, it forgets the oldest ids, as strangers can make new ones without limit.
+ */
 export async function hearOnce(
 	tx: Transaction,
 	id: string,
@@ -33,28 +36,6 @@ export function rememberPermanently(
 
 export function wasHeard(db: Reader, id: string): Promise<boolean> {
 	return hasRow(db, "SELECT 1 FROM heard WHERE id = ?", id);
-}
-
-/** Counts one notification against the limits for this link and for all links. False if either is used up. */
-export async function takeAlertQuota(
-	tx: Transaction,
-	kind: "alert" | "sos",
-	link: string,
-	now: number,
-): Promise<boolean> {
-	await deleteExpired(tx, "recent_alerts", now);
-	const recent = await tx.all<{ link: string }>(
-		"SELECT link FROM recent_alerts WHERE kind = ?",
-		kind,
-	);
-	if (
-		recent.length >= ALERT_CAPS.inAll ||
-		recent.filter((alert) => alert.link === link).length >= ALERT_CAPS.perLink
-	)
-		return false;
-	const expiresAt = now + ALERT_CAPS.within;
-	await insertRow(tx, "recent_alerts", { kind, link, expiresAt });
-	return true;
 }
 
 export function listMutedAuthors(db: Reader): Promise<Person[]> {

@@ -13,7 +13,7 @@ import { acceptWave, requestConsent } from "@/src/actions/waves";
 import { DAY, MINUTE, SECOND } from "@/src/lib/durations";
 import { signedEnvelope } from "@/src/protocol/envelope";
 import { groupRosterPayload } from "@/src/protocol/payloads/groups";
-import { RENAMES } from "@/src/rules/groups";
+import { RENAME_RATE } from "@/src/rules/groups";
 import { listChats } from "@/src/stores/chat-list";
 import { getGroup, listGroupInvitations } from "@/src/stores/groups";
 import { listPastAndPresent } from "@/src/stores/members";
@@ -356,7 +356,7 @@ test("a member who keeps renaming gets a few rosters out of the owner, and their
 		await saveNickname(a.phone, `A${count}`);
 		await world.run(5 * SECOND);
 	}
-	expect(await namesIn(c, id)).toEqual([`A${RENAMES.burst}`, "C", "O"]);
+	expect(await namesIn(c, id)).toEqual([`A${RENAME_RATE.burst}`, "C", "O"]);
 	await world.run(DAY);
 	expect(await namesIn(c, id)).toEqual(["A10", "C", "O"]);
 });

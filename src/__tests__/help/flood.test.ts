@@ -5,7 +5,7 @@ import { plainEnvelope, signedEnvelope } from "@/src/protocol/envelope";
 import { wavePayload } from "@/src/protocol/payloads/consent";
 import { packetId } from "@/src/protocol/wire/packet";
 import { signPublic } from "@/src/protocol/wire/public-packet";
-import { ALERT_CAPS, POST_LASTS } from "@/src/rules/posts";
+import { ALERT_QUOTA, POST_LASTS } from "@/src/rules/posts";
 import { STRANGERS_SOS_KEPT } from "@/src/rules/sos";
 import { storePacket } from "@/src/stores/mesh/relay-packets";
 import { listSurplusSos, saveSos } from "@/src/stores/sos";
@@ -68,7 +68,7 @@ test("field case 12: under 500 posts and waves from fresh keys, intake and alert
 	await raiseSos(honest.phone, { status: "injured", audience: "everyone" });
 	await world.settle();
 	expect(alertsOn(victim).at(-1).body).toBe("I'm injured");
-	expect(alertsOn(victim)).toHaveLength(2 * ALERT_CAPS.perLink + 1);
+	expect(alertsOn(victim)).toHaveLength(2 * ALERT_QUOTA.perSource + 1);
 
 	await world.run(HOUR);
 	const [posts, statuses] = [await postsOn(victim), await sosOn(victim)];

@@ -8,7 +8,7 @@ import {
 	photoRequestPayload,
 	strangerPhotoRequestPayload,
 } from "@/src/protocol/payloads/profile";
-import { PHOTO_SERVING } from "@/src/rules/profile";
+import { PHOTO_QUOTAS } from "@/src/rules/profile";
 import { PIECE_BYTES } from "@/src/rules/transfers";
 import { fetchFromStranger } from "@/src/services/profile/fetching";
 import { serialOf } from "@/src/services/profile/photo-packets";
@@ -264,7 +264,7 @@ test("asking again and again is answered only up to the cap", async () => {
 	for (let tries = 0; tries < 30; tries++)
 		await sendAnyway(b, toContact(idOf(a)), lastPiece);
 	await world.run(MINUTE);
-	expect(sent).toHaveBeenCalledTimes(PHOTO_SERVING.contact);
+	expect(sent).toHaveBeenCalledTimes(PHOTO_QUOTAS.contact.perSource);
 });
 
 /** As a modified client would: it keeps no key, so it confirms no piece. */
@@ -286,7 +286,7 @@ test("strangers who ask without end, on ever new links, get under a fifth of the
 	const greedy = [];
 	for (const name of "CDE") greedy.push(await world.addPhone(name));
 	const frames = recordAir(world, a);
-	const end = world.timeline.monotonic() + PHOTO_SERVING.window;
+	const end = world.timeline.monotonic() + PHOTO_QUOTAS.stranger.within;
 	async function askRepeatedly(askers) {
 		for (const who of askers) await meet(world, a, who);
 		for (let round = 0; round < 6; round++) {
@@ -305,7 +305,7 @@ test("strangers who ask without end, on ever new links, get under a fifth of the
 	await world.run(5 * SECOND);
 	expect(hashesOn(b)).toEqual([hash]);
 	while (world.timeline.monotonic() < end) await askRepeatedly(greedy);
-	const radio = (20_000 * PHOTO_SERVING.window) / SECOND;
+	const radio = (20_000 * PHOTO_QUOTAS.stranger.within) / SECOND;
 	expect(sizeOf(frames) / radio).toBeLessThan(0.2);
 });
 

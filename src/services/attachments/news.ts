@@ -4,26 +4,28 @@ import {
 	isConversationOpen,
 	sendToConversation,
 } from "@/src/services/conversations/channel";
-import { type Attachment, updateAttachment } from "@/src/stores/attachments";
+import type { Attachment } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
+import { hearRevision, nextRevision } from "@/src/stores/updates";
 import type { Core } from "../core";
 import { PATIENTLY, refOf } from "../sending";
 
-type Named = Pick<Attachment, "conversationId" | "senderId" | "sequence">;
-type Compose = (news: { sequence: number; revision: number }) => Payload;
+const FILE_TOPIC = "file";
 
-/** Tells the other end how a file stands here, in place of any earlier news that still waits. */
+type FileAddress = Pick<Attachment, "conversationId" | "senderId" | "sequence">;
+type Compose = (heading: { sequence: number; revision: number }) => Payload;
+
+/** Sends the other side a file's status, replacing any earlier one in the outbox. A deleted file has only its address. */
 export async function tellOfFile(
 	core: Core,
 	tx: Transaction,
-	file: Attachment | Named,
+	file: Attachment | FileAddress,
 	compose: Compose,
 ): Promise<void> {
 	const { conversationId, senderId, sequence } = file;
 	if (!(await isConversationOpen(core, tx, conversationId))) return;
-	const revision = "id" in file ? file.toldRevision + 1 : DELETED;
-	if ("id" in file)
-		await updateAttachment(tx, file.id, { toldRevision: revision });
+	const revision =
+		"id" in file ? await nextRevision(tx, file.id, FILE_TOPIC) : DELETED;
 	await sendToConversation(
 		core,
 		tx,
@@ -36,13 +38,13 @@ export async function tellOfFile(
 	);
 }
 
-/** False for news that later news has overtaken. */
+/** False if this status or a newer one has already arrived. "Deleted" always counts. */
 export async function hearOfFile(
 	tx: Transaction,
-	{ id, heardRevision }: Attachment,
+	{ id }: Attachment,
 	revision: number,
 ): Promise<boolean> {
-	if (revision <= heardRevision) return revision === DELETED;
-	await updateAttachment(tx, id, { heardRevision: revision });
-	return true;
+	return (
+		(await hearRevision(tx, id, FILE_TOPIC, revision)) || revision === DELETED
+	);
 }

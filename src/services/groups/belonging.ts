@@ -17,6 +17,7 @@ import { listMembers, noteRankHeard } from "@/src/stores/members";
 import { listMemberships, type Membership } from "@/src/stores/memberships";
 import { listQueuedIn } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
+import { nextRevision } from "@/src/stores/updates";
 import type { Core } from "../core";
 import { withdrawNotice } from "../notices";
 import { refOf } from "../sending";
@@ -24,8 +25,8 @@ import { isChannelOpen } from "../standing";
 import {
 	bidFarewell,
 	dropMembership,
+	MEMBERSHIP_TOPIC,
 	sendOnMembership,
-	takeRevision,
 } from "./membership";
 
 // Every arriving packet is tried against every key, so an owner cannot be allowed to pile them up.
@@ -99,7 +100,7 @@ export async function sendJoin(
 		tx,
 		id,
 		groupJoinPayload.make({
-			revision: await takeRevision(tx, membership),
+			revision: await nextRevision(tx, id, MEMBERSHIP_TOPIC),
 			nickname,
 			sealingKey,
 		}),

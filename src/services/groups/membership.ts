@@ -16,6 +16,9 @@ import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { PATIENTLY, refOf, sendPayload } from "../sending";
 
+/** Its revisions order the owner's rosters one way, and the member's nicknames the other. */
+export const MEMBERSHIP_TOPIC = "membership";
+
 export async function openMembership(
 	core: Core,
 	tx: Transaction,
@@ -27,14 +30,6 @@ export async function openMembership(
 	await insertMembership(tx, { id, groupId, peerId });
 	await core.keyring.add(tx, { kind: "membership", subject: id, secret, role });
 	return id;
-}
-
-export async function takeRevision(
-	tx: Transaction,
-	{ id, toldRevision }: Membership,
-): Promise<number> {
-	await updateMembership(tx, id, { toldRevision: toldRevision + 1 });
-	return toldRevision + 1;
 }
 
 export function sendOnMembership(

@@ -1,4 +1,5 @@
 import { hexToBytes } from "@noble/ciphers/utils.js";
+import { TokenBucket } from "@/src/lib/token-bucket";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import {
 	groupInvitationPayload,
@@ -6,7 +7,7 @@ import {
 	memberMark,
 } from "@/src/protocol/payloads/groups";
 import { tickClock } from "@/src/rules/conversation-clock";
-import { MAX_GROUP_SIZE, RENAMES, rosterName } from "@/src/rules/groups";
+import { MAX_GROUP_SIZE, RENAME_RATE, rosterName } from "@/src/rules/groups";
 import { addEvent } from "@/src/services/conversations/history";
 import { getConversation } from "@/src/stores/conversations";
 import { getGroupRow, updateGroup } from "@/src/stores/groups";
@@ -23,7 +24,11 @@ import type { Core } from "../core";
 import { PATIENTLY, refOf, sendPayload, toContact } from "../sending";
 import { requireRecognised } from "../standing";
 import { addGroupKey } from "./belonging";
-import { openMembership, sendOnMembership, takeRevision } from "./membership";
+import {
+	MEMBERSHIP_TOPIC,
+	openMembership,
+	sendOnMembership,
+} from "./membership";
 
 export async function invite(
 	core: Core,
@@ -103,7 +108,7 @@ export async function sendRosters(
 			tx,
 			id,
 			groupRosterPayload.make({
-				revision: await takeRevision(tx, membership),
+				revision: await nextRevision(tx, id, MEMBERSHIP_TOPIC),
 				rank: row.rank,
 				sealedSecret,
 				members,
@@ -114,16 +119,16 @@ export async function sendRosters(
 	}
 }
 
-/** False for a member past their share, whose phone will send the name again later. */
+/** False if the member has changed their nickname too often. Their phone will send it again later. */
 export async function takeRenameTurn(
 	core: Core,
 	tx: Transaction,
 	{ id, renamesClearAt }: Membership,
 ): Promise<boolean> {
-	const now = core.lifetime.now();
-	const clearAt = Math.max(renamesClearAt, now) + RENAMES.apart;
-	if (clearAt > now + RENAMES.burst * RENAMES.apart) return false;
-	await updateMembership(tx, id, { renamesClearAt: clearAt });
+	const clock = { monotonic: core.lifetime.now };
+	const bucket = new TokenBucket(clock, RENAME_RATE, renamesClearAt);
+	if (!bucket.take()) return false;
+	await updateMembership(tx, id, { renamesClearAt: bucket.fullAt() });
 	return true;
 }
 

@@ -5,13 +5,14 @@ import { photoPiecePayload } from "@/src/protocol/payloads/profile";
 import {
 	cardFor,
 	type OwnProfile,
-	PHOTO_SERVING,
+	PHOTO_QUOTAS,
 	PROFILE_PHOTO_BUDGET,
 	type Viewer,
 } from "@/src/rules/profile";
 import { type PieceSet, pieceIndexes } from "@/src/rules/transfers";
 import { getContact } from "@/src/stores/contacts";
 import { listServings, saveServing } from "@/src/stores/profile-photos";
+import { takeQuota } from "@/src/stores/quotas";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import type { Core } from "../core";
@@ -59,21 +60,12 @@ export async function allowRequest(
 	tx: Transaction,
 	channel: Channel,
 ): Promise<boolean> {
-	const servings = await listServings(tx);
-	const requests = servings.find(({ id }) => id === channel)?.requests ?? 0;
-	const byStrangers = servings
-		.filter(({ id }) => isStrangers(id))
-		.reduce((sum, serving) => sum + serving.requests, 0);
-	const allowed = isStrangers(channel)
-		? requests < PHOTO_SERVING.stranger &&
-			byStrangers < PHOTO_SERVING.allStrangers
-		: requests < PHOTO_SERVING.contact;
-	if (!allowed) return false;
-	await saveServing(tx, {
-		id: channel,
-		requests: requests + 1,
-		expiresAt: core.lifetime.now() + PHOTO_SERVING.window,
-	});
+	const from = isStrangers(channel) ? "stranger" : "contact";
+	const quota = PHOTO_QUOTAS[from];
+	const now = core.lifetime.now();
+	const use = { kind: `${from}Photo`, source: channel };
+	if (!(await takeQuota(tx, use, quota, now))) return false;
+	await saveServing(tx, { id: channel, expiresAt: now + quota.within });
 	return true;
 }
 

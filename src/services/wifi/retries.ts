@@ -1,9 +1,12 @@
+import { backOff } from "@/src/lib/back-off";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createAlarm } from "@/src/lib/timing";
 import type { Obstacle, Route } from "@/src/rules/wifi";
 import type { Core } from "../core";
 import type { Attempt } from "./attempt";
 
+// Grows slowly, as nothing tells this phone when the other one switches Wi-Fi on.
+const RETRY = { first: SECOND, longest: MINUTE, factor: 1.1 };
 const UP_TO_A_USER: readonly Obstacle[] = [
 	"undecided",
 	"declined",
@@ -46,7 +49,7 @@ export function createRetries(
 
 			// Jitter stops two phones that request files from each other at once from colliding again.
 			const [jitter = 0] = crypto.random(1);
-			alarm.set(Math.min(failures * SECOND, MINUTE) + jitter * 4, () => {
+			alarm.set(Math.round(backOff(failures, RETRY)) + jitter * 4, () => {
 				retries.due = true;
 				onDue();
 			});

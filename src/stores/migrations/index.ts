@@ -12,6 +12,7 @@ import { helpTables } from "./009-help";
 import { wifiTables } from "./010-wifi";
 import { wire2Tables } from "./011-wire-2";
 import { sentencesToCodes } from "./012-codes";
+import { counterTables } from "./013-counters";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -28,6 +29,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	wifiTables,
 	wire2Tables,
 	sentencesToCodes,
+	counterTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */
