@@ -52,7 +52,7 @@ export function retryMessage(phone: Phone, messageId: string): Promise<void> {
 	});
 }
 
-/** From this phone only. */
+/** Deletes a message from this phone only. */
 export function discardMessage(phone: Phone, messageId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await eraseMessage(phone, tx, messageId);
@@ -68,14 +68,14 @@ export function discardConversation(
 	return phone.storage.transact(async (tx) => {
 		await eraseConversation(phone, tx, conversationId);
 		tx.afterCommit(phone.storage.scrub);
-		// Chats is the only way to a group, so one that goes on stays listed.
+		// A group can be opened only from Chats, so it stays listed until it has ended.
 		const group = await getGroupRow(tx, conversationId);
 		if (group && !hasEnded(group.state))
 			await raiseConversation(tx, conversationId);
 	});
 }
 
-/** The given messages, or all of them. */
+/** Marks the given messages as read, or all of them, and tells a contact so. */
 export function markRead(
 	phone: Phone,
 	conversationId: string,
@@ -98,7 +98,7 @@ export function setMuted(
 	);
 }
 
-/** Holds back this chat's notifications until the result is called. */
+/** Suppresses this chat's notifications until the returned function is called. */
 export function lookAtChat(
 	{ onScreen }: Phone,
 	conversationId: string,

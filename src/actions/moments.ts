@@ -20,7 +20,7 @@ import {
 import { nextRevision } from "@/src/stores/updates";
 import { Refusal } from "@/src/text/refusal";
 
-/** Sealed for each contact. None of them learns who else got it. */
+/** Sends each contact a separately sealed copy, so none of them learns who else got it. */
 export function shareMoment(
 	phone: Phone,
 	typed: string,
@@ -48,7 +48,7 @@ export function markMomentsRead(phone: Phone): void {
 	phone.storage.background("moments read", clearNewMoments);
 }
 
-/** On this phone only. */
+/** Removes a moment from this phone only. */
 export function removeMoment(phone: Phone, momentId: string): Promise<void> {
 	return phone.storage.transact((tx) =>
 		eraseMoments(phone, tx, ({ id }) => id === momentId),

@@ -58,7 +58,7 @@ async function publish(
 		source: null,
 	});
 	const displaced = await listPastAuthorsShare(tx, authorId, content.type);
-	// Talk moves on, but an old need may still stand, so its author chooses which goes.
+	// A new clip replaces the oldest. An old written post may still matter, so the author chooses which to remove.
 	if (displaced.length > 0 && content.type !== "walkie")
 		throw new Refusal("tooManyPosts", {
 			limit: capsFor(content.type).perAuthor,
@@ -67,7 +67,7 @@ async function publish(
 	await sendOwnPost(phone, tx, id, serial);
 }
 
-/** A fix can be slow, so `stillWanted` is asked once it has come. */
+/** GPS can be slow, so `stillWanted` is asked afterwards, in case the user has left the form. */
 export async function publishPost(
 	phone: Phone,
 	{ type, text, place = null, withPosition }: PostDraft,
@@ -105,7 +105,7 @@ export async function publishClip(
 	});
 }
 
-/** For good, and on this phone only. The user's own post also stops being sent from here. */
+/** Hides a post permanently on this phone. If it is the user's own, this phone also stops sending it. */
 export function hidePost(phone: Phone, id: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const post = await getPost(tx, id);

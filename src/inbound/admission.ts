@@ -61,7 +61,7 @@ function open(
 	);
 }
 
-/** For an author who came some other way than their contact channel. */
+/** Whether to refuse an author whose payload came by any way other than their contact channel. */
 async function isUnwelcome(
 	phone: Phone,
 	db: Reader,
@@ -70,7 +70,7 @@ async function isUnwelcome(
 	subject: string,
 ): Promise<boolean> {
 	if (authorId === phone.me.get().id) return true;
-	// Were a blocked member's leaving not heard, they would go on being sent the group's keys.
+	// A blocked member's farewell is let through, or they would keep getting the group's keys after leaving.
 	if (await isBlocked(db, authorId))
 		return type.code !== groupFarewellPayload.code;
 	if (source === "group") return !(await isMember(db, subject, authorId));

@@ -7,7 +7,7 @@ import type { Conversation } from "@/src/stores/conversations";
 import type { MessageRow } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 
-/** How a payload came: under a channel's key, sealed to one of ours, or signed in the clear. */
+/** How a payload arrived: under a channel's key, sealed to one of our public keys, or signed but unencrypted. */
 export type Source = ChannelKind | "sealed" | "public";
 
 export interface Admitted {
@@ -16,7 +16,7 @@ export interface Admitted {
 	subject: string;
 	/** Proved by a signature or by the pair's key. */
 	authorId: string | null;
-	/** Only on a contact's own channel. */
+	/** Set only when the payload came on a contact's channel. */
 	contact: Contact | null;
 	/** The payload's fields as they were signed, with any that a later release added. */
 	record: Uint8Array;
@@ -34,7 +34,10 @@ export interface PayloadHandler {
 	): Promise<boolean>;
 }
 
-/** True: taken, now or before. False: refused, with nothing written, and no one is told. */
+/**
+ * Returns true if the payload is accepted, even as a repeat. Returns false to refuse
+ * it: nothing may have been written, and the sender is not told.
+ */
 type Handle<Fields, From> = (
 	phone: Phone,
 	tx: Transaction,
@@ -86,7 +89,7 @@ export function fromContact<Fields>(
 	);
 }
 
-/** Checks what one type of message carries. Null refuses it; otherwise, what to store beside the message. */
+/** Validates the body and detail of one type of message. Returns null to refuse it, or a function that stores the detail. */
 export type DetailReader = (
 	body: string,
 	detail: Uint8Array,

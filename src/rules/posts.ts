@@ -10,7 +10,7 @@ export const POST_LASTS = 72 * HOUR;
 export const POST_LIMIT: TextLimit = { characters: 500, bytes: 7500 };
 export const PLACE_LIMIT: TextLimit = { characters: 60, bytes: 360 };
 
-/** What a phone keeps of each. `strangers` is for all of them together. */
+/** How many posts a phone keeps from one author, and from all strangers together. */
 export const POST_CAPS = {
 	written: { perAuthor: 20, strangers: 600 },
 	clips: { perAuthor: 5, strangers: 20 },
@@ -26,10 +26,10 @@ export function capsFor(type: PostType): {
 /** Notifications that unverified people can cause, for each link and in all. Alerts and SOS are counted apart. */
 export const ALERT_QUOTA = { within: 10 * MINUTE, perSource: 2, inAll: 6 };
 
-/** Posts and SOS statuses that are known again after they have gone. */
+/** How many IDs of posts and SOS statuses are remembered, so that a removed one is not accepted again. */
 export const HEARD_KEPT = 50_000;
 
-/** Empty for no meeting point. */
+/** The meeting point's name, checked and trimmed. Null, for no meeting point, gives an empty string. */
 export function requirePlace(typed: string | null): string {
 	if (typed === null) return "";
 	const place = typed.trim();

@@ -27,7 +27,7 @@ import { maintainWaveInbox } from "./waves/inbox";
 import { trackSentWaves } from "./waves/sending";
 import { startWifi, type Wifi } from "./wifi";
 
-/** One running phone: what actions, inbound handlers and screens are given. */
+/** One running phone: what actions and inbound handlers are given. */
 export interface Phone extends Core, Introducer {
 	nearby: Watchable<readonly NearbyPhone[]>;
 	find: Find;

@@ -29,7 +29,7 @@ import { recognisedContact } from "./standing";
 export const MOMENT_TOPIC = "moment";
 const unsentMoment = defineRecord({ sequence: countField });
 
-/** Resolves with its id, which is this phone's alone. */
+/** Stores a moment, and resolves with its id, which is never sent. */
 export async function keepMoment(
 	core: Core,
 	tx: Transaction,
@@ -72,7 +72,7 @@ export function sendMoment(
 	);
 }
 
-/** From the table, the outbox and the database's log. */
+/** Erases the matching moments from the table, the outbox and SQLite's write-ahead log. */
 export async function eraseMoments(
 	core: Core,
 	tx: Transaction,
@@ -96,7 +96,7 @@ export function maintainMoments(core: Core): void {
 			tx,
 			({ boot, storedOn }) => boot !== clock.boot() && storedOn > clock.wall(),
 		);
-		// A kill may have come between an erasing and its scrub.
+		// The app may have been killed after erasing a moment but before scrubbing the log.
 		tx.afterCommit(core.storage.scrub);
 	});
 	keepDeadline(core, {

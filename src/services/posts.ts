@@ -30,7 +30,7 @@ import { meetsStrangers } from "./standing";
 
 export const POST_TOPIC = "post";
 
-/** Covers the author, so that nobody can take the place of another's post. */
+/** The ID is derived from the author's key, so nobody can overwrite another person's post. */
 export function postIdOf(
 	{ crypto }: Core,
 	authorId: string,
@@ -44,7 +44,7 @@ export function postIdOf(
 	);
 }
 
-/** Names a post's sending and its notification or, with an index, one piece of a clip. */
+/** A post's outbox reference and notification ID or, with `piece`, the reference of one piece of a clip. */
 export function postRef(id: string, piece?: number): string {
 	return refOf(POST_TOPIC, piece === undefined ? id : `${id}/${piece}`);
 }
@@ -58,7 +58,7 @@ export function lifeOf(
 	return { writtenAt, expiresAt: writtenAt + POST_LASTS };
 }
 
-/** Keys cost nothing, so a flood is known by the way it came. */
+/** Anyone can make new keys, so floods are limited by the link and hop count that they arrive with. */
 export function sourceOf({ link, hops }: Arrival): string {
 	return `${link} ${hops}`;
 }
@@ -67,7 +67,7 @@ export function requirePublicArea(core: Core): void {
 	if (!meetsStrangers(core)) throw new Refusal("publicAreaClosed");
 }
 
-/** The one way by which anything of the user's reaches the public area. */
+/** Everything that the user publishes goes through here, so protected mode is always checked. */
 export function sendToEveryone(
 	core: Core,
 	tx: Transaction,
@@ -83,7 +83,7 @@ export function sendToEveryone(
 	});
 }
 
-/** With each go its notification and, if it is the user's own, whatever of it is still to be sent. */
+/** Deletes posts with their notifications, and cancels any sending of the user's own. */
 export async function erasePosts(
 	core: Core,
 	tx: Transaction,

@@ -20,9 +20,9 @@ type Compose = (
 ) => Promise<Payload>;
 
 /**
- * Keeps contacts told of something of which only the latest version matters. It is sent
- * when recognition begins or trust changes, and again at the next meeting if it never
- * arrived. Receivers order versions with `hearRevision`. Returns the way to send it now.
+ * Syncs to each contact a value of which only the latest revision matters. It is sent when
+ * recognition begins or trust changes, and again at the next meeting if it never arrived. Receivers
+ * drop old revisions with `hearRevision`. Returns a function that sends it now.
  */
 export function keepContactsTold(
 	core: Core,

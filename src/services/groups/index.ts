@@ -15,7 +15,7 @@ import { bidFarewell, dropMembership } from "./membership";
 import { sendRosters, strikeOff } from "./owning";
 import { resendMemberships } from "./resending";
 
-/** What settles a membership must arrive however long two phones are apart, so it outlasts its 72 hours. */
+/** Joins, rosters and farewells must arrive however long two phones are apart, so they are sent again when they expire. */
 function resendWhatExpired(core: Core): void {
 	function onExpiry(
 		topic: string,
@@ -56,7 +56,7 @@ function resendWhatExpired(core: Core): void {
 	});
 }
 
-/** An invitation rests on recognition; once it is accepted, membership stands in. */
+/** Withdraws pending invitations when a contact is no longer recognised. Those who have joined stay members. */
 async function withdrawInvitations(
 	core: Core,
 	tx: Transaction,
@@ -80,7 +80,7 @@ async function withdrawInvitations(
 	}
 }
 
-/** In protected mode, any change in how a member stands may pause or resume their groups. */
+/** In protected mode, a change in a member's verification or recognition may pause or resume their groups. */
 async function recheckGroupsWith(
 	core: Core,
 	tx: Transaction,

@@ -81,7 +81,7 @@ export async function sendInvitation(
 	});
 }
 
-/** To every member who has joined, or to `only`. */
+/** Sends the member list and the group's key to every member who has joined, or just to `only`. */
 export async function sendRosters(
 	core: Core,
 	tx: Transaction,
@@ -102,7 +102,8 @@ export async function sendRosters(
 		const { id, sealingKey } = membership;
 		const sealedSecret = sealingKey && core.crypto.seal(secret, sealingKey);
 		if (!sealedSecret) continue;
-		// Named by rank, so that a later roster does not replace the key to what was written in between.
+		// The reference includes the key's rank, so a newer roster does not replace
+		// this one: the member needs every key to read every message.
 		await sendOnMembership(
 			core,
 			tx,
@@ -132,7 +133,7 @@ export async function takeRenameTurn(
 	return true;
 }
 
-/** After each change of members: a newcomer cannot open what came before, nor a leaver what comes after. */
+/** Call after each change of members, so that a newcomer cannot read earlier messages, nor a leaver later ones. */
 export async function changeGroupKey(
 	core: Core,
 	tx: Transaction,

@@ -48,7 +48,7 @@ export async function requireWritable(
 	return conversation;
 }
 
-/** A new message by the user: the one thing that renews a recognition window. */
+/** Stores and sends a message by the user. Only this restarts an unverified contact's 24 hours. */
 export async function composeMessage(
 	core: Core,
 	tx: Transaction,

@@ -63,7 +63,10 @@ async function tellContact(
 	});
 }
 
-/** Revisions are even, so that a withdrawal fits after the last public one and before any private one. */
+/**
+ * Statuses have even revisions, so a withdrawal can take the odd one
+ * between the last public status and the next private one.
+ */
 function withdrawFromPublic(
 	core: Core,
 	tx: Transaction,
@@ -121,7 +124,10 @@ async function narrowSos(core: Core, tx: Transaction): Promise<void> {
 		await publishSos(core, tx, { ...sos, audience: "verified" });
 }
 
-/** A protected or erased phone can say nothing public, so first a neighbour gets a moment to take the withdrawal. */
+/**
+ * Call before switching to protected mode or erasing the phone, as neither can publish. It
+ * withdraws a public SOS, and waits briefly for a neighbour to take the withdrawal.
+ */
 export async function takeSosOutOfPublic(core: Core): Promise<void> {
 	const { storage, platform, mesh } = core;
 	await storage.transact((tx) => narrowSos(core, tx));

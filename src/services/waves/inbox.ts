@@ -58,7 +58,7 @@ function sendAccept(
 	});
 }
 
-/** Accepts it. False for a wave that cannot be answered. */
+/** Accepts a wave. False if its key is invalid. */
 export async function answerWave(
 	core: Core,
 	tx: Transaction,
@@ -94,7 +94,10 @@ export async function answerWave(
 }
 
 export function maintainWaveInbox(core: Core): void {
-	/** The pair goes back to the keys it had, unless the new one turns out to have arrived. */
+	/**
+	 * When an Accept was never confirmed, goes back to sending with the earlier
+	 * keys. The new key still works if the contact uses it.
+	 */
 	async function abandonAccept(
 		tx: Transaction,
 		contactId: string,

@@ -45,7 +45,7 @@ export function secretsOfWave(
 	};
 }
 
-/** A wave at a card goes over its link, now or never. A request to a known key may travel. */
+/** A wave at a card in Nearby goes directly over the link `via`. Without `via`, other phones may carry it. */
 export function transmitWave(
 	core: Core,
 	tx: Transaction,
@@ -101,7 +101,7 @@ export async function prepareWave(
 	return wave;
 }
 
-/** Takes back the waves sent to one person, or all of them. No answer to them opens after this. */
+/** Withdraws the waves sent to one person, or to everyone. Later answers to them cannot be decrypted. */
 export async function withdrawWaves(
 	core: Core,
 	tx: Transaction,
