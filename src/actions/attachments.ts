@@ -17,7 +17,7 @@ import {
 	composeMessage,
 	requireWritable,
 } from "@/src/services/messages/composing";
-import { keepOwnFile, manifestOf } from "@/src/services/transfers/sending";
+import { importOwnFile, manifestOf } from "@/src/services/transfers/sending";
 import {
 	type FileDescription,
 	getAttachment,
@@ -88,7 +88,7 @@ export async function sendAttachment(
 ): Promise<string> {
 	await checkAttachment(phone, conversationId, chosen);
 	const description = describe(chosen);
-	return keepOwnFile(phone, chosen.uri, async (tx, file) => {
+	return importOwnFile(phone, chosen.uri, async (tx, file) => {
 		const manifest = manifestOf(file);
 		await requireSendable(phone, tx, conversationId, {
 			...chosen,

@@ -2,7 +2,7 @@ import { base64 } from "@scure/base";
 import { readCard } from "@/src/protocol/payloads/profile";
 import type { Phone } from "@/src/services";
 import type { NearbyPhone } from "@/src/services/nearby";
-import { markOf } from "@/src/services/profile/cards";
+import { cardMarkOf } from "@/src/services/profile/cards";
 import {
 	fetchFromContact,
 	fetchFromStranger,
@@ -56,6 +56,9 @@ export function setCardHidden(
 	hidden: boolean,
 ): Promise<void> {
 	return phone.storage.transact((tx) =>
-		(hidden ? insertHiddenCard : deleteHiddenCard)(tx, markOf(phone, stranger)),
+		(hidden ? insertHiddenCard : deleteHiddenCard)(
+			tx,
+			cardMarkOf(phone, stranger),
+		),
 	);
 }

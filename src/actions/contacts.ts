@@ -2,7 +2,7 @@ import { requireNickname } from "@/src/rules/nickname";
 import type { Phone } from "@/src/services";
 import { eraseConversation } from "@/src/services/messages/erasing";
 import { withdrawChatNotice } from "@/src/services/notices";
-import { endConsent, settleRecognition } from "@/src/services/recognition";
+import { applyRecognitionChange, endConsent } from "@/src/services/recognition";
 import { PATIENTLY } from "@/src/services/sending";
 import { requireRecognised } from "@/src/services/standing";
 import { discardWaveFrom } from "@/src/services/waves/inbox";
@@ -41,7 +41,7 @@ export function setRevoked(
 			revoked ? { revoked, findAllowed: false } : { revoked },
 		);
 		await discardWaveFrom(phone, tx, contactId);
-		await settleRecognition(phone, tx, contactId);
+		await applyRecognitionChange(phone, tx, contactId);
 	});
 }
 
@@ -77,7 +77,7 @@ export function blockPerson(phone: Phone, person: Person): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await insertBlock(tx, person, phone.lifetime.now());
 		await updateContact(tx, person.id, { findAllowed: false });
-		await settleRecognition(phone, tx, person.id);
+		await applyRecognitionChange(phone, tx, person.id);
 		await phone.hooks.blocked.run(tx, person.id);
 		withdrawChatNotice(phone, tx, person.id);
 	});
@@ -87,6 +87,6 @@ export function unblockPerson(phone: Phone, personId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const now = phone.lifetime.now();
 		await liftBlock(tx, personId, now, now + PATIENTLY.lifetime);
-		await settleRecognition(phone, tx, personId);
+		await applyRecognitionChange(phone, tx, personId);
 	});
 }

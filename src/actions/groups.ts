@@ -9,14 +9,14 @@ import {
 	invitationNoticeId,
 	sendJoin,
 } from "@/src/services/groups/belonging";
-import { bidFarewell } from "@/src/services/groups/membership";
+import { sendFarewell } from "@/src/services/groups/membership";
 import {
 	changeGroupKey,
 	invite,
-	strikeOff,
+	removeMember,
 } from "@/src/services/groups/owning";
 import { withdrawNotice } from "@/src/services/notices";
-import { meetsStrangers, requireActiveGroup } from "@/src/services/standing";
+import { isNormalMode, requireActiveGroup } from "@/src/services/standing";
 import { openConversation } from "@/src/stores/conversations";
 import { getGroup, saveGroup, updateGroup } from "@/src/stores/groups";
 import { saveMember } from "@/src/stores/members";
@@ -93,8 +93,8 @@ export function removeFromGroup(
 			({ peerId }) => peerId === memberId,
 		);
 		if (!membership) return;
-		await bidFarewell(phone, tx, membership);
-		await strikeOff(
+		await sendFarewell(phone, tx, membership);
+		await removeMember(
 			phone,
 			tx,
 			membership,
@@ -107,7 +107,7 @@ export function joinGroup(phone: Phone, groupId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const group = await getGroup(tx, groupId);
 		if (group?.state !== "invited") throw new Refusal("invitationWithdrawn");
-		if (!group.allVerified && !meetsStrangers(phone))
+		if (!group.allVerified && !isNormalMode(phone))
 			throw new Refusal("groupShut", { standing: "paused" });
 		await updateGroup(tx, groupId, {
 			state: "joining",

@@ -7,9 +7,9 @@ import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import {
 	eraseMoments,
-	keepMoment,
 	MOMENT_TOPIC,
 	sendMoment,
+	storeMoment,
 } from "@/src/services/moments";
 import { recognises, requireContact } from "@/src/services/standing";
 import {
@@ -32,7 +32,7 @@ export function shareMoment(
 		if (contactIds.length === 0) throw new Refusal("momentForNobody");
 		if ((await countMomentsBy(tx, authorId)) >= MOMENTS_PER_AUTHOR)
 			throw new Refusal("tooManyMoments", { limit: MOMENTS_PER_AUTHOR });
-		const id = await keepMoment(phone, tx, { authorId, text }, MOMENT_LASTS);
+		const id = await storeMoment(phone, tx, { authorId, text }, MOMENT_LASTS);
 		for (const contactId of new Set(contactIds)) {
 			const contact = await requireContact(tx, contactId);
 			if (!recognises(phone, contact))

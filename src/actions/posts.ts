@@ -13,14 +13,14 @@ import { sendOwnPost } from "@/src/services/own-posts";
 import { takeFix } from "@/src/services/position";
 import {
 	erasePosts,
-	lifeOf,
+	lifespanOf,
 	POST_TOPIC,
 	postIdOf,
 	postRef,
 	requirePublicArea,
 } from "@/src/services/posts";
 import { isTrusted, sosNoticeId } from "@/src/services/sos/others";
-import { keepOwnFile } from "@/src/services/transfers/sending";
+import { importOwnFile } from "@/src/services/transfers/sending";
 import type { Person } from "@/src/stores/contacts";
 import {
 	getPost,
@@ -52,7 +52,7 @@ async function publish(
 	const id = postIdOf(phone, authorId, serial);
 	await insertPost(tx, {
 		...content,
-		...lifeOf(phone),
+		...lifespanOf(phone),
 		id,
 		authorId,
 		source: null,
@@ -94,7 +94,7 @@ export async function publishClip(
 		nickname: phone.me.get().nickname,
 		durationMs: Math.min(Math.round(clip.durationMs), WALKIE_LIMIT),
 	};
-	await keepOwnFile(phone, clip.uri, async (tx, file) => {
+	await importOwnFile(phone, clip.uri, async (tx, file) => {
 		const refusal = sizeRefusal("walkie", file.sizeBytes, "public");
 		if (refusal) throw refusal;
 		await publish(phone, tx, {

@@ -14,7 +14,7 @@ import type { Phone } from "@/src/services";
 import type { Me } from "@/src/services/identity";
 import { circumstancesOf } from "@/src/services/profile/cards";
 import { requireNormalMode } from "@/src/services/standing";
-import { keepOwnFile } from "@/src/services/transfers/sending";
+import { importOwnFile } from "@/src/services/transfers/sending";
 import { updateIdentity } from "@/src/stores/identity";
 import { getOwnProfile, saveAudience, saveField } from "@/src/stores/profile";
 import type { Transaction } from "@/src/stores/transaction";
@@ -104,7 +104,7 @@ export async function savePhoto(
 	if (audience === "public" && !warned) throw new Refusal("photoWarningUnread");
 	if (!photo) return edit(phone, (tx) => saveAudience(tx, "photo", audience));
 	const { uri, blur, width, height } = photo;
-	await keepOwnFile(phone, uri, (tx, file) => {
+	await importOwnFile(phone, uri, (tx, file) => {
 		if (file.sizeBytes > PROFILE_PHOTO_BUDGET.bytes)
 			throw new Refusal("profilePhotoTooLarge");
 		return phone.profile.edit(tx, () =>

@@ -1,6 +1,6 @@
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import type { Phone } from "@/src/services";
-import { settleMode } from "@/src/services/mode";
+import { applyModeChange } from "@/src/services/mode";
 import { takeSosOutOfPublic } from "@/src/services/sos/own";
 import { requireNormalMode } from "@/src/services/standing";
 import type { Mode, Settings } from "@/src/stores/settings";
@@ -20,7 +20,7 @@ export async function switchMode(phone: Phone, mode: Mode): Promise<void> {
 		listed: false,
 		sociable: false,
 	});
-	await phone.storage.transact((tx) => settleMode(phone, tx));
+	await phone.storage.transact((tx) => applyModeChange(phone, tx));
 }
 
 export async function setListed(phone: Phone, listed: boolean): Promise<void> {

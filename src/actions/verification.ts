@@ -6,7 +6,7 @@ import {
 import { isRecognised, recognitionOf } from "@/src/rules/recognition";
 import type { Phone } from "@/src/services";
 import { addEvent } from "@/src/services/conversations/history";
-import { endConsent, settleRecognition } from "@/src/services/recognition";
+import { applyRecognitionChange, endConsent } from "@/src/services/recognition";
 import { requireContact } from "@/src/services/standing";
 import { discardWaveFrom } from "@/src/services/waves/inbox";
 import { withdrawWaves } from "@/src/services/waves/sending";
@@ -38,7 +38,7 @@ export function confirmWords(phone: Phone, contactId: string): Promise<void> {
 		await updateContact(tx, contactId, {
 			verifiedOn: Math.floor(phone.platform.clock.wall()),
 		});
-		await settleRecognition(phone, tx, contactId);
+		await applyRecognitionChange(phone, tx, contactId);
 		await phone.hooks.trustChanged.run(tx, contactId);
 	});
 }

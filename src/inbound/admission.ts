@@ -8,7 +8,7 @@ import type { Phone } from "@/src/services";
 import { noteKeyHeard } from "@/src/services/keys/pair";
 import {
 	isChannelOpen,
-	meetsStrangers,
+	isNormalMode,
 	recognisedContact,
 } from "@/src/services/standing";
 import { isBlocked } from "@/src/stores/blocks";
@@ -100,7 +100,7 @@ export async function admit(
 		source === "contact" ? await recognisedContact(phone, tx, subject) : null;
 	const listening =
 		contact !== null ||
-		(key ? await isChannelOpen(phone, tx, key.channel) : meetsStrangers(phone));
+		(key ? await isChannelOpen(phone, tx, key.channel) : isNormalMode(phone));
 	if (!listening) return false;
 
 	const opened = open(phone, arrival, handler.type.signed, contact);

@@ -19,8 +19,14 @@ import {
 import type { PieceSet } from "@/src/rules/transfers";
 import type { Phone } from "@/src/services";
 import { answerSender, askForRest } from "@/src/services/attachments/incoming";
-import { hearOfFile, tellOfFile } from "@/src/services/attachments/news";
-import { resendPieces, tellOffer } from "@/src/services/attachments/outgoing";
+import {
+	resendPieces,
+	sendFileOffer,
+} from "@/src/services/attachments/outgoing";
+import {
+	hearFileStatus,
+	sendFileStatus,
+} from "@/src/services/attachments/status";
 import { endTransfer } from "@/src/services/transfers/outcome";
 import {
 	expectFile,
@@ -96,7 +102,7 @@ async function receiveOffer(
 			!withdrawn &&
 			(await wasSeen(tx, conversationId, senderId, sequence))
 		)
-			await tellOfFile(
+			await sendFileStatus(
 				phone,
 				tx,
 				{ conversationId, senderId, sequence },
@@ -105,7 +111,7 @@ async function receiveOffer(
 			);
 		return true;
 	}
-	if (!(await hearOfFile(tx, attachment, revision))) return true;
+	if (!(await hearFileStatus(tx, attachment, revision))) return true;
 	// A file that the user cancelled stays cancelled, even if the sender offers it again.
 	if (attachment.status === "done" || attachment.failure === "declined")
 		await answerSender(phone, tx, attachment);
@@ -133,7 +139,12 @@ async function receiveRequest(
 	else if (
 		sequence <= ((await getConversation(tx, conversationId))?.sequence ?? 0)
 	)
-		await tellOffer(phone, tx, { conversationId, senderId, sequence }, true);
+		await sendFileOffer(
+			phone,
+			tx,
+			{ conversationId, senderId, sequence },
+			true,
+		);
 }
 
 export const attachmentHandlers: PayloadHandler[] = [
@@ -150,7 +161,7 @@ export const attachmentHandlers: PayloadHandler[] = [
 			phone.me.get().id,
 			sequence,
 		);
-		if (attachment && !(await hearOfFile(tx, attachment, revision)))
+		if (attachment && !(await hearFileStatus(tx, attachment, revision)))
 			return true;
 		if (outcome === "wanted")
 			await receiveRequest(phone, tx, contact.id, sequence, pieces);

@@ -23,10 +23,10 @@ import {
 	MEMBERSHIP_TOPIC,
 } from "@/src/services/groups/membership";
 import {
+	allowRename,
 	changeGroupKey,
+	removeMember,
 	sendRosters,
-	strikeOff,
-	takeRenameTurn,
 } from "@/src/services/groups/owning";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
 import { isBlocked } from "@/src/stores/blocks";
@@ -113,8 +113,7 @@ export const groupHandlers: PayloadHandler[] = [
 					!was.invited &&
 					was.nickname !== nickname,
 			);
-			if (renamed && !(await takeRenameTurn(phone, tx, membership)))
-				return false;
+			if (renamed && !(await allowRename(phone, tx, membership))) return false;
 			await hearRevision(tx, membership.id, MEMBERSHIP_TOPIC, revision);
 			await updateMembership(tx, membership.id, {
 				sealingKey: membership.sealingKey ?? sealingKey,
@@ -183,7 +182,7 @@ export const groupHandlers: PayloadHandler[] = [
 			if (group.ownerId === membership.peerId)
 				await endGroup(phone, tx, group.id, closed ? "ownerLeft" : "removed");
 			else
-				await strikeOff(
+				await removeMember(
 					phone,
 					tx,
 					membership,

@@ -4,7 +4,7 @@ import {
 	MOMENT_TRAVEL_TIME,
 	MOMENTS_PER_AUTHOR,
 } from "@/src/rules/moments";
-import { keepMoment, MOMENT_TOPIC } from "@/src/services/moments";
+import { MOMENT_TOPIC, storeMoment } from "@/src/services/moments";
 import { ageOf } from "@/src/services/sending";
 import { wasBlockedAt } from "@/src/stores/blocks";
 import { countMomentsBy } from "@/src/stores/moments";
@@ -26,7 +26,7 @@ export const momentHandlers: readonly PayloadHandler[] = [
 			)
 				return false;
 			await markSeen(tx, MOMENT_TOPIC, authorId, sequence);
-			await keepMoment(phone, tx, { authorId, text }, MOMENT_LASTS - age);
+			await storeMoment(phone, tx, { authorId, text }, MOMENT_LASTS - age);
 			return true;
 		},
 	),

@@ -6,7 +6,7 @@ import {
 import type { Phone } from "@/src/services";
 import {
 	erasePosts,
-	lifeOf,
+	lifespanOf,
 	postIdOf,
 	postRef,
 	sourceOf,
@@ -29,7 +29,7 @@ import { alertNotice } from "@/src/text/help";
 import { raiseAlert } from "./alerting";
 import { type Authored, fromAuthor, type PayloadHandler } from "./handler";
 
-async function keepPost(
+async function storePost(
 	phone: Phone,
 	tx: Transaction,
 	id: string,
@@ -39,7 +39,7 @@ async function keepPost(
 	const { type } = content;
 	await insertPost(tx, {
 		...content,
-		...lifeOf(phone, arrival),
+		...lifespanOf(phone, arrival),
 		id,
 		authorId,
 		source: sourceOf(arrival),
@@ -53,7 +53,7 @@ export const postHandlers: readonly PayloadHandler[] = [
 		const { serial, ...content } = post;
 		const id = postIdOf(phone, from.authorId, serial);
 		if (!(await hearOnce(tx, id))) return true;
-		await keepPost(phone, tx, id, content, from);
+		await storePost(phone, tx, id, content, from);
 		if (post.type === "alert" && (await getPost(tx, id)))
 			await raiseAlert(phone, tx, from, {
 				kind: "alert",
@@ -74,7 +74,7 @@ export const postHandlers: readonly PayloadHandler[] = [
 				{ scope: PUBLIC_SCOPE, authorId },
 				clip,
 				(transferId) =>
-					keepPost(
+					storePost(
 						phone,
 						tx,
 						id,

@@ -2,7 +2,7 @@ import { type SosFields, sosPayload } from "@/src/protocol/payloads/help";
 import { isEmergency, VERIFIED_SOS_STAYS } from "@/src/rules/sos";
 import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
-import { lifeOf, sourceOf } from "@/src/services/posts";
+import { lifespanOf, sourceOf } from "@/src/services/posts";
 import { eraseSos, isTrusted, sosNoticeId } from "@/src/services/sos/others";
 import { hearOnce, rememberPermanently } from "@/src/stores/public-area";
 import { getSos, listSurplusSos, saveSos } from "@/src/stores/sos";
@@ -27,7 +27,7 @@ async function takeSos(
 	const trusted = await isTrusted(phone, tx, id);
 	if (trusted) await rememberPermanently(tx, id);
 	const last = await getSos(tx, id);
-	const { writtenAt, expiresAt } = lifeOf(phone, arrival);
+	const { writtenAt, expiresAt } = lifespanOf(phone, arrival);
 	const soonest = phone.lifetime.now() + (trusted ? VERIFIED_SOS_STAYS : 0);
 	const row = {
 		...sos,

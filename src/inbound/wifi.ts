@@ -9,7 +9,7 @@ import {
 } from "@/src/protocol/payloads/wifi";
 import { fitsMesh } from "@/src/rules/transfers";
 import type { Phone } from "@/src/services";
-import { type Attempt, Setback } from "@/src/services/wifi/attempt";
+import { type Attempt, AttemptFailure } from "@/src/services/wifi/attempt";
 import { type Attachment, findAttachment } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
 import { fromContact, type PayloadHandler } from "./handler";
@@ -79,9 +79,11 @@ export const wifiHandlers: PayloadHandler[] = [
 		return true;
 	}),
 
-	withinAttempt(wifiAnswerPayload, ({ answer }, survey) => answer.give(survey)),
-	withinAttempt(wifiDoorPayload, ({ door }, payload) => door.give(payload)),
+	withinAttempt(wifiAnswerPayload, ({ answer }, survey) =>
+		answer.resolve(survey),
+	),
+	withinAttempt(wifiDoorPayload, ({ door }, payload) => door.resolve(payload)),
 	withinAttempt(wifiGiveUpPayload, ({ stop }, { obstacle }) =>
-		stop(new Setback(obstacle, true)),
+		stop(new AttemptFailure(obstacle, true)),
 	),
 ];

@@ -2,14 +2,14 @@ import { BoundedMap } from "@/src/lib/bounded-map";
 import { foldForSearch } from "./search";
 
 // Each character in the first string can pass for the Latin capital below it.
-const DISGUISES = "АВЕКМНОРСТУХІЈЅԀӀΑΒΕΖΗΙΚΜΝΟΡΤΥΧ01L|";
-const DISGUISED = "ABEKMHOPCTYXIJSDIABEZHIKMNOPTYXOIII";
-const ANY_DISGUISE = new RegExp(`[${DISGUISES}]`, "g");
+const CONFUSABLES = "АВЕКМНОРСТУХІЈЅԀӀΑΒΕΖΗΙΚΜΝΟΡΤΥΧ01L|";
+const LATIN_EQUALS = "ABEKMHOPCTYXIJSDIABEZHIKMNOPTYXOIII";
+const ANY_CONFUSABLE = new RegExp(`[${CONFUSABLES}]`, "g");
 
-function outline(name: string): string {
+function skeleton(name: string): string {
 	const whole = foldForSearch(name)
-		.replace(ANY_DISGUISE, (letter) =>
-			DISGUISED.charAt(DISGUISES.indexOf(letter)),
+		.replace(ANY_CONFUSABLE, (letter) =>
+			LATIN_EQUALS.charAt(CONFUSABLES.indexOf(letter)),
 		)
 		.replace(/[\s\p{P}]/gu, "")
 		.replace(/RN/g, "M");
@@ -17,15 +17,15 @@ function outline(name: string): string {
 	return whole.replace(/\p{S}/gu, "") || whole;
 }
 
-const MOST_OUTLINES = 4096;
+const MAX_CACHED = 4096;
 /** Cached, as every card is compared with the same contacts. Bounded, as contacts can keep changing their nicknames. */
-const knownOutlines = new BoundedMap<string, string>(MOST_OUTLINES);
+const skeletons = new BoundedMap<string, string>(MAX_CACHED);
 
-function knownOutline(name: string): string {
-	const known = knownOutlines.get(name);
+function cachedSkeleton(name: string): string {
+	const known = skeletons.get(name);
 	if (known !== undefined) return known;
-	const fresh = outline(name);
-	knownOutlines.set(name, fresh);
+	const fresh = skeleton(name);
+	skeletons.set(name, fresh);
 	return fresh;
 }
 
@@ -34,9 +34,9 @@ export function findNamesake<Named extends { name: string; nickname: string }>(
 	people: readonly Named[],
 	claimed: string,
 ): Named | undefined {
-	const wanted = outline(claimed);
+	const wanted = skeleton(claimed);
 	return people.find(
 		({ name, nickname }) =>
-			knownOutline(name) === wanted || knownOutline(nickname) === wanted,
+			cachedSkeleton(name) === wanted || cachedSkeleton(nickname) === wanted,
 	);
 }

@@ -20,9 +20,9 @@ const SPACES = /[\p{White_Space}\u2800\uFFFC\u{1D159}]+/gu;
 const INVISIBLE =
 	/(?!\p{Join_Control}|\p{Variation_Selector}|[\u{E0020}-\u{E007F}])[\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\uFFF9-\uFFFB]/gu;
 // Outside those uses, they would only let two different names look identical.
-const IDLE_TAGS =
+const STRAY_TAGS =
 	/(\u{1F3F4}[\u{E0030}-\u{E007A}]{3,7}\u{E007F})|[\u{E0020}-\u{E007F}]/gu;
-const IDLE_JOINERS =
+const STRAY_JOINERS =
 	/(^|[ \p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}])[\p{Join_Control}\p{Variation_Selector}]+/gu;
 const PILED_MARKS = /([\p{M}\p{Join_Control}]{5})[\p{M}\p{Join_Control}]+/gu;
 const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
@@ -32,8 +32,8 @@ export function tidyLine(typed: string): string {
 	const line = typed
 		.replace(SPACES, " ")
 		.replace(INVISIBLE, "")
-		.replace(IDLE_TAGS, "$1")
-		.replace(IDLE_JOINERS, "$1")
+		.replace(STRAY_TAGS, "$1")
+		.replace(STRAY_JOINERS, "$1")
 		.normalize("NFC")
 		.replace(PILED_MARKS, "$1")
 		.replace(SPACES, " ")

@@ -6,7 +6,7 @@ export const FILE_LIMIT = 4 * 2 ** 30;
 export const PIECE_BYTES = 8192;
 
 /** How long a file may stay unfinished on the mesh, and pieces wait for their manifest. */
-export const TRANSFER_PATIENCE = 72 * HOUR;
+export const TRANSFER_TIMEOUT = 72 * HOUR;
 
 /** Free bytes that incoming files may not use, so that a sender cannot fill the disk and block texts. */
 export const DISK_RESERVE = 50_000_000;

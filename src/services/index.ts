@@ -10,7 +10,7 @@ import { eraseExpiredKeys } from "./keys/pair";
 import { renewKeysOnMeeting } from "./keys/renewal";
 import { resendMessages } from "./messages/resending";
 import { trackMessageStates } from "./messages/states";
-import { settleMode } from "./mode";
+import { applyModeChange } from "./mode";
 import { maintainMoments } from "./moments";
 import { type NearbyPhone, watchNearby } from "./nearby";
 import { resendOwnPosts } from "./own-posts";
@@ -36,7 +36,7 @@ export interface Phone extends Core, Introducer {
 }
 
 export function startServices(core: Core): Phone {
-	core.storage.background("mode", (tx) => settleMode(core, tx));
+	core.storage.background("mode", (tx) => applyModeChange(core, tx));
 	keepDeadline(core, { table: "quota_uses" });
 	keepAgeCurrent(core);
 	trackMessageStates(core);

@@ -30,7 +30,7 @@ export const MOMENT_TOPIC = "moment";
 const unsentMoment = defineRecord({ sequence: countField });
 
 /** Stores a moment, and resolves with its id, which is never sent. */
-export async function keepMoment(
+export async function storeMoment(
 	core: Core,
 	tx: Transaction,
 	{ authorId, text }: Pick<Moment, "authorId" | "text">,

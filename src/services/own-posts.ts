@@ -13,7 +13,7 @@ import { Priority } from "@/src/transport/types";
 import type { Core } from "./core";
 import { POST_TOPIC, postRef, sendToEveryone } from "./posts";
 import { onResend } from "./resending";
-import { meetsStrangers } from "./standing";
+import { isNormalMode } from "./standing";
 import { manifestOf, readPieces } from "./transfers/sending";
 
 const unsentPost = defineRecord({ serial: countField });
@@ -49,7 +49,7 @@ export async function sendOwnPost(
 export function resendOwnPosts(core: Core): void {
 	onResend(core, POST_TOPIC, async (tx, id, { record, lifetime }) => {
 		const unsent = unsentPost.decode(record);
-		if (unsent && meetsStrangers(core))
+		if (unsent && isNormalMode(core))
 			await sendOwnPost(core, tx, id, unsent.serial, lifetime);
 	});
 }

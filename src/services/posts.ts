@@ -26,7 +26,7 @@ import {
 	refOf,
 	sendPayload,
 } from "./sending";
-import { meetsStrangers } from "./standing";
+import { isNormalMode } from "./standing";
 
 export const POST_TOPIC = "post";
 
@@ -50,7 +50,7 @@ export function postRef(id: string, piece?: number): string {
 }
 
 /** When a post or an SOS was written and when it ends. With no arrival it is written now. */
-export function lifeOf(
+export function lifespanOf(
 	{ lifetime }: Core,
 	arrival?: Arrival,
 ): { writtenAt: number; expiresAt: number } {
@@ -64,7 +64,7 @@ export function sourceOf({ link, hops }: Arrival): string {
 }
 
 export function requirePublicArea(core: Core): void {
-	if (!meetsStrangers(core)) throw new Refusal("publicAreaClosed");
+	if (!isNormalMode(core)) throw new Refusal("publicAreaClosed");
 }
 
 /** Everything that the user publishes goes through here, so protected mode is always checked. */

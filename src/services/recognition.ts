@@ -15,7 +15,7 @@ import { recognisedContact } from "./standing";
 const gatherDisconnected = createBatchedEffect<string>();
 
 /** Call after a change to a contact or to the mode. It updates keys, links and the outbox, and runs the recognition hooks. */
-export async function settleRecognition(
+export async function applyRecognitionChange(
 	core: Core,
 	tx: Transaction,
 	contactId: string,
@@ -41,7 +41,7 @@ export async function endConsent(
 ): Promise<void> {
 	await updateContact(tx, contactId, { lapsed: true });
 	await core.keyring.remove(tx, channelOf("contact", contactId));
-	await settleRecognition(core, tx, contactId);
+	await applyRecognitionChange(core, tx, contactId);
 }
 
 export function keepRecognitionWindows(core: Core): void {

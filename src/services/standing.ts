@@ -76,12 +76,12 @@ export async function requireActiveGroup(
 	if (standing !== "active") throw new Refusal("groupShut", { standing });
 }
 
-export function meetsStrangers({ settings }: StandingContext): boolean {
+export function isNormalMode({ settings }: StandingContext): boolean {
 	return settings.get().mode === "normal";
 }
 
 export function requireNormalMode(context: StandingContext): void {
-	if (!meetsStrangers(context))
+	if (!isNormalMode(context))
 		throw new Refusal("unrecognised", { recognition: "paused" });
 }
 
@@ -100,13 +100,13 @@ export async function isChannelOpen(
 		case "group": {
 			const id = subjectOfChannel(channel);
 			// Its members matter only in protected mode, and reading them all would slow the start.
-			if (meetsStrangers(context))
+			if (isNormalMode(context))
 				return (await getGroupRow(db, id))?.state === "active";
 			const group = await getGroup(db, id);
 			return group !== null && standingInGroup(group, "protected") === "active";
 		}
 		case "membership": {
-			if (meetsStrangers(context)) return true;
+			if (isNormalMode(context)) return true;
 			const membership = await getMembership(db, subjectOfChannel(channel));
 			return (
 				(await recognisedContact(context, db, membership?.peerId ?? "")) !==
@@ -116,7 +116,7 @@ export async function isChannelOpen(
 		case "introduction":
 			return true;
 		default:
-			return meetsStrangers(context);
+			return isNormalMode(context);
 	}
 }
 

@@ -8,7 +8,7 @@ export interface IdentityRow {
 	birthDate: string;
 	highestAge: number;
 	setUpDate: string;
-	/** The last mode whose effects were applied to the database. See `settleMode`. */
+	/** The last mode whose effects were applied to the database. See `applyModeChange`. */
 	settledMode: string;
 }
 

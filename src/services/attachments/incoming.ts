@@ -9,7 +9,7 @@ import { markUnread } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { forgetReceived, reopenTransfer } from "../transfers/outcome";
-import { tellOfFile } from "./news";
+import { sendFileStatus } from "./status";
 
 /** Tells the sender the file's status on this phone. In a group, only requests for missing pieces are sent. */
 export async function answerSender(
@@ -21,11 +21,11 @@ export async function answerSender(
 	if (failure === "withdrawn" || failure === "expired") return;
 	const outcome = failure ?? (status === "done" ? "whole" : "wanted");
 	if (!(await getGroupRow(tx, conversationId)))
-		await tellOfFile(core, tx, attachment, (news) =>
+		await sendFileStatus(core, tx, attachment, (news) =>
 			fileAnswerPayload.make({ ...news, outcome, pieces }),
 		);
 	else if (outcome === "wanted")
-		await tellOfFile(core, tx, attachment, ({ sequence }) =>
+		await sendFileStatus(core, tx, attachment, ({ sequence }) =>
 			groupFileRequestPayload.make({
 				author: hexToBytes(senderId),
 				sequence,

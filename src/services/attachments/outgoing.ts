@@ -32,15 +32,15 @@ import type { Core } from "../core";
 import { PATIENTLY } from "../sending";
 import { endTransfer, reopenTransfer } from "../transfers/outcome";
 import { readPieces } from "../transfers/sending";
-import { tellOfFile } from "./news";
+import { sendFileStatus } from "./status";
 
-export function tellOffer(
+export function sendFileOffer(
 	core: Core,
 	tx: Transaction,
-	file: Parameters<typeof tellOfFile>[2],
+	file: Parameters<typeof sendFileStatus>[2],
 	withdrawn: boolean,
 ): Promise<void> {
-	return tellOfFile(core, tx, file, (news) =>
+	return sendFileStatus(core, tx, file, (news) =>
 		fileOfferPayload.make({ ...news, withdrawn }),
 	);
 }
@@ -92,7 +92,7 @@ export async function resendPieces(
 	has: PieceSet,
 ): Promise<void> {
 	const { id, conversationId, failure, groupRank, resends } = attachment;
-	if (failure === "withdrawn") return tellOffer(core, tx, attachment, true);
+	if (failure === "withdrawn") return sendFileOffer(core, tx, attachment, true);
 	if (resends >= MAX_RESENDS) return;
 	const group = await getGroupRow(tx, conversationId);
 	// Resend under the original group key, or members who joined since could read the file.
@@ -112,7 +112,7 @@ export async function resendPieces(
  * message is `relayed` once other phones have taken every part. It is `delivered` only
  * when the recipient reports that the file's hash matched.
  */
-export async function followPart(
+export async function trackSentPart(
 	core: Core,
 	tx: Transaction,
 	attachment: Attachment,
@@ -123,7 +123,7 @@ export async function followPart(
 	const inGroup = attachment.groupRank !== null;
 	// The cancellation may have arrived before the message and been ignored, so send it again.
 	if (failure === "withdrawn" && piece === null && progress === "delivered")
-		await tellOffer(core, tx, attachment, true);
+		await sendFileOffer(core, tx, attachment, true);
 	if (failure) return;
 
 	const announced = attachment.announced || piece === null;
@@ -154,5 +154,5 @@ export async function afterSending(
 	await withdrawPieces(core, tx, attachment);
 	await advanceMessage(tx, id, failure ? "failed" : "delivered", failure);
 	if (failure) await core.mesh.cancel(tx, { ref: messageRef(id) });
-	if (failure === "withdrawn") await tellOffer(core, tx, attachment, true);
+	if (failure === "withdrawn") await sendFileOffer(core, tx, attachment, true);
 }

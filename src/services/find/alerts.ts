@@ -51,7 +51,7 @@ export function pastSearchNotice(seeker: Seeker): Notice {
 export interface Alerts {
 	/** Shows the search's notification, and resolves with whether the user can see it. The phone rings only if they can. */
 	raise(seeker: Seeker): Promise<boolean>;
-	hush(seekerId: string): void;
+	stopSound(seekerId: string): void;
 	clear(seekerId: string): void;
 	/** A tap can remove a notification. It is posted again when the user leaves the app. */
 	noteOpened(noticeId: string): void;
@@ -106,12 +106,12 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 		return seen;
 	}
 
-	function hush(id: string): void {
+	function stopSound(id: string): void {
 		void inOrder(() => sound(id, false));
 	}
 
 	function hide(id: string): void {
-		hush(id);
+		stopSound(id);
 		void inOrder(() => {
 			posted.delete(id);
 			opened.delete(id);
@@ -135,7 +135,7 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 
 	return {
 		raise: (seeker) => show(searchNotice(seeker), seeker.search),
-		hush: (seekerId) => hush(NOTICE_PREFIX + seekerId),
+		stopSound: (seekerId) => stopSound(NOTICE_PREFIX + seekerId),
 		clear: (seekerId) => hide(NOTICE_PREFIX + seekerId),
 		noteOpened: (id) => void (posted.has(id) && opened.add(id)),
 		testing,

@@ -31,9 +31,10 @@ export function startFind(core: Core): Find {
 		await seeking.close(tx, id, "ended");
 	});
 
-	const retell = (): void => storage.background("find notice", sought.retell);
-	onStop(platform.foreground.watch(retell));
-	onStop(platform.permissions.status.watch(retell));
+	const notifyAgain = (): void =>
+		storage.background("find notice", sought.notifyAgain);
+	onStop(platform.foreground.watch(notifyAgain));
+	onStop(platform.permissions.status.watch(notifyAgain));
 	onStop(
 		platform.notifications.onResponse(({ id, action }) => {
 			if (action === "open") return alerts.noteOpened(id);

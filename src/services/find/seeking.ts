@@ -95,7 +95,7 @@ export function createSeeking(core: Core): Seeking {
 			return close(tx, id, "withdrawn");
 		await saveDetection(tx, id);
 		const payload = findRequestPayload.make({
-			...tracker.wishes(),
+			...tracker.nextRequest(),
 			revision: await nextRevision(tx, id, REQUEST_TOPIC),
 			search: row.search,
 			remaining,

@@ -41,7 +41,7 @@ export interface Sought {
 	hear(tx: Transaction, id: string, request: FindRequest): Promise<boolean>;
 	close(tx: Transaction, id: string, outcome: SearchOutcome): Promise<void>;
 	/** Tells the user of each running search again, and declines those that cannot be shown. */
-	retell(tx: Transaction): Promise<void>;
+	notifyAgain(tx: Transaction): Promise<void>;
 	/** After a restart: the notices come back, but no ring does. */
 	resume(tx: Transaction): Promise<void>;
 	/** `stop` and `silence` end the sound before they write to the disk, which may be busy or full. */
@@ -91,7 +91,7 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 	}
 
 	/** Notifies the user of the search, and answers the seeker only once the user can see it. */
-	async function tell(tx: Transaction, id: string): Promise<void> {
+	async function announce(tx: Transaction, id: string): Promise<void> {
 		if (unsavedStops.has(id)) return close(tx, id, "stopped");
 		const shown = await getSeeker(tx, id);
 		if (!shown || shown.outcome) return;
@@ -181,13 +181,13 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 			});
 		else if (ring === 0 && last?.ringUntil)
 			await updateSeeker(tx, id, { ringUntil: null });
-		await tell(tx, id);
+		await announce(tx, id);
 		return true;
 	}
 
 	async function endRing(tx: Transaction, id: string): Promise<void> {
 		await updateSeeker(tx, id, { ringUntil: null });
-		await tell(tx, id);
+		await announce(tx, id);
 	}
 
 	keepDeadline(core, {
@@ -196,7 +196,7 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		async due(tx, now) {
 			for (const { id, expiresAt, ringUntil } of await listRunningSeekers(tx)) {
 				if (Math.min(expiresAt, ringUntil ?? expiresAt) > now) continue;
-				alerts.hush(id);
+				alerts.stopSound(id);
 				await (expiresAt <= now ? close(tx, id, "timedOut") : endRing(tx, id));
 			}
 		},
@@ -205,8 +205,8 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 	return {
 		hear,
 		close,
-		async retell(tx) {
-			for (const { id } of await listRunningSeekers(tx)) await tell(tx, id);
+		async notifyAgain(tx) {
+			for (const { id } of await listRunningSeekers(tx)) await announce(tx, id);
 		},
 		async resume(tx) {
 			for (const { id } of await listRunningSeekers(tx)) await endRing(tx, id);
@@ -217,7 +217,7 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 			return storage.transact((tx) => close(tx, id, "stopped"));
 		},
 		silence(id) {
-			alerts.hush(id);
+			alerts.stopSound(id);
 			return storage.transact((tx) => endRing(tx, id));
 		},
 	};

@@ -39,7 +39,7 @@ export function wantsRing({ ring }: Tracking): boolean {
 /** The in-memory state and timers of one running search. */
 export interface Tracker {
 	/** The fields for the next request. Each challenge is echoed only once. */
-	wishes(): Pick<FindRequest, "echo" | "ring">;
+	nextRequest(): Pick<FindRequest, "echo" | "ring">;
 	hear(answer: FindAnswer, hops: number): void;
 	startRing(ring: number): void;
 	endRing(): void;
@@ -114,7 +114,7 @@ export function startTracker(
 	events.changed(tracking);
 
 	return {
-		wishes() {
+		nextRequest() {
 			const echo = challenge;
 			challenge = new Uint8Array();
 			askLater();

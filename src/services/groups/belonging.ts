@@ -23,9 +23,9 @@ import { withdrawNotice } from "../notices";
 import { refOf } from "../sending";
 import { isChannelOpen } from "../standing";
 import {
-	bidFarewell,
 	dropMembership,
 	MEMBERSHIP_TOPIC,
+	sendFarewell,
 	sendOnMembership,
 } from "./membership";
 
@@ -149,7 +149,7 @@ export async function endGroup(
 	await stopSendingTo(core, tx, groupId);
 	await addEvent(core, tx, groupId, "groupEnded", { ending });
 	for (const membership of await listMemberships(tx, groupId))
-		await (ending === "left" ? bidFarewell : dropMembership)(
+		await (ending === "left" ? sendFarewell : dropMembership)(
 			core,
 			tx,
 			membership,

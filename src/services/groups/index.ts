@@ -11,8 +11,8 @@ import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { onProgress } from "../sending";
 import { correctOwnName, endGroup, sendJoin } from "./belonging";
-import { bidFarewell, dropMembership } from "./membership";
-import { sendRosters, strikeOff } from "./owning";
+import { dropMembership, sendFarewell } from "./membership";
+import { removeMember, sendRosters } from "./owning";
 import { resendMemberships } from "./resending";
 
 /** Joins, rosters and farewells must arrive however long two phones are apart, so they are sent again when they expire. */
@@ -44,7 +44,7 @@ function resendWhatExpired(core: Core): void {
 	onExpiry("group invitation", async (tx, membership) => {
 		if (membership.sealingKey) return;
 		await dropMembership(core, tx, membership);
-		await strikeOff(core, tx, membership, "inviteeNotReached");
+		await removeMember(core, tx, membership, "inviteeNotReached");
 	});
 	onProgress(core, "group farewell", async (tx, id, progress) => {
 		const membership = progress !== "relayed" && (await getMembership(tx, id));
@@ -52,7 +52,7 @@ function resendWhatExpired(core: Core): void {
 		const triesAgain =
 			progress === "expired" &&
 			core.lifetime.now() < (membership.expiresAt ?? 0);
-		await (triesAgain ? bidFarewell : dropMembership)(core, tx, membership);
+		await (triesAgain ? sendFarewell : dropMembership)(core, tx, membership);
 	});
 }
 
@@ -76,7 +76,7 @@ async function withdrawInvitations(
 		);
 		if (!pending) continue;
 		await dropMembership(core, tx, pending);
-		await strikeOff(core, tx, pending, "inviteeRemoved");
+		await removeMember(core, tx, pending, "inviteeRemoved");
 	}
 }
 

@@ -62,7 +62,7 @@ export async function dropMembership(
 }
 
 /** Ends the membership and tells the other side. Its channel is kept until they have been told. */
-export async function bidFarewell(
+export async function sendFarewell(
 	core: Core,
 	tx: Transaction,
 	{ id, groupId, expiresAt }: Membership,

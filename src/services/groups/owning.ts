@@ -121,7 +121,7 @@ export async function sendRosters(
 }
 
 /** False if the member has changed their nickname too often. Their phone will send it again later. */
-export async function takeRenameTurn(
+export async function allowRename(
 	core: Core,
 	tx: Transaction,
 	{ id, renamesClearAt }: Membership,
@@ -157,7 +157,7 @@ type Departure =
 	| "inviteeNotReached";
 
 /** Takes a member or invitee off the owner's list, and notes why in the chat. */
-export async function strikeOff(
+export async function removeMember(
 	core: Core,
 	tx: Transaction,
 	{ groupId, peerId }: Membership,

@@ -6,7 +6,7 @@ import {
 	messagePayload,
 } from "@/src/protocol/payloads/messages";
 import { tickClock } from "@/src/rules/conversation-clock";
-import { sendPieces, tellOffer } from "@/src/services/attachments/outgoing";
+import { sendFileOffer, sendPieces } from "@/src/services/attachments/outgoing";
 import {
 	messageRef,
 	sendInConversation,
@@ -103,7 +103,7 @@ export async function dispatchMessage(
 	});
 	const attachment = message.detail && (await getAttachment(tx, message.id));
 	if (!attachment) return;
-	if (attachment.failure) await tellOffer(core, tx, attachment, false);
+	if (attachment.failure) await sendFileOffer(core, tx, attachment, false);
 	const groupKey = core.keyring.live
 		.get()
 		.find(({ id }) => id === terms.pinnedKey);

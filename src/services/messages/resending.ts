@@ -1,7 +1,7 @@
 import { fileAnswerPayload } from "@/src/protocol/payloads/attachments";
 import { answerSender } from "@/src/services/attachments/incoming";
-import { tellOfFile } from "@/src/services/attachments/news";
-import { tellOffer } from "@/src/services/attachments/outgoing";
+import { sendFileOffer } from "@/src/services/attachments/outgoing";
+import { sendFileStatus } from "@/src/services/attachments/status";
 import {
 	isConversationOpen,
 	MESSAGE_TOPIC,
@@ -28,7 +28,7 @@ async function resendFileNews(
 	const deleted = { conversationId, senderId, sequence };
 	const file = await findAttachment(tx, conversationId, senderId, sequence);
 	if (senderId === core.me.get().id)
-		await tellOffer(
+		await sendFileOffer(
 			core,
 			tx,
 			file ?? deleted,
@@ -36,7 +36,7 @@ async function resendFileNews(
 		);
 	else if (file) await answerSender(core, tx, file);
 	else
-		await tellOfFile(core, tx, deleted, (news) =>
+		await sendFileStatus(core, tx, deleted, (news) =>
 			fileAnswerPayload.make({ ...news, outcome: "declined", pieces: 0 }),
 		);
 }

@@ -1,6 +1,6 @@
 import { followAttachments } from "@/src/services/attachments";
 import {
-	followPart,
+	trackSentPart,
 	withdrawPieces,
 } from "@/src/services/attachments/outgoing";
 import {
@@ -62,7 +62,13 @@ export function trackMessageStates(core: Core): void {
 		}
 		const attachment = await getAttachment(tx, id);
 		await (attachment
-			? followPart(core, tx, attachment, piece ? Number(piece) : null, progress)
+			? trackSentPart(
+					core,
+					tx,
+					attachment,
+					piece ? Number(piece) : null,
+					progress,
+				)
 			: advanceMessage(tx, id, progress));
 	});
 

@@ -56,7 +56,7 @@ export function followStranger(
 }
 
 /** What identifies a hidden card: its content's hash or, as blank cards are all alike, its discovery ID and link. */
-export function markOf(
+export function cardMarkOf(
 	{ crypto }: Core,
 	{ listing, discoveryId, link }: NearbyPhone,
 ): HiddenCard {
@@ -72,7 +72,7 @@ export function isHidden(
 	hidden: readonly HiddenCard[],
 	stranger: NearbyPhone,
 ): boolean {
-	const { id, link } = markOf(core, stranger);
+	const { id, link } = cardMarkOf(core, stranger);
 	return hidden.some(
 		(mark) => mark.id === id || (link !== null && mark.link === link),
 	);
@@ -93,7 +93,7 @@ export function followHiddenCards(
 			for (const phone of phones) {
 				if (phone.listing?.card.length || !isHidden(core, hidden, phone))
 					continue;
-				const mark = markOf(core, phone);
+				const mark = cardMarkOf(core, phone);
 				if (hidden.some(({ id, link }) => id === mark.id && link === mark.link))
 					continue;
 				await deleteHiddenCard(tx, mark);

@@ -3,7 +3,7 @@ import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
 import { withdrawNotice } from "../notices";
-import { meetsStrangers, recognisedContact } from "../standing";
+import { isNormalMode, recognisedContact } from "../standing";
 
 export function sosNoticeId(authorId: string): string {
 	return `sos-${authorId}`;
@@ -40,7 +40,7 @@ export function maintainOthersSos(core: Core): void {
 	// No update to their SOS could reach this phone any more, so remove it rather than show a stale one.
 	hooks.recognitionEnded.add(async (tx, contactId) => {
 		const sos = await getSos(tx, contactId);
-		if (sos && !(sos.audience === "everyone" && meetsStrangers(core)))
+		if (sos && !(sos.audience === "everyone" && isNormalMode(core)))
 			await eraseSos(core, tx, contactId);
 	});
 	hooks.modeChanged.add(async (tx, mode) => {

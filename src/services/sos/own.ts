@@ -17,7 +17,7 @@ import { nextRevision } from "@/src/stores/updates";
 import { Priority } from "@/src/transport/types";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
-import { lifeOf, sendToEveryone } from "../posts";
+import { lifespanOf, sendToEveryone } from "../posts";
 import { onResend } from "../resending";
 import {
 	onProgress,
@@ -26,7 +26,7 @@ import {
 	sendPayload,
 	toContact,
 } from "../sending";
-import { meetsStrangers, recognisedContact } from "../standing";
+import { isNormalMode, recognisedContact } from "../standing";
 
 const SOS_TOPIC = "sos";
 const EVERYONE = "everyone";
@@ -100,7 +100,7 @@ export async function publishSos(
 		last.place === content.place;
 	const sos: OwnSos = {
 		...content,
-		...lifeOf(core),
+		...lifespanOf(core),
 		revision,
 		since: sameNews ? last.since : revision,
 		publicRevision: isPublic ? revision : (last?.publicRevision ?? 0),
@@ -110,7 +110,7 @@ export async function publishSos(
 	for (const { id } of await listContacts(tx))
 		await tellContact(core, tx, sos, id);
 	if (isPublic) await sendToEveryone(core, tx, payloadOf(core, sos), PUBLICLY);
-	else if (narrowed && meetsStrangers(core))
+	else if (narrowed && isNormalMode(core))
 		await withdrawFromPublic(core, tx, sos);
 	return revision;
 }
@@ -171,7 +171,7 @@ export function maintainOwnSos(core: Core): void {
 		if (whom !== EVERYONE) {
 			await dropSosRecipient(tx, whom);
 			await tellContact(core, tx, sos, whom);
-		} else if (meetsStrangers(core))
+		} else if (isNormalMode(core))
 			await (sos.audience === "everyone"
 				? sendToEveryone(core, tx, payloadOf(core, sos), {
 						...PUBLICLY,

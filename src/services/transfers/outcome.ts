@@ -1,4 +1,4 @@
-import { fitsMesh, TRANSFER_PATIENCE } from "@/src/rules/transfers";
+import { fitsMesh, TRANSFER_TIMEOUT } from "@/src/rules/transfers";
 import type { Transaction } from "@/src/stores/transaction";
 import {
 	getTransfer,
@@ -37,7 +37,7 @@ export async function reopenTransfer(
 		status: "pending",
 		failure: null,
 		expiresAt: fitsMesh(transfer.sizeBytes)
-			? core.lifetime.now() + TRANSFER_PATIENCE
+			? core.lifetime.now() + TRANSFER_TIMEOUT
 			: null,
 	});
 }

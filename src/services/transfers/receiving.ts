@@ -8,7 +8,7 @@ import {
 	hasPiece,
 	PIECE_BYTES,
 	pieceLength,
-	TRANSFER_PATIENCE,
+	TRANSFER_TIMEOUT,
 	UNANNOUNCED_FILES,
 	withPiece,
 } from "@/src/rules/transfers";
@@ -38,7 +38,7 @@ function transferIdOf(
 	return derivedId(crypto, "file name", null, parts);
 }
 
-async function takeStock(
+async function checkProgress(
 	core: Core,
 	tx: Transaction,
 	id: string,
@@ -83,7 +83,7 @@ export async function expectFile(
 	await updateTransfer(tx, id, wanted);
 	await reopenTransfer(core, tx, id);
 	await hold(id);
-	await takeStock(core, tx, id);
+	await checkProgress(core, tx, id);
 }
 
 async function writePiece(
@@ -124,7 +124,7 @@ export async function takePiece(
 	}
 	if (failure) await reopenTransfer(core, tx, id);
 	await updateTransfer(tx, id, { pieces: withPiece(pieces, piece.index) });
-	await takeStock(core, tx, id);
+	await checkProgress(core, tx, id);
 	return true;
 }
 
@@ -149,7 +149,7 @@ export async function takeOrKeepPiece(
 		scope,
 		authorId,
 		pieces: withPiece(0, piece.index),
-		expiresAt: core.lifetime.now() + TRANSFER_PATIENCE,
+		expiresAt: core.lifetime.now() + TRANSFER_TIMEOUT,
 	});
 	return true;
 }

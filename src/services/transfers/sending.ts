@@ -23,7 +23,7 @@ export function manifestOf({ sizeBytes, sha256 }: OwnFile): Manifest {
  * Copies in what a picker or recorder produced, then runs the transaction in which `hold`
  * writes the row that refers to it. If anything fails, the copy is removed.
  */
-export async function keepOwnFile<Result>(
+export async function importOwnFile<Result>(
 	core: Core,
 	uri: string,
 	hold: (tx: Transaction, file: OwnFile) => Promise<Result>,

@@ -5,8 +5,8 @@ import type { Core } from "@/src/services/core";
 import type { Attachment } from "@/src/stores/attachments";
 import {
 	type Attempt,
+	AttemptFailure,
 	createAttempt,
-	Setback,
 	type WifiState,
 } from "./attempt";
 
@@ -21,7 +21,7 @@ export interface AttemptRunner {
 		id: Uint8Array,
 		file: Attachment,
 		work: (attempt: Attempt) => Promise<void>,
-		onSetback?: (attempt: Attempt, obstacle: Setback["step"]) => void,
+		onFailure?: (attempt: Attempt, obstacle: AttemptFailure["step"]) => void,
 	): void;
 }
 
@@ -43,25 +43,26 @@ export function createAttemptRunner(
 		states,
 		show,
 		current: () => current,
-		begin(id, file, work, onSetback) {
+		begin(id, file, work, onFailure) {
 			const attempt = createAttempt(core, id, file, (state) =>
 				show(file.id, state),
 			);
-			current?.stop(new Setback("cut", true));
+			current?.stop(new AttemptFailure("cut", true));
 			current = attempt;
 			void inTurn(async () => {
 				try {
 					await work(attempt);
 					show(file.id, null);
 				} catch (error) {
-					const setback = error instanceof Setback ? error : new Setback("cut");
-					attempt.stop(setback);
-					attempt.show(setback);
-					if (!setback.theirs)
+					const failure =
+						error instanceof AttemptFailure ? error : new AttemptFailure("cut");
+					attempt.stop(failure);
+					attempt.show(failure);
+					if (!failure.theirs)
 						attempt.tell(
-							wifiGiveUpPayload.make({ attemptId: id, obstacle: setback.step }),
+							wifiGiveUpPayload.make({ attemptId: id, obstacle: failure.step }),
 						);
-					onSetback?.(attempt, setback.step);
+					onFailure?.(attempt, failure.step);
 				}
 				await attempt.link.close();
 				if (current === attempt) current = null;

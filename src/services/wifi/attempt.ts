@@ -13,7 +13,7 @@ export interface WifiState {
 	theirs: boolean;
 }
 
-export class Setback extends Error implements WifiState {
+export class AttemptFailure extends Error implements WifiState {
 	readonly step: Obstacle;
 	readonly theirs: boolean;
 
@@ -24,14 +24,14 @@ export class Setback extends Error implements WifiState {
 	}
 }
 
-interface Expected<Value> {
+interface Deferred<Value> {
 	promise: Promise<Value>;
-	give(value: Value): void;
+	resolve(value: Value): void;
 }
 
-function expected<Value>(): Expected<Value> {
+function deferred<Value>(): Deferred<Value> {
 	const { on, emit } = createEmitter<[Value]>();
-	return { promise: new Promise<Value>(on), give: emit };
+	return { promise: new Promise<Value>(on), resolve: emit };
 }
 
 /** One try at moving one file, from the receiver's call until its link is closed. */
@@ -41,14 +41,14 @@ export interface Attempt {
 	link: FastLink;
 	route: Route | null;
 	reached: "nothing" | "connection" | "progress";
-	answer: Expected<Survey>;
-	door: Expected<Door>;
+	answer: Deferred<Survey>;
+	door: Deferred<Door>;
 	show(state: WifiState): void;
 	/** Sends a payload to the other phone, over their direct Bluetooth link. */
 	tell(payload: Payload): void;
 	/** Every wait goes through this, which rejects as soon as the attempt is stopped. */
-	wait<Value>(work: Promise<Value>, patienceMs?: number): Promise<Value>;
-	stop(setback: Setback): void;
+	wait<Value>(work: Promise<Value>, timeoutMs?: number): Promise<Value>;
+	stop(failure: AttemptFailure): void;
 }
 
 export function createAttempt(
@@ -57,11 +57,11 @@ export function createAttempt(
 	file: Attachment,
 	show: Attempt["show"],
 ): Attempt {
-	const ending = expected<Setback>();
+	const ending = deferred<AttemptFailure>();
 	const link = core.transport.wifi.open();
 
-	function stop(setback: Setback): void {
-		ending.give(setback);
+	function stop(failure: AttemptFailure): void {
+		ending.resolve(failure);
 		// At once, so that no record is written after a cancel has erased the file.
 		void link.close();
 	}
@@ -73,8 +73,8 @@ export function createAttempt(
 		link,
 		route: null,
 		reached: "nothing",
-		answer: expected(),
-		door: expected(),
+		answer: deferred(),
+		door: deferred(),
 		stop,
 		tell: (payload) =>
 			core.storage.background("wifi word", (tx) =>
@@ -86,12 +86,14 @@ export function createAttempt(
 					DIRECTLY,
 				),
 			),
-		async wait(work, patienceMs) {
-			const cancel = patienceMs
-				? core.platform.clock.after(patienceMs, () => stop(new Setback("cut")))
+		async wait(work, timeoutMs) {
+			const cancel = timeoutMs
+				? core.platform.clock.after(timeoutMs, () =>
+						stop(new AttemptFailure("cut")),
+					)
 				: undefined;
 			const result = await Promise.race([ending.promise, work]).finally(cancel);
-			if (result instanceof Setback) throw result;
+			if (result instanceof AttemptFailure) throw result;
 			return result;
 		},
 	};

@@ -10,10 +10,10 @@ import {
 } from "@/src/rules/wifi";
 import type { Connection, Network } from "@/src/transport/wifi/types";
 import type { Core } from "../core";
-import { type Attempt, Setback } from "./attempt";
+import { type Attempt, AttemptFailure } from "./attempt";
 
 /** Time for both users to answer their systems' prompts. */
-const CONNECT_PATIENCE = 2 * MINUTE;
+const CONNECT_TIMEOUT = 2 * MINUTE;
 
 /** This phone's Wi-Fi state, cut down to what the other phone needs to know. */
 export async function surveyWifi({ transport }: Core): Promise<Survey> {
@@ -37,12 +37,12 @@ async function requirePermissions(
 		const denied = (): boolean => permissions.status.get()[name] === "denied";
 		if (!denied() && foreground.get())
 			await attempt.wait(permissions.request(name));
-		if (denied()) throw new Setback("permission");
+		if (denied()) throw new AttemptFailure("permission");
 	}
 }
 
 /** Listens on the `shared` address or, if that is null, on a new hotspot, and tells the other phone where to connect. */
-async function openDoor(
+async function listenForPeer(
 	core: Core,
 	attempt: Attempt,
 	shared: string | null,
@@ -70,7 +70,7 @@ async function openDoor(
 	return connection;
 }
 
-async function enterDoor(core: Core, attempt: Attempt): Promise<Connection> {
+async function dialPeer(core: Core, attempt: Attempt): Promise<Connection> {
 	const { link, wait, route } = attempt;
 	const use = route === "shared" ? "share" : "join";
 	await requirePermissions(core, attempt, use);
@@ -85,10 +85,12 @@ async function enterDoor(core: Core, attempt: Attempt): Promise<Connection> {
 	);
 }
 
-function whyNoRoute(own: Survey, theirs: Survey): Setback {
+function whyNoRoute(own: Survey, theirs: Survey): AttemptFailure {
 	if (!own.switchedOn || !theirs.switchedOn)
-		return new Setback("wifiOff", own.switchedOn);
-	return new Setback(own.canHost || theirs.canHost ? "noHotspot" : "noNetwork");
+		return new AttemptFailure("wifiOff", own.switchedOn);
+	return new AttemptFailure(
+		own.canHost || theirs.canHost ? "noHotspot" : "noNetwork",
+	);
 }
 
 /** Run by both phones, once each has the other's survey. */
@@ -110,9 +112,9 @@ export async function connect(
 	attempt.show({ step: shared ? "connecting" : "hosting", theirs: !listens });
 	const connection = await attempt.wait(
 		listens
-			? openDoor(core, attempt, shared ? sharedAddress(own, theirs) : null)
-			: enterDoor(core, attempt),
-		CONNECT_PATIENCE,
+			? listenForPeer(core, attempt, shared ? sharedAddress(own, theirs) : null)
+			: dialPeer(core, attempt),
+		CONNECT_TIMEOUT,
 	);
 	attempt.reached = "connection";
 	attempt.show({ step: shared ? "onNetwork" : "onHotspot", theirs: !listens });

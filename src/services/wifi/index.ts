@@ -23,7 +23,7 @@ import {
 import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
 import { DIRECTLY, sendPayload, toContact } from "../sending";
-import { type Attempt, Setback } from "./attempt";
+import { type Attempt, AttemptFailure } from "./attempt";
 import type { AttemptRunner } from "./attempt-runner";
 import { startQueue } from "./queue";
 import { answerCall } from "./streaming";
@@ -46,7 +46,7 @@ export function startWifi(
 	nearby: Watchable<readonly NearbyPhone[]>,
 ): Wifi {
 	const { storage, hooks, platform, onStop } = core;
-	const { runner, review, stopIf, startAfresh, hurry } = startQueue(
+	const { runner, review, stopIf, startAfresh, skipWait } = startQueue(
 		core,
 		nearby,
 	);
@@ -81,7 +81,7 @@ export function startWifi(
 			else
 				stopIf(
 					(attempt) => attempt.file.id === file.id,
-					new Setback("declined", theirs),
+					new AttemptFailure("declined", theirs),
 				);
 			if (theyDeclined)
 				runner.show(file.id, { step: "declined", theirs: true });
@@ -117,7 +117,7 @@ export function startWifi(
 		for (const file of await listChosen(tx, false))
 			if (file.conversationId === contactId) await tellChoice(tx, file, false);
 		const approved = await listChosen(tx, true);
-		tx.afterCommit(() => hurry(contactId, approved));
+		tx.afterCommit(() => skipWait(contactId, approved));
 	});
 	hooks.recognitionEnded.add(async (tx, contactId) =>
 		tx.afterCommit(() =>

@@ -5,12 +5,12 @@ import type { Attachment } from "@/src/stores/attachments";
 import { listChosen } from "@/src/stores/wifi";
 import type { Core } from "../core";
 import type { NearbyPhone } from "../nearby";
-import { type Attempt, Setback } from "./attempt";
+import { type Attempt, AttemptFailure } from "./attempt";
 import { type AttemptRunner, createAttemptRunner } from "./attempt-runner";
 import { createRetries, type Retries } from "./retries";
 import { callForFile } from "./streaming";
 
-const OUT_OF_RANGE = new Setback("apart");
+const OUT_OF_RANGE = new AttemptFailure("apart");
 
 /** The approved files that wait their turn. */
 interface Queue {
@@ -18,11 +18,14 @@ interface Queue {
 	/** Requests the next file that is due. */
 	review(): void;
 	/** Ends the attempt under way, if this applies to it. */
-	stopIf(applies: (attempt: Attempt) => boolean, setback?: Setback): void;
+	stopIf(
+		applies: (attempt: Attempt) => boolean,
+		failure?: AttemptFailure,
+	): void;
 	/** Forgets the file's failures. */
 	startAfresh(file: Attachment): void;
 	/** Retries this contact's files at once. */
-	hurry(contactId: string, approved: Attachment[]): void;
+	skipWait(contactId: string, approved: Attachment[]): void;
 }
 
 export function startQueue(
@@ -38,15 +41,15 @@ export function startQueue(
 
 	function stopIf(
 		applies: (attempt: Attempt) => boolean,
-		setback?: Setback,
+		failure?: AttemptFailure,
 	): void {
 		const attempt = runner.current();
 		if (attempt && applies(attempt))
-			attempt.stop(setback ?? new Setback("cut"));
+			attempt.stop(failure ?? new AttemptFailure("cut"));
 	}
 
 	function startAfresh({ id }: Attachment): void {
-		retries.get(id)?.hurry();
+		retries.get(id)?.skipWait();
 		retries.delete(id);
 		if (runner.current()?.file.id !== id) runner.show(id, null);
 	}
@@ -92,8 +95,8 @@ export function startQueue(
 	);
 	onStop(() => {
 		// "undecided" schedules no retry, so no timer outlives the phone.
-		stopIf(() => true, new Setback("undecided"));
-		for (const each of retries.values()) each.hurry();
+		stopIf(() => true, new AttemptFailure("undecided"));
+		for (const each of retries.values()) each.skipWait();
 	});
 
 	return {
@@ -101,9 +104,9 @@ export function startQueue(
 		review,
 		stopIf,
 		startAfresh,
-		hurry(contactId, approved) {
+		skipWait(contactId, approved) {
 			for (const { id, conversationId } of approved)
-				if (conversationId === contactId) retries.get(id)?.hurry();
+				if (conversationId === contactId) retries.get(id)?.skipWait();
 			callNext(approved);
 		},
 	};

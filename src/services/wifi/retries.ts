@@ -7,7 +7,7 @@ import type { Attempt } from "./attempt";
 
 // Grows slowly, as nothing tells this phone when the other one switches Wi-Fi on.
 const RETRY = { first: SECOND, longest: MINUTE, factor: 1.1 };
-const UP_TO_A_USER: readonly Obstacle[] = [
+const NEEDS_USER_ACTION: readonly Obstacle[] = [
 	"undecided",
 	"declined",
 	"permission",
@@ -19,7 +19,7 @@ export interface Retries {
 	due: boolean;
 	noteFailure(attempt: Attempt, obstacle: Obstacle): void;
 	/** Cancels the timer, and makes the file due now. */
-	hurry(): void;
+	skipWait(): void;
 }
 
 export function createRetries(
@@ -32,13 +32,13 @@ export function createRetries(
 	const retries: Retries = {
 		failed: [],
 		due: true,
-		hurry() {
+		skipWait() {
 			alarm.cancel();
 			retries.due = true;
 		},
 		noteFailure({ route, reached }, obstacle) {
 			retries.due = false;
-			if (UP_TO_A_USER.includes(obstacle)) return;
+			if (NEEDS_USER_ACTION.includes(obstacle)) return;
 			failures = reached === "progress" ? 1 : failures + 1;
 			if (reached === "progress" || obstacle === "wifiOff") retries.failed = [];
 			else if (route && obstacle === "cut")

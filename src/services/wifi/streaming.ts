@@ -14,7 +14,7 @@ import { endTransfer, forgetReceived } from "../transfers/outcome";
 import type { Attempt } from "./attempt";
 import { connect, surveyWifi } from "./connect";
 
-const ANSWER_PATIENCE = 15 * SECOND;
+const ANSWER_TIMEOUT = 15 * SECOND;
 /** Progress is saved this often, so at most about this much is sent again if the app is killed. */
 const CHECKPOINT_BYTES = 2 ** 20;
 
@@ -96,7 +96,7 @@ async function fetchRest(
 			...own,
 		}),
 	);
-	const theirs = await attempt.wait(attempt.answer.promise, ANSWER_PATIENCE);
+	const theirs = await attempt.wait(attempt.answer.promise, ANSWER_TIMEOUT);
 	const connection = await connect(core, attempt, own, theirs, failed);
 	return tracked(core, attempt, offset, (file) =>
 		core.transport.receiveFile(connection, file, offset),

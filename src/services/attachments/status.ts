@@ -4,11 +4,11 @@ import {
 	isConversationOpen,
 	sendToConversation,
 } from "@/src/services/conversations/channel";
+import type { Core } from "@/src/services/core";
+import { PATIENTLY, refOf } from "@/src/services/sending";
 import type { Attachment } from "@/src/stores/attachments";
 import type { Transaction } from "@/src/stores/transaction";
 import { hearRevision, nextRevision } from "@/src/stores/updates";
-import type { Core } from "../core";
-import { PATIENTLY, refOf } from "../sending";
 
 const FILE_TOPIC = "file";
 
@@ -16,7 +16,7 @@ type FileAddress = Pick<Attachment, "conversationId" | "senderId" | "sequence">;
 type Compose = (heading: { sequence: number; revision: number }) => Payload;
 
 /** Sends the other side a file's status, replacing any earlier one in the outbox. A deleted file has only its address. */
-export async function tellOfFile(
+export async function sendFileStatus(
 	core: Core,
 	tx: Transaction,
 	file: Attachment | FileAddress,
@@ -39,7 +39,7 @@ export async function tellOfFile(
 }
 
 /** False if this status or a newer one has already arrived. "Deleted" always counts. */
-export async function hearOfFile(
+export async function hearFileStatus(
 	tx: Transaction,
 	{ id }: Attachment,
 	revision: number,
