@@ -13,6 +13,7 @@ import {
 	loadSeed,
 	type SetUpAnswers,
 } from "./services/identity";
+import { createSelfCheck, type SelfCheck } from "./services/self-check";
 import { takeSosOutOfPublic } from "./services/sos/own";
 import { showsDamage, watchForDamage } from "./stores/damage";
 import { getIdentity } from "./stores/identity";
@@ -38,6 +39,7 @@ const DAMAGED: InstallStage = { kind: "broken", cause: "damaged" };
 export interface Install {
 	platform: Platform;
 	stage: Watchable<InstallStage>;
+	selfCheck: SelfCheck;
 	/** Resolves when the first start has reached a stage. */
 	started: Promise<void>;
 	setUp(answers: SetUpAnswers): Promise<void>;
@@ -140,6 +142,7 @@ export function openInstall(device: Device): Install {
 	return {
 		platform,
 		stage,
+		selfCheck: createSelfCheck(device, () => storage),
 		started: inTurn(open),
 		setUp: (answers) =>
 			inTurn(async () => {

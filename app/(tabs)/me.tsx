@@ -4,6 +4,7 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import Heart from "lucide-react-native/icons/heart";
 import Info from "lucide-react-native/icons/info";
+import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { AppearanceChoice } from "@/components/me/appearance-choice";
@@ -35,6 +36,11 @@ export default function MeTab(): ReactElement {
 					icon={HardDrive}
 					title={t`Storage`}
 					onPress={() => router.push("/me/storage")}
+				/>
+				<ListRow
+					icon={Share2}
+					title={t`Pass the app on`}
+					onPress={() => router.push("/me/pass-on")}
 				/>
 			</Section>
 			<AppearanceChoice />

@@ -1,4 +1,6 @@
 import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
 import type { ReactElement } from "react";
 import { MismatchesSection } from "@/components/connection/mismatches-section";
 import { PermissionsSection } from "@/components/connection/permissions-section";
@@ -7,13 +9,23 @@ import {
 	LinksSection,
 	WaitingSection,
 } from "@/components/connection/traffic-sections";
+import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
 
 export default function ConnectionPage(): ReactElement {
 	return (
 		<Screen title={t`Connection`}>
 			<RadioSection />
 			<MismatchesSection />
+			<Section>
+				<ListRow
+					icon={Stethoscope}
+					title={t`Check this phone`}
+					detail={t`Find out what doesn't work, and what to do.`}
+					onPress={() => router.push("/me/check")}
+				/>
+			</Section>
 			<LinksSection />
 			<WaitingSection />
 			<PermissionsSection />

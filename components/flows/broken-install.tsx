@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import DatabaseZap from "lucide-react-native/icons/database-zap";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { CheckScreen } from "@/components/self-check/check-screen";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
 import { showToast } from "@/contexts/toast";
@@ -44,6 +45,8 @@ export function BrokenInstall({
 			showToast(t`It still can't be opened.`, "problem");
 	});
 	const erase = useErasing();
+	const [checking, setChecking] = useState(false);
+	if (checking) return <CheckScreen onBack={() => setChecking(false)} />;
 	return (
 		<Page
 			picture={<Emblem icon={DatabaseZap} tone="caution" />}
@@ -51,6 +54,11 @@ export function BrokenInstall({
 			buttons={
 				<>
 					<Button label={t`Try again`} busy={retry.busy} onPress={retry.run} />
+					<Button
+						label={t`Check this phone`}
+						variant="plain"
+						onPress={() => setChecking(true)}
+					/>
 					<Button
 						label={t`Erase and start over`}
 						variant="plain"

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { StyleSheet } from "react-native";
 import { Column } from "@/components/ui/layout";
@@ -13,6 +14,7 @@ import { SPACE } from "@/theme";
 export const FlowContext = createContext<{
 	back: (() => void) | null;
 	problem: string | null;
+	checkPhone?(): void;
 }>({
 	back: null,
 	problem: null,
@@ -34,7 +36,7 @@ export function Page({
 	buttons,
 	children,
 }: PageProps): ReactElement {
-	const { back, problem } = use(FlowContext);
+	const { back, problem, checkPhone } = use(FlowContext);
 	const cramped = useCramped();
 	useAnnouncement(title);
 	return (
@@ -42,7 +44,16 @@ export function Page({
 			title={back ? null : <Wordmark />}
 			onBack={back}
 			glow={0.6}
-			pinned={problem && <NoticeStrip tone="danger" text={problem} />}
+			pinned={
+				problem && (
+					<NoticeStrip
+						tone="danger"
+						text={problem}
+						action={t`Check this phone`}
+						onPress={checkPhone}
+					/>
+				)
+			}
 			footer={buttons}
 		>
 			<Column gap="lg" style={styles.page}>

@@ -5,6 +5,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import Radar from "lucide-react-native/icons/radar";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
@@ -75,7 +76,13 @@ export function PeopleInRange(): ReactElement | null {
 					icon={Radar}
 					title={t`Nobody to wave at yet`}
 					detail={t`People show up here when they are within Bluetooth range and have listed themselves.`}
-				/>
+				>
+					<Button
+						variant="secondary"
+						label={t`Pass the app on`}
+						onPress={() => router.push("/me/pass-on")}
+					/>
+				</EmptyState>
 			)}
 			{outOfSight.length > 0 && (
 				<SectionNote>

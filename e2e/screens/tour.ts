@@ -114,6 +114,8 @@ export async function tour(
 	await visit(b, "/me", "Credits");
 	await visit(b, "/me/mode", "from age 16");
 	await visit(b, "/me/connection", "Bluetooth");
+	await visit(b, "/me/check", "Start the check");
+	await visit(b, "/me/pass-on", "Android");
 	await visit(b, "/me/storage", "Photos");
 	await visit(b, "/me/limits", "emergency");
 	await visit(b, "/me/credits", "Inter");

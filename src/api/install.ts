@@ -4,7 +4,8 @@ import { exposePhone, type PhoneApi } from "./phone";
 import { exposePlatform, type PlatformApi } from "./platform";
 
 /** All that screens get of the install. */
-export interface InstallApi extends Pick<Install, "setUp" | "retry" | "erase"> {
+export interface InstallApi
+	extends Pick<Install, "setUp" | "retry" | "erase" | "selfCheck"> {
 	platform: PlatformApi;
 	stage: Watchable<InstallStage<PhoneApi>>;
 }
@@ -16,8 +17,15 @@ function exposeStage(stage: InstallStage): InstallStage<PhoneApi> {
 }
 
 export function exposeInstall(install: Install): InstallApi {
-	const { setUp, retry, erase, platform } = install;
+	const { setUp, retry, erase, selfCheck, platform } = install;
 	const stage = createWritable(exposeStage(install.stage.get()));
 	install.stage.watch((next) => stage.set(exposeStage(next)));
-	return { setUp, retry, erase, stage, platform: exposePlatform(platform) };
+	return {
+		setUp,
+		retry,
+		erase,
+		selfCheck,
+		stage,
+		platform: exposePlatform(platform),
+	};
 }

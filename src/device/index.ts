@@ -1,10 +1,15 @@
 import { createPhonePlatform } from "@/src/platform/phone";
+import { isShown } from "@/src/platform/phone/notifications";
 import { createPhoneRadios } from "@/src/transport/phone";
 import type { Device } from "./types";
 
 /** A real phone. Call it once; nothing here prompts for a permission. */
 export function createDevice(): Device {
 	const platform = createPhonePlatform();
-	const { transport, controls } = createPhoneRadios(platform);
-	return { transport, platform: { ...platform, radioControls: controls } };
+	const { transport, controls, probes } = createPhoneRadios(platform);
+	return {
+		transport,
+		platform: { ...platform, radioControls: controls },
+		probes: { ...probes, isShown },
+	};
 }

@@ -1,8 +1,10 @@
 import type { Platform } from "@/src/platform/types";
-import type { Transport } from "@/src/transport/types";
+import type { RadioProbes, Transport } from "@/src/transport/types";
 
 /** What the app's entry runs the engine on. */
 export interface Device {
 	platform: Platform;
 	transport: Transport;
+	/** What the self-check asks the system itself. Only real phones have them. */
+	probes?: RadioProbes & { isShown(noticeId: string): Promise<boolean> };
 }

@@ -27,9 +27,24 @@ export function redirectLogs(sink: (line: LogLine) => void): void {
 	write = sink;
 }
 
+const KEPT_LINES = 30;
+let recent: string[] = [];
+
+/** The latest different lines, oldest first, for the self-check's report. */
+export function recentLogs(): readonly string[] {
+	return recent;
+}
+
+function log(line: LogLine): void {
+	const { module, event, facts, error } = line;
+	const text = `[${module}] ${event} ${facts ? JSON.stringify(facts) : kindOf(error)}`;
+	recent = [...recent.filter((old) => old !== text), text].slice(-KEPT_LINES);
+	write(line);
+}
+
 export function logFor(module: string): ModuleLog {
 	return {
-		warn: (event, facts) => write({ module, event, facts }),
-		failure: (event, error) => write({ module, event, error }),
+		warn: (event, facts) => log({ module, event, facts }),
+		failure: (event, error) => log({ module, event, error }),
 	};
 }

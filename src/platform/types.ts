@@ -150,3 +150,6 @@ export interface Position {
 	/** Degrees clockwise from north. Never calls back on a phone with no compass. */
 	watchHeading(listener: (degrees: number) => void): Unsubscribe;
 }
+
+/** Why this install cannot be passed on as a file. */
+export type NoAppFile = "iphone" | "split" | "development" | "browser";

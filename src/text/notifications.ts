@@ -49,3 +49,14 @@ export function stoppedNotice(): NoticeText {
 		body: t`Nearby Chat has stopped. Tap to see what to do.`,
 	};
 }
+
+export function testNotice(): NoticeText {
+	return { title: t`Check this phone`, body: t`This is a test notification.` };
+}
+
+export function checkFinishedNotice(): NoticeText {
+	return {
+		title: t`The app works while locked`,
+		body: t`The check is finished. Tap to go back.`,
+	};
+}

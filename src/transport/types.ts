@@ -68,3 +68,12 @@ export interface Radio {
 
 /** Packets over Bluetooth, and `sendFile` over Wi-Fi. */
 export interface Transport extends Radio, WifiTransport {}
+
+/** Each rejects with the system's own error if the latest attempt failed. */
+export interface RadioProbes {
+	/** False if no advert has been tried. */
+	isAdvertising(): Promise<boolean>;
+	hasHeardAnyone(): Promise<boolean>;
+	/** Android only. */
+	isServiceRunning?(): Promise<boolean>;
+}

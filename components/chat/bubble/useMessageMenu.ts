@@ -1,12 +1,11 @@
 import { t } from "@lingui/core/macro";
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Settings from "lucide-react-native/icons/settings";
 import Trash from "lucide-react-native/icons/trash";
+import { copyText } from "@/components/ui/copy-text";
 import { type MenuItem, openMenu } from "@/components/ui/menu";
 import { askToConfirm } from "@/contexts/confirm";
-import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
 import { usePermission } from "@/hooks/usePermission";
 import { discardMessage, retryMessage } from "@/src/actions/messages";
@@ -28,11 +27,6 @@ const AFTER_DELETING: Record<MessageState, () => string> = {
 	read: () => t`It is deleted from this phone only.`,
 	failed: () => t`It is deleted from this phone only.`,
 };
-
-async function copy({ body }: Message): Promise<void> {
-	if (await setStringAsync(body)) showToast(t`Copied`, "done");
-	else showToast(t`That couldn't be copied.`, "problem");
-}
 
 export function useMessageMenu(writable: boolean): MessageMenu {
 	const retry = useAction(retryMessage).run;
@@ -71,7 +65,7 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 				message.body !== "" && {
 					label: t({ message: "Copy", comment: "Verb" }),
 					icon: Copy,
-					onPress: () => copy(message),
+					onPress: () => copyText(message.body),
 				},
 				{
 					label: t`Delete`,

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
+import { CheckScreen } from "@/components/self-check/check-screen";
 import { useInstall } from "@/hooks/useInstall";
 import { useTask } from "@/hooks/useTask";
 import { FlowContext } from "../page";
@@ -20,13 +21,16 @@ export function SetUpFlow(): ReactElement {
 	const install = useInstall();
 	const [answers, setAnswers] = useState(NO_ANSWERS);
 	const [trail, setTrail] = useState<Step[]>([]);
+	const [checking, setChecking] = useState(false);
 	const step = trail.at(-1) ?? "warning";
 	const setUp = useTask(
 		({ birthDate, mode, listed, sociable, nickname }: Answers) =>
 			install.setUp({ birthDate, mode, listed, sociable, nickname }),
 		{ inline: true },
 	);
-	const back = trail.length > 0 ? () => setTrail(trail.slice(0, -1)) : null;
+	const stepBack = trail.length > 0 ? () => setTrail(trail.slice(0, -1)) : null;
+	const endCheck = (): void => setChecking(false);
+	const back = checking ? endCheck : stepBack;
 
 	useEffect(() => {
 		if (Platform.OS !== "android" || !back) return;
@@ -37,6 +41,7 @@ export function SetUpFlow(): ReactElement {
 		return () => backKey.remove();
 	}, [back]);
 
+	if (checking) return <CheckScreen onBack={endCheck} />;
 	const props: StepProps = {
 		answers,
 		change: (given) => setAnswers({ ...answers, ...given }),
@@ -67,7 +72,14 @@ export function SetUpFlow(): ReactElement {
 		notifications: <PermissionPage {...props} name="notifications" />,
 	};
 	return (
-		<FlowContext key={step} value={{ back, problem: setUp.problem }}>
+		<FlowContext
+			key={step}
+			value={{
+				back,
+				problem: setUp.problem,
+				checkPhone: () => setChecking(true),
+			}}
+		>
 			{pages[step]}
 		</FlowContext>
 	);

@@ -3,15 +3,19 @@ import type { Files } from "@/src/platform/types";
 
 const FOLDER = "lent";
 
+export function lentFile(fileId: string, name: string): File {
+	const folder = new Directory(Paths.cache, FOLDER, fileId);
+	folder.create({ intermediates: true, idempotent: true });
+	return new File(folder, name);
+}
+
 /** The address of a copy in the cache, under a name that other code will make sense of. */
 export async function lend(
 	files: Files,
 	fileId: string,
 	name: string,
 ): Promise<string> {
-	const folder = new Directory(Paths.cache, FOLDER, fileId);
-	folder.create({ intermediates: true, idempotent: true });
-	const copy = new File(folder, name);
+	const copy = lentFile(fileId, name);
 	await new File(await files.uri(fileId)).copy(copy, { overwrite: true });
 	return copy.uri;
 }

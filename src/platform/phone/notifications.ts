@@ -40,6 +40,11 @@ function toResponse({
 	};
 }
 
+export async function isShown(id: string): Promise<boolean> {
+	const shown = await System.getPresentedNotificationsAsync();
+	return shown.some(({ request }) => request.identifier === id);
+}
+
 async function willShow(kind: Notice["kind"]): Promise<boolean> {
 	const { status } = await System.getPermissionsAsync();
 	return status === "granted" && !(await isSwitchedOff(kind));

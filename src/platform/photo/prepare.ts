@@ -70,8 +70,8 @@ async function encodeWithin(
 	const shrunk = await render(image, stepsDown(image, budget.edge));
 	const saved = await shrunk
 		.saveAsync({ format: SaveFormat.WEBP, compress: QUALITY, base64: true })
-		.catch(() => {
-			throw new Refusal(CANNOT_ENCODE);
+		.catch((cause) => {
+			throw Object.assign(new Refusal(CANNOT_ENCODE), { cause });
 		})
 		.finally(() => shrunk.release());
 	const bare = barePicture(base64.decode(saved.base64 ?? ""));
@@ -95,8 +95,8 @@ export async function preparePhoto(
 	const edge = Math.min(budget.edge, PHOTO_EDGE_LIMIT);
 	const original = await fitForEncoder(uri, edge)
 		.then(render)
-		.catch(() => {
-			throw new Refusal("notAPicture");
+		.catch((cause) => {
+			throw Object.assign(new Refusal("notAPicture"), { cause });
 		});
 	const steps = stepsDown(original, edge);
 	const image = await render(original, steps).finally(() => original.release());

@@ -1,20 +1,21 @@
 import { Platform } from "react-native";
-import { BleManager } from "react-native-ble-plx";
 import { nearbyRadio } from "@/modules/nearby-radio";
 import { createWritable } from "@/src/lib/watchable";
 import type { PhonePlatform } from "@/src/platform/phone";
 import type { RadioControls } from "@/src/platform/types";
 import { createBluetoothTransport } from "../bluetooth/transport";
-import type { Transport } from "../types";
+import type { RadioProbes, Transport } from "../types";
 import { createWifiTransport } from "../wifi/transport";
 import { keepRunningInBackground } from "./background-service";
 import { createNetwork } from "./network";
 import { watchRadioConditions } from "./radio-conditions";
+import { recordRadio } from "./radio-record";
 
 /** Bluetooth and Wi-Fi on the phone's own radios. */
 export function createPhoneRadios(platform: PhonePlatform): {
 	transport: Transport;
 	controls: RadioControls;
+	probes: RadioProbes;
 } {
 	const { clock, files, foreground, permissions, randomBytes, settings } =
 		platform;
@@ -25,22 +26,25 @@ export function createPhoneRadios(platform: PhonePlatform): {
 		settings,
 		serviceRefused,
 	);
+	const { peripheral, createCentral, probes } = recordRadio();
 	const transport = createBluetoothTransport({
 		os,
 		clock,
 		foreground,
 		randomBytes,
 		conditions,
-		peripheral: nearbyRadio,
+		peripheral,
 		createCentral: (onRestored) =>
-			new BleManager({
+			createCentral({
 				restoreStateIdentifier: "app.nearbychat.central",
 				restoreStateFunction: (state) =>
 					onRestored(state?.connectedPeripherals.map(({ id }) => id) ?? []),
 			}),
 	});
-	if (os === "android")
+	if (os === "android") {
 		keepRunningInBackground(transport, platform, serviceRefused);
+		probes.isServiceRunning = () => nearbyRadio.isServiceRunning();
+	}
 
 	return {
 		transport: {
@@ -48,5 +52,6 @@ export function createPhoneRadios(platform: PhonePlatform): {
 			...createWifiTransport(createNetwork(), { files, clock }),
 		},
 		controls,
+		probes,
 	};
 }

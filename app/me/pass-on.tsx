@@ -1,0 +1,1 @@
+export { PassOn as default } from "@/components/me/pass-on";
