@@ -43,6 +43,7 @@ function describeBuild(): string {
 		Platform.OS === "android"
 			? `, ${Platform.constants.Manufacturer} ${Platform.constants.Model}`
 			: "";
+	// untranslated: the report is for developers
 	return `Nearby Chat ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}${model}`;
 }
 

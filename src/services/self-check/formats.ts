@@ -32,9 +32,11 @@ export const checkDates: Check = async ({ platform: { locale } }) => {
 	await expectStep("field order", ["month", "day", "year"], () =>
 		fieldOrder("en-US"),
 	);
+	// untranslated: a known answer
 	await expectStep("date in words", "13 March 1985", () =>
 		dateInWords(BORN, "en-GB"),
 	);
+	// untranslated: a known answer
 	await expectStep("month name", forty, () => read("13 März 1985", "de-DE"));
 	await expectStep("own date format", forty, () =>
 		read(birthDateAsTyped(BORN, locale), locale),
