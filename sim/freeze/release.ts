@@ -63,7 +63,8 @@ export function writeRelease(
 	wire: FrozenWire,
 ): string {
 	const folder = join(RELEASES, version);
-	mkdirSync(folder, { recursive: true });
+	// Fails if the folder exists: what a release wrote never changes.
+	mkdirSync(folder);
 	for (const [name, frozen] of Object.entries(disks))
 		writeFileSync(
 			join(folder, `${name}.cbor.gz`),
