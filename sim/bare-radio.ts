@@ -45,7 +45,7 @@ export function bareRadioBeside(
 	};
 }
 
-/** The hello, presence and proofs with which this phone opens a link. */
+/** The hello, presence, hints and proofs with which this phone opens a link. */
 export async function greetingOf(
 	world: World,
 	phone: Handset,
@@ -54,5 +54,8 @@ export async function greetingOf(
 	await world.until(() => heard.length >= 2);
 	for (const message of [...heard]) await say(message);
 	await world.run(SECOND);
-	return heard.slice(0, 3);
+	// Proofs come only in answer to hints.
+	for (const hints of heard.slice(2)) await say(hints);
+	await world.run(SECOND);
+	return heard.slice(0, 4);
 }

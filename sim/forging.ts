@@ -117,12 +117,11 @@ export function packetFor(
 			sealToKey(crypto, envelope, origin.publicKey, handling) ??
 			new Uint8Array()
 		);
-	const { inbound: key, shared } = origin.key;
+	const { inbound: key } = origin.key;
 	return sealForChannel(crypto, envelope, {
 		key,
 		store,
 		tag: makeTag(crypto, key),
-		confirmable: !shared,
 		challenge: null,
 	});
 }

@@ -4,12 +4,14 @@ import { admit } from "./inbound/admission";
 import { openUnknownMessages } from "./inbound/unknown-messages";
 import { createEmitter, createWritable } from "./lib/watchable";
 import { startMesh } from "./mesh";
+import { channelOf } from "./protocol/channels";
 import type { Crypto } from "./protocol/crypto";
 import { NORMAL_MODE_AGE } from "./rules/age";
 import { type Phone, startServices } from "./services";
 import { createHooks } from "./services/hooks";
 import { meOn } from "./services/identity";
 import { watchListing } from "./services/listing";
+import { listLatelyUnblocked } from "./stores/blocks";
 import type { IdentityRow } from "./stores/identity";
 import { openLifetime } from "./stores/lifetime";
 import type { SettingsStore } from "./stores/settings";
@@ -59,6 +61,8 @@ export async function startPhone(
 		receive: async (tx, arrival) => admit(await starting, tx, arrival),
 		progress: async (tx, ref, progress) =>
 			(await starting).hooks.progress.run(tx, ref, progress),
+		mayRefuse: async (db) =>
+			(await listLatelyUnblocked(db)).map(({ id }) => channelOf("contact", id)),
 	}).then((mesh) => {
 		stopping.on(mesh.stop);
 		const view = createLiveView(storage);

@@ -1,14 +1,19 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { valuesOn } from "@/sim/inspection";
+import { BUNDLE_NAME_BYTES, QUERY_ID_BYTES } from "@/src/protocol/wire/bundles";
 import { RECEIPT_SECRET_BYTES } from "@/src/protocol/wire/channel-packet";
+import { MAX_CLAIMS, MAX_LABELS, startOf } from "@/src/protocol/wire/labels";
 import {
 	encodeMessage,
 	type LinkMessage,
 	MAX_ENTRIES,
+	MAX_PAGES,
 	MAX_RANGES,
+	type Offer,
 	STUB_BYTES,
 } from "@/src/protocol/wire/messages";
 import {
+	MARK_BYTES,
 	MAX_HOPS,
 	MAX_LIFETIME,
 	PACKET_ID_BYTES,
@@ -41,6 +46,16 @@ export function linkMessages(
 		Array.from({ length: hops() }, () => between(0, 8));
 	const prefix = (): string => id().slice(0, between(0, MAX_PREFIX_DIGITS - 1));
 	const sum = (): number => pick([0, 1, SUM_MODULUS - 1]);
+	const offers = (): Offer[] =>
+		some(MAX_ENTRIES, () => ({ id: id(), hops: hops() }));
+	const bundles = valuesOn(
+		user,
+		"SELECT bundle FROM relay_packets WHERE bundle IS NOT NULL",
+	);
+	const name = (): string => pick([...bundles, "00".repeat(BUNDLE_NAME_BYTES)]);
+	// So few, that answers and draws often follow a query.
+	const queryId = (): string => `0${between(0, 7)}`.repeat(QUERY_ID_BYTES);
+	const pieces = (): number => pick([1, 2 ** 31, 2 ** 32 - 1]);
 	const packet = (): Packet => ({
 		content: contentOf(),
 		hops: hops(),
@@ -50,13 +65,43 @@ export function linkMessages(
 	const makers: {
 		[Type in Exclude<
 			LinkMessage["type"],
-			"hello" | "presence" | "proofs"
+			"hello" | "presence" | "hints" | "proofs"
 		>]: () => LinkMessage & { type: Type };
 	} = {
-		offer: () => ({
-			type: "offer",
-			offers: some(MAX_ENTRIES, () => ({ id: id(), hops: hops() })),
+		offer: () => ({ type: "offer", offers: offers() }),
+		stock: () => ({ type: "stock", offers: offers() }),
+		newest: () => ({
+			type: "newest",
+			grade: between(0, PARTS),
+			page: pick([0, MAX_PAGES - 1]),
 		}),
+		browse: () => ({
+			type: "browse",
+			after: startOf(id()),
+			count: pick([1, MAX_LABELS]),
+		}),
+		labels: () => ({
+			type: "labels",
+			labels: some(
+				MAX_LABELS,
+				() => startOf(id()) + bytesToHex(bytes(MARK_BYTES)),
+			),
+		}),
+		claim: () => ({
+			type: "claim",
+			starts: some(MAX_CLAIMS, () => startOf(id())),
+		}),
+		query: () => ({
+			type: "query",
+			id: queryId(),
+			name: name(),
+			pieces: pieces(),
+			hops: hops(),
+			reach: MAX_HOPS,
+		}),
+		found: () => ({ type: "found", id: queryId(), hops: hops() }),
+		draw: () => ({ type: "draw", id: queryId(), pieces: pieces() }),
+		lost: () => ({ type: "lost", name: name(), pieces: pieces() }),
 		want: () => ({ type: "want", ids: some(MAX_ENTRIES, id) }),
 		gone: () => ({ type: "gone", ids: some(MAX_ENTRIES, id) }),
 		taken: () => ({ type: "taken", ids: some(MAX_ENTRIES, id) }),

@@ -16,6 +16,10 @@ export class BoundedMap<Key, Value> {
 		if (!oldest.done) this.entries.delete(oldest.value);
 	}
 
+	keys(): Key[] {
+		return [...this.entries.keys()];
+	}
+
 	delete(key: Key): void {
 		this.entries.delete(key);
 	}

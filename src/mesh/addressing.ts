@@ -1,9 +1,10 @@
+import { KEY_BYTES } from "@/src/protocol/crypto";
 import { sealForChannel } from "@/src/protocol/wire/channel-packet";
 import { signPublic } from "@/src/protocol/wire/public-packet";
 import { sealToKey } from "@/src/protocol/wire/sealed-packet";
 import type { Link } from "./links/link";
 import type { Relay } from "./relay";
-import type { Audience, ChannelKey } from "./types";
+import type { Audience, ChannelKey, Sending } from "./types";
 
 export function sendingKey(
 	{ keyIndex }: Relay,
@@ -34,17 +35,34 @@ export function directLinks(
 	return couldBeAnyone ? neighbourhood.links() : [];
 }
 
+/** Ends the packets that this phone writes on shared channels. No other member has it. */
+export function ownEndingKey({ crypto, identity }: Relay): Uint8Array {
+	return crypto.hash(
+		"ending key",
+		KEY_BYTES,
+		null,
+		identity.signing.privateKey,
+	);
+}
+
+interface Sealing extends Pick<Sending, "store" | "worth" | "bundle"> {
+	link: Link | null;
+}
+
 /** Seals for one link or, with none, for relays. Null when there is no usable key. */
 export function seal(
 	relay: Relay,
 	audience: Audience,
 	payload: Uint8Array,
-	{ store, link }: { store: boolean; link: Link | null },
+	{ store, link, worth, bundle }: Sealing,
 ): Uint8Array | null {
 	const { crypto, identity, rotation } = relay;
 	const handling = { store, relay: link === null };
 	if (audience.kind === "public")
-		return signPublic(crypto, payload, identity.signing, handling);
+		return signPublic(crypto, payload, identity.signing, {
+			...handling,
+			variant: worth === "emergency" ? worth : undefined,
+		});
 	if (audience.kind === "sealed")
 		return sealToKey(crypto, payload, audience.publicKey, handling);
 	const key = sendingKey(relay, audience);
@@ -53,7 +71,9 @@ export function seal(
 		key: key.outbound,
 		tag: rotation.tag(key),
 		store,
-		confirmable: !key.shared,
 		challenge: link?.theirChallenge ?? null,
+		...(key.shared
+			? { endingKey: ownEndingKey(relay), bundle }
+			: { marked: worth === "mail" }),
 	});
 }

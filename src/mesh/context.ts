@@ -10,6 +10,8 @@ export interface Context extends MeshHost {
 	scope: Scope;
 	keyIndex: KeyIndex;
 	rotation: Rotation;
+	/** At random, from 0 up to 1. */
+	chance(): number;
 	/** A transaction that nobody waits for, skipped once the mesh has stopped. */
 	later(event: string, work: (tx: Transaction) => Promise<unknown>): void;
 }
@@ -21,6 +23,7 @@ export function createContext(host: MeshHost): Context {
 		scope,
 		keyIndex: createKeyIndex(host, scope),
 		rotation: startRotation(host, scope),
+		chance: () => (host.crypto.random(1)[0] ?? 0) / 256,
 		later(event, work) {
 			host.storage.background(event, async (tx) => scope.open && work(tx));
 		},

@@ -5,11 +5,13 @@ import { removeAllCarried } from "@/src/stores/mesh/relay-packets";
 import { createContext } from "./context";
 import { createDatagrams } from "./datagrams";
 import { createIntake } from "./intake";
+import { createGatherings } from "./intake/gathering";
 import { watchForLateKeys } from "./intake/late-keys";
 import { BATCH } from "./limits";
 import { startRadio } from "./links/radio";
 import { createOutbox } from "./outbox";
 import { createRelay } from "./relay";
+import { createQueries } from "./relay/queries";
 import { MAX_PAYLOAD_BYTES, type Mesh, type MeshHost } from "./types";
 
 export async function startMesh(host: MeshHost): Promise<Mesh> {
@@ -25,12 +27,14 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 	const relay = createRelay(context, sweep);
 	const outbox = createOutbox(relay);
 	const datagrams = createDatagrams(relay);
-	const intake = createIntake(relay, outbox, datagrams);
+	const queries = createQueries(relay);
+	const intake = createIntake(relay, outbox, datagrams, queries);
 	watchForLateKeys(relay);
 	sweep();
 
 	return {
 		...startRadio(context, relay.neighbourhood, intake),
+		...createGatherings(relay, queries),
 		async send(tx, asked) {
 			if (asked.payload.length > MAX_PAYLOAD_BYTES)
 				throw new RangeError("The payload is too long for one packet");
@@ -43,6 +47,7 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 			);
 		},
 		cancel: outbox.cancel,
+		finish: outbox.finish,
 		neighbours: relay.neighbourhood.neighbours,
 		mismatches: relay.neighbourhood.mismatches,
 		discoveryId: context.rotation.discoveryId,

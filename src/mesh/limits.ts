@@ -1,16 +1,25 @@
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import type { Rate } from "@/src/lib/token-bucket";
 import type { Grade } from "@/src/protocol/wire/packet";
+import type { StoreLimits } from "@/src/stores/mesh/eviction";
+import { Shelf } from "@/src/stores/mesh/shelves";
 
 export const ROTATION_PERIOD = 15 * MINUTE;
 /** Wave keys that still open, when blocks have brought rotations forward. */
 export const RETIRED_WAVE_KEYS = 3;
 export const GREETING_PATIENCE = 40 * SECOND;
 
-export const RELAY_STORE = {
+export const RELAY_STORE: StoreLimits = {
 	bytes: 50_000_000,
-	linkShare: 6_250_000,
-	contactsShare: 12_500_000,
+	leftForFiles: 2_000_000,
+	sos: 4_000_000,
+	posts: 8_000_000,
+	shares: {
+		[Shelf.sos]: { link: 500_000, contacts: 1_000_000 },
+		[Shelf.posts]: { link: 1_000_000, contacts: 2_000_000 },
+		[Shelf.texts]: { link: 6_250_000, contacts: 12_500_000 },
+		[Shelf.files]: { link: 6_250_000, contacts: 12_500_000 },
+	},
 };
 
 export const RECEIPTS = {
@@ -30,23 +39,31 @@ export const INBOX = {
 	bytes: 1_000_000,
 	work: { burst: 2000, perSecond: 500 },
 	/** Any other message costs 1. */
-	costs: { proofs: 100, presence: 50, survey: 20 },
+	costs: {
+		hints: 100,
+		presence: 50,
+		proofs: 20,
+		survey: 20,
+		newest: 20,
+		browse: 50,
+		claim: 20,
+		draw: 5,
+	},
 };
 
 const PRIVATE = { burst: 2000, perSecond: 250 };
+const FROM_ANYONE = {
+	own: { burst: 20, perSecond: 0.2 },
+	passed: { burst: 100, perSecond: 1 },
+};
 
 /** New packets taken from one link: those that it wrote itself, and those that it passes on. */
 export const INTAKE: Record<Grade, { own: Rate; passed: Rate }> = {
 	text: { own: PRIVATE, passed: PRIVATE },
 	file: { own: PRIVATE, passed: PRIVATE },
-	post: {
-		own: { burst: 20, perSecond: 0.2 },
-		passed: { burst: 100, perSecond: 1 },
-	},
-	sealed: {
-		own: { burst: 20, perSecond: 0.2 },
-		passed: { burst: 100, perSecond: 1 },
-	},
+	sos: FROM_ANYONE,
+	post: FROM_ANYONE,
+	sealed: FROM_ANYONE,
 	clip: {
 		own: { burst: 64, perSecond: 0.5 },
 		passed: { burst: 128, perSecond: 1 },
@@ -74,6 +91,8 @@ export const FETCH = {
 /** For each link and priority. */
 export const FEED = {
 	wanted: 256,
+	/** One packet in so many is the longest waiting, whatever its worth, so that no flood stops the rest. */
+	fairTurn: 5,
 	/** Bytes handed to the transport ahead of time. The rest stay on disk. */
 	textWindow: 1200,
 	mediaWindow: 9000,
@@ -84,10 +103,48 @@ export const SURVEY = {
 	listed: 12,
 	/** The same, when the asker has nothing in the range. */
 	listedToEmpty: 32,
-	/** A store larger than this offers its newest packets first. */
-	newestFirstAbove: 512,
-	newest: 32,
+	/** With this many of a grade's sixteen parts differing, the phone is far behind in it. */
+	farBehind: 15,
+	/** Pages of the newest go on while each brings this many that the phone lacks. */
+	newOnAPage: 8,
 	patience: 30 * SECOND,
+};
+
+/** Looking through a neighbour's labels for this phone's own mail. */
+export const MAIL = {
+	firstPage: 128,
+	/** With less of a page lacking, fetching it all is about as quick as looking on. */
+	leastLacking: 1 / 32,
+	/** The rest of that neighbour's backlog waits no longer than this. */
+	lasts: 20 * SECOND,
+	checksAStep: 1024,
+};
+
+export const BUNDLES = {
+	/** A phone asks ever further away, and waits so long for each answer. */
+	queries: [
+		{ reach: 1, wait: 400 },
+		{ reach: 2, wait: 600 },
+		{ reach: 3, wait: 800 },
+		{ reach: 5, wait: 1500 },
+		{ reach: 8, wait: 5 * SECOND },
+		{ reach: 8, wait: 15 * SECOND },
+	],
+	/** Added at random to each wait, so that members join each other's paths. */
+	jitter: 500,
+	gatheredAtOnce: 3,
+	/** Drawn pieces count as lost once none has come for this long. */
+	patience: 20 * SECOND,
+	/** Queries taken from one link. */
+	allowance: { burst: 100, perSecond: 4 },
+	queriesRemembered: 1024,
+	flowsRemembered: 256,
+	/** The author turns to carriers this long after sealing: if nobody draws, and at the latest. */
+	carriersAfter: { undrawn: 20 * SECOND, drawn: 5 * MINUTE },
+	/** A phone that pieces only pass through keeps them this long. */
+	passingKeptFor: 30 * MINUTE,
+	/** The share of those phones that keep them to the end, so that keeping does not mark a member. */
+	volunteers: 1 / 4,
 };
 
 /** Milliseconds. */
@@ -109,10 +166,10 @@ export const RETRY = {
 	first: 5 * SECOND,
 	longest: HOUR,
 	factor: 3,
-	/** A copy that has brought no receipt for this long is sealed afresh. */
+	/** A copy that has brought no receipt for this long is sealed afresh, unless it is media. */
 	copyLasts: 12 * HOUR,
 	/** Media waits this long for a text to find the path. */
-	scouting: 1500,
+	scouting: 5 * SECOND,
 };
 
 /** Rows in one step of background work. */

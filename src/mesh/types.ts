@@ -2,9 +2,11 @@ import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { KeyPair } from "@/src/platform/sodium";
 import type { Clock } from "@/src/platform/types";
 import type { Crypto } from "@/src/protocol/crypto";
+import type { BundleName, BundlePlace } from "@/src/protocol/wire/bundles";
 import type { Presence } from "@/src/protocol/wire/messages";
+import type { PieceSet } from "@/src/rules/transfers";
 import type { Lifetime } from "@/src/stores/lifetime";
-import type { Storage, Transaction } from "@/src/stores/transaction";
+import type { Reader, Storage, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority, Transport } from "@/src/transport/types";
 
 export { MAX_CARD_BYTES } from "@/src/protocol/wire/messages";
@@ -45,7 +47,21 @@ export type Audience =
 export interface Sending {
 	audience: Audience;
 	payload: Uint8Array;
+	/** Among what this phone itself sends. Relays do not learn it. */
 	priority: Priority;
+	/**
+	 * `emergency`, on a public packet, has every relay move it first and keep it longest.
+	 * `mail`, on a pair's channel, lets the recipient pick it out of a neighbour's backlog,
+	 * and shows to nobody else. Picking it out tells the neighbour as much as a receipt,
+	 * so it is only for payloads that a recognised contact always confirms.
+	 */
+	worth?: "emergency" | "mail";
+	/**
+	 * Makes a stored packet on a shared channel wait here for those who `gather` it.
+	 * Unless it is finished soon, the phones near this one then carry it too.
+	 * Sending it again while it waits under the same `ref` changes nothing.
+	 */
+	bundle?: BundlePlace;
 	/** Milliseconds, 72 hours at most. */
 	lifetime: number;
 	/** May wait in the outbox and in relay stores. If not, it goes now or never. */
@@ -56,6 +72,14 @@ export interface Sending {
 	confirm: boolean;
 	/** Names it in `progress` and `cancel`. A new sending replaces a waiting one of that name. */
 	ref?: string;
+}
+
+/** Pieces of a bundle that this phone wants. */
+export interface Wanted {
+	name: BundleName;
+	pieces: PieceSet;
+	/** Asks only this neighbour. */
+	via?: PeerId;
 }
 
 export type Origin =
@@ -116,6 +140,8 @@ export interface MeshHost {
 	 */
 	receive(tx: Transaction, arrival: Arrival): Promise<boolean>;
 	progress(tx: Transaction, ref: string, progress: Progress): Promise<void>;
+	/** Channels with keys here whose mail may still be refused. Picking it out would give the refusal away. */
+	mayRefuse(db: Reader): Promise<Channel[]>;
 }
 
 export interface Mesh {
@@ -126,6 +152,17 @@ export interface Mesh {
 		tx: Transaction,
 		which: { ref: string } | { channel: Channel },
 	): Promise<string[]>;
+	/**
+	 * Like `cancel`, and a packet on a shared channel also ends on the phones that carry it.
+	 * Only its author can do that.
+	 */
+	finish(tx: Transaction, ref: string): Promise<void>;
+	/**
+	 * Draws pieces from the nearest phone that has them, in place of any earlier try for
+	 * that bundle. They come through `receive`. `onEnd` follows the last, or giving up.
+	 */
+	gather(wanted: Wanted, onEnd?: () => void): void;
+	stopGathering(name: BundleName): void;
 	/** Drops the links that proved this channel, and rotates at once. Called after its keys are gone. */
 	disconnect(...channels: Channel[]): void;
 	/** Links that have said hello. Changes on every rotation, card and proof. */

@@ -47,3 +47,8 @@ export function wasBlockedAt(
 		at,
 	);
 }
+
+/** The people whose messages from the time of a block may still be on their way. */
+export function listLatelyUnblocked(db: Reader): Promise<{ id: string }[]> {
+	return db.all("SELECT DISTINCT id FROM lifted_blocks");
+}

@@ -5,16 +5,19 @@ import { packetId } from "@/src/protocol/wire/packet";
 import { sealToKey } from "@/src/protocol/wire/sealed-packet";
 import { chargeFor } from "@/src/stores/mesh/charge";
 import { tallyRange } from "@/src/stores/mesh/ranges";
-import { heldAmong } from "@/src/stores/mesh/relay-packets";
-import { many, plant, postUnderFreshKey, strangersPacket } from "./packets";
+import {
+	holds,
+	many,
+	plant,
+	postUnderFreshKey,
+	strangersPacket,
+} from "./packets";
 import { createRig, numbered, PUBLIC } from "./rig";
 
 const PIECE_BYTES = chargeFor(8061);
 const FULL = Math.floor(50_000_000 / PIECE_BYTES);
 const pieces = ({ crypto }, count) =>
 	many(count, () => strangersPacket(crypto, 8000));
-const holds = async (node, ids) =>
-	(await node.storage.transact((db) => heldAmong(db, ids))).length;
 
 async function relayWithNeighbour() {
 	const rig = createRig();

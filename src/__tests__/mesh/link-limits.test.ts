@@ -90,7 +90,7 @@ test("few unstored packets are passed on", async () => {
 test("offers past a full queue are not fetched", async () => {
 	const { rig, peer } = await besideFlooder();
 	const all = many(1500, (_, at) => ({
-		id: `${at}`.padStart(16, "0"),
+		id: `1${String(at).padStart(15, "0")}`,
 		hops: 1,
 	}));
 	for (const offers of inSixtyFours(all)) peer.say({ type: "offer", offers });

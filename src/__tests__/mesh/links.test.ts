@@ -17,12 +17,58 @@ test("proofs follow keys on a live link, in both directions", async () => {
 	await rig.run(SECOND);
 	expect([a, b].map(channelsSeenBy)).toEqual([[[]], [[]]]);
 	b.addKey(theirs);
-	expect(channelsSeenBy(b)).toEqual([["a"]]);
 	await rig.run(100);
-	expect(channelsSeenBy(a)).toEqual([["b"]]);
+	expect([a, b].map(channelsSeenBy)).toEqual([[["b"]], [["a"]]]);
 	a.keys.set([{ ...ours, provesLinks: false }]);
 	await rig.run(100);
-	expect([a, b].map(channelsSeenBy)).toEqual([[["b"]], [[]]]);
+	expect([a, b].map(channelsSeenBy)).toEqual([[[]], [[]]]);
+});
+
+test("with 100 contacts each, meeting costs half the baseline, and the same for a contact as for a stranger", async () => {
+	async function bytesToMeet(contacts, knowEachOther) {
+		const rig = createRig();
+		const [a, b] = await rig.add("ab");
+		for (const node of [a, b])
+			node.keys.set(
+				numbered("contact", contacts).map(
+					(name) => rig.pairKeys(node, { name })[0],
+				),
+			);
+		if (knowEachOther) rig.pair(a, b);
+		let bytes = 0;
+		rig.air.tap(({ frame }) => {
+			bytes += frame?.length ?? 0;
+		});
+		await rig.chain(a, b);
+		expect(channelsSeenBy(a)).toEqual([knowEachOther ? ["b"] : []]);
+		return bytes;
+	}
+	const bytes = await bytesToMeet(99, true);
+	expect(bytes).toBeLessThanOrEqual(2148 / 2);
+	expect([await bytesToMeet(100, false), await bytesToMeet(65, false)]).toEqual(
+		[bytes, bytes],
+	);
+});
+
+test("a hint that fits proves nothing without its full proof", async () => {
+	const rig = createRig();
+	const [a] = await rig.add("a");
+	const lucky = rig.addScripted("x");
+	const [ours, theirs] = rig.pairKeys(a, lucky);
+	a.addKey(ours);
+	await rig.chain(a, lucky);
+	const [{ challenge }] = lucky.got("hello");
+	for (const [type, proved] of [
+		["hints", []],
+		["proofs", ["x"]],
+	]) {
+		lucky.say({
+			type,
+			proofs: lucky.proofsFor(challenge, [theirs.outbound], type),
+		});
+		await rig.run(SECOND);
+		expect(channelsSeenBy(a)).toEqual([proved]);
+	}
 });
 
 test("recorded and reflected proofs prove nothing", async () => {
@@ -31,7 +77,9 @@ test("recorded and reflected proofs prove nothing", async () => {
 	const stranger = rig.addScripted("x");
 	rig.pair(a, b);
 	await rig.chain(b, a, stranger);
-	for (const { bytes } of [...b.sent("proofs"), ...a.sent("proofs")]) {
+	for (const { bytes } of [...b.said, ...a.said].filter(
+		({ proofs }) => proofs,
+	)) {
 		stranger.write(bytes);
 		await rig.run(SECOND);
 		expect(channelsSeenBy(a).flat()).toEqual(["b"]);

@@ -3,7 +3,7 @@ import { HOUR } from "@/src/lib/durations";
 import { sealForChannel } from "@/src/protocol/wire/channel-packet";
 import { packetId } from "@/src/protocol/wire/packet";
 import { signPublic } from "@/src/protocol/wire/public-packet";
-import { storePacket } from "@/src/stores/mesh/relay-packets";
+import { heldAmong, storePacket } from "@/src/stores/mesh/relay-packets";
 
 /** A packet between two people who are not in the test. */
 export const strangersPacket = (crypto, bytes = 125) =>
@@ -11,15 +11,21 @@ export const strangersPacket = (crypto, bytes = 125) =>
 		key: crypto.random(32),
 		tag: crypto.random(8),
 		store: true,
-		confirmable: true,
 		challenge: null,
 	});
 
-export const postUnderFreshKey = (crypto, text) =>
+export const postUnderFreshKey = (crypto, text, variant) =>
 	signPublic(crypto, utf8ToBytes(text), crypto.signingKeys(crypto.random(32)), {
+		variant,
 		store: true,
 		relay: true,
 	});
+
+export const sosUnderFreshKey = (crypto, text) =>
+	postUnderFreshKey(crypto, text, "emergency");
+
+export const holds = async (node, ids) =>
+	(await node.storage.transact((db) => heldAmong(db, ids))).length;
 
 /** Puts packets straight into a relay store, as if `source` had brought them. Returns their IDs. */
 export function plant(node, contents, source = "earlier", fromContact = false) {

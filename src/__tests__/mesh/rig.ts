@@ -30,6 +30,7 @@ async function bareMesh(device) {
 		card: createWritable(null),
 		admits: (_text) => true,
 		loses: (_message) => false,
+		mayRefuse: [],
 		arrivals: [],
 		/** Every message that it has sent, decoded, with its link and bytes. */
 		said: [],
@@ -43,6 +44,7 @@ async function bareMesh(device) {
 		waiting: () => node.storage.transact(outboxUsage),
 		cancel: (which) =>
 			node.storage.transact((tx) => node.mesh.cancel(tx, which)),
+		finish: (ref) => node.storage.transact((tx) => node.mesh.finish(tx, ref)),
 		addKey: (key) => node.keys.set([...node.keys.get(), key]),
 		dropKeys: (channel) =>
 			node.keys.set(node.keys.get().filter((key) => key.channel !== channel)),
@@ -99,6 +101,7 @@ async function bareMesh(device) {
 					return true;
 				},
 				progress: (tx, ref, progress) => note(tx, `progress ${ref}`, progress),
+				mayRefuse: async () => node.mayRefuse,
 			});
 		},
 	};
@@ -116,20 +119,22 @@ function scriptedPeer(device) {
 		crypto,
 		link: null,
 		heard: [],
+		splitsFor: (_survey) => [],
 		got: (type) => peer.heard.filter((message) => message.type === type),
 		write: (bytes) => transport.send(peer.link, bytes, Priority.control),
 		say: (message) => peer.write(encodeMessage(message)),
 		push: (content, hops = 0) =>
 			peer.say({ type: "packet", packet: { content, hops, remaining: HOUR } }),
-		proofsFor: (verifier) =>
-			makeProofs(crypto, { prover: challenge, verifier }, []),
+		proofsFor: (verifier, keys = [], kind = "proofs") =>
+			makeProofs(crypto, { prover: challenge, verifier }, keys, kind),
 	};
 	transport.onPacket((_link, bytes) => {
 		const message = { ...decodeMessage(bytes), bytes };
 		peer.heard.push(message);
 		if (message.type === "hello")
 			peer.say({ type: "proofs", proofs: peer.proofsFor(message.challenge) });
-		if (message.type === "survey") peer.say({ type: "split", splits: [] });
+		if (message.type === "survey")
+			peer.say({ type: "split", splits: peer.splitsFor(message) });
 	});
 	transport.scan({
 		up(link) {

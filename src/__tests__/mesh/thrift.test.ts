@@ -61,7 +61,7 @@ test.each([
 			return total([
 				...b.sent("survey"),
 				...a.sent("split"),
-				...a.sent("offer"),
+				...a.sent("stock"),
 			]);
 		}
 		expect(await bytesToReconcile()).toBeLessThan(budget);
@@ -70,7 +70,7 @@ test.each([
 	},
 );
 
-test("a meeting moves the newest packets first, then texts, then files", async () => {
+test("a meeting moves the newest texts first, and files last", async () => {
 	const rig = createRig();
 	const [a, b] = await rig.add("ab");
 	await plant(
@@ -81,9 +81,12 @@ test("a meeting moves the newest packets first, then texts, then files", async (
 		a,
 		many(2000, () => strangersPacket(a.crypto)),
 	);
-	await rig.meet(a, b, 7 * SECOND);
-	const wanted = b.sent("want").flatMap(({ ids }) => ids);
-	expect(wanted.slice(0, 32)).toEqual(texts.slice(-32));
+	await rig.meet(a, b, 9 * SECOND);
+	const wanted = b
+		.sent("want")
+		.flatMap(({ ids }) => ids)
+		.filter((id) => texts.includes(id));
+	expect(wanted.slice(0, 32)).toEqual(texts.slice(-32).reverse());
 	const { count, bytes } = await b.carried();
 	expect(count).toBeGreaterThan(400);
 	expect(bytes / count).toBeLessThan(chargeFor(200));

@@ -1,17 +1,13 @@
-import { tagOf } from "@/src/protocol/wire/channel-packet";
-import {
-	isBulk,
-	MAX_HOPS,
-	type Packet,
-	type PacketId,
-} from "@/src/protocol/wire/packet";
+import { reachOf } from "@/src/protocol/wire/bundles";
+import { bundleOf, tagOf } from "@/src/protocol/wire/channel-packet";
+import { isBulk, type Packet, type PacketId } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
 import { chooseEvicted } from "@/src/stores/mesh/eviction";
 import { storePacket } from "@/src/stores/mesh/relay-packets";
 import { settleEvicted } from "@/src/stores/mesh/settled-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
-import { RECEIPTS, RELAY_STORE } from "../limits";
+import { BUNDLES, RECEIPTS, RELAY_STORE } from "../limits";
 import type { Link } from "../links/link";
 import type { Relay } from "../relay";
 
@@ -21,37 +17,62 @@ export async function carry(
 	tx: Transaction,
 	link: Link,
 	id: PacketId,
-	{ content, hops, remaining }: Packet,
+	packet: Packet,
 	[turn, ...path]: Path,
 ): Promise<void> {
-	const { fetcher, forwarding, lifetime, neighbourhood } = relay;
-	const onward = hops < MAX_HOPS;
+	const { fetcher, flows, forwarding, lifetime, neighbourhood } = relay;
+	const { content } = packet;
+	const offeredBy = fetcher.holders(id);
+	const holders = [{ link, hops: packet.hops - 1 }, ...offeredBy];
+	const within = (most: number): Link[] => [
+		...new Set(
+			holders.filter((each) => each.hops <= most).map((each) => each.link),
+		),
+	];
+	// A shorter way may have been offered while this one was being fetched.
+	const hops = Math.min(...holders.map((each) => each.hops)) + 1;
 	const next = neighbourhood
 		.links()
 		.find((other) => other !== link && other.turn === turn);
-	const spread = onward && !next ? 1 : 0;
-	const expiresAt = lifetime.now() + remaining;
+	const bundle = bundleOf(content);
+	const onlyDrawn = bundle && !bundle.everywhere && offeredBy.length === 0;
+	const spread = hops < reachOf(bundle) && !next && !onlyDrawn ? 1 : 0;
+	const expiresAt = lifetime.now() + packet.remaining;
+	const keptUntil =
+		onlyDrawn && !flows.isKept(bundle.name)
+			? Math.min(expiresAt, lifetime.now() + BUNDLES.passingKeptFor)
+			: expiresAt;
+	const held = {
+		id,
+		content,
+		hops,
+		spread,
+		expiresAt,
+		keptUntil,
+		source: link.id,
+	} as const;
 
 	// Whoever brought it keeps a copy, so a power cut only means fetching it again.
 	tx.skipFlush();
-	await storePacket(
-		tx,
-		{ id, content, hops, spread, expiresAt, source: link.id },
-		link.channels.length > 0,
-	);
+	await storePacket(tx, held, link.channels.length > 0);
 	// Remembered, or two full stores would trade their evicted packets for ever.
-	await settleEvicted(tx, await chooseEvicted(tx, RELAY_STORE), RECEIPTS.kept);
+	await settleEvicted(
+		tx,
+		await chooseEvicted(tx, RELAY_STORE, held),
+		RECEIPTS.kept,
+	);
 
 	tx.afterCommit(() => {
-		const holders = [link, ...fetcher.arrived(id)];
 		const priority = isBulk(content.length) ? Priority.media : Priority.text;
 		if (next)
 			forwarding.push(
 				{ link: next, path },
 				{ id, priority, tag: tagOf(content) },
 			);
-		else if (onward) forwarding.offer({ id, hops }, holders);
-		if (hops === 1) void link.say({ type: "taken", ids: [id] });
-		relay.sweep(expiresAt);
+		else if (spread) forwarding.offer({ id, hops }, within(hops + 1));
+		if (bundle) flows.arrived(bundle);
+		for (const author of within(0))
+			void author.say({ type: "taken", ids: [id] });
+		relay.sweep(keptUntil);
 	});
 }

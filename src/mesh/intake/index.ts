@@ -3,6 +3,8 @@ import type { LinkMessageHandler } from "../links/radio";
 import type { Outbox } from "../outbox";
 import type { Relay } from "../relay";
 import { createInventory } from "../relay/inventory";
+import { createMail } from "../relay/mail";
+import type { Queries } from "../relay/queries";
 import { startSurveys } from "../relay/reconciliation";
 import { answerWant, siftKnown } from "./offers";
 import { createPacketIntake } from "./packets";
@@ -12,11 +14,13 @@ export function createIntake(
 	relay: Relay,
 	outbox: Outbox,
 	datagrams: Datagrams,
+	queries: Queries,
 ): LinkMessageHandler {
-	const { fetcher, neighbourhood } = relay;
+	const { fetcher } = relay;
 	const take = createPacketIntake(relay, outbox, datagrams);
 	const inventory = createInventory(relay);
-	const takeSplits = startSurveys(relay, neighbourhood, fetcher, inventory);
+	const mail = createMail(relay);
+	const surveys = startSurveys(relay, inventory, mail.lookOn);
 
 	return async (tx, link, message) => {
 		switch (message.type) {
@@ -30,9 +34,11 @@ export function createIntake(
 				return;
 			case "owed":
 				return outbox.owed(tx, message.stubs);
-			case "offer": {
+			case "offer":
+			case "stock": {
 				const lacked = await siftKnown(relay, outbox, tx, link, message.offers);
-				return tx.afterCommit(() => fetcher.fetch(link, lacked));
+				if (message.type === "stock") surveys.noteLacked(link, lacked.length);
+				return tx.afterCommit(() => fetcher.fetch(link, lacked, message.type));
 			}
 			case "want":
 				return answerWant(relay, outbox, tx, link, message.ids);
@@ -46,8 +52,19 @@ export function createIntake(
 				return;
 			case "survey":
 				return inventory.answer(tx, link, message.ranges);
+			case "newest":
+				return inventory.answerNewest(tx, link, message);
 			case "split":
-				return takeSplits(tx, link, message.splits);
+				return surveys.takeSplits(tx, link, message.splits);
+			case "browse":
+			case "labels":
+			case "claim":
+				return mail.hear(tx, link, message);
+			case "query":
+			case "found":
+			case "draw":
+			case "lost":
+				return queries.hear(tx, link, message);
 		}
 	};
 }

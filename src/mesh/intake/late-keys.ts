@@ -1,7 +1,7 @@
 import { createJob } from "@/src/lib/scheduler";
 import { keysFitting, tagOf } from "@/src/protocol/wire/channel-packet";
 import { handlingOf, type PacketId } from "@/src/protocol/wire/packet";
-import { findPacket, headsBefore } from "@/src/stores/mesh/relay-packets";
+import { headsBefore } from "@/src/stores/mesh/relay-packets";
 import {
 	forgetTried,
 	markTried,
@@ -11,11 +11,11 @@ import type { Transaction } from "@/src/stores/transaction";
 import { LATE_KEYS } from "../limits";
 import type { Relay } from "../relay";
 import type { ChannelKey } from "../types";
-import { present } from "./opening";
+import { reopen } from "./reopening";
 
 /** Opens the carried packets that came before their key did. */
 export function watchForLateKeys(relay: Relay): void {
-	const { crypto, keyIndex, lifetime, scope, tombstones, storage } = relay;
+	const { crypto, keyIndex, scope, storage } = relay;
 
 	async function untried(tx: Transaction): Promise<ChannelKey[]> {
 		const tried = await triedKeys(tx);
@@ -45,15 +45,6 @@ export function watchForLateKeys(relay: Relay): void {
 		return found.reverse();
 	}
 
-	async function reopen(tx: Transaction, id: PacketId): Promise<void> {
-		const packet = await findPacket(tx, id);
-		const remaining = (packet?.expiresAt ?? 0) - lifetime.now();
-		if (!scope.open || !packet?.source || remaining <= 0) return;
-		const link = { id: packet.source, challenge: null };
-		const verdict = await present(relay, tx, { ...packet, remaining }, link);
-		if (verdict.fate === "home") await tombstones.end(tx, packet, verdict);
-	}
-
 	// Keys count as tried only at the end, so a kill or a failure repeats the search.
 	const tryKeys = createJob(relay, "trying new keys", async () => {
 		const keys = await storage.transact(untried);
@@ -61,7 +52,7 @@ export function watchForLateKeys(relay: Relay): void {
 		const failures: unknown[] = [];
 		for (const id of await carriedUnder(keys))
 			await storage
-				.transact((tx) => reopen(tx, id))
+				.transact((tx) => reopen(relay, tx, id))
 				.catch((error) => failures.push(error));
 		if (failures.length > 0) throw failures[0];
 		const ids = keys.map((key) => key.id);

@@ -1,14 +1,13 @@
 import { giveReceipts } from "@/src/mesh/relay/tombstones";
 import type { Offer, Receipt } from "@/src/protocol/wire/messages";
-import {
-	gradeOf,
-	isBulkGrade,
-	type PacketId,
-} from "@/src/protocol/wire/packet";
+import { gradeOf, type PacketId } from "@/src/protocol/wire/packet";
 import { offersOfNote } from "@/src/stores/mesh/offers";
-import { findPacket, heldAmong } from "@/src/stores/mesh/relay-packets";
+import {
+	findPacket,
+	heldAmong,
+	keepToTheEnd,
+} from "@/src/stores/mesh/relay-packets";
 import type { Reader, Transaction } from "@/src/stores/transaction";
-import { Priority } from "@/src/transport/types";
 import type { Link } from "../links/link";
 import type { Outbox } from "../outbox";
 import type { Relay } from "../relay";
@@ -27,17 +26,18 @@ export async function siftKnown(
 	const taken: PacketId[] = [];
 
 	for (const offer of await offersOfNote(tx, [...distinct.values()])) {
-		const { id, heldHops, secret, channel } = offer;
+		const { id, heldHops, reach, secret, channel } = offer;
 		// Knowing a former contact's packet would let them recognise this phone.
 		const settled =
 			offer.settled && (channel === null || keyIndex.has(channel));
 		if (heldHops !== null) {
 			if (heldHops === 0) await outbox.taken(tx, id);
 			if (offer.hops === 0) taken.push(id);
+			if (offer.passing) await keepToTheEnd(tx, id);
 			// A shorter way here leaves the packet more hops for going on.
 			const hops = Math.min(heldHops, offer.hops + 1);
 			if (!offer.spread || hops < heldHops)
-				await forwarding.spread(tx, { id, hops }, link);
+				await forwarding.spread(tx, { id, hops, reach }, link);
 		} else if (!settled) unknown.push(offer);
 		else if (secret) receipts.push({ id, secret });
 	}
@@ -59,13 +59,15 @@ export async function answerWant(
 	const gone: PacketId[] = [];
 	for (const id of new Set(ids)) {
 		const packet = held.find((each) => each.id === id);
-		const priority = isBulkGrade(gradeOf(id))
-			? Priority.carried
-			: Priority.text;
 		const served =
 			packet?.spread &&
 			!(packet.source === null && (await outbox.goesDirectly(db, id, link))) &&
-			sendQueue.serve(link, priority, (reader) => findPacket(reader, id));
+			sendQueue.serve(
+				link,
+				gradeOf(id),
+				(reader) => findPacket(reader, id),
+				id,
+			);
 		if (!served) gone.push(id);
 	}
 	if (gone.length > 0) void link.say({ type: "gone", ids: gone });

@@ -1,7 +1,7 @@
 import { BoundedMap } from "@/src/lib/bounded-map";
 import type { Datagrams } from "@/src/mesh/datagrams";
 import { giveReceipts } from "@/src/mesh/relay/tombstones";
-import { tagOf, unlocks } from "@/src/protocol/wire/channel-packet";
+import { bundleOf, tagOf, unlocks } from "@/src/protocol/wire/channel-packet";
 import type { Receipt } from "@/src/protocol/wire/messages";
 import {
 	handlingOf,
@@ -57,14 +57,17 @@ export function createPacketIntake(
 	};
 
 	const takeRelayed: Take = async (tx, link, id, packet, path) => {
+		// A piece that was drawn twice is no offer to carry it.
+		if (bundleOf(packet.content) && (await findHead(tx, id))) return;
 		const offer = { id, hops: packet.hops - 1 };
 		const [unknown] = await siftKnown(relay, outbox, tx, link, [offer]);
 		const verdict = unknown && (await present(relay, tx, packet, link));
 		if (verdict?.fate === "home") {
 			const { secret, channel } = verdict;
 			await tombstones.remember(tx, { id, secret, channel });
+			const others = fetcher.holders(id).map((holder) => holder.link);
 			tx.afterCommit(() => {
-				for (const holder of new Set([link, ...fetcher.arrived(id)]))
+				for (const holder of new Set([link, ...others]))
 					giveReceipts(holder, [{ id, secret }]);
 			});
 		} else if (verdict?.fate === "onward") {

@@ -51,10 +51,11 @@ export class Link extends Scope {
 			this.close();
 	}
 
-	offerAll(offers: Offer[], priority?: Priority): void {
+	offerAll(type: "offer" | "stock", offers: Offer[]): void {
+		const priority = type === "stock" ? Priority.text : Priority.control;
 		for (let from = 0; from < offers.length; from += MAX_ENTRIES) {
 			const some = offers.slice(from, from + MAX_ENTRIES);
-			void this.say({ type: "offer", offers: some }, priority);
+			void this.say({ type, offers: some }, priority);
 		}
 	}
 
@@ -67,7 +68,7 @@ export class Link extends Scope {
 	private release(offers: Offer[]): void {
 		this.gathered = null;
 		if (offers.length === 0) return;
-		this.offerAll(offers);
+		this.offerAll("offer", offers);
 		const next: Offer[] = [];
 		this.gathered = next;
 		this.after(OFFERS_GATHERED_FOR, () => this.release(next));

@@ -28,7 +28,7 @@ export interface Neighbourhood {
 	link(id: PeerId | null | undefined): Link | undefined;
 	proving(channel: Channel): Link[];
 	greet(link: Link): void;
-	/** Ignores all but hello, presence and proofs. */
+	/** Ignores all but hello, presence, hints and proofs. */
 	hear(link: Link, message: LinkMessage): void;
 	onMet(listener: (link: Link) => void): Unsubscribe;
 	onProved(listener: (channel: Channel) => void): Unsubscribe;
@@ -129,8 +129,10 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 			} else if (message.type === "presence" && link.theirChallenge) {
 				link.presence = message.presence;
 				if (link.met) publish();
+			} else if (message.type === "hints") {
+				recognition.hear(link, message.type, message.proofs);
 			} else if (message.type === "proofs" && link.presence) {
-				recognition.hear(link, message.proofs);
+				recognition.hear(link, message.type, message.proofs);
 				if (link.met) return;
 				link.met = true;
 				link.turn = freeTurn();

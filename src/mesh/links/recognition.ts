@@ -1,24 +1,26 @@
 import {
+	checkProofs,
+	type ListKind,
 	makeProofs,
 	type Proofs,
-	readProofs,
 } from "@/src/protocol/wire/proofs";
 import type { Context } from "../context";
 import type { Channel, ChannelKey } from "../types";
 import { type Link, perLink } from "./link";
 
 interface Recognition {
-	/** Sends this phone's proofs. */
+	/** Sends this phone's hints and, once the neighbour's have come, its proofs. */
 	prove(link: Link): void;
-	/** Takes the neighbour's proofs in place of its earlier ones. */
-	hear(link: Link, proofs: Proofs): void;
-	/** Reads the neighbour's last proofs again, now that keys have come or gone. */
+	/** Takes one of the neighbour's lists in place of its earlier one. */
+	hear(link: Link, kind: ListKind, proofs: Proofs): void;
+	/** Reads the neighbour's last lists again, now that keys have come or gone. */
 	review(link: Link, added: readonly ChannelKey[]): void;
 }
 
-interface Heard {
-	proves(key: Uint8Array): boolean;
-	keyIds: number[];
+interface Heard
+	extends Partial<Record<ListKind, (key: Uint8Array) => boolean>> {
+	/** The keys that its hints fit, some perhaps by chance. */
+	hintedIds: number[];
 }
 
 /** Keeps `link.channels` true, and reports each change with the channels gained. */
@@ -26,15 +28,18 @@ export function createRecognition(
 	{ crypto, keyIndex }: Context,
 	changed: (gained: Channel[]) => void,
 ): Recognition {
-	const heardOn = perLink((): Heard => ({ proves: () => false, keyIds: [] }));
+	const heardOn = perLink((): Heard => ({ hintedIds: [] }));
+	const hintedOn = (link: Link): ChannelKey[] =>
+		heardOn(link).hintedIds.flatMap((id) => keyIndex.byId(id) ?? []);
 
 	function review(link: Link, added: readonly ChannelKey[]): void {
 		const heard = heardOn(link);
-		const proved = [
-			...heard.keyIds.flatMap((id) => keyIndex.byId(id) ?? []),
-			...added.filter((key) => !key.shared && heard.proves(key.inbound)),
+		const hinted = [
+			...hintedOn(link),
+			...added.filter((key) => !key.shared && heard.hints?.(key.inbound)),
 		];
-		heard.keyIds = proved.map((key) => key.id);
+		heard.hintedIds = hinted.map((key) => key.id);
+		const proved = hinted.filter((key) => heard.proofs?.(key.inbound));
 		const channels = [...new Set(proved.map((key) => key.channel))];
 		const gained = channels.filter((name) => !link.channels.includes(name));
 		if (gained.length === 0 && channels.length === link.channels.length) return;
@@ -43,27 +48,45 @@ export function createRecognition(
 		changed(gained);
 	}
 
+	function list(link: Link, type: ListKind, keys: readonly ChannelKey[]): void {
+		if (!link.theirChallenge || !link.open) return;
+		const proofs = makeProofs(
+			crypto,
+			{ prover: link.challenge, verifier: link.theirChallenge },
+			keys.map((key) => key.outbound),
+			type,
+		);
+		void link.say({ type, proofs });
+	}
+
+	function answerHints(link: Link): void {
+		if (heardOn(link).hints)
+			list(
+				link,
+				"proofs",
+				hintedOn(link).filter((key) => key.provesLinks),
+			);
+	}
+
 	return {
 		review,
 		prove(link) {
-			if (!link.theirChallenge || !link.open) return;
-			const proofs = makeProofs(
-				crypto,
-				{ prover: link.challenge, verifier: link.theirChallenge },
-				keyIndex.proving().map((key) => key.outbound),
-			);
-			void link.say({ type: "proofs", proofs });
+			list(link, "hints", keyIndex.proving());
+			answerHints(link);
 		},
-		hear(link, proofs) {
+		hear(link, kind, proofs) {
 			if (!link.theirChallenge) return;
 			const heard = heardOn(link);
-			heard.keyIds = [];
-			heard.proves = readProofs(
+			heard[kind] = checkProofs(
 				crypto,
 				{ prover: link.theirChallenge, verifier: link.challenge },
 				proofs,
+				kind,
 			);
+			if (kind === "proofs") return review(link, []);
+			heard.hintedIds = [];
 			review(link, keyIndex.all());
+			answerHints(link);
 		},
 	};
 }

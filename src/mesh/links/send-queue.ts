@@ -2,7 +2,8 @@ import { logFor } from "@/src/lib/logger";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Context } from "@/src/mesh/context";
 import { FEED, receiptPatience } from "@/src/mesh/limits";
-import type { Packet } from "@/src/protocol/wire/packet";
+import { WORTH, type Worth } from "@/src/mesh/worth";
+import type { Packet, PacketId } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
 import type { Reader } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
@@ -24,9 +25,16 @@ interface Job {
 	written?(bytes: number): void;
 }
 
+interface WantedJob extends Job {
+	rank: number;
+	id?: PacketId;
+}
+
 interface Lane {
 	pushed: Job[];
-	wanted: Job[];
+	/** Oldest first. */
+	wanted: WantedJob[];
+	served: number;
 	/** Handed to the transport, and not yet written. */
 	bytes: number;
 	loading: boolean;
@@ -35,7 +43,9 @@ interface Lane {
 /** Moves packets from disk to links no faster than the links take them. */
 export interface SendQueue {
 	/** Queues a packet that the neighbour asked for. False if it has asked for too many. */
-	serve(link: Link, priority: Priority, load: Load): boolean;
+	serve(link: Link, worth: Worth, load: Load, id?: PacketId): boolean;
+	/** The neighbour gets this packet some other way, so an earlier request for it lapses. */
+	forget(link: Link, id: PacketId): void;
 	/**
 	 * Sends a packet unasked, ahead of those asked for. Unless cancelled, calls
 	 * `onSilence` once: when its receipt is overdue, or the link has gone.
@@ -48,12 +58,26 @@ export interface SendQueue {
 	): Unsubscribe;
 }
 
+function nextWanted(lane: Lane): Job | undefined {
+	const ranks = lane.wanted.map(({ rank }) => rank);
+	if (ranks.length === 0) return undefined;
+	const isFairTurn = ++lane.served % FEED.fairTurn === 0;
+	const place = isFairTurn ? 0 : ranks.indexOf(Math.min(...ranks));
+	return lane.wanted.splice(place, 1)[0];
+}
+
 export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 	const lanesOf = perLink((): Lane[] => []);
 
 	function laneOf(link: Link, priority: Priority): Lane {
 		const lanes = lanesOf(link);
-		lanes[priority] ??= { pushed: [], wanted: [], bytes: 0, loading: false };
+		lanes[priority] ??= {
+			pushed: [],
+			wanted: [],
+			served: 0,
+			bytes: 0,
+			loading: false,
+		};
 		return lanes[priority];
 	}
 
@@ -76,7 +100,7 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 		const lane = laneOf(link, priority);
 		const room = priority < Priority.media ? FEED.textWindow : FEED.mediaWindow;
 		if (!link.open || lane.loading || lane.bytes >= room) return;
-		const job = lane.pushed.shift() ?? lane.wanted.shift();
+		const job = lane.pushed.shift() ?? nextWanted(lane);
 		if (!job) return;
 		lane.loading = true;
 		const packet = await storage.transact(job.load).catch((error) => {
@@ -95,12 +119,17 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 	}
 
 	return {
-		serve(link, priority, load) {
+		serve(link, worth, load, id) {
+			const { rank, priority } = WORTH[worth];
 			const { wanted } = laneOf(link, priority);
 			if (wanted.length >= FEED.wanted) return false;
-			wanted.push({ load });
+			wanted.push({ load, rank, id });
 			void feed(link, priority);
 			return true;
+		},
+		forget(link, id) {
+			for (const lane of Object.values(lanesOf(link)))
+				lane.wanted = lane.wanted.filter((job) => job.id !== id);
 		},
 		push(link, priority, load, onSilence) {
 			let waiting = true;

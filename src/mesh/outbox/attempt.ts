@@ -1,12 +1,13 @@
 import { backOff } from "@/src/lib/back-off";
 import { isBulk } from "@/src/protocol/wire/packet";
 import type { OutboxRow } from "@/src/stores/mesh/outbox";
+import { findHead } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import { directLinks } from "../addressing";
-import { RETRY, receiptPatience } from "../limits";
+import { BUNDLES, RETRY, receiptPatience } from "../limits";
 import type { Relay } from "../relay";
-import { audienceOf, sendingKeyOf } from "./audience";
+import { audienceOf, bundleOfRow, sendingKeyOf } from "./audience";
 import { dropCopy, launchCopy } from "./copies";
 import type { Direct } from "./direct";
 
@@ -31,7 +32,11 @@ function retryLater({ lifetime }: Relay, row: OutboxRow): Outcome {
  * one that was refused or spoiled. Receipts for other packets make that likely.
  */
 function nextCopyAt(row: OutboxRow, heardAt = -1): number {
-	const blindly = row.copiedAt + RETRY.copyLasts;
+	// Media costs every carrier too much to be sealed again on the off chance.
+	const blindly =
+		row.priority >= Priority.media
+			? row.expiresAt
+			: row.copiedAt + RETRY.copyLasts;
 	if (heardAt < row.copiedAt) return blindly;
 	const earliest =
 		row.copiedAt + backOff(row.copies, { ...RETRY, longest: RETRY.copyLasts });
@@ -76,6 +81,33 @@ async function throughRelays(
 	return retryLater(relay, row);
 }
 
+/**
+ * Keeps a bundle's piece for those who draw it, and then offers it to carriers for those
+ * who have not. Null for any other row, and once this one is on offer.
+ */
+async function keepForDrawing(
+	relay: Relay,
+	tx: Transaction,
+	row: OutboxRow,
+): Promise<Outcome | null> {
+	const { flows, forwarding, lifetime, neighbourhood } = relay;
+	const bundle = bundleOfRow(row);
+	if (!bundle || bundle.everywhere || !sendingKeyOf(relay, row)) return null;
+	const { drawn, undrawn } = BUNDLES.carriersAfter;
+	const held = row.copyId && (await findHead(tx, row.copyId));
+	if (!held) {
+		if (neighbourhood.links().length === 0) return REST;
+		await launchCopy(relay, tx, row, "kept");
+		return { dueAt: lifetime.now() + undrawn };
+	}
+	if (held.spread) return null;
+	const dueAt =
+		row.copiedAt + (row.relayed || flows.has(bundle.name) ? drawn : undrawn);
+	if (lifetime.now() < dueAt) return { dueAt };
+	await forwarding.spread(tx, held);
+	return retryLater(relay, row);
+}
+
 /** Does whatever would now bring an outbox row nearer to its audience. */
 export async function attempt(
 	relay: Relay,
@@ -89,8 +121,10 @@ export async function attempt(
 		await dropCopy(relay, tx, row);
 		return { dueAt: 0 };
 	}
+	if (row.expiresAt <= now) return REST;
+	const kept = await keepForDrawing(relay, tx, row);
+	if (kept) return kept;
 	const idle =
-		row.expiresAt <= now ||
 		(row.relayed && !row.confirm) ||
 		(row.channel !== null && !sendingKeyOf(relay, row)) ||
 		neighbourhood.links().length === 0;

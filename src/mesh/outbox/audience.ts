@@ -1,3 +1,4 @@
+import { type BundlePlace, readBundleField } from "@/src/protocol/wire/bundles";
 import { receiptSecret } from "@/src/protocol/wire/channel-packet";
 import type { PacketId } from "@/src/protocol/wire/packet";
 import type { AwaitedReceipt } from "@/src/stores/mesh/awaited-receipts";
@@ -12,6 +13,10 @@ export function audienceOf(row: OutboxRow): Audience {
 	const pinnedKey = row.pinnedKey ?? undefined;
 	if (channel !== null) return { kind: "channel", channel, via, pinnedKey };
 	return publicKey ? { kind: "sealed", publicKey, via } : { kind: "public" };
+}
+
+export function bundleOfRow({ bundle }: OutboxRow): BundlePlace | undefined {
+	return bundle ? readBundleField(bundle) : undefined;
 }
 
 export function sendingKeyOf(

@@ -1,15 +1,19 @@
 import { receiptExpiry } from "@/src/mesh/relay/tombstones";
-import { tagOf } from "@/src/protocol/wire/channel-packet";
+import { receiptSecret, tagOf } from "@/src/protocol/wire/channel-packet";
 import { packetId } from "@/src/protocol/wire/packet";
 import { awaitReceipt } from "@/src/stores/mesh/awaited-receipts";
 import { noteCopy, type OutboxRow, payloadOf } from "@/src/stores/mesh/outbox";
-import { removePacket, storePacket } from "@/src/stores/mesh/relay-packets";
+import {
+	findHead,
+	removePacket,
+	storePacket,
+} from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
-import { seal } from "../addressing";
+import { ownEndingKey, seal } from "../addressing";
 import { RECEIPTS } from "../limits";
 import type { Relay } from "../relay";
 import type { Way } from "../relay/forwarding";
-import { audienceOf, receiptFor, sendingKeyOf } from "./audience";
+import { audienceOf, bundleOfRow, receiptFor, sendingKeyOf } from "./audience";
 
 /** Takes a row's copy out of the relay store. */
 export async function dropCopy(
@@ -24,15 +28,27 @@ export async function dropCopy(
 	tx.afterCommit(() => forwarding.forget(copyId));
 }
 
+/** Gives the receipt that nobody else can give for a copy on a shared channel, so that relays drop it. */
+export async function endSharedCopy(
+	relay: Relay,
+	tx: Transaction,
+	{ copyId, channel }: OutboxRow,
+): Promise<void> {
+	const held = copyId && (await findHead(tx, copyId));
+	if (!held || channel === null) return;
+	const secret = receiptSecret(relay.crypto, held.head, ownEndingKey(relay));
+	await relay.tombstones.end(tx, held, { secret, channel });
+}
+
 /**
- * Seals a row for relays, in place of any earlier copy, and sends it one way
- * or offers it to all. In the store it looks to neighbours like any carried packet.
+ * Seals a row for relays, in place of any earlier copy, and sends it one way, keeps it
+ * for those who draw it, or offers it to all. In the store it looks to neighbours like any carried packet.
  */
 export async function launchCopy(
 	relay: Relay,
 	tx: Transaction,
 	row: OutboxRow,
-	way: Way | undefined,
+	way: Way | "kept" | undefined,
 ): Promise<void> {
 	const { crypto, forwarding, lifetime, routes } = relay;
 	const { expiresAt, priority } = row;
@@ -41,7 +57,12 @@ export async function launchCopy(
 	const payload = await payloadOf(tx, row.id);
 	const content =
 		payload &&
-		seal(relay, audienceOf(row), payload, { store: true, link: null });
+		seal(relay, audienceOf(row), payload, {
+			store: true,
+			link: null,
+			worth: row.worth ?? undefined,
+			bundle: bundleOfRow(row),
+		});
 	if (!content) return;
 	const id = packetId(crypto, content);
 	const key = sendingKeyOf(relay, row)?.id ?? null;
@@ -58,6 +79,7 @@ export async function launchCopy(
 	await noteCopy(tx, row.id, { id, key, at });
 	if (receipt)
 		await awaitReceipt(tx, receipt, receiptExpiry(expiresAt), RECEIPTS.awaited);
+	if (way === "kept") return;
 	const onSilence = (): void => {
 		if (row.channel !== null) routes.doubt(row.channel, at);
 	};

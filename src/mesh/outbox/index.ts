@@ -1,4 +1,5 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
+import { bundleField } from "@/src/protocol/wire/bundles";
 import type { Receipt } from "@/src/protocol/wire/messages";
 import type { PacketId } from "@/src/protocol/wire/packet";
 import {
@@ -25,11 +26,11 @@ import type { Relay } from "../relay";
 import type { Way } from "../relay/forwarding";
 import type { Mesh, Progress } from "../types";
 import { hideAuthorship } from "./authorship";
-import { dropCopy } from "./copies";
+import { dropCopy, endSharedCopy } from "./copies";
 import { startDispatch } from "./dispatch";
 
 /** This phone's own stored packets, from their writing to their end. */
-export interface Outbox extends Pick<Mesh, "send" | "cancel"> {
+export interface Outbox extends Pick<Mesh, "send" | "cancel" | "finish"> {
 	/** Another phone holds this packet. */
 	taken(tx: Transaction, id: PacketId): Promise<void>;
 	receipt(tx: Transaction, way: Way, receipt: Receipt): Promise<void>;
@@ -83,8 +84,9 @@ export function createOutbox(relay: Relay): Outbox {
 	}
 
 	return {
-		async send(tx, { audience, ref = null, ...sending }) {
+		async send(tx, { audience, ref = null, worth = null, bundle, ...sending }) {
 			for (const old of ref === null ? [] : await outboxRows(tx, "ref", ref)) {
+				if (bundle && old.bundle) return;
 				await withdraw(tx, old);
 				// Its receipt would say nothing about the new one.
 				await closeAccount(tx, old.id);
@@ -95,6 +97,8 @@ export function createOutbox(relay: Relay): Outbox {
 			await addToOutbox(tx, {
 				...sending,
 				ref,
+				worth,
+				bundle: bundle ? bundleField(bundle) : null,
 				expiresAt,
 				channel,
 				pinnedKey: key?.shared ? key.id : null,
@@ -116,6 +120,17 @@ export function createOutbox(relay: Relay): Outbox {
 			return rows.flatMap((row) => row.ref ?? []);
 		},
 
+		async finish(tx, ref) {
+			for (const row of await outboxRows(tx, "ref", ref)) {
+				await (row.pinnedKey === null ? dropCopy : endSharedCopy)(
+					relay,
+					tx,
+					row,
+				);
+				await removeFromOutbox(tx, row.id);
+			}
+		},
+
 		async taken(tx, id) {
 			const [row] = await outboxRows(tx, "copy_id", id);
 			if (!row || row.relayed) return;
@@ -132,7 +147,7 @@ export function createOutbox(relay: Relay): Outbox {
 			relay.routes.learn(awaited.channel, way);
 			const soon = lifetime.now() + RETRY.first;
 			if (await hastenChannel(tx, awaited.channel, soon))
-				tx.afterCommit(() => dispatch(soon));
+				tx.afterCommit(() => dispatch());
 		},
 
 		async owed(tx, stubs) {

@@ -4,7 +4,7 @@ import { createJob } from "@/src/lib/scheduler";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import type { SendQueue } from "@/src/mesh/links/send-queue";
 import type { Offer } from "@/src/protocol/wire/messages";
-import { gradeOf, MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
+import { gradeOf, type PacketId } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
 import {
 	findHead,
@@ -46,7 +46,12 @@ export interface Forwarding {
 	forget(id: PacketId): void;
 	/** Offers a spread packet to all but the links known to hold it. */
 	offer(packet: Offer, holders?: (Link | undefined)[]): void;
-	spread(tx: Transaction, packet: Offer, holder?: Link): Promise<void>;
+	/** Offers a held packet from now on, unless it has gone as far as it goes unasked. */
+	spread(
+		tx: Transaction,
+		packet: Offer & { reach: number },
+		holder?: Link,
+	): Promise<void>;
 }
 
 export function createForwarding(
@@ -69,7 +74,7 @@ export function createForwarding(
 	};
 
 	const spread: Forwarding["spread"] = async (tx, packet, holder) => {
-		if (packet.hops >= MAX_HOPS) return;
+		if (packet.hops >= packet.reach) return;
 		await markSpread(tx, packet.id, packet.hops);
 		tx.afterCommit(() => {
 			forget(packet.id);

@@ -6,6 +6,7 @@ import {
 	type Neighbourhood,
 } from "../links/neighbourhood";
 import { createFetcher, type Fetcher } from "./fetcher";
+import { createFlows, type Flows } from "./flows";
 import { createForwarding, type Forwarding } from "./forwarding";
 import { createRoutes, type Routes } from "./routes";
 import { createTombstones, type Tombstones } from "./tombstones";
@@ -18,6 +19,7 @@ export interface Relay extends Context {
 	forwarding: Forwarding;
 	tombstones: Tombstones;
 	routes: Routes;
+	flows: Flows;
 	/** Told each new expiry time. */
 	sweep: Job;
 }
@@ -32,6 +34,7 @@ export function createRelay(context: Context, sweep: Job): Relay {
 		sendQueue,
 		fetcher: createFetcher(context),
 		routes: createRoutes(context, neighbourhood),
+		flows: createFlows(context, neighbourhood, sendQueue),
 		forwarding,
 		tombstones: createTombstones(context, neighbourhood, forwarding, sweep),
 		sweep,

@@ -1,4 +1,5 @@
-import type { Offer } from "@/src/protocol/wire/messages";
+import { MAX_ENTRIES, type Offer } from "@/src/protocol/wire/messages";
+import { GRADES } from "@/src/protocol/wire/packet";
 import {
 	MAX_PREFIX_DIGITS,
 	type Range,
@@ -12,6 +13,7 @@ import {
 	type Tally,
 	tallyRange,
 } from "@/src/stores/mesh/ranges";
+import { SHELF_OF } from "@/src/stores/mesh/shelves";
 import type { Reader } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import type { Context } from "../context";
@@ -23,6 +25,17 @@ export interface Inventory {
 	tally(db: Reader, prefix: string): Promise<Tally>;
 	/** Of the ranges that differ, offers the small ones and splits the large. */
 	answer(db: Reader, link: Link, ranges: Range[]): Promise<void>;
+	answerNewest(
+		db: Reader,
+		link: Link,
+		asked: { grade: number; page: number },
+	): Promise<void>;
+}
+
+/** The splits end the answer, so they are sent even if there are none. */
+function reply(link: Link, offers: Offer[], splits: Split[]): void {
+	link.offerAll("stock", offers);
+	void link.say({ type: "split", splits }, Priority.text);
 }
 
 export function createInventory({ scope, storage }: Context): Inventory {
@@ -48,8 +61,6 @@ export function createInventory({ scope, storage }: Context): Inventory {
 			for (const { prefix, sum } of ranges) {
 				const mine = await tally(db, prefix);
 				if (mine.count === 0 || mine.sum === sum) continue;
-				if (prefix === "" && mine.count > SURVEY.newestFirstAbove)
-					offers.push(...(await newestOffers(db, SURVEY.newest)));
 				const most = sum === 0 ? SURVEY.listedToEmpty : SURVEY.listed;
 				if (mine.count > most && prefix.length < MAX_PREFIX_DIGITS) {
 					splits.push({ prefix, sums: mine.sums });
@@ -60,8 +71,15 @@ export function createInventory({ scope, storage }: Context): Inventory {
 				const onlyMissing = all.find(({ id }) => weightOf(id) === excess);
 				offers.push(...(onlyMissing ? [onlyMissing] : all));
 			}
-			link.offerAll(offers, Priority.text);
-			void link.say({ type: "split", splits }, Priority.text);
+			reply(link, offers, splits);
+		},
+		async answerNewest(db, link, asked) {
+			const grade = GRADES[asked.grade];
+			const skipped = asked.page * MAX_ENTRIES;
+			const offers = grade
+				? await newestOffers(db, SHELF_OF[grade], MAX_ENTRIES, skipped)
+				: [];
+			reply(link, offers, []);
 		},
 	};
 }

@@ -1,63 +1,102 @@
 import { backOff } from "@/src/lib/back-off";
 import type { Unsubscribe } from "@/src/lib/watchable";
-import { MAX_RANGES } from "@/src/protocol/wire/messages";
-import { gradeOf } from "@/src/protocol/wire/packet";
+import {
+	type LinkMessage,
+	MAX_PAGES,
+	MAX_RANGES,
+} from "@/src/protocol/wire/messages";
+import { GRADES, type Grade, gradeOf } from "@/src/protocol/wire/packet";
 import type { Range, Split } from "@/src/protocol/wire/ranges";
 import type { Reader } from "@/src/stores/transaction";
-import type { Context } from "../context";
 import { RETRY, ROTATION_PERIOD, SURVEY } from "../limits";
 import { type Link, perLink } from "../links/link";
-import type { Neighbourhood } from "../links/neighbourhood";
-import type { Fetcher } from "./fetcher";
+import type { Relay } from ".";
 import type { Inventory } from "./inventory";
+
+const NEWEST_FIRST: readonly Grade[] = ["sos", "text", "post"];
+
+/** With a `page`, the range is a whole grade, and is listed newest first. */
+interface Step extends Range {
+	page?: number;
+}
 
 /** One phone's walk through the ranges in which a neighbour's store differs from its own. */
 interface Walk {
 	/** In ID order, each with this phone's sum. */
-	pending: Range[];
-	asked: string[];
+	pending: Step[];
+	asked: Step[];
+	/** Packets that this phone lacks in the answer so far. */
+	lacked: number;
+	/** The grades in which it has been found far behind. */
+	behindIn: Grade[];
 	cancelPatience?: Unsubscribe;
 	cancelRepeat: Unsubscribe | null;
 	repeats: number;
 }
 
-/**
- * Surveys each neighbour on meeting, at each rotation, and after missing
- * something of theirs. Returns what takes their answers.
- */
+interface Surveys {
+	/** The neighbour has listed so many packets that this phone lacks. */
+	noteLacked(link: Link, count: number): void;
+	/** Takes the end of the neighbour's answer. */
+	takeSplits(db: Reader, link: Link, splits: Split[]): Promise<void>;
+}
+
+/** Surveys each neighbour on meeting, at each rotation, and after missing something of theirs. */
 export function startSurveys(
-	context: Context,
-	neighbourhood: Neighbourhood,
-	fetcher: Fetcher,
+	relay: Relay,
 	inventory: Inventory,
-): (db: Reader, link: Link, splits: Split[]) => Promise<void> {
+	lookForMail: (link: Link) => void,
+): Surveys {
+	const { fetcher, neighbourhood } = relay;
 	const walkOf = perLink(
-		(): Walk => ({ pending: [], asked: [], cancelRepeat: null, repeats: 0 }),
+		(): Walk => ({
+			pending: [],
+			asked: [],
+			lacked: 0,
+			behindIn: [],
+			cancelRepeat: null,
+			repeats: 0,
+		}),
 	);
 
-	function step(link: Link): void {
+	function ask(link: Link, steps: Step[], question: LinkMessage): void {
 		const walk = walkOf(link);
-		if (walk.asked.length > 0) return;
-		const ranges = walk.pending
-			.filter(({ prefix }) => !prefix || fetcher.hasRoom(link, gradeOf(prefix)))
-			.slice(0, MAX_RANGES);
-		if (ranges.length === 0) return;
-		walk.pending = walk.pending.filter((range) => !ranges.includes(range));
-		walk.asked = ranges.map((range) => range.prefix);
-		void link.say({ type: "survey", ranges });
+		walk.pending = walk.pending.filter((each) => !steps.includes(each));
+		walk.asked = steps;
+		walk.lacked = 0;
+		void link.say(question);
 		walk.cancelPatience = link.after(SURVEY.patience, () => {
 			walk.asked = [];
 			repeatSoon(link);
 		});
 	}
 
+	function step(link: Link): void {
+		const walk = walkOf(link);
+		if (walk.asked.length > 0) return;
+		const open = walk.pending.filter(
+			({ prefix }) => !prefix || fetcher.hasRoom(link, gradeOf(prefix)),
+		);
+		const [first] = open;
+		if (first?.page !== undefined) {
+			const grade = GRADES.indexOf(gradeOf(first.prefix));
+			ask(link, [first], { type: "newest", grade, page: first.page });
+		} else if (first) {
+			const ranges = open
+				.filter(({ page }) => page === undefined)
+				.slice(0, MAX_RANGES);
+			ask(link, ranges, { type: "survey", ranges });
+		}
+	}
+
 	function begin(link: Link): void {
-		context.later("surveying", async (db) => {
+		relay.later("surveying", async (db) => {
 			const { sum } = await inventory.tally(db, "");
 			const walk = walkOf(link);
 			walk.cancelRepeat?.();
 			walk.cancelRepeat = null;
-			walk.pending = [{ prefix: "", sum }];
+			const pages = walk.pending.filter(({ page }) => page !== undefined);
+			walk.pending = [{ prefix: "", sum }, ...pages];
 			step(link);
 		});
 	}
@@ -70,32 +109,72 @@ export function startSurveys(
 		);
 	}
 
+	/** The next page, or else the walk through what the pages have left. */
+	async function afterPage(
+		db: Reader,
+		link: Link,
+		prefix: string,
+		page: number,
+	): Promise<Step[]> {
+		const { sum } = await inventory.tally(db, prefix);
+		const goOn =
+			walkOf(link).lacked >= SURVEY.newOnAPage && page + 1 < MAX_PAGES;
+		return [goOn ? { prefix, sum, page: page + 1 } : { prefix, sum }];
+	}
+
+	/** The parts that differ or, the first time that nearly all of a grade's do, its newest. */
+	async function afterSplit(
+		db: Reader,
+		link: Link,
+		{ prefix, sums: theirs }: Split,
+	): Promise<Step[]> {
+		const mine = await inventory.tally(db, prefix);
+		const parts = mine.sums.flatMap((sum, digit) =>
+			theirs[digit] === 0 || theirs[digit] === sum
+				? []
+				: { prefix: prefix + digit.toString(16), sum },
+		);
+		const grade = gradeOf(prefix);
+		const { behindIn } = walkOf(link);
+		const farBehind = prefix.length === 1 && parts.length >= SURVEY.farBehind;
+		if (!farBehind || !NEWEST_FIRST.includes(grade) || behindIn.includes(grade))
+			return parts;
+		behindIn.push(grade);
+		if (grade === "text") lookForMail(link);
+		return [{ prefix, sum: mine.sum, page: 0 }];
+	}
+
 	fetcher.onRoom(step);
 	neighbourhood.onMet((link) => {
 		link.missed.on(() => repeatSoon(link));
 		begin(link);
 	});
-	context.rotation.discoveryId.watch(() => {
+	relay.rotation.discoveryId.watch(() => {
 		for (const link of neighbourhood.links()) {
 			walkOf(link).repeats = 0;
 			begin(link);
 		}
 	});
 
-	return async (db, link, splits) => {
-		const walk = walkOf(link);
-		for (const prefix of walk.asked) {
-			const theirs = splits.find((split) => split.prefix === prefix)?.sums;
-			if (!theirs) continue;
-			const { sums } = await inventory.tally(db, prefix);
-			sums.forEach((sum, digit) => {
-				if (theirs[digit] !== 0 && theirs[digit] !== sum)
-					walk.pending.push({ prefix: prefix + digit.toString(16), sum });
-			});
-		}
-		walk.pending.sort((a, b) => (a.prefix < b.prefix ? -1 : 1));
-		walk.asked = [];
-		walk.cancelPatience?.();
-		step(link);
+	return {
+		noteLacked(link, count) {
+			walkOf(link).lacked += count;
+		},
+		async takeSplits(db, link, splits) {
+			const walk = walkOf(link);
+			const next: Step[] = [];
+			for (const { prefix, page } of walk.asked) {
+				const split = splits.find((each) => each.prefix === prefix);
+				if (page !== undefined)
+					next.push(...(await afterPage(db, link, prefix, page)));
+				else if (split) next.push(...(await afterSplit(db, link, split)));
+			}
+			const waiting = new Set(walk.pending.map(({ prefix }) => prefix));
+			walk.pending.push(...next.filter(({ prefix }) => !waiting.has(prefix)));
+			walk.pending.sort((a, b) => (a.prefix < b.prefix ? -1 : 1));
+			walk.asked = [];
+			walk.cancelPatience?.();
+			step(link);
+		},
 	};
 }

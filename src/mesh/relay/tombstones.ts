@@ -67,11 +67,15 @@ export function createTombstones(
 
 	return {
 		remember,
-		async end(tx, { id, hops, source, spread }, { secret, channel, from }) {
+		async end(tx, held, { secret, channel, from }) {
+			const { id, hops, source, bundle } = held;
 			const upstream = neighbourhood.link(source);
+			// Any neighbour may have drawn a piece of a bundle.
+			const spread = held.spread || bundle !== null;
 			await removePacket(tx, id);
 			if (spread || source !== null) {
-				const owed = hops === 1 && !upstream && channel === undefined;
+				const owed =
+					hops === 1 && !upstream && !bundle && channel === undefined;
 				await remember(tx, { id, secret, channel: channel ?? null }, owed);
 			}
 			tx.afterCommit(() => {

@@ -1,11 +1,18 @@
 import { concatBytes, equalBytes } from "@noble/ciphers/utils.js";
 import { type Crypto, NONCE_BYTES } from "@/src/protocol/crypto";
+import { type BundlePlace, bundleField, readBundleField } from "./bundles";
+import { markFor } from "./labels";
 import {
+	channelHeadLength,
 	handlingOf,
+	hasMark,
 	LOCK_BYTES,
+	MARK_BYTES,
+	packetId,
 	SALT_BYTES,
 	TAG_BYTES,
 	typeByte,
+	withoutMark,
 } from "./packet";
 import { pad, unpad } from "./padding";
 
@@ -44,11 +51,17 @@ export function tagOf(head: Uint8Array): Uint8Array {
 	return head.slice(1, SALT_AT);
 }
 
+export function bundleOf(content: Uint8Array): BundlePlace | null {
+	return handlingOf(content).variant === "bundled"
+		? readBundleField(content.subarray(HEAD_BYTES))
+		: null;
+}
+
 function saltOf(head: Uint8Array): Uint8Array {
 	return head.subarray(SALT_AT, LOCK_AT);
 }
 
-/** Only the two ends of a channel can work this out. */
+/** Whoever shows this ends the packet on every relay. */
 export function receiptSecret(
 	crypto: Crypto,
 	head: Uint8Array,
@@ -94,30 +107,46 @@ interface ChannelSealing {
 	key: Uint8Array;
 	tag: Uint8Array;
 	store: boolean;
-	/** False gives a lock that nobody can open, so that no member can end a group's packet. */
-	confirmable: boolean;
+	/** Its holders can end the packet. By default `key`; in a group, one that only the author has. */
+	endingKey?: Uint8Array;
+	/** Whether the recipient can pick it out by its mark. If not, the mark is random. */
+	marked?: boolean;
+	bundle?: BundlePlace | null;
 	/** A neighbour's challenge makes a packet that opens on that link alone; null, one for relays. */
 	challenge: Uint8Array | null;
+}
+
+function makeHead(
+	crypto: Crypto,
+	{ key, tag, store, endingKey = key, bundle, challenge }: ChannelSealing,
+): Uint8Array {
+	const variant = bundle ? "bundled" : undefined;
+	const start = concatBytes(
+		typeByte({ kind: "channel", variant, store, relay: challenge === null }),
+		tag,
+		crypto.random(SALT_BYTES),
+	);
+	if (!store) return start;
+	const lock = lockFor(crypto, start, receiptSecret(crypto, start, endingKey));
+	return concatBytes(start, lock, ...(bundle ? [bundleField(bundle)] : []));
 }
 
 export function sealForChannel(
 	crypto: Crypto,
 	payload: Uint8Array,
-	{ key, tag, store, confirmable, challenge }: ChannelSealing,
+	sealing: ChannelSealing,
 ): Uint8Array {
-	let head: Uint8Array = concatBytes(
-		typeByte({ kind: "channel", store, relay: challenge === null }),
-		tag,
-		crypto.random(SALT_BYTES),
-	);
-	if (store) {
-		const lock = confirmable
-			? lockFor(crypto, head, receiptSecret(crypto, head, key))
-			: crypto.random(LOCK_BYTES);
-		head = concatBytes(head, lock);
-	}
-	const nonce = nonceFor(crypto, head, challenge);
-	return concatBytes(head, crypto.encrypt("packet", pad(payload), nonce, key));
+	const head = makeHead(crypto, sealing);
+	const nonce = nonceFor(crypto, head, sealing.challenge);
+	const sealed = crypto.encrypt("packet", pad(payload), nonce, sealing.key);
+	if (!hasMark(head)) return concatBytes(head, sealed);
+	const content = concatBytes(head, sealed, crypto.random(MARK_BYTES));
+	if (sealing.marked)
+		content.set(
+			markFor(crypto, packetId(crypto, content), sealing.key),
+			content.length - MARK_BYTES,
+		);
+	return content;
 }
 
 /** `challenge` is the one that this phone sent on the link that brought the packet. */
@@ -127,11 +156,11 @@ export function openFromChannel(
 	key: Uint8Array,
 	challenge: Uint8Array | null,
 ): Uint8Array | null {
-	const { store, relay } = handlingOf(content);
-	const head = content.subarray(0, store ? HEAD_BYTES : LOCK_AT);
+	const { relay } = handlingOf(content);
+	const head = content.subarray(0, channelHeadLength(content));
 	const padded = crypto.decrypt(
 		"packet",
-		content.subarray(head.length),
+		withoutMark(content).subarray(head.length),
 		nonceFor(crypto, head, relay ? null : challenge),
 		key,
 	);

@@ -1,3 +1,5 @@
+import { bytesToHex } from "@noble/ciphers/utils.js";
+
 /** Big-endian, for values below 2^53. */
 export function uintBytes(value: number, length: number): Uint8Array {
 	const bytes = new Uint8Array(length);
@@ -36,6 +38,10 @@ export class FieldReader {
 		return field;
 	}
 
+	hex(length: number): string {
+		return bytesToHex(this.bytes(length));
+	}
+
 	uint(length: number): number {
 		let value = 0;
 		for (const byte of this.bytes(length)) value = value * 256 + byte;
@@ -55,3 +61,12 @@ export class FieldReader {
 		return items;
 	}
 }
+
+/** For each type of link message: its first byte, and how the rest is written and read. */
+export type Formats<Message extends { type: string }> = {
+	[Type in Message["type"]]: {
+		code: number;
+		write(message: Message & { type: Type }): Uint8Array[];
+		read(fields: FieldReader): Omit<Message & { type: Type }, "type"> | null;
+	};
+};

@@ -1,9 +1,11 @@
-import { bytesToHex, concatBytes, hexToBytes } from "@noble/ciphers/utils.js";
+import { concatBytes, hexToBytes } from "@noble/ciphers/utils.js";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { DISCOVERY_ID_BYTES } from "@/src/protocol/ids";
+import { BUNDLE_FORMATS, type BundleMessage } from "./bundles";
 import { RECEIPT_SECRET_BYTES } from "./channel-packet";
-import { FieldReader } from "./fields";
+import { FieldReader, type Formats } from "./fields";
 import { type Hello, helloFields, readHello } from "./hello";
+import { LABEL_FORMATS, type LabelMessage } from "./labels";
 import {
 	decodePacket,
 	encodePacket,
@@ -14,12 +16,7 @@ import {
 	type PacketId,
 } from "./packet";
 import { type Path, pathField, readPath } from "./path";
-import {
-	PROOF_BYTES,
-	PROOF_COUNTS,
-	PROOF_SALT_BYTES,
-	type Proofs,
-} from "./proofs";
+import { type Proofs, readProofs } from "./proofs";
 import {
 	type Range,
 	rangeFields,
@@ -33,6 +30,8 @@ export const MAX_CARD_BYTES = 2000;
 /** The most IDs, offers or receipts in one message. */
 export const MAX_ENTRIES = 64;
 export const MAX_RANGES = 8;
+/** Of a grade's newest packets, `MAX_ENTRIES` to a page. */
+export const MAX_PAGES = 16;
 /** The start of a receipt's secret: enough for the packet's author, who knows the rest. */
 export const STUB_BYTES = 6;
 
@@ -59,79 +58,25 @@ export interface Receipt {
 export type LinkMessage =
 	| ({ type: "hello" } & Hello)
 	| { type: "presence"; presence: Presence }
-	| { type: "proofs"; proofs: Proofs }
-	| { type: "offer"; offers: Offer[] }
+	| { type: "hints" | "proofs"; proofs: Proofs }
+	/** `offer` is for packets that have just come, and `stock` answers `survey` and `newest`. */
+	| { type: "offer" | "stock"; offers: Offer[] }
 	| { type: "want" | "gone" | "taken"; ids: PacketId[] }
 	| { type: "receipt"; receipts: Receipt[] }
 	| { type: "owed"; stubs: string[] }
 	| { type: "survey"; ranges: Range[] }
+	/** Asks for one page of a grade's packets, newest first. `grade` is an ID's first digit. */
+	| { type: "newest"; grade: number; page: number }
 	| { type: "split"; splits: Split[] }
+	| LabelMessage
+	| BundleMessage
 	| { type: "routed"; path: Path; packet: Packet }
 	| { type: "packet"; packet: Packet };
 
 type Control = Exclude<LinkMessage, { type: "packet" }>;
 
-/** Each message's first byte. Packets have 16 to 63, and any other that is not here is ignored. */
-const CODES: Record<Control["type"], number> = {
-	hello: 1,
-	presence: 2,
-	proofs: 3,
-	offer: 4,
-	want: 5,
-	gone: 6,
-	taken: 7,
-	receipt: 8,
-	survey: 9,
-	split: 10,
-	routed: 11,
-	owed: 12,
-};
-const TYPES = new Map(
-	Object.entries(CODES).map(([type, code]) => [code, type as Control["type"]]),
-);
-
-function fieldsOf(message: Control): Uint8Array[] {
-	switch (message.type) {
-		case "hello":
-			return helloFields(message);
-		case "presence": {
-			const { discoveryId, listing } = message.presence;
-			return listing
-				? [discoveryId, listing.waveKey, listing.card]
-				: [discoveryId];
-		}
-		case "proofs":
-			return [message.proofs.salt, message.proofs.entries];
-		case "offer":
-			return [
-				hexToBytes(
-					message.offers.map(({ id, hops }) => `${id}0${hops}`).join(""),
-				),
-			];
-		case "want":
-		case "gone":
-		case "taken":
-			return [hexToBytes(message.ids.join(""))];
-		case "receipt":
-			return message.receipts.flatMap(({ id, secret, path }) => [
-				hexToBytes(id),
-				secret,
-				pathField(path),
-			]);
-		case "owed":
-			return [hexToBytes(message.stubs.join(""))];
-		case "survey":
-			return message.ranges.flatMap(rangeFields);
-		case "split":
-			return message.splits.flatMap(splitFields);
-		case "routed":
-			return [pathField(message.path), encodePacket(message.packet)];
-	}
-}
-
-export function encodeMessage(message: LinkMessage): Uint8Array {
-	if (message.type === "packet") return encodePacket(message.packet);
-	return concatBytes(Uint8Array.of(CODES[message.type]), ...fieldsOf(message));
+function presenceFields({ discoveryId, listing }: Presence): Uint8Array[] {
+	return listing ? [discoveryId, listing.waveKey, listing.card] : [discoveryId];
 }
 
 function readPresence(fields: FieldReader): Presence {
@@ -142,18 +87,26 @@ function readPresence(fields: FieldReader): Presence {
 	return { discoveryId, listing: { waveKey, card } };
 }
 
-function readId(fields: FieldReader): PacketId {
-	return bytesToHex(fields.bytes(PACKET_ID_BYTES));
+function proofsFields({ proofs }: { proofs: Proofs }): Uint8Array[] {
+	return [proofs.salt, proofs.entries];
 }
 
-function readStub(fields: FieldReader): string {
-	return bytesToHex(fields.bytes(STUB_BYTES));
+function readId(fields: FieldReader): PacketId {
+	return fields.hex(PACKET_ID_BYTES);
+}
+
+function offersFields({ offers }: { offers: Offer[] }): Uint8Array[] {
+	return [hexToBytes(offers.map(({ id, hops }) => `${id}0${hops}`).join(""))];
 }
 
 function readOffer(fields: FieldReader): Offer {
 	const offer = { id: readId(fields), hops: fields.uint(1) };
 	fields.require(offer.hops < MAX_HOPS);
 	return offer;
+}
+
+function receiptFields({ id, secret, path }: Receipt): Uint8Array[] {
+	return [hexToBytes(id), secret, pathField(path)];
 }
 
 function readReceipt(fields: FieldReader): Receipt {
@@ -164,47 +117,115 @@ function readReceipt(fields: FieldReader): Receipt {
 	};
 }
 
-function readRouted(fields: FieldReader): Control | null {
+function readRouted(
+	fields: FieldReader,
+): { path: Path; packet: Packet } | null {
 	const path = readPath(fields);
 	const packet = decodePacket(fields.bytes(fields.left));
 	if (!packet) return null;
-	const { kind, store, relay } = handlingOf(packet.content);
-	fields.require(kind === "channel" && store && relay);
+	const { kind, variant, store, relay } = handlingOf(packet.content);
+	fields.require(kind === "channel" && !variant && store && relay);
 	fields.require(path.length > 0 && packet.hops + path.length < MAX_HOPS);
-	return { type: "routed", path, packet };
+	return { path, packet };
 }
 
-function readControl(
-	type: Control["type"],
-	fields: FieldReader,
-): Control | null {
-	switch (type) {
-		case "hello":
-			return { type, ...readHello(fields) };
-		case "presence":
-			return { type, presence: readPresence(fields) };
-		case "proofs": {
-			const salt = fields.bytes(PROOF_SALT_BYTES);
-			fields.require(PROOF_COUNTS.includes(fields.left / PROOF_BYTES));
-			return { type, proofs: { salt, entries: fields.bytes(fields.left) } };
-		}
-		case "offer":
-			return { type, offers: fields.list(1, MAX_ENTRIES, readOffer) };
-		case "want":
-		case "gone":
-		case "taken":
-			return { type, ids: fields.list(1, MAX_ENTRIES, readId) };
-		case "receipt":
-			return { type, receipts: fields.list(1, MAX_ENTRIES, readReceipt) };
-		case "owed":
-			return { type, stubs: fields.list(1, MAX_ENTRIES, readStub) };
-		case "survey":
-			return { type, ranges: fields.list(1, MAX_RANGES, readRange) };
-		case "split":
-			return { type, splits: fields.list(0, MAX_RANGES, readSplit) };
-		case "routed":
-			return readRouted(fields);
-	}
+const OFFERS = {
+	write: offersFields,
+	read: (fields: FieldReader): { offers: Offer[] } => ({
+		offers: fields.list(1, MAX_ENTRIES, readOffer),
+	}),
+};
+
+const IDS = {
+	write: ({ ids }: { ids: PacketId[] }): Uint8Array[] => [
+		hexToBytes(ids.join("")),
+	],
+	read: (fields: FieldReader): { ids: PacketId[] } => ({
+		ids: fields.list(1, MAX_ENTRIES, readId),
+	}),
+};
+
+/** Packets have the codes from 16 to 63, and any other that is not here is ignored. */
+const FORMATS: Formats<Control> = {
+	hello: { code: 1, write: helloFields, read: readHello },
+	presence: {
+		code: 2,
+		write: ({ presence }) => presenceFields(presence),
+		read: (fields) => ({ presence: readPresence(fields) }),
+	},
+	proofs: {
+		code: 3,
+		write: proofsFields,
+		read: (fields) => ({ proofs: readProofs(fields, "proofs") }),
+	},
+	offer: { code: 4, ...OFFERS },
+	want: { code: 5, ...IDS },
+	gone: { code: 6, ...IDS },
+	taken: { code: 7, ...IDS },
+	receipt: {
+		code: 8,
+		write: ({ receipts }) => receipts.flatMap(receiptFields),
+		read: (fields) => ({ receipts: fields.list(1, MAX_ENTRIES, readReceipt) }),
+	},
+	survey: {
+		code: 9,
+		write: ({ ranges }) => ranges.flatMap(rangeFields),
+		read: (fields) => ({ ranges: fields.list(1, MAX_RANGES, readRange) }),
+	},
+	split: {
+		code: 10,
+		write: ({ splits }) => splits.flatMap(splitFields),
+		read: (fields) => ({ splits: fields.list(0, MAX_RANGES, readSplit) }),
+	},
+	routed: {
+		code: 11,
+		write: ({ path, packet }) => [pathField(path), encodePacket(packet)],
+		read: readRouted,
+	},
+	owed: {
+		code: 12,
+		write: ({ stubs }) => [hexToBytes(stubs.join(""))],
+		read: (fields) => ({
+			stubs: fields.list(1, MAX_ENTRIES, () => fields.hex(STUB_BYTES)),
+		}),
+	},
+	hints: {
+		code: 13,
+		write: proofsFields,
+		read: (fields) => ({ proofs: readProofs(fields, "hints") }),
+	},
+	stock: { code: 14, ...OFFERS },
+	newest: {
+		code: 15,
+		write: ({ grade, page }) => [Uint8Array.of(grade, page)],
+		read(fields) {
+			const asked = { grade: fields.uint(1), page: fields.uint(1) };
+			return asked.page < MAX_PAGES ? asked : null;
+		},
+	},
+	...LABEL_FORMATS,
+	...BUNDLE_FORMATS,
+};
+
+const TYPES = new Map(
+	Object.entries(FORMATS).map(([type, { code }]) => [
+		code,
+		type as Control["type"],
+	]),
+);
+
+function encodeControl<Type extends Control["type"]>(
+	type: Type,
+	message: Control & { type: Type },
+): Uint8Array {
+	const { code, write } = FORMATS[type];
+	return concatBytes(Uint8Array.of(code), ...write(message));
+}
+
+export function encodeMessage(message: LinkMessage): Uint8Array {
+	return message.type === "packet"
+		? encodePacket(message.packet)
+		: encodeControl(message.type, message);
 }
 
 /** Null for a malformed message, and for one of a type that a later release added. */
@@ -215,6 +236,6 @@ export function decodeMessage(bytes: Uint8Array): LinkMessage | null {
 		const packet = decodePacket(bytes);
 		return packet && { type: "packet", packet };
 	}
-	const message = readControl(type, fields);
-	return fields.exact ? message : null;
+	const rest = FORMATS[type].read(fields);
+	return rest && fields.exact ? ({ type, ...rest } as Control) : null;
 }

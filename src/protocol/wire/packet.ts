@@ -16,18 +16,33 @@ export const PACKET_ID_BYTES = 8;
 export const TAG_BYTES = 8;
 export const SALT_BYTES = 12;
 export const LOCK_BYTES = 8;
+export const MARK_BYTES = 5;
+/** A bundle's name, and one byte for the packet's place in it. */
+export const BUNDLE_FIELD_BYTES = 9;
 const MAX_CONTENT_BYTES = 8704;
 const BULK_ABOVE_BYTES = 2560;
 const TRAVEL_BYTES = 4;
 const HOP_UNIT = 2 ** 28;
 const FIRST_TYPE = 0x10;
-const KINDS = ["channel", "sealed", "public"] as const;
+
+interface Kind {
+	kind: "channel" | "sealed" | "public";
+	/** What relays must know of it besides. */
+	variant?: "emergency" | "bundled";
+}
+
+const KINDS: readonly Kind[] = [
+	{ kind: "channel" },
+	{ kind: "sealed" },
+	{ kind: "public" },
+	{ kind: "public", variant: "emergency" },
+	{ kind: "channel", variant: "bundled" },
+];
 /** Those past `KINDS` are left for later releases. This one carries them unread. */
 const KINDS_IN_ALL = 12;
 
 /** What a packet's first byte says. */
-export interface Handling {
-	kind: (typeof KINDS)[number];
+export interface Handling extends Kind {
 	store: boolean;
 	relay: boolean;
 }
@@ -45,12 +60,27 @@ export interface Packet {
 export type PacketId = string;
 
 /** IDs sort by grade, so a walk in their order meets the most useful packets first. */
-export const GRADES = ["text", "post", "sealed", "file", "clip"] as const;
+export const GRADES = [
+	"sos",
+	"text",
+	"post",
+	"sealed",
+	"file",
+	"clip",
+] as const;
 export type Grade = (typeof GRADES)[number];
 
-export function typeByte({ kind, store, relay }: Handling): Uint8Array {
+export function typeByte({
+	kind,
+	variant,
+	store,
+	relay,
+}: Handling): Uint8Array {
+	const place = KINDS.findIndex(
+		(each) => each.kind === kind && each.variant === variant,
+	);
 	return Uint8Array.of(
-		FIRST_TYPE + KINDS.indexOf(kind) * 4 + (store ? 2 : 0) + (relay ? 1 : 0),
+		FIRST_TYPE + place * 4 + (store ? 2 : 0) + (relay ? 1 : 0),
 	);
 }
 
@@ -60,7 +90,8 @@ export function handlingOf(
 ): Omit<Handling, "kind"> & { kind: Handling["kind"] | "unknown" } {
 	const type = (content[0] ?? FIRST_TYPE) - FIRST_TYPE;
 	return {
-		kind: KINDS[type >> 2] ?? "unknown",
+		kind: KINDS[type >> 2]?.kind ?? "unknown",
+		variant: KINDS[type >> 2]?.variant,
 		store: (type & 2) !== 0,
 		relay: (type & 1) !== 0,
 	};
@@ -75,7 +106,9 @@ export function isBulkGrade(grade: Grade): boolean {
 }
 
 function gradeOfContent(content: Uint8Array): Grade {
-	const { kind } = handlingOf(content);
+	const { kind, variant } = handlingOf(content);
+	if (variant === "bundled") return "file";
+	if (variant === "emergency" && !isBulk(content.length)) return "sos";
 	if (kind === "sealed") return "sealed";
 	// Every release must work out the same ID, so a later kind keeps these grades for good.
 	if (kind === "unknown") return isBulk(content.length) ? "clip" : "sealed";
@@ -83,8 +116,24 @@ function gradeOfContent(content: Uint8Array): Grade {
 	return isBulk(content.length) ? "file" : "text";
 }
 
+/** Whether it ends in a mark, by which its recipient can pick it out. */
+export function hasMark(content: Uint8Array): boolean {
+	const { kind, variant, store, relay } = handlingOf(content);
+	return kind === "channel" && !variant && store && relay;
+}
+
+/** The mark is made from the packet's ID, so neither the ID nor the cipher covers it. */
+export function withoutMark(content: Uint8Array): Uint8Array {
+	return hasMark(content) ? content.subarray(0, -MARK_BYTES) : content;
+}
+
 export function packetId(crypto: Crypto, content: Uint8Array): PacketId {
-	const hash = crypto.hash("packet-id", PACKET_ID_BYTES, null, content);
+	const hash = crypto.hash(
+		"packet-id",
+		PACKET_ID_BYTES,
+		null,
+		withoutMark(content),
+	);
 	return GRADES.indexOf(gradeOfContent(content)) + bytesToHex(hash).slice(1);
 }
 
@@ -103,16 +152,23 @@ export function encodePacket({ content, hops, remaining }: Packet): Uint8Array {
 	);
 }
 
-function hasValidLength(content: Uint8Array): boolean {
-	const { kind, store } = handlingOf(content);
-	const body = content.length - 1;
+/** The bytes before a channel packet's ciphertext. */
+export function channelHeadLength(content: Uint8Array): number {
+	const { variant, store } = handlingOf(content);
+	const bundle = variant === "bundled" ? BUNDLE_FIELD_BYTES : 0;
+	return 1 + TAG_BYTES + SALT_BYTES + (store ? LOCK_BYTES : 0) + bundle;
+}
+
+function isWellFormed(content: Uint8Array): boolean {
+	const { kind, variant, store, relay } = handlingOf(content);
 	if (kind === "unknown") return true;
 	if (kind === "public")
-		return body >= KEY_BYTES + SALT_BYTES + SIGNATURE_BYTES;
+		return content.length > KEY_BYTES + SALT_BYTES + SIGNATURE_BYTES;
+	if (variant === "bundled" && !(store && relay)) return false;
 	const padded =
 		kind === "sealed"
-			? body - SEAL_OVERHEAD
-			: body - TAG_BYTES - SALT_BYTES - (store ? LOCK_BYTES : 0) - MAC_BYTES;
+			? content.length - 1 - SEAL_OVERHEAD
+			: withoutMark(content).length - channelHeadLength(content) - MAC_BYTES;
 	return padded > 0 && padded % PADDING_STEP === 0;
 }
 
@@ -127,7 +183,7 @@ export function decodePacket(bytes: Uint8Array): Packet | null {
 	const hops = Math.floor(travel / HOP_UNIT);
 	const remaining = travel % HOP_UNIT;
 	const valid =
-		hasValidLength(content) &&
+		isWellFormed(content) &&
 		hops < (handlingOf(content).relay ? MAX_HOPS : 1) &&
 		remaining > 0 &&
 		remaining <= MAX_LIFETIME;

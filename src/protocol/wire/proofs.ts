@@ -1,11 +1,20 @@
 import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
 import type { Crypto } from "@/src/protocol/crypto";
+import type { FieldReader } from "./fields";
 
-export const PROOF_BYTES = 8;
-export const PROOF_SALT_BYTES = 8;
-const MAX_PROOFS = 1024;
-/** A list is filled up to one of these, which hides how many contacts a phone has. */
-export const PROOF_COUNTS = [16, 64, 256, 512, MAX_PROOFS];
+const SALT_BYTES = 4;
+
+/**
+ * A phone lists a short hint for each of its keys, and then a full proof for each of
+ * those that the neighbour hinted at too. Both are filled up to one of their `counts`,
+ * which hides how many contacts a phone has, and whether the neighbour is one.
+ */
+const LISTS = {
+	hints: { label: "link-hint", bytes: 3, counts: [32, 128, 256, 512, 1024] },
+	proofs: { label: "link-proof", bytes: 8, counts: [4, 16, 64] },
+};
+
+export type ListKind = keyof typeof LISTS;
 
 export interface Proofs {
 	/** Fresh for each list, so that comparing two lists does not show which entries are real. */
@@ -18,43 +27,57 @@ export interface Challenges {
 	verifier: Uint8Array;
 }
 
-function proofMaker(
+function entryMaker(
 	crypto: Crypto,
 	{ prover, verifier }: Challenges,
 	salt: Uint8Array,
+	kind: ListKind,
 ): (key: Uint8Array) => string {
-	const hashUnder = crypto.hasher("link-proof", prover, verifier, salt);
-	return (key) => bytesToHex(hashUnder(key).slice(0, PROOF_BYTES));
+	const { label, bytes } = LISTS[kind];
+	const hashUnder = crypto.hasher(label, prover, verifier, salt);
+	return (key) => bytesToHex(hashUnder(key).subarray(0, bytes));
+}
+
+function split(entries: Uint8Array, kind: ListKind): string[] {
+	const entry = new RegExp(`.{${2 * LISTS[kind].bytes}}`, "g");
+	return bytesToHex(entries).match(entry) ?? [];
 }
 
 export function makeProofs(
 	crypto: Crypto,
 	challenges: Challenges,
 	keys: readonly Uint8Array[],
+	kind: ListKind,
 ): Proofs {
-	const salt = crypto.random(PROOF_SALT_BYTES);
+	const { bytes, counts } = LISTS[kind];
+	const count =
+		counts.find((size) => size >= keys.length) ?? Math.max(...counts);
+	const salt = crypto.random(SALT_BYTES);
 	const real = keys
-		.slice(0, MAX_PROOFS)
-		.map(proofMaker(crypto, challenges, salt));
-	const count = PROOF_COUNTS.find((size) => size >= real.length) ?? MAX_PROOFS;
+		.slice(0, count)
+		.map(entryMaker(crypto, challenges, salt, kind));
 	const missing = count - real.length;
 	const filling =
-		missing > 0 ? split(crypto.random(missing * PROOF_BYTES)) : [];
+		missing > 0 ? split(crypto.random(missing * bytes), kind) : [];
 	// Sorting values that look random shuffles them.
 	return { salt, entries: hexToBytes([...real, ...filling].sort().join("")) };
 }
 
-function split(entries: Uint8Array): string[] {
-	return bytesToHex(entries).match(/.{16}/g) ?? [];
-}
-
-/** Gives a test of whether the list proves a key. */
-export function readProofs(
+/** Gives a test of whether the list has a key's entry. */
+export function checkProofs(
 	crypto: Crypto,
 	challenges: Challenges,
 	{ salt, entries }: Proofs,
+	kind: ListKind,
 ): (key: Uint8Array) => boolean {
-	const listed = new Set(split(entries));
-	const proofOf = proofMaker(crypto, challenges, salt);
-	return (key) => listed.has(proofOf(key));
+	const listed = new Set(split(entries, kind));
+	const entryOf = entryMaker(crypto, challenges, salt, kind);
+	return (key) => listed.has(entryOf(key));
+}
+
+export function readProofs(fields: FieldReader, kind: ListKind): Proofs {
+	const { bytes, counts } = LISTS[kind];
+	const salt = fields.bytes(SALT_BYTES);
+	fields.require(counts.includes(fields.left / bytes));
+	return { salt, entries: fields.bytes(fields.left) };
 }

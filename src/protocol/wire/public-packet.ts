@@ -9,10 +9,10 @@ export function signPublic(
 	crypto: Crypto,
 	payload: Uint8Array,
 	author: KeyPair,
-	{ store, relay }: Omit<Handling, "kind">,
+	{ variant, store, relay }: Omit<Handling, "kind">,
 ): Uint8Array {
 	const signed = concatBytes(
-		typeByte({ kind: "public", store, relay }),
+		typeByte({ kind: "public", variant, store, relay }),
 		author.publicKey,
 		crypto.random(SALT_BYTES),
 		payload,

@@ -1,6 +1,6 @@
 const PAGE_BYTES = 4096;
-const OTHER_COLUMNS_BYTES = 70;
-const INDEXES_BYTES = 140;
+const OTHER_COLUMNS_BYTES = 80;
+const INDEXES_BYTES = 160;
 
 /**
  * What a carried packet counts for against the store's size: the disk that it takes.

@@ -13,6 +13,9 @@ interface Addressing {
 	publicKey: Uint8Array | null;
 	via: PeerId | null;
 	priority: Priority;
+	worth: "emergency" | "mail" | null;
+	/** Its place in a bundle, as the packet will carry it. */
+	bundle: Uint8Array | null;
 	expiresAt: number;
 }
 
@@ -31,7 +34,7 @@ export interface OutboxRow extends Addressing {
 	copies: number;
 }
 
-const ROWS = `SELECT id, ref, channel, pinned_key AS pinnedKey, public_key AS publicKey, via, priority,
+const ROWS = `SELECT id, ref, channel, pinned_key AS pinnedKey, public_key AS publicKey, via, priority, worth, bundle,
 	expires_at AS expiresAt, relay, confirm, length(payload) AS bytes, attempts, relayed,
 	copy_id AS copyId, copy_key AS copyKey, copied_at AS copiedAt, copies FROM outbox`;
 
@@ -44,14 +47,16 @@ export async function addToOutbox(
 ): Promise<void> {
 	await tx.run(
 		`INSERT INTO outbox
-		(ref, channel, pinned_key, public_key, via, priority, relay, confirm, expires_at, due_at, payload)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ${AT_ONCE}, ?)`,
+		(ref, channel, pinned_key, public_key, via, priority, worth, bundle, relay, confirm, expires_at, due_at, payload)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ${AT_ONCE}, ?)`,
 		row.ref,
 		row.channel,
 		row.pinnedKey,
 		row.publicKey,
 		row.via,
 		row.priority,
+		row.worth,
+		row.bundle,
 		Number(row.relay),
 		Number(row.confirm),
 		row.expiresAt,
@@ -143,14 +148,18 @@ export async function wakeChannel(
 	);
 }
 
-/** Brings the retries of a channel's copies forward to `dueAt`. True if any were later. */
+/**
+ * Brings the retries of a channel's copies forward to `dueAt`, and wakes its rows
+ * that have no copy yet. True if any were later.
+ */
 export async function hastenChannel(
 	tx: Transaction,
 	channel: string,
 	dueAt: number,
 ): Promise<boolean> {
+	const sooner = `iif(copy_id IS NULL, ${AT_ONCE}, ?)`;
 	const { changes } = await tx.runNow(
-		"UPDATE outbox SET due_at = ? WHERE channel = ? AND copy_id IS NOT NULL AND due_at > ?",
+		`UPDATE outbox SET due_at = ${sooner} WHERE channel = ? AND relay AND due_at > ${sooner}`,
 		dueAt,
 		channel,
 		dueAt,

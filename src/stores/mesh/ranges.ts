@@ -1,15 +1,12 @@
-import type { SqlValue } from "@/src/platform/types";
 import type { Offer } from "@/src/protocol/wire/messages";
 import { PARTS, SUM_MODULUS } from "@/src/protocol/wire/ranges";
 import type { Reader } from "@/src/stores/transaction";
-import { LIMIT } from "./sql";
+import type { Shelf } from "./shelves";
+import { AFTER_DIGITS, LIMIT, selectJson } from "./sql";
 
 /** `packet_ranges` has a row for each prefix of this length. */
 const TALLIED_DIGITS = 3;
-/** Sorts after every hex digit. */
-const END = "g";
 
-// These run at every meeting, and one row of JSON costs far less to fetch than sixteen rows.
 const tallyOf = (parts: string): string =>
 	`SELECT json_group_array(json_array(digit, count, weight % ${SUM_MODULUS})) AS json
 	FROM (${parts} GROUP BY digit)`;
@@ -22,15 +19,6 @@ const FROM_PACKETS = tallyOf(
 	FROM relay_packets INDEXED BY relay_packets_spread WHERE spread = 1 AND id >= ? AND id < ?`,
 );
 
-async function listed<Item>(
-	db: Reader,
-	sql: string,
-	...params: SqlValue[]
-): Promise<Item[]> {
-	const row = await db.get<{ json: string }>(sql, ...params);
-	return JSON.parse(row?.json ?? "[]");
-}
-
 export interface Tally {
 	count: number;
 	sum: number;
@@ -40,12 +28,12 @@ export interface Tally {
 
 /** Counts the spread packets whose IDs start with `prefix`. */
 export async function tallyRange(db: Reader, prefix: string): Promise<Tally> {
-	const parts = await listed<[string, number, number]>(
+	const parts = await selectJson<[string, number, number]>(
 		db,
 		prefix.length < TALLIED_DIGITS ? FROM_TALLIES : FROM_PACKETS,
 		prefix.length + 1,
 		prefix,
-		prefix + END,
+		prefix + AFTER_DIGITS,
 	);
 	const tally: Tally = { count: 0, sum: 0, sums: new Array(PARTS).fill(0) };
 	for (const [digit, count, sum] of parts) {
@@ -61,22 +49,29 @@ export function offersInRange(
 	prefix: string,
 	limit: number,
 ): Promise<Offer[]> {
-	return listed(
+	return selectJson(
 		db,
 		`SELECT json_group_array(json_object('id', id, 'hops', hops)) AS json
 		FROM (SELECT id, hops FROM relay_packets INDEXED BY relay_packets_spread
 		WHERE spread = 1 AND id >= ? AND id < ? ORDER BY seq ${LIMIT})`,
 		prefix,
-		prefix + END,
+		prefix + AFTER_DIGITS,
 		limit,
 	);
 }
 
-/** The spread packets among the last `limit` stored, in the order they came. */
-export function newestOffers(db: Reader, limit: number): Promise<Offer[]> {
+/** A shelf's spread packets, those with the longest to live first. */
+export function newestOffers(
+	db: Reader,
+	shelf: Shelf,
+	limit: number,
+	skipped: number,
+): Promise<Offer[]> {
 	return db.all(
-		`SELECT id, hops FROM (SELECT seq, id, hops, spread FROM relay_packets
-		ORDER BY seq DESC ${LIMIT}) WHERE spread = 1 ORDER BY seq`,
+		`SELECT id, hops FROM relay_packets INDEXED BY relay_packets_by_age
+		WHERE spread = 1 AND shelf = ? ORDER BY expires_at DESC, seq DESC ${LIMIT} OFFSET ? + 0`,
+		shelf,
 		limit,
+		skipped,
 	);
 }

@@ -1,12 +1,14 @@
-import { HEAD_BYTES } from "@/src/protocol/wire/channel-packet";
-import { MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
+import { type BundleName, reachOf } from "@/src/protocol/wire/bundles";
+import { bundleOf, HEAD_BYTES } from "@/src/protocol/wire/channel-packet";
+import { gradeOf, MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
 import { weightOf } from "@/src/protocol/wire/ranges";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId } from "@/src/transport/types";
 import { chargeFor } from "./charge";
+import { SHELF_OF } from "./shelves";
 import { LIMIT } from "./sql";
 
-export interface HeldPacket {
+interface Holding {
 	id: PacketId;
 	hops: number;
 	/** Offered to everyone, and counted in reconciliation. */
@@ -14,6 +16,18 @@ export interface HeldPacket {
 	/** The link that brought it; null for the copy of an outbox row. */
 	source: PeerId | null;
 	expiresAt: number;
+}
+
+export interface HeldPacket extends Holding {
+	/** It is offered only while its hops are fewer. */
+	reach: number;
+	bundle: BundleName | null;
+}
+
+interface NewPacket extends Holding {
+	content: Uint8Array;
+	/** For a packet that only passes through: when this phone drops it. */
+	keptUntil?: number;
 }
 
 interface RelayPacket extends HeldPacket {
@@ -26,25 +40,33 @@ interface PacketHead extends HeldPacket {
 	head: Uint8Array;
 }
 
-const COLUMNS = "id, hops, spread, source, expires_at AS expiresAt";
+const COLUMNS =
+	"id, hops, reach, spread, source, bundle, coalesce(lives_until, expires_at) AS expiresAt";
 const HEADS = `SELECT ${COLUMNS}, seq, substr(content, 1, ${HEAD_BYTES}) AS head FROM relay_packets`;
 
 export async function storePacket(
 	tx: Transaction,
-	packet: RelayPacket,
+	packet: NewPacket,
 	fromContact = false,
 ): Promise<void> {
+	const { id, content, expiresAt, keptUntil = expiresAt } = packet;
+	const bundle = bundleOf(content);
 	await tx.run(
-		"INSERT INTO relay_packets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
-		packet.id,
-		weightOf(packet.id),
+		"INSERT INTO relay_packets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+		id,
+		weightOf(id),
+		SHELF_OF[gradeOf(id)],
 		packet.hops,
+		reachOf(bundle),
 		packet.spread,
 		packet.source,
 		Number(fromContact),
-		chargeFor(packet.content.length),
-		packet.expiresAt,
-		packet.content,
+		chargeFor(content.length),
+		bundle?.name ?? null,
+		bundle?.index ?? null,
+		Math.min(keptUntil, expiresAt),
+		keptUntil < expiresAt ? expiresAt : null,
+		content,
 	);
 }
 
@@ -85,6 +107,17 @@ export function headsBefore(
 	);
 }
 
+/** Keeps a packet that was only passing through for the rest of its lifetime. */
+export async function keepToTheEnd(
+	tx: Transaction,
+	id: PacketId,
+): Promise<void> {
+	await tx.run(
+		"UPDATE relay_packets SET expires_at = lives_until, lives_until = NULL WHERE id = ? AND lives_until IS NOT NULL",
+		id,
+	);
+}
+
 export async function markSpread(
 	tx: Transaction,
 	id: PacketId,
@@ -112,7 +145,7 @@ export async function passOffAsCarried(
 /** The packets that were sent along a path, and could still be offered to everyone. */
 export async function unspreadIds(db: Reader): Promise<PacketId[]> {
 	const rows = await db.all<{ id: PacketId }>(
-		`SELECT id FROM relay_packets WHERE spread = 0 AND hops < ${MAX_HOPS}`,
+		`SELECT id FROM relay_packets WHERE spread = 0 AND bundle IS NULL AND hops < ${MAX_HOPS}`,
 	);
 	return rows.map((row) => row.id);
 }
@@ -138,7 +171,7 @@ export async function removeAllCarried(tx: Transaction): Promise<void> {
 		"DELETE FROM relay_packets",
 		"DELETE FROM packet_ranges",
 		"DELETE FROM carried_sources",
-		"UPDATE carried_totals SET count = 0, bytes = 0",
+		"UPDATE carried_totals SET count = 0, bytes = 0, from_contacts = 0",
 		...triggers.map(({ sql }) => sql),
 		"INSERT INTO relay_packets SELECT * FROM own_packets",
 		"DROP TABLE own_packets",

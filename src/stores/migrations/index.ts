@@ -13,6 +13,7 @@ import { wifiTables } from "./010-wifi";
 import { wire2Tables } from "./011-wire-2";
 import { sentencesToCodes } from "./012-codes";
 import { counterTables } from "./013-counters";
+import { worthTables } from "./014-worth";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -30,6 +31,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	wire2Tables,
 	sentencesToCodes,
 	counterTables,
+	worthTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */

@@ -6,7 +6,7 @@ import { pad, unpad } from "@/src/protocol/wire/padding";
 const filled = (length, value) => new Uint8Array(length).fill(value);
 const id = "0123456789abcdef";
 const sums = Object.assign(new Array(16).fill(0), { 1: 5, 15: 2 ** 40 - 1 });
-const content = hexToBytes(`13${"aa".repeat(60)}`);
+const content = hexToBytes(`13${"aa".repeat(65)}`);
 
 const hello = (oldest, newest) => ({
 	type: "hello",
@@ -35,9 +35,32 @@ const VECTORS = [
 		},
 	],
 	[
-		`03${"04".repeat(8)}${"05".repeat(128)}`,
-		{ type: "proofs", proofs: { salt: filled(8, 4), entries: filled(128, 5) } },
+		`03${"04".repeat(4)}${"05".repeat(32)}`,
+		{ type: "proofs", proofs: { salt: filled(4, 4), entries: filled(32, 5) } },
 	],
+	[
+		`0d${"04".repeat(4)}${"05".repeat(96)}`,
+		{ type: "hints", proofs: { salt: filled(4, 4), entries: filled(96, 5) } },
+	],
+	[`0e${id}03`, { type: "stock", offers: [{ id, hops: 3 }] }],
+	["0f020f", { type: "newest", grade: 2, page: 15 }],
+	["401234abcd0200", { type: "browse", after: "1234abcd", count: 512 }],
+	[`41${id}ff`, { type: "labels", labels: [`${id}ff`] }],
+	["421234abcd", { type: "claim", starts: ["1234abcd"] }],
+	[
+		`43c0ffee00${id}800000010208`,
+		{
+			type: "query",
+			id: "c0ffee00",
+			name: id,
+			pieces: 2 ** 31 + 1,
+			hops: 2,
+			reach: 8,
+		},
+	],
+	["44c0ffee0007", { type: "found", id: "c0ffee00", hops: 7 }],
+	["45c0ffee0000000006", { type: "draw", id: "c0ffee00", pieces: 6 }],
+	[`46${id}00000006`, { type: "lost", name: id, pieces: 6 }],
 	[`04${id}07`, { type: "offer", offers: [{ id, hops: 7 }] }],
 	[`05${id}`, { type: "want", ids: [id] }],
 	[`06${id}`, { type: "gone", ids: [id] }],
@@ -50,7 +73,7 @@ const VECTORS = [
 		},
 	],
 	[
-		`0b02c80113${"aa".repeat(60)}50000001`,
+		`0b02c80113${"aa".repeat(65)}50000001`,
 		{
 			type: "routed",
 			path: [200, 1],
@@ -68,7 +91,7 @@ const VECTORS = [
 		{ type: "split", splits: [{ prefix: "", sums }] },
 	],
 	[
-		`13${"aa".repeat(60)}7f731400`,
+		`13${"aa".repeat(65)}7f731400`,
 		{ type: "packet", packet: { content, hops: 7, remaining: 259_200_000 } },
 	],
 ];
@@ -81,22 +104,27 @@ test.each(VECTORS)("fixed vector %#", (hex, message) => {
 test.each([
 	["nothing", ""],
 	["an unknown type", "ff"],
-	["an empty path", `0b0013${"aa".repeat(60)}00000001`],
-	["a path past the eighth hop", `0b02c80113${"aa".repeat(60)}60000001`],
+	["an empty path", `0b0013${"aa".repeat(65)}00000001`],
+	["a path past the eighth hop", `0b02c80113${"aa".repeat(65)}60000001`],
 	["versions in the wrong order", `0103${"07".repeat(16)}02`],
 	["a byte too many", `05${id}00`],
 	["an empty list", "05"],
 	["65 entries", `05${id.repeat(65)}`],
 	["a card of 2,001 bytes", `02${"01".repeat(8 + 32 + 2001)}`],
-	["17 proofs", `03${"04".repeat(8 + 17 * 8)}`],
+	["17 proofs", `03${"04".repeat(4 + 17 * 8)}`],
+	["33 hints", `0d${"04".repeat(4 + 33 * 3)}`],
+	["a seventeenth page", "0f0210"],
+	["a browse for 513 labels", "401234abcd0201"],
+	["a query for no piece", `43c0ffee00${id}000000000008`],
+	["a query past its reach", `43c0ffee00${id}000000010202`],
 	["an offer with no hops left", `04${id}08`],
 	["a prefix with a stray digit", "09030ab10000000102"],
 	["an empty part marked as filled", "0a0000010000000000"],
-	["a ninth hop", `13${"aa".repeat(60)}80000001`],
-	["more than 72 hours", `13${"aa".repeat(60)}0f731401`],
-	["no time left", `13${"aa".repeat(60)}00000000`],
+	["a ninth hop", `13${"aa".repeat(65)}80000001`],
+	["more than 72 hours", `13${"aa".repeat(65)}0f731401`],
+	["no time left", `13${"aa".repeat(65)}00000000`],
 	["a relayed direct packet", `12${"aa".repeat(60)}10000001`],
-	["unpadded ciphertext", `13${"aa".repeat(61)}00000001`],
+	["unpadded ciphertext", `13${"aa".repeat(66)}00000001`],
 	["an oversize packet", `1b${"aa".repeat(8704)}00000001`],
 ])("refuses %s", (_, hex) => {
 	expect(decodeMessage(hexToBytes(hex))).toBeNull();
