@@ -8,6 +8,7 @@ import type { SettingsStore } from "@/src/stores/settings";
 import type { Storage } from "@/src/stores/transaction";
 import type { LiveView } from "@/src/stores/view";
 import type { Transport } from "@/src/transport/types";
+import type { Backlog } from "./backlog";
 import type { Hooks } from "./hooks";
 import type { Me } from "./identity";
 import type { Keyring } from "./keys/keyring";
@@ -17,6 +18,7 @@ export interface Core {
 	platform: Platform;
 	transport: Transport;
 	storage: Storage;
+	backlog: Backlog;
 	view: LiveView;
 	settings: SettingsStore;
 	lifetime: Lifetime;

@@ -1,5 +1,6 @@
 import type { Watchable } from "@/src/lib/watchable";
 import { keepAgeCurrent } from "./age";
+import { createBacklog } from "./backlog";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { type Find, startFind } from "./find";
@@ -8,9 +9,10 @@ import { type Introducer, startIntroductions } from "./introduction";
 import { explainDamagedKeys } from "./keys/damage";
 import { eraseExpiredKeys } from "./keys/pair";
 import { renewKeysOnMeeting } from "./keys/renewal";
+import { deleteClearedChats } from "./messages/clearing";
 import { resendMessages } from "./messages/resending";
 import { trackMessageStates } from "./messages/states";
-import { applyModeChange } from "./mode";
+import { maintainMode } from "./mode";
 import { maintainMoments } from "./moments";
 import { type NearbyPhone, watchNearby } from "./nearby";
 import { resendOwnPosts } from "./own-posts";
@@ -35,8 +37,10 @@ export interface Phone extends Core, Introducer {
 	profile: ProfileKeeper;
 }
 
-export function startServices(core: Core): Phone {
-	core.storage.background("mode", (tx) => applyModeChange(core, tx));
+export function startServices(parts: Omit<Core, "backlog">): Phone {
+	const core = { ...parts, backlog: createBacklog(parts) };
+	maintainMode(core);
+	deleteClearedChats(core);
 	keepDeadline(core, { table: "quota_uses" });
 	keepAgeCurrent(core);
 	trackMessageStates(core);

@@ -4,7 +4,9 @@ import type { PayloadFields } from "@/src/protocol/payload";
 import { momentPayload } from "@/src/protocol/payloads/help";
 import { defineRecord } from "@/src/protocol/record";
 import { MOMENT_LASTS, MOMENT_TRAVEL_TIME } from "@/src/rules/moments";
+import { listContactIds } from "@/src/stores/contacts";
 import {
+	countMomentsBy,
 	deleteMoment,
 	insertMoment,
 	listMoments,
@@ -104,9 +106,15 @@ export function maintainMoments(core: Core): void {
 		due: (tx, now) =>
 			eraseMoments(core, tx, ({ expiresAt }) => expiresAt <= now),
 	});
-	core.hooks.recognitionEnded.add((tx, contactId) =>
-		eraseMoments(core, tx, ({ authorId }) => authorId === contactId),
-	);
+	core.hooks.recognitionEnded.add(async (tx, contactId) => {
+		if ((await countMomentsBy(tx, contactId)) > 0)
+			await eraseMoments(core, tx, ({ authorId }) => authorId === contactId);
+	});
+	core.hooks.modeChanged.add(async (tx, mode) => {
+		if (mode === "normal") return;
+		const paused = new Set(await listContactIds(tx, "unverified"));
+		await eraseMoments(core, tx, ({ authorId }) => paused.has(authorId));
+	});
 	onResend(core, MOMENT_TOPIC, async (tx, deliveryId, { record, lifetime }) => {
 		const [momentId, contactId = ""] = deliveryId.split("/");
 		const moment = (await listMoments(tx)).find(({ id }) => id === momentId);

@@ -1,20 +1,13 @@
 import { channelOf } from "@/src/protocol/channels";
 import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import { oldestOpenWindow, updateContact } from "@/src/stores/contacts";
-import {
-	createBatchedEffect,
-	type Transaction,
-} from "@/src/stores/transaction";
+import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { giveUpOn } from "./sending";
 import { recognisedContact } from "./standing";
 
-// A change of mode can end hundreds of recognitions at once. They are
-// disconnected together, so the discovery ID changes only once.
-const gatherDisconnected = createBatchedEffect<string>();
-
-/** Call after a change to a contact or to the mode. It updates keys, links and the outbox, and runs the recognition hooks. */
+/** Call after a change to a contact. It updates keys, links and the outbox, and runs the recognition hooks. */
 export async function applyRecognitionChange(
 	core: Core,
 	tx: Transaction,
@@ -23,14 +16,21 @@ export async function applyRecognitionChange(
 	const channel = channelOf("contact", contactId);
 	const wasRecognised = core.keyring.liveKeysOf(channel).length > 0;
 	await core.keyring.refresh(tx, channel);
-	if (await recognisedContact(core, tx, contactId)) {
-		if (!wasRecognised) await core.hooks.recognitionBegan.run(tx, contactId);
-		return;
-	}
-	await giveUpOn(core, tx, channel);
+	if (wasRecognised && (await recognisedContact(core, tx, contactId))) return;
+	await announceRecognition(core, tx, contactId);
+	if (wasRecognised) tx.afterCommit(() => core.mesh.disconnect(channel));
+}
+
+/** Tells every feature that a contact is now recognised, or no longer is. */
+export async function announceRecognition(
+	core: Core,
+	tx: Transaction,
+	contactId: string,
+): Promise<void> {
+	if (await recognisedContact(core, tx, contactId))
+		return core.hooks.recognitionBegan.run(tx, contactId);
+	await giveUpOn(core, tx, channelOf("contact", contactId));
 	await core.hooks.recognitionEnded.run(tx, contactId);
-	if (wasRecognised)
-		gatherDisconnected(tx, channel, (all) => core.mesh.disconnect(...all));
 }
 
 /** Erases the pair's keys, so that only new consent brings the chat back. */

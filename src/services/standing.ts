@@ -13,7 +13,7 @@ import {
 import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
 import { getGroup, getGroupRow } from "@/src/stores/groups";
 import type { Lifetime } from "@/src/stores/lifetime";
-import { getMembership } from "@/src/stores/memberships";
+import { getMembership, listMembershipPeers } from "@/src/stores/memberships";
 import type { SettingsStore } from "@/src/stores/settings";
 import type { Reader } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
@@ -132,6 +132,12 @@ export async function openChannelsAmong(
 			contact,
 		]),
 	);
+	// In protected mode a membership's channel follows the contact at its other end, as in `isChannelOpen`.
+	if (contacts.size > 0 && !isNormalMode(context))
+		for (const { id, peerId } of await listMembershipPeers(db)) {
+			const peer = contacts.get(channelOf("contact", peerId));
+			if (peer) contacts.set(channelOf("membership", id), peer);
+		}
 	const open = new Set<Channel>();
 	for (const channel of channels) {
 		const contact = contacts.get(channel);

@@ -1,4 +1,5 @@
 import { foldForSearch } from "@/src/rules/search";
+import { notCleared } from "./cleared-chats";
 import { type Conversation, getConversation } from "./conversations";
 import { type Message, NEWEST_FIRST } from "./messages";
 import { countRows, type Stored, withFlags } from "./rows";
@@ -30,14 +31,14 @@ const NAME = "coalesce(c.title, p.label, p.nickname)";
 
 const SUMMARIES = `
 	SELECT c.id, c.kind, c.muted, ${NAME} AS name, p.avatar, p.verifiedOn IS NOT NULL AS verified,
-		(SELECT count(*) FROM messages WHERE conversationId = c.id AND unread = 1) AS unread,
+		(SELECT count(*) FROM messages WHERE conversationId = c.id AND unread = 1 AND ${notCleared()}) AS unread,
 		d.text AS draft, m.type AS lastType, m.body AS lastBody, m.sentOn AS lastSentOn,
 		CASE WHEN m.mine THEN m.state END AS lastState
 	FROM conversations c
 	LEFT JOIN contacts p ON p.id = c.id
 	LEFT JOIN drafts d ON d.conversationId = c.id
 	LEFT JOIN messages m ON m.rowid =
-		(SELECT rowid FROM messages WHERE conversationId = c.id ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
+		(SELECT rowid FROM messages WHERE conversationId = c.id AND ${notCleared()} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
 
 function toSummary(row: Stored<ChatSummary>): ChatSummary {
 	return withFlags(row, "muted", "verified");
@@ -85,7 +86,7 @@ export async function searchMessages(
 		`SELECT m.id, m.conversationId, m.type, m.body, m.sentOn, ${NAME} AS name, p.avatar,
 			p.verifiedOn IS NOT NULL AS verified
 		FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId LEFT JOIN contacts p ON p.id = c.id
-		WHERE instr(m.folded, nullif(?, '')) > 0 ORDER BY m.rowid DESC LIMIT ?`,
+		WHERE instr(m.folded, nullif(?, '')) > 0 AND ${notCleared("m")} ORDER BY m.rowid DESC LIMIT ?`,
 		foldForSearch(typed),
 		limit,
 	);
@@ -96,7 +97,7 @@ export async function searchMessages(
 export function countUnread(db: Reader): Promise<number> {
 	return countRows(
 		db,
-		"FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId WHERE m.unread = 1 AND c.muted = 0",
+		`FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId WHERE m.unread = 1 AND c.muted = 0 AND ${notCleared("m")}`,
 	);
 }
 

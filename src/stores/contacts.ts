@@ -102,6 +102,22 @@ export async function searchContacts(
 	return listContactsAmong(db, found.map(({ id }) => id).join(" "));
 }
 
+const KINDS_OF_CONTACT = {
+	verified: "verifiedOn IS NOT NULL",
+	unverified: WINDOW_OPEN,
+};
+
+/** Those the user last wrote to come first. Unverified contacts whose recognition has lapsed are left out. */
+export async function listContactIds(
+	db: Reader,
+	kind: keyof typeof KINDS_OF_CONTACT,
+): Promise<string[]> {
+	const rows = await db.all<{ id: string }>(
+		`SELECT id FROM contacts WHERE ${KINDS_OF_CONTACT[kind]} ORDER BY lastOutgoingAt DESC`,
+	);
+	return rows.map(({ id }) => id);
+}
+
 export function listVerifiedNames(db: Reader): Promise<Named[]> {
 	return db.all(`${NAMES} WHERE verifiedOn IS NOT NULL`);
 }

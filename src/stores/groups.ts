@@ -66,13 +66,20 @@ export function listGroupInvitations(db: Reader): Promise<Group[]> {
 	);
 }
 
+const GROUPS_WITH = `SELECT g.* FROM members m JOIN chat_groups g ON g.id = m.groupId
+	WHERE m.id = ? AND m.gone = 0 AND g.state IN ('invited', 'joining', 'active')`;
+
 /** The groups, not yet ended, that this person is in or invited to. */
 export function listGroupsWith(db: Reader, personId: string): Promise<Group[]> {
-	return groupsWhere(
-		db,
-		"SELECT g.id FROM members m JOIN chat_groups g ON g.id = m.groupId WHERE m.id = ? AND m.gone = 0 AND g.state IN ('invited', 'joining', 'active')",
-		personId,
-	);
+	return groupsWhere(db, GROUPS_WITH, personId);
+}
+
+/** The same groups without their members, which are slow to read. */
+export function listGroupRowsWith(
+	db: Reader,
+	personId: string,
+): Promise<GroupRow[]> {
+	return db.all(GROUPS_WITH, personId);
 }
 
 export async function saveGroup(

@@ -1,3 +1,4 @@
+import { notCleared } from "./cleared-chats";
 import { type Message, NEWEST_FIRST, selectMessages } from "./messages";
 import type { Reader } from "./transaction";
 
@@ -71,7 +72,7 @@ export async function readWindow(
 	const totals = await db.get<Totals>(
 		`SELECT count(*) AS unread, min(position) AS firstUnreadPosition,
 			(SELECT sequence FROM conversations WHERE id = ?) AS written
-		FROM messages WHERE conversationId = ? AND unread = 1`,
+		FROM messages WHERE conversationId = ? AND unread = 1 AND ${notCleared()}`,
 		conversationId,
 		conversationId,
 	);

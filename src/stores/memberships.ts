@@ -31,6 +31,12 @@ export function listMemberships(
 	);
 }
 
+export function listMembershipPeers(
+	db: Reader,
+): Promise<Pick<Membership, "id" | "peerId">[]> {
+	return db.all("SELECT id, peerId FROM memberships");
+}
+
 export async function insertMembership(
 	tx: Transaction,
 	membership: Pick<Membership, "id" | "groupId" | "peerId">,

@@ -2,6 +2,7 @@ import type { SqlValue } from "@/src/platform/types";
 import type { MessageType } from "@/src/protocol/payloads/messages";
 import { foldForSearch } from "@/src/rules/search";
 import { pruneAttachments } from "./attachments";
+import { notCleared } from "./cleared-chats";
 import {
 	deleteRow,
 	insertRow,
@@ -55,7 +56,7 @@ export async function selectMessages(
 ): Promise<Message[]> {
 	const rows = await db.all<Stored<Message>>(
 		`SELECT id, conversationId, senderId, mine, sequence, position, type, body, state, failure, unread, sentOn
-		FROM messages WHERE ${clauses}`,
+		FROM messages WHERE ${notCleared()} AND ${clauses}`,
 		...params,
 	);
 	return rows.map((row) => withFlags(row, "mine", "unread"));
@@ -80,7 +81,7 @@ export async function getMessage(
 	id: string,
 ): Promise<MessageRow | null> {
 	const row = await db.get<Stored<MessageRow>>(
-		"SELECT * FROM messages WHERE id = ?",
+		`SELECT * FROM messages WHERE id = ? AND ${notCleared()}`,
 		id,
 	);
 	return row ? withFlags(row, "mine", "unread") : null;
@@ -145,7 +146,7 @@ export async function clearUnread(
 	conversationId: string,
 	ids?: readonly string[],
 ): Promise<number[]> {
-	const chosen = `conversationId = ? AND unread = 1 ${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""}`;
+	const chosen = `conversationId = ? AND unread = 1 AND ${notCleared()} ${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""}`;
 	const params = ids ? [conversationId, JSON.stringify(ids)] : [conversationId];
 	const rows = await tx.all<Pick<Message, "sequence" | "type">>(
 		`SELECT sequence, type FROM messages WHERE ${chosen} ORDER BY sequence`,
@@ -185,13 +186,18 @@ export function listQueuedIn(
 	);
 }
 
-export function listUnconfirmed(
+/** The user's messages that the outbox still holds, whole ("ID") or in pieces ("ID/3"), under `refPrefix`. */
+export function listStillSending(
 	db: Reader,
 	conversationId: string,
+	refPrefix: string,
 ): Promise<Pick<Message, "id">[]> {
 	return db.all(
-		"SELECT id FROM messages WHERE conversationId = ? AND mine = 1 AND state <> 'read' AND state <> 'delivered'",
+		`SELECT id FROM messages m WHERE conversationId = ? AND mine = 1 AND state <> 'read'
+		AND EXISTS (SELECT 1 FROM outbox WHERE ref BETWEEN ? || m.id AND ? || m.id || '/~')`,
 		conversationId,
+		refPrefix,
+		refPrefix,
 	);
 }
 
@@ -200,13 +206,5 @@ export async function deleteMessageRow(
 	id: string,
 ): Promise<void> {
 	await deleteRow(tx, "messages", id);
-	await pruneAttachments(tx);
-}
-
-export async function deleteMessagesOf(
-	tx: Transaction,
-	conversationId: string,
-): Promise<void> {
-	await tx.run("DELETE FROM messages WHERE conversationId = ?", conversationId);
 	await pruneAttachments(tx);
 }

@@ -1,5 +1,6 @@
 import { decodePoint } from "@/src/protocol/point";
 import type { Fix } from "@/src/rules/guidance";
+import { notCleared } from "./cleared-chats";
 import { getContact } from "./contacts";
 import { getMessage, type MessageState } from "./messages";
 import { selectValue } from "./rows";
@@ -76,7 +77,8 @@ export function getLastPointId(
 ): Promise<string | null> {
 	return selectValue(
 		db,
-		"SELECT id FROM messages INDEXED BY points_received WHERE conversationId = ? AND type = 'point' AND mine = 0 ORDER BY position DESC LIMIT 1",
+		`SELECT id FROM messages INDEXED BY points_received WHERE conversationId = ? AND type = 'point' AND mine = 0
+		AND ${notCleared()} ORDER BY position DESC LIMIT 1`,
 		contactId,
 	);
 }

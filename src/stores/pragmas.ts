@@ -2,6 +2,7 @@ import type { Database } from "@/src/platform/types";
 
 /** At this level a commit does not wait for the disk. It gets there with the next commit that does, or the next checkpoint. */
 const SYNCHRONOUS_NORMAL = 1;
+const PAGES_PER_STEP = 256;
 
 export async function readPragma(
 	database: Database,
@@ -29,4 +30,15 @@ export function createFlushSwitch(
 		);
 		flushing = on;
 	};
+}
+
+/** Gives some free pages back to the system. With the last of them it also empties the write-ahead log, and returns true. */
+export async function scrubStep(database: Database): Promise<boolean> {
+	const isLast =
+		(await readPragma(database, "freelist_count")) <= PAGES_PER_STEP ||
+		(await readPragma(database, "auto_vacuum")) === 0;
+	await database.exec(
+		`PRAGMA incremental_vacuum(${PAGES_PER_STEP}); ${isLast ? "PRAGMA wal_checkpoint(TRUNCATE);" : ""}`,
+	);
+	return isLast;
 }

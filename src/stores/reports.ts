@@ -2,6 +2,7 @@ import type { PostType } from "@/src/rules/posts";
 import type { ReportKind } from "@/src/rules/report";
 import type { SosStatus } from "@/src/rules/sos";
 import { pruneAttachments } from "./attachments";
+import { notCleared } from "./cleared-chats";
 import type { Person } from "./contacts";
 import { deleteRow, insertNumbered, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
@@ -71,7 +72,7 @@ export function listWrittenBy(
 ): Promise<Evidence[]> {
 	return db.all(
 		`SELECT m.id, m.type, m.body, m.sentOn FROM conversations c CROSS JOIN messages m ON m.rowid IN
-			(SELECT rowid FROM messages WHERE conversationId = c.id AND senderId = ? ORDER BY position DESC LIMIT ?)
+			(SELECT rowid FROM messages WHERE conversationId = c.id AND senderId = ? AND ${notCleared()} ORDER BY position DESC LIMIT ?)
 		WHERE c.id = ? OR c.kind = 'group' ORDER BY m.sentOn DESC, m.position DESC LIMIT ?`,
 		personId,
 		limit,

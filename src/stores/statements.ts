@@ -14,7 +14,7 @@ export interface Statements {
 	rollBack(): Promise<void>;
 }
 
-const CHANGES_NO_ROWS = /^\s*(SELECT|COMMIT|CREATE|DROP)\b/;
+const CHANGES_NO_ROWS = /^\s*(SELECT|COMMIT|CREATE|DROP|PRAGMA)\b/;
 
 export function startStatements(
 	database: Database,

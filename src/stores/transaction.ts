@@ -12,13 +12,12 @@ import {
 	type Footprint,
 	type Footprints,
 } from "./footprints";
-import { createFlushSwitch } from "./pragmas";
+import { createFlushSwitch, scrubStep } from "./pragmas";
 import { startStatements } from "./statements";
 
 const log = logFor("storage");
 const BREATHE_AFTER_MS = 8;
 const RESTED_AFTER_MS = 50;
-const SCRUB = "PRAGMA incremental_vacuum; PRAGMA wal_checkpoint(TRUNCATE);";
 
 export interface Reader {
 	all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
@@ -77,6 +76,7 @@ export function createStorage(database: Database, clock: Clock): Storage {
 	const setFlushing = createFlushSwitch(database);
 	const footprints = createFootprints(database);
 	let closed = false;
+	let scrubQueued = false;
 	let breathedAt = clock.monotonic();
 	let endedAt = breathedAt;
 
@@ -140,10 +140,19 @@ export function createStorage(database: Database, clock: Clock): Storage {
 		transact(work).catch((error) => closed || log.failure(event, error));
 	};
 
+	function scrub(): void {
+		if (scrubQueued) return;
+		scrubQueued = true;
+		background("scrub", async () => {
+			scrubQueued = false;
+			if (!(await scrubStep(database))) scrub();
+		});
+	}
+
 	return {
 		transact,
 		background,
-		scrub: () => background("scrub", () => database.exec(SCRUB)),
+		scrub,
 		beforeCommit: (work) => void closingWork.push(work),
 		onCommit: commits.on,
 		readsOf: footprints.readsOf,

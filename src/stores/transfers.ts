@@ -89,13 +89,14 @@ export function listTransferReferences(
 export function listUnreferenced(
 	db: Reader,
 	references: readonly TransferReference[],
+	limit: number,
 ): Promise<Pick<Transfer, "id">[]> {
 	const unreferenced = references.map(
 		({ tableName, columnName }) =>
 			`AND id NOT IN (SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL)`,
 	);
 	return db.all(
-		`SELECT id FROM transfers WHERE sizeBytes > 0 ${unreferenced.join(" ")}`,
+		`SELECT id FROM transfers WHERE sizeBytes > 0 ${unreferenced.join(" ")} LIMIT ${limit}`,
 	);
 }
 

@@ -1,6 +1,7 @@
 import { channelOf } from "@/src/protocol/channels";
 import { getContact } from "@/src/stores/contacts";
-import { getGroupRow, listGroupsWith } from "@/src/stores/groups";
+import { getGroupRow, listGroupRowsWith } from "@/src/stores/groups";
+import { getIdentity } from "@/src/stores/identity";
 import { saveMember } from "@/src/stores/members";
 import {
 	getMembership,
@@ -10,6 +11,7 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { onProgress } from "../sending";
+import { isNormalMode } from "../standing";
 import { correctOwnName, endGroup, sendJoin } from "./belonging";
 import { dropMembership, sendFarewell } from "./membership";
 import { removeMember, sendRosters } from "./owning";
@@ -63,7 +65,7 @@ async function withdrawInvitations(
 	personId: string,
 ): Promise<void> {
 	const contact = await getContact(tx, personId);
-	for (const group of await listGroupsWith(tx, personId)) {
+	for (const group of await listGroupRowsWith(tx, personId)) {
 		if (group.ownerId === personId && group.state === "invited")
 			await endGroup(core, tx, group.id, "removed");
 		if (
@@ -86,7 +88,8 @@ async function recheckGroupsWith(
 	tx: Transaction,
 	personId: string,
 ): Promise<void> {
-	for (const group of await listGroupsWith(tx, personId)) {
+	if (isNormalMode(core)) return;
+	for (const group of await listGroupRowsWith(tx, personId)) {
 		await core.keyring.refresh(tx, channelOf("group", group.id));
 		await correctOwnName(core, tx, group.id);
 		for (const { id, peerId } of await listMemberships(tx, group.id)) {
@@ -102,14 +105,26 @@ async function spreadNickname(
 	nickname: string,
 ): Promise<void> {
 	const { id } = core.me.get();
-	for (const group of await listGroupsWith(tx, id)) {
-		if (group.ownerId === id) {
-			await saveMember(tx, group.id, { id, nickname });
-			await sendRosters(core, tx, group.id);
-		} else
-			for (const membership of await listMemberships(tx, group.id))
-				await sendJoin(core, tx, membership, nickname);
-	}
+	const groups = await listGroupRowsWith(tx, id);
+	for (const group of groups)
+		if (group.ownerId === id) await saveMember(tx, group.id, { id, nickname });
+	await core.backlog.start(
+		tx,
+		"send nickname",
+		groups.map((group) => group.id),
+	);
+}
+
+async function sendNickname(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+): Promise<void> {
+	const me = await getIdentity(tx);
+	if ((await getGroupRow(tx, groupId))?.ownerId === me?.id)
+		return sendRosters(core, tx, groupId);
+	for (const membership of await listMemberships(tx, groupId))
+		await sendJoin(core, tx, membership, me?.nickname);
 }
 
 export function maintainGroups(core: Core): void {
@@ -117,10 +132,15 @@ export function maintainGroups(core: Core): void {
 		core.hooks;
 	resendWhatExpired(core);
 	resendMemberships(core);
+	core.backlog.define("send nickname", {
+		perStep: 1,
+		handle: (tx, groupId) => sendNickname(core, tx, groupId),
+	});
 	core.hooks.renamed.add((tx, nickname) => spreadNickname(core, tx, nickname));
 	core.hooks.modeChanged.add(async (tx) => {
-		for (const { id } of await listGroupsWith(tx, core.me.get().id))
-			await correctOwnName(core, tx, id);
+		const myId = core.me.get().id;
+		for (const { id, ownerId } of await listGroupRowsWith(tx, myId))
+			if (ownerId !== myId) await correctOwnName(core, tx, id);
 	});
 	recognitionEnded.add((tx, personId) =>
 		withdrawInvitations(core, tx, personId),
@@ -128,7 +148,7 @@ export function maintainGroups(core: Core): void {
 	for (const hook of [recognitionBegan, recognitionEnded, trustChanged])
 		hook.add((tx, personId) => recheckGroupsWith(core, tx, personId));
 	blocked.add(async (tx, personId) => {
-		for (const { id, ownerId } of await listGroupsWith(tx, personId))
+		for (const { id, ownerId } of await listGroupRowsWith(tx, personId))
 			if (ownerId === personId) await endGroup(core, tx, id, "ownerBlocked");
 	});
 }

@@ -1,14 +1,12 @@
 import { stopAttachment } from "@/src/services/attachments";
+import { messageRef } from "@/src/services/conversations/channel";
 import type { Core } from "@/src/services/core";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { getAttachment, listUnfinished } from "@/src/stores/attachments";
 import { setDraft, unlistConversation } from "@/src/stores/conversations";
-import {
-	deleteMessageRow,
-	deleteMessagesOf,
-	listUnconfirmed,
-} from "@/src/stores/messages";
+import { deleteMessageRow, listStillSending } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
+import { deleteMessagesOf } from "./clearing";
 import { withdrawMessage } from "./states";
 
 export async function eraseMessage(
@@ -29,9 +27,13 @@ export async function eraseConversation(
 ): Promise<void> {
 	for (const attachment of await listUnfinished(tx, conversationId))
 		await stopAttachment(core, tx, attachment);
-	for (const { id } of await listUnconfirmed(tx, conversationId))
+	for (const { id } of await listStillSending(
+		tx,
+		conversationId,
+		messageRef(""),
+	))
 		await withdrawMessage(core, tx, id);
-	await deleteMessagesOf(tx, conversationId);
+	await deleteMessagesOf(core, tx, conversationId);
 	await setDraft(tx, conversationId, "");
 	await unlistConversation(tx, conversationId);
 	withdrawChatNotice(core, tx, conversationId);

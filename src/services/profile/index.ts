@@ -3,12 +3,14 @@ import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Payload } from "@/src/protocol/payload";
 import { encodeCardFor, profilePayload } from "@/src/protocol/payloads/profile";
 import type { OwnProfile } from "@/src/rules/profile";
-import { listContacts } from "@/src/stores/contacts";
+import { PROFILE_FIELDS } from "@/src/rules/profile";
+import { listContactIds } from "@/src/stores/contacts";
 import { getOwnProfile, narrowPublicFields } from "@/src/stores/profile";
 import { listCopies, listServings } from "@/src/stores/profile-photos";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
+import { refOf } from "../sending";
 import { keepContactsTold } from "../updates";
 import { circumstancesOf } from "./cards";
 import { dropCopies, reviewStrangersCopies } from "./fetching";
@@ -99,18 +101,30 @@ export function keepProfile(core: Core): ProfileKeeper {
 		await write();
 		const after = await getOwnProfile(tx);
 		await reviewServings(core, tx, after, before.values.photo);
-		const affected = [true, false].filter(
-			(verified) =>
+		const affected: string[] = [];
+		for (const verified of [true, false])
+			if (
 				!equalBytes(
 					updateFor(before, verified).body,
 					updateFor(after, verified).body,
-				),
-		);
-		for (const { id, verified } of await listContacts(tx))
-			if (affected.includes(verified)) await tell(tx, id);
+				)
+			)
+				affected.push(
+					...(await listContactIds(tx, verified ? "verified" : "unverified")),
+				);
+		// An update that is still waiting may hold a field that its contact may no longer see.
+		if (
+			PROFILE_FIELDS.some(
+				(field) => before.audiences[field] !== after.audiences[field],
+			)
+		)
+			for (const id of affected)
+				await core.mesh.cancel(tx, { ref: refOf(PROFILE_TOPIC, id) });
+		await core.backlog.start(tx, "send profile", affected);
 		tx.afterCommit(() => publish(after));
 	}
 
+	core.backlog.define("send profile", { perStep: 16, handle: tell });
 	core.storage.background("profile", async (tx) =>
 		publish(await getOwnProfile(tx)),
 	);

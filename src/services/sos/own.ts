@@ -2,7 +2,7 @@ import { SECOND } from "@/src/lib/durations";
 import type { Payload } from "@/src/protocol/payload";
 import { sosPayload } from "@/src/protocol/payloads/help";
 import { isEmergency } from "@/src/rules/sos";
-import { listContacts } from "@/src/stores/contacts";
+import { listContactIds } from "@/src/stores/contacts";
 import {
 	addSosRecipient,
 	dropSosRecipient,
@@ -107,8 +107,11 @@ export async function publishSos(
 		owedToPublic: isPublic || narrowed || last?.owedToPublic === true,
 	};
 	await saveOwnSos(tx, sos);
-	for (const { id } of await listContacts(tx))
-		await tellContact(core, tx, sos, id);
+	await core.backlog.start(
+		tx,
+		"send sos",
+		await listContactIds(tx, "verified"),
+	);
 	if (isPublic) await sendToEveryone(core, tx, payloadOf(core, sos), PUBLICLY);
 	else if (narrowed && isNormalMode(core))
 		await withdrawFromPublic(core, tx, sos);
@@ -157,6 +160,14 @@ export function maintainOwnSos(core: Core): void {
 			await tellContact(core, tx, sos, contactId);
 	}
 
+	core.backlog.define("send sos", {
+		perStep: 32,
+		async handle(tx, contactId) {
+			const sos = await getOwnSos(tx);
+			if (sos && sos.expiresAt > core.lifetime.now())
+				await tellContact(core, tx, sos, contactId);
+		},
+	});
 	keepDeadline(core, { table: "own_sos" });
 	hooks.recognitionBegan.add(tellNewcomer);
 	hooks.trustChanged.add(tellNewcomer);

@@ -11,6 +11,8 @@ import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
 import { endTransfer } from "./outcome";
 
+const FILES_PER_STEP = 50;
+
 /** Ends transfers whose time is up, and erases every file that nothing refers to. */
 export function maintainTransfers(core: Core): void {
 	const { storage } = core;
@@ -26,8 +28,13 @@ export function maintainTransfers(core: Core): void {
 		storage.background("sweeping files", async (tx) => {
 			if (references.length === 0)
 				references = await listTransferReferences(tx);
-			for (const { id } of await listUnreferenced(tx, references))
-				await erase(tx, id);
+			const unreferenced = await listUnreferenced(
+				tx,
+				references,
+				FILES_PER_STEP,
+			);
+			for (const { id } of unreferenced) await erase(tx, id);
+			if (unreferenced.length === FILES_PER_STEP) tx.afterCommit(sweep);
 		});
 	}
 

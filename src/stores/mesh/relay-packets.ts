@@ -165,16 +165,22 @@ export async function removeAllCarried(tx: Transaction): Promise<void> {
 	const triggers = await tx.all<{ name: string; sql: string }>(
 		"SELECT name, sql FROM sqlite_schema WHERE type = 'trigger' AND tbl_name = 'relay_packets'",
 	);
-	for (const statement of [
-		"CREATE TABLE own_packets AS SELECT * FROM relay_packets WHERE source IS NULL",
-		...triggers.map(({ name }) => `DROP TRIGGER ${name}`),
-		"DELETE FROM relay_packets",
-		"DELETE FROM packet_ranges",
-		"DELETE FROM carried_sources",
-		"UPDATE carried_totals SET count = 0, bytes = 0, from_contacts = 0",
-		...triggers.map(({ sql }) => sql),
-		"INSERT INTO relay_packets SELECT * FROM own_packets",
-		"DROP TABLE own_packets",
-	])
-		await tx.runNow(statement);
+	// Overwriting 50 MB would hold the database for too long, and none of it is the user's secret.
+	await tx.runNow("PRAGMA secure_delete = FAST");
+	try {
+		for (const statement of [
+			"CREATE TABLE own_packets AS SELECT * FROM relay_packets WHERE source IS NULL",
+			...triggers.map(({ name }) => `DROP TRIGGER ${name}`),
+			"DELETE FROM relay_packets",
+			"DELETE FROM packet_ranges",
+			"DELETE FROM carried_sources",
+			"UPDATE carried_totals SET count = 0, bytes = 0, from_contacts = 0",
+			...triggers.map(({ sql }) => sql),
+			"INSERT INTO relay_packets SELECT * FROM own_packets",
+			"DROP TABLE own_packets",
+		])
+			await tx.runNow(statement);
+	} finally {
+		await tx.runNow("PRAGMA secure_delete = ON");
+	}
 }

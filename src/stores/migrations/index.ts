@@ -14,6 +14,7 @@ import { wire2Tables } from "./011-wire-2";
 import { sentencesToCodes } from "./012-codes";
 import { counterTables } from "./013-counters";
 import { worthTables } from "./014-worth";
+import { backlogTables } from "./015-backlog";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -32,6 +33,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	sentencesToCodes,
 	counterTables,
 	worthTables,
+	backlogTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */
