@@ -1,6 +1,7 @@
 import { expect, test } from "./support";
 
-test("the Connection page shows links and what waits, and fixes what stops them", async ({
+test("the Connection page shows links and what waits, fixes what stops them, and checks the phone", async ({
+	page,
 	demo,
 	a,
 	b,
@@ -38,6 +39,28 @@ test("the Connection page shows links and what waits, and fixes what stops them"
 	await a.setPermission("bluetooth", "granted");
 	await a.backToApp();
 	await expect(link).toBeVisible();
+
+	await button(/^Check this phone/).click();
+	await a.shoot("check-fresh");
+	await a.setPermission("notifications", "denied");
+	await button("Start the check").click();
+	await button("I hear nothing").click();
+	await expect(a.getByText("1 part doesn't work").first()).toBeVisible();
+	await expect(a.getByText("Works", { exact: true })).toHaveCount(8);
+	await expect(a.getByTestId("check-ring")).toContainText("media volume");
+	await a.shoot("check-failed");
+	await a.expectAccessible();
+	await button("Check while locked").click();
+	await a.shoot("check-locking");
+	await a.setPocketed(true);
+	await demo.passTime(5000);
+	await a.setPocketed(false);
+	await button("Copy the result").click();
+	await expect(a.getByText("Copied")).toBeVisible();
+	const report = await page.evaluate(() => navigator.clipboard.readText());
+	expect(report).toMatch(/photos: passed.*ring: FAILED.*locked: /s);
+	expect(report).not.toContain(await a.id());
+	await button("Back").click();
 
 	// From now on B's hellos name wire version 1.
 	await b.run((app) => {

@@ -173,6 +173,11 @@ test("a missing key is explained, recovers on Try again, and is erased only when
 	await press(a, "Try again");
 	await expect(a.getByRole("alert")).toContainText("still can't be opened");
 	await look(a, "Your key is missing", "broken");
+	await press(a, "Check this phone");
+	await press(a, "Start the check");
+	await press(a, "I hear it");
+	await expect(a.getByTestId("check-database")).toContainText("Works");
+	await press(a, "Back");
 	await press(a, "Erase and start over");
 	await look(a, "Erase everything?", "confirm");
 	await press(a, "Cancel");

@@ -47,7 +47,10 @@ function describeBuild(): string {
 	return `Nearby Chat ${Constants.expoConfig?.version}, ${Platform.OS} ${Platform.Version}${model}`;
 }
 
-function summarise(outcomes: Outcome[]): { text: string; tone: Tone } {
+function summarise(
+	outcomes: Outcome[],
+	lockedWasChecked: boolean,
+): { text: string; tone: Tone } {
 	const count = outcomes.filter(({ status }) => status === "failed").length;
 	if (count > 0)
 		return {
@@ -57,9 +60,14 @@ function summarise(outcomes: Outcome[]): { text: string; tone: Tone } {
 				other: "# parts don't work. See what to do below.",
 			}),
 		};
-	return outcomes.every(({ status }) => status === "passed")
-		? { tone: "verified", text: t`Everything that was checked works.` }
-		: { tone: "caution", text: t`Some parts couldn't be checked.` };
+	if (outcomes.some(({ status }) => status !== "passed"))
+		return { tone: "caution", text: t`Some parts couldn't be checked.` };
+	return {
+		tone: "verified",
+		text: lockedWasChecked
+			? t`Everything that was checked works.`
+			: t`All works so far. One more check is at the bottom.`,
+	};
 }
 
 export function CheckScreen({ onBack }: { onBack?(): void }): ReactElement {
@@ -69,7 +77,9 @@ export function CheckScreen({ onBack }: { onBack?(): void }): ReactElement {
 	const busy = ON_SCREEN.some((name) => outcomes[name]?.status === "running");
 	const locking = outcomes.locked?.status === "running";
 	const summary =
-		known.length > 0 && !busy && !locking ? summarise(known) : null;
+		known.length > 0 && !busy && !locking
+			? summarise(known, Boolean(outcomes.locked))
+			: null;
 	useAnnouncement(summary?.text ?? null);
 	return (
 		<Screen
