@@ -2,9 +2,11 @@ import { existsSync } from "node:fs";
 import { dirname } from "node:path";
 import { parseArgs, types } from "node:util";
 import { crowd } from "./scenarios/crowd";
+import { festival } from "./scenarios/festival";
 import { find } from "./scenarios/find";
 import { findScore } from "./scenarios/find-score";
 import { pair } from "./scenarios/pair";
+import { pocket } from "./scenarios/pocket";
 import { trace } from "./scenarios/trace";
 import {
 	MAX_PHONES,
@@ -15,7 +17,16 @@ import {
 import { week } from "./scenarios/week";
 
 const SCENARIOS = new Map<string, Scenario>(
-	Object.entries({ pair, crowd, trace, find, "find-score": findScore, week }),
+	Object.entries({
+		pocket,
+		festival,
+		pair,
+		crowd,
+		trace,
+		find,
+		"find-score": findScore,
+		week,
+	}),
 );
 const FEWEST_PHONES = 5;
 

@@ -1,5 +1,6 @@
 import type { Device } from "@/src/device/types";
 import { type LogLine, redirectLogs } from "@/src/lib/logger";
+import type { Unsubscribe } from "@/src/lib/watchable";
 import {
 	createMachine,
 	DiskFull,
@@ -8,7 +9,7 @@ import {
 } from "@/src/platform/node/machine";
 import { createRandom } from "@/src/platform/node/random";
 import { createTimeline, type Timeline } from "@/src/platform/node/timeline";
-import type { Files } from "@/src/platform/types";
+import type { Clock, Files, Platform } from "@/src/platform/types";
 import { createAir } from "@/src/transport/memory/air";
 import { createAntennaPair } from "@/src/transport/memory/antenna";
 import { createMemoryTransport } from "@/src/transport/memory/transport";
@@ -17,6 +18,7 @@ import {
 	createSimulatedWifi,
 	type SimulatedWifi,
 } from "@/src/transport/memory/wifi";
+import type { Radio } from "@/src/transport/types";
 import { createWifiTransport } from "@/src/transport/wifi/transport";
 import type { Network } from "@/src/transport/wifi/types";
 
@@ -25,11 +27,20 @@ interface RealParts {
 	files?: Files;
 }
 
+/** One phone's Bluetooth. */
+export interface FittedRadio
+	extends Pick<SimulatedDevice, "setBluetooth" | "setSuspended"> {
+	/** Gives a run of the app its radio, and the clock that goes with it. */
+	launch(platform: Platform): { radio: Radio; clock: Clock; onKilled(): void };
+}
+
 export interface FieldOptions {
 	seed?: number;
 	radio?: Partial<RadioModel>;
 	/** In place of a phone's simulated Wi-Fi and files. */
 	realParts?(name: string): RealParts;
+	/** In place of the ideal radio. */
+	fitRadio?(name: string, machine: Machine, air: Air): FittedRadio;
 }
 
 /** A simulated phone with its radio. */
@@ -53,6 +64,8 @@ export interface Field extends Pick<Timeline, "run" | "until"> {
 	/** Brings two phones into range. Their link is up two seconds later. */
 	link(a: Named, b: Named): void;
 	part(a: Named, b: Named): void;
+	/** Every frame that any phone sends. */
+	onFrame(listener: (frame: Uint8Array) => void): Unsubscribe;
 	/**
 	 * `run`, `until` and `stop` throw any failure that the engine has logged, but
 	 * for a kill or a full disk. After this call, failures gather in the list instead.
@@ -61,12 +74,7 @@ export interface Field extends Pick<Timeline, "run" | "until"> {
 	stop(): Promise<void>;
 }
 
-function fitRadio(
-	name: string,
-	machine: Machine,
-	{ air, wifi }: Pick<Field, "air" | "wifi">,
-	real?: RealParts,
-): SimulatedDevice {
+function fitIdealRadio(name: string, machine: Machine, air: Air): FittedRadio {
 	let switchedOn = true;
 
 	function updateState(): void {
@@ -79,22 +87,11 @@ function fitRadio(
 
 	machine.permissions.watch(updateState);
 	return {
-		...machine,
-		name,
-		launch() {
+		launch({ clock }) {
 			const antennas = createAntennaPair();
-			const leaveAir = air.join(name, antennas.air);
-			const { network, release } = wifi.join(name);
-			const platform = machine.launch(() => {
-				leaveAir();
-				release();
-			});
-			if (real?.files) platform.files = real.files;
-			const transport = {
-				...createMemoryTransport(antennas.phone, platform.clock),
-				...createWifiTransport(real?.network ?? network, platform),
-			};
-			return { platform, transport };
+			const onKilled = air.join(name, antennas.air);
+			const radio = createMemoryTransport(antennas.phone, clock);
+			return { radio, clock, onKilled };
 		},
 		setBluetooth(on) {
 			switchedOn = on;
@@ -107,10 +104,40 @@ function fitRadio(
 	};
 }
 
+function assemble(
+	name: string,
+	machine: Machine,
+	bluetooth: FittedRadio,
+	wifi: SimulatedWifi,
+	real?: RealParts,
+): SimulatedDevice {
+	return {
+		...machine,
+		...bluetooth,
+		name,
+		launch() {
+			const platform = machine.launch(() => {
+				onKilled();
+				release();
+			});
+			const { network, release } = wifi.join(name);
+			const { radio, clock, onKilled } = bluetooth.launch(platform);
+			platform.clock = clock;
+			if (real?.files) platform.files = real.files;
+			const transport = {
+				...radio,
+				...createWifiTransport(real?.network ?? network, platform),
+			};
+			return { platform, transport };
+		},
+	};
+}
+
 export function createField({
 	seed = 1,
 	radio,
 	realParts,
+	fitRadio = fitIdealRadio,
 }: FieldOptions = {}): Field {
 	const timeline = createTimeline();
 	const random = createRandom(seed, "air").fraction;
@@ -150,10 +177,13 @@ export function createField({
 				createRandom(seed, `phone/${name}`),
 			);
 			machines.set(name, machine);
-			return fitRadio(name, machine, { air, wifi }, realParts?.(name));
+			const bluetooth = fitRadio(name, machine, air);
+			return assemble(name, machine, bluetooth, wifi, realParts?.(name));
 		},
 		link: (a, b) => setInRange(a, b, true),
 		part: (a, b) => setInRange(a, b, false),
+		onFrame: (listener) =>
+			air.tap((event) => event.kind === "frame" && listener(event.frame)),
 		run: (ms) => timeline.run(ms).finally(throwFailure),
 		until: (condition, limitMs) =>
 			timeline.until(condition, limitMs).finally(throwFailure),

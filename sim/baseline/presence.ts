@@ -32,6 +32,7 @@ export function createPresence(
 	{ timeline, neighbours, onMeeting }: LinkGraph,
 	relay: Relay,
 	random: Random,
+	announceEvery?: number,
 ): Presence {
 	const announces = createEmitter<[number, number]>();
 	/** By author, then by the phone that heard it. */
@@ -52,6 +53,7 @@ export function createPresence(
 			neighbours: [...neighbours(author)],
 		};
 		const count = said.neighbours.length;
+		nextAnnounce.delete(author);
 		if (count === 0) return;
 		const hearers = latest.get(author) ?? new Map<number, Announce>();
 		latest.set(author, hearers);
@@ -63,7 +65,10 @@ export function createPresence(
 				announces.emit(phone, author);
 			},
 		});
-		announceAfter(random.between(...announceWait(count)), author);
+		announceAfter(
+			announceEvery ?? random.between(...announceWait(count)),
+			author,
+		);
 	}
 
 	function announceAfter(ms: number, author: number): void {
@@ -77,17 +82,28 @@ export function createPresence(
 	function keepSyncing(phone: number): void {
 		syncing.add(phone);
 		timeline.after(SYNC_EVERY, () => {
-			const { size } = neighbours(phone);
+			const links = neighbours(phone);
 			const each = (BYTES.syncPerMinute * SYNC_EVERY) / MINUTE;
-			relay.spend(phone, Math.floor(size * each));
-			if (size > 0) keepSyncing(phone);
+			for (const other of links) relay.spend(phone, other, each);
+			if (links.size > 0) keepSyncing(phone);
 			else syncing.delete(phone);
 		});
 	}
 
-	onMeeting((phone) => {
-		relay.spend(phone, BYTES.handshake / 2);
-		announceAfter(0, phone);
+	// Flooding an announce at every meeting would jam a moving crowd, so the model is spared that.
+	function introduce(phone: number, other: number, every: number): void {
+		const bytes = announceBytes(neighbours(phone).size);
+		timeline.after(relay.spend(phone, other, bytes), () =>
+			announces.emit(other, phone),
+		);
+		if (!nextAnnounce.has(phone))
+			announceAfter(random.between(0, every), phone);
+	}
+
+	onMeeting((phone, other) => {
+		relay.spend(phone, other, BYTES.handshake / 2);
+		if (announceEvery) introduce(phone, other, announceEvery);
+		else announceAfter(0, phone);
 		if (!syncing.has(phone)) keepSyncing(phone);
 	});
 

@@ -2,7 +2,6 @@ import type { LinkGraph } from "@/sim/networks/link-graph";
 import { SECOND } from "@/src/lib/durations";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Random } from "@/src/platform/node/random";
-import { STANDARD_RADIO } from "@/src/transport/memory/types";
 import {
 	BYTES,
 	broadcastTtl,
@@ -26,28 +25,38 @@ interface Journey {
 	seen: Map<number, Unsubscribe | null>;
 }
 
+export interface RelayRadio {
+	bytesPerSecond: number;
+	hopMs: number;
+	/** Called for each end of every transmission. */
+	onAirtime?(phone: number, ms: number): void;
+}
+
 /** The baseline's live mesh. Packets are only sizes, timed as the app's air times frames. */
 export interface Relay {
 	send(author: number, packet: Packet): void;
 	/** Takes a phone's airtime, and gives the time until those bytes have arrived. */
-	spend(phone: number, bytes: number): number;
+	spend(phone: number, to: number, bytes: number): number;
 	bytes(): number;
 }
 
 export function createRelay(
 	{ timeline, neighbours }: LinkGraph,
+	radio: RelayRadio,
 	random: Random,
 ): Relay {
 	const freeAt: number[] = [];
 	let total = 0;
 
-	function spend(phone: number, bytes: number): number {
+	function spend(phone: number, to: number, bytes: number): number {
 		const now = timeline.monotonic();
-		const airtime = (bytes / STANDARD_RADIO.bytesPerSecond) * SECOND;
+		const airtime = (bytes / radio.bytesPerSecond) * SECOND;
 		const sentAt = Math.max(now, freeAt[phone] ?? 0) + airtime;
 		freeAt[phone] = sentAt;
 		total += bytes;
-		return sentAt - now + STANDARD_RADIO.hopMs;
+		radio.onAirtime?.(phone, airtime);
+		radio.onAirtime?.(to, airtime);
+		return sentAt - now + radio.hopMs;
 	}
 
 	function nextHops(packet: Packet, at: number, cameFrom: number): number[] {
@@ -71,7 +80,7 @@ export function createRelay(
 	): void {
 		journey.seen.set(at, null);
 		for (const next of nextHops(journey.packet, at, cameFrom)) {
-			const delay = spend(at, journey.bytes);
+			const delay = spend(at, next, journey.bytes);
 			if (journey.seen.get(next) === null) continue;
 			timeline.after(delay, () => {
 				if (neighbours(at).has(next)) receive(journey, next, at, ttl);
@@ -109,6 +118,6 @@ export function createRelay(
 			forward({ packet, bytes, seen: new Map() }, author, author, TTL);
 		},
 		spend,
-		bytes: () => total,
+		bytes: () => Math.floor(total),
 	};
 }

@@ -22,6 +22,14 @@ export const SYNC_EVERY = 15 * SECOND;
 export const ANNOUNCE_LASTS = MINUTE;
 export const DIRECTED_WAIT: Span = [20, 60];
 
+/** From bitchat-android at 2d29e45a, with the app in the background. */
+export const BACKGROUND = {
+	announceEvery: MINUTE,
+	scanFor: SECOND,
+	scanEvery: 30 * SECOND,
+	scanEveryAlone: MINUTE,
+};
+
 export const ROUTE = { relays: 4, patience: 10 * SECOND, floodFor: MINUTE };
 
 export const MAIL = {

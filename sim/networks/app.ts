@@ -29,16 +29,19 @@ export interface AppNetwork extends PostingNetwork {
 	packetBytes(): number;
 }
 
+type AddPhone = (name: string, phone: number) => Promise<Handset>;
+
 async function switchOn(
 	world: World,
 	{ phones, seed }: Population,
+	addPhone: AddPhone,
 ): Promise<Handset[]> {
 	const handsets: Handset[] = [];
 	// At different times, as real phones are, so that they do not all rotate at once.
 	for (const phone of createRandom(seed, "order").shuffled(
 		Array(phones).keys(),
 	)) {
-		handsets[phone] = await world.addPhone(`Phone ${phone}`);
+		handsets[phone] = await addPhone(`Phone ${phone}`, phone);
 		await world.run(Math.floor(ROTATION / (phones + 1)));
 	}
 	return handsets;
@@ -67,9 +70,12 @@ async function carriedBy({ phone }: Handset): Promise<number> {
 }
 
 /** The shipped engine on every phone, driven through its actions. All start out of range. */
-export async function createApp(population: Population): Promise<AppNetwork> {
-	const world = createWorld(population);
-	const handsets = await switchOn(world, population);
+export async function createApp(
+	population: Population,
+	world = createWorld(population),
+	addPhone: AddPhone = (name) => world.addPhone(name),
+): Promise<AppNetwork> {
+	const handsets = await switchOn(world, population, addPhone);
 	const totals = { bytes: 0, packetBytes: 0, texts: 0 };
 
 	function handset(phone: number): Handset {
@@ -84,11 +90,9 @@ export async function createApp(population: Population): Promise<AppNetwork> {
 		showProgress("adding contacts", done / population.friends.length);
 	}
 
-	world.air.tap((event) => {
-		if (event.kind !== "frame") return;
-		totals.bytes += event.frame.length;
-		if (decodeFrame(event.frame)?.kind === "data")
-			totals.packetBytes += event.frame.length;
+	world.onFrame((frame) => {
+		totals.bytes += frame.length;
+		if (decodeFrame(frame)?.kind === "data") totals.packetBytes += frame.length;
 	});
 
 	return {
@@ -96,7 +100,7 @@ export async function createApp(population: Population): Promise<AppNetwork> {
 		handset,
 		timeline: world.timeline,
 		setInRange: ([a, b], inRange) =>
-			world.air.setInRange(handset(a).name, handset(b).name, inRange),
+			world[inRange ? "link" : "part"](handset(a), handset(b)),
 		async text(from, to, onShown) {
 			const body = `Text ${++totals.texts}`.padEnd(TEXT_LENGTH, ".");
 			readOnArrival(handset(to), handset(from), body, onShown);

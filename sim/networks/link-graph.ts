@@ -2,7 +2,7 @@ import { createEmitter, type Unsubscribe } from "@/src/lib/watchable";
 import { createTimeline, type Timeline } from "@/src/platform/node/timeline";
 import { createAir } from "@/src/transport/memory/air";
 import { createAntennaPair } from "@/src/transport/memory/antenna";
-import type { Pair } from "./types";
+import type { LinkChange, Pair } from "./types";
 
 /** The links that the app's air would make, for models that need no frames. */
 export interface LinkGraph {
@@ -55,4 +55,34 @@ export function createLinkGraph(): LinkGraph {
 			air.setInRange(String(a), String(b), inRange);
 		},
 	};
+}
+
+/** The links of an earlier run, at the same times. Range has no say in them. */
+export function replayLinks(
+	changes: readonly LinkChange[],
+	onChange?: (phone: number, links: number) => void,
+): LinkGraph {
+	const timeline = createTimeline();
+	const meetings = createEmitter<[number, number]>();
+	const linked: Set<number>[] = [];
+
+	function neighbours(phone: number): Set<number> {
+		linked[phone] ??= new Set();
+		return linked[phone];
+	}
+
+	function apply({ pair: [a, b], up }: LinkChange): void {
+		const ends = [
+			[a, b],
+			[b, a],
+		] as const;
+		for (const [phone, other] of ends) {
+			neighbours(phone)[up ? "add" : "delete"](other);
+			onChange?.(phone, neighbours(phone).size);
+		}
+		if (up) for (const end of ends) meetings.emit(...end);
+	}
+
+	for (const change of changes) timeline.after(change.at, () => apply(change));
+	return { timeline, neighbours, onMeeting: meetings.on, setInRange() {} };
 }

@@ -3,6 +3,12 @@ import type { Timeline } from "@/src/platform/node/timeline";
 /** Phones are numbered from 0. */
 export type Pair = readonly [number, number];
 
+export interface LinkChange {
+	at: number;
+	pair: Pair;
+	up: boolean;
+}
+
 /** One way of carrying texts, so that a scenario runs the same script on each. */
 export interface Network {
 	timeline: Timeline;

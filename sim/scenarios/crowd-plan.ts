@@ -17,12 +17,15 @@ interface CrowdText extends PlannedText {
 	late: boolean;
 }
 
-export interface CrowdPlan {
+export interface TalkPlan {
 	phones: number;
-	links: Pair[];
 	friends: Pair[];
 	texts: CrowdText[];
 	posts: { at: number; from: number }[];
+}
+
+export interface CrowdPlan extends TalkPlan {
+	links: Pair[];
 }
 
 // Taking the closest pairs is the same as sizing the square for that mean.
@@ -52,25 +55,14 @@ function conversation([a, b]: Pair, hops: number, start: number): CrowdText[] {
 	}));
 }
 
-export function planCrowd(phones: number, random: Random): CrowdPlan {
-	const plan: CrowdPlan = {
-		phones,
-		links: [],
-		friends: [],
-		texts: [],
-		posts: [],
-	};
-	const linked = Array.from({ length: phones }, (): number[] => []);
-	const neighbours = (phone: number): number[] => linked[phone] ?? [];
-
-	for (const [a, b] of random.shuffled(pairsInRange(phones, random))) {
-		if ([a, b].some((end) => neighbours(end).length === MAX_LINKS)) continue;
-		neighbours(a).push(b);
-		neighbours(b).push(a);
-		plan.links.push([a, b]);
-	}
-
-	const unpaired = new Set(random.shuffled(linked.keys()));
+/** Chooses pairs that `neighbours` joins in few enough hops, and what everyone sends. */
+export function planTalk(
+	phones: number,
+	neighbours: (phone: number) => number[],
+	random: Random,
+): TalkPlan {
+	const plan: TalkPlan = { phones, friends: [], texts: [], posts: [] };
+	const unpaired = new Set(random.shuffled(Array(phones).keys()));
 	for (const a of unpaired) {
 		if (plan.friends.length === Math.floor(phones / 5)) break;
 		const paths = shortestPaths(a, MAX_HOPS_APART, neighbours);
@@ -89,4 +81,18 @@ export function planCrowd(phones: number, random: Random): CrowdPlan {
 		from: random.between(0, phones - 1),
 	}));
 	return plan;
+}
+
+export function planCrowd(phones: number, random: Random): CrowdPlan {
+	const links: Pair[] = [];
+	const linked = Array.from({ length: phones }, (): number[] => []);
+	const neighbours = (phone: number): number[] => linked[phone] ?? [];
+
+	for (const [a, b] of random.shuffled(pairsInRange(phones, random))) {
+		if ([a, b].some((end) => neighbours(end).length === MAX_LINKS)) continue;
+		neighbours(a).push(b);
+		neighbours(b).push(a);
+		links.push([a, b]);
+	}
+	return { ...planTalk(phones, neighbours, random), links };
 }

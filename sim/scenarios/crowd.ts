@@ -5,7 +5,7 @@ import { type Outcome, play } from "@/sim/script";
 import { deliveredShare, percentile, sum } from "@/sim/statistics";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
-import { type CrowdPlan, planCrowd } from "./crowd-plan";
+import { type CrowdPlan, planCrowd, type TalkPlan } from "./crowd-plan";
 import { playMeeting, playText, THE_TWO } from "./pair";
 import type { Scenario } from "./types";
 
@@ -21,9 +21,9 @@ async function gather(
 	await play(network, { title: "settling", duration: SETTLING });
 }
 
-function talk(
+export function talk(
 	network: PostingNetwork,
-	{ texts, posts }: CrowdPlan,
+	{ texts, posts }: TalkPlan,
 	title: string,
 ): Promise<Outcome> {
 	const cues = posts.map(({ at, from }) => ({

@@ -1,74 +1,133 @@
-import type { System } from "@/modules/nearby-radio/types";
+import type { AndroidOnly, System } from "@/modules/nearby-radio/types";
 import { calendarDayOf } from "@/src/lib/calendar";
-import { MINUTE } from "@/src/lib/durations";
+import { SECOND } from "@/src/lib/durations";
+import type { Timers } from "@/src/lib/timing";
 import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { Clock } from "@/src/platform/types";
 
+/** A wait up to this long is part of an exchange under way, so the phone stays awake for it. */
+const LONGEST_HOLD = 15 * SECOND;
+/** Added to each hold, for the work that a deadline starts. */
+const HOLD_TAIL = 200;
 /** A timer this late has been slept through. */
 const SLACK = 250;
+const NEVER = Number.POSITIVE_INFINITY;
+
+export type DeadlineSystem = Pick<
+	System & AndroidOnly,
+	"uptime" | "bootId" | "addListener" | "setTimer" | "setAlarm" | "stayAwake"
+>;
+
+export interface PhoneClock extends Clock {
+	/** For deadlines that can wait until something else wakes the phone. */
+	lazy: Timers;
+}
 
 interface Deadline {
 	at: number;
+	/** How a phone in a pocket comes to be awake for it. */
+	keptBy: "hold" | "alarm" | "nothing";
 	callback(): void;
 }
 
 /**
- * JavaScript timers stop while the phone sleeps or the app is suspended, so
- * deadlines are kept on the system's uptime. Whatever wakes the engine makes
- * it read the time, and that reading releases the deadlines that have passed.
+ * JavaScript's timers may never fire in a pocket, so deadlines come from our
+ * native module. Its timer stops while the phone sleeps. Whatever wakes the
+ * engine makes it read the time, and that releases the deadlines that have passed.
  */
 export function createClock(
-	system: Pick<System, "uptime" | "bootId">,
+	system: DeadlineSystem,
 	foreground: Watchable<boolean>,
-): Clock {
+	os: string,
+): PhoneClock {
 	const boot = system.bootId();
 	const deadlines = new Set<Deadline>();
-	let armedFor = Number.POSITIVE_INFINITY;
-	let timeout: ReturnType<typeof setTimeout> | undefined;
+	let timerAt = NEVER;
+	let alarmAt = NEVER;
+	let heldUntil = 0;
+	let armingOwed = false;
 
-	function arm(at: number): void {
-		if (at >= armedFor) return;
-		armedFor = at;
-		clearTimeout(timeout);
-		// Bounds how late a deadline can be after a sleep that nothing else ends.
-		timeout = setTimeout(release, Math.min(at - system.uptime(), MINUTE));
+	// A busy link moves its deadlines with every frame, so small changes are let pass.
+	function hold(now: number, lastHeld: number | null): void {
+		const until = Math.max(now, lastHeld ?? now) + HOLD_TAIL;
+		const tooShort = lastHeld !== null && heldUntil < until - HOLD_TAIL / 2;
+		const tooLong = heldUntil > until + (lastHeld === null ? 0 : LONGEST_HOLD);
+		if (!tooShort && !tooLong) return;
+		heldUntil = until;
+		system.stayAwake(until - now);
+	}
+
+	function arm(): void {
+		let first = NEVER;
+		let firstAlarm = NEVER;
+		let lastHeld: number | null = null;
+		for (const { at, keptBy } of deadlines) {
+			first = Math.min(first, at);
+			if (keptBy === "alarm") firstAlarm = Math.min(firstAlarm, at);
+			else if (keptBy === "hold") lastHeld = Math.max(lastHeld ?? at, at);
+		}
+		armingOwed = false;
+		if (first !== timerAt && first !== NEVER) system.setTimer(Math.ceil(first));
+		timerAt = first;
+		if (foreground.get()) return;
+		hold(system.uptime(), lastHeld);
+		if (os !== "android" || firstAlarm === alarmAt || firstAlarm === NEVER)
+			return;
+		alarmAt = firstAlarm;
+		system.setAlarm(Math.ceil(alarmAt));
+	}
+
+	/** Once for all the deadlines that one event sets and cancels. */
+	function armSoon(): void {
+		if (armingOwed) return;
+		armingOwed = true;
+		void Promise.resolve().then(arm);
 	}
 
 	function release(): void {
 		const now = system.uptime();
 		const due = [...deadlines].filter(({ at }) => at <= now);
-		clearTimeout(timeout);
-		armedFor = Number.POSITIVE_INFINITY;
-		try {
-			for (const deadline of due.sort((a, b) => a.at - b.at))
-				if (deadlines.delete(deadline)) deadline.callback();
-		} finally {
-			for (const { at } of deadlines) arm(at);
+		timerAt = NEVER;
+		armSoon();
+		for (const deadline of due.sort((a, b) => a.at - b.at))
+			if (deadlines.delete(deadline)) deadline.callback();
+	}
+
+	function monotonic(): number {
+		const now = system.uptime();
+		if (now > timerAt + SLACK) {
+			timerAt = NEVER;
+			queueMicrotask(release);
 		}
+		return now;
 	}
 
-	function after(ms: number, callback: () => void): Unsubscribe {
-		const deadline = { at: system.uptime() + ms, callback };
+	function add(
+		ms: number,
+		keptBy: Deadline["keptBy"],
+		callback: () => void,
+	): Unsubscribe {
+		const deadline = { at: system.uptime() + ms, keptBy, callback };
 		deadlines.add(deadline);
-		arm(deadline.at);
-		return () => void deadlines.delete(deadline);
+		armSoon();
+		return () => {
+			if (deadlines.delete(deadline)) armSoon();
+		};
 	}
 
+	const after: Timers["after"] = (ms, callback) =>
+		add(ms, ms <= LONGEST_HOLD ? "hold" : "alarm", callback);
+
+	system.addListener("onDeadline", release);
 	foreground.watch(release);
 	return {
 		wall: Date.now,
 		today: () => calendarDayOf(new Date()).toString(),
 		boot: () => boot,
+		monotonic,
 		after,
-		monotonic() {
-			const now = system.uptime();
-			if (now > armedFor + SLACK) {
-				armedFor = now;
-				queueMicrotask(release);
-			}
-			return now;
-		},
-		// In the background there is nothing to draw, and timers may not run.
+		lazy: { monotonic, after: (ms, callback) => add(ms, "nothing", callback) },
+		// In the background there is nothing to draw.
 		async breathe() {
 			if (foreground.get()) await new Promise<void>((done) => after(0, done));
 		},

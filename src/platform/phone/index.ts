@@ -1,10 +1,11 @@
 import "react-native-get-random-values";
 import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
 import { getLocales } from "expo-localization";
+import { Platform as Native } from "react-native";
 import * as sodium from "react-native-libsodium";
 import { nearbyRadio } from "@/modules/nearby-radio";
 import type { Platform } from "@/src/platform/types";
-import { createClock } from "./clock";
+import { createClock, type PhoneClock } from "./clock";
 import { files } from "./files";
 import { watchForeground } from "./foreground";
 import { createNotifications } from "./notifications";
@@ -21,6 +22,7 @@ import {
 } from "./storage";
 
 export interface PhonePlatform extends Platform {
+	clock: PhoneClock;
 	permissions: PhonePermissions;
 }
 
@@ -44,7 +46,7 @@ function dateLocale(): string {
 export function createPhonePlatform(): PhonePlatform {
 	clearUnsent();
 	const foreground = watchForeground();
-	const clock = createClock(nearbyRadio, foreground);
+	const clock = createClock(nearbyRadio, foreground, Native.OS);
 	const permissions = createPermissions(settings);
 	return {
 		// The engine opens its database first, so it never sees unread permissions.

@@ -1,5 +1,5 @@
 import { base64 } from "@scure/base";
-import type { Device } from "react-native-ble-plx";
+import type { Advert } from "./types";
 
 // Lower case, as ble-plx reports them.
 export const SERVICE = "851d1b2a-88bb-4b5f-8982-48d4b196da11";
@@ -25,7 +25,7 @@ export function hintOf(discoveryId: Uint8Array): string {
 export function advertisedHint({
 	serviceData,
 	localName,
-}: Device): string | null {
+}: Advert): string | null {
 	const hint = serviceData?.[SERVICE] ?? localName;
 	return hint && HINT_SHAPE.test(hint) ? hint : null;
 }

@@ -1,9 +1,9 @@
-import type { Device, ScanOptions } from "react-native-ble-plx";
+import type { ScanOptions } from "react-native-ble-plx";
 import { backOff } from "@/src/lib/back-off";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createAlarm } from "@/src/lib/timing";
 import { SERVICE } from "./gatt";
-import type { BluetoothHost, Central } from "./types";
+import type { Advert, BluetoothHost, Central } from "./types";
 
 export type Pace = "searching" | "onScreen" | "idle";
 
@@ -48,7 +48,7 @@ export interface Scanner {
 export function createScanner(
 	central: Central,
 	{ clock, os }: BluetoothHost,
-	onSighting: (device: Device) => void,
+	onSighting: (device: Advert) => void,
 ): Scanner {
 	const alarm = createAlarm(clock);
 	let starts: number[] = [];

@@ -1,24 +1,69 @@
-import type { BleManager } from "react-native-ble-plx";
+import type {
+	ConnectionOptions,
+	ConnectionPriority,
+	Device,
+	ScanOptions,
+	State,
+	Subscription,
+} from "react-native-ble-plx";
 import type { Peripheral } from "@/modules/nearby-radio/types";
 import type { Timers } from "@/src/lib/timing";
 import type { Watchable } from "@/src/lib/watchable";
 import type { PermissionStatus, Platform } from "@/src/platform/types";
 import type { RadioLimit } from "@/src/transport/types";
 
-export type Central = Pick<
-	BleManager,
-	| "onStateChange"
-	| "startDeviceScan"
-	| "stopDeviceScan"
-	| "connectToDevice"
-	| "requestMTUForDevice"
-	| "discoverAllServicesAndCharacteristicsForDevice"
-	| "monitorCharacteristicForDevice"
-	| "writeCharacteristicWithoutResponseForDevice"
-	| "readRSSIForDevice"
-	| "onDeviceDisconnected"
-	| "cancelDeviceConnection"
->;
+export type Advert = Pick<Device, "id" | "rssi" | "serviceData" | "localName">;
+export type ScanListener = (error: Error | null, advert: Advert | null) => void;
+
+type Write = (
+	address: string,
+	service: string,
+	characteristic: string,
+	base64: string,
+	transaction?: string,
+) => Promise<unknown>;
+
+/** What the transport uses of ble-plx's BleManager. */
+export interface Central {
+	onStateChange(
+		listener: (state: `${State}`) => void,
+		emitCurrent: boolean,
+	): Subscription;
+	startDeviceScan(
+		services: string[],
+		options: ScanOptions,
+		listener: ScanListener,
+	): Promise<void>;
+	stopDeviceScan(): Promise<void>;
+	connectToDevice(
+		address: string,
+		options?: ConnectionOptions,
+	): Promise<unknown>;
+	/** Also ends a dial that is under way. */
+	cancelDeviceConnection(address: string): Promise<unknown>;
+	requestMTUForDevice(address: string, mtu: number): Promise<unknown>;
+	requestConnectionPriorityForDevice(
+		address: string,
+		priority: ConnectionPriority,
+	): Promise<unknown>;
+	discoverAllServicesAndCharacteristicsForDevice(
+		address: string,
+	): Promise<{ mtu: number }>;
+	monitorCharacteristicForDevice(
+		address: string,
+		service: string,
+		characteristic: string,
+		listener: (
+			error: Error | null,
+			changed: { value: string | null } | null,
+		) => void,
+	): Subscription;
+	onDeviceDisconnected(address: string, listener: () => void): Subscription;
+	writeCharacteristicWithoutResponseForDevice: Write;
+	writeCharacteristicWithResponseForDevice: Write;
+	cancelTransaction(transaction: string): Promise<void>;
+	readRSSIForDevice(address: string): Promise<{ rssi: number | null }>;
+}
 
 /** What the user and the system allow the radio. */
 export interface Conditions {

@@ -1,49 +1,98 @@
-import { HOUR, MINUTE } from "@/src/lib/durations";
-import { createWritable } from "@/src/lib/watchable";
+import { createDeadlines } from "@/sim/phones/deadlines";
+import { createEther } from "@/sim/phones/ether";
+import { ANDROID, IPHONE } from "@/sim/phones/stack";
+import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
+import { createRandom } from "@/src/platform/node/random";
+import { createTimeline } from "@/src/platform/node/timeline";
 import { createClock } from "@/src/platform/phone/clock";
 
-jest.useFakeTimers();
-
-function phoneWithDeadlines(minutes: number[]) {
-	let slept = 0;
-	const foreground = createWritable(false);
-	const uptime = () => performance.now() + slept;
-	const clock = createClock({ uptime, bootId: () => "1" }, foreground);
-	const fired: number[] = [];
-	const cancels = minutes.map((due) =>
-		clock.after(due * MINUTE, () => fired.push(due)),
+async function inPocket(make) {
+	const timeline = createTimeline();
+	const ether = createEther(timeline, createRandom(1, "ether"));
+	const self = ether.add(make);
+	const system = createDeadlines(
+		{ ether, self, alive: true },
+		{ ...timeline, boot: () => "1" },
 	);
-	function sleep(ms: number) {
-		slept += ms;
-	}
-	return { clock, foreground, fired, cancels, sleep };
+	const clock = createClock(system, self.foreground, self.os);
+	self.foreground.set(false);
+	await timeline.run(MINUTE);
+	const before = self.processor.times().awakeInPocketMs;
+	const awakeMs = () => self.processor.times().awakeInPocketMs - before;
+	return { ...self, clock, awakeMs, run: timeline.run };
 }
 
-test("deadlines fire in order and on time, unless cancelled", () => {
-	const { fired, cancels } = phoneWithDeadlines([15, 2, 7]);
+test("on screen, deadlines fire in order and on time, unless cancelled, with no lock", async () => {
+	const { clock, foreground, processor, run } = await inPocket(ANDROID);
+	const fired: number[] = [];
+	foreground.set(true);
+	const cancels = [900, 2, 420].map((due) =>
+		clock.after(due * SECOND, () => fired.push(due)),
+	);
 	cancels[2]();
-	jest.advanceTimersByTime(15 * MINUTE - 1);
+	await run(15 * MINUTE - 1);
 	expect(fired).toEqual([2]);
-	jest.advanceTimersByTime(1);
-	expect(fired).toEqual([2, 15]);
+	await run(1);
+	expect(fired).toEqual([2, 900]);
+	expect(processor.times().longestLockMs).toBe(0);
 });
 
-test.each([
-	["reading the time", ({ clock }) => clock.monotonic()],
-	["opening the app", ({ foreground }) => foreground.set(true)],
-	["a minute awake", () => jest.advanceTimersByTime(MINUTE)],
-])("deadlines slept through are released by %s", (_, wake) => {
-	const phone = phoneWithDeadlines([90, 30, 15]);
-	phone.sleep(HOUR);
-	wake(phone);
-	jest.runAllTicks();
-	expect(phone.fired).toEqual([15, 30]);
-	jest.advanceTimersByTime(30 * MINUTE);
-	expect(phone.fired).toEqual([15, 30, 90]);
+test("an Android phone stays awake for a near deadline, and lets go when it is cancelled", async () => {
+	const { clock, awakeMs, run } = await inPocket(ANDROID);
+	const due = jest.fn();
+	clock.after(5 * SECOND, due);
+	await run(5 * SECOND);
+	expect(due).toHaveBeenCalledTimes(1);
+	const cancel = clock.after(10 * SECOND, due);
+	await run(SECOND);
+	cancel();
+	await run(HOUR);
+	expect(awakeMs()).toBeLessThan(6.5 * SECOND);
+});
+
+test("it sleeps towards far deadlines, and an alarm wakes it for each", async () => {
+	const { clock, awakeMs, run } = await inPocket(ANDROID);
+	const due = jest.fn();
+	for (const minutes of [15, 60]) clock.after(minutes * MINUTE, due);
+	await run(2 * HOUR);
+	expect(due).toHaveBeenCalledTimes(2);
+	expect(awakeMs()).toBeLessThan(SECOND);
+});
+
+describe.each([
+	["a suspended iPhone's", IPHONE, (clock) => clock],
+	["an Android phone's lazy", ANDROID, (clock) => clock.lazy],
+])("%s deadlines wake nothing", (_, make, timersOf) => {
+	test.each([
+		["reading the time", ({ clock }) => clock.monotonic()],
+		["opening the app", ({ foreground }) => foreground.set(true)],
+	])("and are released in order by %s", async (_, wake) => {
+		const phone = await inPocket(make);
+		const fired: number[] = [];
+		for (const due of [90, 30, 15])
+			timersOf(phone.clock).after(due * MINUTE, () => fired.push(due));
+		await phone.run(HOUR);
+		expect([fired, phone.awakeMs()]).toEqual([[], 0]);
+		wake(phone);
+		await phone.run(0);
+		expect(fired).toEqual([15, 30]);
+	});
+});
+
+test("a deadline that throws holds up no other", async () => {
+	const { clock, run } = await inPocket(ANDROID);
+	const due = jest.fn();
+	clock.after(SECOND, () => {
+		throw new Error("Faulty");
+	});
+	clock.after(SECOND, due);
+	await expect(run(SECOND)).rejects.toThrow("Faulty");
+	await run(SECOND);
+	expect(due).toHaveBeenCalled();
 });
 
 test("work does not wait on a timer once the app has left the screen", async () => {
-	const { clock, foreground } = phoneWithDeadlines([]);
+	const { clock, foreground } = await inPocket(IPHONE);
 	foreground.set(true);
 	const begun = clock.breathe();
 	foreground.set(false);
