@@ -4,7 +4,7 @@ import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Antenna } from "@/src/transport/memory/antenna";
 
 /** What the page lends to one launch of the app. */
-export interface Cradle extends Omit<Handset, "transport" | "diskWorker"> {
+export interface PhoneSystem extends Omit<Handset, "transport" | "diskWorker"> {
 	/** Keeps the canvas painted with whatever the phone's camera points at. */
 	film(canvas: HTMLCanvasElement): Unsubscribe;
 }
@@ -12,7 +12,7 @@ export interface Cradle extends Omit<Handset, "transport" | "diskWorker"> {
 declare global {
 	interface Window {
 		/** On the page. A frame calls it once, with the air's end of its antenna. */
-		dock?(frame: Window, antenna: MessagePort): Cradle;
+		connectApp?(frame: Window, antenna: MessagePort): PhoneSystem;
 	}
 }
 

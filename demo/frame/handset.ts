@@ -1,9 +1,9 @@
 // Makes this frame look like a phone of its own, before the app loads.
 import { createMemoryTransport } from "@/src/transport/memory/transport";
-import { antennaOn, type Cradle, radioTimers } from "./bridge";
+import { antennaOn, type PhoneSystem, radioTimers } from "./bridge";
 import { keepOwnHistory } from "./own-history";
 
-function fitCamera(film: Cradle["film"]): void {
+function fitCamera(film: PhoneSystem["film"]): void {
 	const { mediaDevices } = navigator;
 	const openReal = mediaDevices.getUserMedia.bind(mediaDevices);
 	mediaDevices.getUserMedia = async (wanted) => {
@@ -23,7 +23,7 @@ function fitCamera(film: Cradle["film"]): void {
 	};
 }
 
-function followForeground({ foreground }: Cradle["parts"]): void {
+function followForeground({ foreground }: PhoneSystem["parts"]): void {
 	Object.defineProperty(document, "visibilityState", {
 		get: () => (foreground.get() ? "visible" : "hidden"),
 	});
@@ -31,8 +31,8 @@ function followForeground({ foreground }: Cradle["parts"]): void {
 }
 
 const antenna = new MessageChannel();
-const cradle = window.parent.dock?.(window, antenna.port2);
-if (!cradle) {
+const system = window.parent.connectApp?.(window, antenna.port2);
+if (!system) {
 	document.body.textContent =
 		"The web build runs only inside the demo page: npm run demo, or npm run dev";
 	// Expo gives Metro's root as the app's address.
@@ -41,10 +41,10 @@ if (!cradle) {
 }
 
 keepOwnHistory();
-fitCamera(cradle.film);
-followForeground(cradle.parts);
+fitCamera(system.film);
+followForeground(system.parts);
 window.handset = {
-	...cradle,
+	...system,
 	diskWorker: new URL("disk.js", window.parent.location.href).href,
 	transport: createMemoryTransport(antennaOn(antenna.port1), radioTimers),
 };

@@ -6,7 +6,6 @@ import {
 	type SimulatedWifi,
 } from "@/src/transport/memory/wifi";
 import type { RadioState } from "@/src/transport/types";
-import { createCradle, holdForLaunch } from "./cradle";
 import {
 	createDemoPhone,
 	type DemoPhone,
@@ -15,6 +14,7 @@ import {
 } from "./demo-phone";
 import { metresBetween, RANGE, readSignal, type Spot } from "./ground";
 import { createSavedState, type State } from "./saved";
+import { createPhoneSystem, holdForLaunch } from "./system";
 import { createTime, type Time } from "./time";
 
 /** Quicker than a real radio, so that nobody waits to see a link come back. */
@@ -104,14 +104,14 @@ export function createWorld(): World {
 	};
 	keepAirCurrent(world);
 
-	window.dock = (frame, antenna) => {
+	window.connectApp = (frame, antenna) => {
 		const phone = phones.find(({ letter }) => letter === frame.name) ?? a;
 		// The iframe may have reloaded by itself, so first end whatever its previous launch held.
 		phone.activity.update({ frame: null });
 		phone.activity.update({ frame });
 		const hold = holdForLaunch(phone);
 		hold(world.air.join(phone.letter, antennaOn(antenna)));
-		return createCradle(phone, world, hold);
+		return createPhoneSystem(phone, world, hold);
 	};
 	return world;
 }

@@ -25,7 +25,7 @@ import type { Person } from "@/src/stores/contacts";
 import {
 	getPost,
 	insertPost,
-	listPastAuthorsShare,
+	listOverAuthorCap,
 	listPostsBy,
 	type PostContent,
 } from "@/src/stores/posts";
@@ -57,7 +57,7 @@ async function publish(
 		authorId,
 		source: null,
 	});
-	const displaced = await listPastAuthorsShare(tx, authorId, content.type);
+	const displaced = await listOverAuthorCap(tx, authorId, content.type);
 	// A new clip replaces the oldest. An old written post may still matter, so the author chooses which to remove.
 	if (displaced.length > 0 && content.type !== "walkie")
 		throw new Refusal("tooManyPosts", {

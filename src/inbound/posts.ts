@@ -18,8 +18,8 @@ import {
 import {
 	getPost,
 	insertPost,
-	listPastAuthorsShare,
-	listPastStrangersShare,
+	listOverAuthorCap,
+	listOverStrangerCap,
 	type PostContent,
 	PUBLIC_SCOPE,
 } from "@/src/stores/posts";
@@ -44,8 +44,8 @@ async function storePost(
 		authorId,
 		source: sourceOf(arrival),
 	});
-	await erasePosts(phone, tx, await listPastAuthorsShare(tx, authorId, type));
-	await erasePosts(phone, tx, await listPastStrangersShare(tx, type));
+	await erasePosts(phone, tx, await listOverAuthorCap(tx, authorId, type));
+	await erasePosts(phone, tx, await listOverStrangerCap(tx, type));
 }
 
 export const postHandlers: readonly PayloadHandler[] = [

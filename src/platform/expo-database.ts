@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
 import { mapInTurn } from "@/src/lib/timing";
 import { escapeForNative, unescapeFromNative } from "./phone/native-text";
-import type { Database, SqlResult, Statement } from "./types";
+import type { Database, SqlResult, SqlStatement } from "./types";
 
 const CACHED_STATEMENTS = 256;
 
@@ -42,7 +42,7 @@ export async function openExpoDatabase(
 	async function execute<Row>({
 		sql,
 		params = [],
-	}: Statement): Promise<SqlResult<Row>> {
+	}: SqlStatement): Promise<SqlResult<Row>> {
 		const values = params.map((value) =>
 			typeof value === "string" ? escapeForNative(value) : value,
 		);
@@ -65,7 +65,7 @@ export async function openExpoDatabase(
 
 	return {
 		exec: (sql) => database.execAsync(sql),
-		run: <Row>(trip: readonly Statement[]) => mapInTurn(trip, execute<Row>),
+		run: <Row>(trip: readonly SqlStatement[]) => mapInTurn(trip, execute<Row>),
 		async close() {
 			for (const statement of statements.values()) await discard(statement);
 			statements.clear();

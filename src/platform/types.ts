@@ -37,11 +37,11 @@ export interface Database {
 	/** Runs statements that take no parameters. */
 	exec(sql: string): Promise<void>;
 	/** Runs them in order, and stops at the first that fails. */
-	run<Row>(statements: readonly Statement[]): Promise<SqlResult<Row>[]>;
+	run<Row>(statements: readonly SqlStatement[]): Promise<SqlResult<Row>[]>;
 	close(): Promise<void>;
 }
 
-export interface Statement {
+export interface SqlStatement {
 	sql: string;
 	params?: readonly SqlValue[];
 }

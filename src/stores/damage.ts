@@ -1,4 +1,4 @@
-import type { Database, Statement } from "@/src/platform/types";
+import type { Database, SqlStatement } from "@/src/platform/types";
 
 // SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. Not every binding passes on the error codes.
 const DAMAGE =
@@ -19,7 +19,7 @@ export function watchForDamage(
 	}
 	return {
 		exec: (sql) => database.exec(sql).catch(notice),
-		run: <Row>(statements: readonly Statement[]) =>
+		run: <Row>(statements: readonly SqlStatement[]) =>
 			database.run<Row>(statements).catch(notice),
 		close: () => database.close(),
 	};

@@ -2,7 +2,7 @@
 // which holds its views, triggers and cascades. Of the ways to ask, only EXPLAIN is offered
 // by all three bindings. The opcodes are described at https://sqlite.org/opcode.html.
 import { BoundedMap } from "@/src/lib/bounded-map";
-import type { Database, Statement } from "@/src/platform/types";
+import type { Database, SqlStatement } from "@/src/platform/types";
 import {
 	type BTree,
 	type Layout,
@@ -21,9 +21,9 @@ export type Reads = Footprint | "anything";
 
 /** Each statement is explained once, so the schema must not change after the first call. */
 export interface Footprints {
-	readsOf(statement: Statement): Promise<Reads>;
+	readsOf(statement: SqlStatement): Promise<Reads>;
 	/** All that it can write, which may be more than one run of it does. */
-	writesOf(statement: Statement): Promise<Footprint>;
+	writesOf(statement: SqlStatement): Promise<Footprint>;
 }
 
 interface Instruction {
@@ -95,7 +95,7 @@ export function createFootprints(database: Database): Footprints {
 		(tree) => readLayout(database, tree),
 	);
 
-	async function explain(statement: Statement): Promise<Instruction[]> {
+	async function explain(statement: SqlStatement): Promise<Instruction[]> {
 		trees ??= await readBTrees(database);
 		const [program] = await database.run<Instruction>([
 			{ ...statement, sql: `EXPLAIN ${statement.sql}` },
@@ -103,7 +103,7 @@ export function createFootprints(database: Database): Footprints {
 		return program?.rows ?? [];
 	}
 
-	async function findReads(statement: Statement): Promise<Reads> {
+	async function findReads(statement: SqlStatement): Promise<Reads> {
 		const program = await explain(statement);
 		if (readsVirtualTable(statement.sql, program)) return "anything";
 		const reads = new Map<string, Columns>();
@@ -125,7 +125,7 @@ export function createFootprints(database: Database): Footprints {
 		return opcode === "Clear" ? trees?.get(p1) : undefined;
 	}
 
-	async function findWrites(statement: Statement): Promise<Footprint> {
+	async function findWrites(statement: SqlStatement): Promise<Footprint> {
 		const assignments = PLAIN_UPDATE.exec(statement.sql)?.[1];
 		const writes = new Map<string, Columns>();
 		for (const [line, instruction] of (await explain(statement)).entries()) {
@@ -143,7 +143,7 @@ export function createFootprints(database: Database): Footprints {
 		return writes;
 	}
 
-	const sqlOf = ({ sql }: Statement): string => sql;
+	const sqlOf = ({ sql }: SqlStatement): string => sql;
 	return {
 		readsOf: memoize(sqlOf, findReads),
 		writesOf: memoize(sqlOf, findWrites),

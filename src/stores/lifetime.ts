@@ -5,7 +5,7 @@ import { insertRow } from "./rows";
 import type { Reader, Storage, Transaction } from "./transaction";
 
 const CHECKPOINT_EVERY = 30 * SECOND;
-/** A wall clock that moves this far against the monotonic one has been set. */
+/** If the wall clock drifts this far from the monotonic one, someone has changed the time. */
 const LEAST_JUMP = 2 * SECOND;
 /** One that goes back this far has been reset, as by a flat battery. */
 const LEAST_RESET = 7 * DAY;
@@ -54,7 +54,7 @@ function offsetBeforeReset(
 	return offset < before - LEAST_RESET ? before : null;
 }
 
-/** There is one from the first start after set-up. */
+/** Undefined only until the first start after set-up. */
 export function getCheckpoint(db: Reader): Promise<Checkpoint | undefined> {
 	return db.get("SELECT * FROM lifetime");
 }
@@ -70,7 +70,7 @@ export async function openLifetime(
 	let savedAt = Number.NEGATIVE_INFINITY;
 	let wallAhead = clock.wall() - clock.monotonic();
 
-	/** A reboot is bridged from the last checkpoint's wall time, so setting the clock calls for a new one. */
+	/** Time across a reboot is measured from the last checkpoint's wall time, so a changed clock needs a new checkpoint. */
 	function now(): number {
 		const monotonic = clock.monotonic();
 		const ahead = clock.wall() - monotonic;

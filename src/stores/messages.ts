@@ -16,7 +16,7 @@ import type { TransferFailure } from "./transfers";
 export type MessageState =
 	"queued" | "relayed" | "delivered" | "read" | "failed";
 
-/** Bluetooth was not allowed, or no receipt came within its 72 hours, or before recognition ended; or its file failed. */
+/** `permission`: Bluetooth was not allowed. `expired`: no receipt came in time. `recognition`: recognition ended first. */
 export type MessageFailure =
 	"permission" | "expired" | "recognition" | TransferFailure;
 
@@ -48,7 +48,7 @@ export interface MessageRow extends Message {
 
 export const NEWEST_FIRST = "position DESC, senderId DESC, sequence DESC";
 
-/** `clauses` follow WHERE, and come from code. */
+/** `clauses` is the SQL after WHERE. It must never contain user input. */
 export async function selectMessages(
 	db: Reader,
 	clauses: string,
@@ -140,7 +140,7 @@ export async function markReadByThem(
 	);
 }
 
-/** Of the given messages, or of all. Returns, in order, the sequence numbers of those that the user has now read. */
+/** Marks the given messages as read, or all of them. Returns, in order, the sequence numbers of those that the user has now read. */
 export async function clearUnread(
 	tx: Transaction,
 	conversationId: string,

@@ -10,7 +10,7 @@ import {
 } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-/** The scope of public clips among transfers. */
+/** The `scope` of a transfer that holds a public walkie clip. */
 export const PUBLIC_SCOPE = "public";
 
 /** What a post and an SOS both show. */
@@ -97,7 +97,7 @@ export function listExpiredPosts(db: Reader, now: number): Promise<Post[]> {
 	return selectPosts(db, "expiresAt <= ?", now);
 }
 
-export function listPastAuthorsShare(
+export function listOverAuthorCap(
 	db: Reader,
 	authorId: string,
 	type: PostType,
@@ -115,7 +115,7 @@ export function listPastAuthorsShare(
  * Half the room is shared evenly among the sources, so that no flood pushes out a quiet one.
  * Of the other posts the oldest go, so that old ones never keep out fresh news.
  */
-export async function listPastStrangersShare(
+export async function listOverStrangerCap(
 	db: Reader,
 	type: PostType,
 ): Promise<Post[]> {
@@ -150,7 +150,7 @@ export function deletePost(tx: Transaction, id: string): Promise<void> {
 	return deleteRow(tx, "posts", id);
 }
 
-/** Ends the wait of pieces whose clip was never announced. */
+/** Expires the pieces of public clips whose post never arrived. */
 export async function expireStrayPieces(tx: Transaction): Promise<void> {
 	await tx.run(
 		"UPDATE transfers SET expiresAt = 0 WHERE scope = ? AND sizeBytes = 0",

@@ -1,4 +1,4 @@
-import type { Database, SqlResult, Statement } from "@/src/platform/types";
+import type { Database, SqlResult, SqlStatement } from "@/src/platform/types";
 import { addToFootprint, type Footprint, type Footprints } from "./footprints";
 
 /** One transaction's statements. To save calls to the database, writes are queued and sent with the next read or the commit. */
@@ -6,10 +6,10 @@ export interface Statements {
 	written: Footprint;
 	mayHaveWritten(): boolean;
 	/** Sends the queued writes and then this statement, and resolves with its result. */
-	send<Row>(statement: Statement): Promise<SqlResult<Row>>;
+	send<Row>(statement: SqlStatement): Promise<SqlResult<Row>>;
 	/** Puts BEGIN before the next batch. Reads alone need none, as only one transaction runs at a time. */
 	begin(flush: boolean): void;
-	queue(statement: Statement): void;
+	queue(statement: SqlStatement): void;
 	commit(): Promise<void>;
 	rollBack(): Promise<void>;
 }
@@ -22,14 +22,14 @@ export function startStatements(
 	setFlushing: (on: boolean) => Promise<void>,
 ): Statements {
 	const written = new Map<string, readonly string[] | "all">();
-	const queued: Statement[] = [];
+	const queued: SqlStatement[] = [];
 	let opening: { flush: boolean } | null = null;
 	let begun = false;
 
-	async function send<Row>(last: Statement): Promise<SqlResult<Row>> {
+	async function send<Row>(last: SqlStatement): Promise<SqlResult<Row>> {
 		const batch = [...queued.splice(0), last];
 		// Asked first, so that nothing can fail between a commit and the news of it.
-		const writes = new Map<Statement | undefined, Footprint>();
+		const writes = new Map<SqlStatement | undefined, Footprint>();
 		for (const statement of batch) {
 			if (CHANGES_NO_ROWS.test(statement.sql)) continue;
 			const footprint = await footprints.writesOf(statement);

@@ -1,6 +1,6 @@
 import { createStore, type Store } from "tinybase";
 import type { Unsubscribe } from "@/src/lib/watchable";
-import type { Statement } from "@/src/platform/types";
+import type { SqlStatement } from "@/src/platform/types";
 import { type Footprint, overlaps, type Reads } from "./footprints";
 import type { Reader, Storage } from "./transaction";
 
@@ -48,7 +48,7 @@ function isOutdated(entry: Watched, written: Footprint): boolean {
 
 function spyOn(
 	db: Reader,
-	onStatement: (statement: Statement) => void,
+	onStatement: (statement: SqlStatement) => void,
 ): Reader {
 	return {
 		all(sql, ...params) {
@@ -78,7 +78,7 @@ export function createLiveView(storage: Storage): LiveView {
 		storage.background("view", async (tx) => {
 			entry.queued = false;
 			if (entry.watchers === 0) return;
-			const unexplained: Statement[] = [];
+			const unexplained: SqlStatement[] = [];
 			const db = spyOn(tx, (statement) => {
 				if (entry.reads.has(statement.sql)) return;
 				entry.reads.set(statement.sql, "anything");

@@ -3,8 +3,8 @@ import { mapInTurn } from "@/src/lib/timing";
 import type {
 	Database,
 	SqlResult,
+	SqlStatement,
 	SqlValue,
-	Statement,
 } from "@/src/platform/types";
 import type { DiskAccess } from "./disk";
 
@@ -64,7 +64,7 @@ export function openDatabase({ disk, read, write }: DiskAccess): Database {
 		return ONLY_READS.test(sql) ? read(work) : write(work);
 	}
 
-	function execute<Row>({ sql, params = [] }: Statement): SqlResult<Row> {
+	function execute<Row>({ sql, params = [] }: SqlStatement): SqlResult<Row> {
 		const { statement, columns } = statements.get(sql) ?? prepare(sql);
 		if (columns.length > 0) {
 			const rows = statement
@@ -76,7 +76,7 @@ export function openDatabase({ disk, read, write }: DiskAccess): Database {
 		return { rows: [], changes, lastInsertRowId: Number(lastInsertRowid) };
 	}
 
-	function answer<Row>(statement: Statement): SqlResult<Row> {
+	function answer<Row>(statement: SqlStatement): SqlResult<Row> {
 		if (!statement.sql.startsWith("EXPLAIN")) return execute(statement);
 		explained ??= explanationsFor(sqlite);
 		const result = explained.get(statement.sql) ?? execute(statement);
@@ -86,7 +86,7 @@ export function openDatabase({ disk, read, write }: DiskAccess): Database {
 
 	return {
 		exec: (sql) => access(sql, () => void sqlite.exec(sql)),
-		run: <Row>(batch: readonly Statement[]) =>
+		run: <Row>(batch: readonly SqlStatement[]) =>
 			mapInTurn(batch, (each) => access(each.sql, () => answer<Row>(each))),
 		async close() {
 			open = false;

@@ -2,7 +2,7 @@ import loadSqlite, {
 	type PreparedStatement,
 	type SAHPoolUtil,
 } from "@sqlite.org/sqlite-wasm";
-import type { Database, SqlResult, Statement } from "@/src/platform/types";
+import type { Database, SqlResult, SqlStatement } from "@/src/platform/types";
 
 const FILE = "/nearby.db";
 // With cache_spill off, the file is written only during COMMIT, so closing the tab mid-transaction leaves it intact.
@@ -28,7 +28,7 @@ export function openPooledDatabase(pool: SAHPoolUtil): Database {
 
 	const statements = new Map<string, PreparedStatement>();
 
-	function rowsOf<Row>({ sql, params = [] }: Statement): Row[] {
+	function rowsOf<Row>({ sql, params = [] }: SqlStatement): Row[] {
 		const statement = statements.get(sql) ?? database.prepare(sql);
 		statements.set(sql, statement);
 		const rows: Record<string, unknown>[] = [];
@@ -49,7 +49,7 @@ export function openPooledDatabase(pool: SAHPoolUtil): Database {
 		return rows as Row[];
 	}
 
-	function execute<Row>(statement: Statement): SqlResult<Row> {
+	function execute<Row>(statement: SqlStatement): SqlResult<Row> {
 		const rows = rowsOf<Row>(statement);
 		const [last] = rowsOf<{ id: number }>({
 			sql: "SELECT last_insert_rowid() AS id",
@@ -63,7 +63,7 @@ export function openPooledDatabase(pool: SAHPoolUtil): Database {
 
 	return {
 		exec: async (sql) => void database.exec(sql),
-		run: async <Row>(trip: readonly Statement[]) => trip.map(execute<Row>),
+		run: async <Row>(trip: readonly SqlStatement[]) => trip.map(execute<Row>),
 		close: async () => database.close(),
 	};
 }

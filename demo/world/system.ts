@@ -1,4 +1,4 @@
-import type { Cradle } from "@/demo/frame/bridge";
+import type { PhoneSystem } from "@/demo/frame/bridge";
 import { SECOND } from "@/src/lib/durations";
 import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { Permissions, Position } from "@/src/platform/types";
@@ -112,11 +112,11 @@ interface Surroundings {
 	display: Watchable<{ textScale: number }>;
 }
 
-export function createCradle(
+export function createPhoneSystem(
 	phone: DemoPhone,
 	{ time, wifi, phones, display }: Surroundings,
 	hold: Hold,
-): Cradle {
+): PhoneSystem {
 	const { switches, activity, tray } = phone;
 	const clock = time.clockWrongBy(() => switches.get().clockError);
 	const { network, release } = wifi.join(phone.letter);
