@@ -3,7 +3,7 @@ import { valuesOn } from "@/sim/inspection";
 import { addInPerson, idOf, wave } from "@/sim/people";
 import { pickFile, pickPhoto } from "@/sim/picked-files";
 import type { Handset, World } from "@/sim/world";
-import { sendAttachment } from "@/src/actions/attachments";
+import { cancelAttachment, sendAttachment } from "@/src/actions/attachments";
 import { setFindAllowed } from "@/src/actions/contacts";
 import { createGroup, joinGroup } from "@/src/actions/groups";
 import { markRead, sendText } from "@/src/actions/messages";
@@ -15,9 +15,10 @@ import { raiseSos } from "@/src/actions/sos";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
 import { chooseWifi } from "@/src/actions/wifi";
 import { HOUR, SECOND } from "@/src/lib/durations";
+import { MESH_FILE_LIMIT } from "@/src/rules/transfers";
 import { selectAttachments } from "@/src/stores/attachments";
 
-/** B and C are A's verified contacts, in one group. D is a stranger who has waved at A. */
+/** B and C are A's verified contacts. D is a stranger who has waved at A. */
 export type Family = Record<"a" | "b" | "c" | "d", Handset>;
 
 const SETTLING = 20 * SECOND;
@@ -114,11 +115,28 @@ export async function partFamily(world: World): Promise<Family> {
 	const group = await gather(world, family);
 	const waved = await wave(world, d, a);
 	world.part(a, d);
+	const growing = await createGroup(a.phone, "Growing", [b, c].map(idOf));
+	const unjoined = await createGroup(a.phone, "Waiting join", [idOf(b)]);
+	await world.run(SETTLING);
+	await joinGroup(b.phone, growing);
 	await partHalfwayThroughFile(world, family);
+
+	// B misses the key that C's joining brings.
+	await joinGroup(c.phone, growing);
+	const cancelled = await sendDocument(
+		a,
+		idOf(c),
+		"Cancelled.zip",
+		MESH_FILE_LIMIT + 1,
+	);
 	await sendText(a.phone, idOf(b), "Carried text");
 	await world.run(SETTLING);
 	world.part(a, c);
 	await world.run(SETTLING);
+
+	await sendText(a.phone, growing, "Under a key that B lacks");
+	await joinGroup(b.phone, unjoined);
+	await cancelAttachment(a.phone, cancelled);
 	await acceptWave(a.phone, waved.id);
 	await writeApart(family, group);
 	await world.run(HOUR);

@@ -40,6 +40,8 @@ describe.each(readdirSync(RELEASES))(
 				.filter(({ type }) => type !== "event")
 				.map(({ type, body }) => body || type)
 				.reverse();
+		const groupCalled = (title) =>
+			valuesOn(a, `SELECT id FROM chat_groups WHERE title = '${title}'`)[0];
 		const hoursAgo = (who, at) =>
 			Math.round((who.phone.lifetime.now() - at) / HOUR);
 
@@ -48,7 +50,7 @@ describe.each(readdirSync(RELEASES))(
 			world = createWorld({ seed: 2 });
 			world.settle = () => world.run(20 * SECOND);
 			({ a, b, c, d } = await thawFamily(world, version));
-			[group] = valuesOn(b, "SELECT id FROM chat_groups");
+			group = groupCalled("Family");
 			world.wifi.meddle((bytes) => {
 				overWifi += bytes.length;
 				return bytes;
@@ -111,6 +113,20 @@ describe.each(readdirSync(RELEASES))(
 					await read(member, selectAttachments, "conversationId = ?", group),
 				).toMatchObject([{ status: "done" }]);
 			}
+		});
+
+		test("a group's new key, a join and a file's cancelling arrive", async () => {
+			expect(await bodiesIn(b, groupCalled("Growing"))).toEqual([
+				"Under a key that B lacks",
+			]);
+			await sendText(b.phone, groupCalled("Waiting join"), "Joined");
+			await world.settle();
+			expect(await bodiesIn(a, groupCalled("Waiting join"))).toEqual([
+				"Joined",
+			]);
+			expect(
+				await read(c, selectAttachments, "name = 'Cancelled.zip'"),
+			).toMatchObject([{ failure: "withdrawn" }]);
 		});
 
 		test("its moments, SOS, posts and profile arrive, and are no younger for it", async () => {
