@@ -18,6 +18,7 @@ import {
 } from "@/src/rules/attachments";
 import type { PieceSet } from "@/src/rules/transfers";
 import type { Phone } from "@/src/services";
+import { gatherGroupFiles } from "@/src/services/attachments/gathering";
 import { answerSender, askForRest } from "@/src/services/attachments/incoming";
 import {
 	resendPieces,
@@ -61,14 +62,17 @@ export function attachmentReader(type: AttachmentType): DetailReader {
 			name: type === "document" ? safeFileName(body) : "",
 			blur: fields.blur ? base64.encode(fields.blur) : "",
 		};
-		return (phone, tx, message) =>
-			expectFile(
+		return async (phone, tx, message) => {
+			await expectFile(
 				phone,
 				tx,
 				{ scope: message.conversationId, authorId: message.senderId },
 				{ ...fields, serial: message.sequence },
 				(transferId) => insertAttachment(tx, message, transferId, description),
 			);
+			if (conversationKind === "group")
+				await gatherGroupFiles(phone, tx, { messageId: message.id });
+		};
 	};
 }
 

@@ -97,6 +97,17 @@ export function listUnfinished(
 	);
 }
 
+/** Others' files in groups that are still on their way: all of them, or that of one message. */
+export function listAwaitedInGroups(
+	db: Reader,
+	messageId?: string,
+): Promise<Attachment[]> {
+	const awaited = `status <> 'done' AND failure IS NULL AND +scope IN (SELECT id FROM chat_groups)`;
+	return messageId
+		? selectAttachments(db, `${awaited} AND attachments.id = ?`, messageId)
+		: selectAttachments(db, awaited);
+}
+
 export async function insertAttachment(
 	tx: Transaction,
 	{ id, conversationId, senderId, sequence }: ParentMessage,

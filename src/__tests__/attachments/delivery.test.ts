@@ -2,9 +2,11 @@ import { addInPerson, idOf, meet } from "@/sim/people";
 import { markRead } from "@/src/actions/messages";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { MESH_FILE_LIMIT } from "@/src/rules/transfers";
+import { carriedUsage } from "@/src/stores/mesh/usage";
 import {
 	AGED_13,
 	openWorld,
+	read,
 	recordAir,
 	say,
 	statesOf,
@@ -159,6 +161,26 @@ test("it crosses a relay, or rides in a pocket between two who never meet", asyn
 	await visit(a, b);
 	expectHonest();
 	expect(hashesOn(carrier)).toEqual([]);
+});
+
+test("a photo for someone who has gone home costs a bystander one copy, and still arrives", async () => {
+	const { world, a, b } = await verifiedPair();
+	const bystander = await world.addPhone("C");
+	world.part(a, b);
+	await meet(world, a, bystander);
+	const { hash } = await sendFile(a, b, 128_000);
+	for (let visit = 0; visit < 5; visit++) {
+		await world.run(MINUTE);
+		world.part(a, bystander);
+		await world.run(14 * HOUR);
+		await meet(world, a, bystander);
+	}
+	await world.run(MINUTE);
+	expect((await read(bystander, carriedUsage)).bytes).toBeLessThan(210_000);
+	world.part(a, bystander);
+	await meet(world, bystander, b);
+	await world.settle();
+	expect(hashesOn(b)).toEqual([hash]);
 });
 
 test("only the description of a file above the limit crosses the mesh", async () => {

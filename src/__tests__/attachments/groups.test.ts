@@ -6,6 +6,8 @@ import {
 	groupFileRequestPayload,
 	groupPiecePayload,
 } from "@/src/protocol/payloads/attachments";
+import { finishGroupMessage } from "@/src/services/messages/states";
+import { carriedUsage } from "@/src/stores/mesh/usage";
 import { getMessage } from "@/src/stores/messages";
 import { sendAnyway } from "../support/modified-client";
 import { groupOfThree, read } from "../support/scene";
@@ -95,4 +97,96 @@ test("a member can still ask for a file after someone has joined, and the newcom
 	await requestAttachment(c.phone, theirs.id);
 	await world.run(MINUTE);
 	expect([hashesOn(c), hashesOn(newcomer)]).toEqual([[hash], []]);
+});
+
+/** The owner has gone, and A reaches C only through a line of strangers. */
+async function apart(strangers) {
+	const { world, owner, a, c, id } = await groupOfThree();
+	for (const member of [a, c]) world.part(owner, member);
+	const between = [];
+	while (between.length < strangers)
+		between.push(await world.addPhone(`S${between.length}`));
+	const line = [a, ...between, c];
+	for (const [at, phone] of line.slice(1).entries())
+		await meet(world, line[at], phone);
+	return { world, owner, a, c, id, between };
+}
+
+/** In whole copies of a file of four pieces. */
+const copiesOn = async (who) =>
+	Math.floor((await read(who, carriedUsage)).bytes / 49_000);
+const FOUR_PIECES = 4 * 8192;
+
+test("a photo reaches a member seven hops away, passes a bystander by, and is dropped once finished", async () => {
+	const { world, a, c, id, between } = await apart(6);
+	const bystander = await world.addPhone("B");
+	await meet(world, between[0], bystander);
+	const sent = await sendFile(a, id, FOUR_PIECES);
+	await world.settle();
+	expect(hashesOn(c)).toEqual([sent.hash]);
+	expect([await copiesOn(between[3]), await copiesOn(bystander)]).toEqual([
+		1, 0,
+	]);
+	await a.phone.storage.transact((tx) =>
+		finishGroupMessage(a.phone, tx, sent.id),
+	);
+	await world.run(6 * MINUTE);
+	for (const phone of [...between, bystander, c])
+		expect(await copiesOn(phone)).toBe(0);
+});
+
+test("a member who restarts halfway draws the rest", async () => {
+	const { world, a, c, id } = await apart(2);
+	const { hash } = await sendFile(a, id, 100_000);
+	await untilPartly(world, c);
+	await c.restart();
+	await world.settle();
+	expect(hashesOn(c)).toEqual([hash]);
+});
+
+test("a member who can draw it from nobody gets it by pockets, which carry it once however often it is asked for", async () => {
+	const { world, a, c, id, between } = await apart(3);
+	const [, last, pocket] = between;
+	world.part(pocket, c);
+	const { hash } = await sendFile(a, id, FOUR_PIECES);
+	async function carry(from, to) {
+		await world.run(MINUTE);
+		world.part(pocket, from);
+		await meet(world, pocket, to);
+		await world.run(MINUTE);
+	}
+	await carry(last, c);
+	expect(hashesOn(c)).toEqual([]);
+	await carry(c, last);
+	const request = { author: a.phone.signing.publicKey, sequence: 1, pieces: 0 };
+	await sendAnyway(
+		c,
+		{ kind: "channel", channel: `group:${id}` },
+		groupFileRequestPayload.make(request),
+		{ confirm: false },
+	);
+	await carry(last, c);
+	expect(hashesOn(c)).toEqual([hash]);
+	await carry(c, last);
+	expect(await copiesOn(pocket)).toBe(1);
+});
+
+test("a member who has only the message draws the file from a contact met later", async () => {
+	const { world, owner, a, c, id, between } = await apart(3);
+	const [, , far] = between;
+	const pocket = await world.addPhone("P");
+	world.part(far, c);
+	for (const phone of [owner, pocket]) await meet(world, far, phone);
+	const { hash } = await sendFile(a, id, FOUR_PIECES);
+	await world.settle();
+	for (const phone of [owner, pocket]) world.part(far, phone);
+	await meet(world, pocket, c);
+	await world.run(MINUTE);
+	expect([(await attachmentOn(c)).status, hashesOn(c)]).toEqual([
+		"pending",
+		[],
+	]);
+	await meet(world, owner, c);
+	await world.settle();
+	expect(hashesOn(c)).toEqual([hash]);
 });

@@ -1,36 +1,28 @@
-import { hexToBytes } from "@noble/ciphers/utils.js";
-import {
-	fileAnswerPayload,
-	groupFileRequestPayload,
-} from "@/src/protocol/payloads/attachments";
+import { fileAnswerPayload } from "@/src/protocol/payloads/attachments";
 import type { Attachment } from "@/src/stores/attachments";
 import { getGroupRow } from "@/src/stores/groups";
 import { markUnread } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { forgetReceived, reopenTransfer } from "../transfers/outcome";
+import { gatherGroupFiles, stopGathering } from "./gathering";
 import { sendFileStatus } from "./status";
 
-/** Tells the sender the file's status on this phone. In a group, only requests for missing pieces are sent. */
+/** Tells the sender the file's status on this phone. In a group, starts or stops gathering it instead. */
 export async function answerSender(
 	core: Core,
 	tx: Transaction,
 	attachment: Attachment,
 ): Promise<void> {
-	const { conversationId, senderId, status, failure, pieces } = attachment;
-	if (failure === "withdrawn" || failure === "expired") return;
+	const { id, conversationId, status, failure, pieces } = attachment;
 	const outcome = failure ?? (status === "done" ? "whole" : "wanted");
-	if (!(await getGroupRow(tx, conversationId)))
+	if (await getGroupRow(tx, conversationId))
+		await (outcome === "wanted"
+			? gatherGroupFiles(core, tx, { messageId: id })
+			: stopGathering(core, tx, attachment));
+	else if (outcome !== "withdrawn" && outcome !== "expired")
 		await sendFileStatus(core, tx, attachment, (news) =>
 			fileAnswerPayload.make({ ...news, outcome, pieces }),
-		);
-	else if (outcome === "wanted")
-		await sendFileStatus(core, tx, attachment, ({ sequence }) =>
-			groupFileRequestPayload.make({
-				author: hexToBytes(senderId),
-				sequence,
-				pieces,
-			}),
 		);
 }
 

@@ -5,6 +5,7 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { endTransfer } from "../transfers/outcome";
+import { keepGathering } from "./gathering";
 import { afterReceiving } from "./incoming";
 import { afterSending } from "./outgoing";
 
@@ -19,6 +20,7 @@ export async function stopAttachment(
 }
 
 export function followAttachments(core: Core): void {
+	keepGathering(core);
 	core.hooks.transferEnded.add(async (tx, transferId) => {
 		const attachment = await attachmentOfTransfer(tx, transferId);
 		if (attachment)

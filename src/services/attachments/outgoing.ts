@@ -32,6 +32,7 @@ import type { Core } from "../core";
 import { PATIENTLY } from "../sending";
 import { endTransfer, reopenTransfer } from "../transfers/outcome";
 import { readPieces } from "../transfers/sending";
+import { bundleNameOf } from "./bundle";
 import { sendFileStatus } from "./status";
 
 export function sendFileOffer(
@@ -45,13 +46,35 @@ export function sendFileOffer(
 	);
 }
 
+/** A group's piece may wait twice: for members who draw it, and sent everywhere for one who could not. */
+function pieceRef(
+	messageId: string,
+	index: number,
+	everywhere: boolean,
+): string {
+	return messageRef(messageId, index) + (everywhere ? "/everywhere" : "");
+}
+
+export function pieceRefsOf({
+	id,
+	sizeBytes,
+	groupRank,
+}: Attachment): string[] {
+	const ways = groupRank === null ? [false] : [false, true];
+	return pieceIndexes(sizeBytes).flatMap((index) =>
+		ways.map((everywhere) => pieceRef(id, index, everywhere)),
+	);
+}
+
 export async function withdrawPieces(
 	core: Core,
 	tx: Transaction,
-	{ id, sizeBytes }: Attachment,
+	attachment: Attachment,
 ): Promise<void> {
-	for (const index of pieceIndexes(sizeBytes))
-		await core.mesh.cancel(tx, { ref: messageRef(id, index) });
+	for (const ref of pieceRefsOf(attachment))
+		await (attachment.failure === "withdrawn"
+			? core.mesh.finish(tx, ref)
+			: core.mesh.cancel(tx, { ref }));
 }
 
 /** Sends every piece except those that the receiver `has`. */
@@ -61,6 +84,7 @@ export async function sendPieces(
 	attachment: Attachment,
 	has: PieceSet = 0,
 	groupKey?: LiveKey,
+	{ everywhere } = { everywhere: false },
 ): Promise<void> {
 	const { id, transferId, conversationId, sequence, sizeBytes } = attachment;
 	const group = await getGroupRow(tx, conversationId);
@@ -75,12 +99,14 @@ export async function sendPieces(
 		});
 	const type = group ? groupPiecePayload : piecePayload;
 	const file = { id: transferId, sizeBytes };
+	const name = bundleNameOf(core, attachment);
 	for (const piece of await readPieces(core, file, sequence, has))
 		await sendToConversation(core, tx, conversationId, type.make(piece), {
 			...PATIENTLY,
 			priority: Priority.media,
-			ref: messageRef(id, piece.index),
+			ref: pieceRef(id, piece.index, everywhere),
 			pinnedKey: groupKey?.id,
+			bundle: group ? { name, index: piece.index, everywhere } : undefined,
 		});
 }
 
@@ -104,7 +130,9 @@ export async function resendPieces(
 	if ((await getMessage(tx, id))?.state === "failed")
 		await requeueMessage(tx, id);
 	if (!group) await withdrawPieces(core, tx, attachment);
-	await sendPieces(core, tx, attachment, has, firstKey);
+	await sendPieces(core, tx, attachment, has, firstKey, {
+		everywhere: Boolean(group),
+	});
 }
 
 /**

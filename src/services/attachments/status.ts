@@ -15,6 +15,14 @@ const FILE_TOPIC = "file";
 type FileAddress = Pick<Attachment, "conversationId" | "senderId" | "sequence">;
 type Compose = (heading: { sequence: number; revision: number }) => Payload;
 
+export function fileStatusRef({
+	conversationId,
+	senderId,
+	sequence,
+}: FileAddress): string {
+	return refOf("file news", `${conversationId}/${senderId}/${sequence}`);
+}
+
 /** Sends the other side a file's status, replacing any earlier one in the outbox. A deleted file has only its address. */
 export async function sendFileStatus(
 	core: Core,
@@ -22,7 +30,7 @@ export async function sendFileStatus(
 	file: Attachment | FileAddress,
 	compose: Compose,
 ): Promise<void> {
-	const { conversationId, senderId, sequence } = file;
+	const { conversationId, sequence } = file;
 	if (!(await isConversationOpen(core, tx, conversationId))) return;
 	const revision =
 		"id" in file ? await nextRevision(tx, file.id, FILE_TOPIC) : DELETED;
@@ -33,7 +41,7 @@ export async function sendFileStatus(
 		compose({ sequence, revision }),
 		{
 			...PATIENTLY,
-			ref: refOf("file news", `${conversationId}/${senderId}/${sequence}`),
+			ref: fileStatusRef(file),
 		},
 	);
 }

@@ -99,6 +99,7 @@ export async function dispatchMessage(
 	await sendInConversation(core, tx, conversation, payload, {
 		...PATIENTLY,
 		...terms,
+		worth: "mail",
 		ref: messageRef(message.id),
 	});
 	const attachment = message.detail && (await getAttachment(tx, message.id));

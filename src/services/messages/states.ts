@@ -1,5 +1,6 @@
 import { followAttachments } from "@/src/services/attachments";
 import {
+	pieceRefsOf,
 	trackSentPart,
 	withdrawPieces,
 } from "@/src/services/attachments/outgoing";
@@ -33,6 +34,19 @@ export async function withdrawMessage(
 	await core.mesh.cancel(tx, { ref: messageRef(messageId) });
 	const attachment = await getAttachment(tx, messageId);
 	if (attachment?.mine) await withdrawPieces(core, tx, attachment);
+}
+
+/** For the user's group message once every member has it: ends it, and its file, on the phones that carry them. */
+export async function finishGroupMessage(
+	core: Core,
+	tx: Transaction,
+	messageId: string,
+): Promise<void> {
+	await core.mesh.finish(tx, messageRef(messageId));
+	const attachment = await getAttachment(tx, messageId);
+	if (!attachment?.mine || attachment.failure) return;
+	for (const ref of pieceRefsOf(attachment)) await core.mesh.finish(tx, ref);
+	await endTransfer(core, tx, attachment.transferId, null);
 }
 
 export async function failMessage(

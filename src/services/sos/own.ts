@@ -33,7 +33,8 @@ const EVERYONE = "everyone";
 const PUBLICLY = {
 	ref: refOf(SOS_TOPIC, EVERYONE),
 	priority: Priority.control,
-};
+	worth: "emergency",
+} as const;
 const HAND_OVER_TIME = 5 * SECOND;
 
 export const NO_DETAILS = { text: "", place: "", point: null };
@@ -58,6 +59,7 @@ async function tellContact(
 	await sendPayload(core, tx, toContact(contactId), payloadOf(core, sos), {
 		...PATIENTLY,
 		priority: Priority.control,
+		worth: "mail",
 		lifetime: sos.expiresAt - core.lifetime.now(),
 		ref: refOf(SOS_TOPIC, contactId),
 	});
