@@ -5,6 +5,7 @@ import { crowd } from "./scenarios/crowd";
 import { festival } from "./scenarios/festival";
 import { find } from "./scenarios/find";
 import { findScore } from "./scenarios/find-score";
+import { groups } from "./scenarios/groups";
 import { pair } from "./scenarios/pair";
 import { pocket } from "./scenarios/pocket";
 import { trace } from "./scenarios/trace";
@@ -22,6 +23,7 @@ const SCENARIOS = new Map<string, Scenario>(
 		festival,
 		pair,
 		crowd,
+		groups,
 		trace,
 		find,
 		"find-score": findScore,

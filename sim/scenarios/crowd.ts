@@ -1,7 +1,7 @@
 import { createBaseline } from "@/sim/baseline";
 import { type AppNetwork, createApp } from "@/sim/networks/app";
 import type { PostingNetwork } from "@/sim/networks/types";
-import { type Outcome, play } from "@/sim/script";
+import { type Cue, type Outcome, play } from "@/sim/script";
 import { deliveredShare, percentile, sum } from "@/sim/statistics";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
@@ -13,7 +13,7 @@ const SETTLING = 2 * MINUTE;
 const COUNTED = 10 * MINUTE;
 const IDLE = 30 * MINUTE;
 
-async function gather(
+export async function gather(
 	network: PostingNetwork,
 	{ links }: CrowdPlan,
 ): Promise<void> {
@@ -25,12 +25,18 @@ export function talk(
 	network: PostingNetwork,
 	{ texts, posts }: TalkPlan,
 	title: string,
+	besides: readonly Cue[] = [],
 ): Promise<Outcome> {
 	const cues = posts.map(({ at, from }) => ({
 		at,
 		act: () => network.post(from),
 	}));
-	return play(network, { title, duration: COUNTED, texts, cues });
+	return play(network, {
+		title,
+		duration: COUNTED,
+		texts,
+		cues: [...cues, ...besides],
+	});
 }
 
 async function measureAfterTalk(

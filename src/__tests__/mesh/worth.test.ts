@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { packetId } from "@/src/protocol/wire/packet";
+import { Priority } from "@/src/transport/types";
 import {
 	many,
 	plant,
@@ -85,6 +86,31 @@ test.each([
 		expect(starting(b, "true")).toHaveLength(3);
 		await rig.run(MINUTE - 7 * SECOND);
 		expect(starting(relay, "false").length).toBeLessThanOrEqual(allowance);
+	},
+);
+
+test.each([
+	["directly", "ab"],
+	["along a path", "arb"],
+])(
+	"an urgent private packet goes %s in the same frames as any other",
+	async (_, names) => {
+		async function framesAt(priority) {
+			const rig = createRig();
+			const line = await rig.add(names);
+			rig.pair(line[0], line.at(-1));
+			await rig.chain(...line);
+			const frames = [];
+			rig.air.tap(({ frame }) => frames.push(frame));
+			for (const text of ["first", "second"]) {
+				await line[0].send("b", text, { priority });
+				await rig.run(SECOND);
+			}
+			return frames;
+		}
+		expect(await framesAt(Priority.control)).toEqual(
+			await framesAt(Priority.text),
+		);
 	},
 );
 

@@ -131,7 +131,9 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 			for (const lane of Object.values(lanesOf(link)))
 				lane.wanted = lane.wanted.filter((job) => job.id !== id);
 		},
-		push(link, priority, load, onSilence) {
+		push(link, asked, load, onSilence) {
+			// Every frame shows its priority, and a private SOS must look like a text.
+			const priority = asked === Priority.control ? Priority.text : asked;
 			let waiting = true;
 			let cancelTimer: Unsubscribe | undefined;
 			const release = link.onClose(giveUp);
