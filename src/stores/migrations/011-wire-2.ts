@@ -22,7 +22,6 @@ FROM outbox WHERE coalesce(ref, '') NOT LIKE 'post:%/%' ORDER BY id;
 
 DELETE FROM outbox;
 DELETE FROM awaited_receipts;
-DELETE FROM relay_packets;
 DELETE FROM settled_packets;`;
 
 export const wire2Tables = `
