@@ -3,8 +3,11 @@ import { execSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 
 // The level is named because a silent caller would otherwise hide npm's errors.
-const npm = (command) =>
-	execSync(`npm ${command} --loglevel=error`, { stdio: ["ignore", 2, 2] });
+const npm = (command, defaults) =>
+	execSync(`npm ${command} --loglevel=error`, {
+		stdio: ["ignore", 2, 2],
+		env: { ...defaults, ...process.env },
+	});
 
 function packagesOf(lock) {
 	return existsSync(lock) ? JSON.parse(readFileSync(lock)).packages : {};
@@ -39,5 +42,6 @@ if (!installIsCurrent()) {
 // Only the engine's tests and the simulator need it, and it may have to be compiled.
 if (process.argv.includes("--sqlite") && !sqliteIsBuilt()) {
 	console.error("Building SQLite for Node…");
-	npm("rebuild better-sqlite3");
+	// Full optimisation takes far longer to compile than it saves in the tests.
+	npm("rebuild better-sqlite3", { CFLAGS: "-O1", CXXFLAGS: "-O1" });
 }
