@@ -30,6 +30,12 @@ export function AppStage(): ReactElement {
 
 	const [justSetUp, setJustSetUp] = useState(false);
 	if (stage.kind === "setup" && !justSetUp) setJustSetUp(true);
+	useEffect(() => {
+		if (!phone || !justSetUp) return;
+		// Set-up ends at Home, whatever link or screen came before it.
+		openRoute("/");
+		setJustSetUp(false);
+	}, [phone, justSetUp]);
 
 	useEffect(() => {
 		if (drawable) hideSplash();
@@ -38,7 +44,7 @@ export function AppStage(): ReactElement {
 	return (
 		<AppearanceProvider settings={phone?.settings}>
 			<PhoneContext value={phone}>
-				{phone && <Routes justSetUp={justSetUp} />}
+				{phone && <Routes />}
 				{drawable && stage.kind === "setup" && <SetUpFlow />}
 				{drawable && stage.kind === "broken" && (
 					<BrokenInstall cause={stage.cause} />
@@ -51,13 +57,9 @@ export function AppStage(): ReactElement {
 	);
 }
 
-function Routes({ justSetUp }: { justSetUp: boolean }): ReactElement {
+function Routes(): ReactElement {
 	const animation = useReducedMotion() ? "none" : "default";
 	const { mode } = useWatch(usePhone().settings);
-	useEffect(() => {
-		// Set-up ends at Home, whatever link or screen came before it.
-		if (justSetUp) openRoute("/");
-	}, [justSetUp]);
 	useNoticeTaps();
 	return (
 		<SearchNotices>

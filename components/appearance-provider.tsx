@@ -6,12 +6,8 @@ import { Appearance, Platform } from "react-native";
 import { useWatch } from "@/hooks/useWatch";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Settings } from "@/src/stores/settings";
-import {
-	SchemeContext,
-	usePalette,
-	useScheme,
-	useSystemScheme,
-} from "@/theme/scheme";
+import { usePalette, useScheme, useSystemScheme } from "@/theme/scheme";
+import { SchemeContext } from "@/theme/scheme-context";
 
 type Chosen = Pick<Settings, "appearance">;
 

@@ -1,6 +1,7 @@
-import { createContext, use } from "react";
+import { use } from "react";
 import { type TextStyle, useColorScheme, type ViewStyle } from "react-native";
 import { type Ink, PALETTES, type Palette, type Scheme } from "./colors";
+import { SchemeContext } from "./scheme-context";
 import { sheetOf } from "./sheet";
 
 function inBothSchemes<Style extends TextStyle>(
@@ -14,9 +15,6 @@ function inBothSchemes<Style extends TextStyle>(
 
 const INKS = inBothSchemes((color) => ({ color }));
 const GROUNDS = inBothSchemes((backgroundColor) => ({ backgroundColor }));
-
-/** Worked out once at the root, or every text and icon would listen to the system. */
-export const SchemeContext = createContext<Scheme>("light");
 
 export function useSystemScheme(): Scheme {
 	return useColorScheme() === "dark" ? "dark" : "light";

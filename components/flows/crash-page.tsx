@@ -8,7 +8,8 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { logFor } from "@/src/lib/logger";
 import { PALETTES } from "@/theme/colors";
-import { SchemeContext, useSystemScheme } from "@/theme/scheme";
+import { useSystemScheme } from "@/theme/scheme";
+import { SchemeContext } from "@/theme/scheme-context";
 
 const log = logFor("screens");
 
