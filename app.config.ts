@@ -12,6 +12,7 @@ const reasons = {
 		"Nearby Chat uses the camera to scan a contact's code and to take the photos that you send.",
 	microphone:
 		"Nearby Chat uses the microphone while you record a voice note or a walkie-talkie clip.",
+	faceId: "Nearby Chat uses Face ID to open the app, if you turn its lock on.",
 	photos: "Nearby Chat reads only the photos that you choose.",
 	location:
 		"Nearby Chat reads your position only when you choose to send it, or while it guides you to a point that someone sent.",
@@ -47,6 +48,7 @@ const config: ExpoConfig = {
 	},
 	android: {
 		package: APP_ID,
+		versionCode: 2,
 		allowBackup: false,
 		adaptiveIcon: {
 			foregroundImage: "./assets/images/adaptive-icon.png",
@@ -100,7 +102,7 @@ const config: ExpoConfig = {
 		],
 		[
 			"expo-secure-store",
-			{ configureAndroidBackup: false, faceIDPermission: false },
+			{ configureAndroidBackup: false, faceIDPermission: reasons.faceId },
 		],
 		[
 			"expo-splash-screen",

@@ -32,6 +32,9 @@ const NEEDED = {
 	CAMERA: {},
 	RECORD_AUDIO: {},
 	MODIFY_AUDIO_SETTINGS: {},
+	// The app lock. Android 8 knows only the second.
+	USE_BIOMETRIC: {},
+	USE_FINGERPRINT: {},
 	// expo-screen-capture, which keeps a shown photo out of screenshots, throws at launch without it.
 	DETECT_SCREEN_CAPTURE: {},
 	// expo-image-picker will not open the camera without it on Android 9 and older.

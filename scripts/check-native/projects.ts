@@ -31,6 +31,8 @@ const ANDROID_PERMISSIONS = [
 	"POST_NOTIFICATIONS",
 	"RECEIVE_BOOT_COMPLETED",
 	"RECORD_AUDIO",
+	"USE_BIOMETRIC",
+	"USE_FINGERPRINT",
 	"VIBRATE",
 	"WAKE_LOCK",
 	"WRITE_EXTERNAL_STORAGE 28",
@@ -38,6 +40,7 @@ const ANDROID_PERMISSIONS = [
 const IOS_PERMISSIONS = [
 	"BluetoothAlways",
 	"Camera",
+	"FaceID",
 	"LocalNetwork",
 	"LocationWhenInUse",
 	"Microphone",

@@ -14,6 +14,18 @@ export function pause(
 	return new Promise((resume) => timers.after(ms, resume));
 }
 
+/** Rejects if the call has not settled in time. The call itself is not stopped. */
+export function withTimeout<Value>(
+	timers: Pick<Timers, "after">,
+	ms: number,
+	call: Promise<Value>,
+): Promise<Value> {
+	return new Promise((resolve, reject) => {
+		const cancel = timers.after(ms, () => reject(new Error("no answer")));
+		call.then(resolve, reject).finally(cancel);
+	});
+}
+
 /** A timer with one deadline at a time. */
 export interface Alarm {
 	set(ms: number, callback: () => void): void;

@@ -1,6 +1,7 @@
 import type { Device } from "@/src/device/types";
 import { SECOND } from "@/src/lib/durations";
 import { recentLogs } from "@/src/lib/logger";
+import { withTimeout } from "@/src/lib/timing";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Storage } from "@/src/stores/transaction";
 import { checkNotification, checkRing } from "./alerts";
@@ -18,12 +19,7 @@ const IDENTIFYING = /(file:)?(\/+[\w.~%@=+-]+){2,}|(\w\w:){5}\w\w/g;
 /** A broken native call may never answer. */
 function impatient(check: Check): Check {
 	return (subject) =>
-		new Promise((resolve, reject) => {
-			const cancel = subject.platform.clock.after(PATIENCE, () =>
-				reject(new Error("no answer")),
-			);
-			check(subject).then(resolve, reject).finally(cancel);
-		});
+		withTimeout(subject.platform.clock, PATIENCE, check(subject));
 }
 
 const CHECKS = [

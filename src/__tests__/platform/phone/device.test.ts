@@ -180,6 +180,23 @@ test("a ring sounds as an alarm for a minute at most, and Stop needs no screen",
 	expect(await notifications.show(RING)).toBe(false);
 });
 
+test.each([
+	["ios", 17],
+	["android", 34],
+])(
+	"a locked %s phone stays awake to send a notification's Stop",
+	async (os, version) => {
+		const system = fakeSystem(os, version);
+		system.granted.add("notifications");
+		await (await system.launch("background")).notifications.show(RING);
+		await pass(10 * MINUTE);
+		const notification = system.tray.get("find");
+		system.events.emit("response", { notification, actionIdentifier: "stop" });
+		await pass(0);
+		expect((system.awakeUntil - performance.now()) / SECOND).toBeCloseTo(5, 0);
+	},
+);
+
 test("a notice never starts with Expo's marker for bytes, which would kill the app on Android", async () => {
 	const system = fakeSystem("android", 34);
 	system.granted.add("notifications");
