@@ -5,6 +5,7 @@ import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { useTapGuard } from "@/hooks/useTapGuard";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import { Icon } from "./icon";
 import { Row } from "./layout";
@@ -120,14 +121,16 @@ export function CheckRow({
 	...row
 }: CheckRowProps): ReactElement {
 	const palette = usePalette();
+	const guard = useTapGuard(row.title);
 	return (
 		<Pressable
 			role={kind}
 			aria-checked={checked}
 			onPress={() => onChange(!checked)}
-			style={({ pressed }) =>
-				(pressed || checked) && { backgroundColor: palette.fill }
-			}
+			style={({ pressed }) => [
+				guard,
+				(pressed || checked) && { backgroundColor: palette.fill },
+			]}
 		>
 			<ListRow
 				{...row}

@@ -1,7 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import {
+	Pressable,
+	type PressableProps,
+	type StyleProp,
+	StyleSheet,
+	View,
+	type ViewStyle,
+} from "react-native";
+import { useTapGuard } from "@/hooks/useTapGuard";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 import { Icon } from "./icon";
 import { Row } from "./layout";
@@ -85,18 +93,38 @@ export function ListRow({
 			</View>
 		);
 	return (
-		<Pressable
-			role="button"
+		<PressableRow
+			title={title}
+			frame={frame}
 			onPress={() => onPress()}
 			onLongPress={onLongPress}
 			testID={testID}
-			style={({ pressed }) => [
-				frame,
-				pressed && { backgroundColor: palette.line },
-			]}
 		>
 			{content}
-		</Pressable>
+		</PressableRow>
+	);
+}
+
+function PressableRow({
+	title,
+	frame,
+	...rest
+}: PressableProps & {
+	title: string;
+	frame: StyleProp<ViewStyle>;
+}): ReactElement {
+	const { line } = usePalette();
+	const guard = useTapGuard(title);
+	return (
+		<Pressable
+			role="button"
+			style={({ pressed }) => [
+				frame,
+				guard,
+				pressed && { backgroundColor: line },
+			]}
+			{...rest}
+		/>
 	);
 }
 

@@ -12,6 +12,7 @@ import Animated, {
 	useSharedValue,
 	withSpring,
 } from "react-native-reanimated";
+import { useTapGuard } from "@/hooks/useTapGuard";
 
 const MovingPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { duration: 140, dampingRatio: 0.7 };
@@ -26,6 +27,7 @@ export function PressableScale({
 	style?: StyleProp<ViewStyle>;
 	onPress(): void;
 }): ReactElement {
+	const guard = useTapGuard(rest["aria-label"]);
 	const depth = useSharedValue(0);
 	const pressed = useAnimatedStyle(() => ({
 		opacity: disabled ? 0.4 : 1 - depth.get() * 0.2,
@@ -41,7 +43,7 @@ export function PressableScale({
 				if (Platform.OS !== "web") void impactAsync(ImpactFeedbackStyle.Light);
 				onPress();
 			}}
-			style={[style, pressed]}
+			style={[style, guard, pressed]}
 			{...rest}
 		/>
 	);

@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
+import { useTapGuard } from "@/hooks/useTapGuard";
 import { SPACE } from "@/theme";
 import { ListRow } from "./list-row";
 import { Toggle } from "./toggle";
@@ -22,7 +23,7 @@ export function SwitchRow({
 	...words
 }: SwitchRowProps): ReactElement {
 	return (
-		<View style={styles.row}>
+		<View style={[styles.row, useTapGuard(words.title)]}>
 			<Pressable
 				accessible={false}
 				tabIndex={-1}

@@ -11,6 +11,8 @@ jest.mock("expo-router", () => ({
 	useLocalSearchParams: jest.fn(),
 	usePathname: () => "/",
 }));
+// It waits in real time, so the browser tests cover it.
+jest.mock("@/hooks/useTapGuard", () => ({ useTapGuard: () => null }));
 jest.mock("react-native-actions-sheet", () => ({}));
 jest.mock("react-native-keyboard-controller", () =>
 	require("react-native-keyboard-controller/jest"),
