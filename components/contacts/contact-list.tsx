@@ -3,6 +3,8 @@ import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { FindButton } from "@/components/find/find-button";
 import { Avatar } from "@/components/ui/avatar";
 import { CardList } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -11,7 +13,9 @@ import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { usePaging } from "@/hooks/usePaging";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
+import { findObstacle } from "@/src/rules/find";
 import { type Contact, searchContacts } from "@/src/stores/contacts";
+import { SIZE, SPACE } from "@/theme";
 import { ContactStatus } from "./contact-status";
 
 /** Undefined while it first loads. */
@@ -55,14 +59,30 @@ export function ContactList({ typed }: { typed: string }): ReactElement | null {
 }
 
 function ContactRow({ contact }: { contact: Contact }): ReactElement {
+	const findable = findObstacle(contact) === null;
+	// Find lies over the row and not in it, as screen readers skip a button inside a button.
 	return (
-		<ListRow
-			card
-			lines={1}
-			title={contact.name}
-			leading={<Avatar avatar={contact.avatar} />}
-			detail={<ContactStatus contact={contact} />}
-			onPress={() => router.push(`/contact/${contact.id}`)}
-		/>
+		<View style={styles.row}>
+			<ListRow
+				card
+				lines={1}
+				title={contact.name}
+				leading={<Avatar avatar={contact.avatar} />}
+				detail={<ContactStatus contact={contact} />}
+				onPress={() => router.push(`/contact/${contact.id}`)}
+				trailing={findable && <View style={styles.roomForFind} />}
+			/>
+			{findable && (
+				<View style={styles.find}>
+					<FindButton person={contact} />
+				</View>
+			)}
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	row: { justifyContent: "center" },
+	roomForFind: { width: SIZE.target },
+	find: { position: "absolute", end: SPACE.card },
+});

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
+import { FindButton } from "@/components/find/find-button";
 import { useSendPosition } from "@/components/guidance/useSendPosition";
 import { NamesakeWarning } from "@/components/people/namesake-warning";
 import { useRecognition } from "@/components/people/standing";
@@ -56,11 +57,14 @@ function ChatWith({
 				/>
 			}
 			actions={
-				<DirectMenu
-					contact={contact}
-					chat={chat}
-					onSendPosition={position.send}
-				/>
+				<>
+					{recognition === "verified" && <FindButton person={contact} />}
+					<DirectMenu
+						contact={contact}
+						chat={chat}
+						onSendPosition={position.send}
+					/>
+				</>
 			}
 			pinned={
 				<PinnedNotices>
