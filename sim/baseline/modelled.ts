@@ -26,6 +26,7 @@ export function createModelledBaseline(
 ): ModelledBaseline {
 	const graph = replayLinks(linkChanges, (phone, links) => {
 		const every = links > 0 ? BACKGROUND.scanEvery : BACKGROUND.scanEveryAlone;
+		phones[phone]?.processor.wake();
 		phones[phone]?.links.set(links);
 		phones[phone]?.scans.set(1 / every);
 	});
@@ -48,7 +49,7 @@ export function createModelledBaseline(
 		const phone = phones[end];
 		if (!phone) return;
 		phone.frameMs += ms;
-		phone.processor.wake();
+		phone.processor.wake(ms);
 	}
 
 	return {

@@ -1,7 +1,7 @@
 import { backOff } from "@/src/lib/back-off";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { logFor } from "@/src/lib/logger";
-import { createAlarm, pause } from "@/src/lib/timing";
+import { createAlarm, pause, withTimeout } from "@/src/lib/timing";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
 import { hintBytes, INBOX, OUTBOX, SERVICE } from "./gatt";
 import type { BluetoothHost } from "./types";
@@ -35,14 +35,8 @@ export function createAdvertiser({
 	let failures = 0;
 
 	// Some stacks never call back.
-	function inTime(call: Promise<void>): Promise<void> {
-		return new Promise((resolve, reject) => {
-			const cancel = clock.after(PATIENCE, () =>
-				reject(new Error("No answer")),
-			);
-			call.then(resolve, reject).finally(cancel);
-		});
-	}
+	const inTime = (call: Promise<void>): Promise<void> =>
+		withTimeout(clock, PATIENCE, call);
 
 	async function stop(): Promise<void> {
 		await pause(clock, GOODBYES_MS);

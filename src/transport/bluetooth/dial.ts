@@ -1,88 +1,109 @@
 import { base64 } from "@scure/base";
 import type { Subscription } from "react-native-ble-plx";
 import { SECOND } from "@/src/lib/durations";
-import type { Timers } from "@/src/lib/timing";
+import { createAlarm } from "@/src/lib/timing";
 import type { Unsubscribe } from "@/src/lib/watchable";
-import { INBOX, OUTBOX, SERVICE } from "./gatt";
-import type { Central, Connection } from "./types";
+import { OUTBOX, SERVICE } from "./gatt";
+import { createLinkPriority } from "./link-priority";
+import type { BluetoothHost, Central, Connection } from "./types";
+import { createWriter } from "./writer";
 
-const CONNECT_PATIENCE = 10 * SECOND;
-/** Android can take 8 s more to discover the service. */
-const DIAL_PATIENCE = 25 * SECOND;
+/** Android can take 8 s to discover the service. */
+const DISCOVERY_PATIENCE = 15 * SECOND;
 const LAST_FRAMES_MS = 300;
 const LARGEST_MTU = 517;
 const ATT_HEADER_BYTES = 3;
 
-/** Calls back once, with null on failure, unless abandoned through the result. */
+interface DialListener {
+	/** The radio is free for another dial. */
+	connected(): void;
+	ready(connection: Connection): void;
+	/** Called once, however far it got. The address may now be dialled again. */
+	closed(): void;
+}
+
+/**
+ * Waits for that phone until abandoned through the result. ble-plx's own timeout
+ * is not used: it stops while the phone sleeps, and runs while a dial is queued.
+ */
 export function dial(
 	central: Central,
-	timers: Timers,
+	host: BluetoothHost,
 	address: string,
-	done: (connection: Connection | null) => void,
+	listener: DialListener,
 ): Unsubscribe {
+	const { clock } = host;
 	const subscriptions: Subscription[] = [];
-	const cancelTimeout = timers.after(DIAL_PATIENCE, fail);
-	let over = false;
+	const patience = createAlarm(clock.lazy);
+	const lastFrames = createAlarm(clock);
+	let closed = false;
 
-	function hangUp(): void {
-		if (over) return;
-		over = true;
-		cancelTimeout();
-		timers.after(LAST_FRAMES_MS, () => {
-			for (const subscription of subscriptions) subscription.remove();
-			// Also after a failure, or Android runs out of clients. Rejects if it is already closed.
-			central.cancelDeviceConnection(address).catch(() => {});
-		});
-	}
-
-	function fail(): void {
-		if (over) return;
-		hangUp();
-		done(null);
+	function close(): void {
+		if (closed) return;
+		closed = true;
+		patience.cancel();
+		lastFrames.cancel();
+		for (const subscription of subscriptions) subscription.remove();
+		// Also after a failure, or Android runs out of clients. Rejects if it is already closed.
+		central.cancelDeviceConnection(address).catch(() => {});
+		listener.closed();
 	}
 
 	async function connect(): Promise<number | null> {
-		await central.connectToDevice(address, { timeout: CONNECT_PATIENCE });
-		if (over) return null;
+		await central.connectToDevice(address);
+		if (closed) return null;
+		patience.set(DISCOVERY_PATIENCE, close);
+		listener.connected();
 		// A phone that refuses stays at 23. iOS negotiates by itself, by the end of discovery.
 		await central.requestMTUForDevice(address, LARGEST_MTU).catch(() => {});
-		if (over) return null;
+		if (closed) return null;
 		const device =
 			await central.discoverAllServicesAndCharacteristicsForDevice(address);
-		return over ? null : device.mtu;
+		return device.mtu;
 	}
 
 	function handOver(mtu: number | null): void {
-		if (mtu === null) return;
-		cancelTimeout();
+		if (closed || mtu === null) return;
+		patience.cancel();
+		const priority = createLinkPriority(central, clock.lazy, address);
+		const write = createWriter(central, host, address);
 		const connection: Connection = {
-			hangUp,
 			frameBytes: () => mtu - ATT_HEADER_BYTES,
-			write: (frame) =>
-				central.writeCharacteristicWithoutResponseForDevice(
-					address,
-					SERVICE,
-					INBOX,
-					base64.encode(frame),
-				),
+			async write(frame) {
+				// By now the address may stand for a newer connection.
+				if (closed) return;
+				priority.used();
+				await write(frame);
+			},
 			readSignal: async () => (await central.readRSSIForDevice(address)).rssi,
+			hangUp() {
+				if (!closed) lastFrames.set(LAST_FRAMES_MS, close);
+			},
 		};
+
+		function lose(): void {
+			close();
+			connection.listener?.lost();
+		}
+
 		subscriptions.push(
-			central.onDeviceDisconnected(address, () => connection.listener?.lost()),
+			{ remove: priority.stop },
+			central.onDeviceDisconnected(address, lose),
 			central.monitorCharacteristicForDevice(
 				address,
 				SERVICE,
 				OUTBOX,
 				(error, characteristic) => {
-					if (error) connection.listener?.lost();
-					else if (characteristic?.value)
-						connection.listener?.frame(base64.decode(characteristic.value));
+					if (error) lose();
+					if (!characteristic?.value) return;
+					priority.used();
+					connection.listener?.frame(base64.decode(characteristic.value));
 				},
 			),
 		);
-		done(connection);
+		listener.ready(connection);
 	}
 
-	connect().then(handOver, fail);
-	return hangUp;
+	connect().then(handOver, close);
+	return close;
 }

@@ -1,39 +1,38 @@
 import { SECOND } from "@/src/lib/durations";
 import { createAlarm } from "@/src/lib/timing";
-import type { Unsubscribe } from "@/src/lib/watchable";
-import { MAX_LINKS } from "@/src/transport/types";
-import { dial } from "./dial";
-import { advertisedHint } from "./gatt";
+import { TokenBucket } from "@/src/lib/token-bucket";
+import { createCalls } from "./calls";
+import { inDiallingOrder, restEnds, type Situation } from "./choice";
+import {
+	type Activity,
+	DIAL_RATES,
+	type DialRate,
+	isPocketedIphone,
+	linksLacking,
+	restsAt,
+	usualRate,
+} from "./effort";
 import type { Roster } from "./roster";
-import { createScanner, type Pace } from "./scanner";
-import type { Candidate, Sightings } from "./sightings";
-import type { BluetoothHost, Central, Ending } from "./types";
+import { createScanner } from "./scanner";
+import type { Addressed, Sightings } from "./sightings";
+import type { Advert, BluetoothHost, Central } from "./types";
 
-const DIALS_AT_ONCE = 2;
-/** Of two phones that see each other, the one with the higher hint holds back this long. */
+/** Android connects to one phone at a time, so a second dial would only wait behind the first. */
+const CONNECTING_AT_ONCE = { android: 1, ios: 2 };
+const DISCOVERING_AT_ONCE = 3;
+const CONNECT_PATIENCE = 5 * SECOND;
+/** Dials left pending for each link that is lacking. Most of those phones are out of range. */
+const PENDING_A_LINK = 6;
+/** Of two phones that see only each other, the one with the higher hint holds back this long. */
 const HEAD_START = 3 * SECOND;
-/** Constant reconnecting can wedge Android's Bluetooth, so after a burst dials are spaced. */
-const BURST = 2 * MAX_LINKS;
-const DIAL_EVERY: Record<Pace, number> = {
-	searching: SECOND,
-	onScreen: 10 * SECOND,
-	idle: 60 * SECOND,
-};
-/** A phone with links enough dials this many times less often, and so keeps a burst in hand. */
-const SLOWER_WHEN_CONTENT = 3;
-/** Some phones hold fewer connections than we allow, and show it only by failing. */
-const FEWEST_HELD = 5;
-const FAILURES_WHEN_FULL = 3;
-const LONGEST_REST_SEARCHING = 10 * SECOND;
-/** iOS suspends the app some ten seconds after a sighting, and does not report it twice. */
-const LONGEST_REST_SUSPENDING = 4 * SECOND;
-const UNKNOWN_SIGNAL = -127;
+/** A crowd brings hundreds of reports a second, so they are looked at together. */
+const REPORTS_GATHERED_FOR = 100;
 
 /** Looks for phones, and decides whom to dial and when. */
 export interface Dialler {
 	/** Null stops scanning, and abandons the dials under way. */
-	setPace(pace: Pace | null): void;
-	/** Takes up a connection that iOS kept. */
+	setActivity(activity: Activity | null): void;
+	/** Takes up a connection, made or pending, that iOS kept. */
 	restore(address: string): void;
 }
 
@@ -43,127 +42,144 @@ export function createDialler(
 	{ roster, sightings }: { roster: Roster; sightings: Sightings },
 	ownHint: () => string,
 ): Dialler {
-	const { clock } = host;
-	const alarm = createAlarm(clock);
-	const scanner = createScanner(central, host, (device) => {
-		// Stacks give 0 or 127 for "unknown".
-		const dBm = device.rssi && device.rssi < 0 ? device.rssi : UNKNOWN_SIGNAL;
-		notice(device.id, advertisedHint(device), dBm);
-	});
-	/** By address, from the dial until the session ends. */
-	const engaged = new Map<string, Candidate>();
-	const dialling = new Map<string, Unsubscribe>();
-	let pace: Pace | null = null;
-	let credit = BURST;
-	let creditAt = clock.monotonic();
-	let dialledAt = Number.NEGATIVE_INFINITY;
-	let failures = 0;
-	let turnedAway = false;
+	const { clock, os } = host;
+	// On Android, the next report of whoever is worth dialling wakes the phone anyway.
+	const alarm = createAlarm(os === "android" ? clock.lazy : clock);
+	const scanner = createScanner(central, host, notice);
+	const calls = createCalls(central, host, { roster, sightings }, reviewNext);
+	const budgets = new Map<DialRate, TokenBucket>();
+	let activity: Activity | null = null;
+	let gathering = false;
 	let reviewOwed = false;
+	let nextReviewAt = Number.POSITIVE_INFINITY;
 
-	function notice(address: string, hint: string | null, dBm: number): void {
-		// A crowd brings hundreds of reports a second, so only news is looked at.
-		const isNews = sightings.saw(address, hint, dBm);
-		if (!isNews || reviewOwed) return;
-		reviewOwed = true;
-		alarm.set(100, review);
+	function notice(advert: Advert): void {
+		if (!sightings.saw(advert) || gathering) return;
+		gathering = true;
+		alarm.set(REPORTS_GATHERED_FOR, review);
 	}
 
-	function failed(candidate: Candidate): void {
-		const seemsFull =
-			failures >= FAILURES_WHEN_FULL && roster.seats.size >= FEWEST_HELD;
-		const wanted = !candidate.hadTurn || pace === "searching";
-		if (seemsFull && wanted && roster.makeRoom()) candidate.failures = 0;
-		sightings.ended(candidate, "lost", null);
-		scanner.lookAgain();
+	/** If that time is still to come, there will be another review then. */
+	function hasCome(time: number, { now }: Situation): boolean {
+		if (time > now) nextReviewAt = Math.min(nextReviewAt, time);
+		return time <= now;
 	}
 
-	function call(candidate: Candidate, address: string): void {
-		function release(ending?: Ending): void {
-			turnedAway ||= ending === "full";
-			engaged.delete(address);
-		}
-		credit--;
-		turnedAway = false;
-		dialledAt = clock.monotonic();
-		engaged.set(address, candidate);
-		const abandon = dial(central, clock, address, (connection) => {
-			dialling.delete(address);
-			failures = connection ? 0 : failures + 1;
-			if (connection) roster.seat(connection, candidate, release);
-			else {
-				release();
-				failed(candidate);
-			}
-			review();
+	function spend(name: DialRate, situation: Situation): boolean {
+		const budget =
+			budgets.get(name) ?? new TokenBucket(clock, DIAL_RATES[name]);
+		budgets.set(name, budget);
+		return hasCome(situation.now + budget.wait(), situation) && budget.take();
+	}
+
+	function worthDialling(
+		candidates: Addressed[],
+		situation: Situation,
+		holdBack = 0,
+	): Addressed[] {
+		const linked = new Set([
+			...[...roster.seats.values()].map(({ hint }) => hint),
+			...calls.at("discovering").map(({ candidate }) => candidate.hint),
+		]);
+		return candidates.filter((candidate) => {
+			const { address, hint } = candidate;
+			const stage = calls.to(address)?.stage ?? "connecting";
+			return (
+				stage === "connecting" &&
+				!(hint && linked.has(hint)) &&
+				hasCome(restEnds(candidate, situation) + holdBack, situation) &&
+				hasCome(roster.roomAt(candidate), situation)
+			);
 		});
-		dialling.set(address, abandon);
 	}
 
-	function restEnds(candidate: Candidate): number {
-		const { restUntil, triedAt, lastEnding, hint } = candidate;
-		const within = (longest: number): number =>
-			Math.min(restUntil, (triedAt ?? restUntil) + longest);
-		if (pace === "searching") return within(LONGEST_REST_SEARCHING);
-		if (pace === "idle" && host.os === "ios" && lastEnding !== "full")
-			return within(LONGEST_REST_SUSPENDING);
-		return restUntil + (hint !== null && hint < ownHint() ? HEAD_START : 0);
+	/** iOS completes a pending dial whenever that phone is in range, and wakes the app for it. */
+	function keepPending(situation: Situation): void {
+		const wanted = worthDialling(
+			situation.pends ? sightings.remembered() : [],
+			situation,
+		).slice(0, situation.lacking * PENDING_A_LINK);
+		for (const { address, patientUntil, abandon } of calls.at("connecting"))
+			if (
+				!wanted.some((candidate) => candidate.address === address) &&
+				hasCome(patientUntil ?? 0, situation)
+			)
+				abandon();
+		for (const candidate of wanted)
+			if (!calls.to(candidate.address)) calls.place(candidate, null);
 	}
 
-	function readyAt(candidate: Candidate, spacing: number): number {
-		const enough = turnedAway ? MAX_LINKS / 2 : MAX_LINKS;
-		const content = pace !== "searching" && roster.seats.size >= enough;
-		return Math.max(
-			creditAt + (1 - credit) * spacing,
-			dialledAt + (content ? SLOWER_WHEN_CONTENT * spacing : 0),
-			restEnds(candidate),
-			roster.roomAt(candidate),
+	function dialNext(situation: Situation): void {
+		const { now, pace, lacking } = situation;
+		const connecting = calls
+			.at("connecting")
+			.filter(({ patientUntil }) => patientUntil !== null);
+		if (
+			connecting.length >= CONNECTING_AT_ONCE[os] ||
+			calls.at("discovering").length >= DISCOVERING_AT_ONCE
+		)
+			return;
+		const inRange = inDiallingOrder(sightings.inRange(), situation);
+		const onlyHint = inRange.length === 1 && inRange[0]?.hint;
+		const defers = pace !== "searching" && onlyHint && onlyHint < ownHint();
+		const next = worthDialling(
+			inRange,
+			situation,
+			defers ? HEAD_START : 0,
+		).find(
+			(candidate) =>
+				!calls.to(candidate.address) &&
+				!connecting.some((call) => call.candidate === candidate),
 		);
+		if (!next) return;
+		const urgent = lacking > connecting.length && spend("lacking", situation);
+		const rate = usualRate(pace, roster.seats.size, inRange.length);
+		if (!urgent && !spend(rate, situation)) return;
+		calls.place(next, now + CONNECT_PATIENCE);
+		reviewNext();
 	}
 
 	function review(): void {
-		reviewOwed = false;
+		gathering = reviewOwed = false;
+		nextReviewAt = Number.POSITIVE_INFINITY;
 		alarm.cancel();
-		if (!pace) return;
-		const now = clock.monotonic();
-		const spacing = DIAL_EVERY[pace];
-		credit = Math.min(BURST, credit + (now - creditAt) / spacing);
-		creditAt = now;
-		const taken = new Set(
-			[...roster.seats.values(), ...engaged.values()].map(({ hint }) => hint),
-		);
-		let wait = Number.POSITIVE_INFINITY;
-		for (const candidate of sightings.inRange()) {
-			const { address, hint } = candidate;
-			if (dialling.size >= DIALS_AT_ONCE) return;
-			if (!address || engaged.has(address) || (hint && taken.has(hint)))
-				continue;
-			const left = readyAt(candidate, spacing) - now;
-			if (left > 0) wait = Math.min(wait, left);
-			else {
-				taken.add(hint);
-				call(candidate, address);
-			}
-		}
-		if (Number.isFinite(wait)) alarm.set(Math.ceil(wait), review);
+		if (!activity) return;
+		const seats = [...roster.seats.values()];
+		const lacking = linksLacking(host, seats) - calls.at("discovering").length;
+		const situation: Situation = {
+			now: clock.monotonic(),
+			pace: activity,
+			lacking,
+			linkless: seats.length === 0,
+			pends: lacking > 0 && isPocketedIphone(host),
+		};
+		if (activity === "pocket" && hasCome(restsAt(host, seats), situation))
+			situation.pace = "resting";
+		scanner.setPace(situation.pace);
+		keepPending(situation);
+		if (!situation.pends) dialNext(situation);
+		if (Number.isFinite(nextReviewAt))
+			alarm.set(Math.ceil(nextReviewAt - situation.now), review);
 	}
 
-	roster.onChange(() => {
-		scanner.lookAgain();
-		review();
-	});
+	/** Once the event in hand has been dealt with. No timer is involved. */
+	function reviewNext(): void {
+		if (reviewOwed) return;
+		reviewOwed = true;
+		void Promise.resolve().then(review);
+	}
 
+	roster.onChange(reviewNext);
 	return {
-		restore: (address) => notice(address, null, UNKNOWN_SIGNAL),
-		setPace(next) {
-			pace = next;
-			scanner.setPace(next);
-			if (!next) {
-				for (const abandon of dialling.values()) abandon();
-				dialling.clear();
-				engaged.clear();
-			}
+		restore: (id) =>
+			notice({ id, rssi: null, serviceData: null, localName: null }),
+		setActivity(next) {
+			activity = next;
 			review();
+			if (activity) return;
+			scanner.setPace(null);
+			for (const stage of ["connecting", "discovering"] as const)
+				for (const { abandon } of calls.at(stage)) abandon();
 		},
 	};
 }

@@ -1,5 +1,9 @@
 import { MINUTE, SECOND } from "@/src/lib/durations";
-import type { LinkPreferences, PeerId } from "@/src/transport/types";
+import {
+	type LinkPreferences,
+	MAX_LINKS,
+	type PeerId,
+} from "@/src/transport/types";
 import { Need } from "./link-control";
 import type { Session } from "./session";
 
@@ -10,6 +14,9 @@ const TURNS: Record<Need, { stay: number; gap: number }> = {
 	[Need.searching]: { stay: 3 * SECOND, gap: SECOND },
 };
 
+/** Kept free in a pocket for phones in need, so that each passer-by does not break a lasting link. */
+const SPARE_PLACES = 2;
+
 /** A session, from its greeting on. */
 export interface Seat {
 	peerId: PeerId;
@@ -17,8 +24,18 @@ export interface Seat {
 	hint: string | null;
 	/** When it was found to claim the ID of a link that is up. */
 	doubtedAt: number | null;
+	/** Known from its advert to be an Android phone. */
+	android: boolean;
+	/** The greater of the two ends' needs. */
+	need: Need;
 	admitted: boolean;
 	upAt: number | null;
+}
+
+export function placesFor(need: Need, onScreen: boolean): number {
+	return need === Need.ordinary && !onScreen
+		? MAX_LINKS - SPARE_PLACES
+		: MAX_LINKS;
 }
 
 /** The oldest stranger's link; a contact's only when there is none. */

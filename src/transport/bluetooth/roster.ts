@@ -6,14 +6,14 @@ import {
 	MAX_LINKS,
 	type PeerId,
 } from "@/src/transport/types";
+import { linkGoals } from "./effort";
 import { hintOf } from "./gatt";
 import { type Greeting, HandshakeStep, Need } from "./link-control";
-import { leastWanted, nextTurn, type Seat } from "./room";
+import { leastWanted, nextTurn, placesFor, type Seat } from "./room";
 import { openSession, ROLL_CALL_TAKES, type Verdict } from "./session";
 import type { Candidate, Sightings } from "./sightings";
 import type { BluetoothHost, Connection, Ending } from "./types";
 
-const FEW_LINKS = 2;
 /** Room for every link and as many again in greeting. */
 const MOST_SEATS = 2 * MAX_LINKS;
 const LAUNCH_BYTES = 6;
@@ -35,16 +35,17 @@ export interface Roster {
 	): void;
 	/** When there will be a place for this phone. */
 	roomAt(candidate: Candidate): number;
-	/** Gives up a link although places are left. False unless one's turn has come. */
-	makeRoom(): boolean;
+	/** Gives up a link although places are left. False unless that phone's turn has come. */
+	makeRoom(candidate: Candidate): boolean;
 	onChange(listener: () => void): Unsubscribe;
 }
 
 export function createRoster(
-	{ clock: timers, randomBytes }: BluetoothHost,
+	host: BluetoothHost,
 	sightings: Sightings,
 	owner: RosterOwner,
 ): Roster {
+	const { clock: timers, foreground, randomBytes } = host;
 	const seats = new Map<PeerId, Seat>();
 	const changes = createEmitter();
 	// Link names are stored, so a count alone would give a new neighbour an old one's rows.
@@ -62,20 +63,24 @@ export function createRoster(
 
 	function ownNeed(): Need {
 		if (owner.preferences().searching) return Need.searching;
-		return admitted().length < FEW_LINKS ? Need.lonely : Need.ordinary;
+		return admitted().length < linkGoals(host).fewest
+			? Need.lonely
+			: Need.ordinary;
 	}
 
-	function roomAt(
-		{ hadTurn }: Candidate,
-		theirNeed: Need = Need.ordinary,
-	): number {
-		const taken = admitted().length;
-		if (taken < MAX_LINKS) return Number.NEGATIVE_INFINITY;
-		const need = theirNeed > ownNeed() ? theirNeed : ownNeed();
+	function turnAt({ hadTurn }: Candidate, need: Need): number {
 		// One that has had its turn displaces nobody without cause, so that a still crowd settles.
-		if (taken > MAX_LINKS || (hadTurn && need === Need.ordinary))
-			return Number.POSITIVE_INFINITY;
+		if (hadTurn && need === Need.ordinary) return Number.POSITIVE_INFINITY;
 		return nextTurn(leaver(), displacedAt, need);
+	}
+
+	function roomAt(candidate: Candidate, need = ownNeed()): number {
+		const taken = admitted().length;
+		if (taken < placesFor(need, foreground.get()))
+			return Number.NEGATIVE_INFINITY;
+		return taken > MAX_LINKS
+			? Number.POSITIVE_INFINITY
+			: turnAt(candidate, need);
 	}
 
 	function displace(seat: Seat | undefined): void {
@@ -103,14 +108,17 @@ export function createRoster(
 		const twin = twinOf(seat);
 		const objection = twin && contest(seat, twin, step);
 		if (objection) return objection;
-		if (roomAt(sightings.named(hintOf(id)), need) > timers.monotonic())
-			return "full";
+		const candidate = sightings.named(hintOf(id));
+		seat.need = need > seat.need ? need : seat.need;
+		if (roomAt(candidate, seat.need) > timers.monotonic()) return "full";
+		seat.android = candidate.android;
 		seat.admitted = true;
 		return "ready";
 	}
 
 	function bringUp(seat: Seat): void {
-		if (linked().length >= MAX_LINKS) displace(leaver() ?? seat);
+		if (linked().length >= placesFor(seat.need, foreground.get()))
+			displace(leaver() ?? seat);
 		if (!seats.has(seat.peerId)) return;
 		seat.upAt = timers.monotonic();
 		owner.up(seat.peerId);
@@ -130,9 +138,8 @@ export function createRoster(
 		seats,
 		roomAt,
 		onChange: changes.on,
-		makeRoom() {
-			const due = nextTurn(leaver(), displacedAt, ownNeed());
-			if (due > timers.monotonic()) return false;
+		makeRoom(candidate) {
+			if (turnAt(candidate, ownNeed()) > timers.monotonic()) return false;
 			displace(leaver());
 			return true;
 		},
@@ -144,14 +151,16 @@ export function createRoster(
 				peerId,
 				hint: dialled?.hint ?? null,
 				doubtedAt: null,
+				android: false,
+				need: self.need,
 				admitted: false,
 				upAt: null,
-				session: openSession(connection, timers, self, {
+				session: openSession(connection, host, self, {
 					admit: (greeting) => admit(seat, greeting),
 					named(id) {
 						const hint = hintOf(id);
 						if (hint === seat.hint) return;
-						if (seat.hint) sightings.forget(seat.hint);
+						if (seat.hint) sightings.renamed(seat.hint, hint);
 						seat.hint = hint;
 						if (dialled) dialled.hint = hint;
 						if (seat.admitted && twinOf(seat)) seat.session.end("duplicate");

@@ -2,11 +2,11 @@ import type { ScanOptions } from "react-native-ble-plx";
 import { backOff } from "@/src/lib/back-off";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createAlarm } from "@/src/lib/timing";
+import type { Pace } from "./effort";
 import { SERVICE } from "./gatt";
 import type { Advert, BluetoothHost, Central } from "./types";
 
-export type Pace = "searching" | "onScreen" | "idle";
-
+/** In a pocket, both times run on until something else wakes the phone. */
 interface Duty {
 	on: number;
 	off: number;
@@ -14,84 +14,104 @@ interface Duty {
 }
 
 // ble-plx's ScanMode. Importing its values would load the native module.
+const LOW_POWER: ScanOptions = { scanMode: 0 };
 const BALANCED: ScanOptions = { scanMode: 1 };
 const LOW_LATENCY: ScanOptions = { scanMode: 2 };
 const ONCE_EACH: ScanOptions = { allowDuplicates: false };
 
+// The scan in a pocket never pauses, as a sleeping phone could not start it again.
 const DUTIES: Record<BluetoothHost["os"], Record<Pace, Duty>> = {
 	// Android weakens a scan that has run for long, so even a steady one restarts.
 	android: {
 		searching: { on: 4 * MINUTE, off: 0, options: LOW_LATENCY },
 		onScreen: { on: 4 * MINUTE, off: 0, options: BALANCED },
-		idle: { on: 10 * SECOND, off: 50 * SECOND, options: BALANCED },
+		pocket: { on: 8 * MINUTE, off: 0, options: LOW_POWER },
+		resting: { on: 2 * SECOND, off: 5 * MINUTE, options: LOW_POWER },
 	},
-	// iOS reports a phone once a scan, and rests a background scan by itself.
-	// Ours never rests, as a suspended app could not start it again.
+	// iOS reports a phone once a scan, and slows a background scan by itself.
 	ios: {
 		searching: { on: 4 * SECOND, off: 0, options: ONCE_EACH },
-		onScreen: { on: 10 * SECOND, off: 0, options: ONCE_EACH },
-		idle: { on: MINUTE, off: 0, options: ONCE_EACH },
+		onScreen: { on: 2 * SECOND, off: 3 * SECOND, options: ONCE_EACH },
+		pocket: { on: 15 * MINUTE, off: 0, options: ONCE_EACH },
+		resting: { on: 4 * SECOND, off: 5 * MINUTE, options: ONCE_EACH },
 	},
 };
 
+/** Android silences a scan after 30 minutes. An alarm set for this long comes before that, even if late. */
+const LONGEST_SCAN = 16 * MINUTE;
 /** Android silently gives no results past five starts in 30 s. */
-const MOST_STARTS = 4;
+const MOST_STARTS = 5;
 const STARTS_PERIOD = 31 * SECOND;
 
 export interface Scanner {
 	/** Null stops it. */
 	setPace(pace: Pace | null): void;
-	/** Sees to it that a phone is reported again, should it still be there. */
-	lookAgain(): void;
 }
 
 export function createScanner(
 	central: Central,
 	{ clock, os }: BluetoothHost,
-	onSighting: (device: Advert) => void,
+	onSighting: (advert: Advert) => void,
 ): Scanner {
-	const alarm = createAlarm(clock);
+	const dutyEnd = createAlarm(clock.lazy);
+	const restart = createAlarm(clock);
 	let starts: number[] = [];
 	let pace: Pace | null = null;
 	let scanning = false;
 	let failures = 0;
 
 	function halt(): void {
-		alarm.cancel();
+		dutyEnd.cancel();
+		restart.cancel();
 		if (scanning) central.stopDeviceScan().catch(() => {});
 		scanning = false;
 	}
 
-	function rest(ms: number): void {
+	function pauseFor(ms: number): void {
 		halt();
-		if (ms > 0) alarm.set(ms, begin);
-		else begin();
+		dutyEnd.set(ms, begin);
 	}
 
 	function fail(): void {
-		if (scanning)
-			rest(backOff(++failures, { first: 5 * SECOND, longest: MINUTE }));
+		if (!scanning) return;
+		halt();
+		restart.set(
+			backOff(++failures, { first: 5 * SECOND, longest: MINUTE }),
+			begin,
+		);
+	}
+
+	/** The last start that Android allows is kept for when no scan is running. */
+	function throttledFor(): number {
+		const now = clock.monotonic();
+		starts = starts.filter((at) => now - at < STARTS_PERIOD);
+		const blocking = starts.at(Number(scanning) - MOST_STARTS);
+		if (os !== "android" || blocking === undefined) return 0;
+		return Math.ceil(blocking + STARTS_PERIOD - now);
 	}
 
 	function begin(): void {
 		if (!pace) return;
-		const now = clock.monotonic();
-		starts = starts.filter((at) => now - at < STARTS_PERIOD);
-		const [oldest = now] = starts;
-		if (os === "android" && starts.length >= MOST_STARTS) {
-			alarm.set(Math.ceil(oldest + STARTS_PERIOD - now), begin);
+		const wait = throttledFor();
+		if (wait > 0) {
+			// Whatever scan is running carries on meanwhile.
+			dutyEnd.cancel();
+			restart.set(wait, begin);
 			return;
 		}
 		const { on, off, options } = DUTIES[os][pace];
-		starts.push(now);
+		halt();
+		starts.push(clock.monotonic());
 		scanning = true;
-		alarm.set(on, () => {
+		restart.set(LONGEST_SCAN, begin);
+		dutyEnd.set(on, () => {
 			failures = 0;
-			rest(off);
+			if (off > 0) pauseFor(off);
+			else begin();
 		});
 		central
-			.startDeviceScan([SERVICE], options, (_error, device) =>
-				device ? onSighting(device) : fail(),
+			.startDeviceScan([SERVICE], options, (_error, advert) =>
+				advert ? onSighting(advert) : fail(),
 			)
 			.catch(fail);
 	}
@@ -101,10 +121,9 @@ export function createScanner(
 			if (next === pace) return;
 			pace = next;
 			failures = 0;
-			rest(0);
-		},
-		lookAgain() {
-			if (os === "ios" && scanning) rest(0);
+			if (!pace) halt();
+			else if (pace === "resting") pauseFor(DUTIES[os].resting.off);
+			else begin();
 		},
 	};
 }

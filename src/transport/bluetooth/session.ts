@@ -1,6 +1,6 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
-import { SECOND } from "@/src/lib/durations";
-import { createAlarm, pause, type Timers } from "@/src/lib/timing";
+import { MINUTE, SECOND } from "@/src/lib/durations";
+import { createAlarm, pause } from "@/src/lib/timing";
 import { type Link, openLink } from "@/src/transport/framing/link";
 import {
 	decodeLinkControl,
@@ -11,7 +11,7 @@ import {
 	type Need,
 } from "./link-control";
 import { createSignalMeter, type SignalMeter } from "./signal-meter";
-import type { Connection, Ending } from "./types";
+import type { BluetoothHost, Connection, Ending } from "./types";
 
 const REPEAT_EVERY = SECOND;
 const GREETINGS = 8;
@@ -19,6 +19,13 @@ const ROLL_CALLS = 4;
 export const ROLL_CALL_TAKES = ROLL_CALLS * REPEAT_EVERY;
 const GOODBYE_PATIENCE = 500;
 const FULL_QUEUE_REST = 40;
+/** Both phones stay awake until the ack. */
+const ACK_DELAY = 40;
+/**
+ * The system reports a lost connection by itself. A probe finds only an app that died
+ * behind a live one, and it wakes both phones, so it is for a user who is looking.
+ */
+const IDLE_PATIENCE = { onScreen: 50 * SECOND, pocket: 30 * MINUTE };
 
 export type Verdict = "ready" | "doubting" | Ending;
 
@@ -47,7 +54,7 @@ export interface Session extends Pick<Link, "send"> {
  */
 export function openSession(
 	connection: Connection,
-	timers: Timers,
+	{ clock: timers, foreground }: BluetoothHost,
 	self: { id: Uint8Array; need: Need },
 	owner: SessionOwner,
 ): Session {
@@ -56,6 +63,7 @@ export function openSession(
 	const link = openLink(
 		{
 			frameBytes: connection.frameBytes,
+			ackDelay: ACK_DELAY,
 			write,
 			onLinkControl,
 			closed() {
@@ -66,10 +74,18 @@ export function openSession(
 		timers,
 		onPacket,
 	);
+	const stopWatching = foreground.watch(setIdlePatience);
 	let step: HandshakeStep = HandshakeStep.greeting;
 	let currentId = self.id;
+	let greeted = false;
 	let calling = false;
 	let over = false;
+
+	function setIdlePatience(): void {
+		link.setIdlePatience(
+			IDLE_PATIENCE[foreground.get() ? "onScreen" : "pocket"],
+		);
+	}
 
 	async function write(frame: Uint8Array): Promise<void> {
 		try {
@@ -101,6 +117,7 @@ export function openSession(
 	function finish(ending: Ending): void {
 		if (over) return;
 		over = true;
+		stopWatching();
 		repeater.cancel();
 		meter.setMeasuring(false);
 		owner.ended(ending);
@@ -142,6 +159,9 @@ export function openSession(
 		owner.named(theirs.id);
 		if (!over && step < HandshakeStep.ready && hasTurn)
 			follow(owner.admit(theirs));
+		// A dialler's first greeting may have arrived before the other end was listening.
+		else if (!over && !greeted) greet();
+		greeted = true;
 		if (!over && step === HandshakeStep.ready && theyAreReady) goUp();
 	}
 
@@ -170,6 +190,7 @@ export function openSession(
 	}
 
 	connection.listener = { frame: link.receive, lost: link.close };
+	setIdlePatience();
 	insist(greet, GREETINGS);
 	return {
 		send: link.send,

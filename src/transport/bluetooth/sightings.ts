@@ -1,10 +1,14 @@
 import { type BackOff, backOff } from "@/src/lib/back-off";
 import { MINUTE, SECOND } from "@/src/lib/durations";
-import type { BluetoothHost, Ending } from "./types";
+import { advertisedHint, SERVICE } from "./gatt";
+import type { Advert, BluetoothHost, Ending } from "./types";
 
 const MOST_REMEMBERED = 512;
-/** An older address may have changed, or left. */
-const FRESH_FOR = 15 * SECOND;
+/** A little over the time between two reports. A phone seen longer ago may have left. */
+const FRESH_FOR = 6 * SECOND;
+/** Unseen for this long, it has surely been away. */
+const AWAY_AFTER = 16 * SECOND;
+const UNKNOWN_SIGNAL = -127;
 /** A link that ends sooner counts as a failure, so that a flapping one backs off. */
 const STEADY_AFTER = 30 * SECOND;
 /** But only so far: at the edge of range, short links are all that two people have. */
@@ -15,7 +19,8 @@ const NEARER_DB = 15;
 /** The first and the longest rest after each way that an attempt can end. */
 const RESTS: Record<Ending, BackOff> = {
 	closed: { first: SECOND, longest: MINUTE },
-	lost: { first: SECOND, longest: 5 * MINUTE },
+	// Slow to grow, so that minutes of failing at the edge of range delay a return by only seconds.
+	lost: { first: SECOND, longest: 5 * MINUTE, factor: 1.3 },
 	duplicate: { first: 5 * SECOND, longest: 5 * MINUTE },
 	full: { first: MINUTE, longest: 5 * MINUTE },
 };
@@ -25,7 +30,11 @@ export interface Candidate {
 	hint: string | null;
 	/** Null until its advert is seen. */
 	address: string | null;
+	/** Only an Android phone can be seen by every other while in a pocket. */
+	android: boolean;
 	dBm: number;
+	/** Since when it has been seen without a break. */
+	arrivedAt: number;
 	seenAt: number;
 	/** Its link was given up to make room. */
 	hadTurn: boolean;
@@ -36,15 +45,20 @@ export interface Candidate {
 	restUntil: number;
 }
 
+export type Addressed = Candidate & { address: string };
+
 export interface Sightings {
-	/** True if it was not in range before, or is worth dialling sooner. */
-	saw(address: string, hint: string | null, dBm: number): boolean;
+	/** True if it was not in range before, has a new address, or is worth dialling sooner. */
+	saw(advert: Advert): boolean;
 	named(hint: string): Candidate;
 	/** `lasted` is how long the link was up, or null if it never was. */
 	ended(candidate: Candidate, ending: Ending, lasted: number | null): void;
-	/** Those lately seen: the untried first and strongest first, then the longest waiting. */
-	inRange(): Candidate[];
-	forget(hint: string): void;
+	/** Those lately seen. */
+	inRange(): Addressed[];
+	/** All whose address is known, the latest seen first. A pocketed iPhone hears of each only once. */
+	remembered(): Addressed[];
+	/** A linked phone has rotated its ID. */
+	renamed(from: string, to: string): void;
 	forgetAll(): void;
 }
 
@@ -59,7 +73,9 @@ export function createSightings({
 		const candidate: Candidate = known.get(key) ?? {
 			hint,
 			address: null,
+			android: false,
 			dBm: 0,
+			arrivedAt: 0,
 			seenAt: Number.NEGATIVE_INFINITY,
 			hadTurn: false,
 			lastEnding: null,
@@ -75,23 +91,41 @@ export function createSightings({
 		return candidate;
 	}
 
+	function seenSince(time: number): Addressed[] {
+		return [...known.values()].filter(
+			(candidate): candidate is Addressed => candidate.seenAt > time,
+		);
+	}
+
 	return {
-		forget: (hint) => void known.delete(hint),
+		renamed(from, to) {
+			const candidate = known.get(from);
+			known.delete(from);
+			if (candidate && !known.has(to))
+				known.set(to, Object.assign(candidate, { hint: to }));
+		},
 		forgetAll: () => known.clear(),
 		named: (hint) => recall(hint, hint),
-		saw(address, hint, dBm) {
+		saw(advert) {
+			const { id: address, rssi, serviceData } = advert;
+			const hint = advertisedHint(advert);
+			// Stacks give 0 or 127 for "unknown".
+			const dBm = rssi && rssi < 0 ? rssi : UNKNOWN_SIGNAL;
 			// The hint comes in a second packet, which may follow a report without it.
 			if (hint) known.delete(address);
 			const seenAt = clock.monotonic();
 			const candidate = recall(hint ?? address, hint);
-			const wasAway = seenAt - candidate.seenAt >= FRESH_FOR;
-			Object.assign(candidate, { address, dBm, seenAt });
+			const unseenFor = seenAt - candidate.seenAt;
+			const moved = address !== candidate.address;
+			const android = serviceData?.[SERVICE] !== undefined;
+			if (unseenFor >= AWAY_AFTER) candidate.arrivedAt = seenAt;
+			Object.assign(candidate, { address, android, dBm, seenAt });
 			const cameNearer =
 				candidate.lastEnding === "lost" &&
 				candidate.restUntil > seenAt &&
 				dBm >= candidate.triedDBm + NEARER_DB;
 			if (cameNearer) candidate.restUntil = seenAt;
-			return wasAway || cameNearer;
+			return unseenFor >= FRESH_FOR || moved || cameNearer;
 		},
 		ended(candidate, ending, lasted) {
 			const steady = ending !== "full" && (lasted ?? 0) >= STEADY_AFTER;
@@ -109,11 +143,8 @@ export function createSightings({
 				candidate.triedAt +
 				backOff(candidate.failures, RESTS[ending]) * (1 + chance / 512);
 		},
-		inRange() {
-			const since = clock.monotonic() - FRESH_FOR;
-			return [...known.values()]
-				.filter(({ seenAt }) => seenAt > since)
-				.sort((a, b) => (a.triedAt ?? -1) - (b.triedAt ?? -1) || b.dBm - a.dBm);
-		},
+		inRange: () => seenSince(clock.monotonic() - FRESH_FOR),
+		remembered: () =>
+			seenSince(Number.NEGATIVE_INFINITY).sort((a, b) => b.seenAt - a.seenAt),
 	};
 }

@@ -15,9 +15,9 @@ import type {
 import { createAdvertiser } from "./advertiser";
 import { answerCalls } from "./answer";
 import { createDialler, type Dialler } from "./dialler";
+import type { Activity } from "./effort";
 import { hintOf } from "./gatt";
 import { createRoster } from "./roster";
-import type { Pace } from "./scanner";
 import { createSightings } from "./sightings";
 import type { BluetoothHost, Conditions } from "./types";
 
@@ -89,10 +89,10 @@ export function createBluetoothTransport(
 		}, true);
 	}
 
-	function pace({ limits }: RadioState): Pace | null {
+	function activity({ limits }: RadioState): Activity | null {
 		if (limits.includes("locationOff")) return null;
 		if (preferences.searching) return "searching";
-		return host.foreground.get() ? "onScreen" : "idle";
+		return host.foreground.get() ? "onScreen" : "pocket";
 	}
 
 	function currentState(): RadioState {
@@ -108,7 +108,7 @@ export function createBluetoothTransport(
 			openCentral();
 		const now = currentState();
 		const runs = now.bluetooth === "on" && inUse.get() && id.length > 0;
-		dialler?.setPace(runs ? pace(now) : null);
+		dialler?.setActivity(runs ? activity(now) : null);
 		advertiser.show(runs ? id : null);
 		if (runs) stopAnswering ??= answerCalls(host, roster.seat);
 		else if (stopAnswering) {

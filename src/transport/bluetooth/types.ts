@@ -7,8 +7,8 @@ import type {
 	Subscription,
 } from "react-native-ble-plx";
 import type { Peripheral } from "@/modules/nearby-radio/types";
-import type { Timers } from "@/src/lib/timing";
 import type { Watchable } from "@/src/lib/watchable";
+import type { PhoneClock } from "@/src/platform/phone/clock";
 import type { PermissionStatus, Platform } from "@/src/platform/types";
 import type { RadioLimit } from "@/src/transport/types";
 
@@ -77,7 +77,7 @@ export interface Conditions {
 export interface BluetoothHost
 	extends Pick<Platform, "foreground" | "randomBytes"> {
 	os: "android" | "ios";
-	clock: Timers;
+	clock: Pick<PhoneClock, "monotonic" | "after" | "lazy">;
 	/**
 	 * Called once, and only with permission, as it would make iOS prompt.
 	 * `onRestored` gets the connections that iOS kept while the app was not running.

@@ -30,6 +30,8 @@ export interface Wire {
 	/** Called once when the link ends, whatever ended it. */
 	closed(): void;
 	onLinkControl?(bytes: Uint8Array): void;
+	/** How long an ack waits for more frames to cover. */
+	ackDelay?: number;
 }
 
 export interface Link {
@@ -38,6 +40,8 @@ export interface Link {
 	receive(frame: Uint8Array): void;
 	/** 1 to 19 bytes for the transport at the other end, ahead of packets and never resent. True once written. */
 	linkControl(bytes: Uint8Array): Promise<boolean>;
+	/** How long a silence may last before a probe, counted from now. */
+	setIdlePatience(ms: number): void;
 	close(): void;
 }
 
@@ -47,6 +51,7 @@ export function openLink(
 	timers: Timers,
 	deliver: (packet: Uint8Array) => void,
 ): Link {
+	const { ackDelay = ACK_DELAY } = wire;
 	const sender = createSender();
 	const receiver = createReceiver((packet) => open && deliver(packet));
 	const linkControls: Outgoing[] = [];
@@ -56,7 +61,8 @@ export function openLink(
 	let probeOwed = false;
 	let probes = 0;
 	let ackAt = NEVER;
-	let probeAt = timers.monotonic() + IDLE_PATIENCE;
+	let idlePatience = IDLE_PATIENCE;
+	let probeAt = timers.monotonic() + idlePatience;
 	let alarmAt = NEVER;
 	let cancelAlarm: Unsubscribe | undefined;
 
@@ -70,10 +76,11 @@ export function openLink(
 		wire.closed();
 	}
 
-	// One timer serves both deadlines, and is left alone when they move later.
+	// One timer serves both deadlines, and is left alone when they move a little later.
+	// Left any longer, it would keep a pocketed phone awake for nothing.
 	function setAlarm(): void {
 		const due = Math.min(ackAt, probeAt);
-		if (!open || due >= alarmAt) return;
+		if (!open || (due >= alarmAt && due <= alarmAt + ACK_PATIENCE)) return;
 		cancelAlarm?.();
 		alarmAt = due;
 		cancelAlarm = timers.after(due - timers.monotonic(), onAlarm);
@@ -150,7 +157,7 @@ export function openLink(
 			const verdict = receiver.take(frame.sequence, frame.piece);
 			if (verdict === "oversize") close();
 			else if (verdict === "ackNow") owed ??= "ack";
-			else ackAt = Math.min(ackAt, timers.monotonic() + ACK_DELAY);
+			else ackAt = Math.min(ackAt, timers.monotonic() + ackDelay);
 		}
 		return false;
 	}
@@ -158,6 +165,12 @@ export function openLink(
 	setAlarm();
 	return {
 		close,
+		setIdlePatience(ms) {
+			idlePatience = ms;
+			if (probes > 0 || sender.awaitsAck()) return;
+			probeAt = timers.monotonic() + ms;
+			setAlarm();
+		},
 		send(packet, priority) {
 			if (!open) return Promise.resolve(false);
 			const written = sender.queue(packet, priority);
@@ -182,7 +195,7 @@ export function openLink(
 			if (!frame) return;
 			const idle = !sender.awaitsAck();
 			if (handle(frame) || idle) {
-				const patience = sender.awaitsAck() ? ACK_PATIENCE : IDLE_PATIENCE;
+				const patience = sender.awaitsAck() ? ACK_PATIENCE : idlePatience;
 				probes = 0;
 				probeAt = timers.monotonic() + patience;
 			}

@@ -1,5 +1,6 @@
+import { IPHONE, TROUBLESOME } from "@/sim/phones/stack";
 import { describeTransport } from "../contract";
-import { createRig, IPHONE, TROUBLESOME } from "./rig";
+import { createRig } from "./rig";
 
 describeTransport("Bluetooth between Android phones", () =>
 	createRig(() => ({})),
@@ -9,7 +10,7 @@ describeTransport("Bluetooth on stacks that misbehave", () =>
 	createRig(() => TROUBLESOME),
 );
 describeTransport("Bluetooth from a locked iPhone, unseen by Android", () => {
-	const rig = createRig((name) => (name === "a" ? IPHONE : {}));
-	rig.handset("a").foreground.set(false);
+	const rig = createRig((name) => (name === "b" ? IPHONE : {}));
+	rig.lock("b");
 	return rig;
 });

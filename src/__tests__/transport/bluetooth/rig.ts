@@ -1,71 +1,61 @@
-import { SECOND } from "@/src/lib/durations";
+import { createEther } from "@/sim/phones/ether";
+import type { Make } from "@/sim/phones/stack";
+import { createSystem } from "@/sim/phones/system";
 import { createRandom } from "@/src/platform/node/random";
 import { createTimeline } from "@/src/platform/node/timeline";
-import { createBluetoothTransport } from "@/src/transport/bluetooth/transport";
-import type { BluetoothHost } from "@/src/transport/bluetooth/types";
-import { createCentralDouble } from "./central-double";
-import { createEther, type Ether, type Handset, type Quirks } from "./ether";
-import { createPeripheralDouble } from "./peripheral-double";
+import { switchOn } from "../contract";
 
-export const IPHONE: Quirks = { os: "ios", mtu: 185 };
-export const TROUBLESOME: Quirks = {
-	mtu: 23,
-	status133: 0.3,
-	queueFull: 0.1,
-	dropped: 0.02,
-	addressLasts: 7 * SECOND,
-	silent: true,
-};
+const ethers = [];
+afterEach(() =>
+	expect(ethers.splice(0).flatMap(({ misuses }) => misuses)).toEqual([]),
+);
 
-const ethers = new Set<Ether>();
-afterEach(() => {
-	const misuses = [...ethers].flatMap((ether) => ether.misuses);
-	ethers.clear();
-	expect(misuses).toEqual([]);
-});
-
-/** The shipped transport on one simulated stack. */
-export function fitBluetooth(
-	ether: Ether,
-	handset: Handset,
-	parts: Partial<BluetoothHost> = {},
-) {
-	ethers.add(ether);
-	return createBluetoothTransport({
-		os: handset.os,
-		clock: ether.timeline,
-		randomBytes: ether.random.bytes,
-		foreground: handset.foreground,
-		conditions: handset.conditions,
-		peripheral: createPeripheralDouble(ether, handset),
-		createCentral() {
-			if (handset.conditions.get().permission !== "granted")
-				ether.misuses.push("a prompt that nobody has explained");
-			return createCentralDouble(ether, handset);
-		},
-		...parts,
-	});
-}
-
-export function createRig(quirksOf: (name: string) => Quirks, seed = 1) {
+/** The shipped transport and clock on modelled phones, with no engine above them. */
+export function createRig(makeOf: (name: string) => Partial<Make>, seed = 1) {
 	const timeline = createTimeline();
 	const ether = createEther(timeline, createRandom(seed, "ether"));
-	const handsets = new Map<string, Handset>();
-	function handset(name: string) {
-		if (!handsets.has(name)) handsets.set(name, ether.add(quirksOf(name)));
-		return handsets.get(name);
+	const phones = new Map();
+	function phone(name: string) {
+		if (!phones.has(name)) {
+			const stack = ether.add(makeOf(name));
+			phones.set(name, { stack, system: createSystem(ether, stack) });
+		}
+		return phones.get(name);
 	}
+	const handset = (name: string) => phone(name).stack;
+	ethers.push(ether);
 	return {
 		ether,
 		handset,
 		run: timeline.run,
 		until: timeline.until,
-		add: (name: string) => fitBluetooth(ether, handset(name)),
-		setInRange: (a: string, b: string, inRange: boolean) =>
-			ether.setInRange(handset(a), handset(b), inRange),
+		add: (name: string) =>
+			phone(name).system.launch({
+				foreground: handset(name).foreground,
+				randomBytes: ether.random.bytes,
+				clock: { ...timeline, boot: () => "1" },
+			}).radio,
+		setInRange: (a: string, b: string, inRange: boolean, metres = 2) =>
+			ether.space.putBeside(handset(a), handset(b), inRange ? metres : null),
 		setBluetooth: (name: string, on: boolean) => handset(name).powered.set(on),
+		lock(...names: string[]) {
+			for (const name of names) handset(name).foreground.set(false);
+		},
 		vanish(name: string) {
 			handset(name).vanished = true;
 		},
 	};
 }
+
+/** Phones that are all in range of each other. */
+export function gather(rig, names: string[], present: string[] = []) {
+	const everyone = [...present, ...names];
+	return names.map((name) => {
+		for (const other of everyone)
+			if (other !== name) rig.setInRange(name, other, true);
+		return switchOn(rig.add(name));
+	});
+}
+
+export const numbered = (count: number, prefix = "phone") =>
+	Array.from({ length: count }, (_, at) => `${prefix} ${at}`);

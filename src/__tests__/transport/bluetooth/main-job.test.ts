@@ -1,0 +1,66 @@
+import { befriend, chatOf, idOf, sighting } from "@/sim/people";
+import { glanceNowAndThen, randomPoint, wander } from "@/sim/phones/habits";
+import { ANDROID, IPHONE } from "@/sim/phones/stack";
+import { createPhoneWorld } from "@/sim/phones/world";
+import { sendText } from "@/src/actions/messages";
+import { MINUTE } from "@/src/lib/durations";
+import { createRandom } from "@/src/platform/node/random";
+
+const SIDE = 30;
+const STRANGERS = 14;
+
+test.each([
+	["an iPhone was killed and an Android phone rebooted", IPHONE, ANDROID],
+	["an Android phone was killed and an iPhone rebooted", ANDROID, IPHONE],
+])(
+	"two locked phones deliver across a crowd, also after %s",
+	async (_, makeOfAna, makeOfBen) => {
+		const world = createPhoneWorld();
+		const random = createRandom(1, "crowd");
+		const ana = await world.addPhone("Ana", {}, makeOfAna);
+		const ben = await world.addPhone("Ben", {}, makeOfBen);
+
+		async function expectToReach(from, to, body: string) {
+			await sendText(from.phone, idOf(to), body);
+			await world.run(MINUTE);
+			expect(to.device.noticeHistory.at(-1)).toMatchObject({
+				kind: "message",
+				title: expect.stringContaining(from.name),
+				body,
+			});
+			expect((await chatOf(from, to)).at(-1)).toMatchObject({
+				body,
+				state: "delivered",
+			});
+		}
+
+		for (let count = 0; count < STRANGERS; count++) {
+			const make = count % 2 ? IPHONE : ANDROID;
+			const stranger = await world.addPhone(`Stranger ${count}`, {}, make);
+			world.place(stranger, randomPoint(SIDE, random));
+			glanceNowAndThen(world.timeline, stranger.device.foreground, random);
+			if (count % 3 === 0) wander(world, stranger, SIDE, random);
+		}
+		await world.run(2 * MINUTE);
+
+		for (const person of [ana, ben])
+			world.place(person, { x: SIDE / 2, y: SIDE / 2 });
+		await befriend(world, ana, ben);
+		world.part(ana, ben);
+		for (const person of [ana, ben]) person.lock();
+		world.walk(ana, { x: 2, y: 2 });
+		world.walk(ben, { x: SIDE - 2, y: SIDE - 2 });
+		await world.run(3 * MINUTE);
+		expect(sighting(ana, ben)).toBeUndefined();
+		await expectToReach(ana, ben, "Where are you?");
+
+		ana.killBySystem();
+		ben.reboot();
+		await world.run(MINUTE);
+		ben.unlockOnce();
+		await world.run(MINUTE);
+		await expectToReach(ben, ana, "By the gate");
+		await expectToReach(ana, ben, "Stay there");
+		await world.stop();
+	},
+);

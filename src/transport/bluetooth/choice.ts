@@ -1,0 +1,61 @@
+import { SECOND } from "@/src/lib/durations";
+import { type Pace, STAYING_AFTER } from "./effort";
+import type { Addressed, Candidate } from "./sightings";
+
+const JUST_ARRIVED = 6 * SECOND;
+const LONGEST_REST_SEARCHING = 10 * SECOND;
+/** Both end within the ten seconds or so that iOS allows after a Bluetooth event. */
+const LONGEST_REST_QUEUEING = 8 * SECOND;
+const LONGEST_REST_PENDING = 2 * SECOND;
+/** Many minutes at the edge of range. Past this, that phone has a fault. */
+const MOST_FAILURES_PENDING = 60;
+
+/** What the choice of whom to dial rests on. */
+export interface Situation {
+	now: number;
+	pace: Pace;
+	/** How many more links the phone needs at once. */
+	lacking: number;
+	linkless: boolean;
+	/** It leaves its dials pending, as it may be suspended before any timer fires. */
+	pends: boolean;
+}
+
+/** When a phone that was tried before may be dialled again. */
+export function restEnds(
+	{ restUntil, triedAt, lastEnding, hadTurn, failures }: Candidate,
+	{ pace, linkless, pends }: Situation,
+): number {
+	const limits: number[] = [];
+	if (pace === "searching") limits.push(LONGEST_REST_SEARCHING);
+	if (linkless && lastEnding === "full" && !hadTurn)
+		limits.push(LONGEST_REST_QUEUEING);
+	if (pends && failures < MOST_FAILURES_PENDING) {
+		if (lastEnding === "lost") limits.push(0);
+		if (lastEnding === "closed") limits.push(LONGEST_REST_PENDING);
+	}
+	return Math.min(restUntil, (triedAt ?? restUntil) + Math.min(...limits));
+}
+
+/** Best first. Whoever is looking at the screen wants the people nearest to them. */
+export function inDiallingOrder(
+	inRange: Addressed[],
+	{ now, pace, lacking }: Situation,
+): Addressed[] {
+	const byWait = (a: Candidate, b: Candidate): number =>
+		(a.triedAt ?? -1) - (b.triedAt ?? -1);
+	if (pace === "searching" || pace === "onScreen")
+		return inRange.sort((a, b) => byWait(a, b) || b.dBm - a.dBm);
+
+	// A pocket wants links that last: to a phone that stays near, or else one with its whole pass ahead.
+	const isNew = ({ arrivedAt }: Candidate): boolean =>
+		now - arrivedAt < JUST_ARRIVED;
+	const promise = (candidate: Candidate): number =>
+		now - candidate.arrivedAt >= STAYING_AFTER ? 2 : Number(isNew(candidate));
+	// Strength counts only in a hurry, as links to the nearest make long paths across a crowd.
+	return inRange.sort(
+		(a, b) =>
+			promise(b) - promise(a) ||
+			(lacking > 0 && isNew(a) ? b.dBm - a.dBm : byWait(a, b)),
+	);
+}
