@@ -17,6 +17,7 @@ import {
 	getContact,
 	listContacts,
 	listContactsAmong,
+	listPhoneOwners,
 	listVerifiedNames,
 	searchContacts,
 } from "@/src/stores/contacts";
@@ -49,6 +50,7 @@ import { listEvidence, listReports, listWrittenBy } from "@/src/stores/reports";
 import { countEmergencies, listSos } from "@/src/stores/sos";
 import { getStorageUse } from "@/src/stores/storage-use";
 import { getTransfer } from "@/src/stores/transfers";
+import { countUndelivered, getWaitingSince } from "@/src/stores/undelivered";
 import type { Query, QueryArgument } from "@/src/stores/view";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
 import { getWifiChoice } from "@/src/stores/wifi";
@@ -79,6 +81,7 @@ const WITHOUT_ARGUMENTS: Query<[], unknown>[] = [
 	listRunningSearches,
 	listRunningSeekers,
 	listSentWaves,
+	listPhoneOwners,
 	listVerifiedNames,
 	listWaves,
 	outboxUsage,
@@ -110,7 +113,13 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 		yield [found, excerptOf(found.body, "a")];
 	for (const chat of await ask(listChats, ALL)) {
 		yield chat;
-		yield* about(chat.id, [getChatHeading, getGroup, listPastAndPresent]);
+		yield* about(chat.id, [
+			countUndelivered,
+			getWaitingSince,
+			getChatHeading,
+			getGroup,
+			listPastAndPresent,
+		]);
 		const { messages } = await ask(readWindow, chat.id, ALL, ...LIVE_END);
 		for (const message of messages) {
 			const file = await ask(getAttachment, message.id);

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { FindPermission } from "@/components/find/find-permission";
 import { NamesakeWarning } from "@/components/people/namesake-warning";
+import { NewPhoneOffer } from "@/components/people/new-phone-offer";
 import { ContactProfile } from "@/components/profile/contact-profile";
 import type { Contact } from "@/src/stores/contacts";
 import { ContactHead } from "./contact-head";
@@ -17,6 +18,7 @@ export function ContactDetails({
 		<>
 			<ContactHead contact={contact} />
 			{!contact.verified && <NamesakeWarning contact={contact} />}
+			<NewPhoneOffer contactId={contact.id} namesakeOnly />
 			<ContactProfile contact={contact} />
 			<TrustSection contact={contact} />
 			<FindPermission contact={contact} />

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactElement } from "react";
 import { ConsentButton } from "@/components/people/consent-button";
 import { useRecognition } from "@/components/people/standing";
@@ -49,6 +50,13 @@ export function TrustSection({ contact }: { contact: Contact }): ReactElement {
 					}
 					detail={t`See your six words and code`}
 					onPress={() => router.push(`/verify/${contact.id}`)}
+				/>
+			)}
+			{recognition === "verified" && (
+				<ListRow
+					icon={Smartphone}
+					title={t`Is this a contact's new phone?`}
+					onPress={() => router.push(`/new-phone/${contact.id}`)}
 				/>
 			)}
 			{(recognition === "lapsed" || recognition === "mismatched") && (

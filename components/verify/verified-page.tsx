@@ -4,6 +4,7 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { FindPermission } from "@/components/find/find-permission";
+import { NewPhoneOffer } from "@/components/people/new-phone-offer";
 import { StandingBadge } from "@/components/people/standing";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
@@ -58,6 +59,7 @@ export function VerifiedPage({
 				/>
 			</Column>
 			{children}
+			<NewPhoneOffer contactId={contact.id} />
 			<FindPermission contact={contact} />
 		</Screen>
 	);

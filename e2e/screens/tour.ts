@@ -55,6 +55,7 @@ export async function tour(
 	await visit(a, `/chat/${layla}`, "نقطة المياه");
 	await visit(a, `/contact/${layla}`, "Show photo");
 	await visit(a, `/verify/${layla}`, "They match");
+	await visit(a, `/new-phone/${ben}`, "no earlier contact");
 	await visit(a, `/report/${layla}`, "نقطة المياه");
 	await visit(b, "/add-in-person", "Scan their code");
 

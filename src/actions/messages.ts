@@ -4,7 +4,6 @@ import { MESSAGE_LIMIT, requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import {
 	composeMessage,
-	dispatchMessage,
 	requireWritable,
 } from "@/src/services/messages/composing";
 import {
@@ -12,6 +11,7 @@ import {
 	eraseMessage,
 } from "@/src/services/messages/erasing";
 import { sendReadReceipts } from "@/src/services/messages/read-receipts";
+import { retryIfFailed } from "@/src/services/messages/retrying";
 import { withdrawChatNotice } from "@/src/services/notices";
 import {
 	raiseConversation,
@@ -19,7 +19,7 @@ import {
 	updateConversation,
 } from "@/src/stores/conversations";
 import { getGroupRow } from "@/src/stores/groups";
-import { clearUnread, getMessage, requeueMessage } from "@/src/stores/messages";
+import { clearUnread, getMessage } from "@/src/stores/messages";
 
 /** Resolves with the message's id once it is on disk. */
 export function sendText(
@@ -42,13 +42,8 @@ export function retryMessage(phone: Phone, messageId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const message = await getMessage(tx, messageId);
 		if (message?.state !== "failed") return;
-		const conversation = await requireWritable(
-			phone,
-			tx,
-			message.conversationId,
-		);
-		await requeueMessage(tx, messageId);
-		await dispatchMessage(phone, tx, conversation, message);
+		await requireWritable(phone, tx, message.conversationId);
+		await retryIfFailed(phone, tx, messageId);
 	});
 }
 

@@ -4,6 +4,9 @@ import type { Reader, Transaction } from "./transaction";
 export type BacklogTask =
 	| "apply mode"
 	| "delete messages"
+	| "move messages"
+	| "remove old phone"
+	| "retry message"
 	| "send nickname"
 	| "send profile"
 	| "send sos";

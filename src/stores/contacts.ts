@@ -1,4 +1,5 @@
 import type { SqlValue } from "@/src/platform/types";
+import type { PhoneOwner } from "@/src/rules/new-phone";
 import type { RecognitionFacts } from "@/src/rules/recognition";
 import { withName } from "@/src/rules/search";
 import {
@@ -17,7 +18,7 @@ export interface Person {
 	avatar: number;
 }
 
-export interface Contact extends Person, RecognitionFacts {
+export interface Contact extends Person, RecognitionFacts, PhoneOwner {
 	/** The name that they chose. `name` is the user's label for them if there is one, and otherwise this. */
 	nickname: string;
 	label: string | null;
@@ -30,25 +31,30 @@ export interface Contact extends Person, RecognitionFacts {
 }
 
 type ContactChange = Partial<
-	Omit<Contact, "id" | "name" | "verified" | "blocked">
+	Omit<Contact, "id" | "name" | "verified" | "blocked" | "serial">
 >;
 
 type Named = Pick<Contact, "id" | "name" | "nickname">;
 
 const NAMES =
 	"SELECT id, coalesce(label, nickname) AS name, nickname FROM contacts";
-const CONTACTS = `SELECT *, coalesce(label, nickname) AS name, verifiedOn IS NOT NULL AS verified,
-	EXISTS (SELECT 1 FROM blocks WHERE blocks.id = contacts.id) AS blocked FROM contacts`;
+const DERIVED = `rowid AS serial, coalesce(label, nickname) AS name, verifiedOn IS NOT NULL AS verified,
+	EXISTS (SELECT 1 FROM blocks WHERE blocks.id = contacts.id) AS blocked`;
+const CONTACTS = `SELECT *, ${DERIVED} FROM contacts`;
+const OWNER_FLAGS = [
+	"verified",
+	"blocked",
+	"revoked",
+	"lapsed",
+	"mismatched",
+	"toldApart",
+] as const;
 const WINDOW_OPEN = "verifiedOn IS NULL AND lapsed = 0";
 
 function toContact(row: Stored<Contact>): Contact {
 	return withFlags(
 		row,
-		"verified",
-		"blocked",
-		"revoked",
-		"lapsed",
-		"mismatched",
+		...OWNER_FLAGS,
 		"findAllowed",
 		"verifiedByThem",
 		"findAllowedByThem",
@@ -120,6 +126,14 @@ export async function listContactIds(
 
 export function listVerifiedNames(db: Reader): Promise<Named[]> {
 	return db.all(`${NAMES} WHERE verifiedOn IS NOT NULL`);
+}
+
+/** Reads no column that a message changes, so an open chat does not repeat it. */
+export async function listPhoneOwners(db: Reader): Promise<PhoneOwner[]> {
+	const rows = await db.all<Stored<PhoneOwner>>(
+		`SELECT id, nickname, revoked, lapsed, mismatched, toldApart, ${DERIVED} FROM contacts`,
+	);
+	return rows.map((row) => withFlags(row, ...OWNER_FLAGS));
 }
 
 export async function insertContact(

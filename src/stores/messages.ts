@@ -119,7 +119,11 @@ export async function advanceMessage(
 }
 
 export function requeueMessage(tx: Transaction, id: string): Promise<void> {
-	return updateRow(tx, "messages", id, { state: "queued", failure: null });
+	return updateRow(tx, "messages", id, {
+		state: "queued",
+		failure: null,
+		failureDismissed: false,
+	});
 }
 
 export function markUnread(tx: Transaction, id: string): Promise<void> {

@@ -35,12 +35,20 @@ export const consentRefusals = {
 	aliasCopied: () =>
 		t`Two phones are using this name, so one is a copy. Use Add in person instead.`,
 	waveGone: () => t`This wave can no longer be accepted.`,
+	cannotReplacePhone: () =>
+		t`A new phone can replace only an earlier contact whom you have not blocked or revoked.`,
+	chatStillMoving: () =>
+		t`Messages from an earlier phone are still being moved. Try again in a moment.`,
 	unusableKey: () => t`This person cannot be reached.`,
 };
 
 export const consentEvents = {
 	renamed: ({ before, after }: { before: string; after: string }) =>
 		t`${{ before: isolated(before) }} is now called ${{ after: isolated(after) }}`,
+	newPhone: ({ name }: { name: string }) =>
+		t`${{ name: isolated(name) }} has a new phone. Earlier messages were with the old one`,
+	newPhoneAfterUnverified: ({ name }: { name: string }) =>
+		t`${{ name: isolated(name) }} has a new phone. Earlier messages were with a phone that you never verified`,
 	wordsMismatched: () => t`The six words did not match, so this chat was ended`,
 	contactKeyDamaged: () =>
 		t`This phone's key for this chat was damaged. Your messages are kept. Add each other again to go on`,

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { FindButton } from "@/components/find/find-button";
 import { useSendPosition } from "@/components/guidance/useSendPosition";
 import { NamesakeWarning } from "@/components/people/namesake-warning";
+import { NewPhoneOffer } from "@/components/people/new-phone-offer";
 import { useRecognition } from "@/components/people/standing";
 import { RadioBanner } from "@/components/radio-banner";
 import { NoticeStrip } from "@/components/ui/notice-strip";
@@ -69,7 +70,11 @@ function ChatWith({
 			pinned={
 				<PinnedNotices>
 					<RadioBanner />
-					{!verified && <NamesakeWarning contact={contact} />}
+					{verified ? (
+						<NewPhoneOffer contactId={id} namesakeOnly />
+					) : (
+						<NamesakeWarning contact={contact} />
+					)}
 					{open && <UnverifiedNotice contact={contact} />}
 				</PinnedNotices>
 			}

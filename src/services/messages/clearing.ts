@@ -1,4 +1,5 @@
 import { clearChat, deleteCleared } from "@/src/stores/cleared-chats";
+import { cancelMoveInto } from "@/src/stores/moved-chats";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 
@@ -12,6 +13,8 @@ export async function deleteMessagesOf(
 ): Promise<void> {
 	await clearChat(tx, conversationId);
 	await core.backlog.start(tx, "delete messages", [conversationId]);
+	const earlierChat = await cancelMoveInto(tx, conversationId);
+	if (earlierChat) await deleteMessagesOf(core, tx, earlierChat);
 }
 
 export function deleteClearedChats({ backlog, storage }: Core): void {

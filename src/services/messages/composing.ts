@@ -92,6 +92,8 @@ export async function dispatchMessage(
 	const waited = Math.floor((sentAt - message.writtenAt) / SECOND);
 	const payload = messagePayload.make({
 		...message,
+		// Negative in a message that was first written to the contact's old phone.
+		position: Math.max(message.position, 0),
 		waited: Math.min(Math.max(waited, 0), MAX_WAITED_SECONDS),
 		type: MESSAGE_TYPES.indexOf(message.type),
 		detail: message.detail ?? new Uint8Array(),

@@ -15,6 +15,7 @@ import { sentencesToCodes } from "./012-codes";
 import { counterTables } from "./013-counters";
 import { worthTables } from "./014-worth";
 import { backlogTables } from "./015-backlog";
+import { consentTables } from "./016-consent";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -34,6 +35,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	counterTables,
 	worthTables,
 	backlogTables,
+	consentTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */
