@@ -1,7 +1,7 @@
 import type { PayloadHandler, Source } from "@/src/inbound/handler";
 import { HANDLERS } from "@/src/inbound/handlers";
 import type { Unsubscribe } from "@/src/lib/watchable";
-import type { Origin } from "@/src/mesh/types";
+import type { Origin, Sending } from "@/src/mesh/types";
 import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
 import {
 	type Addressee,
@@ -107,11 +107,15 @@ export function packetFor(
 	{ author, origin }: Way,
 	envelope: Uint8Array,
 	store = true,
+	{ worth, bundle }: Pick<Sending, "worth" | "bundle"> = {},
 ): Uint8Array {
 	const { crypto, signing } = author.phone;
 	const handling = { store, relay: true };
 	if (origin.kind === "public")
-		return signPublic(crypto, envelope, signing, handling);
+		return signPublic(crypto, envelope, signing, {
+			...handling,
+			variant: worth === "emergency" ? worth : undefined,
+		});
 	if (origin.kind === "sealed")
 		return (
 			sealToKey(crypto, envelope, origin.publicKey, handling) ??
@@ -121,7 +125,9 @@ export function packetFor(
 	return sealForChannel(crypto, envelope, {
 		key,
 		store,
+		bundle,
 		tag: makeTag(crypto, key),
+		marked: worth === "mail",
 		challenge: null,
 	});
 }

@@ -2,6 +2,7 @@ import { bareRadioBeside, greetingOf } from "@/sim/bare-radio";
 import { packetFor, waysOf } from "@/sim/forging";
 import { valuesOn } from "@/sim/inspection";
 import { HANDLERS } from "@/src/inbound/handlers";
+import { BUNDLE_NAME_BYTES } from "@/src/protocol/wire/bundles";
 import { decodeMessage } from "@/src/protocol/wire/messages";
 import { MAX_PACKET_BYTES } from "@/src/transport/types";
 import { linkMessages } from "./link-messages";
@@ -35,7 +36,15 @@ export async function meshTargets(
 			...type,
 			body: random.bytes(between(0, 8)),
 		});
-		return packetFor(way, mutateBytes(random, envelope), pick([true, false]));
+		const bundle = {
+			name: "00".repeat(BUNDLE_NAME_BYTES),
+			index: pick([0, 31]),
+			everywhere: pick([true, false]),
+		};
+		return packetFor(way, mutateBytes(random, envelope), pick([true, false]), {
+			worth: pick(["emergency", "mail"] as const),
+			bundle: between(0, 3) ? undefined : bundle,
+		});
 	});
 
 	return {

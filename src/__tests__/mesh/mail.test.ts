@@ -1,4 +1,5 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
+import fc from "fast-check";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { Priority } from "@/src/transport/types";
 import { many, plant, strangersPacket } from "./packets";
@@ -143,4 +144,24 @@ test("a neighbour that sends no labels holds up its own backlog for 20 s only", 
 	holder.loses = ({ type }) => type === "labels";
 	await rig.meet(holder, asker, 30 * SECOND);
 	expect((await asker.carried()).count).toBe(150);
+});
+
+test("made-up labels, in any order and number, draw no claim and raise no failure", async () => {
+	const rig = createRig();
+	const [asker, contact] = await rig.add("ac");
+	const peer = rig.addScripted("x");
+	rig.pair(asker, contact);
+	peer.splitsFor = ({ ranges }) =>
+		ranges
+			.filter(({ prefix }) => prefix.length < 2)
+			.map(({ prefix }) => ({ prefix, sums: Array(16).fill(1) }));
+	await rig.chain(asker, peer);
+	const label = fc.uint8Array({ minLength: 9, maxLength: 9 }).map(bytesToHex);
+	const page = fc.array(label, { minLength: 512, maxLength: 512 });
+	for (const labels of fc.sample(page, { seed: 1, numRuns: 12 })) {
+		peer.say({ type: "labels", labels });
+		await rig.run(2 * SECOND);
+	}
+	expect(peer.got("browse")).toHaveLength(10);
+	expect(peer.got("claim")).toEqual([]);
 });

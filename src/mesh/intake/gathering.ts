@@ -2,6 +2,7 @@ import { type Alarm, createAlarm } from "@/src/lib/timing";
 import type { BundleName } from "@/src/protocol/wire/bundles";
 import { hasPiece, withPiece } from "@/src/rules/transfers";
 import { heldPieces } from "@/src/stores/mesh/pieces";
+import { keepToTheEnd } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { BUNDLES } from "../limits";
 import type { Link } from "../links/link";
@@ -80,7 +81,6 @@ export function createGatherings(
 		else if (links.length > 0) {
 			gathering.tries++;
 			gathering.hasAsked = true;
-			flows.keep(name);
 			queries.ask(gathering, query.reach, links);
 			askAfter(query.wait, gathering);
 		}
@@ -99,6 +99,7 @@ export function createGatherings(
 		}
 		gathering.pieces &= ~withPiece(0, piece.index);
 		relay.later("opening a piece", (next) => openHeld(next, gathering));
+		await keepToTheEnd(tx, piece.id);
 		await reopen(relay, tx, piece.id);
 	}
 
@@ -137,6 +138,8 @@ export function createGatherings(
 				alarm: createAlarm(scope),
 			};
 			gatherings.set(wanted.name, gathering);
+			// For members who come later.
+			flows.keep(wanted.name);
 			relay.later("opening a piece", (tx) => openHeld(tx, gathering));
 		},
 		stopGathering: stop,
