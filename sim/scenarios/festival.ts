@@ -111,12 +111,13 @@ function watchPockets(
 	{ walkers }: FestivalPlan,
 ): { cues: Cue[]; figures(): object } {
 	const androids = phones.filter(({ stack }) => stack.os === "android");
-	const android = { pocketMs: 0, awakeInPocketMs: 0 };
+	const android = { screenMs: 0, pocketMs: 0, awakeInPocketMs: 0 };
 	const samples = { all: 0, linkless: 0, links: 0 };
 
 	function addTimes(sign: number): void {
 		for (const { stack } of androids) {
-			const { pocketMs, awakeInPocketMs } = stack.processor.times();
+			const { screenMs, pocketMs, awakeInPocketMs } = stack.processor.times();
+			android.screenMs += sign * screenMs;
 			android.pocketMs += sign * pocketMs;
 			android.awakeInPocketMs += sign * awakeInPocketMs;
 		}
@@ -143,7 +144,10 @@ function watchPockets(
 		],
 		figures: () => ({
 			linkless: samples.linkless / samples.all,
-			awake: android.awakeInPocketMs / android.pocketMs,
+			awake:
+				(android.screenMs + android.awakeInPocketMs) /
+				(android.screenMs + android.pocketMs),
+			awakeInPocket: android.awakeInPocketMs / android.pocketMs,
 			links: samples.links / seconds / phones.length,
 		}),
 	};

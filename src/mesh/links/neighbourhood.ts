@@ -1,3 +1,4 @@
+import { createAlarm } from "@/src/lib/timing";
 import {
 	createEmitter,
 	createWritable,
@@ -15,7 +16,7 @@ import {
 	type Mismatch,
 	type Neighbour,
 } from "../types";
-import type { Link } from "./link";
+import { type Link, perLink } from "./link";
 import { createMismatches } from "./mismatches";
 import { createRecognition } from "./recognition";
 
@@ -38,6 +39,7 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 	const { card, keyIndex, rotation, scope } = context;
 	const greeted = new Set<Link>();
 	const ready = new Map<PeerId, Link>();
+	const greetingPatience = perLink(createAlarm);
 	const owedProofs = new Set<Link>();
 	const neighbours = createWritable<readonly Neighbour[]>([]);
 	const mismatches = createMismatches(context);
@@ -112,7 +114,7 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 			});
 			void link.say(presence());
 			greeted.add(link);
-			link.after(GREETING_PATIENCE, () => ready.has(link.id) || link.close());
+			greetingPatience(link).set(GREETING_PATIENCE, () => link.close());
 			link.onClose(() => {
 				greeted.delete(link);
 				if (ready.delete(link.id)) publish();
@@ -135,6 +137,7 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 				recognition.hear(link, message.type, message.proofs);
 				if (link.met) return;
 				link.met = true;
+				greetingPatience(link).cancel();
 				link.turn = freeTurn();
 				ready.set(link.id, link);
 				publish();

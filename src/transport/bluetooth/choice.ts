@@ -1,7 +1,9 @@
-import { SECOND } from "@/src/lib/durations";
-import { type Pace, STAYING_AFTER } from "./effort";
+import { MINUTE, SECOND } from "@/src/lib/durations";
+import type { Pace, Shortfall } from "./effort";
 import type { Addressed, Candidate } from "./sightings";
 
+/** A phone that stays near for this long is not just passing. */
+const STAYING_AFTER = MINUTE;
 const JUST_ARRIVED = 6 * SECOND;
 const LONGEST_REST_SEARCHING = 10 * SECOND;
 /** Both end within the ten seconds or so that iOS allows after a Bluetooth event. */
@@ -11,11 +13,9 @@ const LONGEST_REST_PENDING = 2 * SECOND;
 const MOST_FAILURES_PENDING = 60;
 
 /** What the choice of whom to dial rests on. */
-export interface Situation {
+export interface Situation extends Shortfall {
 	now: number;
 	pace: Pace;
-	/** How many more links the phone needs at once. */
-	lacking: number;
 	linkless: boolean;
 	/** It leaves its dials pending, as it may be suspended before any timer fires. */
 	pends: boolean;

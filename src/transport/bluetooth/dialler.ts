@@ -8,8 +8,7 @@ import {
 	DIAL_RATES,
 	type DialRate,
 	isPocketedIphone,
-	linksLacking,
-	restsAt,
+	shortfallOf,
 	usualRate,
 } from "./effort";
 import type { Roster } from "./roster";
@@ -95,10 +94,10 @@ export function createDialler(
 
 	/** iOS completes a pending dial whenever that phone is in range, and wakes the app for it. */
 	function keepPending(situation: Situation): void {
-		const wanted = worthDialling(
-			situation.pends ? sightings.remembered() : [],
-			situation,
-		).slice(0, situation.lacking * PENDING_A_LINK);
+		const { pends, lacking, androidOnly } = situation;
+		const wanted = worthDialling(pends ? sightings.remembered() : [], situation)
+			.filter(({ android }) => android || !androidOnly)
+			.slice(0, lacking * PENDING_A_LINK);
 		for (const { address, patientUntil, abandon } of calls.at("connecting"))
 			if (
 				!wanted.some((candidate) => candidate.address === address) &&
@@ -144,17 +143,18 @@ export function createDialler(
 		nextReviewAt = Number.POSITIVE_INFINITY;
 		alarm.cancel();
 		if (!activity) return;
-		const seats = [...roster.seats.values()];
-		const lacking = linksLacking(host, seats) - calls.at("discovering").length;
+		const { lacking, androidOnly } = shortfallOf(host, [
+			...roster.seats.values(),
+			...calls.at("discovering").map(({ candidate }) => candidate),
+		]);
 		const situation: Situation = {
 			now: clock.monotonic(),
-			pace: activity,
+			pace: activity === "pocket" && lacking === 0 ? "resting" : activity,
 			lacking,
-			linkless: seats.length === 0,
+			androidOnly,
+			linkless: roster.seats.size === 0,
 			pends: lacking > 0 && isPocketedIphone(host),
 		};
-		if (activity === "pocket" && hasCome(restsAt(host, seats), situation))
-			situation.pace = "resting";
 		scanner.setPace(situation.pace);
 		keepPending(situation);
 		if (!situation.pends) dialNext(situation);

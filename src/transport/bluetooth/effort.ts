@@ -1,27 +1,18 @@
-import { MINUTE } from "@/src/lib/durations";
 import type { Rate } from "@/src/lib/token-bucket";
 import { MAX_LINKS } from "@/src/transport/types";
-import type { Seat } from "./room";
 import type { BluetoothHost } from "./types";
 
 export type Activity = "searching" | "onScreen" | "pocket";
 /** How hard the radio works. A phone is `resting` in a pocket, with links enough. */
 export type Pace = Activity | "resting";
-
-/** A phone that stays near for this long is not just passing. */
-export const STAYING_AFTER = MINUTE;
-
-interface LinkGoals {
-	/** With fewer links, a phone dials without waiting, and others make room for it. */
-	fewest: number;
-	/** With this many links that have stayed, it rests. */
-	enough: number;
-}
-
-const USUAL: LinkGoals = { fewest: 3, enough: 4 };
-const SAVING: LinkGoals = { fewest: 1, enough: 1 };
-
 export type DialRate = Pace | "lacking" | "crowded";
+
+const ENOUGH_LINKS = { usual: 3, saving: 1 };
+/**
+ * Only Android neighbours bring a pocketed iPhone news of other pockets, and wake it.
+ * One is too few: if its app died, nothing would tell the iPhone to look again.
+ */
+const ANDROID_LINKS_FOR_AN_IPHONE = 2;
 
 /** Constant reconnecting can wedge Android's Bluetooth, so even a phone that lacks links has a limit. */
 export const DIAL_RATES: Record<DialRate, Rate> = {
@@ -29,8 +20,9 @@ export const DIAL_RATES: Record<DialRate, Rate> = {
 	lacking: { burst: 16, perSecond: 1 / 3 },
 	onScreen: { burst: 8, perSecond: 1 / 10 },
 	crowded: { burst: 1, perSecond: 1 / 40 },
+	// Short of links, and the allowance for that is spent.
 	pocket: { burst: 1, perSecond: 1 / 60 },
-	resting: { burst: 1, perSecond: 1 / 1800 },
+	resting: { burst: 2, perSecond: 1 / 1800 },
 };
 
 /** In a crowd each new link costs somebody an old one, and wakes four phones. */
@@ -39,12 +31,13 @@ export function usualRate(
 	links: number,
 	inRange: number,
 ): DialRate {
-	const crowded = links >= USUAL.enough && inRange > MAX_LINKS;
+	const crowded = links >= MAX_LINKS / 2 && inRange > MAX_LINKS;
 	return pace === "onScreen" && crowded ? "crowded" : pace;
 }
 
-export function linkGoals({ conditions }: BluetoothHost): LinkGoals {
-	return conditions.get()?.saving ? SAVING : USUAL;
+/** With fewer, a phone dials without waiting, and others make room for it. */
+export function enoughLinks({ conditions }: BluetoothHost): number {
+	return ENOUGH_LINKS[conditions.get()?.saving ? "saving" : "usual"];
 }
 
 /** iOS may suspend it at any moment, and Android phones cannot see it. */
@@ -52,21 +45,22 @@ export function isPocketedIphone({ os, foreground }: BluetoothHost): boolean {
 	return os === "ios" && !foreground.get();
 }
 
-/** An Android newcomer can reach a pocketed iPhone only through another Android phone. */
-function isOutOfSight(host: BluetoothHost, seats: Seat[]): boolean {
-	return isPocketedIphone(host) && !seats.some(({ android }) => android);
+export interface Shortfall {
+	/** How many more links the phone needs at once. */
+	lacking: number;
+	/** Only a link to an Android phone will do. */
+	androidOnly: boolean;
 }
 
-export function linksLacking(host: BluetoothHost, seats: Seat[]): number {
-	const short = linkGoals(host).fewest - seats.length;
-	return Math.max(short, Number(isOutOfSight(host, seats)));
-}
-
-/** When the phone may rest, if it keeps these links. */
-export function restsAt(host: BluetoothHost, seats: Seat[]): number {
-	const upTimes = seats.flatMap(({ upAt }) => upAt ?? []).sort((a, b) => a - b);
-	const lastNeeded = upTimes[linkGoals(host).enough - 1];
-	return lastNeeded === undefined || isOutOfSight(host, seats)
-		? Number.POSITIVE_INFINITY
-		: lastNeeded + STAYING_AFTER;
+/** `links` includes those that are still being set up. */
+export function shortfallOf(
+	host: BluetoothHost,
+	links: { android: boolean }[],
+): Shortfall {
+	const short = enoughLinks(host) - links.length;
+	if (short > 0) return { lacking: short, androidOnly: false };
+	const androids = links.filter(({ android }) => android).length;
+	const androidOnly =
+		isPocketedIphone(host) && androids < ANDROID_LINKS_FOR_AN_IPHONE;
+	return { lacking: Number(androidOnly), androidOnly };
 }

@@ -8,7 +8,7 @@ const BALANCED = 0;
 const LOW_POWER = 2;
 /** Frames that a link carries without counting as busy: a rotation, or a lone text. */
 const TRICKLE = { burst: 12, perSecond: 0.1 };
-const IDLE_AFTER = 30 * SECOND;
+const IDLE_AFTER = 10 * SECOND;
 
 export interface LinkPriority {
 	/** Call for each frame, either way. */

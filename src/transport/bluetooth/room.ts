@@ -14,6 +14,7 @@ const TURNS: Record<Need, { stay: number; gap: number }> = {
 	[Need.searching]: { stay: 3 * SECOND, gap: SECOND },
 };
 
+const UNHURRIED_TURN = { stay: 30 * SECOND, gap: 10 * MINUTE };
 /** Kept free in a pocket for phones in need, so that each passer-by does not break a lasting link. */
 const SPARE_PLACES = 2;
 
@@ -32,10 +33,13 @@ export interface Seat {
 	upAt: number | null;
 }
 
+/** Nobody needs the link, and nobody is looking. */
+function isUnhurried(need: Need, onScreen: boolean): boolean {
+	return need === Need.ordinary && !onScreen;
+}
+
 export function placesFor(need: Need, onScreen: boolean): number {
-	return need === Need.ordinary && !onScreen
-		? MAX_LINKS - SPARE_PLACES
-		: MAX_LINKS;
+	return isUnhurried(need, onScreen) ? MAX_LINKS - SPARE_PLACES : MAX_LINKS;
 }
 
 /** The oldest stranger's link; a contact's only when there is none. */
@@ -56,8 +60,11 @@ export function nextTurn(
 	leaver: Seat | undefined,
 	displacedAt: number,
 	need: Need,
+	onScreen: boolean,
 ): number {
 	if (!leaver) return Number.POSITIVE_INFINITY;
-	const { stay, gap } = TURNS[need];
+	const { stay, gap } = isUnhurried(need, onScreen)
+		? UNHURRIED_TURN
+		: TURNS[need];
 	return Math.max((leaver.upAt ?? 0) + stay, displacedAt + gap);
 }

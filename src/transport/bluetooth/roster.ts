@@ -6,7 +6,7 @@ import {
 	MAX_LINKS,
 	type PeerId,
 } from "@/src/transport/types";
-import { linkGoals } from "./effort";
+import { enoughLinks } from "./effort";
 import { hintOf } from "./gatt";
 import { type Greeting, HandshakeStep, Need } from "./link-control";
 import { leastWanted, nextTurn, placesFor, type Seat } from "./room";
@@ -63,15 +63,13 @@ export function createRoster(
 
 	function ownNeed(): Need {
 		if (owner.preferences().searching) return Need.searching;
-		return admitted().length < linkGoals(host).fewest
-			? Need.lonely
-			: Need.ordinary;
+		return admitted().length < enoughLinks(host) ? Need.lonely : Need.ordinary;
 	}
 
 	function turnAt({ hadTurn }: Candidate, need: Need): number {
 		// One that has had its turn displaces nobody without cause, so that a still crowd settles.
 		if (hadTurn && need === Need.ordinary) return Number.POSITIVE_INFINITY;
-		return nextTurn(leaver(), displacedAt, need);
+		return nextTurn(leaver(), displacedAt, need, foreground.get());
 	}
 
 	function roomAt(candidate: Candidate, need = ownNeed()): number {

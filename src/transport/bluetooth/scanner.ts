@@ -6,8 +6,8 @@ import type { Pace } from "./effort";
 import { SERVICE } from "./gatt";
 import type { Advert, BluetoothHost, Central } from "./types";
 
-/** In a pocket, both times run on until something else wakes the phone. */
 interface Duty {
+	/** In a pocket, a scan runs on until something wakes the phone. */
 	on: number;
 	off: number;
 	options: ScanOptions;
@@ -19,7 +19,7 @@ const BALANCED: ScanOptions = { scanMode: 1 };
 const LOW_LATENCY: ScanOptions = { scanMode: 2 };
 const ONCE_EACH: ScanOptions = { allowDuplicates: false };
 
-// The scan in a pocket never pauses, as a sleeping phone could not start it again.
+// A pocketed phone that lacks links never pauses, as it might sleep through the restart.
 const DUTIES: Record<BluetoothHost["os"], Record<Pace, Duty>> = {
 	// Android weakens a scan that has run for long, so even a steady one restarts.
 	android: {
@@ -31,7 +31,7 @@ const DUTIES: Record<BluetoothHost["os"], Record<Pace, Duty>> = {
 	// iOS reports a phone once a scan, and slows a background scan by itself.
 	ios: {
 		searching: { on: 4 * SECOND, off: 0, options: ONCE_EACH },
-		onScreen: { on: 2 * SECOND, off: 3 * SECOND, options: ONCE_EACH },
+		onScreen: { on: 1.5 * SECOND, off: 4 * SECOND, options: ONCE_EACH },
 		pocket: { on: 15 * MINUTE, off: 0, options: ONCE_EACH },
 		resting: { on: 4 * SECOND, off: 5 * MINUTE, options: ONCE_EACH },
 	},
@@ -69,16 +69,12 @@ export function createScanner(
 
 	function pauseFor(ms: number): void {
 		halt();
-		dutyEnd.set(ms, begin);
+		restart.set(ms, begin);
 	}
 
 	function fail(): void {
-		if (!scanning) return;
-		halt();
-		restart.set(
-			backOff(++failures, { first: 5 * SECOND, longest: MINUTE }),
-			begin,
-		);
+		if (scanning)
+			pauseFor(backOff(++failures, { first: 5 * SECOND, longest: MINUTE }));
 	}
 
 	/** The last start that Android allows is kept for when no scan is running. */
@@ -90,13 +86,19 @@ export function createScanner(
 		return Math.ceil(blocking + STARTS_PERIOD - now);
 	}
 
+	/** A scan that could not be started again at once is left running. */
+	function rest(ms: number): void {
+		const wait = scanning ? throttledFor() : 0;
+		if (wait > 0) dutyEnd.set(wait, () => rest(ms));
+		else pauseFor(ms);
+	}
+
 	function begin(): void {
 		if (!pace) return;
 		const wait = throttledFor();
 		if (wait > 0) {
-			// Whatever scan is running carries on meanwhile.
-			dutyEnd.cancel();
-			restart.set(wait, begin);
+			// A scan that is running carries on meanwhile, so nothing need stay awake.
+			(scanning ? dutyEnd : restart).set(wait, begin);
 			return;
 		}
 		const { on, off, options } = DUTIES[os][pace];
@@ -106,7 +108,7 @@ export function createScanner(
 		restart.set(LONGEST_SCAN, begin);
 		dutyEnd.set(on, () => {
 			failures = 0;
-			if (off > 0) pauseFor(off);
+			if (off > 0) rest(off);
 			else begin();
 		});
 		central
@@ -122,7 +124,7 @@ export function createScanner(
 			pace = next;
 			failures = 0;
 			if (!pace) halt();
-			else if (pace === "resting") pauseFor(DUTIES[os].resting.off);
+			else if (pace === "resting") rest(DUTIES[os].resting.off);
 			else begin();
 		},
 	};

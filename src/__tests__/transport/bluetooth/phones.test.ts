@@ -4,6 +4,7 @@ import {
 	ANDROID,
 	IPHONE,
 	type Make,
+	setConditions,
 	TROUBLESOME,
 	usageOf,
 } from "@/sim/phones/stack";
@@ -74,6 +75,19 @@ test("an iPhone that the system killed is started again by a text, on the connec
 		() => ben.device.noticeHistory.at(-1)?.body === "Awake?",
 		30 * SECOND,
 	);
+});
+
+test("a locked iPhone on a low battery finds an Android app again that was killed behind a live connection", async () => {
+	const [ana, ben] = await friends();
+	world.part(ana, ben);
+	setConditions(ben.stack, { saving: true });
+	ben.lock();
+	await world.run(MINUTE);
+	world.link(ana, ben);
+	await world.run(5 * MINUTE);
+	ana.killBySystem();
+	await world.run(45 * SECOND);
+	expect(sighting(ana, ben)).toBeDefined();
 });
 
 test("a link's name, which stored packets and requests keep, is not used again after a restart", async () => {
