@@ -12,6 +12,7 @@ import { trace } from "./scenarios/trace";
 import {
 	MAX_PHONES,
 	type Report,
+	SCENARIO_OPTIONS,
 	type Scenario,
 	UsageError,
 } from "./scenarios/types";
@@ -43,6 +44,8 @@ const OPTIONS = {
 	seed: { type: "string", default: "1" },
 	phones: { type: "string" },
 	chart: { type: "string" },
+	modelled: { type: "boolean" },
+	adoption: { type: "string" },
 	json: { type: "boolean" },
 	help: { type: "boolean", short: "h" },
 } as const;
@@ -125,17 +128,19 @@ export async function simulate(args: string[]): Promise<string> {
 		throw new UsageError(`${name} needs a file.\n${usage}`);
 	if (files.length > scenario.files.most)
 		throw new UsageError(`${name} has no use for "${files.at(-1)}".\n${usage}`);
-	for (const option of ["phones", "chart"] as const)
+	for (const option of SCENARIO_OPTIONS)
 		if (option in values && !scenario.options.includes(option))
 			throw new UsageError(`${name} has no use for --${option}.\n${usage}`);
 
-	const { phones, chart } = values;
+	const { phones, chart, modelled, adoption = "100" } = values;
 	if (chart !== undefined) requireChartPath(chart);
 	const seed = wholeNumber("seed", values.seed, 0, Number.MAX_SAFE_INTEGER);
 	const { json, table } = await scenario.run({
 		seed,
 		files,
 		chart,
+		modelled,
+		adoption: wholeNumber("adoption", adoption.replace(/%$/, ""), 1, 100),
 		phones:
 			phones === undefined
 				? undefined

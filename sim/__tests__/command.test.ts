@@ -26,6 +26,43 @@ const read = (content) =>
 	readRecording(file(content), undefined, createRandom(1, "test"));
 const CONTACTS = "20 1 2\n40 2 1\n400 2 3\n";
 
+test("pocket: locked phones meet and return in seconds, and idle on little battery", async () => {
+	const { app } = await figures("pocket");
+	for (const { median, worst } of [app.meetSeconds, app.returnSeconds]) {
+		expect(median).toBeLessThanOrEqual(15);
+		expect(worst).toBeLessThanOrEqual(45);
+	}
+	expect(app.awakeAlone).toBeLessThanOrEqual(0.02);
+	expect(app.mAhAloneAtWorst).toBeLessThanOrEqual(120);
+	expect(app.iphoneRunning).toBeLessThanOrEqual(0.15);
+});
+
+test("festival: every text arrives, and walkers keep a link while mostly asleep", async () => {
+	const { app, baseline } = await figures("festival", "--phones", "14");
+	expect(app.delivered).toBe(1);
+	expect(app.linkless).toBeLessThanOrEqual(0.1);
+	expect(app.awake).toBeLessThanOrEqual(0.2);
+	expect(app.mAh).toBeLessThan(baseline.mAh);
+});
+
+test("trace: on modelled phones, a text rides only with people who have the app", async () => {
+	const meeting = (from: number, pair: string) =>
+		Array.from({ length: 6 }, (_, row) => `${from + 20 * row} ${pair}`);
+	const rows = [meeting(0, "1 2"), meeting(1000, "1 3"), meeting(2000, "3 2")];
+	const args = [
+		"trace",
+		file(rows.flat().join("\n")),
+		file("500 1 2"),
+		"--modelled",
+	];
+	const { app, baseline } = await figures(...args);
+	for (const { arrivals } of [app, baseline])
+		expect(arrivals[0]).toBeGreaterThan(1480);
+	expect((await figures(...args, "--adoption", "50%")).app.arrivals).toEqual([
+		null,
+	]);
+});
+
 test("pair: talk costs at most half of the baseline's bytes, and a file nears the link's limit", async () => {
 	const { app, baseline } = await figures("pair");
 	expect(baseline).toMatchObject({ meetBytes: 1792 + 2 * 178, textBytes: 768 });
@@ -148,6 +185,8 @@ test.each([
 	[["crowd", "--phones", "4"], "from 5 to"],
 	[["crowd", "--seed", "x"], "--seed takes a whole number"],
 	[["trace"], "needs a file"],
+	[["trace", file(CONTACTS), "--adoption", "0.25"], "from 1 to 100"],
+	[["trace", file(CONTACTS), "--adoption", "1"], "Raise --adoption"],
 	[["trace", join(folder, "absent")], "no such file"],
 	[["trace", file(CONTACTS), "--chart", file(CONTACTS)], "takes an .svg file"],
 	[["trace", file("")], "has no rows"],

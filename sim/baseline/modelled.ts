@@ -1,10 +1,10 @@
 import { replayLinks } from "@/sim/networks/link-graph";
-import type { LinkChange, PostingNetwork } from "@/sim/networks/types";
+import type { ModelledNetwork } from "@/sim/networks/modelled";
+import type { PostingNetwork } from "@/sim/networks/types";
 import { Gauge, type Usage } from "@/sim/phones/energy";
 import { PHONE_RADIO } from "@/sim/phones/pipes";
 import { createProcessor } from "@/sim/phones/processor";
 import { LOW_POWER } from "@/sim/phones/scanning";
-import type { Make } from "@/sim/phones/stack";
 import { createWritable, type Writable } from "@/src/lib/watchable";
 import { createBaseline } from ".";
 import { BACKGROUND } from "./rules";
@@ -19,19 +19,18 @@ export interface ModelledBaseline extends PostingNetwork {
  * The baseline on the links that our transport made. It pays for holding them
  * and for its own frames and scans, but not for dialling, and its timers never stop.
  */
-export function createModelledBaseline(
+export async function createModelledBaseline(
 	seed: number,
-	makes: readonly Make[],
-	linkChanges: readonly LinkChange[],
-): ModelledBaseline {
-	const graph = replayLinks(linkChanges, (phone, links) => {
+	app: ModelledNetwork,
+): Promise<ModelledBaseline> {
+	const graph = replayLinks(app.linkChanges, (phone, links) => {
 		const every = links > 0 ? BACKGROUND.scanEvery : BACKGROUND.scanEveryAlone;
 		phones[phone]?.processor.wake();
 		phones[phone]?.links.set(links);
 		phones[phone]?.scans.set(1 / every);
 	});
 	const { timeline } = graph;
-	const phones = makes.map(({ wakeMs }) => {
+	const phones = app.phones.map(({ stack: { wakeMs } }) => {
 		const screen = createWritable(false);
 		const scans = new Gauge(timeline);
 		scans.set(1 / BACKGROUND.scanEveryAlone);
@@ -52,6 +51,7 @@ export function createModelledBaseline(
 		phone.processor.wake(ms);
 	}
 
+	await timeline.run(app.readyAt);
 	return {
 		...createBaseline(seed, {
 			graph,

@@ -28,6 +28,8 @@ interface Population {
 export interface ModelledNetwork extends AppNetwork {
 	world: PhoneWorld;
 	phones: ModelledPhone[];
+	/** When the last phone had been set up. */
+	readyAt: number;
 	/** Every link that the transport has made and lost, in order. */
 	linkChanges: LinkChange[];
 	/** The links that could carry a frame now, whatever the phone believes. */
@@ -90,6 +92,7 @@ export async function createModelledApp({
 		...app,
 		world,
 		phones,
+		readyAt: world.timeline.monotonic(),
 		linkChanges,
 		liveLinks,
 		usage: () => phones.map(({ stack }) => usageOf(stack)),

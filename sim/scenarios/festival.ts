@@ -183,15 +183,8 @@ export const festival: Scenario = {
 	async run({ seed, phones = 100 }) {
 		const plan = planFestival(seed, phones);
 		const network = await createModelledApp(plan);
-		const start = network.timeline.monotonic();
 		const app = await measureApp(network, plan);
-
-		const model = createModelledBaseline(
-			seed,
-			network.phones.map(({ stack }) => stack),
-			network.linkChanges,
-		);
-		await model.timeline.run(start);
+		const model = await createModelledBaseline(seed, network);
 		const baseline = await attend(model, plan, "baseline");
 
 		const mAhRatioAtWorst = worstCase(

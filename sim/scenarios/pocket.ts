@@ -94,14 +94,18 @@ async function overNight(
 	return dutyBetween(before, network.usage().slice(0, 1), NIGHT);
 }
 
-async function alone(seed: number): Promise<object> {
+async function alone(seed: number): Promise<{ app: object; baseline: object }> {
 	const app = await createModelledApp({ seed, phones: 1, friends: [] });
 	for (const phone of app.phones) phone.lock();
 	const duty = await overNight(app).finally(app.world.stop);
+	const model = await createModelledBaseline(seed, app);
 	return {
-		awakeAlone: duty.processor,
-		mAhAlone: mAhADay(duty),
-		mAhAloneAtWorst: worstCase((mAh) => mAh(duty)),
+		app: {
+			awakeAlone: duty.processor,
+			mAhAlone: mAhADay(duty),
+			mAhAloneAtWorst: worstCase((mAh) => mAh(duty)),
+		},
+		baseline: { mAhAlone: mAhADay(await overNight(model)) },
 	};
 }
 
@@ -150,15 +154,8 @@ export const pocket: Scenario = {
 				runs.push(await meetAndReturn(seed * RUNS + run, other));
 		const meetSeconds = spread(runs.map(({ meet }) => meet));
 		const returnSeconds = spread(runs.map(({ back }) => back));
-		const idling = {
-			...(await alone(seed)),
-			...(await iphoneAmongOthers(seed)),
-		};
-		const baseline = {
-			mAhAlone: mAhADay(
-				await overNight(createModelledBaseline(seed, [ANDROID], [])),
-			),
-		};
+		const { app, baseline } = await alone(seed);
+		const idling = { ...app, ...(await iphoneAmongOthers(seed)) };
 		return {
 			json: { app: { meetSeconds, returnSeconds, ...idling }, baseline },
 			table: {

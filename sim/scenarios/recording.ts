@@ -60,10 +60,35 @@ function draw(
 	});
 }
 
+/** Those who have the app: everyone in `texts`, and others at random up to the share. */
+function chooseUsers(
+	people: number,
+	texts: PlannedText[],
+	share: number,
+	random: Random,
+): number[] {
+	const everyone = [...Array(people).keys()];
+	if (share === 1) return everyone;
+	const users = new Set(texts.flatMap(({ pair }) => pair));
+	for (const person of random.shuffled(everyone))
+		if (users.size < share * people) users.add(person);
+	return [...users];
+}
+
+/** The rows between two users, who are numbered afresh from 0. */
+function among(users: number[], rows: PlannedText[]): PlannedText[] {
+	const phones = new Map(users.map((person, phone) => [person, phone]));
+	return rows.flatMap(({ at, pair }) => {
+		const [a, b] = pair.map((person) => phones.get(person));
+		return a === undefined || b === undefined ? [] : { at, pair: [a, b] };
+	});
+}
+
 export function readRecording(
 	contactsPath: string,
 	messagesPath: string | undefined,
 	random: Random,
+	shareWithApp = 1,
 ): Recording {
 	const numbers = new Map<string, number>();
 
@@ -82,11 +107,18 @@ export function readRecording(
 		return number;
 	}
 
-	const rows = readPairs(contactsPath, "a", "b");
+	const allRows = readPairs(contactsPath, "a", "b");
 	const met = numbers.size;
+	const given = messagesPath ? readPairs(messagesPath, "from", "to") : [];
+	const users = chooseUsers(numbers.size, given, shareWithApp, random);
+	const rows = among(users, allRows);
+	if (rows.length === 0)
+		throw new UsageError(
+			"No two people with the app ever meet. Raise --adoption.",
+		);
 	const texts = messagesPath
-		? readPairs(messagesPath, "from", "to")
-		: draw(rows, met, random);
+		? among(users, given)
+		: draw(rows, users.length, random);
 	const unmet = [...numbers.keys()].slice(met);
 	if (unmet.length > 0)
 		console.warn(
@@ -110,7 +142,7 @@ export function readRecording(
 		pair,
 	});
 	return {
-		phones: numbers.size,
+		phones: users.length,
 		duration,
 		contacts: merge(rows.map(fromStart)),
 		friends: [

@@ -1,9 +1,12 @@
 import { writeFileSync } from "node:fs";
 import { createBaseline } from "@/sim/baseline";
+import { createModelledBaseline } from "@/sim/baseline/modelled";
 import { drawDeliveryChart } from "@/sim/chart";
 import { createApp } from "@/sim/networks/app";
 import { createPerfectFlooding } from "@/sim/networks/flooding";
+import { createModelledApp } from "@/sim/networks/modelled";
 import type { Network } from "@/sim/networks/types";
+import { glanceNowAndThen } from "@/sim/phones/habits";
 import { type Cue, play } from "@/sim/script";
 import { type Delays, deliveredShare } from "@/sim/statistics";
 import { HOUR, SECOND } from "@/src/lib/durations";
@@ -60,22 +63,54 @@ function summarise({ arrivals, ...cost }: Figures): object {
 	return { ...shares(arrivals), ...cost };
 }
 
+type Sides = Record<"app" | "baseline", Figures>;
+
+async function onIdealRadio(
+	seed: number,
+	recording: Recording,
+): Promise<Sides> {
+	const app = await createApp({ seed, ...recording });
+	return {
+		app: await measure(app, recording, "app").finally(app.world.stop),
+		baseline: await measure(createBaseline(seed), recording, "baseline"),
+	};
+}
+
+async function onModelledPhones(
+	seed: number,
+	recording: Recording,
+): Promise<Sides> {
+	const network = await createModelledApp({ seed, ...recording });
+	const { timeline, phones, world } = network;
+	const random = createRandom(seed, "screens");
+	for (const { device } of phones)
+		glanceNowAndThen(timeline, device.foreground, random);
+	const app = await measure(network, recording, "app").finally(world.stop);
+	const model = await createModelledBaseline(seed, network);
+	return { app, baseline: await measure(model, recording, "baseline") };
+}
+
 export const trace: Scenario = {
-	usage: "trace CONTACTS [MESSAGES] [--chart FILE.svg]",
+	usage:
+		"trace CONTACTS [MESSAGES] [--modelled] [--adoption PERCENT] [--chart FILE.svg]",
 	summary: 'Texts ("t from to") ride on recorded meetings ("t a b")',
 	files: { least: 1, most: 2 },
-	options: ["chart"],
-	async run({ seed, files: [contacts = "", messages], chart }) {
+	options: ["chart", "modelled", "adoption"],
+	async run({
+		seed,
+		files: [contacts = "", messages],
+		chart,
+		modelled,
+		adoption = 100,
+	}) {
 		const recording = readRecording(
 			contacts,
 			messages,
 			createRandom(seed, "messages"),
+			adoption / 100,
 		);
-		const phones = await createApp({ seed, ...recording });
-		const app = await measure(phones, recording, "app").finally(
-			phones.world.stop,
-		);
-		const baseline = await measure(createBaseline(seed), recording, "baseline");
+		const compare = modelled ? onModelledPhones : onIdealRadio;
+		const { app, baseline } = await compare(seed, recording);
 		const { arrivals } = await measure(
 			createPerfectFlooding(),
 			recording,

@@ -1,4 +1,11 @@
 export const MAX_PHONES = 2000;
+/** Those that only some scenarios take. */
+export const SCENARIO_OPTIONS = [
+	"phones",
+	"chart",
+	"modelled",
+	"adoption",
+] as const;
 
 /** A wrong argument or file, in words for whoever ran the command. */
 export class UsageError extends Error {}
@@ -8,6 +15,10 @@ export interface Request {
 	files: string[];
 	phones?: number;
 	chart?: string;
+	/** On modelled phones, in place of the ideal radio. */
+	modelled?: boolean;
+	/** The percentage of people who have the app. */
+	adoption?: number;
 }
 
 export interface Report {
@@ -21,6 +32,6 @@ export interface Scenario {
 	usage: string;
 	summary: string;
 	files: { least: number; most: number };
-	options: readonly ("phones" | "chart")[];
+	options: readonly (typeof SCENARIO_OPTIONS)[number][];
 	run(request: Request): Promise<Report>;
 }
