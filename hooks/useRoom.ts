@@ -10,7 +10,7 @@ export function useTextScale(): number {
 }
 
 /** True when large text on a small screen leaves no room for decoration and detail. */
-export function useCramped(): boolean {
+export function useCramped(linesNeeded = FEWEST_LINES): boolean {
 	const line = TYPE.body.lineHeight * useTextScale();
-	return useWindowDimensions().height < FEWEST_LINES * line;
+	return useWindowDimensions().height < linesNeeded * line;
 }

@@ -20,8 +20,12 @@ export const FlowContext = createContext<{
 	problem: null,
 });
 
+const LINES_OF_A_TALL_PAGE = 28;
+
 interface PageProps {
-	picture: ReactNode;
+	picture?: ReactNode;
+	/** The children need the room, so a small phone shows no picture. */
+	tall?: boolean;
 	title: string;
 	words: string;
 	buttons: ReactNode;
@@ -31,13 +35,14 @@ interface PageProps {
 /** A set-up page: a picture, a title, a short explanation and buttons. */
 export function Page({
 	picture,
+	tall,
 	title,
 	words,
 	buttons,
 	children,
 }: PageProps): ReactElement {
 	const { back, problem, checkPhone } = use(FlowContext);
-	const cramped = useCramped();
+	const cramped = useCramped(tall ? LINES_OF_A_TALL_PAGE : undefined);
 	useAnnouncement(title);
 	return (
 		<Screen

@@ -27,7 +27,7 @@ export async function expectSameWords(one: Phone, other: Phone) {
 	expect(await wordsOn(one)).toEqual(await wordsOn(other));
 }
 
-/** Goes through onboarding's screens, as a listed user where the age allows it. */
+/** Goes through set-up in at most 7 taps, as a listed user where the age allows it. */
 export async function setUpByHand(
 	phone: Phone,
 	nickname = phone.nickname,
@@ -37,17 +37,15 @@ export async function setUpByHand(
 	await phone
 		.getByRole("textbox", { name: "Birth date" })
 		.fill(`0101${new Date().getFullYear() - age}`);
-	for (const name of ["Continue", "Yes, that's right"]) await tap(phone, name);
+	await tap(phone, `Yes, I'm ${age} years old`);
+	await tap(phone, "Continue");
 	if (age >= NORMAL_MODE_AGE) {
-		await phone.getByRole("radio", { name: /^Normal/ }).click();
-		for (const name of ["Continue", "Yes, list me", "Not now"])
-			await tap(phone, name);
-	} else await tap(phone, "Continue");
+		await phone.getByRole("radio", { name: "Yes, just list me" }).click();
+		await tap(phone, "Continue");
+	}
 	await phone.getByRole("textbox", { name: "Nickname" }).fill(nickname);
 	await tap(phone, "Continue");
-	for (const asked of ["Bluetooth", "the local network", "notifications"]) {
-		await heading(phone, `Allow ${asked}`).waitFor();
-		await tap(phone, "Continue");
-		await phone.allow();
-	}
+	await heading(phone, "Let the app do its job").waitFor();
+	await tap(phone, "Continue");
+	for (let prompts = 0; prompts < 3; prompts++) await phone.allow();
 }

@@ -28,6 +28,8 @@ export interface SetUpAnswers
 	/** YYYY-MM-DD. */
 	birthDate: string;
 	nickname: string;
+	/** A random one if left out. */
+	avatar?: number;
 }
 
 export function meOn(
@@ -71,7 +73,7 @@ export async function createIdentity(
 	const seed = crypto.random(KEY_BYTES);
 	const id = bytesToHex(crypto.signingKeys(seed).publicKey);
 	// Not from the key: a public avatar must not give the key away.
-	const avatar = avatarFrom(crypto.random(4));
+	const avatar = answers.avatar ?? avatarFrom(crypto.random(4));
 
 	await platform.secrets.set(SEED_KEY, bytesToHex(seed));
 	await settings.update({

@@ -7,8 +7,10 @@ import { Platform } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Emblem } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { TextField } from "@/components/ui/text-field";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useToday } from "@/hooks/useDates";
 import { useInstall } from "@/hooks/useInstall";
 import { MINIMUM_AGE, NORMAL_MODE_AGE } from "@/src/rules/age";
@@ -23,6 +25,19 @@ import { isolated } from "@/src/text/people";
 import { Page } from "../page";
 import { DatePicker } from "./date-picker";
 import type { StepProps } from "./steps";
+
+/** The date in words, so that a swapped day and month is noticed. */
+function ReadBack({ date }: { date: string }): ReactElement {
+	useAnnouncement(date);
+	return (
+		<ListRow
+			card
+			icon={CalendarCheck}
+			title={date}
+			detail={t`You can't change it later.`}
+		/>
+	);
+}
 
 export function BirthDatePage({
 	answers,
@@ -52,9 +67,22 @@ export function BirthDatePage({
 	return (
 		<Page
 			picture={<Emblem icon={Cake} />}
+			tall
 			title={t`When were you born?`}
 			words={t`It sets who can reach you. It stays on this phone and is never sent.`}
-			buttons={<Button label={t`Continue`} onPress={submit} />}
+			buttons={
+				<Button
+					label={
+						reading.ok
+							? plural(
+									{ age: reading.age },
+									{ one: "Yes, I'm # year old", other: "Yes, I'm # years old" },
+								)
+							: t`Continue`
+					}
+					onPress={submit}
+				/>
+			}
 		>
 			<Column>
 				<TextField
@@ -72,17 +100,14 @@ export function BirthDatePage({
 					autoComplete="off"
 					autoCorrect={false}
 					autoFocus
-					hint={
-						reading.ok
-							? dateInWords(reading.date, locale)
-							: t`${pattern}, separators optional`
-					}
+					hint={reading.ok ? undefined : t`${pattern}, separators optional`}
 					error={
 						submitted && !reading.ok
 							? explainBirthDate(reading.reason, locale, today)
 							: null
 					}
 				/>
+				{reading.ok && <ReadBack date={dateInWords(reading.date, locale)} />}
 				<DatePicker
 					label={t`Pick from a calendar`}
 					date={reading.ok ? reading.date : today}
@@ -94,36 +119,7 @@ export function BirthDatePage({
 	);
 }
 
-type RetypeProps = StepProps & { retype(): void };
-
-export function ReadBackPage({
-	answers,
-	next,
-	retype,
-}: RetypeProps): ReactElement {
-	const { locale } = useInstall().platform;
-	return (
-		<Page
-			picture={<Emblem icon={CalendarCheck} />}
-			title={dateInWords(answers.birthDate, locale)}
-			words={plural(
-				{ age: answers.age },
-				{
-					other:
-						"That makes you #. Is it right? You can't change it after set-up.",
-				},
-			)}
-			buttons={
-				<>
-					<Button label={t`Yes, that's right`} onPress={next} />
-					<Button label={t`Change the date`} variant="plain" onPress={retype} />
-				</>
-			}
-		/>
-	);
-}
-
-export function TooYoungPage({ retype }: RetypeProps): ReactElement {
+export function TooYoungPage({ retype }: { retype(): void }): ReactElement {
 	const { locale } = useInstall().platform;
 	const today = isolated(dateInWords(useToday(), locale));
 	return (

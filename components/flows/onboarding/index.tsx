@@ -4,28 +4,35 @@ import { CheckScreen } from "@/components/self-check/check-screen";
 import { useInstall } from "@/hooks/useInstall";
 import { useTask } from "@/hooks/useTask";
 import { FlowContext } from "../page";
-import { BirthDatePage, ReadBackPage, TooYoungPage } from "./birth-date-pages";
+import { BirthDatePage, TooYoungPage } from "./birth-date-pages";
 import { NicknamePage } from "./nickname-page";
-import { PermissionPage } from "./permission-page";
-import { ModePage, NearbyPage, SociablePage } from "./reach-pages";
+import { PermissionsPage } from "./permissions-page";
+import { ModePage, NearbyPage } from "./reach-pages";
 import {
 	type Answers,
-	NO_ANSWERS,
+	blankAnswers,
 	type Step,
 	type StepProps,
 	stepAfter,
 } from "./steps";
-import { WarningPage } from "./warning-page";
+import { WelcomePage } from "./welcome-page";
 
 export function SetUpFlow(): ReactElement {
 	const install = useInstall();
-	const [answers, setAnswers] = useState(NO_ANSWERS);
+	const [answers, setAnswers] = useState(blankAnswers);
 	const [trail, setTrail] = useState<Step[]>([]);
 	const [checking, setChecking] = useState(false);
-	const step = trail.at(-1) ?? "warning";
+	const step = trail.at(-1) ?? "welcome";
 	const setUp = useTask(
-		({ birthDate, mode, listed, sociable, nickname }: Answers) =>
-			install.setUp({ birthDate, mode, listed, sociable, nickname }),
+		({ birthDate, mode, reach, nickname, avatar }: Answers) =>
+			install.setUp({
+				birthDate,
+				mode,
+				listed: reach === "listed" || reach === "sociable",
+				sociable: reach === "sociable",
+				nickname,
+				avatar,
+			}),
 		{ inline: true },
 	);
 	const stepBack = trail.length > 0 ? () => setTrail(trail.slice(0, -1)) : null;
@@ -57,19 +64,14 @@ export function SetUpFlow(): ReactElement {
 			else void setUp.run(all);
 		},
 	};
-	const retype = (): void => setTrail(["birthDate"]);
 	const pages: Record<Step, ReactElement> = {
-		warning: <WarningPage {...props} />,
+		welcome: <WelcomePage {...props} />,
 		birthDate: <BirthDatePage {...props} />,
-		readBack: <ReadBackPage {...props} retype={retype} />,
-		tooYoung: <TooYoungPage {...props} retype={retype} />,
+		tooYoung: <TooYoungPage retype={() => setTrail(["birthDate"])} />,
 		mode: <ModePage {...props} />,
 		nearby: <NearbyPage {...props} />,
-		sociable: <SociablePage {...props} />,
 		nickname: <NicknamePage {...props} />,
-		bluetooth: <PermissionPage {...props} name="bluetooth" />,
-		localNetwork: <PermissionPage {...props} name="localNetwork" />,
-		notifications: <PermissionPage {...props} name="notifications" />,
+		permissions: <PermissionsPage {...props} />,
 	};
 	return (
 		<FlowContext

@@ -1,8 +1,9 @@
 import { t } from "@lingui/core/macro";
-import UserRound from "lucide-react-native/icons/user-round";
+import Shuffle from "lucide-react-native/icons/shuffle";
 import { type ReactElement, useState } from "react";
+import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
-import { Emblem } from "@/components/ui/icon";
+import { Column } from "@/components/ui/layout";
 import { TextField } from "@/components/ui/text-field";
 import {
 	explainNickname,
@@ -11,7 +12,7 @@ import {
 } from "@/src/rules/nickname";
 import { isolated } from "@/src/text/people";
 import { Page } from "../page";
-import type { StepProps } from "./steps";
+import { randomAvatar, type StepProps } from "./steps";
 
 export function NicknamePage({
 	answers,
@@ -30,11 +31,25 @@ export function NicknamePage({
 
 	return (
 		<Page
-			picture={<Emblem icon={UserRound} />}
 			title={t`Pick a nickname`}
-			words={t`It's all the profile you need. An avatar is drawn for you.`}
+			words={t`It's all the profile you need.`}
 			buttons={<Button label={t`Continue`} onPress={submit} />}
 		>
+			{/* Next to the field, so that it stays in view above the keyboard. */}
+			<Column centered gap="xs">
+				<Avatar avatar={answers.avatar} size={88} />
+				<Button
+					compact
+					variant="plain"
+					icon={Shuffle}
+					label={t({
+						message: "Shuffle",
+						comment: "Verb: draw another avatar",
+					})}
+					spokenLabel={t`Shuffle your avatar`}
+					onPress={() => change({ avatar: randomAvatar() })}
+				/>
+			</Column>
 			<TextField
 				label={t`Nickname`}
 				value={answers.nickname}

@@ -1,21 +1,21 @@
 import { plural, t } from "@lingui/core/macro";
-import Radar from "lucide-react-native/icons/radar";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import Sparkles from "lucide-react-native/icons/sparkles";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { modesOpenAt } from "@/components/safety/modes";
 import { Button } from "@/components/ui/button";
 import { ChoiceList } from "@/components/ui/choice";
 import { Emblem } from "@/components/ui/icon";
+import { Submit } from "@/components/ui/submit";
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import { Page } from "../page";
-import type { StepProps } from "./steps";
+import type { Reach, StepProps } from "./steps";
 
 export function ModePage({ answers, change, next }: StepProps): ReactElement {
 	const mayChoose = answers.age >= NORMAL_MODE_AGE;
 	return (
 		<Page
 			picture={<Emblem icon={ShieldCheck} />}
+			tall
 			title={mayChoose ? t`Choose your mode` : t`You're in protected mode`}
 			words={
 				mayChoose
@@ -28,12 +28,7 @@ export function ModePage({ answers, change, next }: StepProps): ReactElement {
 							},
 						)
 			}
-			buttons={
-				<Button
-					label={t`Continue`}
-					onPress={() => next({ listed: false, sociable: false })}
-				/>
-			}
+			buttons={<Button label={t`Continue`} onPress={next} />}
 		>
 			<ChoiceList
 				label={t`Mode`}
@@ -45,48 +40,44 @@ export function ModePage({ answers, change, next }: StepProps): ReactElement {
 	);
 }
 
-export function NearbyPage({ next }: StepProps): ReactElement {
+/** Nothing is chosen at first, so that nobody is shown to strangers without asking for it. */
+export function NearbyPage({ answers, change, next }: StepProps): ReactElement {
+	const [submitted, setSubmitted] = useState(false);
+	const { reach } = answers;
 	return (
 		<Page
-			picture={<Emblem icon={Radar} />}
 			title={t`Chat with people nearby?`}
-			words={t`People in range can wave at you. They see a made-up name that changes every 15 minutes.`}
+			words={t`They can wave at you. They see a made-up name until you accept.`}
 			buttons={
-				<>
-					<Button
-						label={t`Yes, list me`}
-						onPress={() => next({ listed: true })}
-					/>
-					<Button
-						label={t`No, stay unlisted`}
-						variant="plain"
-						onPress={() => next({ listed: false, sociable: false })}
-					/>
-				</>
+				<Submit
+					label={t`Continue`}
+					problem={submitted && !reach ? t`Choose an answer first.` : null}
+					onPress={() => (reach ? next() : setSubmitted(true))}
+				/>
 			}
-		/>
-	);
-}
-
-export function SociablePage({ next }: StepProps): ReactElement {
-	return (
-		<Page
-			picture={<Emblem icon={Sparkles} />}
-			title={t`Turn on Sociable?`}
-			words={t`People nearby see your own avatar, and anything that you later make public. Strangers can recognise you by it.`}
-			buttons={
-				<>
-					<Button
-						label={t`Turn on Sociable`}
-						onPress={() => next({ sociable: true })}
-					/>
-					<Button
-						label={t`Not now`}
-						variant="plain"
-						onPress={() => next({ sociable: false })}
-					/>
-				</>
-			}
-		/>
+		>
+			<ChoiceList<Reach>
+				label={t`Chat with people nearby?`}
+				options={[
+					{
+						value: "sociable",
+						label: t`Yes, with Sociable on`,
+						detail: t`Suggested. They see your own avatar, and can recognise you by it.`,
+					},
+					{
+						value: "listed",
+						label: t`Yes, just list me`,
+						detail: t`They see a made-up avatar.`,
+					},
+					{
+						value: "unlisted",
+						label: t`No, stay unlisted`,
+						detail: t`You can still wave at them.`,
+					},
+				]}
+				value={reach}
+				onChange={(chosen) => change({ reach: chosen })}
+			/>
+		</Page>
 	);
 }

@@ -2,26 +2,26 @@ import type { PermissionName, PermissionStatus } from "@/src/platform/types";
 import { MINIMUM_AGE } from "@/src/rules/age";
 import type { Mode } from "@/src/stores/settings";
 
-const PERMISSION_STEPS = [
+export const SET_UP_PERMISSIONS = [
 	"bluetooth",
 	"localNetwork",
 	"notifications",
 ] as const;
 
 const STEPS = [
-	"warning",
+	"welcome",
 	"birthDate",
-	"readBack",
 	"tooYoung",
 	"mode",
 	"nearby",
-	"sociable",
 	"nickname",
-	...PERMISSION_STEPS,
+	"permissions",
 ] as const;
 
 export type Step = (typeof STEPS)[number];
-export type PermissionStep = (typeof PERMISSION_STEPS)[number];
+
+/** The answer to "Chat with people nearby?". */
+export type Reach = "sociable" | "listed" | "unlisted";
 
 /** Held in memory only, until the last page. */
 export interface Answers {
@@ -29,20 +29,26 @@ export interface Answers {
 	birthDate: string;
 	age: number;
 	mode: Mode;
-	listed: boolean;
-	sociable: boolean;
+	reach: Reach | null;
 	nickname: string;
+	avatar: number;
 }
 
-export const NO_ANSWERS: Answers = {
-	typedBirthDate: "",
-	birthDate: "",
-	age: 0,
-	mode: "protected",
-	listed: false,
-	sociable: false,
-	nickname: "",
-};
+export function randomAvatar(): number {
+	return Math.floor(Math.random() * 2 ** 32);
+}
+
+export function blankAnswers(): Answers {
+	return {
+		typedBirthDate: "",
+		birthDate: "",
+		age: 0,
+		mode: "protected",
+		reach: null,
+		nickname: "",
+		avatar: randomAvatar(),
+	};
+}
 
 export interface StepProps {
 	answers: Answers;
@@ -60,10 +66,10 @@ export function stepAfter(
 	const applies: Partial<Record<Step, boolean>> = {
 		tooYoung: answers.age < MINIMUM_AGE,
 		nearby: answers.mode === "normal",
-		sociable: answers.listed,
+		permissions: SET_UP_PERMISSIONS.some(
+			(name) => permissions[name] !== "granted",
+		),
 	};
-	for (const name of PERMISSION_STEPS)
-		applies[name] = permissions[name] !== "granted";
 	return STEPS.slice(STEPS.indexOf(step) + 1).find(
 		(later) => applies[later] ?? true,
 	);
