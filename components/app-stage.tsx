@@ -9,6 +9,8 @@ import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
 import { ConfirmHost } from "@/components/ui/confirm";
 import { MenuHost } from "@/components/ui/menu";
+import { OverlayScope } from "@/components/ui/overlay-scope";
+import { TapShield } from "@/components/ui/tap-guard";
 import { ToastHost } from "@/components/ui/toast";
 import { PhoneContext } from "@/contexts/engine";
 import { openRoute } from "@/contexts/open-route";
@@ -49,9 +51,11 @@ export function AppStage(): ReactElement {
 				{drawable && stage.kind === "broken" && (
 					<BrokenInstall cause={stage.cause} />
 				)}
+				<OverlayScope key={stage.kind} />
 				<MenuHost />
 				<ConfirmHost />
 				<ToastHost />
+				<TapShield />
 			</PhoneContext>
 		</AppearanceProvider>
 	);

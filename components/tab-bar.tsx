@@ -76,6 +76,7 @@ export function TabBar({
 						<PressableScale
 							key={name}
 							role="tab"
+							meaning={name}
 							aria-selected={selected}
 							aria-label={
 								badge?.count ? joinWithCommas([label, badge.label]) : label

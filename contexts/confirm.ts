@@ -2,6 +2,7 @@ import { Keyboard } from "react-native";
 import { createWritable } from "@/src/lib/watchable";
 
 interface Question {
+	/** Names the person, chat or thing that it is about. */
 	title: string;
 	message?: string;
 	/** The verb on the button that says yes. */

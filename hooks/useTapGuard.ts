@@ -1,22 +1,39 @@
-import { useEffect, useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-
-/** A little longer than the gap in a double tap, and shorter than reading a label takes. */
-const SETTLES_IN = 350;
+import {
+	isRightAfterInput,
+	SETTLE_MS,
+	shieldLastTap,
+} from "@/contexts/last-input";
 
 /**
- * A style under which a control takes no touch just after it appears or its `label` changes.
- * Such a touch was aimed at whatever was there before. Keyboards and screen readers are not held up.
+ * Keeps a control from taking a tap that was aimed at whatever was there before.
+ *
+ * If it appears or its `label` changes by itself, the returned style makes it ignore touches for a moment.
+ * If the user's own tap or typing caused that, it works at once, except under that tap (see `TapShield`).
  */
-export function useTapGuard(label = ""): StyleProp<ViewStyle> {
+export function useTapGuard(
+	label = "",
+	settleMs = SETTLE_MS,
+): StyleProp<ViewStyle> {
 	// A count or a timer in a label does not change what the control does.
 	const meaning = label.replace(/\p{Nd}/gu, "");
-	const [settled, setSettled] = useState<string | null>(null);
-	useEffect(() => {
-		const timer = setTimeout(() => setSettled(meaning), SETTLES_IN);
-		return () => clearTimeout(timer);
-	}, [meaning]);
-	return settled === meaning ? null : styles.inert;
+	const [unsettled, setUnsettled] = useState(() =>
+		isRightAfterInput() ? null : meaning,
+	);
+	useLayoutEffect(() => {
+		shieldLastTap();
+		const expected = isRightAfterInput();
+		setUnsettled(expected ? null : meaning);
+		const timer = expected
+			? undefined
+			: setTimeout(() => setUnsettled(null), settleMs);
+		return () => {
+			clearTimeout(timer);
+			shieldLastTap();
+		};
+	}, [meaning, settleMs]);
+	return unsettled === null ? null : styles.inert;
 }
 
 const styles = StyleSheet.create({ inert: { pointerEvents: "none" } });

@@ -11,11 +11,17 @@ import {
 	markRead,
 	setMuted,
 } from "@/src/actions/messages";
-import type { Conversation } from "@/src/stores/conversations";
+import type { ChatSummary } from "@/src/stores/chat-list";
+import { isolated } from "@/src/text/people";
 
 /** The menu rows that every conversation has, in its own menu and in the list's. */
 export function useChatMenuItems(
-	{ id, muted }: Pick<Conversation, "id" | "muted">,
+	{
+		id,
+		kind,
+		name,
+		muted,
+	}: Pick<ChatSummary, "id" | "kind" | "name" | "muted">,
 	afterDeleting?: () => void,
 ): Record<"read" | "mute" | "erase", MenuItem> {
 	const read = useAction(markRead).run;
@@ -24,7 +30,10 @@ export function useChatMenuItems(
 
 	async function askToDelete(): Promise<void> {
 		const sure = await askToConfirm({
-			title: t`Delete this chat?`,
+			title:
+				kind === "group"
+					? t`Delete the messages in ${{ group: isolated(name) }}?`
+					: t`Delete your chat with ${{ name: isolated(name) }}?`,
 			message: t`Its messages are deleted from this phone only, and any that are waiting will not be sent. Your contacts and groups stay.`,
 			action: t`Delete`,
 			danger: true,

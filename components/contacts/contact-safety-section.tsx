@@ -32,7 +32,7 @@ export function ContactSafetySection({
 
 	async function revoke(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: t`Revoke recognition?`,
+			title: t`Revoke recognition of ${name}?`,
 			message: t`${name} can no longer tell when you are near. Messages and Find stop at once. They aren't told, and you can restore it later.`,
 			action: t`Revoke`,
 			danger: true,

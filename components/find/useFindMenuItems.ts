@@ -5,6 +5,7 @@ import { useRecognition } from "@/components/people/standing";
 import type { MenuItem } from "@/components/ui/menu";
 import { askToConfirm } from "@/contexts/confirm";
 import type { Contact } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 import { useOpenFind } from "./useOpenFind";
 
 /** Find's rows in a private chat's menu. */
@@ -26,7 +27,7 @@ export function useFindMenuItems(
 
 	async function askFirst(): Promise<void> {
 		const sure = await askToConfirm({
-			title: t`Send your position?`,
+			title: t`Send your position to ${{ name: isolated(contact.name) }}?`,
 			message: t`You have not verified who this is. They will know where you are now, and can keep it.`,
 			action: t`Send position`,
 		});

@@ -14,6 +14,7 @@ import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { removeMoment } from "@/src/actions/moments";
 import { withFewBreaks } from "@/src/rules/posts";
+import { startOf } from "@/src/rules/text";
 import { getContact } from "@/src/stores/contacts";
 import { listRecipients, type Moment } from "@/src/stores/moments";
 import { formatDuration } from "@/src/text/format";
@@ -52,7 +53,7 @@ export function MomentCard({
 
 	async function remove(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: t`Remove this moment?`,
+			title: t`Remove the moment “${{ words: isolated(startOf(moment.text, 30)) }}”?`,
 			message: t`Other phones that have it keep it until its 24 hours end.`,
 			action: t`Remove`,
 			danger: true,

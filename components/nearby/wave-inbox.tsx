@@ -1,26 +1,19 @@
 import { t } from "@lingui/core/macro";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
 import { SectionLabel, SectionNote } from "@/components/ui/section";
+import { GuardedRows } from "@/components/ui/tap-guard";
 import { useQuery } from "@/hooks/useQuery";
 import { listContacts } from "@/src/stores/contacts";
 import { listWaves, type Wave } from "@/src/stores/waves";
+import { SPACE } from "@/theme";
 import { WaveCard } from "./wave-card";
 
 const PAGE = 4;
 /** How long taps are ignored after the layout shifts. */
 const STEADY_AFTER_MS = 800;
-
-function useJustChanged(value: string): boolean {
-	const [steady, setSteady] = useState(value);
-	useEffect(() => {
-		const timer = setTimeout(() => setSteady(value), STEADY_AFTER_MS);
-		return () => clearTimeout(timer);
-	}, [value]);
-	return steady !== value;
-}
 
 /**
  * A wave that arrives or leaves shifts the buttons, so taps are briefly ignored: a
@@ -30,17 +23,15 @@ export function WaveInbox({ children }: { children: ReactNode }): ReactElement {
 	const waves = useQuery(listWaves) ?? [];
 	// Waves past the first page shift nothing and are left out, so a flood of them
 	// cannot keep taps disabled.
-	const moved = useJustChanged(
-		waves
-			.slice(-PAGE - 1)
-			.map(({ authorId }) => authorId)
-			.join(),
-	);
+	const order = waves
+		.slice(-PAGE - 1)
+		.map(({ authorId }) => authorId)
+		.join();
 	return (
-		<Column gap="lg" style={[styles.page, moved && styles.moved]}>
+		<GuardedRows order={order} settleMs={STEADY_AFTER_MS} style={styles.page}>
 			{waves.length > 0 && <WaveList waves={waves} />}
 			{children}
-		</Column>
+		</GuardedRows>
 	);
 }
 
@@ -72,6 +63,5 @@ function WaveList({ waves }: { waves: Wave[] }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-	page: { flexGrow: 1 },
-	moved: { pointerEvents: "none" },
+	page: { flexGrow: 1, gap: SPACE.lg },
 });

@@ -17,6 +17,7 @@ import { useDates } from "@/hooks/useDates";
 import { useQuery } from "@/hooks/useQuery";
 import { discardReport } from "@/src/actions/reports";
 import { listEvidence, type Report } from "@/src/stores/reports";
+import { isolated } from "@/src/text/people";
 import { evidenceText, reportKindText } from "@/src/text/reports";
 import { BlockButton } from "./block-button";
 
@@ -28,7 +29,7 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 
 	async function discard(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: t`Delete this report?`,
+			title: t`Delete the report about ${{ name: isolated(name) }}?`,
 			message: t`Its evidence goes too. There is no other copy.`,
 			action: t`Delete`,
 			danger: true,

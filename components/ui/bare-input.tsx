@@ -1,10 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { noteInput } from "@/contexts/last-input";
 import { useMaxScale, useTypeStyle } from "@/hooks/useTypeStyle";
 import { RADIUS, SIZE, SPACE, usePalette, useScheme } from "@/theme";
 
 /** A text input with no visible label. Give it an `aria-label`. */
-export function BareInput({ style, ...rest }: TextInputProps): ReactElement {
+export function BareInput({
+	style,
+	onChangeText,
+	...rest
+}: TextInputProps): ReactElement {
 	const palette = usePalette();
 	const scheme = useScheme();
 	// A line height pushes one-line text off centre on iOS.
@@ -16,6 +21,10 @@ export function BareInput({ style, ...rest }: TextInputProps): ReactElement {
 			cursorColor={palette.text}
 			keyboardAppearance={scheme}
 			maxFontSizeMultiplier={maxScale}
+			onChangeText={(text) => {
+				noteInput();
+				onChangeText?.(text);
+			}}
 			style={[
 				styles.pill,
 				{ fontSize, color: palette.text, backgroundColor: palette.fill },

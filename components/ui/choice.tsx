@@ -4,14 +4,14 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import { useTapGuard } from "@/hooks/useTapGuard";
+import { StyleSheet, View } from "react-native";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import { Icon } from "./icon";
 import { Row } from "./layout";
 import { ListRow } from "./list-row";
 import { PressableScale } from "./pressable-scale";
 import { Section } from "./section";
+import { GuardedPressable } from "./tap-guard";
 import { Text } from "./text";
 
 interface Option<Value> {
@@ -121,16 +121,15 @@ export function CheckRow({
 	...row
 }: CheckRowProps): ReactElement {
 	const palette = usePalette();
-	const guard = useTapGuard(row.title);
 	return (
-		<Pressable
+		<GuardedPressable
+			meaning={row.title}
 			role={kind}
 			aria-checked={checked}
 			onPress={() => onChange(!checked)}
-			style={({ pressed }) => [
-				guard,
-				(pressed || checked) && { backgroundColor: palette.fill },
-			]}
+			style={({ pressed }) =>
+				(pressed || checked) && { backgroundColor: palette.fill }
+			}
 		>
 			<ListRow
 				{...row}
@@ -142,7 +141,7 @@ export function CheckRow({
 					/>
 				}
 			/>
-		</Pressable>
+		</GuardedPressable>
 	);
 }
 

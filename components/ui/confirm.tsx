@@ -8,6 +8,7 @@ import { RADIUS, SPACE, usePalette } from "@/theme";
 import { Button } from "./button";
 import { Column } from "./layout";
 import { OVERLAYS_ARE_MODALS } from "./overlay";
+import { TapShield } from "./tap-guard";
 import { Text } from "./text";
 
 export function ConfirmHost(): ReactElement | null {
@@ -63,6 +64,7 @@ export function ConfirmHost(): ReactElement | null {
 			onRequestClose={decline}
 		>
 			{dialog}
+			<TapShield />
 		</Modal>
 	);
 }

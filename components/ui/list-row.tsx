@@ -1,18 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
-import {
-	Pressable,
-	type PressableProps,
-	type StyleProp,
-	StyleSheet,
-	View,
-	type ViewStyle,
-} from "react-native";
-import { useTapGuard } from "@/hooks/useTapGuard";
+import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 import { Icon } from "./icon";
 import { Row } from "./layout";
+import { GuardedPressable } from "./tap-guard";
 import { Text } from "./text";
 
 interface ListRowProps {
@@ -93,38 +86,19 @@ export function ListRow({
 			</View>
 		);
 	return (
-		<PressableRow
-			title={title}
-			frame={frame}
-			onPress={() => onPress()}
+		<GuardedPressable
+			role="button"
+			meaning={title}
+			style={({ pressed }) => [
+				frame,
+				pressed && { backgroundColor: palette.line },
+			]}
+			onPress={onPress}
 			onLongPress={onLongPress}
 			testID={testID}
 		>
 			{content}
-		</PressableRow>
-	);
-}
-
-function PressableRow({
-	title,
-	frame,
-	...rest
-}: PressableProps & {
-	title: string;
-	frame: StyleProp<ViewStyle>;
-}): ReactElement {
-	const { line } = usePalette();
-	const guard = useTapGuard(title);
-	return (
-		<Pressable
-			role="button"
-			style={({ pressed }) => [
-				frame,
-				guard,
-				pressed && { backgroundColor: line },
-			]}
-			{...rest}
-		/>
+		</GuardedPressable>
 	);
 }
 

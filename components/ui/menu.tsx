@@ -19,6 +19,7 @@ import { Button } from "./button";
 import { Column } from "./layout";
 import { ListRow } from "./list-row";
 import { OVERLAYS_ARE_MODALS } from "./overlay";
+import { TapShield } from "./tap-guard";
 import { Text } from "./text";
 
 export interface MenuItem {
@@ -31,6 +32,7 @@ export interface MenuItem {
 }
 
 interface Menu {
+	/** Names what the items act on. */
 	title: string;
 	message?: string;
 	/** Elements of your own above the items. */
@@ -51,6 +53,13 @@ let opened = 0;
 export function openMenu(menu: Menu): void {
 	Keyboard.dismiss();
 	shown.set({ ...menu, serial: opened++ });
+}
+
+/** Removes the open sheet at once, with nothing chosen. */
+export function dismissMenu(): void {
+	const menu = shown.get();
+	shown.set(null);
+	menu?.onDismiss?.();
 }
 
 export function MenuHost(): ReactElement | null {
@@ -79,8 +88,8 @@ function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 	}
 
 	function finish(): void {
+		if (shown.get() !== menu) return;
 		const item = chosen.current;
-		chosen.current = undefined;
 		shown.set(null);
 		if (item) item.onPress();
 		else menu.onDismiss?.();
@@ -96,6 +105,7 @@ function MenuSheet({ menu }: { menu: Menu }): ReactElement {
 				ref={sheet}
 				isModal={OVERLAYS_ARE_MODALS}
 				gestureEnabled
+				ExtraOverlayComponent={<TapShield />}
 				onOpen={() => nameDialog(menu.title)}
 				onClose={finish}
 				testIDs={{ modal: "menu" }}

@@ -52,6 +52,7 @@ export function NoticeStrip({
 	return (
 		<PressableScale
 			aria-live="polite"
+			meaning={action ?? text}
 			onPress={onPress}
 			style={[frame, styles.target]}
 		>

@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTapGuard } from "@/hooks/useTapGuard";
 import { SPACE } from "@/theme";
 import { ListRow } from "./list-row";
+import { GuardedPressable } from "./tap-guard";
 import { Toggle } from "./toggle";
 
 interface SwitchRowProps {
@@ -24,7 +25,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
 	return (
 		<View style={[styles.row, useTapGuard(words.title)]}>
-			<Pressable
+			<GuardedPressable
 				accessible={false}
 				tabIndex={-1}
 				disabled={disabled}
@@ -32,7 +33,7 @@ export function SwitchRow({
 				style={styles.words}
 			>
 				<ListRow {...words} />
-			</Pressable>
+			</GuardedPressable>
 			<Toggle
 				aria-label={words.title}
 				value={value}

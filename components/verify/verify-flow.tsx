@@ -9,6 +9,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { rejectWords, verificationCode } from "@/src/actions/verification";
 import { isRecognised } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
+import { isolated } from "@/src/text/people";
 import { CodeCard } from "./code-card";
 import { ComparePage, type Way } from "./compare-page";
 import { WordsWith } from "./six-words";
@@ -25,7 +26,7 @@ export function VerifyFlow({ contact }: { contact: Contact }): ReactElement {
 
 	async function endChat(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: t`End this chat?`,
+			title: t`End your chat with ${{ name: isolated(contact.name) }}?`,
 			message: t`First check that they opened Verify for you, and not for another contact. If it still doesn't match, this chat is with someone else.`,
 			action: t`End chat`,
 			cancel: t`Check again`,

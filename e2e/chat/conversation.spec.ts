@@ -56,18 +56,32 @@ test("two fresh installs reach a conversation that survives a reload", async ({
 	}
 });
 
-test("a notification opens its chat, and only a chat in view is read", async ({
+test("a notification closes a dialog and opens its chat, and only a chat in view is read", async ({
+	page,
 	demo,
 	a,
 	b,
 }) => {
 	await demo.start("verified");
 	await openChat(a, b);
+	await cards(b).hover();
+	await page.mouse.down();
+	await button(b, "Delete chat").waitFor();
+	await page.mouse.up();
+	await choose(b, "Delete chat");
+	const question = b.getByRole("dialog", {
+		name: /^Delete your chat with .Ana/,
+	});
+	await expect(question).toBeVisible();
 	await send(a, "One");
 	await b.notices.getByRole("button", { name: /Ana.*One/ }).click();
 	await expect(bubble(b, "One")).toBeVisible();
-	await send(a, "Two");
+	await expect(question).toBeHidden();
+	// The microphone takes Send's place, and a recording would hide the field.
+	await field(a).fill("Two");
+	await button(a, "Send").dblclick();
 	await expectState(a, "Two", "Read");
+	await expect(field(a)).toBeVisible();
 	await expect(b.notices).toHaveCount(0);
 
 	await b.setPocketed(true);
@@ -87,8 +101,10 @@ test("a notification opens its chat, and only a chat in view is read", async ({
 	await send(a, "Four");
 	await expectState(a, "Four", "Delivered");
 	await expect(b.notices).toHaveCount(0);
-	await button(b, "Back").click();
+	// The chat's own Back lies under this one.
+	await button(b, "Back").dblclick();
 	await expectState(a, "Four", "Read");
+	await expect(field(b)).toBeVisible();
 });
 
 test("drafts, quick sends, a refusal, copy and delete lose nothing by accident", async ({
@@ -130,7 +146,7 @@ test("drafts, quick sends, a refusal, copy and delete lose nothing by accident",
 	expect(await page.evaluate(() => navigator.clipboard.readText())).toBe("go");
 	await bubble(b, "go").click();
 	await choose(b, "Delete");
-	await b.getByText("Delete this message?").waitFor();
+	await b.getByRole("heading", { name: /^Delete “.go.”/ }).waitFor();
 	await choose(b, "Delete");
 	await expect(bubbles(b)).toHaveCount(3);
 	await expect(bubbles(a)).toHaveCount(4);

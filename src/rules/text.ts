@@ -43,3 +43,14 @@ export function clipToBytes(text: string, bytes: number): string {
 	}
 	return clipped;
 }
+
+/** The text on one line, cut to this many characters with an ellipsis. */
+export function startOf(text: string, characters: number): string {
+	const all = [...splitGraphemes(text.trim().replace(/\s+/g, " "))];
+	return all.length > characters
+		? `${all
+				.slice(0, characters - 1)
+				.join("")
+				.trimEnd()}…`
+		: all.join("");
+}

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
+import { type PressableProps, StyleSheet, View } from "react-native";
+import { GuardedPressable } from "@/components/ui/tap-guard";
 import { Text } from "@/components/ui/text";
 import { useInstall } from "@/hooks/useInstall";
 import type { Message } from "@/src/stores/messages";
@@ -74,7 +75,7 @@ export function Bubble({
 	// screen readers use for the menu.
 	const whole = isTextOnly(message);
 	return (
-		<Pressable
+		<GuardedPressable
 			{...(whole ? button : { accessible: false, tabIndex: -1 })}
 			testID="bubble"
 			onPress={open}
@@ -94,11 +95,11 @@ export function Bubble({
 			{whole ? (
 				stamp
 			) : (
-				<Pressable {...button} onPress={open} style={styles.stampTarget}>
+				<GuardedPressable {...button} onPress={open} style={styles.stampTarget}>
 					{stamp}
-				</Pressable>
+				</GuardedPressable>
 			)}
-		</Pressable>
+		</GuardedPressable>
 	);
 }
 

@@ -9,7 +9,11 @@ import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { usePermission } from "@/hooks/usePermission";
 import { discardMessage, retryMessage } from "@/src/actions/messages";
+import { startOf } from "@/src/rules/text";
 import type { Message, MessageState } from "@/src/stores/messages";
+import { labelled } from "@/src/text/labelled";
+import { summaryOfMessage } from "@/src/text/messages";
+import { isolated } from "@/src/text/people";
 import { useInGroup } from "../group/sender-name";
 import { deliveryOf } from "./delivery";
 
@@ -45,9 +49,15 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 			: { label: t`Try again`, icon: RotateCw, onPress: () => retry(id) };
 	}
 
-	async function askToDelete({ id, state }: Message): Promise<void> {
+	async function askToDelete({
+		id,
+		state,
+		type,
+		body,
+	}: Message): Promise<void> {
+		const words = isolated(startOf(summaryOfMessage(type, body), 30));
 		const question = {
-			title: t`Delete this message?`,
+			title: t`Delete “${words}”?`,
 			message: AFTER_DELETING[state](),
 			action: t`Delete`,
 			danger: true,
@@ -58,8 +68,8 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 	function open(message: Message): void {
 		const delivery = message.mine ? deliveryOf(message, inGroup) : null;
 		openMenu({
-			title: delivery?.name ?? t`Message`,
-			message: delivery?.meaning,
+			title: startOf(summaryOfMessage(message.type, message.body), 80),
+			message: delivery ? labelled(delivery.name, delivery.meaning) : undefined,
 			items: [
 				remedyFor(message),
 				message.body !== "" && {

@@ -19,7 +19,6 @@ import { Column, Row } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useCooldown } from "@/hooks/useCooldown";
 import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
 import { useWatch } from "@/hooks/useWatch";
@@ -34,11 +33,6 @@ import { MessageField } from "./message-field";
 import { useChosenFile } from "./useChosenFile";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
-/**
- * How long Send stays before the microphone replaces it, so that a double tap
- * starts no recording.
- */
-const SEND_STAYS_MS = 400;
 
 function LengthCounter({ draft }: { draft: Draft }): ReactElement | null {
 	const text = useWatch(draft.text).trim();
@@ -73,7 +67,6 @@ export function Composer({
 		problem: textProblem,
 		clearProblem,
 	} = useTask<[serial: number], void>(draft.send, { inline: true });
-	const [justSent, noteSend] = useCooldown(SEND_STAYS_MS);
 	const choice = useChosenFile(conversationId);
 	const voice = useRecorder(VOICE_LIMIT, (clip) =>
 		phone.call(sendAttachment, conversationId, { ...clip, type: "voice" }),
@@ -88,7 +81,6 @@ export function Composer({
 
 	async function send(): Promise<void> {
 		choice.clearProblem();
-		noteSend();
 		const fileOnly = isBlank();
 		if (choice.file && (!(await choice.send()) || fileOnly)) return;
 		sends.current += 1;
@@ -143,7 +135,7 @@ export function Composer({
 					onWalkie={() => setWalkie(true)}
 				/>
 				<MessageField text={draft.text} onEdit={edit} onSend={send} />
-				{choice.file || justSent || !blank ? (
+				{choice.file || !blank ? (
 					<IconButton
 						icon={ArrowUp}
 						label={t`Send`}

@@ -25,7 +25,10 @@ export function DirectMenu({
 	onSendPosition(): Promise<void>;
 }): ReactElement {
 	const { id } = contact;
-	const { mute, erase } = useChatMenuItems(chat, goBack);
+	const { mute, erase } = useChatMenuItems(
+		{ ...chat, name: contact.name },
+		goBack,
+	);
 	const { block, unblock } = useBlocking();
 	const findItems = useFindMenuItems(contact, onSendPosition);
 

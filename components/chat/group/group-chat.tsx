@@ -72,7 +72,7 @@ function ChatIn({
 	const standing = useGroupStanding(group);
 	const open = standing === "active";
 	const { mute, erase } = useChatMenuItems(
-		chat,
+		{ ...chat, name: title },
 		hasEnded(group.state) ? goBack : undefined,
 	);
 	const leave = useLeaveGroup();
