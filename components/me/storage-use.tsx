@@ -1,4 +1,5 @@
 import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/button";
@@ -76,7 +77,10 @@ export function StorageUse(): ReactElement {
 			title={t`Storage`}
 			subtitle={t`${{ size: formatSize(total) }} on this phone`}
 		>
-			<Section label={t`Chats`} note={t`To delete one chat, use its menu.`}>
+			<Section
+				label={t`Chats`}
+				note={t`A file that waits is also counted under its kind. To delete one chat, use its menu.`}
+			>
 				{rowOf("photos")}
 				{rowOf("documents")}
 				{rowOf("audio")}
@@ -86,6 +90,13 @@ export function StorageUse(): ReactElement {
 						kinds.waiting.count > 0 ? formatSize(kinds.waiting.bytes) : t`None`
 					}
 				/>
+				{kinds.evidence.count > 0 && (
+					<ListRow
+						title={t`Evidence in reports`}
+						detail={t`${{ size: formatSize(kinds.evidence.bytes) }} · Goes when you delete its report`}
+						onPress={() => router.push("/me/reports")}
+					/>
+				)}
 				<ListRow
 					title={t`Texts, contacts and the rest`}
 					detail={formatSize(kinds.rest.bytes)}

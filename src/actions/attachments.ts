@@ -10,14 +10,20 @@ import {
 	VOICE_LIMIT,
 	WALKIE_LIMIT,
 } from "@/src/rules/attachments";
+import { type Geotag, inspectGeotag } from "@/src/rules/geotags";
 import type { Phone } from "@/src/services";
 import { stopAttachment } from "@/src/services/attachments";
+import { removeGeotag } from "@/src/services/attachments/geotags";
 import { askForRest } from "@/src/services/attachments/incoming";
 import {
 	composeMessage,
 	requireWritable,
 } from "@/src/services/messages/composing";
-import { importOwnFile, manifestOf } from "@/src/services/transfers/sending";
+import {
+	importOwnFile,
+	manifestOf,
+	type OwnFile,
+} from "@/src/services/transfers/sending";
 import {
 	type FileDescription,
 	getAttachment,
@@ -33,6 +39,8 @@ export interface ChosenFile extends Partial<Omit<FileDescription, "blur">> {
 	blur?: Uint8Array;
 	/** If given, a file that is too large is refused before it is copied. */
 	sizeBytes?: number;
+	/** Sends a document unchanged, even if it shows where it was made. */
+	keepPosition?: boolean;
 }
 
 function describe(chosen: ChosenFile): FileDescription {
@@ -62,6 +70,7 @@ async function requireSendable(
 	{ type, sizeBytes = 1 }: ChosenFile,
 ): Promise<void> {
 	const { kind } = await requireWritable(phone, tx, conversationId);
+	if (sizeBytes === 0) throw new Refusal("fileEmpty");
 	const refusal = sizeRefusal(type, sizeBytes, kind);
 	if (refusal) throw refusal;
 }
@@ -80,6 +89,24 @@ export async function checkAttachment(
 	if (lackingBytes > 0) throw new Refusal("notEnoughSpace", { lackingBytes });
 }
 
+/** Whether a picked document shows where it was made. One that cannot be read ahead of copying may. */
+export async function findGeotag(
+	{ platform }: Phone,
+	{ uri, mime }: ChosenFile,
+): Promise<Geotag> {
+	async function readStart(length: number): Promise<Uint8Array> {
+		const bytes = await platform.files.peek(uri, length);
+		if (bytes.length === 0) throw new Refusal("fileEmpty");
+		return bytes;
+	}
+	try {
+		return (await inspectGeotag(readStart, mime)).geotag;
+	} catch (error) {
+		if (error instanceof Refusal) throw error;
+		return "unremovable";
+	}
+}
+
 /** Resolves with the message's id once it and a copy of the file are on disk. */
 export async function sendAttachment(
 	phone: Phone,
@@ -88,7 +115,13 @@ export async function sendAttachment(
 ): Promise<string> {
 	await checkAttachment(phone, conversationId, chosen);
 	const description = describe(chosen);
-	return importOwnFile(phone, chosen.uri, async (tx, file) => {
+
+	async function clean(name: string): Promise<void> {
+		if (chosen.type === "document" && !chosen.keepPosition)
+			await removeGeotag(phone, name, chosen.mime);
+	}
+
+	async function compose(tx: Transaction, file: OwnFile): Promise<string> {
 		const manifest = manifestOf(file);
 		await requireSendable(phone, tx, conversationId, {
 			...chosen,
@@ -111,7 +144,9 @@ export async function sendAttachment(
 			(stored) => insertAttachment(tx, stored, file.id, description),
 		);
 		return message.id;
-	});
+	}
+
+	return importOwnFile(phone, chosen.uri, compose, clean);
 }
 
 /** Cancels a file that is being sent or received. The receiver erases the part that has arrived. */

@@ -1,10 +1,8 @@
 import type { Phone } from "@/src/services";
-import { eraseMessage } from "@/src/services/messages/erasing";
 import { erasePosts } from "@/src/services/posts";
 import { expireStrayPieces, listPosts } from "@/src/stores/posts";
 import {
 	type ClearableKind,
-	deleteSettledFiles,
 	listMessagesWithFiles,
 } from "@/src/stores/storage-use";
 
@@ -18,8 +16,7 @@ export function freeStorage(phone: Phone, kind: ClearableKind): Promise<void> {
 			await erasePosts(phone, tx, others);
 			return expireStrayPieces(tx);
 		}
-		await deleteSettledFiles(tx, kind);
-		for (const { id } of await listMessagesWithFiles(tx, kind))
-			await eraseMessage(phone, tx, id);
+		const messageIds = await listMessagesWithFiles(tx, kind);
+		await phone.backlog.start(tx, "delete file", messageIds);
 	});
 }

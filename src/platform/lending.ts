@@ -1,5 +1,5 @@
 import { shareAsync } from "expo-sharing";
-import { clearLent, lend } from "./phone/lent";
+import { clearLent, lend, mimeTypeOf } from "./phone/lent";
 import type { Files } from "./types";
 
 /** iOS goes by the extension. A fixed one also keeps a player from following a playlist to the internet. */
@@ -18,5 +18,7 @@ export async function openInAnotherApp(
 ): Promise<void> {
 	// The other app may read after its sheet has closed, so a copy stays until the next.
 	clearLent();
-	await shareAsync(await lend(files, fileId, safeName));
+	await shareAsync(await lend(files, fileId, safeName), {
+		mimeType: mimeTypeOf(safeName),
+	});
 }

@@ -68,6 +68,8 @@ export interface Files {
 	write(name: string, offset: number, bytes: Uint8Array): Promise<void>;
 	/** Copies in what a picker or recorder produced, without holding it in memory. */
 	adopt(uri: string, name: string): Promise<void>;
+	/** A copy of a picked file's first bytes, up to that length. */
+	peek(uri: string, length: number): Promise<Uint8Array>;
 	remove(name: string): Promise<void>;
 	list(): Promise<string[]>;
 	/** An address that image, audio and sharing libraries can open. Never stored. */

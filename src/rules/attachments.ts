@@ -24,7 +24,7 @@ const EXTENSION = /\.[a-z0-9]{1,10}$/i;
 // Direction marks could make "gpj.exe" read as "exe.jpg".
 const INVISIBLE =
 	/[\p{Cc}\p{Cs}\u061c\u200b\u200e\u200f\u2028-\u202e\u2060-\u2069\ufeff]/gu;
-const RESERVED = /[/\\:*?"<>|%#]/g;
+const RESERVED = /[/\\:*?"<>|]/g;
 
 /** Cleans a file name, so that it cannot disguise its extension and is valid on every file system. */
 export function safeFileName(given: string): string {

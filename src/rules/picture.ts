@@ -42,14 +42,17 @@ function chunk(name: string, ...parts: Uint8Array[]): Uint8Array {
 	);
 }
 
-function chunksOf(file: Uint8Array): Map<string, Uint8Array> {
-	const chunks = new Map<string, Uint8Array>();
+export function webpChunks(
+	file: Uint8Array,
+): [name: string, data: Uint8Array][] {
+	const chunks: [string, Uint8Array][] = [];
 	const view = createView(file);
 	for (let at = FILE_HEADER; at + CHUNK_HEADER <= file.length; ) {
 		const length = view.getUint32(at + 4, true);
 		const end = at + CHUNK_HEADER + length;
 		const name = String.fromCharCode(...file.subarray(at, at + 4));
-		if (end <= file.length) chunks.set(name, file.subarray(end - length, end));
+		if (end <= file.length)
+			chunks.push([name, file.subarray(end - length, end)]);
 		at = end + (length % 2);
 	}
 	return chunks;
@@ -81,7 +84,7 @@ function sizeOfLossless(pixels: Uint8Array): PictureSize | null {
 export function barePicture(
 	file: Uint8Array,
 ): (PictureSize & { bytes: Uint8Array }) | null {
-	const chunks = chunksOf(file);
+	const chunks = new Map(webpChunks(file));
 	const lossy = chunks.get("VP8 ");
 	const pixels = lossy ?? chunks.get("VP8L");
 	const size = pixels && (lossy ? sizeOfLossy : sizeOfLossless)(pixels);

@@ -10,6 +10,7 @@ import { explainDamagedKeys } from "./keys/damage";
 import { eraseExpiredKeys } from "./keys/pair";
 import { renewKeysOnMeeting } from "./keys/renewal";
 import { deleteClearedChats } from "./messages/clearing";
+import { eraseFilesInSteps } from "./messages/erasing";
 import { resendMessages } from "./messages/resending";
 import { retryInSteps } from "./messages/retrying";
 import { trackMessageStates } from "./messages/states";
@@ -43,6 +44,7 @@ export function startServices(parts: Omit<Core, "backlog">): Phone {
 	const core = { ...parts, backlog: createBacklog(parts) };
 	maintainMode(core);
 	deleteClearedChats(core);
+	eraseFilesInSteps(core);
 	keepDeadline(core, { table: "quota_uses" });
 	keepAgeCurrent(core);
 	trackMessageStates(core);

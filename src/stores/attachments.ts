@@ -137,10 +137,15 @@ export function updateAttachment(
 	return updateRow(tx, "attachments", id, change);
 }
 
-/** Deletes the attachments that no message or report refers to. Their files are then erased in the background. */
-export async function pruneAttachments(tx: Transaction): Promise<void> {
-	await tx.run(
-		`DELETE FROM attachments WHERE id NOT IN (SELECT id FROM evidence)
-		AND NOT EXISTS (SELECT 1 FROM messages WHERE messages.id = attachments.id)`,
-	);
+/**
+ * Deletes the attachments that no message or report refers to: all of them, or that of one
+ * message. Their files are then erased in the background.
+ */
+export async function pruneAttachments(
+	tx: Transaction,
+	messageId?: string,
+): Promise<void> {
+	const prune = `DELETE FROM attachments WHERE id NOT IN (SELECT id FROM evidence)
+		AND NOT EXISTS (SELECT 1 FROM messages WHERE messages.id = attachments.id)`;
+	await (messageId ? tx.run(`${prune} AND id = ?`, messageId) : tx.run(prune));
 }

@@ -3,6 +3,7 @@ import type { Reader, Transaction } from "./transaction";
 /** These names are stored, so renaming or removing one needs a migration. */
 export type BacklogTask =
 	| "apply mode"
+	| "delete file"
 	| "delete messages"
 	| "move messages"
 	| "remove old phone"

@@ -210,5 +210,5 @@ export async function deleteMessageRow(
 	id: string,
 ): Promise<void> {
 	await deleteRow(tx, "messages", id);
-	await pruneAttachments(tx);
+	await pruneAttachments(tx, id);
 }

@@ -1,6 +1,6 @@
-import { pruneAttachments } from "./attachments";
+import { MESH_FILE_LIMIT } from "@/src/rules/transfers";
 import { carriedUsage, outboxUsage, type Usage } from "./mesh/usage";
-import type { Reader, Transaction } from "./transaction";
+import type { Reader } from "./transaction";
 
 const FILE_TYPES = {
 	photos: "'photo'",
@@ -10,7 +10,7 @@ const FILE_TYPES = {
 
 type FileKind = keyof typeof FILE_TYPES;
 export type ClearableKind = FileKind | "posts" | "carried";
-export type StorageKind = ClearableKind | "waiting" | "rest";
+export type StorageKind = ClearableKind | "evidence" | "waiting" | "rest";
 
 const ON_DISK = "iif(transfers.authorId IS NULL, sizeBytes, bytesTransferred)";
 
@@ -43,9 +43,24 @@ export async function getStorageUse(
 			`length(CAST(text AS BLOB)) + coalesce(${ON_DISK}, 0)`,
 			"FROM posts LEFT JOIN transfers ON transfers.id = transferId WHERE source IS NOT NULL",
 		),
+		// A file that is still in its chat is counted there.
+		evidence: await measure(
+			db,
+			ON_DISK,
+			`FROM attachments JOIN transfers ON transfers.id = transferId
+			WHERE attachments.id IN (SELECT id FROM evidence)
+			AND NOT EXISTS (SELECT 1 FROM messages WHERE messages.id = attachments.id)`,
+		),
 		carried: await carriedUsage(db),
 		waiting: await outboxUsage(db),
 	};
+	// The outbox holds a small file's pieces, but only the message of a large one.
+	const awaitingWifi = await measure(
+		db,
+		"sizeBytes",
+		`FROM transfers WHERE status <> 'done' AND failure IS NULL
+		AND authorId IS NULL AND sizeBytes > ${MESH_FILE_LIMIT}`,
+	);
 	const files = await measure(db, ON_DISK, "FROM transfers");
 	const database = await measure(
 		db,
@@ -64,23 +79,24 @@ export async function getStorageUse(
 	);
 	return {
 		total,
-		kinds: { ...named, rest: { count: 0, bytes: Math.max(0, bytes) } },
+		kinds: {
+			...named,
+			waiting: {
+				count: named.waiting.count + awaitingWifi.count,
+				bytes: named.waiting.bytes + awaitingWifi.bytes,
+			},
+			rest: { count: 0, bytes: Math.max(0, bytes) },
+		},
 	};
 }
 
-export function listMessagesWithFiles(
+/** Files that are still on their way come first, then unread ones, which may have a notification. */
+export async function listMessagesWithFiles(
 	db: Reader,
 	kind: FileKind,
-): Promise<{ id: string }[]> {
-	return db.all(`SELECT messages.id ${chatFiles(kind)}`);
-}
-
-/** Files that have fully arrived can be deleted in bulk, as nothing of them is still being sent. */
-export async function deleteSettledFiles(
-	tx: Transaction,
-	kind: FileKind,
-): Promise<void> {
-	await tx.run(`DELETE FROM messages WHERE id IN (SELECT messages.id ${chatFiles(kind)}
-		AND status = 'done' AND state IN ('delivered', 'read'))`);
-	await pruneAttachments(tx);
+): Promise<string[]> {
+	const rows = await db.all<{ id: string }>(
+		`SELECT messages.id ${chatFiles(kind)} ORDER BY status = 'done', unread DESC`,
+	);
+	return rows.map(({ id }) => id);
 }

@@ -1,4 +1,4 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { formatSize } from "./format";
 
 interface Oversize {
@@ -24,6 +24,13 @@ export const attachmentRefusals = {
 	notEnoughSpace: ({ lackingBytes }: { lackingBytes: number }) =>
 		t`This phone needs ${{ size: formatSize(lackingBytes) }} more free space to send it.`,
 	fileEmpty: () => t`This file is empty.`,
+	tooManyFiles: ({ limit }: { limit: number }) =>
+		plural(limit, {
+			one: "You can send # file at a time. Send it, then add more.",
+			other: "You can send # files at a time. Send these, then add more.",
+		}),
+	positionUnremovable: () =>
+		t`This file may show where it was made, and the app can't remove that.`,
 	fileUnreadable: () => t`That file couldn't be read.`,
 	fileNotCopied: () =>
 		t`The file could not be copied. Check that it still exists and that this phone has free space.`,
@@ -40,3 +47,8 @@ export const attachmentRefusals = {
 	browserLacksWebP: () =>
 		t`This browser cannot make WebP pictures. To add a photo, open the demo in Chrome or Firefox on a computer.`,
 };
+
+/** The notification of a file that is too large for Bluetooth. */
+export function awaitsApprovalText(summary: string): string {
+	return t`Approve Wi-Fi to get it. ${summary}`;
+}

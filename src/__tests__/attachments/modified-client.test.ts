@@ -111,6 +111,7 @@ test.each([
 	["photo\u202egpj.exe", "photogpj.exe"],
 	["C:\\a\\b?.txt", "C__a_b_.txt"],
 	[`map.pdf${" ".repeat(90)}.apk`, "map.pdf.apk"],
+	["50% off #1.pdf", "50% off #1.pdf"],
 	["run.exe. ", "run.exe"],
 	["..", "File"],
 	[".profile", "File.profile"],

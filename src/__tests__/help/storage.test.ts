@@ -1,12 +1,21 @@
 import { chatOf, idOf, meet } from "@/sim/people";
 import { setFindAllowed } from "@/src/actions/contacts";
 import { setRinging, startSearch } from "@/src/actions/find";
+import { discardMessage } from "@/src/actions/messages";
+import { fileReport } from "@/src/actions/reports";
 import { raiseSos } from "@/src/actions/sos";
 import { freeStorage } from "@/src/actions/storage";
 import { HOUR, MINUTE } from "@/src/lib/durations";
+import { listWrittenBy } from "@/src/stores/reports";
 import { getStorageUse } from "@/src/stores/storage-use";
-import { sendFile } from "../attachments/files";
-import { read, recordAir, say, verifiedPair } from "../support/scene";
+import { lastMessage, sendFile } from "../attachments/files";
+import {
+	contactOf,
+	read,
+	recordAir,
+	say,
+	verifiedPair,
+} from "../support/scene";
 import { isOnDisk, post, postsOn, sosOn, talk } from "./square";
 
 async function wellUsed() {
@@ -60,6 +69,70 @@ test("storage is counted by kind, and freeing one kind leaves the others", async
 	]);
 	expect([await postsOn(b), b.device.disk.files.size]).toEqual([["my own"], 0]);
 	expect(await sosOn(b)).toHaveLength(1);
+});
+
+const DOCUMENT = { type: "document", name: "diary.pdf" };
+const kindsOn = async (who) => (await read(who, getStorageUse)).kinds;
+
+test("a large file counts as waiting, and evidence has a row of its own", async () => {
+	const { world, a, b } = await verifiedPair();
+	await sendFile(a, b, 200_000, DOCUMENT);
+	await sendFile(b, a, 900_000, DOCUMENT);
+	await world.run(2 * MINUTE);
+	expect((await kindsOn(b)).waiting).toEqual({ count: 1, bytes: 900_000 });
+
+	const evidence = await read(b, listWrittenBy, idOf(a), 1);
+	await fileReport(
+		b.phone,
+		await contactOf(b, a),
+		{ kind: "other", note: "Rude" },
+		evidence,
+	);
+	await freeStorage(b.phone, "documents");
+	await world.settle();
+	expect(await kindsOn(b)).toMatchObject({
+		documents: { bytes: 0 },
+		waiting: { bytes: 0 },
+		evidence: { count: 1, bytes: 200_000 },
+	});
+});
+
+test("a notification goes with its document or text", async () => {
+	const { world, a, b } = await verifiedPair();
+	for (const [send, remove] of [
+		[
+			() => sendFile(a, b, 100, DOCUMENT),
+			() => freeStorage(b.phone, "documents"),
+		],
+		[
+			() => say(a, b, "a secret"),
+			async () => discardMessage(b.phone, (await lastMessage(b, a)).id),
+		],
+	]) {
+		await send();
+		await world.settle();
+		expect(b.device.notices.size).toBe(1);
+		await remove();
+		expect(b.device.notices.size).toBe(0);
+	}
+});
+
+test("deleting many files stops the unsent one first, and goes on after a kill", async () => {
+	const { world, a, b } = await verifiedPair();
+	for (let count = 0; count < 60; count++) await sendFile(a, b, 10, DOCUMENT);
+	await world.run(2 * MINUTE);
+	world.part(a, b);
+	await world.run(2 * MINUTE);
+	const { id } = await sendFile(a, b, 10, DOCUMENT);
+	const freeing = freeStorage(a.phone, "documents");
+	const left = await chatOf(a, b);
+	await freeing;
+	a.device.kill();
+	expect(left.length).toBeGreaterThan(0);
+	expect(left.map((message) => message.id)).not.toContain(id);
+	await a.restart();
+	await world.settle();
+	expect([await chatOf(a, b), a.device.disk.files.size]).toEqual([[], 0]);
 });
 
 test("erasing leaves no key, history, file, notification, ring or advert", async () => {

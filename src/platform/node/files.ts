@@ -23,6 +23,10 @@ export function openFiles({ disk, read, write }: DiskAccess): Files {
 		return file;
 	}
 
+	function picked(uri: string): Uint8Array {
+		return disk.outside.get(uri) ?? existing(uri.replace(SCHEME, ""));
+	}
+
 	function store(name: string, file: Uint8Array): void {
 		disk.freeBytes -= file.length - (files.get(name)?.length ?? 0);
 		files.set(name, file);
@@ -42,9 +46,11 @@ export function openFiles({ disk, read, write }: DiskAccess): Files {
 			}, length - before.length);
 		},
 		async adopt(uri, name) {
-			const source = disk.outside.get(uri) ?? existing(uri.replace(SCHEME, ""));
+			const source = picked(uri);
 			await write(() => store(name, new Uint8Array(source)), source.length);
 		},
+		peek: (uri, length) =>
+			read(() => new Uint8Array(picked(uri).subarray(0, length))),
 		remove: (name) =>
 			write(() => {
 				store(name, EMPTY);

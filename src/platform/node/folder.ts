@@ -38,6 +38,8 @@ export function openFolder(folder: string): Files {
 					throw new Error("The disk is full");
 			}),
 		adopt: async (uri, name) => fs.copyFileSync(new URL(uri), pathOf(name)),
+		peek: async (uri, length) =>
+			fs.readFileSync(new URL(uri)).subarray(0, length),
 		remove: async (name) => fs.rmSync(pathOf(name), { force: true }),
 		list: async () => fs.readdirSync(folder),
 		uri: async (name) => pathToFileURL(pathOf(name)).href,

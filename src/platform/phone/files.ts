@@ -45,6 +45,11 @@ export const files: Files = {
 	async adopt(uri, name) {
 		await new File(uri).copy(fileNamed(name), { overwrite: true });
 	},
+	async peek(uri, length) {
+		return withHandle(new File(uri), FileMode.ReadOnly, 0, (handle) =>
+			handle.readBytes(length),
+		);
+	},
 	async remove(name) {
 		const file = fileNamed(name);
 		if (file.exists) file.delete();

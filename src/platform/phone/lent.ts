@@ -6,7 +6,15 @@ const FOLDER = "lent";
 export function lentFile(fileId: string, name: string): File {
 	const folder = new Directory(Paths.cache, FOLDER, fileId);
 	folder.create({ intermediates: true, idempotent: true });
-	return new File(folder, name);
+	// Expo leaves these unescaped, and Android then refuses the address.
+	return new File(
+		Paths.join(folder, name).replace(/[[\]^]/g, encodeURIComponent),
+	);
+}
+
+/** Goes by the extension alone, as Android's own guess fails on a name with # in it. */
+export function mimeTypeOf(name: string): string {
+	return new File(Paths.cache, `file${Paths.extname(name)}`).type || "*/*";
 }
 
 /** The address of a copy in the cache, under a name that other code will make sense of. */

@@ -4,7 +4,11 @@ import type { Core } from "@/src/services/core";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { getAttachment, listUnfinished } from "@/src/stores/attachments";
 import { setDraft, unlistConversation } from "@/src/stores/conversations";
-import { deleteMessageRow, listStillSending } from "@/src/stores/messages";
+import {
+	deleteMessageRow,
+	getMessage,
+	listStillSending,
+} from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 import { deleteMessagesOf } from "./clearing";
 import { withdrawMessage } from "./states";
@@ -14,10 +18,24 @@ export async function eraseMessage(
 	tx: Transaction,
 	messageId: string,
 ): Promise<void> {
+	const message = await getMessage(tx, messageId);
+	// The chat's notification may quote this message.
+	if (message && !message.mine)
+		withdrawChatNotice(core, tx, message.conversationId);
 	const attachment = await getAttachment(tx, messageId);
 	if (attachment) await stopAttachment(core, tx, attachment);
 	await withdrawMessage(core, tx, messageId);
 	await deleteMessageRow(tx, messageId);
+}
+
+export function eraseFilesInSteps(core: Core): void {
+	core.backlog.define("delete file", {
+		perStep: 20,
+		handle(tx, messageId) {
+			tx.afterCommit(core.storage.scrub);
+			return eraseMessage(core, tx, messageId);
+		},
+	});
 }
 
 export async function eraseConversation(

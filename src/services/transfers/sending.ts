@@ -13,20 +13,21 @@ import { insertTransfer, type Transfer } from "@/src/stores/transfers";
 import { Refusal } from "@/src/text/refusal";
 import type { Core } from "../core";
 
-type OwnFile = Pick<Transfer, "id" | "sizeBytes" | "sha256">;
+export type OwnFile = Pick<Transfer, "id" | "sizeBytes" | "sha256">;
 
 export function manifestOf({ sizeBytes, sha256 }: OwnFile): Manifest {
 	return { sizeBytes, sha256: hexToBytes(sha256) };
 }
 
 /**
- * Copies in what a picker or recorder produced, then runs the transaction in which `hold`
- * writes the row that refers to it. If anything fails, the copy is removed.
+ * Copies in what a picker or recorder produced, lets `rewrite` change the copy, then runs the
+ * transaction in which `hold` writes the row that refers to it. If anything fails, the copy is removed.
  */
 export async function importOwnFile<Result>(
 	core: Core,
 	uri: string,
 	hold: (tx: Transaction, file: OwnFile) => Promise<Result>,
+	rewrite?: (name: string) => Promise<void>,
 ): Promise<Result> {
 	const { files } = core.platform;
 	const id = randomId(core.crypto);
@@ -34,6 +35,7 @@ export async function importOwnFile<Result>(
 		await files.adopt(uri, id).catch(() => {
 			throw new Refusal("fileNotCopied");
 		});
+		await rewrite?.(id);
 		const sizeBytes = await files.size(id);
 		if (!sizeBytes) throw new Refusal("fileEmpty");
 		const file = { id, sizeBytes, sha256: await files.sha256(id) };

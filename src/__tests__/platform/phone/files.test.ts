@@ -82,6 +82,7 @@ test("a large file and a picked one are flushed once, by the time their hash is 
 	for (const offset of [300_000, 300_010])
 		await files.write("large", offset, patterned(10));
 	cache.set("picked", patterned(5));
+	expect(await files.peek("picked", 16)).toEqual(patterned(5));
 	await files.adopt("picked", "own");
 	expect(await files.sha256("large")).toBe("hash of 300020");
 	expect(await files.sha256("own")).toBe("hash of 5");

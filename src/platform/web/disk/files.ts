@@ -68,6 +68,10 @@ export function filesIn(folder: Promise<FileSystemDirectoryHandle>): Files {
 				source.stream().pipeTo(await file.createWritable()),
 			);
 		},
+		async peek(uri, length) {
+			const source = await (await fetch(uri)).blob();
+			return new Uint8Array(await source.slice(0, length).arrayBuffer());
+		},
 		remove: (name) =>
 			changing(name, async () => (await folder).removeEntry(name)),
 		list: () => inTurn(async () => Array.fromAsync((await folder).keys())),
