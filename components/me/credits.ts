@@ -21,7 +21,7 @@ export function listCredits(): { label: string; credits: Credit[] }[] {
 	// untranslated: the names of works, authors and licences
 	const assets = [
 		{
-			work: t`EFF long word list`,
+			work: t`EFF long word list, shortened`,
 			terms: "Electronic Frontier Foundation · CC BY",
 		},
 		{

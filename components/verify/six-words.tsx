@@ -1,13 +1,14 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Column, Row } from "@/components/ui/layout";
+import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { usePhone } from "@/hooks/usePhone";
 import { wordsWith } from "@/src/actions/verification";
-import { SIZE } from "@/theme";
+import { numberOfWord } from "@/src/api/introduction";
+import { SIZE, SPACE } from "@/theme";
 
 /** One under the other, so that two people read them in the same order. */
 export function SixWords({
@@ -15,25 +16,26 @@ export function SixWords({
 }: {
 	words: readonly string[];
 }): ReactElement {
-	const numbered = words.map((word, index) => ({ word, place: index + 1 }));
+	const rows = words.map((word, place) => ({ word, place }));
 	return (
 		<Card style={styles.card}>
-			<Column gap="xs" role="list" aria-label={t`Six words`}>
-				{numbered.map(({ word, place }) => (
+			<View role="list" aria-label={t`Six words`} style={styles.list}>
+				{rows.map(({ word, place }) => (
 					<Row
 						key={place}
-						gap="lg"
+						wrap
 						role="listitem"
 						accessible
 						accessibilityLanguage="en"
+						style={styles.row}
 					>
-						<Text ink="muted" style={styles.place}>
-							{place}
+						<Text variant="title">{word}</Text>
+						<Text ink="muted" style={styles.number}>
+							{numberOfWord(word)}
 						</Text>
-						<Text variant="heading">{word}</Text>
 					</Row>
 				))}
-			</Column>
+			</View>
 		</Card>
 	);
 }
@@ -84,7 +86,9 @@ export function MatchButtons({
 }
 
 const styles = StyleSheet.create({
-	card: { minHeight: 260, alignItems: "center" },
-	place: { fontVariant: ["tabular-nums"] },
-	answer: { minHeight: SIZE.control },
+	card: { minHeight: 212, alignItems: "center", paddingVertical: SPACE.lg },
+	list: { minWidth: 220, maxWidth: "100%" },
+	row: { justifyContent: "space-between", columnGap: SPACE.lg, rowGap: 0 },
+	number: { fontVariant: ["tabular-nums"] },
+	answer: { minHeight: SIZE.control, paddingHorizontal: SPACE.sm },
 });

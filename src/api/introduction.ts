@@ -1,3 +1,4 @@
+export { numberOfWord } from "@/src/protocol/six-words";
 export {
 	type Comparison,
 	INTRODUCTION_LIFETIME,

@@ -1,3 +1,5 @@
+import { LEFT_OUT_WORDS } from "@/src/protocol/left-out-words";
+import { numberOfWord, WORDS } from "@/src/protocol/six-words";
 import {
 	readPersonalCode,
 	sixWords,
@@ -8,14 +10,25 @@ import { openWorld } from "../support/scene";
 const [LOWER, HIGHER] = ["01", "02"].map((byte) => byte.repeat(32));
 
 // Worked out from docs/keys.md with Python's hashlib, apart from this code.
-const WORDS = "cartel platter suffering cartoon implode laurel";
+const PAIR = "algorithm overfeed divinity iciness stipend upwind";
 const CODE =
 	"NEARBYCHAT:1:AEAQCAIBAEAQCAIBAEAQCAIBAEAQCAIBAEAQCAIBAEAQCAIBAEA5ISOJUR4SAN4Q";
 
 test("the six words match their fixed vector, from either side", async () => {
 	const { sha256 } = (await openWorld().addPhone("A")).phone.platform;
-	expect((await sixWords(sha256, LOWER, HIGHER)).join(" ")).toBe(WORDS);
-	expect((await sixWords(sha256, HIGHER, LOWER)).join(" ")).toBe(WORDS);
+	expect((await sixWords(sha256, LOWER, HIGHER)).join(" ")).toBe(PAIR);
+	expect((await sixWords(sha256, HIGHER, LOWER)).join(" ")).toBe(PAIR);
+});
+
+test("the word list is the EFF's 7,776 less those left out, and each word has a number of its own", () => {
+	expect([WORDS.length, LEFT_OUT_WORDS.size]).toEqual([7281, 7776 - 7281]);
+	for (const word of ["imbecile", "defile"]) expect(WORDS).not.toContain(word);
+	expect(["abacus", "algorithm", "upwind", "zoom"].map(numberOfWord)).toEqual([
+		"0001",
+		"0114",
+		"7415",
+		"7776",
+	]);
 });
 
 test("the QR code matches its fixed vector", async () => {
