@@ -1,5 +1,5 @@
 import { createView, utf8ToBytes } from "@noble/ciphers/utils.js";
-import { buf as crc32 } from "crc-32";
+import crc32 from "crc-32";
 import { hasTextAt, textOf } from "./bytes";
 import { scrubXmp, wipeNote } from "./text-tags";
 import { scrubTiff } from "./tiff";
@@ -37,7 +37,7 @@ export function scrubPng(file: Uint8Array): boolean {
 		name = textOf(chunk.subarray(0, 4));
 		if (!KEPT.test(name)) {
 			found = scrubChunk(name, chunk) || found;
-			view.setInt32(end, crc32(chunk));
+			view.setInt32(end, crc32.buf(chunk));
 		}
 		at = end + 4;
 	}
