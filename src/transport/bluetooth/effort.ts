@@ -36,7 +36,7 @@ export function usualRate(
 }
 
 /** With fewer, a phone dials without waiting, and others make room for it. */
-export function enoughLinks({ conditions }: BluetoothHost): number {
+function enoughLinks({ conditions }: BluetoothHost): number {
 	return ENOUGH_LINKS[conditions.get()?.saving ? "saving" : "usual"];
 }
 

@@ -6,7 +6,7 @@ import {
 	MAX_LINKS,
 	type PeerId,
 } from "@/src/transport/types";
-import { enoughLinks } from "./effort";
+import { shortfallOf } from "./effort";
 import { hintOf } from "./gatt";
 import { type Greeting, HandshakeStep, Need } from "./link-control";
 import { leastWanted, nextTurn, placesFor, type Seat } from "./room";
@@ -63,7 +63,8 @@ export function createRoster(
 
 	function ownNeed(): Need {
 		if (owner.preferences().searching) return Need.searching;
-		return admitted().length < enoughLinks(host) ? Need.lonely : Need.ordinary;
+		const { lacking } = shortfallOf(host, admitted());
+		return lacking > 0 ? Need.lonely : Need.ordinary;
 	}
 
 	function turnAt({ hadTurn }: Candidate, need: Need): number {
