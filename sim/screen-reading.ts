@@ -47,10 +47,12 @@ import { listFeed } from "@/src/stores/posts";
 import { getContactCard } from "@/src/stores/profile";
 import { listMutedAuthors } from "@/src/stores/public-area";
 import { listEvidence, listReports, listWrittenBy } from "@/src/stores/reports";
+import { isAcceptOnItsWay } from "@/src/stores/sent-accepts";
 import { countEmergencies, listSos } from "@/src/stores/sos";
 import { getStorageUse } from "@/src/stores/storage-use";
 import { getTransfer } from "@/src/stores/transfers";
 import { countUndelivered, getWaitingSince } from "@/src/stores/undelivered";
+import { isInvitedToVerify } from "@/src/stores/verify-invitations";
 import type { Query, QueryArgument } from "@/src/stores/view";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
 import { getWifiChoice } from "@/src/stores/wifi";
@@ -135,7 +137,9 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 			getContact,
 			getLastPointId,
 			getSearch,
+			isAcceptOnItsWay,
 			isBlocked,
+			isInvitedToVerify,
 			listContactsAmong,
 			listGroupsWith,
 		]);

@@ -1,5 +1,6 @@
 import { requireNickname } from "@/src/rules/nickname";
 import type { Phone } from "@/src/services";
+import { endRevocation } from "@/src/services/lifted-blocks";
 import { eraseConversation } from "@/src/services/messages/erasing";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { applyRecognitionChange, endConsent } from "@/src/services/recognition";
@@ -10,6 +11,7 @@ import { withdrawWaves } from "@/src/services/waves/sending";
 import { insertBlock, liftBlock } from "@/src/stores/blocks";
 import {
 	deleteContact,
+	getContact,
 	type Person,
 	updateContact,
 } from "@/src/stores/contacts";
@@ -34,12 +36,15 @@ export function setRevoked(
 	revoked: boolean,
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
+		if ((await getContact(tx, contactId))?.revoked === revoked) return;
 		// Revoking also withdraws Find, and restoring recognition does not allow it again.
-		await updateContact(
-			tx,
-			contactId,
-			revoked ? { revoked, findAllowed: false } : { revoked },
-		);
+		await (revoked
+			? updateContact(tx, contactId, {
+					revoked,
+					revokedAt: phone.lifetime.now(),
+					findAllowed: false,
+				})
+			: endRevocation(phone, tx, contactId));
 		await discardWaveFrom(phone, tx, contactId);
 		await applyRecognitionChange(phone, tx, contactId);
 	});
@@ -67,6 +72,7 @@ export function removeContact(phone: Phone, contactId: string): Promise<void> {
 		await endConsent(phone, tx, contactId);
 		await withdrawWaves(phone, tx, contactId);
 		await eraseConversation(phone, tx, contactId);
+		await endRevocation(phone, tx, contactId);
 		await deleteContact(tx, contactId);
 		tx.afterCommit(phone.storage.scrub);
 	});

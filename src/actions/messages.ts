@@ -78,7 +78,7 @@ export function markRead(
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const seen = await clearUnread(tx, conversationId, messageIds);
-		withdrawChatNotice(phone, tx, conversationId);
+		withdrawChatNotice(phone, tx, conversationId, "chat");
 		await sendReadReceipts(phone, tx, conversationId, seen);
 	});
 }

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from "@/src/lib/watchable";
 import {
 	readPersonalCode,
 	sixWords,
@@ -25,6 +26,17 @@ export function verificationCode(phone: Phone): string {
 		id: phone.me.get().id,
 		invitation: null,
 	});
+}
+
+/** Invites the contact to open Verify too, whenever they are in range, until the returned function is called. */
+export function openVerify(
+	{ verifying }: Phone,
+	contactId: string,
+): Unsubscribe {
+	verifying.set(contactId);
+	return () => {
+		if (verifying.get() === contactId) verifying.set(null);
+	};
 }
 
 export function confirmWords(phone: Phone, contactId: string): Promise<void> {

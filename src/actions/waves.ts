@@ -3,7 +3,8 @@ import { obstacleToWaves } from "@/src/rules/recognition";
 import { MAX_SENT_WAVES, WAIT_AFTER_IGNORE } from "@/src/rules/waves";
 import type { Phone } from "@/src/services";
 import { requireNormalMode } from "@/src/services/standing";
-import { answerWave, discardWaveFrom } from "@/src/services/waves/inbox";
+import { answerWave } from "@/src/services/waves/accepting";
+import { discardWaveFrom } from "@/src/services/waves/inbox";
 import { prepareWave, transmitWave } from "@/src/services/waves/sending";
 import { isBlocked } from "@/src/stores/blocks";
 import { getContact } from "@/src/stores/contacts";
@@ -22,6 +23,14 @@ async function requireRoomToWave(phone: Phone, db: Reader): Promise<void> {
 		throw new Refusal("tooManyWaves", { limit: MAX_SENT_WAVES });
 }
 
+/** A wave would give them the user's nickname, and their Accept would be refused. */
+async function requireNoObstacle(db: Reader, personId: string): Promise<void> {
+	if (await isBlocked(db, personId))
+		throw new Refusal("unrecognised", { recognition: "blocked" });
+	const obstacle = obstacleToWaves(await getContact(db, personId));
+	if (obstacle) throw new Refusal("unrecognised", { recognition: obstacle });
+}
+
 /** Waves at a card in Nearby. */
 export function waveAt(phone: Phone, discoveryId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
@@ -37,6 +46,8 @@ export function waveAt(phone: Phone, discoveryId: string): Promise<void> {
 			)
 		)
 			throw new Refusal("aliasCopied");
+		for (const personId of await phone.knownPhones.ownersOf(tx, target))
+			await requireNoObstacle(tx, personId);
 		const wave = await prepareWave(phone, tx, {
 			discoveryId,
 			personId: null,
@@ -66,10 +77,7 @@ async function accept(
 export function requestConsent(phone: Phone, personId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await requireRoomToWave(phone, tx);
-		if (await isBlocked(tx, personId))
-			throw new Refusal("unrecognised", { recognition: "blocked" });
-		const obstacle = obstacleToWaves(await getContact(tx, personId));
-		if (obstacle) throw new Refusal("unrecognised", { recognition: obstacle });
+		await requireNoObstacle(tx, personId);
 		const theirs = (await listWaves(tx)).find(
 			(waiting) => waiting.authorId === personId,
 		);

@@ -17,6 +17,7 @@ import { isMember } from "@/src/stores/members";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Admitted, PayloadHandler } from "./handler";
 import { HANDLERS } from "./handlers";
+import { sealedTo } from "./sealed-to";
 
 interface Opened extends Pick<Admitted, "authorId" | "signature"> {
 	body: Uint8Array;
@@ -106,6 +107,9 @@ export async function admit(
 	const opened = open(phone, arrival, handler.type.signed, contact);
 	if (!opened) return false;
 	const { body, authorId, signature } = opened;
+	const sealedByNeighbour = source === "sealed" && arrival.hops === 1;
+	if (authorId && sealedByNeighbour && sealedTo(phone, arrival) === "waveKey")
+		phone.knownPhones.note(authorId, arrival.link);
 	if (
 		!contact &&
 		authorId &&

@@ -1,5 +1,6 @@
 import { equalBytes } from "@noble/ciphers/utils.js";
 import { channelOf } from "@/src/protocol/channels";
+import type { PayloadFields } from "@/src/protocol/payload";
 import {
 	keyInUsePayload,
 	renewalAnswerPayload,
@@ -8,6 +9,7 @@ import {
 import type { Phone } from "@/src/services";
 import {
 	addPairKey,
+	MAX_KEYS_PER_PAIR,
 	makePairSecret,
 	type SealedSecret,
 	takePairSecret,
@@ -17,15 +19,15 @@ import { listKeysOf, updateKey } from "@/src/stores/channel-keys";
 import type { Transaction } from "@/src/stores/transaction";
 import { fromContact, type PayloadHandler } from "./handler";
 
-// Daily renewal leaves five at most; more is a contact trying to fill the table.
-const MAX_KEYS_PER_PAIR = 12;
-
 /** The new key is stored before the answer is sent, but is not used for sending until the contact has used it. */
 async function answerOffer(
 	phone: Phone,
 	tx: Transaction,
 	contactId: string,
-	offeredKey: Uint8Array,
+	{
+		throwAwayKey: offeredKey,
+		highestRank,
+	}: PayloadFields<typeof renewalOfferPayload>,
 ): Promise<SealedSecret | null> {
 	const keys = await listKeysOf(tx, channelOf("contact", contactId));
 	const answered = keys.find(
@@ -35,7 +37,7 @@ async function answerOffer(
 		return { rank: answered.rank, sealedSecret: answered.sealedAnswer };
 	const secret =
 		keys.length < MAX_KEYS_PER_PAIR
-			? await makePairSecret(phone, tx, contactId, offeredKey)
+			? await makePairSecret(phone, tx, contactId, offeredKey, highestRank ?? 0)
 			: null;
 	if (!secret) return null;
 	await updateKey(
@@ -49,13 +51,15 @@ async function answerOffer(
 export const keyRenewalHandlers: PayloadHandler[] = [
 	fromContact(
 		renewalOfferPayload,
-		async (phone, tx, { throwAwayKey }, { contact }) => {
-			const answer = await answerOffer(phone, tx, contact.id, throwAwayKey);
+		async (phone, tx, offer, { contact, arrival: { origin } }) => {
+			// Their phone is sure to hold the key that the offer came under.
+			const keyId = origin.kind === "channel" ? origin.key.id : undefined;
+			const answer = await answerOffer(phone, tx, contact.id, offer);
 			if (answer)
 				await sendPayload(
 					phone,
 					tx,
-					toContact(contact.id),
+					toContact(contact.id, keyId),
 					renewalAnswerPayload.make(answer),
 					DIRECTLY,
 				);

@@ -13,7 +13,6 @@ import type { Phone } from "@/src/services";
 import { recordMessage } from "@/src/services/conversations/history";
 import { notifyOfChat } from "@/src/services/notices";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
-import { wasBlockedAt } from "@/src/stores/blocks";
 import { type Person, updateContact } from "@/src/stores/contacts";
 import {
 	type Conversation,
@@ -95,7 +94,16 @@ export async function receiveMessage(
 	const reading = conversation && readContent(payload, from, conversation);
 	if (!reading) return false;
 	const sentAt = phone.lifetime.now() - ageOf(from.arrival, PATIENTLY.lifetime);
-	if (await wasBlockedAt(tx, senderId, sentAt)) return false;
+	const name = `${conversationId}/${sequence}/${payload.waited}`;
+	if (
+		await phone.liftedBlocks.refuses(tx, {
+			senderId,
+			name,
+			sentAt,
+			arrival: from.arrival,
+		})
+	)
+		return false;
 	const writtenAt = sentAt - payload.waited * SECOND;
 	const position = reachablePosition(conversation, payload.position);
 	const clock = witnessPosition(conversation, position, writtenAt);

@@ -6,7 +6,6 @@ import {
 } from "@/src/rules/moments";
 import { MOMENT_TOPIC, storeMoment } from "@/src/services/moments";
 import { ageOf } from "@/src/services/sending";
-import { wasBlockedAt } from "@/src/stores/blocks";
 import { countMomentsBy } from "@/src/stores/moments";
 import { markSeen, wasSeen } from "@/src/stores/seen-runs";
 import { fromContact, type PayloadHandler } from "./handler";
@@ -22,7 +21,12 @@ export const momentHandlers: readonly PayloadHandler[] = [
 				ageOf(arrival, MOMENT_LASTS - MOMENT_TRAVEL_TIME);
 			if (
 				(await countMomentsBy(tx, authorId)) >= MOMENTS_PER_AUTHOR ||
-				(await wasBlockedAt(tx, authorId, sentAt))
+				(await phone.liftedBlocks.refuses(tx, {
+					senderId: authorId,
+					name: `${MOMENT_TOPIC}/${sequence}`,
+					sentAt,
+					arrival,
+				}))
 			)
 				return false;
 			await markSeen(tx, MOMENT_TOPIC, authorId, sequence);

@@ -4,6 +4,7 @@ import {
 	waveIdOf,
 	wavePayload,
 } from "@/src/protocol/payloads/consent";
+import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
 import {
 	MAX_REMEMBERED_WAVES,
 	MAX_WAITING_WAVES,
@@ -18,13 +19,10 @@ import { notify, notifyOfChat } from "@/src/services/notices";
 import { avatarOfWaver } from "@/src/services/profile/cards";
 import { ageOf } from "@/src/services/sending";
 import { recognisedContact, requireContact } from "@/src/services/standing";
-import {
-	answerWave,
-	discardWaveFrom,
-	waveNoticeId,
-} from "@/src/services/waves/inbox";
+import { answerWave } from "@/src/services/waves/accepting";
+import { discardWaveFrom, waveNoticeId } from "@/src/services/waves/inbox";
 import { secretsOfWave, transmitWave } from "@/src/services/waves/sending";
-import { getContact } from "@/src/stores/contacts";
+import { getContact, updateContact } from "@/src/stores/contacts";
 import type { Transaction } from "@/src/stores/transaction";
 import {
 	deleteSentWave,
@@ -164,9 +162,14 @@ export const waveHandlers: PayloadHandler[] = [
 			if (wave.crossed && !(await recognisedContact(phone, tx, authorId)))
 				return false;
 			await deleteSentWave(tx, wave.id);
+			// An Accept lasts as long as its sender's side of the chat.
+			const age = ageOf(arrival, RECOGNITION_WINDOW);
 			// Consent was completed when both waved, so this only adds the key and does not restart the 24 hours.
 			if (wave.crossed) {
 				await addPairKey(phone, tx, authorId, secret, "held");
+				await updateContact(tx, authorId, {
+					lastIncomingAt: phone.lifetime.now() - age,
+				});
 				return true;
 			}
 			await completeConsent(phone, tx, {
@@ -175,7 +178,7 @@ export const waveHandlers: PayloadHandler[] = [
 				secret,
 				keyState: "held",
 				inPerson: false,
-				age: ageOf(arrival, WAVE_LIFETIME),
+				age,
 			});
 			await announceChat(phone, tx, authorId);
 			return true;

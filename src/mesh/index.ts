@@ -49,6 +49,7 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 		cancel: outbox.cancel,
 		finish: outbox.finish,
 		neighbours: relay.neighbourhood.neighbours,
+		hintsAt: relay.neighbourhood.hintsAt,
 		mismatches: relay.neighbourhood.mismatches,
 		discoveryId: context.rotation.discoveryId,
 		clearCarried: removeAllCarried,

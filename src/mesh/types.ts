@@ -36,7 +36,7 @@ export interface ChannelKey {
 export type Audience =
 	/**
 	 * `via` is a link worth trying first when the channel proves none.
-	 * `pinnedKey` is the id of a shared key to seal under, in place of the newest.
+	 * `pinnedKey` is the id of a key to seal under, in place of the newest.
 	 */
 	| { kind: "channel"; channel: Channel; via?: PeerId; pinnedKey?: number }
 	/** Sealed to a wave key or an identity, with no tag and never a receipt. */
@@ -167,6 +167,8 @@ export interface Mesh {
 	disconnect(...channels: Channel[]): void;
 	/** Links that have said hello. Changes on every rotation, card and proof. */
 	neighbours: Watchable<readonly Neighbour[]>;
+	/** Whether a neighbour has hinted at this inbound key, which need not be live. Rarely true by chance. Nothing is sent. */
+	hintsAt(link: PeerId, key: Uint8Array): boolean;
 	mismatches: Watchable<readonly Mismatch[]>;
 	discoveryId: Watchable<Uint8Array>;
 	/** Wins and keeps a link to the channel's other end, and reports its signal. */

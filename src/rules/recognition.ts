@@ -1,6 +1,17 @@
-import { DAY } from "@/src/lib/durations";
+import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 
 export const RECOGNITION_WINDOW = DAY;
+/** How long before the window's end the user is reminded. */
+export const REMINDER_LEAD = 2 * HOUR;
+
+export const VERIFY_INVITATION_LASTS = 5 * MINUTE;
+export const VERIFY_NOTICE_QUOTA = { within: HOUR, perSource: 2 };
+
+/**
+ * Why a chat ended by itself. `quiet`: the user wrote nothing for 24 hours. `protected`: those ran out in
+ * protected mode. `unanswered`: the user's Accept was never confirmed. `damaged`: its key was unreadable.
+ */
+export type EndReason = "quiet" | "protected" | "unanswered" | "damaged";
 
 export interface RecognitionFacts {
 	verified: boolean;

@@ -1,6 +1,10 @@
 import { DAY, HOUR } from "@/src/lib/durations";
 
 export const WAVE_LIFETIME = DAY;
+/** How long after a wave's end its Accept may still be on its way. */
+export const LATE_ACCEPT_TIME = 2 * DAY;
+/** The waver listens a little longer than that, as the two phones do not count from the same instant. */
+export const LATE_LISTENING_TIME = LATE_ACCEPT_TIME + HOUR;
 export const WAIT_AFTER_IGNORE = HOUR;
 
 export const MAX_WAITING_WAVES = 48;

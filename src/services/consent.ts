@@ -12,6 +12,7 @@ import type { Transaction } from "@/src/stores/transaction";
 import { addEvent } from "./conversations/history";
 import type { Core } from "./core";
 import { addPairKey, type PairSecret } from "./keys/pair";
+import { endRevocation } from "./lifted-blocks";
 
 interface Consent {
 	id: string;
@@ -40,7 +41,8 @@ export async function completeConsent(
 		...startClock(now),
 	});
 	if (known) {
-		await updateContact(tx, id, { ...windows, lapsed: false, revoked: false });
+		await endRevocation(core, tx, id);
+		await updateContact(tx, id, { ...windows, lapsed: false, endReason: null });
 		await noteNickname(core, tx, known, nickname);
 	} else {
 		await insertContact(tx, {

@@ -1,6 +1,7 @@
-import type { Watchable } from "@/src/lib/watchable";
+import type { Watchable, Writable } from "@/src/lib/watchable";
 import { keepAgeCurrent } from "./age";
 import { createBacklog } from "./backlog";
+import { keepChatWindows } from "./chat-windows";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { type Find, startFind } from "./find";
@@ -8,7 +9,9 @@ import { maintainGroups } from "./groups";
 import { type Introducer, startIntroductions } from "./introduction";
 import { explainDamagedKeys } from "./keys/damage";
 import { eraseExpiredKeys } from "./keys/pair";
-import { renewKeysOnMeeting } from "./keys/renewal";
+import { renewDoubtedKeys, renewKeysOnMeeting } from "./keys/renewal";
+import { followKnownPhones, type KnownPhones } from "./known-phones";
+import { keepLiftedBlocks, type LiftedBlocks } from "./lifted-blocks";
 import { deleteClearedChats } from "./messages/clearing";
 import { eraseFilesInSteps } from "./messages/erasing";
 import { resendMessages } from "./messages/resending";
@@ -18,16 +21,18 @@ import { maintainMode } from "./mode";
 import { maintainMoments } from "./moments";
 import { type NearbyPhone, watchNearby } from "./nearby";
 import { finishPhoneChanges } from "./new-phone";
+import { clearNoticesOfOpenChat } from "./notices";
 import { resendOwnPosts } from "./own-posts";
 import { maintainPosts } from "./posts";
 import { keepProfile, type ProfileKeeper } from "./profile";
 import { followHiddenCards } from "./profile/cards";
-import { keepRecognitionWindows } from "./recognition";
 import { startResending } from "./resending";
 import { maintainOthersSos } from "./sos/others";
 import { maintainOwnSos } from "./sos/own";
 import { maintainTransfers } from "./transfers/upkeep";
 import { shareTrust } from "./trust";
+import { inviteWhileVerifying } from "./verify-invitations";
+import { deliverAccepts } from "./waves/accepting";
 import { maintainWaveInbox } from "./waves/inbox";
 import { trackSentWaves } from "./waves/sending";
 import { startWifi, type Wifi } from "./wifi";
@@ -35,6 +40,10 @@ import { startWifi, type Wifi } from "./wifi";
 /** One running phone: what actions and inbound handlers are given. */
 export interface Phone extends Core, Introducer {
 	nearby: Watchable<readonly NearbyPhone[]>;
+	knownPhones: KnownPhones;
+	liftedBlocks: LiftedBlocks;
+	/** The contact for whom Verify is open. */
+	verifying: Writable<string | null>;
 	find: Find;
 	wifi: Wifi;
 	profile: ProfileKeeper;
@@ -51,13 +60,16 @@ export function startServices(parts: Omit<Core, "backlog">): Phone {
 	resendMessages(core);
 	retryInSteps(core);
 	finishPhoneChanges(core);
-	keepRecognitionWindows(core);
+	keepChatWindows(core);
+	clearNoticesOfOpenChat(core);
 	eraseExpiredKeys(core);
 	explainDamagedKeys(core);
 	renewKeysOnMeeting(core);
+	renewDoubtedKeys(core);
 	shareTrust(core);
 	trackSentWaves(core);
 	maintainWaveInbox(core);
+	deliverAccepts(core);
 	maintainGroups(core);
 	maintainTransfers(core);
 	maintainPosts(core);
@@ -71,6 +83,9 @@ export function startServices(parts: Omit<Core, "backlog">): Phone {
 	return {
 		...core,
 		nearby,
+		knownPhones: followKnownPhones(core, nearby),
+		liftedBlocks: keepLiftedBlocks(core),
+		verifying: inviteWhileVerifying(core),
 		wifi: startWifi(core, nearby),
 		find: startFind(core),
 		profile: keepProfile(core),

@@ -18,31 +18,49 @@ export function withdrawNotice(
 	tx.afterCommit(() => platform.notifications.dismiss(id));
 }
 
-function chatNoticeId(conversationId: string): string {
-	return `chat-${conversationId}`;
-}
+/** What a chat's notification is about: a new message or chat, failed messages, its coming end, or an invitation to verify. */
+const CHAT_TOPICS = ["chat", "failed", "ending", "verify"] as const;
+type ChatTopic = (typeof CHAT_TOPICS)[number];
 
-/** Each conversation has at most one notification, and gets none while the user is looking at it. */
+/** A conversation has at most one notification on each topic, and gets none while the user is looking at it. */
 export function notifyOfChat(
 	core: Core,
 	tx: Transaction,
 	conversationId: string,
-	content: Pick<Notice, "title" | "body" | "avatar">,
+	content: Pick<Notice, "title" | "body" | "avatar"> & { route?: string },
+	topic: ChatTopic = "chat",
 ): void {
 	if (core.platform.foreground.get() && core.onScreen.get() === conversationId)
 		return;
 	notify(core, tx, {
-		...content,
-		id: chatNoticeId(conversationId),
-		kind: "message",
 		route: `/chat/${conversationId}`,
+		...content,
+		id: `${topic}-${conversationId}`,
+		kind: "message",
 	});
 }
 
+/** Without a topic, withdraws all of the chat's notifications. */
 export function withdrawChatNotice(
 	core: Core,
 	tx: Transaction,
 	conversationId: string,
+	topic?: ChatTopic,
 ): void {
-	withdrawNotice(core, tx, chatNoticeId(conversationId));
+	for (const each of topic ? [topic] : CHAT_TOPICS)
+		withdrawNotice(core, tx, `${each}-${conversationId}`);
+}
+
+/** Clears a chat's notifications when it is opened, or the app returns to it. */
+export function clearNoticesOfOpenChat(core: Core): void {
+	const { onScreen, platform, storage } = core;
+	function clear(): void {
+		const id = onScreen.get();
+		if (id && platform.foreground.get())
+			storage.background("chat opened", async (tx) =>
+				withdrawChatNotice(core, tx, id),
+			);
+	}
+	core.onStop(onScreen.watch(clear));
+	core.onStop(platform.foreground.watch(clear));
 }

@@ -1,9 +1,8 @@
 import { channelOf } from "@/src/protocol/channels";
-import { RECOGNITION_WINDOW } from "@/src/rules/recognition";
-import { oldestOpenWindow, updateContact } from "@/src/stores/contacts";
+import type { EndReason } from "@/src/rules/recognition";
+import { updateContact } from "@/src/stores/contacts";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "./core";
-import { keepDeadline } from "./deadlines";
 import { giveUpOn } from "./sending";
 import { recognisedContact } from "./standing";
 
@@ -33,28 +32,14 @@ export async function announceRecognition(
 	await core.hooks.recognitionEnded.run(tx, contactId);
 }
 
-/** Erases the pair's keys, so that only new consent brings the chat back. */
+/** Erases the pair's keys, so that only new consent brings the chat back. Give a reason unless the user asked for it. */
 export async function endConsent(
 	core: Core,
 	tx: Transaction,
 	contactId: string,
+	endReason: EndReason | null = null,
 ): Promise<void> {
-	await updateContact(tx, contactId, { lapsed: true });
+	await updateContact(tx, contactId, { lapsed: true, endReason });
 	await core.keyring.remove(tx, channelOf("contact", contactId));
 	await applyRecognitionChange(core, tx, contactId);
-}
-
-export function keepRecognitionWindows(core: Core): void {
-	keepDeadline(core, { table: "lifted_blocks" });
-	keepDeadline(core, {
-		table: "contacts",
-		async next(db) {
-			const oldest = await oldestOpenWindow(db);
-			return oldest ? oldest.lastOutgoingAt + RECOGNITION_WINDOW : null;
-		},
-		async due(tx) {
-			const oldest = await oldestOpenWindow(tx);
-			if (oldest) await endConsent(core, tx, oldest.id);
-		},
-	});
 }

@@ -36,8 +36,13 @@ export const DIRECTLY: Delivery = {
 	confirm: false,
 };
 
-export function toContact(contactId: string): Audience {
-	return { kind: "channel", channel: channelOf("contact", contactId) };
+/** `pinnedKey` is the id of a key to seal under, in place of the pair's newest. */
+export function toContact(contactId: string, pinnedKey?: number): Audience {
+	return {
+		kind: "channel",
+		channel: channelOf("contact", contactId),
+		pinnedKey,
+	};
 }
 
 function addresseeOf(

@@ -1,4 +1,4 @@
-import type { Person } from "./contacts";
+import { type Person, updateContact } from "./contacts";
 import { deleteRow, hasRow, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
@@ -34,17 +34,35 @@ export async function liftBlock(
 	await deleteRow(tx, "blocks", id);
 }
 
-export function wasBlockedAt(
+/** The same for a revoked contact, whose recognition is restored. */
+export async function liftRevocation(
+	tx: Transaction,
+	id: string,
+	liftedAt: number,
+	expiresAt: number,
+): Promise<void> {
+	await tx.run(
+		"INSERT INTO lifted_blocks SELECT id, revokedAt, ?, ? FROM contacts WHERE id = ? AND revoked",
+		liftedAt,
+		expiresAt,
+		id,
+	);
+	await updateContact(tx, id, { revoked: false });
+}
+
+/** Whether a lifted block or revocation was in force at any time from `from` to `to`. */
+export function wasBlockedBetween(
 	db: Reader,
 	id: string,
-	at: number,
+	from: number,
+	to: number,
 ): Promise<boolean> {
 	return hasRow(
 		db,
 		"SELECT 1 FROM lifted_blocks WHERE id = ? AND blockedAt <= ? AND liftedAt > ?",
 		id,
-		at,
-		at,
+		to,
+		from,
 	);
 }
 

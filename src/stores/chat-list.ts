@@ -11,6 +11,8 @@ export interface ChatSummary
 	/** Null for a group. */
 	avatar: number | null;
 	verified: boolean;
+	/** Why no messages pass in a direct chat, the mode aside; null if they do. */
+	closed: "blocked" | "revoked" | "mismatched" | "lapsed" | null;
 	unread: number;
 	draft: string | null;
 	/** The last message; all null in an empty chat. */
@@ -31,6 +33,8 @@ const NAME = "coalesce(c.title, p.label, p.nickname)";
 
 const SUMMARIES = `
 	SELECT c.id, c.kind, c.muted, ${NAME} AS name, p.avatar, p.verifiedOn IS NOT NULL AS verified,
+		CASE WHEN p.id IN (SELECT id FROM blocks) THEN 'blocked' WHEN p.revoked THEN 'revoked'
+			WHEN p.mismatched THEN 'mismatched' WHEN p.lapsed THEN 'lapsed' END AS closed,
 		(SELECT count(*) FROM messages WHERE conversationId = c.id AND unread = 1 AND ${notCleared()}) AS unread,
 		d.text AS draft, m.type AS lastType, m.body AS lastBody, m.sentOn AS lastSentOn,
 		CASE WHEN m.mine THEN m.state END AS lastState

@@ -1,6 +1,6 @@
 import type { SqlValue } from "@/src/platform/types";
 import type { PhoneOwner } from "@/src/rules/new-phone";
-import type { RecognitionFacts } from "@/src/rules/recognition";
+import type { EndReason, RecognitionFacts } from "@/src/rules/recognition";
 import { withName } from "@/src/rules/search";
 import {
 	deleteRow,
@@ -28,6 +28,10 @@ export interface Contact extends Person, RecognitionFacts, PhoneOwner {
 	findAllowedByThem: boolean;
 	/** When they last renewed their recognition of the user, as far as this phone knows. */
 	lastIncomingAt: number;
+	endReason: EndReason | null;
+	revokedAt: number;
+	/** The `lastOutgoingAt` of the last window whose reminder came due. */
+	remindedFor: number | null;
 }
 
 type ContactChange = Partial<
@@ -111,6 +115,7 @@ export async function searchContacts(
 const KINDS_OF_CONTACT = {
 	verified: "verifiedOn IS NOT NULL",
 	unverified: WINDOW_OPEN,
+	blockedOrRevoked: "revoked OR id IN (SELECT id FROM blocks)",
 };
 
 /** Those the user last wrote to come first. Unverified contacts whose recognition has lapsed are left out. */
@@ -158,10 +163,16 @@ export function deleteContact(tx: Transaction, id: string): Promise<void> {
 	return deleteRow(tx, "contacts", id);
 }
 
-export async function oldestOpenWindow(
+/** The unverified contact whose reminder or end comes next. Both times count from the user's last message. */
+export function nextWindowStep(
 	db: Reader,
-): Promise<Pick<Contact, "id" | "lastOutgoingAt"> | undefined> {
+	remindAfter: number,
+	endAfter: number,
+): Promise<{ id: string; dueAt: number } | undefined> {
 	return db.get(
-		`SELECT id, lastOutgoingAt FROM contacts WHERE ${WINDOW_OPEN} ORDER BY lastOutgoingAt LIMIT 1`,
+		`SELECT id, lastOutgoingAt + iif(remindedFor IS lastOutgoingAt, ?, ?) AS dueAt
+		FROM contacts WHERE ${WINDOW_OPEN} ORDER BY dueAt LIMIT 1`,
+		endAfter,
+		remindAfter,
 	);
 }

@@ -5,6 +5,7 @@ import { pruneAttachments } from "./attachments";
 import { notCleared } from "./cleared-chats";
 import {
 	deleteRow,
+	hasRow,
 	insertRow,
 	type Stored,
 	updateRow,
@@ -174,6 +175,23 @@ export async function listLatelyRead(
 		)
 		.map(({ sequence }) => sequence)
 		.sort((a, b) => a - b);
+}
+
+const RECENT_MESSAGES = 20;
+
+/** Whether one of the chat's last messages, events aside, was written at or after `since`. */
+export function hasMessageSince(
+	db: Reader,
+	conversationId: string,
+	since: number,
+): Promise<boolean> {
+	return hasRow(
+		db,
+		`SELECT 1 FROM (SELECT writtenAt FROM messages WHERE conversationId = ? AND type <> 'event' AND ${notCleared()}
+		ORDER BY position DESC LIMIT ${RECENT_MESSAGES}) WHERE writtenAt >= ?`,
+		conversationId,
+		since,
+	);
 }
 
 export function listQueued(db: Reader): Promise<Pick<Message, "id">[]> {

@@ -1,4 +1,5 @@
 import {
+	deleteExpired,
 	deleteRow,
 	hasRow,
 	insertRow,
@@ -116,12 +117,33 @@ export function isWaverIgnored(
 	);
 }
 
-/** Newest first. */
+/** Those less than a day old, newest first. */
 export async function listSentWaves(db: Reader): Promise<SentWave[]> {
 	const rows = await db.all<Stored<SentWave>>(
-		"SELECT id, discoveryId, personId, sentAt, handedOver, crossed FROM sent_waves ORDER BY rowid DESC",
+		"SELECT id, discoveryId, personId, sentAt, handedOver, crossed FROM sent_waves WHERE overdue = 0 ORDER BY rowid DESC",
 	);
 	return rows.map((row) => withFlags(row, "handedOver", "crossed"));
+}
+
+/** Every wave that can still be answered. */
+export function listAnswerableWaves(
+	db: Reader,
+): Promise<Pick<SentWaveRow, "id" | "personId">[]> {
+	return db.all("SELECT id, personId FROM sent_waves");
+}
+
+/** A wave whose time is up becomes overdue, and is kept for `listening` more only to open a late Accept. */
+export async function ageSentWaves(
+	tx: Transaction,
+	now: number,
+	listening: number,
+): Promise<void> {
+	await tx.run(
+		"UPDATE sent_waves SET overdue = 1, expiresAt = expiresAt + ? WHERE overdue = 0 AND expiresAt <= ?",
+		listening,
+		now,
+	);
+	await deleteExpired(tx, "sent_waves", now);
 }
 
 export function getSentWave(
@@ -137,7 +159,7 @@ export function latestWaveSentTo(
 	target: string,
 ): Promise<SentWaveRow | undefined> {
 	return db.get(
-		"SELECT * FROM sent_waves WHERE ? IN (discoveryId, personId) AND crossed = 0 ORDER BY rowid DESC LIMIT 1",
+		"SELECT * FROM sent_waves WHERE ? IN (discoveryId, personId) AND crossed = 0 AND overdue = 0 ORDER BY rowid DESC LIMIT 1",
 		target,
 	);
 }

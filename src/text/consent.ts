@@ -74,3 +74,23 @@ export function strangerWavedNotice(nickname: string): NoticeText {
 		body: t`They call themselves ${{ name: isolated(nickname) }}.`,
 	};
 }
+
+export function chatEndingNotice(
+	contact: NamedPerson,
+	{ canWrite }: { canWrite: boolean },
+): NoticeText {
+	const name = nameInNotice(contact);
+	return {
+		title: t`A chat ends soon`,
+		body: canWrite
+			? t`To stay in touch with ${name}, write to them or verify them in person.`
+			: t`To stay in touch with ${name}, verify them in person.`,
+	};
+}
+
+export function verifyInvitationNotice(contact: NamedPerson): NoticeText {
+	return {
+		title: t`Verify each other?`,
+		body: t`${{ name: nameInNotice(contact) }} opened Verify. If you are together, open it too.`,
+	};
+}

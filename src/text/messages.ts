@@ -1,6 +1,7 @@
 import { plural, t } from "@lingui/core/macro";
 import { eventText } from "./events";
 import { labelled } from "./labelled";
+import type { NoticeText } from "./notifications";
 
 export const messageRefusals = {
 	textBlank: () => t`Write something first.`,
@@ -28,4 +29,15 @@ export function summaryOfMessage(type: string, body: string): string {
 	if (type === "unknown") return t`Update the app to see this message`;
 	const typeName = TYPE_NAMES[type];
 	return typeName ? labelled(typeName(), body) : body;
+}
+
+/** `name` is a contact's or a group's, already isolated. */
+export function undeliveredNotice(count: number, name: string): NoticeText {
+	return {
+		title: plural(count, {
+			one: "# message wasn't delivered",
+			other: "# messages weren't delivered",
+		}),
+		body: t`Open your chat with ${name} to see what to do.`,
+	};
 }

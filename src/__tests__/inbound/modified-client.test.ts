@@ -27,7 +27,7 @@ import { completeConsent } from "@/src/services/consent";
 import { openIntroductionChannel } from "@/src/services/introduction";
 import { makePairSecret } from "@/src/services/keys/pair";
 import { toContact } from "@/src/services/sending";
-import { answerWave } from "@/src/services/waves/inbox";
+import { answerWave } from "@/src/services/waves/accepting";
 import { getWave, listWaves } from "@/src/stores/waves";
 import {
 	expectIgnored,

@@ -28,6 +28,7 @@ export interface Neighbourhood {
 	links(): Link[];
 	link(id: PeerId | null | undefined): Link | undefined;
 	proving(channel: Channel): Link[];
+	hintsAt(link: PeerId, key: Uint8Array): boolean;
 	greet(link: Link): void;
 	/** Ignores all but hello, presence, hints and proofs. */
 	hear(link: Link, message: LinkMessage): void;
@@ -106,6 +107,8 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 		link: (id) => (id ? ready.get(id) : undefined),
 		proving: (channel) =>
 			links().filter((link) => link.channels.includes(channel)),
+		hintsAt: (id, key) =>
+			links().some((link) => link.id === id && recognition.hintsAt(link, key)),
 		greet(link) {
 			void link.say({
 				type: "hello",

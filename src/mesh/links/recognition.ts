@@ -15,6 +15,7 @@ interface Recognition {
 	hear(link: Link, kind: ListKind, proofs: Proofs): void;
 	/** Reads the neighbour's last lists again, now that keys have come or gone. */
 	review(link: Link, added: readonly ChannelKey[]): void;
+	hintsAt(link: Link, key: Uint8Array): boolean;
 }
 
 interface Heard
@@ -70,6 +71,7 @@ export function createRecognition(
 
 	return {
 		review,
+		hintsAt: (link, key) => heardOn(link).hints?.(key) ?? false,
 		prove(link) {
 			list(link, "hints", keyIndex.proving());
 			answerHints(link);

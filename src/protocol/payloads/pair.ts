@@ -13,6 +13,8 @@ export const trustPayload = definePayload(5, "unsigned", {
 
 export const renewalOfferPayload = definePayload(6, "signed", {
 	throwAwayKey: keyField,
+	/** The highest rank that the sender has known. The new key must rank above it. */
+	highestRank: sealedSecretFields.rank.nullable(),
 });
 
 export const renewalAnswerPayload = definePayload(
@@ -23,3 +25,8 @@ export const renewalAnswerPayload = definePayload(
 
 /** Says nothing but that its sender now uses the key that it came under. */
 export const keyInUsePayload = definePayload(8, "unsigned", {});
+
+/** The sender has opened Verify for the recipient, or has left it. */
+export const verifyInvitationPayload = definePayload(11, "unsigned", {
+	open: z.boolean(),
+});

@@ -17,6 +17,7 @@ import {
 	messageRef,
 	sendToConversation,
 } from "@/src/services/conversations/channel";
+import { announceFailure } from "@/src/services/conversations/failures";
 import type { LiveKey } from "@/src/services/keys/keyring";
 import { type Attachment, updateAttachment } from "@/src/stores/attachments";
 import { getGroupRow } from "@/src/stores/groups";
@@ -181,6 +182,7 @@ export async function afterSending(
 	if (!failure && groupRank !== null) return;
 	await withdrawPieces(core, tx, attachment);
 	await advanceMessage(tx, id, failure ? "failed" : "delivered", failure);
+	if (failure) await announceFailure(core, tx, id);
 	if (failure) await core.mesh.cancel(tx, { ref: messageRef(id) });
 	if (failure === "withdrawn") await sendFileOffer(core, tx, attachment, true);
 }

@@ -19,7 +19,7 @@ async function giveUpKey(
 	const replaced = keys.some((key) => key.rank > rank);
 	if (replaced || (kind !== "contact" && kind !== "group")) return;
 	const chatId = subjectOfChannel(channel);
-	if (kind === "contact") await endConsent(core, tx, chatId);
+	if (kind === "contact") await endConsent(core, tx, chatId, "damaged");
 	await addEvent(
 		core,
 		tx,

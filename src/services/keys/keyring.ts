@@ -22,6 +22,7 @@ import {
 } from "@/src/stores/channel-keys";
 import {
 	createBatchedEffect,
+	type Reader,
 	type Transaction,
 } from "@/src/stores/transaction";
 
@@ -48,6 +49,8 @@ export interface Keyring {
 	/** The keys most recently found to be undecryptable. They are left out of `live`. */
 	damaged: Watchable<readonly KeyRow[]>;
 	liveKeysOf(channel: Channel): readonly LiveKey[];
+	/** A channel's keys, even while it is closed. */
+	storedKeysOf(db: Reader, channel: Channel): Promise<ChannelKey[]>;
 	add(tx: Transaction, key: NewKey): Promise<number>;
 	remove(tx: Transaction, channel: Channel): Promise<void>;
 	/** Reloads `live`. Call it when a channel's keys change, or it opens or closes. Without a channel, it reloads all. */
@@ -143,6 +146,11 @@ export function createKeyring(
 		live,
 		damaged,
 		liveKeysOf: (channel) => byChannel.get(channel) ?? [],
+		storedKeysOf: async (db, channel) =>
+			(await listKeysOf(db, channel)).flatMap((row) => {
+				const secrets = tryUnwrap(row.wrapped);
+				return secrets ? toLive(row, secrets) : [];
+			}),
 		async add(
 			tx,
 			{

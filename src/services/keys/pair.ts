@@ -15,10 +15,14 @@ import {
 	listChannelsExpiring,
 	noteRank,
 	retireKeysBelow,
+	stopExpectingKeys,
 	updateKey,
 } from "@/src/stores/channel-keys";
 import { deleteExpired } from "@/src/stores/rows";
 import type { Reader, Transaction } from "@/src/stores/transaction";
+
+/** Daily renewal leaves five at most; more is a contact trying to fill the table. */
+export const MAX_KEYS_PER_PAIR = 12;
 
 export interface SealedSecret {
 	rank: number;
@@ -36,11 +40,13 @@ export async function makePairSecret(
 	db: Reader,
 	contactId: string,
 	throwAwayKey: Uint8Array,
+	theirHighestRank = 0,
 ): Promise<PairSecret | null> {
 	const secret = crypto.random(KEY_BYTES);
 	const sealedSecret = crypto.seal(secret, throwAwayKey);
 	// One end takes the even ranks and the other the odd, so two secrets made at once never tie.
-	const lowest = (await highestRank(db, contactId)) + 1;
+	const lowest =
+		Math.max(await highestRank(db, contactId), theirHighestRank) + 1;
 	const rank = lowest + ((lowest + Number(me.get().id < contactId)) % 2);
 	return sealedSecret && { rank, sealedSecret, secret, role: "maker" };
 }
@@ -62,6 +68,9 @@ export async function addPairKey(
 	state: KeyState,
 ): Promise<number> {
 	await noteRank(tx, contactId, rank);
+	// The key in an earlier Accept may rank higher, but their phone may never get it.
+	if (state !== "offered")
+		await stopExpectingKeys(tx, channelOf("contact", contactId));
 	return core.keyring.add(tx, {
 		kind: "contact",
 		subject: contactId,

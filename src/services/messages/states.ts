@@ -9,6 +9,7 @@ import {
 	MESSAGE_TOPIC,
 	messageRef,
 } from "@/src/services/conversations/channel";
+import { announceFailure } from "@/src/services/conversations/failures";
 import type { Core } from "@/src/services/core";
 import { onProgress } from "@/src/services/sending";
 import { endTransfer } from "@/src/services/transfers/outcome";
@@ -57,6 +58,7 @@ export async function failMessage(
 ): Promise<void> {
 	await withdrawMessage(core, tx, messageId);
 	await advanceMessage(tx, messageId, "failed", failure);
+	await announceFailure(core, tx, messageId);
 	const attachment = await getAttachment(tx, messageId);
 	if (attachment && !attachment.failure)
 		await endTransfer(core, tx, attachment.transferId, "expired");

@@ -2,7 +2,7 @@ import { hexToBytes } from "@noble/ciphers/utils.js";
 import { channelOf } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { waveIdOf, wavePayload } from "@/src/protocol/payloads/consent";
-import { WAVE_LIFETIME } from "@/src/rules/waves";
+import { LATE_LISTENING_TIME, WAVE_LIFETIME } from "@/src/rules/waves";
 import type { Core } from "@/src/services/core";
 import { keepDeadline } from "@/src/services/deadlines";
 import { onResend } from "@/src/services/resending";
@@ -15,10 +15,11 @@ import {
 } from "@/src/services/sending";
 import type { Transaction } from "@/src/stores/transaction";
 import {
+	ageSentWaves,
 	deleteSentWave,
 	getSentWave,
 	insertSentWave,
-	listSentWaves,
+	listAnswerableWaves,
 	markWaveHandedOver,
 	type SentWaveRow,
 } from "@/src/stores/waves";
@@ -96,7 +97,7 @@ export async function prepareWave(
 		subject: wave.id,
 		secret: secrets.replySecret,
 		role: "maker",
-		expiresAt: wave.expiresAt,
+		expiresAt: wave.expiresAt + LATE_LISTENING_TIME,
 	});
 	return wave;
 }
@@ -107,7 +108,7 @@ export async function withdrawWaves(
 	tx: Transaction,
 	personId?: string,
 ): Promise<void> {
-	for (const wave of await listSentWaves(tx)) {
+	for (const wave of await listAnswerableWaves(tx)) {
 		if (personId && wave.personId !== personId) continue;
 		await deleteSentWave(tx, wave.id);
 		await core.keyring.remove(tx, channelOf("reply", wave.id));
@@ -116,7 +117,10 @@ export async function withdrawWaves(
 }
 
 export function trackSentWaves(core: Core): void {
-	keepDeadline(core, { table: "sent_waves" });
+	keepDeadline(core, {
+		table: "sent_waves",
+		due: (tx, now) => ageSentWaves(tx, now, LATE_LISTENING_TIME),
+	});
 	onProgress(
 		core,
 		TOPIC,
