@@ -13,7 +13,7 @@ import { setFindAllowed } from "@/src/actions/contacts";
 import { startSearch } from "@/src/actions/find";
 import { markRead, retryMessage, sendText } from "@/src/actions/messages";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
-import { hashesOn, sendFile } from "../../attachments/files";
+import { hashesOn, sendFile, untilPartly } from "../../attachments/files";
 
 let world: PhoneWorld;
 beforeEach(() => {
@@ -193,6 +193,37 @@ test("field case 6: over Bluetooth, texts written while it is off arrive once, t
 		);
 	}
 	expect(await bodies(ben, ana)).toEqual(sent);
+});
+
+test("field case 8: a suspended iPhone keeps a text for half an hour, and hands it on from its pocket", async () => {
+	const [ana, ben] = await friends(ANDROID, ANDROID);
+	const relay = await pocketed("Relay", IPHONE);
+	world.part(ana, ben);
+	await write(ana, ben, "Carried");
+	for (const person of [ana, ben]) person.lock();
+	world.link(ana, relay);
+	await world.run(MINUTE);
+	world.part(ana, relay);
+	await world.run(30 * MINUTE);
+	expect(relay.stack.processor.running()).toBe(false);
+	world.link(relay, ben);
+	await world.run(45 * SECOND);
+	expect(await bodies(ben, ana)).toEqual(["Carried"]);
+});
+
+test("field case 13: between pockets, a photo survives lost frames and a disconnection", async () => {
+	const dropped = 0.05;
+	const [ana, ben] = await friends({ dropped }, { ...IPHONE, dropped });
+	const { hash } = await sendFile(ana, ben, 90_000);
+	for (const person of [ana, ben]) person.lock();
+	await untilPartly(world, ben);
+	world.part(ana, ben);
+	await world.run(2 * MINUTE);
+	expect(await states(ana, ben)).not.toContain("delivered");
+	world.link(ana, ben);
+	await world.run(MINUTE);
+	expect(hashesOn(ben)).toContain(hash);
+	expect(await states(ana, ben)).toEqual(["delivered"]);
 });
 
 async function pocketed(name: string, make = ANDROID) {
