@@ -24,6 +24,7 @@ import {
 import {
 	getSearch,
 	isFindAllowedToAnyone,
+	listEarlyGrants,
 	listRunningSearches,
 	listRunningSeekers,
 } from "@/src/stores/find";
@@ -34,6 +35,7 @@ import {
 } from "@/src/stores/groups";
 import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { LIVE_END, readWindow } from "@/src/stores/history-window";
+import { getLastInRange } from "@/src/stores/last-in-range";
 import { listPastAndPresent } from "@/src/stores/members";
 import { carriedUsage, outboxUsage } from "@/src/stores/mesh/usage";
 import {
@@ -80,6 +82,7 @@ const WITHOUT_ARGUMENTS: Query<[], unknown>[] = [
 	listGroupInvitations,
 	listHiddenCards,
 	listMutedAuthors,
+	listEarlyGrants,
 	listRunningSearches,
 	listRunningSeekers,
 	listSentWaves,
@@ -137,6 +140,7 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 			getContact,
 			getLastPointId,
 			getSearch,
+			getLastInRange,
 			isAcceptOnItsWay,
 			isBlocked,
 			isInvitedToVerify,

@@ -2,7 +2,12 @@ import { sendAttachment } from "@/src/actions/attachments";
 import { requestPhoto, setCardHidden } from "@/src/actions/cards";
 import { blockPerson, setFindAllowed, setLabel } from "@/src/actions/contacts";
 import { openDraft } from "@/src/actions/draft";
-import { endSearch, setRinging, startSearch } from "@/src/actions/find";
+import {
+	answerSeeker,
+	endSearch,
+	setRinging,
+	startSearch,
+} from "@/src/actions/find";
 import { createGroup, joinGroup } from "@/src/actions/groups";
 import { showInvitation } from "@/src/actions/introduction";
 import { markRead, sendText } from "@/src/actions/messages";
@@ -120,6 +125,8 @@ export async function tourFeatures(world: World): Promise<Cast> {
 	await sendText(acquaintance.phone, idOf(user), "Something rude");
 	await startSearch(friend.phone, idOf(user));
 	await world.run(SETTLING);
+	await answerSeeker(phone, idOf(friend));
+	await world.run(SECOND);
 	await endSearch(friend.phone, idOf(user));
 
 	const evidence = await phone.storage.transact((db) =>

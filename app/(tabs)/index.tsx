@@ -3,6 +3,7 @@ import { type ReactElement, useDeferredValue, useState } from "react";
 import { ConversationList } from "@/components/chats/conversation-list";
 import { NewGroupButton } from "@/components/chats/groups-entry";
 import { SearchResults } from "@/components/chats/search-results";
+import { FindChanges } from "@/components/find/find-changes";
 import { UnfindableWarning } from "@/components/find/unfindable-warning";
 import {
 	MomentsButton,
@@ -36,6 +37,7 @@ export default function ChatsTab(): ReactElement {
 					/>
 					<RadioBanner />
 					<UnfindableWarning />
+					<FindChanges />
 					<NewMomentsStrip />
 				</>
 			}

@@ -1,11 +1,13 @@
 import { t } from "@lingui/core/macro";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { type ReactElement, useCallback } from "react";
 import { IdleSearch } from "@/components/find/idle-search";
 import { RunningSearch } from "@/components/find/running-search";
 import { MissingPerson } from "@/components/people/missing-person";
 import { Screen } from "@/components/ui/screen";
+import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
+import { lookAtSearch } from "@/src/actions/find";
 import { getContact } from "@/src/stores/contacts";
 import { getSearch } from "@/src/stores/find";
 import { getLastPointId } from "@/src/stores/points";
@@ -16,6 +18,8 @@ export default function FindRoute(): ReactElement {
 	const contact = useQuery(getContact, id);
 	const search = useQuery(getSearch, id);
 	const pointId = useQuery(getLastPointId, id);
+	const { call } = usePhone();
+	useFocusEffect(useCallback(() => call(lookAtSearch, id), [call, id]));
 	if (contact === null)
 		return (
 			<MissingPerson

@@ -5,6 +5,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useLastInRange } from "@/components/find/useLastInRange";
 import { useOpenFind } from "@/components/find/useOpenFind";
 import { useRecognition } from "@/components/people/standing";
 import { Avatar } from "@/components/ui/avatar";
@@ -21,6 +22,7 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 	const recognition = useRecognition(contact);
 	const toVerify = recognition === "window" || recognition === "paused";
 	const openFind = useOpenFind(contact.id);
+	const lastInRange = useLastInRange(contact.id);
 	const findable = findObstacle(contact) === null;
 	return (
 		<Column gap="lg">
@@ -41,6 +43,11 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 					</Text>
 				)}
 				<ContactStatus contact={contact} centered />
+				{lastInRange && (
+					<Text variant="caption" ink="muted" centered>
+						{lastInRange}
+					</Text>
+				)}
 			</Column>
 			<Row wrap>
 				{toVerify && (

@@ -1,21 +1,21 @@
 import { t } from "@lingui/core/macro";
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
+import MapPin from "lucide-react-native/icons/map-pin";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement } from "react";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { useAction } from "@/hooks/useAction";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
-import { setFindAllowed } from "@/src/actions/contacts";
 import { setTestRing } from "@/src/actions/find";
 import { mayFindMe } from "@/src/rules/find";
 import type { Contact } from "@/src/stores/contacts";
 import { UnfindableWarning } from "./unfindable-warning";
+import { useAllowFind } from "./useAllowFind";
 
 export function FindPermission({
 	contact,
@@ -23,21 +23,17 @@ export function FindPermission({
 	contact: Contact;
 }): ReactElement {
 	const phone = usePhone();
-	const allow = useAction(setFindAllowed);
-	const notifications = usePermission("notifications");
+	const allow = useAllowFind();
+	const location = usePermission("location");
 	const testing = useWatch(phone.testRing);
 	const allowed = mayFindMe(contact);
 	const possible = mayFindMe({ ...contact, findAllowed: true });
-
-	async function change(on: boolean): Promise<void> {
-		if ((await allow.run(contact.id, on)).ok && on) await notifications.ask();
-	}
 
 	return (
 		<Column gap="sm">
 			<Section
 				label={t`Find`}
-				note={t`They can see roughly how near you are and ring your phone, but get your position only if you send it. You are told each time, and can stop it.`}
+				note={t`A search shows them roughly how near you are and can ring your phone. You are told each time, and can stop it. They also see when you were last in their range, to the quarter hour, for a day. They get your position only if you send it.`}
 			>
 				<SwitchRow
 					icon={UserRoundSearch}
@@ -49,7 +45,7 @@ export function FindPermission({
 					}
 					value={allowed}
 					disabled={!possible}
-					onChange={change}
+					onChange={(on) => allow(contact.id, on)}
 				/>
 				{allowed && (
 					<ListRow
@@ -57,6 +53,14 @@ export function FindPermission({
 						title={testing ? t`End the test ring` : t`Test the ring`}
 						trailing={null}
 						onPress={() => phone.call(setTestRing, !testing)}
+					/>
+				)}
+				{allowed && location.status !== "granted" && (
+					<ListRow
+						icon={MapPin}
+						title={t`Allow location`}
+						detail={t`So that you can send your position in one tap`}
+						onPress={location.ask}
 					/>
 				)}
 			</Section>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
 	useAnimatedStyle,
@@ -9,6 +9,7 @@ import { Column } from "@/components/ui/layout";
 import { RADIUS, usePalette } from "@/theme";
 
 const RING_SCALES = [0.6, 0.8, 1];
+const SIZES = { least: 80, most: 220 };
 
 function Ring({ size, lit }: { size: number; lit: boolean }): ReactElement {
 	const borderColor = usePalette().primary;
@@ -22,26 +23,40 @@ function Ring({ size, lit }: { size: number; lit: boolean }): ReactElement {
 	);
 }
 
-/** The sought person inside three rings, which light up like signal bars. */
+/**
+ * A person inside three rings, which light up like signal bars. It is
+ * decoration, so it takes only the height that its neighbours leave.
+ */
 export function Halo({
 	avatar,
 	rings,
-	size,
 }: {
 	avatar: number;
 	rings: number;
-	size: number;
 }): ReactElement {
+	const [size, setSize] = useState(0);
 	return (
-		<Column centered aria-hidden style={{ width: size, height: size }}>
-			{RING_SCALES.map((scale, index) => (
-				<Ring key={scale} size={size * scale} lit={index < rings} />
-			))}
-			<Avatar avatar={avatar} size={size * 0.44} />
+		<Column
+			grow
+			centered
+			aria-hidden
+			style={styles.room}
+			onLayout={(event) => setSize(event.nativeEvent.layout.height)}
+		>
+			{size >= SIZES.least && (
+				<Column centered style={[styles.halo, { width: size, height: size }]}>
+					{RING_SCALES.map((scale, index) => (
+						<Ring key={scale} size={size * scale} lit={index < rings} />
+					))}
+					<Avatar avatar={avatar} size={size * 0.44} />
+				</Column>
+			)}
 		</Column>
 	);
 }
 
 const styles = StyleSheet.create({
+	room: { alignSelf: "stretch", maxHeight: SIZES.most },
+	halo: { position: "absolute" },
 	ring: { position: "absolute", borderWidth: 4, borderRadius: RADIUS.pill },
 });

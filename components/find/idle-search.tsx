@@ -1,7 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
-import BellOff from "lucide-react-native/icons/bell-off";
 import Hand from "lucide-react-native/icons/hand";
 import Lock from "lucide-react-native/icons/lock";
 import TimerOff from "lucide-react-native/icons/timer-off";
@@ -28,8 +27,8 @@ import type { Search } from "@/src/stores/find";
 import { whyNoFind } from "@/src/text/find";
 import { formatDuration, formatTimer } from "@/src/text/format";
 import { FindFrame } from "./find-frame";
-import { LastDetected } from "./last-detected";
 import { LastPoint } from "./last-point";
+import { useLastInRange } from "./useLastInRange";
 
 interface SearchStatus {
 	icon: LucideIcon;
@@ -41,7 +40,7 @@ function readyToSearch(): SearchStatus {
 	return {
 		icon: UserRoundSearch,
 		title: t`Ready to search`,
-		detail: t`They are told of each search and can stop it. It ends by itself after ${{ duration: formatDuration(SEARCH_LASTS) }}.`,
+		detail: t`They are told of each search and can stop it. If they are out of reach, it waits for up to ${{ duration: formatDuration(SEARCH_LASTS) }}.`,
 	};
 }
 
@@ -50,11 +49,6 @@ const OUTCOMES: Record<SearchOutcome, () => SearchStatus> = {
 		icon: Hand,
 		title: t({ message: "Stopped", context: "search" }),
 		detail: t`The search was stopped on their phone. You can still write to them.`,
-	}),
-	unseen: () => ({
-		icon: BellOff,
-		title: t({ message: "Declined", context: "search" }),
-		detail: t`Their phone could not tell them about the search. Ask them to open the app or allow its notifications.`,
 	}),
 	timedOut: () => ({
 		...readyToSearch(),
@@ -135,6 +129,7 @@ export function IdleSearch({
 	pointId: string | null;
 }): ReactElement {
 	const { icon, title, detail } = statusOf(contact, search);
+	const lastInRange = useLastInRange(contact.id);
 	useAnnouncement(title);
 	useHaptic(search && search.outcome !== "ended" ? "warning" : null);
 	return (
@@ -147,7 +142,11 @@ export function IdleSearch({
 				<Text role="status" variant="heading" centered>
 					{title}
 				</Text>
-				{search?.detectedAt ? <LastDetected at={search.detectedAt} /> : null}
+				{lastInRange && (
+					<Text variant="strong" centered>
+						{lastInRange}
+					</Text>
+				)}
 				<Text ink="muted" centered>
 					{detail}
 				</Text>

@@ -8,9 +8,9 @@ import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useHaptic } from "@/hooks/useHaptic";
-import type { Tracking } from "@/src/api/find";
-import { LastDetected } from "./last-detected";
+import { isWithinReach, type Tracking } from "@/src/api/find";
 import { lookOf } from "./levels";
+import { useWarmthHaptics } from "./useWarmthHaptics";
 
 const TRENDS = {
 	stronger: () => ({ icon: TrendingUp, words: t`Getting stronger` }),
@@ -20,31 +20,35 @@ const TRENDS = {
 
 export function Nearness({
 	tracking,
-	detectedAt,
+	live,
 }: {
 	tracking: Tracking;
-	detectedAt: number | null;
+	live: boolean;
 }): ReactElement {
-	const { word, contact, advice, haptic } = lookOf(tracking);
+	const { word, detail, advice, haptic } = lookOf(tracking, live);
+	const hasLevel = tracking.level !== "none";
 	const trend = TRENDS[tracking.trend]();
 	useHaptic(haptic);
-	useAnnouncement(contact);
+	useWarmthHaptics(hasLevel ? tracking.warmth : null);
 	useAnnouncement(
 		tracking.trend === "steady" ? word : `${word}. ${trend.words}`,
 	);
+	useAnnouncement(detail);
 	return (
 		<Column gap="sm" centered>
-			<Text role="status" variant="display" centered>
+			<Text
+				role="status"
+				variant={isWithinReach(tracking) ? "display" : "heading"}
+				centered
+			>
 				{word}
 			</Text>
-			{contact && (
+			{detail && (
 				<Text variant="strong" centered>
-					{contact}
+					{detail}
 				</Text>
 			)}
-			{tracking.level === "none" ? (
-				detectedAt !== null && <LastDetected at={detectedAt} />
-			) : (
+			{hasLevel && (
 				<Row>
 					<Icon icon={trend.icon} />
 					<Text variant="strong" style={{ flexShrink: 1 }}>

@@ -1,32 +1,37 @@
 import { t } from "@lingui/core/macro";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { useTimeLeft } from "@/hooks/useLifetime";
-import { useTextScale } from "@/hooks/useRoom";
 import { SECOND } from "@/src/lib/durations";
 import type { Search } from "@/src/stores/find";
-import { formatTimer } from "@/src/text/format";
+import { formatDuration, formatTimer } from "@/src/text/format";
 import { FindFrame } from "./find-frame";
 import { Halo } from "./halo";
 import { LastPoint } from "./last-point";
+import { LatestText } from "./latest-text";
 import { lookOf } from "./levels";
 import { Nearness } from "./nearness";
+import { NotificationsOff } from "./notifications-off";
 import { SearchControls } from "./search-controls";
+import { SearchFacts } from "./search-facts";
 import { useTracking } from "./useTracking";
 
-/**
- * The halo is decoration, and gets only the height left over by the text and the
- * last sent point.
- */
-const HEIGHTS = { words: 420, point: 160, minHalo: 88, maxHalo: 220 };
-
-function TimeLeft({ until }: { until: number | null }): ReactElement {
+function TimeLeft({
+	search,
+	nearness,
+}: {
+	search: Search;
+	nearness: boolean;
+}): ReactElement {
+	const live = useTimeLeft(nearness ? search.liveUntil : null, SECOND);
+	const duration = formatDuration(useTimeLeft(search.expiresAt));
 	return (
 		<Text variant="caption" ink="muted">
-			{t`Ends in ${{ timer: formatTimer(useTimeLeft(until, SECOND)) }}`}
+			{live > 0
+				? t`Nearness shows for ${{ timer: formatTimer(live) }}`
+				: t`Ends in ${duration}`}
 		</Text>
 	);
 }
@@ -39,29 +44,33 @@ export function RunningSearch({
 	pointId: string | null;
 }): ReactElement {
 	const tracking = useTracking(search.id);
-	const { glow, rings } = lookOf(tracking);
-	const taken = HEIGHTS.words + (pointId ? HEIGHTS.point : 0);
-	const { height } = useWindowDimensions();
-	const { top, bottom } = useSafeAreaInsets();
-	const room = height - top - bottom - taken * useTextScale();
+	const live = search.liveUntil !== null;
+	const { glow, rings } = lookOf(tracking, live);
+	const away = tracking.reach === "none";
 	return (
 		<FindFrame
 			person={search}
-			subtitle={<TimeLeft until={search.expiresAt} />}
+			subtitle={
+				<TimeLeft search={search} nearness={tracking.level !== "none"} />
+			}
 			glow={glow}
-			footer={<SearchControls contactId={search.id} tracking={tracking} />}
+			footer={<SearchControls search={search} tracking={tracking} />}
 		>
-			<Column grow centered gap="lg">
-				{room >= HEIGHTS.minHalo && (
-					<Halo
-						avatar={search.avatar}
-						rings={rings}
-						size={Math.min(room, HEIGHTS.maxHalo)}
-					/>
-				)}
-				<Nearness tracking={tracking} detectedAt={search.detectedAt} />
+			<Column grow centered>
+				<Halo avatar={search.avatar} rings={rings} />
+				<Nearness tracking={tracking} live={live} />
 			</Column>
+			{away && (
+				<NotificationsOff
+					text={t`Notifications are off, so your phone can't alert you.`}
+				/>
+			)}
+			{(away || !live) && <SearchFacts search={search} tracking={tracking} />}
 			{pointId && <LastPoint messageId={pointId} />}
+			<LatestText
+				search={search}
+				onPress={() => router.dismissTo(`/chat/${search.id}`)}
+			/>
 		</FindFrame>
 	);
 }

@@ -19,12 +19,16 @@ import {
 import { isolated } from "@/src/text/people";
 import { SIZE, SPACE, usePalette } from "@/theme";
 import { lookOf } from "./levels";
-import { SeekerCard } from "./seeker-card";
+import { OtherAnswers } from "./sought/other-answers";
+import { RingScreen } from "./sought/ring-screen";
+import { SeekerCard } from "./sought/seeker-card";
+import { useAnswering } from "./sought/useAnswering";
+import { useStopSeeker } from "./sought/useStopSeeker";
 import { showFind } from "./useOpenFind";
 import { useTracking } from "./useTracking";
 
 function SearchStrip({
-	search: { id, name },
+	search: { id, name, liveUntil },
 }: {
 	search: Search;
 }): ReactElement {
@@ -32,7 +36,7 @@ function SearchStrip({
 		<NoticeStrip
 			icon={UserRoundSearch}
 			text={t`Looking for ${{ name: isolated(name) }}`}
-			action={lookOf(useTracking(id)).word}
+			action={lookOf(useTracking(id), liveUntil !== null).word}
 			onPress={() => showFind(id)}
 		/>
 	);
@@ -49,37 +53,56 @@ export function SearchNotices({
 }): ReactElement {
 	const insets = useSafeAreaInsets();
 	const path = usePathname();
-	const seekers = useQuery(listRunningSeekers) ?? [];
+	const seekers = useQuery(listRunningSeekers);
+	const [answering, setAnswering] = useAnswering(seekers);
+	const stop = useStopSeeker();
 	const searches = useQuery(listRunningSearches) ?? [];
 	const elsewhere = searches.filter(({ id }) => path !== `/find/${id}`);
-	const shown = seekers.length + elsewhere.length > 0;
+	const shown = Boolean(seekers?.length) || elsewhere.length > 0;
 	return (
 		<View style={[styles.fill, { backgroundColor: usePalette().background }]}>
-			{searches.length > 0 && <KeepAwake />}
-			{shown && (
-				<ScrollView
-					role="region"
-					aria-label={t({
-						message: "Searches",
-						comment: "Searches for a person",
-					})}
-					keyboardShouldPersistTaps="handled"
-					style={[styles.notices, { marginTop: insets.top }]}
-					contentContainerStyle={styles.content}
+			{searches.some(({ liveUntil }) => liveUntil !== null) && <KeepAwake />}
+			<View aria-hidden={answering !== undefined} style={styles.fill}>
+				{shown && (
+					<ScrollView
+						role="region"
+						aria-label={t({
+							message: "Searches",
+							comment: "Searches for a person",
+						})}
+						keyboardShouldPersistTaps="handled"
+						style={[styles.notices, { marginTop: insets.top }]}
+						contentContainerStyle={styles.content}
+					>
+						<PinnedText>
+							{seekers?.map((seeker) => (
+								<SeekerCard
+									key={seeker.id}
+									seeker={seeker}
+									onAnswer={() => setAnswering(seeker.id)}
+									onStop={() => stop(seeker)}
+								/>
+							))}
+							{elsewhere.map((search) => (
+								<SearchStrip key={search.id} search={search} />
+							))}
+						</PinnedText>
+					</ScrollView>
+				)}
+				<SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>
+					<View style={styles.fill}>{children}</View>
+				</SafeAreaInsetsContext>
+			</View>
+			{answering && (
+				<RingScreen
+					key={answering.id}
+					seeker={answering}
+					onStop={() => stop(answering)}
+					onClose={() => setAnswering(null)}
 				>
-					<PinnedText>
-						{seekers.map((seeker) => (
-							<SeekerCard key={seeker.id} seeker={seeker} />
-						))}
-						{elsewhere.map((search) => (
-							<SearchStrip key={search.id} search={search} />
-						))}
-					</PinnedText>
-				</ScrollView>
+					<OtherAnswers seeker={answering} onLeave={() => setAnswering(null)} />
+				</RingScreen>
 			)}
-			<SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>
-				<View style={styles.fill}>{children}</View>
-			</SafeAreaInsetsContext>
 		</View>
 	);
 }

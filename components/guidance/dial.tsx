@@ -1,3 +1,4 @@
+import Clock from "lucide-react-native/icons/clock";
 import Locate from "lucide-react-native/icons/locate";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
@@ -54,7 +55,7 @@ function Rotated({
  * without a compass. It must not mirror in a right-to-left layout.
  */
 export function Dial({
-	guidance: { allowed, course, heading },
+	guidance: { allowed, fixLost, course, heading, outdated },
 	size,
 }: {
 	guidance: Guidance;
@@ -62,9 +63,11 @@ export function Dial({
 }): ReactElement {
 	const palette = usePalette();
 	const emblemSize = Math.min(size, 120);
-	if (!allowed)
+	if (!allowed || fixLost)
 		return <Emblem icon={LocateOff} tone="caution" size={emblemSize} />;
 	if (!course) return <Emblem icon={Locate} size={emblemSize} />;
+	if (course.arrived && outdated)
+		return <Emblem icon={Clock} tone="caution" size={emblemSize} />;
 	if (course.arrived)
 		return <Emblem icon={MapPinCheck} tone="verified" size={emblemSize} />;
 

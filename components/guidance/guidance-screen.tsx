@@ -32,7 +32,7 @@ export function GuidanceScreen({ point }: { point: Point }): ReactElement {
 	useAnnouncement(
 		walking ? walkingInstruction(compassDirection(course.bearing)) : headline,
 	);
-	useHaptic(course?.arrived ? "success" : null);
+	useHaptic(course?.arrived && !guidance.outdated ? "success" : null);
 
 	const remedy = {
 		unasked: <Button label={t`Allow location`} onPress={location.ask} />,

@@ -2,12 +2,10 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Text } from "@/components/ui/text";
 import { useTimeSince } from "@/hooks/useLifetime";
-import { MINUTE } from "@/src/lib/durations";
+import { POINT_OLD_AFTER } from "@/src/rules/guidance";
 import type { Point } from "@/src/stores/points";
 import { formatAgo } from "@/src/text/format";
 import { formatAccuracy } from "@/src/text/guidance";
-
-const OLD_AFTER = 10 * MINUTE;
 
 export function PointAge({
 	point,
@@ -17,7 +15,7 @@ export function PointAge({
 	centered?: boolean;
 }): ReactElement {
 	const age = useTimeSince(point.takenAt);
-	const old = age >= OLD_AFTER;
+	const old = age >= POINT_OLD_AFTER;
 	const ago = formatAgo(age);
 	const accuracy = formatAccuracy(point);
 	return (

@@ -1,12 +1,15 @@
 import { X } from "lucide-react";
 import type { ReactElement } from "react";
 import type { DemoPhone } from "@/demo/world/demo-phone";
+import { NOTICE_BUTTONS } from "@/src/platform/notice-buttons";
 import type { Notice, NoticeAction } from "@/src/platform/types";
 import { useCurrent } from "./useCurrent";
 
-const ACTIONS: Partial<Record<Notice["kind"], Record<string, NoticeAction>>> = {
-	search: { Stop: "stop" },
-	ring: { Silence: "silence", Stop: "stop" },
+const LABELS: Record<NoticeAction, string> = {
+	here: "I'm here",
+	silence: "Silence",
+	stop: "Stop the search",
+	turnOff: "Turn Find off",
 };
 
 export function NoticeList({ phone }: { phone: DemoPhone }): ReactElement {
@@ -26,17 +29,17 @@ export function NoticeList({ phone }: { phone: DemoPhone }): ReactElement {
 						<b dir="auto">{notice.title}</b>
 						<span dir="auto">{notice.body}</span>
 					</button>
-					{Object.entries(ACTIONS[notice.kind] ?? {}).map(([name, action]) => (
+					{NOTICE_BUTTONS[notice.kind]?.map((action) => (
 						<button
-							key={name}
+							key={action}
 							type="button"
-							className={action === "stop" ? "primary" : undefined}
+							className={action === "here" ? "primary" : undefined}
 							onClick={() => tray.respond(notice, action)}
 						>
-							{name}
+							{LABELS[action]}
 						</button>
 					))}
-					{!ACTIONS[notice.kind] && (
+					{!NOTICE_BUTTONS[notice.kind]?.includes("stop") && (
 						<button
 							type="button"
 							className="tool"

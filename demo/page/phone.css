@@ -174,6 +174,7 @@
 .notices li {
 	--button: var(--background);
 	display: flex;
+	flex-wrap: wrap;
 	align-items: center;
 	gap: 4px;
 	padding: 8px;
@@ -184,7 +185,7 @@
 
 .notices .words {
 	display: grid;
-	flex: 1;
+	flex: 1 1 80%;
 	align-content: center;
 	padding: 0 10px;
 	background: none;

@@ -24,6 +24,7 @@ export function createNoticeTray(allowed: () => boolean): NoticeTray {
 			if (allowed()) shown.set([notice, ...without(notice.id)]);
 			return allowed();
 		},
+		isShown: async (id) => shown.get().some((notice) => notice.id === id),
 		dismiss: async (id) => shown.set(without(id)),
 		dismissAll: async () => shown.set([]),
 		respond({ id, route }, action) {

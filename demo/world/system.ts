@@ -147,6 +147,7 @@ export function createPhoneSystem(
 			},
 			notifications: {
 				show: tray.show,
+				isShown: tray.isShown,
 				dismiss: tray.dismiss,
 				dismissAll: tray.dismissAll,
 				onResponse: (listener) => hold(tray.onResponse(listener)),

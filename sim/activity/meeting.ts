@@ -8,6 +8,7 @@ import {
 	unblockPerson,
 } from "@/src/actions/contacts";
 import {
+	answerSeeker,
 	endSearch,
 	setRinging,
 	startSearch,
@@ -162,6 +163,11 @@ export const MEETING: Deeds = {
 		10,
 		async ({ phone, find }) =>
 			endSearch(phone, (await find(listRunningSearches)).id),
+	],
+	answerSeeker: [
+		10,
+		async ({ phone, find }) =>
+			answerSeeker(phone, (await find(listRunningSeekers)).id),
 	],
 	stopSeeker: [
 		20,

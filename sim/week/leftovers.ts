@@ -54,6 +54,7 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 			"contact_abilities",
 			"searches",
 			"seekers",
+			"last_in_range",
 			"sos_recipients",
 		),
 		...each(keys, "channel_keys", "tried_keys"),

@@ -9,13 +9,14 @@ import { getSeeker } from "@/src/stores/find";
 import type { Reader } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
 
-/** Reads the GPS position once and sends it as a private message. Resolves with the message's id. */
+/** Reads the GPS position once and sends it as a private message. It also ends that contact's ring. Resolves with the message's id. */
 export async function sendPosition(
 	phone: Phone,
 	conversationId: string,
 ): Promise<string> {
 	const lastStop = async (db: Reader): Promise<number | null> =>
 		(await getSeeker(db, conversationId))?.stoppedAt ?? null;
+	await phone.find.sought.silence(conversationId);
 	const stopBefore = await phone.storage.transact(async (tx) => {
 		await requireWritable(phone, tx, conversationId);
 		return lastStop(tx);

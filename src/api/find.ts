@@ -1,6 +1,7 @@
-export { searchNotice } from "@/src/services/find/alerts";
+export { type RingStatus, wantsRing } from "@/src/services/find/ring-tracker";
+export { seekerOfNotice, stageOf } from "@/src/services/find/sought-notices";
 export {
+	isWithinReach,
 	JUST_STARTED,
 	type Tracking,
-	wantsRing,
 } from "@/src/services/find/tracker";

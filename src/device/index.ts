@@ -1,5 +1,4 @@
 import { createPhonePlatform } from "@/src/platform/phone";
-import { isShown } from "@/src/platform/phone/notifications";
 import { createPhoneRadios } from "@/src/transport/phone";
 import type { Device } from "./types";
 
@@ -10,6 +9,6 @@ export function createDevice(): Device {
 	return {
 		transport,
 		platform: { ...platform, radioControls: controls },
-		probes: { ...probes, isShown },
+		probes,
 	};
 }

@@ -6,5 +6,5 @@ export interface Device {
 	platform: Platform;
 	transport: Transport;
 	/** What the self-check asks the system itself. Only real phones have them. */
-	probes?: RadioProbes & { isShown(noticeId: string): Promise<boolean> };
+	probes?: RadioProbes;
 }

@@ -21,13 +21,14 @@ import { verifyInvitationNotice } from "@/src/text/consent";
 import { fromContact, type PayloadHandler } from "./handler";
 
 export const trustHandlers: PayloadHandler[] = [
-	fromContact(trustPayload, async (_phone, tx, trust, { contact }) => {
+	fromContact(trustPayload, async ({ find }, tx, trust, { contact }) => {
 		const { revision, verified, findAllowed, abilities } = trust;
 		if (await hearRevision(tx, contact.id, TRUST_TOPIC, revision)) {
 			await updateContact(tx, contact.id, {
 				verifiedByThem: verified,
 				findAllowedByThem: findAllowed,
 			});
+			if (!findAllowed) await find.seeking.forget(tx, contact.id, "withdrawn");
 			if (abilities) await saveAbilities(tx, contact.id, abilities);
 		}
 		return true;

@@ -19,7 +19,8 @@ import type { Sending } from "./types";
 
 /** Packets that go now or never. Nobody stores them, so they are sent whole rather than offered. */
 export interface Datagrams {
-	send(sending: Sending): void;
+	/** Seals the packet at once. The result sends it. */
+	prepare(sending: Sending): () => void;
 	/** The packet's `hops` include the last link. */
 	take(
 		tx: Transaction,
@@ -63,21 +64,36 @@ export function createDatagrams(relay: Relay): Datagrams {
 	}
 
 	return {
-		send({ audience, payload, priority, lifetime, ref, relay: mayRelay }) {
+		prepare({
+			audience,
+			payload,
+			priority,
+			lifetime,
+			ref,
+			last,
+			relay: mayRelay,
+		}) {
 			const direct = directLinks(relay, audience, mayRelay);
-			const ids: PacketId[] = [];
-			for (const link of mayRelay && direct.length === 0 ? [null] : direct) {
+			const copies = (
+				mayRelay && direct.length === 0 ? [null] : direct
+			).flatMap((link) => {
 				const content = seal(relay, audience, payload, { store: false, link });
-				if (!content) continue;
-				const id = packetId(crypto, content);
-				const packet = { content, hops: 0, remaining: lifetime };
-				seen.set(id, 0);
-				ids.push(id);
-				for (const to of link ? [link] : neighbourhood.links())
-					void to.say({ type: "packet", packet }, priority);
-			}
-			if (ref !== undefined && audience.kind === "sealed")
-				awaitTaking(ref, ids);
+				return content ? { link, content, id: packetId(crypto, content) } : [];
+			});
+			return () => {
+				for (const { link, content, id } of copies) {
+					const packet = { content, hops: 0, remaining: lifetime };
+					seen.set(id, 0);
+					if (link && last) link.lingers = true;
+					for (const to of link ? [link] : neighbourhood.links())
+						void to.say({ type: "packet", packet }, priority);
+				}
+				if (ref !== undefined && audience.kind === "sealed")
+					awaitTaking(
+						ref,
+						copies.map(({ id }) => id),
+					);
+			};
 		},
 
 		async take(tx, link, id, packet) {

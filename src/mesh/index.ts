@@ -41,9 +41,10 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 			const whole = Math.max(1, Math.floor(asked.lifetime));
 			const sending = { ...asked, lifetime: Math.min(whole, MAX_LIFETIME) };
 			if (sending.store) return outbox.send(tx, sending);
+			if (sending.last) return tx.afterCommit(datagrams.prepare(sending));
 			// A step later, so that keys written by the same transaction are in place.
 			tx.afterCommit(() =>
-				context.later("sending", async () => datagrams.send(sending)),
+				context.later("sending", async () => datagrams.prepare(sending)()),
 			);
 		},
 		cancel: outbox.cancel,
@@ -52,6 +53,7 @@ export async function startMesh(host: MeshHost): Promise<Mesh> {
 		hintsAt: relay.neighbourhood.hintsAt,
 		mismatches: relay.neighbourhood.mismatches,
 		discoveryId: context.rotation.discoveryId,
+		rotate: context.rotation.rotate,
 		clearCarried: removeAllCarried,
 		stop: () => context.scope.close(),
 	};

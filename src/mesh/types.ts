@@ -70,6 +70,8 @@ export interface Sending {
 	relay: boolean;
 	/** Sent again until the recipient's receipt comes or the lifetime ends. */
 	confirm: boolean;
+	/** For an unstored packet whose own transaction ends the channel. It is sealed while the key is still here. */
+	last?: boolean;
 	/** Names it in `progress` and `cancel`. A new sending replaces a waiting one of that name. */
 	ref?: string;
 }
@@ -171,6 +173,10 @@ export interface Mesh {
 	hintsAt(link: PeerId, key: Uint8Array): boolean;
 	mismatches: Watchable<readonly Mismatch[]>;
 	discoveryId: Watchable<Uint8Array>;
+	/** Takes a new discovery ID at once. */
+	rotate(): void;
+	/** Hurries to link with the phone that advertises this hint, while no link proves the channel. */
+	approach(channel: Channel, hint: Uint8Array): Unsubscribe;
 	/** Wins and keeps a link to the channel's other end, and reports its signal. */
 	seek(channel: Channel, onSignal: (dBm: number) => void): Unsubscribe;
 	/** Drops the packets carried for others. The outbox stays. */

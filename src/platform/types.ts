@@ -107,13 +107,15 @@ export interface RadioControls {
 	openSwitch(name: "bluetooth" | "location" | "battery"): Promise<void>;
 }
 
-export type NoticeAction = "stop" | "silence";
+export type NoticeAction = "here" | "silence" | "stop" | "turnOff";
 
 export interface Notice {
 	/** Showing the same id again replaces the notice. */
 	id: string;
-	/** `search` offers Stop; `ring` offers Stop and Silence, and sounds as an alarm. */
-	kind: "message" | "alert" | "search" | "ring";
+	/** `NOTICE_BUTTONS` gives each kind's buttons. A `ring` sounds as an alarm. */
+	kind: "message" | "alert" | "search" | "ring" | "stopped";
+	/** Shown with no sound or vibration. */
+	quiet?: boolean;
 	title: string;
 	body: string;
 	/** The screen that a tap opens. */
@@ -131,6 +133,8 @@ export interface NoticeResponse {
 export interface Notifications {
 	/** False when the system will not show it. */
 	show(notice: Notice): Promise<boolean>;
+	/** False once the user has swiped it away. */
+	isShown(id: string): Promise<boolean>;
 	dismiss(id: string): Promise<void>;
 	/** Those of earlier runs too. */
 	dismissAll(): Promise<void>;

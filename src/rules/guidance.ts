@@ -1,8 +1,13 @@
 import getDistance from "geolib/es/getDistance";
 import getGreatCircleBearing from "geolib/es/getGreatCircleBearing";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 
 /** In metres. The user has arrived when nearer than the two positions' combined error, clamped to this range. */
 const ARRIVAL = { least: 5, most: 20 };
+/** How long a reading counts. A compass reports only when the phone turns, so it may be silent for longer. */
+export const FRESH_FOR = { fix: 15 * SECOND, heading: 30 * SECOND };
+/** After this long, a person may have left the point that they sent. */
+export const POINT_OLD_AFTER = 10 * MINUTE;
 const DIRECTIONS = [
 	"north",
 	"northEast",

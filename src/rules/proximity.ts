@@ -16,16 +16,23 @@ const NEAR: Band = { level: "near", floor: -70, ceiling: Infinity };
 const MEDIUM: Band = { level: "medium", floor: -84, ceiling: NEAR.floor };
 const FAR: Band = { level: "far", floor: -Infinity, ceiling: MEDIUM.floor };
 
-/** In dB. A reading within MARGIN of the band counts as inside it, and one outside counts for at most CAP. */
-const MARGIN = 1.5;
-const CAP = 8;
+/**
+ * How far outside its band a reading must lie to count, in multiples of the signal's own jitter,
+ * which a pocket doubles. `hold` is added to `farther` on moving nearer, and then fades.
+ */
+const MARGIN = { nearer: 1, farther: 0.5, hold: 1.5 };
+/** In dB: the jitter assumed at first, and the most that one reading adds to it. */
+const JITTER = { first: 2, most: 8 };
+/** The most that one reading counts for, in dB. */
+const CAP = 12;
 /**
  * The evidence needed to change level, in dB-seconds. Farther needs more, as a
  * passing body weakens a signal but nothing strengthens one.
  */
-const PROOF = { nearer: 12, farther: 18 };
-/** The time constants of the two moving averages, in seconds, then the gap between them, in dB, that begins and ends a trend. */
-const MEMORY = { recent: 2, earlier: 8 };
+const PROOF = { nearer: 14, farther: 30 };
+/** The time constants of the moving averages, in seconds. */
+const MEMORY = { recent: 2, earlier: 8, jitter: 15, hold: 60 };
+/** The gap between the recent and the earlier average, in dB, that begins and ends a trend. */
 const TREND = { begins: 4, ends: 2.5 };
 /**
  * The most that the slow average may trail the fast one, in dB. Otherwise one
@@ -33,9 +40,17 @@ const TREND = { begins: 4, ends: 2.5 };
  */
 const LONGEST_LAG = 5;
 
+/** Warmth is 0 at `weakest` dBm, and rises by one for each `step`. */
+const WARMTH = { weakest: -95, step: 5 };
+export const MOST_WARMTH = 11;
+
 export interface Proximity {
 	band: Band;
 	trend: Trend;
+	/** Finer than the level, for the glow and the haptics. It is never shown as a number. */
+	warmth: number;
+	jitter: number;
+	hold: number;
 	heardAt: number;
 	recent: number;
 	earlier: number;
@@ -55,6 +70,13 @@ function trendOf(rise: number, before: Trend): Trend {
 	const way = rise > 0 ? "stronger" : "weaker";
 	const needed = way === before ? TREND.ends : TREND.begins;
 	return Math.abs(rise) >= needed ? way : "steady";
+}
+
+/** It moves only once the signal is a whole step away, so that jitter does not make it flicker. */
+function warmthOf(dBm: number, before = Number.POSITIVE_INFINITY): number {
+	const exact = (dBm - WARMTH.weakest) / WARMTH.step;
+	if (Math.abs(exact - before) < 1) return before;
+	return Math.min(Math.max(Math.round(exact), 0), MOST_WARMTH);
 }
 
 export function levelAt(proximity: Proximity | null, at: number): Level {
@@ -80,6 +102,9 @@ export function hearSignal(
 			...averages,
 			band: bandOf(dBm),
 			trend: "steady",
+			warmth: warmthOf(dBm),
+			jitter: JITTER.first,
+			hold: 0,
 			heardAt: at,
 			nearer: 0,
 			farther: 0,
@@ -88,23 +113,40 @@ export function hearSignal(
 
 	// A reading counts for at most one second, however long the pause before it.
 	const seconds = Math.min(Math.max(at - before.heardAt, 0) / SECOND, 1);
-	const follow = (average: keyof typeof MEMORY): number =>
-		dBm + (before[average] - dBm) * Math.exp(-seconds / MEMORY[average]);
-	const weigh = (proof: number, beyond: number): number =>
-		Math.max(0, proof + seconds * capped(beyond - MARGIN, CAP));
+	const follow = (average: keyof typeof MEMORY, value = dBm): number =>
+		value + (before[average] - value) * Math.exp(-seconds / MEMORY[average]);
+	const weigh = (way: keyof typeof PROOF, beyond: number): number =>
+		Math.max(
+			0,
+			before[way] + seconds * capped(beyond - MARGIN[way] * before.jitter, CAP),
+		);
 
 	const { band } = before;
 	const recent = follow("recent");
 	const earlier = recent + capped(follow("earlier") - recent, LONGEST_LAG);
-	const nearer = weigh(before.nearer, dBm - band.ceiling);
-	const farther = weigh(before.farther, band.floor - dBm);
-	const trend = trendOf(recent - earlier, before.trend);
-	const after = { band, trend, heardAt: at, recent, earlier, nearer, farther };
-	if (nearer <= PROOF.nearer && farther <= PROOF.farther) return after;
-
-	const reached =
-		nearer > PROOF.nearer
-			? Math.max(recent, band.ceiling)
-			: Math.min(recent, band.floor - 1);
-	return { ...after, band: bandOf(reached), nearer: 0, farther: 0 };
+	const after: Proximity = {
+		band,
+		trend: trendOf(recent - earlier, before.trend),
+		warmth: warmthOf(recent, before.warmth),
+		jitter: follow(
+			"jitter",
+			Math.min(Math.abs(dBm - before.recent), JITTER.most),
+		),
+		hold: follow("hold", 0),
+		heardAt: at,
+		recent,
+		earlier,
+		nearer: weigh("nearer", dBm - band.ceiling),
+		farther: weigh("farther", band.floor - before.hold - dBm),
+	};
+	const moved = { ...after, nearer: 0, farther: 0 };
+	if (after.nearer > PROOF.nearer)
+		return {
+			...moved,
+			band: bandOf(Math.max(recent, band.ceiling)),
+			hold: MARGIN.hold * after.jitter,
+		};
+	return after.farther > PROOF.farther
+		? { ...moved, band: bandOf(Math.min(recent, band.floor - 1)) }
+		: after;
 }

@@ -1,5 +1,6 @@
-import { t } from "@lingui/core/macro";
-import { formatDuration } from "./format";
+import { plural, t } from "@lingui/core/macro";
+import { MINUTE } from "@/src/lib/durations";
+import { formatAgo, formatDuration } from "./format";
 import type { NoticeText } from "./notifications";
 import { isolated } from "./people";
 
@@ -34,18 +35,114 @@ export const findRefusals = {
 };
 
 export const findEvents = {
-	searchStarted: () => t`They started a search for you`,
+	/** `age` is how long the news took to come. 0.1.0 stored none. */
+	searchStarted: ({ age } = { age: 0 }) =>
+		age < MINUTE
+			? t`They started a search for you`
+			: t`They started a search for you ${{ duration: formatDuration(age) }} earlier`,
 };
+
+/** `carried`: only news of the search has come. `reached`: the two phones have been in touch, and the search waits. */
+export type SoughtStage = "carried" | "reached" | "live" | "ringing";
+
+/** What a seeker can do or see just now. `age` is the search's. */
+function whatSeekerSees(stage: SoughtStage, age: number): string {
+	switch (stage) {
+		case "ringing":
+			return t`They are ringing your phone.`;
+		case "live":
+			return t`They can see roughly how near you are, but not where.`;
+		case "reached":
+			return t`You came within their reach, and they are told each time you do.`;
+		case "carried":
+			return t`They started ${{ ago: formatAgo(age) }}, and will be told when you come within reach.`;
+	}
+}
+
+export function lastInTouch(silence: number): string {
+	return t`Your phones were last in touch ${{ ago: formatAgo(silence) }}. They are told when you come within reach.`;
+}
 
 export function lookingForYouNotice(
 	name: string,
-	ringing: boolean,
+	stage: SoughtStage,
+	age: number,
 ): NoticeText {
 	return {
 		title: t`${{ name: isolated(name) }} is looking for you`,
-		body: ringing
-			? t`They are ringing your phone.`
-			: t`They can see roughly how near you are, but not where.`,
+		body: whatSeekerSees(stage, age),
+	};
+}
+
+export function youStoppedNotice(name: string): NoticeText {
+	return {
+		title: t`You stopped the search`,
+		body: t`${{ name: isolated(name) }} can start another unless you turn Find off for them.`,
+	};
+}
+
+export function phonesAway(hops: number): string {
+	return plural(hops, {
+		one: "About # phone away",
+		other: "About # phones away",
+	});
+}
+
+export function withinReachNotice(person: string, hops: number): NoticeText {
+	const name = isolated(person);
+	return {
+		title: t`${name} is within reach`,
+		body:
+			hops === 1
+				? t`Their phone is in range. Tap to see how near.`
+				: plural(hops, {
+						one: "They are about # phone away. Tap to find them.",
+						other: "They are about # phones away. Tap to find them.",
+					}),
+	};
+}
+
+export function outOfReachNotice(name: string): NoticeText {
+	return {
+		title: t`${{ name: isolated(name) }} was within reach`,
+		body: t`The search goes on. Tap to look for them.`,
+	};
+}
+
+export function answeredNotice(name: string, age: number): NoticeText {
+	return {
+		title: t`${{ name: isolated(name) }} answered`,
+		body: saidImHere(age),
+	};
+}
+
+export function saidImHere(age: number): string {
+	return t`They said “I'm here” ${{ ago: formatAgo(age) }}.`;
+}
+
+export function searchOverNotice(
+	person: string,
+	outcome: "stopped" | "withdrawn" | "timedOut",
+): NoticeText {
+	const name = isolated(person);
+	if (outcome === "timedOut")
+		return {
+			title: t`Your search for ${name} has ended`,
+			body: t`Its time ran out. Tap to search again.`,
+		};
+	return {
+		title:
+			outcome === "stopped"
+				? t`${name} stopped the search`
+				: t`${name} turned Find off`,
+		body: t`You can still write to them.`,
+	};
+}
+
+export function findChangedNotice(): NoticeText {
+	return {
+		title: t`Find has changed`,
+		body: t`People who may find you can now see when your phone was last in their range, to the quarter hour, for a day. Their search can wait for 12 hours, and tells you both when you come within reach.`,
 	};
 }
 

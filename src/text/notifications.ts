@@ -12,11 +12,14 @@ export const CHANNEL_NAMES = {
 	alert: () => t`Alerts and SOS`,
 	search: () => t`Someone is looking for you`,
 	ring: () => t`Someone is ringing this phone`,
+	stopped: () => t`You stopped a search`,
 	service: () => t`Running in the background`,
 };
 
 export const BUTTON_TITLES = {
-	stop: () => t({ message: "Stop", comment: "Button that ends a search" }),
+	here: () => t`I'm here`,
+	stop: () => t`Stop the search`,
+	turnOff: () => t`Turn Find off`,
 	silence: () =>
 		t({ message: "Silence", comment: "Button that stops the ringing" }),
 };

@@ -25,6 +25,8 @@ export interface LinkPreferences {
 	measure: readonly PeerId[];
 	/** Someone is being sought: scan without rest and go through newcomers quickly. */
 	searching: boolean;
+	/** The advert hints of phones to link with before any other, and to keep. */
+	wanted?: readonly Uint8Array[];
 }
 
 export interface Scan {

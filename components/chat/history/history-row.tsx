@@ -24,6 +24,19 @@ function DayDivider({ on }: { on: number }): ReactElement {
 	);
 }
 
+function EventLine({ event }: { event: Message }): ReactElement {
+	return (
+		<View style={styles.event}>
+			<Text variant="caption" ink="muted" centered>
+				{eventText(event.body)}
+			</Text>
+			<Text variant="caption" ink="muted" centered>
+				{useDates().time(event.sentOn)}
+			</Text>
+		</View>
+	);
+}
+
 function UnreadDivider(): ReactElement {
 	const rule = (
 		<View style={[styles.rule, { backgroundColor: usePalette().line }]} />
@@ -97,9 +110,7 @@ const DrawnLine = memo(function DrawnLine({
 				/>
 			)}
 			{message.type === "event" ? (
-				<Text variant="caption" ink="muted" centered style={styles.event}>
-					{eventText(message.body)}
-				</Text>
+				<EventLine event={message} />
 			) : (
 				<Bubble
 					message={message}

@@ -23,7 +23,15 @@ export async function allowSeeker(seeker: Handset, sought: Handset) {
 		row: () => seeker.phone.storage.transact((tx) => getSearch(tx, soughtId)),
 		outcome: async () => (await find.row())?.outcome,
 		notice: () => sought.device.notices.get(`find-${seekerId}`),
-		tap: (action: "stop" | "silence" | "open") =>
+		/** The titles of the notifications that sounded on each phone since the last call. */
+		sounded: () =>
+			[seeker, sought].map(({ device }) =>
+				device.noticeHistory
+					.splice(0)
+					.filter(({ quiet }) => !quiet)
+					.map(({ title }) => title.replace(/\p{Cf}/gu, "")),
+			),
+		tap: (action: "here" | "stop" | "silence" | "open") =>
 			sought.device.tapNotice(`find-${seekerId}`, action),
 		async start() {
 			await startSearch(seeker.phone, soughtId);
@@ -48,6 +56,6 @@ export async function createFamily() {
 	});
 	const find = await allowSeeker(parent, child);
 	child.device.foreground.set(false);
-	child.device.noticeHistory.length = 0;
+	find.sounded();
 	return { world, parent, child, find };
 }

@@ -20,7 +20,7 @@ test("the seeker feels and hears each change once, and the screen stays on only 
 	expect(await wait(30)).toMatchObject(searching([]));
 	world.air.setSignal(parent.name, child.name, -55);
 	expect(await wait(5)).toMatchObject(
-		searching(["success"], "Near. Getting stronger"),
+		searching(["success", "heavy"], "Near. Getting stronger"),
 	);
 	await wait(30);
 
@@ -52,6 +52,11 @@ test("the sought person's screen reader names the seeker, and tells of the ring"
 	expect((await during(() => find.ring())).said).toEqual([
 		expect.stringContaining("ringing your phone"),
 	]);
-	for (const name of ["Stop", "Silence", "Send my position"])
+	for (const name of [
+		"I'm here",
+		"Stop the search",
+		"Silence",
+		"Send my position",
+	])
 		expect(screen.getByRole("button", { name })).toBeEnabled();
 });

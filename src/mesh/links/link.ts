@@ -28,6 +28,8 @@ export class Link extends Scope {
 	channels: readonly Channel[] = [];
 	/** Every channel whose other end has shown itself here, keys or no keys. */
 	readonly everShown = new Set<Channel>();
+	/** It carries a last packet, which must be written before the radio drops the link. */
+	lingers = false;
 	/** Fires when something that this neighbour has was not taken. */
 	readonly missed = createEmitter();
 	private gathered: Offer[] | null = null;

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from "@/src/lib/watchable";
 import type { LinkMessage } from "@/src/protocol/wire/messages";
 import type { Transaction } from "@/src/stores/transaction";
 import type { PeerId } from "@/src/transport/types";
@@ -13,6 +14,9 @@ export type LinkMessageHandler = (
 	message: LinkMessage,
 ) => Promise<void>;
 
+/** Milliseconds for a last packet to be written. */
+const LINGERING = 700;
+
 interface Search {
 	channel: Channel;
 	onSignal(dBm: number): void;
@@ -23,10 +27,11 @@ export function startRadio(
 	context: Context,
 	neighbourhood: Neighbourhood,
 	handle: LinkMessageHandler,
-): Pick<Mesh, "seek" | "disconnect"> {
+): Pick<Mesh, "seek" | "approach" | "disconnect"> {
 	const { rotation, scope, transport } = context;
 	const up = new Map<PeerId, { link: Link; take(bytes: Uint8Array): void }>();
 	const searches = new Set<Search>();
+	const approaches = new Set<{ channel: Channel; hint: Uint8Array }>();
 
 	function open(id: PeerId): void {
 		const link = new Link(context, id);
@@ -51,7 +56,18 @@ export function startRadio(
 				.map((link) => link.id),
 			measure: [...new Set(found.flat())],
 			searching: found.some((links) => links.length === 0),
+			wanted: [...approaches]
+				.filter(({ channel }) => neighbourhood.proving(channel).length === 0)
+				.map(({ hint }) => hint),
 		});
+	}
+
+	function wish<Wish>(wishes: Set<Wish>, added: Wish): Unsubscribe {
+		wishes.add(added);
+		prefer();
+		return () => {
+			if (wishes.delete(added)) prefer();
+		};
 	}
 
 	scope.onClose(transport.onPacket((id, bytes) => up.get(id)?.take(bytes)));
@@ -77,20 +93,25 @@ export function startRadio(
 	});
 
 	return {
-		seek(channel, onSignal) {
-			const search = { channel, onSignal };
-			searches.add(search);
-			prefer();
-			return () => {
-				if (searches.delete(search)) prefer();
-			};
-		},
+		seek: (channel, onSignal) => wish(searches, { channel, onSignal }),
+		approach: (channel, hint) => wish(approaches, { channel, hint }),
 		disconnect(...channels) {
+			const links = [...up.values()]
+				.map(({ link }) => link)
+				.filter((link) =>
+					channels.some((channel) => link.everShown.has(channel)),
+				);
+			for (const link of links) {
+				up.delete(link.id);
+				link.close();
+			}
 			// First the link, so that the new ID is not sent along it.
-			for (const { link } of [...up.values()])
-				if (channels.some((channel) => link.everShown.has(channel)))
-					link.close();
-			rotation.rotate();
+			function drop(): void {
+				for (const { id } of links) scan.drop(id);
+				rotation.rotate();
+			}
+			if (links.some((link) => link.lingers)) scope.after(LINGERING, drop);
+			else drop();
 		},
 	};
 }

@@ -136,6 +136,7 @@ export function createControls(): [
 					controls.noticeHistory.push(notice);
 					return true;
 				},
+				isShown: async (id) => notices.has(id),
 				async dismiss(id) {
 					check();
 					notices.delete(id);

@@ -11,6 +11,7 @@ import {
 	setNotificationChannelAsync,
 } from "expo-notifications";
 import { Platform } from "react-native";
+import { NOTICE_BUTTONS } from "@/src/platform/notice-buttons";
 import type { Notice, NoticeAction } from "@/src/platform/types";
 import { BUTTON_TITLES, CHANNEL_NAMES } from "@/src/text/notifications";
 
@@ -34,6 +35,11 @@ const channels = (): Record<Notice["kind"], NotificationChannelInput> => ({
 		importance: AndroidImportance.HIGH,
 		lockscreenVisibility: PUBLIC,
 	},
+	stopped: {
+		name: CHANNEL_NAMES.stopped(),
+		importance: AndroidImportance.DEFAULT,
+		lockscreenVisibility: PRIVATE,
+	},
 	ring: {
 		name: CHANNEL_NAMES.ring(),
 		importance: AndroidImportance.MAX,
@@ -55,13 +61,21 @@ export const CONTENTS: Record<Notice["kind"], NotificationContentInput> = {
 	alert: { sound: true },
 	search: { ...STAYS, sound: true, categoryIdentifier: "search" },
 	ring: { ...STAYS, sound: RING_SOUND, categoryIdentifier: "ring" },
+	stopped: { sound: true, categoryIdentifier: "stopped" },
 };
+
+/** With no sound and no vibration pattern, expo-notifications overrides the channel and posts silently. */
+export const QUIETLY: NotificationContentInput = { sound: false };
 
 function button(identifier: NoticeAction): NotificationAction {
 	return {
 		identifier,
 		buttonTitle: BUTTON_TITLES[identifier](),
-		options: { opensAppToForeground: false, isAuthenticationRequired: false },
+		options: {
+			opensAppToForeground: false,
+			// Whoever picks up a locked iPhone can answer or stop one search, but not turn Find off.
+			isAuthenticationRequired: identifier === "turnOff",
+		},
 	};
 }
 
@@ -72,9 +86,8 @@ export async function isSwitchedOff(kind: Notice["kind"]): Promise<boolean> {
 }
 
 export async function registerKinds(): Promise<void> {
-	const stop = button("stop");
-	await setNotificationCategoryAsync("search", [stop]);
-	await setNotificationCategoryAsync("ring", [stop, button("silence")]);
+	for (const [kind, actions] of Object.entries(NOTICE_BUTTONS))
+		await setNotificationCategoryAsync(kind, actions.map(button));
 	if (Platform.OS !== "android") return;
 	for (const [kind, channel] of Object.entries(channels()))
 		await setNotificationChannelAsync(kind, {

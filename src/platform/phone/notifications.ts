@@ -14,7 +14,12 @@ import type {
 import { i18n } from "@/src/text/i18n";
 import { escapeForNative } from "./native-text";
 import { avatarAttachments, drawAvatar } from "./notice-avatar";
-import { CONTENTS, isSwitchedOff, registerKinds } from "./notice-kinds";
+import {
+	CONTENTS,
+	isSwitchedOff,
+	QUIETLY,
+	registerKinds,
+} from "./notice-kinds";
 
 const log = logFor("notifications");
 /** A notification plays its sound once, so a ring is posted again as the sound ends. */
@@ -40,7 +45,7 @@ function toResponse({
 	};
 }
 
-export async function isShown(id: string): Promise<boolean> {
+async function isShown(id: string): Promise<boolean> {
 	const shown = await System.getPresentedNotificationsAsync();
 	return shown.some(({ request }) => request.identifier === id);
 }
@@ -82,12 +87,14 @@ export function createNotifications(clock: Clock): Notifications {
 		body,
 		route,
 		avatar,
+		quiet,
 	}: Notice): Promise<void> {
 		const attachments = await avatarAttachments(clock, avatar);
 		await System.scheduleNotificationAsync({
 			identifier: id,
 			content: {
 				...CONTENTS[kind],
+				...(quiet && QUIETLY),
 				// These come back in the notification's events.
 				title: escapeForNative(title),
 				body: escapeForNative(body),
@@ -171,6 +178,7 @@ export function createNotifications(clock: Clock): Notifications {
 
 	return {
 		show: (notice) => inTurn(() => show(notice)),
+		isShown,
 		dismiss: async (id) => void (await inTurn(() => dismiss(id))),
 		dismissAll: async () => void (await inTurn(dismissAll)),
 		onResponse(listener) {

@@ -3,16 +3,13 @@ import { logFor } from "@/src/lib/logger";
 import { createAlarm, createTurns } from "@/src/lib/timing";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Notice } from "@/src/platform/types";
+import { LIVE_LASTS } from "@/src/rules/find";
 import type { Seeker } from "@/src/stores/find";
-import {
-	lookedForYouNotice,
-	lookingForYouNotice,
-	testRingNotice,
-} from "@/src/text/find";
+import { testRingNotice } from "@/src/text/find";
 import type { Core } from "../core";
+import { searchNotice, searchNoticeId, stageOf } from "./sought-notices";
 
 const log = logFor("find");
-const NOTICE_PREFIX = "find-";
 const TEST_LASTS = 5 * SECOND;
 const TEST_NOTICE = {
 	id: "test-ring",
@@ -20,51 +17,27 @@ const TEST_NOTICE = {
 	route: "/contacts",
 } as const;
 
-export function seekerOfNotice(noticeId: string): string | null {
-	return noticeId.startsWith(NOTICE_PREFIX)
-		? noticeId.slice(NOTICE_PREFIX.length)
-		: null;
-}
-
-export function searchNotice({ id, name, avatar, ringUntil }: Seeker): Notice {
-	const ringing = ringUntil !== null;
-	return {
-		id: NOTICE_PREFIX + id,
-		kind: ringing ? "ring" : "search",
-		...lookingForYouNotice(name, ringing),
-		route: `/chat/${id}`,
-		avatar,
-	};
-}
-
-/** Shown after a search that the user did not stop, so that even a short one is noticed. */
-export function pastSearchNotice(seeker: Seeker): Notice {
-	return {
-		...searchNotice(seeker),
-		id: `sought-${seeker.id}`,
-		kind: "message",
-		...lookedForYouNotice(seeker.name),
-	};
-}
-
 /** The notifications and the one ringer that all seekers share. */
 export interface Alerts {
-	/** Shows the search's notification, and resolves with whether the user can see it. The phone rings only if they can. */
-	raise(seeker: Seeker): Promise<boolean>;
+	/**
+	 * Shows the search's notification, and resolves with whether the user is being told. The phone
+	 * rings only if they are. With `insist`, one that was swiped away long ago comes back.
+	 */
+	raise(seeker: Seeker, insist: boolean): Promise<boolean>;
 	stopSound(seekerId: string): void;
 	clear(seekerId: string): void;
-	/** A tap can remove a notification. It is posted again when the user leaves the app. */
-	noteOpened(noticeId: string): void;
+	/** A tap can remove a notification. It is posted again once the app is in the background. */
+	noteTapped(noticeId: string): void;
 	testing: Watchable<boolean>;
 	setTesting(on: boolean): void;
 }
 
-export function createAlerts({ platform, onStop }: Core): Alerts {
+export function createAlerts({ lifetime, platform, onStop }: Core): Alerts {
 	const { notifications, permissions, foreground, ringer, clock } = platform;
-	/** For each notification on show, the kind and the search that it was posted for. */
-	const posted = new Map<string, string>();
+	/** For each notification, what it was posted for and when. */
+	const posted = new Map<string, { occasion: string; at: number }>();
 	const ringingFor = new Set<string>();
-	const opened = new Set<string>();
+	const tapped = new Set<string>();
 	const testing = createWritable(false);
 	const testEnd = createAlarm(clock);
 	const inTurn = createTurns();
@@ -85,19 +58,38 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 			await (on ? ringer.start() : ringer.stop());
 	}
 
-	/** Each search is posted afresh, as the last one's notice may have been swiped away. */
-	async function post(notice: Notice, search: number): Promise<boolean> {
-		const occasion = `${notice.kind} ${search}`;
-		if (!foreground.get() && opened.delete(notice.id)) posted.delete(notice.id);
-		if (posted.get(notice.id) === occasion)
-			return permissions.status.get().notifications === "granted";
-		const shown = await notifications.show(notice);
-		if (shown) posted.set(notice.id, occasion);
+	async function post(
+		notice: Notice,
+		occasion: string,
+		insist: boolean,
+	): Promise<boolean> {
+		const { id } = notice;
+		if (!foreground.get() && tapped.delete(id)) posted.delete(id);
+		const last = posted.get(id);
+		const isRepeat = last?.occasion === occasion;
+		if (isRepeat) {
+			if (permissions.status.get().notifications !== "granted") return false;
+			// Swiping it away hides ten minutes at most.
+			if (
+				lifetime.now() - last.at < LIVE_LASTS ||
+				(await notifications.isShown(id))
+			)
+				return true;
+			if (!insist || foreground.get()) return false;
+		}
+		const shown = await notifications.show(
+			isRepeat ? { ...notice, quiet: false } : notice,
+		);
+		if (shown) posted.set(id, { occasion, at: lifetime.now() });
 		return shown;
 	}
 
-	async function show(notice: Notice, search = 0): Promise<boolean> {
-		const seen = inOrder(() => post(notice, search)).then(
+	async function show(
+		notice: Notice,
+		occasion = "",
+		insist = true,
+	): Promise<boolean> {
+		const seen = inOrder(() => post(notice, occasion, insist)).then(
 			(shown) => shown || foreground.get(),
 		);
 		await inOrder(async () =>
@@ -114,7 +106,7 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 		stopSound(id);
 		void inOrder(() => {
 			posted.delete(id);
-			opened.delete(id);
+			tapped.delete(id);
 			return notifications.dismiss(id);
 		});
 	}
@@ -134,10 +126,15 @@ export function createAlerts({ platform, onStop }: Core): Alerts {
 	});
 
 	return {
-		raise: (seeker) => show(searchNotice(seeker), seeker.search),
-		stopSound: (seekerId) => stopSound(NOTICE_PREFIX + seekerId),
-		clear: (seekerId) => hide(NOTICE_PREFIX + seekerId),
-		noteOpened: (id) => void (posted.has(id) && opened.add(id)),
+		raise: (seeker, insist) =>
+			show(
+				searchNotice(seeker, lifetime.now()),
+				`${seeker.search} ${seeker.round} ${stageOf(seeker)}`,
+				insist,
+			),
+		stopSound: (seekerId) => stopSound(searchNoticeId(seekerId)),
+		clear: (seekerId) => hide(searchNoticeId(seekerId)),
+		noteTapped: (id) => void (posted.has(id) && tapped.add(id)),
 		testing,
 		setTesting,
 	};

@@ -9,7 +9,7 @@ interface Challenge {
 	expiresAt: number;
 }
 
-interface Challenges {
+export interface Challenges {
 	/** Returns the same challenge until it is used or expires, so that overlapping requests do not invalidate each other. */
 	issue(seekerId: string, search: number): Uint8Array;
 	/** True at most once for each challenge. */
@@ -17,7 +17,7 @@ interface Challenges {
 	cancel(seekerId: string): void;
 }
 
-/** A seeker must echo a random challenge, which stops replayed requests. Challenges are kept in memory only. */
+/** To ring, a seeker must echo a random challenge, so a request that was held back cannot ring later. Challenges are kept in memory only. */
 export function createChallenges({ crypto, lifetime }: Core): Challenges {
 	const issued = new Map<string, Challenge>();
 

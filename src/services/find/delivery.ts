@@ -1,6 +1,6 @@
-import { HOUR } from "@/src/lib/durations";
+import { SEARCH_LASTS } from "@/src/rules/find";
 import { Priority } from "@/src/transport/types";
-import { type Delivery, DIRECTLY, PATIENTLY } from "../sending";
+import { type Delivery, DIRECTLY, PATIENTLY, refOf } from "../sending";
 
 export const REQUEST_TOPIC = "find request";
 export const ANSWER_TOPIC = "find answer";
@@ -8,9 +8,19 @@ export const ANSWER_TOPIC = "find answer";
 /** Other phones may relay a request or answer at once, but do not store it for later. */
 export const NOW_OR_NEVER: Delivery = { ...DIRECTLY, relay: true };
 
-/** The end of a search must get through even if the link has dropped. */
-export const UNTIL_HEARD: Delivery = {
-	...PATIENTLY,
-	priority: Priority.control,
-	lifetime: HOUR,
-};
+/**
+ * Carried in pockets like a text. Each side has one such payload on its way
+ * at a time, so a search's end replaces its news, and a Stop replaces a reply.
+ */
+export function carried(
+	topic: typeof REQUEST_TOPIC | typeof ANSWER_TOPIC,
+	contactId: string,
+): Delivery {
+	return {
+		...PATIENTLY,
+		priority: Priority.control,
+		worth: "mail",
+		lifetime: SEARCH_LASTS,
+		ref: refOf(topic, contactId),
+	};
+}

@@ -1,12 +1,10 @@
-import {
-	type FindRequest,
-	findAnswerPayload,
-	findDeclinePayload,
-} from "@/src/protocol/payloads/find";
+import type { Arrival } from "@/src/mesh/types";
+import type { FindRequest } from "@/src/protocol/payloads/find";
 import {
 	DECLINES,
-	type Decline,
 	RING_LASTS,
+	type RingEnd,
+	SEARCH_LASTS,
 	type SearchOutcome,
 	STOP_WAIT,
 } from "@/src/rules/find";
@@ -15,97 +13,104 @@ import {
 	admitSeeker,
 	getSeeker,
 	listRunningSeekers,
-	nextSeekerDeadline,
+	nextFindDeadline,
 	type Seeker,
 	updateSeeker,
 } from "@/src/stores/find";
 import type { Transaction } from "@/src/stores/transaction";
-import { hearRevision, nextRevision } from "@/src/stores/updates";
+import { hearRevision, isStaleRevision } from "@/src/stores/updates";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
 import { notify, withdrawNotice } from "../notices";
-import { refOf, sendPayload, toContact } from "../sending";
+import { ageOf, onProgress } from "../sending";
 import { recognisedContact } from "../standing";
-import { type Alerts, pastSearchNotice } from "./alerts";
+import type { Alerts } from "./alerts";
+import { createAnswering } from "./answering";
 import { createChallenges } from "./challenges";
-import {
-	ANSWER_TOPIC,
-	NOW_OR_NEVER,
-	REQUEST_TOPIC,
-	UNTIL_HEARD,
-} from "./delivery";
+import { ANSWER_TOPIC, REQUEST_TOPIC } from "./delivery";
+import { createHints } from "./hints";
+import { pastNoticeId, pastSearchNotice } from "./sought-notices";
+
+/** Why a search is announced: a request came, this phone `joined` new neighbours, or something `changed` here. */
+type Cause = FindRequest | "joined" | "changed";
 
 /** This phone's side of the searches for its user. Each `id` is a seeker's. */
 export interface Sought {
-	/** Handles a request. The caller has checked that this seeker is allowed to search. */
+	/** For these two, the caller has checked that this seeker is allowed to search. */
 	hear(tx: Transaction, id: string, request: FindRequest): Promise<boolean>;
-	close(tx: Transaction, id: string, outcome: SearchOutcome): Promise<void>;
-	/** Tells the user of each running search again, and declines those that cannot be shown. */
-	notifyAgain(tx: Transaction): Promise<void>;
-	/** After a restart: the notices come back, but no ring does. */
-	resume(tx: Transaction): Promise<void>;
-	/** `stop` and `silence` end the sound before they write to the disk, which may be busy or full. */
-	stop(id: string): Promise<void>;
-	silence(id: string): Promise<void>;
-}
-
-export function createSought(core: Core, alerts: Alerts): Sought {
-	const { lifetime, storage } = core;
-	const challenges = createChallenges(core);
-	/** Seekers whom the user has stopped, until that is saved. A Stop must work even if the disk is full. */
-	const unsavedStops = new Set<string>();
-
-	async function answer(
+	hearNews(
 		tx: Transaction,
 		id: string,
 		search: number,
-		told: Seeker | null,
-	): Promise<void> {
-		const payload = findAnswerPayload.make({
-			revision: await nextRevision(tx, id, ANSWER_TOPIC),
-			search,
-			challenge: challenges.issue(id, search),
-			told: told !== null,
-			ring: told?.ring ?? 0,
-			ringing: told !== null && told.ringUntil !== null,
-		});
-		await sendPayload(core, tx, toContact(id), payload, NOW_OR_NEVER);
-	}
-
-	async function decline(
+		arrival: Arrival,
+	): Promise<void>;
+	close(tx: Transaction, id: string, outcome: SearchOutcome): Promise<void>;
+	announceAll(
 		tx: Transaction,
-		{ id, search, waitUntil }: Seeker,
-		reason: Decline,
-	): Promise<void> {
-		const wait = Math.min(Math.max(waitUntil - lifetime.now(), 0), STOP_WAIT);
-		await sendPayload(
-			core,
-			tx,
-			toContact(id),
-			findDeclinePayload.make({ search, reason, wait }),
-			{
-				...UNTIL_HEARD,
-				ref: refOf(ANSWER_TOPIC, id),
-			},
-		);
-	}
+		cause: Exclude<Cause, FindRequest>,
+	): Promise<void>;
+	/** After a restart: the notices come back, but no ring does. */
+	resume(tx: Transaction): Promise<void>;
+	/** These three end the sound before they write to the disk, which may be busy or full. */
+	stop(id: string): Promise<void>;
+	silence(id: string): Promise<void>;
+	here(id: string): Promise<void>;
+}
 
-	/** Notifies the user of the search, and answers the seeker only once the user can see it. */
-	async function announce(tx: Transaction, id: string): Promise<void> {
+export function createSought(core: Core, alerts: Alerts): Sought {
+	const { lifetime, mesh, storage } = core;
+	const challenges = createChallenges(core);
+	const hints = createHints(core);
+	const say = createAnswering(core, challenges, hints);
+	/** Seekers whom the user has stopped, until that is saved. A Stop must work even if the disk is full. */
+	const unsavedStops = new Set<string>();
+
+	/** Notifies the user of the search. The seeker hears nothing until the user can see it. */
+	async function announce(
+		tx: Transaction,
+		id: string,
+		cause: Cause,
+	): Promise<void> {
 		if (unsavedStops.has(id)) return close(tx, id, "stopped");
 		const shown = await getSeeker(tx, id);
 		if (!shown || shown.outcome) return;
+		const asked = typeof cause === "object";
 		tx.afterCommit(async () => {
-			const seen = await alerts.raise(shown);
+			const seen = await alerts.raise(shown, asked);
 			storage.background("find answer", async (later) => {
 				const seeker = await getSeeker(later, id);
-				if (seeker?.search !== shown.search || seeker.outcome) return;
-				if (seen) await answer(later, id, shown.search, shown);
+				if (
+					seeker?.search !== shown.search ||
+					seeker.outcome ||
+					unsavedStops.has(id)
+				)
+					return;
+				if (seen)
+					return respond(
+						later,
+						{ ...shown, toldRound: seeker.toldRound },
+						cause,
+					);
 				// Android lets the user switch off the ring's notification alone.
-				else if (shown.ringUntil !== null) await endRing(later, id);
-				else await close(later, id, "unseen");
+				if (shown.ringUntil !== null) return endRing(later, id, "muted");
+				hints.end(id);
+				if (asked || shown.liveUntil !== null) await say.untold(later, shown);
 			});
 		});
+	}
+
+	async function respond(
+		tx: Transaction,
+		told: Seeker,
+		cause: Cause,
+	): Promise<void> {
+		const { id, round, toldRound, liveUntil } = told;
+		if (toldRound !== round) await updateSeeker(tx, id, { toldRound: round });
+		if (toldRound === null) await say.reply(tx, told, "told");
+		if (liveUntil === null) hints.end(id);
+		else if (typeof cause === "object") hints.follow(id, cause.hint);
+		if (cause !== "changed" || toldRound !== round || liveUntil !== null)
+			await say.answer(tx, told);
 	}
 
 	async function close(
@@ -117,7 +122,10 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		tx.afterCommit(() => unsavedStops.delete(id));
 		const seeker = await getSeeker(tx, id);
 		if (!seeker || seeker.outcome) return;
-		tx.afterCommit(() => alerts.clear(id));
+		tx.afterCommit(() => {
+			alerts.clear(id);
+			hints.end(id);
+		});
 		let { stoppedAt, waitUntil } = seeker;
 		if (outcome === "stopped") {
 			const now = lifetime.now();
@@ -128,6 +136,7 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		await updateSeeker(tx, id, {
 			outcome,
 			expiresAt: null,
+			liveUntil: null,
 			ringUntil: null,
 			stoppedAt,
 			waitUntil,
@@ -135,19 +144,35 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		const reason = DECLINES.find((each) => each === outcome);
 		if (!reason) notify(core, tx, pastSearchNotice(seeker));
 		else if (await recognisedContact(core, tx, id))
-			await decline(tx, { ...seeker, waitUntil }, reason);
+			await say.decline(tx, { ...seeker, waitUntil }, reason);
 	}
 
-	async function begin(
+	/** The running search that a request or news belongs to, begun if it is new. Null refuses it. */
+	async function admit(
 		tx: Transaction,
 		id: string,
-		{ search, remaining }: FindRequest,
-	): Promise<void> {
-		await admitSeeker(tx, id, search, lifetime.now() + remaining);
-		const seeker = await getSeeker(tx, id);
-		if (!seeker) return;
-		withdrawNotice(core, tx, pastSearchNotice(seeker).id);
-		await addEvent(core, tx, id, "searchStarted");
+		{
+			revision,
+			search,
+			age,
+			remaining,
+		}: Pick<FindRequest, "revision" | "search" | "age" | "remaining">,
+	): Promise<Seeker | null> {
+		const now = lifetime.now();
+		const last = await getSeeker(tx, id);
+		const isNew = !last || (search > last.search && now >= last.waitUntil);
+		if (!isNew && (search !== last.search || last.outcome)) return null;
+		if (await isStaleRevision(tx, id, REQUEST_TOPIC, revision)) return null;
+		await hearRevision(tx, id, REQUEST_TOPIC, revision);
+		if (!isNew) return last;
+		await admitSeeker(tx, id, {
+			search,
+			startedAt: now - age,
+			expiresAt: now + remaining,
+		});
+		withdrawNotice(core, tx, pastNoticeId(id));
+		await addEvent(core, tx, id, "searchStarted", { age });
+		return getSeeker(tx, id);
 	}
 
 	async function hear(
@@ -155,70 +180,116 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 		id: string,
 		request: FindRequest,
 	): Promise<boolean> {
-		const { search, ring } = request;
+		const seeker = await admit(tx, id, request);
+		if (!seeker) return false;
+		const { search, round, liveFor, ring, echo } = request;
 		const now = lifetime.now();
-		const last = await getSeeker(tx, id);
-		if (last && search < last.search) return false;
-		if (!(await hearRevision(tx, id, REQUEST_TOPIC, request.revision)))
-			return false;
-
-		const isNew = search !== last?.search;
-		if (last?.outcome && (!isNew || now < last.waitUntil)) {
-			const reason = DECLINES.find((each) => each === last.outcome);
-			if (reason) await decline(tx, { ...last, search }, reason);
-			return true;
-		}
-		if (!challenges.spend(id, search, request.echo)) {
-			await answer(tx, id, search, null);
-			return true;
-		}
-
-		if (isNew) await begin(tx, id, request);
-		if (ring > (last?.ring ?? 0))
+		await updateSeeker(tx, id, { heardAt: now });
+		if (round > seeker.round)
+			await updateSeeker(tx, id, {
+				round,
+				liveUntil: liveFor > 0 ? now + liveFor : null,
+				answer: null,
+			});
+		if (challenges.spend(id, search, echo) && ring > seeker.ring)
 			await updateSeeker(tx, id, {
 				ring,
-				ringUntil: last?.ringUntil ?? now + RING_LASTS,
+				ringUntil: seeker.ringUntil ?? now + RING_LASTS,
+				ringEnd: null,
+				answer: null,
 			});
-		else if (ring === 0 && last?.ringUntil)
-			await updateSeeker(tx, id, { ringUntil: null });
-		await announce(tx, id);
+		else if (ring === 0 && seeker.ringUntil !== null)
+			await updateSeeker(tx, id, { ringUntil: null, ringEnd: "interrupted" });
+		await announce(tx, id, request);
 		return true;
 	}
 
-	async function endRing(tx: Transaction, id: string): Promise<void> {
-		await updateSeeker(tx, id, { ringUntil: null });
-		await announce(tx, id);
+	async function endRing(
+		tx: Transaction,
+		id: string,
+		ringEnd: RingEnd,
+	): Promise<void> {
+		if ((await getSeeker(tx, id))?.ringUntil)
+			await updateSeeker(tx, id, { ringUntil: null, ringEnd });
+		await announce(tx, id, "changed");
 	}
 
 	keepDeadline(core, {
 		table: "seekers",
-		next: nextSeekerDeadline,
+		next: (db) => nextFindDeadline(db, "seekers"),
 		async due(tx, now) {
-			for (const { id, expiresAt, ringUntil } of await listRunningSeekers(tx)) {
-				if (Math.min(expiresAt, ringUntil ?? expiresAt) > now) continue;
-				alerts.stopSound(id);
-				await (expiresAt <= now ? close(tx, id, "timedOut") : endRing(tx, id));
+			const isDue = (at: number | null): boolean => at !== null && at <= now;
+			for (const {
+				id,
+				expiresAt,
+				liveUntil,
+				ringUntil,
+			} of await listRunningSeekers(tx)) {
+				if (isDue(expiresAt) || isDue(ringUntil)) alerts.stopSound(id);
+				if (isDue(expiresAt)) await close(tx, id, "timedOut");
+				else if (isDue(ringUntil)) await endRing(tx, id, "rangOut");
+				else if (isDue(liveUntil)) {
+					await updateSeeker(tx, id, { liveUntil: null });
+					await announce(tx, id, "changed");
+				}
 			}
 		},
 	});
+	onProgress(
+		core,
+		ANSWER_TOPIC,
+		async (tx, id, progress) =>
+			progress === "delivered" &&
+			(await getSeeker(tx, id))?.answer === "sent" &&
+			updateSeeker(tx, id, { answer: "delivered" }),
+	);
 
 	return {
 		hear,
 		close,
-		async notifyAgain(tx) {
-			for (const { id } of await listRunningSeekers(tx)) await announce(tx, id);
+		async hearNews(tx, id, search, arrival) {
+			const age = ageOf(arrival, SEARCH_LASTS);
+			// A search's number is its first revision, so any request or end makes its news stale.
+			const news = {
+				revision: search,
+				search,
+				age,
+				remaining: SEARCH_LASTS - age,
+			};
+			if (await admit(tx, id, news)) await announce(tx, id, "changed");
+		},
+		async announceAll(tx, cause) {
+			for (const { id } of await listRunningSeekers(tx))
+				await announce(tx, id, cause);
 		},
 		async resume(tx) {
-			for (const { id } of await listRunningSeekers(tx)) await endRing(tx, id);
+			for (const { id } of await listRunningSeekers(tx))
+				await endRing(tx, id, "interrupted");
 		},
 		stop(id) {
 			unsavedStops.add(id);
 			alerts.clear(id);
+			mesh.rotate();
 			return storage.transact((tx) => close(tx, id, "stopped"));
 		},
 		silence(id) {
 			alerts.stopSound(id);
-			return storage.transact((tx) => endRing(tx, id));
+			return storage.transact((tx) => endRing(tx, id, "silenced"));
+		},
+		here(id) {
+			alerts.stopSound(id);
+			return storage.transact(async (tx) => {
+				const seeker = await getSeeker(tx, id);
+				if (!seeker || seeker.outcome) return;
+				await updateSeeker(tx, id, {
+					toldRound: seeker.round,
+					ringUntil: null,
+					ringEnd: "answered",
+					answer: "sent",
+				});
+				await say.reply(tx, seeker, "here");
+				await announce(tx, id, "changed");
+			});
 		},
 	};
 }

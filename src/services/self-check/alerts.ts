@@ -6,7 +6,7 @@ import { CHECK_ROUTE, type Check, expectStep, SCRATCH, step } from "./steps";
 const POSTING_TAKES = 2 * SECOND;
 const LONGEST_RING = 10 * SECOND;
 
-export const checkNotification: Check = async ({ platform, probes }) => {
+export const checkNotification: Check = async ({ platform }) => {
 	const { permissions, notifications, clock } = platform;
 	if (permissions.status.get().notifications !== "granted")
 		return "noNotifications";
@@ -20,7 +20,7 @@ export const checkNotification: Check = async ({ platform, probes }) => {
 			}),
 		);
 		await pause(clock, POSTING_TAKES);
-		if (probes) await expectStep("shown", true, () => probes.isShown(SCRATCH));
+		await expectStep("shown", true, () => notifications.isShown(SCRATCH));
 	} finally {
 		await notifications.dismiss(SCRATCH);
 	}

@@ -16,6 +16,7 @@ import { counterTables } from "./013-counters";
 import { worthTables } from "./014-worth";
 import { backlogTables } from "./015-backlog";
 import { consentTables } from "./016-consent";
+import { waitingSearchTables } from "./017-waiting-searches";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -36,6 +37,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	worthTables,
 	backlogTables,
 	consentTables,
+	waitingSearchTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */

@@ -157,7 +157,7 @@ test("a ring sounds as an alarm for a minute at most, and Stop needs no screen",
 		audioAttributes: { usage: 4 },
 	});
 	expect(system.categories.get(content.categoryIdentifier)).toMatchObject(
-		["stop", "silence"].map((identifier) => ({
+		["here", "silence", "stop"].map((identifier) => ({
 			identifier,
 			options: { opensAppToForeground: false },
 		})),
@@ -175,6 +175,13 @@ test("a ring sounds as an alarm for a minute at most, and Stop needs no screen",
 	await notifications.dismiss("find");
 	await pass(MINUTE);
 	expect([system.posts, system.tray.size]).toEqual([4, 0]);
+
+	await notifications.show({ ...RING, kind: "search", quiet: true });
+	expect(system.tray.get("find").request.content).toMatchObject({
+		sound: false,
+		sticky: true,
+	});
+	expect(await notifications.isShown("find")).toBe(true);
 
 	system.channels.get("ring").importance = 2;
 	expect(await notifications.show(RING)).toBe(false);

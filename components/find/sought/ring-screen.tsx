@@ -1,0 +1,151 @@
+import { t } from "@lingui/core/macro";
+import BellOff from "lucide-react-native/icons/bell-off";
+import Check from "lucide-react-native/icons/check";
+import Hand from "lucide-react-native/icons/hand";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Column, Row } from "@/components/ui/layout";
+import { NoticeStrip } from "@/components/ui/notice-strip";
+import { OVERLAYS_ARE_MODALS } from "@/components/ui/overlay";
+import { Screen } from "@/components/ui/screen";
+import { TapShield } from "@/components/ui/tap-guard";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { answerSeeker, silenceSeeker } from "@/src/actions/find";
+import type { Seeker } from "@/src/stores/find";
+import { RADIUS } from "@/theme";
+import { Halo } from "../halo";
+import { useSeekerWords } from "./useSeekerWords";
+
+const ANSWERS = {
+	sent: () => t`Your answer is on its way.`,
+	delivered: () => t`They have your answer.`,
+};
+
+interface RingScreenProps {
+	seeker: Seeker;
+	onStop(): void;
+	onClose(): void;
+	/** Other ways to answer. Without them the screen offers only I'm here, Silence and Stop. */
+	children?: ReactNode;
+}
+
+function RingControls({
+	seeker,
+	onStop,
+	onClose,
+}: RingScreenProps): ReactElement {
+	const here = useAction(answerSeeker);
+	const silence = useAction(silenceSeeker);
+	const answer = seeker.answer && ANSWERS[seeker.answer]();
+	useAnnouncement(answer);
+	return (
+		<>
+			{answer ? (
+				<NoticeStrip
+					icon={Check}
+					tone={seeker.answer === "sent" ? "neutral" : "verified"}
+					text={answer}
+				/>
+			) : (
+				<Button
+					label={t`I'm here`}
+					icon={Hand}
+					style={styles.main}
+					onPress={() => here.run(seeker.id)}
+				/>
+			)}
+			<Row wrap>
+				<Button
+					compact
+					grow
+					variant="dangerSoft"
+					label={t`Stop the search`}
+					onPress={onStop}
+				/>
+				{seeker.ringUntil === null ? (
+					<Button
+						compact
+						grow
+						variant="secondary"
+						label={t`Close`}
+						onPress={onClose}
+						style={styles.side}
+					/>
+				) : (
+					<Button
+						compact
+						grow
+						variant="secondary"
+						icon={BellOff}
+						label={t({ message: "Silence", comment: "Verb: stop the ringing" })}
+						style={styles.side}
+						onPress={() => silence.run(seeker.id)}
+					/>
+				)}
+			</Row>
+			<Text variant="caption" centered>
+				{t`Stop the search only if you don't want to be found.`}
+			</Text>
+		</>
+	);
+}
+
+/** Covers the app, like a call, while a contact rings this phone or the user answers their search. */
+export function RingScreen(props: RingScreenProps): ReactElement {
+	const { seeker, onClose, children } = props;
+	const { title, body } = useSeekerWords(seeker);
+	const silence = useAction(silenceSeeker);
+	const ringing = seeker.ringUntil !== null;
+	const back = (): unknown => (ringing ? silence.run(seeker.id) : onClose());
+	useEffect(() => Keyboard.dismiss(), []);
+	useAnnouncement(ringing ? body : null);
+
+	const screen = (
+		<View
+			accessibilityViewIsModal
+			onAccessibilityEscape={back}
+			style={StyleSheet.absoluteFill}
+		>
+			<Screen
+				title={null}
+				onBack={null}
+				glow={ringing ? 1 : 0.5}
+				footer={<RingControls {...props} />}
+			>
+				<Column grow centered>
+					<Halo avatar={seeker.avatar} rings={ringing ? 3 : 0} />
+					<Column gap="xs" style={styles.words}>
+						<Text role="heading" variant="heading" centered>
+							{title}
+						</Text>
+						<Text centered>{body}</Text>
+					</Column>
+				</Column>
+				{children}
+			</Screen>
+		</View>
+	);
+	if (!OVERLAYS_ARE_MODALS) return screen;
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label={title}
+			onRequestClose={back}
+		>
+			{screen}
+			<TapShield />
+		</Modal>
+	);
+}
+
+const styles = StyleSheet.create({
+	main: { minHeight: 68, borderRadius: RADIUS.pill },
+	// As wide with either label, so that Stop does not move under a finger.
+	side: { minWidth: 120 },
+	words: { alignSelf: "stretch" },
+});

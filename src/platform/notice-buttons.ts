@@ -1,0 +1,7 @@
+import type { Notice, NoticeAction } from "./types";
+
+export const NOTICE_BUTTONS: Partial<Record<Notice["kind"], NoticeAction[]>> = {
+	search: ["here", "stop"],
+	ring: ["here", "silence", "stop"],
+	stopped: ["turnOff"],
+};
