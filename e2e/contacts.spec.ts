@@ -165,7 +165,7 @@ test("protected mode says what it changes, and pauses a chat until it is verifie
 	await tab(a, "Me").click();
 	await tap(a, "Mode Normal");
 	await a.getByRole("radio", { name: /^Protected/ }).click();
-	await expect(a.getByText("2 chats will pause")).toBeVisible();
+	await expect(a.getByText("2 chats will end")).toBeVisible();
 	await a.shoot("mode-to-protected");
 	await a.expectAccessible();
 	await tap(a, "Switch to protected mode");

@@ -12,6 +12,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { lookAtChat } from "@/src/actions/messages";
 import { SPACE } from "@/theme";
 import { History } from "./history/history";
+import { UndeliveredNotice } from "./undelivered-notice";
 
 /** The history, with `children` (usually the composer) kept above the keyboard. */
 export function ChatBody({
@@ -31,6 +32,9 @@ export function ChatBody({
 		>
 			<History {...history} />
 			<Column gap="sm" style={styles.foot}>
+				{history.writable && (
+					<UndeliveredNotice conversationId={conversationId} />
+				)}
 				{children}
 			</Column>
 		</KeyboardAvoidingView>

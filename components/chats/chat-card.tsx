@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import Lock from "lucide-react-native/icons/lock";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Emblem, Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -14,6 +14,8 @@ import { SIZE, SPACE } from "@/theme";
 interface ChatCardProps {
 	chat: Pick<ChatSummary, "name" | "avatar" | "verified">;
 	sentOn: number | null;
+	/** No messages pass, so the avatar fades and there is no lock. */
+	closed?: boolean;
 	/** After the name and its lock. */
 	marks?: ReactNode;
 	onPress(): void;
@@ -25,6 +27,7 @@ interface ChatCardProps {
 export function ChatCard({
 	chat,
 	sentOn,
+	closed,
 	marks,
 	children,
 	...presses
@@ -40,12 +43,14 @@ export function ChatCard({
 				chat.avatar === null ? (
 					<Emblem icon={UsersRound} size={SIZE.control} />
 				) : (
-					<Avatar avatar={chat.avatar} />
+					<View style={closed && styles.faded}>
+						<Avatar avatar={chat.avatar} />
+					</View>
 				)
 			}
 			mark={
 				<>
-					{chat.verified && (
+					{chat.verified && !closed && (
 						<Icon
 							icon={Lock}
 							size={15}
@@ -68,5 +73,6 @@ export function ChatCard({
 }
 
 const styles = StyleSheet.create({
+	faded: { opacity: 0.4 },
 	stamp: { marginStart: "auto", paddingStart: SPACE.xs, flexShrink: 0 },
 });

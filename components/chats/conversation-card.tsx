@@ -6,12 +6,15 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { DeliveryIcon } from "@/components/chat/bubble/delivery";
 import { useChatMenuItems } from "@/components/chat/useChatMenuItems";
-import { CountBadge } from "@/components/ui/badge";
+import { STANDINGS } from "@/components/people/standing";
+import { Badge, CountBadge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { openMenu } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import { useInRange } from "@/hooks/useInRange";
+import { usePhone } from "@/hooks/usePhone";
+import { useWatch } from "@/hooks/useWatch";
 import type { ChatSummary } from "@/src/stores/chat-list";
 import { summaryOfMessage } from "@/src/text/messages";
 import { ChatCard } from "./chat-card";
@@ -57,11 +60,16 @@ function MessagePreview({
 export const ConversationCard = memo(function ConversationCard(
 	chat: ChatSummary,
 ): ReactElement {
+	const { mode } = useWatch(usePhone().settings);
+	const paused =
+		mode === "protected" && chat.kind === "direct" && !chat.verified;
+	const closed = chat.closed ?? (paused ? "paused" : null);
 	const inRange = useInRange(chat.id);
 	const { read, mute, erase } = useChatMenuItems(chat);
 	return (
 		<ChatCard
 			chat={chat}
+			closed={closed !== null}
 			sentOn={chat.lastSentOn}
 			marks={
 				<>
@@ -82,6 +90,7 @@ export const ConversationCard = memo(function ConversationCard(
 			}
 		>
 			<MessagePreview {...chat} />
+			{closed && <Badge {...STANDINGS[closed]()} />}
 		</ChatCard>
 	);
 });

@@ -24,7 +24,7 @@ export function ContactStatus({
 	const left = useWindowLeft(contact);
 	const inRange = useInRange(contact.id);
 	const notes = [
-		recognition === "window" &&
+		(recognition === "window" || recognition === "paused") &&
 			t`Ends in ${{ duration: formatDuration(left) }}`,
 		inRange && t`In range`,
 	].filter(Boolean);

@@ -12,15 +12,19 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { isRecognised, type Recognition } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
-import { whyUnrecognised } from "@/src/text/consent";
+import { whyChatEnded, whyUnrecognised } from "@/src/text/consent";
+import { joinSentences } from "@/src/text/lists";
 
-const MEANINGS: Record<Recognition, () => string> = {
+const MEANINGS: Record<Recognition, (contact: Contact) => string> = {
 	verified: () =>
 		t`Their phone can tell when you are near and can write to you, until you revoke that.`,
 	window: () =>
 		t`Their phone can tell when you are near and can write to you, for 24 hours after your last message. Verify them to keep it that way.`,
-	lapsed: () =>
-		t`This chat has ended, so you are a stranger to their phone. Your messages are still here.`,
+	lapsed: ({ endReason }) =>
+		joinSentences(
+			t`This chat has ended, so you are a stranger to their phone.`,
+			whyChatEnded(endReason),
+		),
 	mismatched: () => whyUnrecognised("mismatched"),
 	paused: () => whyUnrecognised("paused"),
 	revoked: () =>
@@ -38,7 +42,7 @@ export function TrustSection({ contact }: { contact: Contact }): ReactElement {
 				title={
 					recognised ? t`They can recognise you` : t`They can't recognise you`
 				}
-				detail={MEANINGS[recognition]()}
+				detail={MEANINGS[recognition](contact)}
 			/>
 			{recognition === "verified" && (
 				<ListRow

@@ -1,5 +1,4 @@
 import { plural, t } from "@lingui/core/macro";
-import CirclePause from "lucide-react-native/icons/circle-pause";
 import CirclePlay from "lucide-react-native/icons/circle-play";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Lock from "lucide-react-native/icons/lock";
@@ -7,6 +6,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import MegaphoneOff from "lucide-react-native/icons/megaphone-off";
 import Radar from "lucide-react-native/icons/radar";
 import Siren from "lucide-react-native/icons/siren";
+import TimerOff from "lucide-react-native/icons/timer-off";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui/list-row";
@@ -31,12 +31,12 @@ export function ModeChanges({ to }: { to: Mode }): ReactElement {
 		>
 			{unverified > 0 && (
 				<ListRow
-					icon={CirclePause}
+					icon={TimerOff}
 					title={plural(unverified, {
-						one: "# chat will pause",
-						other: "# chats will pause",
+						one: "# chat will end",
+						other: "# chats will end",
 					})}
-					detail={t`Verify those people in person to keep talking.`}
+					detail={t`Chats with people you haven't verified stop now, and end within 24 hours. Verify someone in person before then to keep talking.`}
 				/>
 			)}
 			<ListRow

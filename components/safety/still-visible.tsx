@@ -36,6 +36,8 @@ export function StillVisible({ personId }: { personId: string }): ReactElement {
 					{joinSentences(
 						t`They keep what you already sent them.`,
 						whatStrangersSee(settings, fields),
+						settings.mode === "normal" &&
+							t`This phone can't always tell which stranger they are. If you wave at them by chance, they see your nickname.`,
 					)}
 				</Text>
 			</Column>

@@ -28,7 +28,7 @@ export type Way = "words" | "code" | "scan";
 
 const STEPS: Record<Way, () => string> = {
 	words: () =>
-		t`Stand together and both open Verify. If all six words are the same, this chat really is with them.`,
+		t`Stand together, with Verify open on both phones. Are all six words the same?`,
 	code: () => t`Ask them to open Verify, tap Scan and point their camera here.`,
 	scan: () =>
 		t`Ask them to open Verify and tap My code. Scan it from their own phone, never from a picture.`,
@@ -106,6 +106,9 @@ export function ComparePage({
 					otherWay={t`You can compare the six words instead. That is just as safe.`}
 				/>
 			)}
+			{way === "words" && (
+				<MatchButtons onMatch={confirm} onMismatch={onMismatch} />
+			)}
 			<Column gap="xs" style={styles.sides}>
 				<Side
 					done={contact.verified}
@@ -124,9 +127,6 @@ export function ComparePage({
 					}
 				/>
 			</Column>
-			{way === "words" && (
-				<MatchButtons onMatch={confirm} onMismatch={onMismatch} />
-			)}
 		</Screen>
 	);
 }
@@ -144,6 +144,6 @@ function Side({ done, text }: { done: boolean; text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	sides: { flexGrow: 1, alignSelf: "center", maxWidth: "100%" },
+	sides: { alignSelf: "center", maxWidth: "100%" },
 	side: { flexShrink: 1 },
 });

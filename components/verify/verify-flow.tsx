@@ -1,12 +1,17 @@
 import { t } from "@lingui/core/macro";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useRecognition } from "@/components/people/standing";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
 import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
-import { rejectWords, verificationCode } from "@/src/actions/verification";
+import { useScreenVisible } from "@/hooks/useScreenVisible";
+import {
+	openVerify,
+	rejectWords,
+	verificationCode,
+} from "@/src/actions/verification";
 import { isRecognised } from "@/src/rules/recognition";
 import type { Contact } from "@/src/stores/contacts";
 import { isolated } from "@/src/text/people";
@@ -23,6 +28,12 @@ export function VerifyFlow({ contact }: { contact: Contact }): ReactElement {
 		"verified" | "someoneElse" | "ended" | null
 	>(null);
 	const rejecting = useAction(rejectWords);
+	const { call } = usePhone();
+	const visible = useScreenVisible();
+	useEffect(
+		() => (visible ? call(openVerify, contact.id) : undefined),
+		[call, contact.id, visible],
+	);
 
 	async function endChat(): Promise<void> {
 		const agreed = await askToConfirm({

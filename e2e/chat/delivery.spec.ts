@@ -74,6 +74,7 @@ test("a message passes through the middle phone, or is carried by it", async ({
 	await expect(c.getByText("No one in range")).toBeVisible();
 	await send(a, "In Ben's pocket");
 	await expectState(a, "In Ben's pocket", "Relayed");
+	await expect(button(a, /Cleo.* is out of range/)).toBeVisible();
 	await a.shoot("state-relayed");
 	await bubble(a, "In Ben's pocket").click();
 	await expect(

@@ -4,6 +4,7 @@ import {
 	bubble,
 	bubbles,
 	button,
+	cards,
 	choose,
 	chooseInMenu,
 	expectState,
@@ -26,26 +27,33 @@ test("acceptance 5: 25 hours after the last outgoing message, an unverified cont
 	await demo.passTime(19.5 * HOUR);
 	await send(b, "Still here");
 	await expectState(b, "Still here", "Read");
-	await button(
-		a,
-		/doesn't prove who this is.*ends in 4 h, theirs in about 2[34] h/,
-	).click();
-	await expect(a.getByText(/Your side: 4 h \d+ min left/)).toBeVisible();
-	await a.shoot("window-sheet");
-	await choose(a, "Close");
+	await expect(a.getByText("ends in 4 h, unless you write")).toBeVisible();
+	await expect(b.getByText("ends in 4 h, unless they write")).toBeVisible();
+	await a.shoot("window-running");
+	await button(a, "Verify").click();
+	await expect(button(b, /opened Verify.*Open it too/)).toBeVisible();
+	await b.shoot("window-invited");
+	await button(a, "Back").click();
+	await expect(button(b, "Verify")).toBeVisible();
 	await button(a, "Back").click();
 
 	await demo.passTime(5.5 * HOUR);
-	await expect(b.getByText("Their side may have ended")).toBeVisible();
+	await expect(b.getByText("may have ended on their phone")).toBeVisible();
 	await send(b, "Anyone?");
 	// Ana's phone takes it as it would a stranger's packet.
 	await expectState(b, "Anyone?", "Relayed");
 	await expect(b.getByText("Today", { exact: true })).toHaveCount(1);
 	await b.shoot("window-their-side");
+	await bubble(b, "Anyone?").click();
+	await expect(b.getByText("until this chat ends, in 23 h")).toBeVisible();
+	await choose(b, "Close");
 	await expect(a.notices).toHaveCount(0);
+	await expect(cards(a)).toContainText("Chat ended");
+	await a.shoot("chats-ended");
 	await openChat(a, b);
 	await expect(bubbles(a)).toHaveText([/^Still here/, /^Hello/]);
 	await expect(a.getByText("This chat has ended")).toBeVisible();
+	await expect(a.getByText("You wrote nothing for 24 hours")).toBeVisible();
 	await expect(field(a)).toBeHidden();
 	await a.shoot("closed-lapsed");
 	await a.expectAccessible();
@@ -76,7 +84,7 @@ test("a paused, revoked or blocked chat says why, keeps its draft and offers the
 	await a.act("confirmWords", await b.id());
 	await button(a, "Back").click();
 	await expect(
-		button(a, /haven't verified you yet. Their side ends in about/),
+		a.getByText(/haven't verified you yet. The chat ends in .* unless they/),
 	).toBeVisible();
 	await a.shoot("window-one-sided");
 

@@ -1,4 +1,6 @@
 import { plural, t } from "@lingui/core/macro";
+import { HOUR } from "@/src/lib/durations";
+import { formatDuration } from "./format";
 import type { NoticeText } from "./notifications";
 import { isolated, type NamedPerson, nameInNotice } from "./people";
 
@@ -18,6 +20,28 @@ type Unrecognised = keyof typeof UNRECOGNISED;
 
 export function whyUnrecognised(recognition: Unrecognised): string {
 	return UNRECOGNISED[recognition]();
+}
+
+/** Rounded down to the hour, so that it never promises time that is not there. */
+export function formatTimeLeft(left: number): string {
+	const hours = Math.floor(left / HOUR);
+	return hours > 0 ? t`${hours} h` : formatDuration(left);
+}
+
+const ENDINGS = {
+	quiet: () =>
+		t`You wrote nothing for 24 hours, and you haven't verified them.`,
+	protected: () =>
+		t`You hadn't verified them, and its 24 hours ran out in protected mode.`,
+	unanswered: () =>
+		t`You accepted their wave, but their phone never confirmed it.`,
+	damaged: () => t`This phone's key for it was damaged.`,
+};
+
+export function whyChatEnded(reason: keyof typeof ENDINGS | null): string {
+	return reason
+		? ENDINGS[reason]()
+		: t`Until you verify someone, a chat ends 24 hours after your last message.`;
 }
 
 export const consentRefusals = {

@@ -29,7 +29,7 @@ const STATES: Record<
 		name: t({ message: "Queued", context: "message state" }),
 		icon: Clock,
 		brief: t`Queued on your phone`,
-		meaning: t`It is only on your phone. It leaves by itself when another phone comes in range, and waits for up to 72 hours. Delivery is not guaranteed.`,
+		meaning: t`It is only on your phone. It leaves by itself when another phone comes in range. Delivery is not guaranteed.`,
 	}),
 	relayed: () => ({
 		name: t({ message: "Relayed", context: "message state" }),

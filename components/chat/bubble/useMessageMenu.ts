@@ -8,10 +8,14 @@ import { type MenuItem, openMenu } from "@/components/ui/menu";
 import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { usePermission } from "@/hooks/usePermission";
+import { usePhone } from "@/hooks/usePhone";
 import { discardMessage, retryMessage } from "@/src/actions/messages";
+import { howLongItWaits } from "@/src/actions/undelivered";
 import { startOf } from "@/src/rules/text";
 import type { Message, MessageState } from "@/src/stores/messages";
+import { formatTimeLeft } from "@/src/text/consent";
 import { labelled } from "@/src/text/labelled";
+import { joinSentences } from "@/src/text/lists";
 import { summaryOfMessage } from "@/src/text/messages";
 import { isolated } from "@/src/text/people";
 import { useInGroup } from "../group/sender-name";
@@ -33,6 +37,7 @@ const AFTER_DELETING: Record<MessageState, () => string> = {
 };
 
 export function useMessageMenu(writable: boolean): MessageMenu {
+	const { call } = usePhone();
 	const retry = useAction(retryMessage).run;
 	const discard = useAction(discardMessage).run;
 	const inGroup = useInGroup();
@@ -65,11 +70,23 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 		if (await askToConfirm(question)) await discard(id);
 	}
 
-	function open(message: Message): void {
+	async function describeWait({ id }: Message): Promise<string | null> {
+		const wait = await call(howLongItWaits, id);
+		if (!wait) return null;
+		const time = formatTimeLeft(wait.left);
+		return wait.untilChatEnds
+			? t`Your phone keeps trying until this chat ends, in ${time}. Writing again or verifying them gives it longer.`
+			: t`Your phone keeps trying for another ${time}.`;
+	}
+
+	async function open(message: Message): Promise<void> {
+		const wait = await describeWait(message);
 		const delivery = message.mine ? deliveryOf(message, inGroup) : null;
 		openMenu({
 			title: startOf(summaryOfMessage(message.type, message.body), 80),
-			message: delivery ? labelled(delivery.name, delivery.meaning) : undefined,
+			message: delivery
+				? labelled(delivery.name, joinSentences(delivery.meaning, wait))
+				: undefined,
 			items: [
 				remedyFor(message),
 				message.body !== "" && {

@@ -20,7 +20,8 @@ import { ClosedChat } from "./closed-chat";
 import { ContactHeading } from "./contact-heading";
 import { DirectIntro } from "./direct-intro";
 import { DirectMenu } from "./direct-menu";
-import { TheirSideEnded, UnverifiedNotice } from "./window-notices";
+import { ReachNotice } from "./reach-notice";
+import { UnverifiedNotice } from "./unverified-notice";
 
 interface DirectChatProps {
 	chat: ChatHeading;
@@ -87,7 +88,7 @@ function ChatWith({
 			>
 				{open ? (
 					<>
-						<TheirSideEnded contact={contact} />
+						<ReachNotice contact={contact} />
 						{position.locating && (
 							<NoticeStrip text={t`Waiting for GPS to send your position…`} />
 						)}
