@@ -44,8 +44,13 @@ export function inDiallingOrder(
 ): Addressed[] {
 	const byWait = (a: Candidate, b: Candidate): number =>
 		(a.triedAt ?? -1) - (b.triedAt ?? -1);
+	// An advert with no hint is a pocketed iPhone's: costly to wake, and perhaps linked already.
+	const putOff = ({ hint }: Candidate): number =>
+		Number(pace === "onScreen" && hint === null);
 	if (pace === "searching" || pace === "onScreen")
-		return inRange.sort((a, b) => byWait(a, b) || b.dBm - a.dBm);
+		return inRange.sort(
+			(a, b) => putOff(a) - putOff(b) || byWait(a, b) || b.dBm - a.dBm,
+		);
 
 	// A pocket wants links that last: to a phone that stays near, or else one with its whole pass ahead.
 	const isNew = ({ arrivedAt }: Candidate): boolean =>

@@ -16,7 +16,7 @@ const TURNS: Record<Need, { stay: number; gap: number }> = {
 
 const UNHURRIED_TURN = { stay: 30 * SECOND, gap: 10 * MINUTE };
 /** Kept free in a pocket for phones in need, so that each passer-by does not break a lasting link. */
-const SPARE_PLACES = 2;
+const SPARE_PLACES = 3;
 
 /** A session, from its greeting on. */
 export interface Seat {
