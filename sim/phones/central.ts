@@ -94,7 +94,7 @@ export function createCentral(
 				scanning.stop();
 				resolve();
 			}),
-		connectToDevice: (address, { timeout } = {}) =>
+		connectToDevice: (address) =>
 			nativeCall<void>(process, (resolve, fail) => {
 				const twice =
 					self.dialled.has(address) || dialling.pending().includes(address);
@@ -103,16 +103,9 @@ export function createCentral(
 				self.clients.add(address);
 				dialling.cancel(address);
 				if (self.dialled.has(address)) return resolve();
-				// ble-plx counts its timeout on a timer that stops while the phone sleeps.
-				const cancelTimeout =
-					timeout === undefined
-						? null
-						: self.processor.after(timeout, () => dialling.cancel(address));
-				dialling.connect(address, (connected) => {
-					cancelTimeout?.();
-					if (connected) resolve();
-					else fail();
-				});
+				dialling.connect(address, (connected) =>
+					connected ? resolve() : fail(),
+				);
 			}),
 		cancelDeviceConnection: (address) =>
 			nativeCall<void>(process, (resolve, fail) => {

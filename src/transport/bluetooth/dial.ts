@@ -38,20 +38,30 @@ export function dial(
 	const lastFrames = createAlarm(clock);
 	let closed = false;
 
+	function disconnect(): void {
+		// Rejects if it is already closed.
+		central.cancelDeviceConnection(address).catch(() => {});
+	}
+
 	function close(): void {
 		if (closed) return;
 		closed = true;
 		patience.cancel();
 		lastFrames.cancel();
 		for (const subscription of subscriptions) subscription.remove();
-		// Also after a failure, or Android runs out of clients. Rejects if it is already closed.
-		central.cancelDeviceConnection(address).catch(() => {});
+		// Also after a failure, or Android runs out of clients.
+		disconnect();
 		listener.closed();
 	}
 
 	async function connect(): Promise<number | null> {
-		await central.connectToDevice(address);
-		if (closed) return null;
+		// Missing options are reported to crash ble-plx in iOS release builds.
+		await central.connectToDevice(address, {});
+		if (closed) {
+			// On Android ble-plx starts a dial a moment late, so an early cancel misses it.
+			disconnect();
+			return null;
+		}
 		patience.set(DISCOVERY_PATIENCE, close);
 		listener.connected();
 		// A phone that refuses stays at 23. iOS negotiates by itself, by the end of discovery.
