@@ -103,10 +103,11 @@ async function sendEverything(
 	});
 	await setFindAllowed(phone, chat, true);
 	const group = await createGroup(phone, `${name}'s group`, [chat]);
+	// Written before they have joined, so it reaches them as a filled gap.
+	await sendText(phone, group, "Welcome");
 	await world.run(SETTLING);
 	await joinGroup(to.phone, group);
 	await world.run(SETTLING);
-	await sendText(phone, group, "Welcome");
 	await sendAttachment(phone, group, { type: "photo", ...pickPhoto(from) });
 }
 

@@ -46,6 +46,7 @@ export async function startPhone(
 
 	const stopping = createEmitter();
 	const signing = crypto.signingKeys(seed);
+	const sealing = crypto.sealingKeys(seed);
 	const publicCard = createWritable<Uint8Array>(new Uint8Array());
 	const hooks = createHooks();
 	// The mesh may call back before the services that answer it are up.
@@ -55,7 +56,7 @@ export async function startPhone(
 		clock,
 		lifetime,
 		crypto,
-		identity: { signing, sealing: crypto.sealingKeys(seed) },
+		identity: { signing, sealing },
 		keys: keyring.live,
 		card: watchListing(settings, publicCard, stopping.on),
 		receive: async (tx, arrival) => admit(await starting, tx, arrival),
@@ -73,6 +74,7 @@ export async function startPhone(
 			mesh,
 			keyring,
 			signing,
+			sealing,
 			me,
 			publicCard,
 			hooks,

@@ -10,7 +10,7 @@ export default function GroupRoute(): ReactElement {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const group = useQuery(getGroup, id);
 	if (group?.state === "invited") return <GroupInvitation group={group} />;
-	return group?.members.some(({ mine }) => mine) ? (
+	return group?.members.some(({ mine, invited }) => mine && !invited) ? (
 		<GroupDetails group={group} />
 	) : (
 		<MissingGroup loading={group === undefined} />

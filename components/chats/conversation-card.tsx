@@ -16,7 +16,9 @@ import { useInRange } from "@/hooks/useInRange";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import type { ChatSummary } from "@/src/stores/chat-list";
+import { labelled } from "@/src/text/labelled";
 import { summaryOfMessage } from "@/src/text/messages";
+import { isolated } from "@/src/text/people";
 import { ChatCard } from "./chat-card";
 
 function MessagePreview({
@@ -25,13 +27,14 @@ function MessagePreview({
 	lastType,
 	lastBody,
 	lastState,
+	lastSender,
 }: ChatSummary): ReactElement {
 	const unsent = unread === 0 && draft?.trim();
+	const summary = lastType
+		? summaryOfMessage(lastType, lastBody ?? "")
+		: t`No messages yet`;
 	const words =
-		unsent ||
-		(lastType
-			? summaryOfMessage(lastType, lastBody ?? "")
-			: t`No messages yet`);
+		unsent || (lastSender ? labelled(isolated(lastSender), summary) : summary);
 	return (
 		<Row gap="xs">
 			{unsent ? (

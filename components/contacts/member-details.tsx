@@ -7,6 +7,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import type { ReactElement } from "react";
 import { MemberBadge, mayManage } from "@/components/groups/standing";
+import { useRemoveMember } from "@/components/groups/useRemoveMember";
 import { ConsentButton } from "@/components/people/consent-button";
 import { openReport } from "@/components/safety/open-report";
 import { useBlocking } from "@/components/safety/useBlocking";
@@ -19,40 +20,19 @@ import { Screen } from "@/components/ui/screen";
 import { goBack } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
 import { Text, UserText } from "@/components/ui/text";
-import { askToConfirm } from "@/contexts/confirm";
-import { useAction } from "@/hooks/useAction";
-import { removeFromGroup } from "@/src/actions/groups";
 import type { Group } from "@/src/stores/groups";
 import type { Member } from "@/src/stores/members";
-import { isolated } from "@/src/text/people";
 
 interface MemberProps {
 	group: Group;
 	member: Member;
 }
 
-function confirmRemoval(member: Member): Promise<boolean> {
-	const name = isolated(member.name);
-	const question = member.invited
-		? {
-				title: t`Uninvite ${name}?`,
-				message: t`This frees their place. You can invite them again.`,
-				action: t({ message: "Uninvite", comment: "Take back an invitation" }),
-			}
-		: {
-				title: t`Remove ${name}?`,
-				message: t`They are told, and keep what they already have. The group's key changes, and each member stops writing to them once the news reaches their phone.`,
-				action: t`Remove`,
-			};
-	return askToConfirm({ ...question, danger: true });
-}
-
 function RemoveRow({ group, member }: MemberProps): ReactElement {
-	const { run } = useAction(removeFromGroup);
+	const removeMember = useRemoveMember(group.id);
 
 	async function remove(): Promise<void> {
-		const sure = await confirmRemoval(member);
-		if (sure && (await run(group.id, member.id)).ok) goBack();
+		if (await removeMember(member)) goBack();
 	}
 
 	return (

@@ -1,4 +1,4 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import UsersRound from "lucide-react-native/icons/users-round";
@@ -15,11 +15,12 @@ import { useAction } from "@/hooks/useAction";
 import { joinGroup, leaveGroup } from "@/src/actions/groups";
 import type { Group } from "@/src/stores/groups";
 import { whyGroupIsShut } from "@/src/text/groups";
-import { MemberRow, UnknownMembersRow } from "./member-row";
-import { headcountOf, useGroupStanding } from "./standing";
+import { MemberRow, UnnamedMembersRow } from "./member-row";
+import { useGroupStanding } from "./standing";
 
 export function GroupInvitation({ group }: { group: Group }): ReactElement {
-	const { id, ownerId, unknownMembers } = group;
+	const { id, ownerId, unnamed } = group;
+	const named = group.members.filter(({ mine }) => !mine);
 	const joining = useAction(joinGroup);
 	const declining = useAction(leaveGroup);
 	const barred = useGroupStanding({ ...group, state: "active" }) === "paused";
@@ -68,13 +69,16 @@ export function GroupInvitation({ group }: { group: Group }): ReactElement {
 				/>
 			)}
 			<Section
-				label={headcountOf(group)}
+				label={plural(
+					{ count: named.length + unnamed.length },
+					{ one: "# person in it", other: "# people in it or invited" },
+				)}
 				note={t`If you accept, everyone in the group sees your nickname and what you send there, and the owner can add more people. It lets none of them write to you privately.`}
 			>
-				{group.members.map((member) => (
+				{named.map((member) => (
 					<MemberRow key={member.id} member={member} ownerId={ownerId} />
 				))}
-				{unknownMembers > 0 && <UnknownMembersRow count={unknownMembers} />}
+				{unnamed.length > 0 && <UnnamedMembersRow count={unnamed.length} />}
 			</Section>
 		</Screen>
 	);

@@ -10,12 +10,14 @@ import { inviteToGroup } from "@/src/actions/groups";
 import { MAX_GROUP_SIZE } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
 import { refusalText } from "@/src/text/refusal";
+import { everyoneIn } from "./standing";
 
 export function InviteForm({ group }: { group: Group }): ReactElement {
 	const [chosen, setChosen] = useState<readonly string[]>([]);
 	const inviting = useAction(inviteToGroup, { inline: true });
 	const taken = group.members.map(({ id }) => id);
-	const overfull = new Set([...taken, ...chosen]).size > MAX_GROUP_SIZE;
+	const overfull =
+		new Set([...taken, ...chosen]).size + group.unnamed.length > MAX_GROUP_SIZE;
 
 	async function invite(): Promise<void> {
 		if ((await inviting.run(group.id, chosen)).ok) goBack();
@@ -25,7 +27,7 @@ export function InviteForm({ group }: { group: Group }): ReactElement {
 		<Screen
 			title={t`Invite contacts`}
 			subtitle={plural(
-				{ count: taken.length },
+				{ count: everyoneIn(group).length },
 				{ other: `# of ${{ total: MAX_GROUP_SIZE }} places taken` },
 			)}
 			footer={
@@ -52,7 +54,7 @@ export function InviteForm({ group }: { group: Group }): ReactElement {
 				}}
 			/>
 			<SectionNote>
-				{t`New members can't read what was written before they joined.`}
+				{t`They can't read what was written before you invited them.`}
 			</SectionNote>
 		</Screen>
 	);

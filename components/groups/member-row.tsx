@@ -2,11 +2,13 @@ import { plural, t } from "@lingui/core/macro";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
 import { Emblem } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import type { Member } from "@/src/stores/members";
+import { notReceiving } from "./paused-members";
 import { MemberBadge } from "./standing";
 
 interface MemberRowProps {
@@ -30,6 +32,7 @@ export function MemberRow({
 			detail={
 				<Row wrap>
 					{!mine && <MemberBadge member={member} />}
+					{member.mustVerify.length > 0 && <Badge {...notReceiving()} />}
 					{id === ownerId && (
 						<Text variant="caption" ink="muted">
 							{t`Owner`}
@@ -42,12 +45,19 @@ export function MemberRow({
 	);
 }
 
-export function UnknownMembersRow({ count }: { count: number }): ReactElement {
+export function UnnamedMembersRow({
+	count,
+	onPress,
+}: {
+	count: number;
+	onPress?(): void;
+}): ReactElement {
 	return (
 		<ListRow
 			leading={<Emblem icon={UsersRound} size={36} />}
 			title={plural(count, { one: "# other person", other: "# other people" })}
 			detail={t`Not among your contacts`}
+			onPress={onPress}
 		/>
 	);
 }

@@ -17,14 +17,20 @@ import {
 } from "@/src/rules/nickname";
 import { refusalText } from "@/src/text/refusal";
 
-export function NewGroupForm(): ReactElement {
-	const [title, setTitle] = useState("");
+interface NewGroupFormProps {
+	suggested?: { title: string; contactIds: readonly string[] };
+}
+
+export function NewGroupForm({
+	suggested = { title: "", contactIds: [] },
+}: NewGroupFormProps): ReactElement {
+	const [title, setTitle] = useState(suggested.title);
 	const [titleProblem, setTitleProblem] = useState<string | null>(null);
-	const [chosen, setChosen] = useState<readonly string[]>([]);
+	const [chosen, setChosen] = useState(suggested.contactIds);
 	const { run, busy, problem, clearProblem } = useAction(createGroup, {
 		inline: true,
 	});
-	const allowLeaving = useDiscardGuard(title.trim() !== "");
+	const allowLeaving = useDiscardGuard(title.trim() !== suggested.title);
 
 	async function create(): Promise<void> {
 		const reading = readNickname(title);

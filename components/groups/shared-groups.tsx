@@ -10,7 +10,7 @@ import { useLeaveGroup } from "./useLeaveGroup";
 
 function afterBlocking(group: Group, personId: string): string {
 	if (group.ownerId === personId)
-		return t`They own this group, so it closes for you.`;
+		return t`They own this group, so you leave it.`;
 	return mayManage(group)
 		? t`They read this group until you remove them.`
 		: t`They still read what you write in this group.`;

@@ -7,7 +7,7 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { type GroupStanding, standingInGroup } from "@/src/rules/groups";
 import type { Group } from "@/src/stores/groups";
-import type { Member } from "@/src/stores/members";
+import type { Member, UnnamedMember } from "@/src/stores/members";
 import { isolated } from "@/src/text/people";
 
 export function useGroupStanding(group: Group): GroupStanding {
@@ -22,9 +22,17 @@ export function mayManage(group: Group): boolean {
 	return group.state === "active" && ownerOf(group)?.mine === true;
 }
 
-export function headcountOf({ members, unknownMembers }: Group): string {
-	const count =
-		members.filter(({ invited }) => !invited).length + unknownMembers;
+/** Everyone who is in the group or invited to it, the user included. */
+export function everyoneIn({ members, unnamed }: Group): UnnamedMember[] {
+	return [...members, ...unnamed];
+}
+
+export function countJoined(group: Group): number {
+	return everyoneIn(group).filter(({ invited }) => !invited).length;
+}
+
+export function headcountOf(group: Group): string {
+	const count = countJoined(group);
 	return plural(count, { one: "# member", other: "# members" });
 }
 

@@ -8,9 +8,8 @@ import { admit } from "@/src/inbound/admission";
 import type { PayloadHandler } from "@/src/inbound/handler";
 import { HANDLERS } from "@/src/inbound/handlers";
 import { MAX_PAYLOAD_BYTES } from "@/src/mesh/types";
-import { groupFarewellPayload } from "@/src/protocol/payloads/groups";
 import { MAX_HOPS, MAX_LIFETIME } from "@/src/protocol/wire/packet";
-import { isBlocked } from "@/src/stores/blocks";
+import { recognisedContact } from "@/src/services/standing";
 import { updateKey } from "@/src/stores/channel-keys";
 import { createInventor } from "./fields";
 import { addedField } from "./mutation";
@@ -49,7 +48,8 @@ export async function payloadTargets(
 		const { phone } = user;
 		for (const [fields] of overheard.splice(0)) inventor.learn(fields);
 		const insider =
-			["contact", "group", "membership"].includes(source) && between(0, 9) > 0;
+			["contact", "group", "membership", "fill"].includes(source) &&
+			between(0, 9) > 0;
 		const author = pick(
 			insider
 				? [friend, friend, acquaintance]
@@ -76,9 +76,10 @@ export async function payloadTargets(
 				const taken = await admit(phone, tx, arrival);
 				// Some hostile values are kept, so that later payloads can build on them.
 				if (between(0, 3)) overheard.length = 0;
-				// A blocked member's farewell is acted on, but gets no receipt.
+				// A change of members is acted on even where its sender may get no receipt.
 				const unconfirmed =
-					type === groupFarewellPayload && (await isBlocked(tx, idOf(author)));
+					source === "membership" &&
+					(await recognisedContact(phone, tx, idOf(author))) === null;
 				assert(
 					taken || unconfirmed || changes.get() === before,
 					"A refused payload wrote something",

@@ -11,6 +11,8 @@ const HISTORY = [
 	"conversations",
 	"chat_groups",
 	"members",
+	"group_messages",
+	"awaited_messages",
 	"reports",
 	"evidence",
 ];
@@ -28,7 +30,7 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 	const memberships = count(
 		"memberships m JOIN chat_groups g ON g.id = groupId WHERE state IN ('invited', 'joining', 'active') AND m.expiresAt IS NULL",
 	);
-	// A replaced key stays until the others are heard to use the next.
+	// A pair's replaced key stays until the other is heard to use the next.
 	const keys =
 		3 * count("contacts WHERE NOT lapsed") +
 		count(

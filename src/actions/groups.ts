@@ -1,5 +1,6 @@
+import { bytesToHex } from "@noble/ciphers/utils.js";
 import { KEY_BYTES } from "@/src/protocol/crypto";
-import { GROUP_NONCE_BYTES, groupIdOf } from "@/src/protocol/payloads/groups";
+import { ID_BYTES } from "@/src/protocol/ids";
 import { startClock } from "@/src/rules/conversation-clock";
 import { hasEnded } from "@/src/rules/groups";
 import { requireNickname } from "@/src/rules/nickname";
@@ -9,19 +10,23 @@ import {
 	invitationNoticeId,
 	sendJoin,
 } from "@/src/services/groups/belonging";
-import { sendFarewell } from "@/src/services/groups/membership";
-import {
-	changeGroupKey,
-	invite,
-	removeMember,
-} from "@/src/services/groups/owning";
+import { invite } from "@/src/services/groups/inviting";
+import { changeGroupKey, expel } from "@/src/services/groups/owning";
+import { seatKeyOf } from "@/src/services/groups/roster";
 import { withdrawNotice } from "@/src/services/notices";
 import { isNormalMode, requireActiveGroup } from "@/src/services/standing";
 import { openConversation } from "@/src/stores/conversations";
-import { getGroup, saveGroup, updateGroup } from "@/src/stores/groups";
-import { saveMember } from "@/src/stores/members";
+import { listRecipients, type Recipient } from "@/src/stores/group-receipts";
+import {
+	getGroup,
+	getGroupRow,
+	saveGroup,
+	updateGroup,
+} from "@/src/stores/groups";
 import { listMemberships } from "@/src/stores/memberships";
-import type { Reader } from "@/src/stores/transaction";
+import type { Message } from "@/src/stores/messages";
+import { listOthers, saveSeat } from "@/src/stores/seats";
+import type { Reader, Transaction } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
 
 async function requireOwned(
@@ -29,9 +34,28 @@ async function requireOwned(
 	db: Reader,
 	groupId: string,
 ): Promise<void> {
-	const group = await getGroup(db, groupId);
+	const group = await getGroupRow(db, groupId);
 	if (group?.state !== "active" || group.ownerId !== phone.me.get().id)
 		throw new Refusal("notGroupOwner");
+}
+
+async function takeOwnSeat(
+	phone: Phone,
+	tx: Transaction,
+	{ id, title }: { id: string; title: string },
+): Promise<void> {
+	const me = phone.me.get();
+	await saveSeat(tx, seatKeyOf(phone, id), {
+		id: me.id,
+		nickname: me.nickname,
+		state: "joined",
+	});
+	await openConversation(tx, {
+		id,
+		kind: "group",
+		title,
+		...startClock(phone.lifetime.now()),
+	});
 }
 
 /** Resolves with the group's id, which is also its conversation's. */
@@ -41,29 +65,13 @@ export function createGroup(
 	contactIds: readonly string[],
 ): Promise<string> {
 	return phone.storage.transact(async (tx) => {
-		const me = phone.me.get();
 		const title = requireNickname(typedTitle);
-		const nonce = phone.crypto.random(GROUP_NONCE_BYTES);
-		const id = groupIdOf(phone.crypto, me.id, nonce);
-		await saveGroup(tx, {
-			id,
-			ownerId: me.id,
-			nonce,
-			title,
-			state: "active",
-			rank: 0,
-			unknownMembers: 0,
-			wrappedSecret: null,
-		});
-		await saveMember(tx, id, me);
-		await openConversation(tx, {
-			id,
-			kind: "group",
-			title,
-			...startClock(phone.lifetime.now()),
-		});
+		const id = bytesToHex(phone.crypto.random(ID_BYTES));
+		const ownerId = phone.me.get().id;
+		await saveGroup(tx, { id, ownerId, title, state: "active" });
+		await takeOwnSeat(phone, tx, { id, title });
 		await changeGroupKey(phone, tx, id);
-		for (const contactId of contactIds) await invite(phone, tx, id, contactId);
+		await invite(phone, tx, id, contactIds);
 		return id;
 	});
 }
@@ -76,30 +84,22 @@ export function inviteToGroup(
 	return phone.storage.transact(async (tx) => {
 		await requireOwned(phone, tx, groupId);
 		await requireActiveGroup(phone, tx, groupId);
-		for (const contactId of contactIds)
-			await invite(phone, tx, groupId, contactId);
+		await invite(phone, tx, groupId, contactIds);
 	});
 }
 
-/** Also takes back an invitation. */
+/** Also takes back an invitation. Someone whose key is not known is named by their mark. */
 export function removeFromGroup(
 	phone: Phone,
 	groupId: string,
-	memberId: string,
+	idOrMark: string,
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await requireOwned(phone, tx, groupId);
-		const membership = (await listMemberships(tx, groupId)).find(
-			({ peerId }) => peerId === memberId,
+		const seat = (await listOthers(tx, groupId)).find(({ id, mark }) =>
+			[id, mark].includes(idOrMark),
 		);
-		if (!membership) return;
-		await sendFarewell(phone, tx, membership);
-		await removeMember(
-			phone,
-			tx,
-			membership,
-			membership.sealingKey ? "memberRemoved" : "inviteeRemoved",
-		);
+		if (seat) await expel(phone, tx, seat);
 	});
 }
 
@@ -113,24 +113,27 @@ export function joinGroup(phone: Phone, groupId: string): Promise<void> {
 			state: "joining",
 			wrappedSecret: phone.keyring.wrap(phone.crypto.random(KEY_BYTES)),
 		});
-		await saveMember(tx, groupId, phone.me.get());
-		await openConversation(tx, {
-			id: groupId,
-			kind: "group",
-			title: group.title,
-			...startClock(phone.lifetime.now()),
-		});
+		await takeOwnSeat(phone, tx, group);
 		for (const membership of await listMemberships(tx, groupId))
 			await sendJoin(phone, tx, membership);
 		withdrawNotice(phone, tx, invitationNoticeId(groupId));
 	});
 }
 
-/** Also declines an invitation. When the owner leaves, the group closes for everyone. */
+/** Also declines an invitation. When the owner leaves, another member takes over. */
 export function leaveGroup(phone: Phone, groupId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		const group = await getGroup(tx, groupId);
+		const group = await getGroupRow(tx, groupId);
 		if (group && !hasEnded(group.state))
-			await endGroup(phone, tx, groupId, "left");
+			await endGroup(phone, tx, group, "left");
 	});
+}
+
+export function readRecipients(
+	phone: Phone,
+	{ conversationId, sequence }: Message,
+): Promise<Recipient[]> {
+	return phone.storage.transact((db) =>
+		listRecipients(db, conversationId, sequence),
+	);
 }

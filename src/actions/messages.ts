@@ -10,6 +10,7 @@ import {
 	eraseConversation,
 	eraseMessage,
 } from "@/src/services/messages/erasing";
+import { hasRecipients } from "@/src/services/messages/group-audience";
 import { sendReadReceipts } from "@/src/services/messages/read-receipts";
 import { retryIfFailed } from "@/src/services/messages/retrying";
 import { withdrawChatNotice } from "@/src/services/notices";
@@ -20,6 +21,7 @@ import {
 } from "@/src/stores/conversations";
 import { getGroupRow } from "@/src/stores/groups";
 import { clearUnread, getMessage } from "@/src/stores/messages";
+import { Refusal } from "@/src/text/refusal";
 
 /** Resolves with the message's id once it is on disk. */
 export function sendText(
@@ -42,7 +44,9 @@ export function retryMessage(phone: Phone, messageId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const message = await getMessage(tx, messageId);
 		if (message?.state !== "failed") return;
-		await requireWritable(phone, tx, message.conversationId);
+		const { kind } = await requireWritable(phone, tx, message.conversationId);
+		if (kind === "group" && !(await hasRecipients(tx, message)))
+			throw new Refusal("recipientsGone");
 		await retryIfFailed(phone, tx, messageId);
 	});
 }

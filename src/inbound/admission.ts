@@ -2,22 +2,28 @@ import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
 import type { Arrival, Origin } from "@/src/mesh/types";
 import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
 import { type Addressee, openSignedEnvelope } from "@/src/protocol/envelope";
-import { groupFarewellPayload } from "@/src/protocol/payloads/groups";
+import { groupPiecePayload } from "@/src/protocol/payloads/attachments";
+import { messagePayload } from "@/src/protocol/payloads/messages";
 import { obstacleToWaves } from "@/src/rules/recognition";
 import type { Phone } from "@/src/services";
+import { seatKeyOf } from "@/src/services/groups/roster";
 import { noteKeyHeard } from "@/src/services/keys/pair";
 import {
 	isChannelOpen,
 	isNormalMode,
+	listensTo,
 	recognisedContact,
 } from "@/src/services/standing";
 import { isBlocked } from "@/src/stores/blocks";
 import { type Contact, getContact } from "@/src/stores/contacts";
-import { isMember } from "@/src/stores/members";
+import { getSeat } from "@/src/stores/seats";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Admitted, PayloadHandler } from "./handler";
 import { HANDLERS } from "./handlers";
 import { sealedTo } from "./sealed-to";
+
+/** What may still arrive after its author has left a group. */
+const WRITTEN = [messagePayload.code, groupPiecePayload.code];
 
 interface Opened extends Pick<Admitted, "authorId" | "signature"> {
 	body: Uint8Array;
@@ -71,10 +77,14 @@ async function isUnwelcome(
 	subject: string,
 ): Promise<boolean> {
 	if (authorId === phone.me.get().id) return true;
-	// A blocked member's farewell is let through, or they would keep getting the group's keys after leaving.
-	if (await isBlocked(db, authorId))
-		return type.code !== groupFarewellPayload.code;
-	if (source === "group") return !(await isMember(db, subject, authorId));
+	// A blocked owner's roster is let through unconfirmed, as it is how the user learns to leave.
+	if (await isBlocked(db, authorId)) return source !== "membership";
+	if (source === "group") {
+		const seat = await getSeat(db, seatKeyOf(phone, subject, authorId));
+		if (!seat || !listensTo(phone, seat)) return true;
+		const mayBeLate = seat.lastSequence > 0 && WRITTEN.includes(type.code);
+		return seat.state !== "joined" && !mayBeLate;
+	}
 	const asksForConsent = source === "sealed" || source === "reply";
 	return (
 		asksForConsent && obstacleToWaves(await getContact(db, authorId)) !== null

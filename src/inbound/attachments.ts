@@ -1,11 +1,9 @@
-import { equalBytes } from "@noble/ciphers/utils.js";
 import { base64 } from "@scure/base";
 import type { PayloadFields } from "@/src/protocol/payload";
 import {
 	attachmentDetail,
 	fileAnswerPayload,
 	fileOfferPayload,
-	groupFileRequestPayload,
 	groupPiecePayload,
 	piecePayload,
 } from "@/src/protocol/payloads/attachments";
@@ -180,14 +178,4 @@ export const attachmentHandlers: PayloadHandler[] = [
 			await endTransfer(phone, tx, attachment.transferId, outcome);
 		return true;
 	}),
-
-	fromAuthor(
-		"group",
-		groupFileRequestPayload,
-		async (phone, tx, { author, sequence, pieces }, { subject }) => {
-			if (equalBytes(author, phone.signing.publicKey))
-				await receiveRequest(phone, tx, subject, sequence, pieces);
-			return true;
-		},
-	),
 ];

@@ -1,73 +1,93 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import {
-	groupIdOf,
+	decodeRoster,
 	groupInvitationPayload,
-	memberMark,
+	groupPausePayload,
 	membershipIdOf,
 } from "@/src/protocol/payloads/groups";
-import { hasEnded, MAX_INVITATIONS_PER_CONTACT } from "@/src/rules/groups";
-import { endGroup, invitationNoticeId } from "@/src/services/groups/belonging";
-import { openMembership } from "@/src/services/groups/membership";
-import { notify } from "@/src/services/notices";
-import { listContacts } from "@/src/stores/contacts";
 import {
+	hasEnded,
+	isValidRoster,
+	MAX_INVITATIONS_PER_CONTACT,
+} from "@/src/rules/groups";
+import type { Phone } from "@/src/services";
+import {
+	endGroup,
+	invitationNoticeId,
+	stopSendingTo,
+} from "@/src/services/groups/belonging";
+import { setInvitationDeadline } from "@/src/services/groups/inviting";
+import { openMembership } from "@/src/services/groups/membership";
+import { reportPause } from "@/src/services/groups/review";
+import { applyRoster, seatKeyOf } from "@/src/services/groups/roster";
+import { notify } from "@/src/services/notices";
+import { ageOf, PATIENTLY } from "@/src/services/sending";
+import { getConversation } from "@/src/stores/conversations";
+import {
+	type GroupRow,
 	getGroupRow,
 	listGroupInvitations,
 	saveGroup,
+	updateGroup,
 } from "@/src/stores/groups";
-import { replaceMembers } from "@/src/stores/members";
 import { getMembership } from "@/src/stores/memberships";
+import { getSeat, listSeats, updateSeat } from "@/src/stores/seats";
+import type { Transaction } from "@/src/stores/transaction";
 import { hearRevision } from "@/src/stores/updates";
 import { invitationNotice } from "@/src/text/groups";
 import { fromContact, type PayloadHandler } from "./handler";
 
+/** Before the user is invited back. Whoever invites them must gain nothing of the history that is kept here. */
+async function sealEarlierMembership(
+	phone: Phone,
+	tx: Transaction,
+	group: GroupRow,
+): Promise<void> {
+	// A second invitation means that the owner removed the user, whether or not that news has come.
+	if (!hasEnded(group.state)) await endGroup(phone, tx, group, "removed");
+	await stopSendingTo(phone, tx, group.id);
+	const reached = (await getConversation(tx, group.id))?.position;
+	await updateGroup(tx, group.id, {
+		newcomersFrom: reached === undefined ? 0 : reached + 1,
+	});
+	for (const seat of await listSeats(tx, group.id))
+		await updateSeat(
+			tx,
+			seat,
+			seat.mine ? { state: "invited" } : { firstForUs: null, gapLines: [] },
+		);
+}
+
 export const groupInvitationHandlers: PayloadHandler[] = [
 	fromContact(
 		groupInvitationPayload,
-		async (
-			phone,
-			tx,
-			{ revision, nonce, title, secret, marks },
-			{ contact: owner },
-		) => {
-			const { crypto } = phone;
-			const id = groupIdOf(crypto, owner.id, nonce);
+		async (phone, tx, invitation, { contact: owner, arrival }) => {
+			const { revision, title, secret, position } = invitation;
+			const id = bytesToHex(invitation.groupId);
+			const entries = decodeRoster(invitation.members);
+			const ownSeat = seatKeyOf(phone, id);
+			const ownerMark = seatKeyOf(phone, id, owner.id).mark;
+			if (!isValidRoster(entries, ownerMark, ownSeat.mark)) return false;
+			if (await getMembership(tx, membershipIdOf(phone.crypto, id, secret)))
+				return true;
+
+			const earlier = await getGroupRow(tx, id);
+			const isAnothers =
+				earlier && !hasEnded(earlier.state) && earlier.ownerId !== owner.id;
 			const waiting = (await listGroupInvitations(tx)).filter(
 				(group) => group.ownerId === owner.id && group.id !== id,
 			);
-			if (waiting.length >= MAX_INVITATIONS_PER_CONTACT) return false;
-			if (
-				(await getMembership(tx, membershipIdOf(crypto, id, secret))) ||
-				!(await hearRevision(tx, owner.id, id, revision))
-			)
-				return true;
-			// A second invitation means that the owner removed us, whether or not that news has come.
-			const earlier = await getGroupRow(tx, id);
-			if (earlier && !hasEnded(earlier.state))
-				await endGroup(phone, tx, id, "removed");
+			if (isAnothers || waiting.length >= MAX_INVITATIONS_PER_CONTACT)
+				return false;
+			if (!(await hearRevision(tx, owner.id, id, revision))) return true;
 
-			const marked = new Set(marks.map(bytesToHex));
-			const known = (await listContacts(tx)).filter((contact) =>
-				marked.has(bytesToHex(memberMark(crypto, secret, contact.id))),
-			);
-			await saveGroup(tx, {
-				id,
-				ownerId: owner.id,
-				nonce,
-				title,
-				state: "invited",
-				rank: 0,
-				unknownMembers: marks.length - known.length,
-				wrappedSecret: null,
-			});
-			await replaceMembers(tx, id, [owner, ...known]);
-			await openMembership(
-				phone,
-				tx,
-				{ groupId: id, peerId: owner.id },
-				secret,
-				"taker",
-			);
+			if (earlier) await sealEarlierMembership(phone, tx, earlier);
+			await saveGroup(tx, { id, ownerId: owner.id, title, state: "invited" });
+			await applyRoster(phone, tx, id, { entries, position });
+			await openMembership(phone, tx, { groupId: id, mark: null }, secret);
+			const sentAt = phone.lifetime.now() - ageOf(arrival, PATIENTLY.lifetime);
+			await setInvitationDeadline(tx, ownSeat, sentAt);
+			await reportPause(phone, tx, id);
 			notify(phone, tx, {
 				id: invitationNoticeId(id),
 				kind: "message",
@@ -78,4 +98,16 @@ export const groupInvitationHandlers: PayloadHandler[] = [
 			return true;
 		},
 	),
+
+	fromContact(groupPausePayload, async (phone, tx, report, { contact }) => {
+		const groupId = bytesToHex(report.groupId);
+		const seat = await getSeat(tx, seatKeyOf(phone, groupId, contact.id));
+		if (!seat || seat.state === "gone" || report.revision <= seat.pauseRevision)
+			return true;
+		await updateSeat(tx, seat, {
+			pauseRevision: report.revision,
+			mustVerify: report.unverified.map((mark) => bytesToHex(mark)),
+		});
+		return true;
+	}),
 ];

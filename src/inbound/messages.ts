@@ -74,13 +74,14 @@ export function readContent(
 	return storeDetail ? { content: { type, body, detail }, storeDetail } : null;
 }
 
-export async function receiveMessage(
+/** Stores a message whose sequence number this phone has not seen. Null refuses it. */
+export async function storeNewMessage(
 	phone: Phone,
 	tx: Transaction,
 	payload: PayloadFields<typeof messagePayload>,
 	from: Authored,
 	sender: Sender,
-): Promise<boolean> {
+): Promise<MessageRow | null> {
 	const {
 		subject: conversationId,
 		authorId: senderId,
@@ -88,11 +89,9 @@ export async function receiveMessage(
 		signature,
 	} = from;
 	const { sequence } = payload;
-	if (await wasSeen(tx, conversationId, senderId, sequence)) return true;
-
 	const conversation = await getConversation(tx, conversationId);
 	const reading = conversation && readContent(payload, from, conversation);
-	if (!reading) return false;
+	if (!reading) return null;
 	const sentAt = phone.lifetime.now() - ageOf(from.arrival, PATIENTLY.lifetime);
 	const name = `${conversationId}/${sequence}/${payload.waited}`;
 	if (
@@ -103,7 +102,7 @@ export async function receiveMessage(
 			arrival: from.arrival,
 		})
 	)
-		return false;
+		return null;
 	const writtenAt = sentAt - payload.waited * SECOND;
 	const position = reachablePosition(conversation, payload.position);
 	const clock = witnessPosition(conversation, position, writtenAt);
@@ -126,12 +125,15 @@ export async function receiveMessage(
 	});
 	await reading.storeDetail?.(phone, tx, message);
 	announce(phone, tx, conversation, sender, message);
-	return true;
+	return message;
 }
 
 export const messageHandlers: PayloadHandler[] = [
-	fromContact(messagePayload, (phone, tx, payload, from) =>
-		receiveMessage(phone, tx, payload, from, from.contact),
+	fromContact(
+		messagePayload,
+		async (phone, tx, payload, from) =>
+			(await wasSeen(tx, from.subject, from.authorId, payload.sequence)) ||
+			(await storeNewMessage(phone, tx, payload, from, from.contact)) !== null,
 	),
 
 	fromContact(readPayload, async (_phone, tx, { first, last }, { contact }) => {

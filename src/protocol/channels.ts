@@ -7,6 +7,7 @@ const CHANNEL_KINDS = [
 	"introduction",
 	"group",
 	"membership",
+	"fill",
 	"photo",
 ] as const;
 export type ChannelKind = (typeof CHANNEL_KINDS)[number];

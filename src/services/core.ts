@@ -26,6 +26,8 @@ export interface Core {
 	mesh: Mesh;
 	keyring: Keyring;
 	signing: KeyPair;
+	/** Opens what was sealed to the identity. */
+	sealing: KeyPair;
 	me: Writable<Me>;
 	/** The profile card that strangers see while this phone is listed. */
 	publicCard: Writable<Uint8Array>;

@@ -1,6 +1,7 @@
 import { BoundedMap } from "@/src/lib/bounded-map";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { Arrival } from "@/src/mesh/types";
+import { kindOfChannel } from "@/src/protocol/channels";
 import { liftRevocation, wasBlockedBetween } from "@/src/stores/blocks";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Core } from "./core";
@@ -30,7 +31,8 @@ export interface LiftedBlocks {
 
 /** Nobody sends a group's packet twice, so its one copy has to be believed. */
 function stallAllowedFor({ origin, hops }: Arrival): number {
-	if (origin.kind === "channel" && origin.key.shared) return 0;
+	const kind = origin.kind === "channel" && kindOfChannel(origin.key.channel);
+	if (kind === "group" || kind === "fill") return 0;
 	return hops === 1 ? LONGEST_STALL.direct : LONGEST_STALL.relayed;
 }
 

@@ -13,7 +13,6 @@ import {
 	updateConversation,
 } from "@/src/stores/conversations";
 import { listGroupRowsWith } from "@/src/stores/groups";
-import { listMemberships } from "@/src/stores/memberships";
 import {
 	insertChatMove,
 	moveMessages,
@@ -24,8 +23,8 @@ import type { Transaction } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
 import { addEvent } from "./conversations/history";
 import type { Core } from "./core";
-import { sendFarewell } from "./groups/membership";
-import { removeMember } from "./groups/owning";
+import { expel } from "./groups/owning";
+import { seatKeyOf } from "./groups/roster";
 import { ROWS_PER_STEP } from "./messages/clearing";
 import { withdrawChatNotice } from "./notices";
 import { endConsent } from "./recognition";
@@ -113,18 +112,8 @@ export function finishPhoneChanges(core: Core): void {
 	backlog.define("remove old phone", {
 		perStep: 2,
 		async handle(tx, subject) {
-			const [groupId = "", oldId] = subject.split("/");
-			const membership = (await listMemberships(tx, groupId)).find(
-				({ peerId }) => peerId === oldId,
-			);
-			if (!membership) return;
-			await sendFarewell(core, tx, membership);
-			await removeMember(
-				core,
-				tx,
-				membership,
-				membership.sealingKey ? "memberRemoved" : "inviteeRemoved",
-			);
+			const [groupId = "", oldId = ""] = subject.split("/");
+			await expel(core, tx, seatKeyOf(core, groupId, oldId));
 		},
 	});
 }

@@ -4,7 +4,8 @@ import {
 	kindOfChannel,
 	subjectOfChannel,
 } from "@/src/protocol/channels";
-import { standingInGroup } from "@/src/rules/groups";
+import { peerOfFill } from "@/src/protocol/group-marks";
+import { type GroupState, standingInGroup } from "@/src/rules/groups";
 import {
 	isRecognised,
 	type Recognition,
@@ -13,7 +14,8 @@ import {
 import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
 import { getGroup, getGroupRow } from "@/src/stores/groups";
 import type { Lifetime } from "@/src/stores/lifetime";
-import { getMembership, listMembershipPeers } from "@/src/stores/memberships";
+import { listMembershipPeers } from "@/src/stores/memberships";
+import { getSeat, type Seat } from "@/src/stores/seats";
 import type { SettingsStore } from "@/src/stores/settings";
 import type { Reader } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
@@ -85,6 +87,40 @@ export function requireNormalMode(context: StandingContext): void {
 		throw new Refusal("unrecognised", { recognition: "paused" });
 }
 
+/** Whether the group is in this state, and protected mode has not paused it. */
+export async function isGroupOpen(
+	context: StandingContext,
+	db: Reader,
+	id: string,
+	state: GroupState = "active",
+): Promise<boolean> {
+	if ((await getGroupRow(db, id))?.state !== state) return false;
+	return (
+		isNormalMode(context) || (await getGroup(db, id))?.allVerified === true
+	);
+}
+
+/** Whether the user takes another member's messages, whoever brings them. */
+export function listensTo(
+	context: StandingContext,
+	{ mine, blocked, verified }: Seat,
+): boolean {
+	return !mine && !blocked && (verified || isNormalMode(context));
+}
+
+/** Whether this phone and a member's may now fill each other's gaps. */
+export async function mayFillWith(
+	context: StandingContext,
+	db: Reader,
+	member: Seat,
+): Promise<boolean> {
+	return (
+		member.state === "joined" &&
+		listensTo(context, member) &&
+		isGroupOpen(context, db, member.groupId)
+	);
+}
+
 /** Whether this phone may now send and receive on a channel that it has keys for. */
 export async function isChannelOpen(
 	context: StandingContext,
@@ -97,20 +133,18 @@ export async function isChannelOpen(
 				(await recognisedContact(context, db, subjectOfChannel(channel))) !==
 				null
 			);
-		case "group": {
-			const id = subjectOfChannel(channel);
-			// Its members matter only in protected mode, and reading them all would slow the start.
-			if (isNormalMode(context))
-				return (await getGroupRow(db, id))?.state === "active";
-			const group = await getGroup(db, id);
-			return group !== null && standingInGroup(group, "protected") === "active";
+		case "group":
+			return isGroupOpen(context, db, subjectOfChannel(channel));
+		case "fill": {
+			const peer = await getSeat(db, peerOfFill(subjectOfChannel(channel)));
+			return peer !== null && mayFillWith(context, db, peer);
 		}
 		case "membership": {
+			// A member's end stays open in protected mode, as nothing that they send on it names them.
 			if (isNormalMode(context)) return true;
-			const membership = await getMembership(db, subjectOfChannel(channel));
+			const [owned] = await listMembershipPeers(db, subjectOfChannel(channel));
 			return (
-				(await recognisedContact(context, db, membership?.peerId ?? "")) !==
-				null
+				!owned || (await recognisedContact(context, db, owned.peerId)) !== null
 			);
 		}
 		case "introduction":
@@ -118,6 +152,18 @@ export async function isChannelOpen(
 		default:
 			return isNormalMode(context);
 	}
+}
+
+/** The keys of a group that the user has left still seal what they wrote before, though nothing is admitted. */
+async function isStillSending(
+	context: StandingContext,
+	db: Reader,
+	channel: Channel,
+): Promise<boolean> {
+	return (
+		kindOfChannel(channel) === "group" &&
+		isGroupOpen(context, db, subjectOfChannel(channel), "left")
+	);
 }
 
 export async function openChannelsAmong(
@@ -144,7 +190,8 @@ export async function openChannelsAmong(
 		if (
 			contact
 				? recognises(context, contact)
-				: await isChannelOpen(context, db, channel)
+				: (await isChannelOpen(context, db, channel)) ||
+					(await isStillSending(context, db, channel))
 		)
 			open.add(channel);
 	}

@@ -8,7 +8,7 @@ export type BacklogTask =
 	| "move messages"
 	| "remove old phone"
 	| "retry message"
-	| "send nickname"
+	| "review group"
 	| "send profile"
 	| "send sos";
 

@@ -1,6 +1,7 @@
 import { foldForSearch } from "@/src/rules/search";
 import { notCleared } from "./cleared-chats";
 import { type Conversation, getConversation } from "./conversations";
+import { senderNameOf } from "./members";
 import { type Message, NEWEST_FIRST } from "./messages";
 import { countRows, type Stored, withFlags } from "./rows";
 import type { Reader } from "./transaction";
@@ -21,6 +22,8 @@ export interface ChatSummary
 	lastSentOn: number | null;
 	/** Only when the last message is the user's own. */
 	lastState: Message["state"] | null;
+	/** Only when the last message is by someone else in a group. */
+	lastSender: string | null;
 }
 
 export interface FoundMessage
@@ -37,7 +40,8 @@ const SUMMARIES = `
 			WHEN p.mismatched THEN 'mismatched' WHEN p.lapsed THEN 'lapsed' END AS closed,
 		(SELECT count(*) FROM messages WHERE conversationId = c.id AND unread = 1 AND ${notCleared()}) AS unread,
 		d.text AS draft, m.type AS lastType, m.body AS lastBody, m.sentOn AS lastSentOn,
-		CASE WHEN m.mine THEN m.state END AS lastState
+		CASE WHEN m.mine THEN m.state END AS lastState,
+		CASE WHEN c.kind = 'group' AND NOT m.mine THEN ${senderNameOf("m")} END AS lastSender
 	FROM conversations c
 	LEFT JOIN contacts p ON p.id = c.id
 	LEFT JOIN drafts d ON d.conversationId = c.id

@@ -1,12 +1,19 @@
+// A group's members as screens show them. seats.ts has what the engine keeps about each.
 import { standInAvatar } from "@/src/rules/alias";
+import { unnamedMember } from "@/src/text/groups";
 import type { Person } from "./contacts";
-import { hasRow, type Stored, withFlags } from "./rows";
-import type { Reader, Transaction } from "./transaction";
+import { type Stored, selectValue, withFlags } from "./rows";
+import type { Reader } from "./transaction";
 
-export interface Member extends Person {
-	nickname: string;
-	/** Has not answered yet. Only the owner sees these. */
+/** A member who is no contact, and whose phone has not introduced itself to this one. */
+export interface UnnamedMember {
+	mark: string;
+	/** Has not answered the invitation yet. */
 	invited: boolean;
+}
+
+export interface Member extends Person, UnnamedMember {
+	nickname: string;
 	/** No longer in the group, and kept so that their messages have a name. */
 	gone: boolean;
 	mine: boolean;
@@ -14,22 +21,47 @@ export interface Member extends Person {
 	/** The user has verified them, and still recognises them. */
 	verified: boolean;
 	blocked: boolean;
+	/** The marks of those whom they must verify before the group works for them. Only the owner is told. */
+	mustVerify: string[];
 }
 
-const MEMBERS = `
-	SELECT m.id, m.nickname, m.invited, m.gone, i.id IS NOT NULL AS mine, c.id IS NOT NULL AS isContact, b.id IS NOT NULL AS blocked,
-		coalesce(i.nickname, c.label, c.nickname, m.nickname) AS name, coalesce(i.avatar, c.avatar) AS avatar,
-		c.verifiedOn IS NOT NULL AND NOT c.revoked AND NOT c.lapsed AND b.id IS NULL AS verified
-	FROM members m LEFT JOIN identity i ON i.id = m.id LEFT JOIN contacts c ON c.id = m.id LEFT JOIN blocks b ON b.id = m.id
-	WHERE m.groupId = ? ORDER BY m.rowid`;
+export const MEMBER_STANDING = `i.id IS NOT NULL AS mine, b.id IS NOT NULL AS blocked,
+	coalesce(i.nickname, c.label, c.nickname, m.nickname) AS name, coalesce(i.avatar, c.avatar) AS avatar,
+	c.verifiedOn IS NOT NULL AND NOT c.revoked AND NOT c.lapsed AND b.id IS NULL AS verified
+	FROM members m LEFT JOIN identity i ON i.id = m.id LEFT JOIN contacts c ON c.id = m.id LEFT JOIN blocks b ON b.id = m.id`;
+
+/** SQL for the name of a group message's sender, where `message` is what the query calls its row. */
+export function senderNameOf(message: string): string {
+	return `(SELECT nullif(coalesce(contacts.label, contacts.nickname, members.nickname), '')
+		FROM members LEFT JOIN contacts ON contacts.id = members.id
+		WHERE members.groupId = ${message}.conversationId AND members.id = ${message}.senderId)`;
+}
+
+export function getGroupSenderName(
+	db: Reader,
+	messageId: string,
+): Promise<string | null> {
+	return selectValue(
+		db,
+		`SELECT ${senderNameOf("m")} FROM messages m WHERE m.id = ?`,
+		messageId,
+	);
+}
 
 export async function listPastAndPresent(
 	db: Reader,
 	groupId: string,
 ): Promise<Member[]> {
 	const rows = await db.all<
-		Omit<Stored<Member>, "avatar"> & { avatar: number | null }
-	>(MEMBERS, groupId);
+		Omit<Stored<Member>, "avatar" | "mustVerify"> & {
+			avatar: number | null;
+			mustVerify: string;
+		}
+	>(
+		`SELECT m.id, m.mark, m.nickname, m.mustVerify, m.state = 'invited' AS invited, m.state = 'gone' AS gone,
+		c.id IS NOT NULL AS isContact, ${MEMBER_STANDING} WHERE m.groupId = ? AND m.id IS NOT NULL ORDER BY m.rowid`,
+		groupId,
+	);
 	return rows.map((row) => ({
 		...withFlags(
 			row,
@@ -40,7 +72,9 @@ export async function listPastAndPresent(
 			"verified",
 			"blocked",
 		),
+		name: row.name || unnamedMember(),
 		avatar: row.avatar ?? standInAvatar(row.id),
+		mustVerify: JSON.parse(row.mustVerify),
 	}));
 }
 
@@ -51,87 +85,13 @@ export async function listMembers(
 	return (await listPastAndPresent(db, groupId)).filter(({ gone }) => !gone);
 }
 
-export function isMember(
+export async function listUnnamedMembers(
 	db: Reader,
 	groupId: string,
-	id: string,
-): Promise<boolean> {
-	return hasRow(
-		db,
-		"SELECT 1 FROM members WHERE groupId = ? AND id = ? AND invited = 0 AND gone = 0",
-		groupId,
-		id,
-	);
-}
-
-export async function saveMember(
-	tx: Transaction,
-	groupId: string,
-	{ id, nickname }: Pick<Member, "id" | "nickname">,
-	invited = false,
-): Promise<void> {
-	await tx.run(
-		`INSERT INTO members (groupId, id, nickname, invited) VALUES (?, ?, ?, ?)
-		ON CONFLICT DO UPDATE SET nickname = excluded.nickname, invited = excluded.invited, gone = 0`,
-		groupId,
-		id,
-		nickname,
-		Number(invited),
-	);
-}
-
-/** Records that a member has used the key of this rank. Returns the lowest rank that any member may still use, or null if nothing changed. */
-export async function noteRankHeard(
-	tx: Transaction,
-	groupId: string,
-	memberId: string,
-	rank: number,
-): Promise<number | null> {
-	const { changes } = await tx.runNow(
-		"UPDATE members SET heardRank = ? WHERE groupId = ? AND id = ? AND heardRank < ?",
-		rank,
-		groupId,
-		memberId,
-		rank,
-	);
-	if (changes === 0) return null;
-	const oldest = await tx.get<{ rank: number }>(
-		"SELECT min(heardRank) AS rank FROM members WHERE groupId = ? AND invited = 0 AND gone = 0 AND id NOT IN (SELECT id FROM identity)",
+): Promise<UnnamedMember[]> {
+	const rows = await db.all<Stored<UnnamedMember>>(
+		"SELECT mark, state = 'invited' AS invited FROM members WHERE groupId = ? AND +id IS NULL AND state <> 'gone' ORDER BY rowid",
 		groupId,
 	);
-	return oldest?.rank ?? null;
-}
-
-async function forgetSilentLeavers(
-	tx: Transaction,
-	groupId: string,
-): Promise<void> {
-	await tx.run(
-		"DELETE FROM members WHERE groupId = ? AND gone = 1 AND id NOT IN (SELECT senderId FROM messages WHERE conversationId = ?)",
-		groupId,
-		groupId,
-	);
-}
-
-export async function deleteMember(
-	tx: Transaction,
-	groupId: string,
-	id: string,
-): Promise<void> {
-	await tx.run(
-		"UPDATE members SET gone = 1 WHERE groupId = ? AND id = ?",
-		groupId,
-		id,
-	);
-	await forgetSilentLeavers(tx, groupId);
-}
-
-export async function replaceMembers(
-	tx: Transaction,
-	groupId: string,
-	members: readonly Pick<Member, "id" | "nickname">[],
-): Promise<void> {
-	await tx.run("UPDATE members SET gone = 1 WHERE groupId = ?", groupId);
-	for (const member of members) await saveMember(tx, groupId, member);
-	await forgetSilentLeavers(tx, groupId);
+	return rows.map((row) => withFlags(row, "invited"));
 }

@@ -5,11 +5,12 @@ import type { Reader, Transaction } from "./transaction";
 export interface Membership {
 	id: string;
 	groupId: string;
-	peerId: string;
+	/** The member's mark on the owner's phone, and null on their own. */
+	mark: string | null;
 	/** The member's public key, which the owner encrypts group keys for. Set only on the owner's phone, once they have joined. */
 	sealingKey: Uint8Array | null;
-	/** When the token bucket for this member's new nicknames is full again. */
-	renamesClearAt: number;
+	/** The handover that makes this member the owner, kept until they have it. */
+	wrappedHandover: Uint8Array | null;
 	/** Set once the membership has ended, and is kept only to tell the other phone so. */
 	expiresAt: number | null;
 }
@@ -31,15 +32,19 @@ export function listMemberships(
 	);
 }
 
+/** On the owner's phone, who is at the other end of each membership, or of one. Empty if their key is not known. */
 export function listMembershipPeers(
 	db: Reader,
-): Promise<Pick<Membership, "id" | "peerId">[]> {
-	return db.all("SELECT id, peerId FROM memberships");
+	only?: string,
+): Promise<{ id: string; peerId: string }[]> {
+	const peers = `SELECT s.id, coalesce(m.id, '') AS peerId FROM memberships s
+		LEFT JOIN members m USING (groupId, mark) WHERE s.mark IS NOT NULL`;
+	return only ? db.all(`${peers} AND s.id = ?`, only) : db.all(peers);
 }
 
 export async function insertMembership(
 	tx: Transaction,
-	membership: Pick<Membership, "id" | "groupId" | "peerId">,
+	membership: Pick<Membership, "id" | "groupId" | "mark" | "sealingKey">,
 ): Promise<void> {
 	await insertRow(tx, "memberships", membership);
 }

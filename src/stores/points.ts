@@ -2,6 +2,7 @@ import { decodePoint } from "@/src/protocol/point";
 import type { Fix } from "@/src/rules/guidance";
 import { notCleared } from "./cleared-chats";
 import { getContact } from "./contacts";
+import { getGroupSenderName } from "./members";
 import { getMessage, type MessageState } from "./messages";
 import { selectValue } from "./rows";
 import type { Reader } from "./transaction";
@@ -23,7 +24,8 @@ async function getMessagePoint(db: Reader, id: string): Promise<Point | null> {
 	const sender = await getContact(db, message.senderId);
 	return {
 		...fix,
-		name: sender?.name ?? null,
+		name:
+			sender?.name ?? (message.mine ? null : await getGroupSenderName(db, id)),
 		kind: message.mine ? "own" : "received",
 		takenAt: message.writtenAt,
 	};

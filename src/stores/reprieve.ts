@@ -14,6 +14,7 @@ export interface Jump {
 const SPARED = {
 	resends: "id LIKE 'message:%' OR id LIKE 'sos:%'",
 	transfers: "authorId IS NULL",
+	awaited_messages: "TRUE",
 	own_sos: "TRUE",
 	channel_keys: "channel LIKE 'contact:%' OR channel LIKE 'group:%'",
 };

@@ -1,7 +1,8 @@
+import type { Run } from "@/src/rules/runs";
 import { insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-interface Run {
+interface RunRow {
 	first: number;
 	last: number;
 }
@@ -11,13 +12,28 @@ function runReaching(
 	conversationId: string,
 	senderId: string,
 	sequence: number,
-): Promise<Run | undefined> {
+): Promise<RunRow | undefined> {
 	return db.get(
 		"SELECT first, last FROM seen_runs WHERE conversationId = ? AND senderId = ? AND first <= ? ORDER BY first DESC LIMIT 1",
 		conversationId,
 		senderId,
 		sequence,
 	);
+}
+
+export async function listNewestRuns(
+	db: Reader,
+	conversationId: string,
+	senderId: string,
+	limit: number,
+): Promise<Run[]> {
+	const rows = await db.all<RunRow>(
+		"SELECT first, last FROM seen_runs WHERE conversationId = ? AND senderId = ? ORDER BY first DESC LIMIT ?",
+		conversationId,
+		senderId,
+		limit,
+	);
+	return rows.reverse().map(({ first, last }) => [first, last]);
 }
 
 export async function wasSeen(

@@ -1,4 +1,4 @@
-import { t } from "@lingui/core/macro";
+import { plural, t } from "@lingui/core/macro";
 import type { NoticeText } from "./notifications";
 import { isolated } from "./people";
 
@@ -24,11 +24,18 @@ export function whyGroupIsShut(standing: Shut): string {
 	return SHUT[standing]();
 }
 
+/** In place of a name that has not reached this phone. */
+export function unnamedMember(): string {
+	return t`Unnamed member`;
+}
+
 export const groupRefusals = {
 	groupShut: ({ standing }: { standing: Shut }) => whyGroupIsShut(standing),
 	groupFull: ({ limit }: { limit: number }) => t`Group full (${limit})`,
 	notGroupOwner: () => t`Only the group's owner can add or remove members.`,
 	invitationWithdrawn: () => t`This invitation was withdrawn.`,
+	recipientsGone: () =>
+		t`Nobody this message was for is in the group now. Send it as a new message.`,
 };
 
 interface Member {
@@ -49,6 +56,20 @@ export const groupEvents = {
 		t`${{ name: isolated(name) }} is no longer invited`,
 	inviteeNotReached: ({ name }: Member) =>
 		t`${{ name: isolated(name) }} was not reached by the invitation`,
+	inviteeSilent: ({ name }: Member) =>
+		t`${{ name: isolated(name) }} did not answer the invitation in time`,
+	someoneJoined: () => t`Someone joined`,
+	someoneGone: () => t`Someone is no longer in the group`,
+	ownerChanged: ({ name }: Member) =>
+		t`${{ name: isolated(name) }} now owns the group`,
+	becameOwner: () => t`You now own the group`,
+	messagesMissing: ({ count, ...author }: Member & { count: number }) => {
+		const name = isolated(author.name);
+		return plural(count, {
+			one: `# message from ${name} has not arrived`,
+			other: `# messages from ${name} have not arrived`,
+		});
+	},
 	groupEnded: ({ ending }: { ending: keyof typeof ENDINGS }) =>
 		ENDINGS[ending](),
 	groupKeyDamaged: () =>

@@ -4,7 +4,17 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import LogOut from "lucide-react-native/icons/log-out";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactElement } from "react";
-import { headcountOf, useGroupStanding } from "@/components/groups/standing";
+import {
+	notReceiving,
+	PauseNotice,
+	pausedMembersOf,
+} from "@/components/groups/paused-members";
+import {
+	countJoined,
+	everyoneIn,
+	headcountOf,
+	useGroupStanding,
+} from "@/components/groups/standing";
 import { useLeaveGroup } from "@/components/groups/useLeaveGroup";
 import { STANDINGS } from "@/components/people/standing";
 import { RadioBanner } from "@/components/radio-banner";
@@ -45,16 +55,18 @@ export function GroupChat(props: GroupChatProps): ReactElement {
 	);
 }
 
-function isAlone({ members }: Group): boolean {
-	return members.every(({ mine, invited }) => mine || invited);
-}
-
 function trustIn(group: Group): HeadingProps["standing"] {
-	if (isAlone(group))
+	if (countJoined(group) === 1)
 		return { label: t`Only you`, tone: "neutral", icon: UsersRound };
-	const unverified = group.members.filter(
-		({ mine, invited, verified }) => !mine && !invited && !verified,
+	const paused = pausedMembersOf(group).filter(
+		({ invited }) => !invited,
 	).length;
+	if (paused > 0)
+		return {
+			...notReceiving(),
+			label: plural(paused, { other: "# not receiving" }),
+		};
+	const unverified = group.unverified.length;
 	return unverified === 0
 		? { ...STANDINGS.verified(), label: t`All verified` }
 		: {
@@ -75,6 +87,7 @@ function ChatIn({
 		{ ...chat, name: title },
 		hasEnded(group.state) ? goBack : undefined,
 	);
+	const [paused] = pausedMembersOf(group);
 	const leave = useLeaveGroup();
 	const showMembers = (): void => router.navigate(`/group/${id}`);
 
@@ -116,9 +129,16 @@ function ChatIn({
 				(open || standing === "joining") && (
 					<PinnedNotices>
 						<RadioBanner />
-						{open && isAlone(group) && (
+						{paused && (
+							<PauseNotice
+								member={paused}
+								group={group}
+								onPress={showMembers}
+							/>
+						)}
+						{open && everyoneIn(group).length === 1 && (
 							<NoticeStrip
-								text={t`Nobody else is in this group yet, so nobody will get what you write now.`}
+								text={t`Nobody else is in this group or invited, so nobody will get what you write now.`}
 								onPress={showMembers}
 							/>
 						)}

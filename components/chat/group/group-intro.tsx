@@ -8,7 +8,7 @@ export function GroupIntro({ title }: { title: string }): ReactElement {
 		<EmptyState
 			icon={UsersRound}
 			title={title}
-			detail={t`Messages are encrypted for the group's members. People who join later can't read them, nor can the phones that carry them.`}
+			detail={t`Messages are encrypted for the group's members. People who are invited later can't read them, nor can the phones that carry them.`}
 		/>
 	);
 }

@@ -27,7 +27,7 @@ async function camp(names, memberNames) {
 					bytes: 8192,
 					confirm: false,
 					priority: Priority.media,
-					bundle: { name: NAME, index, everywhere: false },
+					bundle: { name: NAME, index },
 				});
 		},
 		piecesSent: () => all.flatMap((node) => node.sent("packet")).length,

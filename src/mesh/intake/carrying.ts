@@ -35,7 +35,7 @@ export async function carry(
 		.links()
 		.find((other) => other !== link && other.turn === turn);
 	const bundle = bundleOf(content);
-	const onlyDrawn = bundle && !bundle.everywhere && offeredBy.length === 0;
+	const onlyDrawn = bundle && offeredBy.length === 0;
 	const spread = hops < reachOf(bundle) && !next && !onlyDrawn ? 1 : 0;
 	const expiresAt = lifetime.now() + packet.remaining;
 	const keptUntil =

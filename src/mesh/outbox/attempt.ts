@@ -92,7 +92,7 @@ async function keepForDrawing(
 ): Promise<Outcome | null> {
 	const { flows, forwarding, lifetime, neighbourhood } = relay;
 	const bundle = bundleOfRow(row);
-	if (!bundle || bundle.everywhere || !sendingKeyOf(relay, row)) return null;
+	if (!bundle || !sendingKeyOf(relay, row)) return null;
 	const { drawn, undrawn } = BUNDLES.carriersAfter;
 	const held = row.copyId && (await findHead(tx, row.copyId));
 	if (!held) {

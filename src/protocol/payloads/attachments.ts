@@ -2,7 +2,7 @@ import { z } from "zod";
 import { VOICE_LIMIT } from "@/src/rules/attachments";
 import { PHOTO_EDGE_LIMIT } from "@/src/rules/picture";
 import { FILE_LIMIT } from "@/src/rules/transfers";
-import { blurField, countField, keyField } from "../fields";
+import { blurField, countField } from "../fields";
 import { definePayload } from "../payload";
 import { defineRecord } from "../record";
 import { manifestFields, pieceFields, pieceSetField } from "../transfer";
@@ -37,12 +37,5 @@ export const fileOfferPayload = definePayload(32, "signed", {
 export const fileAnswerPayload = definePayload(33, "unsigned", {
 	...newsFields,
 	outcome: z.enum(["whole", "wanted", "declined", "diskFull", "damaged"]),
-	pieces: pieceSetField,
-});
-
-/** A member's `wanted`. Members tell each other nothing else about files. */
-export const groupFileRequestPayload = definePayload(34, "signed", {
-	author: keyField,
-	sequence: countField,
 	pieces: pieceSetField,
 });

@@ -1,6 +1,8 @@
 import { z } from "zod";
+import { MAX_GROUP_SIZE } from "@/src/rules/groups";
 import { MESSAGE_LIMIT } from "@/src/rules/text";
 import { bytesField, countField, textField } from "../fields";
+import { markField } from "../group-marks";
 import { definePayload } from "../payload";
 
 /** A type travels as its place in this list. */
@@ -28,6 +30,8 @@ export const messagePayload = definePayload(9, "signed", {
 	body: textField(MESSAGE_LIMIT),
 	/** What its type adds to the body, in that type's own format. */
 	detail: bytesField(0, MAX_DETAIL_BYTES),
+	/** In a group, the marks of the only members to whom others may pass it. Null for everyone whom it is for. */
+	readers: z.array(markField).max(MAX_GROUP_SIZE).nullable(),
 });
 
 /** Every message with a sequence number in this run was read. */

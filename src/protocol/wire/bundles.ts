@@ -7,7 +7,6 @@ export const BUNDLE_NAME_BYTES = BUNDLE_FIELD_BYTES - 1;
 export const QUERY_ID_BYTES = 4;
 const PIECE_SET_BYTES = 4;
 const PLACES = 8 * PIECE_SET_BYTES;
-const EVERYWHERE = 0x80;
 const HOPS_TO_CARRIERS = 2;
 
 /** Names the packets of one file, in hex. */
@@ -18,8 +17,6 @@ export interface BundlePlace {
 	name: BundleName;
 	/** From 0 to 31. */
 	index: number;
-	/** It spreads like any other packet, for someone who could not draw it. */
-	everywhere: boolean;
 }
 
 /** How the pieces of a bundle are drawn to a phone that wants them. */
@@ -42,25 +39,18 @@ export type BundleMessage =
 
 /** The links that a packet crosses with nobody drawing it. */
 export function reachOf(place: BundlePlace | null): number {
-	return place && !place.everywhere ? HOPS_TO_CARRIERS : MAX_HOPS;
+	return place ? HOPS_TO_CARRIERS : MAX_HOPS;
 }
 
-export function bundleField({
-	name,
-	index,
-	everywhere,
-}: BundlePlace): Uint8Array {
-	return concatBytes(
-		hexToBytes(name),
-		Uint8Array.of(index + (everywhere ? EVERYWHERE : 0)),
-	);
+export function bundleField({ name, index }: BundlePlace): Uint8Array {
+	return concatBytes(hexToBytes(name), Uint8Array.of(index));
 }
 
 export function readBundleField(bytes: Uint8Array): BundlePlace {
 	const fields = new FieldReader(bytes);
 	const name = fields.hex(BUNDLE_NAME_BYTES);
 	const place = fields.uint(1);
-	return { name, index: place % PLACES, everywhere: place >= EVERYWHERE };
+	return { name, index: place % PLACES };
 }
 
 function piecesField(pieces: PieceSet): Uint8Array {

@@ -1,33 +1,29 @@
-import { hexToBytes } from "@noble/ciphers/utils.js";
-import { groupFileRequestPayload } from "@/src/protocol/payloads/attachments";
 import { pieceIndexes, withPiece } from "@/src/rules/transfers";
 import { isConversationOpen } from "@/src/services/conversations/channel";
+import { scheduleStatus } from "@/src/services/conversations/group-status";
 import { type Attachment, listAwaitedInGroups } from "@/src/stores/attachments";
+import { markFileWanted } from "@/src/stores/group-messages";
 import type { Transaction } from "@/src/stores/transaction";
 import type { PeerId } from "@/src/transport/types";
 import type { Core } from "../core";
 import { bundleNameOf } from "./bundle";
-import { fileStatusRef, sendFileStatus } from "./status";
 
-/** The last resort, as the author answers by sending the pieces to every phone. */
-async function askAuthor(
+/** For a file that cannot be drawn. Some member who has it then sends it to this phone alone. */
+export async function askMembersFor(
 	core: Core,
 	tx: Transaction,
 	messageId: string,
 ): Promise<void> {
-	for (const file of await listAwaitedInGroups(tx, messageId))
-		await sendFileStatus(core, tx, file, ({ sequence }) =>
-			groupFileRequestPayload.make({
-				author: hexToBytes(file.senderId),
-				sequence,
-				pieces: file.pieces,
-			}),
-		);
+	for (const file of await listAwaitedInGroups(tx, messageId)) {
+		stopGathering(core, tx, file);
+		await markFileWanted(tx, messageId);
+		await scheduleStatus(core, tx, file.conversationId, "promptly");
+	}
 }
 
 /**
  * Draws what is missing of one group message's file, or of all, from the nearest phone
- * that has it. If none does, the author is asked, unless only the neighbour `via` was tried.
+ * that has it. If none does, the members are asked, unless only the neighbour `via` was tried.
  */
 export async function gatherGroupFiles(
 	core: Core,
@@ -40,7 +36,7 @@ export async function gatherGroupFiles(
 			pieceIndexes(file.sizeBytes).reduce(withPiece, 0) & ~file.pieces;
 		const onEnd = (): void =>
 			core.storage.background("asking for a file", (later) =>
-				askAuthor(core, later, file.id),
+				askMembersFor(core, later, file.id),
 			);
 		tx.afterCommit(() =>
 			core.mesh.gather(
@@ -51,13 +47,12 @@ export async function gatherGroupFiles(
 	}
 }
 
-export async function stopGathering(
+export function stopGathering(
 	core: Core,
 	tx: Transaction,
 	file: Attachment,
-): Promise<void> {
+): void {
 	tx.afterCommit(() => core.mesh.stopGathering(bundleNameOf(core, file)));
-	await core.mesh.finish(tx, fileStatusRef(file));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { fileAnswerPayload } from "@/src/protocol/payloads/attachments";
+import { scheduleStatus } from "@/src/services/conversations/group-status";
 import type { Attachment } from "@/src/stores/attachments";
 import { getGroupRow } from "@/src/stores/groups";
 import { markUnread } from "@/src/stores/messages";
@@ -44,10 +45,12 @@ export async function afterReceiving(
 	tx: Transaction,
 	attachment: Attachment,
 ): Promise<void> {
-	const { id, transferId, failure } = attachment;
+	const { id, conversationId, transferId, failure } = attachment;
 	// The message may have been marked read while its file was still arriving, so mark it unread now that it can be opened.
 	if (!failure) await markUnread(tx, id);
 	if (failure === "withdrawn" || failure === "declined")
 		await forgetReceived(core, tx, transferId);
+	if (!failure && (await getGroupRow(tx, conversationId)))
+		await scheduleStatus(core, tx, conversationId, "batched");
 	await answerSender(core, tx, attachment);
 }

@@ -1,5 +1,4 @@
 import type { Progress } from "@/src/mesh/types";
-import { channelOf } from "@/src/protocol/channels";
 import {
 	fileOfferPayload,
 	groupPiecePayload,
@@ -47,24 +46,8 @@ export function sendFileOffer(
 	);
 }
 
-/** A group's piece may wait twice: for members who draw it, and sent everywhere for one who could not. */
-function pieceRef(
-	messageId: string,
-	index: number,
-	everywhere: boolean,
-): string {
-	return messageRef(messageId, index) + (everywhere ? "/everywhere" : "");
-}
-
-export function pieceRefsOf({
-	id,
-	sizeBytes,
-	groupRank,
-}: Attachment): string[] {
-	const ways = groupRank === null ? [false] : [false, true];
-	return pieceIndexes(sizeBytes).flatMap((index) =>
-		ways.map((everywhere) => pieceRef(id, index, everywhere)),
-	);
+export function pieceRefsOf({ id, sizeBytes }: Attachment): string[] {
+	return pieceIndexes(sizeBytes).map((index) => messageRef(id, index));
 }
 
 export async function withdrawPieces(
@@ -85,7 +68,6 @@ export async function sendPieces(
 	attachment: Attachment,
 	has: PieceSet = 0,
 	groupKey?: LiveKey,
-	{ everywhere } = { everywhere: false },
 ): Promise<void> {
 	const { id, transferId, conversationId, sequence, sizeBytes } = attachment;
 	const group = await getGroupRow(tx, conversationId);
@@ -105,35 +87,27 @@ export async function sendPieces(
 		await sendToConversation(core, tx, conversationId, type.make(piece), {
 			...PATIENTLY,
 			priority: Priority.media,
-			ref: pieceRef(id, piece.index, everywhere),
+			ref: messageRef(id, piece.index),
 			pinnedKey: groupKey?.id,
-			bundle: group ? { name, index: piece.index, everywhere } : undefined,
+			bundle: group ? { name, index: piece.index } : undefined,
 		});
 }
 
-/** Answers a receiver's request for the pieces that it lacks. */
+/** Answers a contact's request for the pieces that it lacks. */
 export async function resendPieces(
 	core: Core,
 	tx: Transaction,
 	attachment: Attachment,
 	has: PieceSet,
 ): Promise<void> {
-	const { id, conversationId, failure, groupRank, resends } = attachment;
+	const { id, failure, resends } = attachment;
 	if (failure === "withdrawn") return sendFileOffer(core, tx, attachment, true);
-	if (resends >= MAX_RESENDS) return;
-	const group = await getGroupRow(tx, conversationId);
-	// Resend under the original group key, or members who joined since could read the file.
-	const firstKey = core.keyring
-		.liveKeysOf(channelOf("group", conversationId))
-		.find(({ rank }) => rank === groupRank);
-	if (group ? !firstKey : attachment.status === "done") return;
+	if (resends >= MAX_RESENDS || attachment.status === "done") return;
 	await updateAttachment(tx, id, { resends: resends + 1, announced: true });
 	if ((await getMessage(tx, id))?.state === "failed")
 		await requeueMessage(tx, id);
-	if (!group) await withdrawPieces(core, tx, attachment);
-	await sendPieces(core, tx, attachment, has, firstKey, {
-		everywhere: Boolean(group),
-	});
+	await withdrawPieces(core, tx, attachment);
+	await sendPieces(core, tx, attachment, has);
 }
 
 /**

@@ -15,7 +15,7 @@ const FILE_TOPIC = "file";
 type FileAddress = Pick<Attachment, "conversationId" | "senderId" | "sequence">;
 type Compose = (heading: { sequence: number; revision: number }) => Payload;
 
-export function fileStatusRef({
+function fileStatusRef({
 	conversationId,
 	senderId,
 	sequence,

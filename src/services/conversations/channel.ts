@@ -45,7 +45,7 @@ export async function sendToConversation(
 		await sendInConversation(core, tx, conversation, payload, delivery);
 }
 
-/** Nobody confirms a group's packets, so they get no further than `relayed`. */
+/** A group's packets get no receipts of their own, as each member's status confirms many at once. */
 export async function sendInConversation(
 	core: Core,
 	tx: Transaction,

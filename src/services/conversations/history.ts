@@ -32,20 +32,20 @@ export async function recordMessage(
 	return message;
 }
 
-/** Adds a line such as "Ana joined" to the history on this phone only. The codes are in src/text/events.ts. */
+/** Adds a line such as "Ana joined" to the history on this phone only, and resolves with its id. The codes are in src/text/events.ts. */
 export async function addEvent<Code extends EventCode>(
 	core: Core,
 	tx: Transaction,
 	conversationId: string,
 	code: Code,
 	...params: EventParams<Code>
-): Promise<void> {
+): Promise<string | null> {
 	const conversation = await getConversation(tx, conversationId);
-	if (!conversation) return;
+	if (!conversation) return null;
 	const writtenAt = core.lifetime.now();
 	const { position } = tickClock(conversation, writtenAt);
 	await updateConversation(tx, conversationId, { position });
-	await recordMessage(core, tx, {
+	const { id } = await recordMessage(core, tx, {
 		conversationId,
 		senderId: "",
 		sequence: 0,
@@ -58,4 +58,5 @@ export async function addEvent<Code extends EventCode>(
 		detail: null,
 		signature: null,
 	});
+	return id;
 }

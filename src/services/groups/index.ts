@@ -1,154 +1,159 @@
 import { channelOf } from "@/src/protocol/channels";
+import { STATUS } from "@/src/rules/groups";
 import { getContact } from "@/src/stores/contacts";
-import { getGroupRow, listGroupRowsWith } from "@/src/stores/groups";
-import { getIdentity } from "@/src/stores/identity";
-import { saveMember } from "@/src/stores/members";
 import {
-	getMembership,
-	listMemberships,
-	type Membership,
-} from "@/src/stores/memberships";
+	deleteTask,
+	earliestTask,
+	type GroupTaskKind,
+	scheduleTask,
+} from "@/src/stores/group-tasks";
+import { getGroupRow, listGroupRowsWith } from "@/src/stores/groups";
+import { listMemberships } from "@/src/stores/memberships";
+import { getSeat, listUnnamedSeats } from "@/src/stores/seats";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
-import { onProgress } from "../sending";
+import { keepDeadline } from "../deadlines";
 import { isNormalMode } from "../standing";
-import { correctOwnName, endGroup, sendJoin } from "./belonging";
-import { dropMembership, sendFarewell } from "./membership";
-import { removeMember, sendRosters } from "./owning";
-import { resendMemberships } from "./resending";
+import { endGroup } from "./belonging";
+import { fillGaps } from "./filling";
+import { showGaps } from "./gaps";
+import { refreshGroupKeys } from "./keys";
+import { dropMembership } from "./membership";
+import { expel, removeMember } from "./owning";
+import { failUnconfirmedMessages, settleReceipts } from "./receipts";
+import { resendWhatExpired } from "./resending";
+import { reportPause, reviewGroup } from "./review";
+import { nameSeat, seatKeyOf } from "./roster";
+import { sendStatus } from "./status";
+import { upgradeGroups } from "./upgrade";
 
-/** Joins, rosters and farewells must arrive however long two phones are apart, so they are sent again when they expire. */
-function resendWhatExpired(core: Core): void {
-	function onExpiry(
-		topic: string,
-		resend: (
-			tx: Transaction,
-			membership: Membership,
-			rank: number,
-		) => Promise<unknown>,
-	): void {
-		onProgress(core, topic, async (tx, name, progress) => {
-			const [id = "", rank] = name.split("/");
-			const membership =
-				progress === "expired" && (await getMembership(tx, id));
-			if (membership && membership.expiresAt === null)
-				await resend(tx, membership, Number(rank));
-		});
-	}
-
-	onExpiry("group join", (tx, membership) => sendJoin(core, tx, membership));
-	onExpiry(
-		"group roster",
-		async (tx, membership, rank) =>
-			(await getGroupRow(tx, membership.groupId))?.rank === rank &&
-			sendRosters(core, tx, membership.groupId, membership),
-	);
-	onExpiry("group invitation", async (tx, membership) => {
-		if (membership.sealingKey) return;
-		await dropMembership(core, tx, membership);
-		await removeMember(core, tx, membership, "inviteeNotReached");
-	});
-	onProgress(core, "group farewell", async (tx, id, progress) => {
-		const membership = progress !== "relayed" && (await getMembership(tx, id));
-		if (!membership) return;
-		const triesAgain =
-			progress === "expired" &&
-			core.lifetime.now() < (membership.expiresAt ?? 0);
-		await (triesAgain ? sendFarewell : dropMembership)(core, tx, membership);
-	});
+async function endInvitation(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+	mark: string,
+): Promise<void> {
+	const group = await getGroupRow(tx, groupId);
+	const seat = await getSeat(tx, { groupId, mark });
+	if (seat?.state !== "invited") return;
+	if (!seat.mine) await expel(core, tx, seat, "inviteeSilent");
+	else if (group?.state === "invited")
+		await endGroup(core, tx, group, "removed");
 }
 
-/** Withdraws pending invitations when a contact is no longer recognised. Those who have joined stay members. */
-async function withdrawInvitations(
+const TASKS: Record<
+	GroupTaskKind,
+	(core: Core, tx: Transaction, groupId: string, mark: string) => Promise<void>
+> = {
+	"send status": sendStatus,
+	"fill gaps": fillGaps,
+	"show gaps": showGaps,
+	"settle receipts": settleReceipts,
+	"end invitation": endInvitation,
+};
+
+/** An invitation outlasts the chat's 24 hours, but not a falling-out or a switch to protected mode. */
+async function endInvitationsWith(
 	core: Core,
 	tx: Transaction,
 	personId: string,
 ): Promise<void> {
 	const contact = await getContact(tx, personId);
+	const fellOut =
+		!contact || contact.blocked || contact.revoked || contact.mismatched;
+	if (!fellOut && isNormalMode(core)) return;
 	for (const group of await listGroupRowsWith(tx, personId)) {
 		if (group.ownerId === personId && group.state === "invited")
-			await endGroup(core, tx, group.id, "removed");
-		if (
-			group.ownerId !== core.me.get().id ||
-			!(contact?.blocked || contact?.revoked)
-		)
-			continue;
-		const pending = (await listMemberships(tx, group.id)).find(
-			({ peerId, sealingKey }) => peerId === personId && !sealingKey,
-		);
-		if (!pending) continue;
-		await dropMembership(core, tx, pending);
-		await removeMember(core, tx, pending, "inviteeRemoved");
+			await endGroup(core, tx, group, "left");
+		if (group.ownerId !== core.me.get().id) continue;
+		const seat = await getSeat(tx, seatKeyOf(core, group.id, personId));
+		if (seat?.state !== "invited") continue;
+		// They are sent nothing more, so their side of it ends when its time is up.
+		for (const membership of await listMemberships(tx, group.id))
+			if (membership.mark === seat.mark)
+				await dropMembership(core, tx, membership);
+		await removeMember(core, tx, seat, "inviteeRemoved");
 	}
 }
 
-/** In protected mode, a change in a member's verification or recognition may pause or resume their groups. */
-async function recheckGroupsWith(
+async function nameNewContact(
+	core: Core,
+	tx: Transaction,
+	contactId: string,
+): Promise<void> {
+	for (const key of await listUnnamedSeats(tx)) {
+		if (seatKeyOf(core, key.groupId, contactId).mark !== key.mark) continue;
+		const seat = await getSeat(tx, key);
+		const contact = await getContact(tx, contactId);
+		if (seat && contact) await nameSeat(tx, seat, contact);
+	}
+}
+
+/** In protected mode, a change in how the user stands with a member may pause or resume their groups. That cannot wait. */
+async function reviewGroupsWith(
 	core: Core,
 	tx: Transaction,
 	personId: string,
 ): Promise<void> {
-	if (isNormalMode(core)) return;
-	for (const group of await listGroupRowsWith(tx, personId)) {
-		await core.keyring.refresh(tx, channelOf("group", group.id));
-		await correctOwnName(core, tx, group.id);
-		for (const { id, peerId } of await listMemberships(tx, group.id)) {
-			if (peerId === personId)
-				await core.keyring.refresh(tx, channelOf("membership", id));
-		}
+	const groups = await listGroupRowsWith(tx, personId);
+	const ids = groups.map(({ id }) => id);
+	await core.backlog.defer(tx, "review group", ids);
+	for (const groupId of isNormalMode(core) ? [] : ids) {
+		await refreshGroupKeys(core, tx, groupId);
+		const { mark } = seatKeyOf(core, groupId, personId);
+		for (const membership of await listMemberships(tx, groupId))
+			if (membership.mark === mark)
+				await core.keyring.refresh(tx, channelOf("membership", membership.id));
 	}
 }
 
-async function spreadNickname(
-	core: Core,
-	tx: Transaction,
-	nickname: string,
-): Promise<void> {
-	const { id } = core.me.get();
-	const groups = await listGroupRowsWith(tx, id);
-	for (const group of groups)
-		if (group.ownerId === id) await saveMember(tx, group.id, { id, nickname });
-	await core.backlog.start(
-		tx,
-		"send nickname",
-		groups.map((group) => group.id),
-	);
-}
-
-async function sendNickname(
-	core: Core,
-	tx: Transaction,
-	groupId: string,
-): Promise<void> {
-	const me = await getIdentity(tx);
-	if ((await getGroupRow(tx, groupId))?.ownerId === me?.id)
-		return sendRosters(core, tx, groupId);
-	for (const membership of await listMemberships(tx, groupId))
-		await sendJoin(core, tx, membership, me?.nickname);
+/** After a new nickname, or a change of mode that may have resumed some groups. */
+async function updateEveryGroup(core: Core, tx: Transaction): Promise<void> {
+	const groups = await listGroupRowsWith(tx, core.me.get().id);
+	const ids = groups.map(({ id }) => id);
+	const soon = core.lifetime.now() + STATUS.promptly;
+	for (const groupId of ids)
+		await scheduleTask(tx, { groupId, kind: "send status" }, soon);
+	await core.backlog.defer(tx, "review group", ids);
 }
 
 export function maintainGroups(core: Core): void {
-	const { recognitionBegan, recognitionEnded, trustChanged, blocked } =
-		core.hooks;
+	const { hooks } = core;
+	upgradeGroups(core);
 	resendWhatExpired(core);
-	resendMemberships(core);
-	core.backlog.define("send nickname", {
-		perStep: 1,
-		handle: (tx, groupId) => sendNickname(core, tx, groupId),
+	failUnconfirmedMessages(core);
+	keepDeadline(core, {
+		table: "group_tasks",
+		async due(tx) {
+			const task = await earliestTask(tx);
+			if (!task) return;
+			await deleteTask(tx, task);
+			await TASKS[task.kind](core, tx, task.groupId, task.mark);
+		},
 	});
-	core.hooks.renamed.add((tx, nickname) => spreadNickname(core, tx, nickname));
-	core.hooks.modeChanged.add(async (tx) => {
-		const myId = core.me.get().id;
-		for (const { id, ownerId } of await listGroupRowsWith(tx, myId))
-			if (ownerId !== myId) await correctOwnName(core, tx, id);
+	core.backlog.define("review group", {
+		perStep: 4,
+		handle: (tx, groupId) => reviewGroup(core, tx, groupId),
 	});
-	recognitionEnded.add((tx, personId) =>
-		withdrawInvitations(core, tx, personId),
-	);
-	for (const hook of [recognitionBegan, recognitionEnded, trustChanged])
-		hook.add((tx, personId) => recheckGroupsWith(core, tx, personId));
-	blocked.add(async (tx, personId) => {
-		for (const { id, ownerId } of await listGroupRowsWith(tx, personId))
-			if (ownerId === personId) await endGroup(core, tx, id, "ownerBlocked");
+
+	for (const hook of [hooks.renamed, hooks.modeChanged])
+		hook.add((tx) => updateEveryGroup(core, tx));
+	hooks.recognitionBegan.add((tx, id) => nameNewContact(core, tx, id));
+	hooks.recognitionEnded.add((tx, id) => endInvitationsWith(core, tx, id));
+	hooks.blocked.add(async (tx, personId) => {
+		for (const group of await listGroupRowsWith(tx, personId))
+			if (group.ownerId === personId)
+				await endGroup(core, tx, group, "ownerBlocked");
+	});
+	for (const hook of [
+		hooks.recognitionBegan,
+		hooks.recognitionEnded,
+		hooks.trustChanged,
+		hooks.blocked,
+	])
+		hook.add((tx, personId) => reviewGroupsWith(core, tx, personId));
+	hooks.met.add(async (tx, contactId) => {
+		for (const { id, pauseTold } of await listGroupRowsWith(tx, contactId))
+			if (pauseTold === null) await reportPause(core, tx, id);
 	});
 }

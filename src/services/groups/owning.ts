@@ -1,143 +1,91 @@
-import { hexToBytes } from "@noble/ciphers/utils.js";
-import { TokenBucket } from "@/src/lib/token-bucket";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import {
-	groupInvitationPayload,
+	encodeRoster,
 	groupRosterPayload,
-	memberMark,
 } from "@/src/protocol/payloads/groups";
-import { tickClock } from "@/src/rules/conversation-clock";
-import { MAX_GROUP_SIZE, RENAME_RATE, rosterName } from "@/src/rules/groups";
+import { tickClock, witnessPosition } from "@/src/rules/conversation-clock";
+import { rosterSince } from "@/src/rules/groups";
+import { endOfRuns } from "@/src/rules/runs";
 import { addEvent } from "@/src/services/conversations/history";
-import { getConversation } from "@/src/stores/conversations";
+import {
+	getConversation,
+	updateConversation,
+} from "@/src/stores/conversations";
+import { deleteTask } from "@/src/stores/group-tasks";
 import { getGroupRow, updateGroup } from "@/src/stores/groups";
-import { deleteMember, listMembers, saveMember } from "@/src/stores/members";
+import { listMemberships, type Membership } from "@/src/stores/memberships";
 import {
-	listMemberships,
-	type Membership,
-	updateMembership,
-} from "@/src/stores/memberships";
+	forgetSilentLeavers,
+	getSeat,
+	listSeats,
+	type Seat,
+	type SeatKey,
+	updateSeat,
+} from "@/src/stores/seats";
 import type { Transaction } from "@/src/stores/transaction";
-import { nextRevision } from "@/src/stores/updates";
-import { Refusal } from "@/src/text/refusal";
 import type { Core } from "../core";
-import { PATIENTLY, refOf, sendPayload, toContact } from "../sending";
-import { requireRecognised } from "../standing";
-import { addGroupKey } from "./belonging";
-import {
-	MEMBERSHIP_TOPIC,
-	openMembership,
-	sendOnMembership,
-} from "./membership";
+import { refOf } from "../sending";
+import { tallyOf } from "./gaps";
+import { addGroupKey } from "./keys";
+import { handoversOf, sendFarewell, sendOnMembership } from "./membership";
+import { reviewGroup } from "./review";
 
-export async function invite(
+/** Gives a change of members its position: after every message and roster that this phone has seen. */
+export async function stampRoster(
 	core: Core,
 	tx: Transaction,
 	groupId: string,
-	contactId: string,
-): Promise<void> {
-	const row = await getGroupRow(tx, groupId);
-	const everyone = await listMembers(tx, groupId);
-	if (!row || everyone.some(({ id }) => id === contactId)) return;
-	if (everyone.length >= MAX_GROUP_SIZE)
-		throw new Refusal("groupFull", { limit: MAX_GROUP_SIZE });
-	await saveMember(
-		tx,
-		groupId,
-		await requireRecognised(core, tx, contactId),
-		true,
-	);
-	const secret = core.crypto.random(KEY_BYTES);
-	const id = await openMembership(
-		core,
-		tx,
-		{ groupId, peerId: contactId },
-		secret,
-		"maker",
-	);
-	await sendInvitation(core, tx, { id, groupId, peerId: contactId }, secret);
+	margin = 0,
+): Promise<number> {
+	const now = core.lifetime.now();
+	const rosterAt = (await getGroupRow(tx, groupId))?.rosterAt ?? 0;
+	const clock = await getConversation(tx, groupId);
+	const position =
+		margin + Math.max(clock ? tickClock(clock, now).position : 0, rosterAt + 1);
+	await updateGroup(tx, groupId, { rosterAt: position });
+	if (clock)
+		await updateConversation(
+			tx,
+			groupId,
+			witnessPosition(clock, position, now),
+		);
+	return position;
 }
 
-export async function sendInvitation(
-	core: Core,
-	tx: Transaction,
-	membership: Pick<Membership, "id" | "groupId" | "peerId">,
-	secret: Uint8Array,
-): Promise<void> {
-	const { groupId, peerId: contactId } = membership;
-	const row = await getGroupRow(tx, groupId);
-	if (!row) return;
-	const invitation = groupInvitationPayload.make({
-		...row,
-		secret,
-		revision: await nextRevision(tx, contactId, groupId),
-		marks: (await listMembers(tx, groupId))
-			.filter(({ mine, invited }) => !mine && !invited)
-			.map(({ id }) => memberMark(core.crypto, secret, id)),
-	});
-	await sendPayload(core, tx, toContact(contactId), invitation, {
-		...PATIENTLY,
-		ref: refOf("group invitation", membership.id),
-	});
-}
-
-/** Sends the member list and the group's key to every member who has joined, or just to `only`. */
+/** Sends the list of members to those chosen, with the group's key for those who have joined. */
 export async function sendRosters(
 	core: Core,
 	tx: Transaction,
 	groupId: string,
-	only?: Membership,
+	isChosen: (membership: Membership) => boolean = () => true,
 ): Promise<void> {
-	const row = await getGroupRow(tx, groupId);
-	const conversation = await getConversation(tx, groupId);
-	if (!row?.wrappedSecret || !conversation) return;
-	const secret = core.keyring.unwrap(row.wrappedSecret);
-	const members = (await listMembers(tx, groupId))
-		.filter(({ invited }) => !invited)
-		.map((member): [Uint8Array, string] => [
-			hexToBytes(member.id),
-			rosterName(member.nickname),
-		]);
-	for (const membership of only ? [only] : await listMemberships(tx, groupId)) {
-		const { id, sealingKey } = membership;
-		const sealedSecret = sealingKey && core.crypto.seal(secret, sealingKey);
-		if (!sealedSecret) continue;
-		// The reference includes the key's rank, so a newer roster does not replace
-		// this one: the member needs every key to read every message.
-		await sendOnMembership(
-			core,
-			tx,
-			id,
-			groupRosterPayload.make({
-				revision: await nextRevision(tx, id, MEMBERSHIP_TOPIC),
-				rank: row.rank,
-				sealedSecret,
-				members,
-				position: tickClock(conversation, core.lifetime.now()).position,
-			}),
-			refOf("group roster", `${id}/${row.rank}`),
-		);
+	const group = await getGroupRow(tx, groupId);
+	const chosen = (await listMemberships(tx, groupId)).filter(isChosen);
+	if (!group?.wrappedSecret || chosen.length === 0) return;
+	const secret = core.keyring.unwrap(group.wrappedSecret);
+	const seats = await listSeats(tx, groupId);
+	const position = await stampRoster(core, tx, groupId);
+	for (const { id, mark, sealingKey } of chosen) {
+		const since = seats.find((seat) => seat.mark === mark)?.position ?? 0;
+		const roster = groupRosterPayload.make({
+			rank: group.rank,
+			position,
+			members: encodeRoster(rosterSince(seats, since)),
+			handovers: handoversOf(group).filter(([at]) => at > since),
+			sealedSecret: sealingKey && core.crypto.seal(secret, sealingKey),
+		});
+		// A roster with a newer key does not replace this one, as messages may have been written under each.
+		const ref = refOf("group roster", `${id}/${sealingKey ? group.rank : 0}`);
+		await sendOnMembership(core, tx, id, roster, ref);
 	}
 }
 
-/** False if the member has changed their nickname too often. Their phone will send it again later. */
-export async function allowRename(
-	core: Core,
-	tx: Transaction,
-	{ id, renamesClearAt }: Membership,
-): Promise<boolean> {
-	const clock = { monotonic: core.lifetime.now };
-	const bucket = new TokenBucket(clock, RENAME_RATE, renamesClearAt);
-	if (!bucket.take()) return false;
-	await updateMembership(tx, id, { renamesClearAt: bucket.fullAt() });
-	return true;
-}
-
-/** Call after each change of members, so that a newcomer cannot read earlier messages, nor a leaver later ones. */
+/** Call after someone has joined or gone, so that a newcomer cannot read earlier packets, nor a leaver later ones. */
 export async function changeGroupKey(
 	core: Core,
 	tx: Transaction,
 	groupId: string,
+	isTold?: (membership: Membership) => boolean,
 ): Promise<void> {
 	const secret = core.crypto.random(KEY_BYTES);
 	const rank = ((await getGroupRow(tx, groupId))?.rank ?? 0) + 1;
@@ -146,28 +94,64 @@ export async function changeGroupKey(
 		wrappedSecret: core.keyring.wrap(secret),
 	});
 	await addGroupKey(core, tx, groupId, secret, rank);
-	await sendRosters(core, tx, groupId);
+	await sendRosters(core, tx, groupId, isTold);
 }
 
-type Departure =
+export type Departure =
 	| "memberLeft"
 	| "memberRemoved"
 	| "inviteeDeclined"
 	| "inviteeRemoved"
-	| "inviteeNotReached";
+	| "inviteeNotReached"
+	| "inviteeSilent";
 
-/** Takes a member or invitee off the owner's list, and notes why in the chat. */
+/**
+ * Takes a member or invitee off the owner's list, and notes why in the chat. Their messages
+ * still count up to the one that they named on leaving, or else the last that this phone has had.
+ */
 export async function removeMember(
 	core: Core,
 	tx: Transaction,
-	{ groupId, peerId }: Membership,
+	seat: Seat,
 	departure: Departure,
+	named = 0,
 ): Promise<void> {
-	const member = (await listMembers(tx, groupId)).find(
-		({ id }) => id === peerId,
+	const { groupId, mark, name } = seat;
+	const { seen } = await tallyOf(tx, seat);
+	await (name
+		? addEvent(core, tx, groupId, departure, { name })
+		: addEvent(core, tx, groupId, "someoneGone"));
+	await updateSeat(tx, seat, {
+		state: "gone",
+		position: await stampRoster(core, tx, groupId),
+		lastSequence:
+			seat.state === "joined"
+				? Math.max(named, endOfRuns(seen), seat.lastSequence)
+				: seat.lastSequence,
+	});
+	await forgetSilentLeavers(tx, groupId);
+	await deleteTask(tx, { groupId, kind: "end invitation", mark });
+	await (seat.state === "joined" ? changeGroupKey : sendRosters)(
+		core,
+		tx,
+		groupId,
 	);
-	if (!member) return;
-	await deleteMember(tx, groupId, peerId);
-	await addEvent(core, tx, groupId, departure, { name: member.name });
-	if (!member.invited) await changeGroupKey(core, tx, groupId);
+	await reviewGroup(core, tx, groupId);
+}
+
+/** Removes a member from a group that the user owns, or takes back their invitation, and tells them. */
+export async function expel(
+	core: Core,
+	tx: Transaction,
+	key: SeatKey,
+	whyUninvited: Departure = "inviteeRemoved",
+): Promise<void> {
+	const seat = await getSeat(tx, key);
+	const membership = (await listMemberships(tx, key.groupId)).find(
+		({ mark }) => mark === key.mark,
+	);
+	if (!seat || !membership) return;
+	await sendFarewell(core, tx, membership);
+	const departure = seat.state === "joined" ? "memberRemoved" : whyUninvited;
+	await removeMember(core, tx, seat, departure);
 }

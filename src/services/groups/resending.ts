@@ -1,51 +1,51 @@
-import { z } from "zod";
-import {
-	countField,
-	keyField,
-	sealedSecretFields,
-} from "@/src/protocol/fields";
-import { groupRosterPayload } from "@/src/protocol/payloads/groups";
-import { defineRecord } from "@/src/protocol/record";
-import { getMembership } from "@/src/stores/memberships";
+import { getGroupRow, updateGroup } from "@/src/stores/groups";
+import { getMembership, type Membership } from "@/src/stores/memberships";
+import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
-import { onResend } from "../resending";
-import { refOf } from "../sending";
-import { recognisedContact } from "../standing";
-import { sendOnMembership } from "./membership";
-import { sendInvitation } from "./owning";
+import { onProgress } from "../sending";
+import { sendJoin } from "./belonging";
+import { dropMembership, sendFarewell } from "./membership";
+import { expel, sendRosters } from "./owning";
+import { PAUSE_TOPIC } from "./review";
 
-const unsentInvitation = defineRecord({
-	revision: z.unknown(),
-	nonce: z.unknown(),
-	title: z.unknown(),
-	secret: keyField,
-});
+/** Joins, rosters and farewells must arrive however long two phones are apart, so they are sent again when they expire. */
+export function resendWhatExpired(core: Core): void {
+	function onExpiry(
+		topic: string,
+		resend: (
+			tx: Transaction,
+			membership: Membership,
+			rank: number,
+		) => Promise<unknown>,
+	): void {
+		onProgress(core, topic, async (tx, name, progress) => {
+			const [id = "", rank] = name.split("/");
+			const membership =
+				progress === "expired" && (await getMembership(tx, id));
+			if (membership && membership.expiresAt === null)
+				await resend(tx, membership, Number(rank));
+		});
+	}
 
-/** The group may have a newer key by now, but this one opens what was written in between. */
-const unsentRoster = defineRecord({
-	revision: countField,
-	...sealedSecretFields,
-	members: z.array(z.tuple([keyField, z.string()])),
-	position: countField,
-});
-
-/** Joins and farewells need nothing here, as they are sent again whenever they expire. */
-export function resendMemberships(core: Core): void {
-	onResend(core, "group invitation", async (tx, id, { record }) => {
-		const membership = await getMembership(tx, id);
-		const unsent = unsentInvitation.decode(record);
-		if (
-			membership &&
-			unsent &&
-			(await recognisedContact(core, tx, membership.peerId))
-		)
-			await sendInvitation(core, tx, membership, unsent.secret);
+	onExpiry("group join", (tx, membership) => sendJoin(core, tx, membership));
+	onExpiry("group roster", async (tx, { id, groupId, sealingKey }, rank) => {
+		if (!sealingKey || (await getGroupRow(tx, groupId))?.rank === rank)
+			await sendRosters(core, tx, groupId, (other) => other.id === id);
 	});
-	onResend(core, "group roster", async (tx, name, { record }) => {
-		const [id = ""] = name.split("/");
-		const unsent = unsentRoster.decode(record);
-		if (!unsent || (await getMembership(tx, id))?.expiresAt !== null) return;
-		const roster = groupRosterPayload.make(unsent);
-		await sendOnMembership(core, tx, id, roster, refOf("group roster", name));
+	onExpiry("group invitation", async (tx, { groupId, mark, sealingKey }) => {
+		if (mark && !sealingKey)
+			await expel(core, tx, { groupId, mark }, "inviteeNotReached");
+	});
+	onProgress(core, "group farewell", async (tx, id, progress) => {
+		const membership = progress !== "relayed" && (await getMembership(tx, id));
+		if (!membership) return;
+		const triesAgain =
+			progress === "expired" &&
+			core.lifetime.now() < (membership.expiresAt ?? 0);
+		await (triesAgain ? sendFarewell : dropMembership)(core, tx, membership);
+	});
+	onProgress(core, PAUSE_TOPIC, async (tx, groupId, progress) => {
+		if (progress === "expired")
+			await updateGroup(tx, groupId, { pauseTold: null });
 	});
 }

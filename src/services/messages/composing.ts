@@ -16,6 +16,7 @@ import type { Core } from "@/src/services/core";
 import type { Terms } from "@/src/services/resending";
 import { PATIENTLY } from "@/src/services/sending";
 import { requireActiveGroup, requireRecognised } from "@/src/services/standing";
+import { endTransfer } from "@/src/services/transfers/outcome";
 import { getAttachment } from "@/src/stores/attachments";
 import { updateContact } from "@/src/stores/contacts";
 import {
@@ -26,6 +27,7 @@ import {
 import type { MessageRow } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
+import { addressToGroup } from "./group-audience";
 import { failMessage, radioDenied } from "./states";
 
 export interface MessageContent {
@@ -90,23 +92,30 @@ export async function dispatchMessage(
 	// The recipient counts whatever is missing from a full lifetime as time on the way.
 	const sentAt = core.lifetime.now() - (PATIENTLY.lifetime - terms.lifetime);
 	const waited = Math.floor((sentAt - message.writtenAt) / SECOND);
-	const payload = messagePayload.make({
+	const fields = {
 		...message,
 		// Negative in a message that was first written to the contact's old phone.
 		position: Math.max(message.position, 0),
 		waited: Math.min(Math.max(waited, 0), MAX_WAITED_SECONDS),
 		type: MESSAGE_TYPES.indexOf(message.type),
 		detail: message.detail ?? new Uint8Array(),
-	});
-	await sendInConversation(core, tx, conversation, payload, {
-		...PATIENTLY,
-		...terms,
-		worth: "mail",
-		ref: messageRef(message.id),
-	});
+		readers: null,
+	};
+	const payload =
+		conversation.kind === "group"
+			? await addressToGroup(core, tx, message, fields, terms)
+			: messagePayload.make(fields);
+	if (payload)
+		await sendInConversation(core, tx, conversation, payload, {
+			...PATIENTLY,
+			...terms,
+			worth: "mail",
+			ref: messageRef(message.id),
+		});
 	const attachment = message.detail && (await getAttachment(tx, message.id));
 	if (!attachment) return;
 	if (attachment.failure) await sendFileOffer(core, tx, attachment, false);
+	if (!payload) return endTransfer(core, tx, attachment.transferId, null);
 	const groupKey = core.keyring.live
 		.get()
 		.find(({ id }) => id === terms.pinnedKey);

@@ -4,6 +4,7 @@ import { getConversation } from "@/src/stores/conversations";
 import { getMessage, requeueMessage } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 import { dispatchMessage } from "./composing";
+import { hasRecipients } from "./group-audience";
 
 /** Sends a failed message again, if its chat is still open. */
 export async function retryIfFailed(
@@ -15,6 +16,8 @@ export async function retryIfFailed(
 	if (message?.state !== "failed") return;
 	const conversation = await getConversation(tx, message.conversationId);
 	if (!conversation || !(await isConversationOpen(core, tx, conversation.id)))
+		return;
+	if (conversation.kind === "group" && !(await hasRecipients(tx, message)))
 		return;
 	await requeueMessage(tx, messageId);
 	await dispatchMessage(core, tx, conversation, message);

@@ -45,7 +45,7 @@ export async function finishGroupMessage(
 ): Promise<void> {
 	await core.mesh.finish(tx, messageRef(messageId));
 	const attachment = await getAttachment(tx, messageId);
-	if (!attachment?.mine || attachment.failure) return;
+	if (!attachment?.mine) return;
 	for (const ref of pieceRefsOf(attachment)) await core.mesh.finish(tx, ref);
 	await endTransfer(core, tx, attachment.transferId, null);
 }

@@ -17,6 +17,7 @@ import { worthTables } from "./014-worth";
 import { backlogTables } from "./015-backlog";
 import { consentTables } from "./016-consent";
 import { waitingSearchTables } from "./017-waiting-searches";
+import { groupSyncTables } from "./018-group-sync";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -38,6 +39,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	backlogTables,
 	consentTables,
 	waitingSearchTables,
+	groupSyncTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */

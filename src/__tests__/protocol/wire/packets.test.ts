@@ -103,7 +103,7 @@ test("fixed vector: a hint and a proof, in lists whose lengths say little", () =
 const BUNDLED = bytesToHex(
 	sealForChannel(crypto, hello, {
 		...sealing,
-		bundle: { name: "ab".repeat(8), index: 5, everywhere: false },
+		bundle: { name: "ab".repeat(8), index: 5 },
 	}),
 );
 

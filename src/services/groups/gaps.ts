@@ -1,0 +1,70 @@
+import { lastAccepted, STATUS } from "@/src/rules/groups";
+import { endOfRuns, type Run, subtractRuns } from "@/src/rules/runs";
+import { addEvent } from "@/src/services/conversations/history";
+import { findMessageAfter, updateEvent } from "@/src/stores/group-messages";
+import { deleteRow } from "@/src/stores/rows";
+import { listSeats, type Seat, updateSeat } from "@/src/stores/seats";
+import { listNewestRuns } from "@/src/stores/seen-runs";
+import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Core } from "../core";
+import { listensTo } from "../standing";
+
+interface Tally {
+	seen: Run[];
+	/** They exist, and were for the user unless the author has not said where those begin. */
+	missing: Run[];
+}
+
+/** Which of one author's messages this phone has had. `rumoured` is a sequence number that only others vouch for. */
+export async function tallyOf(
+	db: Reader,
+	seat: Seat,
+	rumoured = 0,
+): Promise<Tally> {
+	const { groupId, id, firstForUs, written, lastSequence } = seat;
+	const seen = await listNewestRuns(db, groupId, id ?? "", STATUS.runs);
+	const listedFrom = seen.length < STATUS.runs ? 1 : (seen[0]?.[0] ?? 1);
+	const newest = Math.max(endOfRuns(seen), written, lastSequence, rumoured);
+	const expected: Run = [
+		Math.max(listedFrom, firstForUs ?? 1),
+		Math.min(newest, lastAccepted(seat)),
+	];
+	return { seen, missing: subtractRuns([expected], seen) };
+}
+
+async function addGapLine(
+	core: Core,
+	tx: Transaction,
+	seat: Seat,
+	[first, last]: Run,
+): Promise<string> {
+	const id = await addEvent(core, tx, seat.groupId, "messagesMissing", {
+		name: seat.name,
+		count: last - first + 1,
+	});
+	const next = await findMessageAfter(tx, seat, last);
+	if (id && next) await updateEvent(tx, id, { ...next, sequence: first });
+	return id ?? "";
+}
+
+/** Gives each gap a line in the chat, and takes away the lines of those that were filled. */
+export async function showGaps(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+): Promise<void> {
+	for (const seat of await listSeats(tx, groupId)) {
+		if (seat.firstForUs === null || !listensTo(core, seat)) continue;
+		const gapLines: Seat["gapLines"] = [];
+		for (const gap of (await tallyOf(tx, seat)).missing)
+			gapLines.push(
+				seat.gapLines.find(
+					([from, to]) => from === gap[0] && to === gap[1],
+				) ?? [...gap, await addGapLine(core, tx, seat, gap)],
+			);
+		for (const line of seat.gapLines)
+			if (!gapLines.includes(line)) await deleteRow(tx, "messages", line[2]);
+		if (gapLines.length + seat.gapLines.length > 0)
+			await updateSeat(tx, seat, { gapLines });
+	}
+}
