@@ -8,6 +8,7 @@ import { findScore } from "./scenarios/find-score";
 import { groups } from "./scenarios/groups";
 import { pair } from "./scenarios/pair";
 import { pocket } from "./scenarios/pocket";
+import { search } from "./scenarios/search";
 import { trace } from "./scenarios/trace";
 import {
 	MAX_PHONES,
@@ -22,6 +23,7 @@ const SCENARIOS = new Map<string, Scenario>(
 	Object.entries({
 		pocket,
 		festival,
+		search,
 		pair,
 		crowd,
 		groups,

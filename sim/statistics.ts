@@ -23,3 +23,10 @@ export function percentile(delays: Delays, share: number): number | null {
 	const sorted = arrived(delays);
 	return sorted[Math.ceil(sorted.length * share) - 1] ?? null;
 }
+
+export function medianAndWorst(values: readonly number[]): {
+	median: number | null;
+	worst: number;
+} {
+	return { median: percentile(values, 0.5), worst: Math.max(...values) };
+}

@@ -12,7 +12,7 @@ import {
 import { glanceNowAndThen } from "@/sim/phones/habits";
 import { RANGE_METRES } from "@/sim/phones/space";
 import { ANDROID, IPHONE, type Make } from "@/sim/phones/stack";
-import { percentile } from "@/sim/statistics";
+import { medianAndWorst } from "@/sim/statistics";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { MAX_LINKS } from "@/src/transport/types";
@@ -137,10 +137,6 @@ async function iphoneAmongOthers(seed: number): Promise<object> {
 	return { iphoneRunning, iphoneAmongUsers };
 }
 
-function spread(seconds: number[]): { median: number | null; worst: number } {
-	return { median: percentile(seconds, 0.5), worst: Math.max(...seconds) };
-}
-
 export const pocket: Scenario = {
 	usage: "pocket",
 	summary:
@@ -152,8 +148,8 @@ export const pocket: Scenario = {
 		for (const other of [ANDROID, IPHONE])
 			for (let run = 0; run < RUNS; run++)
 				runs.push(await meetAndReturn(seed * RUNS + run, other));
-		const meetSeconds = spread(runs.map(({ meet }) => meet));
-		const returnSeconds = spread(runs.map(({ back }) => back));
+		const meetSeconds = medianAndWorst(runs.map(({ meet }) => meet));
+		const returnSeconds = medianAndWorst(runs.map(({ back }) => back));
 		const { app, baseline } = await alone(seed);
 		const idling = { ...app, ...(await iphoneAmongOthers(seed)) };
 		return {

@@ -55,7 +55,12 @@ export function startRadio(
 				.filter((link) => link.channels.length > 0)
 				.map((link) => link.id),
 			measure: [...new Set(found.flat())],
-			searching: found.some((links) => links.length === 0),
+			// With a hint to go by, there is no need to go through everyone.
+			searching: [...searches].some(
+				({ channel }) =>
+					neighbourhood.proving(channel).length === 0 &&
+					![...approaches].some((each) => each.channel === channel),
+			),
 			wanted: [...approaches]
 				.filter(({ channel }) => neighbourhood.proving(channel).length === 0)
 				.map(({ hint }) => hint),

@@ -3,7 +3,8 @@ import { MINUTE, SECOND } from "@/src/lib/durations";
 import { logFor } from "@/src/lib/logger";
 import { createAlarm, pause, withTimeout } from "@/src/lib/timing";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
-import { hintBytes, INBOX, OUTBOX, SERVICE } from "./gatt";
+import { advertHint } from "@/src/protocol/ids";
+import { INBOX, OUTBOX, SERVICE } from "./gatt";
 import type { BluetoothHost } from "./types";
 
 const log = logFor("bluetooth");
@@ -53,7 +54,7 @@ export function createAdvertiser({
 
 	async function advertise(id: Uint8Array): Promise<void> {
 		shown = null;
-		await inTime(peripheral.advertise(SERVICE, hintBytes(id)));
+		await inTime(peripheral.advertise(SERVICE, advertHint(id)));
 		shown = id;
 		failures = 0;
 	}

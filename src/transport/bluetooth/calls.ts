@@ -21,7 +21,7 @@ export interface Call {
 export interface Calls {
 	to(address: string): Call | undefined;
 	at(stage: Call["stage"]): Call[];
-	place(candidate: Addressed, patientUntil: Call["patientUntil"]): void;
+	place(candidate: Addressed, patientUntil: Call["patientUntil"]): Call;
 }
 
 export function createCalls(
@@ -69,11 +69,13 @@ export function createCalls(
 				patientUntil,
 				stage: "connecting",
 				abandon() {
-					withdrawn = patientUntil === null;
+					withdrawn =
+						patientUntil === null || host.clock.monotonic() < patientUntil;
 					hangUp();
 				},
 			};
 			calls.set(address, call);
+			return call;
 		},
 	};
 }

@@ -11,6 +11,7 @@ import {
 	shortfallOf,
 	usualRate,
 } from "./effort";
+import { createHoming } from "./homing";
 import type { Roster } from "./roster";
 import { createScanner } from "./scanner";
 import type { Addressed, Sightings } from "./sightings";
@@ -46,6 +47,7 @@ export function createDialler(
 	const alarm = createAlarm(os === "android" ? clock.lazy : clock);
 	const scanner = createScanner(central, host, notice);
 	const calls = createCalls(central, host, { roster, sightings }, reviewNext);
+	const homing = createHoming(host, { calls, roster, sightings });
 	const budgets = new Map<DialRate, TokenBucket>();
 	let activity: Activity | null = null;
 	let gathering = false;
@@ -155,7 +157,8 @@ export function createDialler(
 			linkless: roster.seats.size === 0,
 			pends: lacking > 0 && isPocketedIphone(host),
 		};
-		scanner.setPace(situation.pace);
+		const hurrying = homing.review((time) => hasCome(time, situation));
+		scanner.setPace(hurrying ? "searching" : situation.pace);
 		keepPending(situation);
 		if (!situation.pends) dialNext(situation);
 		if (Number.isFinite(nextReviewAt))

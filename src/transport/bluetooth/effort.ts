@@ -5,7 +5,7 @@ import type { BluetoothHost } from "./types";
 export type Activity = "searching" | "onScreen" | "pocket";
 /** How hard the radio works. A phone is `resting` in a pocket, with links enough. */
 export type Pace = Activity | "resting";
-export type DialRate = Pace | "lacking" | "crowded";
+export type DialRate = Pace | "lacking" | "crowded" | "searchingInCrowd";
 
 const ENOUGH_LINKS = { usual: 3, saving: 1 };
 /**
@@ -17,6 +17,8 @@ const ANDROID_LINKS_FOR_AN_IPHONE = 2;
 /** Constant reconnecting can wedge Android's Bluetooth, so even a phone that lacks links has a limit. */
 export const DIAL_RATES: Record<DialRate, Rate> = {
 	searching: { burst: 16, perSecond: 1 },
+	// Relays carry a search through a crowd sooner than dialling everyone does.
+	searchingInCrowd: { burst: 8, perSecond: 1 / 5 },
 	lacking: { burst: 16, perSecond: 1 / 3 },
 	onScreen: { burst: 8, perSecond: 1 / 10 },
 	crowded: { burst: 1, perSecond: 1 / 40 },
@@ -32,6 +34,7 @@ export function usualRate(
 	inRange: number,
 ): DialRate {
 	const crowded = links >= MAX_LINKS / 2 && inRange > MAX_LINKS;
+	if (pace === "searching" && crowded) return "searchingInCrowd";
 	return pace === "onScreen" && crowded ? "crowded" : pace;
 }
 

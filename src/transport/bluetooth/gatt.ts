@@ -1,4 +1,5 @@
 import { base64 } from "@scure/base";
+import { advertHint } from "@/src/protocol/ids";
 import type { Advert } from "./types";
 
 // Lower case, as ble-plx reports them.
@@ -8,17 +9,10 @@ export const INBOX = "928a678d-fc7c-4879-99f9-723f9408ea69";
 /** The phone that was dialled notifies here. */
 export const OUTBOX = "268ddce5-a7e1-47b1-a224-85ead26fe945";
 
-/** As base64, the eight characters of name that fit an iPhone's advert. */
-const HINT_BYTES = 6;
 const HINT_SHAPE = /^[A-Za-z0-9+/]{8}$/;
 
-/** The start of a discovery ID. It tells phones apart while their addresses change. */
-export function hintBytes(discoveryId: Uint8Array): Uint8Array {
-	return discoveryId.slice(0, HINT_BYTES);
-}
-
 export function hintOf(discoveryId: Uint8Array): string {
-	return base64.encode(hintBytes(discoveryId));
+	return base64.encode(advertHint(discoveryId));
 }
 
 /** Null for an iPhone in the background, which advertises only the service. */

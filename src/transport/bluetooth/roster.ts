@@ -33,6 +33,8 @@ export interface Roster {
 		dialled?: Candidate,
 		onEnd?: (ending: Ending) => void,
 	): void;
+	/** The hints of wanted phones that have no session. */
+	missing(): string[];
 	/** When there will be a place for this phone. */
 	roomAt(candidate: Candidate): number;
 	/** Gives up a link although places are left. False unless that phone's turn has come. */
@@ -56,8 +58,14 @@ export function createRoster(
 	const admitted = (): Seat[] =>
 		[...seats.values()].filter((seat) => seat.admitted);
 	const linked = (): Seat[] => admitted().filter(({ upAt }) => upAt !== null);
+	const wanted = (): string[] => owner.preferences().wanted?.map(hintOf) ?? [];
+	const isWanted = (hint?: string | null): boolean =>
+		wanted().includes(hint ?? "");
 	const leaver = (): Seat | undefined =>
-		leastWanted(linked(), owner.preferences());
+		leastWanted(
+			linked().filter(({ hint }) => !isWanted(hint)),
+			owner.preferences(),
+		);
 	const twinOf = (seat: Seat): Seat | undefined =>
 		admitted().find((other) => other !== seat && other.hint === seat.hint);
 
@@ -109,7 +117,8 @@ export function createRoster(
 		if (objection) return objection;
 		const candidate = sightings.named(hintOf(id));
 		seat.need = need > seat.need ? need : seat.need;
-		if (roomAt(candidate, seat.need) > timers.monotonic()) return "full";
+		if (isWanted(candidate.hint)) seat.need = Need.searching;
+		else if (roomAt(candidate, seat.need) > timers.monotonic()) return "full";
 		seat.android = candidate.android;
 		seat.admitted = true;
 		return "ready";
@@ -135,6 +144,10 @@ export function createRoster(
 
 	return {
 		seats,
+		missing: () =>
+			wanted().filter(
+				(hint) => ![...seats.values()].some((seat) => seat.hint === hint),
+			),
 		roomAt,
 		onChange: changes.on,
 		makeRoom(candidate) {
@@ -145,7 +158,8 @@ export function createRoster(
 		seat(connection, dialled, onEnd) {
 			if (!dialled && seats.size >= MOST_SEATS) return connection.hangUp();
 			const peerId = `${launch}-${++seated}`;
-			const self = { id: owner.id(), need: ownNeed() };
+			const need = isWanted(dialled?.hint) ? Need.searching : ownNeed();
+			const self = { id: owner.id(), need };
 			const seat: Seat = {
 				peerId,
 				hint: dialled?.hint ?? null,
