@@ -7,6 +7,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { SearchNotices } from "@/components/find/search-notices";
 import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
+import { PhotoViewerHost } from "@/components/photo/photo-viewer-host";
 import { ConfirmHost } from "@/components/ui/confirm";
 import { MenuHost } from "@/components/ui/menu";
 import { OverlayScope } from "@/components/ui/overlay-scope";
@@ -47,6 +48,7 @@ export function AppStage(): ReactElement {
 		<AppearanceProvider settings={phone?.settings}>
 			<PhoneContext value={phone}>
 				{phone && <Routes />}
+				{phone && <PhotoViewerHost />}
 				{drawable && stage.kind === "setup" && <SetUpFlow />}
 				{drawable && stage.kind === "broken" && (
 					<BrokenInstall cause={stage.cause} />

@@ -12,7 +12,7 @@ const LIBRARIES: Credit[] = [
 	{ work: "react-native-ble-plx", terms: "Apache 2.0" },
 	{ work: "Reanimated, Gesture Handler", terms: "MIT" },
 	{ work: "TinyBase, Zod, noble, geolib", terms: "MIT" },
-	{ work: "cborg, Internationalized", terms: "Apache 2.0" },
+	{ work: "cborg, crc-32, Internationalized", terms: "Apache 2.0" },
 	{ work: "scure, uuid, ipaddr.js, unicode-segmenter", terms: "MIT" },
 	{ work: "react-native-wifi-reborn", terms: "ISC" },
 ];

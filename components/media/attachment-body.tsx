@@ -1,12 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Column } from "@/components/ui/layout";
 import { useQuery } from "@/hooks/useQuery";
 import { awaitsWifi } from "@/src/rules/wifi";
 import { getAttachment } from "@/src/stores/attachments";
 import type { Message } from "@/src/stores/messages";
 import { type Ink, SIZE, SPACE } from "@/theme";
-import { AttachmentContent } from "./attachment-content";
+import {
+	AttachedPhoto,
+	AttachmentContent,
+	photoWidth,
+} from "./attachment-content";
 import { TransferState } from "./transfer-state";
 import { WifiState } from "./wifi-state";
 
@@ -37,6 +41,32 @@ export function AttachmentBody({
 	);
 }
 
+/** A photo's parts are the bubble's own children, so that Hide shares the timestamp's line. */
+export function PhotoBody({
+	message,
+	ink,
+	onMenu,
+}: {
+	message: Message;
+	ink: Ink;
+	onMenu(): void;
+}): ReactElement {
+	const attachment = useQuery(getAttachment, message.id);
+	if (!attachment) return <View style={styles.loading} />;
+	return (
+		<>
+			<AttachedPhoto inBubble attachment={attachment} onLongPress={onMenu} />
+			{message.state !== "read" && (
+				<TransferState
+					attachment={attachment}
+					ink={ink}
+					style={[styles.underPhoto, photoWidth(attachment)]}
+				/>
+			)}
+		</>
+	);
+}
+
 /** The file that a report keeps with this piece of evidence, if it has one. */
 export function EvidenceFile({
 	id,
@@ -52,8 +82,7 @@ export function EvidenceFile({
 }
 
 const styles = StyleSheet.create({
-	// The least height keeps the bubble from jumping when its attachment loads. Only
-	// a photo is taller.
+	// The least height keeps the bubble from jumping when its attachment loads.
 	body: {
 		width: 280,
 		flexGrow: 1,
@@ -61,4 +90,6 @@ const styles = StyleSheet.create({
 		maxWidth: "100%",
 		paddingVertical: SPACE.xs,
 	},
+	loading: { width: 300, maxWidth: "100%", aspectRatio: 4 / 3 },
+	underPhoto: { paddingTop: SPACE.sm, paddingHorizontal: 14 },
 });

@@ -2,12 +2,13 @@ import { t } from "@lingui/core/macro";
 import FileText from "lucide-react-native/icons/file-text";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import type { ViewStyle } from "react-native";
 import { PhotoGesture } from "@/components/photo/photo-gesture";
 import {
 	labelsForPhotoFrom,
 	labelsForPhotoFromUnknown,
 } from "@/components/photo/photo-labels";
+import { frameShape } from "@/components/photo/photo-layers";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
@@ -17,7 +18,7 @@ import type { Attachment } from "@/src/stores/attachments";
 import { getContact } from "@/src/stores/contacts";
 import { formatSize, formatTimer } from "@/src/text/format";
 import { Refusal } from "@/src/text/refusal";
-import { type Ink, RADIUS } from "@/theme";
+import type { Ink } from "@/theme";
 import { AudioPlayer } from "./audio-player";
 import { FileLabel } from "./file-label";
 import { OwnPhoto } from "./own-photo";
@@ -31,25 +32,52 @@ function isHere({ mine, status }: Attachment): boolean {
 	return mine || status === "done";
 }
 
-function Photo({ attachment }: AttachmentProps): ReactElement {
+const PHOTO = { narrowest: 196, widest: 300, height: 400 };
+
+/** A tall photo is drawn narrower, so that it fills its frame without filling the screen. */
+export function photoWidth({ width, height }: Attachment): ViewStyle {
+	const fitted = PHOTO.height * frameShape(width / height);
+	return {
+		width: Math.round(
+			Math.min(PHOTO.widest, Math.max(PHOTO.narrowest, fitted)),
+		),
+		maxWidth: "100%",
+	};
+}
+
+interface PhotoProps {
+	attachment: Attachment;
+	inBubble?: boolean;
+	onLongPress?(): void;
+}
+
+export function AttachedPhoto({
+	attachment,
+	inBubble,
+	onLongPress,
+}: PhotoProps): ReactElement {
 	const { transferId, senderId, width, height, blur, failure } = attachment;
 	const sender = useQuery(getContact, senderId);
-	if (attachment.mine)
-		return <OwnPhoto fileId={transferId} shape={width / height} />;
+	const photo = {
+		shape: width / height,
+		blur,
+		onLongPress,
+		style: photoWidth(attachment),
+	};
+	if (attachment.mine) return <OwnPhoto {...photo} file={transferId} />;
 	return (
 		<PhotoGesture
 			key={transferId}
+			{...photo}
 			labels={
 				sender ? labelsForPhotoFrom(sender.name) : labelsForPhotoFromUnknown()
 			}
 			file={isHere(attachment) ? transferId : null}
-			shape={width / height}
-			blur={blur}
 			status={{
 				title: failure ? t`It has not arrived` : t`Still arriving`,
 				ended: true,
 			}}
-			style={styles.photo}
+			inBubble={inBubble}
 		/>
 	);
 }
@@ -88,7 +116,7 @@ export function AttachmentContent({
 }: AttachmentProps & { type: string }): ReactElement {
 	const { attachment, ink } = props;
 	const { transferId, durationMs } = attachment;
-	if (type === "photo") return <Photo {...props} />;
+	if (type === "photo") return <AttachedPhoto attachment={attachment} />;
 	if (type === "document") return <Document {...props} />;
 	const label = type === "walkie" ? t`Walkie-talkie` : t`Voice note`;
 	return isHere(attachment) ? (
@@ -107,5 +135,3 @@ export function AttachmentContent({
 		/>
 	);
 }
-
-const styles = StyleSheet.create({ photo: { borderRadius: RADIUS.strip } });

@@ -1,6 +1,8 @@
 import { t } from "@lingui/core/macro";
+import FastForward from "lucide-react-native/icons/fast-forward";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
+import Rewind from "lucide-react-native/icons/rewind";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Column, Row } from "@/components/ui/layout";
@@ -12,8 +14,15 @@ import { useWatch } from "@/hooks/useWatch";
 import { formatTimer } from "@/src/text/format";
 import type { Ink } from "@/theme";
 import { InkButton } from "./ink-button";
-import { playback, stopPlayback, togglePlayback } from "./playback";
+import {
+	playback,
+	stopPlayback,
+	togglePlayback,
+	windPlayback,
+} from "./playback";
 import { microphoneInUse } from "./recording";
+
+const WIND_MS = 5000;
 
 interface AudioPlayerProps {
 	/** A whole file in `platform.files`. */
@@ -36,6 +45,7 @@ export function AudioPlayer({
 	const recording = useWatch(microphoneInUse);
 	const own = current?.fileId === fileId ? current : null;
 	const positionMs = own?.positionMs ?? 0;
+	const timeLeft = formatTimer(durationMs - positionMs);
 	const visible = useScreenVisible();
 	useEffect(() => {
 		if (!visible) return;
@@ -59,7 +69,7 @@ export function AudioPlayer({
 			/>
 			<Column gap="xs" style={styles.track}>
 				<Text variant="detail" ink={ink}>
-					{label} · {formatTimer(durationMs - positionMs)}
+					{own ? timeLeft : `${label} · ${timeLeft}`}
 				</Text>
 				<ProgressBar
 					label={t({ message: "Played", comment: "Progress of a recording" })}
@@ -67,6 +77,22 @@ export function AudioPlayer({
 					value={positionMs / durationMs}
 				/>
 			</Column>
+			{own && (
+				<Row gap="xs">
+					<InkButton
+						icon={Rewind}
+						ink={ink}
+						label={t`Back 5 seconds`}
+						onPress={() => windPlayback(-WIND_MS, durationMs)}
+					/>
+					<InkButton
+						icon={FastForward}
+						ink={ink}
+						label={t`Forward 5 seconds`}
+						onPress={() => windPlayback(WIND_MS, durationMs)}
+					/>
+				</Row>
+			)}
 		</Row>
 	);
 }

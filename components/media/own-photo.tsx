@@ -1,40 +1,40 @@
 import { t } from "@lingui/core/macro";
-import { Image } from "expo-image";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { frameShape } from "@/components/photo/photo-gesture";
-import { usePhone } from "@/hooks/usePhone";
-import { RADIUS } from "@/theme";
-import { PALETTES } from "@/theme/colors";
+import {
+	frameShape,
+	PhotoFrame,
+	type PhotoFrameProps,
+	SharpLayer,
+} from "@/components/photo/photo-layers";
+import { useDrawable } from "@/components/photo/useDrawable";
+import { openViewer } from "@/components/photo/viewed-photo";
+import { PressableScale } from "@/components/ui/pressable-scale";
 
 /** A photo that the user sent. They chose it, so it shows without a tap. */
 export function OwnPhoto({
-	fileId,
-	shape,
-}: {
-	fileId: string;
-	shape: number;
-}): ReactElement {
-	const { files } = usePhone().platform;
-	const [uri, setUri] = useState<string | null>(null);
-	useEffect(() => {
-		files.uri(fileId).then(setUri, () => setUri(null));
-	}, [files, fileId]);
+	file,
+	onLongPress,
+	...frame
+}: PhotoFrameProps & { file: string; onLongPress?(): void }): ReactElement {
+	const picture = useDrawable(file);
+	const label = t`Your photo`;
 	return (
-		<Image
-			accessible
-			accessibilityLabel={t`Your photo`}
-			source={uri}
-			cachePolicy="none"
-			style={[styles.photo, { aspectRatio: frameShape(shape) }]}
-		/>
+		<PhotoFrame {...frame}>
+			{picture && (
+				<PressableScale
+					aria-label={t`Open your photo`}
+					onPress={() => openViewer({ picture, label, file })}
+					onLongPress={onLongPress}
+					style={StyleSheet.absoluteFill}
+				>
+					<SharpLayer
+						picture={picture}
+						label={label}
+						within={frameShape(frame.shape)}
+					/>
+				</PressableScale>
+			)}
+		</PhotoFrame>
 	);
 }
-
-const styles = StyleSheet.create({
-	photo: {
-		width: "100%",
-		borderRadius: RADIUS.strip,
-		backgroundColor: PALETTES.light.background,
-	},
-});

@@ -64,7 +64,19 @@ async function begin(files: Files, fileId: string): Promise<void> {
 export function togglePlayback(files: Files, fileId: string): void {
 	const current = playback.get();
 	if (current?.fileId !== fileId) begin(files, fileId).catch(giveUp);
+	else if (!current.playing) player?.play();
 	else if (current.positionMs === 0) stopPlayback();
-	else if (current.playing) player?.pause();
-	else player?.play();
+	else player?.pause();
+}
+
+/** Moves within the current clip. Winding past its end finishes it. */
+export function windPlayback(byMs: number, durationMs: number): void {
+	const current = playback.get();
+	if (!current || !player) return;
+	const positionMs = Math.max(0, current.positionMs + byMs);
+	if (positionMs >= durationMs) stopPlayback();
+	else {
+		playback.set({ ...current, positionMs });
+		player.seekTo(positionMs / SECOND).catch(giveUp);
+	}
 }

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewProps } from "react-native";
 import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
@@ -40,14 +40,15 @@ function progressOf({
 function NotReceived({
 	id,
 	failure,
-}: {
+	style,
+}: Pick<ViewProps, "style"> & {
 	id: string;
 	failure: TransferFailure;
 }): ReactElement {
 	const request = useAction(requestAttachment).run;
 	const chosen = failure === "withdrawn" || failure === "declined";
 	return (
-		<Row>
+		<Row style={style}>
 			<Text
 				variant="caption"
 				ink={chosen ? "muted" : "danger"}
@@ -74,13 +75,14 @@ function NotReceived({
 export function TransferState({
 	attachment,
 	ink,
-}: AttachmentProps): ReactElement | null {
+	style,
+}: AttachmentProps & Pick<ViewProps, "style">): ReactElement | null {
 	const cancel = useAction(cancelAttachment).run;
 	const { id, mine, failure, bytesTransferred, sizeBytes } = attachment;
 	if (failure) return mine ? null : <NotReceived id={id} failure={failure} />;
 	if (bytesTransferred === sizeBytes) return null;
 	return (
-		<Row>
+		<Row style={style}>
 			<Column gap="xs" style={styles.fill}>
 				<Text variant="caption" ink={ink}>
 					{progressOf(attachment)}

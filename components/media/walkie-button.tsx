@@ -1,5 +1,7 @@
 import { t } from "@lingui/core/macro";
+import type { LucideIcon } from "lucide-react-native";
 import Mic from "lucide-react-native/icons/mic";
+import MicOff from "lucide-react-native/icons/mic-off";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -27,17 +29,35 @@ const CANCEL_DISTANCE = 70;
 
 type Finger = "up" | "holding" | "away";
 
-const LOOKS: Record<
-	Finger,
-	() => { hint: string; ink: Ink; ground: keyof Palette }
-> = {
-	up: () => ({ hint: t`Or tap to start`, ink: "onPrimary", ground: "primary" }),
+interface Look {
+	icon: LucideIcon;
+	hint: string;
+	ink: Ink;
+	ground: keyof Palette;
+}
+
+/** `full`: still held, but the recording has reached its limit. */
+const LOOKS: Record<Finger | "full", () => Look> = {
+	up: () => ({
+		icon: Mic,
+		hint: t`Or tap to start`,
+		ink: "onPrimary",
+		ground: "primary",
+	}),
 	holding: () => ({
+		icon: Mic,
 		hint: t`Release to send, slide to cancel`,
 		ink: "onPrimary",
 		ground: "danger",
 	}),
+	full: () => ({
+		icon: MicOff,
+		hint: t`Time is up. Release to send.`,
+		ink: "caution",
+		ground: "cautionTint",
+	}),
 	away: () => ({
+		icon: Trash,
 		hint: t`Release to cancel`,
 		ink: "danger",
 		ground: "dangerTint",
@@ -91,7 +111,8 @@ export function WalkieButton({
 		});
 
 	if (finger === "up" && !idle) return <RecordingBar recorder={recorder} />;
-	const { hint, ink, ground } = LOOKS[held ? finger : "up"]();
+	const whileHeld = finger === "holding" && !speaking ? "full" : finger;
+	const { icon, hint, ink, ground } = LOOKS[held ? whileHeld : "up"]();
 	return (
 		<Row>
 			{leading}
@@ -105,7 +126,7 @@ export function WalkieButton({
 						onPress={() => recorder.start("tapped")}
 						style={[styles.button, { backgroundColor: palette[ground] }]}
 					>
-						<Icon icon={held && finger === "away" ? Trash : Mic} ink={ink} />
+						<Icon icon={icon} ink={ink} />
 						<View style={styles.words}>
 							<Text variant="strong" ink={ink}>
 								{held ? timerOf(recorder) : t`Hold to talk`}

@@ -4,7 +4,8 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
+import { IconButton } from "@/components/ui/button";
 import { TitleAndDetail } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
@@ -14,15 +15,16 @@ import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useScreenVisible } from "@/hooks/useScreenVisible";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
+import { CaptureGuard } from "./capture-guard";
 import type { PhotoLabels } from "./photo-labels";
-import { BlurLayer, SharpLayer } from "./photo-layers";
-
-const SHAPES = { tallest: 0.6, widest: 2 };
-
-/** Keeps a very long or tall photo from taking over the screen. */
-export function frameShape(shape: number): number {
-	return Math.min(SHAPES.widest, Math.max(SHAPES.tallest, shape || 1));
-}
+import {
+	frameShape,
+	PhotoFrame,
+	type PhotoFrameProps,
+	SharpLayer,
+} from "./photo-layers";
+import { useDrawable } from "./useDrawable";
+import { openViewer } from "./viewed-photo";
 
 /** Why a photo that was asked for is not showing. */
 export interface PhotoStatus {
@@ -50,25 +52,24 @@ const CAPTIONS = {
 	close: () => t({ message: "Close", comment: "Verb" }),
 };
 
-interface PhotoGestureProps {
+interface PhotoGestureProps extends PhotoFrameProps {
 	labels: PhotoLabels;
 	/** Its name in the phone's files, once all of it is here. */
 	file: string | null;
-	/** Width over height. */
-	shape: number;
-	/** The 16 px picture, in base64. */
-	blur?: string;
 	/** Shown after the tap while there is no file. */
 	status?: PhotoStatus;
+	/** A bubble draws the edge itself, and Hide shares the line of its timestamp. */
+	inBubble?: boolean;
 	onShow?(): void;
 	/** Also called on leaving the screen or the app. */
 	onHide?(): void;
-	style?: StyleProp<ViewStyle>;
+	/** A long press on the shown photo. */
+	onLongPress?(): void;
 }
 
 /**
- * Shows a photo only after a tap, and hides it when the user leaves the screen or
- * the app. Give each photo its own `key`.
+ * Shows a photo only after a tap, and hides it when the user leaves the screen or the app. A second
+ * tap opens the viewer. The parent lays out the frame and the Hide button. Give each photo its own `key`.
  */
 export function PhotoGesture({
 	labels,
@@ -76,13 +77,15 @@ export function PhotoGesture({
 	shape,
 	blur,
 	status,
+	inBubble,
 	onShow,
 	onHide,
+	onLongPress,
 	style,
 }: PhotoGestureProps): ReactElement {
 	const palette = usePalette();
 	const [asked, setAsked] = useState(false);
-	const [refused, setRefused] = useState(false);
+	const [undecodable, setUndecodable] = useState(false);
 	const visible = useScreenVisible();
 	if (asked && !visible) setAsked(false);
 
@@ -95,55 +98,71 @@ export function PhotoGesture({
 		return () => void report(false);
 	}, [asked]);
 
-	const shown = asked && !refused ? file : null;
+	const picture = useDrawable(asked ? file : null);
+	const refused = undecodable || picture === null;
+	const shown = asked && file !== null && !refused;
 	const obstacle = refused ? undrawableStatus() : status;
 	const note = asked && !shown ? obstacle : undefined;
 	const dismiss = note?.ended ? "close" : "cancel";
-	const action = asked ? (shown ? "hide" : dismiss) : "show";
-	useAnnouncement(shown ? t`Photo shown` : note?.title);
+	const action = asked ? dismiss : "show";
+	useAnnouncement(shown ? picture && t`Photo shown` : note?.title);
 	// Borders keep the frame and its button visible against a pale photo.
 	const edge = { borderWidth: 1, borderColor: palette.line };
 	const raised = { ...edge, backgroundColor: palette.raised };
-	const aspectRatio = frameShape(shape);
+
+	function toggle(): void {
+		setUndecodable(false);
+		setAsked(!asked);
+	}
+
+	function open(): void {
+		if (picture && file) openViewer({ picture, file, label: labels.photo });
+	}
 
 	return (
-		<View
-			style={[styles.frame, edge, { backgroundColor: palette.fill }, style]}
-		>
-			{blur ? <BlurLayer blur={blur} /> : null}
-			{shown ? (
-				<SharpLayer
-					key={shown}
-					file={shown}
-					label={labels.photo}
-					onRefused={() => setRefused(true)}
-				/>
-			) : null}
-			<View style={[styles.strut, { aspectRatio }]} />
-			<Column
-				gap="sm"
-				centered
-				style={[styles.controls, shown !== null && styles.cornered]}
+		<>
+			<PhotoFrame
+				shape={shape}
+				blur={blur}
+				style={[!inBubble && [styles.rounded, edge], style]}
 			>
-				{note && <StatusCard {...note} style={raised} />}
-				{/* One button in every state, so that a screen reader keeps its place. */}
-				<PressableScale
-					aria-label={labels[action]}
-					onPress={() => {
-						setRefused(false);
-						setAsked(!asked);
-					}}
-					style={[styles.button, raised, !shown && styles.worded]}
-				>
-					{!note && <Icon icon={asked ? EyeOff : Eye} size={20} />}
-					{action !== "hide" && (
-						<Text variant="detail" centered style={styles.label}>
-							{CAPTIONS[action]()}
-						</Text>
-					)}
-				</PressableScale>
-			</Column>
-		</View>
+				{shown && <CaptureGuard />}
+				<Column gap="sm" centered style={styles.controls}>
+					{note && <StatusCard {...note} style={raised} />}
+					{/* One button in every state, so that a screen reader keeps its place. */}
+					<PressableScale
+						aria-label={labels[shown ? "open" : action]}
+						onPress={shown ? open : toggle}
+						onLongPress={shown ? onLongPress : undefined}
+						style={shown ? StyleSheet.absoluteFill : [styles.button, raised]}
+					>
+						{!asked && <Icon icon={Eye} size={20} />}
+						{!shown && (
+							<Text variant="detail" centered style={styles.label}>
+								{CAPTIONS[action]()}
+							</Text>
+						)}
+						{shown && picture && (
+							<SharpLayer
+								picture={picture}
+								label={labels.photo}
+								within={frameShape(shape)}
+								onError={() => setUndecodable(true)}
+							/>
+						)}
+					</PressableScale>
+				</Column>
+			</PhotoFrame>
+			{shown && (
+				<IconButton
+					icon={EyeOff}
+					label={labels.hide}
+					variant={inBubble ? "plain" : "secondary"}
+					onPress={toggle}
+					style={inBubble && styles.besideStamp}
+				/>
+			)}
+		</>
 	);
 }
 
@@ -170,20 +189,18 @@ function StatusCard({
 }
 
 const styles = StyleSheet.create({
-	frame: {
-		flexDirection: "row",
-		borderRadius: RADIUS.card,
-		overflow: "hidden",
-	},
-	// The photo's aspect ratio sets only the minimum height, as large text may need more.
-	strut: { width: "100%", alignSelf: "flex-start", pointerEvents: "none" },
+	rounded: { borderRadius: RADIUS.card },
 	controls: {
 		width: "100%",
 		marginStart: "-100%",
 		padding: SPACE.md,
 		pointerEvents: "box-none",
 	},
-	cornered: { alignItems: "flex-end", justifyContent: "flex-end" },
+	besideStamp: {
+		alignSelf: "flex-start",
+		marginStart: SPACE.xs,
+		marginBottom: -SIZE.target,
+	},
 	status: {
 		width: 260,
 		maxWidth: "100%",
@@ -199,7 +216,8 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: SPACE.sm,
 		borderRadius: RADIUS.card,
+		paddingHorizontal: SPACE.card,
+		paddingVertical: SPACE.sm,
 	},
-	worded: { paddingHorizontal: SPACE.card, paddingVertical: SPACE.sm },
 	label: { flexShrink: 1, fontWeight: "600" },
 });

@@ -5,6 +5,7 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { PhotoGesture } from "@/components/photo/photo-gesture";
 import { labelsForPhotoOf } from "@/components/photo/photo-labels";
+import { Column } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { PhotoOwner } from "@/src/actions/cards";
@@ -25,16 +26,14 @@ export function ProfilePhoto({
 }): ReactElement {
 	const shape = width / height;
 	return (
-		<PhotoGesture
-			{...gesture}
-			blur={base64.encode(blur)}
-			shape={shape}
-			style={{
-				alignSelf: "center",
-				width: "100%",
-				maxWidth: Math.max(NARROWEST, TALLEST * shape),
-			}}
-		/>
+		<Column gap="xs" centered>
+			<PhotoGesture
+				{...gesture}
+				blur={base64.encode(blur)}
+				shape={shape}
+				style={{ maxWidth: Math.max(NARROWEST, TALLEST * shape) }}
+			/>
+		</Column>
 	);
 }
 

@@ -95,9 +95,24 @@ test("a walkie clip stops at 60 s and fits the mesh, even when it is all noise",
 	await chooseToSend(a, "Walkie-talkie");
 	await hold(page, a);
 	await expect(a.getByText("1:00 / 1:00")).toBeVisible({ timeout: 70_000 });
+	await expect(a.getByText("Time is up")).toBeVisible();
+	await a.shoot("walkie-full");
 	await page.waitForTimeout(1500);
 	await page.mouse.up();
 	await expect(a.getByText("Walkie-talkie · 1:00")).toBeVisible();
+	await tap(a, "Play: Walkie-talkie");
+	const played = a.getByRole("progressbar", { name: "Played" });
+	const percent = async () =>
+		Number(await played.getAttribute("aria-valuenow"));
+	await expect.poll(percent).toBeGreaterThan(0);
+	await tap(a, "Pause: Walkie-talkie");
+	await expect(button(a, "Play: Walkie-talkie")).toBeVisible();
+	const paused = await percent();
+	await tap(a, "Forward 5 seconds");
+	await expect.poll(percent).toBeGreaterThan(paused + 6);
+	await a.shoot("audio-winding");
+	await tap(a, "Back 5 seconds");
+	await expect.poll(percent).toBeLessThan(paused + 2);
 	const [{ sizeBytes }] = await a.sql("SELECT sizeBytes FROM transfers");
 	test.info().annotations.push({ type: "bytes", description: `${sizeBytes}` });
 	// The longest voice note is recorded at the same rate.

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { FileChooser, Page } from "@playwright/test";
 import { choose } from "../chat/steps";
 import type { Phone } from "../support";
 import { tap } from "../support/steps";
@@ -13,7 +13,7 @@ export async function attach(
 	page: Page,
 	phone: Phone,
 	what: "Photo" | "Document",
-	file: string | { name: string; mimeType: string; buffer: Buffer },
+	file: Parameters<FileChooser["setFiles"]>[0],
 ) {
 	const chooser = page.waitForEvent("filechooser");
 	await chooseToSend(phone, what);

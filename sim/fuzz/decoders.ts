@@ -21,7 +21,11 @@ import {
 	readBirthDate,
 } from "@/src/rules/birth-date";
 import { readNickname } from "@/src/rules/nickname";
-import { barePicture, isBarePicture } from "@/src/rules/picture";
+import {
+	barePicture,
+	isBarePicture,
+	PHOTO_AREA_LIMIT,
+} from "@/src/rules/picture";
 import { decodeLinkControl } from "@/src/transport/bluetooth/link-control";
 import { decodeFrame, encodeFrame } from "@/src/transport/framing/frames";
 import { createInventor } from "./fields";
@@ -121,7 +125,7 @@ export function decoderTargets(
 			// The same chunk, named and marked as lossless.
 			if (between(0, 1)) file.set([0x4c, ...file.subarray(16, 20), 0x2f], 15);
 			const bare = barePicture(mutateBytes(random, file));
-			if (bare)
+			if (bare && bare.width * bare.height <= PHOTO_AREA_LIMIT)
 				assert(isBarePicture(bare.bytes, Math.max(bare.width, bare.height)));
 			return bare !== null;
 		},

@@ -1,2 +1,2 @@
-export { drawableUri } from "@/src/services/pictures";
+export { type DrawablePicture, drawablePicture } from "@/src/services/pictures";
 export type { WifiState } from "@/src/services/wifi/attempt";

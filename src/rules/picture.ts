@@ -4,10 +4,14 @@ import {
 	equalBytes,
 	utf8ToBytes,
 } from "@noble/ciphers/utils.js";
+import { MESH_FILE_LIMIT } from "./transfers";
 
 /** Every photo and blur is a still WebP (RFC 9649): smaller than a JPEG, and it keeps transparency. */
 export const PICTURE_MIME = "image/webp";
-export const PHOTO_EDGE_LIMIT = 2048;
+/** The most that WebP allows. */
+export const PHOTO_EDGE_LIMIT = 16_383;
+/** In pixels. Such a picture takes 32 MB once decoded. */
+export const PHOTO_AREA_LIMIT = 8_000_000;
 
 export interface PictureSize {
 	width: number;
@@ -21,6 +25,10 @@ export interface PictureBudget {
 }
 
 export const BLUR_BUDGET: PictureBudget = { edge: 16, bytes: 600 };
+export const CHAT_PHOTO_BUDGET: PictureBudget = {
+	edge: PHOTO_EDGE_LIMIT,
+	bytes: MESH_FILE_LIMIT,
+};
 
 const FILE_HEADER = 12;
 const CHUNK_HEADER = 8;
@@ -112,6 +120,7 @@ export function isBarePicture(file: Uint8Array, edge: number): boolean {
 	return (
 		bare !== null &&
 		Math.max(bare.width, bare.height) <= edge &&
+		bare.width * bare.height <= PHOTO_AREA_LIMIT &&
 		equalBytes(bare.bytes, file)
 	);
 }

@@ -73,6 +73,7 @@ export function Bubble({
 	);
 	// Buttons cannot nest. If the body has its own, the timestamp is the button that
 	// screen readers use for the menu.
+	const isPhoto = message.type === "photo";
 	const whole = isTextOnly(message);
 	return (
 		<GuardedPressable
@@ -83,6 +84,7 @@ export function Bubble({
 			style={({ pressed }) => [
 				styles.bubble,
 				!whole && styles.stacked,
+				isPhoto && [styles.photo, { borderColor: palette.line }],
 				grounds[ground],
 				side.bubble,
 				joinsOlder && side.joinsOlder,
@@ -91,11 +93,15 @@ export function Bubble({
 				pressed && styles.soft,
 			]}
 		>
-			<MessageBody message={message} ink={ink} />
+			<MessageBody message={message} ink={ink} onMenu={open} />
 			{whole ? (
 				stamp
 			) : (
-				<GuardedPressable {...button} onPress={open} style={styles.stampTarget}>
+				<GuardedPressable
+					{...button}
+					onPress={open}
+					style={isPhoto ? styles.photoStamp : styles.stampTarget}
+				>
 					{stamp}
 				</GuardedPressable>
 			)}
@@ -138,8 +144,18 @@ const styles = StyleSheet.create({
 		paddingBottom: 10,
 		justifyContent: "flex-end",
 	},
-	// Without this, a wide screen would put the timestamp in an empty column beside a photo.
+	// Without this, a wide screen would put the timestamp in an empty column beside a file.
 	stacked: { flexDirection: "column", flexWrap: "nowrap" },
+	photo: {
+		paddingHorizontal: 0,
+		paddingVertical: 0,
+		borderWidth: 1,
+	},
+	photoStamp: {
+		minHeight: SIZE.target,
+		justifyContent: "center",
+		paddingHorizontal: 14,
+	},
 	soft: { opacity: 0.75 },
 	found: {
 		outlineWidth: 2,

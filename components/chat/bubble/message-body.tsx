@@ -2,7 +2,7 @@ import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up";
 import type { ComponentType, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PointBody } from "@/components/guidance/point-body";
-import { AttachmentBody } from "@/components/media/attachment-body";
+import { AttachmentBody, PhotoBody } from "@/components/media/attachment-body";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { Text, UserText } from "@/components/ui/text";
@@ -14,11 +14,13 @@ interface BodyProps {
 	message: Message;
 	/** The text colour that is readable on this bubble. */
 	ink: Ink;
+	/** Opens the message's menu. */
+	onMenu(): void;
 }
 
 /** The message types that show more than text. Each may hold buttons of its own. */
 const BODIES: Partial<Record<Message["type"], ComponentType<BodyProps>>> = {
-	photo: AttachmentBody,
+	photo: PhotoBody,
 	document: AttachmentBody,
 	voice: AttachmentBody,
 	walkie: AttachmentBody,

@@ -8,12 +8,13 @@ import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/button";
 import { openMenu } from "@/components/ui/menu";
 import { SIZE } from "@/theme";
-import type { FileSource } from "./useChosenFile";
+import type { FileSource } from "./file-tray";
 
 interface AttachButtonProps {
 	disabled: boolean;
 	onChoose(source: FileSource): void;
-	onWalkie(): void;
+	/** Absent while files wait in the composer, which the walkie-talkie would hide. */
+	onWalkie?(): void;
 }
 
 export function AttachButton({
@@ -36,7 +37,9 @@ export function AttachButton({
 					icon: FileText,
 					onPress: () => onChoose("document"),
 				},
-				{ label: t`Walkie-talkie`, icon: Radio, onPress: onWalkie },
+				onWalkie
+					? { label: t`Walkie-talkie`, icon: Radio, onPress: onWalkie }
+					: null,
 			],
 		});
 	}

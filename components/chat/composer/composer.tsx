@@ -28,9 +28,9 @@ import { VOICE_LIMIT } from "@/src/rules/attachments";
 import { countCharacters, MESSAGE_LIMIT } from "@/src/rules/text";
 import { SIZE, SPACE } from "@/theme";
 import { AttachButton } from "./attach-button";
-import { FilePreview } from "./file-preview";
+import { FilePreviews } from "./file-previews";
 import { MessageField } from "./message-field";
-import { useChosenFile } from "./useChosenFile";
+import { useChosenFiles } from "./useChosenFiles";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
 
@@ -67,7 +67,8 @@ export function Composer({
 		problem: textProblem,
 		clearProblem,
 	} = useTask<[serial: number], void>(draft.send, { inline: true });
-	const choice = useChosenFile(conversationId);
+	const choice = useChosenFiles(conversationId);
+	const hasFiles = choice.files.length > 0;
 	const voice = useRecorder(VOICE_LIMIT, (clip) =>
 		phone.call(sendAttachment, conversationId, { ...clip, type: "voice" }),
 	);
@@ -82,7 +83,7 @@ export function Composer({
 	async function send(): Promise<void> {
 		choice.clearProblem();
 		const fileOnly = isBlank();
-		if (choice.file && (!(await choice.send()) || fileOnly)) return;
+		if (hasFiles && (!(await choice.send()) || fileOnly)) return;
 		sends.current += 1;
 		await sendText(sends.current);
 	}
@@ -119,28 +120,23 @@ export function Composer({
 			{problem && (
 				<NoticeStrip tone="danger" icon={CircleAlert} text={problem} />
 			)}
-			{choice.busy && <NoticeStrip text={t`Getting the file ready…`} />}
-			{choice.file && (
-				<FilePreview
-					file={choice.file}
-					busy={choice.busy}
-					onRemove={choice.remove}
-				/>
-			)}
+			{choice.busy && <NoticeStrip text={t`Getting ready to send…`} />}
+			{hasFiles && <FilePreviews choice={choice} />}
 			<LengthCounter draft={draft} />
 			<Row style={styles.bar}>
 				<AttachButton
 					disabled={choice.busy}
 					onChoose={choice.choose}
-					onWalkie={() => setWalkie(true)}
+					onWalkie={hasFiles ? undefined : () => setWalkie(true)}
 				/>
 				<MessageField text={draft.text} onEdit={edit} onSend={send} />
-				{choice.file || !blank ? (
+				{hasFiles || !blank ? (
 					<IconButton
 						icon={ArrowUp}
 						label={t`Send`}
 						variant="primary"
 						size={SIZE.control}
+						disabled={hasFiles && choice.busy}
 						onPress={send}
 					/>
 				) : (
@@ -149,6 +145,7 @@ export function Composer({
 						label={t`Record a voice note`}
 						variant="secondary"
 						size={SIZE.control}
+						disabled={choice.busy}
 						onPress={() => voice.start("tapped")}
 					/>
 				)}

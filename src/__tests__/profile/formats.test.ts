@@ -6,7 +6,12 @@ import {
 	profilePayload,
 } from "@/src/protocol/payloads/profile";
 import { MAX_CARD_BYTES } from "@/src/protocol/wire/messages";
-import { BLUR_BUDGET, barePicture, isBarePicture } from "@/src/rules/picture";
+import {
+	BLUR_BUDGET,
+	barePicture,
+	isBarePicture,
+	PHOTO_EDGE_LIMIT,
+} from "@/src/rules/picture";
 import {
 	BLANK_CARD,
 	PROFILE_FIELDS,
@@ -14,7 +19,7 @@ import {
 	WRITTEN_FIELDS,
 	WRITTEN_LIMITS,
 } from "@/src/rules/profile";
-import { drawableUri } from "@/src/services/pictures";
+import { drawablePicture } from "@/src/services/pictures";
 import { toContact } from "@/src/services/sending";
 import { expectIgnored, sendAnyway } from "../support/modified-client";
 import { strangers, verifiedPair } from "../support/scene";
@@ -113,12 +118,26 @@ test("a file that would exhaust memory, or is no picture, never gets an address 
 	};
 	for (const [name, bytes] of Object.entries(files)) {
 		await a.phone.platform.files.write(name, 0, bytes);
-		expect([name, (await drawableUri(a.phone, name)) !== null]).toEqual([
+		expect([name, (await drawablePicture(a.phone, name)) !== null]).toEqual([
 			name,
 			name === "fine",
 		]);
 	}
 });
+
+test.each([
+	[1080, 6700, true],
+	[16_000, 500, true],
+	[16_000, 501, false],
+])(
+	"a picture of %i by %i px is within the limit: %s",
+	(width, height, safe) => {
+		const file = Buffer.from(LOSSY_17_BY_12);
+		file.writeUInt16LE(width, 26);
+		file.writeUInt16LE(height, 28);
+		expect(isBarePicture(file, PHOTO_EDGE_LIMIT)).toBe(safe);
+	},
+);
 
 test("a card whose blur is larger than 16 px is refused", async () => {
 	const { world, a, b } = await verifiedPair();

@@ -1,19 +1,28 @@
+import { PICTURE_MIME } from "@/src/rules/picture";
+import type { OpenPicture } from "./types";
+
 export const CANNOT_ENCODE = "browserLacksWebP";
 
-/** The browser shrinks a camera's picture many times faster than the library's script does. */
-export async function fitForEncoder(
-	uri: string,
-	edge: number,
-): Promise<string> {
+/** A canvas shrinks a camera's picture many times faster than expo-image-manipulator's script does. */
+export async function openPicture(uri: string): Promise<OpenPicture> {
 	const image = Object.assign(new Image(), { src: uri });
 	await image.decode();
-	const scale = edge / Math.max(image.width, image.height);
-	const canvas = document.createElement("canvas");
-	const pen = canvas.getContext("2d");
-	if (scale >= 1 || !pen) return uri;
-	canvas.width = Math.max(1, Math.round(image.width * scale));
-	canvas.height = Math.max(1, Math.round(image.height * scale));
-	pen.imageSmoothingQuality = "high";
-	pen.drawImage(image, 0, 0, canvas.width, canvas.height);
-	return canvas.toDataURL();
+	return {
+		width: image.width,
+		height: image.height,
+		async encode({ width, height }, quality) {
+			const canvas = new OffscreenCanvas(width, height);
+			const pen = canvas.getContext("2d");
+			if (!pen) throw new Error("No canvas");
+			pen.imageSmoothingQuality = "high";
+			pen.drawImage(image, 0, 0, width, height);
+			const file = await canvas.convertToBlob({ type: PICTURE_MIME, quality });
+			if (file.type !== PICTURE_MIME) throw new Error("No WebP encoder");
+			return {
+				uri: URL.createObjectURL(file),
+				bytes: new Uint8Array(await file.arrayBuffer()),
+			};
+		},
+		release: () => image.removeAttribute("src"),
+	};
 }

@@ -1,24 +1,22 @@
-import { base64 } from "@scure/base";
-import {
-	ImageManipulator,
-	type ImageRef,
-	SaveFormat,
-} from "expo-image-manipulator";
 import {
 	BLUR_BUDGET,
 	barePicture,
-	PHOTO_EDGE_LIMIT,
+	PHOTO_AREA_LIMIT,
 	PICTURE_MIME,
 	type PictureBudget,
 	type PictureSize,
 } from "@/src/rules/picture";
 import { Refusal } from "@/src/text/refusal";
 import { discardCached, rewriteCached } from "./cached-file";
-import { CANNOT_ENCODE, fitForEncoder } from "./encoder";
+import { CANNOT_ENCODE, openPicture } from "./encoder";
+import type { OpenPicture } from "./types";
 
-const QUALITY = 0.72;
-/** Bytes fall more slowly than area does, so each new try aims under the budget. */
-const UNDERSHOOT = 0.9;
+/** `cost` is about the least that each takes, in bytes, beside the best. It saves hopeless tries. */
+const BEST = { quality: 0.72, cost: 1 };
+const LOWEST = { quality: 0.3, cost: 0.5 };
+const LEVELS = [BEST, { quality: 0.5, cost: 0.8 }, LOWEST];
+/** Bytes fall more slowly than area does, so a smaller size aims under the budget. */
+const UNDERSHOOT = 0.92;
 
 export interface PreparedPhoto extends PictureSize {
 	uri: string;
@@ -34,57 +32,42 @@ interface Encoded extends PictureSize {
 	bytes: Uint8Array;
 }
 
-const edgeOf = ({ width, height }: PictureSize): number =>
-	Math.max(width, height);
-
-/** Loading a file turns its pixels upright. */
-async function render(
-	source: string | ImageRef,
-	steps: PictureSize[] = [],
-): Promise<ImageRef> {
-	const context = ImageManipulator.manipulate(source);
-	try {
-		for (const size of steps) context.resize(size);
-		return await context.renderAsync();
-	} finally {
-		context.release();
-	}
+function scaled({ width, height }: PictureSize, scale: number): PictureSize {
+	// Without the tiny addition, a side of exactly 800 could round down to 799.
+	const side = (length: number): number =>
+		Math.max(1, Math.floor(length * scale + 1e-9));
+	return { width: side(width), height: side(height) };
 }
 
-/** By halves, as Android skips pixels when it shrinks further in one step. */
-function stepsDown(from: PictureSize, edge: number): PictureSize[] {
-	const scale = edge / edgeOf(from);
-	if (scale >= 1) return [];
-	const scaled = (side: number): number =>
-		Math.max(1, Math.round(side * scale));
-	return [
-		...stepsDown(from, edge * 2),
-		{ width: scaled(from.width), height: scaled(from.height) },
-	];
+function largestAllowed(size: PictureSize, edge: number): PictureSize {
+	const byEdge = edge / Math.max(size.width, size.height);
+	const byArea = Math.sqrt(PHOTO_AREA_LIMIT / (size.width * size.height));
+	return scaled(size, Math.min(1, byEdge, byArea));
 }
 
+/** Lowers the quality before the size, as small print survives a coarse encoding but not lost pixels. */
 async function encodeWithin(
-	image: ImageRef,
+	picture: OpenPicture,
 	budget: PictureBudget,
+	size = largestAllowed(picture, budget.edge),
+	level = BEST,
 ): Promise<Encoded> {
-	const shrunk = await render(image, stepsDown(image, budget.edge));
-	const saved = await shrunk
-		.saveAsync({ format: SaveFormat.WEBP, compress: QUALITY, base64: true })
-		.catch((cause) => {
-			throw Object.assign(new Refusal(CANNOT_ENCODE), { cause });
-		})
-		.finally(() => shrunk.release());
-	const bare = barePicture(base64.decode(saved.base64 ?? ""));
+	const saved = await picture.encode(size, level.quality).catch((cause) => {
+		throw Object.assign(new Refusal(CANNOT_ENCODE), { cause });
+	});
+	const bare = barePicture(saved.bytes);
 	if (bare && bare.bytes.length <= budget.bytes)
 		return { ...bare, uri: saved.uri };
 	discardCached(saved.uri);
-	const edge =
-		bare &&
-		Math.floor(
-			edgeOf(bare) * UNDERSHOOT * Math.sqrt(budget.bytes / bare.bytes.length),
-		);
-	if (!edge) throw new Refusal("notAPicture");
-	return encodeWithin(image, { ...budget, edge });
+	if (!bare || size.width * size.height === 1) throw new Refusal("notAPicture");
+	const affordable = (level.cost * budget.bytes) / bare.bytes.length;
+	const lower = LEVELS.find(({ cost }) => cost <= affordable);
+	if (lower) return encodeWithin(picture, budget, size, lower);
+	const smaller = scaled(
+		size,
+		UNDERSHOOT * Math.sqrt(affordable / LOWEST.cost),
+	);
+	return encodeWithin(picture, budget, smaller, LOWEST);
 }
 
 /** Upright, within the budget, and with nothing in the file but pixels. */
@@ -92,34 +75,24 @@ export async function preparePhoto(
 	uri: string,
 	budget: PictureBudget,
 ): Promise<PreparedPhoto> {
-	const edge = Math.min(budget.edge, PHOTO_EDGE_LIMIT);
-	const original = await fitForEncoder(uri, edge)
-		.then(render)
-		.catch((cause) => {
-			throw Object.assign(new Refusal("notAPicture"), { cause });
-		});
-	const steps = stepsDown(original, edge);
-	const image = await render(original, steps).finally(() => original.release());
+	const picture = await openPicture(uri).catch((cause) => {
+		throw Object.assign(new Refusal("notAPicture"), { cause });
+	});
 	try {
-		const blur = await encodeWithin(image, BLUR_BUDGET);
+		const blur = await encodeWithin(picture, BLUR_BUDGET);
 		discardCached(blur.uri);
-		const {
-			width,
-			height,
-			bytes,
-			uri: encoded,
-		} = await encodeWithin(image, budget);
-		const bare = rewriteCached(encoded, bytes);
+		const photo = await encodeWithin(picture, budget);
+		const bare = rewriteCached(photo.uri, photo.bytes);
 		return {
 			uri: bare,
 			mime: PICTURE_MIME,
-			sizeBytes: bytes.length,
-			width,
-			height,
+			sizeBytes: photo.bytes.length,
+			width: photo.width,
+			height: photo.height,
 			blur: blur.bytes,
 			discard: () => discardCached(bare),
 		};
 	} finally {
-		image.release();
+		picture.release();
 	}
 }

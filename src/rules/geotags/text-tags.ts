@@ -18,7 +18,7 @@ function properties(...names: string[]): RegExp {
 
 // DJI's drones write "Longtitude".
 const PLACES = properties(
-	"\\w{0,40}(?:gps|latitude|longt?itude|altitude|location|country)\\w{0,40}",
+	"\\w{0,40}(?:gps(?!version)|latitude|longt?itude|altitude|location|country)\\w{0,40}",
 	"city",
 	"(?:province)?state",
 );

@@ -1,0 +1,4 @@
+/** A browser cannot refuse screenshots. */
+export function CaptureGuard(): null {
+	return null;
+}
