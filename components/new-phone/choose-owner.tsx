@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
@@ -22,6 +23,7 @@ import { withName } from "@/src/rules/search";
 import { type Contact, listContacts } from "@/src/stores/contacts";
 import { joinSentences } from "@/src/text/lists";
 import { isolated } from "@/src/text/people";
+import { SPACE } from "@/theme";
 
 const SEARCH_ABOVE = 8;
 
@@ -67,6 +69,7 @@ export function ChooseOwner({
 	return (
 		<Screen
 			title={t`New phone`}
+			leading={<Avatar avatar={contact.avatar} size={36} />}
 			scroll={false}
 			footer={
 				<Button
@@ -80,7 +83,7 @@ export function ChooseOwner({
 				data={found}
 				renderItem={({ item }) => <Candidate older={item} onPress={replace} />}
 				ListHeaderComponent={
-					<Column gap="lg">
+					<Column gap="lg" style={styles.head}>
 						<Instruction
 							title={t`Whose new phone is this?`}
 							words={t`It uses the nickname ${{ nickname: isolated(contact.nickname) }}. Anyone can pick a name, so go by the person you verified it with.`}
@@ -131,3 +134,5 @@ function Candidate({
 		/>
 	);
 }
+
+const styles = StyleSheet.create({ head: { paddingVertical: SPACE.md } });

@@ -14,6 +14,7 @@ import { Section } from "@/components/ui/section";
 import { Instruction } from "@/components/verify/instruction";
 import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
+import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { inviteToGroup } from "@/src/actions/groups";
 import { retryUndelivered } from "@/src/actions/undelivered";
@@ -28,7 +29,7 @@ export function PhoneReplaced({
 	groupIds,
 }: {
 	contact: Contact;
-	/** The user's groups that the old phone was in. */
+	/** The groups that the old phone was in. */
 	groupIds: readonly string[];
 }): ReactElement {
 	const undelivered = useQuery(countUndelivered, contact.id) ?? 0;
@@ -55,17 +56,17 @@ export function PhoneReplaced({
 				<Emblem icon={Smartphone} tone="verified" size={72} />
 				<Instruction
 					title={t`${{ name: isolated(contact.name) }} has a new phone`}
-					words={t`Your messages are now in one chat. The old phone can't reach, recognise or find you.`}
+					words={t`Your messages are now in one chat. The old phone is no longer a contact, so it can't message or find you.`}
 				/>
 			</Column>
 			{(undelivered > 0 || groupIds.length > 0) && (
-				<Section label={t`If you like`}>
+				<Section label={t`What is left to do`}>
 					{undelivered > 0 && (
 						<ListRow
 							icon={CircleAlert}
 							title={plural(undelivered, {
-								one: "# message never arrived",
-								other: "# messages never arrived",
+								one: "# message wasn't delivered",
+								other: "# messages weren't delivered",
 							})}
 							trailing={
 								<Button
@@ -96,7 +97,16 @@ function FormerGroup({
 }): ReactElement | null {
 	const group = useQuery(getGroup, groupId);
 	const inviting = useAction(inviteToGroup);
+	const { me } = usePhone();
 	if (!group) return null;
+	if (group.ownerId !== me.get().id)
+		return (
+			<ListRow
+				icon={UsersRound}
+				title={group.title}
+				detail={t`The old phone can still read this group. Ask its owner to remove it.`}
+			/>
+		);
 	const invited = group.members.some(({ id }) => id === contactId);
 	return (
 		<ListRow

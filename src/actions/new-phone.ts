@@ -8,7 +8,7 @@ import { Refusal } from "@/src/text/refusal";
 
 /**
  * Records that the verified contact `newId` is the new phone of the contact `oldId`. Nothing is sent
- * to the new phone. Resolves with the ids of the user's groups that the old phone was in.
+ * to the new phone. Resolves with the ids of the groups that the old phone was in.
  */
 export function replacePhone(
 	phone: Phone,

@@ -71,7 +71,7 @@ async function joinChats(
 
 /**
  * Takes all trust from the old key, and gives its chat and label to the new one.
- * Resolves with the ids of the user's groups that the old key is removed from.
+ * Resolves with the ids of the groups that the old key was in. It is removed from those that the user owns.
  */
 export async function moveToNewPhone(
 	core: Core,
@@ -79,6 +79,8 @@ export async function moveToNewPhone(
 	older: Contact,
 	newer: Contact,
 ): Promise<string[]> {
+	// Read first, as ending consent also ends the invitations that never arrived.
+	const groups = await listGroupRowsWith(tx, older.id);
 	await endConsent(core, tx, older.id);
 	await withdrawWaves(core, tx, older.id);
 	await discardWaveFrom(core, tx, older.id);
@@ -88,16 +90,15 @@ export async function moveToNewPhone(
 		if (!mine) await endTransfer(core, tx, transferId, "withdrawn");
 	await joinChats(core, tx, older, newer);
 	await updateContact(tx, newer.id, { label: newer.label ?? older.label });
-	const groupIds = (await listGroupRowsWith(tx, older.id))
-		.filter(({ ownerId }) => ownerId === core.me.get().id)
-		.map(({ id }) => id);
 	await core.backlog.start(
 		tx,
 		"remove old phone",
-		groupIds.map((groupId) => `${groupId}/${older.id}`),
+		groups
+			.filter(({ ownerId }) => ownerId === core.me.get().id)
+			.map(({ id }) => `${id}/${older.id}`),
 	);
 	await deleteContact(tx, older.id);
-	return groupIds;
+	return groups.map(({ id }) => id);
 }
 
 export function finishPhoneChanges(core: Core): void {

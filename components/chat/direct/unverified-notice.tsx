@@ -66,7 +66,9 @@ export function UnverifiedNotice({
 					verified
 						? t`They haven't verified you yet.`
 						: t`Encryption doesn't prove who this is.`,
-					!cramped && whenItEnds(yours, theirs),
+					!cramped &&
+						(verifiedByThem || theirs > 0) &&
+						whenItEnds(yours, theirs),
 				)}
 			</Text>
 			<Button compact label={t`Verify`} onPress={openVerify} />

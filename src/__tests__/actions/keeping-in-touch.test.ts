@@ -2,7 +2,11 @@ import { idOf, meet } from "@/sim/people";
 import { blockPerson } from "@/src/actions/contacts";
 import { lookAtChat } from "@/src/actions/messages";
 import { switchMode } from "@/src/actions/settings";
-import { leaveUndelivered, retryUndelivered } from "@/src/actions/undelivered";
+import {
+	howLongItWaits,
+	leaveUndelivered,
+	retryUndelivered,
+} from "@/src/actions/undelivered";
 import { confirmWords, openVerify } from "@/src/actions/verification";
 import { HOUR, MINUTE } from "@/src/lib/durations";
 import { verifyInvitationPayload } from "@/src/protocol/payloads/pair";
@@ -117,6 +121,22 @@ describe("before an unverified chat ends", () => {
 			expect(await read(b, listChats, 1)).toMatchObject([{ closed: "lapsed" }]);
 		},
 	);
+});
+
+test("a waiting text promises only the time that its chat has left", async () => {
+	const { world, a, b } = await unverifiedPair();
+	world.part(a, b);
+	const id = await say(a, b, "Waiting");
+	await world.run(4 * HOUR);
+	expect(await howLongItWaits(a.phone, id)).toEqual({
+		left: 20 * HOUR,
+		untilChatEnds: true,
+	});
+	await confirmWords(a.phone, idOf(b));
+	expect(await howLongItWaits(a.phone, id)).toEqual({
+		left: 68 * HOUR,
+		untilChatEnds: false,
+	});
 });
 
 describe("messages that fail", () => {
