@@ -48,7 +48,7 @@ test("a group is made and joined, passes text and a photo through the middle pho
 	await demo.addInPerson(a, c);
 	await demo.place("In a line");
 	await expect(a.getByRole("img", { name: "In range" })).toHaveCount(0);
-	await tap(a, "New group");
+	for (const name of ["New chat", "New group"]) await tap(a, name);
 	await pick(a, "Cleo");
 	await tap(a, "Create group");
 	await expect(a.getByRole("alert")).toContainText("Type a name");

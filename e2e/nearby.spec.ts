@@ -25,6 +25,10 @@ test("acceptance 3: an ignored wave makes no conversation and never prompts agai
 	await tab(b, "Chats").click();
 	await expect(card(a, alias)).toBeVisible();
 	await expect(a.getByText("Ben", { exact: true })).toHaveCount(0);
+	const person = await card(a, alias).boundingBox();
+	const setting = await a.getByRole("switch").boundingBox();
+	expect(person.y).toBeLessThan(setting.y);
+	expect(person.height).toBeLessThan(70);
 	await a.shoot("nearby");
 
 	await wave(a, alias);
@@ -91,6 +95,8 @@ test("field case 9: an accepted wave opens a chat, and a waver who copies that n
 	await expect(card(a, alias)).toHaveCount(0);
 
 	await openNearby(c);
+	await c.shoot("nearby-two");
+	await a.shoot("nearby-contact");
 	await wave(c, alias);
 	await expect(card(b, "Аnа")).toContainText(
 		/Someone new.*This is not your contact/,

@@ -10,7 +10,8 @@ export function useGuardedPress(
 	guard: StyleProp<ViewStyle>,
 	press: (event?: GestureResponderEvent) => void,
 ] {
-	const guard = useTapGuard(meaning);
+	// A count or a timer in a label does not change what the control does.
+	const guard = useTapGuard(meaning?.replace(/\p{Nd}/gu, ""));
 	return [
 		guard,
 		(event) => {

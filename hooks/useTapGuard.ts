@@ -9,15 +9,13 @@ import {
 /**
  * Keeps a control from taking a tap that was aimed at whatever was there before.
  *
- * If it appears or its `label` changes by itself, the returned style makes it ignore touches for a moment.
+ * If it appears or its `meaning` changes by itself, the returned style makes it ignore touches for a moment.
  * If the user's own tap or typing caused that, it works at once, except under that tap (see `TapShield`).
  */
 export function useTapGuard(
-	label = "",
+	meaning = "",
 	settleMs = SETTLE_MS,
 ): StyleProp<ViewStyle> {
-	// A count or a timer in a label does not change what the control does.
-	const meaning = label.replace(/\p{Nd}/gu, "");
 	const [unsettled, setUnsettled] = useState(() =>
 		isRightAfterInput() ? null : meaning,
 	);

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { ConversationList } from "@/components/chats/conversation-list";
-import { NewGroupButton } from "@/components/chats/groups-entry";
+import { NewChatButton } from "@/components/chats/new-chat-button";
 import { SearchResults } from "@/components/chats/search-results";
 import { FindChanges } from "@/components/find/find-changes";
 import { UnfindableWarning } from "@/components/find/unfindable-warning";
@@ -23,7 +23,7 @@ export default function ChatsTab(): ReactElement {
 			actions={
 				<>
 					<MomentsButton />
-					<NewGroupButton />
+					<NewChatButton />
 				</>
 			}
 			glow={0.3}

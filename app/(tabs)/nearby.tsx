@@ -1,6 +1,6 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
-import { OwnListing } from "@/components/nearby/own-listing";
+import { OwnListing, useListingStatus } from "@/components/nearby/own-listing";
 import { PeopleInRange } from "@/components/nearby/people-in-range";
 import { WaveInbox } from "@/components/nearby/wave-inbox";
 import { RadioBanner } from "@/components/radio-banner";
@@ -11,12 +11,14 @@ export default function NearbyTab(): ReactElement {
 		<Screen
 			tab
 			title={t({ message: "Nearby", comment: "The tab of people in range" })}
+			subtitle={useListingStatus()}
 			glow={0.3}
 			pinned={<RadioBanner />}
 		>
 			<WaveInbox>
-				<OwnListing />
-				<PeopleInRange />
+				<PeopleInRange>
+					<OwnListing />
+				</PeopleInRange>
 			</WaveInbox>
 		</Screen>
 	);

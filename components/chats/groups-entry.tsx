@@ -1,25 +1,13 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
-import MessageCirclePlus from "lucide-react-native/icons/message-circle-plus";
 import type { ReactElement } from "react";
 import { ownerOf } from "@/components/groups/standing";
 import { CountBadge } from "@/components/ui/badge";
-import { IconButton } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import type { Group } from "@/src/stores/groups";
 import { isolated } from "@/src/text/people";
 import { ChatCard } from "./chat-card";
-
-export function NewGroupButton(): ReactElement {
-	return (
-		<IconButton
-			icon={MessageCirclePlus}
-			label={t`New group`}
-			onPress={() => router.push("/group/new")}
-		/>
-	);
-}
 
 export function InvitationCards({
 	groups,

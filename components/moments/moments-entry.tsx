@@ -2,7 +2,7 @@ import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
-import { IconButton } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useQuery } from "@/hooks/useQuery";
 import { countNewMoments } from "@/src/stores/moments";
@@ -11,7 +11,12 @@ const openMoments = (): void => router.push("/moments");
 
 export function MomentsButton(): ReactElement {
 	return (
-		<IconButton icon={Hourglass} label={t`Moments`} onPress={openMoments} />
+		<Button
+			compact
+			variant="secondary"
+			label={t`Moments`}
+			onPress={openMoments}
+		/>
 	);
 }
 

@@ -14,6 +14,14 @@ import { setListed } from "@/src/actions/settings";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { aliasOf, standInAvatar } from "@/src/rules/alias";
 
+/** The line under Nearby's title. */
+export function useListingStatus(): string {
+	const phone = usePhone();
+	const { listed } = useWatch(phone.settings);
+	const name = aliasOf(bytesToHex(useWatch(phone.discoveryId)));
+	return listed ? t`You appear as ${name}` : t`You are not listed`;
+}
+
 export function OwnListing(): ReactElement {
 	const phone = usePhone();
 	const { listed } = useWatch(phone.settings);
@@ -22,7 +30,7 @@ export function OwnListing(): ReactElement {
 	const fields = listFieldNames(card);
 	const list = useAction(setListed);
 	return (
-		<Section>
+		<Section label={t`Your listing`}>
 			<SwitchRow
 				title={t`List me in Nearby`}
 				detail={
@@ -41,11 +49,11 @@ export function OwnListing(): ReactElement {
 							size={40}
 						/>
 					}
-					title={t`You appear as ${{ name: aliasOf(discoveryId) }}`}
+					title={t`What strangers see`}
 					detail={
 						fields
 							? t({
-									message: `With your ${fields}`,
+									message: `A made-up name, with your ${fields}`,
 									comment:
 										"{fields} lists parts of a profile: avatar, photo and interests",
 								})

@@ -1,16 +1,13 @@
 import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
-import MessageCircle from "lucide-react-native/icons/message-circle";
 import Radar from "lucide-react-native/icons/radar";
-import type { ReactElement } from "react";
-import { Avatar } from "@/components/ui/avatar";
+import type { ReactElement, ReactNode } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
-import { Column } from "@/components/ui/layout";
-import { ListRow } from "@/components/ui/list-row";
-import { SectionLabel, SectionNote } from "@/components/ui/section";
+import { Section, SectionNote } from "@/components/ui/section";
+import { GuardedRows } from "@/components/ui/tap-guard";
 import { useContactsInRange } from "@/hooks/useInRange";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
@@ -20,9 +17,15 @@ import type { Contact } from "@/src/stores/contacts";
 import { listHiddenCards } from "@/src/stores/hidden-cards";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
 import { HiddenCards } from "./hidden-cards";
-import { StrangerCard } from "./stranger-card";
+import { PersonRow } from "./person-row";
+import { StrangerRow } from "./stranger-row";
 
-export function PeopleInRange(): ReactElement | null {
+/** `children` go under the people, and so move as they come and go. */
+export function PeopleInRange({
+	children,
+}: {
+	children: ReactNode;
+}): ReactElement | null {
 	const own = usePhone();
 	const phones = useWatch(own.nearby);
 	const marks = useQuery(listHiddenCards);
@@ -34,6 +37,10 @@ export function PeopleInRange(): ReactElement | null {
 	const listed = phones.filter((phone) => phone.listing && !phone.contactId);
 	const hidden = listed.filter((phone) => own.call(isHidden, marks, phone));
 	const strangers = listed.filter((phone) => !hidden.includes(phone));
+	const rows = [
+		...strangers.map(({ link }) => link),
+		...friends.map(({ id }) => id),
+	];
 	const outOfSight = sent.filter(
 		(wave) =>
 			wave.handedOver &&
@@ -43,10 +50,13 @@ export function PeopleInRange(): ReactElement | null {
 	return (
 		<>
 			{strangers.length > 0 && (
-				<Column gap="sm">
-					<SectionLabel>{t`People in range`}</SectionLabel>
-					{strangers.map((stranger) => (
-						<StrangerCard
+				<Section
+					label={t`People in range`}
+					note={t`A wave shares your nickname and offers a chat. It starts only if they accept.`}
+				>
+					{strangers.map((stranger, index) => (
+						<StrangerRow
+							above={rows.slice(0, index).join()}
 							key={stranger.link}
 							stranger={stranger}
 							// Anyone can claim an ID, so the wave must have come over their link.
@@ -57,18 +67,18 @@ export function PeopleInRange(): ReactElement | null {
 							)}
 						/>
 					))}
-					<SectionNote>
-						{t`A wave shares your nickname and offers a chat. It starts only if they accept.`}
-					</SectionNote>
-				</Column>
+				</Section>
 			)}
 			{friends.length > 0 && (
-				<Column gap="sm">
-					<SectionLabel>{t`Contacts in range`}</SectionLabel>
-					{friends.map((contact) => (
-						<ContactInRange key={contact.id} contact={contact} />
+				<Section label={t`Contacts in range`}>
+					{friends.map((contact, index) => (
+						<ContactInRange
+							key={contact.id}
+							contact={contact}
+							above={rows.slice(0, strangers.length + index).join()}
+						/>
 					))}
-				</Column>
+				</Section>
 			)}
 			{hidden.length > 0 && <HiddenCards strangers={hidden} />}
 			{listed.length + friends.length === 0 && (
@@ -95,20 +105,26 @@ export function PeopleInRange(): ReactElement | null {
 					)}
 				</SectionNote>
 			)}
+			<GuardedRows order={String(rows.length)}>{children}</GuardedRows>
 		</>
 	);
 }
 
-function ContactInRange({ contact }: { contact: Contact }): ReactElement {
+function ContactInRange({
+	contact,
+	above,
+}: {
+	contact: Contact;
+	above: string;
+}): ReactElement {
 	return (
-		<ListRow
-			card
-			leading={<Avatar avatar={contact.avatar} />}
-			title={contact.name}
+		<PersonRow
+			avatar={contact.avatar}
+			name={contact.name}
 			mark={contact.verified && <Icon icon={Lock} size={15} ink="verified" />}
 			detail={contact.verified ? t`Verified` : t`Not verified`}
-			trailing={<Icon icon={MessageCircle} ink="muted" />}
-			onPress={() => router.push(`/chat/${contact.id}`)}
+			above={above}
+			onOpen={() => router.push(`/chat/${contact.id}`)}
 		/>
 	);
 }

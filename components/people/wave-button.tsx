@@ -46,9 +46,10 @@ export function WaveButton({
 	const wave = useAction(waveAt);
 	const { waiting } = useSentWave(discoveryId);
 	const name = aliasOf(discoveryId);
+	const icon = waiting ? Check : Hand;
 	return (
 		<Button
-			grow
+			grow={main}
 			label={
 				waiting
 					? t({ message: "Waved", comment: "The user has waved" })
@@ -58,7 +59,7 @@ export function WaveButton({
 						})
 			}
 			spokenLabel={waiting ? t`Waved at ${name}` : t`Wave at ${name}`}
-			icon={waiting ? Check : Hand}
+			icon={main ? icon : undefined}
 			variant={main ? "primary" : "secondary"}
 			compact={!main}
 			disabled={waiting || wave.busy}

@@ -84,5 +84,10 @@ const styles = StyleSheet.create({
 			default: { direction: "ltr" },
 		}),
 	},
-	patch: { width: 2 * STRAY, height: 2 * STRAY, margin: -STRAY },
+	patch: {
+		width: 2 * STRAY,
+		height: 2 * STRAY,
+		margin: -STRAY,
+		userSelect: "none",
+	},
 });

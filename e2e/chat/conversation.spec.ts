@@ -25,7 +25,11 @@ test("two fresh installs reach a conversation that survives a reload", async ({
 		a.getByText("No conversations yet — wave or add a contact."),
 	).toBeVisible();
 	await a.shoot("chats-empty");
-	await button(a, "See who's nearby").click();
+	await expect(button(a, "Moments")).toHaveText("Moments");
+	await button(a, "New chat").click();
+	await button(a, "New group").hover();
+	await a.shoot("new-chat");
+	await choose(a, "Wave at someone nearby");
 	await button(a, /^Wave/).click();
 	await b.getByRole("tab", { name: /^Nearby/ }).click();
 	await button(b, /^Accept/).click();

@@ -91,11 +91,8 @@ test("fields reach their audiences as previewed, and a card can be hidden", asyn
 	}
 	await a.shoot("preview");
 
-	await c
-		.getByRole("group")
-		.filter({ hasText: "Nurse" })
-		.getByRole("button", { name: "Hide" })
-		.click();
+	await tap(c, /Nurse/);
+	await tap(c, "Hide card");
 	const undo = button(c, /^Undo hiding/);
 	const label = await undo.getAttribute("aria-label");
 	await demo.passTime(16 * MINUTE);

@@ -118,7 +118,7 @@ test("photo gesture: a public photo needs the warning, stays out of lists, and w
 	await tab(b, "Nearby").click();
 	await expect(b.getByText("Shares a photo")).toBeVisible();
 	expect(await picturesIn(b)).toEqual([]);
-	await tap(b, /^Profile of/);
+	await tap(b, /Shares a photo/);
 	await expect.poll(() => picturesIn(b)).toEqual([16]);
 	expect(await filesOn(b)).toEqual([]);
 

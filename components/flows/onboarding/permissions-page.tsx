@@ -3,10 +3,11 @@ import Bell from "lucide-react-native/icons/bell";
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import Wifi from "lucide-react-native/icons/wifi";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
+import { Emblem, Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
@@ -102,6 +103,8 @@ export function PermissionsPage({ next }: StepProps): ReactElement {
 
 	return (
 		<Page
+			picture={!refused && <Emblem icon={Smartphone} />}
+			tall
 			title={refused ? t`Some things won't work` : t`Let the app do its job`}
 			words={
 				refused

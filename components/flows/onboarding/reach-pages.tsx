@@ -1,4 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
+import Radar from "lucide-react-native/icons/radar";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { type ReactElement, useState } from "react";
 import { modesOpenAt } from "@/components/safety/modes";
@@ -46,8 +47,10 @@ export function NearbyPage({ answers, change, next }: StepProps): ReactElement {
 	const { reach } = answers;
 	return (
 		<Page
+			picture={<Emblem icon={Radar} />}
+			tall
 			title={t`Chat with people nearby?`}
-			words={t`They can wave at you. They see a made-up name until you accept.`}
+			words={t`They can wave at you, and learn your nickname only if you accept.`}
 			buttons={
 				<Submit
 					label={t`Continue`}
