@@ -34,6 +34,7 @@ test("a 13-year-old and a parent with fresh installs become verified contacts, w
 	await tap(parent, "Scan their code");
 	await parent.allow();
 	await parent.pointWebcamAt(child);
+	await tap(child, "Everyone has scanned");
 	await expectSameWords(parent, child);
 	await child.shoot("add-words");
 	await tap(parent, "They match");
@@ -43,10 +44,24 @@ test("a 13-year-old and a parent with fresh installs become verified contacts, w
 	await tap(child, "They match");
 	await expect(heading(child, /Mum.* is verified/)).toBeVisible();
 	await expect(heading(parent, /Kit.* is verified/)).toBeVisible();
+	await expect(button(child, /^Ask to allow Find/)).toBeVisible();
 	await child.shoot("add-done");
 	await child.expectAccessible();
 	await tap(child, "Done");
 	await expect(button(child, /^Mum Verified/)).toBeVisible();
+
+	await test.step("an ask to allow Find waits in Contacts, and can be dismissed", async () => {
+		await tap(parent, /^Ask to allow Find/);
+		await expect(parent.getByText("You asked.")).toBeVisible();
+		await child.shoot("contacts-asked");
+		await tap(child, /Mum.* asks you to allow Find/);
+		await button(child, /Dismiss$/).scrollIntoViewIfNeeded();
+		await child.shoot("contact-asked");
+		await tap(child, /Dismiss$/);
+		await tap(child, "Back");
+		await expect(button(child, /asks you/)).toHaveCount(0);
+		await expect(child.notices).toHaveCount(0);
+	});
 
 	await test.step("no link gets round protected mode", async () => {
 		await child.open("/nearby");
@@ -96,6 +111,75 @@ test("a 13-year-old and a parent with fresh installs become verified contacts, w
 	});
 });
 
+test("three people add each other with two scans and 14 taps, then choose Find and make a group", async ({
+	demo,
+	a,
+	b,
+	c,
+}) => {
+	await demo.start("strangers");
+	await demo.setWidth(320);
+	const [everyone, guests] = [
+		[a, b, c],
+		[b, c],
+	];
+	for (const phone of everyone)
+		await phone.run(() => {
+			Object.assign(window, { taps: 0 });
+			addEventListener("pointerdown", () => window.taps++, true);
+		});
+
+	for (const phone of everyone) await tab(phone, "Contacts").click();
+	for (const phone of everyone) await tap(phone, "Add in person");
+	for (const guest of guests) {
+		await tap(guest, "Scan their code");
+		await guest.allow();
+		await guest.pointCameraAt(a);
+		await expect(heading(guest, "Now it's their turn")).toBeVisible();
+	}
+	await expect(a.getByText("3 people, counting you")).toBeVisible();
+	await a.shoot("several-code");
+	await b.shoot("several-seated");
+	await tap(a, "Everyone has scanned");
+	for (const guest of guests) {
+		await expectSameWords(a, guest);
+		await expect(guest.getByText("3 people, counting you")).toBeVisible();
+	}
+	await b.shoot("several-words");
+	await b.expectAccessible();
+	for (const phone of everyone) await tap(phone, "They match");
+	for (const phone of everyone) {
+		await expect(heading(phone, "2 people are verified")).toBeVisible();
+		await expect(phone.getByRole("switch", { checked: false })).toHaveCount(2);
+	}
+	// With each guest's camera prompt that is 14 taps, and a fourth person makes it 19.
+	expect(
+		await Promise.all(everyone.map((phone) => phone.run(() => window.taps))),
+	).toEqual([4, 4, 4]);
+
+	await tap(b, /^Ask to allow Find.*Cleo/);
+	await expect(c.getByText("Asks you to allow Find")).toBeVisible();
+	await c.shoot("several-asked");
+	await c.getByRole("switch", { name: "Ben" }).click();
+	await tap(c, "Not now");
+	await expect(b.getByText(/You can find .Cleo/)).toBeVisible();
+	await b.shoot("several-allowed");
+	await a.shoot("several-done");
+	await a.expectAccessible();
+
+	await expect(button(b, "Make a group")).toHaveCount(0);
+	await tap(a, "Make a group");
+	await expect(a.getByRole("checkbox", { checked: true })).toHaveCount(2);
+	await a.getByRole("textbox", { name: "Group name" }).fill("Family");
+	await tap(a, "Create group");
+	for (const guest of guests)
+		await expect
+			.poll(() => guest.sql("SELECT state FROM chat_groups"))
+			.toEqual([{ state: "invited" }]);
+	await tap(a, "Back");
+	await expect(heading(a, "2 people are verified")).toBeVisible();
+});
+
 test("Add in person adds nobody when a step fails, and always has a way on", async ({
 	demo,
 	a,
@@ -127,7 +211,7 @@ test("Add in person adds nobody when a step fails, and always has a way on", asy
 			await expect(heading(b, "Reaching their phone…")).toBeVisible();
 			await b.shoot("add-reaching");
 			await demo.passTime(MINUTE);
-			await expect(heading(b, "Their phone didn't answer")).toBeVisible();
+			await expect(heading(b, "A phone didn't answer")).toBeVisible();
 			await b.shoot("add-unreachable");
 			await tap(b, "Start again");
 		}
@@ -160,9 +244,10 @@ test("Add in person adds nobody when a step fails, and always has a way on", asy
 		).toBeVisible();
 		await b.shoot("add-wrong-code");
 		await b.pointCameraAt(a);
+		await tap(a, "Everyone has scanned");
 		await tap(a, "They don't match");
 		await expect(heading(a, "Nobody was added")).toBeVisible();
-		await expect(heading(b, "They stopped")).toBeVisible();
+		await expect(heading(b, "Someone stopped")).toBeVisible();
 		await a.shoot("add-mismatch");
 		for (const phone of [a, b]) {
 			expect(await phone.sql("SELECT id FROM contacts")).toEqual([]);
@@ -170,20 +255,16 @@ test("Add in person adds nobody when a step fails, and always has a way on", asy
 		}
 	});
 
-	await test.step("both scan at once, while Bluetooth is still off", async () => {
+	await test.step("a scan while Bluetooth is still off", async () => {
 		await a.setBluetooth(false);
 		await expect(a.getByText("Both phones need Bluetooth")).toBeVisible();
 		await a.shoot("add-bluetooth-off");
-		const [ofA, ofB] = [await codeOn(a), await codeOn(b)];
-		for (const [phone, code] of [
-			[a, ofB],
-			[b, ofA],
-		] as const) {
-			await tap(phone, "Scan their code");
-			await phone.pointWebcamAtText(code);
-			await expect(heading(phone, "Reaching their phone…")).toBeVisible();
-		}
+		await tap(b, "Scan their code");
+		await b.pointCameraAt(a);
+		await expect(heading(b, "Reaching their phone…")).toBeVisible();
 		await a.setBluetooth(true);
+		await button(a, "Everyone has scanned").dblclick({ delay: 150 });
+		await expect(button(a, "They match")).toBeEnabled();
 		await expectSameWords(a, b);
 		for (const phone of [a, b]) await tap(phone, "They match");
 		for (const phone of [a, b]) await tap(phone, "Message");

@@ -2,10 +2,12 @@ import { bytesToHex } from "@noble/ciphers/utils.js";
 import {
 	closeIntroduction,
 	confirmIntroduction,
+	finishScanning,
 	scanInvitation,
 	showInvitation,
 } from "@/src/actions/introduction";
 import { acceptWave, waveAt } from "@/src/actions/waves";
+import type { Introduction } from "@/src/api/introduction";
 import { SECOND } from "@/src/lib/durations";
 import type { NearbyPhone } from "@/src/services/nearby";
 import { listMessages, type Message } from "@/src/stores/messages";
@@ -93,25 +95,41 @@ export async function befriend(
 	await recognise(world, a, b);
 }
 
-/** Add in person, in either mode: contacts verified both ways, left in range. */
+export function introductionsAt(
+	world: World,
+	people: readonly Handset[],
+	step: Introduction["step"],
+): Promise<number> {
+	return world.until(() =>
+		people.every(({ phone }) => phone.introduction.get().step === step),
+	);
+}
+
+/** The host shows a code, and each guest scans it. */
+export async function scanCodeOf(
+	host: Handset,
+	guests: readonly Handset[],
+): Promise<void> {
+	await showInvitation(host.phone);
+	const shown = host.phone.introduction.get();
+	if (shown.step === "showing")
+		for (const { phone } of guests) await scanInvitation(phone, shown.code);
+}
+
+/** Add in person, in either mode: all are verified both ways, and the guests are left in the host's range. */
 export async function addInPerson(
 	world: World,
-	a: Handset,
-	b: Handset,
+	host: Handset,
+	...guests: Handset[]
 ): Promise<void> {
-	const phones = [a.phone, b.phone];
-	const bothAt = (step: string): Promise<number> =>
-		world.until(() =>
-			phones.every(({ introduction }) => introduction.get().step === step),
-		);
-
-	await meet(world, a, b);
-	await showInvitation(a.phone);
-	const shown = a.phone.introduction.get();
-	if (shown.step === "showing") await scanInvitation(b.phone, shown.code);
-	await bothAt("comparing");
-	for (const phone of phones) await confirmIntroduction(phone);
-	await bothAt("done");
-	for (const phone of phones) await closeIntroduction(phone);
-	await recognise(world, a, b);
+	const everyone = [host, ...guests];
+	for (const guest of guests) await meet(world, host, guest);
+	await scanCodeOf(host, guests);
+	await introductionsAt(world, guests, "seated");
+	await finishScanning(host.phone);
+	await introductionsAt(world, everyone, "comparing");
+	for (const { phone } of everyone) await confirmIntroduction(phone);
+	await introductionsAt(world, everyone, "done");
+	for (const { phone } of everyone) await closeIntroduction(phone);
+	for (const guest of guests) await recognise(world, host, guest);
 }

@@ -28,6 +28,7 @@ import {
 	listRunningSearches,
 	listRunningSeekers,
 } from "@/src/stores/find";
+import { getFindAsk, listFindAskers } from "@/src/stores/find-asks";
 import {
 	getGroup,
 	listGroupInvitations,
@@ -54,6 +55,7 @@ import { countEmergencies, listSos } from "@/src/stores/sos";
 import { getStorageUse } from "@/src/stores/storage-use";
 import { getTransfer } from "@/src/stores/transfers";
 import { countUndelivered, getWaitingSince } from "@/src/stores/undelivered";
+import { listUnfinishedPeople } from "@/src/stores/unfinished-pairs";
 import { isInvitedToVerify } from "@/src/stores/verify-invitations";
 import type { Query, QueryArgument } from "@/src/stores/view";
 import { listSentWaves, listWaves } from "@/src/stores/waves";
@@ -79,6 +81,8 @@ const WITHOUT_ARGUMENTS: Query<[], unknown>[] = [
 	getStorageUse,
 	isFindAllowedToAnyone,
 	listBlocked,
+	listFindAskers,
+	listUnfinishedPeople,
 	listGroupInvitations,
 	listHiddenCards,
 	listMutedAuthors,
@@ -136,6 +140,7 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 	for (const contact of await ask(listContacts)) {
 		const card = readCard(base64.decode(await ask(getContactCard, contact.id)));
 		yield [contact, card.about, await ask(listWrittenBy, contact.id, 20)];
+		yield ask(getFindAsk, contact.id, "me");
 		yield* about(contact.id, [
 			getContact,
 			getLastPointId,

@@ -8,6 +8,7 @@ import {
 	setRinging,
 	startSearch,
 } from "@/src/actions/find";
+import { askToAllowFind } from "@/src/actions/find-asks";
 import { createGroup, joinGroup } from "@/src/actions/groups";
 import { showInvitation } from "@/src/actions/introduction";
 import { markRead, sendText } from "@/src/actions/messages";
@@ -52,6 +53,7 @@ async function meetEveryone(world: World): Promise<Cast> {
 	const pest = await add("Pest");
 	const { phone } = user;
 	await addInPerson(world, user, friend);
+	await askToAllowFind(friend.phone, idOf(user));
 	await befriend(world, user, acquaintance);
 	await wave(world, user, stranger);
 	await wave(world, waver, user);

@@ -17,6 +17,7 @@ import { findObstacle } from "@/src/rules/find";
 import { type Contact, searchContacts } from "@/src/stores/contacts";
 import { SIZE, SPACE } from "@/theme";
 import { ContactStatus } from "./contact-status";
+import { LooseEnds } from "./loose-ends";
 
 /** Undefined while it first loads. */
 export function useHasContacts(): boolean | undefined {
@@ -34,6 +35,7 @@ export function ContactList({ typed }: { typed: string }): ReactElement | null {
 		<CardList
 			data={found}
 			renderItem={({ item }) => <ContactRow contact={item} />}
+			ListHeaderComponent={LooseEnds}
 			onEndReached={() => loadMore(found)}
 			ListEmptyComponent={
 				searchable ? (

@@ -14,9 +14,13 @@ import { useWatch } from "@/hooks/useWatch";
 import { setTestRing } from "@/src/actions/find";
 import { mayFindMe } from "@/src/rules/find";
 import type { Contact } from "@/src/stores/contacts";
+import { whatFindAllows } from "@/src/text/find-asks";
+import { FindAskStrip } from "./find-ask-strip";
+import { FindThemRow } from "./find-them-row";
 import { UnfindableWarning } from "./unfindable-warning";
 import { useAllowFind } from "./useAllowFind";
 
+/** Find in both directions: whether the user can find this contact, and whether they may find the user. */
 export function FindPermission({
 	contact,
 }: {
@@ -31,10 +35,9 @@ export function FindPermission({
 
 	return (
 		<Column gap="sm">
-			<Section
-				label={t`Find`}
-				note={t`A search shows them roughly how near you are and can ring your phone. You are told each time, and can stop it. They also see when you were last in their range, to the quarter hour, for a day. They get your position only if you send it.`}
-			>
+			<FindAskStrip person={contact} />
+			<Section label={t`Find`} note={whatFindAllows()}>
+				<FindThemRow contact={contact} />
 				<SwitchRow
 					icon={UserRoundSearch}
 					title={t`Allow to find me`}

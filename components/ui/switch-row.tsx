@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTapGuard } from "@/hooks/useTapGuard";
 import { SPACE } from "@/theme";
@@ -11,6 +11,7 @@ interface SwitchRowProps {
 	title: string;
 	detail?: string;
 	icon?: LucideIcon;
+	leading?: ReactNode;
 	value: boolean;
 	onChange(value: boolean): void;
 	disabled?: boolean;

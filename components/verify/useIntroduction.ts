@@ -10,7 +10,7 @@ import type { Introduction } from "@/src/api/introduction";
 interface IntroductionControls {
 	introduction:
 		| Introduction
-		| { step: "failed"; cause: "mismatch" | "notSaved" };
+		| { step: "failed"; cause: "mismatch" | "noCode"; problem?: string };
 	restart(): void;
 	/** Ends the attempt because the six words differ. */
 	reject(): void;
@@ -24,26 +24,32 @@ export function useIntroduction(): IntroductionControls {
 	const visible = useScreenVisible();
 	const showing = useAction(showInvitation, { inline: true });
 	const closing = useAction(closeIntroduction);
-	const [rejected, setRejected] = useState(false);
+	// An ending that stays on screen after the engine has closed the introduction.
+	const [ending, setEnding] = useState<IntroductionControls["introduction"]>();
 
 	const show = useEffectEvent(() => void showing.run());
-	const needsCode = visible && !rejected && introduction.step === "closed";
+	const needsCode = visible && !ending && introduction.step === "closed";
 	useEffect(() => {
 		if (needsCode) show();
 	}, [needsCode]);
 
-	const close = useEffectEvent(() => void closing.run());
-	useEffect(() => (focused ? () => close() : undefined), [focused]);
+	const leave = useEffectEvent(() => {
+		if (introduction.step === "done") setEnding(introduction);
+		void closing.run();
+	});
+	useEffect(() => (focused ? () => leave() : undefined), [focused]);
 
-	const cause = rejected ? "mismatch" : showing.problem ? "notSaved" : null;
+	const { problem } = showing;
 	return {
-		introduction: cause ? { step: "failed", cause } : introduction,
+		introduction: problem
+			? { step: "failed", cause: "noCode", problem }
+			: (ending ?? introduction),
 		async restart() {
 			await showing.run();
-			setRejected(false);
+			setEnding(undefined);
 		},
 		reject() {
-			setRejected(true);
+			setEnding({ step: "failed", cause: "mismatch" });
 			void closing.run();
 		},
 	};

@@ -5,7 +5,8 @@ import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const WRONG_CODES = {
-	notOurs: () => t`That isn't a Nearby Chat code. Scan the one in their app.`,
+	notOurs: () =>
+		t`That isn't a Nearby Chat code, or their app needs an update.`,
 	ownCode: () => t`That's your own code. Scan the one on their phone.`,
 	verifyCode: () =>
 		t`That code is from their Verify screen. Ask them to open Contacts, then Add in person.`,

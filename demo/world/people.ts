@@ -96,6 +96,11 @@ export async function addInPerson(a: Remote, b: Remote): Promise<void> {
 	const shown = a.phone().introduction.get();
 	if (shown.step === "showing")
 		await b.actions.scanInvitation(b.phone(), shown.code);
+	await waitFor(
+		"the scan",
+		async () => b.phone().introduction.get().step === "seated",
+	);
+	await a.actions.finishScanning(a.phone());
 	await bothAt("comparing");
 	for (const app of [a, b]) await app.actions.confirmIntroduction(app.phone());
 	await bothAt("done");

@@ -14,12 +14,7 @@ import {
 	startSearch,
 	stopSeeker,
 } from "@/src/actions/find";
-import {
-	closeIntroduction,
-	confirmIntroduction,
-	scanInvitation,
-	showInvitation,
-} from "@/src/actions/introduction";
+import { askToAllowFind, dismissFindAsk } from "@/src/actions/find-asks";
 import { discardReport, fileReport } from "@/src/actions/reports";
 import { confirmWords, rejectWords } from "@/src/actions/verification";
 import {
@@ -28,12 +23,12 @@ import {
 	requestConsent,
 	waveAt,
 } from "@/src/actions/waves";
-import { SECOND } from "@/src/lib/durations";
 import { listBlocked } from "@/src/stores/blocks";
 import { type Contact, listContacts } from "@/src/stores/contacts";
 import { listRunningSearches, listRunningSeekers } from "@/src/stores/find";
 import { listReports, listWrittenBy } from "@/src/stores/reports";
 import { listWaves } from "@/src/stores/waves";
+import { tryAddingInPerson } from "./introducing";
 import type { Deeds, Turn } from "./turn";
 
 export function aContact({ find }: Turn): Promise<Contact> {
@@ -44,28 +39,18 @@ function anAcquaintance({ find, spared }: Turn): Promise<Contact> {
 	return find(listContacts, ({ id }) => !spared.includes(id));
 }
 
-/** Unlike `addInPerson`, it may fail at any step. */
-async function tryAddingInPerson({
+function addSomeInPerson({
 	world,
 	actor,
-	phone,
 	everyone,
 	oneOf,
 }: Turn): Promise<void> {
-	const other = oneOf(
-		everyone.filter(
-			(each) =>
-				each.install.stage.get().kind === "ready" && sighting(actor, each),
-		),
-	).phone;
-	await showInvitation(phone);
-	const shown = phone.introduction.get();
-	if (shown.step === "showing") await scanInvitation(other, shown.code);
-	for (const step of [confirmIntroduction, closeIntroduction]) {
-		await world.run(5 * SECOND);
-		await step(phone);
-		await step(other);
-	}
+	const near = everyone.filter(
+		(each) =>
+			each.install.stage.get().kind === "ready" && sighting(actor, each),
+	);
+	const guests = new Set([oneOf(near), oneOf(near)]);
+	return tryAddingInPerson(world, [actor, ...guests]);
 }
 
 export const MEETING: Deeds = {
@@ -90,7 +75,7 @@ export const MEETING: Deeds = {
 				(await find(listWaves)).id,
 			),
 	],
-	addInPerson: [1, tryAddingInPerson],
+	addInPerson: [1, addSomeInPerson],
 	compareWords: [
 		2,
 		async (turn) =>
@@ -138,6 +123,14 @@ export const MEETING: Deeds = {
 		1,
 		async ({ phone, find }) =>
 			discardReport(phone, (await find(listReports)).id),
+	],
+	askForFind: [
+		1,
+		async (turn) =>
+			turn.oneOf([askToAllowFind, dismissFindAsk])(
+				turn.phone,
+				(await aContact(turn)).id,
+			),
 	],
 	allowFind: [
 		4,

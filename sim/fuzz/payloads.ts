@@ -8,6 +8,7 @@ import { admit } from "@/src/inbound/admission";
 import type { PayloadHandler } from "@/src/inbound/handler";
 import { HANDLERS } from "@/src/inbound/handlers";
 import { MAX_PAYLOAD_BYTES } from "@/src/mesh/types";
+import { KEY_BYTES } from "@/src/protocol/crypto";
 import { MAX_HOPS, MAX_LIFETIME } from "@/src/protocol/wire/packet";
 import { recognisedContact } from "@/src/services/standing";
 import { updateKey } from "@/src/stores/channel-keys";
@@ -19,13 +20,12 @@ export type Overheard = [fields: object, handler: PayloadHandler][];
 
 /** Starts a key renewal with each contact, and gives the keys to which a new secret may now be sealed. */
 async function openOffers({ phone }: Handset): Promise<object[]> {
-	const { crypto, keyring, storage, introduction } = phone;
-	const shown = introduction.get();
-	if (shown.step !== "showing") return [];
-	const wrappedThrowAway = keyring.wrap(shown.throwAwaySeed);
+	const { crypto, keyring, storage } = phone;
+	const seed = crypto.random(KEY_BYTES);
+	const wrappedThrowAway = keyring.wrap(seed);
 	for (const { id } of keyring.live.get().filter((key) => key.provesLinks))
 		await storage.transact((tx) => updateKey(tx, id, { wrappedThrowAway }));
-	return [{ offeredKey: crypto.sealingKeys(shown.throwAwaySeed).publicKey }];
+	return [{ offeredKey: crypto.sealingKeys(seed).publicKey }];
 }
 
 /** Well-formed, correctly signed payloads for every handler that there is, through admission. */

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { createActivity } from "@/sim/activity";
+import { tryAddingInPerson } from "@/sim/activity/introducing";
 import { overhear } from "@/sim/forging";
 import { inspectDisk } from "@/sim/inspection";
 import { addInPerson, chatOf, idOf } from "@/sim/people";
@@ -17,7 +18,13 @@ import type { Round, Targets } from "./types";
 
 export type Tally = Record<string, { tried: number; accepted: number }>;
 
-const SHARES = { payloads: 0.1, mesh: 0.02, streams: 0.05, decoders: 0.83 };
+const SHARES = {
+	payloads: 0.1,
+	introductions: 0.02,
+	mesh: 0.02,
+	streams: 0.05,
+	decoders: 0.81,
+};
 
 async function expectUnharmed(
 	{ world, user }: Round,
@@ -92,14 +99,25 @@ export async function fuzzRound(
 		await feed(SHARES.streams, streamTargets(round));
 		// Left unanswered, the user's exchanges stay open to hostile answers.
 		if (seed % 2) unresponsive = [cast.friend, cast.stranger];
+		const payloads = await payloadTargets(round, overheard);
 		// The user goes on using the app, and so acts on whatever was stored.
+		await feed(SHARES.payloads, payloads, async () => {
+			if (random.between(0, 9) > 0) return;
+			await activity.takeTurn(cast.user, spared);
+			await world.run(random.pick([0, 50, SECOND]));
+		});
+		// Most hostile steps end an introduction, so each time another is begun and left at some step.
 		await feed(
-			SHARES.payloads,
-			await payloadTargets(round, overheard),
+			SHARES.introductions,
+			Object.fromEntries(
+				Object.entries(payloads).filter(([name]) => /introduction/.test(name)),
+			),
 			async () => {
-				if (random.between(0, 9) > 0) return;
-				await activity.takeTurn(cast.user, spared);
-				await world.run(random.pick([0, 50, SECOND]));
+				const { step } = cast.user.phone.introduction.get();
+				if (step !== "failed" && random.between(0, 9) > 0) return;
+				const people = random.shuffled([cast.user, cast.waver]);
+				await tryAddingInPerson(world, people, random.between(0, 2));
+				await world.run(random.between(0, 200));
 			},
 		);
 		await feed(SHARES.mesh, mesh.targets);

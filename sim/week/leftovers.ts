@@ -30,8 +30,10 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 	const memberships = count(
 		"memberships m JOIN chat_groups g ON g.id = groupId WHERE state IN ('invited', 'joining', 'active') AND m.expiresAt IS NULL",
 	);
+	const unfinished = count("unfinished_pairs");
 	// A pair's replaced key stays until the other is heard to use the next.
 	const keys =
+		unfinished +
 		3 * count("contacts WHERE NOT lapsed") +
 		count(
 			"channel_keys JOIN chat_groups g ON channel = 'group:' || g.id WHERE g.state = 'active'",
@@ -62,9 +64,13 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 		...each(keys, "channel_keys", "tried_keys"),
 		memberships,
 		// A join or roster is sent until it is confirmed.
-		outbox: count(
-			"memberships WHERE expiresAt IS NULL AND 'membership:' || id IN (SELECT channel FROM outbox)",
-		),
+		outbox:
+			unfinished +
+			count(
+				"memberships WHERE expiresAt IS NULL AND 'membership:' || id IN (SELECT channel FROM outbox)",
+			),
+		unfinished_pairs: people,
+		find_asks: 2 * people,
 		drafts: count("conversations"),
 		updates:
 			6 * people + count("chat_groups") + memberships + count("attachments"),

@@ -1,126 +1,103 @@
-import { SECOND } from "@/src/lib/durations";
-import { KEY_BYTES } from "@/src/protocol/crypto";
-import { introductionPayload } from "@/src/protocol/payloads/consent";
-import {
-	readPersonalCode,
-	writePersonalCode,
-} from "@/src/protocol/verification";
+import { signYes } from "@/src/protocol/introduction";
+import { yesPayload } from "@/src/protocol/payloads/introduction";
+import { readPersonalCode } from "@/src/protocol/verification";
+import { MAX_UNFINISHED_PAIRS } from "@/src/rules/introduction";
 import type { Phone } from "@/src/services";
 import {
-	beginComparison,
-	FACE_TO_FACE,
-	INTRODUCTION_TOPIC,
-	moveIntroduction,
-	openIntroductionChannel,
-	sendAnswer,
-} from "@/src/services/introduction";
-import { makePairSecret } from "@/src/services/keys/pair";
-import { refOf, sendPayload } from "@/src/services/sending";
+	advanceHosting,
+	beginHosting,
+	fixRoster,
+} from "@/src/services/introduction/hosting";
+import { beginJoining } from "@/src/services/introduction/joining";
+import {
+	leaveSessions,
+	partnerOf,
+	saveSession,
+	sessionOnScreen,
+	tell,
+} from "@/src/services/introduction/sessions";
+import { erasePairs } from "@/src/services/introduction/unfinished";
 import { isBlocked } from "@/src/stores/blocks";
-import type { Transaction } from "@/src/stores/transaction";
-
-const REACH_WITHIN = 30 * SECOND;
+import { getContact } from "@/src/stores/contacts";
+import type { Reader } from "@/src/stores/transaction";
+import { listUnfinishedPeople } from "@/src/stores/unfinished-pairs";
+import { Refusal } from "@/src/text/refusal";
 
 /** `verifyCode` means that the code came from a Verify screen, and cannot be used to add a contact. */
 export type InvitationOutcome =
-	"comparing" | "verifyCode" | "ownCode" | "blocked" | "notOurs";
+	"underWay" | "verifyCode" | "ownCode" | "blocked" | "notOurs";
 
-async function leave(phone: Phone, tx: Transaction): Promise<void> {
-	const current = phone.introduction.get();
-	if (current.step === "showing")
-		await phone.keyring.remove(tx, current.channel);
-	if (current.step !== "comparing") return;
-	await phone.mesh.cancel(tx, {
-		ref: refOf(INTRODUCTION_TOPIC, current.channel),
-	});
-	await sendAnswer(phone, tx, current, false);
+async function requireRoom(db: Reader): Promise<void> {
+	if ((await listUnfinishedPeople(db)).length >= MAX_UNFINISHED_PAIRS)
+		throw new Refusal("tooManyUnfinished");
 }
 
-/** Starts Add in person afresh, with a code that works once. Watch `phone.introduction`. */
+/** Starts Add in person afresh, with a new code for the others to scan. Watch `phone.introduction`. */
 export function showInvitation(phone: Phone): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		await leave(phone, tx);
-		const { crypto } = phone;
-		const throwAwaySeed = crypto.random(KEY_BYTES);
-		const invitation = {
-			throwAwayKey: crypto.sealingKeys(throwAwaySeed).publicKey,
-			secret: crypto.random(KEY_BYTES),
-		};
-		moveIntroduction(phone, tx, {
-			step: "showing",
-			code: writePersonalCode(crypto, { id: phone.me.get().id, invitation }),
-			throwAwaySeed,
-			channel: await openIntroductionChannel(
-				phone,
-				tx,
-				invitation.secret,
-				"maker",
-			),
-		});
+		await requireRoom(tx);
+		await leaveSessions(phone, tx);
+		await beginHosting(phone, tx);
 	});
 }
 
 export function scanInvitation(
 	phone: Phone,
-	scanned: string,
+	text: string,
 ): Promise<InvitationOutcome> {
 	return phone.storage.transact(async (tx) => {
-		const code = readPersonalCode(phone.crypto, scanned);
+		const code = readPersonalCode(phone.crypto, text);
 		if (!code) return "notOurs";
 		if (code.id === phone.me.get().id) return "ownCode";
 		if (!code.invitation) return "verifyCode";
 		if (await isBlocked(tx, code.id)) return "blocked";
-		// A camera reports the same code many times, and both people may scan at once.
-		const current = phone.introduction.get();
-		if (current.step === "comparing" && current.personId === code.id)
-			return "comparing";
-		const secret = await makePairSecret(
-			phone,
-			tx,
-			code.id,
-			code.invitation.throwAwayKey,
-		);
-		if (!secret) return "notOurs";
+		// A camera reports the same code many times, and someone may just have scanned the user's own.
+		const shown = sessionOnScreen(phone);
+		if (shown && (shown.role === "guest" || shown.guests.length > 0))
+			return "underWay";
+		await requireRoom(tx);
+		const scanned = { ...code.invitation, text, hostId: code.id };
+		return (await beginJoining(phone, tx, scanned)) ? "underWay" : "notOurs";
+	});
+}
 
-		const shown = current.step === "showing" ? current : undefined;
-		if (!shown) await leave(phone, tx);
-		const channel = await openIntroductionChannel(
-			phone,
-			tx,
-			code.invitation.secret,
-			"taker",
-		);
-		const comparison = await beginComparison(phone, tx, code.id, secret, shown);
-		const delivery = {
-			...FACE_TO_FACE,
-			lifetime: REACH_WITHIN,
-			ref: refOf(INTRODUCTION_TOPIC, comparison.channel),
-		};
-		await sendPayload(
-			phone,
-			tx,
-			{ kind: "channel", channel },
-			introductionPayload.make(secret),
-			delivery,
-		);
-		return "comparing";
+/** The host says that everyone has scanned. The six words follow on every phone. */
+export function finishScanning(phone: Phone): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const shown = sessionOnScreen(phone);
+		if (shown?.role === "host" && shown.guests.length > 0 && !shown.roster)
+			await fixRoster(phone, tx, shown);
 	});
 }
 
 export function confirmIntroduction(phone: Phone): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		const current = phone.introduction.get();
-		if (current.step !== "comparing" || current.confirmed) return;
-		await sendAnswer(phone, tx, current, true);
-		// Even if they have confirmed, they may have left since. The contact is added once they acknowledge our confirmation.
-		moveIntroduction(phone, tx, { ...current, confirmed: true });
+		const shown = sessionOnScreen(phone);
+		if (!shown?.roster || !shown.words || shown.confirmation) return;
+		const { crypto, signing } = phone;
+		const yes = signYes(crypto, shown.roster, shown.own.seat, signing);
+		const partnerId = partnerOf(shown);
+		const partner = partnerId ? await getContact(tx, partnerId) : null;
+		const restores = partner?.revoked ?? false;
+		const session = { ...shown, confirmation: { yes, restores } };
+		if (session.role === "host") return advanceHosting(phone, tx, session);
+		await tell(phone, tx, session.host, yesPayload.make({ yes }));
+		saveSession(phone, tx, session);
 	});
 }
 
-/** For "They don't match" and for leaving the screen: the code stops working, and the other phone is told no. */
+/** For "They don't match" and for leaving the screen. Unless everyone has confirmed already, the others are told no. */
 export function closeIntroduction(phone: Phone): Promise<void> {
 	return phone.storage.transact(async (tx) => {
-		await leave(phone, tx);
-		moveIntroduction(phone, tx, { step: "closed" });
+		await leaveSessions(phone, tx);
+		tx.afterCommit(() => phone.introduction.set({ step: "closed" }));
 	});
+}
+
+/** Gives up on someone whom Contacts lists as not finished. */
+export function removeUnfinished(
+	phone: Phone,
+	personId: string,
+): Promise<void> {
+	return phone.storage.transact((tx) => erasePairs(phone, tx, personId));
 }

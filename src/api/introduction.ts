@@ -1,6 +1,6 @@
 export { numberOfWord } from "@/src/protocol/six-words";
-export {
-	type Comparison,
-	INTRODUCTION_LIFETIME,
-	type Introduction,
-} from "@/src/services/introduction";
+export type {
+	Comparison,
+	Introduction,
+	Outcome,
+} from "@/src/services/introduction/types";

@@ -1,12 +1,17 @@
 import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
-import type { Arrival, Origin } from "@/src/mesh/types";
-import { kindOfChannel, subjectOfChannel } from "@/src/protocol/channels";
+import type { Arrival, ChannelKey, Origin } from "@/src/mesh/types";
+import {
+	channelOf,
+	kindOfChannel,
+	subjectOfChannel,
+} from "@/src/protocol/channels";
 import { type Addressee, openSignedEnvelope } from "@/src/protocol/envelope";
 import { groupPiecePayload } from "@/src/protocol/payloads/attachments";
 import { messagePayload } from "@/src/protocol/payloads/messages";
 import { obstacleToWaves } from "@/src/rules/recognition";
 import type { Phone } from "@/src/services";
 import { seatKeyOf } from "@/src/services/groups/roster";
+import { finishPair } from "@/src/services/introduction/unfinished";
 import { noteKeyHeard } from "@/src/services/keys/pair";
 import {
 	isChannelOpen,
@@ -91,6 +96,20 @@ async function isUnwelcome(
 	);
 }
 
+/** Any packet under an unfinished pair's key finishes the pair, and then counts as the new contact's. */
+async function admitFromUnfinished(
+	phone: Phone,
+	tx: Transaction,
+	arrival: Arrival,
+	key: ChannelKey,
+): Promise<boolean> {
+	const contactId = await finishPair(phone, tx, subjectOfChannel(key.channel));
+	if (!contactId) return false;
+	const channel = channelOf("contact", contactId);
+	const origin: Origin = { kind: "channel", key: { ...key, channel } };
+	return admit(phone, tx, { ...arrival, origin });
+}
+
 /** The one check on every arriving payload: mode, consent, recognition or membership, signature, block. */
 export async function admit(
 	phone: Phone,
@@ -101,6 +120,8 @@ export async function admit(
 	const key = origin.kind === "channel" ? origin.key : null;
 	const source =
 		origin.kind === "channel" ? kindOfChannel(origin.key.channel) : origin.kind;
+	if (key && source === "unfinished")
+		return admitFromUnfinished(phone, tx, arrival, key);
 	const handler = HANDLERS.find(
 		(each) => each.source === source && each.type.code === payload[0],
 	);

@@ -1,87 +1,137 @@
-import { equalBytes } from "@noble/ciphers/utils.js";
+import type { Channel } from "@/src/mesh/types";
 import { channelOf } from "@/src/protocol/channels";
+import type { PayloadType } from "@/src/protocol/payload";
 import {
-	introductionAnswerPayload,
-	introductionPayload,
-} from "@/src/protocol/payloads/consent";
+	cardPayload,
+	cardsPayload,
+	coinPayload,
+	coinsPayload,
+	joinPayload,
+	revealPayload,
+	seatedPayload,
+	seatsPayload,
+	stopPayload,
+	yesPayload,
+} from "@/src/protocol/payloads/introduction";
 import type { Phone } from "@/src/services";
 import {
-	advanceComparison,
-	beginComparison,
-	moveIntroduction,
-} from "@/src/services/introduction";
-import { takePairSecret } from "@/src/services/keys/pair";
+	exchangeCards,
+	freeSeat,
+	takeAnswer,
+	takeJoin,
+} from "@/src/services/introduction/hosting";
 import {
-	type Admitted,
-	type Authored,
-	fromAuthor,
-	type PayloadHandler,
-} from "./handler";
+	takeCoins,
+	takePassedCard,
+	takeReveal,
+	takeSeats,
+} from "@/src/services/introduction/joining";
+import { endSession, saveSession } from "@/src/services/introduction/sessions";
+import type {
+	Guest,
+	Hosting,
+	Joining,
+} from "@/src/services/introduction/types";
+import type { Transaction } from "@/src/stores/transaction";
+import { type Admitted, fromAnyone, type PayloadHandler } from "./handler";
 
 function cameDirectlyOn(
-	channel: string,
+	channel: Channel,
 	{ arrival, subject }: Admitted,
 ): boolean {
 	return arrival.hops === 1 && channel === channelOf("introduction", subject);
 }
 
-function endedInContact(
-	{ keyring }: Phone,
-	{ subject, authorId }: Authored,
-): boolean {
-	const [begun] = keyring.liveKeysOf(channelOf("introduction", subject));
-	return keyring
-		.liveKeysOf(channelOf("contact", authorId))
-		.some((key) => begun && key.id > begun.id);
+function hostingsOf({ introductionSessions }: Phone): Hosting[] {
+	return introductionSessions
+		.get()
+		.filter((session) => session.role === "host");
+}
+
+function findGuest(phone: Phone, from: Admitted): [Hosting, Guest] | null {
+	for (const hosting of hostingsOf(phone))
+		for (const guest of hosting.guests)
+			if (cameDirectlyOn(guest.channel, from)) return [hosting, guest];
+	return null;
+}
+
+/** Anything from the host shows that this phone has a seat, and which link is the host's. */
+function findJoining(phone: Phone, from: Admitted): Joining | null {
+	const joining = phone.introductionSessions
+		.get()
+		.filter((session) => session.role === "guest")
+		.find(({ host }) => cameDirectlyOn(host.channel, from));
+	if (!joining) return null;
+	const { host, timeoutAt } = joining;
+	return {
+		...joining,
+		host: { ...host, link: from.arrival.link },
+		timeoutAt: host.link ? timeoutAt : null,
+	};
+}
+
+function fromGuest<Fields>(
+	type: PayloadType<Fields>,
+	take: (
+		phone: Phone,
+		tx: Transaction,
+		hosting: Hosting,
+		guest: Guest,
+		fields: Fields,
+	) => Promise<void>,
+): PayloadHandler {
+	return fromAnyone("introduction", type, async (phone, tx, fields, from) => {
+		const found = findGuest(phone, from);
+		if (found) await take(phone, tx, ...found, fields);
+		return found !== null;
+	});
+}
+
+function fromHost<Fields>(
+	type: PayloadType<Fields>,
+	take?: (
+		phone: Phone,
+		tx: Transaction,
+		joining: Joining,
+		fields: Fields,
+	) => Promise<void>,
+): PayloadHandler {
+	return fromAnyone("introduction", type, async (phone, tx, fields, from) => {
+		const joining = findJoining(phone, from);
+		if (!joining) return false;
+		saveSession(phone, tx, joining);
+		await take?.(phone, tx, joining, fields);
+		return true;
+	});
 }
 
 export const introductionHandlers: PayloadHandler[] = [
-	fromAuthor(
-		"introduction",
-		introductionPayload,
-		async (phone, tx, sealed, from) => {
-			const current = phone.introduction.get();
-			const ongoing =
-				current.step === "comparing" && current.personId === from.authorId
-					? current
-					: null;
-			// The same scan again, when its receipt was lost.
-			if (
-				ongoing &&
-				equalBytes(ongoing.secret.sealedSecret, sealed.sealedSecret)
-			)
-				return true;
-			// If both people scanned at once, the scan by the lower id wins. Any other second scan is refused, as a code works once.
-			const givesWay =
-				ongoing && !ongoing.reached && from.authorId < phone.me.get().id;
-			const shown = givesWay ? ongoing.shown : current;
-			if (shown?.step !== "showing" || !cameDirectlyOn(shown.channel, from))
-				return false;
-			const secret = takePairSecret(phone, sealed, shown.throwAwaySeed);
-			if (!secret) return false;
-			await beginComparison(phone, tx, from.authorId, secret);
-			return true;
-		},
-	),
+	fromAnyone("introduction", joinPayload, async (phone, tx, { join }, from) => {
+		const hosting = hostingsOf(phone).find(({ codeChannel }) =>
+			cameDirectlyOn(codeChannel, from),
+		);
+		return (
+			hosting !== undefined &&
+			takeJoin(phone, tx, hosting, join, from.arrival.link)
+		);
+	}),
+	fromHost(seatedPayload),
+	fromHost(seatsPayload, takeSeats),
+	fromGuest(coinPayload, takeAnswer),
+	fromHost(coinsPayload, takeCoins),
+	fromGuest(yesPayload, takeAnswer),
+	fromHost(revealPayload, takeReveal),
+	fromGuest(cardsPayload, exchangeCards),
+	fromHost(cardPayload, takePassedCard),
 
-	fromAuthor(
-		"introduction",
-		introductionAnswerPayload,
-		async (phone, tx, { nickname }, from) => {
-			const current = phone.introduction.get();
-			// A repeated confirmation is acknowledged again: their phone adds the contact only once it has our receipt.
-			if (current.step !== "comparing" || current.personId !== from.authorId)
-				return endedInContact(phone, from);
-			if (!cameDirectlyOn(current.channel, from)) return false;
-			if (nickname === null)
-				moveIntroduction(phone, tx, { step: "failed", cause: "declined" });
-			else
-				await advanceComparison(phone, tx, {
-					...current,
-					reached: true,
-					theirNickname: nickname,
-				});
-			return true;
-		},
-	),
+	fromAnyone("introduction", stopPayload, async (phone, tx, _fields, from) => {
+		const [hosting, guest] = findGuest(phone, from) ?? [];
+		const session = hosting ?? findJoining(phone, from);
+		if (!session) return false;
+		if (hosting && guest && !hosting.roster)
+			saveSession(phone, tx, await freeSeat(phone, tx, hosting, guest.id));
+		// Once everyone has confirmed, one person's leaving undoes nobody else's pair.
+		else if (!session.peers) await endSession(phone, tx, session, "stopped");
+		return true;
+	}),
 ];

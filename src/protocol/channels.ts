@@ -5,6 +5,7 @@ const CHANNEL_KINDS = [
 	"contact",
 	"reply",
 	"introduction",
+	"unfinished",
 	"group",
 	"membership",
 	"fill",
@@ -35,12 +36,14 @@ export function directionKeys(
 	secret: Uint8Array,
 	role: ChannelRole,
 ): { outbound: Uint8Array; inbound: Uint8Array } {
+	// An unfinished pair has the keys that it will have as a contact, so that either end may finish first.
+	const use = kind === "unfinished" ? "contact" : kind;
 	const from = (sender: ChannelRole): Uint8Array =>
 		crypto.hash(
 			"direction key",
 			KEY_BYTES,
 			secret,
-			utf8ToBytes(`${kind}/${sender}`),
+			utf8ToBytes(`${use}/${sender}`),
 		);
 	const other = ({ maker: "taker", taker: "maker", shared: "shared" } as const)[
 		role

@@ -7,6 +7,7 @@ import {
 import { base32nopad } from "@scure/base";
 import type { Platform } from "@/src/platform/types";
 import { type Crypto, KEY_BYTES } from "./crypto";
+import { ADVERT_HINT_BYTES } from "./ids";
 import { hashToWords } from "./six-words";
 
 const FINGERPRINT_BYTES = 8;
@@ -26,6 +27,8 @@ export function sixWords(
 export interface Invitation {
 	throwAwayKey: Uint8Array;
 	secret: Uint8Array;
+	/** Picks out the host's advert in a crowd. */
+	hint: Uint8Array;
 }
 
 export interface PersonalCode {
@@ -43,7 +46,9 @@ export function writePersonalCode(
 	{ id, invitation }: PersonalCode,
 ): string {
 	const key = hexToBytes(id);
-	const extra = invitation ? [invitation.throwAwayKey, invitation.secret] : [];
+	const extra = invitation
+		? [invitation.throwAwayKey, invitation.secret, invitation.hint]
+		: [];
 	return (
 		CODE_PREFIX +
 		base32nopad.encode(concatBytes(key, fingerprintOf(crypto, key), ...extra))
@@ -77,12 +82,15 @@ export function readPersonalCode(
 	const id = bytesToHex(key);
 	const extra = bytes.subarray(KEY_BYTES + FINGERPRINT_BYTES);
 	if (extra.length === 0) return { id, invitation: null };
-	if (extra.length !== 2 * KEY_BYTES) return null;
+	// A later release may add more.
+	const end = 2 * KEY_BYTES + ADVERT_HINT_BYTES;
+	if (extra.length < end) return null;
 	return {
 		id,
 		invitation: {
 			throwAwayKey: extra.slice(0, KEY_BYTES),
-			secret: extra.slice(KEY_BYTES),
+			secret: extra.slice(KEY_BYTES, 2 * KEY_BYTES),
+			hint: extra.slice(2 * KEY_BYTES, end),
 		},
 	};
 }

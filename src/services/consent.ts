@@ -11,13 +11,13 @@ import { openConversation } from "@/src/stores/conversations";
 import type { Transaction } from "@/src/stores/transaction";
 import { addEvent } from "./conversations/history";
 import type { Core } from "./core";
-import { addPairKey, type PairSecret } from "./keys/pair";
+import { addPairKey, type RankedSecret } from "./keys/pair";
 import { endRevocation } from "./lifted-blocks";
 
 interface Consent {
 	id: string;
 	nickname: string;
-	secret: PairSecret;
+	secret: RankedSecret;
 	keyState: KeyState;
 	/** True if they compared the six words while adding each other. */
 	inPerson: boolean;

@@ -5,8 +5,10 @@ import { keepChatWindows } from "./chat-windows";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { type Find, startFind } from "./find";
+import { maintainFindAsks } from "./find/asking";
 import { maintainGroups } from "./groups";
-import { type Introducer, startIntroductions } from "./introduction";
+import { startIntroductions } from "./introduction";
+import type { Introducer } from "./introduction/types";
 import { explainDamagedKeys } from "./keys/damage";
 import { eraseExpiredKeys } from "./keys/pair";
 import { renewDoubtedKeys, renewKeysOnMeeting } from "./keys/renewal";
@@ -67,6 +69,7 @@ export function startServices(parts: Omit<Core, "backlog">): Phone {
 	renewKeysOnMeeting(core);
 	renewDoubtedKeys(core);
 	shareTrust(core);
+	maintainFindAsks(core);
 	trackSentWaves(core);
 	maintainWaveInbox(core);
 	deliverAccepts(core);
@@ -81,7 +84,7 @@ export function startServices(parts: Omit<Core, "backlog">): Phone {
 	const nearby = watchNearby(core);
 	followHiddenCards(core, nearby);
 	return {
-		...core,
+		...startIntroductions(core),
 		nearby,
 		knownPhones: followKnownPhones(core, nearby),
 		liftedBlocks: keepLiftedBlocks(core),
@@ -89,6 +92,5 @@ export function startServices(parts: Omit<Core, "backlog">): Phone {
 		wifi: startWifi(core, nearby),
 		find: startFind(core),
 		profile: keepProfile(core),
-		introduction: startIntroductions(core),
 	};
 }

@@ -148,6 +148,7 @@ export async function isChannelOpen(
 			);
 		}
 		case "introduction":
+		case "unfinished":
 			return true;
 		default:
 			return isNormalMode(context);

@@ -1,8 +1,10 @@
 import { attachmentRefusals } from "./attachments";
 import { consentRefusals } from "./consent";
 import { findRefusals } from "./find";
+import { findAskRefusals } from "./find-asks";
 import { groupRefusals } from "./groups";
 import { helpRefusals } from "./help";
+import { introductionRefusals } from "./introduction";
 import { messageRefusals } from "./messages";
 import { profileRefusals } from "./profile";
 import { reportRefusals } from "./reports";
@@ -10,9 +12,11 @@ import { reportRefusals } from "./reports";
 const REFUSALS = {
 	...attachmentRefusals,
 	...consentRefusals,
+	...findAskRefusals,
 	...findRefusals,
 	...groupRefusals,
 	...helpRefusals,
+	...introductionRefusals,
 	...messageRefusals,
 	...profileRefusals,
 	...reportRefusals,

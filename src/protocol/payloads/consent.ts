@@ -24,17 +24,6 @@ export const acceptPayload = definePayload(2, "signed", {
 	...sealedSecretFields,
 });
 
-export const introductionPayload = definePayload(
-	3,
-	"signed",
-	sealedSecretFields,
-);
-
-export const introductionAnswerPayload = definePayload(4, "signed", {
-	/** Given only with a yes. */
-	nickname: nicknameField.nullable(),
-});
-
 export function waveIdOf(
 	crypto: Crypto,
 	authorId: string,

@@ -29,10 +29,13 @@ export interface SealedSecret {
 	sealedSecret: Uint8Array;
 }
 
-export interface PairSecret extends SealedSecret {
+export interface RankedSecret {
+	rank: number;
 	secret: Uint8Array;
 	role: "maker" | "taker";
 }
+
+export type PairSecret = RankedSecret & SealedSecret;
 
 /** Makes a secret for this pair, sealed to the contact's throw-away key. Null if that key is invalid. */
 export async function makePairSecret(
@@ -64,7 +67,7 @@ export async function addPairKey(
 	core: Core,
 	tx: Transaction,
 	contactId: string,
-	{ secret, role, rank }: PairSecret,
+	{ secret, role, rank }: RankedSecret,
 	state: KeyState,
 ): Promise<number> {
 	await noteRank(tx, contactId, rank);

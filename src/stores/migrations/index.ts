@@ -18,6 +18,7 @@ import { backlogTables } from "./015-backlog";
 import { consentTables } from "./016-consent";
 import { waitingSearchTables } from "./017-waiting-searches";
 import { groupSyncTables } from "./018-group-sync";
+import { inPersonTables } from "./019-in-person";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -40,6 +41,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	consentTables,
 	waitingSearchTables,
 	groupSyncTables,
+	inPersonTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */

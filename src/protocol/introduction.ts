@@ -1,0 +1,171 @@
+import {
+	bytesToHex,
+	concatBytes,
+	equalBytes,
+	hexToBytes,
+	utf8ToBytes,
+} from "@noble/ciphers/utils.js";
+import { z } from "zod";
+import type { KeyPair } from "@/src/platform/sodium";
+import type { Platform } from "@/src/platform/types";
+import { type Crypto, KEY_BYTES } from "./crypto";
+import { keyField } from "./fields";
+import { hashToWords } from "./six-words";
+
+// The commitments of Add in person. docs/keys.md gives the steps and their reasons.
+
+/** Who is behind a seat. The blinder stops anyone from testing known keys against the seat. */
+export type Opening = [
+	identityKey: Uint8Array,
+	throwAwayKey: Uint8Array,
+	blinder: Uint8Array,
+];
+export const openingField = z.tuple([keyField, keyField, keyField]);
+
+/** One person's place in the roster. It fixes their opening and their coin, and shows neither. */
+export type Seat = [openingHash: Uint8Array, coinHash: Uint8Array];
+export const seatField = z.tuple([keyField, keyField]);
+
+export interface Roster {
+	codeHash: Uint8Array;
+	/** The host's comes first. */
+	seats: Seat[];
+}
+
+export interface OwnSeat {
+	seat: Seat;
+	opening: Opening;
+	/** Random bytes that go into the words. They stay secret until the roster is fixed. */
+	coin: Uint8Array;
+	throwAwaySeed: Uint8Array;
+}
+
+export function hashCode(crypto: Crypto, code: string): Uint8Array {
+	return crypto.hash("introduction code", KEY_BYTES, null, utf8ToBytes(code));
+}
+
+export function hashOpening(
+	crypto: Crypto,
+	codeHash: Uint8Array,
+	opening: Opening,
+): Uint8Array {
+	return crypto.hash("seat keys", KEY_BYTES, codeHash, ...opening);
+}
+
+function hashCoin(
+	crypto: Crypto,
+	codeHash: Uint8Array,
+	openingHash: Uint8Array,
+	coin: Uint8Array,
+): Uint8Array {
+	return crypto.hash("seat coin", KEY_BYTES, codeHash, openingHash, coin);
+}
+
+export function hashRoster(
+	crypto: Crypto,
+	{ codeHash, seats }: Roster,
+): Uint8Array {
+	return crypto.hash("roster", KEY_BYTES, codeHash, ...seats.flat());
+}
+
+export function makeSeat(
+	crypto: Crypto,
+	codeHash: Uint8Array,
+	identityKey: Uint8Array,
+	throwAwaySeed: Uint8Array,
+): OwnSeat {
+	const opening: Opening = [
+		identityKey,
+		crypto.sealingKeys(throwAwaySeed).publicKey,
+		crypto.random(KEY_BYTES),
+	];
+	const coin = crypto.random(KEY_BYTES);
+	const openingHash = hashOpening(crypto, codeHash, opening);
+	const coinHash = hashCoin(crypto, codeHash, openingHash, coin);
+	return { seat: [openingHash, coinHash], opening, coin, throwAwaySeed };
+}
+
+function allDiffer(values: readonly Uint8Array[]): boolean {
+	return new Set(values.map(bytesToHex)).size === values.length;
+}
+
+/** Whether no seat comes twice, and one is this phone's. */
+export function seatsInclude(seats: readonly Seat[], own: Seat): boolean {
+	return (
+		allDiffer(seats.map(([openingHash]) => openingHash)) &&
+		seats.some((seat) => equalBytes(concatBytes(...seat), concatBytes(...own)))
+	);
+}
+
+export function coinsFit(
+	crypto: Crypto,
+	{ codeHash, seats }: Roster,
+	coins: readonly Uint8Array[],
+): boolean {
+	return (
+		coins.length === seats.length &&
+		seats.every(([openingHash, coinHash], place) => {
+			const coin = coins[place];
+			return (
+				coin &&
+				equalBytes(hashCoin(crypto, codeHash, openingHash, coin), coinHash)
+			);
+		})
+	);
+}
+
+/** The six words of three or more people. */
+export function wordsOfSeveral(
+	crypto: Crypto,
+	sha256: Platform["sha256"],
+	roster: Roster,
+	coins: readonly Uint8Array[],
+): Promise<string[]> {
+	return hashToWords(sha256, "six words of several", [
+		hashRoster(crypto, roster),
+		...coins,
+	]);
+}
+
+/** Says that this person saw the roster's words and number of people, and agreed. */
+export function signYes(
+	crypto: Crypto,
+	roster: Roster,
+	[openingHash]: Seat,
+	{ privateKey }: KeyPair,
+): Uint8Array {
+	const covered = concatBytes(hashRoster(crypto, roster), openingHash);
+	return crypto.sign("introduction yes", covered, privateKey);
+}
+
+/** Who is in each seat, and their signed yes. */
+export interface Reveal {
+	openings: Opening[];
+	yeses: Uint8Array[];
+}
+
+/** Whether each seat holds a different person who said yes, with the code's owner first. */
+export function revealFits(
+	crypto: Crypto,
+	roster: Roster,
+	hostId: string,
+	{ openings, yeses }: Reveal,
+): boolean {
+	const { codeHash, seats } = roster;
+	const rosterHash = hashRoster(crypto, roster);
+	return (
+		openings.length === seats.length &&
+		allDiffer(openings.map(([identityKey]) => identityKey)) &&
+		seats.every(([openingHash], place) => {
+			const [opening, yes] = [openings[place], yeses[place]];
+			if (!opening || !yes) return false;
+			const [identityKey] = opening;
+			const covered = concatBytes(rosterHash, openingHash);
+			return (
+				(place > 0 || equalBytes(identityKey, hexToBytes(hostId))) &&
+				equalBytes(hashOpening(crypto, codeHash, opening), openingHash) &&
+				crypto.verify("introduction yes", covered, yes, identityKey)
+			);
+		})
+	);
+}
