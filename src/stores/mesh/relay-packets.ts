@@ -1,6 +1,7 @@
 import { type BundleName, reachOf } from "@/src/protocol/wire/bundles";
 import { bundleOf, HEAD_BYTES } from "@/src/protocol/wire/channel-packet";
 import { gradeOf, MAX_HOPS, type PacketId } from "@/src/protocol/wire/packet";
+import { editionOf } from "@/src/protocol/wire/public-packet";
 import { weightOf } from "@/src/protocol/wire/ranges";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId } from "@/src/transport/types";
@@ -51,8 +52,9 @@ export async function storePacket(
 ): Promise<void> {
 	const { id, content, expiresAt, keptUntil = expiresAt } = packet;
 	const bundle = bundleOf(content);
+	const edition = editionOf(content);
 	await tx.run(
-		"INSERT INTO relay_packets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+		"INSERT INTO relay_packets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
 		id,
 		weightOf(id),
 		SHELF_OF[gradeOf(id)],
@@ -67,6 +69,8 @@ export async function storePacket(
 		Math.min(keptUntil, expiresAt),
 		keptUntil < expiresAt ? expiresAt : null,
 		content,
+		edition?.series ?? null,
+		edition?.revision ?? null,
 	);
 }
 
@@ -130,13 +134,13 @@ export async function markSpread(
 	);
 }
 
-/** Gives own private packets that were sealed before then, and taken, the hops that their first relay shows. */
+/** Gives own packets that were sealed before then, and taken, the hops that their first relay shows. */
 export async function passOffAsCarried(
 	tx: Transaction,
 	sealedBefore: number,
 ): Promise<void> {
 	const own = `WHERE hops = 0 AND id IN (SELECT copy_id FROM outbox
-		WHERE relayed AND copied_at < ? AND coalesce(channel, public_key) IS NOT NULL)`;
+		WHERE relayed AND copied_at < ?)`;
 	// Usually there are none, and then a rotation writes nothing.
 	if (await tx.get(`SELECT 1 FROM relay_packets ${own}`, sealedBefore))
 		await tx.run(`UPDATE relay_packets SET hops = 1 ${own}`, sealedBefore);

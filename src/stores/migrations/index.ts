@@ -19,6 +19,7 @@ import { consentTables } from "./016-consent";
 import { waitingSearchTables } from "./017-waiting-searches";
 import { groupSyncTables } from "./018-group-sync";
 import { inPersonTables } from "./019-in-person";
+import { helpEndingTables } from "./020-help-endings";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -42,6 +43,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	waitingSearchTables,
 	groupSyncTables,
 	inPersonTables,
+	helpEndingTables,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */
