@@ -11,6 +11,7 @@ export interface Remote {
 	phone(): Phone;
 	/** Every export of src/actions/. Only those that the page uses are typed. */
 	actions: typeof import("@/src/actions/contacts") &
+		typeof import("@/src/actions/find") &
 		typeof import("@/src/actions/introduction") &
 		typeof import("@/src/actions/messages") &
 		typeof import("@/src/actions/waves");

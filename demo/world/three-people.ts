@@ -21,14 +21,18 @@ export function phonesInUse({ phones }: World): World["phones"][number][] {
 	);
 }
 
-/** One pair of each kind: A and B verified, A and C by a wave, B and C strangers. */
-export async function setUpThreePeople(world: World): Promise<void> {
+/** Erases the phones, and puts them together. */
+export async function startAfresh(world: World): Promise<void> {
 	await Promise.all(phonesInUse(world).map((phone) => phone.reset()));
 	world.arrange(ARRANGEMENTS.Together);
 	for (const { switches, activity } of world.phones) {
 		switches.update({ bluetooth: true });
 		activity.update({ screen: "app", prompts: [] });
 	}
+}
+
+/** One pair of each kind: A and B verified, A and C by a wave, B and C strangers. */
+export async function setUpThreePeople(world: World): Promise<void> {
 	const [a, b, c] = await Promise.all([
 		setUp(world.phones[0], "Ana"),
 		setUp(world.phones[1], "Ben"),

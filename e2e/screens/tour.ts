@@ -76,7 +76,10 @@ export async function tour(
 	await tap(a, "Start search");
 	await look(a, `/find/${ben}`, /^(Near|Medium|Far)$/);
 	await inspect(b, "/");
-	await tap(b, "Stop");
+	await tap(b, "Answer");
+	await inspect(b, "/");
+	await tap(b, "Stop the search");
+	await tap(b, "Keep Find on");
 	await tap(a, "Back");
 
 	await visit(a, "/group/new", LAYLA);

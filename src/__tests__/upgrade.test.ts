@@ -12,6 +12,7 @@ import { acceptWave } from "@/src/actions/waves";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { readCard } from "@/src/protocol/payloads/profile";
 import { selectAttachments } from "@/src/stores/attachments";
+import { listEarlyGrants } from "@/src/stores/find";
 import { listGroupInvitations } from "@/src/stores/groups";
 import { listMessages } from "@/src/stores/messages";
 import { listMoments } from "@/src/stores/moments";
@@ -171,6 +172,10 @@ describe.each(readdirSync(RELEASES))(
 					findAllowedByThem: false,
 				});
 			}
+			const isToldOfChanges = ({ device }) =>
+				device.notices.has("changed-find");
+			expect([a, b].map(isToldOfChanges)).toEqual([false, true]);
+			expect(await read(b, listEarlyGrants)).toMatchObject([{ id: idOf(a) }]);
 			await startSearch(a.phone, idOf(b));
 			await world.settle();
 			expect(b.device.notices.has(`find-${idOf(a)}`)).toBe(true);

@@ -2,7 +2,10 @@ import { setFindAllowed } from "@/src/actions/contacts";
 import { endSearch } from "@/src/actions/find";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { advertHint } from "@/src/protocol/ids";
-import { findAnswerPayload, findRequestPayload } from "@/src/protocol/payloads/find";
+import {
+	findAnswerPayload,
+	findRequestPayload,
+} from "@/src/protocol/payloads/find";
 import { LIVE_LASTS } from "@/src/rules/find";
 import { updateSearch } from "@/src/stores/find";
 import { createFamily } from "./family";
@@ -14,7 +17,9 @@ function watchHints({ phone }, type) {
 		mock.calls
 			.splice(0)
 			.filter(([, { payload }]) => payload[0] === type.code)
-			.flatMap(([, { payload }]) => type.decode(payload.subarray(1)).hint ?? []);
+			.flatMap(
+				([, { payload }]) => type.decode(payload.subarray(1)).hint ?? [],
+			);
 }
 
 const hintOf = ({ phone }) => advertHint(phone.mesh.discoveryId.get());
@@ -34,7 +39,8 @@ async function throughRelay() {
 }
 
 test("hints go both ways only once the sought person is being told, and only the current ones", async () => {
-	const { world, parent, child, find, fromParent, fromChild } = await throughRelay();
+	const { world, parent, child, find, fromParent, fromChild } =
+		await throughRelay();
 	child.device.setPermission("notifications", "denied");
 	await find.start();
 	await world.run(MINUTE);
@@ -43,8 +49,13 @@ test("hints go both ways only once the sought person is being told, and only the
 	child.device.setPermission("notifications", "granted");
 	for (const _ of [1, 2]) {
 		await world.run(10 * SECOND);
-		for (const [phone, sent] of [[parent, fromParent], [child, fromChild]]) {
-			expect(new Set(sent().map(String))).toEqual(new Set([String(hintOf(phone))]));
+		for (const [phone, sent] of [
+			[parent, fromParent],
+			[child, fromChild],
+		]) {
+			expect(new Set(sent().map(String))).toEqual(
+				new Set([String(hintOf(phone))]),
+			);
 			phone.phone.mesh.rotate();
 		}
 	}
@@ -52,13 +63,24 @@ test("hints go both ways only once the sought person is being told, and only the
 
 test.each([
 	["Stop", ({ find }) => find.tap("stop")],
-	["turning Find off", ({ child, find }) => setFindAllowed(child.phone, find.seekerId, false)],
-	["the search's end", ({ parent, find }) => endSearch(parent.phone, find.soughtId)],
-	["losing notifications", ({ child }) => child.device.setPermission("notifications", "denied")],
+	[
+		"turning Find off",
+		({ child, find }) => setFindAllowed(child.phone, find.seekerId, false),
+	],
+	[
+		"the search's end",
+		({ parent, find }) => endSearch(parent.phone, find.soughtId),
+	],
+	[
+		"losing notifications",
+		({ child }) => child.device.setPermission("notifications", "denied"),
+	],
 	[
 		"ten minutes, though a modified client goes on asking",
 		async ({ world, parent, find }) => {
-			await parent.phone.storage.transact((tx) => updateSearch(tx, find.soughtId, { liveUntil: 2 ** 40 }));
+			await parent.phone.storage.transact((tx) =>
+				updateSearch(tx, find.soughtId, { liveUntil: 2 ** 40 }),
+			);
 			await world.run(LIVE_LASTS - 2 * SECOND);
 		},
 	],

@@ -1,7 +1,13 @@
 import { idOf } from "@/sim/people";
 import { dutyBetween, mAhADay } from "@/sim/phones/energy";
 import { usageOf } from "@/sim/phones/stack";
-import { gatherCrowd, leaveWaiting, startInRange, walkPast, walkUp } from "@/sim/scenarios/search";
+import {
+	gatherCrowd,
+	leaveWaiting,
+	startInRange,
+	walkPast,
+	walkUp,
+} from "@/sim/scenarios/search";
 import { setRevoked } from "@/src/actions/contacts";
 import { setRinging, startSearch } from "@/src/actions/find";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
@@ -38,12 +44,15 @@ test("on modelled phones a waiting search costs about as much as idling, survive
 
 	for (const { seeker, sought, goHome } of couples) {
 		const sounded = (words) => () =>
-			seeker.device.noticeHistory.some(({ title, quiet }) => title.includes(words) && !quiet);
+			seeker.device.noticeHistory.some(
+				({ title, quiet }) => title.includes(words) && !quiet,
+			);
 		async function ring() {
 			await setRinging(seeker.phone, idOf(sought), true);
 			await world.until(sought.device.ringing.get, 10 * SECOND);
 		}
-		for (const phone of [seeker, sought]) if (phone.stack.os === "android") phone.killBySystem();
+		for (const phone of [seeker, sought])
+			if (phone.stack.os === "android") phone.killBySystem();
 		await world.run(MINUTE);
 		world.place(seeker, { x: 4, y: 0 });
 		await world.until(sounded("is within reach"), 45 * SECOND);

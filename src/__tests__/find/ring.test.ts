@@ -26,7 +26,10 @@ test("I'm here ends the ring and tells the seeker, however often, and the search
 	for (const _ of [1, 2, 3]) {
 		find.tap("here");
 		await world.run(SECOND);
-		expect([child.device.ringing.get(), find.notice()?.kind]).toEqual([false, "search"]);
+		expect([child.device.ringing.get(), find.notice()?.kind]).toEqual([
+			false,
+			"search",
+		]);
 		expect(find.live()).toMatchObject({ ring: "answered", level: "near" });
 		expect(find.sounded()[0]).toEqual(["Child answered"]);
 		await find.ring();
@@ -47,7 +50,9 @@ test("Stop sounds on the seeker's phone, and the next notification turns Find of
 
 test("sending a position ends the ring before there is a fix", async () => {
 	const { child, find } = await ringing();
-	await expect(sendPosition(child.phone, find.seekerId)).rejects.toThrow("No position");
+	await expect(sendPosition(child.phone, find.seekerId)).rejects.toThrow(
+		"No position",
+	);
 	expect(child.device.ringing.get()).toBe(false);
 });
 
@@ -61,15 +66,22 @@ test("a ready-made text that is tapped twice goes once", async () => {
 });
 
 test.each([
-	["blocks", 1, ({ child, find }) => CUT_OFFS.blocks(child.phone, find.seekerId)],
+	[
+		"blocks",
+		1,
+		({ child, find }) => CUT_OFFS.blocks(child.phone, find.seekerId),
+	],
 	["walks off", 1, ({ world, parent, child }) => world.part(parent, child)],
 	["vanishes", 7, ({ world }) => world.air.setVanished("Child", true)],
-])("when the other phone %s, Ringing is gone within %i s", async (_, seconds, leave) => {
-	const family = await ringing();
-	await leave(family);
-	await family.world.run(seconds * SECOND);
-	expect(family.find.live()?.ring).toBe("unknown");
-});
+])(
+	"when the other phone %s, Ringing is gone within %i s",
+	async (_, seconds, leave) => {
+		const family = await ringing();
+		await leave(family);
+		await family.world.run(seconds * SECOND);
+		expect(family.find.live()?.ring).toBe("unknown");
+	},
+);
 
 test("a ring that nobody touched is never called silenced", async () => {
 	const { world, child, find } = await ringing();
@@ -86,19 +98,27 @@ test.each([
 	["blocks", "directly"],
 	["removes", "directly"],
 	["revokes", "through a relay"],
-])("a seeker who %s the contact mid-ring ends the ring and the search, %s", async (verb, way) => {
-	const { world, parent, child, find } = await ringing();
-	if (way !== "directly") {
-		const relay = await world.addPhone("Relay");
-		for (const phone of [parent, child]) world.link(relay, phone);
-		world.part(parent, child);
-		await world.run(10 * SECOND);
-	}
-	const id = parent.phone.mesh.discoveryId.get();
-	await CUT_OFFS[verb](parent.phone, find.soughtId);
-	await world.run(SECOND);
-	expect([child.device.ringing.get(), find.notice()]).toEqual([false, undefined]);
-	expect(parent.phone.mesh.discoveryId.get()).not.toEqual(id);
-	await world.run(30 * SECOND);
-	expect(child.phone.nearby.get().filter(({ contactId }) => contactId)).toEqual([]);
-});
+])(
+	"a seeker who %s the contact mid-ring ends the ring and the search, %s",
+	async (verb, way) => {
+		const { world, parent, child, find } = await ringing();
+		if (way !== "directly") {
+			const relay = await world.addPhone("Relay");
+			for (const phone of [parent, child]) world.link(relay, phone);
+			world.part(parent, child);
+			await world.run(10 * SECOND);
+		}
+		const id = parent.phone.mesh.discoveryId.get();
+		await CUT_OFFS[verb](parent.phone, find.soughtId);
+		await world.run(SECOND);
+		expect([child.device.ringing.get(), find.notice()]).toEqual([
+			false,
+			undefined,
+		]);
+		expect(parent.phone.mesh.discoveryId.get()).not.toEqual(id);
+		await world.run(30 * SECOND);
+		expect(
+			child.phone.nearby.get().filter(({ contactId }) => contactId),
+		).toEqual([]);
+	},
+);

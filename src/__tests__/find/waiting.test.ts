@@ -30,8 +30,14 @@ test("each time they come into range, the sought person is told, and then the po
 	const { world, parent, child, find } = await lostChild();
 	for (const _ of [1, 2]) {
 		world.link(parent, child);
-		await world.until(() => parent.device.noticeHistory.some(({ quiet }) => !quiet), 5 * SECOND);
-		expect(find.sounded()).toEqual([[REACHED], expect.arrayContaining([LOOKING])]);
+		await world.until(
+			() => parent.device.noticeHistory.some(({ quiet }) => !quiet),
+			5 * SECOND,
+		);
+		expect(find.sounded()).toEqual([
+			[REACHED],
+			expect.arrayContaining([LOOKING]),
+		]);
 		await world.run(SECOND);
 		find.sounded();
 
@@ -42,7 +48,10 @@ test("each time they come into range, the sought person is told, and then the po
 		world.part(parent, child);
 		await world.run(5 * MINUTE);
 		expect([...parent.device.notices.values()]).toMatchObject([
-			{ title: expect.stringContaining("was within reach"), route: `/find/${find.soughtId}` },
+			{
+				title: expect.stringContaining("was within reach"),
+				route: `/find/${find.soughtId}`,
+			},
 		]);
 	}
 });
@@ -52,15 +61,24 @@ test("opening the alert shows nearness for ten minutes, and each further spell i
 	world.link(parent, child);
 	await world.run(MINUTE);
 	parent.device.foreground.set(true);
-	for (const look of [() => lookAtSearch(parent.phone, find.soughtId), find.start]) {
+	for (const look of [
+		() => lookAtSearch(parent.phone, find.soughtId),
+		find.start,
+	]) {
 		find.sounded();
 		await look();
 		await world.run(LIVE_LASTS - 5 * SECOND);
-		expect([find.live()?.level, find.sounded()]).toEqual(["near", [[], [LOOKING]]]);
+		expect([find.live()?.level, find.sounded()]).toEqual([
+			"near",
+			[[], [LOOKING]],
+		]);
 		expect(find.notice()?.body).toContain("roughly how near");
 		await world.run(10 * SECOND);
 		expect(find.live()).toMatchObject({ reach: "direct", level: "none" });
-		expect(find.notice()).toMatchObject({ quiet: true, body: expect.stringContaining("within their reach") });
+		expect(find.notice()).toMatchObject({
+			quiet: true,
+			body: expect.stringContaining("within their reach"),
+		});
 	}
 	expect(parent.device.notices.size).toBe(0);
 });
@@ -72,8 +90,13 @@ test.each(["parent", "child", "a bridge"])(
 		await visit(parent);
 		await visit(child);
 		const other = await world.addPhone("Other");
-		const links = { parent: [parent, stranger], child: [child, other], "a bridge": [stranger, other] };
-		for (const [name, [a, b]] of Object.entries(links)) if (name !== last) world.link(a, b);
+		const links = {
+			parent: [parent, stranger],
+			child: [child, other],
+			"a bridge": [stranger, other],
+		};
+		for (const [name, [a, b]] of Object.entries(links))
+			if (name !== last) world.link(a, b);
 		await world.run(20 * MINUTE);
 		find.sounded();
 		world.link(...links[last]);
@@ -89,14 +112,24 @@ test("the news and the answer travel in a stranger's pocket, each with its age",
 	const { world, parent, child, stranger, visit, find } = await lostChild();
 	expect((await find.row())?.relayedAt).toBeNull();
 	await visit(parent);
-	expect(await find.row()).toMatchObject({ relayedAt: expect.any(Number), toldAt: null });
+	expect(await find.row()).toMatchObject({
+		relayedAt: expect.any(Number),
+		toldAt: null,
+	});
 	child.device.shiftWallClock(-DAY);
 	await world.run(HOUR);
 	await visit(child);
-	expect(find.notice()).toMatchObject({ kind: "search", body: expect.stringMatching(/started 2\sh ago/) });
-	expect([child.device.ringing.get(), stranger.device.notices.size]).toEqual([false, 0]);
+	expect(find.notice()).toMatchObject({
+		kind: "search",
+		body: expect.stringMatching(/started 2\sh ago/),
+	});
+	expect([child.device.ringing.get(), stranger.device.notices.size]).toEqual([
+		false,
+		0,
+	]);
 
-	const minutesSince = (at) => Math.floor((parent.phone.lifetime.now() - at) / MINUTE);
+	const minutesSince = (at) =>
+		Math.floor((parent.phone.lifetime.now() - at) / MINUTE);
 	await world.run(20 * MINUTE);
 	await visit(parent);
 	expect(minutesSince((await find.row())?.toldAt)).toBe(20);
@@ -109,23 +142,32 @@ test("the news and the answer travel in a stranger's pocket, each with its age",
 	expect(minutesSince((await find.row())?.answeredAt)).toBe(7);
 	expect(find.sounded()).toEqual([["Child answered"], []]);
 	await visit(child);
-	expect(await child.phone.storage.transact((tx) => getSeeker(tx, find.seekerId))).toMatchObject({ answer: "delivered" });
+	expect(
+		await child.phone.storage.transact((tx) => getSeeker(tx, find.seekerId)),
+	).toMatchObject({ answer: "delivered" });
 });
 
-test.each(["Find was turned off", "the search was ended"])("news that comes after %s shows nothing", async (cause) => {
-	const { world, parent, child, visit, find } = await lostChild();
-	await visit(parent);
-	if (cause === "Find was turned off") await setFindAllowed(child.phone, find.seekerId, false);
-	else {
-		await endSearch(parent.phone, find.soughtId);
-		world.link(parent, child);
-		await world.run(MINUTE);
-	}
-	await visit(child);
-	await visit(parent);
-	expect(child.device.noticeHistory).toEqual([]);
-	expect([(await find.row())?.toldAt, find.sounded()]).toEqual([null, [[], []]]);
-});
+test.each(["Find was turned off", "the search was ended"])(
+	"news that comes after %s shows nothing",
+	async (cause) => {
+		const { world, parent, child, visit, find } = await lostChild();
+		await visit(parent);
+		if (cause === "Find was turned off")
+			await setFindAllowed(child.phone, find.seekerId, false);
+		else {
+			await endSearch(parent.phone, find.soughtId);
+			world.link(parent, child);
+			await world.run(MINUTE);
+		}
+		await visit(child);
+		await visit(parent);
+		expect(child.device.noticeHistory).toEqual([]);
+		expect([(await find.row())?.toldAt, find.sounded()]).toEqual([
+			null,
+			[[], []],
+		]);
+	},
+);
 
 test("someone who stopped a search from afar can walk by, and the seeker's phone makes no sound", async () => {
 	const { world, parent, child, visit, find } = await lostChild();
@@ -137,7 +179,9 @@ test("someone who stopped a search from afar can walk by, and the seeker's phone
 	world.link(parent, child);
 	await world.run(MINUTE);
 	expect([await find.outcome(), find.sounded()]).toEqual(["stopped", [[], []]]);
-	expect([...parent.device.notices.values()]).toMatchObject([{ title: expect.stringContaining("stopped the search") }]);
+	expect([...parent.device.notices.values()]).toMatchObject([
+		{ title: expect.stringContaining("stopped the search") },
+	]);
 });
 
 test("a phone that cannot tell its user alerts nobody, until its app is opened", async () => {
@@ -148,7 +192,10 @@ test("a phone that cannot tell its user alerts nobody, until its app is opened",
 	expect(find.live()?.reach).toBe("none");
 	world.link(parent, child);
 	await world.run(10 * MINUTE);
-	expect([(await find.row())?.toldAt, find.sounded()]).toEqual([null, [[], []]]);
+	expect([(await find.row())?.toldAt, find.sounded()]).toEqual([
+		null,
+		[[], []],
+	]);
 	child.device.foreground.set(true);
 	await world.run(SECOND);
 	expect(find.sounded()).toEqual([[REACHED], []]);
@@ -181,14 +228,21 @@ test("a search outlives reboots, and its end after 12 hours notifies both", asyn
 		await phone.restart();
 	}
 	await world.run(SEARCH_LASTS - HOUR - 2 * MINUTE);
-	expect([await find.outcome(), find.sounded()]).toEqual([null, [[], [LOOKING]]]);
+	expect([await find.outcome(), find.sounded()]).toEqual([
+		null,
+		[[], [LOOKING]],
+	]);
 	await world.run(2 * MINUTE);
-	expect(find.sounded()).toEqual([["Your search for Child has ended"], ["Parent looked for you"]]);
+	expect(find.sounded()).toEqual([
+		["Your search for Child has ended"],
+		["Parent looked for you"],
+	]);
 });
 
 test("last in range is one rounded time, kept for a day, and only while Find is allowed", async () => {
 	const { world, parent, child, find } = await createFamily();
-	const kept = (phone = parent) => valuesOn(phone, "SELECT seenOn FROM last_in_range");
+	const kept = (phone = parent) =>
+		valuesOn(phone, "SELECT seenOn FROM last_in_range");
 	async function meet() {
 		world.link(parent, child);
 		await world.run(47 * MINUTE);
