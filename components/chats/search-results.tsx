@@ -11,13 +11,10 @@ import { Text } from "@/components/ui/text";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { usePaging } from "@/hooks/usePaging";
 import { excerptOf } from "@/src/rules/excerpt";
-import {
-	type FoundMessage,
-	searchChats,
-	searchMessages,
-} from "@/src/stores/chat-list";
+import { type FoundMessage, searchChats } from "@/src/stores/chat-list";
 import { ChatCard } from "./chat-card";
 import { ConversationCard } from "./conversation-card";
+import { useFoundMessages } from "./useFoundMessages";
 
 function FoundCard({
 	message,
@@ -46,7 +43,7 @@ function FoundCard({
 	);
 }
 
-/** Conversations by name, then messages by their words. */
+/** Conversations by name or draft, then messages by their words. */
 export function SearchResults({
 	typed,
 }: {
@@ -54,7 +51,7 @@ export function SearchResults({
 }): ReactElement | null {
 	const { limit, loadMore } = usePaging();
 	const chats = useFocusedQuery(searchChats, typed, limit);
-	const messages = useFocusedQuery(searchMessages, typed, limit);
+	const messages = useFoundMessages(typed, limit);
 	if (!chats || !messages) return null;
 	const results = [...chats, ...messages].slice(0, limit);
 	return (

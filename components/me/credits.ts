@@ -12,8 +12,12 @@ const LIBRARIES: Credit[] = [
 	{ work: "react-native-ble-plx", terms: "Apache 2.0" },
 	{ work: "Reanimated, Gesture Handler", terms: "MIT" },
 	{ work: "TinyBase, Zod, noble, geolib", terms: "MIT" },
-	{ work: "cborg, crc-32, Internationalized", terms: "Apache 2.0" },
+	{
+		work: "cborg, fold-to-ascii, crc-32, Internationalized",
+		terms: "Apache 2.0",
+	},
 	{ work: "scure, uuid, ipaddr.js, unicode-segmenter", terms: "MIT" },
+	{ work: "unhomoglyph", terms: "MIT · data from Unicode, Unicode License" },
 	{ work: "react-native-wifi-reborn", terms: "ISC" },
 ];
 

@@ -7,6 +7,7 @@ import { HANDLERS } from "@/src/inbound/handlers";
 import { attachmentDetail } from "@/src/protocol/payloads/attachments";
 import { decodeCard } from "@/src/protocol/payloads/profile";
 import { decodePoint, encodePoint } from "@/src/protocol/point";
+import { quoteRecord } from "@/src/protocol/quote";
 import {
 	readPersonalCode,
 	writePersonalCode,
@@ -61,6 +62,13 @@ export function decoderTargets(
 		"SELECT detail FROM messages JOIN attachments USING (id)",
 	);
 	const point = encodePoint({ lat: -90, lon: 179.5, accuracy: 12 });
+	const quote = quoteRecord.encode({
+		position: 9,
+		tag: random.bytes(8),
+		ownMessage: true,
+		type: 0,
+		text: "Gate",
+	});
 	const { invent } = createInventor(random, crypto);
 	const records = HANDLERS.map(({ type }) => ({
 		type,
@@ -100,6 +108,8 @@ export function decoderTargets(
 				decodeMessage,
 				encodeMessage,
 			),
+		quote: () =>
+			roundTrip(mutant(quote), quoteRecord.decode, quoteRecord.encode),
 		hello() {
 			const hello = encodeMessage({
 				type: "hello",

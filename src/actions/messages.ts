@@ -15,12 +15,14 @@ import { sendReadReceipts } from "@/src/services/messages/read-receipts";
 import { retryIfFailed } from "@/src/services/messages/retrying";
 import { withdrawChatNotice } from "@/src/services/notices";
 import {
+	getDraft,
 	raiseConversation,
 	setDraft,
 	updateConversation,
 } from "@/src/stores/conversations";
 import { getGroupRow } from "@/src/stores/groups";
 import { clearUnread, getMessage } from "@/src/stores/messages";
+import { setReplyTarget } from "@/src/stores/quotes";
 import { Refusal } from "@/src/text/refusal";
 
 /** Resolves with the message's id once it is on disk. */
@@ -37,6 +39,22 @@ export function sendText(
 		});
 		await setDraft(tx, conversationId, "");
 		return id;
+	});
+}
+
+/** Has the user's next message in this conversation quote the given one, or none. It is kept like a draft. */
+export function replyTo(
+	phone: Phone,
+	conversationId: string,
+	messageId: string | null,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const message = messageId ? await getMessage(tx, messageId) : null;
+		await setReplyTarget(
+			tx,
+			conversationId,
+			message?.conversationId === conversationId ? messageId : null,
+		);
 	});
 }
 
@@ -65,26 +83,41 @@ export function discardConversation(
 	conversationId: string,
 ): Promise<void> {
 	return phone.storage.transact(async (tx) => {
+		const draft = await getDraft(tx, conversationId);
 		await eraseConversation(phone, tx, conversationId);
 		tx.afterCommit(phone.storage.scrub);
-		// A group can be opened only from Chats, so it stays listed until it has ended.
+		// A group can be opened only from Chats, so it and its draft stay until it has ended.
 		const group = await getGroupRow(tx, conversationId);
-		if (group && !hasEnded(group.state))
-			await raiseConversation(tx, conversationId);
+		if (!group || hasEnded(group.state)) return;
+		await raiseConversation(tx, conversationId);
+		await setDraft(tx, conversationId, draft);
 	});
 }
 
-/** Marks the given messages as read, or all of them, and tells a contact so. */
-export function markRead(
+const READ_PER_STEP = 100;
+
+/** Marks the given messages as read, or all of them, and tells a contact so. Many take several transactions. */
+export async function markRead(
 	phone: Phone,
 	conversationId: string,
 	messageIds?: readonly string[],
 ): Promise<void> {
-	return phone.storage.transact(async (tx) => {
-		const seen = await clearUnread(tx, conversationId, messageIds);
-		withdrawChatNotice(phone, tx, conversationId, "chat");
-		await sendReadReceipts(phone, tx, conversationId, seen);
-	});
+	for (let more = true; more; )
+		more = await phone.storage.transact(async (tx) => {
+			const read = await clearUnread(
+				tx,
+				conversationId,
+				READ_PER_STEP,
+				messageIds,
+			);
+			withdrawChatNotice(phone, tx, conversationId, "chat");
+			// An unknown message showed only a note in its place.
+			const seen = read.flatMap(({ type, sequence }) =>
+				type === "unknown" ? [] : sequence,
+			);
+			await sendReadReceipts(phone, tx, conversationId, seen);
+			return read.length === READ_PER_STEP;
+		});
 }
 
 export function setMuted(

@@ -8,25 +8,16 @@ import {
 
 // How a locale writes dates, learnt from DateTimeFormat's `format` alone: the
 // one call that Hermes has in full on both phones.
+import { withLatinDigits } from "./digits";
 
 export type DateField = "day" | "month" | "year";
 
-const DIGIT = /\p{Nd}/u;
 const HAN_DIGITS = "〇一二三四五六七八九";
-
-/** Unicode keeps each script's digits in a run from 0 to 9. */
-function valueOfDigit(digit: string): string {
-	const code = digit.codePointAt(0) ?? 0;
-	let before = 0;
-	while (DIGIT.test(String.fromCodePoint(code - before - 1))) before++;
-	return String(before % 10);
-}
 
 /** The numbers in a text, in Latin digits, leading zeros kept. */
 export function numbersIn(text: string): string[] {
-	const latin = text
+	const latin = withLatinDigits(text)
 		.replace(/\p{Cf}/gu, "")
-		.replace(/\p{Nd}/gu, valueOfDigit)
 		.replace(/[〇零一二三四五六七八九]/g, (han) =>
 			String(Math.max(0, HAN_DIGITS.indexOf(han))),
 		)

@@ -1,42 +1,56 @@
+import unhomoglyph from "unhomoglyph";
 import { BoundedMap } from "@/src/lib/bounded-map";
 import { foldForSearch } from "./search";
 
-// Each character in the first string can pass for the Latin capital below it.
-const CONFUSABLES = "АВЕКМНОРСТУХІЈЅԀӀΑΒΕΖΗΙΚΜΝΟΡΤΥΧ01L|";
-const LATIN_EQUALS = "ABEKMHOPCTYXIJSDIABEZHIKMNOPTYXOIII";
-const ANY_CONFUSABLE = new RegExp(`[${CONFUSABLES}]`, "g");
+/** Bounded, as contacts can keep changing their nicknames. */
+const MAX_CACHED = 4096;
+
+function cached<Result>(
+	compute: (text: string) => Result,
+): (text: string) => Result {
+	const results = new BoundedMap<string, Result>(MAX_CACHED);
+	return (text) => {
+		const known = results.get(text);
+		if (known !== undefined) return known;
+		const fresh = compute(text);
+		results.set(text, fresh);
+		return fresh;
+	};
+}
+
+// Cached, as the library tries thousands of patterns on each character.
+const prototypeOf = cached(unhomoglyph);
+
+/** Replaces each character with the one that it can pass for, by Unicode's list of confusables. */
+function prototypes(text: string): string {
+	return [...text.normalize("NFKD")].map(prototypeOf).join("");
+}
 
 function skeleton(name: string): string {
-	const whole = foldForSearch(name)
-		.replace(ANY_CONFUSABLE, (letter) =>
-			LATIN_EQUALS.charAt(CONFUSABLES.indexOf(letter)),
-		)
+	// The second pass joins what only differs in case, such as i, I and l.
+	const whole = prototypes(foldForSearch(prototypes(name)))
+		.toUpperCase()
 		.replace(/[\s\p{P}]/gu, "")
 		.replace(/RN/g, "M");
 	// Symbols are ignored, so "Ana ✓" counts as a look-alike of "Ana".
 	return whole.replace(/\p{S}/gu, "") || whole;
 }
 
-const MAX_CACHED = 4096;
-/** Cached, as every card is compared with the same contacts. Bounded, as contacts can keep changing their nicknames. */
-const skeletons = new BoundedMap<string, string>(MAX_CACHED);
-
-function cachedSkeleton(name: string): string {
-	const known = skeletons.get(name);
-	if (known !== undefined) return known;
-	const fresh = skeleton(name);
-	skeletons.set(name, fresh);
-	return fresh;
-}
+// A letter can resemble one letter as written and another as a capital: Greek ν is like v, and Ν like N.
+const skeletonsOf = cached((name) => [
+	skeleton(name),
+	skeleton(foldForSearch(name)),
+]);
 
 /** Finds someone whose name looks like `claimed`. Use it only to warn: identity rests on keys, never on names. */
 export function findNamesake<Named extends { name: string; nickname: string }>(
 	people: readonly Named[],
 	claimed: string,
 ): Named | undefined {
-	const wanted = skeleton(claimed);
+	const wanted = skeletonsOf(claimed);
+	const looksAlike = (name: string): boolean =>
+		skeletonsOf(name).some((form) => wanted.includes(form));
 	return people.find(
-		({ name, nickname }) =>
-			cachedSkeleton(name) === wanted || cachedSkeleton(nickname) === wanted,
+		({ name, nickname }) => looksAlike(name) || looksAlike(nickname),
 	);
 }

@@ -16,6 +16,7 @@ import { followKnownPhones, type KnownPhones } from "./known-phones";
 import { keepLiftedBlocks, type LiftedBlocks } from "./lifted-blocks";
 import { deleteClearedChats } from "./messages/clearing";
 import { eraseFilesInSteps } from "./messages/erasing";
+import { refoldHistory } from "./messages/refolding";
 import { resendMessages } from "./messages/resending";
 import { retryInSteps } from "./messages/retrying";
 import { trackMessageStates } from "./messages/states";
@@ -55,6 +56,7 @@ export function startServices(parts: Omit<Core, "backlog">): Phone {
 	const core = { ...parts, backlog: createBacklog(parts) };
 	maintainMode(core);
 	deleteClearedChats(core);
+	refoldHistory(core);
 	eraseFilesInSteps(core);
 	keepDeadline(core, { table: "quota_uses" });
 	keepAgeCurrent(core);

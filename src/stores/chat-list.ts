@@ -3,7 +3,7 @@ import { notCleared } from "./cleared-chats";
 import { type Conversation, getConversation } from "./conversations";
 import { senderNameOf } from "./members";
 import { type Message, NEWEST_FIRST } from "./messages";
-import { countRows, type Stored, withFlags } from "./rows";
+import { countRows, type Stored, selectValue, withFlags } from "./rows";
 import type { Reader } from "./transaction";
 
 export interface ChatSummary
@@ -63,6 +63,7 @@ export async function listChats(
 	return rows.map(toSummary);
 }
 
+/** By name or draft. */
 export async function searchChats(
 	db: Reader,
 	typed: string,
@@ -70,8 +71,9 @@ export async function searchChats(
 ): Promise<ChatSummary[]> {
 	const wanted = foldForSearch(typed);
 	const named = await db.all<{ id: string; names: string }>(
-		`SELECT c.id, concat_ws(' ', c.title, p.label, p.nickname) AS names
-		FROM conversations c LEFT JOIN contacts p ON p.id = c.id WHERE c.activity IS NOT NULL`,
+		`SELECT c.id, concat_ws(' ', c.title, p.label, p.nickname, d.text) AS names
+		FROM conversations c LEFT JOIN contacts p ON p.id = c.id LEFT JOIN drafts d ON d.conversationId = c.id
+		WHERE c.activity IS NOT NULL`,
 	);
 	const ids = named
 		.filter(({ names }) => foldForSearch(names).includes(wanted))
@@ -84,17 +86,38 @@ export async function searchChats(
 	return rows.map(toSummary);
 }
 
-/** Latest first. */
+/** Changes whenever a chat gets a message or is deleted. */
+export function getChatActivity(db: Reader): Promise<number | null> {
+	return selectValue(db, "SELECT total(activity) FROM conversations");
+}
+
+/** The highest rowid of a message under this one. */
+export function getRowBefore(
+	db: Reader,
+	rowid: number,
+): Promise<number | null> {
+	return selectValue(
+		db,
+		"SELECT max(rowid) FROM messages WHERE rowid < ?",
+		rowid,
+	);
+}
+
+/** Latest first, among the messages in a range of rowids. */
 export async function searchMessages(
 	db: Reader,
 	typed: string,
 	limit: number,
+	firstRow = 0,
+	lastRow = Number.MAX_SAFE_INTEGER,
 ): Promise<FoundMessage[]> {
 	const rows = await db.all<Stored<FoundMessage>>(
 		`SELECT m.id, m.conversationId, m.type, m.body, m.sentOn, ${NAME} AS name, p.avatar,
 			p.verifiedOn IS NOT NULL AS verified
 		FROM messages m CROSS JOIN conversations c ON c.id = m.conversationId LEFT JOIN contacts p ON p.id = c.id
-		WHERE instr(m.folded, nullif(?, '')) > 0 AND ${notCleared("m")} ORDER BY m.rowid DESC LIMIT ?`,
+		WHERE m.rowid BETWEEN ? AND ? AND instr(m.folded, nullif(?, '')) > 0 AND ${notCleared("m")} ORDER BY m.rowid DESC LIMIT ?`,
+		firstRow,
+		lastRow,
 		foldForSearch(typed),
 		limit,
 	);

@@ -85,6 +85,7 @@ export async function getDraft(
 	return row?.text ?? "";
 }
 
+/** A draft in a deleted chat puts that chat back in Chats, where it can be found. */
 export async function setDraft(
 	tx: Transaction,
 	conversationId: string,
@@ -93,4 +94,9 @@ export async function setDraft(
 	if (text === "")
 		await tx.run("DELETE FROM drafts WHERE conversationId = ?", conversationId);
 	else await insertRow(tx, "drafts", { conversationId, text }, "REPLACE");
+	if (text.trim() !== "")
+		await tx.run(
+			`UPDATE conversations SET ${TO_THE_TOP} WHERE id = ? AND activity IS NULL AND id IN (SELECT id FROM contacts)`,
+			conversationId,
+		);
 }

@@ -145,21 +145,28 @@ export async function markReadByThem(
 	);
 }
 
-/** Marks the given messages as read, or all of them. Returns, in order, the sequence numbers of those that the user has now read. */
+/** Marks the oldest unread messages as read, of the given ones or of all. Returns them by sequence number. */
 export async function clearUnread(
 	tx: Transaction,
 	conversationId: string,
+	limit: number,
 	ids?: readonly string[],
-): Promise<number[]> {
-	const chosen = `conversationId = ? AND unread = 1 AND ${notCleared()} ${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""}`;
-	const params = ids ? [conversationId, JSON.stringify(ids)] : [conversationId];
-	const rows = await tx.all<Pick<Message, "sequence" | "type">>(
-		`SELECT sequence, type FROM messages WHERE ${chosen} ORDER BY sequence`,
-		...params,
+): Promise<Pick<Message, "sequence" | "type">[]> {
+	const rows = await tx.all<
+		Pick<Message, "sequence" | "type"> & { rowid: number }
+	>(
+		`SELECT rowid, sequence, type FROM messages WHERE conversationId = ? AND unread = 1 AND ${notCleared()}
+		${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""} ORDER BY position LIMIT ${limit}`,
+		conversationId,
+		...(ids ? [JSON.stringify(ids)] : []),
 	);
 	if (rows.length > 0)
-		await tx.run(`UPDATE messages SET unread = 0 WHERE ${chosen}`, ...params);
-	return rows.flatMap((row) => (row.type === "unknown" ? [] : row.sequence));
+		await tx.run(
+			"UPDATE messages SET unread = ? WHERE rowid IN (SELECT value FROM json_each(?))",
+			0,
+			JSON.stringify(rows.map(({ rowid }) => rowid)),
+		);
+	return rows.sort((a, b) => a.sequence - b.sequence);
 }
 
 /** The sequence numbers of the received messages that were read, among the chat's newest, in order. */

@@ -81,6 +81,17 @@ test("a name that one phone accepts is unchanged on the next", () => {
 test("a copied name is noticed through case, accents and look-alike letters", () => {
 	for (const copy of ["MALIK", "Mаlіk", "Ma1ik.", "Μalík", "rnaIik", "Ｍalik"])
 		expect(namesLookAlike(copy, "Malik")).toBe(true);
+	for (const [copy, name] of [
+		["Ꭺna", "Ana"],
+		["Aոɑ", "Ana"],
+		["Eνa", "Eva"],
+		["ΑΝΑ", "Ana"],
+		["T0m", "Tom"],
+		["Łukasz", "Lukasz"],
+		["ВЕРА", "Вера"],
+		["علی", "علي"],
+	])
+		expect([copy, namesLookAlike(copy, name)]).toEqual([copy, true]);
 	expect(namesLookAlike("Malik 🔒✔️", "Malik")).toBe(true);
 	expect([
 		namesLookAlike("Marek", "Malik"),
