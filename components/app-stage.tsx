@@ -4,10 +4,10 @@ import { Stack } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { type ReactElement, useEffect, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import { SearchNotices } from "@/components/find/search-notices";
 import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
 import { PhotoViewerHost } from "@/components/photo/photo-viewer-host";
+import { SosAndSearchStrips } from "@/components/sos/sos-strips";
 import { ConfirmHost } from "@/components/ui/confirm";
 import { MenuHost } from "@/components/ui/menu";
 import { OverlayScope } from "@/components/ui/overlay-scope";
@@ -68,7 +68,7 @@ function Routes(): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
 	useNoticeTaps();
 	return (
-		<SearchNotices>
+		<SosAndSearchStrips>
 			<Stack screenOptions={{ headerShown: false, animation }}>
 				<Stack.Screen name="(tabs)" />
 				<Stack.Protected guard={mode === "normal"}>
@@ -76,6 +76,6 @@ function Routes(): ReactElement {
 					<Stack.Screen name="public-walkie" />
 				</Stack.Protected>
 			</Stack>
-		</SearchNotices>
+		</SosAndSearchStrips>
 	);
 }

@@ -14,7 +14,12 @@ import { showInvitation } from "@/src/actions/introduction";
 import { markRead, sendText } from "@/src/actions/messages";
 import { shareMoment } from "@/src/actions/moments";
 import { sendPosition } from "@/src/actions/points";
-import { publishClip, publishPost, setAuthorMuted } from "@/src/actions/posts";
+import {
+	endPost,
+	publishClip,
+	publishPost,
+	setAuthorMuted,
+} from "@/src/actions/posts";
 import { savePhoto, saveWritten } from "@/src/actions/profile";
 import { fileReport } from "@/src/actions/reports";
 import { chooseAppearance } from "@/src/actions/settings";
@@ -25,6 +30,7 @@ import { SECOND } from "@/src/lib/durations";
 import { MESH_FILE_LIMIT, PIECE_BYTES } from "@/src/rules/transfers";
 import { selectAttachments } from "@/src/stores/attachments";
 import type { Person } from "@/src/stores/contacts";
+import { listFeed } from "@/src/stores/posts";
 import { listWrittenBy } from "@/src/stores/reports";
 import { addInPerson, befriend, idOf, sighting, wave } from "./people";
 import { pickFile, pickPhoto } from "./picked-files";
@@ -97,6 +103,7 @@ async function sendEverything(
 		place: "North gate",
 		withPosition: true,
 	});
+	await publishPost(phone, { type: "offer", text: `${name} has a charger` });
 	await publishClip(phone, { uri: fileOf(3), durationMs: 1000 });
 	await raiseSos(phone, {
 		status: "stuck",
@@ -109,6 +116,10 @@ async function sendEverything(
 	await sendText(phone, group, "Welcome");
 	await world.run(SETTLING);
 	await joinGroup(to.phone, group);
+	for (const { id } of await phone.storage.transact((db) =>
+		listFeed(db, "offer", 1),
+	))
+		await endPost(phone, id, "resolved");
 	await world.run(SETTLING);
 	await sendAttachment(phone, group, { type: "photo", ...pickPhoto(from) });
 }

@@ -3,16 +3,42 @@ import { router } from "expo-router";
 import Mic from "lucide-react-native/icons/mic";
 import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Feed } from "@/components/help/feed";
 import { RadioBanner } from "@/components/radio-banner";
 import { SosList } from "@/components/sos/sos-list";
 import { Button, IconButton } from "@/components/ui/button";
-import { Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { SectionNote } from "@/components/ui/section";
 import { usePhone } from "@/hooks/usePhone";
+import { useTextScale } from "@/hooks/useRoom";
 import { useWatch } from "@/hooks/useWatch";
-import { SIZE } from "@/theme";
+
+const WIDTH_FOR_LABEL = 310;
+
+function PostButtons(): ReactElement {
+	const roomy = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_LABEL;
+	const write = {
+		icon: PenLine,
+		label: t`Write a post`,
+		onPress: () => router.push("/new-post"),
+	};
+	return (
+		<>
+			<IconButton
+				icon={Mic}
+				variant="secondary"
+				label={t`Public walkie-talkie`}
+				onPress={() => router.push("/public-walkie")}
+			/>
+			{roomy ? (
+				<Button compact style={styles.write} {...write} />
+			) : (
+				<IconButton variant="primary" {...write} />
+			)}
+		</>
+	);
+}
 
 export default function HelpTab(): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
@@ -42,25 +68,11 @@ export default function HelpTab(): ReactElement {
 			title={t`Help`}
 			scroll={false}
 			pinned={<RadioBanner />}
-			footer={
-				<Row>
-					<Button
-						grow
-						icon={PenLine}
-						label={t`Write a post`}
-						onPress={() => router.push("/new-post")}
-					/>
-					<IconButton
-						icon={Mic}
-						variant="secondary"
-						size={SIZE.control}
-						label={t`Public walkie-talkie`}
-						onPress={() => router.push("/public-walkie")}
-					/>
-				</Row>
-			}
+			actions={<PostButtons />}
 		>
 			<Feed />
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({ write: { maxWidth: "52%" } });

@@ -47,8 +47,11 @@ function SearchStrip({
  * or being searched for.
  */
 export function SearchNotices({
+	otherStrips,
 	children,
 }: {
+	/** Further strips to show above every screen. */
+	otherStrips?: ReactElement;
 	children: ReactNode;
 }): ReactElement {
 	const insets = useSafeAreaInsets();
@@ -58,7 +61,7 @@ export function SearchNotices({
 	const stop = useStopSeeker();
 	const searches = useQuery(listRunningSearches) ?? [];
 	const elsewhere = searches.filter(({ id }) => path !== `/find/${id}`);
-	const shown = Boolean(seekers?.length) || elsewhere.length > 0;
+	const shown = Boolean(seekers?.length || otherStrips) || elsewhere.length > 0;
 	return (
 		<View style={[styles.fill, { backgroundColor: usePalette().background }]}>
 			{searches.some(({ liveUntil }) => liveUntil !== null) && <KeepAwake />}
@@ -67,7 +70,7 @@ export function SearchNotices({
 					<ScrollView
 						role="region"
 						aria-label={t({
-							message: "Searches",
+							message: "Searches and SOS",
 							comment: "Searches for a person",
 						})}
 						keyboardShouldPersistTaps="handled"
@@ -83,6 +86,7 @@ export function SearchNotices({
 									onStop={() => stop(seeker)}
 								/>
 							))}
+							{otherStrips}
 							{elsewhere.map((search) => (
 								<SearchStrip key={search.id} search={search} />
 							))}

@@ -1,15 +1,16 @@
 import { t } from "@lingui/core/macro";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import { type ReactElement, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { SosList } from "@/components/sos/sos-list";
 import { ChoicePills } from "@/components/ui/choice";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Column } from "@/components/ui/layout";
-import { SectionLabel } from "@/components/ui/section";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { usePaging } from "@/hooks/usePaging";
 import { type PostType, WRITTEN_TYPES } from "@/src/rules/posts";
 import { listFeed } from "@/src/stores/posts";
+import { SPACE } from "@/theme";
 import { PostCard } from "./post-card";
 import { optionsFor } from "./post-types";
 
@@ -19,21 +20,26 @@ export function Feed(): ReactElement {
 	const posts = useFocusedQuery(listFeed, filter, limit);
 	const heading = (
 		<Column key="heading">
-			<SectionLabel>{t`Posts nearby`}</SectionLabel>
 			{(filter !== "all" || posts?.length !== 0) && (
-				<ChoicePills<PostType | "all">
-					label={t({ message: "Show", context: "filter of posts" })}
-					perRow={3}
-					options={[
-						{
-							value: "all",
-							label: t({ message: "All", comment: "All posts" }),
-						},
-						...optionsFor([...WRITTEN_TYPES, "walkie"]),
-					]}
-					value={filter}
-					onChange={setFilter}
-				/>
+				<ScrollView
+					horizontal
+					showsHorizontalScrollIndicator={false}
+					style={styles.filters}
+					contentContainerStyle={styles.pills}
+				>
+					<ChoicePills<PostType | "all">
+						label={t({ message: "Show", context: "filter of posts" })}
+						options={[
+							{
+								value: "all",
+								label: t({ message: "All", comment: "All posts" }),
+							},
+							...optionsFor([...WRITTEN_TYPES, "walkie"]),
+						]}
+						value={filter}
+						onChange={setFilter}
+					/>
+				</ScrollView>
 			)}
 			{posts?.length === 0 && (
 				<EmptyState
@@ -54,3 +60,9 @@ export function Feed(): ReactElement {
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	// Out to the screen's edges, where a pill that is cut off shows that the line scrolls.
+	filters: { flexGrow: 0, marginHorizontal: -SPACE.lg },
+	pills: { flexGrow: 1, paddingHorizontal: SPACE.lg },
+});

@@ -1,19 +1,34 @@
 import { t } from "@lingui/core/macro";
+import Check from "lucide-react-native/icons/check";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactElement } from "react";
+import { openGuidance } from "@/components/guidance/open-guidance";
 import { AudioPlayer } from "@/components/media/audio-player";
+import { AnswerButton } from "@/components/posts/answer-button";
 import { AuthorLine } from "@/components/posts/author-line";
-import { PublicLabel } from "@/components/posts/public-label";
-import { StatementBody } from "@/components/posts/statement-body";
+import { PublicMark } from "@/components/posts/public-label";
+import {
+	StatementCard,
+	WhereRow,
+	WordsAndPlace,
+} from "@/components/posts/statement-body";
 import { Badge } from "@/components/ui/badge";
-import { Card } from "@/components/ui/card";
-import { Column } from "@/components/ui/layout";
+import { Button } from "@/components/ui/button";
+import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
+import { useTimeSince } from "@/hooks/useLifetime";
+import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
-import { hidePost } from "@/src/actions/posts";
+import { endPost, followPost, hidePost } from "@/src/actions/posts";
+import { startOf } from "@/src/rules/text";
 import type { Post } from "@/src/stores/posts";
 import { getTransfer } from "@/src/stores/transfers";
+import { formatAgo } from "@/src/text/format";
+import { pointTitle } from "@/src/text/guidance";
+import { isolated } from "@/src/text/people";
 import { POST_TYPES } from "./post-types";
 
 function PublicClip({
@@ -48,29 +63,109 @@ function PublicClip({
 	);
 }
 
+function ResolveButton({ post }: { post: Post }): ReactElement {
+	const ending = useAction(endPost);
+
+	async function resolve(): Promise<void> {
+		const agreed = await askToConfirm({
+			title: t`Mark “${{ words: isolated(startOf(post.text, 30)) }}” as resolved?`,
+			message: t`Phones that hear of it show it as resolved, and stop passing it on.`,
+			action: t`Mark as resolved`,
+		});
+		if (agreed) await ending.run(post.id, "resolved");
+	}
+
+	return (
+		<Button
+			compact
+			variant="secondary"
+			label={t({
+				message: "Resolve",
+				comment: "Verb: say that a post's need is met",
+			})}
+			busy={ending.busy}
+			onPress={resolve}
+		/>
+	);
+}
+
+/** It uses no GPS until guidance is opened. */
+function PostBody({
+	post: { id, text, place, hasPoint, atPlace },
+}: {
+	post: Post;
+}): ReactElement {
+	const phone = usePhone();
+	const guide = hasPoint && (
+		<Button
+			compact
+			variant="secondary"
+			label={t`Guide me there`}
+			onPress={() => {
+				phone.call(followPost, id);
+				openGuidance("post", id);
+			}}
+		/>
+	);
+	return (
+		<>
+			<WordsAndPlace text={text} place={place}>
+				{atPlace && guide}
+			</WordsAndPlace>
+			{guide && !atPlace && (
+				<WhereRow
+					icon={LocateFixed}
+					text={pointTitle({ kind: "post", name: null })}
+				>
+					{guide}
+				</WhereRow>
+			)}
+		</>
+	);
+}
+
 export function PostCard({ post }: { post: Post }): ReactElement {
-	const { id, type, mine, transferId } = post;
+	const { id, type, mine, resolved, transferId } = post;
 	const hiding = useAction(hidePost);
+	const ending = useAction(endPost);
+	const ago = formatAgo(useTimeSince(post.writtenAt));
 	const hide = mine
 		? {
-				label: t`Remove from this phone`,
-				detail: t`Phones that already have it keep it and pass it on.`,
+				label: t`Withdraw this post`,
+				detail: t`Phones that hear of it delete it.`,
+				onPress: () => ending.run(id, "withdrawn"),
 			}
-		: { label: t`Hide this post` };
+		: { label: t`Hide this post`, onPress: () => hiding.run(id) };
 	return (
-		<Card testID="post">
+		<StatementCard testID="post">
 			<AuthorLine
 				statement={post}
 				evidence={{ id, type, heading: type }}
-				hide={{ ...hide, onPress: () => hiding.run(id) }}
-			/>
+				hide={hide}
+			>
+				{!resolved && !mine && <AnswerButton statement={post} postId={id} />}
+				{!resolved && mine && !transferId && <ResolveButton post={post} />}
+			</AuthorLine>
 			{transferId ? (
 				<PublicClip post={post} fileId={transferId} />
 			) : (
-				<Badge {...POST_TYPES[type]()} />
+				<PostBody post={post} />
 			)}
-			<StatementBody statement={post} source="post" />
-			<PublicLabel />
+			<Row wrap>
+				{resolved ? (
+					<Badge
+						tone="verified"
+						icon={Check}
+						label={t({ message: "Resolved", comment: "Of a post" })}
+					/>
+				) : (
+					<Badge {...POST_TYPES[type]()} />
+				)}
+				<PublicMark />
+				<Text variant="caption" ink="muted">
+					{ago}
+				</Text>
+			</Row>
 			{mine && (
 				<Text variant="caption" ink="muted">
 					{post.handedOver
@@ -78,6 +173,6 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 						: t`Waiting for a phone in range.`}
 				</Text>
 			)}
-		</Card>
+		</StatementCard>
 	);
 }

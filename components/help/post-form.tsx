@@ -20,6 +20,7 @@ export function PostForm(): ReactElement {
 	const [where, setWhere] = useState<Where>({
 		place: null,
 		withPosition: false,
+		atPlace: false,
 	});
 	const { run, busy, problem, clearProblem } = useAction(publishPost, {
 		inline: true,
@@ -78,6 +79,7 @@ export function PostForm(): ReactElement {
 					clearProblem();
 				}}
 				disabled={busy}
+				positionDetail={t`Taken once, when you send.`}
 			/>
 			<PublicReach />
 		</Screen>

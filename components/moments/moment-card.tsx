@@ -25,8 +25,9 @@ function Recipients({ momentId }: { momentId: string }): ReactElement {
 	const recipients = (useQuery(listRecipients, momentId) ?? []).map(
 		(recipient) => {
 			const name = isolated(recipient.name ?? t`a removed contact`);
-			return recipient.delivered
-				? t`${name} (delivered)`
+			if (recipient.delivered) return t`${name} (delivered)`;
+			return recipient.givenUp
+				? t`${name} (chat ended, not delivered)`
 				: t`${name} (waiting)`;
 		},
 	);

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
+import Reply from "lucide-react-native/icons/reply";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { PersonCard } from "@/components/people/person-card";
@@ -70,6 +71,12 @@ export function WaveCard({
 			name={person.name}
 			detail={known ? t`Your contact · ${time}` : t`Someone new · ${time}`}
 		>
+			{wave.quote !== null && (
+				<NoticeStrip
+					icon={Reply}
+					text={t`Answers your post “${{ words: isolated(wave.quote) }}”`}
+				/>
+			)}
 			{namesake && (
 				<NoticeStrip
 					tone="caution"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
-import { Column, Row } from "@/components/ui/layout";
+import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import type { Person } from "@/src/stores/contacts";
 import { isolated } from "@/src/text/people";
@@ -8,8 +9,8 @@ import { isolated } from "@/src/text/people";
 interface BylineProps {
 	author: Omit<Person, "id">;
 	badge: ReactNode;
-	note: string;
-	/** A button at the end of the row. */
+	note?: string;
+	/** Buttons at the end of the row. */
 	children: ReactNode;
 }
 
@@ -21,20 +22,24 @@ export function Byline({
 	children,
 }: BylineProps): ReactElement {
 	return (
-		<Row gap="md">
+		<Row>
 			<Avatar avatar={author.avatar} size={40} />
-			<Column grow gap="xs">
+			<View style={styles.words}>
 				<Text variant="strong" numberOfLines={2}>
 					{isolated(author.name)}
 				</Text>
 				<Row wrap>
 					{badge}
-					<Text variant="caption" ink="muted">
-						{note}
-					</Text>
+					{note ? (
+						<Text variant="caption" ink="muted">
+							{note}
+						</Text>
+					) : null}
 				</Row>
-			</Column>
+			</View>
 			{children}
 		</Row>
 	);
 }
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -9,10 +9,14 @@ import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { isolated } from "@/src/text/people";
 
-/**
- * The warning on everything public. Forms put it beside their button, where it
- * cannot be scrolled past.
- */
+/** The mark on everything public. */
+export function PublicMark(): ReactElement {
+	return (
+		<Text variant="caption" ink="caution">{t`Signed, not encrypted`}</Text>
+	);
+}
+
+/** The warning before making something public. Forms put it beside their button, where it cannot be scrolled past. */
 export function PublicLabel(): ReactElement {
 	return (
 		<Row>
@@ -30,7 +34,7 @@ export function PublicReach(): ReactElement {
 	const { nickname } = useWatch(usePhone().me);
 	return (
 		<SectionNote>
-			{t`It passes from phone to phone for 72 hours under your nickname, ${{ nickname: isolated(nickname) }}, and copies can't be called back. Everything you make public can be linked together, and people who know you can tell that it's yours.`}
+			{t`It passes from phone to phone for 72 hours under your nickname, ${{ nickname: isolated(nickname) }}. You can withdraw it, but anyone may have kept a copy. Everything you make public can be linked together, and people who know you can tell that it's yours.`}
 		</SectionNote>
 	);
 }

@@ -1,58 +1,72 @@
 import { t } from "@lingui/core/macro";
+import type { LucideIcon } from "lucide-react-native";
 import MapPin from "lucide-react-native/icons/map-pin";
-import Navigation from "lucide-react-native/icons/navigation";
-import type { ReactElement } from "react";
-import { openGuidance } from "@/components/guidance/open-guidance";
-import { Button } from "@/components/ui/button";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { UserText } from "@/components/ui/text";
 import { withFewBreaks } from "@/src/rules/posts";
-import type { PointSource } from "@/src/stores/points";
 import type { Statement } from "@/src/stores/posts";
+import { SPACE } from "@/theme";
 
+/** A tighter card for a post or an SOS, so that several fit a small screen. */
+export function StatementCard(
+	props: ComponentProps<typeof Card>,
+): ReactElement {
+	return <Card style={styles.card} {...props} />;
+}
+
+/** Names a place or a position. `children` is a button beside it. */
+export function WhereRow({
+	icon,
+	label,
+	text,
+	children,
+}: {
+	icon: LucideIcon;
+	/** What screen readers say for the icon. */
+	label?: string;
+	text: string;
+	children?: ReactNode;
+}): ReactElement {
+	return (
+		<Row wrap>
+			<Row grow style={styles.where}>
+				<Icon icon={icon} size={18} label={label} />
+				<Column grow>
+					<UserText variant="detail">{text}</UserText>
+				</Column>
+			</Row>
+			{children}
+		</Row>
+	);
+}
+
+/** `children` is a button beside the meeting point. */
 export function WordsAndPlace({
 	text,
 	place,
-}: Pick<Statement, "text" | "place">): ReactElement {
+	children,
+}: Pick<Statement, "text" | "place"> & { children?: ReactNode }): ReactElement {
 	return (
 		<>
 			{text !== "" && <UserText selectable>{withFewBreaks(text)}</UserText>}
 			{place !== "" && (
-				<Row>
-					<Icon icon={MapPin} size={18} label={t`Meeting point`} />
-					<Column grow>
-						<UserText variant="detail">{withFewBreaks(place, 0)}</UserText>
-					</Column>
-				</Row>
+				<WhereRow
+					icon={MapPin}
+					label={t`Meeting point`}
+					text={withFewBreaks(place, 0)}
+				>
+					{children}
+				</WhereRow>
 			)}
 		</>
 	);
 }
 
-/**
- * The text, place and guidance button of a post or an SOS. It uses no GPS until
- * guidance is opened.
- */
-export function StatementBody({
-	statement,
-	source,
-}: {
-	statement: Statement;
-	source: PointSource;
-}): ReactElement {
-	return (
-		<>
-			<WordsAndPlace text={statement.text} place={statement.place} />
-			{statement.hasPoint && (
-				<Button
-					compact
-					variant="secondary"
-					icon={Navigation}
-					label={t`Guide me there`}
-					onPress={() => openGuidance(source, statement.id)}
-				/>
-			)}
-		</>
-	);
-}
+const styles = StyleSheet.create({
+	card: { paddingHorizontal: 14, paddingVertical: 10, gap: SPACE.xs },
+	where: { flexBasis: "45%" },
+});

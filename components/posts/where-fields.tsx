@@ -12,15 +12,20 @@ export interface Where {
 	/** Null while the meeting point is switched off. */
 	place: string | null;
 	withPosition: boolean;
+	/** The user is standing at the meeting point. Leave it out, and they are not asked. */
+	atPlace?: boolean;
 }
 
 export function WhereFields({
 	where,
 	onChange,
 	disabled,
+	positionDetail,
 }: {
 	where: Where;
 	disabled: boolean;
+	/** Says when the position is taken. */
+	positionDetail: string;
 	onChange: Dispatch<SetStateAction<Where>>;
 }): ReactElement {
 	const location = usePermission("location");
@@ -33,10 +38,13 @@ export function WhereFields({
 					disabled={disabled}
 					icon={LocateFixed}
 					title={t`Add my position`}
-					detail={t`Taken once, when you send.`}
+					detail={positionDetail}
 					value={where.withPosition}
 					onChange={async (on) =>
-						change({ withPosition: on && (await location.ask()) })
+						change({
+							withPosition: on && (await location.ask()),
+							atPlace: where.atPlace && on,
+						})
 					}
 				/>
 				<SwitchRow
@@ -57,6 +65,19 @@ export function WhereFields({
 					onChangeText={(place) => change({ place })}
 				/>
 			)}
+			{where.place !== null &&
+				where.withPosition &&
+				where.atPlace !== undefined && (
+					<Section>
+						<SwitchRow
+							disabled={disabled}
+							title={t`I'm at the meeting point now`}
+							detail={t`Only then can people be guided to it.`}
+							value={where.atPlace}
+							onChange={(atPlace) => change({ atPlace })}
+						/>
+					</Section>
+				)}
 		</>
 	);
 }

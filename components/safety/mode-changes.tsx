@@ -47,13 +47,13 @@ export function ModeChanges({ to }: { to: Mode }): ReactElement {
 			<ListRow
 				icon={MegaphoneOff}
 				title={t`No public posts`}
-				detail={t`Posts on this phone are deleted. Your SOS goes only to verified contacts.`}
+				detail={t`Posts on this phone are deleted, and yours are withdrawn. Your SOS goes only to verified contacts.`}
 			/>
 			{sos?.audience === "everyone" && isEmergency(sos.status) && (
 				<ListRow
 					icon={Siren}
-					title={t`Your public SOS is withdrawn first`}
-					detail={t`That needs a phone in range now. Otherwise strangers may see it for up to 72 hours.`}
+					title={t`Your public SOS is withdrawn`}
+					detail={t`Strangers see it until that news reaches their phones.`}
 				/>
 			)}
 			<ListRow

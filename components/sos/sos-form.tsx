@@ -13,13 +13,12 @@ import { goBack } from "@/components/ui/screen-header";
 import { SectionLabel } from "@/components/ui/section";
 import { Submit } from "@/components/ui/submit";
 import { TextField } from "@/components/ui/text-field";
-import { showToast } from "@/contexts/toast";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
-import { addPositionToSos, raiseSos } from "@/src/actions/sos";
+import { raiseSos } from "@/src/actions/sos";
 import { recognises } from "@/src/api/people";
 import {
 	EMERGENCIES,
@@ -57,6 +56,13 @@ const NEW_SOS = {
 	hasPoint: false,
 } as const;
 
+function describePosition(sentBefore: boolean, wanted: boolean): string {
+	if (!sentBefore) return t`Taken once, as soon as GPS finds it.`;
+	return wanted
+		? t`Your last position is sent again, until GPS finds a new one.`
+		: t`Your last position will be removed from their phones.`;
+}
+
 export function SosForm({
 	last,
 }: {
@@ -79,7 +85,6 @@ export function SosForm({
 	const { run, busy, problem, clearProblem } = useAction(raiseSos, {
 		inline: true,
 	});
-	const locating = useAction(addPositionToSos);
 	const allowLeaving = useDiscardGuard(
 		text.trim() !== start.text || (where.place ?? "") !== start.place,
 	);
@@ -100,13 +105,9 @@ export function SosForm({
 	}
 
 	async function send(): Promise<void> {
-		const sent = await run({ status, audience, text, place: where.place });
-		if (!sent.ok) return;
+		if (!(await run({ status, audience, text, ...where })).ok) return;
 		allowLeaving();
 		goBack();
-		if (!where.withPosition) return;
-		showToast(t`Your position follows as soon as it's found.`);
-		await locating.run(sent.value);
 	}
 
 	return (
@@ -167,6 +168,7 @@ export function SosForm({
 					clearProblem();
 				}}
 				disabled={busy}
+				positionDetail={describePosition(start.hasPoint, where.withPosition)}
 			/>
 			<TextField
 				multiline

@@ -1,17 +1,24 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useState } from "react";
+import { AnswerButton } from "@/components/posts/answer-button";
 import { AuthorLine } from "@/components/posts/author-line";
-import { PublicLabel } from "@/components/posts/public-label";
-import { StatementBody } from "@/components/posts/statement-body";
+import { PublicMark } from "@/components/posts/public-label";
+import {
+	StatementCard,
+	WordsAndPlace,
+} from "@/components/posts/statement-body";
 import { Button } from "@/components/ui/button";
-import { Card, CardList } from "@/components/ui/card";
+import { CardList } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { useTimeSince } from "@/hooks/useLifetime";
 import { hideSos } from "@/src/actions/sos";
 import { listSos, type Sos } from "@/src/stores/sos";
+import { formatAgo } from "@/src/text/format";
 import { OwnSosCard } from "./own-sos-card";
-import { StatusLine, toneOf } from "./status-line";
+import { SosButtons, useSosActions } from "./sos-actions";
+import { PositionAge, StatusLine, toneOf } from "./status-line";
 
 const FIRST_PAGE = 3;
 const PAGE = 20;
@@ -20,10 +27,12 @@ const SCREENFUL = 5;
 function SosCard({ sos }: { sos: Sos }): ReactElement {
 	const { id, revision, status } = sos;
 	const hiding = useAction(hideSos);
+	const actions = useSosActions(sos);
 	return (
-		<Card testID="sos" tone={toneOf(status)}>
+		<StatementCard testID="sos" tone={toneOf(status)}>
 			<AuthorLine
 				statement={sos}
+				ago={formatAgo(useTimeSince(sos.writtenAt))}
 				evidence={{
 					id: `${id}/${revision}`,
 					type: "sos",
@@ -39,15 +48,21 @@ function SosCard({ sos }: { sos: Sos }): ReactElement {
 			{status === "withdrawn" && (
 				<Text variant="detail">{t`They may still need help. Ask them.`}</Text>
 			)}
-			<StatementBody statement={sos} source="sos" />
+			<WordsAndPlace text={sos.text} place={sos.place} />
+			{sos.hasPoint && <PositionAge takenAt={sos.pointTakenAt} />}
+			{status !== "safe" && (
+				<SosButtons actions={actions}>
+					{sos.verifiedName === null && <AnswerButton statement={sos} />}
+				</SosButtons>
+			)}
 			{sos.audience === "everyone" ? (
-				<PublicLabel />
+				<PublicMark />
 			) : (
 				<Text variant="caption" ink="muted">
 					{t`Sent privately to their verified contacts.`}
 				</Text>
 			)}
-		</Card>
+		</StatementCard>
 	);
 }
 
@@ -57,7 +72,7 @@ interface SosListProps {
 	onEndReached?(): void;
 }
 
-/** Lists the user's own SOS and every contact's. Strangers' are shown a page at a time. */
+/** Lists other people's SOS, then the user's own. Strangers' are shown a page at a time. */
 export function SosList({
 	below = [],
 	onEndReached,
@@ -81,11 +96,14 @@ export function SosList({
 	);
 	return (
 		<CardList
-			data={cards.concat(folded.size > 0 ? more : [], below)}
+			data={cards.concat(
+				folded.size > 0 ? more : [],
+				<OwnSosCard key="own" />,
+				below,
+			)}
 			renderItem={({ item }) => item}
 			onEndReached={onEndReached}
 			initialNumToRender={SCREENFUL}
-			ListHeaderComponent={OwnSosCard}
 		/>
 	);
 }

@@ -6,7 +6,10 @@ import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
+import { useTimeSince } from "@/hooks/useLifetime";
+import { POINT_OLD_AFTER } from "@/src/rules/guidance";
 import { isEmergency, type SosStatus } from "@/src/rules/sos";
+import { formatAgo } from "@/src/text/format";
 import { sosHeading, sosStatusText } from "@/src/text/help";
 
 export function toneOf(status: SosStatus): "danger" | "verified" | undefined {
@@ -28,6 +31,15 @@ export function StatusLine({ status }: { status: SosStatus }): ReactElement {
 				</Text>
 			</Column>
 		</Row>
+	);
+}
+
+export function PositionAge({ takenAt }: { takenAt: number }): ReactElement {
+	const age = useTimeSince(takenAt);
+	return (
+		<Text variant="detail" ink={age < POINT_OLD_AFTER ? "text" : "caution"}>
+			{t`Position taken ${{ ago: formatAgo(age) }}.`}
+		</Text>
 	);
 }
 

@@ -1,6 +1,6 @@
 import { choose } from "../chat/steps";
 import { expect, test } from "../support";
-import { button, tab, tap } from "../support/steps";
+import { button, heading, tab, tap } from "../support/steps";
 
 test("an SOS is raised, narrowed and ended, and a protected phone has only the private kind", async ({
 	demo,
@@ -11,6 +11,7 @@ test("an SOS is raised, narrowed and ended, and a protected phone has only the p
 	await demo.start("family");
 	for (const phone of [b, c]) await tab(phone, "Help").click();
 	await b.setPermission("location", "granted");
+	await b.set({ gps: false });
 	await a.setPocketed(true);
 
 	await tap(b, "Raise an SOS");
@@ -20,22 +21,49 @@ test("an SOS is raised, narrowed and ended, and a protected phone has only the p
 	await b.getByRole("radio", { name: "I'm lost or trapped" }).click();
 	await b.getByRole("switch", { name: "Add my position" }).click();
 	await tap(b, "Send SOS");
+	await expect(b.getByTestId("own-sos")).toContainText("No position sent yet");
+	await b.shoot("sos-locating");
+	await b.set({ gps: true });
 	await expect(b.getByTestId("own-sos")).toContainText(
-		/with your position. Reached 1 of 1.*not an emergency service/,
+		/Reached 1 of 1.*Position taken just now.*not an emergency service/,
 	);
 	await expect(button(b, "Write a post")).toHaveCount(0);
 	await b.shoot("sos-protected");
 	await b.expectAccessible();
 	await expect(a.notices).toHaveText([/SOS from .Ben/]);
 	await a.setPocketed(false);
-	await tab(a, "Help, 1 SOS").click();
+	await tab(a, "Contacts").click();
+	const strip = a.getByTestId("sos-strip");
+	await expect(strip).toContainText(
+		/SOS from .Ben.: I'm lost or trapped.*MessageFindGuide me there/,
+	);
+	await a.shoot("sos-strip");
+	await strip.getByRole("button", { name: "Message" }).click();
+	await expect(
+		a
+			.getByRole("main")
+			.getByText(/^SOS from .Ben/)
+			.filter({ visible: true }),
+	).toBeVisible();
+	await a.shoot("sos-chat");
+	await a.expectAccessible();
+	await strip.getByRole("button", { name: /^SOS from/ }).click();
+	await expect(tab(a, "Help, 1 SOS")).toBeVisible();
 	await expect(a.getByTestId("sos")).toContainText(
-		/Verified.*lost or trapped.*Guide me there/,
+		/Verified.*lost or trapped.*MessageFindGuide me there/,
 	);
 	await expect(c.getByTestId("sos")).toHaveCount(0);
 	await a.shoot("sos-received");
+	await tap(a, "Guide me there");
+	await heading(a, "Ben").waitFor();
+	await a.shoot("sos-guidance");
 	await tap(b, "I'm safe");
 	await choose(b, "Mark me safe");
+	await expect(a.getByText(/^.Ben. is safe$/)).toBeVisible();
+	await expect(strip).toHaveCount(0);
+	await a.shoot("sos-safe");
+	await b.shoot("sos-ended");
+	await tap(a, "Back");
 	await expect(a.getByTestId("sos")).toContainText("I'm safe");
 	await expect(button(a, "Guide me there")).toHaveCount(0);
 

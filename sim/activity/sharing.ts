@@ -2,6 +2,8 @@ import { pickFile, pickPhoto } from "@/sim/picked-files";
 import { requestPhoto, setCardHidden } from "@/src/actions/cards";
 import { removeMoment, shareMoment } from "@/src/actions/moments";
 import {
+	endPost,
+	followPost,
 	hidePost,
 	publishClip,
 	publishPost,
@@ -15,19 +17,13 @@ import {
 	setSociable,
 } from "@/src/actions/profile";
 import { setListed, switchMode } from "@/src/actions/settings";
-import {
-	addPositionToSos,
-	hideSos,
-	markSafe,
-	raiseSos,
-} from "@/src/actions/sos";
+import { followSos, hideSos, markSafe, raiseSos } from "@/src/actions/sos";
 import { freeStorage } from "@/src/actions/storage";
-import { MINUTE } from "@/src/lib/durations";
-import { WRITTEN_TYPES } from "@/src/rules/posts";
+import { POST_ENDINGS, WRITTEN_TYPES } from "@/src/rules/posts";
 import { WRITTEN_FIELDS } from "@/src/rules/profile";
 import { EMERGENCIES, SOS_AUDIENCES } from "@/src/rules/sos";
 import { listMoments } from "@/src/stores/moments";
-import { listFeed, type Post } from "@/src/stores/posts";
+import { listFeed, listPostsBy, type Post } from "@/src/stores/posts";
 import { listMutedAuthors } from "@/src/stores/public-area";
 import { listSos } from "@/src/stores/sos";
 import { aContact } from "./meeting";
@@ -65,6 +61,17 @@ export const SHARING: Deeds = {
 				durationMs: 2000,
 			}),
 	],
+	endPost: [
+		2,
+		async ({ phone, find, oneOf }) => {
+			const { id } = await find((db) => listPostsBy(db, phone.me.get().id));
+			await endPost(phone, id, oneOf(POST_ENDINGS));
+		},
+	],
+	followPost: [
+		1,
+		async (turn) => followPost(turn.phone, (await aPost(turn)).id),
+	],
 	hidePost: [1, async (turn) => hidePost(turn.phone, (await aPost(turn)).id)],
 	muteAuthor: [
 		1,
@@ -80,15 +87,17 @@ export const SHARING: Deeds = {
 	],
 	sos: [
 		1,
-		async ({ phone, words, oneOf }) =>
-			addPositionToSos(
-				phone,
-				await raiseSos(phone, {
-					status: oneOf(EMERGENCIES),
-					audience: oneOf(SOS_AUDIENCES),
-					text: words,
-				}),
-			),
+		({ phone, words, oneOf }) =>
+			raiseSos(phone, {
+				status: oneOf(EMERGENCIES),
+				audience: oneOf(SOS_AUDIENCES),
+				text: words,
+				withPosition: oneOf([true, false]),
+			}),
+	],
+	followSos: [
+		1,
+		async ({ phone, find }) => followSos(phone, (await find(listSos)).id),
 	],
 	safe: [3, ({ phone }) => markSafe(phone)],
 	hideSos: [
@@ -131,17 +140,7 @@ export const SHARING: Deeds = {
 		1,
 		({ phone, oneOf }) => setCardHidden(phone, oneOf(phone.nearby.get()), true),
 	],
-	// It waits a few seconds for a neighbour to take the withdrawal of a public SOS.
-	protect: [
-		1,
-		async ({ phone, world, actor }) => {
-			const switching = switchMode(phone, "protected");
-			switching.catch(() => {});
-			await world.run(MINUTE);
-			if (actor.device.running() && phone.settings.get().mode === "protected")
-				await switching;
-		},
-	],
+	protect: [1, ({ phone }) => switchMode(phone, "protected")],
 	beSociable: [
 		8,
 		async ({ phone }) => {

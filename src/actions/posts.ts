@@ -3,13 +3,14 @@ import { sizeRefusal, WALKIE_LIMIT } from "@/src/rules/attachments";
 import {
 	capsFor,
 	POST_LIMIT,
+	type PostEnding,
 	requirePlace,
 	type WrittenType,
 } from "@/src/rules/posts";
 import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
-import { sendOwnPost } from "@/src/services/own-posts";
+import { endOwnPost, sendOwnPost } from "@/src/services/own-posts";
 import { takeFix } from "@/src/services/position";
 import {
 	erasePosts,
@@ -19,7 +20,6 @@ import {
 	postRef,
 	requirePublicArea,
 } from "@/src/services/posts";
-import { isTrusted, sosNoticeId } from "@/src/services/sos/others";
 import { importOwnFile } from "@/src/services/transfers/sending";
 import type { Person } from "@/src/stores/contacts";
 import {
@@ -27,6 +27,7 @@ import {
 	insertPost,
 	listOverAuthorCap,
 	listPostsBy,
+	markPostFollowed,
 	type PostContent,
 } from "@/src/stores/posts";
 import { rememberPermanently, saveAuthorMuted } from "@/src/stores/public-area";
@@ -40,6 +41,8 @@ interface PostDraft {
 	/** A meeting point's name. */
 	place?: string | null;
 	withPosition?: boolean;
+	/** The user is standing at the meeting point. */
+	atPlace?: boolean;
 }
 
 async function publish(
@@ -59,7 +62,7 @@ async function publish(
 	});
 	const displaced = await listOverAuthorCap(tx, authorId, content.type);
 	// A new clip replaces the oldest. An old written post may still matter, so the author chooses which to remove.
-	if (displaced.length > 0 && content.type !== "walkie")
+	if (displaced.some(({ resolved }) => !resolved) && content.type !== "walkie")
 		throw new Refusal("tooManyPosts", {
 			limit: capsFor(content.type).perAuthor,
 		});
@@ -70,7 +73,7 @@ async function publish(
 /** GPS can be slow, so `stillWanted` is asked afterwards, in case the user has left the form. */
 export async function publishPost(
 	phone: Phone,
-	{ type, text, place = null, withPosition }: PostDraft,
+	{ type, text, place = null, withPosition, atPlace }: PostDraft,
 	stillWanted = (): boolean => true,
 ): Promise<void> {
 	requirePublicArea(phone);
@@ -80,6 +83,7 @@ export async function publishPost(
 		text: requireText(text, POST_LIMIT),
 		place: requirePlace(place),
 		point: withPosition ? encodePoint(await takeFix(phone)) : null,
+		atPlace: Boolean(atPlace && place && withPosition),
 	};
 	if (!stillWanted()) throw new Refusal("postAbandoned");
 	await phone.storage.transact((tx) => publish(phone, tx, content));
@@ -105,7 +109,25 @@ export async function publishClip(
 	});
 }
 
-/** Hides a post permanently on this phone. If it is the user's own, this phone also stops sending it. */
+/** Marks one of the user's posts as resolved, or withdraws it. Either spreads as the post did. */
+export function endPost(
+	phone: Phone,
+	id: string,
+	ending: PostEnding,
+): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const post = await getPost(tx, id);
+		if (post?.mine && !(post.resolved && ending === "resolved"))
+			await endOwnPost(phone, tx, post, ending);
+	});
+}
+
+/** Call when the user asks to be guided to a post, so that they hear of its end with the phone in a pocket. */
+export function followPost(phone: Phone, id: string): void {
+	phone.storage.background("follow post", (tx) => markPostFollowed(tx, id));
+}
+
+/** Hides a post permanently on this phone. */
 export function hidePost(phone: Phone, id: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		const post = await getPost(tx, id);
@@ -124,7 +146,5 @@ export function setAuthorMuted(
 		await saveAuthorMuted(tx, author, muted);
 		for (const { id } of await listPostsBy(tx, author.id))
 			withdrawNotice(phone, tx, postRef(id));
-		if (!(await isTrusted(phone, tx, author.id)))
-			withdrawNotice(phone, tx, sosNoticeId(author.id));
 	});
 }

@@ -1,7 +1,6 @@
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
 import type { Phone } from "@/src/services";
 import { applyModeChange } from "@/src/services/mode";
-import { takeSosOutOfPublic } from "@/src/services/sos/own";
 import { requireNormalMode } from "@/src/services/standing";
 import type { Mode, Settings } from "@/src/stores/settings";
 import { Refusal } from "@/src/text/refusal";
@@ -13,7 +12,6 @@ export async function switchMode(phone: Phone, mode: Mode): Promise<void> {
 		return phone.settings.update({ modeSetByAge: !mayChoose });
 	if (mode === "normal" && !mayChoose)
 		throw new Refusal("tooYoungForNormalMode", { age: NORMAL_MODE_AGE });
-	if (mode === "protected") await takeSosOutOfPublic(phone);
 	await phone.settings.update({
 		mode,
 		modeSetByAge: false,

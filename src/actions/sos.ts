@@ -1,18 +1,23 @@
-import { encodePoint } from "@/src/protocol/point";
 import { requirePlace } from "@/src/rules/posts";
 import {
 	type Emergency,
 	isEmergency,
+	NO_DETAILS,
 	SOS_NOTE_LIMIT,
 	type SosAudience,
 } from "@/src/rules/sos";
 import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
-import { takeFix } from "@/src/services/position";
-import { eraseSos } from "@/src/services/sos/others";
-import { NO_DETAILS, publishSos } from "@/src/services/sos/own";
+import { withdrawNotice } from "@/src/services/notices";
+import { sosNoticeId } from "@/src/services/sos/others";
+import {
+	keptPosition,
+	mayBeWithStrangers,
+	publishSos,
+} from "@/src/services/sos/own";
 import { getOwnSos } from "@/src/stores/own-sos";
 import { rememberPermanently } from "@/src/stores/public-area";
+import { updateSos } from "@/src/stores/sos";
 
 interface SosDraft {
 	status: Emergency;
@@ -20,34 +25,25 @@ interface SosDraft {
 	text?: string;
 	/** A meeting point's name. */
 	place?: string | null;
+	/** A fresh position follows when GPS gives one, and the last one stays until then. False removes it. */
+	withPosition?: boolean;
 }
 
 /** Raises an SOS or replaces its status, without waiting for GPS. Resolves with its revision. */
 export function raiseSos(
 	phone: Phone,
-	{ status, audience, text = "", place = null }: SosDraft,
+	{ status, audience, text = "", place = null, withPosition = false }: SosDraft,
 ): Promise<number> {
-	return phone.storage.transact(async (tx) =>
-		publishSos(phone, tx, {
+	return phone.storage.transact(async (tx) => {
+		const last = await getOwnSos(tx);
+		return publishSos(phone, tx, {
+			...(withPosition && last ? keptPosition(phone, last) : NO_DETAILS),
 			status,
 			audience,
 			text: text.trim() && requireText(text, SOS_NOTE_LIMIT),
 			place: requirePlace(place),
-			point: null,
-		}),
-	);
-}
-
-/** GPS can be slow, so the position is added only if the SOS is still at `revision`. */
-export async function addPositionToSos(
-	phone: Phone,
-	revision: number,
-): Promise<void> {
-	const point = encodePoint(await takeFix(phone));
-	await phone.storage.transact(async (tx) => {
-		const sos = await getOwnSos(tx);
-		if (sos?.revision === revision)
-			await publishSos(phone, tx, { ...sos, point });
+			locating: withPosition,
+		});
 	});
 }
 
@@ -59,7 +55,10 @@ export function markSafe(phone: Phone): Promise<void> {
 			await publishSos(phone, tx, {
 				...NO_DETAILS,
 				status: "safe",
-				audience: sos.audience,
+				audience: (await mayBeWithStrangers(tx, sos))
+					? sos.audience
+					: "verified",
+				locating: false,
 			});
 	});
 }
@@ -68,6 +67,19 @@ export function markSafe(phone: Phone): Promise<void> {
 export function hideSos(phone: Phone, authorId: string): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await rememberPermanently(tx, authorId);
-		await eraseSos(phone, tx, authorId);
+		await updateSos(tx, authorId, {
+			...NO_DETAILS,
+			hidden: true,
+			noticed: true,
+			followed: false,
+		});
+		withdrawNotice(phone, tx, sosNoticeId(authorId));
 	});
+}
+
+/** Call when the user asks to be guided to an SOS, so that they hear of its end with the phone in a pocket. */
+export function followSos(phone: Phone, authorId: string): void {
+	phone.storage.background("follow SOS", (tx) =>
+		updateSos(tx, authorId, { followed: true, noticed: true }),
+	);
 }

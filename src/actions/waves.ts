@@ -73,8 +73,12 @@ async function accept(
 	return wave.authorId;
 }
 
-/** Waves at someone known by key, wherever they are: a lapsed contact, a group member, a post's author. */
-export function requestConsent(phone: Phone, personId: string): Promise<void> {
+/** Waves at someone known by key, wherever they are: a lapsed contact, a group member, the author of `postId`. */
+export function requestConsent(
+	phone: Phone,
+	personId: string,
+	postId?: string,
+): Promise<void> {
 	return phone.storage.transact(async (tx) => {
 		await requireRoomToWave(phone, tx);
 		await requireNoObstacle(tx, personId);
@@ -84,11 +88,12 @@ export function requestConsent(phone: Phone, personId: string): Promise<void> {
 		if (theirs) return void (await accept(phone, tx, theirs.id));
 		const sealingKey = phone.crypto.sealingKeyOf(hexToBytes(personId));
 		if (!sealingKey) throw new Refusal("unusableKey");
-		await transmitWave(
-			phone,
-			tx,
-			await prepareWave(phone, tx, { discoveryId: null, personId, sealingKey }),
-		);
+		const wave = await prepareWave(phone, tx, {
+			discoveryId: null,
+			personId,
+			sealingKey,
+		});
+		await transmitWave(phone, tx, { ...wave, postId });
 	});
 }
 

@@ -1,10 +1,14 @@
 import {
 	clipPayload,
 	clipPiecePayload,
+	postEndPayload,
 	postPayload,
 } from "@/src/protocol/payloads/help";
+import { POST_REVISIONS } from "@/src/rules/posts";
 import type { Phone } from "@/src/services";
+import { notify } from "@/src/services/notices";
 import {
+	applyPostEnding,
 	erasePosts,
 	lifespanOf,
 	postIdOf,
@@ -25,8 +29,8 @@ import {
 } from "@/src/stores/posts";
 import { hearOnce, wasHeard } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
-import { alertNotice } from "@/src/text/help";
-import { raiseAlert } from "./alerting";
+import { postEndedNotice } from "@/src/text/help";
+import { announceAlert, HELP_NOTICE } from "./alerting";
 import { type Authored, fromAuthor, type PayloadHandler } from "./handler";
 
 async function storePost(
@@ -53,15 +57,32 @@ export const postHandlers: readonly PayloadHandler[] = [
 		const { serial, ...content } = post;
 		const id = postIdOf(phone, from.authorId, serial);
 		if (!(await hearOnce(tx, id))) return true;
-		await storePost(phone, tx, id, content, from);
-		if (post.type === "alert" && (await getPost(tx, id)))
-			await raiseAlert(phone, tx, from, {
-				kind: "alert",
-				id: postRef(id),
-				text: (name) => alertNotice(name, post.text),
-			});
+		const atPlace = post.atPlace === true && post.place !== "";
+		await storePost(phone, tx, id, { ...content, atPlace }, from);
+		const kept = await getPost(tx, id);
+		if (kept?.type === "alert") await announceAlert(phone, tx, kept, from);
 		return true;
 	}),
+
+	fromAuthor(
+		"public",
+		postEndPayload,
+		async (phone, tx, { serial, ending }, { authorId }) => {
+			const id = postIdOf(phone, authorId, serial);
+			// Remembered with or without the post, which is then refused if it comes later.
+			if (!(await hearOnce(tx, id, POST_REVISIONS[ending]))) return true;
+			const post = await getPost(tx, id);
+			if (!post) return true;
+			await applyPostEnding(phone, tx, post, ending);
+			if (post.followed)
+				notify(phone, tx, {
+					...HELP_NOTICE,
+					...postEndedNotice(ending),
+					id: postRef(id),
+				});
+			return true;
+		},
+	),
 
 	fromAuthor("public", clipPayload, async (phone, tx, clip, from) => {
 		const { authorId } = from;

@@ -1,14 +1,20 @@
 import { type SosFields, sosPayload } from "@/src/protocol/payloads/help";
-import { isEmergency, VERIFIED_SOS_STAYS } from "@/src/rules/sos";
+import { isEmergency, NO_DETAILS, VERIFIED_SOS_STAYS } from "@/src/rules/sos";
 import type { Phone } from "@/src/services";
-import { withdrawNotice } from "@/src/services/notices";
+import { addEvent } from "@/src/services/conversations/history";
 import { lifespanOf, sourceOf } from "@/src/services/posts";
-import { eraseSos, isTrusted, sosNoticeId } from "@/src/services/sos/others";
+import { eraseSos, trustedContact } from "@/src/services/sos/others";
+import type { Contact } from "@/src/stores/contacts";
 import { hearOnce, rememberPermanently } from "@/src/stores/public-area";
-import { getSos, listSurplusSos, saveSos } from "@/src/stores/sos";
+import {
+	getSosRow,
+	listSurplusSos,
+	type SosRow,
+	saveSos,
+	updateSos,
+} from "@/src/stores/sos";
 import type { Transaction } from "@/src/stores/transaction";
-import { sosNotice } from "@/src/text/help";
-import { raiseAlert } from "./alerting";
+import { announceSos } from "./alerting";
 import {
 	type Authored,
 	fromAuthor,
@@ -16,46 +22,90 @@ import {
 	type PayloadHandler,
 } from "./handler";
 
+interface Update {
+	sos: SosFields;
+	last: SosRow | undefined;
+	from: Authored;
+	/** The author, if they are a verified contact. */
+	trusted: Contact | null;
+}
+
+/** The words are compared too, so that a modified client cannot leave a notification saying something else. */
+function isNews({ sos, last }: Update): boolean {
+	return (
+		last?.since !== sos.since ||
+		last.status !== sos.status ||
+		(!last.hidden && last.text !== sos.text)
+	);
+}
+
+async function storeStatus(
+	phone: Phone,
+	tx: Transaction,
+	update: Update,
+): Promise<void> {
+	const { sos, last, from, trusted } = update;
+	const { authorId: id, arrival } = from;
+	const { writtenAt, expiresAt } = lifespanOf(phone, arrival);
+	const soonest = phone.lifetime.now() + (trusted ? VERIFIED_SOS_STAYS : 0);
+	await saveSos(tx, {
+		...sos,
+		id,
+		writtenAt,
+		expiresAt: Math.max(expiresAt, soonest),
+		source: last?.source ?? sourceOf(arrival),
+		noticed: last?.noticed === true,
+		followed: last?.followed === true && isEmergency(sos.status),
+	});
+	for (const surplus of await listSurplusSos(tx))
+		await eraseSos(phone, tx, surplus.id);
+	if (trusted && last?.status !== sos.status)
+		await addEvent(phone, tx, id, "sosStatus", {
+			name: trusted.name,
+			status: sos.status,
+		});
+	if (isNews(update) && (await getSosRow(tx, id)))
+		await announceSos(phone, tx, sos, last, from);
+}
+
+async function takeWithdrawal(
+	phone: Phone,
+	tx: Transaction,
+	update: Update,
+): Promise<void> {
+	const { sos, last, trusted } = update;
+	if (!last) return;
+	// The SOS still stands for those whom its author verified, and their private copy may be far behind.
+	if (trusted?.verifiedByThem)
+		return updateSos(tx, last.id, { audience: "verified" });
+	if (isEmergency(last.status) && (trusted || last.followed))
+		return storeStatus(phone, tx, {
+			...update,
+			sos: { ...sos, nickname: last.nickname },
+		});
+	await eraseSos(phone, tx, last.id);
+}
+
 async function takeSos(
 	phone: Phone,
 	tx: Transaction,
-	sos: SosFields,
+	sent: SosFields,
 	from: Authored,
 ): Promise<boolean> {
-	const { authorId: id, arrival } = from;
-	if (!(await hearOnce(tx, id, sos.revision))) return true;
-	const trusted = await isTrusted(phone, tx, id);
+	const id = from.authorId;
+	if (!(await hearOnce(tx, id, sent.revision))) return true;
+	const trusted = await trustedContact(phone, tx, id);
 	if (trusted) await rememberPermanently(tx, id);
-	const last = await getSos(tx, id);
-	const { writtenAt, expiresAt } = lifespanOf(phone, arrival);
-	const soonest = phone.lifetime.now() + (trusted ? VERIFIED_SOS_STAYS : 0);
-	const row = {
-		...sos,
-		writtenAt,
-		expiresAt: Math.max(expiresAt, soonest),
-		id,
-		source: last?.source ?? sourceOf(arrival),
+	const last = await getSosRow(tx, id);
+	const urgent = isEmergency(sent.status);
+	const update = {
+		sos: urgent ? sent : { ...sent, ...NO_DETAILS },
+		last,
+		from,
+		trusted,
 	};
-	const urgent = isEmergency(sos.status);
-
-	if (sos.status === "withdrawn") {
-		// A verified contact's private SOS may still be on its way, so their card stays.
-		if (trusted && last) await saveSos(tx, { ...row, since: last.since });
-		else await eraseSos(phone, tx, id);
-	} else if (urgent || trusted) {
-		await saveSos(tx, row);
-		for (const surplus of await listSurplusSos(tx))
-			await eraseSos(phone, tx, surplus.id);
-		if (last?.since !== sos.since && (await getSos(tx, id)))
-			await raiseAlert(phone, tx, from, {
-				kind: "sos",
-				id: sosNoticeId(id),
-				text: (name) => sosNotice(name, sos),
-			});
-	} else if (last) {
-		await saveSos(tx, row);
-		withdrawNotice(phone, tx, sosNoticeId(id));
-	}
+	if (sent.status === "withdrawn") await takeWithdrawal(phone, tx, update);
+	else if (urgent || trusted || last) await storeStatus(phone, tx, update);
 	return true;
 }
 

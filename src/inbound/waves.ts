@@ -23,6 +23,7 @@ import { answerWave } from "@/src/services/waves/accepting";
 import { discardWaveFrom, waveNoticeId } from "@/src/services/waves/inbox";
 import { secretsOfWave, transmitWave } from "@/src/services/waves/sending";
 import { getContact, updateContact } from "@/src/stores/contacts";
+import { quoteOwnPost } from "@/src/stores/posts";
 import type { Transaction } from "@/src/stores/transaction";
 import {
 	deleteSentWave,
@@ -41,6 +42,7 @@ import {
 	strangerWavedNotice,
 	waveAcceptedNotice,
 } from "@/src/text/consent";
+import { postAnsweredNotice } from "@/src/text/help";
 import { fromAuthor, type PayloadHandler } from "./handler";
 import { sealedTo } from "./sealed-to";
 
@@ -61,12 +63,17 @@ async function announceWave(
 	tx: Transaction,
 	wave: WaveRow,
 ): Promise<void> {
-	const { authorId, nickname } = wave;
+	const { authorId, nickname, quote } = wave;
 	const contact = await getContact(tx, authorId);
 	notify(phone, tx, {
 		id: waveNoticeId(authorId),
 		kind: "message",
 		...(contact ? contactWavedNotice(contact) : strangerWavedNotice(nickname)),
+		...(quote &&
+			postAnsweredNotice(
+				contact ?? { name: nickname, verified: false },
+				quote,
+			)),
 		route: "/nearby",
 		avatar: contact?.avatar ?? avatarOfWaver(wave, phone.nearby.get()),
 	});
@@ -113,6 +120,8 @@ export const waveHandlers: PayloadHandler[] = [
 						? bytesToHex(payload.discoveryId)
 						: null,
 				link: arrival.link,
+				quote:
+					payload.post && (await quoteOwnPost(tx, bytesToHex(payload.post))),
 				throwAwayKey: payload.throwAwayKey,
 				wrappedReplySecret: phone.keyring.wrap(payload.replySecret),
 				receivedOn: Math.floor(phone.platform.clock.wall()),

@@ -47,6 +47,7 @@ export function ownEndingKey({ crypto, identity }: Relay): Uint8Array {
 
 interface Sealing extends Pick<Sending, "store" | "worth" | "bundle"> {
 	link: Link | null;
+	edition?: Uint8Array;
 }
 
 /** Seals for one link or, with none, for relays. Null when there is no usable key. */
@@ -54,15 +55,21 @@ export function seal(
 	relay: Relay,
 	audience: Audience,
 	payload: Uint8Array,
-	{ store, link, worth, bundle }: Sealing,
+	{ store, link, worth, bundle, edition }: Sealing,
 ): Uint8Array | null {
 	const { crypto, identity, rotation } = relay;
 	const handling = { store, relay: link === null };
 	if (audience.kind === "public")
-		return signPublic(crypto, payload, identity.signing, {
-			...handling,
-			variant: worth === "emergency" ? worth : undefined,
-		});
+		return signPublic(
+			crypto,
+			payload,
+			identity.signing,
+			{
+				...handling,
+				variant: worth === "emergency" ? worth : undefined,
+			},
+			edition,
+		);
 	if (audience.kind === "sealed")
 		return sealToKey(crypto, payload, audience.publicKey, handling);
 	const key = sendingKey(relay, audience);

@@ -4,6 +4,7 @@ import type { Clock } from "@/src/platform/types";
 import type { Crypto } from "@/src/protocol/crypto";
 import type { BundleName, BundlePlace } from "@/src/protocol/wire/bundles";
 import type { Presence } from "@/src/protocol/wire/messages";
+import type { Edition } from "@/src/protocol/wire/public-packet";
 import type { PieceSet } from "@/src/rules/transfers";
 import type { Lifetime } from "@/src/stores/lifetime";
 import type { Reader, Storage, Transaction } from "@/src/stores/transaction";
@@ -56,6 +57,8 @@ export interface Sending {
 	 * so it is only for payloads that a recognised contact always confirms.
 	 */
 	worth?: "emergency" | "mail";
+	/** On a stored public packet, has every relay drop this author's earlier revisions on that topic. */
+	edition?: Edition;
 	/**
 	 * Makes a stored packet on a shared channel wait here for those who `gather` it.
 	 * Unless it is finished soon, the phones near this one then carry it too.

@@ -6,7 +6,14 @@ export const WRITTEN_TYPES = ["message", "alert", "need", "offer"] as const;
 export type WrittenType = (typeof WRITTEN_TYPES)[number];
 export type PostType = WrittenType | "walkie";
 
+export const POST_ENDINGS = ["resolved", "withdrawn"] as const;
+export type PostEnding = (typeof POST_ENDINGS)[number];
+/** The highest that a phone has heard stands, in whatever order they came. */
+export const POST_REVISIONS = { open: 0, resolved: 1, withdrawn: 2 };
+
 export const POST_LASTS = 72 * HOUR;
+/** A resolved post stays this long, so that those who were about to help see why it goes. */
+export const RESOLVED_POST_STAYS = HOUR;
 export const POST_LIMIT: TextLimit = { characters: 500, bytes: 7500 };
 export const PLACE_LIMIT: TextLimit = { characters: 60, bytes: 360 };
 

@@ -19,7 +19,13 @@ export const SOS_NOTE_LIMIT: TextLimit = { characters: 280, bytes: 1700 };
  */
 export const VERIFIED_SOS_STAYS = DAY;
 export const STRANGERS_SOS_KEPT = 1000;
+export const MAX_POINT_AGE = 365 * DAY;
+/** A first fix that is less accurate than this many metres is followed by a better one, if GPS finds it. */
+export const ROUGH_FIX_METRES = 25;
 
 export function isEmergency(status: SosStatus): status is Emergency {
 	return status !== "safe" && status !== "withdrawn";
 }
+
+/** An SOS that has ended says nothing of where its author is, or what happened. */
+export const NO_DETAILS = { text: "", place: "", point: null, pointAge: null };

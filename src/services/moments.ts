@@ -4,7 +4,7 @@ import type { PayloadFields } from "@/src/protocol/payload";
 import { momentPayload } from "@/src/protocol/payloads/help";
 import { defineRecord } from "@/src/protocol/record";
 import { MOMENT_LASTS, MOMENT_TRAVEL_TIME } from "@/src/rules/moments";
-import { listContactIds } from "@/src/stores/contacts";
+import { getContact, listContactIds } from "@/src/stores/contacts";
 import {
 	countMomentsBy,
 	deleteMoment,
@@ -14,6 +14,7 @@ import {
 	type Moment,
 	type MomentRow,
 	markMomentDelivered,
+	markMomentGivenUp,
 } from "@/src/stores/moments";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "./core";
@@ -107,13 +108,19 @@ export function maintainMoments(core: Core): void {
 			eraseMoments(core, tx, ({ expiresAt }) => expiresAt <= now),
 	});
 	core.hooks.recognitionEnded.add(async (tx, contactId) => {
-		if ((await countMomentsBy(tx, contactId)) > 0)
-			await eraseMoments(core, tx, ({ authorId }) => authorId === contactId);
+		if ((await countMomentsBy(tx, contactId)) === 0) return;
+		const author = await getContact(tx, contactId);
+		// A chat that ends by itself leaves their moments the time that was shown.
+		if (author?.endReason && !author.blocked && !author.revoked) return;
+		await eraseMoments(core, tx, ({ authorId }) => authorId === contactId);
 	});
 	core.hooks.modeChanged.add(async (tx, mode) => {
 		if (mode === "normal") return;
-		const paused = new Set(await listContactIds(tx, "unverified"));
-		await eraseMoments(core, tx, ({ authorId }) => paused.has(authorId));
+		const allowed = new Set([
+			core.me.get().id,
+			...(await listContactIds(tx, "verified")),
+		]);
+		await eraseMoments(core, tx, ({ authorId }) => !allowed.has(authorId));
 	});
 	onResend(core, MOMENT_TOPIC, async (tx, deliveryId, { record, lifetime }) => {
 		const [momentId, contactId = ""] = deliveryId.split("/");
@@ -128,10 +135,8 @@ export function maintainMoments(core: Core): void {
 				lifetime,
 			);
 	});
-	onProgress(
-		core,
-		MOMENT_TOPIC,
-		async (tx, id, progress) =>
-			progress === "delivered" && markMomentDelivered(tx, id),
-	);
+	onProgress(core, MOMENT_TOPIC, async (tx, id, progress) => {
+		if (progress === "delivered") await markMomentDelivered(tx, id);
+		if (progress === "expired") await markMomentGivenUp(tx, id);
+	});
 }

@@ -2,30 +2,26 @@ import { utf8ToBytes } from "@noble/ciphers/utils.js";
 import type { Arrival } from "@/src/mesh/types";
 import { derivedId } from "@/src/protocol/ids";
 import type { Payload } from "@/src/protocol/payload";
-import { POST_LASTS } from "@/src/rules/posts";
+import {
+	POST_LASTS,
+	type PostEnding,
+	RESOLVED_POST_STAYS,
+} from "@/src/rules/posts";
 import { MESH_FILE_LIMIT, pieceIndexes } from "@/src/rules/transfers";
+import { outboxRows } from "@/src/stores/mesh/outbox";
 import {
 	deletePost,
-	expireStrayPieces,
 	listExpiredPosts,
-	listPosts,
 	listPostsBy,
-	markPostHandedOver,
+	markPostResolved,
 	type Post,
 } from "@/src/stores/posts";
-import type { Transaction } from "@/src/stores/transaction";
+import type { Reader, Transaction } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
 import { withdrawNotice } from "./notices";
-import {
-	ageOf,
-	type Delivery,
-	onProgress,
-	PATIENTLY,
-	refOf,
-	sendPayload,
-} from "./sending";
+import { ageOf, type Delivery, PATIENTLY, refOf, sendPayload } from "./sending";
 import { isNormalMode } from "./standing";
 
 export const POST_TOPIC = "post";
@@ -67,20 +63,38 @@ export function requirePublicArea(core: Core): void {
 	if (!isNormalMode(core)) throw new Refusal("publicAreaClosed");
 }
 
+type PublicDelivery = Partial<Delivery> &
+	Required<Pick<Delivery, "ref" | "edition">>;
+
 /** Everything that the user publishes goes through here, so protected mode is always checked. */
 export function sendToEveryone(
 	core: Core,
 	tx: Transaction,
 	payload: Payload,
-	delivery: Partial<Delivery> & { ref: string },
+	delivery: PublicDelivery,
 ): Promise<void> {
 	requirePublicArea(core);
+	return sendToEveryoneInAnyMode(core, tx, payload, delivery);
+}
+
+/** Only for taking back what is public already. The payload must say nothing new about the user. */
+export function sendToEveryoneInAnyMode(
+	core: Core,
+	tx: Transaction,
+	payload: Payload,
+	delivery: PublicDelivery,
+): Promise<void> {
 	return sendPayload(core, tx, { kind: "public" }, payload, {
 		...PATIENTLY,
 		lifetime: POST_LASTS,
 		confirm: false,
 		...delivery,
 	});
+}
+
+/** Whether this sending waits and has never been offered to another phone. */
+export async function hasNeverLeft(db: Reader, ref: string): Promise<boolean> {
+	return (await outboxRows(db, "ref", ref)).some(({ copies }) => copies === 0);
 }
 
 /** Deletes posts with their notifications, and cancels any sending of the user's own. */
@@ -99,24 +113,30 @@ export async function erasePosts(
 	}
 }
 
+/** Changes a post on this phone, once its author has ended it. */
+export async function applyPostEnding(
+	core: Core,
+	tx: Transaction,
+	post: Post,
+	ending: PostEnding,
+): Promise<void> {
+	if (ending === "withdrawn" || post.type === "walkie")
+		return erasePosts(core, tx, [post]);
+	const expiresAt = Math.min(
+		post.expiresAt,
+		core.lifetime.now() + RESOLVED_POST_STAYS,
+	);
+	await markPostResolved(tx, post.id, expiresAt);
+	withdrawNotice(core, tx, postRef(post.id));
+}
+
 export function maintainPosts(core: Core): void {
 	keepDeadline(core, {
 		table: "posts",
 		due: async (tx, now) =>
 			erasePosts(core, tx, await listExpiredPosts(tx, now)),
 	});
-	onProgress(
-		core,
-		POST_TOPIC,
-		async (tx, id, progress) =>
-			progress === "relayed" && markPostHandedOver(tx, id),
-	);
 	core.hooks.blocked.add(async (tx, personId) =>
 		erasePosts(core, tx, await listPostsBy(tx, personId)),
 	);
-	core.hooks.modeChanged.add(async (tx, mode) => {
-		if (mode === "normal") return;
-		await erasePosts(core, tx, await listPosts(tx));
-		await expireStrayPieces(tx);
-	});
 }

@@ -19,6 +19,8 @@ interface Recipient {
 	/** Null once the contact has been removed. */
 	name: string | null;
 	delivered: number;
+	/** This phone no longer sends it, as their chat has ended. A late receipt may still come. */
+	givenUp: number;
 }
 
 export function listMoments(db: Reader): Promise<MomentRow[]> {
@@ -53,7 +55,7 @@ export function listRecipients(
 	momentId: string,
 ): Promise<Recipient[]> {
 	return db.all(
-		`SELECT r.id, coalesce(label, nickname) AS name, delivered FROM moment_recipients r
+		`SELECT r.id, coalesce(label, nickname) AS name, delivered, givenUp FROM moment_recipients r
 		LEFT JOIN contacts ON contacts.id = contactId WHERE momentId = ? ORDER BY name`,
 		momentId,
 	);
@@ -75,4 +77,11 @@ export function markMomentDelivered(
 	deliveryId: string,
 ): Promise<void> {
 	return updateRow(tx, "moment_recipients", deliveryId, { delivered: true });
+}
+
+export function markMomentGivenUp(
+	tx: Transaction,
+	deliveryId: string,
+): Promise<void> {
+	return updateRow(tx, "moment_recipients", deliveryId, { givenUp: true });
 }

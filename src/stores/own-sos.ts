@@ -15,19 +15,24 @@ export interface OwnSos extends Omit<SosFields, "nickname"> {
 	publicRevision: number;
 	/** The latest public update has not yet been handed to any other phone. */
 	owedToPublic: boolean;
+	/** A public status has been on the air, so strangers may hold it. */
+	wentPublic: boolean;
+	/** The user asked to add their position, and GPS has not given one yet. */
+	locating: boolean;
 	writtenAt: number;
 	expiresAt: number;
 }
 
 export interface OwnSosSummary extends Omit<OwnSos, "point"> {
 	hasPoint: boolean;
+	pointTakenAt: number;
 	recipients: number;
 	reached: number;
 }
 
 export async function getOwnSos(db: Reader): Promise<OwnSos | null> {
 	const row = await db.get<Stored<OwnSos>>("SELECT * FROM own_sos");
-	return row ? withFlags(row, "owedToPublic") : null;
+	return row ? withFlags(row, "owedToPublic", "wentPublic", "locating") : null;
 }
 
 export async function getOwnSosSummary(
@@ -42,6 +47,7 @@ export async function getOwnSosSummary(
 	return {
 		...rest,
 		hasPoint: point !== null,
+		pointTakenAt: own.writtenAt - (own.pointAge ?? 0),
 		recipients: told.length,
 		reached: told.filter(({ delivered }) => delivered).length,
 	};
@@ -54,7 +60,10 @@ export async function saveOwnSos(tx: Transaction, sos: OwnSos): Promise<void> {
 }
 
 export function markPublicTold(tx: Transaction): Promise<void> {
-	return updateRow(tx, "own_sos", ONLY_ROW, { owedToPublic: false });
+	return updateRow(tx, "own_sos", ONLY_ROW, {
+		owedToPublic: false,
+		wentPublic: true,
+	});
 }
 
 /** False if this revision is already on its way to them. */

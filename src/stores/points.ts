@@ -4,7 +4,9 @@ import { notCleared } from "./cleared-chats";
 import { getContact } from "./contacts";
 import { getGroupSenderName } from "./members";
 import { getMessage, type MessageState } from "./messages";
+import { getPostRow } from "./posts";
 import { selectValue } from "./rows";
+import { getSos, getSosRow } from "./sos";
 import type { Reader } from "./transaction";
 
 /** A position that someone chose to share. */
@@ -31,28 +33,38 @@ async function getMessagePoint(db: Reader, id: string): Promise<Point | null> {
 	};
 }
 
-function pointsIn(
-	table: "posts" | "sos_statuses",
-	kind: Point["kind"],
-): typeof getMessagePoint {
-	return async (db, id) => {
-		const row = await db.get<{
-			point: Uint8Array | null;
-			place: string;
-			writtenAt: number;
-		}>(`SELECT point, place, writtenAt FROM ${table} WHERE id = ?`, id);
-		const fix = row?.point && decodePoint(row.point);
-		return fix
-			? { ...fix, name: row.place || null, kind, takenAt: row.writtenAt }
-			: null;
+/** It takes the meeting point's name only if the author said that they were standing there. */
+async function getPostPoint(db: Reader, id: string): Promise<Point | null> {
+	const post = await getPostRow(db, id);
+	const fix = post?.point && decodePoint(post.point);
+	if (!fix) return null;
+	return {
+		...fix,
+		name: post.atPlace ? post.place : null,
+		kind: "post",
+		takenAt: post.writtenAt,
+	};
+}
+
+/** It is where the author was, whatever meeting point they named. */
+async function getSosPoint(db: Reader, id: string): Promise<Point | null> {
+	const point = (await getSosRow(db, id))?.point;
+	const fix = point && decodePoint(point);
+	const sos = await getSos(db, id);
+	if (!fix || !sos) return null;
+	return {
+		...fix,
+		name: sos.verifiedName,
+		kind: "sos",
+		takenAt: sos.pointTakenAt,
 	};
 }
 
 /** Whatever can carry a point. Guidance opens a stored one by its id, so a link cannot plant one. */
 const POINT_SOURCES = {
 	message: getMessagePoint,
-	post: pointsIn("posts", "post"),
-	sos: pointsIn("sos_statuses", "sos"),
+	post: getPostPoint,
+	sos: getSosPoint,
 };
 export type PointSource = keyof typeof POINT_SOURCES;
 

@@ -1,5 +1,6 @@
 import type { SqlValue } from "@/src/platform/types";
 import { capsFor, type PostType } from "@/src/rules/posts";
+import { startOf } from "@/src/rules/text";
 import {
 	countRows,
 	deleteRow,
@@ -27,14 +28,22 @@ export interface Statement {
 export interface Post extends Statement {
 	type: PostType;
 	mine: boolean;
-	/** Another phone has taken the user's own post. */
+	/** Another phone has taken the user's own post or, once it is resolved, that news. */
 	handedOver: boolean;
+	/** Its position is that of its meeting point, and not just where it was written. */
+	atPlace: boolean;
+	resolved: boolean;
+	/** The user has asked to be guided to it. */
+	followed: boolean;
+	expiresAt: number;
 	transferId: string | null;
 	durationMs: number;
 }
 
 export type PostContent = Pick<Post, "type" | "nickname"> &
-	Partial<Pick<Post, "text" | "place" | "transferId" | "durationMs">> & {
+	Partial<
+		Pick<Post, "text" | "place" | "atPlace" | "transferId" | "durationMs">
+	> & {
 		point?: Uint8Array | null;
 	};
 
@@ -44,6 +53,7 @@ type PostRow = PostContent &
 		expiresAt: number;
 	};
 
+const QUOTED_CHARACTERS = 80;
 const SAME_KIND = "(type = 'walkie') = (? = 'walkie')";
 const FROM_STRANGERS = `source IS NOT NULL AND authorId NOT IN (SELECT id FROM contacts) AND ${SAME_KIND}`;
 const NEWEST_FIRST = "ORDER BY expiresAt DESC, rowid DESC";
@@ -54,11 +64,22 @@ async function selectPosts(
 	...params: SqlValue[]
 ): Promise<Post[]> {
 	const rows = await db.all<Stored<Post>>(
-		`SELECT id, authorId, nickname, type, text, place, writtenAt, transferId, durationMs, handedOver,
+		`SELECT id, authorId, nickname, type, text, place, writtenAt, expiresAt, transferId, durationMs,
+		handedOver, atPlace, resolved, followed,
 		source IS NULL AS mine, point IS NOT NULL AS hasPoint FROM posts WHERE ${clauses}`,
 		...params,
 	);
-	return rows.map((row) => withFlags(row, "mine", "hasPoint", "handedOver"));
+	return rows.map((row) =>
+		withFlags(
+			row,
+			"mine",
+			"hasPoint",
+			"handedOver",
+			"atPlace",
+			"resolved",
+			"followed",
+		),
+	);
 }
 
 export function listFeed(
@@ -78,11 +99,24 @@ export async function getPost(db: Reader, id: string): Promise<Post | null> {
 	return (await selectPosts(db, "id = ?", id))[0] ?? null;
 }
 
-export function getPostRow(
+/** The start of a written post of the user's. Null for anyone else's. */
+export async function quoteOwnPost(
+	db: Reader,
+	id: string,
+): Promise<string | null> {
+	const post = await getPost(db, id);
+	return post?.mine && post.text ? startOf(post.text, QUOTED_CHARACTERS) : null;
+}
+
+export async function getPostRow(
 	db: Reader,
 	id: string,
 ): Promise<Required<PostRow> | undefined> {
-	return db.get("SELECT * FROM posts WHERE id = ?", id);
+	const row = await db.get<Stored<Required<PostRow>>>(
+		"SELECT * FROM posts WHERE id = ?",
+		id,
+	);
+	return row && withFlags(row, "atPlace");
 }
 
 export function listPosts(db: Reader): Promise<Post[]> {
@@ -144,6 +178,26 @@ export async function insertPost(
 
 export function markPostHandedOver(tx: Transaction, id: string): Promise<void> {
 	return updateRow(tx, "posts", id, { handedOver: true });
+}
+
+export function markPostFollowed(tx: Transaction, id: string): Promise<void> {
+	return updateRow(tx, "posts", id, { followed: true });
+}
+
+/** Its words stay until `expiresAt`. Its place and position go at once. */
+export function markPostResolved(
+	tx: Transaction,
+	id: string,
+	expiresAt: number,
+): Promise<void> {
+	return updateRow(tx, "posts", id, {
+		resolved: true,
+		handedOver: false,
+		followed: false,
+		place: "",
+		point: null,
+		expiresAt,
+	});
 }
 
 export function deletePost(tx: Transaction, id: string): Promise<void> {

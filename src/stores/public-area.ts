@@ -4,7 +4,7 @@ import { deleteRow, hasRow, insertRow, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /**
- * Records a revision as seen. False if it or a later one was seen before. A post has a single revision.
+ * Records a revision as seen. False if it or a later one was seen before.
  * Unlike `hearRevision`, it forgets the oldest ids, as strangers can make new ones without limit.
  */
 export async function hearOnce(

@@ -14,12 +14,21 @@ export async function nextRevision(
 		subject,
 		topic,
 	);
-	const row = await tx.get<{ sentRevision: number }>(
+	return lastSentRevision(tx, subject, topic);
+}
+
+/** 0 if none was sent. */
+export async function lastSentRevision(
+	db: Reader,
+	subject: string,
+	topic: string,
+): Promise<number> {
+	const row = await db.get<{ sentRevision: number }>(
 		"SELECT sentRevision FROM updates WHERE subject = ? AND topic = ?",
 		subject,
 		topic,
 	);
-	return row?.sentRevision ?? 1;
+	return row?.sentRevision ?? 0;
 }
 
 /** Whether this revision or a later one was heard already. It records nothing. */

@@ -16,6 +16,8 @@ export interface WaveRow {
 	/** Null for a request that was sent to this user's key, not to their card in Nearby. */
 	discoveryId: string | null;
 	link: string;
+	/** The start of the user's post that it answers. */
+	quote: string | null;
 	throwAwayKey: Uint8Array;
 	wrappedReplySecret: Uint8Array;
 	receivedOn: number;
@@ -48,7 +50,7 @@ export interface SentWave
 /** The waves that wait for an answer, newest first. */
 export function listWaves(db: Reader): Promise<Wave[]> {
 	return db.all(
-		"SELECT id, authorId, nickname, discoveryId, link, receivedOn, expiresAt FROM waves ORDER BY rowid DESC",
+		"SELECT id, authorId, nickname, discoveryId, link, quote, receivedOn, expiresAt FROM waves ORDER BY rowid DESC",
 	);
 }
 

@@ -1,9 +1,15 @@
 import { consentEvents } from "./consent";
 import { findEvents } from "./find";
 import { groupEvents } from "./groups";
+import { helpEvents } from "./help";
 
 // Codes and their parameters' names are stored, so changing one needs a migration.
-const EVENTS = { ...consentEvents, ...findEvents, ...groupEvents };
+const EVENTS = {
+	...consentEvents,
+	...findEvents,
+	...groupEvents,
+	...helpEvents,
+};
 
 export type EventCode = keyof typeof EVENTS;
 export type EventParams<Code extends EventCode> = Parameters<

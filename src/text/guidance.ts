@@ -68,8 +68,8 @@ export function arrowLabel(way: keyof typeof ARROWS): string {
 const UNNAMED_POINTS = {
 	own: () => t`You`,
 	received: () => t`Group member`,
-	post: () => t`Posted position`,
-	sos: () => t`SOS position`,
+	post: () => t`Where it was posted`,
+	sos: () => t`Where the SOS was sent`,
 };
 
 export function pointTitle({

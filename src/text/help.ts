@@ -1,15 +1,15 @@
 import { plural, t } from "@lingui/core/macro";
 import { labelled } from "./labelled";
 import type { NoticeText } from "./notifications";
-import { isolated } from "./people";
+import { isolated, type NamedPerson, nameInNotice } from "./people";
 
 export const helpRefusals = {
 	publicAreaClosed: () => t`Protected mode sends nothing public.`,
 	tooManyPosts: ({ limit }: { limit: number }) =>
 		plural(limit, {
-			one: "You have # post out, the most that phones keep. Remove one first.",
+			one: "You have # post out, the most that phones keep. Resolve or withdraw one first.",
 			other:
-				"You have # posts out, the most that phones keep. Remove one first.",
+				"You have # posts out, the most that phones keep. Resolve or withdraw one first.",
 		}),
 	postAbandoned: () => t`You left, so nothing was posted.`,
 	placeBlank: () => t`Name the meeting point, or switch it off.`,
@@ -46,6 +46,43 @@ export function sosStatusText(status: SosStatusCode): string {
 
 export function sosHeading(status: SosStatusCode): string {
 	return t`SOS: ${{ status: sosStatusText(status) }}`;
+}
+
+/** A verified contact's status, in one line. */
+export function sosSummary({
+	name: plainName,
+	status,
+}: {
+	name: string;
+	status: SosStatusCode;
+}): string {
+	const name = isolated(plainName);
+	if (status === "safe") return t`${name} is safe, and ended their SOS`;
+	return status === "withdrawn"
+		? t`${name} no longer shares their SOS publicly`
+		: t`SOS from ${name}: ${{ status: sosStatusText(status) }}`;
+}
+
+export const helpEvents = { sosStatus: sosSummary };
+
+export function postEndedNotice(ending: "resolved" | "withdrawn"): NoticeText {
+	return {
+		title:
+			ending === "resolved"
+				? t`The post you were heading to is resolved`
+				: t`The post you were heading to was withdrawn`,
+		body: t`There is no need to go there any more.`,
+	};
+}
+
+export function postAnsweredNotice(
+	waver: NamedPerson,
+	quote: string,
+): NoticeText {
+	return {
+		title: t`Someone answered your post`,
+		body: t`${{ name: nameInNotice(waver) }} would like to chat about “${{ quote: isolated(quote) }}”`,
+	};
 }
 
 /** `name` is null for an author whom the user has not verified. */

@@ -3,8 +3,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import { addInPerson, idOf, meet } from "@/sim/people";
-import { blockPerson, setRevoked } from "@/src/actions/contacts";
+import { blockPerson, removeContact, setRevoked } from "@/src/actions/contacts";
 import { shareMoment } from "@/src/actions/moments";
+import { switchMode } from "@/src/actions/settings";
 import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 import { momentPayload } from "@/src/protocol/payloads/help";
 import { MOMENTS_PER_AUTHOR } from "@/src/rules/moments";
@@ -195,4 +196,38 @@ test("a moment needs words and a recognised contact, renews no recognition, and 
 	await setRevoked(a.phone, idOf(b), true);
 	await expect(share(a, b)).rejects.toThrow("Untick them");
 	expect(await momentsOn(a)).toHaveLength(1);
+});
+
+test("when an unverified chat ends, a moment keeps the time that was shown, and one that had not arrived says so", async () => {
+	const { world, a, b } = await unverifiedPair();
+	await world.run(22 * HOUR);
+	await share(a, b);
+	await world.settle();
+	world.part(a, b);
+	await world.run(HOUR);
+	await share(a, b, "too late");
+	await world.run(2 * HOUR);
+	await b.restart();
+	expect(await contactOf(b, a)).toMatchObject({ lapsed: true });
+	const [{ id }] = await read(a, listMoments);
+	expect(await read(a, listRecipients, id)).toMatchObject([
+		{ delivered: 0, givenUp: 1 },
+	]);
+	await world.run(21 * HOUR - 2 * MINUTE);
+	expect(await momentsOn(b)).toEqual([TEXT]);
+	await world.run(2 * MINUTE);
+	await expectGone(b);
+});
+
+test.each([
+	["a block", async (b, a) => blockPerson(b.phone, await contactOf(b, a))],
+	["removing them", (b, a) => removeContact(b.phone, idOf(a))],
+	["protected mode", (b) => switchMode(b.phone, "protected")],
+])("a moment that outlives its chat still goes with %s", async (_, act) => {
+	const { world, a, b } = await unverifiedPair();
+	await world.run(22 * HOUR);
+	await share(a, b);
+	await world.run(3 * HOUR);
+	await act(b, a);
+	expect(await momentsOn(b)).toEqual([]);
 });

@@ -50,6 +50,7 @@ test("acceptance 9: a need with a meeting point arrives, and once hidden no repl
 		type: "need",
 		place: " Gate 3 ",
 		withPosition: true,
+		atPlace: true,
 	});
 	await post(a, "Blankets", { type: "offer" });
 	await world.settle();
@@ -141,13 +142,17 @@ test("field case 9: an alert is announced under a name only if its author is ver
 	expect(await textsOf(a, b)).toEqual([]);
 });
 
-test("muting keeps an author out of sight until it is undone; blocking drops their posts", async () => {
+test("muting keeps an author's posts out of sight until it is undone, but not their SOS; blocking drops both", async () => {
 	const { world, a, b } = await neighbours();
 	await setAuthorMuted(b.phone, personOf(a), true);
 	await post(a, "one", { type: "alert" });
 	await raiseSos(a.phone, { status: "help", audience: "everyone" });
 	await world.settle();
-	expect([await postsOn(b), await sosOn(b), alertsOn(b)]).toEqual([[], [], []]);
+	expect([await postsOn(b), await sosOn(b), alertsOn(b)]).toMatchObject([
+		[],
+		[{ status: "help" }],
+		[{ body: "I need help" }],
+	]);
 	await setAuthorMuted(b.phone, personOf(a), false);
 	expect(await postsOn(b)).toEqual(["one"]);
 	await blockPerson(b.phone, personOf(a));
@@ -189,7 +194,7 @@ test("what is past a limit is refused by the author's phone and by the reader's"
 	const longest = "नि".repeat(500);
 	for (let count = 0; count < POST_CAPS.written.perAuthor; count++)
 		await post(a, longest);
-	await expect(post(a, "more")).rejects.toThrow("Remove one first");
+	await expect(post(a, "more")).rejects.toThrow("withdraw one first");
 	await world.run(MINUTE);
 	await sendAnyway(a, EVERYONE, madePost({ serial: 99 }));
 	await world.settle();

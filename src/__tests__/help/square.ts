@@ -1,3 +1,4 @@
+import { valuesOn } from "@/sim/inspection";
 import { publishClip, publishPost } from "@/src/actions/posts";
 import { postPayload, sosPayload } from "@/src/protocol/payloads/help";
 import { listFeed } from "@/src/stores/posts";
@@ -14,8 +15,16 @@ export const feedOf = (who, type = "all") => read(who, listFeed, type, -1);
 export const postsOn = async (who) =>
 	(await feedOf(who)).map(({ text }) => text);
 export const sosOn = (who) => read(who, listSos);
+/** The notifications of alerts and SOS that made a sound. */
 export const alertsOn = (who) =>
-	who.device.noticeHistory.filter(({ kind }) => kind === "alert");
+	who.device.noticeHistory.filter(
+		({ kind, quiet }) => kind === "alert" && !quiet,
+	);
+export const noticesOn = (who) => [...who.device.notices.values()];
+export const carries = (who, text) =>
+	valuesOn(who, "SELECT content FROM relay_packets").some((content) =>
+		content.includes(text),
+	);
 export const isOnDisk = (who, text) =>
 	who.device.disk.database.serialize().includes(text);
 export const post = (who, text, draft = {}) =>

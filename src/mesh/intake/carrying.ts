@@ -2,6 +2,7 @@ import { reachOf } from "@/src/protocol/wire/bundles";
 import { bundleOf, tagOf } from "@/src/protocol/wire/channel-packet";
 import { isBulk, type Packet, type PacketId } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
+import { listSupersededBy } from "@/src/stores/mesh/editions";
 import { chooseEvicted } from "@/src/stores/mesh/eviction";
 import { storePacket } from "@/src/stores/mesh/relay-packets";
 import { settleEvicted } from "@/src/stores/mesh/settled-packets";
@@ -55,6 +56,7 @@ export async function carry(
 	// Whoever brought it keeps a copy, so a power cut only means fetching it again.
 	tx.skipFlush();
 	await storePacket(tx, held, link.channels.length > 0);
+	await settleEvicted(tx, await listSupersededBy(tx, content), RECEIPTS.kept);
 	// Remembered, or two full stores would trade their evicted packets for ever.
 	await settleEvicted(
 		tx,

@@ -10,6 +10,7 @@ import {
 	packetId,
 } from "@/src/protocol/wire/packet";
 import type { Path } from "@/src/protocol/wire/path";
+import { isSuperseded } from "@/src/stores/mesh/editions";
 import { findHead } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
 import { RECEIPTS } from "../limits";
@@ -61,6 +62,8 @@ export function createPacketIntake(
 		if (bundleOf(packet.content) && (await findHead(tx, id))) return;
 		const offer = { id, hops: packet.hops - 1 };
 		const [unknown] = await siftKnown(relay, outbox, tx, link, [offer]);
+		if (unknown && (await isSuperseded(tx, packet.content)))
+			return tombstones.remember(tx, { id, secret: null, channel: null });
 		const verdict = unknown && (await present(relay, tx, packet, link));
 		if (verdict?.fate === "home") {
 			const { secret, channel } = verdict;

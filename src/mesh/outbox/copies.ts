@@ -61,6 +61,7 @@ export async function launchCopy(
 			store: true,
 			link: null,
 			worth: row.worth ?? undefined,
+			edition: row.edition ?? undefined,
 			bundle: bundleOfRow(row),
 		});
 	if (!content) return;

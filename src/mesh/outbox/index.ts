@@ -2,6 +2,7 @@ import { equalBytes } from "@noble/ciphers/utils.js";
 import { bundleField } from "@/src/protocol/wire/bundles";
 import type { Receipt } from "@/src/protocol/wire/messages";
 import type { PacketId } from "@/src/protocol/wire/packet";
+import { editionField } from "@/src/protocol/wire/public-packet";
 import {
 	type AwaitedReceipt,
 	awaitedAmong,
@@ -84,7 +85,10 @@ export function createOutbox(relay: Relay): Outbox {
 	}
 
 	return {
-		async send(tx, { audience, ref = null, worth = null, bundle, ...sending }) {
+		async send(
+			tx,
+			{ audience, ref = null, worth = null, bundle, edition, ...sending },
+		) {
 			for (const old of ref === null ? [] : await outboxRows(tx, "ref", ref)) {
 				if (bundle && old.bundle) return;
 				await withdraw(tx, old);
@@ -99,6 +103,7 @@ export function createOutbox(relay: Relay): Outbox {
 				ref,
 				worth,
 				bundle: bundle ? bundleField(bundle) : null,
+				edition: edition ? editionField(relay.crypto, edition) : null,
 				expiresAt,
 				channel,
 				pinnedKey: key?.shared ? key.id : null,

@@ -17,6 +17,8 @@ export const wavePayload = definePayload(1, "signed", {
 	replySecret: keyField,
 	/** The ID of the recipient's own wave, which only the person they waved at can know. */
 	crosses: bytesField(ID_BYTES).nullable(),
+	/** The ID of the recipient's post that it answers. Their phone looks the words up, so a waver cannot make any up. */
+	post: bytesField(ID_BYTES).nullable(),
 });
 
 export const acceptPayload = definePayload(2, "signed", {

@@ -1,8 +1,18 @@
 import { z } from "zod";
 import { WALKIE_LIMIT } from "@/src/rules/attachments";
 import { MOMENT_LIMIT } from "@/src/rules/moments";
-import { PLACE_LIMIT, POST_LIMIT, WRITTEN_TYPES } from "@/src/rules/posts";
-import { SOS_AUDIENCES, SOS_NOTE_LIMIT, SOS_STATUSES } from "@/src/rules/sos";
+import {
+	PLACE_LIMIT,
+	POST_ENDINGS,
+	POST_LIMIT,
+	WRITTEN_TYPES,
+} from "@/src/rules/posts";
+import {
+	MAX_POINT_AGE,
+	SOS_AUDIENCES,
+	SOS_NOTE_LIMIT,
+	SOS_STATUSES,
+} from "@/src/rules/sos";
 import { bytesField, countField, nicknameField, textField } from "../fields";
 import { definePayload, type PayloadFields } from "../payload";
 import { decodePoint } from "../point";
@@ -25,6 +35,14 @@ export const postPayload = definePayload(60, "signed", {
 	type: z.enum(WRITTEN_TYPES),
 	text: textField(POST_LIMIT).refine(isWritten),
 	...whereFields,
+	/** The author said that they were standing at the meeting point, so `point` is its position. */
+	atPlace: z.boolean().nullable(),
+});
+
+/** It names the post by its serial, so it can end only a post of its own author's. */
+export const postEndPayload = definePayload(65, "signed", {
+	serial: countField,
+	ending: z.enum(POST_ENDINGS),
 });
 
 export const clipPayload = definePayload(61, "signed", {
@@ -46,6 +64,8 @@ export const sosPayload = definePayload(63, "signed", {
 	status: z.enum(SOS_STATUSES),
 	text: textField(SOS_NOTE_LIMIT),
 	...whereFields,
+	/** How many milliseconds before this status the point was taken. */
+	pointAge: countField.max(MAX_POINT_AGE).nullable(),
 });
 export type SosFields = PayloadFields<typeof sosPayload>;
 

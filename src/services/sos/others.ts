@@ -1,4 +1,5 @@
-import { deleteSos, getSos, listSosEndingBy } from "@/src/stores/sos";
+import type { Contact } from "@/src/stores/contacts";
+import { deleteSos, getSosRow, listSosEndingBy } from "@/src/stores/sos";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
@@ -9,13 +10,14 @@ export function sosNoticeId(authorId: string): string {
 	return `sos-${authorId}`;
 }
 
-/** Verified, and neither revoked nor blocked. */
-export async function isTrusted(
+/** The contact, if they are verified and neither revoked nor blocked. */
+export async function trustedContact(
 	core: Core,
 	db: Reader,
 	personId: string,
-): Promise<boolean> {
-	return (await recognisedContact(core, db, personId))?.verified === true;
+): Promise<Contact | null> {
+	const contact = await recognisedContact(core, db, personId);
+	return contact?.verified ? contact : null;
 }
 
 export async function eraseSos(
@@ -39,13 +41,13 @@ export function maintainOthersSos(core: Core): void {
 	hooks.blocked.add((tx, personId) => eraseSos(core, tx, personId));
 	// No update to their SOS could reach this phone any more, so remove it rather than show a stale one.
 	hooks.recognitionEnded.add(async (tx, contactId) => {
-		const sos = await getSos(tx, contactId);
+		const sos = await getSosRow(tx, contactId);
 		if (sos && !(sos.audience === "everyone" && isNormalMode(core)))
 			await eraseSos(core, tx, contactId);
 	});
 	hooks.modeChanged.add(async (tx, mode) => {
 		if (mode === "normal") return;
 		for (const { id } of await listSosEndingBy(tx, Number.MAX_SAFE_INTEGER))
-			if (!(await isTrusted(core, tx, id))) await eraseSos(core, tx, id);
+			if (!(await trustedContact(core, tx, id))) await eraseSos(core, tx, id);
 	});
 }

@@ -1,7 +1,7 @@
 import { SECOND } from "@/src/lib/durations";
 import type { Payload } from "@/src/protocol/payload";
 import { sosPayload } from "@/src/protocol/payloads/help";
-import { isEmergency } from "@/src/rules/sos";
+import { isEmergency, MAX_POINT_AGE, NO_DETAILS } from "@/src/rules/sos";
 import { listContactIds } from "@/src/stores/contacts";
 import {
 	addSosRecipient,
@@ -12,12 +12,17 @@ import {
 	type OwnSos,
 	saveOwnSos,
 } from "@/src/stores/own-sos";
-import type { Transaction } from "@/src/stores/transaction";
+import type { Reader, Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
 import { Priority } from "@/src/transport/types";
 import type { Core } from "../core";
 import { keepDeadline } from "../deadlines";
-import { lifespanOf, sendToEveryone } from "../posts";
+import {
+	hasNeverLeft,
+	lifespanOf,
+	sendToEveryone,
+	sendToEveryoneInAnyMode,
+} from "../posts";
 import { onResend } from "../resending";
 import {
 	onProgress,
@@ -37,12 +42,29 @@ const PUBLICLY = {
 } as const;
 const HAND_OVER_TIME = 5 * SECOND;
 
-export const NO_DETAILS = { text: "", place: "", point: null };
-
 type SosContent = Pick<
 	OwnSos,
-	"status" | "audience" | "text" | "place" | "point"
+	"status" | "audience" | "text" | "place" | "point" | "pointAge" | "locating"
 >;
+
+/** The position of an earlier status, for one that is written now. */
+export function keptPosition(
+	core: Core,
+	{ point, pointAge, writtenAt }: OwnSos,
+): Pick<OwnSos, "point" | "pointAge"> {
+	const age = core.lifetime.now() - writtenAt + (pointAge ?? 0);
+	return { point, pointAge: point && Math.min(age, MAX_POINT_AGE) };
+}
+
+export async function mayBeWithStrangers(
+	db: Reader,
+	sos: OwnSos,
+): Promise<boolean> {
+	return (
+		sos.wentPublic ||
+		(sos.owedToPublic && !(await hasNeverLeft(db, PUBLICLY.ref)))
+	);
+}
 
 function payloadOf(core: Core, sos: OwnSos): Payload {
 	return sosPayload.make({ ...sos, nickname: core.me.get().nickname });
@@ -65,6 +87,14 @@ async function tellContact(
 	});
 }
 
+function tellEveryone(core: Core, tx: Transaction, sos: OwnSos): Promise<void> {
+	return sendToEveryone(core, tx, payloadOf(core, sos), {
+		...PUBLICLY,
+		edition: { topic: SOS_TOPIC, revision: sos.revision },
+		lifetime: sos.expiresAt - core.lifetime.now(),
+	});
+}
+
 /**
  * Statuses have even revisions, so a withdrawal can take the odd one
  * between the last public status and the next private one.
@@ -75,15 +105,19 @@ function withdrawFromPublic(
 	sos: OwnSos,
 ): Promise<void> {
 	const revision = sos.publicRevision + 1;
-	const withdrawal = payloadOf(core, {
-		...sos,
+	const withdrawal = sosPayload.make({
 		...NO_DETAILS,
+		// It may leave in protected mode, which makes no nickname public.
+		nickname: "SOS",
 		revision,
 		since: revision,
 		status: "withdrawn",
 		audience: "everyone",
 	});
-	return sendToEveryone(core, tx, withdrawal, PUBLICLY);
+	return sendToEveryoneInAnyMode(core, tx, withdrawal, {
+		...PUBLICLY,
+		edition: { topic: SOS_TOPIC, revision },
+	});
 }
 
 /** Replaces the user's status, here and in all that waits to be sent. Resolves with its revision. */
@@ -96,6 +130,7 @@ export async function publishSos(
 	const revision = 2 * (await nextRevision(tx, core.me.get().id, SOS_TOPIC));
 	const isPublic = content.audience === "everyone";
 	const narrowed = !isPublic && last?.audience === "everyone";
+	const wentPublic = last !== null && (await mayBeWithStrangers(tx, last));
 	const sameNews =
 		last?.status === content.status &&
 		last.text === content.text &&
@@ -106,7 +141,8 @@ export async function publishSos(
 		revision,
 		since: sameNews ? last.since : revision,
 		publicRevision: isPublic ? revision : (last?.publicRevision ?? 0),
-		owedToPublic: isPublic || narrowed || last?.owedToPublic === true,
+		wentPublic,
+		owedToPublic: isPublic || (wentPublic && (narrowed || last.owedToPublic)),
 	};
 	await saveOwnSos(tx, sos);
 	await core.backlog.start(
@@ -114,9 +150,9 @@ export async function publishSos(
 		"send sos",
 		await listContactIds(tx, "verified"),
 	);
-	if (isPublic) await sendToEveryone(core, tx, payloadOf(core, sos), PUBLICLY);
-	else if (narrowed && isNormalMode(core))
-		await withdrawFromPublic(core, tx, sos);
+	if (isPublic) await tellEveryone(core, tx, sos);
+	else if (narrowed && wentPublic) await withdrawFromPublic(core, tx, sos);
+	else if (narrowed) await core.mesh.cancel(tx, { ref: PUBLICLY.ref });
 	return revision;
 }
 
@@ -126,13 +162,14 @@ async function narrowSos(core: Core, tx: Transaction): Promise<void> {
 		sos?.audience === "everyone" &&
 		(isEmergency(sos.status) || sos.owedToPublic)
 	)
-		await publishSos(core, tx, { ...sos, audience: "verified" });
+		await publishSos(core, tx, {
+			...sos,
+			...keptPosition(core, sos),
+			audience: "verified",
+		});
 }
 
-/**
- * Call before switching to protected mode or erasing the phone, as neither can publish. It
- * withdraws a public SOS, and waits briefly for a neighbour to take the withdrawal.
- */
+/** Call before erasing the phone. It withdraws a public SOS, and waits briefly for a neighbour to take the withdrawal. */
 export async function takeSosOutOfPublic(core: Core): Promise<void> {
 	const { storage, platform, mesh } = core;
 	await storage.transact((tx) => narrowSos(core, tx));
@@ -178,26 +215,17 @@ export function maintainOwnSos(core: Core): void {
 		if (progress === "delivered") await markSosDelivered(tx, whom);
 		if (progress === "relayed" && whom === EVERYONE) await markPublicTold(tx);
 	});
-	onResend(core, SOS_TOPIC, async (tx, whom, { lifetime }) => {
+	onResend(core, SOS_TOPIC, async (tx, whom) => {
 		const sos = await getOwnSos(tx);
 		if (!sos) return;
 		if (whom !== EVERYONE) {
 			await dropSosRecipient(tx, whom);
 			await tellContact(core, tx, sos, whom);
-		} else if (isNormalMode(core))
-			await (sos.audience === "everyone"
-				? sendToEveryone(core, tx, payloadOf(core, sos), {
-						...PUBLICLY,
-						lifetime,
-					})
-				: withdrawFromPublic(core, tx, sos));
+		} else if (sos.audience === "everyone" && isNormalMode(core))
+			await tellEveryone(core, tx, sos);
+		else await withdrawFromPublic(core, tx, sos);
 	});
-	hooks.modeChanged.add(async (tx, mode) => {
-		if (mode === "protected") {
-			await narrowSos(core, tx);
-			return core.mesh.cancel(tx, { ref: PUBLICLY.ref });
-		}
-		const sos = await getOwnSos(tx);
-		return sos?.owedToPublic && withdrawFromPublic(core, tx, sos);
-	});
+	hooks.modeChanged.add(
+		async (tx, mode) => mode === "protected" && narrowSos(core, tx),
+	);
 }

@@ -50,7 +50,7 @@ export function secretsOfWave(
 export function transmitWave(
 	core: Core,
 	tx: Transaction,
-	wave: SentWaveRow,
+	wave: SentWaveRow & { postId?: string },
 	via?: PeerId,
 	crossedWaveId?: string,
 ): Promise<void> {
@@ -59,6 +59,7 @@ export function transmitWave(
 		nickname: core.me.get().nickname,
 		discoveryId: via ? core.mesh.discoveryId.get() : null,
 		crosses: crossedWaveId ? hexToBytes(crossedWaveId) : null,
+		post: wave.postId ? hexToBytes(wave.postId) : null,
 	});
 	const delivery = {
 		...(via ? DIRECTLY : PATIENTLY),

@@ -16,6 +16,8 @@ interface Addressing {
 	worth: "emergency" | "mail" | null;
 	/** Its place in a bundle, as the packet will carry it. */
 	bundle: Uint8Array | null;
+	/** Its topic and revision, as a public packet will carry them. */
+	edition: Uint8Array | null;
 	expiresAt: number;
 }
 
@@ -34,7 +36,7 @@ export interface OutboxRow extends Addressing {
 	copies: number;
 }
 
-const ROWS = `SELECT id, ref, channel, pinned_key AS pinnedKey, public_key AS publicKey, via, priority, worth, bundle,
+const ROWS = `SELECT id, ref, channel, pinned_key AS pinnedKey, public_key AS publicKey, via, priority, worth, bundle, edition,
 	expires_at AS expiresAt, relay, confirm, length(payload) AS bytes, attempts, relayed,
 	copy_id AS copyId, copy_key AS copyKey, copied_at AS copiedAt, copies FROM outbox`;
 
@@ -47,8 +49,8 @@ export async function addToOutbox(
 ): Promise<void> {
 	await tx.run(
 		`INSERT INTO outbox
-		(ref, channel, pinned_key, public_key, via, priority, worth, bundle, relay, confirm, expires_at, due_at, payload)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ${AT_ONCE}, ?)`,
+		(ref, channel, pinned_key, public_key, via, priority, worth, bundle, edition, relay, confirm, expires_at, due_at, payload)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ${AT_ONCE}, ?)`,
 		row.ref,
 		row.channel,
 		row.pinnedKey,
@@ -57,6 +59,7 @@ export async function addToOutbox(
 		row.priority,
 		row.worth,
 		row.bundle,
+		row.edition,
 		Number(row.relay),
 		Number(row.confirm),
 		row.expiresAt,
