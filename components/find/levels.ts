@@ -60,7 +60,9 @@ function lookWithoutLevel({ reach, hops }: Tracking, live: boolean): Look {
 					comment: "Their phone answers through other phones",
 				}),
 				detail: phonesAway(hops),
-				advice: t`Their phone answers through other phones. Ring it, or keep moving.`,
+				advice: live
+					? t`Their phone answers through other phones. Ring it, or keep moving.`
+					: t`Their phone answered through other phones.`,
 				haptic: "light",
 			};
 		case "untold":

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { useAction } from "@/hooks/useAction";
 import { sendQuickText } from "@/src/actions/find";
-import { SPACE } from "@/theme";
+import { SPACE, usePalette } from "@/theme";
 
 /** A row of messages that one tap sends. It runs to the screen's edges, and scrolls sideways. */
 export function QuickTexts({
@@ -16,6 +16,7 @@ export function QuickTexts({
 	onSend?(): void;
 }): ReactElement {
 	const send = useAction(sendQuickText);
+	const { background, line } = usePalette();
 	return (
 		<ScrollView
 			horizontal
@@ -27,7 +28,11 @@ export function QuickTexts({
 				<Button
 					key={text}
 					compact
-					variant="secondary"
+					variant="plain"
+					style={[
+						styles.bubble,
+						{ backgroundColor: background, borderColor: line },
+					]}
 					label={text}
 					onPress={() => {
 						onSend?.();
@@ -41,5 +46,12 @@ export function QuickTexts({
 
 const styles = StyleSheet.create({
 	row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
+	// Shaped like the bubble that it becomes, to set it apart from the buttons around it.
+	bubble: {
+		paddingHorizontal: 10,
+		borderWidth: 1,
+		borderRadius: 18,
+		borderBottomEndRadius: 6,
+	},
 	content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

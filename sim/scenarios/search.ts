@@ -6,13 +6,13 @@ import { idOf } from "@/sim/people";
 import { dutyBetween, mAhADay } from "@/sim/phones/energy";
 import { glanceNowAndThen } from "@/sim/phones/habits";
 import { RANGE_METRES } from "@/sim/phones/space";
-import { ANDROID, IPHONE } from "@/sim/phones/stack";
+import { ANDROID, IPHONE, usageOf } from "@/sim/phones/stack";
 import type { ModelledPhone, PhoneWorld } from "@/sim/phones/world";
 import { showProgress } from "@/sim/progress";
 import { medianAndWorst } from "@/sim/statistics";
 import { setFindAllowed } from "@/src/actions/contacts";
 import { endSearch, startSearch } from "@/src/actions/find";
-import { MINUTE, SECOND } from "@/src/lib/durations";
+import { DAY, MINUTE, SECOND } from "@/src/lib/durations";
 import { mapInTurn } from "@/src/lib/timing";
 import { createRandom } from "@/src/platform/node/random";
 import { LIVE_LASTS } from "@/src/rules/find";
@@ -28,7 +28,7 @@ const PAIRINGS = [
 ];
 /** A search that takes longer is counted as taking this long. */
 const PATIENCE = 5 * MINUTE;
-const COST_MEASURED_FOR = 30 * MINUTE;
+const COST_MEASURED_FOR = 15 * MINUTE;
 const CENTRE = { x: 0, y: 0 };
 const PASSING_METRES = 10;
 /** From here, nobody in the crowd is in range. */
@@ -161,42 +161,47 @@ export async function startInRange(couple: Couple): Promise<number> {
 	return secondsToLevel(couple);
 }
 
-/** An Android seeker stands in the crowd, first with no search and then waiting for someone who has left. */
+type Cost = Record<string, number>;
+
+/** The first seeker, pocketed in the crowd, searches for someone who has left. Then the same with no search. */
 async function costOfWaiting(
 	app: ModelledNetwork,
 	couple: Couple,
-): Promise<object> {
+): Promise<Cost> {
 	const { world, seeker, sought } = couple;
 
-	async function measure(): Promise<number[]> {
-		const [bytes, before] = [app.bytes(), app.usage()];
-		await world.run(COST_MEASURED_FOR);
-		const mAhOfFirst = (count: number): number =>
-			mAhADay(
-				dutyBetween(
-					before.slice(0, count),
-					app.usage().slice(0, count),
-					COST_MEASURED_FOR,
-				),
-			);
-		const rate =
-			(app.bytes() - bytes) / before.length / (COST_MEASURED_FOR / SECOND);
-		return [rate, mAhOfFirst(1), mAhOfFirst(before.length)];
+	async function measure(
+		spell = () => world.run(COST_MEASURED_FOR),
+	): Promise<Record<"rate" | "mAh" | "days", number>> {
+		const [start, bytes, before] = [
+			world.timeline.monotonic(),
+			app.bytes(),
+			usageOf(seeker.stack),
+		];
+		await spell();
+		const ms = world.timeline.monotonic() - start;
+		return {
+			rate: (app.bytes() - bytes) / app.phones.length / (ms / SECOND),
+			mAh: mAhADay(dutyBetween([before], [usageOf(seeker.stack)], ms)),
+			days: ms / DAY,
+		};
 	}
 
 	world.place(seeker, CENTRE);
 	world.place(sought, { x: -1000, y: 0 });
-	await world.run(5 * MINUTE);
-	const [idleRate, mAhIdle, mAhCrowdIdle] = await measure();
-	await leaveWaiting(world, [couple]);
-	const [waitingRate, mAhWaiting, mAhCrowdWaiting] = await measure();
+	await world.run(MINUTE);
+	const live = await measure(() => leaveWaiting(world, [couple]));
+	const waiting = await measure();
+	await finish({ ...couple, goHome() {} });
+	await world.run(MINUTE);
+	const idle = await measure();
 	return {
-		idleRate,
-		waitingRate,
-		mAhIdle,
-		mAhWaiting,
-		mAhCrowdIdle,
-		mAhCrowdWaiting,
+		liveRate: live.rate,
+		waitingRate: waiting.rate,
+		idleRate: idle.rate,
+		mAhOfLiveSpell: live.mAh * live.days,
+		mAhWaiting: waiting.mAh,
+		mAhIdle: idle.mAh,
 	};
 }
 
@@ -210,14 +215,18 @@ export const search: Scenario = {
 		const alerts: boolean[] = [];
 		const walks: number[] = [];
 		const starts: number[] = [];
-		let cost = {};
+		const cost: Cost = {};
 		for (let run = 0; run < RUNS; run++) {
 			const { app, couples } = await gatherCrowd(seed * RUNS + run, phones);
 			await leaveWaiting(app.world, couples);
 			alerts.push(...(await mapInTurn(couples, walkPast)));
 			walks.push(...(await mapInTurn(couples, walkUp)));
 			starts.push(...(await mapInTurn(couples, startInRange)));
-			if (run === 0 && couples[0]) cost = await costOfWaiting(app, couples[0]);
+			for (const couple of couples.slice(0, 1))
+				for (const [name, value] of Object.entries(
+					await costOfWaiting(app, couple),
+				))
+					cost[name] = (cost[name] ?? 0) + value / RUNS;
 			await app.world.stop();
 			showProgress("searching", (run + 1) / RUNS);
 		}

@@ -70,19 +70,20 @@ export function OtherAnswers({
 				texts={[t`I'll wait here`, t`Stay there, I'm coming`, t`I'm OK`]}
 				onSend={() => seeker.answer ?? here.run(id)}
 			/>
-			<Button
-				compact
-				variant="secondary"
-				icon={MapPin}
-				label={position.locating ? t`Waiting for GPS` : t`Send my position`}
-				busy={position.locating}
-				onPress={() => {
-					// At once, as the system may first ask for a permission.
-					void silence.run(id);
-					void position.send();
-				}}
-			/>
 			<Row wrap>
+				<Button
+					compact
+					grow
+					variant="secondary"
+					icon={MapPin}
+					label={position.locating ? t`Waiting for GPS` : t`Send my position`}
+					busy={position.locating}
+					onPress={() => {
+						// At once, as the system may first ask for a permission.
+						void silence.run(id);
+						void position.send();
+					}}
+				/>
 				<Button
 					compact
 					grow

@@ -58,13 +58,6 @@ function RingControls({
 				/>
 			)}
 			<Row wrap>
-				<Button
-					compact
-					grow
-					variant="dangerSoft"
-					label={t`Stop the search`}
-					onPress={onStop}
-				/>
 				{seeker.ringUntil === null ? (
 					<Button
 						compact
@@ -85,9 +78,17 @@ function RingControls({
 						onPress={() => silence.run(seeker.id)}
 					/>
 				)}
+				{/* Plain, as a red button would be taken for the way to end the noise. */}
+				<Button
+					compact
+					grow
+					variant="plain"
+					label={t`Stop the search`}
+					onPress={onStop}
+				/>
 			</Row>
 			<Text variant="caption" centered>
-				{t`Stop the search only if you don't want to be found.`}
+				{t`If you stop the search, they can't ring you or see how near you are.`}
 			</Text>
 		</>
 	);
@@ -101,13 +102,15 @@ export function RingScreen(props: RingScreenProps): ReactElement {
 	const ringing = seeker.ringUntil !== null;
 	const back = (): unknown => (ringing ? silence.run(seeker.id) : onClose());
 	useEffect(() => Keyboard.dismiss(), []);
-	useAnnouncement(ringing ? body : null);
+	useAnnouncement(ringing ? `${title}. ${body}` : null);
 
 	const screen = (
 		<View
 			accessibilityViewIsModal
 			onAccessibilityEscape={back}
-			style={StyleSheet.absoluteFill}
+			// In a browser the dialog's focus lands here, and not on a button that a typed space would press.
+			tabIndex={-1}
+			style={[StyleSheet.absoluteFill, styles.unmarked]}
 		>
 			<Screen
 				title={null}
@@ -144,8 +147,9 @@ export function RingScreen(props: RingScreenProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+	unmarked: { outlineStyle: "solid", outlineWidth: 0 },
 	main: { minHeight: 68, borderRadius: RADIUS.pill },
 	// As wide with either label, so that Stop does not move under a finger.
-	side: { minWidth: 120 },
+	side: { minWidth: 140 },
 	words: { alignSelf: "stretch" },
 });

@@ -184,6 +184,37 @@ test("someone who stopped a search from afar can walk by, and the seeker's phone
 	]);
 });
 
+test("a second Stop that arrives late also ends the next search, and its news", async () => {
+	const { world, parent, child, find } = await createFamily();
+	await find.start();
+	find.tap("stop");
+	await world.run(SECOND);
+	await find.start();
+	world.part(parent, child);
+	find.tap("stop");
+	await endSearch(parent.phone, find.soughtId);
+	await find.start();
+	await world.run(4 * MINUTE);
+	world.link(parent, child);
+	await world.run(5 * SECOND);
+	await expect(find.start()).rejects.toThrow(/again in 6.min/);
+	await world.run(HOUR);
+	expect([await find.outcome(), find.notice()]).toEqual(["stopped", undefined]);
+});
+
+test("a search resumes if the seeker was revoked and allowed again while apart", async () => {
+	const { world, parent, child, visit, find } = await lostChild();
+	await visit(parent);
+	await visit(child);
+	for (const revoked of [true, false])
+		await setRevoked(child.phone, find.seekerId, revoked);
+	await setFindAllowed(child.phone, find.seekerId, true);
+	find.sounded();
+	world.link(parent, child);
+	await world.run(5 * SECOND);
+	expect(find.sounded()).toEqual([[REACHED], [LOOKING]]);
+});
+
 test("a phone that cannot tell its user alerts nobody, until its app is opened", async () => {
 	const { world, parent, child, stranger, find } = await lostChild();
 	child.device.setPermission("notifications", "denied");

@@ -178,7 +178,7 @@ export function createNotifications(clock: Clock): Notifications {
 
 	return {
 		show: (notice) => inTurn(() => show(notice)),
-		isShown,
+		isShown: (id) => inTurn(() => isShown(id)),
 		dismiss: async (id) => void (await inTurn(() => dismiss(id))),
 		dismissAll: async () => void (await inTurn(dismissAll)),
 		onResponse(listener) {

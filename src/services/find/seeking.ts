@@ -264,6 +264,7 @@ export function createSeeking(core: Core): Seeking {
 				return;
 			// Each search is declined once, so a replay cannot prolong the wait.
 			if (!(await hearRevision(tx, id, "find decline", search))) return;
+			if (search < row.search) await sendEnd(tx, id);
 			await close(tx, id, reason, age > STOP_SOUNDS_WITHIN);
 			await updateSearch(tx, id, {
 				outcome: reason,

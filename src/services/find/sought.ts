@@ -57,6 +57,15 @@ export interface Sought {
 	here(id: string): Promise<void>;
 }
 
+/** A seeker who was cut off and then allowed again may never have heard of it, so that search may resume. */
+function mayBegin(search: number, last: Seeker, now: number): boolean {
+	return (
+		now >= last.waitUntil &&
+		(search > last.search ||
+			(search === last.search && last.outcome === "withdrawn"))
+	);
+}
+
 export function createSought(core: Core, alerts: Alerts): Sought {
 	const { lifetime, mesh, storage } = core;
 	const challenges = createChallenges(core);
@@ -160,11 +169,11 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 	): Promise<Seeker | null> {
 		const now = lifetime.now();
 		const last = await getSeeker(tx, id);
-		const isNew = !last || (search > last.search && now >= last.waitUntil);
-		if (!isNew && (search !== last.search || last.outcome)) return null;
+		const isRunning = search === last?.search && !last.outcome;
+		if (!isRunning && last && !mayBegin(search, last, now)) return null;
 		if (await isStaleRevision(tx, id, REQUEST_TOPIC, revision)) return null;
 		await hearRevision(tx, id, REQUEST_TOPIC, revision);
-		if (!isNew) return last;
+		if (isRunning) return last;
 		await admitSeeker(tx, id, {
 			search,
 			startedAt: now - age,
