@@ -5,6 +5,7 @@ import { excerptOf } from "@/src/rules/excerpt";
 import { courseTo } from "@/src/rules/guidance";
 import type { Phone } from "@/src/services";
 import { getAttachment } from "@/src/stores/attachments";
+import { getAudience } from "@/src/stores/audience";
 import { isBlocked, listBlocked } from "@/src/stores/blocks";
 import {
 	countUnread,
@@ -125,10 +126,12 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 		yield* about(chat.id, [
 			countUndelivered,
 			getWaitingSince,
+			getAudience,
 			getChatHeading,
 			getGroup,
 			listPastAndPresent,
 		]);
+		yield ask(listRecipients, chat.id, 1);
 		const { messages } = await ask(readWindow, chat.id, ALL, ...LIVE_END);
 		for (const message of messages) {
 			const file = await ask(getAttachment, message.id);

@@ -4,7 +4,7 @@ import { usePermission } from "@/hooks/usePermission";
 import type { TaskOptions } from "@/hooks/useTask";
 import { sendPosition } from "@/src/actions/points";
 
-interface PositionSender {
+export interface PositionSender {
 	send(): Promise<void>;
 	/** Can last most of a minute: GPS starts slowly with no network. */
 	locating: boolean;

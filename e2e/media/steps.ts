@@ -4,7 +4,7 @@ import type { Phone } from "../support";
 import { tap } from "../support/steps";
 
 export async function chooseToSend(phone: Phone, what: string) {
-	await tap(phone, "Photo, document or walkie-talkie");
+	await tap(phone, "Photo, document, position or walkie-talkie");
 	await choose(phone, what);
 }
 

@@ -5,7 +5,7 @@ import { showProgress } from "@/sim/progress";
 import { createWorld, type Handset, type World } from "@/sim/world";
 import { DAY, HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
-import { FAREWELL_LIFETIME } from "@/src/rules/groups";
+import { FAREWELL_LIFETIME, INVITATION_LIFETIME } from "@/src/rules/groups";
 import { FATAL, isUsable, mend, SURVIVABLE } from "./faults";
 import { formHousehold, gather, type Household } from "./households";
 import { audit, keepLedger } from "./ledger";
@@ -28,7 +28,8 @@ interface Week {
 
 /** For longer than anything waits. The phones sleep through most of it, which spares thousands of rotations. */
 async function rest(world: World, everyone: readonly Handset[]): Promise<void> {
-	for (let left = FAREWELL_LIFETIME + 8 * DAY; left > 0; left -= DAY)
+	const longestWait = INVITATION_LIFETIME + FAREWELL_LIFETIME;
+	for (let left = longestWait + 6 * DAY; left > 0; left -= DAY)
 		for (const asleep of [true, false]) {
 			for (const { device } of everyone) device.setSuspended(asleep);
 			await world.run(asleep ? DAY : HOUR);

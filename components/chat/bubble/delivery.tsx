@@ -95,17 +95,21 @@ function unfinishedFile(): Wording {
 	};
 }
 
-/** Groups send no receipts, so some states are explained differently there. */
+/** A group has several recipients, so some states are explained differently there. */
 const IN_A_GROUP: Partial<
 	Record<MessageState | MessageFailure, () => Wording>
 > = {
 	relayed: () => ({
-		brief: t({ message: "Relayed", context: "message state" }),
-		meaning: t`Another phone has taken it. Groups send no confirmations, so it stays Relayed even after members have it. Delivery is not guaranteed.`,
+		brief: t`Relayed, not yet confirmed`,
+		meaning: t`It has left your phone, but not everyone has confirmed it. Any member who has it passes it to the rest. Delivery is not guaranteed.`,
+	}),
+	delivered: () => ({
+		brief: t({ message: "Delivered", context: "message state" }),
+		meaning: t`Everyone's phone confirmed that it arrived. They may not have seen it yet.`,
 	}),
 	expired: () => ({
-		brief: t`Failed: no phone took it in 72 hours`,
-		meaning: t`No other phone took it within 72 hours, so your phone stopped sending it.`,
+		brief: t`Failed: not confirmed in 72 hours`,
+		meaning: t`Not everyone confirmed it within 72 hours. They can still get it from a member who has it. If you try again, nobody will see it twice.`,
 	}),
 	recognition: () => ({
 		brief: t`Failed: the group closed or paused first`,

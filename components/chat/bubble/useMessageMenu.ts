@@ -3,12 +3,15 @@ import Copy from "lucide-react-native/icons/copy";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Settings from "lucide-react-native/icons/settings";
 import Trash from "lucide-react-native/icons/trash";
+import { createElement } from "react";
+import { RecipientList } from "@/components/groups/recipients";
 import { copyText } from "@/components/ui/copy-text";
 import { type MenuItem, openMenu } from "@/components/ui/menu";
 import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
+import { readRecipients } from "@/src/actions/groups";
 import { discardMessage, retryMessage } from "@/src/actions/messages";
 import { howLongItWaits } from "@/src/actions/undelivered";
 import { startOf } from "@/src/rules/text";
@@ -82,11 +85,14 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 	async function open(message: Message): Promise<void> {
 		const wait = await describeWait(message);
 		const delivery = message.mine ? deliveryOf(message, inGroup) : null;
+		const recipients =
+			inGroup && message.mine && (await call(readRecipients, message));
 		openMenu({
 			title: startOf(summaryOfMessage(message.type, message.body), 80),
 			message: delivery
 				? labelled(delivery.name, joinSentences(delivery.meaning, wait))
 				: undefined,
+			content: recipients && createElement(RecipientList, { recipients }),
 			items: [
 				remedyFor(message),
 				message.body !== "" && {

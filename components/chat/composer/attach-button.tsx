@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import Camera from "lucide-react-native/icons/camera";
 import FileText from "lucide-react-native/icons/file-text";
 import ImageIcon from "lucide-react-native/icons/image";
+import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import Radio from "lucide-react-native/icons/radio";
 import type { ReactElement } from "react";
@@ -13,6 +14,7 @@ import type { FileSource } from "./file-tray";
 interface AttachButtonProps {
 	disabled: boolean;
 	onChoose(source: FileSource): void;
+	onPosition(): void;
 	/** Absent while files wait in the composer, which the walkie-talkie would hide. */
 	onWalkie?(): void;
 }
@@ -20,6 +22,7 @@ interface AttachButtonProps {
 export function AttachButton({
 	disabled,
 	onChoose,
+	onPosition,
 	onWalkie,
 }: AttachButtonProps): ReactElement {
 	function open(): void {
@@ -37,6 +40,7 @@ export function AttachButton({
 					icon: FileText,
 					onPress: () => onChoose("document"),
 				},
+				{ label: t`My position`, icon: MapPin, onPress: onPosition },
 				onWalkie
 					? { label: t`Walkie-talkie`, icon: Radio, onPress: onWalkie }
 					: null,
@@ -47,7 +51,7 @@ export function AttachButton({
 	return (
 		<IconButton
 			icon={Plus}
-			label={t`Photo, document or walkie-talkie`}
+			label={t`Photo, document, position or walkie-talkie`}
 			variant="secondary"
 			size={SIZE.control}
 			disabled={disabled}

@@ -31,6 +31,7 @@ import { AttachButton } from "./attach-button";
 import { FilePreviews } from "./file-previews";
 import { MessageField } from "./message-field";
 import { useChosenFiles } from "./useChosenFiles";
+import { useConfirmedPosition } from "./useConfirmedPosition";
 
 const COUNT_FROM = MESSAGE_LIMIT.characters * 0.9;
 
@@ -69,6 +70,7 @@ export function Composer({
 	} = useTask<[serial: number], void>(draft.send, { inline: true });
 	const choice = useChosenFiles(conversationId);
 	const hasFiles = choice.files.length > 0;
+	const position = useConfirmedPosition(conversationId);
 	const voice = useRecorder(VOICE_LIMIT, (clip) =>
 		phone.call(sendAttachment, conversationId, { ...clip, type: "voice" }),
 	);
@@ -120,6 +122,9 @@ export function Composer({
 			{problem && (
 				<NoticeStrip tone="danger" icon={CircleAlert} text={problem} />
 			)}
+			{position.locating && (
+				<NoticeStrip text={t`Waiting for GPS to send your position…`} />
+			)}
 			{choice.busy && <NoticeStrip text={t`Getting ready to send…`} />}
 			{hasFiles && <FilePreviews choice={choice} />}
 			<LengthCounter draft={draft} />
@@ -127,6 +132,7 @@ export function Composer({
 				<AttachButton
 					disabled={choice.busy}
 					onChoose={choice.choose}
+					onPosition={position.send}
 					onWalkie={hasFiles ? undefined : () => setWalkie(true)}
 				/>
 				<MessageField text={draft.text} onEdit={edit} onSend={send} />

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { createContext, memo, type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
+import { RecipientCount } from "@/components/groups/recipients";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
@@ -60,6 +61,7 @@ function DeliveryNote({
 	menu: MessageMenu;
 }): ReactElement {
 	const inGroup = useInGroup();
+	const { brief } = deliveryOf(message, inGroup);
 	const remedy = menu.remedyFor(message);
 	return (
 		<Column gap="xs" style={styles.note}>
@@ -68,7 +70,11 @@ function DeliveryNote({
 				ink={message.state === "failed" ? "danger" : "muted"}
 				style={styles.noteWords}
 			>
-				{deliveryOf(message, inGroup).brief}
+				{inGroup ? (
+					<RecipientCount message={message} otherwise={brief} />
+				) : (
+					brief
+				)}
 			</Text>
 			{remedy && (
 				<Button

@@ -81,7 +81,7 @@ async function collectFill(
 	const fill: Fill = { messages: [], files: [] };
 	const byMark = new Map(seats.map((seat) => [seat.mark, seat]));
 	let room = FILL.messages;
-	for (const [mark, runs] of asker.lacking.messages) {
+	for (const [mark, runs] of new Map(asker.lacking.messages)) {
 		const author = byMark.get(mark);
 		if (!author) continue;
 		const rows = await listMeantFor(tx, asker, author, runs, room);

@@ -7,7 +7,7 @@ import {
 	updateAwaited,
 } from "@/src/stores/group-receipts";
 import { scheduleTask } from "@/src/stores/group-tasks";
-import { advanceMessage } from "@/src/stores/messages";
+import { advanceMessage, requeueMessage } from "@/src/stores/messages";
 import { listOthers, type Seat } from "@/src/stores/seats";
 import type { Transaction } from "@/src/stores/transaction";
 import { messageRef } from "../conversations/channel";
@@ -43,6 +43,8 @@ export async function settleReceipts(
 	);
 	for (const { id } of finished) {
 		await finishGroupMessage(core, tx, id);
+		// It may have failed before the last receipt came.
+		await requeueMessage(tx, id);
 		await advanceMessage(tx, id, "relayed");
 		await updateAwaited(tx, id, { finished: true, expiresAt: null });
 	}
