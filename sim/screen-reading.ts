@@ -30,6 +30,7 @@ import {
 	listRunningSeekers,
 } from "@/src/stores/find";
 import { getFindAsk, listFindAskers } from "@/src/stores/find-asks";
+import { listGroupRecipients } from "@/src/stores/group-receipts";
 import {
 	getGroup,
 	listGroupInvitations,
@@ -131,7 +132,7 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 			getGroup,
 			listPastAndPresent,
 		]);
-		yield ask(listRecipients, chat.id, 1);
+		yield ask(listGroupRecipients, chat.id, 1);
 		const { messages } = await ask(readWindow, chat.id, ALL, ...LIVE_END);
 		for (const message of messages) {
 			const file = await ask(getAttachment, message.id);

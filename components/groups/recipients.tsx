@@ -2,7 +2,10 @@ import { plural, t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { Text } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
-import { listRecipients, type Recipient } from "@/src/stores/group-receipts";
+import {
+	listGroupRecipients,
+	type Recipient,
+} from "@/src/stores/group-receipts";
 import type { Message } from "@/src/stores/messages";
 import { joinWithCommas } from "@/src/text/lists";
 import { isolated } from "@/src/text/people";
@@ -43,7 +46,7 @@ export function RecipientCount({
 	otherwise: string;
 }): string {
 	const recipients = useQuery(
-		listRecipients,
+		listGroupRecipients,
 		message.conversationId,
 		message.sequence,
 	);

@@ -16,7 +16,10 @@ import { seatKeyOf } from "@/src/services/groups/roster";
 import { withdrawNotice } from "@/src/services/notices";
 import { isNormalMode, requireActiveGroup } from "@/src/services/standing";
 import { openConversation } from "@/src/stores/conversations";
-import { listRecipients, type Recipient } from "@/src/stores/group-receipts";
+import {
+	listGroupRecipients,
+	type Recipient,
+} from "@/src/stores/group-receipts";
 import {
 	getGroup,
 	getGroupRow,
@@ -134,6 +137,6 @@ export function readRecipients(
 	{ conversationId, sequence }: Message,
 ): Promise<Recipient[]> {
 	return phone.storage.transact((db) =>
-		listRecipients(db, conversationId, sequence),
+		listGroupRecipients(db, conversationId, sequence),
 	);
 }

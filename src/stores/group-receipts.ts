@@ -76,7 +76,7 @@ export interface Recipient {
 }
 
 /** Those whom one of the user's messages was for, and who have not gone since. */
-export async function listRecipients(
+export async function listGroupRecipients(
 	db: Reader,
 	groupId: string,
 	sequence: number,

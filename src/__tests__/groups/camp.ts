@@ -4,7 +4,7 @@ import { createGroup, inviteToGroup, joinGroup } from "@/src/actions/groups";
 import { HOUR, MINUTE } from "@/src/lib/durations";
 import { memberMark, shortMark } from "@/src/protocol/group-marks";
 import { groupStatusPayload } from "@/src/protocol/payloads/group-sync";
-import { listRecipients } from "@/src/stores/group-receipts";
+import { listGroupRecipients } from "@/src/stores/group-receipts";
 import { getGroup } from "@/src/stores/groups";
 import { getMessage, listMessages } from "@/src/stores/messages";
 import { eventText } from "@/src/text/events";
@@ -35,7 +35,12 @@ export const markOf = (who, id) => memberMark(who.phone.crypto, id, idOf(who));
 export async function receiptsOf(who, messageId) {
 	const message = await read(who, getMessage, messageId);
 	const { state, conversationId, sequence } = message;
-	const recipients = await read(who, listRecipients, conversationId, sequence);
+	const recipients = await read(
+		who,
+		listGroupRecipients,
+		conversationId,
+		sequence,
+	);
 	return {
 		state,
 		...Object.fromEntries(recipients.map((one) => [one.name, one.standing])),
