@@ -15,8 +15,14 @@ import {
 	stopSeeker,
 } from "@/src/actions/find";
 import { askToAllowFind, dismissFindAsk } from "@/src/actions/find-asks";
+import { tellApart } from "@/src/actions/new-phone";
 import { discardReport, fileReport } from "@/src/actions/reports";
-import { confirmWords, rejectWords } from "@/src/actions/verification";
+import { leaveUndelivered, retryUndelivered } from "@/src/actions/undelivered";
+import {
+	confirmWords,
+	openVerify,
+	rejectWords,
+} from "@/src/actions/verification";
 import {
 	acceptWave,
 	ignoreWave,
@@ -82,6 +88,22 @@ export const MEETING: Deeds = {
 			turn.oneOf([confirmWords, confirmWords, rejectWords])(
 				turn.phone,
 				(await anAcquaintance(turn)).id,
+			),
+	],
+	openVerify: [
+		1,
+		async (turn) => {
+			const leave = openVerify(turn.phone, (await aContact(turn)).id);
+			await turn.world.run(5 * SECOND);
+			leave();
+		},
+	],
+	answerNotice: [
+		1,
+		async (turn) =>
+			turn.oneOf([retryUndelivered, leaveUndelivered, tellApart])(
+				turn.phone,
+				(await aContact(turn)).id,
 			),
 	],
 	label: [

@@ -210,7 +210,7 @@ test(
 	() =>
 		fc.assert(fc.asyncProperty(fc.noShrink(fc.nat()), histories, live), {
 			seed: Number(process.env.SEED ?? 1),
-			numRuns: Number(process.env.RUNS ?? 20),
+			numRuns: Number(process.env.RUNS ?? 25),
 		}),
 	HOUR,
 );
