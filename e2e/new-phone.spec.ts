@@ -57,7 +57,7 @@ test("field case 19: after a late yes and Verify on a small screen, a new phone 
 	await tap(a, /^Ben Verified/);
 	await a.shoot("new-phone-question");
 	await tap(a, "Yes, use the new phone");
-	await expect(a.getByText("2 messages weren't delivered")).toBeVisible();
+	await expect(button(a, "Resend")).toBeVisible();
 	await expect(a.getByRole("switch")).not.toBeChecked();
 	await a.shoot("new-phone-done");
 	await a.expectAccessible();

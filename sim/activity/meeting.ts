@@ -29,6 +29,7 @@ import {
 	requestConsent,
 	waveAt,
 } from "@/src/actions/waves";
+import { SECOND } from "@/src/lib/durations";
 import { listBlocked } from "@/src/stores/blocks";
 import { type Contact, listContacts } from "@/src/stores/contacts";
 import { listRunningSearches, listRunningSeekers } from "@/src/stores/find";
