@@ -101,11 +101,11 @@ test("acceptance 12: a report sends nothing, and its evidence outlives the chat"
 	await tap(a, "Save report");
 	await expect(a.getByText("Choose what happened first")).toBeVisible();
 	await a.getByRole("radio", { name: "Bullying or threats" }).click();
-	await a.getByRole("textbox").fill("After school\nby the gate");
 	await a.getByRole("checkbox", { name: /Give me your address/ }).click();
 	await a.shoot("report-evidence");
 	await tap(a, "Back");
 	await tap(a, "Keep writing");
+	await a.getByRole("textbox").fill("After school\nby the gate");
 	await tap(a, "Save report");
 	await expect(heading(a, "Saved report")).toBeVisible();
 	await a.shoot("report-saved");

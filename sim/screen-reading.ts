@@ -9,6 +9,8 @@ import { getAudience } from "@/src/stores/audience";
 import { isBlocked, listBlocked } from "@/src/stores/blocks";
 import {
 	countUnread,
+	type FoundMessage,
+	getChatActivity,
 	getChatHeading,
 	listChats,
 	searchChats,
@@ -51,6 +53,7 @@ import { getLastPointId, getPoint, getPointState } from "@/src/stores/points";
 import { listFeed } from "@/src/stores/posts";
 import { getContactCard } from "@/src/stores/profile";
 import { listMutedAuthors } from "@/src/stores/public-area";
+import { getReplyTarget } from "@/src/stores/quotes";
 import { listEvidence, listReports, listWrittenBy } from "@/src/stores/reports";
 import { isAcceptOnItsWay } from "@/src/stores/sent-accepts";
 import { countEmergencies, listSos } from "@/src/stores/sos";
@@ -79,6 +82,7 @@ const WITHOUT_ARGUMENTS: Query<[], unknown>[] = [
 	countEmergencies,
 	countNewMoments,
 	countUnread,
+	getChatActivity,
 	getOwnSosSummary,
 	getStorageUse,
 	isFindAllowedToAnyone,
@@ -97,6 +101,9 @@ const WITHOUT_ARGUMENTS: Query<[], unknown>[] = [
 	listWaves,
 	outboxUsage,
 ];
+
+const searchForA: Query<[], FoundMessage[]> = (db) =>
+	searchMessages(db, "a", 20);
 
 type Ask = <Args extends QueryArgument[], Result>(
 	query: Query<Args, Result>,
@@ -120,10 +127,11 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 	for (const query of WITHOUT_ARGUMENTS) yield ask(query);
 	yield ask(searchChats, "a", ALL);
 	yield ask(searchContacts, "a", ALL);
-	for (const found of await ask(searchMessages, "a", 20))
+	for (const found of await ask(searchForA))
 		yield [found, excerptOf(found.body, "a")];
 	for (const chat of await ask(listChats, ALL)) {
 		yield chat;
+		yield ask(getReplyTarget, chat.id);
 		yield* about(chat.id, [
 			countUndelivered,
 			getWaitingSince,

@@ -11,7 +11,7 @@ import {
 import { askToAllowFind } from "@/src/actions/find-asks";
 import { createGroup, joinGroup } from "@/src/actions/groups";
 import { showInvitation } from "@/src/actions/introduction";
-import { markRead, sendText } from "@/src/actions/messages";
+import { markRead, replyTo, sendText } from "@/src/actions/messages";
 import { shareMoment } from "@/src/actions/moments";
 import { sendPosition } from "@/src/actions/points";
 import {
@@ -113,7 +113,7 @@ async function sendEverything(
 	await setFindAllowed(phone, chat, true);
 	const group = await createGroup(phone, `${name}'s group`, [chat]);
 	// Written before they have joined, so it reaches them as a filled gap.
-	await sendText(phone, group, "Welcome");
+	await replyTo(phone, group, await sendText(phone, group, "Welcome"));
 	await world.run(SETTLING);
 	await joinGroup(to.phone, group);
 	for (const { id } of await phone.storage.transact((db) =>
@@ -155,6 +155,7 @@ export async function tourFeatures(world: World): Promise<Cast> {
 	await setLabel(phone, idOf(acquaintance), "From the queue");
 	await createGroup(acquaintance.phone, "Not yet joined", [idOf(user)]);
 	await createGroup(phone, "Nobody has joined", [idOf(acquaintance)]);
+	await replyTo(phone, idOf(acquaintance), evidence[0]?.id ?? null);
 	openDraft(phone, idOf(acquaintance)).edit("Half a thought");
 	await chooseAppearance(phone, "dark");
 	await requestPhoto(phone, { contactId: idOf(friend) });

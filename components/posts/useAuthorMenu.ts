@@ -11,6 +11,7 @@ import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { setAuthorMuted } from "@/src/actions/posts";
 import type { Person } from "@/src/stores/contacts";
+import { getPoint } from "@/src/stores/points";
 import type { Statement } from "@/src/stores/posts";
 import type { Evidence } from "@/src/stores/reports";
 import { isolated } from "@/src/text/people";
@@ -38,7 +39,7 @@ export function useAuthorMenu(
 			);
 	}
 
-	function report(): void {
+	async function report(): Promise<void> {
 		const { text, place, writtenAt } = statement;
 		const age = phone.lifetime.now() - writtenAt;
 		const body = [text, place].filter(Boolean).join("\n");
@@ -46,6 +47,11 @@ export function useAuthorMenu(
 			{
 				...evidence,
 				body,
+				point: await phone.read(
+					getPoint,
+					evidence.type === "sos" ? "sos" : "post",
+					statement.id,
+				),
 				sentOn: Math.floor(phone.platform.clock.wall() - age),
 			},
 		]);

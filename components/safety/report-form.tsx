@@ -35,12 +35,19 @@ export function ReportForm({
 	const phone = usePhone();
 	const [kind, setKind] = useState<ReportKind | null>(null);
 	const [note, setNote] = useState("");
-	const [chosen, setChosen] = useState(attached);
+	const [ticked, setChosen] = useState<readonly Evidence[] | null>(null);
+	const chosen = ticked ?? attached;
 	const filing = useTask(
 		() => phone.call(fileReport, person, { kind, note }, chosen),
 		{ inline: true },
 	);
-	const allowLeaving = useDiscardGuard(note.trim() !== "");
+	const allowLeaving = useDiscardGuard(
+		kind !== null || ticked !== null || note.trim() !== "",
+		{
+			title: t`Discard the report about ${{ name: isolated(person.name) }}?`,
+			cancel: t`Keep writing`,
+		},
+	);
 
 	async function save(): Promise<void> {
 		const filed = await filing.run();

@@ -22,7 +22,7 @@ import { evidenceText, reportKindText } from "@/src/text/reports";
 import { BlockButton } from "./block-button";
 
 export function SavedReport({ report }: { report: Report }): ReactElement {
-	const { targetId, name, avatar, kind, note } = report;
+	const { targetId, name, label, avatar, kind, note } = report;
 	const evidence = useQuery(listEvidence, report.id) ?? [];
 	const discarding = useAction(discardReport);
 	const { dayAndTime } = useDates();
@@ -47,9 +47,15 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 				card
 				title={name}
 				leading={<Avatar avatar={avatar} />}
-				detail={`${reportKindText(kind)}\n${dayAndTime(report.createdOn)}`}
+				detail={[
+					label && t`In your contacts as ${{ name: isolated(label) }}`,
+					reportKindText(kind),
+					dayAndTime(report.createdOn),
+				]
+					.filter(Boolean)
+					.join("\n")}
 			/>
-			<BlockButton person={{ id: targetId, name, avatar }} />
+			<BlockButton person={{ id: targetId, name: label ?? name, avatar }} />
 			{note !== "" && (
 				<Column gap="sm">
 					<SectionLabel>{t`Your own words`}</SectionLabel>
@@ -61,11 +67,11 @@ export function SavedReport({ report }: { report: Report }): ReactElement {
 			{evidence.length > 0 && (
 				<Column gap="sm">
 					<SectionLabel>{t`What they sent`}</SectionLabel>
-					{evidence.map(({ id, type, heading, body, sentOn }) => (
+					{evidence.map(({ id, type, heading, body, sentOn, point }) => (
 						<Card key={id}>
 							<Column gap="xs">
 								<UserText selectable>
-									{evidenceText({ type, heading, body })}
+									{evidenceText({ type, heading, body, point })}
 								</UserText>
 								<EvidenceFile id={id} type={type} />
 								<Text variant="caption" ink="muted">

@@ -28,7 +28,7 @@ export function SavedReports(): ReactElement {
 					renderItem={({ item }) => (
 						<ListRow
 							card
-							title={item.name}
+							title={item.label ?? item.name}
 							leading={<Avatar avatar={item.avatar} />}
 							detail={`${reportKindText(item.kind)} · ${day(item.createdOn)}`}
 							onPress={() => router.push(`/me/reports/${item.id}`)}

@@ -16,6 +16,7 @@ import {
 	discardConversation,
 	discardMessage,
 	markRead,
+	replyTo,
 	retryMessage,
 	sendText,
 	setMuted,
@@ -78,6 +79,16 @@ export const CHATTING: Deeds = {
 	text: [
 		60,
 		async (turn) => sendText(turn.phone, await aChat(turn), turn.words),
+	],
+	reply: [
+		8,
+		async (turn) => {
+			const { id, conversationId } = await turn.find((db) =>
+				selectMessages(db, "type <> 'event'"),
+			);
+			await replyTo(turn.phone, conversationId, id);
+			return sendText(turn.phone, conversationId, turn.words);
+		},
 	],
 	read: [20, async (turn) => markRead(turn.phone, await aChat(turn))],
 	draft: [

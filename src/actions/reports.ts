@@ -1,7 +1,7 @@
 import { REPORT_NOTE_LIMIT, type ReportKind } from "@/src/rules/report";
 import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
-import type { Person } from "@/src/stores/contacts";
+import { getContact, type Person } from "@/src/stores/contacts";
 import {
 	deleteReport,
 	type Evidence,
@@ -18,11 +18,14 @@ export function fileReport(
 ): Promise<number> {
 	return phone.storage.transact(async (tx) => {
 		if (!kind) throw new Refusal("reportKindMissing");
+		const contact = await getContact(tx, id);
+		const nickname = contact?.nickname ?? name;
 		return insertReport(
 			tx,
 			{
 				targetId: id,
-				name,
+				name: nickname,
+				label: contact && contact.name !== nickname ? contact.name : null,
 				avatar,
 				kind,
 				note: note.trim() && requireText(note, REPORT_NOTE_LIMIT),

@@ -11,6 +11,7 @@ import {
 } from "@/src/rules/conversation-clock";
 import type { Phone } from "@/src/services";
 import { recordMessage } from "@/src/services/conversations/history";
+import { linkQuotes } from "@/src/services/messages/quoting";
 import { notifyOfChat } from "@/src/services/notices";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
 import { type Person, updateContact } from "@/src/stores/contacts";
@@ -124,6 +125,7 @@ export async function storeNewMessage(
 		signature,
 	});
 	await reading.storeDetail?.(phone, tx, message);
+	await linkQuotes(phone, tx, conversation, message, payload.quote);
 	announce(phone, tx, conversation, sender, message);
 	return message;
 }

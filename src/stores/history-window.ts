@@ -1,5 +1,6 @@
 import { notCleared } from "./cleared-chats";
 import { type Message, NEWEST_FIRST, selectMessages } from "./messages";
+import { getQuotes, type Quote } from "./quotes";
 import type { Reader } from "./transaction";
 
 export const HISTORY_PAGE = 25;
@@ -13,6 +14,8 @@ export const LIVE_END: SortKey = [Number.MAX_SAFE_INTEGER, "", 0];
 export interface HistoryWindow extends Totals {
 	/** Newest first. */
 	messages: Message[];
+	/** By the id of the reply. */
+	quotes: Record<string, Quote>;
 	hasOlder: boolean;
 	/** The `end` to ask for to slide one page towards newer messages; null when there are none. */
 	nextEnd: SortKey | null;
@@ -78,6 +81,7 @@ export async function readWindow(
 	);
 	return {
 		messages: messages.slice(0, size),
+		quotes: await getQuotes(db, messages),
 		hasOlder: messages.length > size,
 		nextEnd:
 			end[0] === LIVE_END[0] ? null : await pageAfter(db, conversationId, end),

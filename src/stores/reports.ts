@@ -1,3 +1,5 @@
+import { decodePoint, encodePoint } from "@/src/protocol/point";
+import type { Fix } from "@/src/rules/guidance";
 import type { PostType } from "@/src/rules/posts";
 import type { ReportKind } from "@/src/rules/report";
 import type { SosStatus } from "@/src/rules/sos";
@@ -15,11 +17,21 @@ export interface Evidence {
 	heading?: PostType | SosStatus | null;
 	body: string;
 	sentOn: number;
+	/** The position that it gave, if any. */
+	point?: Fix | null;
+}
+
+type EvidenceRow = Omit<Evidence, "point"> & { point: Uint8Array | null };
+
+function toEvidence({ point, ...row }: EvidenceRow): Evidence {
+	return point ? { ...row, point: decodePoint(point) } : row;
 }
 
 export interface Report extends Omit<Person, "id"> {
 	id: number;
 	targetId: string;
+	/** What the user called them. `name` is the nickname that they chose. */
+	label: string | null;
 	kind: ReportKind;
 	/** The user's own words, or empty. */
 	note: string;
@@ -32,11 +44,19 @@ export async function insertReport(
 	evidence: readonly Evidence[],
 ): Promise<number> {
 	const reportId = await insertNumbered(tx, "reports", report);
-	for (const { id, type, heading = null, body, sentOn } of evidence)
+	for (const { id, type, heading = null, body, sentOn, point } of evidence)
 		await insertRow(
 			tx,
 			"evidence",
-			{ reportId, id, type, heading, body, sentOn },
+			{
+				reportId,
+				id,
+				type,
+				heading,
+				body,
+				sentOn,
+				point: point ? encodePoint(point) : null,
+			},
 			"IGNORE",
 		);
 	// Makes a reported public clip an attachment, so that its file is kept after the post expires.
@@ -54,24 +74,26 @@ export function listReports(db: Reader): Promise<Report[]> {
 	return db.all("SELECT * FROM reports ORDER BY id DESC");
 }
 
-export function listEvidence(
+export async function listEvidence(
 	db: Reader,
 	reportId: number,
 ): Promise<Evidence[]> {
-	return db.all(
-		"SELECT id, type, heading, body, sentOn FROM evidence WHERE reportId = ? ORDER BY sentOn",
+	const rows = await db.all<EvidenceRow>(
+		"SELECT id, type, heading, body, sentOn, point FROM evidence WHERE reportId = ? ORDER BY sentOn",
 		reportId,
 	);
+	return rows.map(toEvidence);
 }
 
 /** What someone wrote in their own chat and in groups, newest first. */
-export function listWrittenBy(
+export async function listWrittenBy(
 	db: Reader,
 	personId: string,
 	limit: number,
 ): Promise<Evidence[]> {
-	return db.all(
-		`SELECT m.id, m.type, m.body, m.sentOn FROM conversations c CROSS JOIN messages m ON m.rowid IN
+	const rows = await db.all<EvidenceRow>(
+		`SELECT m.id, m.type, m.body, m.sentOn, iif(m.type = 'point', m.detail, NULL) AS point
+		FROM conversations c CROSS JOIN messages m ON m.rowid IN
 			(SELECT rowid FROM messages WHERE conversationId = c.id AND senderId = ? AND ${notCleared()} ORDER BY position DESC LIMIT ?)
 		WHERE c.id = ? OR c.kind = 'group' ORDER BY m.sentOn DESC, m.position DESC LIMIT ?`,
 		personId,
@@ -79,6 +101,7 @@ export function listWrittenBy(
 		personId,
 		limit,
 	);
+	return rows.map(toEvidence);
 }
 
 export async function deleteReport(tx: Transaction, id: number): Promise<void> {

@@ -1,6 +1,8 @@
 import { t } from "@lingui/core/macro";
+import { formatAccuracy } from "./guidance";
 import { type SosStatusCode, sosHeading } from "./help";
 import { summaryOfMessage } from "./messages";
+import { isolated } from "./people";
 
 export const reportRefusals = {
 	reportKindMissing: () => t`Choose what happened first.`,
@@ -40,15 +42,35 @@ function headingText(heading: Heading): string {
 		: sosHeading(heading);
 }
 
+interface Position {
+	lat: number;
+	lon: number;
+	accuracy: number | null;
+}
+
+/** The coordinates are written as maps take them, whatever the language. */
+function formatPosition(fix: Position): string {
+	const coordinates = isolated(
+		[fix.lat, fix.lon].map((degrees) => degrees.toFixed(5)).join(", "),
+	);
+	return t`${coordinates} (${{ accuracy: formatAccuracy(fix) }})`;
+}
+
 export function evidenceText({
 	type,
 	heading,
 	body,
+	point,
 }: {
 	type: string;
 	heading?: Heading | null;
 	body: string;
+	point?: Position | null;
 }): string {
-	const lines = [heading && headingText(heading), body];
+	const lines = [
+		heading && headingText(heading),
+		body,
+		point && formatPosition(point),
+	];
 	return summaryOfMessage(type, lines.filter(Boolean).join("\n"));
 }

@@ -1,8 +1,12 @@
 import { idOf } from "@/sim/people";
-import { sendText } from "@/src/actions/messages";
+import { setLabel } from "@/src/actions/contacts";
+import { discardConversation, sendText } from "@/src/actions/messages";
+import { sendPosition } from "@/src/actions/points";
+import { fileReport } from "@/src/actions/reports";
 import { MINUTE } from "@/src/lib/durations";
-import { listWrittenBy } from "@/src/stores/reports";
-import { groupOfThree, read } from "../support/scene";
+import { listEvidence, listReports, listWrittenBy } from "@/src/stores/reports";
+import { evidenceText } from "@/src/text/reports";
+import { contactOf, groupOfThree, read, verifiedPair } from "../support/scene";
 
 test("a report is offered that person's latest messages, from their chat and from groups", async () => {
 	const { world, owner, a, c, id } = await groupOfThree();
@@ -19,4 +23,25 @@ test("a report is offered that person's latest messages, from their chat and fro
 	}
 	const offered = await read(owner, listWrittenBy, idOf(a), 3);
 	expect(offered.map(({ body }) => body)).toEqual(["third", "second", "first"]);
+});
+
+test("a report keeps their own nickname, and a position after its chat is deleted", async () => {
+	const { world, a, b } = await verifiedPair();
+	b.device.fix.set({ lat: -33.856784, lon: 151.215297, accuracy: 12 });
+	await sendPosition(b.phone, idOf(a));
+	await setLabel(a.phone, idOf(b), "From the queue");
+	await world.settle();
+	const offered = await read(a, listWrittenBy, idOf(b), 5);
+	const id = await fileReport(
+		a.phone,
+		await contactOf(a, b),
+		{ kind: "other" },
+		offered,
+	);
+	await discardConversation(a.phone, idOf(b));
+	expect(await read(a, listReports)).toMatchObject([
+		{ name: "B", label: "From the queue" },
+	]);
+	const [kept] = await read(a, listEvidence, id);
+	expect(evidenceText(kept)).toMatch(/-33.85678, 151.21530.*accurate to 12\sm/);
 });

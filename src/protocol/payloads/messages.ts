@@ -16,6 +16,7 @@ export const MESSAGE_TYPES = [
 ] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
+const MAX_QUOTE_BYTES = 500;
 const MAX_DETAIL_BYTES = 2000;
 export const MAX_WAITED_SECONDS = 2 ** 28;
 
@@ -32,6 +33,8 @@ export const messagePayload = definePayload(9, "signed", {
 	detail: bytesField(0, MAX_DETAIL_BYTES),
 	/** In a group, the marks of the only members to whom others may pass it. Null for everyone whom it is for. */
 	readers: z.array(markField).max(MAX_GROUP_SIZE).nullable(),
+	/** In a reply: a `quoteRecord`. */
+	quote: bytesField(1, MAX_QUOTE_BYTES).nullable(),
 });
 
 /** Every message with a sequence number in this run was read. */

@@ -25,9 +25,11 @@ import {
 	getConversation,
 } from "@/src/stores/conversations";
 import type { MessageRow } from "@/src/stores/messages";
+import { getQuoteRecord } from "@/src/stores/quotes";
 import type { Transaction } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
 import { addressToGroup } from "./group-audience";
+import { attachQuote } from "./quoting";
 import { failMessage, radioDenied } from "./states";
 
 export interface MessageContent {
@@ -76,6 +78,7 @@ export async function composeMessage(
 		signature: null,
 	});
 	await storeDetail?.(message);
+	await attachQuote(core, tx, conversation, message);
 	await dispatchMessage(core, tx, conversation, message);
 	return message;
 }
@@ -99,6 +102,7 @@ export async function dispatchMessage(
 		waited: Math.min(Math.max(waited, 0), MAX_WAITED_SECONDS),
 		type: MESSAGE_TYPES.indexOf(message.type),
 		detail: message.detail ?? new Uint8Array(),
+		quote: await getQuoteRecord(tx, message.id),
 		readers: null,
 	};
 	const payload =

@@ -20,6 +20,8 @@ import { waitingSearchTables } from "./017-waiting-searches";
 import { groupSyncTables } from "./018-group-sync";
 import { inPersonTables } from "./019-in-person";
 import { helpEndingTables } from "./020-help-endings";
+import { replyTables } from "./021-replies";
+import { historyRepairs } from "./022-history";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -44,6 +46,8 @@ export const MIGRATIONS: readonly Migration[] = [
 	groupSyncTables,
 	inPersonTables,
 	helpEndingTables,
+	replyTables,
+	historyRepairs,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */
