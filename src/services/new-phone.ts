@@ -16,7 +16,7 @@ import { listGroupRowsWith } from "@/src/stores/groups";
 import {
 	insertChatMove,
 	moveMessages,
-	placeNewestMessage,
+	placeMessage,
 	positionBeforeAll,
 } from "@/src/stores/moved-chats";
 import type { Transaction } from "@/src/stores/transaction";
@@ -43,14 +43,14 @@ async function joinChats(
 	const into = await getConversation(tx, newer.id);
 	if (!from || !into) throw new Refusal("conversationGone");
 	const line = await positionBeforeAll(tx, into.id);
-	await addEvent(
+	const eventId = await addEvent(
 		core,
 		tx,
 		into.id,
 		older.verified ? "newPhone" : "newPhoneAfterUnverified",
 		{ name: older.name },
 	);
-	await placeNewestMessage(tx, line);
+	if (eventId) await placeMessage(tx, eventId, line);
 	await insertChatMove(tx, {
 		id: from.id,
 		intoId: into.id,

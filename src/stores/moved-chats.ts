@@ -1,6 +1,6 @@
 // A long chat takes many transactions to move into another. A row in moved_chats says where the rest of it goes.
 import { notCleared } from "./cleared-chats";
-import { deleteRow, hasRow, insertRow, selectValue } from "./rows";
+import { deleteRow, hasRow, insertRow, selectValue, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 interface ChatMove {
@@ -52,14 +52,12 @@ export async function positionBeforeAll(
 	return Math.min(0, lowest ?? 0) - 1;
 }
 
-export async function placeNewestMessage(
+export function placeMessage(
 	tx: Transaction,
+	id: string,
 	position: number,
 ): Promise<void> {
-	await tx.run(
-		"UPDATE messages SET position = ? WHERE rowid = (SELECT max(rowid) FROM messages)",
-		position,
-	);
+	return updateRow(tx, "messages", id, { position });
 }
 
 /** Moves up to `limit` messages with their files, newest first. True once none is left. */
