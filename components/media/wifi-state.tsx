@@ -36,6 +36,7 @@ export function WifiState({
 	} = wifiWords(attachment, choice, states, inRange);
 	const buttons: Record<WifiAction, { label: string; onPress(): unknown }> = {
 		approve: { label: t`Use Wi-Fi`, onPress: () => choose(id, true) },
+		resume: { label: t`Resume`, onPress: () => choose(id, true) },
 		retry: { label: t`Try again`, onPress: () => choose(id, true) },
 		decline: { label: t`Not now`, onPress: () => choose(id, false) },
 		pause: { label: t`Pause`, onPress: () => choose(id, false) },

@@ -2,8 +2,10 @@ import { t } from "@lingui/core/macro";
 import type { WifiState } from "@/src/api/media";
 import type { Attachment } from "@/src/stores/attachments";
 import type { WifiChoice } from "@/src/stores/wifi";
+import { joinSentences } from "@/src/text/lists";
 
-export type WifiAction = "approve" | "decline" | "pause" | "retry" | "settings";
+export type WifiAction =
+	"approve" | "decline" | "pause" | "resume" | "retry" | "settings";
 
 interface Words {
 	text: string;
@@ -33,6 +35,10 @@ const WORDS: Record<WifiState["step"], () => [own: Words, theirs?: Words]> = {
 	declined: () => [
 		{ text: t`It waits until you approve Wi-Fi`, actions: ["approve"] },
 		{ text: t`They declined Wi-Fi for now. It goes on when they approve.` },
+	],
+	paused: () => [
+		{ text: t`You paused it`, actions: ["resume"] },
+		{ text: t`They paused it. It goes on when they resume.` },
 	],
 	permission: () => [
 		{
@@ -86,11 +92,22 @@ export function wifiWords(
 	states: ReadonlyMap<string, WifiState>,
 	inRange: boolean,
 ): Words {
-	if (choice !== "approved") return wordsFor({ step: choice, theirs: false });
+	const state = states.get(id);
+	const theirNo =
+		state?.theirs && (state.step === "declined" || state.step === "paused")
+			? wordsFor(state)
+			: null;
+	if (choice !== "approved") {
+		const own = wordsFor({ step: choice, theirs: false });
+		return theirNo && choice === "undecided"
+			? { ...own, text: joinSentences(theirNo.text, own.text) }
+			: own;
+	}
+	if (theirNo) return theirNo;
 	if (bytesTransferred === sizeBytes) return { text: t`Checking the file…` };
-	const busy = [...states.values()].some((state) => wordsFor(state).moving);
+	const busy = [...states.values()].some((each) => wordsFor(each).moving);
 	const words = wordsFor(
-		states.get(id) ?? { step: busy ? "busy" : "undecided", theirs: true },
+		state ?? { step: busy ? "busy" : "undecided", theirs: true },
 	);
 	return words.moving || inRange
 		? words

@@ -56,6 +56,14 @@ function SeenBy({
 	const { me } = usePhone();
 	const circumstances = useCircumstances();
 	const discoveryId = bytesToHex(useWatch(usePhone().discoveryId));
+	if (viewer === "contact" && !isSeenBy(viewer, circumstances))
+		return (
+			<EmptyState
+				icon={EyeOff}
+				title={t`They get nothing new`}
+				detail={t`Anyone you chatted with before protected mode keeps that chat, your nickname and your avatar. Their app drops the rest of your profile: at once if they were in range, or else within a week.`}
+			/>
+		);
 	if (!isSeenBy(viewer, circumstances))
 		return (
 			<EmptyState

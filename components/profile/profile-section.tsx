@@ -12,7 +12,12 @@ import { useAction } from "@/hooks/useAction";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
 import { setSociable } from "@/src/actions/profile";
-import { cardFor, type OwnProfile } from "@/src/rules/profile";
+import {
+	type Card,
+	cardFor,
+	filledFields,
+	type OwnProfile,
+} from "@/src/rules/profile";
 import { joinSentences } from "@/src/text/lists";
 import { listFieldNames } from "./fields";
 import { useCircumstances } from "./useCircumstances";
@@ -40,21 +45,24 @@ export function ProfileSection(): ReactElement {
 	);
 }
 
+function whatStrangersSee(card: Card, listed: boolean): string {
+	if (filledFields(card).length === 0)
+		return t`Strangers see none of your profile, as no part of it is Public.`;
+	const fields = listFieldNames(card);
+	return listed
+		? t`Strangers see your ${fields}.`
+		: t`Once you list yourself in Nearby, strangers see your ${fields}.`;
+}
+
 function SociableSwitch({ profile }: { profile: OwnProfile }): ReactElement {
 	const circumstances = useCircumstances();
 	const { sociable, listed } = circumstances;
 	const switching = useAction(setSociable);
-	const fields = listFieldNames({
-		...cardFor("stranger", profile, {
-			...circumstances,
-			sociable: true,
-			listed: true,
-		}),
-		avatar: profile.values.avatar,
+	const card = cardFor("stranger", profile, {
+		...circumstances,
+		sociable: true,
+		listed: true,
 	});
-	const whileOn = listed
-		? t`Strangers see your ${fields}.`
-		: t`Once you list yourself in Nearby, strangers see your ${fields}.`;
 
 	async function change(on: boolean): Promise<void> {
 		const agreed =
@@ -62,7 +70,8 @@ function SociableSwitch({ profile }: { profile: OwnProfile }): ReactElement {
 			(await askToConfirm({
 				title: t`Turn on Sociable?`,
 				message: joinSentences(
-					whileOn,
+					// Turning it on makes the avatar public.
+					whatStrangersSee({ ...card, avatar: profile.values.avatar }, listed),
 					t`That lets them recognise you, even when your made-up name changes.`,
 				),
 				action: t`Turn on`,
@@ -77,7 +86,11 @@ function SociableSwitch({ profile }: { profile: OwnProfile }): ReactElement {
 				message: "Sociable",
 				comment: "The setting that shows strangers a profile",
 			})}
-			detail={sociable ? whileOn : t`Strangers see none of your profile.`}
+			detail={
+				sociable
+					? whatStrangersSee(card, listed)
+					: t`Strangers see none of your profile.`
+			}
 			value={sociable}
 			onChange={change}
 		/>

@@ -88,15 +88,19 @@ test("declined Wi-Fi, distance, two iPhones and a denied permission each show a 
 		buffer: randomBytes(262_145),
 	});
 	await tap(a, "Send");
-	await tap(a, "Use Wi-Fi");
 	await tap(b, "Not now");
 	await expect(a.getByText("They declined Wi-Fi")).toBeVisible();
+	await a.shoot("wifi-declined-early");
+	await tap(a, "Use Wi-Fi");
 	await expect(a.getByText(/^Paused, 0%/)).toBeVisible();
 
 	await demo.place("Apart");
 	await tap(b, "Use Wi-Fi");
 	await expect(b.getByText("Move closer")).toBeVisible();
+	await tap(b, "Pause");
 	await demo.place("Together");
+	await expect(a.getByText("They paused it")).toBeVisible();
+	await tap(b, "Resume");
 	for (const phone of [a, b])
 		await expect(phone.getByText("Personal Hotspot")).toBeVisible();
 	await a.shoot("wifi-two-iphones");

@@ -16,7 +16,13 @@ import { circumstancesOf } from "@/src/services/profile/cards";
 import { requireNormalMode } from "@/src/services/standing";
 import { importOwnFile } from "@/src/services/transfers/sending";
 import { updateIdentity } from "@/src/stores/identity";
-import { getOwnProfile, saveAudience, saveField } from "@/src/stores/profile";
+import {
+	getOwnProfile,
+	publishAvatar,
+	restoreAvatarAudience,
+	saveAudience,
+	saveField,
+} from "@/src/stores/profile";
 import type { Transaction } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
 
@@ -131,14 +137,15 @@ export function removePhoto(phone: Phone): Promise<void> {
 	});
 }
 
-/** Turning it on makes the avatar public. */
+/** The avatar is public while it is on, and then returns to its earlier audience. */
 export async function setSociable(
 	phone: Phone,
 	sociable: boolean,
 ): Promise<void> {
 	if (sociable) {
 		requireNormalMode(phone);
-		await edit(phone, (tx) => saveAudience(tx, "avatar", "public"));
+		await edit(phone, publishAvatar);
 	}
 	await phone.settings.update({ sociable });
+	if (!sociable) await edit(phone, restoreAvatarAudience);
 }

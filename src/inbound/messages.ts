@@ -9,11 +9,14 @@ import {
 	reachablePosition,
 	witnessPosition,
 } from "@/src/rules/conversation-clock";
+import { awaitsWifi } from "@/src/rules/wifi";
 import type { Phone } from "@/src/services";
 import { recordMessage } from "@/src/services/conversations/history";
 import { linkQuotes } from "@/src/services/messages/quoting";
 import { notifyOfChat } from "@/src/services/notices";
+import { restoreCardOnMessage } from "@/src/services/profile/held-cards";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
+import { getAttachment } from "@/src/stores/attachments";
 import { type Person, updateContact } from "@/src/stores/contacts";
 import {
 	type Conversation,
@@ -28,6 +31,7 @@ import {
 } from "@/src/stores/messages";
 import { markSeen, wasSeen } from "@/src/stores/seen-runs";
 import type { Transaction } from "@/src/stores/transaction";
+import { awaitsApprovalText } from "@/src/text/attachments";
 import { labelled } from "@/src/text/labelled";
 import { summaryOfMessage } from "@/src/text/messages";
 import { nameInNotice } from "@/src/text/people";
@@ -41,16 +45,18 @@ import { DETAIL_READERS } from "./message-details";
 
 type Sender = Person & { verified: boolean };
 
-function announce(
+async function announce(
 	phone: Phone,
 	tx: Transaction,
 	conversation: Conversation,
 	sender: Sender,
-	{ type, body }: Message,
-): void {
+	{ id, type, body }: Message,
+): Promise<void> {
 	if (conversation.muted) return;
 	const name = nameInNotice(sender);
-	const summary = summaryOfMessage(type, body);
+	const file = type === "document" && (await getAttachment(tx, id));
+	const line = summaryOfMessage(type, body);
+	const summary = file && awaitsWifi(file) ? awaitsApprovalText(line) : line;
 	notifyOfChat(phone, tx, conversation.id, {
 		title: conversation.title ?? (sender.verified ? sender.name : name),
 		body: conversation.kind === "group" ? labelled(name, summary) : summary,
@@ -126,7 +132,8 @@ export async function storeNewMessage(
 	});
 	await reading.storeDetail?.(phone, tx, message);
 	await linkQuotes(phone, tx, conversation, message, payload.quote);
-	announce(phone, tx, conversation, sender, message);
+	if (contact) await restoreCardOnMessage(phone, tx, contact);
+	await announce(phone, tx, conversation, sender, message);
 	return message;
 }
 

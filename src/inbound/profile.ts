@@ -1,5 +1,6 @@
 import { channelOf } from "@/src/protocol/channels";
 import {
+	cardRequestPayload,
 	decodeCard,
 	photoPiecePayload,
 	photoRequestPayload,
@@ -7,6 +8,7 @@ import {
 	strangerPhotoRequestPayload,
 } from "@/src/protocol/payloads/profile";
 import { standInAvatar } from "@/src/rules/alias";
+import { hasMoreThanAvatar } from "@/src/rules/profile";
 import { noteNickname } from "@/src/services/consent";
 import { PROFILE_TOPIC } from "@/src/services/profile";
 import {
@@ -14,6 +16,7 @@ import {
 	openPhotoChannel,
 	PHOTO_SCOPES,
 } from "@/src/services/profile/fetching";
+import { cardLifetime } from "@/src/services/profile/held-cards";
 import {
 	allowRequest,
 	mayServe,
@@ -36,9 +39,22 @@ export const profileHandlers: PayloadHandler[] = [
 		if (avatar !== contact.avatar)
 			await updateContact(tx, contact.id, { avatar });
 		await noteNickname(phone, tx, contact, update.nickname);
-		await saveContactCard(tx, contact.id, update.card);
+		const expiresAt = hasMoreThanAvatar(card)
+			? phone.lifetime.now() + cardLifetime(contact)
+			: null;
+		await saveContactCard(tx, contact.id, update.card, expiresAt);
 		await dropCopies(tx, contact.id, card.photo);
 		return true;
+	}),
+
+	fromContact(cardRequestPayload, async (phone, tx, _request, { contact }) => {
+		const allowed = await allowRequest(
+			phone,
+			tx,
+			channelOf("contact", contact.id),
+		);
+		if (allowed) await phone.profile.tell(tx, contact.id);
+		return allowed;
 	}),
 
 	fromContact(

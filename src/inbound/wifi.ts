@@ -8,6 +8,7 @@ import {
 	wifiGiveUpPayload,
 } from "@/src/protocol/payloads/wifi";
 import { fitsMesh } from "@/src/rules/transfers";
+import { answerOf } from "@/src/rules/wifi";
 import type { Phone } from "@/src/services";
 import { type Attempt, AttemptFailure } from "@/src/services/wifi/attempt";
 import { type Attachment, findAttachment } from "@/src/stores/attachments";
@@ -61,7 +62,7 @@ export const wifiHandlers: PayloadHandler[] = [
 				choice.sequence,
 			);
 			if (!needsWifi(file)) return false;
-			await wifi.hearChoice(tx, file, choice.approved);
+			await wifi.hearChoice(tx, file, answerOf(choice));
 			return true;
 		},
 	),

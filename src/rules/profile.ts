@@ -39,6 +39,8 @@ export const PHOTO_QUOTAS = {
 };
 /** How long a fetched photo is kept. Copies expire because an owner who is out of reach cannot ask for their removal. */
 export const PHOTO_COPY_LASTS = { contact: DAY, stranger: 15 * MINUTE };
+/** How long a contact's card is kept after the last sign of them, by whether this user has verified them. */
+export const CARD_LASTS = { unverified: DAY, verified: 7 * DAY };
 export const MAX_HIDDEN_CARDS = 500;
 
 /** All that a viewer has of a photo before asking for it. */
@@ -125,6 +127,11 @@ export function cardFor(
 
 export function filledFields(card: Card): ProfileField[] {
 	return PROFILE_FIELDS.filter((field) => card[field] !== BLANK_CARD[field]);
+}
+
+/** Whether there is anything to withdraw. The avatar stays, as it marks the old chat. */
+export function hasMoreThanAvatar(card: Card): boolean {
+	return filledFields(card).some((field) => field !== "avatar");
 }
 
 /** One tidy paragraph, which may be empty. */

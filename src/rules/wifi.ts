@@ -18,10 +18,30 @@ export interface Survey {
 export const ROUTES = ["shared", "senderHosts", "receiverHosts"] as const;
 export type Route = (typeof ROUTES)[number];
 
+/** A user's answer for one file. `declined` is Not now, and `paused` is a no after a yes. */
+export type WifiAnswer = "approved" | "declined" | "paused";
+
+/** An answer as it is stored and sent. */
+export function flagsOf(answer: WifiAnswer): {
+	approved: boolean;
+	paused: boolean;
+} {
+	return { approved: answer === "approved", paused: answer === "paused" };
+}
+
+export function answerOf(flags: {
+	approved: unknown;
+	paused: unknown;
+}): WifiAnswer {
+	if (flags.approved) return "approved";
+	return flags.paused ? "paused" : "declined";
+}
+
 /** Why a large file is not moving. */
 export const OBSTACLES = [
 	"undecided",
 	"declined",
+	"paused",
 	"permission",
 	"busy",
 	"apart",

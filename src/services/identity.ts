@@ -6,7 +6,7 @@ import { ageOn, MINIMUM_AGE, NORMAL_MODE_AGE } from "@/src/rules/age";
 import { avatarFrom } from "@/src/rules/avatar";
 import { requireNickname } from "@/src/rules/nickname";
 import { type IdentityRow, insertIdentity } from "@/src/stores/identity";
-import { saveAudience } from "@/src/stores/profile";
+import { publishAvatar } from "@/src/stores/profile";
 import type { Settings, SettingsStore } from "@/src/stores/settings";
 import type { Storage } from "@/src/stores/transaction";
 import { Refusal } from "@/src/text/refusal";
@@ -84,11 +84,7 @@ export async function createIdentity(
 	});
 	// Last, as this row is what makes the phone count as set up.
 	await storage.transact(async (tx) => {
-		await saveAudience(
-			tx,
-			"avatar",
-			settings.get().sociable ? "public" : "contacts",
-		);
+		if (settings.get().sociable) await publishAvatar(tx);
 		await insertIdentity(tx, {
 			id,
 			nickname,

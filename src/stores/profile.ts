@@ -7,7 +7,7 @@ import {
 	type ProfileField,
 } from "@/src/rules/profile";
 import { getIdentity } from "./identity";
-import { deleteRow, insertRow } from "./rows";
+import { deleteRow, hasRow, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 import { getTransfer } from "./transfers";
 
@@ -60,19 +60,36 @@ export async function saveField(
 	await insertRow(tx, "profile_fields", field, "REPLACE");
 }
 
+/** A change also cancels the return to the audience from before Sociable. */
 export async function saveAudience(
 	tx: Transaction,
 	field: ProfileField,
 	audience: FieldAudience,
 ): Promise<void> {
 	await tx.run(
-		"INSERT INTO profile_fields (id, audience) VALUES (?, ?) ON CONFLICT DO UPDATE SET audience = excluded.audience",
+		`INSERT INTO profile_fields (id, audience) VALUES (?, ?) ON CONFLICT DO UPDATE
+		SET audience = excluded.audience, beforeSociable = NULL WHERE audience <> excluded.audience`,
 		field,
 		audience,
 	);
 }
 
+/** Makes the avatar public until `restoreAvatarAudience`. */
+export async function publishAvatar(tx: Transaction): Promise<void> {
+	await tx.run(
+		`INSERT INTO profile_fields (id, audience, beforeSociable) VALUES ('avatar', 'public', 'contacts')
+		ON CONFLICT DO UPDATE SET audience = 'public', beforeSociable = audience WHERE audience <> 'public'`,
+	);
+}
+
+export async function restoreAvatarAudience(tx: Transaction): Promise<void> {
+	await tx.run(
+		"UPDATE profile_fields SET audience = beforeSociable, beforeSociable = NULL WHERE beforeSociable IS NOT NULL",
+	);
+}
+
 export async function narrowPublicFields(tx: Transaction): Promise<void> {
+	await restoreAvatarAudience(tx);
 	await tx.run(
 		"UPDATE profile_fields SET audience = 'contacts' WHERE audience = 'public'",
 	);
@@ -84,7 +101,7 @@ export async function getContactCard(
 	contactId: string,
 ): Promise<string> {
 	const row = await db.get<{ card: Uint8Array }>(
-		"SELECT card FROM contact_cards WHERE id = ?",
+		"SELECT card FROM contact_cards WHERE id = ? AND length(card) > 0",
 		contactId,
 	);
 	return row ? base64.encode(row.card) : "";
@@ -94,8 +111,45 @@ export async function saveContactCard(
 	tx: Transaction,
 	id: string,
 	card: Uint8Array,
+	expiresAt: number | null = null,
 ): Promise<void> {
 	await (card.length > 0
-		? insertRow(tx, "contact_cards", { id, card }, "REPLACE")
+		? insertRow(tx, "contact_cards", { id, card, expiresAt }, "REPLACE")
 		: deleteRow(tx, "contact_cards", id));
+}
+
+/** Empties a card. Unlike a blank one, it keeps its row, so that it is asked for again. */
+export function lapseCard(tx: Transaction, id: string): Promise<void> {
+	return tx.run(
+		"UPDATE contact_cards SET card = x'', expiresAt = NULL WHERE id = ?",
+		id,
+	);
+}
+
+export function hasCardLapsed(db: Reader, id: string): Promise<boolean> {
+	return hasRow(
+		db,
+		"SELECT 1 FROM contact_cards WHERE id = ? AND length(card) = 0",
+		id,
+	);
+}
+
+export function postponeCardLapse(
+	tx: Transaction,
+	id: string,
+	expiresAt: number,
+): Promise<void> {
+	return tx.run(
+		"UPDATE contact_cards SET expiresAt = ? WHERE id = ? AND expiresAt IS NOT NULL",
+		expiresAt,
+		id,
+	);
+}
+
+/** The id of the contact whose card is due to lapse first. */
+export async function firstOverdueCard(db: Reader): Promise<string> {
+	const row = await db.get<{ id: string }>(
+		"SELECT id FROM contact_cards WHERE expiresAt IS NOT NULL ORDER BY expiresAt LIMIT 1",
+	);
+	return row?.id ?? "";
 }

@@ -1,29 +1,29 @@
+import { answerOf, flagsOf, type WifiAnswer } from "@/src/rules/wifi";
 import { type Attachment, selectAttachments } from "./attachments";
 import { deleteRow, insertRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 const UNDER_WAY = "status NOT IN ('done', 'failed')";
 
-export type WifiChoice = "undecided" | "approved" | "declined";
+export type WifiChoice = "undecided" | WifiAnswer;
 
 export async function getWifiChoice(
 	db: Reader,
 	messageId: string,
 ): Promise<WifiChoice> {
-	const row = await db.get<{ approved: number }>(
-		"SELECT approved FROM wifi_choices WHERE id = ?",
+	const row = await db.get<{ approved: number; paused: number }>(
+		"SELECT approved, paused FROM wifi_choices WHERE id = ?",
 		messageId,
 	);
-	if (!row) return "undecided";
-	return row.approved ? "approved" : "declined";
+	return row ? answerOf(row) : "undecided";
 }
 
 export async function setWifiChoice(
 	tx: Transaction,
 	id: string,
-	approved: boolean,
+	answer: WifiAnswer,
 ): Promise<void> {
-	await insertRow(tx, "wifi_choices", { id, approved }, "REPLACE");
+	await insertRow(tx, "wifi_choices", { id, ...flagsOf(answer) }, "REPLACE");
 }
 
 export function forgetWifiChoice(tx: Transaction, id: string): Promise<void> {

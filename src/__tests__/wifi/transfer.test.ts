@@ -65,6 +65,9 @@ test.each([
 	async (first, second) => {
 		const file = await largeFile();
 		const { world, [first]: willing, [second]: other } = file;
+		expect([...file.b.device.notices.values()].at(-1).body).toBe(
+			"Approve Wi-Fi to get it. Document: Maps.zip",
+		);
 		await choose(willing);
 		await world.run(5 * MINUTE);
 		await choose(other, false);
@@ -81,7 +84,11 @@ test.each([
 		await file.halfway();
 		await choose(other, false);
 		await world.run(MINUTE);
-		expect(stateOn(willing)).toEqual({ step: "declined", theirs: true });
+		expect(stateOn(willing)).toEqual({ step: "paused", theirs: true });
+		await other.restart();
+		await willing.restart();
+		await world.settle();
+		expect(stateOn(willing)).toEqual({ step: "paused", theirs: true });
 		expect(world.wifi.inUse()).toEqual(NOTHING_OPEN);
 		await choose(other);
 		await file.expectDelivered();

@@ -47,13 +47,17 @@ const cardRecord = defineRecord({
 	interests: writtenField("interests"),
 });
 
-/** The very bytes that such a viewer is sent. A blank card takes none. */
+/** The very bytes that such a viewer is sent. */
 export function encodeCardFor(
 	viewer: Viewer,
 	profile: OwnProfile,
 	circumstances: Circumstances,
 ): Uint8Array {
-	const card = cardFor(viewer, profile, circumstances);
+	return encodeCard(cardFor(viewer, profile, circumstances));
+}
+
+/** A blank card takes no bytes. */
+export function encodeCard(card: Card): Uint8Array {
 	if (filledFields(card).length === 0) return new Uint8Array();
 	return cardRecord.encode({
 		...card,
@@ -93,3 +97,6 @@ export const strangerPhotoRequestPayload = definePayload(52, "unsigned", {
 });
 
 export const photoPiecePayload = definePayload(53, "unsigned", pieceFields);
+
+/** From a contact whose copy of the card has lapsed. */
+export const cardRequestPayload = definePayload(54, "unsigned", {});

@@ -22,6 +22,8 @@ export const wifiChoicePayload = definePayload(70, "unsigned", {
 	sequence: countField,
 	fromSender: z.boolean(),
 	approved: z.boolean(),
+	/** The no follows a yes. */
+	paused: z.boolean().nullable(),
 });
 
 /** The receiver opens every attempt. */

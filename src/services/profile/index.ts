@@ -14,7 +14,9 @@ import { refOf } from "../sending";
 import { keepContactsTold } from "../updates";
 import { circumstancesOf } from "./cards";
 import { dropCopies, reviewStrangersCopies } from "./fetching";
+import { lapseHeldCards } from "./held-cards";
 import { reviewServings } from "./serving";
+import { withdrawCardsOnParting } from "./withdrawal";
 
 export const PROFILE_TOPIC = "profile";
 
@@ -132,5 +134,7 @@ export function keepProfile(core: Core): ProfileKeeper {
 	// A change of mode narrows public fields, so that nothing becomes public again without the user choosing it.
 	core.hooks.modeChanged.add((tx) => edit(tx, () => narrowPublicFields(tx)));
 	maintainPhotos(core);
+	withdrawCardsOnParting(core, PROFILE_TOPIC);
+	lapseHeldCards(core);
 	return { own, edit, tell };
 }

@@ -6,7 +6,12 @@ import {
 	wifiGiveUpPayload,
 } from "@/src/protocol/payloads/wifi";
 import { fitsMesh } from "@/src/rules/transfers";
-import type { Obstacle } from "@/src/rules/wifi";
+import {
+	answerOf,
+	flagsOf,
+	type Obstacle,
+	type WifiAnswer,
+} from "@/src/rules/wifi";
 import {
 	type Attachment,
 	attachmentOfTransfer,
@@ -35,7 +40,7 @@ export interface Wifi extends Pick<AttemptRunner, "states"> {
 	hearChoice(
 		tx: Transaction,
 		file: Attachment,
-		approved: boolean,
+		answer: WifiAnswer,
 	): Promise<void>;
 	hearCall(tx: Transaction, file: Attachment, call: Call): Promise<void>;
 	attemptWith(contactId: string, attemptId: Uint8Array): Attempt | null;
@@ -54,12 +59,12 @@ export function startWifi(
 	function tellChoice(
 		tx: Transaction,
 		{ conversationId, sequence, mine }: Attachment,
-		approved: boolean,
+		answer: WifiAnswer,
 	): Promise<void> {
 		const choice = wifiChoicePayload.make({
 			sequence,
 			fromSender: mine,
-			approved,
+			...flagsOf(answer),
 		});
 		return sendPayload(core, tx, toContact(conversationId), choice, DIRECTLY);
 	}
@@ -67,24 +72,22 @@ export function startWifi(
 	async function followChoice(
 		tx: Transaction,
 		file: Attachment,
-		approved: boolean,
+		answer: WifiAnswer,
 		theirs: boolean,
 	): Promise<void> {
-		if (!approved) await markStream(tx, file.transferId, "paused");
+		if (answer !== "approved") await markStream(tx, file.transferId, "paused");
 		tx.afterCommit(() => {
-			// If the other person declined, keep showing that until they themselves approve.
-			const state = runner.states.get().get(file.id);
-			const theyDeclined = theirs
-				? !approved
-				: state?.step === "declined" && state.theirs;
-			if (approved) startAfresh(file);
+			// If the other person said no, keep showing that until they themselves approve.
+			const shown = runner.states.get().get(file.id);
+			const theirStep = theirs ? answer : shown?.theirs && shown.step;
+			if (answer === "approved") startAfresh(file);
 			else
 				stopIf(
 					(attempt) => attempt.file.id === file.id,
-					new AttemptFailure("declined", theirs),
+					new AttemptFailure(answer, theirs),
 				);
-			if (theyDeclined)
-				runner.show(file.id, { step: "declined", theirs: true });
+			if (theirStep === "declined" || theirStep === "paused")
+				runner.show(file.id, { step: theirStep, theirs: true });
 			review();
 		});
 	}
@@ -94,9 +97,12 @@ export function startWifi(
 		file: Attachment,
 		approved: boolean,
 	): Promise<void> {
-		await setWifiChoice(tx, file.id, approved);
-		await tellChoice(tx, file, approved);
-		await followChoice(tx, file, approved, false);
+		const before = await getWifiChoice(tx, file.id);
+		const paused = before === "approved" || before === "paused";
+		const answer = answerOf({ approved, paused });
+		await setWifiChoice(tx, file.id, answer);
+		await tellChoice(tx, file, answer);
+		await followChoice(tx, file, answer, false);
 	}
 
 	async function whyNotNow(
@@ -114,8 +120,11 @@ export function startWifi(
 	}
 
 	hooks.met.add(async (tx, contactId) => {
-		for (const file of await listChosen(tx, false))
-			if (file.conversationId === contactId) await tellChoice(tx, file, false);
+		for (const file of await listChosen(tx, false)) {
+			if (file.conversationId !== contactId) continue;
+			const choice = await getWifiChoice(tx, file.id);
+			if (choice !== "undecided") await tellChoice(tx, file, choice);
+		}
 		const approved = await listChosen(tx, true);
 		tx.afterCommit(() => skipWait(contactId, approved));
 	});

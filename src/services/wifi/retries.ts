@@ -10,6 +10,7 @@ const RETRY = { first: SECOND, longest: MINUTE, factor: 1.1 };
 const NEEDS_USER_ACTION: readonly Obstacle[] = [
 	"undecided",
 	"declined",
+	"paused",
 	"permission",
 ];
 

@@ -22,6 +22,7 @@ import { inPersonTables } from "./019-in-person";
 import { helpEndingTables } from "./020-help-endings";
 import { replyTables } from "./021-replies";
 import { historyRepairs } from "./022-history";
+import { cardColumns } from "./023-cards";
 import { applyMigration, type Migration } from "./migration";
 
 /** A database's version is how many of these it has had. Released ones never change. */
@@ -48,6 +49,7 @@ export const MIGRATIONS: readonly Migration[] = [
 	helpEndingTables,
 	replyTables,
 	historyRepairs,
+	cardColumns,
 ];
 
 /** Brings the database up to date. False, with nothing touched, if a later release wrote it. */

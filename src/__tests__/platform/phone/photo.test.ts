@@ -1,0 +1,119 @@
+import { LOSSY_16_BY_12 } from "@/sim/picked-files";
+import { preparePhoto } from "@/src/platform/photo/prepare";
+import { CHAT_PHOTO_BUDGET } from "@/src/rules/picture";
+import { PROFILE_PHOTO_BUDGET } from "@/src/rules/profile";
+
+const cache = new Map<string, Uint8Array>();
+const system = { original: null, detail: 0, unreleased: 0, saves: [] };
+
+jest.mock("expo-file-system", () => ({
+	Paths: { cache: { uri: "cache/" } },
+	File: jest.fn((uri) => ({
+		exists: cache.has(uri),
+		bytes: async () => cache.get(uri),
+		create() {},
+		write: (bytes) => cache.set(uri, bytes),
+		delete: () => cache.delete(uri),
+	})),
+}));
+jest.mock("expo-image-manipulator", () => ({
+	SaveFormat: { WEBP: "webp" },
+	ImageManipulator: { manipulate: (source) => contextFor(source) },
+}));
+
+function native(methods) {
+	system.unreleased++;
+	return { ...methods, release: () => system.unreleased-- };
+}
+
+/** As with a real encoder, bytes fall more slowly than area and quality do. */
+function save({ width, height }, quality) {
+	const length =
+		2 *
+		Math.round(20 + system.detail * (width * height) ** 0.9 * (0.3 + quality));
+	const file = Buffer.concat([LOSSY_16_BY_12], 20 + length);
+	file.writeUInt32LE(length, 16);
+	file.writeUInt16LE(width, 26);
+	file.writeUInt16LE(height, 28);
+	const uri = `cache/${system.saves.push(quality)}`;
+	cache.set(uri, file);
+	return { uri };
+}
+
+function contextFor(source) {
+	let size = typeof source === "string" ? system.original : source;
+	return native({
+		resize(smaller) {
+			// Android would skip pixels.
+			expect(size.width / smaller.width).toBeLessThanOrEqual(2);
+			expect(size.height / smaller.height).toBeLessThanOrEqual(2);
+			size = smaller;
+		},
+		renderAsync: async () =>
+			native({
+				...size,
+				saveAsync: async ({ compress }) => save(size, compress),
+			}),
+	});
+}
+
+test.each([
+	[
+		"a long screenshot keeps its size",
+		1080,
+		6700,
+		0.05,
+		CHAT_PHOTO_BUDGET,
+		1080,
+		0.72,
+	],
+	[
+		"a denser one loses quality first",
+		1080,
+		6700,
+		0.13,
+		CHAT_PHOTO_BUDGET,
+		1080,
+		0.3,
+	],
+	[
+		"a panorama keeps 8 megapixels",
+		8000,
+		1600,
+		0.05,
+		CHAT_PHOTO_BUDGET,
+		6324,
+		0.72,
+	],
+	[
+		"a camera's picture is shrunk last",
+		4000,
+		3000,
+		0.4,
+		CHAT_PHOTO_BUDGET,
+		1600,
+		0.3,
+	],
+	[
+		"a profile photo keeps 800 px",
+		4032,
+		3024,
+		0.1,
+		PROFILE_PHOTO_BUDGET,
+		800,
+		0.72,
+	],
+])(
+	"on a phone, %s",
+	async (_what, width, height, detail, budget, leastWidth, quality) => {
+		Object.assign(system, { original: { width, height }, detail, saves: [] });
+		const photo = await preparePhoto("picked", budget);
+		expect(photo.width).toBeGreaterThanOrEqual(leastWidth);
+		expect(photo.width * photo.height).toBeLessThanOrEqual(8_000_000);
+		expect(photo.sizeBytes).toBeLessThanOrEqual(budget.bytes);
+		expect(system.saves.at(-1)).toBe(quality);
+		expect(system.saves.length).toBeLessThanOrEqual(4);
+		photo.discard();
+		expect([system.unreleased, cache.size]).toEqual([0, 0]);
+	},
+);
