@@ -81,7 +81,7 @@ test("acceptance 9: a need with a meeting point is marked as signed, not encrypt
 	]);
 	await tap(b, "Back");
 
-	await onPost(b, "Gate 3", "Mute their posts");
+	await onPost(b, "Gate 3", /^Mute their posts/);
 	await expect(posts(b)).toHaveCount(0);
 	await tab(b, "Me").click();
 	for (const name of ["Muted in Help", "Unmute Ana", "Back"])

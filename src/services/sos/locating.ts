@@ -35,7 +35,7 @@ async function improveOn(
 ): Promise<void> {
 	const fix = await core.platform.position.once();
 	if (!fix || errorOf(fix) >= errorOf(rough)) return;
-	core.storage.background("better SOS position", async (tx) => {
+	core.storage.background("better position", async (tx) => {
 		const sos = await getOwnSos(tx);
 		if (sos?.revision === revision) await publishFix(core, tx, sos, fix);
 	});
@@ -43,7 +43,7 @@ async function improveOn(
 
 /** The first fix leaves at once however rough it is, as the phone may be pocketed before the next. */
 function sendFirstFix(core: Core, fix: Fix): void {
-	core.storage.background("SOS position", async (tx) => {
+	core.storage.background("first position", async (tx) => {
 		const sos = await getOwnSos(tx);
 		if (!sos?.locating || sos.expiresAt <= core.lifetime.now()) return;
 		const revision = await publishFix(core, tx, sos, fix);
