@@ -55,9 +55,13 @@ test("a 13-year-old and a parent with fresh installs become verified contacts, w
 		await expect(parent.getByText("You asked.")).toBeVisible();
 		await child.shoot("contacts-asked");
 		await tap(child, /Mum.* asks you to allow Find/);
-		await button(child, /Dismiss$/).scrollIntoViewIfNeeded();
+		await button(child, "Allow to find me").waitFor();
+		await child.shoot("contacts-answer");
+		await tap(child, "Close");
+		await tap(child, /^Mum Verified/);
+		await button(child, /^Dismiss their request/).waitFor();
 		await child.shoot("contact-asked");
-		await tap(child, /Dismiss$/);
+		await tap(child, /^Dismiss their request/);
 		await tap(child, "Back");
 		await expect(button(child, /asks you/)).toHaveCount(0);
 		await expect(child.notices).toHaveCount(0);
@@ -178,6 +182,31 @@ test("three people add each other with two scans and 14 taps, then choose Find a
 			.toEqual([{ state: "invited" }]);
 	await tap(a, "Back");
 	await expect(heading(a, "2 people are verified")).toBeVisible();
+
+	await test.step("two people with one name are pointed out, and neither is offered as the other's new phone", async () => {
+		await c.act("saveNickname", "Ben");
+		await expect(button(a, /^Someone else has this name/)).toHaveCount(2);
+		await expect(button(a, /new phone/)).toHaveCount(0);
+		await a.shoot("several-namesakes");
+	});
+
+	await test.step("someone who was not finished is listed in Contacts until removed", async () => {
+		await b.run((app) =>
+			app
+				.phone()
+				.storage.transact((tx) =>
+					tx.run(
+						"INSERT INTO unfinished_pairs VALUES ('1', 'abcdef12', 'Gran', x'00', 'maker', 1)",
+					),
+				),
+		);
+		await tap(b, "Done");
+		await expect(b.getByText("Not finished.")).toBeVisible();
+		await b.shoot("contacts-unfinished");
+		await tap(b, /^Remove .Gran/);
+		await tap(b, "Remove");
+		await expect(b.getByText("Not finished.")).toHaveCount(0);
+	});
 });
 
 test("Add in person adds nobody when a step fails, and always has a way on", async ({

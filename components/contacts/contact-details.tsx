@@ -20,8 +20,9 @@ export function ContactDetails({
 			{!contact.verified && <NamesakeWarning contact={contact} />}
 			<NewPhoneOffer contactId={contact.id} namesakeOnly />
 			<ContactProfile contact={contact} />
+			{contact.verified && <FindPermission contact={contact} />}
 			<TrustSection contact={contact} />
-			<FindPermission contact={contact} />
+			{!contact.verified && <FindPermission contact={contact} />}
 			<LabelSection contact={contact} />
 			<ContactSafetySection contact={contact} />
 		</>

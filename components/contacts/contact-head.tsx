@@ -77,13 +77,6 @@ export function ContactHead({ contact }: { contact: Contact }): ReactElement {
 					onPress={openFind}
 				/>
 			</Row>
-			{recognition === "verified" && (
-				<Text variant="caption" ink="muted" centered>
-					{findable
-						? t`They allow you to find them, and are told when you do.`
-						: t`They have not allowed you to find them.`}
-				</Text>
-			)}
 		</Column>
 	);
 }

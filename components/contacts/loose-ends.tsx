@@ -1,20 +1,25 @@
 import { t } from "@lingui/core/macro";
-import { router } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
+import { useAllowFind } from "@/components/find/useAllowFind";
 import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
+import { openMenu } from "@/components/ui/menu";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { dismissFindAsk } from "@/src/actions/find-asks";
 import { removeUnfinished } from "@/src/actions/introduction";
 import { standInAvatar } from "@/src/rules/alias";
+import type { Person } from "@/src/stores/contacts";
 import { listFindAskers } from "@/src/stores/find-asks";
 import { listUnfinishedPeople } from "@/src/stores/unfinished-pairs";
+import { whatFindAllows } from "@/src/text/find-asks";
 import { isolated } from "@/src/text/people";
 
 /** Above the contacts: who asks to be allowed Find, and whom Add in person did not finish adding. */
@@ -23,19 +28,42 @@ export function LooseEnds(): ReactElement {
 	const unfinished = useFocusedQuery(listUnfinishedPeople);
 	return (
 		<Column gap="sm">
-			{askers?.map(({ id, name }) => (
-				<NoticeStrip
-					key={id}
-					icon={UserRoundSearch}
-					text={t`${{ name: isolated(name) }} asks you to allow Find.`}
-					onPress={() => router.push(`/contact/${id}`)}
-				/>
+			{askers?.map((person) => (
+				<FindAskStrip key={person.id} person={person} />
 			))}
 			{unfinished?.map((person) => (
 				<UnfinishedRow key={person.id} {...person} />
 			))}
 		</Column>
 	);
+}
+
+function FindAskStrip({ person }: { person: Person }): ReactElement {
+	const allow = useAllowFind();
+	const dismissing = useAction(dismissFindAsk);
+	const title = t`${{ name: isolated(person.name) }} asks you to allow Find`;
+
+	function answer(): void {
+		openMenu({
+			title,
+			message: whatFindAllows(),
+			items: [
+				{
+					label: t`Allow to find me`,
+					icon: UserRoundSearch,
+					onPress: () => allow(person.id, true),
+				},
+				{
+					label: t`Dismiss their request`,
+					detail: t`They aren't told, and can't ask again.`,
+					icon: X,
+					onPress: () => dismissing.run(person.id),
+				},
+			],
+		});
+	}
+
+	return <NoticeStrip icon={UserRoundSearch} text={title} onPress={answer} />;
 }
 
 function UnfinishedRow({

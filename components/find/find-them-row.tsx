@@ -44,7 +44,7 @@ export function FindThemRow({ contact }: { contact: Contact }): ReactElement {
 			<ListRow
 				leading={unfinished}
 				title={t`Ask to allow Find`}
-				detail={t`You can't find ${name} until they do.`}
+				detail={t`You can't find ${name} yet`}
 				onPress={() => asking.run(contact.id)}
 			/>
 		);

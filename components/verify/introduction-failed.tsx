@@ -18,7 +18,7 @@ const FAILURES = {
 		icon: BluetoothOff,
 		tone: "caution",
 		title: t`A phone didn't answer`,
-		words: t`Check that everyone has Bluetooth on and stays on this screen. A picture of an old code won't work.`,
+		words: t`Everyone needs Bluetooth on and this screen open. A code that is old or full won't work.`,
 	}),
 	stopped: () => ({
 		icon: UserRoundX,

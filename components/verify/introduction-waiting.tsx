@@ -17,7 +17,7 @@ const WAITS = {
 	seated: () => ({
 		icon: Hourglass,
 		title: t`Now it's their turn`,
-		words: t`Ask the person with the code to tap “Everyone has scanned”, once everyone has.`,
+		words: t`The person with the code taps “Everyone has scanned”. Six words then appear here.`,
 	}),
 	preparing: () => ({
 		icon: UsersRound,

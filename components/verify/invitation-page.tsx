@@ -40,30 +40,26 @@ function Gathering({
 	onRestart,
 }: ComponentProps<typeof InvitationPage>): ReactElement {
 	const finishing = useAction(finishScanning);
-	const cramped = useCramped();
 	return (
 		<IntroductionScreen
 			footer={
-				<>
-					<Headcount people={people} />
-					{/* The key holds off a tap that was meant for the count before. */}
-					<Button
-						key={people}
-						label={t`Everyone has scanned`}
-						onPress={() => finishing.run()}
-					/>
-				</>
+				// The key holds off a tap that was meant for the count before.
+				<Button
+					key={people}
+					label={t`Everyone has scanned`}
+					onPress={() => finishing.run()}
+				/>
 			}
 		>
-			<Column style={[styles.middle, cramped && styles.codeFirst]}>
-				<Instruction
-					title={t`Is that everyone?`}
-					words={
-						people < MAX_PEOPLE
+			<Column style={styles.middle}>
+				<Column gap="xs">
+					<Headcount people={people} />
+					<Text variant="detail" ink="muted" centered>
+						{people < MAX_PEOPLE
 							? t`Anyone else can scan this same code.`
-							: t`This code is full. Add anyone else afterwards.`
-					}
-				/>
+							: t`This code is full. Add the rest afterwards.`}
+					</Text>
+				</Column>
 				<Column gap="xs">
 					<CodeCard code={code} />
 					<Button

@@ -56,8 +56,8 @@ export function scanInvitation(
 		if (shown && (shown.role === "guest" || shown.guests.length > 0))
 			return "underWay";
 		await requireRoom(tx);
-		const scanned = { ...code.invitation, text, hostId: code.id };
-		return (await beginJoining(phone, tx, scanned)) ? "underWay" : "notOurs";
+		const begun = await beginJoining(phone, tx, code.id, code.invitation);
+		return begun ? "underWay" : "notOurs";
 	});
 }
 

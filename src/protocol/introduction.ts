@@ -3,7 +3,6 @@ import {
 	concatBytes,
 	equalBytes,
 	hexToBytes,
-	utf8ToBytes,
 } from "@noble/ciphers/utils.js";
 import { z } from "zod";
 import type { KeyPair } from "@/src/platform/sodium";
@@ -11,6 +10,7 @@ import type { Platform } from "@/src/platform/types";
 import { type Crypto, KEY_BYTES } from "./crypto";
 import { keyField } from "./fields";
 import { hashToWords } from "./six-words";
+import type { Invitation } from "./verification";
 
 // The commitments of Add in person. docs/keys.md gives the steps and their reasons.
 
@@ -40,8 +40,19 @@ export interface OwnSeat {
 	throwAwaySeed: Uint8Array;
 }
 
-export function hashCode(crypto: Crypto, code: string): Uint8Array {
-	return crypto.hash("introduction code", KEY_BYTES, null, utf8ToBytes(code));
+/** It leaves out the hint, which changes with the host's discovery ID. */
+export function hashCode(
+	crypto: Crypto,
+	hostId: string,
+	{ throwAwayKey, secret }: Invitation,
+): Uint8Array {
+	return crypto.hash(
+		"introduction code",
+		KEY_BYTES,
+		secret,
+		hexToBytes(hostId),
+		throwAwayKey,
+	);
 }
 
 export function hashOpening(

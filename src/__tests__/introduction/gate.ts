@@ -19,13 +19,15 @@ export async function gather(names, options) {
 	return { world, people };
 }
 
-/** The first hosts. It ends with the words on every screen. */
+/** The first hosts. It ends with the words on every screen, and gives the code. */
 export async function compareWords(world, people) {
 	const [host, ...guests] = people;
 	await scanCodeOf(host, guests);
 	await introductionsAt(world, guests, "seated");
+	const { code } = stateOf(host);
 	await finishScanning(host.phone);
 	await introductionsAt(world, people, "comparing");
+	return code;
 }
 
 export async function confirmAll(world, people) {

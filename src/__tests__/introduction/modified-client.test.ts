@@ -72,9 +72,9 @@ describe("someone who photographed the code", () => {
 	test("gets no seat once everyone has scanned", async () => {
 		const { world, people } = await gather("A B Onlooker");
 		const [a, b, onlooker] = people;
-		await compareWords(world, [a, b]);
+		const code = await compareWords(world, [a, b]);
 		const before = stateOf(a);
-		await scanInvitation(onlooker.phone, sessionOnScreen(a.phone).code);
+		await scanInvitation(onlooker.phone, code);
 		await world.run(MINUTE);
 		expect([stateOf(a), stateOf(onlooker).cause]).toEqual([
 			before,

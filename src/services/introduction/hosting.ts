@@ -11,7 +11,6 @@ import {
 	seatedPayload,
 	seatsPayload,
 } from "@/src/protocol/payloads/introduction";
-import { writePersonalCode } from "@/src/protocol/verification";
 import { MAX_PEOPLE, MAX_SCANS, STEP_TIMEOUT } from "@/src/rules/introduction";
 import { isBlocked } from "@/src/stores/blocks";
 import type { Transaction } from "@/src/stores/transaction";
@@ -40,12 +39,10 @@ export async function beginHosting(
 		secret,
 		hint: advertHint(phone.mesh.discoveryId.get()),
 	};
-	const code = writePersonalCode(crypto, { id, invitation });
 	await openChannel(phone, tx, secret, "maker");
 	saveSession(phone, tx, {
-		...beginParticipation(phone, { text: code, hostId: id, secret }, seed),
+		...beginParticipation(phone, id, invitation, seed),
 		role: "host",
-		code,
 		guests: [],
 		usedChannels: [],
 	});

@@ -28,10 +28,16 @@ import type { Introducer, Joining } from "./types";
 export async function beginJoining(
 	phone: Introducer,
 	tx: Transaction,
-	code: Invitation & { text: string; hostId: string },
+	hostId: string,
+	code: Invitation,
 ): Promise<boolean> {
 	const { crypto, signing, lifetime } = phone;
-	const part = beginParticipation(phone, code, crypto.random(KEY_BYTES));
+	const part = beginParticipation(
+		phone,
+		hostId,
+		code,
+		crypto.random(KEY_BYTES),
+	);
 	const { opening, seat } = part.own;
 	const secret = crypto.random(KEY_BYTES);
 	const join = sealJoin(
@@ -50,7 +56,6 @@ export async function beginJoining(
 		...part,
 		role: "guest",
 		join,
-		hostHint: code.hint,
 		host: { channel: await openChannel(phone, tx, secret, "maker") },
 		timeoutAt: lifetime.now() + STEP_TIMEOUT,
 	});

@@ -7,7 +7,7 @@ import { advertHint } from "@/src/protocol/ids";
 import { joinPayload } from "@/src/protocol/payloads/introduction";
 import { DIRECTLY, sendPayload } from "@/src/services/sending";
 import type { PeerId } from "@/src/transport/types";
-import { linesOf, sessionOnScreen } from "./sessions";
+import { linesOf, saveSession, sessionOnScreen } from "./sessions";
 import type { Introducer, Joining } from "./types";
 
 const JOIN_AGAIN_AFTER = 4 * SECOND;
@@ -71,7 +71,18 @@ function wantedHints(phone: Introducer): Uint8Array[] {
 		.filter(({ link }) => lines.some((line) => line.link === link))
 		.map(({ discoveryId }) => advertHint(discoveryId));
 	const guest = cutOffGuest(phone);
-	return guest ? [...linked, guest.hostHint] : linked;
+	return guest ? [...linked, guest.invitation.hint] : linked;
+}
+
+/** Redraws the code on screen, so that it names the phone's new advert. */
+function updateOwnHint(phone: Introducer): void {
+	phone.storage.background("introduction hint", async (tx) => {
+		const session = sessionOnScreen(phone);
+		if (session?.role !== "host") return;
+		const hint = advertHint(phone.mesh.discoveryId.get());
+		const invitation = { ...session.invitation, hint };
+		saveSession(phone, tx, { ...session, invitation });
+	});
 }
 
 /** Wins and keeps the links between host and guests, which in a crowd compete with every stranger's. */
@@ -83,15 +94,16 @@ export function keepReaching(phone: Introducer, scope: Scope): void {
 	function review(): void {
 		const before = releases;
 		releases = wantedHints(phone).map((hint) => mesh.approach(UNPROVED, hint));
-		if (cutOffGuest(phone)) {
-			// The host's advert may have changed since it made the code, so other phones are tried too.
-			releases.push(mesh.seek(UNPROVED, () => {}));
-			sendJoins();
-		}
 		for (const release of before) release();
+		if (cutOffGuest(phone)) sendJoins();
 	}
 
 	scope.onClose(introductionSessions.watch(review));
+	scope.onClose(
+		mesh.discoveryId.watch(
+			() => sessionOnScreen(phone) && updateOwnHint(phone),
+		),
+	);
 	scope.onClose(
 		mesh.neighbours.watch(
 			() => introductionSessions.get().length > 0 && review(),

@@ -6,6 +6,10 @@ import { derivedId, randomId } from "@/src/protocol/ids";
 import { hashCode, makeSeat } from "@/src/protocol/introduction";
 import type { Payload } from "@/src/protocol/payload";
 import { stopPayload } from "@/src/protocol/payloads/introduction";
+import {
+	type Invitation,
+	writePersonalCode,
+} from "@/src/protocol/verification";
 import { INTRODUCTION_LIFETIME } from "@/src/rules/introduction";
 import type { Core } from "@/src/services/core";
 import { DIRECTLY, sendPayload } from "@/src/services/sending";
@@ -65,15 +69,17 @@ export function tell(
 
 export function beginParticipation(
 	{ crypto, lifetime, signing }: Core,
-	code: { text: string; hostId: string; secret: Uint8Array },
+	hostId: string,
+	invitation: Invitation,
 	throwAwaySeed: Uint8Array,
 ): Participation {
-	const codeHash = hashCode(crypto, code.text);
+	const codeHash = hashCode(crypto, hostId, invitation);
 	return {
 		id: randomId(crypto),
 		codeHash,
-		codeChannel: channelUnder(crypto, code.secret),
-		hostId: code.hostId,
+		codeChannel: channelUnder(crypto, invitation.secret),
+		hostId,
+		invitation,
 		own: makeSeat(crypto, codeHash, signing.publicKey, throwAwaySeed),
 		onScreen: true,
 		expiresAt: lifetime.now() + INTRODUCTION_LIFETIME,
@@ -101,13 +107,16 @@ export function partnerOf(session: Session): string | null {
 		: session.hostId;
 }
 
-function viewOf(session: Session): Introduction {
+function viewOf(crypto: Crypto, session: Session): Introduction {
 	const { roster, words, confirmation, peers, timeoutAt } = session;
 	if (!roster)
 		return session.role === "host"
 			? {
 					step: "showing",
-					code: session.code,
+					code: writePersonalCode(crypto, {
+						id: session.hostId,
+						invitation: session.invitation,
+					}),
 					people: session.guests.length + 1,
 				}
 			: { step: session.host.link ? "seated" : "reaching" };
@@ -141,7 +150,7 @@ function othersThan(phone: Introducer, session: Session): Session[] {
 }
 
 export function publishSession(phone: Introducer, session: Session): void {
-	if (session.onScreen) phone.introduction.set(viewOf(session));
+	if (session.onScreen) phone.introduction.set(viewOf(phone.crypto, session));
 	phone.introductionSessions.set([...othersThan(phone, session), session]);
 }
 

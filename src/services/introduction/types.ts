@@ -6,6 +6,7 @@ import type {
 	Roster,
 	Seat,
 } from "@/src/protocol/introduction";
+import type { Invitation } from "@/src/protocol/verification";
 import type { Core } from "@/src/services/core";
 import type { PairSecret } from "@/src/services/keys/pair";
 import type { PeerId } from "@/src/transport/types";
@@ -67,6 +68,7 @@ export interface Participation {
 	/** Under the secret in the code, which anyone who saw it may hold. Only joins use it. */
 	codeChannel: Channel;
 	hostId: string;
+	invitation: Invitation;
 	own: OwnSeat;
 	/** After everyone has confirmed, a session goes on without its screen. */
 	onScreen: boolean;
@@ -92,7 +94,6 @@ export interface Guest extends Line {
 
 export interface Hosting extends Participation {
 	role: "host";
-	code: string;
 	/** In the order of their seats, which follow the host's. */
 	guests: Guest[];
 	/** Of every join that was taken, so that a replayed one is not taken again. */
@@ -103,7 +104,6 @@ export interface Hosting extends Participation {
 export interface Joining extends Participation {
 	role: "guest";
 	join: Uint8Array;
-	hostHint: Uint8Array;
 	/** It has a link once the host has answered. */
 	host: Line;
 }
