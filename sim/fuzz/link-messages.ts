@@ -19,6 +19,7 @@ import {
 	PACKET_ID_BYTES,
 	type Packet,
 } from "@/src/protocol/wire/packet";
+import { MAX_ROUNDS } from "@/src/protocol/wire/path";
 import {
 	MAX_PREFIX_DIGITS,
 	PARTS,
@@ -44,6 +45,8 @@ export function linkMessages(
 	const hops = (): number => pick([0, between(0, MAX_HOPS - 1)]);
 	const path = (): number[] =>
 		Array.from({ length: hops() }, () => between(0, 8));
+	const label = (): string => startOf(id()) + bytesToHex(bytes(MARK_BYTES));
+	const round = (): number => between(0, MAX_ROUNDS - 1);
 	const prefix = (): string => id().slice(0, between(0, MAX_PREFIX_DIGITS - 1));
 	const sum = (): number => pick([0, 1, SUM_MODULUS - 1]);
 	const offers = (): Offer[] =>
@@ -82,10 +85,7 @@ export function linkMessages(
 		}),
 		labels: () => ({
 			type: "labels",
-			labels: some(
-				MAX_LABELS,
-				() => startOf(id()) + bytesToHex(bytes(MARK_BYTES)),
-			),
+			labels: some(MAX_LABELS, label),
 		}),
 		claim: () => ({
 			type: "claim",
@@ -130,9 +130,23 @@ export function linkMessages(
 		}),
 		routed: () => ({
 			type: "routed",
-			path: [between(0, 8)],
+			path: path(),
+			back: [],
 			packet: { ...packet(), hops: 0 },
 		}),
+		pathRequest: () => ({
+			type: "pathRequest",
+			label: label(),
+			round: round(),
+			hops: hops(),
+		}),
+		pathReply: () => ({
+			type: "pathReply",
+			start: startOf(id()),
+			round: round(),
+			path: path(),
+		}),
+		pathBroken: () => ({ type: "pathBroken", id: id() }),
 		packet: () => ({ type: "packet", packet: packet() }),
 	};
 	const weighted = [...Object.values(makers), makers.packet, makers.packet];

@@ -48,6 +48,7 @@ export const INBOX = {
 		browse: 50,
 		claim: 20,
 		draw: 5,
+		pathRequest: 5,
 	},
 };
 
@@ -150,6 +151,27 @@ export const BUNDLES = {
 /** Milliseconds. */
 export const OFFERS_GATHERED_FOR = 40;
 
+export const PATHS = {
+	/** With fewer links a neighbour may be a rare carrier, so it is offered the packet at once. */
+	crowdedAt: 3,
+	/** A recipient that a path reached this lately is asked for even then. */
+	likelyNearFor: 5 * MINUTE,
+	replyPatience: 2500,
+	/** A recipient that did not reply is not asked for again so soon. */
+	restAfterSilence: MINUTE,
+	/** A link this old seldom leads to someone walking past. */
+	steadyAfter: MINUTE,
+	/** A request crosses steady links this much sooner than others. */
+	headStart: 150,
+	/** A request that comes again with this many hops fewer is passed on again. */
+	shortCut: 2,
+	/** A relay whose way on is broken leaves the packet to its author for this long. */
+	repairTakes: 10 * SECOND,
+	/** New requests taken from one link. */
+	allowance: { burst: 100, perSecond: 10 },
+	requestsRemembered: 1024,
+};
+
 /** Channels whose path is remembered. */
 export const ROUTES = 1024;
 /** Packets on a learned path at once. Any more are offered to everyone. */
@@ -178,4 +200,9 @@ export const BATCH = { attempts: 8, spread: 32, expiries: 32 };
 /** How long a receipt may take over eight slow links. */
 export function receiptPatience(bytes: number): number {
 	return 2 * SECOND + 2 * bytes;
+}
+
+/** The same for a text with so many links to go. The relay nearest to a break is thus the first to report it. */
+export function pathPatience(bytes: number, links: number): number {
+	return 400 * (links + 1) + 2 * bytes;
 }

@@ -1,27 +1,27 @@
 import { reachOf } from "@/src/protocol/wire/bundles";
-import { bundleOf, tagOf } from "@/src/protocol/wire/channel-packet";
-import { isBulk, type Packet, type PacketId } from "@/src/protocol/wire/packet";
-import type { Path } from "@/src/protocol/wire/path";
+import { bundleOf } from "@/src/protocol/wire/channel-packet";
+import type { Packet, PacketId } from "@/src/protocol/wire/packet";
+import type { Course } from "@/src/protocol/wire/path";
 import { listSupersededBy } from "@/src/stores/mesh/editions";
 import { chooseEvicted } from "@/src/stores/mesh/eviction";
 import { storePacket } from "@/src/stores/mesh/relay-packets";
 import { settleEvicted } from "@/src/stores/mesh/settled-packets";
 import type { Transaction } from "@/src/stores/transaction";
-import { Priority } from "@/src/transport/types";
 import { BUNDLES, RECEIPTS, RELAY_STORE } from "../limits";
 import type { Link } from "../links/link";
 import type { Relay } from "../relay";
+import { routeOn } from "./routing";
 
-/** Stores a packet for others and moves it on. Its `hops` include the last link. */
+/** Stores a packet for others and moves it on, along its course if it has one. Its `hops` include the last link. */
 export async function carry(
 	relay: Relay,
 	tx: Transaction,
 	link: Link,
 	id: PacketId,
 	packet: Packet,
-	[turn, ...path]: Path,
+	course: Course | undefined,
 ): Promise<void> {
-	const { fetcher, flows, forwarding, lifetime, neighbourhood } = relay;
+	const { fetcher, flows, forwarding, lifetime } = relay;
 	const { content } = packet;
 	const offeredBy = fetcher.holders(id);
 	const holders = [{ link, hops: packet.hops - 1 }, ...offeredBy];
@@ -32,12 +32,9 @@ export async function carry(
 	];
 	// A shorter way may have been offered while this one was being fetched.
 	const hops = Math.min(...holders.map((each) => each.hops)) + 1;
-	const next = neighbourhood
-		.links()
-		.find((other) => other !== link && other.turn === turn);
 	const bundle = bundleOf(content);
 	const onlyDrawn = bundle && offeredBy.length === 0;
-	const spread = hops < reachOf(bundle) && !next && !onlyDrawn ? 1 : 0;
+	const spread = hops < reachOf(bundle) && !course && !onlyDrawn ? 1 : 0;
 	const expiresAt = lifetime.now() + packet.remaining;
 	const keptUntil =
 		onlyDrawn && !flows.isKept(bundle.name)
@@ -65,12 +62,7 @@ export async function carry(
 	);
 
 	tx.afterCommit(() => {
-		const priority = isBulk(content.length) ? Priority.media : Priority.text;
-		if (next)
-			forwarding.push(
-				{ link: next, path },
-				{ id, priority, tag: tagOf(content) },
-			);
+		if (course) routeOn(relay, link, id, content, course);
 		else if (spread) forwarding.offer({ id, hops }, within(hops + 1));
 		if (bundle) flows.arrived(bundle);
 		for (const author of within(0))

@@ -16,7 +16,7 @@ export function createIntake(
 	datagrams: Datagrams,
 	queries: Queries,
 ): LinkMessageHandler {
-	const { fetcher } = relay;
+	const { fetcher, forwarding, pathfinder } = relay;
 	const take = createPacketIntake(relay, outbox, datagrams);
 	const inventory = createInventory(relay);
 	const mail = createMail(relay);
@@ -25,9 +25,15 @@ export function createIntake(
 	return async (tx, link, message) => {
 		switch (message.type) {
 			case "packet":
-				return take.packet(tx, link, message.packet, []);
+				return take.packet(tx, link, message.packet);
 			case "routed":
-				return take.packet(tx, link, message.packet, message.path);
+				return take.packet(tx, link, message.packet, message);
+			case "pathRequest":
+				return pathfinder.takeRequest(tx, link, message);
+			case "pathReply":
+				return pathfinder.takeReply(link, message);
+			case "pathBroken":
+				return forwarding.broken(link, message.id);
 			case "receipt":
 				for (const receipt of message.receipts)
 					await take.receipt(tx, link, receipt);

@@ -9,7 +9,7 @@ import {
 	type PacketId,
 	packetId,
 } from "@/src/protocol/wire/packet";
-import type { Path } from "@/src/protocol/wire/path";
+import type { Course } from "@/src/protocol/wire/path";
 import { isSuperseded } from "@/src/stores/mesh/editions";
 import { findHead } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
@@ -20,6 +20,7 @@ import type { Relay } from "../relay";
 import { carry } from "./carrying";
 import { siftKnown } from "./offers";
 import { present } from "./opening";
+import { routeOn } from "./routing";
 
 /** The packet's `hops` include the last link. */
 type Take = (
@@ -27,7 +28,7 @@ type Take = (
 	link: Link,
 	id: PacketId,
 	packet: Packet,
-	path: Path,
+	course?: Course,
 ) => Promise<void>;
 
 interface PacketIntake {
@@ -35,7 +36,7 @@ interface PacketIntake {
 		tx: Transaction,
 		link: Link,
 		packet: Packet,
-		path: Path,
+		course?: Course,
 	): Promise<void>;
 	receipt(tx: Transaction, link: Link, receipt: Receipt): Promise<void>;
 }
@@ -57,9 +58,15 @@ export function createPacketIntake(
 		tx.afterCommit(() => giveReceipts(link, [{ id, secret: verdict.secret }]));
 	};
 
-	const takeRelayed: Take = async (tx, link, id, packet, path) => {
+	const takeRelayed: Take = async (tx, link, id, packet, course) => {
+		const onward = course?.path.length ? course : undefined;
 		// A piece that was drawn twice is no offer to carry it.
 		if (bundleOf(packet.content) && (await findHead(tx, id))) return;
+		// A new path may share its first relays with the one that broke.
+		if (onward && forwarding.isRouted(id) && (await findHead(tx, id))?.source)
+			return tx.afterCommit(() =>
+				routeOn(relay, link, id, packet.content, onward),
+			);
 		const offer = { id, hops: packet.hops - 1 };
 		const [unknown] = await siftKnown(relay, outbox, tx, link, [offer]);
 		if (unknown && (await isSuperseded(tx, packet.content)))
@@ -69,6 +76,7 @@ export function createPacketIntake(
 			const { secret, channel } = verdict;
 			await tombstones.remember(tx, { id, secret, channel });
 			const others = fetcher.holders(id).map((holder) => holder.link);
+			if (course) relay.routes.learn(channel, { link, path: course.back });
 			tx.afterCommit(() => {
 				for (const holder of new Set([link, ...others]))
 					giveReceipts(holder, [{ id, secret }]);
@@ -77,12 +85,12 @@ export function createPacketIntake(
 			const secret = earlyReceipts(link).get(id);
 			if (secret && unlocks(crypto, packet.content, secret))
 				await tombstones.remember(tx, { id, secret, channel: null });
-			else await carry(relay, tx, link, id, packet, path);
+			else await carry(relay, tx, link, id, packet, onward);
 		}
 	};
 
 	return {
-		async packet(tx, link, sent, path) {
+		async packet(tx, link, sent, course) {
 			const id = packetId(crypto, sent.content);
 			const allowed =
 				fetcher.wasAsked(link, id) ||
@@ -91,7 +99,7 @@ export function createPacketIntake(
 			const handling = handlingOf(sent.content);
 			const stored = handling.relay ? takeRelayed : takeDirect;
 			const take: Take = handling.store ? stored : datagrams.take;
-			await take(tx, link, id, { ...sent, hops: sent.hops + 1 }, path);
+			await take(tx, link, id, { ...sent, hops: sent.hops + 1 }, course);
 			tx.afterCommit(() => fetcher.arrived(id));
 		},
 

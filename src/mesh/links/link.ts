@@ -16,6 +16,7 @@ import type { Channel } from "../types";
 /** One neighbour, for as long as its link is up. Closing it drops the link. */
 export class Link extends Scope {
 	readonly challenge: Uint8Array;
+	readonly openedAt: number;
 	theirChallenge: Uint8Array | null = null;
 	/** The wire version agreed in the hellos. */
 	version: number | null = null;
@@ -39,6 +40,7 @@ export class Link extends Scope {
 		readonly id: PeerId,
 	) {
 		super(context.clock);
+		this.openedAt = context.lifetime.now();
 		this.challenge = context.crypto.random(CHALLENGE_BYTES);
 	}
 

@@ -1,10 +1,10 @@
 import { logFor } from "@/src/lib/logger";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Context } from "@/src/mesh/context";
-import { FEED, receiptPatience } from "@/src/mesh/limits";
+import { FEED, pathPatience, receiptPatience } from "@/src/mesh/limits";
 import { WORTH, type Worth } from "@/src/mesh/worth";
-import type { Packet, PacketId } from "@/src/protocol/wire/packet";
-import type { Path } from "@/src/protocol/wire/path";
+import { isBulk, type Packet, type PacketId } from "@/src/protocol/wire/packet";
+import type { Course } from "@/src/protocol/wire/path";
 import type { Reader } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import { type Link, perLink } from "./link";
@@ -13,8 +13,7 @@ const log = logFor("mesh");
 
 interface Loaded extends Omit<Packet, "remaining"> {
 	expiresAt: number;
-	/** The way on from the neighbour. */
-	path?: Path;
+	course?: Course;
 }
 
 /** Runs when the link has room. Gives nothing if the packet has gone meanwhile. */
@@ -22,7 +21,7 @@ type Load = (db: Reader) => Promise<Loaded | undefined>;
 
 interface Job {
 	load: Load;
-	written?(bytes: number): void;
+	written?(packet?: Loaded): void;
 }
 
 interface WantedJob extends Job {
@@ -66,6 +65,13 @@ function nextWanted(lane: Lane): Job | undefined {
 	return lane.wanted.splice(place, 1)[0];
 }
 
+function patienceFor(packet?: Loaded): number {
+	const bytes = packet?.content.length ?? 0;
+	return packet?.course && !isBulk(bytes)
+		? pathPatience(bytes, packet.course.path.length + 1)
+		: receiptPatience(bytes);
+}
+
 export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 	const lanesOf = perLink((): Lane[] => []);
 
@@ -84,13 +90,13 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 	async function write(
 		link: Link,
 		priority: Priority,
-		{ content, hops, expiresAt, path }: Loaded,
+		{ content, hops, expiresAt, course }: Loaded,
 	): Promise<void> {
 		const packet = { content, hops, remaining: expiresAt - lifetime.now() };
 		if (packet.remaining <= 0) return;
 		await link.say(
-			path?.length
-				? { type: "routed", path, packet }
+			course
+				? { type: "routed", ...course, packet }
 				: { type: "packet", packet },
 			priority,
 		);
@@ -114,7 +120,7 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 		void feed(link, priority);
 		await writing;
 		lane.bytes -= bytes;
-		job.written?.(bytes);
+		job.written?.(packet);
 		void feed(link, priority);
 	}
 
@@ -149,8 +155,8 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 			}
 			laneOf(link, priority).pushed.push({
 				load,
-				written(bytes) {
-					if (waiting) cancelTimer = link.after(receiptPatience(bytes), giveUp);
+				written(packet) {
+					if (waiting) cancelTimer = link.after(patienceFor(packet), giveUp);
 				},
 			});
 			// The link may have gone while the transaction that chose it was committing.

@@ -1,5 +1,5 @@
 import { receiptExpiry } from "@/src/mesh/relay/tombstones";
-import { receiptSecret, tagOf } from "@/src/protocol/wire/channel-packet";
+import { receiptSecret } from "@/src/protocol/wire/channel-packet";
 import { packetId } from "@/src/protocol/wire/packet";
 import { awaitReceipt } from "@/src/stores/mesh/awaited-receipts";
 import { noteCopy, type OutboxRow, payloadOf } from "@/src/stores/mesh/outbox";
@@ -14,6 +14,7 @@ import { RECEIPTS } from "../limits";
 import type { Relay } from "../relay";
 import type { Way } from "../relay/forwarding";
 import { audienceOf, bundleOfRow, receiptFor, sendingKeyOf } from "./audience";
+import { steer } from "./steering";
 
 /** Takes a row's copy out of the relay store. */
 export async function dropCopy(
@@ -41,7 +42,7 @@ export async function endSharedCopy(
 }
 
 /**
- * Seals a row for relays, in place of any earlier copy, and sends it one way, keeps it
+ * Seals a row for relays, in place of any earlier copy, and steers it to one phone, keeps it
  * for those who draw it, or offers it to all. In the store it looks to neighbours like any carried packet.
  */
 export async function launchCopy(
@@ -50,8 +51,8 @@ export async function launchCopy(
 	row: OutboxRow,
 	way: Way | "kept" | undefined,
 ): Promise<void> {
-	const { crypto, forwarding, lifetime, routes } = relay;
-	const { expiresAt, priority } = row;
+	const { crypto, forwarding, lifetime } = relay;
+	const { expiresAt } = row;
 	const at = lifetime.now();
 	await dropCopy(relay, tx, row);
 	const payload = await payloadOf(tx, row.id);
@@ -75,18 +76,15 @@ export async function launchCopy(
 		expiresAt,
 		hops: 0,
 		source: null,
-		spread: way ? 0 : 1,
+		spread: way || receipt ? 0 : 1,
 	});
 	await noteCopy(tx, row.id, { id, key, at });
 	if (receipt)
 		await awaitReceipt(tx, receipt, receiptExpiry(expiresAt), RECEIPTS.awaited);
 	if (way === "kept") return;
-	const onSilence = (): void => {
-		if (row.channel !== null) routes.doubt(row.channel, at);
-	};
 	tx.afterCommit(() =>
-		way
-			? forwarding.push(way, { id, priority, onSilence, tag: tagOf(content) })
+		receipt
+			? steer(relay, { ...row, id, content, channel: receipt.channel }, way)
 			: forwarding.offer({ id, hops: 0 }),
 	);
 }

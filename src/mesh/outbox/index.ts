@@ -149,7 +149,7 @@ export function createOutbox(relay: Relay): Outbox {
 			if (!awaited || !equalBytes(awaited.secret, secret)) return;
 			await conclude(tx, awaited, way);
 			if (handed) return;
-			relay.routes.learn(awaited.channel, way);
+			relay.routes.confirm(awaited.channel, way);
 			const soon = lifetime.now() + RETRY.first;
 			if (await hastenChannel(tx, awaited.channel, soon))
 				tx.afterCommit(() => dispatch());

@@ -32,13 +32,33 @@ interface Routed {
 	id: PacketId;
 	tag: Uint8Array;
 	priority: Priority;
-	onSilence?(): void;
+	/** From this phone back to the author. */
+	back: Path;
+	/** The way has failed. This must `push`, `hold` or `release` the packet. */
+	onBroken(): void;
+}
+
+/** A packet that is kept from spreading while a path may still deliver it. */
+interface Journey {
+	/** The neighbours that routed it here, or that it was routed to. */
+	links: Set<Link>;
+	cancel: Unsubscribe;
+	/** While it is on its way: the neighbour that it went to. */
+	next?: { link: Link; onBroken(): void };
 }
 
 /** Moves stored packets on: along a path if there is one, or else by offering them to all. */
 export interface Forwarding {
-	/** Sends a packet one way, and spreads it if no receipt follows. */
-	push(way: Way, packet: Routed): void;
+	/** Sends a packet one way. `from` is the neighbour that routed it here. */
+	push(way: Way, packet: Routed, from?: Link): void;
+	/** Keeps a packet from spreading. `cancel` is called when the wait ends, however it does. */
+	hold(id: PacketId, cancel: Unsubscribe, from?: Link): void;
+	/** Gives up on paths, so that the packet is spread. */
+	release(id: PacketId): void;
+	/** A neighbour reports that a packet has got no further. */
+	broken(link: Link, id: PacketId): void;
+	/** The neighbours that hold a routed packet too. */
+	sharedWith(id: PacketId): Link[];
 	/** A true receipt has come for a packet with this tag. */
 	heard(id: PacketId, tag: Uint8Array): void;
 	isRouted(id: PacketId): boolean;
@@ -61,10 +81,10 @@ export function createForwarding(
 ): Forwarding {
 	const { lifetime, scope, storage } = context;
 	const piecesHeardAt = new BoundedMap<string, number>(ROUTED);
-	const routed = new Map<PacketId, Unsubscribe>();
+	const routed = new Map<PacketId, Journey>();
 
 	function forget(id: PacketId): void {
-		routed.get(id)?.();
+		routed.get(id)?.cancel();
 		routed.delete(id);
 	}
 
@@ -94,22 +114,38 @@ export function createForwarding(
 		}),
 	);
 
+	function release(id: PacketId): void {
+		forget(id);
+		spreadUnanswered();
+	}
+
+	function isFull(id: PacketId): boolean {
+		return routed.size >= ROUTED && !routed.has(id);
+	}
+
+	function track(
+		id: PacketId,
+		step: Omit<Journey, "links">,
+		from?: Link,
+	): void {
+		const links = routed.get(id)?.links ?? new Set();
+		forget(id);
+		for (const link of [from, step.next?.link]) if (link) links.add(link);
+		routed.set(id, { ...step, links });
+	}
+
 	function unanswered(link: Link, packet: Routed): void {
 		const heardAt = piecesHeardAt.get(bytesToHex(packet.tag));
+		// While earlier pieces are still arriving, this one is in a queue, not lost.
 		const flowing =
 			link.open &&
 			gradeOf(packet.id) === "file" &&
 			heardAt !== undefined &&
 			lifetime.now() - heardAt < FILE_PATIENCE;
-		if (flowing) {
-			// Earlier pieces are still arriving, so this one is in a queue, not lost.
-			const lookAgain = (): void => unanswered(link, packet);
-			routed.set(packet.id, scope.after(FILE_PATIENCE, lookAgain));
-			return;
-		}
-		routed.delete(packet.id);
-		packet.onSilence?.();
-		spreadUnanswered();
+		const lookAgain = (): void => unanswered(link, packet);
+		if (flowing)
+			track(packet.id, { cancel: scope.after(FILE_PATIENCE, lookAgain) });
+		else packet.onBroken();
 	}
 
 	spreadUnanswered();
@@ -117,19 +153,33 @@ export function createForwarding(
 		forget,
 		offer,
 		spread,
-		push({ link, path }, packet) {
-			if (routed.size >= ROUTED) return spreadUnanswered();
+		release,
+		push({ link, path }, packet, from) {
+			const { id, back, onBroken } = packet;
+			if (isFull(id)) return release(id);
 			const cancel = sendQueue.push(
 				link,
 				packet.priority,
 				async (db) => {
-					const stored = await findPacket(db, packet.id);
-					return stored && { ...stored, path };
+					const stored = await findPacket(db, id);
+					return (
+						stored && { ...stored, hops: back.length, course: { path, back } }
+					);
 				},
 				() => unanswered(link, packet),
 			);
-			routed.set(packet.id, cancel);
+			track(id, { cancel, next: { link, onBroken } }, from);
 		},
+		hold(id, cancel, from) {
+			const full = isFull(id);
+			track(id, { cancel }, from);
+			if (full) release(id);
+		},
+		broken(link, id) {
+			const next = routed.get(id)?.next;
+			if (next?.link === link) next.onBroken();
+		},
+		sharedWith: (id) => [...(routed.get(id)?.links ?? [])],
 		heard(id, tag) {
 			if (gradeOf(id) === "file")
 				piecesHeardAt.set(bytesToHex(tag), lifetime.now());

@@ -8,6 +8,7 @@ import {
 import { createFetcher, type Fetcher } from "./fetcher";
 import { createFlows, type Flows } from "./flows";
 import { createForwarding, type Forwarding } from "./forwarding";
+import { createPathfinder, type Pathfinder } from "./pathfinder";
 import { createRoutes, type Routes } from "./routes";
 import { createTombstones, type Tombstones } from "./tombstones";
 
@@ -19,6 +20,7 @@ export interface Relay extends Context {
 	forwarding: Forwarding;
 	tombstones: Tombstones;
 	routes: Routes;
+	pathfinder: Pathfinder;
 	flows: Flows;
 	/** Told each new expiry time. */
 	sweep: Job;
@@ -28,12 +30,14 @@ export function createRelay(context: Context, sweep: Job): Relay {
 	const neighbourhood = createNeighbourhood(context);
 	const sendQueue = createSendQueue(context);
 	const forwarding = createForwarding(context, neighbourhood, sendQueue);
+	const routes = createRoutes(context, neighbourhood);
 	return {
 		...context,
 		neighbourhood,
 		sendQueue,
 		fetcher: createFetcher(context),
-		routes: createRoutes(context, neighbourhood),
+		routes,
+		pathfinder: createPathfinder(context, neighbourhood, routes),
 		flows: createFlows(context, neighbourhood, sendQueue),
 		forwarding,
 		tombstones: createTombstones(context, neighbourhood, forwarding, sweep),

@@ -16,8 +16,10 @@ import { offersInRange } from "@/src/stores/mesh/ranges";
 import { findPacket } from "@/src/stores/mesh/relay-packets";
 import type { Reader } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
+import type { Context } from "../context";
 import { MAIL } from "../limits";
 import type { Link } from "../links/link";
+import type { ChannelKey } from "../types";
 import type { Relay } from ".";
 
 const log = logFor("mesh");
@@ -43,6 +45,41 @@ interface Mail {
 	hear(db: Reader, link: Link, message: LabelMessage): Promise<void>;
 }
 
+/** The keys whose mail this phone is sure to confirm. */
+async function mailKeys(
+	{ keyIndex, mayRefuse }: Context,
+	db: Reader,
+): Promise<ChannelKey[]> {
+	const doubtful = new Set(await mayRefuse(db));
+	return keyIndex.proving().filter(({ channel }) => !doubtful.has(channel));
+}
+
+async function lackedAmong(
+	{ keyIndex }: Context,
+	db: Reader,
+	labels: Label[],
+): Promise<Label[]> {
+	// Knowing a former contact's packet would let them recognise this phone.
+	return (await unheldLabels(db, labels))
+		.filter(([, channel]) => channel === null || !keyIndex.has(channel))
+		.map(([label]) => label);
+}
+
+/** Whether that packet would bring a receipt from this phone, which has not had it yet. */
+export async function isAwaited(
+	context: Context,
+	db: Reader,
+	label: Label,
+): Promise<boolean> {
+	const { crypto, keyIndex } = context;
+	// The first test spares the database for nearly every label.
+	return (
+		isMarkedFor(crypto, label, keyIndex.proving()) &&
+		isMarkedFor(crypto, label, await mailKeys(context, db)) &&
+		(await lackedAmong(context, db, [label])).length > 0
+	);
+}
+
 export function createMail(relay: Relay): Mail {
 	const { crypto, fetcher, keyIndex, sendQueue, storage } = relay;
 	const looks = new WeakMap<Link, Look>();
@@ -64,10 +101,7 @@ export function createMail(relay: Relay): Mail {
 
 	// In steps, as every label is tried with every key.
 	async function claimOwn(link: Link, labels: Label[]): Promise<void> {
-		const doubtful = new Set(await storage.transact(relay.mayRefuse));
-		const keys = keyIndex
-			.proving()
-			.filter(({ channel }) => !doubtful.has(channel));
+		const keys = await storage.transact((db) => mailKeys(relay, db));
 		const size = Math.min(
 			MAX_CLAIMS,
 			Math.ceil(MAIL.checksAStep / keys.length),
@@ -90,10 +124,7 @@ export function createMail(relay: Relay): Mail {
 	): Promise<void> {
 		const look = looks.get(link);
 		if (!look?.asked) return;
-		// Knowing a former contact's packet would let them recognise this phone.
-		const lacked = (await unheldLabels(db, labels))
-			.filter(([, channel]) => channel === null || !keyIndex.has(channel))
-			.map(([label]) => label);
+		const lacked = await lackedAmong(relay, db, labels);
 		const worthGoingOn = lacked.length >= labels.length * MAIL.leastLacking;
 		const next = worthGoingOn ? advance(look, labels) : null;
 		look.asked = 0;

@@ -7,11 +7,24 @@ import type { Neighbourhood } from "../links/neighbourhood";
 import type { Channel } from "../types";
 import type { Way } from "./forwarding";
 
-/** The way that each of this phone's channels last brought a receipt. Relays keep no routes. */
+interface Route {
+	/** Null once the path has failed. */
+	via: PeerId | null;
+	path: Path;
+	learnedAt: number;
+	/** When the channel last brought a receipt. */
+	heardAt?: number;
+}
+
+/** The latest known way to the other end of each of this phone's channels. Relays keep no routes. */
 export interface Routes {
-	to(channel: Channel): (Way & { heardAt: number }) | undefined;
+	to(channel: Channel): (Way & Pick<Route, "heardAt">) | undefined;
+	/** When there last was a way, even if it has gone since. */
+	learnedAt(channel: Channel): number;
 	learn(channel: Channel, way: Way): void;
-	/** Forgets a route that has brought nothing since then. */
+	/** Learns the way that a receipt came. */
+	confirm(channel: Channel, way: Way): void;
+	/** Forgets the way, unless it was learned after then. */
 	doubt(channel: Channel, since: number): void;
 }
 
@@ -19,21 +32,30 @@ export function createRoutes(
 	{ lifetime }: Context,
 	neighbourhood: Neighbourhood,
 ): Routes {
-	const routes = new BoundedMap<
-		Channel,
-		{ via: PeerId; path: Path; heardAt: number }
-	>(ROUTES);
+	const routes = new BoundedMap<Channel, Route>(ROUTES);
+
+	function set(channel: Channel, { link, path }: Way, heardAt?: number): void {
+		routes.set(channel, {
+			via: link.id,
+			path,
+			heardAt,
+			learnedAt: lifetime.now(),
+		});
+	}
+
 	return {
 		to(channel) {
 			const route = routes.get(channel);
 			const link = neighbourhood.link(route?.via);
 			return route && link && { ...route, link };
 		},
-		learn(channel, { link, path }) {
-			routes.set(channel, { via: link.id, path, heardAt: lifetime.now() });
-		},
+		learnedAt: (channel) =>
+			routes.get(channel)?.learnedAt ?? Number.NEGATIVE_INFINITY,
+		learn: (channel, way) => set(channel, way, routes.get(channel)?.heardAt),
+		confirm: (channel, way) => set(channel, way, lifetime.now()),
 		doubt(channel, since) {
-			if ((routes.get(channel)?.heardAt ?? 0) <= since) routes.delete(channel);
+			const route = routes.get(channel);
+			if (route && route.learnedAt <= since) route.via = null;
 		},
 	};
 }

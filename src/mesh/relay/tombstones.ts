@@ -79,9 +79,12 @@ export function createTombstones(
 				await remember(tx, { id, secret, channel: channel ?? null }, owed);
 			}
 			tx.afterCommit(() => {
+				const holders = spread
+					? neighbourhood.links()
+					: new Set([upstream, ...forwarding.sharedWith(id)]);
 				forwarding.forget(id);
 				const path = from && extendPath(from.link.turn, from.path);
-				for (const link of spread ? neighbourhood.links() : [upstream])
+				for (const link of holders)
 					if (link && link !== from?.link)
 						giveReceipts(link, [{ id, secret, path }]);
 			});

@@ -23,6 +23,10 @@ export function startOf(idOrLabel: string): string {
 	return idOrLabel.slice(0, ID_START_DIGITS);
 }
 
+export function labelOf(id: PacketId, content: Uint8Array): Label {
+	return startOf(id) + bytesToHex(content.subarray(-MARK_BYTES));
+}
+
 // A mark covers its own packet's ID, so one that was recorded fits no other.
 function marksOf(
 	crypto: Crypto,

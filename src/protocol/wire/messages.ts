@@ -9,13 +9,18 @@ import { LABEL_FORMATS, type LabelMessage } from "./labels";
 import {
 	decodePacket,
 	encodePacket,
-	handlingOf,
 	MAX_HOPS,
 	PACKET_ID_BYTES,
 	type Packet,
 	type PacketId,
 } from "./packet";
-import { type Path, pathField, readPath } from "./path";
+import {
+	PATH_FORMATS,
+	type Path,
+	type PathMessage,
+	pathField,
+	readPath,
+} from "./path";
 import { type Proofs, readProofs } from "./proofs";
 import {
 	type Range,
@@ -70,7 +75,7 @@ export type LinkMessage =
 	| { type: "split"; splits: Split[] }
 	| LabelMessage
 	| BundleMessage
-	| { type: "routed"; path: Path; packet: Packet }
+	| PathMessage
 	| { type: "packet"; packet: Packet };
 
 type Control = Exclude<LinkMessage, { type: "packet" }>;
@@ -115,18 +120,6 @@ function readReceipt(fields: FieldReader): Receipt {
 		secret: fields.bytes(RECEIPT_SECRET_BYTES).slice(),
 		path: readPath(fields),
 	};
-}
-
-function readRouted(
-	fields: FieldReader,
-): { path: Path; packet: Packet } | null {
-	const path = readPath(fields);
-	const packet = decodePacket(fields.bytes(fields.left));
-	if (!packet) return null;
-	const { kind, variant, store, relay } = handlingOf(packet.content);
-	fields.require(kind === "channel" && !variant && store && relay);
-	fields.require(path.length > 0 && packet.hops + path.length < MAX_HOPS);
-	return { path, packet };
 }
 
 const OFFERS = {
@@ -177,11 +170,6 @@ const FORMATS: Formats<Control> = {
 		write: ({ splits }) => splits.flatMap(splitFields),
 		read: (fields) => ({ splits: fields.list(0, MAX_RANGES, readSplit) }),
 	},
-	routed: {
-		code: 11,
-		write: ({ path, packet }) => [pathField(path), encodePacket(packet)],
-		read: readRouted,
-	},
 	owed: {
 		code: 12,
 		write: ({ stubs }) => [hexToBytes(stubs.join(""))],
@@ -203,6 +191,7 @@ const FORMATS: Formats<Control> = {
 			return asked.page < MAX_PAGES ? asked : null;
 		},
 	},
+	...PATH_FORMATS,
 	...LABEL_FORMATS,
 	...BUNDLE_FORMATS,
 };

@@ -1,5 +1,16 @@
-import type { FieldReader } from "./fields";
-import { MAX_HOPS } from "./packet";
+import { hexToBytes } from "@noble/ciphers/utils.js";
+import type { FieldReader, Formats } from "./fields";
+import { ID_START_BYTES, type Label } from "./labels";
+import {
+	decodePacket,
+	encodePacket,
+	handlingOf,
+	MARK_BYTES,
+	MAX_HOPS,
+	PACKET_ID_BYTES,
+	type Packet,
+	type PacketId,
+} from "./packet";
 
 /**
  * One byte for each relay in turn: its own name for the link to take. A path
@@ -7,6 +18,26 @@ import { MAX_HOPS } from "./packet";
  */
 export type Path = readonly number[];
 
+/** Where a routed packet is going, and where it has been. */
+export interface Course {
+	/** The way on from the phone that gets it. */
+	path: Path;
+	/** From the phone that sends it, back to its author. */
+	back: Path;
+}
+
+/** How a pair's packet finds and follows a path. */
+export type PathMessage =
+	| ({ type: "routed"; packet: Packet } & Course)
+	/** Asks every phone whether this label is its own. `round` counts the earlier requests for it. */
+	| { type: "pathRequest"; label: Label; round: number; hops: number }
+	/** Retraces the request whose label has this start. */
+	| { type: "pathReply"; start: string; round: number; path: Path }
+	/** Tells the phone that routed this packet here that it has got no further. */
+	| { type: "pathBroken"; id: PacketId };
+
+/** Path requests for one packet. */
+export const MAX_ROUNDS = 2;
 const MAX_TURNS = MAX_HOPS - 1;
 
 /** The path as seen from one phone further back. One that is too long to use starts again. */
@@ -23,3 +54,60 @@ export function readPath(fields: FieldReader): Path {
 	fields.require(turns <= MAX_TURNS);
 	return [...fields.bytes(Math.min(turns, MAX_TURNS))];
 }
+
+function readRouted(fields: FieldReader): (Course & { packet: Packet }) | null {
+	const path = readPath(fields);
+	const back = readPath(fields);
+	const packet = decodePacket(fields.bytes(fields.left));
+	if (!packet) return null;
+	const { kind, variant, store, relay } = handlingOf(packet.content);
+	fields.require(kind === "channel" && !variant && store && relay);
+	fields.require(back.length === packet.hops);
+	fields.require(packet.hops + path.length < MAX_HOPS);
+	return { path, back, packet };
+}
+
+export const PATH_FORMATS: Formats<PathMessage> = {
+	routed: {
+		code: 11,
+		write: ({ path, back, packet }) => [
+			pathField(path),
+			pathField(back),
+			encodePacket(packet),
+		],
+		read: readRouted,
+	},
+	pathRequest: {
+		code: 71,
+		write: ({ label, round, hops }) => [
+			hexToBytes(label),
+			Uint8Array.of(16 * round + hops),
+		],
+		read(fields) {
+			const label = fields.hex(ID_START_BYTES + MARK_BYTES);
+			const counts = fields.uint(1);
+			const [round, hops] = [counts >> 4, counts % 16];
+			return round < MAX_ROUNDS && hops < MAX_HOPS
+				? { label, round, hops }
+				: null;
+		},
+	},
+	pathReply: {
+		code: 72,
+		write: ({ start, round, path }) => [
+			hexToBytes(start),
+			Uint8Array.of(round),
+			pathField(path),
+		],
+		read: (fields) => ({
+			start: fields.hex(ID_START_BYTES),
+			round: fields.uint(1),
+			path: readPath(fields),
+		}),
+	},
+	pathBroken: {
+		code: 73,
+		write: ({ id }) => [hexToBytes(id)],
+		read: (fields) => ({ id: fields.hex(PACKET_ID_BYTES) }),
+	},
+};

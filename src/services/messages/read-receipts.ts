@@ -25,6 +25,6 @@ export async function sendReadReceipts(
 			tx,
 			toContact(contactId),
 			readPayload.make({ first, last }),
-			PATIENTLY,
+			{ ...PATIENTLY, worth: "mail" },
 		);
 }

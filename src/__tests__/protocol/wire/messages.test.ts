@@ -62,6 +62,15 @@ const VECTORS = [
 	["45c0ffee0000000006", { type: "draw", id: "c0ffee00", pieces: 6 }],
 	[`46${id}00000006`, { type: "lost", name: id, pieces: 6 }],
 	[`04${id}07`, { type: "offer", offers: [{ id, hops: 7 }] }],
+	[
+		"471234abcd010203040517",
+		{ type: "pathRequest", label: "1234abcd0102030405", round: 1, hops: 7 },
+	],
+	[
+		"481234abcd0102c801",
+		{ type: "pathReply", start: "1234abcd", round: 1, path: [200, 1] },
+	],
+	[`49${id}`, { type: "pathBroken", id }],
 	[`05${id}`, { type: "want", ids: [id] }],
 	[`06${id}`, { type: "gone", ids: [id] }],
 	[`07${id}`, { type: "taken", ids: [id] }],
@@ -73,10 +82,11 @@ const VECTORS = [
 		},
 	],
 	[
-		`0b02c80113${"aa".repeat(65)}50000001`,
+		`0b02c80105010203040513${"aa".repeat(65)}50000001`,
 		{
 			type: "routed",
 			path: [200, 1],
+			back: [1, 2, 3, 4, 5],
 			packet: { content, hops: 5, remaining: 1 },
 		},
 	],
@@ -104,8 +114,15 @@ test.each(VECTORS)("fixed vector %#", (hex, message) => {
 test.each([
 	["nothing", ""],
 	["an unknown type", "ff"],
-	["an empty path", `0b0013${"aa".repeat(65)}00000001`],
-	["a path past the eighth hop", `0b02c80113${"aa".repeat(65)}60000001`],
+	[
+		"a way back that is longer than the hops",
+		`0b00010113${"aa".repeat(65)}00000001`,
+	],
+	["a third path request", "471234abcd010203040520"],
+	[
+		"a path past the eighth hop",
+		`0b02c8010601020304050613${"aa".repeat(65)}60000001`,
+	],
 	["versions in the wrong order", `0103${"07".repeat(16)}02`],
 	["a byte too many", `05${id}00`],
 	["an empty list", "05"],
