@@ -26,7 +26,6 @@ test("in a crowd of modelled phones, every pairing is alerted in a pocket and ge
 	await leaveWaiting(world, couples);
 	for (const couple of couples) expect(await walkPast(couple)).toBe(true);
 	for (const couple of couples) expect(await walkUp(couple)).toBeLessThan(20);
-	// The pocketed iPhone has now heard of this seeker under a hint that has since changed.
 	expect(await startInRange(couples[1])).toBeLessThan(30);
 }, 60_000);
 

@@ -1,8 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import FindRoute from "@/app/find/[id]";
+import { lookOf } from "@/components/find/levels";
 import { SECOND } from "@/src/lib/durations";
 import { hold } from "../support/hand";
 import { createFamily } from "./family";
+
+// A pulse's later beats follow in real time, so only its first is felt here.
+jest.mock("@/hooks/useHaptic", () => {
+	const actual = jest.requireActual("@/hooks/useHaptic");
+	return { ...actual, playHaptic: (haptic) => actual.playHaptic(haptic) };
+});
 
 test("the seeker feels and hears each change once, and the screen stays on only during the search", async () => {
 	const { world, parent, child, find } = await createFamily();
@@ -22,6 +29,13 @@ test("the seeker feels and hears each change once, and the screen stays on only 
 	expect(await wait(5)).toMatchObject(
 		searching(["success", "heavy"], "Near. Getting stronger"),
 	);
+	await wait(30);
+
+	const glow = () => lookOf(find.live(), true).glow;
+	const atFirst = glow();
+	world.air.setSignal(parent.name, child.name, -44);
+	expect((await wait(5)).felt).toContain("heavy");
+	expect(glow()).toBeGreaterThan(atFirst);
 	await wait(30);
 
 	world.part(parent, child);

@@ -70,7 +70,11 @@ export function createMemoryTransport(antenna: Antenna, timers: Timers): Radio {
 			listener = newListener;
 			antenna.post({ kind: "scan" });
 			return {
-				prefer: (preferences) => antenna.post({ kind: "prefer", preferences }),
+				prefer({ wanted = [], ...rest }) {
+					// This radio cannot dial by hint, so a phone that wants one goes through everyone.
+					const searching = rest.searching || wanted.length > 0;
+					antenna.post({ kind: "prefer", preferences: { ...rest, searching } });
+				},
 				drop: (peerId) => connections.get(peerId)?.link.close(),
 				stop() {
 					antenna.post({ kind: "stop" });
