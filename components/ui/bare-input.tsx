@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { noteInput } from "@/contexts/last-input";
 import { useMaxScale, useTypeStyle } from "@/hooks/useTypeStyle";
@@ -9,7 +9,7 @@ export function BareInput({
 	style,
 	onChangeText,
 	...rest
-}: TextInputProps): ReactElement {
+}: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
 	const palette = usePalette();
 	const scheme = useScheme();
 	// A line height pushes one-line text off centre on iOS.

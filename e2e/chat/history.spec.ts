@@ -5,7 +5,9 @@ import {
 	bubbles,
 	button,
 	cards,
+	choose,
 	expectState,
+	field,
 	openChat,
 	seedHistory,
 	send,
@@ -28,7 +30,7 @@ async function scrollUntil(
 	}).toPass({ intervals: [0], timeout: 40_000 });
 }
 
-test("a long history pages both ways, and opens at a search hit 50,000 messages back", async ({
+test("a long history pages both ways, and a search hit or a quote leads 50,000 messages back", async ({
 	demo,
 	a,
 	b,
@@ -56,9 +58,34 @@ test("a long history pages both ways, and opens at a search hit 50,000 messages 
 	await cards(a).filter({ hasText: "Note 10000" }).click();
 	await expect(bubble(a, "Note 10000")).toBeInViewport();
 	await a.shoot("search-hit");
+	await bubble(a, "Note 10000").click();
+	await choose(a, "Reply");
+	await expect(field(a)).toBeFocused();
 	await scrollUntil(a, "Note 10030", "newer");
 	await button(a, "Go to the latest message").click();
 	await expect(bubble(a, "Meet at the Café")).toBeInViewport();
+
+	await expect(a.getByTestId("reply-bar")).toContainText("Note 10000");
+	await send(a, "About that");
+	await expect(a.getByTestId("reply-bar")).toBeHidden();
+	await button(a, "Reply to Ben: Note 10000").click();
+	await expect(bubble(a, "Note 10001")).toBeInViewport();
+
+	// The seeded notes are only on A's phone.
+	await openChat(b, a);
+	await expect(
+		button(b, "Reply to You: Note 10000, Not on this phone"),
+	).toBeVisible();
+	await bubble(b, "Meet at the Café").click();
+	await choose(b, "Reply");
+	await send(b, "Which one? There are two by the north gate");
+	await bubble(b, "About that").getByText("About that").click();
+	await choose(b, "Reply");
+	await expect(b.getByTestId("reply-bar")).toBeVisible();
+	await b.expectAccessible();
+	await b.shoot("replies");
+	await button(b, "Cancel the reply").click();
+	await expect(b.getByTestId("reply-bar")).toBeHidden();
 });
 
 test("unread messages are not missed, whether many or late", async ({

@@ -43,7 +43,7 @@ export async function seedHistory(phone: Phone, other: Phone, count: number) {
 				tx.run(
 					`WITH RECURSIVE counted(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM counted WHERE n < ${count})
 					INSERT INTO messages (id, conversationId, senderId, mine, sequence, position, type, state, unread, sentOn, writtenAt, folded, body)
-					SELECT 'seed-' || n, '${id}', n % 2, n % 2, -n, n - ${count}, 'text', 'read', 0,
+					SELECT 'seed-' || n, '${id}', iif(n % 2, '${app.phone().me.get().id}', '${id}'), n % 2, -n, n - ${count}, 'text', 'read', 0,
 						${Date.now()} - (${count} - n) * 60000, 0, 'NOTE ' || n, 'Note ' || n FROM counted`,
 				),
 			),

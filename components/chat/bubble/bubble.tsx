@@ -5,6 +5,7 @@ import { GuardedPressable } from "@/components/ui/tap-guard";
 import { Text } from "@/components/ui/text";
 import { useInstall } from "@/hooks/useInstall";
 import type { Message } from "@/src/stores/messages";
+import type { Quote } from "@/src/stores/quotes";
 import { formatTime } from "@/src/text/format";
 import { summaryOfMessage } from "@/src/text/messages";
 import {
@@ -16,15 +17,17 @@ import {
 	useGrounds,
 	usePalette,
 } from "@/theme";
+import { QuoteBlock } from "../quote/quote-block";
 import { DeliveryIcon, deliveryOf } from "./delivery";
 import { isTextOnly, MessageBody } from "./message-body";
 
 export interface BubbleProps {
-	message: Message;
+	/** A reply has its quote's fields too. */
+	message: Message & Partial<Quote>;
 	/** The bubble above or below is from the same sender, and is drawn joined to this one. */
 	joinsOlder: boolean;
 	joinsNewer: boolean;
-	/** The chat was opened from a search result for this message. */
+	/** A search result or a quote led to this message. */
 	found: boolean;
 	onOpen(message: Message): void;
 }
@@ -74,7 +77,8 @@ export function Bubble({
 	// Buttons cannot nest. If the body has its own, the timestamp is the button that
 	// screen readers use for the menu.
 	const isPhoto = message.type === "photo";
-	const whole = isTextOnly(message);
+	const isReply = message.quotedId !== undefined;
+	const whole = isTextOnly(message) && !isReply;
 	return (
 		<GuardedPressable
 			{...(whole ? button : { accessible: false, tabIndex: -1 })}
@@ -93,6 +97,15 @@ export function Bubble({
 				pressed && styles.soft,
 			]}
 		>
+			{isReply && (
+				<QuoteBlock
+					conversationId={message.conversationId}
+					quote={message}
+					ink={ink}
+					onLongPress={open}
+					style={isPhoto ? styles.photoQuote : styles.quote}
+				/>
+			)}
 			<MessageBody message={message} ink={ink} onMenu={open} />
 			{whole ? (
 				stamp
@@ -156,6 +169,9 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		paddingHorizontal: 14,
 	},
+	quote: { marginHorizontal: -6, marginTop: -2, marginBottom: 6 },
+	// No wider than the narrowest photo, which must fill its bubble.
+	photoQuote: { margin: SPACE.sm, maxWidth: 180, alignSelf: "flex-start" },
 	soft: { opacity: 0.75 },
 	found: {
 		outlineWidth: 2,

@@ -59,5 +59,5 @@ export function MessageBody(props: BodyProps): ReactElement {
 
 const styles = StyleSheet.create({
 	note: { flexShrink: 1 },
-	words: { flexGrow: 1, maxWidth: "100%" },
+	words: { flexGrow: 1, alignSelf: "stretch", maxWidth: "100%" },
 });

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import Copy from "lucide-react-native/icons/copy";
+import Reply from "lucide-react-native/icons/reply";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Settings from "lucide-react-native/icons/settings";
 import Trash from "lucide-react-native/icons/trash";
@@ -12,10 +13,11 @@ import { useAction } from "@/hooks/useAction";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
 import { readRecipients } from "@/src/actions/groups";
-import { discardMessage, retryMessage } from "@/src/actions/messages";
+import { discardMessage, replyTo, retryMessage } from "@/src/actions/messages";
 import { howLongItWaits } from "@/src/actions/undelivered";
 import { startOf } from "@/src/rules/text";
 import type { Message, MessageState } from "@/src/stores/messages";
+import { isQuoted } from "@/src/stores/quotes";
 import { formatTimeLeft } from "@/src/text/consent";
 import { labelled } from "@/src/text/labelled";
 import { joinSentences } from "@/src/text/lists";
@@ -40,7 +42,8 @@ const AFTER_DELETING: Record<MessageState, () => string> = {
 };
 
 export function useMessageMenu(writable: boolean): MessageMenu {
-	const { call } = usePhone();
+	const { call, read } = usePhone();
+	const reply = useAction(replyTo).run;
 	const retry = useAction(retryMessage).run;
 	const discard = useAction(discardMessage).run;
 	const inGroup = useInGroup();
@@ -66,7 +69,12 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 		const words = isolated(startOf(summaryOfMessage(type, body), 30));
 		const question = {
 			title: t`Delete “${words}”?`,
-			message: AFTER_DELETING[state](),
+			message: joinSentences(
+				AFTER_DELETING[state](),
+				(await read(isQuoted, id))
+					? t`Replies to it keep its first words.`
+					: null,
+			),
 			action: t`Delete`,
 			danger: true,
 		};
@@ -95,6 +103,12 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 			content: recipients && createElement(RecipientList, { recipients }),
 			items: [
 				remedyFor(message),
+				writable &&
+					message.type !== "unknown" && {
+						label: t({ message: "Reply", comment: "Verb" }),
+						icon: Reply,
+						onPress: () => reply(message.conversationId, message.id),
+					},
 				message.body !== "" && {
 					label: t({ message: "Copy", comment: "Verb" }),
 					icon: Copy,

@@ -20,13 +20,16 @@ import { NoticeStrip } from "@/components/ui/notice-strip";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePhone } from "@/hooks/usePhone";
+import { useQuery } from "@/hooks/useQuery";
 import { useTask } from "@/hooks/useTask";
 import { useWatch } from "@/hooks/useWatch";
 import { sendAttachment } from "@/src/actions/attachments";
 import { type Draft, openDraft } from "@/src/actions/draft";
 import { VOICE_LIMIT } from "@/src/rules/attachments";
 import { countCharacters, MESSAGE_LIMIT } from "@/src/rules/text";
+import { getReplyTarget } from "@/src/stores/quotes";
 import { SIZE, SPACE } from "@/theme";
+import { ReplyBar } from "../quote/reply-bar";
 import { AttachButton } from "./attach-button";
 import { FilePreviews } from "./file-previews";
 import { MessageField } from "./message-field";
@@ -50,11 +53,30 @@ function LengthCounter({ draft }: { draft: Draft }): ReactElement | null {
 	);
 }
 
-/** Only the field and the counter follow the typed text, so that a keystroke redraws nothing else. */
 export function Composer({
 	conversationId,
 }: {
 	conversationId: string;
+}): ReactElement {
+	const target = useQuery(getReplyTarget, conversationId);
+	return (
+		<>
+			{target && <ReplyBar target={target} />}
+			<Controls
+				conversationId={conversationId}
+				replyingTo={target === null ? null : target?.id}
+			/>
+		</>
+	);
+}
+
+/** Only the field and the counter follow the typed text, so that a keystroke redraws nothing else. */
+function Controls({
+	conversationId,
+	replyingTo,
+}: {
+	conversationId: string;
+	replyingTo: string | null | undefined;
 }): ReactElement {
 	const phone = usePhone();
 	const [draft] = useState(() => phone.call(openDraft, conversationId));
@@ -135,7 +157,12 @@ export function Composer({
 					onPosition={position.send}
 					onWalkie={hasFiles ? undefined : () => setWalkie(true)}
 				/>
-				<MessageField text={draft.text} onEdit={edit} onSend={send} />
+				<MessageField
+					replyingTo={replyingTo}
+					text={draft.text}
+					onEdit={edit}
+					onSend={send}
+				/>
 				{hasFiles || !blank ? (
 					<IconButton
 						icon={ArrowUp}

@@ -1,8 +1,9 @@
 import { t } from "@lingui/core/macro";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import {
 	Platform,
 	StyleSheet,
+	type TextInput,
 	type TextInputKeyPressEvent,
 } from "react-native";
 import { BareInput } from "@/components/ui/bare-input";
@@ -11,6 +12,8 @@ import type { Watchable } from "@/src/lib/watchable";
 
 interface MessageFieldProps {
 	text: Watchable<string>;
+	/** The id of the message being answered. Undefined until that is known. */
+	replyingTo: string | null | undefined;
 	onEdit(text: string): void;
 	onSend(): void;
 }
@@ -28,10 +31,20 @@ function isPlainEnter(key: {
 /** Grows with its text. On a phone Return starts a new line; in a browser it sends. */
 export function MessageField({
 	text,
+	replyingTo,
 	onEdit,
 	onSend,
 }: MessageFieldProps): ReactElement {
 	const typed = useWatch(text);
+	const input = useRef<TextInput>(null);
+	const repliedBefore = useRef(replyingTo);
+	// Choosing Reply opens the keyboard. Coming back to an unfinished reply does not.
+	useEffect(() => {
+		const before = repliedBefore.current;
+		repliedBefore.current = replyingTo;
+		if (replyingTo && before !== undefined && before !== replyingTo)
+			input.current?.focus();
+	}, [replyingTo]);
 
 	function sendOnEnter(event: TextInputKeyPressEvent): void {
 		if (!isPlainEnter(event.nativeEvent)) return;
@@ -41,6 +54,7 @@ export function MessageField({
 
 	return (
 		<BareInput
+			ref={input}
 			multiline
 			aria-label={t`Message`}
 			placeholder={t`Message`}

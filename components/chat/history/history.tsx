@@ -7,6 +7,7 @@ import {
 	LIVE_END,
 	type Opening,
 } from "@/src/stores/history-window";
+import { ShowMessageContext } from "../quote/quote-block";
 import { HistoryPane, type HistoryProps } from "./history-pane";
 import type { Anchor } from "./lines";
 
@@ -41,16 +42,18 @@ export function History({
 
 	if (!jump) return <Column grow />;
 	return (
-		<HistoryPane
-			key={jump.serial}
-			{...pane}
-			opening={jump.opening}
-			reason={jump.reason}
-			onJump={(to) =>
-				to === "unread"
-					? openAt()
-					: show({ messageId: null, end: LIVE_END }, "unread")
-			}
-		/>
+		<ShowMessageContext value={openAt}>
+			<HistoryPane
+				key={jump.serial}
+				{...pane}
+				opening={jump.opening}
+				reason={jump.reason}
+				onJump={(to) =>
+					to === "unread"
+						? openAt()
+						: show({ messageId: null, end: LIVE_END }, "unread")
+				}
+			/>
+		</ShowMessageContext>
 	);
 }

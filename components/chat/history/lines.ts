@@ -2,6 +2,7 @@ import { createContext } from "react";
 import { MINUTE } from "@/src/lib/durations";
 import type { HistoryWindow } from "@/src/stores/history-window";
 import type { Message } from "@/src/stores/messages";
+import type { Quote } from "@/src/stores/quotes";
 
 const RUN_GAP = 5 * MINUTE;
 
@@ -9,7 +10,7 @@ const RUN_GAP = 5 * MINUTE;
  * A message, with the layout that follows from its neighbours. Flat, so that
  * `memo` can compare it.
  */
-export interface Line extends Message {
+export interface Line extends Message, Partial<Quote> {
 	startsDay: boolean;
 	startsUnread: boolean;
 	joinsOlder: boolean;
@@ -32,7 +33,7 @@ function dayOf({ sentOn }: Message): string {
 }
 
 export function linesOf(
-	{ messages, hasOlder, nextEnd }: HistoryWindow,
+	{ messages, quotes, hasOlder, nextEnd }: HistoryWindow,
 	anchor: Anchor | null,
 ): Map<string, Line> {
 	const marks = (kind: Anchor["kind"], { id }: Message): boolean =>
@@ -52,6 +53,7 @@ export function linesOf(
 			Math.abs(message.sentOn - older.sentOn) < RUN_GAP;
 		lines.set(message.id, {
 			...message,
+			...quotes[message.id],
 			startsDay,
 			startsUnread,
 			joinsOlder,
