@@ -2,8 +2,9 @@ import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Mic from "lucide-react-native/icons/mic";
 import PenLine from "lucide-react-native/icons/pen-line";
+import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Feed } from "@/components/help/feed";
 import { RadioBanner } from "@/components/radio-banner";
 import { SosList } from "@/components/sos/sos-list";
@@ -11,13 +12,13 @@ import { Button, IconButton } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { SectionNote } from "@/components/ui/section";
 import { usePhone } from "@/hooks/usePhone";
-import { useTextScale } from "@/hooks/useRoom";
+import { useQuery } from "@/hooks/useQuery";
+import { useNarrow } from "@/hooks/useRoom";
 import { useWatch } from "@/hooks/useWatch";
+import { countEmergencies } from "@/src/stores/sos";
 
-const WIDTH_FOR_LABEL = 310;
-
-function PostButtons(): ReactElement {
-	const roomy = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_LABEL;
+function PostButtons({ crowded }: { crowded: boolean }): ReactElement {
+	const roomy = !useNarrow() && !crowded;
 	const write = {
 		icon: PenLine,
 		label: t`Write a post`,
@@ -42,6 +43,16 @@ function PostButtons(): ReactElement {
 
 export default function HelpTab(): ReactElement {
 	const { mode } = useWatch(usePhone().settings);
+	const othersNeedHelp = Boolean(useQuery(countEmergencies));
+	// Their cards may push the user's own out of sight.
+	const ownSos = othersNeedHelp && (
+		<IconButton
+			icon={Siren}
+			variant="danger"
+			label={t`Your SOS`}
+			onPress={() => router.push("/sos")}
+		/>
+	);
 	if (mode === "protected")
 		return (
 			<Screen
@@ -52,6 +63,7 @@ export default function HelpTab(): ReactElement {
 				})}
 				scroll={false}
 				pinned={<RadioBanner />}
+				actions={ownSos}
 			>
 				<SosList
 					below={[
@@ -68,7 +80,12 @@ export default function HelpTab(): ReactElement {
 			title={t`Help`}
 			scroll={false}
 			pinned={<RadioBanner />}
-			actions={<PostButtons />}
+			actions={
+				<>
+					{ownSos}
+					<PostButtons crowded={othersNeedHelp} />
+				</>
+			}
 		>
 			<Feed />
 		</Screen>

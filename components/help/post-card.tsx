@@ -22,6 +22,7 @@ import { useAction } from "@/hooks/useAction";
 import { useTimeSince } from "@/hooks/useLifetime";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
+import { useNarrow } from "@/hooks/useRoom";
 import { endPost, followPost, hidePost } from "@/src/actions/posts";
 import { startOf } from "@/src/rules/text";
 import type { Post } from "@/src/stores/posts";
@@ -136,6 +137,14 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 				onPress: () => ending.run(id, "withdrawn"),
 			}
 		: { label: t`Hide this post`, onPress: () => hiding.run(id) };
+	const narrow = useNarrow();
+	const button =
+		!resolved &&
+		(mine ? (
+			!transferId && <ResolveButton post={post} />
+		) : (
+			<AnswerButton statement={post} postId={id} />
+		));
 	return (
 		<StatementCard testID="post">
 			<AuthorLine
@@ -143,8 +152,7 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 				evidence={{ id, type, heading: type }}
 				hide={hide}
 			>
-				{!resolved && !mine && <AnswerButton statement={post} postId={id} />}
-				{!resolved && mine && !transferId && <ResolveButton post={post} />}
+				{!narrow && button}
 			</AuthorLine>
 			{transferId ? (
 				<PublicClip post={post} fileId={transferId} />
@@ -173,6 +181,7 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 						: t`Waiting for a phone in range.`}
 				</Text>
 			)}
+			{narrow && button}
 		</StatementCard>
 	);
 }

@@ -120,6 +120,7 @@ export function OwnSosCard(): ReactElement {
 		<Card testID="own-sos" style={styles.idle}>
 			{sos && (
 				<Column gap="xs" style={styles.ended}>
+					<Text variant="label">{t`Your status`}</Text>
 					<StatusLine status={sos.status} />
 					<Text variant="caption" aria-live="polite">
 						{reachOf(sos)}

@@ -14,6 +14,7 @@ import { useAction } from "@/hooks/useAction";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { useTimeSince } from "@/hooks/useLifetime";
 import { hideSos } from "@/src/actions/sos";
+import { isEmergency } from "@/src/rules/sos";
 import { listSos, type Sos } from "@/src/stores/sos";
 import { formatAgo } from "@/src/text/format";
 import { OwnSosCard } from "./own-sos-card";
@@ -72,7 +73,7 @@ interface SosListProps {
 	onEndReached?(): void;
 }
 
-/** Lists other people's SOS, then the user's own. Strangers' are shown a page at a time. */
+/** Lists other people's SOS, then the user's own, then those that have ended. Strangers' are shown a page at a time. */
 export function SosList({
 	below = [],
 	onEndReached,
@@ -82,9 +83,10 @@ export function SosList({
 	const folded = new Set(
 		statuses.filter(({ fromContact }) => !fromContact).slice(limit),
 	);
-	const cards = statuses
-		.filter((sos) => !folded.has(sos))
-		.map((sos) => <SosCard key={sos.id} sos={sos} />);
+	const cards = (urgent: boolean): ReactElement[] =>
+		statuses
+			.filter((sos) => !folded.has(sos) && isEmergency(sos.status) === urgent)
+			.map((sos) => <SosCard key={sos.id} sos={sos} />);
 	const more = (
 		<Button
 			key="more"
@@ -96,9 +98,10 @@ export function SosList({
 	);
 	return (
 		<CardList
-			data={cards.concat(
+			data={cards(true).concat(
 				folded.size > 0 ? more : [],
 				<OwnSosCard key="own" />,
+				cards(false),
 				below,
 			)}
 			renderItem={({ item }) => item}
