@@ -50,13 +50,18 @@ import {
 } from "@/src/stores/moments";
 import { getOwnSosSummary } from "@/src/stores/own-sos";
 import { getLastPointId, getPoint, getPointState } from "@/src/stores/points";
-import { listFeed } from "@/src/stores/posts";
+import { getPost, listFeed } from "@/src/stores/posts";
 import { getContactCard } from "@/src/stores/profile";
 import { listMutedAuthors } from "@/src/stores/public-area";
 import { getReplyTarget } from "@/src/stores/quotes";
 import { listEvidence, listReports, listWrittenBy } from "@/src/stores/reports";
 import { isAcceptOnItsWay } from "@/src/stores/sent-accepts";
-import { countEmergencies, listSos } from "@/src/stores/sos";
+import {
+	countEmergencies,
+	getSos,
+	listSos,
+	listVerifiedEmergencies,
+} from "@/src/stores/sos";
 import { getStorageUse } from "@/src/stores/storage-use";
 import { getTransfer } from "@/src/stores/transfers";
 import { countUndelivered, getWaitingSince } from "@/src/stores/undelivered";
@@ -97,6 +102,7 @@ const WITHOUT_ARGUMENTS: Query<[], unknown>[] = [
 	listRunningSeekers,
 	listSentWaves,
 	listPhoneOwners,
+	listVerifiedEmergencies,
 	listVerifiedNames,
 	listWaves,
 	outboxUsage,
@@ -168,9 +174,9 @@ export async function* screenAnswers(ask: Ask): AsyncGenerator<unknown> {
 	for (const moment of await ask(listMoments))
 		yield [moment, await ask(listRecipients, moment.id)];
 	for (const post of await ask(listFeed, "all", ALL))
-		yield [post, await guidance("post", post.id)];
+		yield [post, await ask(getPost, post.id), await guidance("post", post.id)];
 	for (const sos of await ask(listSos))
-		yield [sos, await guidance("sos", sos.id)];
+		yield [sos, await ask(getSos, sos.id), await guidance("sos", sos.id)];
 	for (const report of await ask(listReports))
 		yield [report, await ask(listEvidence, report.id)];
 }
