@@ -97,7 +97,8 @@ test("a group is made and joined, passes text, a photo and a position through th
 	await choose(a, "My position");
 	await a.shoot("position");
 	await choose(a, "Send position");
-	await expect(button(c, "Guide me there")).toBeVisible();
+	await a.allow();
+	await expect(shown(c, "Guide me there")).toBeVisible();
 
 	await chooseInMenu(c, "Mute");
 	await expect(c.getByRole("img", { name: "Muted" })).toBeVisible();

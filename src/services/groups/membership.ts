@@ -18,6 +18,7 @@ import {
 	type Membership,
 	updateMembership,
 } from "@/src/stores/memberships";
+import { countJoined } from "@/src/stores/seats";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { PATIENTLY, refOf, sendPayload } from "../sending";
@@ -76,7 +77,7 @@ export function handoversOf(group: GroupRow | undefined): Handover[] {
 async function farewellOn(
 	core: Core,
 	db: Reader,
-	{ id, groupId, mark, wrappedHandover }: Membership,
+	{ id, groupId, mark, sealingKey, wrappedHandover }: Membership,
 ): Promise<Payload> {
 	if (wrappedHandover) {
 		const { code, signed } = groupHandoverPayload;
@@ -90,8 +91,10 @@ async function farewellOn(
 	const group = await getGroupRow(db, groupId);
 	// A former owner may still owe someone a farewell, and must not name the successor in it.
 	const owns = group?.ownerId === core.me.get().id;
+	// An invitee may be dropped from a group that goes on under a new owner.
+	const goesOn = !sealingKey && (await countJoined(db, groupId)) > 1;
 	return groupRemovalPayload.make({
-		closed: owns && group.state !== "active",
+		closed: owns && group.state !== "active" && !goesOn,
 		handovers: handoversOf(group).slice(0, owns ? undefined : -1),
 	});
 }
