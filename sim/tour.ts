@@ -24,6 +24,7 @@ import { savePhoto, saveWritten } from "@/src/actions/profile";
 import { fileReport } from "@/src/actions/reports";
 import { chooseAppearance } from "@/src/actions/settings";
 import { raiseSos } from "@/src/actions/sos";
+import { openVerify } from "@/src/actions/verification";
 import { ignoreWave } from "@/src/actions/waves";
 import { chooseWifi } from "@/src/actions/wifi";
 import { SECOND } from "@/src/lib/durations";
@@ -157,6 +158,7 @@ export async function tourFeatures(world: World): Promise<Cast> {
 	await createGroup(phone, "Nobody has joined", [idOf(acquaintance)]);
 	await replyTo(phone, idOf(acquaintance), evidence[0]?.id ?? null);
 	openDraft(phone, idOf(acquaintance)).edit("Half a thought");
+	openVerify(acquaintance.phone, idOf(user));
 	await chooseAppearance(phone, "dark");
 	await requestPhoto(phone, { contactId: idOf(friend) });
 	const large = await phone.storage.transact((db) =>

@@ -84,7 +84,7 @@ export async function getPointState(
 	return (await getMessage(db, messageId))?.state ?? null;
 }
 
-/** The message with the last position that this contact sent. */
+/** The message with the last position that this contact sent. One from their old phone does not count. */
 export function getLastPointId(
 	db: Reader,
 	contactId: string,
@@ -92,7 +92,7 @@ export function getLastPointId(
 	return selectValue(
 		db,
 		`SELECT id FROM messages INDEXED BY points_received WHERE conversationId = ? AND type = 'point' AND mine = 0
-		AND ${notCleared()} ORDER BY position DESC LIMIT 1`,
+		AND senderId = conversationId AND ${notCleared()} ORDER BY position DESC LIMIT 1`,
 		contactId,
 	);
 }

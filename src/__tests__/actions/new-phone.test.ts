@@ -16,12 +16,14 @@ import {
 	sendText,
 } from "@/src/actions/messages";
 import { replacePhone, tellApart } from "@/src/actions/new-phone";
+import { sendPosition } from "@/src/actions/points";
 import { retryUndelivered } from "@/src/actions/undelivered";
 import { findTwins } from "@/src/rules/new-phone";
 import { listChats } from "@/src/stores/chat-list";
 import { listContacts, listPhoneOwners } from "@/src/stores/contacts";
 import { getGroup } from "@/src/stores/groups";
 import { listMessages } from "@/src/stores/messages";
+import { getLastPointId } from "@/src/stores/points";
 import { summaryOfMessage } from "@/src/text/messages";
 import {
 	contactOf,
@@ -112,6 +114,18 @@ test("what never arrived goes to the new phone only when the user resends it", a
 		"read",
 		"delivered",
 	]);
+});
+
+test("Find does not lead to the old phone's last position", async () => {
+	const scene = await verifiedPair();
+	const { world, a, b } = scene;
+	b.device.fix.set({ lat: 48.85, lon: 2.35, accuracy: 8 });
+	await sendPosition(b.phone, idOf(a));
+	await world.settle();
+	expect(await read(a, getLastPointId, idOf(b))).not.toBeNull();
+	const fresh = await newPhoneOfB(scene);
+	await replacePhone(a.phone, idOf(b), idOf(fresh));
+	expect(await read(a, getLastPointId, idOf(fresh))).toBeNull();
 });
 
 test("a shared name is pointed out until the user answers, and decides nothing", async () => {
