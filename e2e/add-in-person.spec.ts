@@ -201,11 +201,11 @@ test("three people add each other with two scans and 14 taps, then choose Find a
 				),
 		);
 		await tap(b, "Done");
-		await expect(b.getByText("Not finished.")).toBeVisible();
+		await expect(b.getByText("Not finished")).toBeVisible();
 		await b.shoot("contacts-unfinished");
 		await tap(b, /^Remove .Gran/);
 		await tap(b, "Remove");
-		await expect(b.getByText("Not finished.")).toHaveCount(0);
+		await expect(b.getByText("Not finished")).toHaveCount(0);
 	});
 });
 

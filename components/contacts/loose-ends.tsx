@@ -1,15 +1,18 @@
 import { t } from "@lingui/core/macro";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import Trash from "lucide-react-native/icons/trash";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useAllowFind } from "@/components/find/useAllowFind";
 import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/button";
-import { Column } from "@/components/ui/layout";
+import { Column, Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { openMenu } from "@/components/ui/menu";
 import { NoticeStrip } from "@/components/ui/notice-strip";
+import { Text } from "@/components/ui/text";
 import { askToConfirm } from "@/contexts/confirm";
 import { useAction } from "@/hooks/useAction";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
@@ -91,7 +94,17 @@ function UnfinishedRow({
 			card
 			title={nickname}
 			leading={<Avatar avatar={standInAvatar(id)} />}
-			detail={t`Not finished. If this stays when you meet, add each other again.`}
+			detail={
+				<>
+					<Row>
+						<Badge label={t`Not finished`} tone="caution" icon={CircleDashed} />
+					</Row>
+					<Text
+						variant="caption"
+						ink="muted"
+					>{t`If this stays when you meet, add each other again.`}</Text>
+				</>
+			}
 			trailing={
 				<IconButton icon={Trash} label={t`Remove ${name}`} onPress={remove} />
 			}

@@ -30,7 +30,7 @@ export function SixWords({
 						style={styles.row}
 					>
 						<Text variant="title">{word}</Text>
-						<Text ink="muted" style={styles.number}>
+						<Text variant="detail" ink="muted" style={styles.number}>
 							{numberOfWord(word)}
 						</Text>
 					</Row>
@@ -88,7 +88,7 @@ export function MatchButtons({
 const styles = StyleSheet.create({
 	card: { minHeight: 212, alignItems: "center", paddingVertical: SPACE.lg },
 	list: { minWidth: 220, maxWidth: "100%" },
-	row: { justifyContent: "space-between", columnGap: SPACE.lg, rowGap: 0 },
-	number: { fontVariant: ["tabular-nums"] },
+	row: { rowGap: 0 },
+	number: { marginStart: "auto", fontVariant: ["tabular-nums"] },
 	answer: { minHeight: SIZE.control, paddingHorizontal: SPACE.sm },
 });

@@ -62,11 +62,11 @@ function findJoining(phone: Phone, from: Admitted): Joining | null {
 		.filter((session) => session.role === "guest")
 		.find(({ host }) => cameDirectlyOn(host.channel, from));
 	if (!joining) return null;
-	const { host, timeoutAt } = joining;
+	const { host, peers, timeoutAt } = joining;
 	return {
 		...joining,
 		host: { ...host, link: from.arrival.link },
-		timeoutAt: host.link ? timeoutAt : null,
+		timeoutAt: peers ? timeoutAt : null,
 	};
 }
 

@@ -286,6 +286,34 @@ test.each([
 	expect([stateOf(host).cause, revealed]).toEqual(["checkFailed", []]);
 });
 
+test.each([
+	["its own ranks is taken", 0, "B"],
+	["the other end's ranks is refused", 1, ""],
+])("a card with one of %s", async (_name, shift, stored) => {
+	const { world, people } = await gather("A B");
+	const [a, b] = people;
+	await compareWords(world, people);
+	const { crypto, signing } = b.phone;
+	const { roster, invitation } = sessionOnScreen(b.phone);
+	const seal = (content) => crypto.seal(content, invitation.throwAwayKey);
+	const card = writeCard(
+		crypto,
+		{ roster, from: signing.publicKey, to: a.phone.signing.publicKey },
+		{
+			nickname: "B",
+			rank: 10 + Number(idOf(b) < idOf(a)) + shift,
+			sealedSecret: seal(crypto.random(32)),
+		},
+		signing,
+	);
+	tamper(b, cardsPayload, ({ cards }) => ({
+		cards: cards.with(0, seal(card)),
+	}));
+	await confirmAll(world, people);
+	// B never stored that secret, so A must not have B as a contact.
+	expect([unfinishedOn(a), verifiedBy(a)]).toEqual([stored, ""]);
+});
+
 test("a join, a yes and a card each hold for one author, reader and roster", async () => {
 	const { crypto } = (await gather("A")).people[0].phone;
 	const [codeHash, otherCode, seed] = [1, 2, 3].map(() => crypto.random(32));

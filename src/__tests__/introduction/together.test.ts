@@ -200,7 +200,7 @@ describe("someone leaves", () => {
 		expect(stateOf(host).people).toBe(3);
 	});
 
-	test("without a word: the others are not left waiting for the words", async () => {
+	test("by walking away: nobody is left waiting for the words", async () => {
 		const { world, people } = await gather("H A B");
 		const [host, a, b] = people;
 		await scanCodeOf(host, [a, b]);
@@ -208,10 +208,22 @@ describe("someone leaves", () => {
 		world.part(host, b);
 		await finishScanning(host.phone);
 		await world.run(MINUTE);
-		expect([stateOf(host).cause, stateOf(a).cause]).toEqual([
+		expect(people.map((who) => stateOf(who).cause)).toEqual([
 			"unreachable",
 			"stopped",
+			"unreachable",
 		]);
+	});
+
+	test("for a moment: it goes on over their new link", async () => {
+		const { world, people } = await gather("H A");
+		await compareWords(world, people);
+		world.part(...people);
+		await world.run(10_000);
+		world.link(...people);
+		await world.run(MINUTE);
+		await confirmAll(world, people);
+		expect(people.map(verifiedBy)).toEqual(["A", "H"]);
 	});
 
 	test("at the words: it ends for everyone", async () => {

@@ -5,6 +5,7 @@ import type { Unsubscribe } from "@/src/lib/watchable";
 import { channelOf } from "@/src/protocol/channels";
 import { advertHint } from "@/src/protocol/ids";
 import { joinPayload } from "@/src/protocol/payloads/introduction";
+import { STEP_TIMEOUT } from "@/src/rules/introduction";
 import { DIRECTLY, sendPayload } from "@/src/services/sending";
 import type { PeerId } from "@/src/transport/types";
 import { linesOf, saveSession, sessionOnScreen } from "./sessions";
@@ -47,6 +48,8 @@ function createJoinSender(phone: Introducer, scope: Scope): Job {
 					sessionId === guest?.id && now < at + JOIN_AGAIN_AFTER,
 			);
 			if (!guest) return null;
+			if (guest.timeoutAt === null)
+				saveSession(phone, tx, { ...guest, timeoutAt: now + STEP_TIMEOUT });
 			for (const link of linksOf(phone)) {
 				if (asked.some((each) => each.link === link)) continue;
 				asked.push({ sessionId: guest.id, link, at: now });
