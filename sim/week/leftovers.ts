@@ -71,7 +71,8 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 			),
 		unfinished_pairs: people,
 		find_asks: 2 * people,
-		drafts: count("conversations"),
+		...each(count("conversations"), "drafts", "reply_targets"),
+		quotes: count("quotes JOIN messages USING (id)"),
 		updates:
 			6 * people + count("chat_groups") + memberships + count("attachments"),
 		transfers:

@@ -9,6 +9,7 @@ import {
 	PauseNotice,
 	pausedMembersOf,
 } from "@/components/groups/paused-members";
+import { SendersContext } from "@/components/groups/senders";
 import {
 	countJoined,
 	everyoneIn,
@@ -37,7 +38,6 @@ import { PinnedNotices } from "../pinned-notices";
 import { useChatMenuItems } from "../useChatMenuItems";
 import { CLOSED_GROUP_BADGES, ClosedGroup } from "./closed-group";
 import { GroupIntro } from "./group-intro";
-import { SendersContext } from "./sender-name";
 
 interface GroupChatProps {
 	chat: ChatHeading;

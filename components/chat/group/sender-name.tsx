@@ -1,17 +1,14 @@
 import { router } from "expo-router";
-import { createContext, type ReactElement, use } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet } from "react-native";
+import { SendersContext } from "@/components/groups/senders";
 import { MemberBadge } from "@/components/groups/standing";
 import { Avatar } from "@/components/ui/avatar";
 import { Row } from "@/components/ui/layout";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
-import type { Member } from "@/src/stores/members";
 import type { Message } from "@/src/stores/messages";
 import { SIZE, SPACE } from "@/theme";
-
-/** Everyone who may have written in the group on screen. Null in a private chat. */
-export const SendersContext = createContext<readonly Member[] | null>(null);
 
 export function useInGroup(): boolean {
 	return use(SendersContext) !== null;

@@ -1,13 +1,13 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
+import { SendersContext } from "@/components/groups/senders";
 import { Text, UserText } from "@/components/ui/text";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
 import { useWatch } from "@/hooks/useWatch";
 import { getContact } from "@/src/stores/contacts";
 import { type Ink, SPACE, usePalette } from "@/theme";
-import { SendersContext } from "../group/sender-name";
 
 export function useAuthorName(
 	conversationId: string,
