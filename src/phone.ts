@@ -56,6 +56,7 @@ export async function startPhone(
 		clock,
 		lifetime,
 		crypto,
+		foreground: platform.foreground,
 		identity: { signing, sealing },
 		keys: keyring.live,
 		card: watchListing(settings, publicCard, stopping.on),

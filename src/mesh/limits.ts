@@ -5,8 +5,10 @@ import type { StoreLimits } from "@/src/stores/mesh/eviction";
 import { Shelf } from "@/src/stores/mesh/shelves";
 
 export const ROTATION_PERIOD = 15 * MINUTE;
-/** Wave keys that still open, when blocks have brought rotations forward. */
-export const RETIRED_WAVE_KEYS = 3;
+/** A neighbour's rotation brings this phone's no further forward than this. */
+export const SHORTEST_PERIOD = 5 * MINUTE;
+/** Wave keys that still open, when rotations have come early. */
+export const RETIRED_WAVE_KEYS = 5;
 export const GREETING_PATIENCE = 40 * SECOND;
 
 export const RELAY_STORE: StoreLimits = {

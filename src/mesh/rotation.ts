@@ -8,10 +8,10 @@ import type { KeyPair } from "@/src/platform/sodium";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import { DISCOVERY_ID_BYTES } from "@/src/protocol/ids";
 import { makeTag } from "@/src/protocol/wire/channel-packet";
-import { RETIRED_WAVE_KEYS, ROTATION_PERIOD } from "./limits";
+import { RETIRED_WAVE_KEYS, ROTATION_PERIOD, SHORTEST_PERIOD } from "./limits";
 import type { ChannelKey, MeshHost } from "./types";
 
-/** All that a stranger can see of this phone for a quarter of an hour. */
+/** All that a stranger can see of this phone for up to a quarter of an hour. */
 interface Period {
 	startedAt: number;
 	discoveryId: Uint8Array;
@@ -26,10 +26,12 @@ export interface Rotation {
 	/** The current pair, and those retired less than a period ago. */
 	waveKeys(): KeyPair[];
 	rotate(): void;
+	/** A neighbour has rotated. Pocketed phones that all do so together wake each other only once. */
+	joinIn(): void;
 }
 
 export function startRotation(
-	{ crypto, lifetime }: MeshHost,
+	{ clock, crypto, foreground, lifetime }: MeshHost,
 	scope: Scope,
 ): Rotation {
 	let cancel: Unsubscribe | undefined;
@@ -39,7 +41,7 @@ export function startRotation(
 
 	function begin(): Period {
 		cancel?.();
-		cancel = scope.after(ROTATION_PERIOD, rotate);
+		cancel = (clock.within ?? clock.after)(ROTATION_PERIOD, rotate);
 		return {
 			startedAt: lifetime.now(),
 			discoveryId: crypto.random(DISCOVERY_ID_BYTES),
@@ -65,10 +67,15 @@ export function startRotation(
 		return current;
 	}
 
+	scope.onClose(() => cancel?.());
 	return {
 		discoveryId,
 		period,
 		rotate,
+		joinIn() {
+			const age = lifetime.now() - current.startedAt;
+			if (!foreground.get() && age >= SHORTEST_PERIOD) rotate();
+		},
 		tag(key) {
 			const { tags } = period();
 			const tag = tags.get(key.id) ?? makeTag(crypto, key.outbound);

@@ -132,6 +132,7 @@ export interface MeshHost {
 	storage: Storage;
 	clock: Clock;
 	lifetime: Lifetime;
+	foreground: Watchable<boolean>;
 	crypto: Crypto;
 	identity: { signing: KeyPair; sealing: KeyPair };
 	/** Packets for a channel with no key here wait; packets under such a key are a stranger's. */

@@ -86,6 +86,11 @@ export interface Clock extends Timers {
 	today(): string;
 	/** The same for as long as `monotonic` keeps counting from one start. */
 	boot(): string;
+	/**
+	 * Like `after`, but calls back early rather than late. For waits of ten minutes or more.
+	 * Absent where timers are never late.
+	 */
+	within?: Timers["after"];
 	/** Lets the screen draw between two pieces of work. */
 	breathe(): Promise<void>;
 }

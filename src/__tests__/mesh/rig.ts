@@ -84,6 +84,7 @@ async function bareMesh(device) {
 				keys: node.keys,
 				card: node.card,
 				clock: platform.clock,
+				foreground: platform.foreground,
 				lifetime: await openLifetime(node.storage, platform.clock),
 				transport: {
 					...transport,

@@ -1,3 +1,4 @@
+import { equalBytes } from "@noble/ciphers/utils.js";
 import { createAlarm } from "@/src/lib/timing";
 import {
 	createEmitter,
@@ -6,7 +7,7 @@ import {
 	type Watchable,
 } from "@/src/lib/watchable";
 import { agreeOnVersion, WIRE_VERSIONS } from "@/src/protocol/wire/hello";
-import type { LinkMessage } from "@/src/protocol/wire/messages";
+import type { LinkMessage, Presence } from "@/src/protocol/wire/messages";
 import type { PeerId } from "@/src/transport/types";
 import type { Context } from "../context";
 import { GREETING_PATIENCE } from "../limits";
@@ -71,6 +72,13 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 		return { type: "presence", presence: { discoveryId, listing } };
 	}
 
+	function takePresence(link: Link, theirs: Presence): void {
+		const before = link.presence ?? theirs;
+		link.presence = theirs;
+		if (link.met) publish();
+		if (!equalBytes(before.discoveryId, theirs.discoveryId)) rotation.joinIn();
+	}
+
 	function freeTurn(): number {
 		const [turn = 0] = context.crypto.random(1);
 		return links().some((link) => link.turn === turn) ? freeTurn() : turn;
@@ -132,8 +140,7 @@ export function createNeighbourhood(context: Context): Neighbourhood {
 				link.theirChallenge = message.challenge;
 				recognition.prove(link);
 			} else if (message.type === "presence" && link.theirChallenge) {
-				link.presence = message.presence;
-				if (link.met) publish();
+				takePresence(link, message.presence);
 			} else if (message.type === "hints") {
 				recognition.hear(link, message.type, message.proofs);
 			} else if (message.type === "proofs" && link.presence) {

@@ -1,6 +1,6 @@
 import type { AndroidOnly, System } from "@/modules/nearby-radio/types";
 import { calendarDayOf } from "@/src/lib/calendar";
-import { SECOND } from "@/src/lib/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { Timers } from "@/src/lib/timing";
 import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
 import type { Clock } from "@/src/platform/types";
@@ -11,6 +11,10 @@ const LONGEST_HOLD = 15 * SECOND;
 const HOLD_TAIL = 200;
 /** A timer this late has been slept through. */
 const SLACK = 250;
+/** An Android alarm may take this many times the wait that was asked for. */
+const ALARM_STRETCH = 1.75;
+/** A dozing phone gets no second alarm sooner. */
+const ALARM_GAP = 9 * MINUTE;
 const NEVER = Number.POSITIVE_INFINITY;
 
 export type DeadlineSystem = Pick<
@@ -27,6 +31,8 @@ interface Deadline {
 	at: number;
 	/** How a phone in a pocket comes to be awake for it. */
 	keptBy: "hold" | "alarm" | "nothing";
+	/** The time that it must not pass. If set, `at` is only when to ask for the alarm. */
+	latest?: number;
 	callback(): void;
 }
 
@@ -44,8 +50,16 @@ export function createClock(
 	const deadlines = new Set<Deadline>();
 	let timerAt = NEVER;
 	let alarmAt = NEVER;
+	let alarmedAt = -NEVER;
 	let heldUntil = 0;
 	let armingOwed = false;
+
+	function dueAt({ at, latest }: Deadline): number {
+		if (latest === undefined) return at;
+		if (foreground.get()) return latest;
+		// If the next alarm could come too late, this waking is the last chance.
+		return alarmedAt + ALARM_GAP > latest ? Math.min(at, alarmedAt) : at;
+	}
 
 	// A busy link moves its deadlines with every frame, so small changes are let pass.
 	function hold(now: number, lastHeld: number | null): void {
@@ -61,8 +75,9 @@ export function createClock(
 		let first = NEVER;
 		let firstAlarm = NEVER;
 		let lastHeld: number | null = null;
-		for (const { at, keptBy } of deadlines) {
-			first = Math.min(first, at);
+		for (const deadline of deadlines) {
+			const { at, keptBy } = deadline;
+			first = Math.min(first, dueAt(deadline));
 			if (keptBy === "alarm") firstAlarm = Math.min(firstAlarm, at);
 			else if (keptBy === "hold") lastHeld = Math.max(lastHeld ?? at, at);
 		}
@@ -86,7 +101,7 @@ export function createClock(
 
 	function release(): void {
 		const now = system.uptime();
-		const due = [...deadlines].filter(({ at }) => at <= now);
+		const due = [...deadlines].filter((deadline) => dueAt(deadline) <= now);
 		timerAt = NEVER;
 		armSoon();
 		for (const deadline of due.sort((a, b) => a.at - b.at))
@@ -106,8 +121,9 @@ export function createClock(
 		ms: number,
 		keptBy: Deadline["keptBy"],
 		callback: () => void,
+		latest?: number,
 	): Unsubscribe {
-		const deadline = { at: system.uptime() + ms, keptBy, callback };
+		const deadline = { at: system.uptime() + ms, keptBy, callback, latest };
 		deadlines.add(deadline);
 		armSoon();
 		return () => {
@@ -118,7 +134,10 @@ export function createClock(
 	const after: Timers["after"] = (ms, callback) =>
 		add(ms, ms <= LONGEST_HOLD ? "hold" : "alarm", callback);
 
-	system.addListener("onDeadline", release);
+	system.addListener("onDeadline", () => {
+		if (system.uptime() >= alarmAt) alarmedAt = system.uptime();
+		release();
+	});
 	foreground.watch(release);
 	return {
 		wall: Date.now,
@@ -126,6 +145,10 @@ export function createClock(
 		boot: () => boot,
 		monotonic,
 		after,
+		within: (ms, callback) =>
+			os === "android"
+				? add(ms / ALARM_STRETCH, "alarm", callback, system.uptime() + ms)
+				: after(ms, callback),
 		lazy: { monotonic, after: (ms, callback) => add(ms, "nothing", callback) },
 		// In the background there is nothing to draw.
 		async breathe() {

@@ -39,6 +39,7 @@ const DUTIES: Record<BluetoothHost["os"], Record<Pace, Duty>> = {
 
 /** Android silences a scan after 30 minutes. An alarm set for this long comes before that, even if late. */
 const LONGEST_SCAN = 16 * MINUTE;
+const LONGEST_REST = 16 * MINUTE;
 /** Android silently gives no results past five starts in 30 s. */
 const MOST_STARTS = 5;
 const STARTS_PERIOD = 31 * SECOND;
@@ -69,7 +70,9 @@ export function createScanner(
 
 	function pauseFor(ms: number): void {
 		halt();
-		restart.set(ms, begin);
+		// A sleeping phone gets few alarms, and a rest can last until the next waking.
+		if (pace === "resting") dutyEnd.set(ms, begin);
+		restart.set(pace === "resting" ? LONGEST_REST : ms, begin);
 	}
 
 	function fail(): void {

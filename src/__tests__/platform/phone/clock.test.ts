@@ -98,3 +98,27 @@ test("work does not wait on a timer once the app has left the screen", async () 
 	foreground.set(false);
 	await expect(begun.then(clock.breathe)).resolves.toBeUndefined();
 });
+
+test("a sleeping Android phone is never late for `within`, whatever else uses its alarms", async () => {
+	const { clock, foreground, run } = await inPocket(ANDROID);
+	const random = createRandom(1, "waits");
+	const took: number[] = [];
+	function repeat() {
+		const began = clock.monotonic();
+		clock.within(15 * MINUTE, () => {
+			took.push((clock.monotonic() - began) / MINUTE);
+			repeat();
+		});
+	}
+	const interfere = () =>
+		clock.after(random.between(MINUTE, 20 * MINUTE), interfere);
+	repeat();
+	interfere();
+	await run(100 * HOUR);
+	expect(Math.min(...took)).toBeGreaterThan(6);
+	expect(Math.max(...took)).toBeLessThanOrEqual(15);
+
+	foreground.set(true);
+	await run(HOUR);
+	expect(took.at(-1)).toBeCloseTo(15);
+});
