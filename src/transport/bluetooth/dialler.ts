@@ -1,6 +1,7 @@
 import { SECOND } from "@/src/lib/durations";
 import { createAlarm } from "@/src/lib/timing";
 import { TokenBucket } from "@/src/lib/token-bucket";
+import { createCallBacks } from "./call-backs";
 import { createCalls } from "./calls";
 import { inDiallingOrder, restEnds, type Situation } from "./choice";
 import {
@@ -48,6 +49,7 @@ export function createDialler(
 	const scanner = createScanner(central, host, notice);
 	const calls = createCalls(central, host, { roster, sightings }, reviewNext);
 	const homing = createHoming(host, { calls, roster, sightings });
+	const callBacks = createCallBacks(host, { calls, roster, sightings });
 	const budgets = new Map<DialRate, TokenBucket>();
 	let activity: Activity | null = null;
 	let gathering = false;
@@ -157,8 +159,10 @@ export function createDialler(
 			linkless: roster.seats.size === 0,
 			pends: lacking > 0 && isPocketedIphone(host),
 		};
-		const hurrying = homing.review((time) => hasCome(time, situation));
-		scanner.setPace(hurrying ? "searching" : situation.pace);
+		const hurrying = [homing, callBacks].map((errand) =>
+			errand.review((time) => hasCome(time, situation)),
+		);
+		scanner.setPace(hurrying.includes(true) ? "searching" : situation.pace);
 		keepPending(situation);
 		if (!situation.pends) dialNext(situation);
 		if (Number.isFinite(nextReviewAt))

@@ -30,6 +30,8 @@ export type LinkControl =
 	/** Sent on rotating, and to ask whether the other end is still there. */
 	| { kind: "present"; asks: boolean; id: Uint8Array }
 	| { kind: "goodbye"; ending: Ending }
+	/** Asks the phone that answered to dial this one, so that the link can move to that connection. */
+	| { kind: "callBack" }
 	| { kind: "measuring" }
 	| { kind: "signal"; dBm: number };
 
@@ -39,8 +41,9 @@ const KINDS = [
 	"goodbye",
 	"measuring",
 	"signal",
+	"callBack",
 ] as const;
-const ENDINGS: readonly Ending[] = ["closed", "full", "duplicate"];
+const ENDINGS: readonly Ending[] = ["closed", "full", "duplicate", "moved"];
 
 function bodyOf(linkControl: LinkControl): number[] {
 	switch (linkControl.kind) {
@@ -51,6 +54,7 @@ function bodyOf(linkControl: LinkControl): number[] {
 		case "goodbye":
 			return [ENDINGS.indexOf(linkControl.ending)];
 		case "measuring":
+		case "callBack":
 			return [];
 		case "signal":
 			return [-linkControl.dBm];
@@ -82,6 +86,7 @@ export function decodeLinkControl(bytes: Uint8Array): LinkControl | null {
 		case "goodbye":
 			return { kind, ending: ENDINGS[first] ?? "closed" };
 		case "measuring":
+		case "callBack":
 			return { kind };
 		case "signal":
 			return first > 0 && first < 128 ? { kind, dBm: -first } : null;

@@ -18,6 +18,10 @@ const UNHURRIED_TURN = { stay: 30 * SECOND, gap: 10 * MINUTE };
 /** Kept free in a pocket for phones in need, so that each passer-by does not break a lasting link. */
 const SPARE_PLACES = 3;
 
+export const CALL_BACK_TAKES = 30 * SECOND;
+/** A younger link may be to a passer-by, and end before it has repaid the dial. */
+const CALL_BACK_AFTER = 3 * MINUTE;
+
 /** A session, from its greeting on. */
 export interface Seat {
 	peerId: PeerId;
@@ -27,6 +31,10 @@ export interface Seat {
 	doubtedAt: number | null;
 	/** Known from its advert to be an Android phone. */
 	android: boolean;
+	/** This phone dialled its connection. */
+	outgoing: boolean;
+	/** When either end last asked for a call back. */
+	callBackAt: number;
 	/** The greater of the two ends' needs. */
 	need: Need;
 	admitted: boolean;
@@ -67,4 +75,8 @@ export function nextTurn(
 		? UNHURRIED_TURN
 		: TURNS[need];
 	return Math.max((leaver.upAt ?? 0) + stay, displacedAt + gap);
+}
+
+export function mayCallBack({ upAt, callBackAt }: Seat, now: number): boolean {
+	return now - Math.max(upAt ?? now, callBackAt) >= CALL_BACK_AFTER;
 }

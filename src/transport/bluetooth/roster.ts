@@ -9,7 +9,14 @@ import {
 import { shortfallOf } from "./effort";
 import { hintOf } from "./gatt";
 import { type Greeting, HandshakeStep, Need } from "./link-control";
-import { leastWanted, nextTurn, placesFor, type Seat } from "./room";
+import {
+	CALL_BACK_TAKES,
+	leastWanted,
+	mayCallBack,
+	nextTurn,
+	placesFor,
+	type Seat,
+} from "./room";
 import { openSession, ROLL_CALL_TAKES, type Verdict } from "./session";
 import type { Candidate, Sightings } from "./sightings";
 import type { BluetoothHost, Connection, Ending } from "./types";
@@ -35,6 +42,8 @@ export interface Roster {
 	): void;
 	/** The hints of wanted phones that have no session. */
 	missing(): string[];
+	/** Links that are up, and that nobody has asked to keep. */
+	strangers(): Seat[];
 	/** When there will be a place for this phone. */
 	roomAt(candidate: Candidate): number;
 	/** Gives up a link although places are left. False unless that phone's turn has come. */
@@ -66,6 +75,12 @@ export function createRoster(
 			linked().filter(({ hint }) => !isWanted(hint)),
 			owner.preferences(),
 		);
+	const strangers = (): Seat[] =>
+		linked().filter(({ peerId }) => !owner.preferences().keep.includes(peerId));
+	// Nothing proves who is on the second connection, so it may never inherit a contact's link.
+	const mayMove = (seat: Seat): boolean =>
+		timers.monotonic() < seat.callBackAt + CALL_BACK_TAKES &&
+		strangers().includes(seat);
 	const twinOf = (seat: Seat): Seat | undefined =>
 		admitted().find((other) => other !== seat && other.hint === seat.hint);
 
@@ -105,7 +120,7 @@ export function createRoster(
 		if (seat.doubtedAt === null) twin.session.rollCall();
 		seat.doubtedAt ??= now;
 		if (twin.upAt === null || theirs === HandshakeStep.doubting)
-			return "duplicate";
+			return mayMove(twin) ? "moved" : "duplicate";
 		// A twin that outlasts its roll call is some other phone.
 		const outlasted = now - seat.doubtedAt > ROLL_CALL_TAKES;
 		return outlasted && theirs >= HandshakeStep.ready ? null : "doubting";
@@ -142,8 +157,18 @@ export function createRoster(
 		if (upAt !== null) owner.down(peerId);
 	}
 
+	function release(seat: Seat, connection: Connection, ending: Ending): void {
+		const twin = ending === "moved" && twinOf(seat);
+		if (twin && mayMove(twin)) {
+			twin.outgoing = seat.outgoing;
+			twin.session.moveTo(connection);
+			changes.emit();
+		} else connection.hangUp();
+	}
+
 	return {
 		seats,
+		strangers,
 		missing: () =>
 			wanted().filter(
 				(hint) => ![...seats.values()].some((seat) => seat.hint === hint),
@@ -165,6 +190,8 @@ export function createRoster(
 				hint: dialled?.hint ?? null,
 				doubtedAt: null,
 				android: false,
+				outgoing: dialled !== undefined,
+				callBackAt: Number.NEGATIVE_INFINITY,
 				need: self.need,
 				admitted: false,
 				upAt: null,
@@ -181,6 +208,12 @@ export function createRoster(
 					up: () => bringUp(seat),
 					packet: (packet) => owner.packet(peerId, packet),
 					signal: (dBm) => owner.signal(peerId, dBm),
+					callBackWanted() {
+						if (!mayCallBack(seat, timers.monotonic())) return;
+						seat.callBackAt = timers.monotonic();
+						changes.emit();
+					},
+					released: (used, ending) => release(seat, used, ending),
 					ended(ending) {
 						vacate(seat, ending, dialled);
 						onEnd?.(ending);

@@ -37,7 +37,10 @@ export interface SessionOwner {
 	up(): void;
 	packet(packet: Uint8Array): void;
 	signal(dBm: number): void;
+	callBackWanted(): void;
 	ended(ending: Ending): void;
+	/** Follows `ended`, once nothing more will be written. */
+	released(connection: Connection, ending: Ending): void;
 }
 
 export interface Session extends Pick<Link, "send"> {
@@ -45,6 +48,9 @@ export interface Session extends Pick<Link, "send"> {
 	rename(id: Uint8Array): void;
 	/** Ends the session within seconds unless the other phone answers. */
 	rollCall(): void;
+	askForCallBack(): void;
+	/** Goes on over another connection to the same phone. */
+	moveTo(connection: Connection): void;
 	end(ending: Ending): void;
 }
 
@@ -53,22 +59,23 @@ export interface Session extends Pick<Link, "send"> {
  * "ready" first, and on one connection only, so that crossed dials leave one link.
  */
 export function openSession(
-	connection: Connection,
+	first: Connection,
 	{ clock: timers, foreground }: BluetoothHost,
 	self: { id: Uint8Array; need: Need },
 	owner: SessionOwner,
 ): Session {
+	let connection = first;
 	const repeater = createAlarm(timers);
-	const meter = createSignalMeter(connection, timers, say, owner.signal);
+	const meter = createSignalMeter(() => connection, timers, say, owner.signal);
 	const link = openLink(
 		{
-			frameBytes: connection.frameBytes,
+			frameBytes: () => connection.frameBytes(),
 			ackDelay: ACK_DELAY,
 			write,
 			onLinkControl,
 			closed() {
 				finish("lost");
-				connection.hangUp();
+				owner.released(connection, over ?? "lost");
 			},
 		},
 		timers,
@@ -79,7 +86,8 @@ export function openSession(
 	let currentId = self.id;
 	let greeted = false;
 	let calling = false;
-	let over = false;
+	let over: Ending | null = null;
+	let movedAt = Number.NEGATIVE_INFINITY;
 
 	function setIdlePatience(): void {
 		link.setIdlePatience(
@@ -116,7 +124,7 @@ export function openSession(
 
 	function finish(ending: Ending): void {
 		if (over) return;
-		over = true;
+		over = ending;
 		stopWatching();
 		repeater.cancel();
 		meter.setMeasuring(false);
@@ -147,6 +155,8 @@ export function openSession(
 
 	function onGreeting(theirs: Greeting): void {
 		const theyAreReady = theirs.step >= HandshakeStep.ready;
+		// These are the last words of the session that the connection had before.
+		if (timers.monotonic() - movedAt < ROLL_CALL_TAKES) return;
 		if (step === HandshakeStep.up) {
 			// It has missed our last greeting, or has restarted on the same connection.
 			if (theirs.step === HandshakeStep.ready) greet();
@@ -172,6 +182,7 @@ export function openSession(
 			finish(linkControl.ending);
 			link.close();
 		} else if (step !== HandshakeStep.up) return;
+		else if (linkControl?.kind === "callBack") owner.callBackWanted();
 		else if (linkControl?.kind === "measuring") meter.asked();
 		else if (linkControl?.kind === "signal") meter.told(linkControl.dBm);
 		else if (linkControl?.kind === "present") {
@@ -196,6 +207,14 @@ export function openSession(
 		send: link.send,
 		meter,
 		end,
+		askForCallBack: () => say({ kind: "callBack" }),
+		moveTo(next) {
+			connection.listener = { frame: link.receive, lost() {} };
+			connection.hangUp();
+			connection = next;
+			connection.listener = { frame: link.receive, lost: link.close };
+			movedAt = timers.monotonic();
+		},
 		rename(id) {
 			currentId = id;
 			if (step === HandshakeStep.up) sayPresent(false);

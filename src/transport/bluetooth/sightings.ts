@@ -22,6 +22,7 @@ const RESTS: Record<Ending, BackOff> = {
 	// Slow to grow, so that minutes of failing at the edge of range delay a return by only seconds.
 	lost: { first: SECOND, longest: 5 * MINUTE, factor: 1.3 },
 	duplicate: { first: 5 * SECOND, longest: 5 * MINUTE },
+	moved: { first: SECOND, longest: SECOND },
 	full: { first: MINUTE, longest: 5 * MINUTE },
 };
 

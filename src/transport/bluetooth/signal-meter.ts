@@ -18,7 +18,7 @@ export interface SignalMeter {
 
 /** Only the dialler can read the signal. The other end asks for each reading, which also wakes an iPhone. */
 export function createSignalMeter(
-	{ readSignal }: Connection,
+	connection: () => Connection,
 	timers: Timers,
 	say: (linkControl: LinkControl) => void,
 	report: (dBm: number) => void,
@@ -30,6 +30,7 @@ export function createSignalMeter(
 	let askedAt = Number.NEGATIVE_INFINITY;
 
 	async function read(): Promise<void> {
+		const { readSignal } = connection();
 		if (!readSignal || reading) return;
 		reading = true;
 		const dBm = await readSignal().catch(() => null);
@@ -63,7 +64,7 @@ export function createSignalMeter(
 			if (!measuring) void read();
 		},
 		told(dBm) {
-			if (measuring && !readSignal) report(dBm);
+			if (measuring && !connection().readSignal) report(dBm);
 		},
 	};
 }

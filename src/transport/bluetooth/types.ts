@@ -100,5 +100,5 @@ export interface Connection {
 	listener?: { frame(bytes: Uint8Array): void; lost(): void };
 }
 
-/** `lost` is never sent; the others travel in a goodbye. */
-export type Ending = "lost" | "closed" | "full" | "duplicate";
+/** `lost` is never sent; the others travel in a goodbye. After `moved`, an older session goes on over the connection. */
+export type Ending = "lost" | "closed" | "full" | "duplicate" | "moved";

@@ -58,6 +58,50 @@ test("an idle link wakes neither pocket, drops to low power, and comes back for 
 	expect(pipe.lowPower).toBe(true);
 });
 
+describe("when an iPhone comes on screen, a lasting link that it dialled", () => {
+	async function opened(prepare) {
+		const rig = createRig((name) =>
+			name === "a" ? IPHONE : { failedDials: 0 },
+		);
+		rig.lock("a", "b");
+		const { a, b } = await linkedPair(rig);
+		await rig.run(5 * MINUTE);
+		prepare({ rig, a, b });
+		rig.handset("a").foreground.set(true);
+		const sent = numbered(60).map((_, index) => patterned(400 + index));
+		for (const packet of sent) {
+			for (const end of [a, b]) void end.send(packet);
+			await rig.run(250);
+		}
+		rig.lock("a");
+		await rig.run(HOUR);
+		for (const { packets, everUp, links } of [a, b]) {
+			expect(packets).toEqual(sent);
+			expect(everUp).toEqual(links);
+		}
+		return pipesOf(rig.handset("a")).map(({ lowPower }) => lowPower);
+	}
+
+	test("moves to a call from Android, loses nothing, and drops to low power", async () => {
+		expect(await opened(() => {})).toEqual([true]);
+	});
+
+	test("stays as it is if that call fails", async () => {
+		const failing = ({ rig }) =>
+			Object.assign(rig.handset("b"), { failedDials: 1 });
+		expect(await opened(failing)).toEqual([false]);
+	});
+
+	test.each(["a", "b"])(
+		"never moves if %s holds it for a contact's",
+		async (name) => {
+			const keeping = ({ [name]: { scan, links } }) =>
+				scan.prefer({ keep: links, measure: [], searching: false });
+			expect(await opened(keeping)).toEqual([false]);
+		},
+	);
+});
+
 test("phones with links enough rest, and two such parties still meet", async () => {
 	const rig = createRig(() => ({}));
 	const [ours, theirs] = [numbered(7, "ours"), numbered(7, "theirs")];

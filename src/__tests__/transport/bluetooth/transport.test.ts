@@ -324,7 +324,7 @@ describe("in a crowd of twenty", () => {
 				void seeker.transport.send(link, patterned(1), 0);
 			}
 			return others.every(({ packets }) => packets.length > 0);
-		}, 2 * MINUTE);
+		}, 4 * MINUTE);
 		expect(keep.filter((link) => seeker.links.includes(link))).not.toEqual([]);
 	});
 });

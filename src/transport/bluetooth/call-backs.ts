@@ -1,0 +1,56 @@
+import { SECOND } from "@/src/lib/durations";
+import type { Calls } from "./calls";
+import { CALL_BACK_TAKES, mayCallBack } from "./room";
+import type { Roster } from "./roster";
+import type { Sightings } from "./sightings";
+import type { BluetoothHost } from "./types";
+
+const CONNECT_PATIENCE = 5 * SECOND;
+/** The rest of the time is for connecting and discovering the service. */
+const DIALLING_FOR = CALL_BACK_TAKES / 2;
+
+/**
+ * Only an Android phone that dialled can drop a link to low power, and it can dial only an iPhone
+ * that is on screen. So such an iPhone asks its lasting Android neighbours to call it back.
+ */
+export interface CallBacks {
+	/** True while an advert is being looked for. `hasCome` arranges another review for a time that is still ahead. */
+	review(hasCome: (time: number) => boolean): boolean;
+}
+
+export function createCallBacks(
+	{ clock, os, foreground }: BluetoothHost,
+	{
+		calls,
+		roster,
+		sightings,
+	}: { calls: Calls; roster: Roster; sightings: Sightings },
+): CallBacks {
+	function ask(): false {
+		const now = clock.monotonic();
+		for (const seat of foreground.get() ? roster.strangers() : []) {
+			if (!seat.outgoing || !seat.android || !mayCallBack(seat, now)) continue;
+			seat.callBackAt = now;
+			seat.session.askForCallBack();
+		}
+		return false;
+	}
+
+	function dial(hasCome: (time: number) => boolean): boolean {
+		let looking = false;
+		for (const { outgoing, callBackAt, hint } of roster.strangers()) {
+			if (outgoing || hasCome(callBackAt + DIALLING_FOR)) continue;
+			if (calls.to(sightings.named(hint ?? "").address ?? "")) continue;
+			const iphone = sightings.inRange().find((seen) => seen.hint === hint);
+			if (!iphone) looking = true;
+			else if (
+				calls.at("connecting").length === 0 &&
+				hasCome((iphone.triedAt ?? 0) + SECOND)
+			)
+				calls.place(iphone, clock.monotonic() + CONNECT_PATIENCE);
+		}
+		return looking;
+	}
+
+	return { review: os === "ios" ? ask : dial };
+}
