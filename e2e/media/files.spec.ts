@@ -50,6 +50,11 @@ test("photo gesture: a chat photo is drawn only after a tap, also in a report th
 	await tap(b, "Show photo from Ana");
 	await expect(drawnFiles(b)).toHaveJSProperty("naturalWidth", 2400);
 	await b.shoot("photo-shown");
+	await demo.setWidth(320);
+	await demo.setTextSize("200%");
+	await b.shoot("photo-large-text");
+	await b.expectAccessible();
+	await demo.setTextSize("100%");
 	await b.setPocketed(true);
 	await b.setPocketed(false);
 	await expect(drawnFiles(b)).toHaveCount(0);
@@ -65,7 +70,7 @@ test("photo gesture: a chat photo is drawn only after a tap, also in a report th
 	await expect(drawnFiles(b)).toHaveJSProperty("naturalWidth", 2400);
 	await b.shoot("photo-report");
 	await tap(b, /^Open photo/);
-	await tap(b, "Close photo");
+	await button(b, "Close photo").press("Escape");
 	await tap(b, "Delete report");
 	await choose(b, "Delete");
 	await expect.poll(() => filesOn(b)).toEqual([]);

@@ -110,4 +110,14 @@ test("fields reach their audiences as previewed, and a card can be hidden", asyn
 	await a.shoot("block");
 	await tap(a, /^Block and hide my public profile/);
 	await expect.poll(() => shown(c)).toEqual([0, 0, 0]);
+
+	await a.act("setSociable", true);
+	await a.act("saveAvatar", 7, "nobody");
+	await a.open("/me");
+	await expect(a.getByText(/trangers see your About\./).last()).toBeVisible();
+	await a.act("switchMode", "protected");
+	await a.open("/me/preview");
+	await pickOption(a, "Contact");
+	await expect(a.getByText("They get nothing new").last()).toBeVisible();
+	await a.shoot("preview-protected");
 });

@@ -131,12 +131,22 @@ test.each([
 	expect(Buffer.concat(file.written).length).toBeLessThan(SIZE / 2);
 });
 
-test.each([2, 3, 30, 31, 110, 114, 116, 118, 120])(
-	"a receiver killed at its write %d still gets the whole file",
-	async (count) => {
+test.each([
+	...[2, 3, 30, 31].map((count) => [count, 0]),
+	...[1, 2, 3, 4, 5, 6].map((count) => [count, SIZE]),
+])(
+	"a receiver killed at its write %d after byte %d still gets the whole file",
+	async (count, byte) => {
 		const { world, b, ...file } = await largeFile();
+		const { files } = b.phone.platform;
+		const { sha256 } = files;
+		// The hash is checked once the last byte is on disk.
+		jest.spyOn(files, "sha256").mockImplementationOnce((name) => {
+			b.device.killAtWrite(count);
+			return sha256(name);
+		});
 		await file.approve();
-		b.device.killAtWrite(count);
+		if (byte === 0) b.device.killAtWrite(count);
 		await world.until(() => !b.device.running());
 		await b.restart();
 		await file.expectDelivered();

@@ -13,8 +13,11 @@ import type { OpenPicture } from "./types";
 
 /** `cost` is about the least that each takes, in bytes, beside the best. It saves hopeless tries. */
 const BEST = { quality: 0.72, cost: 1 };
-const LOWEST = { quality: 0.3, cost: 0.5 };
-const LEVELS = [BEST, { quality: 0.5, cost: 0.8 }, LOWEST];
+const LOW = { quality: 0.3, cost: 0.5 };
+const LEVELS = [BEST, { quality: 0.5, cost: 0.8 }, LOW];
+/** Spoils a photograph but not print. It is only for a long picture that would end up too narrow to read. */
+const COARSE = { quality: 0.08, cost: 0.35 };
+const LONG_PICTURE = { longerSide: 2000, leastShorterSide: 700 };
 /** Bytes fall more slowly than area does, so a smaller size aims under the budget. */
 const UNDERSHOOT = 0.92;
 
@@ -45,6 +48,13 @@ function largestAllowed(size: PictureSize, edge: number): PictureSize {
 	return scaled(size, Math.min(1, byEdge, byArea));
 }
 
+function isTooNarrow({ width, height }: PictureSize): boolean {
+	return (
+		Math.max(width, height) > LONG_PICTURE.longerSide &&
+		Math.min(width, height) < LONG_PICTURE.leastShorterSide
+	);
+}
+
 /** Lowers the quality before the size, as small print survives a coarse encoding but not lost pixels. */
 async function encodeWithin(
 	picture: OpenPicture,
@@ -63,11 +73,10 @@ async function encodeWithin(
 	const affordable = (level.cost * budget.bytes) / bare.bytes.length;
 	const lower = LEVELS.find(({ cost }) => cost <= affordable);
 	if (lower) return encodeWithin(picture, budget, size, lower);
-	const smaller = scaled(
-		size,
-		UNDERSHOOT * Math.sqrt(affordable / LOWEST.cost),
-	);
-	return encodeWithin(picture, budget, smaller, LOWEST);
+	const sizeAt = ({ cost }: typeof level): PictureSize =>
+		scaled(size, Math.min(1, UNDERSHOOT * Math.sqrt(affordable / cost)));
+	const next = level === COARSE || isTooNarrow(sizeAt(LOW)) ? COARSE : LOW;
+	return encodeWithin(picture, budget, sizeAt(next), next);
 }
 
 /** Upright, within the budget, and with nothing in the file but pixels. */

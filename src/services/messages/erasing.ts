@@ -30,7 +30,7 @@ export async function eraseMessage(
 
 export function eraseFilesInSteps(core: Core): void {
 	core.backlog.define("delete file", {
-		perStep: 20,
+		perStep: 10,
 		handle(tx, messageId) {
 			tx.afterCommit(core.storage.scrub);
 			return eraseMessage(core, tx, messageId);
