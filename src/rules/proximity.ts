@@ -21,6 +21,8 @@ const FAR: Band = { level: "far", floor: -Infinity, ceiling: MEDIUM.floor };
  * which a pocket doubles. `hold` is added to `farther` on moving nearer, and then fades.
  */
 const MARGIN = { nearer: 1, farther: 0.5, hold: 1.5 };
+/** A signal this many dB inside its band is not hovering at the edge, so the hold ends. */
+const CLEAR_OF_EDGE = 12;
 /** In dB: the jitter assumed at first, and the most that one reading adds to it. */
 const JITTER = { first: 2, most: 8 };
 /** The most that one reading counts for, in dB. */
@@ -132,7 +134,7 @@ export function hearSignal(
 			"jitter",
 			Math.min(Math.abs(dBm - before.recent), JITTER.most),
 		),
-		hold: follow("hold", 0),
+		hold: recent > band.floor + CLEAR_OF_EDGE ? 0 : follow("hold", 0),
 		heardAt: at,
 		recent,
 		earlier,

@@ -35,6 +35,13 @@ test.each([
 	}
 });
 
+test("after walking right past someone, Near does not linger", () => {
+	for (let seed = 0; seed < 20; seed++) {
+		const levels = shownLevels(noisy(seed, [-92, 30], [-50, 6], [-79, 8]));
+		expect([levels[71], levels.at(-1)]).toEqual(["near", "medium"]);
+	}
+});
+
 test("a body passing for a second, or one stray reading, moves nothing", () => {
 	const levels = levelsOf(
 		[0, -77],
