@@ -30,8 +30,6 @@ export async function attachQuote(
 	conversation: Conversation,
 	message: Message,
 ): Promise<void> {
-	// A position is sent from a menu or from Find, not from the composer that shows the quote.
-	if (message.type === "point") return;
 	const target = await getReplyTarget(tx, conversation.id);
 	if (!target || target.type === "event" || target.type === "unknown") return;
 	const quote = quoteOf(target);
