@@ -18,5 +18,6 @@ export function freeStorage(phone: Phone, kind: ClearableKind): Promise<void> {
 		}
 		const messageIds = await listMessagesWithFiles(tx, kind);
 		await phone.backlog.start(tx, "delete file", messageIds);
+		await phone.backlog.defer(tx, "scrub", [kind]);
 	});
 }

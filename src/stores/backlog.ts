@@ -10,6 +10,7 @@ export type BacklogTask =
 	| "remove old phone"
 	| "retry message"
 	| "review group"
+	| "scrub"
 	| "send profile"
 	| "send sos";
 

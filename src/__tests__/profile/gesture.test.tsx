@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { PhotoViewerHost } from "@/components/photo/photo-viewer-host";
 import { TheirPhoto } from "@/components/profile/profile-photo";
 import { idOf } from "@/sim/people";
 import { savePhoto } from "@/src/actions/profile";
@@ -7,6 +8,13 @@ import { hold } from "../support/hand";
 import { verifiedPair } from "../support/scene";
 import { LOSSY_16_BY_12 } from "./pictures";
 import { offerOf } from "./scene";
+
+// The browser tests cover the viewer's gestures.
+jest.mock("react-native-gesture-image-viewer", () => ({
+	GestureViewer: ({ data, renderItem }) => renderItem(data[0]),
+	useGestureViewerController() {},
+	useGestureViewerEvent() {},
+}));
 
 test("a screen reader hears why a photo does not come, and a new tap recovers from each setback", async () => {
 	const { world, a, b } = await verifiedPair();
@@ -19,7 +27,10 @@ test("a screen reader hears why a photo does not come, and a new tap recovers fr
 	await world.settle();
 	const during = hold(
 		b,
-		<TheirPhoto name="A" owner={{ contactId: idOf(a) }} offer={offerOf(a)} />,
+		<>
+			<TheirPhoto name="A" owner={{ contactId: idOf(a) }} offer={offerOf(a)} />
+			<PhotoViewerHost />
+		</>,
 	);
 	async function tap(verb: string) {
 		fireEvent.press(screen.getByRole("button", { name: `${verb} photo of A` }));
@@ -42,11 +53,19 @@ test("a screen reader hears why a photo does not come, and a new tap recovers fr
 	}
 
 	expect(await tap("Show")).toBe("Photo shown");
+	await tap("Open");
+	fireEvent(screen.getByTestId("photo-stage"), "layout", {
+		nativeEvent: { layout: { width: 360, height: 600 } },
+	});
 	for (const inFront of [true, false]) {
 		const { guarded } = await during(async () =>
 			b.device.foreground.set(inFront),
 		);
-		const drawn = screen.queryByLabelText("Photo of A") !== null;
-		expect([drawn, guarded]).toEqual([inFront, inFront]);
+		const drawn = screen.UNSAFE_queryAllByProps({
+			accessibilityLabel: "Photo of A",
+		}).length;
+		expect([drawn, guarded]).toEqual(inFront ? [2, true] : [0, false]);
 	}
+	await during(async () => b.device.foreground.set(true));
+	expect(screen.queryByLabelText("Close photo")).toBeNull();
 });

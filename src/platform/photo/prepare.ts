@@ -16,7 +16,7 @@ const BEST = { quality: 0.72, cost: 1 };
 const LOW = { quality: 0.3, cost: 0.5 };
 const LEVELS = [BEST, { quality: 0.5, cost: 0.8 }, LOW];
 /** Spoils a photograph but not print. It is only for a long picture that would end up too narrow to read. */
-const COARSE = { quality: 0.08, cost: 0.35 };
+const COARSE = { quality: 0.08, cost: 0.28 };
 const LONG_PICTURE = { longerSide: 2000, leastShorterSide: 700 };
 /** Bytes fall more slowly than area does, so a smaller size aims under the budget. */
 const UNDERSHOOT = 0.92;

@@ -31,10 +31,11 @@ export async function eraseMessage(
 export function eraseFilesInSteps(core: Core): void {
 	core.backlog.define("delete file", {
 		perStep: 10,
-		handle(tx, messageId) {
-			tx.afterCommit(core.storage.scrub);
-			return eraseMessage(core, tx, messageId);
-		},
+		handle: (tx, messageId) => eraseMessage(core, tx, messageId),
+	});
+	core.backlog.define("scrub", {
+		perStep: 1,
+		handle: async (tx) => tx.afterCommit(core.storage.scrub),
 	});
 }
 
