@@ -6,7 +6,7 @@ import { Shelf } from "@/src/stores/mesh/shelves";
 
 export const ROTATION_PERIOD = 15 * MINUTE;
 /** A neighbour's rotation brings this phone's no further forward than this. */
-export const SHORTEST_PERIOD = 5 * MINUTE;
+export const SHORTEST_PERIOD = 6 * MINUTE;
 /** Wave keys that still open, when rotations have come early. */
 export const RETIRED_WAVE_KEYS = 5;
 export const GREETING_PATIENCE = 40 * SECOND;
@@ -165,8 +165,8 @@ export const PATHS = {
 	steadyAfter: MINUTE,
 	/** A request crosses steady links this much sooner than others. */
 	headStart: 150,
-	/** A request that comes again with this many hops fewer is passed on again. */
-	shortCut: 2,
+	/** In hops. */
+	shortCut: { from: 6, saves: 2 },
 	/** A relay whose way on is broken leaves the packet to its author for this long. */
 	repairTakes: 10 * SECOND,
 	/** New requests taken from one link. */

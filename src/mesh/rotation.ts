@@ -17,6 +17,8 @@ interface Period {
 	discoveryId: Uint8Array;
 	waveKeys: KeyPair;
 	tags: Map<number, Uint8Array>;
+	/** It ends as soon as the phone is in a pocket. */
+	ending?: true;
 }
 
 export interface Rotation {
@@ -67,6 +69,12 @@ export function startRotation(
 		return current;
 	}
 
+	// Not on screen, where the user may be telling someone the label to look for.
+	function catchUp(): void {
+		if (current.ending && !foreground.get()) rotate();
+	}
+
+	scope.onClose(foreground.watch(catchUp));
 	scope.onClose(() => cancel?.());
 	return {
 		discoveryId,
@@ -74,7 +82,8 @@ export function startRotation(
 		rotate,
 		joinIn() {
 			const age = lifetime.now() - current.startedAt;
-			if (!foreground.get() && age >= SHORTEST_PERIOD) rotate();
+			if (age >= SHORTEST_PERIOD) current.ending = true;
+			catchUp();
 		},
 		tag(key) {
 			const { tags } = period();

@@ -193,7 +193,7 @@ test("a pocketed phone rotates with its neighbour, unless it has only just done 
 			.filter(({ mesh }) => !before.includes(mesh.discoveryId.get()))
 			.map(({ name }) => name);
 	}
-	await rig.run(5 * MINUTE);
+	await rig.run(6 * MINUTE);
 	expect(await followers()).toEqual(["b", "c"]);
 	await rig.run(4 * MINUTE);
 	expect(await followers()).toEqual([]);

@@ -39,6 +39,14 @@ export interface Pathfinder {
 	takeReply(link: Link, reply: Reply): void;
 }
 
+/** A request that first came the long way round is passed on again, or it could run out of hops. */
+function isShortCut(known: Trail, hops: number): boolean {
+	const { from, saves } = PATHS.shortCut;
+	return (
+		known.asker !== null && known.hops >= from && known.hops - hops >= saves
+	);
+}
+
 export function createPathfinder(
 	context: Context,
 	neighbourhood: Neighbourhood,
@@ -109,8 +117,7 @@ export function createPathfinder(
 			const known = trails.get(startOf(request.label) + request.round);
 			if (known && !known.heardFrom.includes(link.id))
 				known.heardFrom.push(link.id);
-			// A far shorter way is passed on too, or the request could run out of hops short of its goal.
-			if (known && (!known.asker || known.hops - hops < PATHS.shortCut)) return;
+			if (known && !isShortCut(known, hops)) return;
 			if (!allowanceOf(link).take()) return;
 			const own = await isAwaited(context, db, request.label);
 			passOn(request, {

@@ -42,12 +42,10 @@ export function createCallBacks(
 			if (outgoing || hasCome(callBackAt + DIALLING_FOR)) continue;
 			if (calls.to(sightings.named(hint ?? "").address ?? "")) continue;
 			const iphone = sightings.inRange().find((seen) => seen.hint === hint);
-			if (!iphone) looking = true;
-			else if (
-				calls.at("connecting").length === 0 &&
-				hasCome((iphone.triedAt ?? 0) + SECOND)
-			)
+			const free = calls.at("connecting").length === 0;
+			if (iphone && free && hasCome((iphone.triedAt ?? 0) + SECOND))
 				calls.place(iphone, clock.monotonic() + CONNECT_PATIENCE);
+			else looking = true;
 		}
 		return looking;
 	}

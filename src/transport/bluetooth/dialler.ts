@@ -23,7 +23,7 @@ const CONNECTING_AT_ONCE = { android: 1, ios: 2 };
 const DISCOVERING_AT_ONCE = 3;
 const CONNECT_PATIENCE = 5 * SECOND;
 /** Dials left pending for each link that is lacking. Most of those phones are out of range. */
-const PENDING_A_LINK = 6;
+const PENDING_A_LINK = 12;
 /** Of two phones that see only each other, the one with the higher hint holds back this long. */
 const HEAD_START = 3 * SECOND;
 /** A crowd brings hundreds of reports a second, so they are looked at together. */
@@ -98,9 +98,13 @@ export function createDialler(
 
 	/** iOS completes a pending dial whenever that phone is in range, and wakes the app for it. */
 	function keepPending(situation: Situation): void {
-		const { pends, lacking, androidOnly } = situation;
+		const { pends, lacking, androidOnly, linkless } = situation;
+		// A link between two iPhones keeps both running for long after each event.
+		const cost = ({ android }: Addressed): number =>
+			Number(!android && !linkless);
 		const wanted = worthDialling(pends ? sightings.remembered() : [], situation)
 			.filter(({ android }) => android || !androidOnly)
+			.sort((a, b) => cost(a) - cost(b))
 			.slice(0, lacking * PENDING_A_LINK);
 		for (const { address, patientUntil, abandon } of calls.at("connecting"))
 			if (

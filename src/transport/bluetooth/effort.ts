@@ -1,3 +1,4 @@
+import { SECOND } from "@/src/lib/durations";
 import type { Rate } from "@/src/lib/token-bucket";
 import { MAX_LINKS } from "@/src/transport/types";
 import type { BluetoothHost } from "./types";
@@ -7,7 +8,8 @@ export type Activity = "searching" | "onScreen" | "pocket";
 export type Pace = Activity | "resting";
 export type DialRate = Pace | "lacking" | "crowded" | "searchingInCrowd";
 
-const ENOUGH_LINKS = { usual: 3, saving: 1 };
+const ENOUGH_LINKS = { usual: 3, idleIphone: 2, saving: 1 };
+const LINKING_TAKES = 3 * SECOND;
 /**
  * Only Android neighbours bring a pocketed iPhone news of other pockets, and wake it.
  * One is too few: if its app died, nothing would tell the iPhone to look again.
@@ -38,9 +40,21 @@ export function usualRate(
 	return pace === "onScreen" && crowded ? "crowded" : pace;
 }
 
+/** A link that is up, or with no `upAt` still being set up. */
+interface Held {
+	android: boolean;
+	upAt?: number | null;
+}
+
 /** With fewer, a phone dials without waiting, and others make room for it. */
-function enoughLinks({ conditions }: BluetoothHost): number {
-	return ENOUGH_LINKS[conditions.get()?.saving ? "saving" : "usual"];
+function enoughLinks(host: BluetoothHost, links: Held[]): number {
+	if (host.conditions.get()?.saving) return ENOUGH_LINKS.saving;
+	// Each new link keeps a pocketed iPhone running for ten seconds, so it makes two at a time.
+	const now = host.clock.monotonic();
+	const linking = links.some(({ upAt }) => now - (upAt ?? now) < LINKING_TAKES);
+	return ENOUGH_LINKS[
+		isPocketedIphone(host) && !linking ? "idleIphone" : "usual"
+	];
 }
 
 /** iOS may suspend it at any moment, and Android phones cannot see it. */
@@ -56,11 +70,8 @@ export interface Shortfall {
 }
 
 /** `links` includes those that are still being set up. */
-export function shortfallOf(
-	host: BluetoothHost,
-	links: { android: boolean }[],
-): Shortfall {
-	const short = enoughLinks(host) - links.length;
+export function shortfallOf(host: BluetoothHost, links: Held[]): Shortfall {
+	const short = enoughLinks(host, links) - links.length;
 	if (short > 0) return { lacking: short, androidOnly: false };
 	const androids = links.filter(({ android }) => android).length;
 	const androidOnly =

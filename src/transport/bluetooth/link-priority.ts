@@ -6,9 +6,9 @@ import type { Central } from "./types";
 // ble-plx's ConnectionPriority. Importing its values would load the native module.
 const BALANCED = 0;
 const LOW_POWER = 2;
-/** Frames that a link carries without counting as busy: a rotation, or a lone text. */
-const TRICKLE = { burst: 12, perSecond: 0.1 };
-const IDLE_AFTER = 10 * SECOND;
+/** Frames that a link carries without counting as busy: a greeting, a rotation, or a lone text. */
+const TRICKLE = { burst: 32, perSecond: 0.1 };
+const IDLE_AFTER = { greeting: 2 * SECOND, busy: 10 * SECOND };
 
 export interface LinkPriority {
 	/** Call for each frame, either way. */
@@ -24,7 +24,7 @@ export function createLinkPriority(
 ): LinkPriority {
 	const trickle = new TokenBucket(timers, TRICKLE);
 	const alarm = createAlarm(timers);
-	let busyAt = timers.monotonic();
+	let idleAt = timers.monotonic() + IDLE_AFTER.greeting;
 	let idle = false;
 
 	function setIdle(next: boolean): void {
@@ -35,7 +35,7 @@ export function createLinkPriority(
 	}
 
 	function awaitIdle(): void {
-		const left = busyAt + IDLE_AFTER - timers.monotonic();
+		const left = idleAt - timers.monotonic();
 		if (left > 0) alarm.set(left, awaitIdle);
 		else setIdle(true);
 	}
@@ -45,7 +45,7 @@ export function createLinkPriority(
 		stop: alarm.cancel,
 		used() {
 			if (trickle.take()) return;
-			busyAt = timers.monotonic();
+			idleAt = timers.monotonic() + IDLE_AFTER.busy;
 			if (!idle) return;
 			setIdle(false);
 			awaitIdle();

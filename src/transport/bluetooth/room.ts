@@ -20,7 +20,7 @@ const SPARE_PLACES = 3;
 
 export const CALL_BACK_TAKES = 30 * SECOND;
 /** A younger link may be to a passer-by, and end before it has repaid the dial. */
-const CALL_BACK_AFTER = 3 * MINUTE;
+const CALL_BACK_AFTER = 2 * MINUTE;
 
 /** A session, from its greeting on. */
 export interface Seat {
@@ -66,7 +66,7 @@ export function leastWanted(
 /** When a full phone will next give up a link for one with this need. */
 export function nextTurn(
 	leaver: Seat | undefined,
-	displacedAt: number,
+	freedAt: number,
 	need: Need,
 	onScreen: boolean,
 ): number {
@@ -74,7 +74,7 @@ export function nextTurn(
 	const { stay, gap } = isUnhurried(need, onScreen)
 		? UNHURRIED_TURN
 		: TURNS[need];
-	return Math.max((leaver.upAt ?? 0) + stay, displacedAt + gap);
+	return Math.max((leaver.upAt ?? 0) + stay, freedAt + gap);
 }
 
 export function mayCallBack({ upAt, callBackAt }: Seat, now: number): boolean {

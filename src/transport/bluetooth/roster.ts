@@ -62,7 +62,7 @@ export function createRoster(
 	// Link names are stored, so a count alone would give a new neighbour an old one's rows.
 	const launch = bytesToHex(randomBytes(LAUNCH_BYTES));
 	let seated = 0;
-	let displacedAt = Number.NEGATIVE_INFINITY;
+	let freedAt = Number.NEGATIVE_INFINITY;
 
 	const admitted = (): Seat[] =>
 		[...seats.values()].filter((seat) => seat.admitted);
@@ -93,7 +93,7 @@ export function createRoster(
 	function turnAt({ hadTurn }: Candidate, need: Need): number {
 		// One that has had its turn displaces nobody without cause, so that a still crowd settles.
 		if (hadTurn && need === Need.ordinary) return Number.POSITIVE_INFINITY;
-		return nextTurn(leaver(), displacedAt, need, foreground.get());
+		return nextTurn(leaver(), freedAt, need, foreground.get());
 	}
 
 	function roomAt(candidate: Candidate, need = ownNeed()): number {
@@ -106,7 +106,7 @@ export function createRoster(
 	}
 
 	function displace(seat: Seat | undefined): void {
-		displacedAt = timers.monotonic();
+		freedAt = timers.monotonic();
 		seat?.session.end("full");
 	}
 
@@ -154,7 +154,10 @@ export function createRoster(
 		seats.delete(peerId);
 		for (const candidate of new Set([dialled, hint && sightings.named(hint)]))
 			if (candidate) sightings.ended(candidate, ending, lasted);
-		if (upAt !== null) owner.down(peerId);
+		if (upAt === null) return;
+		// While passers-by keep freeing places, no lasting link need be given up.
+		if (ending === "lost") freedAt = timers.monotonic();
+		owner.down(peerId);
 	}
 
 	function release(seat: Seat, connection: Connection, ending: Ending): void {
