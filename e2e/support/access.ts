@@ -26,7 +26,7 @@ export async function axeFaults(
 	}, impacts);
 }
 
-/** Controls too small for a thumb, and text or controls that run off the side. */
+/** Controls too small for a thumb, and text or controls that run off the side where no scrolling reaches them. */
 export const layoutFaults = (body: Locator) =>
 	body.evaluate((body, least) => {
 		const shown = (selector: string) =>
@@ -46,9 +46,18 @@ export const layoutFaults = (body: Locator) =>
 			({ offsetWidth, offsetHeight }) =>
 				Math.min(offsetWidth, offsetHeight) < least,
 		);
+		// A vertical ScrollView hides its sideways overflow, so only a horizontal one counts.
+		const scrollsSideways = (element: HTMLElement | null): boolean =>
+			element !== null &&
+			element !== body &&
+			(getComputedStyle(element).overflowX === "auto" ||
+				scrollsSideways(element.parentElement));
 		const outside = [...controls, ...shown("[dir=auto]")].filter((element) => {
 			const { left, right } = element.getBoundingClientRect();
-			return left < -1 || right > innerWidth + 1;
+			return (
+				(left < -1 || right > innerWidth + 1) &&
+				!scrollsSideways(element.parentElement)
+			);
 		});
 		return [
 			...small.map((element) => `Under ${least} px: ${nameOf(element)}`),
