@@ -1,14 +1,13 @@
 import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { openQuestion } from "@/contexts/confirm";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useWatch } from "@/hooks/useWatch";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 import { Button } from "./button";
 import { Column } from "./layout";
-import { OVERLAYS_ARE_MODALS } from "./overlay";
-import { TapShield } from "./tap-guard";
+import { OverlayWindow } from "./overlay-window";
 import { Text } from "./text";
 
 export function ConfirmHost(): ReactElement | null {
@@ -54,18 +53,10 @@ export function ConfirmHost(): ReactElement | null {
 			</ScrollView>
 		</View>
 	);
-	if (!OVERLAYS_ARE_MODALS) return dialog;
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={title}
-			onRequestClose={decline}
-		>
+		<OverlayWindow label={title} onBack={decline}>
 			{dialog}
-			<TapShield />
-		</Modal>
+		</OverlayWindow>
 	);
 }
 

@@ -3,13 +3,12 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import Check from "lucide-react-native/icons/check";
 import Hand from "lucide-react-native/icons/hand";
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
-import { OVERLAYS_ARE_MODALS } from "@/components/ui/overlay";
+import { OverlayWindow } from "@/components/ui/overlay-window";
 import { Screen } from "@/components/ui/screen";
-import { TapShield } from "@/components/ui/tap-guard";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -131,18 +130,10 @@ export function RingScreen(props: RingScreenProps): ReactElement {
 			</Screen>
 		</View>
 	);
-	if (!OVERLAYS_ARE_MODALS) return screen;
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={title}
-			onRequestClose={back}
-		>
+		<OverlayWindow label={title} onBack={back}>
 			{screen}
-			<TapShield />
-		</Modal>
+		</OverlayWindow>
 	);
 }
 
