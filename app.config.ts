@@ -1,22 +1,48 @@
 import type { ExpoConfig } from "expo/config";
+import { locales } from "./lingui.config.js";
+import readCatalog from "./scripts/read-catalog.js";
 
 const APP_ID = "app.nearbychat";
 
-/** What iOS shows in each permission prompt. */
+/** What iOS shows in each permission prompt. The mark before a sentence puts it in the catalogues. */
 const reasons = {
 	bluetooth:
-		"Nearby Chat uses Bluetooth to exchange messages with the phones around you, also while it is in your pocket.",
+		/* i18n */ "Nearby Chat uses Bluetooth to exchange messages with the phones around you, also while it is in your pocket.",
 	localNetwork:
-		"Nearby Chat uses local Wi-Fi to send a large file straight to the other phone, after you both approve.",
+		/* i18n */ "Nearby Chat uses local Wi-Fi to send a large file straight to the other phone, after you both approve.",
 	camera:
-		"Nearby Chat uses the camera to scan a contact's code and to take the photos that you send.",
+		/* i18n */ "Nearby Chat uses the camera to scan a contact's code and to take the photos that you send.",
 	microphone:
-		"Nearby Chat uses the microphone while you record a voice note or a walkie-talkie clip.",
-	faceId: "Nearby Chat uses Face ID to open the app, if you turn its lock on.",
-	photos: "Nearby Chat reads only the photos that you choose.",
+		/* i18n */ "Nearby Chat uses the microphone while you record a voice note or a walkie-talkie clip.",
+	faceId:
+		/* i18n */ "Nearby Chat uses Face ID to open the app, if you turn its lock on.",
+	photos: /* i18n */ "Nearby Chat reads only the photos that you choose.",
 	location:
-		"Nearby Chat reads your position only when you choose to send it, or while it guides you to a point that someone sent.",
+		/* i18n */ "Nearby Chat reads your position only when you choose to send it, or while it guides you to a point that someone sent.",
 };
+
+const REASONS_BY_KEY = {
+	NSBluetoothAlwaysUsageDescription: reasons.bluetooth,
+	NSLocalNetworkUsageDescription: reasons.localNetwork,
+	NSCameraUsageDescription: reasons.camera,
+	NSMicrophoneUsageDescription: reasons.microphone,
+	NSFaceIDUsageDescription: reasons.faceId,
+	NSPhotoLibraryUsageDescription: reasons.photos,
+	NSLocationWhenInUseUsageDescription: reasons.location,
+};
+
+function reasonsIn(locale: string): Record<string, string> {
+	const catalog = locale === "en" ? {} : readCatalog(locale);
+	return Object.fromEntries(
+		Object.entries(REASONS_BY_KEY).map(([key, english]) => [
+			key,
+			// Expo writes each between quotes, and escapes nothing.
+			(catalog[english]?.translation || english).replace(/["\\]/g, "\\$&"),
+		]),
+	);
+}
+
+const supportedLocales = ["en", ...locales];
 
 const config: ExpoConfig = {
 	name: "Nearby Chat",
@@ -26,6 +52,9 @@ const config: ExpoConfig = {
 	orientation: "portrait",
 	icon: "./assets/images/icon.png",
 	userInterfaceStyle: "automatic",
+	locales: Object.fromEntries(
+		supportedLocales.map((locale) => [locale, { ios: reasonsIn(locale) }]),
+	),
 	ios: {
 		bundleIdentifier: APP_ID,
 		infoPlist: {
@@ -83,6 +112,7 @@ const config: ExpoConfig = {
 		],
 		["expo-camera", { cameraPermission: reasons.camera }],
 		["expo-image-picker", { photosPermission: reasons.photos }],
+		["expo-localization", { supportedLocales, supportsRTL: true }],
 		[
 			"expo-location",
 			{

@@ -2,8 +2,9 @@ const moduleNameMapper = {
 	"^@/(.*)$": "<rootDir>/$1",
 	"^cborg$": "<rootDir>/node_modules/cborg/cborg.js",
 };
-const untranspiled = "tinybase|uuid|cborg|@scure|@noble";
+const untranspiled = "tinybase|uuid|cborg|@scure|@noble|@formatjs";
 const swc = "<rootDir>/scripts/jest-transform.js";
+const catalogs = { "\\.po$": "<rootDir>/scripts/jest-catalog-transform.js" };
 
 module.exports = {
 	testTimeout: 240_000,
@@ -25,6 +26,7 @@ module.exports = {
 			],
 			moduleNameMapper,
 			transform: {
+				...catalogs,
 				"\\.(ts|m?js)$": swc,
 			},
 			transformIgnorePatterns: [
@@ -41,6 +43,7 @@ module.exports = {
 			testEnvironment: "node",
 			// Babel is far slower, so it gets only the libraries that need its preset.
 			transform: {
+				...catalogs,
 				[`^(?!.*node_modules).*\\.tsx?$|\\.mjs$|node_modules/(${untranspiled})/`]:
 					swc,
 			},

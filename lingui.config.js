@@ -1,10 +1,21 @@
+const { formatter } = require("@lingui/format-po");
+
 module.exports = {
 	sourceLocale: "en",
-	locales: ["en"],
+	// English needs no catalogue, as it is in the source.
+	locales: ["es", "fr", "pt", "uk", "ar", "hi", "id", "zh-Hans"],
+	format: formatter({ lineNumbers: false }),
 	catalogs: [
 		{
 			path: "<rootDir>/src/text/catalogs/{locale}",
-			include: ["app", "components", "contexts", "hooks", "src"],
+			include: [
+				"app",
+				"components",
+				"contexts",
+				"hooks",
+				"src",
+				"app.config.ts",
+			],
 			// Migrations hold only the English that earlier releases stored.
 			exclude: ["**/__tests__/**", "**/*.d.ts", "**/migrations/**"],
 		},

@@ -6,6 +6,11 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
+import {
+	LanguageLayout,
+	Translated,
+	translatedScreen,
+} from "@/components/language/language-layout";
 import { PhotoViewerHost } from "@/components/photo/photo-viewer-host";
 import { SosAndSearchStrips } from "@/components/sos/sos-strips";
 import { ConfirmHost } from "@/components/ui/confirm";
@@ -46,19 +51,23 @@ export function AppStage(): ReactElement {
 
 	return (
 		<AppearanceProvider settings={phone?.settings}>
-			<PhoneContext value={phone}>
-				{phone && <Routes />}
-				{phone && <PhotoViewerHost />}
-				{drawable && stage.kind === "setup" && <SetUpFlow />}
-				{drawable && stage.kind === "broken" && (
-					<BrokenInstall cause={stage.cause} />
-				)}
-				<OverlayScope key={stage.kind} />
-				<MenuHost />
-				<ConfirmHost />
-				<ToastHost />
-				<TapShield />
-			</PhoneContext>
+			<LanguageLayout>
+				<PhoneContext value={phone}>
+					{phone && <Routes />}
+					{phone && <PhotoViewerHost />}
+					{drawable && stage.kind === "setup" && <SetUpFlow />}
+					{drawable && stage.kind === "broken" && (
+						<Translated>
+							<BrokenInstall cause={stage.cause} />
+						</Translated>
+					)}
+					<OverlayScope key={stage.kind} />
+					<MenuHost />
+					<ConfirmHost />
+					<ToastHost />
+					<TapShield />
+				</PhoneContext>
+			</LanguageLayout>
 		</AppearanceProvider>
 	);
 }
@@ -69,7 +78,10 @@ function Routes(): ReactElement {
 	useNoticeTaps();
 	return (
 		<SosAndSearchStrips>
-			<Stack screenOptions={{ headerShown: false, animation }}>
+			<Stack
+				screenLayout={translatedScreen}
+				screenOptions={{ headerShown: false, animation }}
+			>
 				<Stack.Screen name="(tabs)" />
 				<Stack.Protected guard={mode === "normal"}>
 					<Stack.Screen name="new-post" />

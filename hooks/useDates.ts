@@ -5,6 +5,7 @@ import { createAlarm } from "@/src/lib/timing";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import { formatDay, formatTime } from "@/src/text/format";
 import { useInstall } from "./useInstall";
+import { useLanguage } from "./useLanguage";
 
 /** Each takes milliseconds since 1970. */
 interface Dates {
@@ -41,7 +42,7 @@ export function useToday(): string {
 }
 
 export function useDates(): Dates {
-	const { locale } = useInstall().platform;
+	const locale = useLanguage().dateLocale;
 	const today = useToday();
 	const time = (wall: number): string => formatTime(wall, locale);
 	const day = (wall: number): string => formatDay(wall, locale, today);

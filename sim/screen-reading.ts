@@ -187,7 +187,8 @@ export function readScreens({
 	platform,
 	lifetime,
 }: Phone): Promise<void> {
-	const { locale, clock } = platform;
+	const { clock } = platform;
+	const [locale = "en"] = platform.locales.get();
 	const formats: [field: RegExp, format: (value: number) => string][] = [
 		[
 			/On$/,

@@ -13,6 +13,10 @@ import {
 	loadSeed,
 	type SetUpAnswers,
 } from "./services/identity";
+import {
+	createLanguageSetting,
+	type LanguageSetting,
+} from "./services/language";
 import { createSelfCheck, type SelfCheck } from "./services/self-check";
 import { takeSosOutOfPublic } from "./services/sos/own";
 import { showsDamage, watchForDamage } from "./stores/damage";
@@ -39,6 +43,7 @@ const DAMAGED: InstallStage = { kind: "broken", cause: "damaged" };
 export interface Install {
 	platform: Platform;
 	stage: Watchable<InstallStage>;
+	language: LanguageSetting;
 	selfCheck: SelfCheck;
 	/** Resolves when the first start has reached a stage. */
 	started: Promise<void>;
@@ -52,6 +57,7 @@ export interface Install {
 export function openInstall(device: Device): Install {
 	const { platform } = device;
 	const stage = createWritable<InstallStage>({ kind: "starting" });
+	const language = createLanguageSetting(platform);
 	let storage: Storage | undefined;
 	let parts: PhoneParts | undefined;
 	let running: RunningPhone | undefined;
@@ -72,6 +78,7 @@ export function openInstall(device: Device): Install {
 	async function open(): Promise<void> {
 		let cause: BrokenCause = "unreadable";
 		try {
+			await language.load();
 			const database = watchForDamage(await platform.openDatabase(), () =>
 				haltForDamage(opened),
 			);
@@ -134,6 +141,7 @@ export function openInstall(device: Device): Install {
 		await platform.deleteDatabase();
 		await eraseSeed(platform);
 		await (await loadSettings(platform.settings)).clear();
+		await language.choose(null);
 		await platform.notifications.dismissAll();
 		await platform.radioControls?.setPaused(false);
 		await platform.clearCache?.();
@@ -142,6 +150,7 @@ export function openInstall(device: Device): Install {
 	return {
 		platform,
 		stage,
+		language,
 		selfCheck: createSelfCheck(device, () => storage),
 		started: inTurn(open),
 		setUp: (answers) =>

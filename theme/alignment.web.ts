@@ -5,6 +5,4 @@ export const ALIGN = StyleSheet.create({
 	start: { textAlign: "start" } as object,
 	end: { textAlign: "end" } as object,
 	center: { textAlign: "center" },
-	ltr: { textAlign: "left" },
-	rtl: { textAlign: "right" },
 });

@@ -1,5 +1,9 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
+import {
+	Translated,
+	translatedScreen,
+} from "@/components/language/language-layout";
 import { TabBar } from "@/components/tab-bar";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
@@ -9,7 +13,12 @@ export default function HomeTabs(): ReactElement {
 	return (
 		<Tabs
 			screenOptions={{ headerShown: false }}
-			tabBar={(bar) => <TabBar {...bar} />}
+			screenLayout={translatedScreen}
+			tabBar={(bar) => (
+				<Translated>
+					<TabBar {...bar} />
+				</Translated>
+			)}
 		>
 			<Tabs.Screen name="index" />
 			<Tabs.Protected guard={mode === "normal"}>

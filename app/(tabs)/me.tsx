@@ -4,6 +4,7 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import Heart from "lucide-react-native/icons/heart";
 import Info from "lucide-react-native/icons/info";
+import Languages from "lucide-react-native/icons/languages";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
@@ -15,9 +16,12 @@ import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { useErasing } from "@/hooks/useErasing";
+import { useLanguage } from "@/hooks/useLanguage";
+import { LANGUAGE_NAMES } from "@/src/text/languages";
 
 export default function MeTab(): ReactElement {
 	const erasing = useErasing();
+	const { language } = useLanguage();
 	return (
 		<Screen
 			tab
@@ -27,6 +31,12 @@ export default function MeTab(): ReactElement {
 			<ProfileSection />
 			<SafetySection />
 			<Section label={t`This phone`}>
+				<ListRow
+					icon={Languages}
+					title={t`Language`}
+					detail={LANGUAGE_NAMES[language]}
+					onPress={() => router.push("/me/language")}
+				/>
 				<ListRow
 					icon={Bluetooth}
 					title={t`Connection`}

@@ -8,6 +8,7 @@ import {
 	useSafeAreaInsets,
 } from "react-native-safe-area-context";
 import { KeepAwake } from "@/components/keep-awake";
+import { Translated } from "@/components/language/language-layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { PinnedText } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
@@ -42,6 +43,24 @@ function SearchStrip({
 	);
 }
 
+function StripRegion({ children }: { children: ReactNode }): ReactElement {
+	const insets = useSafeAreaInsets();
+	return (
+		<ScrollView
+			role="region"
+			aria-label={t({
+				message: "Searches and SOS",
+				comment: "Searches for a person",
+			})}
+			keyboardShouldPersistTaps="handled"
+			style={[styles.notices, { marginTop: insets.top }]}
+			contentContainerStyle={styles.content}
+		>
+			<PinnedText>{children}</PinnedText>
+		</ScrollView>
+	);
+}
+
 /**
  * Shows every running search above the open screen, whether the user is searching
  * or being searched for.
@@ -67,17 +86,8 @@ export function SearchNotices({
 			{searches.some(({ liveUntil }) => liveUntil !== null) && <KeepAwake />}
 			<View aria-hidden={answering !== undefined} style={styles.fill}>
 				{shown && (
-					<ScrollView
-						role="region"
-						aria-label={t({
-							message: "Searches and SOS",
-							comment: "Searches for a person",
-						})}
-						keyboardShouldPersistTaps="handled"
-						style={[styles.notices, { marginTop: insets.top }]}
-						contentContainerStyle={styles.content}
-					>
-						<PinnedText>
+					<Translated>
+						<StripRegion>
 							{seekers?.map((seeker) => (
 								<SeekerCard
 									key={seeker.id}
@@ -90,22 +100,27 @@ export function SearchNotices({
 							{elsewhere.map((search) => (
 								<SearchStrip key={search.id} search={search} />
 							))}
-						</PinnedText>
-					</ScrollView>
+						</StripRegion>
+					</Translated>
 				)}
 				<SafeAreaInsetsContext value={shown ? { ...insets, top: 0 } : insets}>
 					<View style={styles.fill}>{children}</View>
 				</SafeAreaInsetsContext>
 			</View>
 			{answering && (
-				<RingScreen
-					key={answering.id}
-					seeker={answering}
-					onStop={() => stop(answering)}
-					onClose={() => setAnswering(null)}
-				>
-					<OtherAnswers seeker={answering} onLeave={() => setAnswering(null)} />
-				</RingScreen>
+				<Translated>
+					<RingScreen
+						key={answering.id}
+						seeker={answering}
+						onStop={() => stop(answering)}
+						onClose={() => setAnswering(null)}
+					>
+						<OtherAnswers
+							seeker={answering}
+							onLeave={() => setAnswering(null)}
+						/>
+					</RingScreen>
+				</Translated>
 			)}
 		</View>
 	);

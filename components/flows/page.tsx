@@ -15,6 +15,8 @@ export const FlowContext = createContext<{
 	back: (() => void) | null;
 	problem: string | null;
 	checkPhone?(): void;
+	/** At the end of the header. */
+	actions?: ReactNode;
 }>({
 	back: null,
 	problem: null,
@@ -41,13 +43,14 @@ export function Page({
 	buttons,
 	children,
 }: PageProps): ReactElement {
-	const { back, problem, checkPhone } = use(FlowContext);
+	const { back, problem, checkPhone, actions } = use(FlowContext);
 	const cramped = useCramped(tall ? LINES_OF_A_TALL_PAGE : undefined);
 	useAnnouncement(title);
 	return (
 		<Screen
 			title={back ? null : <Wordmark />}
 			onBack={back}
+			actions={actions}
 			glow={0.6}
 			pinned={
 				problem && (

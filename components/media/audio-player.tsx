@@ -5,6 +5,7 @@ import Play from "lucide-react-native/icons/play";
 import Rewind from "lucide-react-native/icons/rewind";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet } from "react-native";
+import { DirectedView } from "@/components/ui/directed-view";
 import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
@@ -55,45 +56,48 @@ export function AudioPlayer({
 	}, [visible, fileId]);
 
 	return (
-		<Row gap="md">
-			<InkButton
-				icon={own?.playing ? Pause : Play}
-				ink={ink}
-				label={
-					own?.playing
-						? t`Pause: ${{ recording: label }}`
-						: t`Play: ${{ recording: label }}`
-				}
-				disabled={recording}
-				onPress={() => togglePlayback(files, fileId)}
-			/>
-			<Column gap="xs" style={styles.track}>
-				<Text variant="detail" ink={ink}>
-					{own ? timeLeft : `${label} · ${timeLeft}`}
-				</Text>
-				<ProgressBar
-					label={t({ message: "Played", comment: "Progress of a recording" })}
+		// A recording plays from left to right in every language.
+		<DirectedView direction="ltr">
+			<Row gap="md">
+				<InkButton
+					icon={own?.playing ? Pause : Play}
 					ink={ink}
-					value={positionMs / durationMs}
+					label={
+						own?.playing
+							? t`Pause: ${{ recording: label }}`
+							: t`Play: ${{ recording: label }}`
+					}
+					disabled={recording}
+					onPress={() => togglePlayback(files, fileId)}
 				/>
-			</Column>
-			{own && (
-				<Row gap="xs">
-					<InkButton
-						icon={Rewind}
+				<Column gap="xs" style={styles.track}>
+					<Text variant="detail" ink={ink}>
+						{own ? timeLeft : `${label} · ${timeLeft}`}
+					</Text>
+					<ProgressBar
+						label={t({ message: "Played", comment: "Progress of a recording" })}
 						ink={ink}
-						label={t`Back 5 seconds`}
-						onPress={() => windPlayback(-WIND_MS, durationMs)}
+						value={positionMs / durationMs}
 					/>
-					<InkButton
-						icon={FastForward}
-						ink={ink}
-						label={t`Forward 5 seconds`}
-						onPress={() => windPlayback(WIND_MS, durationMs)}
-					/>
-				</Row>
-			)}
-		</Row>
+				</Column>
+				{own && (
+					<Row gap="xs">
+						<InkButton
+							icon={Rewind}
+							ink={ink}
+							label={t`Back 5 seconds`}
+							onPress={() => windPlayback(-WIND_MS, durationMs)}
+						/>
+						<InkButton
+							icon={FastForward}
+							ink={ink}
+							label={t`Forward 5 seconds`}
+							onPress={() => windPlayback(WIND_MS, durationMs)}
+						/>
+					</Row>
+				)}
+			</Row>
+		</DirectedView>
 	);
 }
 

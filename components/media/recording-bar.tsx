@@ -14,11 +14,12 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useHaptic } from "@/hooks/useHaptic";
 import { formatTimer } from "@/src/text/format";
+import { isolated } from "@/src/text/people";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import type { Recorder } from "./useRecorder";
 
 export function timerOf({ elapsedMs, limitMs }: Recorder): string {
-	return `${formatTimer(elapsedMs)} / ${formatTimer(limitMs)}`;
+	return isolated(`${formatTimer(elapsedMs)} / ${formatTimer(limitMs)}`);
 }
 
 /** The controls of a hands-free recording, shown until it is sent or discarded. */

@@ -1,7 +1,22 @@
 import type { LucideIcon } from "lucide-react-native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Forward from "lucide-react-native/icons/forward";
+import LogOut from "lucide-react-native/icons/log-out";
+import Reply from "lucide-react-native/icons/reply";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { type Ink, RADIUS, TONES, type Tone, usePalette } from "@/theme";
+import { useDirection } from "@/theme/direction";
+
+/** These point along the line of reading, so they turn round with it. */
+const DIRECTIONAL = new Set([
+	ChevronLeft,
+	ChevronRight,
+	Forward,
+	LogOut,
+	Reply,
+]);
 
 interface IconProps {
 	icon: LucideIcon;
@@ -20,11 +35,13 @@ export function Icon({
 	label?: string;
 }): ReactElement {
 	const palette = usePalette();
+	const mirrored = useDirection() === "rtl" && DIRECTIONAL.has(Glyph);
 	return (
 		<View
 			accessible={Boolean(label)}
 			role={label ? "img" : undefined}
 			aria-label={label}
+			style={mirrored && styles.mirrored}
 		>
 			<Glyph
 				size={size}
@@ -56,6 +73,7 @@ export function Emblem({
 }
 
 const styles = StyleSheet.create({
+	mirrored: { transform: [{ scaleX: -1 }] },
 	disc: {
 		alignItems: "center",
 		justifyContent: "center",

@@ -12,6 +12,7 @@ import {
 import { directionOf } from "@/src/rules/direction";
 import { type Ink, useInk } from "@/theme";
 import { ALIGN } from "@/theme/alignment";
+import { useDirection } from "@/theme/direction";
 import type { TypeVariant } from "@/theme/typography";
 
 interface TextProps extends NativeTextProps {
@@ -68,11 +69,9 @@ export function UserText({
 	style,
 	...rest
 }: TextProps & { children: string }): ReactElement {
+	const side = directionOf(children) === useDirection() ? "start" : "end";
 	return (
-		<Text
-			style={[!rest.centered && ALIGN[directionOf(children)], style]}
-			{...rest}
-		>
+		<Text style={[!rest.centered && ALIGN[side], style]} {...rest}>
 			{children}
 		</Text>
 	);

@@ -1,8 +1,9 @@
 import { t } from "@lingui/core/macro";
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { DirectedView } from "@/components/ui/directed-view";
 import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
 import { usePhone } from "@/hooks/usePhone";
@@ -10,7 +11,7 @@ import { wordsWith } from "@/src/actions/verification";
 import { numberOfWord } from "@/src/api/introduction";
 import { SIZE, SPACE } from "@/theme";
 
-/** One under the other, so that two people read them in the same order. */
+/** One under the other and never mirrored, so that they look the same on both phones. */
 export function SixWords({
 	words,
 }: {
@@ -19,7 +20,12 @@ export function SixWords({
 	const rows = words.map((word, place) => ({ word, place }));
 	return (
 		<Card style={styles.card}>
-			<View role="list" aria-label={t`Six words`} style={styles.list}>
+			<DirectedView
+				direction="ltr"
+				role="list"
+				aria-label={t`Six words`}
+				style={styles.list}
+			>
 				{rows.map(({ word, place }) => (
 					<Row
 						key={place}
@@ -35,7 +41,7 @@ export function SixWords({
 						</Text>
 					</Row>
 				))}
-			</View>
+			</DirectedView>
 		</Card>
 	);
 }

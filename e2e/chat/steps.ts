@@ -1,4 +1,5 @@
 import { expect, type Phone } from "../support";
+import { translated } from "../support/language";
 
 export const field = (phone: Phone) =>
 	phone.getByRole("textbox", { name: "Message" });
@@ -17,7 +18,10 @@ export const expectState = (phone: Phone, text: string, state: string) =>
 export const choose = (phone: Phone, name: string | RegExp) =>
 	phone
 		.locator("[aria-modal]")
-		.getByRole("button", { name, exact: true })
+		.getByRole("button", {
+			name: translated(name, { whole: true }),
+			exact: true,
+		})
 		.click();
 
 export async function send(phone: Phone, text: string) {

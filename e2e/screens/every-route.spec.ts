@@ -34,6 +34,8 @@ test("every route passes axe, and keeps 44 px targets and its width at 320 px wi
 		if (visited.length === 0) await demo.setWidth(320);
 		const file = ROUTE_FILES.find((file) => pathsOf(file).test(route));
 		visited.push(file);
+		const number = String(visited.length).padStart(2, "0");
+		await phone.shoot([number, ...file.match(/\w+(?=\W)/g)].join("-"));
 		const body = phone.locator("body");
 		const faults = [...(await axeFaults(body)), ...(await layoutFaults(body))];
 		await scaleText(2);

@@ -3,6 +3,7 @@ import { attach } from "../media/steps";
 import { chooseFile, cutOutPng, save } from "../profile/steps";
 import { expect, type Phone } from "../support";
 import type { Demo } from "../support/demo";
+import { translated } from "../support/language";
 import { tap } from "../support/steps";
 
 const LAYLA = "ليلى عبد الرحمن";
@@ -17,7 +18,7 @@ export async function tour(
 ) {
 	/** `sign` is words that the screen has only once it has loaded. */
 	async function look(phone: Phone, route: string, sign: string | RegExp) {
-		await phone.getByRole("main").getByText(sign).first().waitFor();
+		await phone.getByRole("main").getByText(translated(sign)).first().waitFor();
 		await inspect(phone, route);
 	}
 	async function visit(phone: Phone, route: string, sign: string | RegExp) {
@@ -117,6 +118,7 @@ export async function tour(
 	await visit(a, `/me/reports/${report}`, "Spam");
 	await visit(b, "/me", "Credits");
 	await visit(b, "/me/mode", "from age 16");
+	await visit(b, "/me/language", "Español");
 	await visit(b, "/me/connection", "Bluetooth");
 	await visit(b, "/me/check", "Start the check");
 	await visit(b, "/me/pass-on", "Android");

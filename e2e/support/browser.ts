@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { type BrowserContext, test } from "@playwright/test";
 import { findBrowser } from "@/scripts/browser";
 import { serveDemo } from "@/scripts/serve-demo";
+import { TOUR_LANGUAGE } from "./language";
 import { writeWebcamPicture } from "./webcam";
 
 /** A worker's tests share one profile, as its compiled code and real files save a third of their time. */
@@ -56,7 +57,7 @@ export const browserTest = test.extend<
 					],
 					baseURL: demoUrl,
 					viewport: { width: 1800, height: 1080 },
-					locale: "en-GB",
+					locale: TOUR_LANGUAGE ?? "en-GB",
 					timezoneId: "Europe/London",
 					permissions: ["clipboard-read", "clipboard-write"],
 					reducedMotion: "reduce",

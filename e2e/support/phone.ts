@@ -77,7 +77,7 @@ export function createPhone(
 				},
 				{ index, nickname, ...answers },
 			);
-			await frame.getByRole("tab", { name: "Chats" }).waitFor();
+			await frame.getByRole("tablist").waitFor();
 		},
 
 		setBluetooth: toggle("Bluetooth"),

@@ -1,11 +1,15 @@
 import { expect } from "@playwright/test";
 import { NORMAL_MODE_AGE } from "@/src/rules/age";
+import { translated } from "./language";
 import type { Phone } from "./phone";
 
 type Name = string | RegExp;
 
 export const button = (phone: Phone, name: Name) =>
-	phone.getByRole("button", { name, exact: true });
+	phone.getByRole("button", {
+		name: translated(name, { whole: true }),
+		exact: true,
+	});
 
 export const heading = (phone: Phone, name: Name) =>
 	phone.getByRole("heading", { name, exact: true });

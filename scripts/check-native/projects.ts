@@ -3,11 +3,20 @@ import { cpSync, existsSync, readFileSync, rmSync } from "node:fs";
 import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
 import { dependencies } from "@/package.json";
+import { LANGUAGES } from "@/src/text/languages";
 import { run } from "../run";
 
 /** A copy, so that nobody's own ios/ and android/ are touched. */
 const COPY = ".cache/native";
-const INPUTS = ["app.config.ts", "package.json", "plugins", "assets"];
+const INPUTS = [
+	"app.config.ts",
+	"package.json",
+	"plugins",
+	"assets",
+	"lingui.config.js",
+	"scripts/read-catalog.js",
+	"src/text/catalogs",
+];
 
 const ANDROID_PERMISSIONS = [
 	"ACCESS_COARSE_LOCATION",
@@ -96,6 +105,8 @@ async function checkAndroid(main: string): Promise<void> {
 		readFileSync(`${main}/res/${rules}.xml`, "utf8"),
 		/<cloud-backup>\s*<exclude domain="root".*<device-transfer>\s*<exclude domain="root"/s,
 	);
+	const offered = readFileSync(`${main}/res/xml/locales_config.xml`, "utf8");
+	assert.deepEqual(offered.match(/(?<=name=")[^"]+/g), LANGUAGES);
 	for (const file of ["raw/ring.wav", "drawable-xhdpi/notification_icon.png"])
 		assert(existsSync(`${main}/res/${file}`), `${file} is missing`);
 }
@@ -107,6 +118,12 @@ function checkIos(folder: string): void {
 	const reasons = Object.keys(info).filter((key) => key.includes("Usage"));
 	assert.deepEqual(reasons.sort(), IOS_PERMISSIONS);
 	for (const key of reasons) assert.match(String(info[key]), /^Nearby Chat /);
+	assert.deepEqual(info.CFBundleLocalizations, LANGUAGES);
+	for (const language of LANGUAGES) {
+		const path = `${folder}/Supporting/${language}.lproj/InfoPlist.strings`;
+		const keys = readFileSync(path, "utf8").match(/^\w+(?= = ".+";$)/gm);
+		assert.deepEqual(keys?.sort(), IOS_PERMISSIONS, path);
+	}
 	assert.deepEqual(info.UIBackgroundModes, [
 		"bluetooth-central",
 		"bluetooth-peripheral",

@@ -4,7 +4,12 @@ import { catalogs } from "@/lingui.config";
 import { checkWords } from "./check";
 
 const paths = catalogs.flatMap(({ include, exclude }) =>
-	ts.sys.readDirectory("", [".ts", ".tsx"], exclude, include),
+	ts.sys.readDirectory(
+		"",
+		[".ts", ".tsx"],
+		[...exclude, "app.config.ts"],
+		include,
+	),
 );
 const problems = checkWords(
 	Object.fromEntries(paths.map((path) => [path, readFileSync(path, "utf8")])),

@@ -5,7 +5,10 @@ import { exposePlatform, type PlatformApi } from "./platform";
 
 /** All that screens get of the install. */
 export interface InstallApi
-	extends Pick<Install, "setUp" | "retry" | "erase" | "selfCheck"> {
+	extends Pick<
+		Install,
+		"setUp" | "retry" | "erase" | "selfCheck" | "language"
+	> {
 	platform: PlatformApi;
 	stage: Watchable<InstallStage<PhoneApi>>;
 }
@@ -17,7 +20,7 @@ function exposeStage(stage: InstallStage): InstallStage<PhoneApi> {
 }
 
 export function exposeInstall(install: Install): InstallApi {
-	const { setUp, retry, erase, selfCheck, platform } = install;
+	const { setUp, retry, erase, selfCheck, language, platform } = install;
 	const stage = createWritable(exposeStage(install.stage.get()));
 	install.stage.watch((next) => stage.set(exposeStage(next)));
 	return {
@@ -25,6 +28,7 @@ export function exposeInstall(install: Install): InstallApi {
 		retry,
 		erase,
 		selfCheck,
+		language,
 		stage,
 		platform: exposePlatform(platform),
 	};

@@ -6,7 +6,6 @@ export type PlatformApi = Pick<
 	| "clock"
 	| "files"
 	| "foreground"
-	| "locale"
 	| "notifications"
 	| "permissions"
 	| "position"
@@ -17,7 +16,6 @@ export function exposePlatform({
 	clock,
 	files,
 	foreground,
-	locale,
 	notifications,
 	permissions,
 	position,
@@ -27,7 +25,6 @@ export function exposePlatform({
 		clock,
 		files,
 		foreground,
-		locale,
 		notifications,
 		permissions,
 		position,

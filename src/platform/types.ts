@@ -26,8 +26,8 @@ export interface Platform {
 	position: Position;
 	/** True while the app is on screen. */
 	foreground: Watchable<boolean>;
-	/** The BCP 47 tag that dates are written in. */
-	locale: string;
+	/** BCP 47 tags of the languages that the user reads, the preferred one first. */
+	locales: Watchable<readonly string[]>;
 }
 
 export type SqlValue = string | number | Uint8Array | null;

@@ -13,6 +13,15 @@ function compileOnce(message: string): CompiledMessage {
 	return result;
 }
 
+const ARABIC_AFTER_ANOTHER_SCRIPT = /^[^\u0600-\u06FF\u200F]+[\u0600-\u06FF]/;
+
+/** Systems take a text's direction from its first letter, which in an Arabic sentence may belong to a name or to "Wi-Fi". */
+function markRightToLeft(sentence: string): string {
+	return ARABIC_AFTER_ANOTHER_SCRIPT.test(sentence)
+		? `\u200F${sentence}`
+		: sentence;
+}
+
 /**
  * Lingui decodes backslash escapes in the finished sentence, so the nickname `\x4dum` would read "Mum".
  * Escaping each backslash in the values keeps users' text as it was typed.
@@ -26,7 +35,11 @@ class LiteralValuesI18n extends I18n {
 				typeof value === "string" ? value.replaceAll("\\", "\\x5c") : value,
 			],
 		);
-		return super._({ ...descriptor, values: Object.fromEntries(values) });
+		const sentence = super._({
+			...descriptor,
+			values: Object.fromEntries(values),
+		});
+		return this.locale === "ar" ? markRightToLeft(sentence) : sentence;
 	}
 }
 

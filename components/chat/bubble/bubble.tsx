@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { type PressableProps, StyleSheet, View } from "react-native";
 import { GuardedPressable } from "@/components/ui/tap-guard";
 import { Text } from "@/components/ui/text";
-import { useInstall } from "@/hooks/useInstall";
+import { useLanguage } from "@/hooks/useLanguage";
 import type { Message } from "@/src/stores/messages";
 import type { Quote } from "@/src/stores/quotes";
 import { formatTime } from "@/src/text/format";
@@ -53,7 +53,7 @@ export function Bubble({
 }: BubbleProps): ReactElement {
 	const palette = usePalette();
 	const grounds = useGrounds();
-	const time = formatTime(message.sentOn, useInstall().platform.locale);
+	const time = formatTime(message.sentOn, useLanguage().dateLocale);
 	const { mine, state } = message;
 	const { ink, ground } = coloursOf(message);
 	const stampInk = ink === "text" ? "muted" : ink;

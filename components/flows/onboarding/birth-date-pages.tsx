@@ -12,7 +12,7 @@ import { NoticeStrip } from "@/components/ui/notice-strip";
 import { TextField } from "@/components/ui/text-field";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useToday } from "@/hooks/useDates";
-import { useInstall } from "@/hooks/useInstall";
+import { useLanguage } from "@/hooks/useLanguage";
 import { MINIMUM_AGE, NORMAL_MODE_AGE } from "@/src/rules/age";
 import {
 	birthDateAsTyped,
@@ -44,7 +44,7 @@ export function BirthDatePage({
 	change,
 	next,
 }: StepProps): ReactElement {
-	const { locale } = useInstall().platform;
+	const locale = useLanguage().dateLocale;
 	const today = useToday();
 	const [submitted, setSubmitted] = useState(false);
 	const reading = readBirthDate(answers.typedBirthDate, locale, today);
@@ -120,7 +120,7 @@ export function BirthDatePage({
 }
 
 export function TooYoungPage({ retype }: { retype(): void }): ReactElement {
-	const { locale } = useInstall().platform;
+	const locale = useLanguage().dateLocale;
 	const today = isolated(dateInWords(useToday(), locale));
 	return (
 		<Page

@@ -3,6 +3,7 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { type ReactElement, useState } from "react";
 import { Keyboard, Platform } from "react-native";
+import { useLanguage } from "@/hooks/useLanguage";
 import { calendarDayOf } from "@/src/lib/calendar";
 import { useScheme } from "@/theme";
 import { DatePickerFrame, type DatePickerProps } from "./date-picker-frame";
@@ -15,6 +16,7 @@ export function DatePicker({
 	onPick,
 }: DatePickerProps): ReactElement {
 	const scheme = useScheme();
+	const { dateLocale } = useLanguage();
 	const [wheelsShown, showWheels] = useState(false);
 	const picker = {
 		// Local noon is on that date in every time zone, clock changes included.
@@ -34,7 +36,12 @@ export function DatePicker({
 	return (
 		<DatePickerFrame label={label} onOpen={open}>
 			{wheelsShown && (
-				<DateTimePicker {...picker} display="spinner" themeVariant={scheme} />
+				<DateTimePicker
+					{...picker}
+					display="spinner"
+					locale={dateLocale}
+					themeVariant={scheme}
+				/>
 			)}
 		</DatePickerFrame>
 	);

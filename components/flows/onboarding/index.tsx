@@ -1,5 +1,10 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
+import { Translated } from "@/components/language/language-layout";
+import {
+	LanguageButton,
+	LanguageScreen,
+} from "@/components/language/language-screen";
 import { CheckScreen } from "@/components/self-check/check-screen";
 import { useInstall } from "@/hooks/useInstall";
 import { useTask } from "@/hooks/useTask";
@@ -21,7 +26,7 @@ export function SetUpFlow(): ReactElement {
 	const install = useInstall();
 	const [answers, setAnswers] = useState(blankAnswers);
 	const [trail, setTrail] = useState<Step[]>([]);
-	const [checking, setChecking] = useState(false);
+	const [detour, setDetour] = useState<"check" | "language" | null>(null);
 	const step = trail.at(-1) ?? "welcome";
 	const setUp = useTask(
 		({ birthDate, mode, reach, nickname, avatar }: Answers) =>
@@ -36,8 +41,8 @@ export function SetUpFlow(): ReactElement {
 		{ inline: true },
 	);
 	const stepBack = trail.length > 0 ? () => setTrail(trail.slice(0, -1)) : null;
-	const endCheck = (): void => setChecking(false);
-	const back = checking ? endCheck : stepBack;
+	const endDetour = (): void => setDetour(null);
+	const back = detour ? endDetour : stepBack;
 
 	useEffect(() => {
 		if (Platform.OS !== "android" || !back) return;
@@ -48,7 +53,16 @@ export function SetUpFlow(): ReactElement {
 		return () => backKey.remove();
 	}, [back]);
 
-	if (checking) return <CheckScreen onBack={endCheck} />;
+	if (detour)
+		return (
+			<Translated>
+				{detour === "check" ? (
+					<CheckScreen onBack={endDetour} />
+				) : (
+					<LanguageScreen onBack={endDetour} />
+				)}
+			</Translated>
+		);
 	const props: StepProps = {
 		answers,
 		change: (given) => setAnswers({ ...answers, ...given }),
@@ -79,10 +93,13 @@ export function SetUpFlow(): ReactElement {
 			value={{
 				back,
 				problem: setUp.problem,
-				checkPhone: () => setChecking(true),
+				checkPhone: () => setDetour("check"),
+				actions: step === "welcome" && (
+					<LanguageButton onPress={() => setDetour("language")} />
+				),
 			}}
 		>
-			{pages[step]}
+			<Translated>{pages[step]}</Translated>
 		</FlowContext>
 	);
 }

@@ -18,6 +18,7 @@ import type { Fix } from "@/src/rules/guidance";
 /** What the person holding a simulated phone can see and set. */
 export interface MachineControls {
 	foreground: Writable<boolean>;
+	locales: Writable<readonly string[]>;
 	/** All start as granted. If a test resets one to "unasked", the app's next request is granted. */
 	permissions: Watchable<Record<PermissionName, PermissionStatus>>;
 	setPermission(name: PermissionName, status: PermissionStatus): void;
@@ -52,7 +53,12 @@ export interface Run {
 
 type ControlledParts = Pick<
 	Platform,
-	"foreground" | "permissions" | "notifications" | "ringer" | "position"
+	| "foreground"
+	| "locales"
+	| "permissions"
+	| "notifications"
+	| "ringer"
+	| "position"
 >;
 
 export function createControls(): [
@@ -67,6 +73,7 @@ export function createControls(): [
 
 	const controls: MachineControls = {
 		foreground: createWritable(true),
+		locales: createWritable<readonly string[]>(["en-GB"]),
 		permissions,
 		setPermission: (name, status) =>
 			permissions.set({ ...permissions.get(), [name]: status }),
@@ -119,6 +126,7 @@ export function createControls(): [
 		own(() => controls.ringing.set(false));
 		return {
 			foreground: owned(controls.foreground),
+			locales: owned(controls.locales),
 			permissions: {
 				status: owned(permissions),
 				async request(name) {

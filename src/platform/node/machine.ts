@@ -107,7 +107,6 @@ export function createMachine(timeline: Timeline, random: Random): Machine {
 			sodium: createSodium(random.bytes),
 			sha256: async (bytes) =>
 				new Uint8Array(createHash("sha256").update(bytes).digest()),
-			locale: "en-GB",
 		};
 	}
 

@@ -1,6 +1,5 @@
 import "react-native-get-random-values";
 import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
-import { getLocales } from "expo-localization";
 import { Platform as Native } from "react-native";
 import * as sodium from "react-native-libsodium";
 import { nearbyRadio } from "@/modules/nearby-radio";
@@ -8,6 +7,7 @@ import type { Platform } from "@/src/platform/types";
 import { createClock, type PhoneClock } from "./clock";
 import { files } from "./files";
 import { watchForeground } from "./foreground";
+import { watchLocales } from "./locales";
 import { createNotifications } from "./notifications";
 import { createPermissions, type PhonePermissions } from "./permissions";
 import { createPosition } from "./position";
@@ -35,14 +35,6 @@ async function sha256(bytes: Uint8Array): Promise<Uint8Array> {
 	);
 }
 
-/** An iPhone writes dates by its Region setting, which can differ from its language's. */
-function dateLocale(): string {
-	const [{ languageTag, languageCode, regionCode }] = getLocales();
-	return languageCode && regionCode
-		? `${languageCode}-${regionCode}`
-		: languageTag;
-}
-
 export function createPhonePlatform(): PhonePlatform {
 	clearUnsent();
 	const foreground = watchForeground();
@@ -65,6 +57,6 @@ export function createPhonePlatform(): PhonePlatform {
 		ringer: createRinger(),
 		position: createPosition(clock),
 		foreground,
-		locale: dateLocale(),
+		locales: watchLocales(),
 	};
 }

@@ -2,6 +2,7 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { randomBytes } from "@noble/hashes/utils.js";
 import { wrap } from "comlink";
 import sodium from "libsodium-wrappers";
+import { createWritable } from "@/src/lib/watchable";
 import type { Platform } from "@/src/platform/types";
 import { serveCodeDecoder } from "./code-decoder";
 import type { Disk } from "./disk/worker";
@@ -29,6 +30,6 @@ export function createWebPlatform(): Platform {
 		randomBytes,
 		sodium,
 		sha256: async (bytes) => sha256(bytes),
-		locale: navigator.language,
+		locales: createWritable(navigator.languages),
 	};
 }

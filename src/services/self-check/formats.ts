@@ -5,6 +5,7 @@ import {
 } from "@/src/rules/birth-date";
 import { fieldOrder, numbersIn } from "@/src/rules/date-locale";
 import { formatSize, formatTime } from "@/src/text/format";
+import { resolveLanguage } from "@/src/text/languages";
 import { type Check, expectStep, step } from "./steps";
 
 const GREY_64_BY_32 =
@@ -21,7 +22,8 @@ export const checkPhotos: Check = async ({ preparePhoto }) => {
 };
 
 /** On a phone, `Intl` is the system's own, and differs from a computer's. */
-export const checkDates: Check = async ({ platform: { locale } }) => {
+export const checkDates: Check = async ({ platform }) => {
+	const locale = resolveLanguage(null, platform.locales.get()).dateLocale;
 	const read = (text: string, tag: string): unknown =>
 		readBirthDate(text, tag, "2025-03-13");
 	const forty = { ok: true, date: BORN, age: 40 };

@@ -1,3 +1,4 @@
+import readCatalog from "@/scripts/read-catalog";
 import { MINUTE } from "@/src/lib/durations";
 import { fakeSystem } from "./system";
 
@@ -5,6 +6,9 @@ jest.useFakeTimers();
 jest.spyOn(console, "warn").mockImplementation(() => {});
 
 const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
+const spanish = (english: string) =>
+	Object.values(readCatalog("es")).find(({ message }) => message === english)
+		.translation;
 
 /** An Android phone whose owner has set the app up. */
 async function setUp(version = 34) {
@@ -20,18 +24,24 @@ async function setUp(version = 34) {
 }
 
 test("the notification says what the radio is doing, in the user's language", async () => {
-	const { system } = await setUp();
+	const { system, app } = await setUp();
 	expect(system.service.title).toBe("Staying in touch nearby");
 	system.events.emit("power", "PoweredOff");
 	await pass(0);
 	expect(system.service.title).toBe("Waiting for Bluetooth");
 
-	const { i18n } = require("@/src/text/i18n");
-	i18n.setMessagesCompiler((message) => [message.toUpperCase()]);
-	i18n.activate("en");
-	await pass(0);
-	expect(system.service.title).toBe("WAITING FOR BLUETOOTH");
-	expect(system.channels.get("alert").name).toBe("ALERTS AND SOS");
+	const language = require("@/src/services/language").createLanguageSetting(
+		app,
+	);
+	language.watch(require("@/src/text/activate").activateLanguage);
+	system.locales = [{ languageTag: "es-419", regionCode: "MX" }];
+	await system.returnToApp();
+	expect(language.get().dateLocale).toBe("es-MX");
+	expect(system.service.title).toBe(spanish("Waiting for Bluetooth"));
+	expect(system.channels.get("alert").name).toBe(spanish("Alerts and SOS"));
+	expect(system.categories.get("search").at(-1).buttonTitle).toBe(
+		spanish("Stop the search"),
+	);
 });
 
 test("a start that Android refuses is reported, and tried again on return", async () => {
