@@ -6,7 +6,7 @@ import { chatOf, idOf } from "@/sim/people";
 import { readScreens } from "@/sim/screen-reading";
 import { createWorld } from "@/sim/world";
 import { startSearch } from "@/src/actions/find";
-import { joinGroup } from "@/src/actions/groups";
+import { joinGroup, leaveGroup } from "@/src/actions/groups";
 import { sendText } from "@/src/actions/messages";
 import { acceptWave } from "@/src/actions/waves";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
@@ -128,6 +128,22 @@ describe.each(readdirSync(RELEASES))(
 			expect(
 				await read(c, selectAttachments, "name = 'Cancelled.zip'"),
 			).toMatchObject([{ failure: "withdrawn" }]);
+		});
+
+		test("its group confirms what waited, and outlives its owner", async () => {
+			const written = (await read(b, listMessages, group, -1)).filter(
+				({ mine }) => mine,
+			);
+			expect(written.map(({ state }) => state)).toEqual([
+				"delivered",
+				"delivered",
+			]);
+			await leaveGroup(a.phone, group);
+			await world.settle();
+			await sendText(b.phone, group, "Without A");
+			await world.settle();
+			expect((await bodiesIn(c, group)).at(-1)).toBe("Without A");
+			expect(await bodiesIn(a, group)).not.toContain("Without A");
 		});
 
 		test("its moments, SOS, posts and profile arrive, and are no younger for it", async () => {

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 /** Includes the owner and those who are invited but have not joined. */
 export const MAX_GROUP_SIZE = 16;
 /** How many former members a roster lists, so that their last messages can still arrive. */
-export const MAX_FORMER_MEMBERS = 32;
+const MAX_FORMER_MEMBERS = 32;
 export const MAX_ROSTER_ENTRIES = MAX_GROUP_SIZE + MAX_FORMER_MEMBERS;
 /** How many changes of owner a member can miss and still follow. */
 export const MAX_HANDOVERS = 16;

@@ -95,9 +95,7 @@ export async function isGroupOpen(
 	state: GroupState = "active",
 ): Promise<boolean> {
 	if ((await getGroupRow(db, id))?.state !== state) return false;
-	return (
-		isNormalMode(context) || (await getGroup(db, id))?.allVerified === true
-	);
+	return isNormalMode(context) || !(await hasUnverifiedMember(db, id));
 }
 
 /** Whether the user takes another member's messages, whoever brings them. */

@@ -2,7 +2,7 @@
 import { standInAvatar } from "@/src/rules/alias";
 import { unnamedMember } from "@/src/text/groups";
 import type { Person } from "./contacts";
-import { type Stored, selectValue, withFlags } from "./rows";
+import { hasRow, type Stored, selectValue, withFlags } from "./rows";
 import type { Reader } from "./transaction";
 
 /** A member who is no contact, and whose phone has not introduced itself to this one. */
@@ -94,4 +94,16 @@ export async function listUnnamedMembers(
 		groupId,
 	);
 	return rows.map((row) => withFlags(row, "invited"));
+}
+
+/** Counts only those who have joined. One query, as a change of mode asks it of every group. */
+export function hasUnverifiedMember(
+	db: Reader,
+	groupId: string,
+): Promise<boolean> {
+	return hasRow(
+		db,
+		`SELECT 1 FROM (SELECT ${MEMBER_STANDING} WHERE m.groupId = ? AND m.state = 'joined') WHERE NOT mine AND NOT verified`,
+		groupId,
+	);
 }

@@ -132,7 +132,7 @@ export function maintainGroups(core: Core): void {
 		},
 	});
 	core.backlog.define("review group", {
-		perStep: 4,
+		perStep: 2,
 		handle: (tx, groupId) => reviewGroup(core, tx, groupId),
 	});
 
