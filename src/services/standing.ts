@@ -14,6 +14,7 @@ import {
 import { type Contact, getContact, listContacts } from "@/src/stores/contacts";
 import { getGroup, getGroupRow } from "@/src/stores/groups";
 import type { Lifetime } from "@/src/stores/lifetime";
+import { hasUnverifiedMember } from "@/src/stores/members";
 import { listMembershipPeers } from "@/src/stores/memberships";
 import { getSeat, type Seat } from "@/src/stores/seats";
 import type { SettingsStore } from "@/src/stores/settings";
