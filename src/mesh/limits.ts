@@ -159,6 +159,8 @@ export const PATHS = {
 	/** A recipient that a path reached this lately is asked for even then. */
 	likelyNearFor: 5 * MINUTE,
 	replyPatience: 2500,
+	/** Added for each link still ahead of a text, so that the relay nearest to a break reports it first. */
+	patienceALink: 400,
 	/** A recipient that did not reply is not asked for again so soon. */
 	restAfterSilence: MINUTE,
 	/** A link this old seldom leads to someone walking past. */
@@ -204,7 +206,7 @@ export function receiptPatience(bytes: number): number {
 	return 2 * SECOND + 2 * bytes;
 }
 
-/** The same for a text with so many links to go. The relay nearest to a break is thus the first to report it. */
-export function pathPatience(bytes: number, links: number): number {
-	return 400 * (links + 1) + 2 * bytes;
+/** The same for a routed text on the last link of its path. */
+export function lastLinkPatience(bytes: number): number {
+	return 2 * PATHS.patienceALink + 2 * bytes;
 }

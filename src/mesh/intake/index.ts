@@ -52,6 +52,7 @@ export function createIntake(
 				return fetcher.gone(link, message.ids);
 			case "taken":
 				for (const id of message.ids) {
+					forwarding.taken(link, id);
 					await datagrams.taken(tx, id);
 					await outbox.taken(tx, id);
 				}

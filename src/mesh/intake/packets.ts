@@ -64,9 +64,10 @@ export function createPacketIntake(
 		if (bundleOf(packet.content) && (await findHead(tx, id))) return;
 		// A new path may share its first relays with the one that broke.
 		if (onward && forwarding.isRouted(id) && (await findHead(tx, id))?.source)
-			return tx.afterCommit(() =>
-				routeOn(relay, link, id, packet.content, onward),
-			);
+			return tx.afterCommit(() => {
+				routeOn(relay, link, id, packet.content, onward);
+				if (packet.hops === 1) void link.say({ type: "taken", ids: [id] });
+			});
 		const offer = { id, hops: packet.hops - 1 };
 		const [unknown] = await siftKnown(relay, outbox, tx, link, [offer]);
 		if (unknown && (await isSuperseded(tx, packet.content)))

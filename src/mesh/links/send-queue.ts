@@ -1,7 +1,7 @@
 import { logFor } from "@/src/lib/logger";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Context } from "@/src/mesh/context";
-import { FEED, pathPatience, receiptPatience } from "@/src/mesh/limits";
+import { FEED, lastLinkPatience, receiptPatience } from "@/src/mesh/limits";
 import { WORTH, type Worth } from "@/src/mesh/worth";
 import { isBulk, type Packet, type PacketId } from "@/src/protocol/wire/packet";
 import type { Course } from "@/src/protocol/wire/path";
@@ -68,7 +68,7 @@ function nextWanted(lane: Lane): Job | undefined {
 function patienceFor(packet?: Loaded): number {
 	const bytes = packet?.content.length ?? 0;
 	return packet?.course && !isBulk(bytes)
-		? pathPatience(bytes, packet.course.path.length + 1)
+		? lastLinkPatience(bytes)
 		: receiptPatience(bytes);
 }
 

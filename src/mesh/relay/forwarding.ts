@@ -15,7 +15,7 @@ import {
 import type { Transaction } from "@/src/stores/transaction";
 import type { Priority } from "@/src/transport/types";
 import type { Context } from "../context";
-import { BATCH, ROUTED, receiptPatience } from "../limits";
+import { BATCH, PATHS, ROUTED, receiptPatience } from "../limits";
 import type { Link } from "../links/link";
 import type { Neighbourhood } from "../links/neighbourhood";
 import { MAX_PAYLOAD_BYTES } from "../types";
@@ -44,7 +44,7 @@ interface Journey {
 	links: Set<Link>;
 	cancel: Unsubscribe;
 	/** While it is on its way: the neighbour that it went to. */
-	next?: { link: Link; onBroken(): void };
+	next?: { link: Link; taken?: true; onBroken(): void };
 }
 
 /** Moves stored packets on: along a path if there is one, or else by offering them to all. */
@@ -55,6 +55,8 @@ export interface Forwarding {
 	hold(id: PacketId, cancel: Unsubscribe, from?: Link): void;
 	/** Gives up on paths, so that the packet is spread. */
 	release(id: PacketId): void;
+	/** A first relay tells the author that it has stored a packet. */
+	taken(link: Link, id: PacketId): void;
 	/** A neighbour reports that a packet has got no further. */
 	broken(link: Link, id: PacketId): void;
 	/** The neighbours that hold a routed packet too. */
@@ -134,15 +136,26 @@ export function createForwarding(
 		routed.set(id, { ...step, links });
 	}
 
-	function unanswered(link: Link, packet: Routed): void {
+	function textUnanswered(
+		{ link, path }: Way,
+		{ id, back, onBroken }: Routed,
+	): void {
+		const next = routed.get(id)?.next;
+		// Only the author hears whether the next phone has it.
+		const wentOn = link.open && (back.length > 0 || next?.taken);
+		const more = wentOn ? path.length * PATHS.patienceALink : 0;
+		if (more > 0) track(id, { next, cancel: scope.after(more, onBroken) });
+		else onBroken();
+	}
+
+	function pieceUnanswered(link: Link, packet: Routed): void {
 		const heardAt = piecesHeardAt.get(bytesToHex(packet.tag));
 		// While earlier pieces are still arriving, this one is in a queue, not lost.
 		const flowing =
 			link.open &&
-			gradeOf(packet.id) === "file" &&
 			heardAt !== undefined &&
 			lifetime.now() - heardAt < FILE_PATIENCE;
-		const lookAgain = (): void => unanswered(link, packet);
+		const lookAgain = (): void => pieceUnanswered(link, packet);
 		if (flowing)
 			track(packet.id, { cancel: scope.after(FILE_PATIENCE, lookAgain) });
 		else packet.onBroken();
@@ -166,7 +179,10 @@ export function createForwarding(
 						stored && { ...stored, hops: back.length, course: { path, back } }
 					);
 				},
-				() => unanswered(link, packet),
+				() =>
+					gradeOf(id) === "file"
+						? pieceUnanswered(link, packet)
+						: textUnanswered({ link, path }, packet),
 			);
 			track(id, { cancel, next: { link, onBroken } }, from);
 		},
@@ -174,6 +190,10 @@ export function createForwarding(
 			const full = isFull(id);
 			track(id, { cancel }, from);
 			if (full) release(id);
+		},
+		taken(link, id) {
+			const next = routed.get(id)?.next;
+			if (next?.link === link) next.taken = true;
 		},
 		broken(link, id) {
 			const next = routed.get(id)?.next;
