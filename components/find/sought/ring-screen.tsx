@@ -31,13 +31,22 @@ interface RingScreenProps {
 	children?: ReactNode;
 }
 
-function RingControls({
-	seeker,
-	onStop,
-	onClose,
-}: RingScreenProps): ReactElement {
-	const here = useAction(answerSeeker);
-	const silence = useAction(silenceSeeker);
+/** The sound ends even on a full disk. The screen then closes, as it would go on showing the ring. */
+function useRingEnder(
+	action: typeof silenceSeeker,
+	{ seeker, onClose }: RingScreenProps,
+): () => Promise<void> {
+	const { run, problem } = useAction(action);
+	useEffect(() => {
+		if (problem) onClose();
+	}, [problem, onClose]);
+	return async () => void (await run(seeker.id));
+}
+
+function RingControls(props: RingScreenProps): ReactElement {
+	const { seeker, onStop, onClose } = props;
+	const here = useRingEnder(answerSeeker, props);
+	const silence = useRingEnder(silenceSeeker, props);
 	const answer = seeker.answer && ANSWERS[seeker.answer]();
 	useAnnouncement(answer);
 	return (
@@ -53,7 +62,7 @@ function RingControls({
 					label={t`I'm here`}
 					icon={Hand}
 					style={styles.main}
-					onPress={() => here.run(seeker.id)}
+					onPress={here}
 				/>
 			)}
 			<Row wrap>
@@ -74,7 +83,7 @@ function RingControls({
 						icon={BellOff}
 						label={t({ message: "Silence", comment: "Verb: stop the ringing" })}
 						style={styles.side}
-						onPress={() => silence.run(seeker.id)}
+						onPress={silence}
 					/>
 				)}
 				{/* Plain, as a red button would be taken for the way to end the noise. */}
@@ -83,7 +92,10 @@ function RingControls({
 					grow
 					variant="plain"
 					label={t`Stop the search`}
-					onPress={onStop}
+					onPress={() => {
+						onStop();
+						onClose();
+					}}
 				/>
 			</Row>
 			<Text variant="caption" centered>
@@ -97,9 +109,9 @@ function RingControls({
 export function RingScreen(props: RingScreenProps): ReactElement {
 	const { seeker, onClose, children } = props;
 	const { title, body } = useSeekerWords(seeker);
-	const silence = useAction(silenceSeeker);
+	const silence = useRingEnder(silenceSeeker, props);
 	const ringing = seeker.ringUntil !== null;
-	const back = (): unknown => (ringing ? silence.run(seeker.id) : onClose());
+	const back = ringing ? silence : onClose;
 	useEffect(() => Keyboard.dismiss(), []);
 	useAnnouncement(ringing ? `${title}. ${body}` : null);
 

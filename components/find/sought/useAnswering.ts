@@ -15,8 +15,9 @@ export function useAnswering(
 	useEffect(
 		() =>
 			notifications.onResponse(({ id, action }) => {
+				const seekerId = seekerOfNotice(id);
 				// Whoever answered from the notification need not answer again.
-				setOpenId(action === "open" ? seekerOfNotice(id) : null);
+				if (seekerId) setOpenId(action === "open" ? seekerId : null);
 			}),
 		[notifications],
 	);
@@ -29,5 +30,5 @@ export function useAnswering(
 		setLastRing(ring);
 		if (ringing) setOpenId(ringing.id);
 	} else if (seekers && openId && !open) setOpenId(null);
-	return [ringing ?? open, setOpenId];
+	return [open, setOpenId];
 }

@@ -72,3 +72,16 @@ test("on modelled phones a waiting search costs about as much as idling, survive
 		goHome();
 	}
 }, 60_000);
+
+test("a pocketed Android phone ends its ring after a minute, though the seeker has gone", async () => {
+	const [{ seeker, sought, goHome }, ...others] = await everyPairing(0);
+	for (const other of others) other.sought.stack.powered.set(false);
+	world.place(seeker, { x: 4, y: 0 });
+	seeker.open();
+	await startSearch(seeker.phone, idOf(sought));
+	await world.run(30 * SECOND);
+	await setRinging(seeker.phone, idOf(sought), true);
+	await world.until(sought.device.ringing.get, 10 * SECOND);
+	goHome();
+	await world.until(() => !sought.device.ringing.get(), 61 * SECOND);
+});

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import FindRoute from "@/app/find/[id]";
 import { lookOf } from "@/components/find/levels";
 import { SECOND } from "@/src/lib/durations";
@@ -73,4 +73,17 @@ test("the sought person's screen reader names the seeker, and tells of the ring"
 		"Send my position",
 	])
 		expect(screen.getByRole("button", { name })).toBeEnabled();
+});
+
+test("a full disk cannot trap anyone on the ring screen", async () => {
+	const { world, child, find } = await createFamily();
+	child.device.foreground.set(true);
+	const during = hold(child, null);
+	await during(find.start);
+	await during(() => find.ring());
+	child.device.setDiskFull(true);
+	fireEvent.press(screen.getByRole("button", { name: "Silence" }));
+	await during(() => world.run(SECOND));
+	expect(child.device.ringing.get()).toBe(false);
+	expect(screen.queryByRole("button", { name: "I'm here" })).toBeNull();
 });

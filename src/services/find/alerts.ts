@@ -10,6 +10,7 @@ import type { Core } from "../core";
 import { searchNotice, searchNoticeId, stageOf } from "./sought-notices";
 
 const log = logFor("find");
+const NEAR_DEADLINE = 10 * SECOND;
 const TEST_LASTS = 5 * SECOND;
 const TEST_NOTICE = {
 	id: "test-ring",
@@ -40,6 +41,7 @@ export function createAlerts({ lifetime, platform, onStop }: Core): Alerts {
 	const tapped = new Set<string>();
 	const testing = createWritable(false);
 	const testEnd = createAlarm(clock);
+	const awake = createAlarm(clock);
 	const inTurn = createTurns();
 
 	/** Runs steps one at a time, or a ring that is slow to start could begin after its Stop. */
@@ -50,10 +52,17 @@ export function createAlerts({ lifetime, platform, onStop }: Core): Alerts {
 		});
 	}
 
+	/** A near deadline keeps a pocketed phone from sleeping through the ring's end. */
+	function stayAwake(): void {
+		if (ringingFor.size > 0) awake.set(NEAR_DEADLINE, stayAwake);
+		else awake.cancel();
+	}
+
 	async function sound(id: string, on: boolean): Promise<void> {
 		const wasRinging = ringingFor.size > 0;
 		if (on) ringingFor.add(id);
 		else ringingFor.delete(id);
+		stayAwake();
 		if (wasRinging !== ringingFor.size > 0)
 			await (on ? ringer.start() : ringer.stop());
 	}
