@@ -158,7 +158,7 @@ export const PATHS = {
 	crowdedAt: 3,
 	/** A recipient that a path reached this lately is asked for even then. */
 	likelyNearFor: 5 * MINUTE,
-	replyPatience: 2500,
+	replyPatience: 2 * SECOND,
 	/** Added for each link still ahead of a text, so that the relay nearest to a break reports it first. */
 	patienceALink: 400,
 	/** A recipient that did not reply is not asked for again so soon. */

@@ -140,11 +140,13 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 		push(link, asked, load, onSilence) {
 			// Every frame shows its priority, and a private SOS must look like a text.
 			const priority = asked === Priority.control ? Priority.text : asked;
+			const lane = laneOf(link, priority);
 			let waiting = true;
 			let cancelTimer: Unsubscribe | undefined;
 			const release = link.onClose(giveUp);
 			function cancel(): void {
 				waiting = false;
+				lane.pushed = lane.pushed.filter((job) => job.load !== load);
 				release();
 				cancelTimer?.();
 			}
@@ -153,7 +155,7 @@ export function createSendQueue({ storage, lifetime }: Context): SendQueue {
 				cancel();
 				onSilence();
 			}
-			laneOf(link, priority).pushed.push({
+			lane.pushed.push({
 				load,
 				written(packet) {
 					if (waiting) cancelTimer = link.after(patienceFor(packet), giveUp);

@@ -1,6 +1,6 @@
 import { SECOND } from "@/src/lib/durations";
 import type { Calls } from "./calls";
-import { CALL_BACK_TAKES, mayCallBack } from "./room";
+import { CALL_BACK_TAKES, hasLasted, mayCallBack } from "./room";
 import type { Roster } from "./roster";
 import type { Sightings } from "./sightings";
 import type { BluetoothHost } from "./types";
@@ -11,7 +11,7 @@ const DIALLING_FOR = CALL_BACK_TAKES / 2;
 
 /**
  * Only an Android phone that dialled can drop a link to low power, and it can dial only an iPhone
- * that is on screen. So such an iPhone asks its lasting Android neighbours to call it back.
+ * that is on screen. So such an iPhone asks its Android neighbours to call it back.
  */
 export interface CallBacks {
 	/** True while an advert is being looked for. `hasCome` arranges another review for a time that is still ahead. */
@@ -28,7 +28,12 @@ export function createCallBacks(
 ): CallBacks {
 	function ask(): false {
 		const now = clock.monotonic();
-		for (const seat of foreground.get() ? roster.strangers() : []) {
+		// A walking phone's links end before they have repaid the dial.
+		const staying =
+			[...roster.seats.values()].filter((seat) => hasLasted(seat, now))
+				.length >=
+			roster.seats.size / 3;
+		for (const seat of foreground.get() && staying ? roster.strangers() : []) {
 			if (!seat.outgoing || !seat.android || !mayCallBack(seat, now)) continue;
 			seat.callBackAt = now;
 			seat.session.askForCallBack();

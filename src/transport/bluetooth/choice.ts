@@ -23,11 +23,19 @@ export interface Situation extends Shortfall {
 
 /** When a phone that was tried before may be dialled again. */
 export function restEnds(
-	{ restUntil, triedAt, lastEnding, hadTurn, failures }: Candidate,
-	{ pace, linkless, pends }: Situation,
+	{
+		restUntil,
+		triedAt,
+		lastEnding,
+		hadTurn,
+		failures,
+		mayHaveSpare,
+	}: Candidate,
+	{ pace, lacking, linkless, pends }: Situation,
 ): number {
 	const limits: number[] = [];
 	if (pace === "searching") limits.push(LONGEST_REST_SEARCHING);
+	if (lacking > 0 && lastEnding === "full" && mayHaveSpare) limits.push(0);
 	if (linkless && lastEnding === "full" && !hadTurn)
 		limits.push(LONGEST_REST_QUEUEING);
 	if (pends && failures < MOST_FAILURES_PENDING) {
@@ -37,11 +45,19 @@ export function restEnds(
 	return Math.min(restUntil, (triedAt ?? restUntil) + Math.min(...limits));
 }
 
+/** A link to an iPhone keeps it running for long after each event, its end included. */
+export function androidFirst({
+	linkless,
+}: Situation): (a: Candidate, b: Candidate) => number {
+	return (a, b) => (linkless ? 0 : Number(b.android) - Number(a.android));
+}
+
 /** Best first. Whoever is looking at the screen wants the people nearest to them. */
 export function inDiallingOrder(
 	inRange: Addressed[],
-	{ now, pace, lacking }: Situation,
+	situation: Situation,
 ): Addressed[] {
+	const { now, pace, lacking } = situation;
 	const byWait = (a: Candidate, b: Candidate): number =>
 		(a.triedAt ?? -1) - (b.triedAt ?? -1);
 	// An advert with no hint is a pocketed iPhone's: costly to wake, and perhaps linked already.
@@ -61,6 +77,7 @@ export function inDiallingOrder(
 	return inRange.sort(
 		(a, b) =>
 			promise(b) - promise(a) ||
+			androidFirst(situation)(a, b) ||
 			(lacking > 0 && isNew(a) ? b.dBm - a.dBm : byWait(a, b)),
 	);
 }

@@ -3,18 +3,25 @@ import { createAlarm } from "@/src/lib/timing";
 import { TokenBucket } from "@/src/lib/token-bucket";
 import { createCallBacks } from "./call-backs";
 import { createCalls } from "./calls";
-import { inDiallingOrder, restEnds, type Situation } from "./choice";
+import {
+	androidFirst,
+	inDiallingOrder,
+	restEnds,
+	type Situation,
+} from "./choice";
 import {
 	type Activity,
 	DIAL_RATES,
 	type DialRate,
+	isCrowded,
 	isPocketedIphone,
 	shortfallOf,
 	usualRate,
 } from "./effort";
 import { createHoming } from "./homing";
+import { hasLasted } from "./room";
 import type { Roster } from "./roster";
-import { createScanner } from "./scanner";
+import { createScanner, type ScanPace } from "./scanner";
 import type { Addressed, Sightings } from "./sightings";
 import type { Advert, BluetoothHost, Central } from "./types";
 
@@ -98,13 +105,10 @@ export function createDialler(
 
 	/** iOS completes a pending dial whenever that phone is in range, and wakes the app for it. */
 	function keepPending(situation: Situation): void {
-		const { pends, lacking, androidOnly, linkless } = situation;
-		// A link between two iPhones keeps both running for long after each event.
-		const cost = ({ android }: Addressed): number =>
-			Number(!android && !linkless);
+		const { pends, lacking, androidOnly } = situation;
 		const wanted = worthDialling(pends ? sightings.remembered() : [], situation)
 			.filter(({ android }) => android || !androidOnly)
-			.sort((a, b) => cost(a) - cost(b))
+			.sort(androidFirst(situation))
 			.slice(0, lacking * PENDING_A_LINK);
 		for (const { address, patientUntil, abandon } of calls.at("connecting"))
 			if (
@@ -146,6 +150,16 @@ export function createDialler(
 		reviewNext();
 	}
 
+	function scanPace({ now, pace }: Situation): ScanPace {
+		if (pace !== "onScreen") return pace;
+		const lasting = [...roster.seats.values()].filter((seat) =>
+			hasLasted(seat, now),
+		);
+		return isCrowded(lasting.length, sightings.inRange().length)
+			? "crowded"
+			: pace;
+	}
+
 	function review(): void {
 		gathering = reviewOwed = false;
 		nextReviewAt = Number.POSITIVE_INFINITY;
@@ -166,7 +180,9 @@ export function createDialler(
 		const hurrying = [homing, callBacks].map((errand) =>
 			errand.review((time) => hasCome(time, situation)),
 		);
-		scanner.setPace(hurrying.includes(true) ? "searching" : situation.pace);
+		scanner.setPace(
+			hurrying.includes(true) ? "searching" : scanPace(situation),
+		);
 		keepPending(situation);
 		if (!situation.pends) dialNext(situation);
 		if (Number.isFinite(nextReviewAt))

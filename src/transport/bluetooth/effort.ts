@@ -9,7 +9,7 @@ export type Pace = Activity | "resting";
 export type DialRate = Pace | "lacking" | "crowded" | "searchingInCrowd";
 
 const ENOUGH_LINKS = { usual: 3, idleIphone: 2, saving: 1 };
-const LINKING_TAKES = 3 * SECOND;
+const LINKING_TAKES = 8 * SECOND;
 /**
  * Only Android neighbours bring a pocketed iPhone news of other pockets, and wake it.
  * One is too few: if its app died, nothing would tell the iPhone to look again.
@@ -29,13 +29,17 @@ export const DIAL_RATES: Record<DialRate, Rate> = {
 	resting: { burst: 2, perSecond: 1 / 1800 },
 };
 
+export function isCrowded(links: number, inRange: number): boolean {
+	return links >= MAX_LINKS / 2 && inRange > MAX_LINKS;
+}
+
 /** In a crowd each new link costs somebody an old one, and wakes four phones. */
 export function usualRate(
 	pace: Pace,
 	links: number,
 	inRange: number,
 ): DialRate {
-	const crowded = links >= MAX_LINKS / 2 && inRange > MAX_LINKS;
+	const crowded = isCrowded(links, inRange);
 	if (pace === "searching" && crowded) return "searchingInCrowd";
 	return pace === "onScreen" && crowded ? "crowded" : pace;
 }

@@ -19,8 +19,8 @@ const UNHURRIED_TURN = { stay: 30 * SECOND, gap: 10 * MINUTE };
 const SPARE_PLACES = 3;
 
 export const CALL_BACK_TAKES = 30 * SECOND;
-/** A younger link may be to a passer-by, and end before it has repaid the dial. */
-const CALL_BACK_AFTER = 2 * MINUTE;
+const CALL_BACK_EVERY = 2 * MINUTE;
+const LASTING = MINUTE;
 
 /** A session, from its greeting on. */
 export interface Seat {
@@ -77,6 +77,11 @@ export function nextTurn(
 	return Math.max((leaver.upAt ?? 0) + stay, freedAt + gap);
 }
 
-export function mayCallBack({ upAt, callBackAt }: Seat, now: number): boolean {
-	return now - Math.max(upAt ?? now, callBackAt) >= CALL_BACK_AFTER;
+export function mayCallBack({ callBackAt }: Seat, now: number): boolean {
+	return now - callBackAt >= CALL_BACK_EVERY;
+}
+
+/** Neither end is just walking past. */
+export function hasLasted({ upAt }: Seat, now: number): boolean {
+	return now - (upAt ?? now) >= LASTING;
 }

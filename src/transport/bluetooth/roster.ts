@@ -153,7 +153,10 @@ export function createRoster(
 		const lasted = upAt === null ? null : timers.monotonic() - upAt;
 		seats.delete(peerId);
 		for (const candidate of new Set([dialled, hint && sightings.named(hint)]))
-			if (candidate) sightings.ended(candidate, ending, lasted);
+			if (candidate) {
+				sightings.ended(candidate, ending, lasted);
+				candidate.mayHaveSpare = upAt === null && seat.need === Need.ordinary;
+			}
 		if (upAt === null) return;
 		// While passers-by keep freeing places, no lasting link need be given up.
 		if (ending === "lost") freedAt = timers.monotonic();

@@ -6,6 +6,9 @@ import type { Pace } from "./effort";
 import { SERVICE } from "./gatt";
 import type { Advert, BluetoothHost, Central } from "./types";
 
+/** A phone on screen that has settled in a crowd seldom dials, so it need not look hard. */
+export type ScanPace = Pace | "crowded";
+
 interface Duty {
 	/** In a pocket, a scan runs on until something wakes the phone. */
 	on: number;
@@ -20,11 +23,12 @@ const LOW_LATENCY: ScanOptions = { scanMode: 2 };
 const ONCE_EACH: ScanOptions = { allowDuplicates: false };
 
 // A pocketed phone that lacks links never pauses, as it might sleep through the restart.
-const DUTIES: Record<BluetoothHost["os"], Record<Pace, Duty>> = {
+const DUTIES: Record<BluetoothHost["os"], Record<ScanPace, Duty>> = {
 	// Android weakens a scan that has run for long, so even a steady one restarts.
 	android: {
 		searching: { on: 4 * MINUTE, off: 0, options: LOW_LATENCY },
 		onScreen: { on: 4 * MINUTE, off: 0, options: BALANCED },
+		crowded: { on: 4 * MINUTE, off: 0, options: LOW_POWER },
 		pocket: { on: 8 * MINUTE, off: 0, options: LOW_POWER },
 		resting: { on: 2 * SECOND, off: 5 * MINUTE, options: LOW_POWER },
 	},
@@ -32,6 +36,7 @@ const DUTIES: Record<BluetoothHost["os"], Record<Pace, Duty>> = {
 	ios: {
 		searching: { on: 4 * SECOND, off: 0, options: ONCE_EACH },
 		onScreen: { on: 1.5 * SECOND, off: 4 * SECOND, options: ONCE_EACH },
+		crowded: { on: 0.7 * SECOND, off: 4.5 * SECOND, options: ONCE_EACH },
 		pocket: { on: 15 * MINUTE, off: 0, options: ONCE_EACH },
 		resting: { on: 4 * SECOND, off: 5 * MINUTE, options: ONCE_EACH },
 	},
@@ -46,7 +51,7 @@ const STARTS_PERIOD = 31 * SECOND;
 
 export interface Scanner {
 	/** Null stops it. */
-	setPace(pace: Pace | null): void;
+	setPace(pace: ScanPace | null): void;
 }
 
 export function createScanner(
@@ -57,7 +62,7 @@ export function createScanner(
 	const dutyEnd = createAlarm(clock.lazy);
 	const restart = createAlarm(clock);
 	let starts: number[] = [];
-	let pace: Pace | null = null;
+	let pace: ScanPace | null = null;
 	let scanning = false;
 	let failures = 0;
 

@@ -39,6 +39,8 @@ export interface Candidate {
 	seenAt: number;
 	/** Its link was given up to make room. */
 	hadTurn: boolean;
+	/** This phone was in no need when they last met, so a refusal says nothing of places kept for need. */
+	mayHaveSpare: boolean;
 	lastEnding: Ending | null;
 	failures: number;
 	triedAt: number | null;
@@ -79,6 +81,7 @@ export function createSightings({
 			arrivedAt: 0,
 			seenAt: Number.NEGATIVE_INFINITY,
 			hadTurn: false,
+			mayHaveSpare: false,
 			lastEnding: null,
 			failures: 0,
 			triedAt: null,
