@@ -1,3 +1,4 @@
+import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up";
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import RadioTower from "lucide-react-native/icons/radio-tower";
@@ -13,6 +14,7 @@ export function RadioBanner(): ReactElement | null {
 	const phone = usePhone();
 	const state = useWatch(phone.radio);
 	const alone = useWatch(phone.nearby).length === 0;
+	const mismatches = useWatch(phone.mismatches);
 	const apply = useRadioRemedy();
 	const notice = noticesFor(state).find(({ minor }) => alone || !minor);
 
@@ -30,10 +32,24 @@ export function RadioBanner(): ReactElement | null {
 			/>
 		);
 	}
-	return alone && state.bluetooth === "on" ? (
+	if (!alone || state.bluetooth !== "on") return null;
+	if (mismatches.length > 0)
+		return (
+			<NoticeStrip
+				tone="caution"
+				icon={CircleArrowUp}
+				text={
+					mismatches.some(({ outdated }) => outdated === "ours")
+						? t`Update this app to reach a phone nearby`
+						: t`A phone nearby needs to update this app`
+				}
+				onPress={() => router.push("/me/connection")}
+			/>
+		);
+	return (
 		<NoticeStrip
 			icon={RadioTower}
 			text={t`No one in range; messages will wait`}
 		/>
-	) : null;
+	);
 }
