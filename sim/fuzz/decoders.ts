@@ -142,7 +142,11 @@ export function decoderTargets(
 		"QR code"() {
 			const text = mutateText(random, pick(codes));
 			const code = readPersonalCode(crypto, text);
-			if (code) assert.equal(writePersonalCode(crypto, code), text);
+			if (code)
+				assert.deepEqual(
+					readPersonalCode(crypto, writePersonalCode(crypto, code)),
+					code,
+				);
 			return code !== null;
 		},
 		"birth date"() {

@@ -81,10 +81,9 @@ export function readPersonalCode(
 		return null;
 	const id = bytesToHex(key);
 	const extra = bytes.subarray(KEY_BYTES + FINGERPRINT_BYTES);
-	if (extra.length === 0) return { id, invitation: null };
-	// A later release may add more.
+	// A later release may add bytes to either kind of code.
 	const end = 2 * KEY_BYTES + ADVERT_HINT_BYTES;
-	if (extra.length < end) return null;
+	if (extra.length < end) return { id, invitation: null };
 	return {
 		id,
 		invitation: {

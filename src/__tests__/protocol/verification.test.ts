@@ -51,8 +51,10 @@ test("the word list is the EFF's 7,776 less those left out, and each word has a 
 test("the QR code matches its fixed vector", async () => {
 	const { crypto } = (await openWorld().addPhone("A")).phone;
 	expect(writePersonalCode(crypto, { id: LOWER, invitation: null })).toBe(CODE);
-	expect(readPersonalCode(crypto, CODE)).toEqual({
-		id: LOWER,
-		invitation: null,
-	});
+	const fromLaterRelease = `${CODE}AAAAAAAA`;
+	for (const text of [CODE, fromLaterRelease])
+		expect(readPersonalCode(crypto, text)).toEqual({
+			id: LOWER,
+			invitation: null,
+		});
 });
