@@ -1,5 +1,6 @@
 import { bytesToHex } from "@noble/ciphers/utils.js";
 import { MINUTE, SECOND } from "@/src/lib/durations";
+import { PATHS } from "@/src/mesh/limits";
 import { labelOf } from "@/src/protocol/wire/labels";
 import { packetId } from "@/src/protocol/wire/packet";
 import { createRig, forgetSaid, numbered } from "./rig";
@@ -122,7 +123,12 @@ test("a neighbour that answers every request and delivers nothing only delays a 
 });
 
 describe("a stranger's request with a recorded label", () => {
-	async function answerTo({ how = MAIL, prepare, alter = (label) => label }) {
+	async function answerTo({
+		how = MAIL,
+		prepare,
+		alter = (label) => label,
+		askedBefore,
+	}) {
 		const rig = createRig();
 		const [author, carrier, subject] = await rig.add("acs");
 		const [asker, onlooker] = ["x", "y"].map(rig.addScripted);
@@ -133,8 +139,18 @@ describe("a stranger's request with a recorded label", () => {
 		const label = alter(labelOf(packetId(author.crypto, content), content));
 		await prepare?.({ rig, carrier, subject });
 		await rig.chain(asker, subject, onlooker);
+		const ask = (label) =>
+			asker.say({ type: "pathRequest", label, round: 0, hops: 0 });
+		if (askedBefore) {
+			ask(label);
+			for (const _ of numbered("filler", PATHS.requestsRemembered + 1)) {
+				await rig.run(SECOND / PATHS.allowance.perSecond);
+				ask(bytesToHex(asker.crypto.random(9)));
+			}
+			await rig.run(SECOND);
+		}
 		forgetSaid([subject]);
-		asker.say({ type: "pathRequest", label, round: 0, hops: 0 });
+		ask(label);
 		await rig.run(SECOND);
 		return subject.said.map(({ type }) => type);
 	}
@@ -145,6 +161,7 @@ describe("a stranger's request with a recorded label", () => {
 
 	test.each([
 		["a mark under another ID", { alter: (label) => `1fff${label.slice(4)}` }],
+		["a label that was answered long ago", { askedBefore: true }],
 		["a kind that may be refused", { how: {} }],
 		[
 			"a blocked contact's mail",

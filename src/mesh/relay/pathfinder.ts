@@ -54,6 +54,8 @@ export function createPathfinder(
 ): Pathfinder {
 	const { clock, lifetime, scope } = context;
 	const trails = new BoundedMap<string, Trail>(PATHS.requestsRemembered);
+	// Anyone can record a label and flush `trails`. Answering it again would tell them how far away this phone is now.
+	const answered = new BoundedMap<string, true>(PATHS.requestsRemembered);
 	const pending = new Map<Channel, OnEnd>();
 	const unansweredAt = new BoundedMap<Channel, number>(ROUTES);
 	const allowanceOf = perLink(() => new TokenBucket(clock, PATHS.allowance));
@@ -119,14 +121,16 @@ export function createPathfinder(
 				known.heardFrom.push(link.id);
 			if (known && !isShortCut(known, hops)) return;
 			if (!allowanceOf(link).take()) return;
-			const own = await isAwaited(context, db, request.label);
+			const { label, round } = request;
+			const own =
+				!answered.get(label + round) && (await isAwaited(context, db, label));
 			passOn(request, {
 				hops,
 				heardFrom: [link.id],
 				asker: own ? null : link.id,
 			});
 			if (!own) return;
-			const { label, round } = request;
+			answered.set(label + round, true);
 			void link.say({
 				type: "pathReply",
 				start: startOf(label),
