@@ -1,6 +1,6 @@
-import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up";
 import { t } from "@lingui/core/macro";
 import { router } from "expo-router";
+import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up";
 import RadioTower from "lucide-react-native/icons/radio-tower";
 import type { ReactElement } from "react";
 import { noticesFor } from "@/components/connection/notices";

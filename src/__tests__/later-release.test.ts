@@ -9,8 +9,10 @@ import { countField } from "@/src/protocol/fields";
 import { defineRecord } from "@/src/protocol/record";
 import { decodeMessage } from "@/src/protocol/wire/messages";
 import { encodePacket } from "@/src/protocol/wire/packet";
+import { MESSAGE_LIMIT } from "@/src/rules/text";
 import { searchMessages } from "@/src/stores/chat-list";
 import { hashesOn, hashOf, placeFile } from "./attachments/files";
+import { camp, textsIn } from "./groups/camp";
 import { postsOn } from "./help/square";
 import { makeUpRelease, updateTo } from "./support/later-release";
 import { sendAnyway } from "./support/modified-client";
@@ -57,6 +59,40 @@ test("a later release is added in person, chats and posts, with one more field i
 	expect(await statesOf(newer, a)).toEqual(["delivered"]);
 	expect(await postsOn(a)).toEqual(["water"]);
 	await expectTalking(world, a, newer);
+});
+
+test("the longest reply to the longest quote arrives, and has room for one more field", async () => {
+	const { world, a, b } = await verifiedPair();
+	const newer = await updateTo(later, b);
+	const longest = "🙂".repeat(MESSAGE_LIMIT.characters);
+	const quoted = await later.sendText(newer.phone, idOf(a), longest);
+	await later.replyTo(newer.phone, idOf(a), quoted);
+	await later.sendText(newer.phone, idOf(a), longest);
+	await world.run(MINUTE);
+	expect(await textsOf(a, newer)).toEqual([longest, longest]);
+});
+
+test("an older member passes a later release's group messages on whole, to one who missed them", async () => {
+	const { world, id, o, a, b } = await camp("ab");
+	const newer = await updateTo(later, a);
+	const { phone } = newer;
+	world.part(o, b);
+	await later.sendText(phone, id, "one more field");
+	const poll = { type: "poll", body: "Which gate?", detail: Uint8Array.of(2) };
+	await phone.storage.transact((tx) =>
+		later.composeMessage(phone, tx, id, poll),
+	);
+	await world.run(MINUTE);
+	world.part(o, newer);
+	await world.run(MINUTE);
+	const updated = await updateTo(later, b);
+	await o.phone.storage.transact(o.phone.mesh.clearCarried);
+	await meet(world, o, updated);
+	await world.run(20 * MINUTE);
+	expect(await textsIn(updated, id)).toEqual(["one more field"]);
+	expect(
+		valuesOn(updated, "SELECT body FROM messages WHERE type = 'poll'"),
+	).toEqual(["Which gate?"]);
 });
 
 test("a message of an unknown type is kept and confirmed, and opens after the update, file and all", async () => {

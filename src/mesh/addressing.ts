@@ -48,6 +48,8 @@ export function ownEndingKey({ crypto, identity }: Relay): Uint8Array {
 interface Sealing extends Pick<Sending, "store" | "worth" | "bundle"> {
 	link: Link | null;
 	edition?: Uint8Array;
+	/** It holds words, though relays would take it for a file by its length. */
+	long?: boolean;
 }
 
 /** Seals for one link or, with none, for relays. Null when there is no usable key. */
@@ -55,10 +57,11 @@ export function seal(
 	relay: Relay,
 	audience: Audience,
 	payload: Uint8Array,
-	{ store, link, worth, bundle, edition }: Sealing,
+	{ store, link, worth, bundle, edition, long }: Sealing,
 ): Uint8Array | null {
 	const { crypto, identity, rotation } = relay;
 	const handling = { store, relay: link === null };
+	const ordinary = long ? "long" : undefined;
 	if (audience.kind === "public")
 		return signPublic(
 			crypto,
@@ -66,7 +69,7 @@ export function seal(
 			identity.signing,
 			{
 				...handling,
-				variant: worth === "emergency" ? worth : undefined,
+				variant: worth === "emergency" ? worth : ordinary,
 			},
 			edition,
 		);
@@ -78,6 +81,7 @@ export function seal(
 		key: key.outbound,
 		tag: rotation.tag(key),
 		store,
+		long,
 		challenge: link?.theirChallenge ?? null,
 		...(key.shared
 			? { endingKey: ownEndingKey(relay), bundle }

@@ -11,7 +11,7 @@ import type { Reader, Storage, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority, Transport } from "@/src/transport/types";
 
 export { MAX_CARD_BYTES } from "@/src/protocol/wire/messages";
-export const MAX_PAYLOAD_BYTES = 8500;
+export { MAX_PAYLOAD_BYTES } from "@/src/protocol/wire/packet";
 
 /** Names whoever shares a secret: a contact, a group, or the two ends of one exchange. */
 export type Channel = string;

@@ -12,9 +12,9 @@ import {
 	sosUnderFreshKey,
 	strangersPacket,
 } from "./packets";
-import { createRig } from "./rig";
+import { createRig, PUBLIC } from "./rig";
 
-test("a private SOS and a text outlast 270 photos of strangers on their carrier", async () => {
+test("a private SOS, and texts and posts of any length, outlast 270 photos of strangers on their carrier", async () => {
 	const rig = createRig({
 		radio: { bytesPerSecond: 200_000, frameBytes: 512 },
 	});
@@ -22,6 +22,8 @@ test("a private SOS and a text outlast 270 photos of strangers on their carrier"
 	rig.pair(author, reader);
 	await author.send("r", "SOS", { priority: Priority.control });
 	await author.send("r", "text");
+	await author.send("r", "long text", { bytes: 8100 });
+	await author.send(null, "long post", { ...PUBLIC, bytes: 7500 });
 	await rig.meet(author, carrier);
 
 	const photo = () => many(16, () => strangersPacket(stranger.crypto, 8192));
@@ -34,7 +36,12 @@ test("a private SOS and a text outlast 270 photos of strangers on their carrier"
 		RELAY_STORE.bytes,
 	);
 	await rig.meet(carrier, reader, 3000);
-	expect(reader.inbox().sort()).toEqual(["SOS", "text"]);
+	expect(reader.inbox().sort()).toEqual([
+		"SOS",
+		"long post",
+		"long text",
+		"text",
+	]);
 });
 
 // The real limits at a five-hundredth, so that a few hundred packets fill the store.

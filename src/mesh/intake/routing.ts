@@ -1,5 +1,5 @@
 import { tagOf } from "@/src/protocol/wire/channel-packet";
-import { isBulk, type PacketId } from "@/src/protocol/wire/packet";
+import { gradeOf, type PacketId } from "@/src/protocol/wire/packet";
 import type { Course } from "@/src/protocol/wire/path";
 import { Priority } from "@/src/transport/types";
 import { PATHS } from "../limits";
@@ -14,14 +14,14 @@ export function routeOn(
 	content: Uint8Array,
 	{ path: [turn, ...path], back }: Course,
 ): void {
-	const bulk = isBulk(content.length);
+	const isPiece = gradeOf(id) === "file";
 	const link = neighbourhood
 		.links()
 		.find((other) => other !== from && other.turn === turn);
 	const spread = (): void => forwarding.release(id);
 
 	function onBroken(): void {
-		if (bulk || !from.open) {
+		if (isPiece || !from.open) {
 			spread();
 			return;
 		}
@@ -33,7 +33,7 @@ export function routeOn(
 		id,
 		onBroken,
 		tag: tagOf(content),
-		priority: bulk ? Priority.media : Priority.text,
+		priority: isPiece ? Priority.media : Priority.text,
 		back: [from.turn, ...back],
 	};
 	if (link) forwarding.push({ link, path }, packet, from);

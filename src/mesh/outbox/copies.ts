@@ -1,6 +1,6 @@
 import { receiptExpiry } from "@/src/mesh/relay/tombstones";
 import { receiptSecret } from "@/src/protocol/wire/channel-packet";
-import { packetId } from "@/src/protocol/wire/packet";
+import { mayPassForFile, packetId } from "@/src/protocol/wire/packet";
 import { awaitReceipt } from "@/src/stores/mesh/awaited-receipts";
 import { noteCopy, type OutboxRow, payloadOf } from "@/src/stores/mesh/outbox";
 import {
@@ -9,6 +9,7 @@ import {
 	storePacket,
 } from "@/src/stores/mesh/relay-packets";
 import type { Transaction } from "@/src/stores/transaction";
+import { Priority } from "@/src/transport/types";
 import { ownEndingKey, seal } from "../addressing";
 import { RECEIPTS } from "../limits";
 import type { Relay } from "../relay";
@@ -64,6 +65,7 @@ export async function launchCopy(
 			worth: row.worth ?? undefined,
 			edition: row.edition ?? undefined,
 			bundle: bundleOfRow(row),
+			long: row.priority < Priority.media && mayPassForFile(row.bytes),
 		});
 	if (!content) return;
 	const id = packetId(crypto, content);

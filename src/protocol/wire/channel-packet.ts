@@ -112,15 +112,18 @@ interface ChannelSealing {
 	/** Whether the recipient can pick it out by its mark. If not, the mark is random. */
 	marked?: boolean;
 	bundle?: BundlePlace | null;
+	/** Relays treat it as a text, whatever its length. */
+	long?: boolean;
 	/** A neighbour's challenge makes a packet that opens on that link alone; null, one for relays. */
 	challenge: Uint8Array | null;
 }
 
 function makeHead(
 	crypto: Crypto,
-	{ key, tag, store, endingKey = key, bundle, challenge }: ChannelSealing,
+	{ key, tag, store, endingKey = key, bundle, long, challenge }: ChannelSealing,
 ): Uint8Array {
-	const variant = bundle ? "bundled" : undefined;
+	const unbundled = long ? "long" : undefined;
+	const variant = bundle ? "bundled" : unbundled;
 	const start = concatBytes(
 		typeByte({ kind: "channel", variant, store, relay: challenge === null }),
 		tag,

@@ -19,16 +19,20 @@ export const LOCK_BYTES = 8;
 export const MARK_BYTES = 5;
 /** A bundle's name, and one byte for the packet's place in it. */
 export const BUNDLE_FIELD_BYTES = 9;
-const MAX_CONTENT_BYTES = 8704;
+/** With the longest course around it, this still fits the transport's largest message. */
+const MAX_CONTENT_BYTES = 8960;
 const BULK_ABOVE_BYTES = 2560;
+/** What a public packet adds to its payload. Every other kind adds less. */
+const MOST_OVERHEAD = 1 + KEY_BYTES + SALT_BYTES + SIGNATURE_BYTES;
+export const MAX_PAYLOAD_BYTES = MAX_CONTENT_BYTES - MOST_OVERHEAD;
 const TRAVEL_BYTES = 4;
 const HOP_UNIT = 2 ** 28;
 const FIRST_TYPE = 0x10;
 
 interface Kind {
 	kind: "channel" | "sealed" | "public";
-	/** What relays must know of it besides. */
-	variant?: "emergency" | "bundled";
+	/** What relays must know of it besides. A `long` one is as large as a file's piece, but holds words. */
+	variant?: "emergency" | "bundled" | "long";
 }
 
 const KINDS: readonly Kind[] = [
@@ -37,6 +41,8 @@ const KINDS: readonly Kind[] = [
 	{ kind: "public" },
 	{ kind: "public", variant: "emergency" },
 	{ kind: "channel", variant: "bundled" },
+	{ kind: "channel", variant: "long" },
+	{ kind: "public", variant: "long" },
 ];
 /** Those past `KINDS` are left for later releases. This one carries them unread. */
 const KINDS_IN_ALL = 12;
@@ -101,6 +107,10 @@ export function isBulk(contentBytes: number): boolean {
 	return contentBytes > BULK_ABOVE_BYTES;
 }
 
+export function mayPassForFile(payloadBytes: number): boolean {
+	return isBulk(payloadBytes + MOST_OVERHEAD);
+}
+
 export function isBulkGrade(grade: Grade): boolean {
 	return grade === "file" || grade === "clip";
 }
@@ -112,14 +122,15 @@ function gradeOfContent(content: Uint8Array): Grade {
 	if (kind === "sealed") return "sealed";
 	// Every release must work out the same ID, so a later kind keeps these grades for good.
 	if (kind === "unknown") return isBulk(content.length) ? "clip" : "sealed";
-	if (kind === "public") return isBulk(content.length) ? "clip" : "post";
-	return isBulk(content.length) ? "file" : "text";
+	const isPiece = !variant && isBulk(content.length);
+	if (kind === "public") return isPiece ? "clip" : "post";
+	return isPiece ? "file" : "text";
 }
 
 /** Whether it ends in a mark, by which its recipient can pick it out. */
 export function hasMark(content: Uint8Array): boolean {
 	const { kind, variant, store, relay } = handlingOf(content);
-	return kind === "channel" && !variant && store && relay;
+	return kind === "channel" && variant !== "bundled" && store && relay;
 }
 
 /** The mark is made from the packet's ID, so neither the ID nor the cipher covers it. */

@@ -4,7 +4,7 @@ import { ID_START_BYTES, type Label } from "./labels";
 import {
 	decodePacket,
 	encodePacket,
-	handlingOf,
+	hasMark,
 	MARK_BYTES,
 	MAX_HOPS,
 	PACKET_ID_BYTES,
@@ -60,8 +60,7 @@ function readRouted(fields: FieldReader): (Course & { packet: Packet }) | null {
 	const back = readPath(fields);
 	const packet = decodePacket(fields.bytes(fields.left));
 	if (!packet) return null;
-	const { kind, variant, store, relay } = handlingOf(packet.content);
-	fields.require(kind === "channel" && !variant && store && relay);
+	fields.require(hasMark(packet.content));
 	fields.require(back.length === packet.hops);
 	fields.require(packet.hops + path.length < MAX_HOPS);
 	return { path, back, packet };

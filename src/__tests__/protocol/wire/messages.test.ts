@@ -142,7 +142,7 @@ test.each([
 	["no time left", `13${"aa".repeat(65)}00000000`],
 	["a relayed direct packet", `12${"aa".repeat(60)}10000001`],
 	["unpadded ciphertext", `13${"aa".repeat(66)}00000001`],
-	["an oversize packet", `1b${"aa".repeat(8704)}00000001`],
+	["an oversize packet", `1b${"aa".repeat(8960)}00000001`],
 ])("refuses %s", (_, hex) => {
 	expect(decodeMessage(hexToBytes(hex))).toBeNull();
 });
