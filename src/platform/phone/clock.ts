@@ -82,6 +82,9 @@ export function createClock(
 			else if (keptBy === "hold") lastHeld = Math.max(lastHeld ?? at, at);
 		}
 		armingOwed = false;
+		// With no hold the phone may have slept, and then the timer is running late.
+		if (lastHeld !== null && !foreground.get() && system.uptime() > heldUntil)
+			timerAt = NEVER;
 		if (first !== timerAt && first !== NEVER) system.setTimer(Math.ceil(first));
 		timerAt = first;
 		if (foreground.get()) return;

@@ -4,6 +4,7 @@ import { Platform as Native } from "react-native";
 import * as sodium from "react-native-libsodium";
 import { nearbyRadio } from "@/modules/nearby-radio";
 import type { Platform } from "@/src/platform/types";
+import { keptAwake } from "./awake";
 import { createClock, type PhoneClock } from "./clock";
 import { files } from "./files";
 import { watchForeground } from "./foreground";
@@ -42,7 +43,10 @@ export function createPhonePlatform(): PhonePlatform {
 	const permissions = createPermissions(settings);
 	return {
 		// The engine opens its database first, so it never sees unread permissions.
-		openDatabase: () => permissions.loaded.then(openDatabase),
+		async openDatabase() {
+			await permissions.loaded;
+			return keptAwake(await openDatabase(), { clock, foreground });
+		},
 		deleteDatabase,
 		clearCache,
 		settings,
@@ -53,7 +57,7 @@ export function createPhonePlatform(): PhonePlatform {
 		sodium,
 		sha256,
 		permissions,
-		notifications: createNotifications(clock),
+		notifications: createNotifications({ clock, foreground }),
 		ringer: createRinger(),
 		position: createPosition(clock),
 		foreground,

@@ -6,12 +6,12 @@ import { logFor } from "@/src/lib/logger";
 import { createTurns } from "@/src/lib/timing";
 import { createEmitter } from "@/src/lib/watchable";
 import type {
-	Clock,
 	Notice,
 	NoticeResponse,
 	Notifications,
 } from "@/src/platform/types";
 import { i18n } from "@/src/text/i18n";
+import { awakeDuring, type Sleeper } from "./awake";
 import { escapeForNative } from "./native-text";
 import { avatarAttachments, drawAvatar } from "./notice-avatar";
 import {
@@ -62,7 +62,8 @@ async function dismissLeftSearches(): Promise<void> {
 			await System.dismissNotificationAsync(request.identifier);
 }
 
-export function createNotifications(clock: Clock): Notifications {
+export function createNotifications(phone: Sleeper): Notifications {
+	const { clock } = phone;
 	const responses = createEmitter<[NoticeResponse]>();
 	const standing = new Map<string, Notice>();
 	let launchEndsAt = clock.monotonic() + LAUNCH_TAKES;
@@ -71,7 +72,7 @@ export function createNotifications(clock: Clock): Notifications {
 
 	/** One call at a time, in the order asked. */
 	function inTurn(work: () => Promise<unknown>): Promise<boolean> {
-		return queue(work).then(
+		return awakeDuring(phone, queue(work)).then(
 			(result) => result !== false,
 			(error) => {
 				log.failure("notify", error);

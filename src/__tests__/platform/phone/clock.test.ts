@@ -2,8 +2,10 @@ import { createDeadlines } from "@/sim/phones/deadlines";
 import { createEther } from "@/sim/phones/ether";
 import { ANDROID, IPHONE } from "@/sim/phones/stack";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
+import { pause } from "@/src/lib/timing";
 import { createRandom } from "@/src/platform/node/random";
 import { createTimeline } from "@/src/platform/node/timeline";
+import { keptAwake } from "@/src/platform/phone/awake";
 import { createClock } from "@/src/platform/phone/clock";
 
 async function inPocket(make) {
@@ -48,6 +50,32 @@ test("an Android phone stays awake for a near deadline, and lets go when it is c
 	cancel();
 	await run(HOUR);
 	expect(awakeMs()).toBeLessThan(6.5 * SECOND);
+});
+
+test("a near deadline is on time behind one whose timer stood still in sleep", async () => {
+	const { clock, processor, run } = await inPocket(ANDROID);
+	const due = jest.fn();
+	clock.lazy.after(5 * MINUTE, () => {});
+	await run(5 * MINUTE - SECOND);
+	processor.wake();
+	clock.after(2 * SECOND, due);
+	await run(2 * SECOND);
+	expect(due).toHaveBeenCalled();
+});
+
+test("a slow write that begins in a short waking is finished before the phone sleeps", async () => {
+	const phone = await inPocket(ANDROID);
+	const slowDisk = { run: () => pause(phone.processor, SECOND) };
+	const database = keptAwake(slowDisk, phone);
+	const stored = jest.fn();
+	phone.processor.wake();
+	void database
+		.run([])
+		.then(() => database.run([]))
+		.then(stored);
+	await phone.run(HOUR);
+	expect(stored).toHaveBeenCalled();
+	expect(phone.awakeMs()).toBeLessThan(2.5 * SECOND);
 });
 
 test("it sleeps towards far deadlines, and an alarm wakes it for each", async () => {
