@@ -56,17 +56,21 @@ export function keepRunningInBackground(
 		await notifications.dismiss(STOPPED);
 	}
 
+	/** On screen the app says so itself, and a pause is the user's own doing. */
+	async function tellOfStop(): Promise<void> {
+		if (foreground.get() || transport.state().get().bluetooth === "paused")
+			return;
+		await notifications.show({
+			id: STOPPED,
+			kind: "alert",
+			route: ROUTE,
+			...stoppedNotice(),
+		});
+	}
+
 	async function stop(wasRunning: boolean): Promise<void> {
-		const unnoticed =
-			!foreground.get() && transport.state().get().bluetooth !== "paused";
 		// Told first, as Android may end the app once its service has gone.
-		if (wasRunning && unnoticed)
-			await notifications.show({
-				id: STOPPED,
-				kind: "alert",
-				route: ROUTE,
-				...stoppedNotice(),
-			});
+		if (wasRunning) await tellOfStop();
 		await nearbyRadio.stopService();
 	}
 
@@ -85,6 +89,7 @@ export function keepRunningInBackground(
 	function review(): void {
 		inTurn(align).catch((error) => {
 			// Android 12 refuses a start from the background. The next return tries again.
+			if (!refused.get()) void tellOfStop();
 			refused.set(true);
 			log.failure("foreground service", error);
 		});

@@ -57,6 +57,21 @@ test("a start that Android refuses is reported, and tried again on return", asyn
 	expect(system.service).not.toBeNull();
 });
 
+test("if Android refuses to bring the service back after a kill, the user is told once", async () => {
+	const { system } = await setUp();
+	system.service = null;
+	(await system.launch("background")).transport.scan({});
+	await pass(MINUTE);
+	system.events.emit("power", "PoweredOff");
+	await pass(MINUTE);
+	expect(system.posts).toBe(1);
+	expect([...system.tray.values()]).toMatchObject([
+		{ request: { content: { title: "Messages can't reach you" } } },
+	]);
+	await system.returnToApp();
+	expect(system.tray.size).toBe(0);
+});
+
 test("a service that the system ended comes back when the app is opened", async () => {
 	const { system } = await setUp();
 	system.service = null;
