@@ -3,7 +3,7 @@ import { glanceNowAndThen, randomPoint, wander } from "@/sim/phones/habits";
 import { ANDROID, IPHONE } from "@/sim/phones/stack";
 import { createPhoneWorld } from "@/sim/phones/world";
 import { sendText } from "@/src/actions/messages";
-import { MINUTE } from "@/src/lib/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 
 const SIDE = 30;
@@ -20,9 +20,11 @@ test.each([
 		const ana = await world.addPhone("Ana", {}, makeOfAna);
 		const ben = await world.addPhone("Ben", {}, makeOfBen);
 
-		async function expectToReach(from, to, body: string) {
-			await sendText(from.phone, idOf(to), body);
+		async function expectArrival(from, to, body: string) {
 			await world.run(MINUTE);
+			expect(sighting(from, to)).toBeUndefined();
+			for (const { device } of [from, to])
+				expect(device.foreground.get()).toBe(false);
 			expect(to.device.noticeHistory.at(-1)).toMatchObject({
 				kind: "message",
 				title: expect.stringContaining(from.name),
@@ -51,16 +53,22 @@ test.each([
 		world.walk(ana, { x: 2, y: 2 });
 		world.walk(ben, { x: SIDE - 2, y: SIDE - 2 });
 		await world.run(3 * MINUTE);
-		expect(sighting(ana, ben)).toBeUndefined();
-		await expectToReach(ana, ben, "Where are you?");
+		await sendText(ana.phone, idOf(ben), "Where are you?");
+		await expectArrival(ana, ben, "Where are you?");
 
-		ana.killBySystem();
+		const bensId = idOf(ben);
 		ben.reboot();
+		await sendText(ana.phone, bensId, "Is your phone off?");
+		await world.run(10 * SECOND);
+		ana.killBySystem();
+		expect(ana.device.running()).toBe(false);
 		await world.run(MINUTE);
+		expect(ben.device.running()).toBe(false);
 		ben.unlockOnce();
-		await world.run(MINUTE);
-		await expectToReach(ben, ana, "By the gate");
-		await expectToReach(ana, ben, "Stay there");
+		await expectArrival(ana, ben, "Is your phone off?");
+
+		await sendText(ben.phone, idOf(ana), "By the gate");
+		await expectArrival(ben, ana, "By the gate");
 		await world.stop();
 	},
 );
