@@ -144,6 +144,20 @@ describe("while locked", () => {
 		expect(a.device.noticeHistory).toHaveLength(notices);
 	});
 
+	test("an engine that never started is not blamed on the battery settings or on being alone", async () => {
+		const no = async () => false;
+		const { check, run } = await checked({
+			isInUse: () => false,
+			isAdvertising: no,
+			hasHeardAnyone: no,
+			isServiceRunning: no,
+		});
+		await check.runLocked();
+		await run();
+		const { locked, scanning } = check.outcomes.get();
+		expect([locked.status, scanning.status]).toEqual(["noRadio", "noRadio"]);
+	});
+
 	test("Android's service must be running", async () => {
 		const { check } = await checked({ isServiceRunning: async () => false });
 		await check.runLocked();

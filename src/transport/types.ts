@@ -73,6 +73,8 @@ export interface Transport extends Radio, WifiTransport {}
 
 /** Each rejects with the system's own error if the latest attempt failed. */
 export interface RadioProbes {
+	/** False before set-up, and after the engine has failed. */
+	isInUse?(): boolean;
 	/** False if no advert has been tried. */
 	isAdvertising(): Promise<boolean>;
 	hasHeardAnyone(): Promise<boolean>;

@@ -2,6 +2,7 @@ import type { Device } from "@/src/device/types";
 import { SECOND } from "@/src/lib/durations";
 import type { Platform } from "@/src/platform/types";
 import { checkFinishedNotice } from "@/src/text/notifications";
+import { isRadioRunning } from "./radio";
 import { CHECK_ROUTE, expectStep, type Obstacle, SCRATCH } from "./steps";
 
 const LOCKING_PATIENCE = 30 * SECOND;
@@ -30,14 +31,13 @@ function screenChangesWithin(
 }
 
 /** Waits for the user to lock the phone, and then for deadlines. */
-export async function checkLocked({
-	platform,
-	transport,
-	probes,
-}: Device): Promise<Obstacle | "passed"> {
+export async function checkLocked(
+	device: Device,
+): Promise<Obstacle | "passed"> {
+	const { platform, probes } = device;
 	const { clock, notifications } = platform;
 	const service = probes?.isServiceRunning;
-	if (transport.state().get().bluetooth !== "on") return "noRadio";
+	if (!isRadioRunning(device)) return "noRadio";
 	if (service) await expectStep("service is running", true, service);
 	if (!(await screenChangesWithin(platform, LOCKING_PATIENCE)))
 		return "notLocked";

@@ -41,6 +41,7 @@ export function createPhoneRadios(platform: PhonePlatform): {
 					onRestored(state?.connectedPeripherals.map(({ id }) => id) ?? []),
 			}),
 	});
+	probes.isInUse = transport.inUse.get;
 	if (os === "android") {
 		keepRunningInBackground(transport, platform, serviceRefused);
 		probes.isServiceRunning = () => nearbyRadio.isServiceRunning();
