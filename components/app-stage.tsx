@@ -4,14 +4,15 @@ import { Stack } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { type ReactElement, useEffect, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { LockGate } from "@/components/app-lock/lock-gate";
 import { BrokenInstall } from "@/components/flows/broken-install";
 import { SetUpFlow } from "@/components/flows/onboarding";
 import {
 	LanguageLayout,
 	Translated,
-	translatedScreen,
 } from "@/components/language/language-layout";
 import { PhotoViewerHost } from "@/components/photo/photo-viewer-host";
+import { screenLayout } from "@/components/screen-layout";
 import { SosAndSearchStrips } from "@/components/sos/sos-strips";
 import { ConfirmHost } from "@/components/ui/confirm";
 import { MenuHost } from "@/components/ui/menu";
@@ -32,7 +33,7 @@ export function AppStage(): ReactElement {
 	const stage = useWatch(useInstall().stage);
 	const phone = stage.kind === "ready" ? stage.phone : null;
 	const [fontLoaded, fontError] = useFonts({ [WORDMARK_FONT]: Inter_700Bold });
-	// Only the pages before set-up show the wordmark, so the tabs need not wait for its font.
+	// The tabs show no wordmark, so they need not wait for its font.
 	const drawable =
 		stage.kind !== "starting" && Boolean(phone || fontLoaded || fontError);
 
@@ -53,18 +54,20 @@ export function AppStage(): ReactElement {
 		<AppearanceProvider settings={phone?.settings}>
 			<LanguageLayout>
 				<PhoneContext value={phone}>
-					{phone && <Routes />}
-					{phone && <PhotoViewerHost />}
-					{drawable && stage.kind === "setup" && <SetUpFlow />}
-					{drawable && stage.kind === "broken" && (
-						<Translated>
-							<BrokenInstall cause={stage.cause} />
-						</Translated>
-					)}
-					<OverlayScope key={stage.kind} />
-					<MenuHost />
-					<ConfirmHost />
-					<ToastHost />
+					<LockGate>
+						{phone && <Routes />}
+						{phone && <PhotoViewerHost />}
+						{drawable && stage.kind === "setup" && <SetUpFlow />}
+						{drawable && stage.kind === "broken" && (
+							<Translated>
+								<BrokenInstall cause={stage.cause} />
+							</Translated>
+						)}
+						<OverlayScope key={stage.kind} />
+						<MenuHost />
+						<ConfirmHost />
+						<ToastHost />
+					</LockGate>
 					<TapShield />
 				</PhoneContext>
 			</LanguageLayout>
@@ -79,7 +82,7 @@ function Routes(): ReactElement {
 	return (
 		<SosAndSearchStrips>
 			<Stack
-				screenLayout={translatedScreen}
+				screenLayout={screenLayout}
 				screenOptions={{ headerShown: false, animation }}
 			>
 				<Stack.Screen name="(tabs)" />

@@ -8,6 +8,7 @@ import { channelOf } from "./protocol/channels";
 import type { Crypto } from "./protocol/crypto";
 import { NORMAL_MODE_AGE } from "./rules/age";
 import { type Phone, startServices } from "./services";
+import { createAppLock } from "./services/app-lock";
 import { createHooks } from "./services/hooks";
 import { meOn } from "./services/identity";
 import { watchListing } from "./services/listing";
@@ -45,6 +46,7 @@ export async function startPhone(
 	await storage.transact((tx) => keyring.refresh(tx));
 
 	const stopping = createEmitter();
+	const appLock = createAppLock({ platform, settings, onStop: stopping.on });
 	const signing = crypto.signingKeys(seed);
 	const sealing = crypto.sealingKeys(seed);
 	const publicCard = createWritable<Uint8Array>(new Uint8Array());
@@ -70,6 +72,8 @@ export async function startPhone(
 		const view = createLiveView(storage);
 		return startServices({
 			...parts,
+			platform: appLock.platform,
+			appLock,
 			view,
 			lifetime,
 			mesh,

@@ -1,9 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import {
-	Translated,
-	translatedScreen,
-} from "@/components/language/language-layout";
+import { Translated } from "@/components/language/language-layout";
+import { screenLayout } from "@/components/screen-layout";
 import { TabBar } from "@/components/tab-bar";
 import { usePhone } from "@/hooks/usePhone";
 import { useWatch } from "@/hooks/useWatch";
@@ -13,7 +11,7 @@ export default function HomeTabs(): ReactElement {
 	return (
 		<Tabs
 			screenOptions={{ headerShown: false }}
-			screenLayout={translatedScreen}
+			screenLayout={screenLayout}
 			tabBar={(bar) => (
 				<Translated>
 					<TabBar {...bar} />

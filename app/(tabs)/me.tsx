@@ -8,6 +8,7 @@ import Languages from "lucide-react-native/icons/languages";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
+import { LockSetting } from "@/components/app-lock/lock-setting";
 import { AppearanceChoice } from "@/components/me/appearance-choice";
 import { ProfileHeader } from "@/components/me/profile-header";
 import { ProfileSection } from "@/components/profile/profile-section";
@@ -30,6 +31,7 @@ export default function MeTab(): ReactElement {
 			<ProfileHeader />
 			<ProfileSection />
 			<SafetySection />
+			<LockSetting />
 			<Section label={t`This phone`}>
 				<ListRow
 					icon={Languages}

@@ -37,19 +37,4 @@ export function Translated({ children }: PropsWithChildren): ReactElement {
 	return <Fragment key={useLanguage().language}>{children}</Fragment>;
 }
 
-/** A navigator's `screenLayout`. */
-export function translatedScreen({
-	route,
-	children,
-}: {
-	route: { name: string };
-	children: ReactElement;
-}): ReactElement {
-	return route.name === "(tabs)" ? (
-		children
-	) : (
-		<Translated>{children}</Translated>
-	);
-}
-
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,12 @@
 import { t } from "@lingui/core/macro";
 import type { LucideIcon } from "lucide-react-native";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import {
+	type ReactElement,
+	type ReactNode,
+	use,
+	useEffect,
+	useRef,
+} from "react";
 import {
 	Keyboard,
 	Platform,
@@ -12,6 +18,7 @@ import ActionSheet, {
 	type ActionSheetRef,
 	ScrollView,
 } from "react-native-actions-sheet";
+import { ConcealedContext } from "@/contexts/concealed";
 import { useWatch } from "@/hooks/useWatch";
 import { createWritable } from "@/src/lib/watchable";
 import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
@@ -64,6 +71,7 @@ export function dismissMenu(): void {
 
 export function MenuHost(): ReactElement | null {
 	const menu = useWatch(shown);
+	if (use(ConcealedContext)) return null;
 	return menu && <MenuSheet key={menu.serial} menu={menu} />;
 }
 

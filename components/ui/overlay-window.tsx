@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { Modal } from "react-native";
+import { ConcealedContext } from "@/contexts/concealed";
 import { OVERLAYS_ARE_MODALS } from "./overlay";
 import { TapShield } from "./tap-guard";
 
@@ -12,7 +13,8 @@ export function OverlayWindow({
 	label: string;
 	onBack(): void;
 	children: ReactElement;
-}): ReactElement {
+}): ReactElement | null {
+	if (use(ConcealedContext)) return null;
 	if (!OVERLAYS_ARE_MODALS) return children;
 	return (
 		<Modal

@@ -3,11 +3,12 @@ import { useIsFocused } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import Scan from "lucide-react-native/icons/scan";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, use, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ConcealedContext } from "@/contexts/concealed";
 import { usePermission } from "@/hooks/usePermission";
 import { usePhone } from "@/hooks/usePhone";
 import { CodeScanner } from "@/src/platform/code-scanner";
@@ -30,6 +31,7 @@ export function Viewfinder({
 	const { permissions } = usePhone().platform;
 	const { status, ask, openSettings } = usePermission("camera");
 	const focused = useIsFocused();
+	const concealed = use(ConcealedContext);
 	const [broken, setBroken] = useState(false);
 	useEffect(() => {
 		if (permissions.status.get().camera === "unasked")
@@ -44,7 +46,7 @@ export function Viewfinder({
 				aria-label={t`Camera`}
 				style={[styles.lens, { backgroundColor: palette.card }]}
 			>
-				{focused && (
+				{focused && !concealed && (
 					<CodeScanner onCode={onCode} onUnavailable={() => setBroken(true)} />
 				)}
 				<View style={styles.sight}>

@@ -16,6 +16,7 @@ import { Choices } from "./choices";
 import { NoticeList } from "./notice-list";
 import { SystemBar } from "./system-bar";
 import {
+	FingerprintPrompt,
 	LockedScreen,
 	PermissionPrompt,
 	SystemSettings,
@@ -93,7 +94,8 @@ interface PhoneColumnProps {
 
 export function PhoneColumn({ phone, world }: PhoneColumnProps): ReactElement {
 	const { letter, activity } = phone;
-	const { launch, screen, prompts, ringing, camera } = useCurrent(activity);
+	const { launch, screen, prompts, ownerPrompt, ringing, camera } =
+		useCurrent(activity);
 	const { width } = useCurrent(world.display);
 	const [prompt] = prompts;
 	const others = world.phones
@@ -112,12 +114,13 @@ export function PhoneColumn({ phone, world }: PhoneColumnProps): ReactElement {
 							name={letter}
 							title={`The app on phone ${letter}`}
 							src="app/"
-							inert={screen !== "app" || prompt !== undefined}
+							inert={screen !== "app" || Boolean(prompt ?? ownerPrompt)}
 						/>
 					)}
 					{screen === "locked" && <LockedScreen phone={phone} />}
 					{screen === "settings" && <SystemSettings phone={phone} />}
 					{prompt && <PermissionPrompt key={prompt.name} {...prompt} />}
+					{ownerPrompt && <FingerprintPrompt {...ownerPrompt} />}
 				</div>
 			</div>
 			{camera && (

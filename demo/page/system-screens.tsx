@@ -1,6 +1,6 @@
 import { Lock } from "lucide-react";
 import { type ReactElement, useState } from "react";
-import type { DemoPhone, Prompt } from "@/demo/world/demo-phone";
+import type { DemoPhone, OwnerPrompt, Prompt } from "@/demo/world/demo-phone";
 import { DAY, HOUR, MINUTE } from "@/src/lib/durations";
 import type { PermissionName } from "@/src/platform/types";
 import { useCurrent } from "./useCurrent";
@@ -23,30 +23,66 @@ const CLOCK_ERRORS = {
 	"5 years fast": 1826 * DAY,
 };
 
-export function PermissionPrompt({ name, answer }: Prompt): ReactElement {
-	const asks = PERMISSIONS.find(([known]) => known === name)?.[2];
-	const question = `Allow “Nearby Chat” to ${asks}?`;
+interface SystemPromptProps {
+	question: string;
+	no: string;
+	yes: string;
+	answer(yes: boolean): void;
+}
+
+function SystemPrompt({
+	question,
+	no,
+	yes,
+	answer,
+}: SystemPromptProps): ReactElement {
 	return (
 		<div className="cover dimmed">
 			<div className="prompt" role="alertdialog" aria-label={question}>
 				<p className="label">Simulated system prompt</p>
 				<h3>{question}</h3>
 				<div className="choices">
-					<button type="button" onClick={() => answer("denied")}>
-						Don’t allow
+					<button type="button" onClick={() => answer(false)}>
+						{no}
 					</button>
 					<button
 						type="button"
 						className="primary"
 						// biome-ignore lint/a11y/noAutofocus: the prompt takes over from the app
 						autoFocus
-						onClick={() => answer("granted")}
+						onClick={() => answer(true)}
 					>
-						Allow
+						{yes}
 					</button>
 				</div>
 			</div>
 		</div>
+	);
+}
+
+export function PermissionPrompt({ name, answer }: Prompt): ReactElement {
+	const asks = PERMISSIONS.find(([known]) => known === name)?.[2];
+	return (
+		<SystemPrompt
+			question={`Allow “Nearby Chat” to ${asks}?`}
+			no="Don’t allow"
+			yes="Allow"
+			answer={(yes) => answer(yes ? "granted" : "denied")}
+		/>
+	);
+}
+
+export function FingerprintPrompt({
+	reason,
+	answer,
+}: OwnerPrompt): ReactElement {
+	return (
+		<SystemPrompt
+			question={reason}
+			no="Cancel"
+			yes="Use fingerprint"
+			answer={answer}
+		/>
 	);
 }
 
@@ -95,8 +131,16 @@ function SwitchLine({ label, on, onChange }: SwitchLineProps): ReactElement {
 }
 
 export function SystemSettings({ phone }: { phone: DemoPhone }): ReactElement {
-	const { permissions, clockError, gps, compass, heading, router, canHost } =
-		useCurrent(phone.switches);
+	const {
+		permissions,
+		clockError,
+		gps,
+		compass,
+		heading,
+		router,
+		canHost,
+		passcode,
+	} = useCurrent(phone.switches);
 	const { update } = phone.switches;
 	const [resetting, setResetting] = useState(false);
 	return (
@@ -135,6 +179,11 @@ export function SystemSettings({ phone }: { phone: DemoPhone }): ReactElement {
 						))}
 					</select>
 				</label>
+				<SwitchLine
+					label="Passcode"
+					on={passcode}
+					onChange={(on) => update({ passcode: on })}
+				/>
 				<SwitchLine
 					label="GPS signal"
 					on={gps}

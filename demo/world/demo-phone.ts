@@ -25,6 +25,7 @@ export interface Switches {
 	canHost: boolean;
 	gps: boolean;
 	compass: boolean;
+	passcode: boolean;
 	/** Milliseconds that its clock is fast by. */
 	clockError: number;
 	permissions: Record<PermissionName, PermissionStatus>;
@@ -36,6 +37,11 @@ export interface Prompt {
 	answer(status: PermissionStatus): void;
 }
 
+export interface OwnerPrompt {
+	reason: string;
+	answer(passed: boolean): void;
+}
+
 interface Activity {
 	/** Counts the app's starts; null between one and the next. */
 	launch: number | null;
@@ -43,6 +49,7 @@ interface Activity {
 	frame: Window | null;
 	screen: "app" | "locked" | "settings";
 	prompts: readonly Prompt[];
+	ownerPrompt: OwnerPrompt | null;
 	ringing: boolean;
 	/** What the camera points at; null while it is off. */
 	camera: Letter | "webcam" | "nothing" | null;
@@ -72,6 +79,7 @@ function factorySettings(): Omit<Switches, "spot"> {
 		canHost: true,
 		gps: true,
 		compass: true,
+		passcode: true,
 		clockError: 0,
 		permissions: everyPermission("unasked"),
 		storageName: `${STORAGE_PREFIX}-${crypto.randomUUID()}`,
@@ -92,6 +100,7 @@ export function createDemoPhone(letter: Letter, spot: Spot): DemoPhone {
 		frame: null,
 		screen: "app",
 		prompts: [],
+		ownerPrompt: null,
 		ringing: false,
 	} as const;
 	const activity = createState<Activity>({

@@ -25,6 +25,7 @@ export function createNoticeTray(allowed: () => boolean): NoticeTray {
 			return allowed();
 		},
 		isShown: async (id) => shown.get().some((notice) => notice.id === id),
+		listShown: async () => shown.get().map(({ id }) => id),
 		dismiss: async (id) => shown.set(without(id)),
 		dismissAll: async () => shown.set([]),
 		respond({ id, route }, action) {

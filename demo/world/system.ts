@@ -1,7 +1,7 @@
 import type { PhoneSystem } from "@/demo/frame/bridge";
 import { SECOND } from "@/src/lib/durations";
 import type { Unsubscribe, Watchable } from "@/src/lib/watchable";
-import type { Permissions, Position } from "@/src/platform/types";
+import type { Permissions, Position, ScreenLock } from "@/src/platform/types";
 import type { SimulatedWifi } from "@/src/transport/memory/wifi";
 import { film } from "./camera";
 import type { DemoPhone, Prompt } from "./demo-phone";
@@ -69,6 +69,21 @@ function permissionsOf(phone: DemoPhone, hold: Hold): Permissions {
 			});
 		},
 		openSettings: async () => activity.update({ screen: "settings" }),
+	};
+}
+
+function screenLockOf({ switches, activity }: DemoPhone): ScreenLock {
+	return {
+		async checkOwner(reason) {
+			if (!switches.get().passcode) return "noPasscode";
+			const passed = await new Promise<boolean>((answer) =>
+				activity.update({ ownerPrompt: { reason, answer } }),
+			);
+			activity.update({ ownerPrompt: null });
+			return passed ? "passed" : "failed";
+		},
+		// A demo phone has no app switcher.
+		hideInSwitcher() {},
 	};
 }
 
@@ -148,6 +163,7 @@ export function createPhoneSystem(
 			notifications: {
 				show: tray.show,
 				isShown: tray.isShown,
+				listShown: tray.listShown,
 				dismiss: tray.dismiss,
 				dismissAll: tray.dismissAll,
 				onResponse: (listener) => hold(tray.onResponse(listener)),
@@ -156,8 +172,13 @@ export function createPhoneSystem(
 				start: async () => activity.update({ ringing: true }),
 				stop: async () => activity.update({ ringing: false }),
 			},
+			screenLock: screenLockOf(phone),
 			position: positionOf(phone, hold),
-			foreground: part(activity, ({ screen }) => screen === "app", hold),
+			foreground: part(
+				activity,
+				({ screen, ownerPrompt }) => screen === "app" && !ownerPrompt,
+				hold,
+			),
 		},
 	};
 }

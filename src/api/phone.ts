@@ -2,6 +2,7 @@ import type { Watchable } from "@/src/lib/watchable";
 import type { Mismatch } from "@/src/mesh/types";
 import type { OwnProfile } from "@/src/rules/profile";
 import type { Phone } from "@/src/services";
+import type { LockState } from "@/src/services/app-lock";
 import type { Me } from "@/src/services/identity";
 import type { Settings } from "@/src/stores/settings";
 import type { LiveView, Query, QueryArgument } from "@/src/stores/view";
@@ -34,6 +35,7 @@ export interface PhoneApi {
 	lifetime: { now(): number };
 	me: Watchable<Me>;
 	settings: Watchable<Settings>;
+	lock: Watchable<LockState>;
 	radio: Watchable<RadioState>;
 	nearby: Watchable<readonly NearbyPhone[]>;
 	mismatches: Watchable<readonly Mismatch[]>;
@@ -60,6 +62,7 @@ export function exposePhone(phone: Phone): PhoneApi {
 		lifetime: { now: phone.lifetime.now },
 		me: readOnly(phone.me),
 		settings: readOnly(phone.settings),
+		lock: readOnly(phone.appLock.state),
 		radio: readOnly(phone.transport.state()),
 		nearby: readOnly(phone.nearby),
 		mismatches: readOnly(phone.mesh.mismatches),

@@ -16,6 +16,7 @@ export interface Handset {
 		| "radioControls"
 		| "notifications"
 		| "ringer"
+		| "screenLock"
 		| "position"
 		| "foreground"
 	>;

@@ -23,6 +23,7 @@ export interface Platform {
 	radioControls?: RadioControls;
 	notifications: Notifications;
 	ringer: Ringer;
+	screenLock: ScreenLock;
 	position: Position;
 	/** True while the app is on screen. */
 	foreground: Watchable<boolean>;
@@ -121,6 +122,7 @@ export interface Notice {
 	kind: "message" | "alert" | "search" | "ring" | "stopped";
 	/** Shown with no sound or vibration. */
 	quiet?: boolean;
+	/** Never a message's text, as the app lock withholds only the body. */
 	title: string;
 	body: string;
 	/** The screen that a tap opens. */
@@ -140,11 +142,21 @@ export interface Notifications {
 	show(notice: Notice): Promise<boolean>;
 	/** False once the user has swiped it away. */
 	isShown(id: string): Promise<boolean>;
+	/** The ids of all that are shown, those of earlier runs too. */
+	listShown(): Promise<string[]>;
 	dismiss(id: string): Promise<void>;
 	/** Those of earlier runs too. */
 	dismissAll(): Promise<void>;
 	/** A new listener also gets the response that launched the app, if any. */
 	onResponse(listener: (response: NoticeResponse) => void): Unsubscribe;
+}
+
+export type OwnerCheck = "passed" | "failed" | "noPasscode";
+
+export interface ScreenLock {
+	/** Asks for the phone's own face, fingerprint or passcode. Never rejects. */
+	checkOwner(reason: string): Promise<OwnerCheck>;
+	hideInSwitcher(hidden: boolean): void;
 }
 
 /** The Find ring: a looping sound with vibration. */

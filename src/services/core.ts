@@ -8,6 +8,7 @@ import type { SettingsStore } from "@/src/stores/settings";
 import type { Storage } from "@/src/stores/transaction";
 import type { LiveView } from "@/src/stores/view";
 import type { Transport } from "@/src/transport/types";
+import type { AppLock } from "./app-lock";
 import type { Backlog } from "./backlog";
 import type { Hooks } from "./hooks";
 import type { Me } from "./identity";
@@ -21,6 +22,7 @@ export interface Core {
 	backlog: Backlog;
 	view: LiveView;
 	settings: SettingsStore;
+	appLock: AppLock;
 	lifetime: Lifetime;
 	crypto: Crypto;
 	mesh: Mesh;

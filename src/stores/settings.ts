@@ -13,6 +13,8 @@ const settingsSchema = z.object({
 	/** Shown in other people's Nearby. */
 	listed: z.boolean().catch(false),
 	sociable: z.boolean().catch(false),
+	/** The exception: nobody meets a lock that they did not choose. */
+	appLock: z.boolean().catch(false),
 	appearance: z.enum(["system", "light", "dark"]).catch("system"),
 });
 

@@ -1,3 +1,4 @@
+import { appLockRefusals } from "./app-lock";
 import { attachmentRefusals } from "./attachments";
 import { consentRefusals } from "./consent";
 import { findRefusals } from "./find";
@@ -10,6 +11,7 @@ import { profileRefusals } from "./profile";
 import { reportRefusals } from "./reports";
 
 const REFUSALS = {
+	...appLockRefusals,
 	...attachmentRefusals,
 	...consentRefusals,
 	...findAskRefusals,

@@ -9,6 +9,7 @@ import { everyPermission } from "@/src/platform/permission-names";
 import type {
 	Notice,
 	NoticeResponse,
+	OwnerCheck,
 	PermissionName,
 	PermissionStatus,
 	Platform,
@@ -28,6 +29,8 @@ export interface MachineControls {
 	noticeHistory: Notice[];
 	tapNotice(id: string, action?: NoticeResponse["action"]): void;
 	ringing: Writable<boolean>;
+	/** What the user does at a prompt for their face, fingerprint or passcode. */
+	answerOwnerCheck: Writable<() => Promise<OwnerCheck>>;
 	/** Null for no fix. */
 	fix: Writable<Fix | null>;
 	/** Null for no compass. */
@@ -58,6 +61,7 @@ type ControlledParts = Pick<
 	| "permissions"
 	| "notifications"
 	| "ringer"
+	| "screenLock"
 	| "position"
 >;
 
@@ -87,6 +91,7 @@ export function createControls(): [
 			responses.emit(unheard);
 		},
 		ringing: createWritable(false),
+		answerOwnerCheck: createWritable(async (): Promise<OwnerCheck> => "passed"),
 		fix: createWritable<Fix | null>(null),
 		heading: createWritable<number | null>(null),
 		counts: {
@@ -145,6 +150,7 @@ export function createControls(): [
 					return true;
 				},
 				isShown: async (id) => notices.has(id),
+				listShown: async () => [...notices.keys()],
 				async dismiss(id) {
 					check();
 					notices.delete(id);
@@ -161,6 +167,10 @@ export function createControls(): [
 					if (unheard) hear(unheard);
 					return own(responses.on(hear));
 				},
+			},
+			screenLock: {
+				checkOwner: () => controls.answerOwnerCheck.get()(),
+				hideInSwitcher() {},
 			},
 			ringer: { start: () => ring(true), stop: () => ring(false) },
 			position: {

@@ -13,6 +13,7 @@ import { createNotifications } from "./notifications";
 import { createPermissions, type PhonePermissions } from "./permissions";
 import { createPosition } from "./position";
 import { createRinger } from "./ringer";
+import { screenLock } from "./screen-lock";
 import {
 	clearCache,
 	clearUnsent,
@@ -59,6 +60,7 @@ export function createPhonePlatform(): PhonePlatform {
 		permissions,
 		notifications: createNotifications({ clock, foreground }),
 		ringer: createRinger(),
+		screenLock,
 		position: createPosition(clock),
 		foreground,
 		locales: watchLocales(),

@@ -45,9 +45,9 @@ function toResponse({
 	};
 }
 
-async function isShown(id: string): Promise<boolean> {
+async function listShown(): Promise<string[]> {
 	const shown = await System.getPresentedNotificationsAsync();
-	return shown.some(({ request }) => request.identifier === id);
+	return shown.map(({ request }) => request.identifier);
 }
 
 async function willShow(kind: Notice["kind"]): Promise<boolean> {
@@ -179,7 +179,8 @@ export function createNotifications(phone: Sleeper): Notifications {
 
 	return {
 		show: (notice) => inTurn(() => show(notice)),
-		isShown: (id) => inTurn(() => isShown(id)),
+		isShown: (id) => inTurn(async () => (await listShown()).includes(id)),
+		listShown: () => queue(listShown),
 		dismiss: async (id) => void (await inTurn(() => dismiss(id))),
 		dismissAll: async () => void (await inTurn(dismissAll)),
 		onResponse(listener) {

@@ -13,6 +13,8 @@ const PAST = "sought-";
 
 export const searchNoticeId = (seekerId: string): string => RUNNING + seekerId;
 export const pastNoticeId = (seekerId: string): string => PAST + seekerId;
+export const isSearchNotice = (noticeId: string): boolean =>
+	noticeId.startsWith(RUNNING);
 
 export function seekerOfNotice(noticeId: string): string | null {
 	const prefix = [RUNNING, PAST].find((each) => noticeId.startsWith(each));

@@ -13,6 +13,9 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		restricted: false,
 		awakeUntil: 0,
 		hiddenInSwitcher: false,
+		/** 0 with no passcode, 1 with only a PIN. */
+		securityLevel: 1,
+		authenticate: jest.fn(),
 		onWifi: true,
 		centrals: 0,
 		preciseLocation: true,
@@ -220,6 +223,11 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		]),
 		"expo-audio": expoPermission("microphone", "Recording"),
 		"expo-camera": { Camera: expoPermission("camera", "Camera") },
+		"expo-local-authentication": {
+			SecurityLevel: { NONE: 0 },
+			getEnrolledLevelAsync: async () => system.securityLevel,
+			authenticateAsync: system.authenticate,
+		},
 		"expo-localization": { getLocales: () => system.locales },
 		"expo-linking": { createURL: String },
 		"expo-crypto": { getRandomValues: (bytes) => bytes.fill(1) },

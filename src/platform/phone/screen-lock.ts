@@ -1,0 +1,28 @@
+import {
+	authenticateAsync,
+	getEnrolledLevelAsync,
+	SecurityLevel,
+} from "expo-local-authentication";
+import { Platform } from "react-native";
+import { nearbyRadio } from "@/modules/nearby-radio";
+import { logFor } from "@/src/lib/logger";
+import type { ScreenLock } from "@/src/platform/types";
+
+export const screenLock: ScreenLock = {
+	async checkOwner(promptMessage) {
+		try {
+			// `isEnrolledAsync` would leave out a phone that has only a PIN.
+			if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE)
+				return "noPasscode";
+			const { success } = await authenticateAsync({ promptMessage });
+			return success ? "passed" : "failed";
+		} catch (error) {
+			logFor("lock").failure("prompt", error);
+			return "failed";
+		}
+	},
+	hideInSwitcher(hidden) {
+		// An iPhone takes its picture late enough to get the app's own cover.
+		if (Platform.OS === "android") nearbyRadio.hideInSwitcher(hidden);
+	},
+};
