@@ -80,6 +80,22 @@ export function nameOf({ source, type }: PayloadHandler): string {
 	return `${type.code} ${source}`;
 }
 
+type Handle = PayloadHandler["handle"];
+
+/** Wraps every handler on every phone. Undo several in reverse order. */
+export function intercept(
+	wrap: (handle: Handle, handler: PayloadHandler) => Handle,
+): Unsubscribe {
+	const restorers = HANDLERS.map((handler) => {
+		const { handle } = handler;
+		handler.handle = wrap(handle, handler);
+		return () => Object.assign(handler, { handle });
+	});
+	return () => {
+		for (const restore of restorers) restore();
+	};
+}
+
 /** Reports each payload that any phone admits and can decode. With `ignore`, that phone confirms it and does nothing. */
 export function overhear(
 	listener: (
@@ -88,18 +104,11 @@ export function overhear(
 		phone: Phone,
 	) => "handle" | "ignore",
 ): Unsubscribe {
-	const restorers = HANDLERS.map((handler) => {
-		const { handle } = handler;
-		handler.handle = async (phone, tx, body, admitted) => {
-			const fields = handler.type.decode(body);
-			if (fields && listener(fields, handler, phone) === "ignore") return true;
-			return handle(phone, tx, body, admitted);
-		};
-		return () => Object.assign(handler, { handle });
+	return intercept((handle, handler) => async (phone, tx, body, admitted) => {
+		const fields = handler.type.decode(body);
+		if (fields && listener(fields, handler, phone) === "ignore") return true;
+		return handle(phone, tx, body, admitted);
 	});
-	return () => {
-		for (const restore of restorers) restore();
-	};
 }
 
 /** A packet's content, as relays would carry it to the reader. */

@@ -140,7 +140,9 @@ export function decoderTargets(
 			return bare !== null;
 		},
 		"QR code"() {
-			const text = mutateText(random, pick(codes));
+			const text = between(0, 3)
+				? mutateText(random, pick(codes))
+				: pick(codes) + "A".repeat(between(1, 160));
 			const code = readPersonalCode(crypto, text);
 			if (code)
 				assert.deepEqual(

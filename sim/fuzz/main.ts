@@ -8,7 +8,8 @@ import {
 import { z } from "zod";
 import { showProgress } from "@/sim/progress";
 import { MINUTE, SECOND } from "@/src/lib/durations";
-import { fuzzRound, type Tally } from "./round";
+import { fuzzRound } from "./round";
+import type { Tally } from "./tally";
 
 const INPUTS_A_ROUND = 10_000;
 const CAPS = { heapMb: 256, processMb: 1024, roundMs: MINUTE };

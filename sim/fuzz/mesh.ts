@@ -39,7 +39,6 @@ export async function meshTargets(
 		const bundle = {
 			name: "00".repeat(BUNDLE_NAME_BYTES),
 			index: pick([0, 31]),
-			everywhere: pick([true, false]),
 		};
 		return packetFor(way, mutateBytes(random, envelope), pick([true, false]), {
 			worth: pick(["emergency", "mail"] as const),

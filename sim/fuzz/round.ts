@@ -11,12 +11,12 @@ import { sendText } from "@/src/actions/messages";
 import { DAY, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { decoderTargets } from "./decoders";
+import { fuzzExchanges, tamper } from "./exchanges";
 import { meshTargets } from "./mesh";
 import { type Overheard, payloadTargets } from "./payloads";
 import { streamTargets } from "./streams";
+import { countInput, type Tally } from "./tally";
 import type { Round, Targets } from "./types";
-
-export type Tally = Record<string, { tried: number; accepted: number }>;
 
 const SHARES = {
 	payloads: 0.1,
@@ -45,6 +45,7 @@ async function expectUnharmed(
 	await sendText(newcomer.phone, idOf(user), "Still there?");
 	await world.run(MINUTE);
 	assert.equal((await chatOf(user, newcomer)).length, 1);
+	for (const { device } of [user, newcomer]) device.kill();
 }
 
 /** Gives a phone that is using every feature this many hostile inputs, and throws on the first fault. */
@@ -76,11 +77,8 @@ export async function fuzzRound(
 			const [name, attempt] = random.pick(
 				named.slice(0, 3 + (2 * named.length * done) / count),
 			);
-			const counts = tally[name] ?? { tried: 0, accepted: 0 };
-			tally[name] = counts;
-			counts.tried++;
 			try {
-				if (await attempt()) counts.accepted++;
+				countInput(tally, name, await attempt());
 			} catch (cause) {
 				throw new Error(`${name}: ${cause}`, { cause });
 			}
@@ -89,7 +87,8 @@ export async function fuzzRound(
 	}
 
 	try {
-		const cast = await tourFeatures(world);
+		const stopTampering = tamper(random, tally);
+		const cast = await tourFeatures(world).finally(stopTampering);
 		const round = { ...cast, world, random };
 		const everyone = Object.values(cast);
 		const activity = createActivity({ world, random, everyone });
@@ -122,6 +121,7 @@ export async function fuzzRound(
 		);
 		await feed(SHARES.mesh, mesh.targets);
 		await expectUnharmed(round, everyone);
+		await fuzzExchanges(world, random, tally);
 	} finally {
 		stopOverhearing();
 		await world.stop();
