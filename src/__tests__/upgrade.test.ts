@@ -6,8 +6,10 @@ import { chatOf, idOf } from "@/sim/people";
 import { readScreens } from "@/sim/screen-reading";
 import { createWorld } from "@/sim/world";
 import { startSearch } from "@/src/actions/find";
-import { joinGroup, leaveGroup } from "@/src/actions/groups";
-import { sendText } from "@/src/actions/messages";
+import { joinGroup, leaveGroup, removeFromGroup } from "@/src/actions/groups";
+import { replyTo, sendText } from "@/src/actions/messages";
+import { endPost } from "@/src/actions/posts";
+import { markSafe } from "@/src/actions/sos";
 import { acceptWave } from "@/src/actions/waves";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { readCard } from "@/src/protocol/payloads/profile";
@@ -20,6 +22,7 @@ import { getPoint } from "@/src/stores/points";
 import { getContactCard } from "@/src/stores/profile";
 import { getTransfer } from "@/src/stores/transfers";
 import { listWaves } from "@/src/stores/waves";
+import { namesIn, stateIn } from "./groups/camp";
 import { feedOf, sosOn } from "./help/square";
 import {
 	contactOf,
@@ -207,6 +210,36 @@ describe.each(readdirSync(RELEASES))(
 			await sendText(c.phone, invitation.id, "Joined");
 			await expectTalking(world, b, c);
 			expect(await bodiesIn(a, invitation.id)).toEqual(["Joined"]);
+		});
+
+		test("what it wrote can be answered and ended in today's ways", async () => {
+			const [old] = await chatOf(b, a);
+			await replyTo(b.phone, idOf(a), old.id);
+			await sendText(b.phone, idOf(a), "A reply");
+			const [need] = await feedOf(c, "need");
+			await endPost(c.phone, need.id, "withdrawn");
+			for (const { phone } of [a, c]) await markSafe(phone);
+			await world.settle();
+			expect(await textsOf(a, b)).toContain("A reply");
+			expect(await feedOf(b, "need")).toEqual([]);
+			expect(await sosOn(b)).toMatchObject([
+				{ status: "safe" },
+				{ status: "safe" },
+			]);
+			expect(await sosOn(d)).toMatchObject([{ status: "safe" }]);
+		});
+
+		test("its groups can lose members", async () => {
+			const [growing, joined] = ["Growing", "Waiting join"].map(groupCalled);
+			await removeFromGroup(a.phone, growing, idOf(c));
+			await leaveGroup(b.phone, joined);
+			await world.run(MINUTE);
+			await sendText(b.phone, growing, "Without C");
+			await world.settle();
+			expect(await stateIn(c, growing)).toBe("removed");
+			expect(await namesIn(a, joined)).not.toContain("B");
+			expect(await bodiesIn(a, growing)).toContain("Without C");
+			expect(await bodiesIn(c, growing)).not.toContain("Without C");
 		});
 
 		test("every phone's screens and disk are sound", async () => {
