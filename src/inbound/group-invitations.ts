@@ -37,7 +37,7 @@ import { hearRevision } from "@/src/stores/updates";
 import { invitationNotice } from "@/src/text/groups";
 import { fromContact, type PayloadHandler } from "./handler";
 
-/** Before the user is invited back. Whoever invites them must gain nothing of the history that is kept here. */
+/** Call when the user is invited back to a group, so that the inviter cannot get the history that this phone kept. */
 async function sealEarlierMembership(
 	phone: Phone,
 	tx: Transaction,

@@ -80,7 +80,7 @@ async function mayConfirm(
 
 function fromOwner<Fields>(
 	type: PayloadType<Fields>,
-	/** Those that lead to the payload's author. */
+	/** The changes of owner that made the payload's author the owner. */
 	handoversIn: (payload: Fields) => readonly Handover[],
 	handle: (
 		phone: Phone,

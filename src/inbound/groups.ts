@@ -43,7 +43,7 @@ function fromMember<Fields extends { proof: Uint8Array }>(
 
 		const seat = await getSeat(tx, { groupId, mark });
 		const claim = { claim: claimOf(payload), proof: payload.proof };
-		// For a member whose key it was never told, an owner has only the channel's word.
+		// An owner who never learned this member's key cannot check a proof, so the channel alone has to do.
 		if (!seat || (seat.id && !isClaimBy(phone.crypto, id, claim, seat.id)))
 			return false;
 		await handle(phone, tx, payload, { membership, seat });

@@ -78,7 +78,7 @@ export function createAlerts({ lifetime, platform, onStop }: Core): Alerts {
 		const isRepeat = last?.occasion === occasion;
 		if (isRepeat) {
 			if (permissions.status.get().notifications !== "granted") return false;
-			// Swiping it away hides ten minutes at most.
+			// A notification that was swiped away comes back within ten minutes.
 			if (
 				lifetime.now() - last.at < LIVE_LASTS ||
 				(await notifications.isShown(id))

@@ -10,7 +10,7 @@ import {
 export const FIND_ASK_TOPIC = "find ask";
 
 export function maintainFindAsks(core: Core): void {
-	// Every withdrawal follows an allowing, so closing here covers the switch, a block and a revocation alike.
+	// Once Find has been allowed, the contact can never ask for it again, however it is later withdrawn.
 	core.hooks.trustChanged.add(async (tx, id) => {
 		if ((await getContact(tx, id))?.findAllowed)
 			await setFindAsk(tx, id, "them", "closed");

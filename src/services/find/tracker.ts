@@ -19,7 +19,7 @@ import { isLinkedTo, onJoining } from "./links";
 import { type RingStatus, trackRing } from "./ring-tracker";
 import { APART_AFTER, createRounds } from "./rounds";
 
-/** Too far off to keep a pocketed phone awake. */
+/** Long enough for a pocketed phone to sleep in between. */
 const WAITING_PATIENCE = 30 * SECOND;
 /** Requests sent out of turn, because of an answer or a lost link. */
 const EXTRA_REQUESTS = { burst: 4, perSecond: 1 / 4 };

@@ -13,7 +13,7 @@ import { isChannelOpen } from "../standing";
 
 interface FillSecret {
 	secret: Uint8Array;
-	/** That of the group key from which it was made. */
+	/** The rank of the group key that the secret was made from. */
 	rank: number;
 }
 

@@ -36,7 +36,7 @@ import { mayFillWith } from "../standing";
 import { readPieces } from "../transfers/sending";
 import { openFillChannel, ownFillSecret } from "./fill-channels";
 
-/** With a nickname, a batch is still small enough to travel as a text. */
+/** Small, so that one batch does not hold up a link's other texts. */
 const BATCH_BYTES = 2000;
 
 /** What this phone has of the things that a member lacks. */

@@ -11,7 +11,7 @@ import { listensTo } from "../standing";
 
 interface Tally {
 	seen: Run[];
-	/** They exist, and were for the user unless the author has not said where those begin. */
+	/** Messages known to exist that have not come. Until the author says which was the first for the user, some may predate them. */
 	missing: Run[];
 }
 

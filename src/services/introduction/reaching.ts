@@ -8,7 +8,7 @@ import { joinPayload } from "@/src/protocol/payloads/introduction";
 import { STEP_TIMEOUT } from "@/src/rules/introduction";
 import { DIRECTLY, sendPayload } from "@/src/services/sending";
 import type { PeerId } from "@/src/transport/types";
-import { linesOf, saveSession, sessionOnScreen } from "./sessions";
+import { endpointsOf, saveSession, sessionOnScreen } from "./sessions";
 import type { Introducer, Joining } from "./types";
 
 const JOIN_AGAIN_AFTER = 4 * SECOND;
@@ -68,10 +68,10 @@ function createJoinSender(phone: Introducer, scope: Scope): Job {
 
 /** The adverts of the phones that this one is being introduced through. */
 function wantedHints(phone: Introducer): Uint8Array[] {
-	const lines = phone.introductionSessions.get().flatMap(linesOf);
+	const endpoints = phone.introductionSessions.get().flatMap(endpointsOf);
 	const linked = phone.mesh.neighbours
 		.get()
-		.filter(({ link }) => lines.some((line) => line.link === link))
+		.filter(({ link }) => endpoints.some((endpoint) => endpoint.link === link))
 		.map(({ discoveryId }) => advertHint(discoveryId));
 	const guest = cutOffGuest(phone);
 	return guest ? [...linked, guest.invitation.hint] : linked;

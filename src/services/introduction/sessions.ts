@@ -15,10 +15,10 @@ import type { Core } from "@/src/services/core";
 import { DIRECTLY, sendPayload } from "@/src/services/sending";
 import type { Transaction } from "@/src/stores/transaction";
 import type {
+	Endpoint,
 	Failure,
 	Introducer,
 	Introduction,
-	Line,
 	Participation,
 	Peer,
 	Session,
@@ -54,7 +54,7 @@ export async function openChannel(
 export function tell(
 	core: Core,
 	tx: Transaction,
-	{ channel, link }: Line,
+	{ channel, link }: Endpoint,
 	payload: Payload,
 	lifetime: number = INTRODUCTION_LIFETIME,
 ): Promise<void> {
@@ -95,7 +95,7 @@ export function sessionOnScreen(phone: Introducer): Session | undefined {
 	return phone.introductionSessions.get().find(({ onScreen }) => onScreen);
 }
 
-export function linesOf(session: Session): Line[] {
+export function endpointsOf(session: Session): Endpoint[] {
 	return session.role === "host" ? session.guests : [session.host];
 }
 
@@ -175,9 +175,9 @@ export async function endSession(
 		phone.introductionSessions.set(othersThan(phone, session)),
 	);
 	if (session.peers) return;
-	for (const line of linesOf(session)) {
-		await phone.mesh.cancel(tx, { channel: line.channel });
-		await tell(phone, tx, line, stopPayload.make({}), STOP_LIFETIME);
+	for (const endpoint of endpointsOf(session)) {
+		await phone.mesh.cancel(tx, { channel: endpoint.channel });
+		await tell(phone, tx, endpoint, stopPayload.make({}), STOP_LIFETIME);
 	}
 	if (cause && session.onScreen)
 		tx.afterCommit(() => phone.introduction.set({ step: "failed", cause }));

@@ -48,8 +48,8 @@ export type Introduction =
 	| Outcome
 	| { step: "failed"; cause: Failure };
 
-/** The way between the host and one guest. */
-export interface Line {
+/** How the host reaches one guest, or a guest the host. */
+export interface Endpoint {
 	channel: Channel;
 	/** Where the other end was last heard. */
 	link?: PeerId;
@@ -83,7 +83,7 @@ export interface Participation {
 }
 
 /** What the host has heard from one guest. */
-export interface Guest extends Line {
+export interface Guest extends Endpoint {
 	id: string;
 	seat: Seat;
 	opening: Opening;
@@ -105,7 +105,7 @@ export interface Joining extends Participation {
 	role: "guest";
 	join: Uint8Array;
 	/** It has a link once the host has answered. */
-	host: Line;
+	host: Endpoint;
 }
 
 /** This phone's part in one code. It is kept in memory only. */
