@@ -55,7 +55,8 @@ export function AddedPerson({
 				)}
 				<FindThemRow contact={contact} />
 			</Section>
-			{!findNamesake(others, contact.nickname) && (
+			{/* Someone could have taken the name of the person who is missing. */}
+			{!someoneMissing && !findNamesake(others, contact.nickname) && (
 				<NewPhoneOffer contactId={contact.id} namesakeOnly />
 			)}
 		</>

@@ -16,7 +16,7 @@ import {
 import type { Phone } from "@/src/services";
 import {
 	exchangeCards,
-	freeSeat,
+	loseGuest,
 	takeAnswer,
 	takeJoin,
 } from "@/src/services/introduction/hosting";
@@ -125,13 +125,11 @@ export const introductionHandlers: PayloadHandler[] = [
 	fromHost(cardPayload, takePassedCard),
 
 	fromAnyone("introduction", stopPayload, async (phone, tx, _fields, from) => {
-		const [hosting, guest] = findGuest(phone, from) ?? [];
-		const session = hosting ?? findJoining(phone, from);
-		if (!session) return false;
-		if (hosting && guest && !hosting.roster)
-			saveSession(phone, tx, await freeSeat(phone, tx, hosting, guest.id));
-		// Once everyone has confirmed, one person's leaving undoes nobody else's pair.
-		else if (!session.peers) await endSession(phone, tx, session, "stopped");
-		return true;
+		const found = findGuest(phone, from);
+		if (found) await loseGuest(phone, tx, ...found, "stopped");
+		const joining = findJoining(phone, from);
+		if (joining && !joining.peers)
+			await endSession(phone, tx, joining, "stopped");
+		return found !== null || joining !== null;
 	}),
 ];

@@ -215,6 +215,31 @@ describe("someone leaves", () => {
 		]);
 	});
 
+	test("by walking away while others scan: they are no longer counted", async () => {
+		const { world, people } = await gather("H A B");
+		const [host, a, b] = people;
+		await scanCodeOf(host, [a, b]);
+		await world.settle();
+		world.part(host, b);
+		await world.run(MINUTE);
+		expect(stateOf(host)).toMatchObject({ step: "showing", people: 2 });
+	});
+
+	test.each([
+		["walking away", (world, host, b) => world.part(host, b)],
+		["a restart", (_world, _host, b) => b.restart()],
+	])("at the words, by %s: the others are soon told", async (_name, vanish) => {
+		const { world, people } = await gather("H A B");
+		const [host, a, b] = people;
+		await compareWords(world, people);
+		await vanish(world, host, b);
+		await confirmAll(world, [host, a]);
+		expect([host, a].map((who) => stateOf(who).cause)).toEqual([
+			"unreachable",
+			"stopped",
+		]);
+	});
+
 	test("for a moment: it goes on over their new link", async () => {
 		const { world, people } = await gather("H A");
 		await compareWords(world, people);

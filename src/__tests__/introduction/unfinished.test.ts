@@ -1,5 +1,5 @@
 import { valuesOn } from "@/sim/inspection";
-import { idOf, meet, sighting } from "@/sim/people";
+import { befriend, idOf, meet, sighting } from "@/sim/people";
 import { blockPerson } from "@/src/actions/contacts";
 import {
 	closeIntroduction,
@@ -23,9 +23,10 @@ import {
 } from "./gate";
 
 /** Both have stored the secret, and the phones part before either hears so. */
-async function partedAtTheLastStep() {
-	const { world, people } = await gather("Mum Kit");
+async function partedAtTheLastStep({ chatting = false } = {}) {
+	const { world, people } = await gather(chatting ? "Mum Sam" : "Mum Kit");
 	const [mum, kit] = people;
+	if (chatting) await befriend(world, mum, kit);
 	const held = [];
 	const restorers = people.map((who) =>
 		tamper(who, keyInUsePayload, (_fields, sending) => {
@@ -35,7 +36,7 @@ async function partedAtTheLastStep() {
 	);
 	await compareWords(world, people);
 	await confirmAll(world, people);
-	expect(sighting(mum, kit).contactId).toBeNull();
+	expect(sighting(mum, kit).contactId !== null).toBe(chatting);
 	world.part(mum, kit);
 	for (const restore of restorers) restore();
 	for (const [who, sending] of held)
@@ -59,6 +60,16 @@ test("a pair cut off at the last step is no contact, and finishes by itself a we
 		{ title: expect.stringMatching(/Mum.* is verified/) },
 	]);
 	await expectTalking(world, mum, kit);
+});
+
+test("an unfinished pair outlasts the 24 hours of an earlier, unverified chat", async () => {
+	const { world, people } = await partedAtTheLastStep({ chatting: true });
+	await world.run(2 * DAY);
+	expect((await contactOf(...people)).lapsed).toBe(true);
+	await meet(world, ...people);
+	await world.settle();
+	expect(people.map(verifiedBy)).toEqual(["Sam", "Mum"]);
+	await expectTalking(world, ...people);
 });
 
 test.each([

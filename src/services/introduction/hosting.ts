@@ -25,7 +25,7 @@ import {
 	sessionOnScreen,
 	tell,
 } from "./sessions";
-import type { Guest, Hosting, Introducer } from "./types";
+import type { Failure, Guest, Hosting, Introducer } from "./types";
 
 export async function beginHosting(
 	phone: Introducer,
@@ -65,7 +65,7 @@ function withGuest(hosting: Hosting, guest: Guest): Hosting {
 }
 
 /** Only before the roster is fixed. */
-export async function freeSeat(
+async function freeSeat(
 	{ keyring, mesh }: Introducer,
 	tx: Transaction,
 	hosting: Hosting,
@@ -79,6 +79,19 @@ export async function freeSeat(
 		...hosting,
 		guests: hosting.guests.filter((guest) => guest !== leaver),
 	};
+}
+
+/** Before the roster is fixed, a guest's leaving only frees their seat. Once everyone has confirmed, it undoes nobody else's pair. */
+export async function loseGuest(
+	phone: Introducer,
+	tx: Transaction,
+	hosting: Hosting,
+	{ id }: Guest,
+	cause: Failure,
+): Promise<void> {
+	if (!hosting.roster)
+		saveSession(phone, tx, await freeSeat(phone, tx, hosting, id));
+	else if (!hosting.peers) await endSession(phone, tx, hosting, cause);
 }
 
 /** When two people scan each other at once, the one with the lower id hosts. */

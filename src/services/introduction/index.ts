@@ -2,6 +2,7 @@ import { createJob } from "@/src/lib/scheduler";
 import { Scope } from "@/src/lib/scope";
 import { createWritable } from "@/src/lib/watchable";
 import type { Core } from "@/src/services/core";
+import { giveUpOnAbsentGuests } from "./absent-guests";
 import { keepReaching } from "./reaching";
 import { endSession, leaveSessions, saveSession } from "./sessions";
 import type { Introducer, Introduction, Session } from "./types";
@@ -54,6 +55,7 @@ export function startIntroductions(core: Core): Introducer {
 	core.onStop(() => scope.close());
 	keepDeadlines(phone, scope);
 	keepReaching(phone, scope);
+	giveUpOnAbsentGuests(phone, scope);
 	closeCodeInPocket(phone, scope);
 	maintainUnfinishedPairs(phone);
 	return phone;

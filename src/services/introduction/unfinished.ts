@@ -12,6 +12,7 @@ import {
 	refOf,
 	sendPayload,
 } from "@/src/services/sending";
+import { type Contact, getContact } from "@/src/stores/contacts";
 import type { Transaction } from "@/src/stores/transaction";
 import {
 	deleteUnfinishedPair,
@@ -130,8 +131,17 @@ function isOutranked(
 		.some((key) => key.state === "heard" && key.rank > rank);
 }
 
+/** False for a chat that only ran out or was paused. */
+function wasEndedByUser(contact: Contact | null): boolean {
+	if (!contact || contact.blocked || contact.revoked) return true;
+	return contact.lapsed && contact.endReason === null;
+}
+
 export function maintainUnfinishedPairs(phone: Introducer): void {
-	phone.hooks.recognitionEnded.add((tx, id) => erasePairs(phone, tx, id));
+	phone.hooks.recognitionEnded.add(async (tx, id) => {
+		if (wasEndedByUser(await getContact(tx, id)))
+			await erasePairs(phone, tx, id);
+	});
 	onProgress(phone, READY_TOPIC, async (tx, pairId, progress) => {
 		if (progress === "delivered") await finishPair(phone, tx, pairId);
 		const pair =
