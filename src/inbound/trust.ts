@@ -9,6 +9,7 @@ import {
 	VERIFY_NOTICE_QUOTA,
 } from "@/src/rules/recognition";
 import type { Phone } from "@/src/services";
+import { hastenUnconfirmed } from "@/src/services/lifted-blocks";
 import { phoneOfContact } from "@/src/services/nearby";
 import { notifyOfChat } from "@/src/services/notices";
 import { isNormalMode } from "@/src/services/standing";
@@ -34,7 +35,7 @@ function cameOverTheirLink(
 }
 
 export const trustHandlers: PayloadHandler[] = [
-	fromContact(trustPayload, async ({ find }, tx, trust, { contact }) => {
+	fromContact(trustPayload, async (phone, tx, trust, { contact, arrival }) => {
 		const { revision, verified, findAllowed, abilities } = trust;
 		if (await hearRevision(tx, contact.id, TRUST_TOPIC, revision)) {
 			await updateContact(tx, contact.id, {
@@ -42,8 +43,9 @@ export const trustHandlers: PayloadHandler[] = [
 				findAllowedByThem: findAllowed,
 			});
 			if (findAllowed) await setFindAsk(tx, contact.id, "me", "closed");
-			else await find.seeking.forget(tx, contact.id, "withdrawn");
+			else await phone.find.seeking.forget(tx, contact.id, "withdrawn");
 			if (abilities) await saveAbilities(tx, contact.id, abilities);
+			if (arrival.hops > 1) await hastenUnconfirmed(phone, tx, contact.id);
 		}
 		return true;
 	}),

@@ -2,11 +2,14 @@ import { BoundedMap } from "@/src/lib/bounded-map";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { Arrival } from "@/src/mesh/types";
 import { kindOfChannel } from "@/src/protocol/channels";
+import { keyInUsePayload } from "@/src/protocol/payloads/pair";
 import { liftRevocation, wasBlockedBetween } from "@/src/stores/blocks";
+import { listStillSending } from "@/src/stores/messages";
 import type { Reader, Transaction } from "@/src/stores/transaction";
+import { messageRef } from "./conversations/channel";
 import type { Core } from "./core";
 import { keepDeadline } from "./deadlines";
-import { PATIENTLY } from "./sending";
+import { PATIENTLY, refOf, sendPayload, toContact } from "./sending";
 
 // A packet does not age while it crosses a link, so a stalled link makes it seem this much newer at most.
 // The allowance is longer on a direct link, where a second copy follows in seconds.
@@ -48,11 +51,34 @@ export function keepLiftedBlocks(core: Core): LiftedBlocks {
 			if (!(await wasBlockedBetween(db, senderId, earliest, latest)))
 				return false;
 			earliestTimes.set(sending, latest);
-			const confirmed =
-				known !== undefined && Math.abs(sentAt - known) <= AGREEMENT;
-			return !confirmed || wasBlockedBetween(db, senderId, latest, latest);
+			if (await wasBlockedBetween(db, senderId, latest, latest)) return true;
+			if (known !== undefined && Math.abs(sentAt - known) <= AGREEMENT)
+				return false;
+			if (arrival.hops > 1) askForSecondCopy(core, senderId);
+			return true;
 		},
 	};
+}
+
+/** It sends an ordinary trust update, which gives no block away. Their phone answers it with `hastenUnconfirmed`. */
+function askForSecondCopy({ storage, hooks }: Core, contactId: string): void {
+	storage.background("second copy", (tx) =>
+		hooks.trustChanged.run(tx, contactId),
+	);
+}
+
+/** Through relays, the mesh sends a message again soon only if a later packet is confirmed first. This sends such a packet. */
+export async function hastenUnconfirmed(
+	core: Core,
+	tx: Transaction,
+	contactId: string,
+): Promise<void> {
+	const waiting = await listStillSending(tx, contactId, messageRef(""));
+	if (waiting.length === 0) return;
+	await sendPayload(core, tx, toContact(contactId), keyInUsePayload.make({}), {
+		...PATIENTLY,
+		ref: refOf("hasten", contactId),
+	});
 }
 
 /** Does nothing unless the contact is revoked. */

@@ -191,3 +191,26 @@ describe.each([
 		},
 	);
 });
+
+test.each([1, 3])(
+	"a text sent just after an unblock arrives within two minutes through %i relays",
+	async (relays) => {
+		const { world, a, b } = await verifiedPair();
+		world.part(a, b);
+		await blockPerson(a.phone, personOf(b));
+		let last = a;
+		for (let count = 0; count < relays; count++) {
+			const relay = await world.addPhone(`R${count}`);
+			await meet(world, last, relay);
+			last = relay;
+		}
+		await meet(world, last, b);
+		await say(b, a, "during");
+		await world.run(10 * SECOND);
+		await unblockPerson(a.phone, idOf(b));
+		await world.run(30 * SECOND);
+		await say(b, a, "after");
+		await world.run(2 * MINUTE);
+		expect(await textsOf(a, b)).toEqual(["after"]);
+	},
+);
