@@ -1,6 +1,7 @@
 import { REPORT_NOTE_LIMIT, type ReportKind } from "@/src/rules/report";
 import { requireText } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
+import { getKnownNickname } from "@/src/stores/blocks";
 import { getContact, type Person } from "@/src/stores/contacts";
 import {
 	deleteReport,
@@ -18,14 +19,14 @@ export function fileReport(
 ): Promise<number> {
 	return phone.storage.transact(async (tx) => {
 		if (!kind) throw new Refusal("reportKindMissing");
-		const contact = await getContact(tx, id);
-		const nickname = contact?.nickname ?? name;
+		const shownName = (await getContact(tx, id))?.name ?? name;
+		const nickname = (await getKnownNickname(tx, id)) ?? name;
 		return insertReport(
 			tx,
 			{
 				targetId: id,
 				name: nickname,
-				label: contact && contact.name !== nickname ? contact.name : null,
+				label: shownName === nickname ? null : shownName,
 				avatar,
 				kind,
 				note: note.trim() && requireText(note, REPORT_NOTE_LIMIT),

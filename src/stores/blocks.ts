@@ -1,5 +1,5 @@
 import { type Person, updateContact } from "./contacts";
-import { deleteRow, hasRow, insertRow } from "./rows";
+import { deleteRow, hasRow, insertRow, selectValue } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 export function isBlocked(db: Reader, id: string): Promise<boolean> {
@@ -10,12 +10,35 @@ export function listBlocked(db: Reader): Promise<Person[]> {
 	return db.all("SELECT id, name, avatar FROM blocks ORDER BY rowid DESC");
 }
 
+/** The nickname of a contact, also after their removal if they were blocked or reported. It is never the user's label. */
+export function getKnownNickname(
+	db: Reader,
+	id: string,
+): Promise<string | null> {
+	return selectValue(
+		db,
+		`SELECT coalesce(
+			(SELECT nickname FROM contacts WHERE id = ?),
+			(SELECT nickname FROM blocks WHERE id = ?),
+			(SELECT name FROM reports WHERE targetId = ? AND label IS NOT NULL ORDER BY id DESC))`,
+		id,
+		id,
+		id,
+	);
+}
+
 export async function insertBlock(
 	tx: Transaction,
 	{ id, name, avatar }: Person,
 	blockedAt: number,
 ): Promise<void> {
-	await insertRow(tx, "blocks", { id, name, avatar, blockedAt }, "IGNORE");
+	const nickname = await getKnownNickname(tx, id);
+	await insertRow(
+		tx,
+		"blocks",
+		{ id, name, nickname, avatar, blockedAt },
+		"IGNORE",
+	);
 }
 
 /** Remembers until `expiresAt` when the block began and ended, so that retries of what was sent during it are still dropped. */
