@@ -1,6 +1,6 @@
 import { notCleared } from "./cleared-chats";
 import { type Message, selectMessages } from "./messages";
-import { deleteRow, hasRow, insertRow, selectValue } from "./rows";
+import { deleteRow, insertRow, selectValue, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
 /** What a reply shows of the message that it answers. All null if this phone knows nothing of that message. */
@@ -84,8 +84,23 @@ export function listMessagesAt(
 	);
 }
 
-export function isQuoted(db: Reader, messageId: string): Promise<boolean> {
-	return hasRow(db, "SELECT 1 FROM quotes WHERE quotedId = ?", messageId);
+export function listQuotesOf(
+	db: Reader,
+	messageId: string,
+): Promise<Pick<QuoteRow, "id" | "record">[]> {
+	return db.all("SELECT id, record FROM quotes WHERE quotedId = ?", messageId);
+}
+
+export function emptyQuote(
+	tx: Transaction,
+	replyId: string,
+	record: Uint8Array,
+): Promise<void> {
+	return updateRow(tx, "quotes", replyId, {
+		record,
+		quotedType: null,
+		quotedText: null,
+	});
 }
 
 /** The message that the user is replying to in this conversation. */

@@ -17,7 +17,6 @@ import { discardMessage, replyTo, retryMessage } from "@/src/actions/messages";
 import { howLongItWaits } from "@/src/actions/undelivered";
 import { startOf } from "@/src/rules/text";
 import type { Message, MessageState } from "@/src/stores/messages";
-import { isQuoted } from "@/src/stores/quotes";
 import { formatTimeLeft } from "@/src/text/consent";
 import { labelled } from "@/src/text/labelled";
 import { joinSentences } from "@/src/text/lists";
@@ -42,7 +41,7 @@ const AFTER_DELETING: Record<MessageState, () => string> = {
 };
 
 export function useMessageMenu(writable: boolean): MessageMenu {
-	const { call, read } = usePhone();
+	const { call } = usePhone();
 	const reply = useAction(replyTo).run;
 	const retry = useAction(retryMessage).run;
 	const discard = useAction(discardMessage).run;
@@ -69,12 +68,7 @@ export function useMessageMenu(writable: boolean): MessageMenu {
 		const words = isolated(startOf(summaryOfMessage(type, body), 30));
 		const question = {
 			title: t`Delete “${words}”?`,
-			message: joinSentences(
-				AFTER_DELETING[state](),
-				(await read(isQuoted, id))
-					? t`Replies to it keep its first words.`
-					: null,
-			),
+			message: AFTER_DELETING[state](),
 			action: t`Delete`,
 			danger: true,
 		};

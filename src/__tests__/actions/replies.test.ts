@@ -10,12 +10,14 @@ import {
 	retryMessage,
 	sendText,
 } from "@/src/actions/messages";
+import { sendPosition } from "@/src/actions/points";
 import { channelOf } from "@/src/protocol/channels";
 import { quoteRecord, quoteTag } from "@/src/protocol/quote";
 import { failMessage } from "@/src/services/messages/states";
 import { toContact } from "@/src/services/sending";
 import { LIVE_END, readWindow } from "@/src/stores/history-window";
 import { getReplyTarget } from "@/src/stores/quotes";
+import { FIX, isOnDisk } from "../help/square";
 import { sendAnyway, textPayload } from "../support/modified-client";
 import { groupOfThree, read, say, verifiedPair } from "../support/scene";
 
@@ -60,10 +62,35 @@ test("a reply leads to its message on both phones, and outlives that message but
 	await discardMessage(a.phone, (await shown(a, idOf(b), "Which gate?")).id);
 	expect((await shown(a, idOf(b), "North")).quote).toMatchObject({
 		quotedId: null,
-		quotedText: "Which gate?",
+		quotedSenderId: idOf(a),
 	});
+	expect(isOnDisk(a, "Which gate?")).toBe(false);
 	await discardConversation(a.phone, idOf(b));
 	expect(valuesOn(a, "SELECT id FROM quotes")).toEqual([]);
+});
+
+test("a waiting reply does not send the words of a message that was deleted unsent", async () => {
+	const { world, a, b } = await verifiedPair();
+	world.part(a, b);
+	const id = await say(a, b, "Door code 4821");
+	await reply(a, idOf(b), "Door code 4821", "Wrong chat");
+	await discardMessage(a.phone, id);
+	world.link(a, b);
+	await world.settle();
+	expect((await shown(b, idOf(a), "Wrong chat")).quote.quotedText).toBeNull();
+	expect([a, b].filter((who) => isOnDisk(who, "Door code"))).toHaveLength(0);
+});
+
+test("a position can be a reply", async () => {
+	const { world, a, b } = await verifiedPair();
+	await say(a, b, "Where?");
+	await world.settle();
+	await replyTo(b.phone, idOf(a), (await shown(b, idOf(a), "Where?")).id);
+	b.device.fix.set(FIX);
+	await sendPosition(b.phone, idOf(a));
+	await world.settle();
+	expect((await shown(a, idOf(b), "")).type).toBe("point");
+	await expectQuoting(a, idOf(b), "", "Where?", a);
 });
 
 test("the chosen message is kept through a restart and a refusal, and only for its own chat", async () => {

@@ -3,7 +3,11 @@ import { messageRef } from "@/src/services/conversations/channel";
 import type { Core } from "@/src/services/core";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { getAttachment, listUnfinished } from "@/src/stores/attachments";
-import { setDraft, unlistConversation } from "@/src/stores/conversations";
+import {
+	getConversation,
+	setDraft,
+	unlistConversation,
+} from "@/src/stores/conversations";
 import {
 	deleteMessageRow,
 	getMessage,
@@ -11,7 +15,21 @@ import {
 } from "@/src/stores/messages";
 import type { Transaction } from "@/src/stores/transaction";
 import { deleteMessagesOf } from "./clearing";
+import { dispatchMessage } from "./composing";
+import { eraseQuotesOf } from "./quoting";
 import { withdrawMessage } from "./states";
+
+/** A reply that has not left yet must not take the deleted words with it. */
+async function rewriteIfQueued(
+	core: Core,
+	tx: Transaction,
+	replyId: string,
+): Promise<void> {
+	const reply = await getMessage(tx, replyId);
+	if (reply?.state !== "queued") return;
+	const conversation = await getConversation(tx, reply.conversationId);
+	if (conversation) await dispatchMessage(core, tx, conversation, reply);
+}
 
 export async function eraseMessage(
 	core: Core,
@@ -26,6 +44,8 @@ export async function eraseMessage(
 	if (attachment) await stopAttachment(core, tx, attachment);
 	await withdrawMessage(core, tx, messageId);
 	await deleteMessageRow(tx, messageId);
+	for (const replyId of await eraseQuotesOf(tx, messageId))
+		await rewriteIfQueued(core, tx, replyId);
 }
 
 export function eraseFilesInSteps(core: Core): void {

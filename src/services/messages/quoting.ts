@@ -6,13 +6,17 @@ import type { Conversation } from "@/src/stores/conversations";
 import type { Message } from "@/src/stores/messages";
 import {
 	completeQuotes,
+	emptyQuote,
 	getReplyTarget,
 	insertQuote,
 	listMessagesAt,
+	listQuotesOf,
 	type Quote,
 	setReplyTarget,
 } from "@/src/stores/quotes";
 import type { Transaction } from "@/src/stores/transaction";
+
+const NO_COPY = { ownMessage: null, type: null, text: null };
 
 function quoteOf({ id, senderId, type, body }: Message): Quote {
 	return {
@@ -43,7 +47,7 @@ export async function attachQuote(
 					type: MESSAGE_TYPES.indexOf(target.type),
 					text: quote.quotedText,
 				}
-			: { ownMessage: null, type: null, text: null }),
+			: NO_COPY),
 	});
 	await insertQuote(tx, { id: message.id, record, tag, ...quote });
 	await setReplyTarget(tx, conversation.id, null);
@@ -95,4 +99,22 @@ export async function linkQuotes(
 			quoteOf(message),
 		);
 	if (quote) await storeQuote(core, tx, conversation, message, quote);
+}
+
+/** Erases a deleted message's words from the replies to it. Resolves with the ids of those that travel with a copy of the words. */
+export async function eraseQuotesOf(
+	tx: Transaction,
+	messageId: string,
+): Promise<string[]> {
+	const withCopy: string[] = [];
+	for (const { id, record } of await listQuotesOf(tx, messageId)) {
+		const quote = quoteRecord.decode(record);
+		if (quote?.text) withCopy.push(id);
+		await emptyQuote(
+			tx,
+			id,
+			quote?.text ? quoteRecord.encode({ ...quote, ...NO_COPY }) : record,
+		);
+	}
+	return withCopy;
 }

@@ -1,5 +1,5 @@
 export const replyTables = `
--- What a reply quotes. The other columns stay when the quoted message is deleted.
+-- What a reply quotes. Deleting the quoted message erases its type and words here too.
 CREATE TABLE quotes (
 	id TEXT PRIMARY KEY REFERENCES messages (id) ON DELETE CASCADE,
 	record BLOB NOT NULL,
