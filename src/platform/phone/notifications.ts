@@ -5,6 +5,7 @@ import { SECOND } from "@/src/lib/durations";
 import { logFor } from "@/src/lib/logger";
 import { createTurns } from "@/src/lib/timing";
 import { createEmitter } from "@/src/lib/watchable";
+import { NOTICE_BUTTONS } from "@/src/platform/notice-buttons";
 import type {
 	Notice,
 	NoticeResponse,
@@ -39,9 +40,9 @@ function toResponse({
 		id: request.identifier,
 		route: typeof route === "string" ? route : "/",
 		action:
-			actionIdentifier === "stop" || actionIdentifier === "silence"
-				? actionIdentifier
-				: "open",
+			Object.values(NOTICE_BUTTONS)
+				.flat()
+				.find((button) => button === actionIdentifier) ?? "open",
 	};
 }
 
