@@ -241,8 +241,9 @@ test("a search waits, is carried, crosses a relay, and needs an open app where n
 
 	await demo.place("Together");
 	await c.setPocketed(true);
-	await shows(a, "Declined");
-	await a.shoot("find-declined");
+	await shows(a, "Not told yet");
+	await expect(button(a, "Ring")).toBeDisabled();
+	await a.shoot("find-untold");
 	await c.setPocketed(false);
 	await shows(a, A_LEVEL);
 	await demo.passTime(10 * MINUTE);

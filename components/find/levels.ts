@@ -67,7 +67,10 @@ function lookWithoutLevel({ reach, hops }: Tracking, live: boolean): Look {
 			};
 		case "untold":
 			return {
-				word: t({ message: "Declined", context: "search" }),
+				word: t({
+					message: "Not told yet",
+					comment: "The other person has not been told of your search",
+				}),
 				advice: t`Their phone could not tell them about the search. It goes on as soon as they open the app.`,
 				haptic: "warning",
 			};

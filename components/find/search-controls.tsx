@@ -94,6 +94,7 @@ function MainButton({ search, tracking }: SearchControlsProps): ReactElement {
 					: t({ message: "Ring", comment: "Verb: make their phone ring" })
 			}
 			icon={ringing ? BellOff : BellRing}
+			disabled={!ringing && tracking.reach === "untold"}
 			style={style}
 			onPress={() => ring.run(search.id, !ringing)}
 		/>
