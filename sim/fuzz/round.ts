@@ -10,6 +10,7 @@ import { createWorld, type Handset } from "@/sim/world";
 import { sendText } from "@/src/actions/messages";
 import { DAY, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
+import { boxTargets } from "./boxes";
 import { decoderTargets } from "./decoders";
 import { fuzzExchanges, tamper } from "./exchanges";
 import { meshTargets } from "./mesh";
@@ -23,7 +24,8 @@ const SHARES = {
 	introductions: 0.02,
 	mesh: 0.02,
 	streams: 0.05,
-	decoders: 0.81,
+	boxes: 0.02,
+	decoders: 0.79,
 };
 
 async function expectUnharmed(
@@ -95,6 +97,7 @@ export async function fuzzRound(
 		const spared = seed % 4 ? everyone.map(idOf) : [];
 		const mesh = await meshTargets(round);
 		await feed(SHARES.decoders, decoderTargets(round, mesh.sample));
+		await feed(SHARES.boxes, boxTargets(round));
 		await feed(SHARES.streams, streamTargets(round));
 		// Left unanswered, the user's exchanges stay open to hostile answers.
 		if (seed % 2) unresponsive = [cast.friend, cast.stranger];
