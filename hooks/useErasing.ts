@@ -9,7 +9,7 @@ export function useErasing(): Task<[], void> {
 	return useTask(async () => {
 		const agreed = await askToConfirm({
 			title: t`Erase everything?`,
-			message: t`Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again. What you sent stays on their phones, so end any SOS first if you are safe. A public SOS is taken back from strangers only if a phone is in range now.`,
+			message: t`Your chats, contacts, files and keys will be gone for good. People will need to add and verify you again. What you sent stays on their phones, so end any SOS first if you are safe. Your posts and any public SOS are withdrawn only if a phone is in range now.`,
 			action: t`Erase everything`,
 			danger: true,
 		});

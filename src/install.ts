@@ -17,8 +17,8 @@ import {
 	createLanguageSetting,
 	type LanguageSetting,
 } from "./services/language";
+import { withdrawAllPublic } from "./services/leaving-public";
 import { createSelfCheck, type SelfCheck } from "./services/self-check";
-import { takeSosOutOfPublic } from "./services/sos/own";
 import { showsDamage, watchForDamage } from "./stores/damage";
 import { getIdentity } from "./stores/identity";
 import { getCheckpoint } from "./stores/lifetime";
@@ -127,11 +127,11 @@ export function openInstall(device: Device): Install {
 		await closing?.close();
 	}
 
-	/** Only this key can ever withdraw it. A failure, as on a full disk, must not stop the erasing. */
-	async function withdrawSos(): Promise<void> {
+	/** Only this key can ever withdraw the user's posts and SOS. A failure, as on a full disk, must not stop the erasing. */
+	async function leavePublicArea(): Promise<void> {
 		if (running)
-			await takeSosOutOfPublic(running.phone).catch((error) =>
-				log.failure("withdrawing the SOS", error),
+			await withdrawAllPublic(running.phone).catch((error) =>
+				log.failure("withdrawing what is public", error),
 			);
 	}
 
@@ -162,7 +162,7 @@ export function openInstall(device: Device): Install {
 		retry: () => inTurn(() => close().then(open)),
 		erase: () =>
 			inTurn(() =>
-				withdrawSos()
+				leavePublicArea()
 					.then(() => close())
 					.then(wipe)
 					.finally(open),

@@ -8,6 +8,7 @@ import { useAction } from "@/hooks/useAction";
 import { useTimeLeft } from "@/hooks/useLifetime";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
+import { quotePostInDraft } from "@/src/actions/posts";
 import { requestConsent } from "@/src/actions/waves";
 import { recognises } from "@/src/api/people";
 import { WAIT_AFTER_IGNORE } from "@/src/rules/waves";
@@ -22,12 +23,13 @@ export function AnswerButton({
 	postId,
 }: {
 	statement: Statement;
-	/** The post that the wave quotes. */
+	/** The post that the wave or the message quotes. */
 	postId?: string;
 }): ReactElement {
 	const phone = usePhone();
 	const contact = useQuery(getContact, authorId);
 	const waving = useAction(requestConsent);
+	const quoting = useAction(quotePostInDraft);
 	const theyWaved = useQuery(listWaves)?.some(
 		(wave) => wave.authorId === authorId,
 	);
@@ -41,6 +43,11 @@ export function AnswerButton({
 		!theyWaved;
 	const name = contact?.name ?? nickname;
 	const openChat = (): void => openRoute(`/chat/${authorId}`);
+
+	async function write(): Promise<void> {
+		if (postId) await quoting.run(postId);
+		openChat();
+	}
 
 	async function wave(): Promise<void> {
 		const agreed = await askToConfirm({
@@ -68,7 +75,7 @@ export function AnswerButton({
 					: t({ message: `Answer ${name}`, context: "verb, for a post" })
 			}
 			disabled={waved || waving.busy}
-			onPress={canWrite ? openChat : wave}
+			onPress={canWrite ? write : wave}
 		/>
 	);
 }

@@ -7,6 +7,7 @@ import {
 	hidePost,
 	publishClip,
 	publishPost,
+	quotePostInDraft,
 	setAuthorMuted,
 } from "@/src/actions/posts";
 import {
@@ -71,6 +72,10 @@ export const SHARING: Deeds = {
 	followPost: [
 		1,
 		async (turn) => followPost(turn.phone, (await aPost(turn)).id),
+	],
+	quotePost: [
+		1,
+		async (turn) => quotePostInDraft(turn.phone, (await aPost(turn)).id),
 	],
 	hidePost: [1, async (turn) => hidePost(turn.phone, (await aPost(turn)).id)],
 	muteAuthor: [

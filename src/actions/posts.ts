@@ -7,7 +7,7 @@ import {
 	requirePlace,
 	type WrittenType,
 } from "@/src/rules/posts";
-import { requireText } from "@/src/rules/text";
+import { requireText, startOf } from "@/src/rules/text";
 import type { Phone } from "@/src/services";
 import { withdrawNotice } from "@/src/services/notices";
 import { endOwnPost, sendOwnPost } from "@/src/services/own-posts";
@@ -20,8 +20,10 @@ import {
 	postRef,
 	requirePublicArea,
 } from "@/src/services/posts";
+import { requireRecognised } from "@/src/services/standing";
 import { importOwnFile } from "@/src/services/transfers/sending";
 import type { Person } from "@/src/stores/contacts";
+import { getDraft, setDraft } from "@/src/stores/conversations";
 import {
 	getPost,
 	insertPost,
@@ -33,7 +35,10 @@ import {
 import { rememberPermanently, saveAuthorMuted } from "@/src/stores/public-area";
 import type { Transaction } from "@/src/stores/transaction";
 import { nextRevision } from "@/src/stores/updates";
+import { answerOpening } from "@/src/text/help";
 import { Refusal } from "@/src/text/refusal";
+
+const QUOTED_CHARACTERS = 60;
 
 interface PostDraft {
 	type: WrittenType;
@@ -125,6 +130,19 @@ export function endPost(
 /** Call when the user asks to be guided to a post, so that they hear of its end with the phone in a pocket. */
 export function followPost(phone: Phone, id: string): void {
 	phone.storage.background("follow post", (tx) => markPostFollowed(tx, id));
+}
+
+/** Quotes a contact's post in the draft of their chat, after anything that is typed there already. */
+export function quotePostInDraft(phone: Phone, id: string): Promise<void> {
+	return phone.storage.transact(async (tx) => {
+		const post = await getPost(tx, id);
+		if (!post?.text) return;
+		await requireRecognised(phone, tx, post.authorId);
+		const typed = await getDraft(tx, post.authorId);
+		const opening = answerOpening(startOf(post.text, QUOTED_CHARACTERS));
+		if (!typed.includes(opening))
+			await setDraft(tx, post.authorId, `${typed}\n${opening} `.trimStart());
+	});
 }
 
 /** Hides a post permanently on this phone. */

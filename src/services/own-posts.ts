@@ -110,12 +110,19 @@ export async function endOwnPost(
 	);
 }
 
+export async function withdrawOwnPosts(
+	core: Core,
+	tx: Transaction,
+): Promise<void> {
+	for (const post of await listPostsBy(tx, core.me.get().id))
+		await endOwnPost(core, tx, post, "withdrawn");
+}
+
 export function maintainOwnPosts(core: Core): void {
 	core.hooks.modeChanged.add(async (tx, mode) => {
 		if (mode === "normal") return;
 		// Protected mode shows no post and takes no answer, so the user's own are withdrawn first.
-		for (const post of await listPostsBy(tx, core.me.get().id))
-			await endOwnPost(core, tx, post, "withdrawn");
+		await withdrawOwnPosts(core, tx);
 		await erasePosts(core, tx, await listPosts(tx));
 		await expireStrayPieces(tx);
 	});

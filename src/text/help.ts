@@ -85,6 +85,11 @@ export function postAnsweredNotice(
 	};
 }
 
+/** Starts the user's message to a contact whose post they are answering. */
+export function answerOpening(quote: string): string {
+	return t`About your post “${quote}”:`;
+}
+
 /** `name` is null for an author whom the user has not verified. */
 export function alertNotice(name: string | null, text: string): NoticeText {
 	return {

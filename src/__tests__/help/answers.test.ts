@@ -1,6 +1,6 @@
 import { valuesOn } from "@/sim/inspection";
-import { idOf, meet } from "@/sim/people";
-import { endPost, followPost } from "@/src/actions/posts";
+import { addInPerson, idOf, meet } from "@/sim/people";
+import { endPost, followPost, quotePostInDraft } from "@/src/actions/posts";
 import { switchMode } from "@/src/actions/settings";
 import { freeStorage } from "@/src/actions/storage";
 import { acceptWave, requestConsent } from "@/src/actions/waves";
@@ -11,6 +11,7 @@ import {
 	POST_ENDINGS,
 	RESOLVED_POST_STAYS,
 } from "@/src/rules/posts";
+import { getDraft, setDraft } from "@/src/stores/conversations";
 import { listWaves } from "@/src/stores/waves";
 import { sendAnyway } from "../support/modified-client";
 import { AGED_13, expectTalking, read, strangers } from "../support/scene";
@@ -65,6 +66,28 @@ test("an answer reaches an author who has left, and quotes their post", async ()
 	await acceptWave(a.phone, wave.id);
 	await world.settle();
 	await expectTalking(world, a, b);
+});
+
+test("answering a contact quotes their post once, and keeps what was typed", async () => {
+	const { world, a, b, id } = await posted();
+	await addInPerson(world, a, b);
+	await read(b, setDraft, idOf(a), "Hello");
+	await quotePostInDraft(b.phone, id);
+	await quotePostInDraft(b.phone, id);
+	expect(await read(b, getDraft, idOf(a))).toBe(
+		`Hello\nAbout your post “${NEED}”: `,
+	);
+});
+
+test("erasing everything withdraws the user's posts", async () => {
+	const { world, a, b } = await posted();
+	for (let more = 1; more < 10; more++) await post(a, `More ${more}`);
+	await world.run(2 * MINUTE);
+	expect(await postsOn(b)).toHaveLength(10);
+	const erasing = a.install.erase();
+	await world.run(MINUTE);
+	await erasing;
+	expect([await postsOn(b), carries(b, NEED)]).toEqual([[], false]);
 });
 
 test("a wave cannot quote someone else's post, or one that does not exist", async () => {

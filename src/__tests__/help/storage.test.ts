@@ -148,8 +148,9 @@ test("erasing leaves no key, history, file, notification, ring or advert", async
 	const { disk, notices, ringing } = b.device;
 	expect(notices.size).toBeGreaterThan(1);
 
-	await b.install.erase();
-	await world.settle();
+	const erasing = b.install.erase();
+	await world.run(MINUTE);
+	await erasing;
 	const frames = recordAir(world, b);
 	await world.run(HOUR);
 	expect(b.install.stage.get()).toEqual({ kind: "setup" });

@@ -1,4 +1,3 @@
-import { SECOND } from "@/src/lib/durations";
 import type { Payload } from "@/src/protocol/payload";
 import { sosPayload } from "@/src/protocol/payloads/help";
 import { isEmergency, MAX_POINT_AGE, NO_DETAILS } from "@/src/rules/sos";
@@ -40,7 +39,6 @@ const PUBLICLY = {
 	priority: Priority.control,
 	worth: "emergency",
 } as const;
-const HAND_OVER_TIME = 5 * SECOND;
 
 type SosContent = Pick<
 	OwnSos,
@@ -156,7 +154,8 @@ export async function publishSos(
 	return revision;
 }
 
-async function narrowSos(core: Core, tx: Transaction): Promise<void> {
+/** Withdraws a public SOS from strangers. It still stands for verified contacts. */
+export async function narrowSos(core: Core, tx: Transaction): Promise<void> {
 	const sos = await getOwnSos(tx);
 	if (
 		sos?.audience === "everyone" &&
@@ -167,24 +166,6 @@ async function narrowSos(core: Core, tx: Transaction): Promise<void> {
 			...keptPosition(core, sos),
 			audience: "verified",
 		});
-}
-
-/** Call before erasing the phone. It withdraws a public SOS, and waits briefly for a neighbour to take the withdrawal. */
-export async function takeSosOutOfPublic(core: Core): Promise<void> {
-	const { storage, platform, mesh } = core;
-	await storage.transact((tx) => narrowSos(core, tx));
-	const sos = await storage.transact(getOwnSos);
-	if (!sos?.owedToPublic || mesh.neighbours.get().length === 0) return;
-	await new Promise<void>((resolve) => {
-		const waits = [
-			platform.clock.after(HAND_OVER_TIME, finish),
-			storage.onCommit((tables) => tables.has("own_sos") && finish()),
-		];
-		function finish(): void {
-			for (const cancel of waits) cancel();
-			resolve();
-		}
-	});
 }
 
 export function maintainOwnSos(core: Core): void {

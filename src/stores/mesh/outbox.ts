@@ -1,5 +1,5 @@
 import type { PacketId } from "@/src/protocol/wire/packet";
-import { selectValue } from "@/src/stores/rows";
+import { hasRow, selectValue } from "@/src/stores/rows";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId, Priority } from "@/src/transport/types";
 import { LIMIT } from "./sql";
@@ -99,6 +99,14 @@ export function nextDue(db: Reader): Promise<number | null> {
 	return selectValue(
 		db,
 		"SELECT min(due_at) FROM outbox WHERE due_at IS NOT NULL",
+	);
+}
+
+/** Whether a public packet of this phone's still waits for another phone to take it. */
+export function hasUntakenPublic(db: Reader): Promise<boolean> {
+	return hasRow(
+		db,
+		"SELECT 1 FROM outbox WHERE channel IS NULL AND public_key IS NULL AND NOT relayed",
 	);
 }
 
