@@ -4,6 +4,7 @@ import {
 	AndroidImportance,
 	AndroidNotificationVisibility,
 	getNotificationChannelAsync,
+	getPermissionsAsync,
 	type NotificationAction,
 	type NotificationChannelInput,
 	type NotificationContentInput,
@@ -79,8 +80,19 @@ function button(identifier: NoticeAction): NotificationAction {
 	};
 }
 
+/** An iPhone's settings can allow notifications, yet leave them no place to stay. */
+async function staysNowhere(): Promise<boolean> {
+	const { status, ios } = await getPermissionsAsync();
+	return (
+		status === "granted" &&
+		!ios?.allowsDisplayOnLockScreen &&
+		!ios?.allowsDisplayInNotificationCenter
+	);
+}
+
 export async function isSwitchedOff(kind: Notice["kind"]): Promise<boolean> {
-	if (Platform.OS !== "android") return false;
+	if (Platform.OS === "ios")
+		return CONTENTS[kind].sticky === true && staysNowhere();
 	const channel = await getNotificationChannelAsync(kind);
 	return channel?.importance === AndroidImportance.NONE;
 }

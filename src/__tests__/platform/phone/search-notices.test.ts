@@ -28,3 +28,17 @@ test.each([
 		expect(heard).toEqual(["here", "silence", "stop", "turnOff", "open"]);
 	},
 );
+
+test("an iPhone that keeps notifications nowhere does not count a search as shown", async () => {
+	const system = fakeSystem("ios", 17);
+	system.granted.add("notifications");
+	const search = { ...NOTICE, kind: "search" };
+	system.iosAlerts.allowsDisplayOnLockScreen = false;
+	expect(await (await system.launch()).notifications.show(search)).toBe(true);
+
+	system.iosAlerts.allowsDisplayInNotificationCenter = false;
+	const { notifications, permissions } = await system.launch();
+	expect(await notifications.show(search)).toBe(false);
+	expect(permissions.status.get().notifications).toBe("denied");
+	expect(await notifications.show({ ...NOTICE, kind: "message" })).toBe(true);
+});

@@ -26,6 +26,11 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		excluded: [] as string[],
 		settings: new Map<string, string>(),
 		channels: new Map(),
+		/** Where an iPhone shows notifications once they are allowed. */
+		iosAlerts: {
+			allowsDisplayOnLockScreen: true,
+			allowsDisplayInNotificationCenter: true,
+		},
 		locales: [{ languageTag: "en-GB", regionCode: "GB" }],
 		categories: new Map(),
 		tray: new Map(),
@@ -50,6 +55,10 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		[`get${infix}PermissionsAsync`]: async () => ({
 			status: statusOf(name, atFirst),
 			canAskAgain: true,
+			...(name === "notifications" &&
+				OS === "ios" && {
+					ios: system.granted.has(name) ? system.iosAlerts : {},
+				}),
 		}),
 	});
 	const store = (map: Map<string, string>, [get, set, remove]: string[]) => ({
