@@ -74,6 +74,12 @@ export function lookingForYouNotice(
 	};
 }
 
+export function answerProgress(answer: "sent" | "delivered"): string {
+	return answer === "sent"
+		? t`Your answer is on its way.`
+		: t`They have your answer.`;
+}
+
 export function youStoppedNotice(name: string): NoticeText {
 	return {
 		title: t`You stopped the search`,

@@ -14,14 +14,10 @@ import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { answerSeeker, silenceSeeker } from "@/src/actions/find";
 import type { Seeker } from "@/src/stores/find";
+import { answerProgress } from "@/src/text/find";
 import { RADIUS } from "@/theme";
 import { Halo } from "../halo";
 import { useSeekerWords } from "./useSeekerWords";
-
-const ANSWERS = {
-	sent: () => t`Your answer is on its way.`,
-	delivered: () => t`They have your answer.`,
-};
 
 interface RingScreenProps {
 	seeker: Seeker;
@@ -47,7 +43,7 @@ function RingControls(props: RingScreenProps): ReactElement {
 	const { seeker, onStop, onClose } = props;
 	const here = useRingEnder(answerSeeker, props);
 	const silence = useRingEnder(silenceSeeker, props);
-	const answer = seeker.answer && ANSWERS[seeker.answer]();
+	const answer = seeker.answer && answerProgress(seeker.answer);
 	useAnnouncement(answer);
 	return (
 		<>

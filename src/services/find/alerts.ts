@@ -138,7 +138,7 @@ export function createAlerts({ lifetime, platform, onStop }: Core): Alerts {
 		raise: (seeker, insist) =>
 			show(
 				searchNotice(seeker, lifetime.now()),
-				`${seeker.search} ${seeker.round} ${stageOf(seeker)}`,
+				`${seeker.search} ${seeker.round} ${stageOf(seeker)} ${seeker.answer}`,
 				insist,
 			),
 		stopSound: (seekerId) => stopSound(searchNoticeId(seekerId)),

@@ -2,6 +2,7 @@ import type { Notice } from "@/src/platform/types";
 import type { Person } from "@/src/stores/contacts";
 import type { Seeker } from "@/src/stores/find";
 import {
+	answerProgress,
 	lookedForYouNotice,
 	lookingForYouNotice,
 	type SoughtStage,
@@ -32,12 +33,14 @@ export function stageOf({
 }
 
 export function searchNotice(seeker: Seeker, now: number): Notice {
-	const { id, name, avatar, startedAt, round, toldRound } = seeker;
+	const { id, name, avatar, startedAt, round, toldRound, answer } = seeker;
 	const stage = stageOf(seeker);
+	const { title, body } = lookingForYouNotice(name, stage, now - startedAt);
 	return {
 		id: searchNoticeId(id),
 		kind: stage === "ringing" ? "ring" : "search",
-		...lookingForYouNotice(name, stage, now - startedAt),
+		title,
+		body: answer ? [answerProgress(answer), body].join("\n") : body,
 		route: `/chat/${id}`,
 		avatar,
 		quiet: stage !== "ringing" && toldRound === round,

@@ -244,14 +244,12 @@ export function createSought(core: Core, alerts: Alerts): Sought {
 			}
 		},
 	});
-	onProgress(
-		core,
-		ANSWER_TOPIC,
-		async (tx, id, progress) =>
-			progress === "delivered" &&
-			(await getSeeker(tx, id))?.answer === "sent" &&
-			updateSeeker(tx, id, { answer: "delivered" }),
-	);
+	onProgress(core, ANSWER_TOPIC, async (tx, id, progress) => {
+		if (progress !== "delivered") return;
+		if ((await getSeeker(tx, id))?.answer !== "sent") return;
+		await updateSeeker(tx, id, { answer: "delivered" });
+		await announce(tx, id, "changed");
+	});
 
 	return {
 		hear,
