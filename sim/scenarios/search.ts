@@ -134,7 +134,7 @@ async function secondsToLevel(couple: Couple): Promise<number> {
 	const start = world.timeline.monotonic();
 	const taken = (): number => world.timeline.monotonic() - start;
 	while (
-		tracking.get().get(idOf(sought))?.level === "none" &&
+		(tracking.get().get(idOf(sought))?.level ?? "none") === "none" &&
 		taken() < PATIENCE
 	)
 		await world.run(SECOND / 10);
