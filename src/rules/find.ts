@@ -9,7 +9,12 @@ export const CHALLENGE_LASTS = 30 * SECOND;
 /** A seeker who is stopped twice within this time must wait this long before searching again. */
 export const STOP_WAIT = 10 * MINUTE;
 
-export const ASK_EVERY = { live: 4 * SECOND, waiting: 3 * MINUTE };
+/** `unheard`: the search waits, and its news has had no reply. That reply comes unasked, so asking is only a fallback. */
+export const ASK_EVERY = {
+	live: 4 * SECOND,
+	waiting: 3 * MINUTE,
+	unheard: 12 * MINUTE,
+};
 /** While a search is live, word from the other phone counts for this long: two requests in a row may be lost. */
 export const ANSWER_WITHIN = 14 * SECOND;
 

@@ -27,3 +27,18 @@ test("the app lock leaves a search's notification its name and Stop, but offers 
 		{ title: "You stopped the search", kind: "message" },
 	]);
 });
+
+test("with notifications off, a locked app on screen gives the seeker nothing", async () => {
+	const { child, find } = await createFamily();
+	child.device.foreground.set(true);
+	child.device.setPermission("notifications", "denied");
+	await setAppLock(child.phone, true);
+	lockApp(child.phone);
+	await find.start();
+	await find.ring();
+	expect(find.live()).toMatchObject({ reach: "untold", level: "none" });
+	expect([(await find.row())?.toldAt, child.device.ringing.get()]).toEqual([
+		null,
+		false,
+	]);
+});

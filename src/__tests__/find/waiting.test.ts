@@ -3,7 +3,6 @@ import { setFindAllowed, setRevoked } from "@/src/actions/contacts";
 import { endSearch, lookAtSearch } from "@/src/actions/find";
 import { DAY, HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { LIVE_LASTS, SEARCH_LASTS } from "@/src/rules/find";
-import { getSeeker } from "@/src/stores/find";
 import { createFamily } from "./family";
 
 const LOOKING = "Parent is looking for you";
@@ -137,14 +136,14 @@ test("the news and the answer travel in a stranger's pocket, each with its age",
 
 	find.tap("here");
 	await visit(child);
+	expect(find.notice()?.body).toMatch(/^Your answer is on its way/);
 	await world.run(7 * MINUTE);
 	await visit(parent);
 	expect(minutesSince((await find.row())?.answeredAt)).toBe(7);
 	expect(find.sounded()).toEqual([["Child answered"], []]);
 	await visit(child);
-	expect(
-		await child.phone.storage.transact((tx) => getSeeker(tx, find.seekerId)),
-	).toMatchObject({ answer: "delivered" });
+	expect(find.notice()?.body).toMatch(/^They have your answer/);
+	expect(find.sounded()).toEqual([[], []]);
 });
 
 test.each(["Find was turned off", "the search was ended"])(
@@ -169,7 +168,7 @@ test.each(["Find was turned off", "the search was ended"])(
 	},
 );
 
-test("someone who stopped a search from afar can walk by, and the seeker's phone makes no sound", async () => {
+test("someone who stopped a search from afar can walk by, and the seeker's phone sounds only when they have gone", async () => {
 	const { world, parent, child, visit, find } = await lostChild();
 	await visit(parent);
 	await visit(child);
@@ -182,6 +181,28 @@ test("someone who stopped a search from afar can walk by, and the seeker's phone
 	expect([...parent.device.notices.values()]).toMatchObject([
 		{ title: expect.stringContaining("stopped the search") },
 	]);
+	await world.run(HOUR);
+	expect(find.sounded()).toEqual([[], []]);
+	world.part(parent, child);
+	await world.run(HOUR);
+	expect(find.sounded()).toEqual([["Child stopped the search"], []]);
+});
+
+test("while its news is still out, a search rarely asks, yet alerts as soon as a bridge forms", async () => {
+	const { world, parent, child, stranger, find } = await lostChild();
+	const other = await world.addPhone("Other");
+	world.link(parent, stranger);
+	world.link(child, other);
+	await world.run(MINUTE);
+	const sends = jest.spyOn(parent.phone.mesh, "send");
+	await world.run(HOUR);
+	expect(sends).toHaveBeenCalledTimes(5);
+	world.link(stranger, other);
+	await world.run(10 * SECOND);
+	expect(find.sounded()[0]).toEqual([REACHED]);
+	world.part(stranger, other);
+	await world.run(4 * MINUTE);
+	expect(find.live()?.reach).toBe("none");
 });
 
 test("a second Stop that arrives late also ends the next search, and its news", async () => {

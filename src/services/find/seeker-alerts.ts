@@ -1,3 +1,4 @@
+import { MINUTE } from "@/src/lib/durations";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import { getSearch } from "@/src/stores/find";
 import type { Transaction } from "@/src/stores/transaction";
@@ -5,6 +6,12 @@ import { outOfReachNotice, withinReachNotice } from "@/src/text/find";
 import type { NoticeText } from "@/src/text/notifications";
 import type { Core } from "../core";
 import { notify, withdrawNotice } from "../notices";
+import { isLinkedTo } from "./links";
+
+/** Long enough for someone who was walking past to be gone. */
+const SOUND_WAITS = 10 * MINUTE;
+
+type Words = (name: string) => NoticeText;
 
 /** Notifies the seeker of what happens while they are not looking at Find. Each `id` is a sought contact's. */
 export interface SeekerAlerts {
@@ -12,11 +19,15 @@ export interface SeekerAlerts {
 	lookAt(id: string): Unsubscribe;
 	reached(id: string, hops: number): void;
 	lost(id: string): void;
+	/**
+	 * Late news may have waited until its sender came near, and must not tell the seeker to look
+	 * up just then. It shows at once, and sounds only later, if still unread and they are out of range.
+	 */
 	tell(
 		tx: Transaction,
 		id: string,
-		text: (name: string) => NoticeText,
-		options?: { quiet: boolean },
+		text: Words,
+		options?: { late: boolean },
 	): Promise<void>;
 	clear(tx: Transaction, id: string): void;
 }
@@ -26,9 +37,10 @@ export function createSeekerAlerts(
 	core: Core,
 	onLook: (tx: Transaction, id: string) => Promise<void>,
 ): SeekerAlerts {
-	const { foreground, notifications } = core.platform;
+	const { clock, foreground, notifications } = core.platform;
 	const { background } = core.storage;
 	const newlyReached = new Set<string>();
+	const soundsOwed = new Map<string, Unsubscribe>();
 	let onScreen: string | null = null;
 
 	const isLookingAt = (id: string): boolean =>
@@ -39,7 +51,7 @@ export function createSeekerAlerts(
 	async function post(
 		tx: Transaction,
 		id: string,
-		text: (name: string) => NoticeText,
+		text: Words,
 		notice: { id: string; quiet?: boolean },
 	): Promise<void> {
 		const search = await getSearch(tx, id);
@@ -53,8 +65,26 @@ export function createSeekerAlerts(
 		});
 	}
 
+	function cancelSound(id: string): void {
+		soundsOwed.get(id)?.();
+		soundsOwed.delete(id);
+	}
+
+	function soundLater(id: string, text: Words): void {
+		async function sound(): Promise<void> {
+			if (!(await notifications.isShown(newsId(id)))) return cancelSound(id);
+			background("find alert", async (tx) => {
+				if (!soundsOwed.delete(id)) return;
+				if (isLinkedTo(core, id)) soundLater(id, text);
+				else await post(tx, id, text, { id: newsId(id) });
+			});
+		}
+		soundsOwed.set(id, clock.after(SOUND_WAITS, sound));
+	}
+
 	function clear(tx: Transaction, id: string): void {
 		newlyReached.delete(id);
+		cancelSound(id);
 		for (const each of [reachId, newsId]) withdrawNotice(core, tx, each(id));
 	}
 
@@ -68,11 +98,14 @@ export function createSeekerAlerts(
 	}
 
 	core.onStop(foreground.watch(review));
+	core.onStop(() => [...soundsOwed.keys()].forEach(cancelSound));
 
 	return {
 		clear,
-		tell: (tx, id, text, options) =>
-			post(tx, id, text, { ...options, id: newsId(id) }),
+		async tell(tx, id, text, { late } = { late: false }) {
+			await post(tx, id, text, { id: newsId(id), quiet: late });
+			if (late) tx.afterCommit(() => soundLater(id, text));
+		},
 		lookAt(id) {
 			onScreen = id;
 			review();

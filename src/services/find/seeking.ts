@@ -37,10 +37,7 @@ import { createHints } from "./hints";
 import { createSeekerAlerts, type SeekerAlerts } from "./seeker-alerts";
 import { startTracker, type Tracker, type Tracking } from "./tracker";
 
-/**
- * A Stop that is older than this when it arrives makes no sound. It may have waited
- * until its sender came near, and must not tell the seeker to look up just then.
- */
+/** A Stop that is older than this when it arrives does not sound at once. */
 const STOP_SOUNDS_WITHIN = MINUTE;
 
 type Hear<Payload, Result = void> = (
@@ -140,7 +137,7 @@ export function createSeeking(core: Core): Seeking {
 		tx: Transaction,
 		id: string,
 		outcome: SearchOutcome,
-		quiet = false,
+		late = false,
 	): Promise<void> {
 		const row = await getSearch(tx, id);
 		if (!row || row.outcome) return;
@@ -150,13 +147,16 @@ export function createSeeking(core: Core): Seeking {
 		if (outcome === "ended") await sendEnd(tx, id);
 		else
 			await alerts.tell(tx, id, (name) => searchOverNotice(name, outcome), {
-				quiet,
+				late,
 			});
 	}
 
 	storage.background("find restart", async (tx) => {
-		for (const { id, liveUntil } of await listRunningSearches(tx))
-			tx.afterCommit(() => track(id, liveUntil !== null));
+		for (const { id, liveUntil, toldAt } of await listRunningSearches(tx))
+			tx.afterCommit(() => {
+				track(id, liveUntil !== null);
+				if (toldAt !== null) trackers.get(id)?.hearTold();
+			});
 	});
 	keepDeadline(core, {
 		table: "searches",
@@ -233,6 +233,7 @@ export function createSeeking(core: Core): Seeking {
 			if (row.toldAt === null)
 				await updateSearch(tx, id, { toldAt: lifetime.now() });
 			tx.afterCommit(() => tracker.hear(answer, hops));
+			tx.afterCommit(tracker.hearTold);
 			return true;
 		},
 		async hearUntold(tx, id, { search }) {
@@ -251,6 +252,7 @@ export function createSeeking(core: Core): Seeking {
 				toldAt: Math.min(row.toldAt ?? sentAt, sentAt),
 				answeredAt: here ? sentAt : row.answeredAt,
 			});
+			tx.afterCommit(() => trackers.get(id)?.hearTold());
 			if (here)
 				await alerts.tell(tx, id, (name) =>
 					answeredNotice(name, lifetime.now() - sentAt),

@@ -64,6 +64,8 @@ export interface Tracker {
 	): Pick<FindRequest, "round" | "echo" | "ring" | "hint">;
 	hear(answer: FindAnswer, hops: number): void;
 	hearUntold(): void;
+	/** They have the news of the search, so from now on only asking can find them. */
+	hearTold(): void;
 	/** Starts a new round in which the signal is read. */
 	goLive(): void;
 	/** Lets the radio rest, and asks only now and then. */
@@ -101,6 +103,7 @@ export function startTracker(
 	let latestHops: number[] = [];
 	let heardAt: number | null = null;
 	let askOwed = false;
+	let waitingPace: "unheard" | "waiting" = "unheard";
 	let linked = isLinkedTo(core, contactId);
 	let unlinkedAt = Number.NEGATIVE_INFINITY;
 
@@ -115,7 +118,7 @@ export function startTracker(
 		// With no links there is nobody to ask, so no timer runs until the next link comes.
 		askOwed = mesh.neighbours.get().length === 0;
 		if (askOwed) return;
-		nextAsk.set(stopSeeking ? ASK_EVERY.live : ASK_EVERY.waiting, ask);
+		nextAsk.set(ASK_EVERY[stopSeeking ? "live" : waitingPace], ask);
 		if (!stopSeeking && tracking.reach === "relayed")
 			reachLapse.set(WAITING_PATIENCE, loseReach);
 		// While the search waits, the link itself shows that they are in range.
@@ -224,6 +227,11 @@ export function startTracker(
 				askOutOfTurn();
 		},
 		hearUntold: () => loseReach(linked ? "untold" : "none"),
+		hearTold() {
+			if (waitingPace === "waiting") return;
+			waitingPace = "waiting";
+			if (!stopSeeking) ask();
+		},
 		goLive() {
 			rounds.end();
 			stopSeeking ??= mesh.seek(channelOf("contact", contactId), hearReading);
