@@ -207,6 +207,38 @@ test("three people add each other with two scans and 14 taps, then choose Find a
 		await tap(b, "Remove");
 		await expect(b.getByText("Not finished")).toHaveCount(0);
 	});
+
+	async function compareWords(host: Phone, scanners: Phone[]) {
+		for (const phone of [host, ...scanners]) await tap(phone, "Add in person");
+		const code = await codeOn(host);
+		for (const guest of scanners) {
+			await codeOn(guest);
+			await guest.act("scanInvitation", code);
+			await expect(heading(guest, "Now it's their turn")).toBeVisible();
+		}
+		await tap(host, "Everyone has scanned");
+	}
+
+	await test.step("a revoked contact is left out among three, and restored one to one", async () => {
+		await c.act("saveNickname", "Cleo");
+		for (const phone of [a, c]) await tap(phone, "Done");
+		await b.act("setRevoked", await c.id(), true);
+		await compareWords(a, guests);
+		for (const phone of everyone) await tap(phone, "They match");
+		await expect(b.getByText("1 person was left out")).toBeVisible();
+		await b.shoot("several-left-out");
+		await expect(heading(a, "2 people are verified")).toBeVisible();
+		await demo.passTime(MINUTE);
+		await expect(c.getByText("1 person was not added")).toBeVisible();
+		await expect(button(c, /^Check who this is/)).toBeVisible();
+		await c.shoot("several-missing");
+
+		for (const phone of guests) await tap(phone, "Done");
+		await compareWords(b, [c]);
+		await expect(b.getByText("Going on restores it")).toBeInViewport();
+		await b.shoot("add-restores");
+		await expect(button(b, "They match")).toBeInViewport();
+	});
 });
 
 test("Add in person adds nobody when a step fails, and always has a way on", async ({

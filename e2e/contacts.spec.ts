@@ -179,7 +179,7 @@ test("protected mode says what it changes, and pauses a chat until it is verifie
 	await expect(a.getByRole("textbox", { name: "Message" })).toHaveCount(0);
 	await tap(a, "Back");
 
-	await tap(a, "Ben Paused");
+	await tap(a, /^Ben Paused Ends in/);
 	await a.shoot("contact-paused");
 	await tap(a, "Verify");
 	await tap(a, "They match");

@@ -51,8 +51,8 @@ export function IntroductionWords({
 			<Column style={styles.middle}>
 				<Instruction {...instructionFor(comparison)} />
 				<Headcount people={people} />
-				<SixWords words={words} />
 				{partnerId !== null && <RestoreWarning personId={partnerId} />}
+				<SixWords words={words} />
 			</Column>
 			<MatchButtons
 				waiting={confirmed}
