@@ -53,7 +53,7 @@ export interface Sending {
 	/**
 	 * `emergency`, on a public packet, has every relay move it first and keep it longest.
 	 * `mail`, on a pair's channel, lets the recipient pick it out of a neighbour's backlog,
-	 * and shows to nobody else. Picking it out tells the neighbour as much as a receipt,
+	 * and answer a request for a path. Either tells the neighbour as much as a receipt,
 	 * so it is only for payloads that a recognised contact always confirms.
 	 */
 	worth?: "emergency" | "mail";

@@ -253,6 +253,18 @@ test("field cases 10 and 15: an Android phone alone overnight sleeps, and holds 
 	expect(ana.stack.processor.times().longestLockMs).toBeLessThan(2 * SECOND);
 });
 
+test("a sleeping Android phone advertises no ID for more than 15 minutes", async () => {
+	const { stack } = await pocketed("Ana");
+	for (let period = 0; period < 20; period++) {
+		const { advert } = stack;
+		await world.timeline.until(
+			() => stack.advert && stack.advert !== advert,
+			15 * MINUTE,
+		);
+	}
+	expect(stack.processor.times().longestLockMs).toBeLessThan(2 * SECOND);
+});
+
 test("field case 15: a text that waits overnight does not keep the phone awake", async () => {
 	const [ana, ben] = await friends();
 	world.part(ana, ben);
