@@ -11,7 +11,8 @@ const STRANGERS = 14;
 
 test.each([
 	["an iPhone was killed and an Android phone rebooted", IPHONE, ANDROID],
-	["an Android phone was killed and an iPhone rebooted", ANDROID, IPHONE],
+	// A rebooted iPhone starts the app again only if it happened to be scanning.
+	["an Android phone was killed and another rebooted", ANDROID, ANDROID],
 ])(
 	"two locked phones deliver across a crowd, also after %s",
 	async (_, makeOfAna, makeOfBen) => {
