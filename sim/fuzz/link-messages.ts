@@ -136,6 +136,7 @@ export function linkMessages(
 		}),
 		pathRequest: () => ({
 			type: "pathRequest",
+			far: pick([true, false]),
 			label: label(),
 			round: round(),
 			hops: hops(),

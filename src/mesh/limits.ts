@@ -167,6 +167,8 @@ export const PATHS = {
 	steadyAfter: MINUTE,
 	/** A request crosses steady links this much sooner than others. */
 	headStart: 150,
+	/** After a path of this many links, a request asks for the fewest hops. */
+	farFrom: 7,
 	/** In hops. */
 	shortCut: { from: 6, saves: 2 },
 	/** A relay whose way on is broken leaves the packet to its author for this long. */

@@ -78,6 +78,27 @@ test("a path keeps to lasting links, although a passer-by offers a shorter one",
 	]);
 });
 
+test("when lasting links run out of hops, the next request takes the shortest way", async () => {
+	const rig = createRig();
+	const line = await rig.add("abcdefghij");
+	const [walker, ...others] = await rig.add("wxy");
+	const [a, j] = [line[0], line[9]];
+	rig.pair(a, j);
+	await rig.chain(a, ...others, ...line);
+	await rig.run(MINUTE);
+	await rig.chain(a, walker, line[3]);
+	await a.send("j", "first", MAIL);
+	await rig.run(5 * SECOND);
+	rig.part(a, walker);
+	await rig.run(SECOND);
+	await rig.chain(a, walker);
+	forgetSaid(line);
+	await a.send("j", "second", MAIL);
+	await rig.run(SECOND);
+	expect(j.inbox()).toEqual(["first", "second"]);
+	expect(a.sent("offer")).toEqual([]);
+});
+
 test("mail for someone who has left goes to carriers within 3 s, and the next at once", async () => {
 	const { rig, a, c, e, z, carried } = await crowd();
 	for (const other of [c, e]) rig.part(other, z);
@@ -140,7 +161,7 @@ describe("a stranger's request with a recorded label", () => {
 		await prepare?.({ rig, carrier, subject });
 		await rig.chain(asker, subject, onlooker);
 		const ask = (label) =>
-			asker.say({ type: "pathRequest", label, round: 0, hops: 0 });
+			asker.say({ type: "pathRequest", far: false, label, round: 0, hops: 0 });
 		if (askedBefore) {
 			ask(label);
 			for (const _ of numbered("filler", PATHS.requestsRemembered + 1)) {
@@ -188,6 +209,7 @@ test("a burst of path requests is cut to the link's allowance", async () => {
 	for (const _ of numbered("request", 300))
 		flooder.say({
 			type: "pathRequest",
+			far: false,
 			label: bytesToHex(flooder.crypto.random(9)),
 			round: 0,
 			hops: 0,

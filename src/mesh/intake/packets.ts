@@ -59,13 +59,12 @@ export function createPacketIntake(
 	};
 
 	const takeRelayed: Take = async (tx, link, id, packet, course) => {
-		const onward = course?.path.length ? course : undefined;
 		// A piece that was drawn twice is no offer to carry it.
 		if (bundleOf(packet.content) && (await findHead(tx, id))) return;
 		// A new path may share its first relays with the one that broke.
-		if (onward && forwarding.isRouted(id) && (await findHead(tx, id))?.source)
+		if (course && forwarding.isRouted(id) && (await findHead(tx, id))?.source)
 			return tx.afterCommit(() => {
-				routeOn(relay, link, id, packet.content, onward);
+				routeOn(relay, link, id, packet.content, course);
 				if (packet.hops === 1) void link.say({ type: "taken", ids: [id] });
 			});
 		const offer = { id, hops: packet.hops - 1 };
@@ -86,7 +85,7 @@ export function createPacketIntake(
 			const secret = earlyReceipts(link).get(id);
 			if (secret && unlocks(crypto, packet.content, secret))
 				await tombstones.remember(tx, { id, secret, channel: null });
-			else await carry(relay, tx, link, id, packet, onward);
+			else await carry(relay, tx, link, id, packet, course);
 		}
 	};
 

@@ -40,8 +40,8 @@ export interface Pathfinder {
 }
 
 /** A request that first came the long way round is passed on again, or it could run out of hops. */
-function isShortCut(known: Trail, hops: number): boolean {
-	const { from, saves } = PATHS.shortCut;
+function isShortCut(known: Trail, hops: number, far: boolean): boolean {
+	const { from, saves } = far ? { from: 0, saves: 1 } : PATHS.shortCut;
 	return (
 		known.asker !== null && known.hops >= from && known.hops - hops >= saves
 	);
@@ -62,7 +62,8 @@ export function createPathfinder(
 
 	function isWorthAsking(channel: Channel): boolean {
 		const now = lifetime.now();
-		const reachedAt = routes.learnedAt(channel);
+		const reachedAt =
+			routes.last(channel)?.learnedAt ?? Number.NEGATIVE_INFINITY;
 		const failedAt = unansweredAt.get(channel) ?? reachedAt;
 		if (failedAt > reachedAt && now - failedAt < PATHS.restAfterSilence)
 			return false;
@@ -74,7 +75,7 @@ export function createPathfinder(
 
 	// The first copy to arrive sets the path, so a head start keeps paths on links that last.
 	function passOn(
-		{ label, round }: Pick<Request, "label" | "round">,
+		{ label, far, round }: Pick<Request, "label" | "far" | "round">,
 		trail: Trail,
 	): void {
 		trails.set(startOf(label) + round, trail);
@@ -84,15 +85,16 @@ export function createPathfinder(
 					void link.say({
 						type: "pathRequest",
 						label,
+						far,
 						round,
 						hops: trail.hops,
 					});
 		}
 		if (!trail.asker || trail.hops === MAX_HOPS) return;
-		const isSteady = ({ openedAt }: Link): boolean =>
-			lifetime.now() - openedAt >= PATHS.steadyAfter;
-		const young = neighbourhood.links().filter((link) => !isSteady(link));
-		sendTo(neighbourhood.links().filter(isSteady));
+		const goesFirst = ({ openedAt }: Link): boolean =>
+			far || lifetime.now() - openedAt >= PATHS.steadyAfter;
+		const young = neighbourhood.links().filter((link) => !goesFirst(link));
+		sendTo(neighbourhood.links().filter(goesFirst));
 		if (young.length > 0) scope.after(PATHS.headStart, () => sendTo(young));
 	}
 
@@ -105,6 +107,7 @@ export function createPathfinder(
 			function end(way?: Way): void {
 				cancel();
 				pending.delete(channel);
+				unansweredAt.delete(channel);
 				if (way) routes.learn(channel, way);
 				else unansweredAt.set(channel, lifetime.now());
 				trail.asker = null;
@@ -112,14 +115,17 @@ export function createPathfinder(
 			}
 			const trail: Trail = { hops: 0, heardFrom: [], asker: end };
 			pending.set(channel, ended.on);
-			passOn({ label, round }, trail);
+			const links = (routes.last(channel)?.path.length ?? 0) + 1;
+			const far =
+				links >= PATHS.farFrom || unansweredAt.get(channel) !== undefined;
+			passOn({ label, far, round }, trail);
 		},
 		async takeRequest(db, link, request) {
 			const hops = request.hops + 1;
 			const known = trails.get(startOf(request.label) + request.round);
 			if (known && !known.heardFrom.includes(link.id))
 				known.heardFrom.push(link.id);
-			if (known && !isShortCut(known, hops)) return;
+			if (known && !isShortCut(known, hops, request.far)) return;
 			if (!allowanceOf(link).take()) return;
 			const { label, round } = request;
 			const own =

@@ -19,8 +19,8 @@ interface Route {
 /** The latest known way to the other end of each of this phone's channels. Relays keep no routes. */
 export interface Routes {
 	to(channel: Channel): (Way & Pick<Route, "heardAt">) | undefined;
-	/** When there last was a way, even if it has gone since. */
-	learnedAt(channel: Channel): number;
+	/** The last way, even if it has gone since. */
+	last(channel: Channel): Pick<Route, "path" | "learnedAt"> | undefined;
 	learn(channel: Channel, way: Way): void;
 	/** Learns the way that a receipt came. */
 	confirm(channel: Channel, way: Way): void;
@@ -49,8 +49,7 @@ export function createRoutes(
 			const link = neighbourhood.link(route?.via);
 			return route && link && { ...route, link };
 		},
-		learnedAt: (channel) =>
-			routes.get(channel)?.learnedAt ?? Number.NEGATIVE_INFINITY,
+		last: (channel) => routes.get(channel),
 		learn: (channel, way) => set(channel, way, routes.get(channel)?.heardAt),
 		confirm: (channel, way) => set(channel, way, lifetime.now()),
 		doubt(channel, since) {

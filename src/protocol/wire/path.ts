@@ -29,8 +29,17 @@ export interface Course {
 /** How a pair's packet finds and follows a path. */
 export type PathMessage =
 	| ({ type: "routed"; packet: Packet } & Course)
-	/** Asks every phone whether this label is its own. `round` counts the earlier requests for it. */
-	| { type: "pathRequest"; label: Label; round: number; hops: number }
+	/**
+	 * Asks every phone whether this label is its own. `round` counts the earlier requests for it.
+	 * `far` asks for the fewest hops rather than the steadiest links, which costs more.
+	 */
+	| {
+			type: "pathRequest";
+			label: Label;
+			far: boolean;
+			round: number;
+			hops: number;
+	  }
 	/** Retraces the request whose label has this start. */
 	| { type: "pathReply"; start: string; round: number; path: Path }
 	/** Tells the phone that routed this packet here that it has got no further. */
@@ -78,16 +87,20 @@ export const PATH_FORMATS: Formats<PathMessage> = {
 	},
 	pathRequest: {
 		code: 71,
-		write: ({ label, round, hops }) => [
+		write: ({ label, far, round, hops }) => [
 			hexToBytes(label),
-			Uint8Array.of(16 * round + hops),
+			Uint8Array.of(128 * Number(far) + 16 * round + hops),
 		],
 		read(fields) {
 			const label = fields.hex(ID_START_BYTES + MARK_BYTES);
 			const counts = fields.uint(1);
-			const [round, hops] = [counts >> 4, counts % 16];
+			const [far, round, hops] = [
+				counts >= 128,
+				(counts >> 4) % 8,
+				counts % 16,
+			];
 			return round < MAX_ROUNDS && hops < MAX_HOPS
-				? { label, round, hops }
+				? { label, far, round, hops }
 				: null;
 		},
 	},

@@ -83,15 +83,14 @@ export function createDialler(
 	}
 
 	function worthDialling(
-		candidates: Addressed[],
 		situation: Situation,
 		holdBack = 0,
-	): Addressed[] {
+	): (candidate: Addressed) => boolean {
 		const linked = new Set([
 			...[...roster.seats.values()].map(({ hint }) => hint),
 			...calls.at("discovering").map(({ candidate }) => candidate.hint),
 		]);
-		return candidates.filter((candidate) => {
+		return (candidate) => {
 			const { address, hint } = candidate;
 			const stage = calls.to(address)?.stage ?? "connecting";
 			return (
@@ -100,16 +99,20 @@ export function createDialler(
 				hasCome(restEnds(candidate, situation) + holdBack, situation) &&
 				hasCome(roster.roomAt(candidate), situation)
 			);
-		});
+		};
 	}
 
 	/** iOS completes a pending dial whenever that phone is in range, and wakes the app for it. */
 	function keepPending(situation: Situation): void {
 		const { pends, lacking, androidOnly } = situation;
-		const wanted = worthDialling(pends ? sightings.remembered() : [], situation)
-			.filter(({ android }) => android || !androidOnly)
-			.sort(androidFirst(situation))
-			.slice(0, lacking * PENDING_A_LINK);
+		const isWorthIt = worthDialling(situation);
+		const wanted: Addressed[] = [];
+		const known = pends ? sightings.remembered() : [];
+		for (const candidate of known.sort(androidFirst(situation))) {
+			if (wanted.length === lacking * PENDING_A_LINK) break;
+			if ((candidate.android || !androidOnly) && isWorthIt(candidate))
+				wanted.push(candidate);
+		}
 		for (const { address, patientUntil, abandon } of calls.at("connecting"))
 			if (
 				!wanted.some((candidate) => candidate.address === address) &&
@@ -133,12 +136,10 @@ export function createDialler(
 		const inRange = inDiallingOrder(sightings.inRange(), situation);
 		const onlyHint = inRange.length === 1 && inRange[0]?.hint;
 		const defers = pace !== "searching" && onlyHint && onlyHint < ownHint();
-		const next = worthDialling(
-			inRange,
-			situation,
-			defers ? HEAD_START : 0,
-		).find(
+		const isWorthIt = worthDialling(situation, defers ? HEAD_START : 0);
+		const next = inRange.find(
 			(candidate) =>
+				isWorthIt(candidate) &&
 				!calls.to(candidate.address) &&
 				!connecting.some((call) => call.candidate === candidate),
 		);

@@ -63,8 +63,14 @@ const VECTORS = [
 	[`46${id}00000006`, { type: "lost", name: id, pieces: 6 }],
 	[`04${id}07`, { type: "offer", offers: [{ id, hops: 7 }] }],
 	[
-		"471234abcd010203040517",
-		{ type: "pathRequest", label: "1234abcd0102030405", round: 1, hops: 7 },
+		"471234abcd010203040597",
+		{
+			type: "pathRequest",
+			far: true,
+			label: "1234abcd0102030405",
+			round: 1,
+			hops: 7,
+		},
 	],
 	[
 		"481234abcd0102c801",
