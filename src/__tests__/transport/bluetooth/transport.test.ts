@@ -248,7 +248,7 @@ test.each([
 );
 
 test("a phone whose last link died unnoticed is back in one dial, however often, and never linked twice", async () => {
-	const rig = createRig((name) => ({ silent: name === "b" }));
+	const rig = createRig((name) => ({ silent: name === "b", failedDials: 0 }));
 	const { a, b } = await linkedPair(rig);
 	const { powered, counts } = rig.handset("a");
 	for (let round = 0; round < 10; round++) {
