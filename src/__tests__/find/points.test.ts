@@ -1,4 +1,5 @@
 import { chatOf } from "@/sim/people";
+import { setFindAllowed } from "@/src/actions/contacts";
 import { discardMessage } from "@/src/actions/messages";
 import { sendPosition } from "@/src/actions/points";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
@@ -67,18 +68,22 @@ test("a point that is not on Earth is refused", async () => {
 	expect(await chatOf(parent, child)).toEqual([]);
 });
 
-test("Stop calls off a position that is still waiting for its fix", async () => {
-	const { world, parent, child, find } = await createFamily();
-	await find.start();
-	jest
-		.spyOn(child.phone.platform.position, "once")
-		.mockImplementation(async () => {
-			find.tap("stop");
-			await world.run(20 * SECOND);
-			return FIX;
-		});
-	await expect(sendPosition(child.phone, find.seekerId)).rejects.toThrow(
-		"You stopped the search",
-	);
-	expect(await chatOf(child, parent)).toEqual([]);
-});
+test.each(["Stop", "turning Find off"])(
+	"%s calls off a position that is still waiting for its fix",
+	async (ending) => {
+		const { world, parent, child, find } = await createFamily();
+		await find.start();
+		jest
+			.spyOn(child.phone.platform.position, "once")
+			.mockImplementation(async () => {
+				if (ending === "Stop") find.tap("stop");
+				else await setFindAllowed(child.phone, find.seekerId, false);
+				await world.run(20 * SECOND);
+				return FIX;
+			});
+		await expect(sendPosition(child.phone, find.seekerId)).rejects.toThrow(
+			"You stopped the search",
+		);
+		expect(await chatOf(child, parent)).toEqual([]);
+	},
+);
