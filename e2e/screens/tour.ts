@@ -16,7 +16,7 @@ export async function tour(
 	[a, b, c]: Phone[],
 	inspect: (phone: Phone, route: string) => Promise<void>,
 ) {
-	/** `sign` is words that the screen has only once it has loaded. */
+	/** `sign` is words that the screen has only once it has loaded. They must not run into a placeholder. */
 	async function look(phone: Phone, route: string, sign: string | RegExp) {
 		await phone.getByRole("main").getByText(translated(sign)).first().waitFor();
 		await inspect(phone, route);
@@ -117,7 +117,7 @@ export async function tour(
 	await visit(a, "/me/reports", LAYLA);
 	await visit(a, `/me/reports/${report}`, "Spam");
 	await visit(b, "/me", "Credits");
-	await visit(b, "/me/mode", "from age 16");
+	await visit(b, "/me/mode", "from age");
 	await visit(b, "/me/language", "Español");
 	await visit(b, "/me/connection", "Bluetooth");
 	await visit(b, "/me/check", "Start the check");
