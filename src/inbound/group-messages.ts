@@ -2,7 +2,7 @@ import { bytesToHex } from "@noble/ciphers/utils.js";
 import { SECOND } from "@/src/lib/durations";
 import { channelOf } from "@/src/protocol/channels";
 import { openSignedEnvelope } from "@/src/protocol/envelope";
-import { findByShortMark, peerOfFill } from "@/src/protocol/group-marks";
+import { findByShortMark, readFillSubject } from "@/src/protocol/group-marks";
 import type { PayloadFields } from "@/src/protocol/payload";
 import {
 	forwardedMessagesPayload,
@@ -108,11 +108,12 @@ async function takeForwarded(
 	if (!author || author.mine || !listensTo(phone, author)) return false;
 
 	const { sequence, position, readers } = fields;
+	const filler = readFillSubject(subject);
 	const isListed =
-		author.mark === peerOfFill(subject).mark ||
-		(readers?.some((reader) => bytesToHex(reader) === me.mark) ?? true);
+		readers?.some((reader) => bytesToHex(reader) === me.mark) ?? true;
+	const mayPassItOn = author.mark === filler.mark || (isListed && !filler.late);
 	if (
-		!isListed ||
+		!mayPassItOn ||
 		position < me.position ||
 		sequence > lastAccepted(author) ||
 		(await isBlocked(tx, authorId)) ||
@@ -172,7 +173,7 @@ export const groupMessageHandlers: PayloadHandler[] = [
 		"fill",
 		forwardedMessagesPayload,
 		async (phone, tx, { messages, nickname }, from) => {
-			const { groupId } = peerOfFill(from.subject);
+			const { groupId, late } = readFillSubject(from.subject);
 			const me = await getSeat(tx, seatKeyOf(phone, groupId));
 			if (!me) return false;
 			let broughtNews = false;
@@ -183,20 +184,26 @@ export const groupMessageHandlers: PayloadHandler[] = [
 			}
 			// An answer has a limited size, so the next status asks for the rest.
 			if (broughtNews) await scheduleStatus(phone, tx, groupId, "promptly");
-			return true;
+			// Otherwise a former member could draw receipts, to learn whether this phone is near.
+			return broughtNews || !late;
 		},
 	),
 
 	fromAnyone("fill", forwardedPiecePayload, async (phone, tx, piece, from) => {
-		const { groupId: scope } = peerOfFill(from.subject);
+		const {
+			groupId: scope,
+			mark: filler,
+			late,
+		} = readFillSubject(from.subject);
 		const author = findByShortMark(await listSeats(tx, scope), piece.author);
 		const isAwaited = async (): Promise<boolean> =>
 			(await listIncompleteFiles(tx, scope)).some(
 				({ mark, sequence, wanted }) =>
 					wanted && mark === author?.mark && sequence === piece.serial,
 			);
+		if (late && author?.mark !== filler) return false;
 		if (!author?.id || !listensTo(phone, author) || !(await isAwaited()))
-			return true;
+			return !late;
 		if (!(await takePiece(phone, tx, { scope, authorId: author.id }, piece)))
 			return false;
 		if (!(await isAwaited()))

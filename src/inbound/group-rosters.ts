@@ -151,13 +151,17 @@ async function takeRoster(
 }
 
 function openGroupKey(
-	{ crypto, keyring }: Phone,
+	{ crypto, keyring, sealing }: Phone,
 	{ wrappedSecret }: GroupRow,
 	sealedSecret: Uint8Array | null,
 ): Uint8Array | null {
 	if (!sealedSecret || !wrappedSecret) return null;
 	const sealingKeys = crypto.sealingKeys(keyring.unwrap(wrappedSecret));
-	return crypto.unseal(sealedSecret, sealingKeys);
+	// An owner who was handed the group seals to the identity key. See `sealingKeyFor`.
+	return (
+		crypto.unseal(sealedSecret, sealingKeys) ??
+		crypto.unseal(sealedSecret, sealing)
+	);
 }
 
 export const groupRosterHandlers: PayloadHandler[] = [
@@ -173,8 +177,10 @@ export const groupRosterHandlers: PayloadHandler[] = [
 			if (sealedSecret && !secret) return false;
 
 			// A member's list must always be that of their newest key, or they would write to people whom they cannot see.
+			// So a new owner's list needs a higher rank, as the old owner has the present key.
+			const hasSameKey = rank === group.rank && ownerId === group.ownerId;
 			const isNewest =
-				(rank === group.rank ? position > group.rosterAt : rank > group.rank) &&
+				(hasSameKey ? position > group.rosterAt : rank > group.rank) &&
 				(secret !== null || group.state !== "active");
 			if (isNewest) await takeRoster(phone, tx, roster, from);
 			if (await isBlocked(tx, ownerId)) {
@@ -217,7 +223,9 @@ export const groupRosterHandlers: PayloadHandler[] = [
 				return false;
 
 			await dropMembership(phone, tx, membership);
-			await takeRoster(phone, tx, handover, from);
+			// With a lower rank, a key that the leaver has would stay in use.
+			const rank = Math.max(handover.rank, group.rank);
+			await takeRoster(phone, tx, { ...handover, rank }, from);
 			await adoptMemberships(phone, tx, group.id, memberships);
 			const stored = storedHandovers.encode({ handovers });
 			await updateGroup(tx, group.id, { handovers: stored });
@@ -225,7 +233,7 @@ export const groupRosterHandlers: PayloadHandler[] = [
 			if (hasEnded(group.state)) {
 				await handOver(phone, tx, {
 					...group,
-					rank: handover.rank,
+					rank,
 					handovers: stored,
 				});
 				return true;

@@ -4,6 +4,7 @@ import type { PayloadFields } from "@/src/protocol/payload";
 import {
 	groupFillPayload,
 	groupStatusPayload,
+	lateRequestPayload,
 } from "@/src/protocol/payloads/group-sync";
 import { fillDelay, GAP_SHOWN_AFTER } from "@/src/rules/groups";
 import { clipRuns, endOfRuns, mergeRuns, type Run } from "@/src/rules/runs";
@@ -11,17 +12,28 @@ import type { Phone } from "@/src/services";
 import { scheduleStatus } from "@/src/services/conversations/group-status";
 import { addEvent } from "@/src/services/conversations/history";
 import { openFillChannel } from "@/src/services/groups/fill-channels";
-import { noteFilled } from "@/src/services/groups/filling";
+import { fillLate, noteFilled } from "@/src/services/groups/filling";
 import { settleReceipts } from "@/src/services/groups/receipts";
 import { nameSeat, seatKeyOf } from "@/src/services/groups/roster";
 import { ageOf, PATIENTLY } from "@/src/services/sending";
 import { listensTo } from "@/src/services/standing";
 import { getConversation } from "@/src/stores/conversations";
 import { scheduleTask } from "@/src/stores/group-tasks";
-import { listSeats, type Seat, updateSeat } from "@/src/stores/seats";
+import {
+	type Lacking,
+	listSeats,
+	type Seat,
+	updateSeat,
+} from "@/src/stores/seats";
 import { wasSeen } from "@/src/stores/seen-runs";
 import type { Transaction } from "@/src/stores/transaction";
-import { fromAuthor, type PayloadHandler } from "./handler";
+import {
+	type Authored,
+	fromAuthor,
+	fromContact,
+	type PayloadHandler,
+} from "./handler";
+import { sealedTo } from "./sealed-to";
 
 /** Receipts pile up in runs only while a member lacks things. Beyond this, the oldest are forgotten. */
 const MAX_CONFIRMED_RUNS = 64;
@@ -37,6 +49,16 @@ function withFullMarks<Rest extends unknown[]>(
 		const seat = findByShortMark(seats, short);
 		return seat ? [[seat.mark, ...rest]] : [];
 	});
+}
+
+function lackingIn(
+	seats: readonly Seat[],
+	{ lacks, lacksFiles }: Pick<Status, "lacks" | "lacksFiles">,
+): Lacking {
+	return {
+		messages: withFullMarks(seats, lacks),
+		files: withFullMarks(seats, lacksFiles),
+	};
 }
 
 async function takeName(
@@ -86,23 +108,56 @@ async function hearOf(
 		await scheduleStatus(phone, tx, groupId, "promptly");
 }
 
-/** Takes the sender's word for how many messages they wrote, and where those for the user begin. */
+/** Takes the sender's word for how many messages they wrote, which they dropped, and where those for the user begin. */
 async function takeCount(
 	phone: Phone,
 	tx: Transaction,
 	sender: Seat,
-	{ written }: Status,
+	status: Status,
 	first: number,
 ): Promise<void> {
 	const firstForUs = Math.max(sender.firstForUs ?? 1, first);
-	if (firstForUs === sender.firstForUs && written === sender.written) return;
-	await updateSeat(tx, sender, { firstForUs, written });
+	const { written } = status;
+	const dropped = mergeRuns(status.dropped ?? []);
+	if (
+		firstForUs === sender.firstForUs &&
+		written === sender.written &&
+		dropped.join() === sender.dropped.join()
+	)
+		return;
+	await updateSeat(tx, sender, { firstForUs, written, dropped });
 	await hearOf(phone, tx, { ...sender, firstForUs }, written);
 	const task = { groupId: sender.groupId, kind: "show gaps" } as const;
 	await scheduleTask(tx, task, phone.lifetime.now() + GAP_SHOWN_AFTER);
 }
 
+async function takeLateRequest(
+	phone: Phone,
+	tx: Transaction,
+	request: PayloadFields<typeof lateRequestPayload>,
+	{ authorId, arrival }: Authored,
+): Promise<boolean> {
+	// An answer would tie this phone's card in Nearby to its identity key.
+	if (sealedTo(phone, arrival) === "waveKey") return false;
+	const groupId = bytesToHex(request.groupId);
+	const seats = await listSeats(tx, groupId);
+	const { mark } = seatKeyOf(phone, groupId, authorId);
+	const asker = seats.find((seat) => seat.mark === mark);
+	if (!asker || request.revision <= asker.statusRevision) return true;
+	await updateSeat(tx, asker, { statusRevision: request.revision });
+	await fillLate(
+		phone,
+		tx,
+		{ ...asker, lacking: lackingIn(seats, request) },
+		request,
+	);
+	return true;
+}
+
 export const groupStatusHandlers: PayloadHandler[] = [
+	fromContact(lateRequestPayload, takeLateRequest),
+	fromAuthor("sealed", lateRequestPayload, takeLateRequest),
+
 	fromAuthor("group", groupStatusPayload, async (phone, tx, status, from) => {
 		const { subject: groupId, authorId: id, arrival } = from;
 		const now = phone.lifetime.now();
@@ -113,10 +168,7 @@ export const groupStatusHandlers: PayloadHandler[] = [
 		if (!sender || !me) return false;
 		if (status.revision <= sender.statusRevision) return true;
 
-		const lacking = {
-			messages: withFullMarks(seats, status.lacks),
-			files: withFullMarks(seats, status.lacksFiles),
-		};
+		const lacking = lackingIn(seats, status);
 		await updateSeat(tx, sender, {
 			lacking,
 			statusRevision: status.revision,
@@ -167,9 +219,8 @@ export const groupStatusHandlers: PayloadHandler[] = [
 		await openFillChannel(
 			phone,
 			tx,
-			filler,
+			{ ...filler, role: "taker" },
 			{ secret, rank: fill.rank },
-			"taker",
 		);
 		return true;
 	}),

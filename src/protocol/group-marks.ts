@@ -30,20 +30,31 @@ export function findByShortMark<Marked extends { mark: string }>(
 	return all.find(({ mark }) => mark.startsWith(start));
 }
 
-interface FillPeer {
+export interface FillChannel {
 	groupId: string;
+	/** Who is at the other end. */
 	mark: string;
+	/** This phone fills their gaps as the maker, and they fill this phone's if it is the taker. */
+	role: "maker" | "taker";
+	/** The maker is a former member, who passes on only what they wrote. */
+	late?: boolean;
 }
 
-/** Names the channel on which this phone fills one member's gaps (as its maker), or they fill this phone's. */
-export function fillSubjectOf(
-	{ groupId, mark }: FillPeer,
-	role: "maker" | "taker",
-): string {
-	return `${groupId}/${mark}/${role}`;
+export function fillSubjectOf({
+	groupId,
+	mark,
+	role,
+	late,
+}: FillChannel): string {
+	return `${groupId}/${mark}/${role}${late ? "/late" : ""}`;
 }
 
-export function peerOfFill(subject: string): FillPeer {
-	const [groupId = "", mark = ""] = subject.split("/");
-	return { groupId, mark };
+export function readFillSubject(subject: string): FillChannel {
+	const [groupId = "", mark = "", role, late] = subject.split("/");
+	return {
+		groupId,
+		mark,
+		role: role === "maker" ? role : "taker",
+		late: late === "late",
+	};
 }

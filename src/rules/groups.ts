@@ -11,7 +11,7 @@ export const MAX_INVITATIONS_PER_CONTACT = 10;
 export const INVITATION_LIFETIME = 14 * DAY;
 /** How long a replaced group key can still decrypt. */
 export const OLD_GROUP_KEY_LIFETIME = 7 * DAY;
-/** How long a phone keeps trying to say that a membership has ended. */
+/** How long a phone keeps trying to say that a membership has ended, or to get a former member's last messages. */
 export const FAREWELL_LIFETIME = 30 * DAY;
 
 /** When a member tells the group what they have and what they lack. */
@@ -33,7 +33,12 @@ export const FILL = {
 	messages: 100,
 	files: 2,
 	quota: { within: HOUR, perSource: 40 },
+	/** How often a former member is asked for the same things. */
+	sameRequest: { within: STATUS.renewedAfter, perSource: 1, inAll: 200 },
 };
+
+/** For each group, how often the user is notified that a message reached only some of its members. */
+export const PARTIAL_FAILURE_NOTICES = { within: 7 * DAY, perSource: 1 };
 
 /** A gap that is still open this long after asking gets a line in the chat. */
 export const GAP_SHOWN_AFTER = MINUTE;
@@ -65,6 +70,11 @@ export interface RosterEntry {
 /** The highest sequence number that the group accepts from them. */
 export function lastAccepted({ state, lastSequence }: RosterEntry): number {
 	return state === "joined" ? Number.MAX_SAFE_INTEGER : lastSequence;
+}
+
+/** They wrote something, and have gone since. */
+export function isFormerAuthor({ state, lastSequence }: RosterEntry): boolean {
+	return state !== "joined" && lastSequence > 0;
 }
 
 /** The roster for someone invited at `position`. It leaves out those who went before then, or never wrote. */

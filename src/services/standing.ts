@@ -4,7 +4,7 @@ import {
 	kindOfChannel,
 	subjectOfChannel,
 } from "@/src/protocol/channels";
-import { peerOfFill } from "@/src/protocol/group-marks";
+import { type FillChannel, readFillSubject } from "@/src/protocol/group-marks";
 import { type GroupState, standingInGroup } from "@/src/rules/groups";
 import {
 	isRecognised,
@@ -107,17 +107,17 @@ export function listensTo(
 	return !mine && !blocked && (verified || isNormalMode(context));
 }
 
-/** Whether this phone and a member's may now fill each other's gaps. */
-export async function mayFillWith(
+export async function isFillOpen(
 	context: StandingContext,
 	db: Reader,
-	member: Seat,
+	fill: FillChannel,
 ): Promise<boolean> {
-	return (
-		member.state === "joined" &&
-		listensTo(context, member) &&
-		isGroupOpen(context, db, member.groupId)
-	);
+	const peer = await getSeat(db, fill);
+	if (!peer || !listensTo(context, peer)) return false;
+	const { groupId, role, late } = fill;
+	// A former member goes by the last list of members that they heard.
+	if (late && role === "maker") return peer.state === "joined";
+	return (late || peer.state === "joined") && isGroupOpen(context, db, groupId);
 }
 
 /** Whether this phone may now send and receive on a channel that it has keys for. */
@@ -134,10 +134,12 @@ export async function isChannelOpen(
 			);
 		case "group":
 			return isGroupOpen(context, db, subjectOfChannel(channel));
-		case "fill": {
-			const peer = await getSeat(db, peerOfFill(subjectOfChannel(channel)));
-			return peer !== null && mayFillWith(context, db, peer);
-		}
+		case "fill":
+			return isFillOpen(
+				context,
+				db,
+				readFillSubject(subjectOfChannel(channel)),
+			);
 		case "membership": {
 			// A member's end stays open in protected mode, as nothing that they send on it names them.
 			if (isNormalMode(context)) return true;

@@ -85,6 +85,23 @@ export function listForwardable(
 	);
 }
 
+/** The sequence numbers, among these, of the user's messages that are neither deleted nor cancelled. */
+export async function listOwnKept(
+	db: Reader,
+	groupId: string,
+	runs: readonly Run[],
+): Promise<number[]> {
+	// No group message is ever "read". Saying so lets SQLite use messages_not_read.
+	const rows = await db.all<{ sequence: number }>(
+		`SELECT sequence FROM json_each(?) run CROSS JOIN messages
+		ON conversationId = ? AND sequence BETWEEN run.value ->> 0 AND run.value ->> 1
+		WHERE mine = 1 AND state <> 'read' AND failure IS NOT 'withdrawn' AND ${notCleared()}`,
+		JSON.stringify(runs),
+		groupId,
+	);
+	return rows.map(({ sequence }) => sequence);
+}
+
 /** Where an author's next message after this sequence number stands in the chat. */
 export function findMessageAfter(
 	db: Reader,

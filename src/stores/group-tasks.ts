@@ -5,6 +5,7 @@ import type { Reader, Transaction } from "./transaction";
 export type GroupTaskKind =
 	| "send status"
 	| "fill gaps"
+	| "ask former members"
 	| "show gaps"
 	| "settle receipts"
 	| "end invitation";

@@ -18,6 +18,8 @@ interface SeatLists extends Pick<Member, "mustVerify"> {
 	confirmed: Run[];
 	/** What they asked for, less what some member has sent them since. */
 	lacking: Lacking;
+	/** Their messages that they deleted or cancelled before anyone confirmed them. */
+	dropped: Run[];
 	/** The lines in the chat that stand for their missing messages. */
 	gapLines: [first: number, last: number, eventId: string][];
 }
@@ -73,6 +75,7 @@ function toSeat(row: SeatRow): Seat {
 		mustVerify: JSON.parse(row.mustVerify),
 		confirmed: JSON.parse(row.confirmed),
 		lacking: JSON.parse(row.lacking),
+		dropped: JSON.parse(row.dropped),
 		gapLines: JSON.parse(row.gapLines),
 	};
 }

@@ -175,6 +175,43 @@ test("a gap that nobody near can fill is shown in its place, until someone does"
 	expect((await linesIn(b, id)).join()).not.toContain("not arrived");
 });
 
+test("a message that was deleted or cancelled before it left does not show as missing", async () => {
+	const { world, id, o, a } = await camp("a");
+	world.part(o, a);
+	await world.run(MINUTE);
+	const regretted = await sendText(a.phone, id, "Oops");
+	const file = await sendFile(a, id, 20_000);
+	await sendText(a.phone, id, "Hello");
+	await discardMessage(a.phone, regretted);
+	await world.run(MINUTE);
+	await cancelAttachment(a.phone, file.id);
+	await meet(world, o, a);
+	await world.run(3 * MINUTE);
+	expect(await textsIn(o, id)).toEqual(["Hello"]);
+	expect((await linesIn(o, id)).join()).not.toContain("not arrived");
+});
+
+test("one absent member makes every message fail, but only one notification", async () => {
+	const { world, id, pass, o, b } = await camp("ab");
+	world.part(o, b);
+	const sent = [];
+	for (const text of ["1", "2", "3"]) {
+		sent.push(await sendText(o.phone, id, text));
+		await world.settle();
+		await pass(9 * HOUR);
+	}
+	await pass(72 * HOUR);
+	for (const message of sent)
+		expect(await receiptsOf(o, message)).toEqual({
+			state: "failed",
+			A: "has",
+			B: "lacks",
+		});
+	expect(
+		o.device.noticeHistory.filter((notice) => notice.id === `failed-${id}`),
+	).toHaveLength(1);
+});
+
 test.each(["left", "were removed"])(
 	"what someone wrote before they %s reaches a member who hears of that first, and nothing later does",
 	async (how) => {

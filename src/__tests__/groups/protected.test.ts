@@ -11,13 +11,14 @@ import { sendText } from "@/src/actions/messages";
 import { switchMode } from "@/src/actions/settings";
 import { HOUR, MINUTE } from "@/src/lib/durations";
 import { sendFile } from "../attachments/files";
-import { AGED_13, openWorld } from "../support/scene";
+import { AGED_13, openWorld, read } from "../support/scene";
 import {
 	askForEverything,
 	bringIn,
 	fillChannelsOn,
 	groupOn,
 	isOnDisk,
+	keysOf,
 	markOf,
 	namesIn,
 	overhearOn,
@@ -170,6 +171,61 @@ test("a stranger who comes to own the group gets no key, name or receipt from a 
 	await world.run(MINUTE);
 	expect([(await groupOn(c, id)).unnamed, knownToC()]).toEqual([[], []]);
 });
+
+describe.each(["A", "B"])(
+	"a stranger with a modified client who hands the group to %s",
+	(heir) => {
+		/** C owns the group, and A is back in it. Resolves once C has run `sql` on its own database and left. */
+		async function handOn(sql) {
+			const { world, a, b, c, startWithB } = await family();
+			const id = await startWithB();
+			await bringIn(world, a, c, id);
+			await leaveGroup(a.phone, id);
+			await world.run(MINUTE);
+			await bringIn(world, c, a, id);
+			await world.run(MINUTE);
+			expect((await groupOn(b, id)).ownerId).toBe(idOf(c));
+			const [successor, other] = heir === "A" ? [a, b] : [b, a];
+			const strangersKeys = keysOf(c, id);
+			await read(c, async (tx) => {
+				await tx.run(
+					"UPDATE members SET id = ? WHERE mark = ?",
+					idOf(b),
+					markOf(b, id),
+				);
+				await tx.run(
+					`UPDATE members SET mustVerify = '[""]' WHERE id = ?`,
+					idOf(other),
+				);
+				await tx.run(sql);
+			});
+			await leaveGroup(c.phone, id);
+			await world.run(MINUTE);
+			expect((await groupOn(successor, id)).ownerId).toBe(idOf(successor));
+			return { world, id, a, b, successor, strangersKeys };
+		}
+
+		test("cannot have a protected member resume under a key that the stranger has", async () => {
+			const { id, b, strangersKeys } = await handOn(
+				"UPDATE chat_groups SET rank = rank - 1",
+			);
+			expect(strangersKeys).not.toContainEqual(keysOf(b, id)[0]);
+		});
+
+		test("cannot have the next key sealed to a key of the stranger's choice", async () => {
+			const planted = "09".repeat(32);
+			const { world, id, a, b, successor } = await handOn(
+				`UPDATE memberships SET sealingKey = x'${planted}'`,
+			);
+			expect(
+				valuesOn(successor, "SELECT hex(sealingKey) FROM memberships"),
+			).not.toContain(planted);
+			await sendText(b.phone, id, SECRET);
+			await world.settle();
+			expect(await textsIn(a, id)).toEqual([SECRET]);
+		});
+	},
+);
 
 test("a member who turns to protected mode is not named to newcomers, though the owner was never told", async () => {
 	const { world, a, b, c, knownToC, startWithB } = await family({}, befriend);

@@ -3,10 +3,12 @@ import { FILL, MAX_ROSTER_ENTRIES, STATUS } from "@/src/rules/groups";
 import {
 	bytesField,
 	countField,
+	keyField,
 	nicknameField,
 	sealedSecretFields,
 } from "../fields";
 import { markField, shortMarkField } from "../group-marks";
+import { ID_BYTES } from "../ids";
 import { definePayload } from "../payload";
 import { pieceFields, pieceSetField } from "../transfer";
 import { MAX_WAITED_SECONDS } from "./messages";
@@ -31,6 +33,18 @@ export const groupStatusPayload = definePayload(47, "signed", {
 		.array(z.tuple([shortMarkField, countField]))
 		.max(MAX_ROSTER_ENTRIES),
 	has: runsByAuthorField,
+	lacks: runsByAuthorField,
+	lacksFiles: filesField,
+	/** The sender's messages that they deleted or cancelled before anyone confirmed them. */
+	dropped: runsField.nullable(),
+});
+
+/** Asks a former member, who can read no status, for what they wrote. The secret opens a fill channel. */
+export const lateRequestPayload = definePayload(91, "signed", {
+	groupId: bytesField(ID_BYTES),
+	revision: countField,
+	rank: sealedSecretFields.rank,
+	secret: keyField,
 	lacks: runsByAuthorField,
 	lacksFiles: filesField,
 });

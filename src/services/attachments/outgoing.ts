@@ -17,6 +17,7 @@ import {
 	sendToConversation,
 } from "@/src/services/conversations/channel";
 import { announceFailure } from "@/src/services/conversations/failures";
+import { reportDropped } from "@/src/services/conversations/group-status";
 import type { LiveKey } from "@/src/services/keys/keyring";
 import { type Attachment, updateAttachment } from "@/src/stores/attachments";
 import { getGroupRow } from "@/src/stores/groups";
@@ -158,5 +159,7 @@ export async function afterSending(
 	await advanceMessage(tx, id, failure ? "failed" : "delivered", failure);
 	if (failure) await announceFailure(core, tx, id);
 	if (failure) await core.mesh.cancel(tx, { ref: messageRef(id) });
-	if (failure === "withdrawn") await sendFileOffer(core, tx, attachment, true);
+	if (failure !== "withdrawn") return;
+	await sendFileOffer(core, tx, attachment, true);
+	await reportDropped(core, tx, attachment.conversationId);
 }

@@ -1,8 +1,15 @@
+import { PARTIAL_FAILURE_NOTICES } from "@/src/rules/groups";
 import type { Core } from "@/src/services/core";
 import { notifyOfChat } from "@/src/services/notices";
 import { getContact } from "@/src/stores/contacts";
 import { getConversation } from "@/src/stores/conversations";
-import { getMessage, type MessageFailure } from "@/src/stores/messages";
+import { listGroupRecipients } from "@/src/stores/group-receipts";
+import {
+	getMessage,
+	type Message,
+	type MessageFailure,
+} from "@/src/stores/messages";
+import { takeQuota } from "@/src/stores/quotas";
 import {
 	createBatchedEffect,
 	type Transaction,
@@ -35,15 +42,31 @@ async function notifyOfFailures(
 	);
 }
 
+/** While one member of a group is away, every message fails in turn, though the others have it. */
+async function isOldNews(
+	core: Core,
+	tx: Transaction,
+	{ conversationId, sequence }: Message,
+): Promise<boolean> {
+	const recipients = await listGroupRecipients(tx, conversationId, sequence);
+	const use = { kind: "partial failure", source: conversationId };
+	return (
+		recipients.some(({ standing }) => standing === "has") &&
+		!(await takeQuota(tx, use, PARTIAL_FAILURE_NOTICES, core.lifetime.now()))
+	);
+}
+
 /** Tells the user if this message has failed, unless someone cancelled it. Messages that fail together make one notification. */
 export async function announceFailure(
 	core: Core,
 	tx: Transaction,
 	messageId: string,
 ): Promise<void> {
-	const { conversationId, failure } = (await getMessage(tx, messageId)) ?? {};
-	if (!conversationId || !failure) return;
+	const message = await getMessage(tx, messageId);
+	if (!message?.failure) return;
+	const { conversationId, failure } = message;
 	if (failure === "withdrawn" || failure === "declined") return;
+	if (await isOldNews(core, tx, message)) return;
 	gather(tx, [conversationId, failure], (failures) =>
 		core.storage.background("failed messages", async (later) => {
 			for (const [chatId, cause] of new Map(failures))

@@ -1,6 +1,7 @@
 import { receiptDelay, STATUS } from "@/src/rules/groups";
 import type { Core } from "@/src/services/core";
 import { isTaskDueBy, scheduleTask } from "@/src/stores/group-tasks";
+import { getGroupRow } from "@/src/stores/groups";
 import { takeQuota } from "@/src/stores/quotas";
 import { countJoined } from "@/src/stores/seats";
 import type { Transaction } from "@/src/stores/transaction";
@@ -24,4 +25,14 @@ export async function scheduleStatus(
 			? STATUS.promptly
 			: receiptDelay(await countJoined(tx, groupId));
 	await scheduleTask(tx, task, now + delay);
+}
+
+/** Call when the user deletes or cancels their own messages, so that a group does not show them as missing. */
+export async function reportDropped(
+	core: Core,
+	tx: Transaction,
+	conversationId: string,
+): Promise<void> {
+	if (await getGroupRow(tx, conversationId))
+		await scheduleStatus(core, tx, conversationId, "promptly");
 }

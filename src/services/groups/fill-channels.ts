@@ -2,7 +2,7 @@
 import { hexToBytes } from "@noble/ciphers/utils.js";
 import { channelOf } from "@/src/protocol/channels";
 import { KEY_BYTES } from "@/src/protocol/crypto";
-import { fillSubjectOf } from "@/src/protocol/group-marks";
+import { type FillChannel, fillSubjectOf } from "@/src/protocol/group-marks";
 import { listKeysOf, updateKey } from "@/src/stores/channel-keys";
 import { listFillChannels } from "@/src/stores/group-messages";
 import type { SeatKey } from "@/src/stores/seats";
@@ -11,7 +11,7 @@ import type { Core } from "../core";
 import { PATIENTLY } from "../sending";
 import { isChannelOpen } from "../standing";
 
-interface FillSecret {
+export interface FillSecret {
 	secret: Uint8Array;
 	/** The rank of the group key that the secret was made from. */
 	rank: number;
@@ -34,15 +34,14 @@ export function ownFillSecret(
 	return { secret, rank: groupKey.rank };
 }
 
-/** Opens the channel, or keeps it open, for as long as a packet lives. The member who fills is its maker. */
+/** Opens the channel, or keeps it open, for as long as a packet lives. */
 export async function openFillChannel(
 	core: Core,
 	tx: Transaction,
-	peer: SeatKey,
+	fill: FillChannel,
 	{ secret, rank }: FillSecret,
-	role: "maker" | "taker",
 ): Promise<string> {
-	const subject = fillSubjectOf(peer, role);
+	const subject = fillSubjectOf(fill);
 	const channel = channelOf("fill", subject);
 	const expiresAt = core.lifetime.now() + PATIENTLY.lifetime;
 	const [key] = await listKeysOf(tx, channel);
@@ -53,7 +52,7 @@ export async function openFillChannel(
 			kind: "fill",
 			subject,
 			secret,
-			role,
+			role: fill.role,
 			rank,
 			expiresAt,
 		});

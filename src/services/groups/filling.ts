@@ -8,17 +8,10 @@ import {
 	groupFillPayload,
 } from "@/src/protocol/payloads/group-sync";
 import { MAX_WAITED_SECONDS } from "@/src/protocol/payloads/messages";
-import { FILL, lastAccepted, STATUS } from "@/src/rules/groups";
-import { clipRuns, type Run, runsOf, subtractRuns } from "@/src/rules/runs";
-import type { PieceSet } from "@/src/rules/transfers";
-import { sendFileOffer } from "@/src/services/attachments/outgoing";
+import { FILL, STATUS } from "@/src/rules/groups";
+import { runsOf, subtractRuns } from "@/src/rules/runs";
 import { sendToConversation } from "@/src/services/conversations/channel";
-import { type Attachment, findAttachment } from "@/src/stores/attachments";
-import {
-	type Forwardable,
-	firstSequenceFrom,
-	listForwardable,
-} from "@/src/stores/group-messages";
+import type { Forwardable } from "@/src/stores/group-messages";
 import { scheduleTask } from "@/src/stores/group-tasks";
 import { outboxRows } from "@/src/stores/mesh/outbox";
 import { takeQuota } from "@/src/stores/quotas";
@@ -28,84 +21,21 @@ import {
 	type Seat,
 	updateSeat,
 } from "@/src/stores/seats";
-import type { Reader, Transaction } from "@/src/stores/transaction";
+import type { Transaction } from "@/src/stores/transaction";
 import { Priority } from "@/src/transport/types";
 import type { Core } from "../core";
 import { PATIENTLY, refOf, sendPayload } from "../sending";
-import { mayFillWith } from "../standing";
+import { isFillOpen } from "../standing";
 import { readPieces } from "../transfers/sending";
-import { openFillChannel, ownFillSecret } from "./fill-channels";
+import {
+	type FillSecret,
+	openFillChannel,
+	ownFillSecret,
+} from "./fill-channels";
+import { collectFill, type Fill, isEmpty } from "./fill-contents";
 
 /** Small, so that one batch does not hold up a link's other texts. */
 const BATCH_BYTES = 2000;
-
-/** What this phone has of the things that a member lacks. */
-interface Fill {
-	messages: { author: Seat; rows: Forwardable[] }[];
-	files: { author: Seat; file: Attachment; has: PieceSet }[];
-}
-
-/** The one place that decides which of an author's messages a member may be given. */
-async function listMeantFor(
-	db: Reader,
-	asker: Seat,
-	author: Seat,
-	wanted: readonly Run[],
-	limit: number,
-): Promise<Forwardable[]> {
-	const first = await firstSequenceFrom(db, author, asker.readsFrom);
-	if (first === null) return [];
-	// Only its author can tell that someone who is not on a message's list was verified after all.
-	const reader = author.mine && asker.verified ? null : asker.mark;
-	const clearance = { from: asker.readsFrom, reader };
-	const rows: Forwardable[] = [];
-	for (const run of clipRuns(wanted, [first, lastAccepted(author)]))
-		rows.push(
-			...(await listForwardable(
-				db,
-				author,
-				run,
-				clearance,
-				limit - rows.length,
-			)),
-		);
-	return rows;
-}
-
-async function collectFill(
-	core: Core,
-	tx: Transaction,
-	asker: Seat,
-	seats: readonly Seat[],
-): Promise<Fill> {
-	const fill: Fill = { messages: [], files: [] };
-	const byMark = new Map(seats.map((seat) => [seat.mark, seat]));
-	let room = FILL.messages;
-	for (const [mark, runs] of new Map(asker.lacking.messages)) {
-		const author = byMark.get(mark);
-		if (!author) continue;
-		const rows = await listMeantFor(tx, asker, author, runs, room);
-		if (rows.length > 0) fill.messages.push({ author, rows });
-		room -= rows.length;
-	}
-	for (const [mark, sequence, has] of asker.lacking.files) {
-		const author = byMark.get(mark);
-		if (!author?.id || fill.files.length === FILL.files) continue;
-		const file = await findAttachment(tx, asker.groupId, author.id, sequence);
-		const [meant] = await listMeantFor(
-			tx,
-			asker,
-			author,
-			[[sequence, sequence]],
-			1,
-		);
-		if (meant && (file?.mine || file?.status === "done"))
-			fill.files.push({ author, file, has });
-		else if (file?.mine && file.failure === "withdrawn")
-			await sendFileOffer(core, tx, file, true);
-	}
-	return fill;
-}
 
 function inBatches(rows: readonly Forwardable[]): Forwardable[][] {
 	const batches: Forwardable[][] = [];
@@ -202,6 +132,15 @@ export function noteFilled(
 	return updateSeat(tx, asker, { lacking });
 }
 
+function takeFillQuota(
+	core: Core,
+	tx: Transaction,
+	asker: Seat,
+): Promise<boolean> {
+	const use = { kind: "group fill", source: asker.mark };
+	return takeQuota(tx, use, FILL.quota, core.lifetime.now());
+}
+
 /** Sends a member what they lack, as far as this phone has it and it was meant for them. */
 export async function fillGaps(
 	core: Core,
@@ -212,16 +151,16 @@ export async function fillGaps(
 	const { crypto, lifetime } = core;
 	const seats = await listSeats(tx, groupId);
 	const asker = seats.find((seat) => seat.mark === mark);
-	if (!asker?.id || !(await mayFillWith(core, tx, asker))) return;
+	const toAsker = { groupId, mark, role: "maker" } as const;
+	if (!asker?.id || !(await isFillOpen(core, tx, toAsker))) return;
 	const fill = await collectFill(core, tx, asker, seats);
-	if (fill.messages.length + fill.files.length === 0) return;
+	if (isEmpty(fill)) return;
 
 	const own = ownFillSecret(core, asker);
 	const sealingKey = crypto.sealingKeyOf(hexToBytes(asker.id));
 	const sealedSecret = own && sealingKey && crypto.seal(own.secret, sealingKey);
 	if (!sealedSecret) return;
-	const use = { kind: "group fill", source: mark };
-	if (!(await takeQuota(tx, use, FILL.quota, lifetime.now())))
+	if (!(await takeFillQuota(core, tx, asker)))
 		return scheduleTask(
 			tx,
 			{ groupId, kind: "fill gaps", mark },
@@ -256,6 +195,24 @@ export async function fillGaps(
 		...PATIENTLY,
 		ref,
 	});
-	const channel = await openFillChannel(core, tx, asker, own, "maker");
+	const channel = await openFillChannel(core, tx, toAsker, own);
+	await sendFill(core, tx, channel, fill);
+}
+
+/** After the user has gone from a group, sends a member what they lack of the user's own messages. */
+export async function fillLate(
+	core: Core,
+	tx: Transaction,
+	asker: Seat,
+	secret: FillSecret,
+): Promise<void> {
+	const toAsker = { ...asker, role: "maker", late: true } as const;
+	if (!(await isFillOpen(core, tx, toAsker))) return;
+	const own = (await listSeats(tx, asker.groupId)).filter(({ mine }) => mine);
+	// The user's own seat may say that they have gone, but not after which message.
+	const authors = own.map((seat): Seat => ({ ...seat, state: "joined" }));
+	const fill = await collectFill(core, tx, asker, authors);
+	if (isEmpty(fill) || !(await takeFillQuota(core, tx, asker))) return;
+	const channel = await openFillChannel(core, tx, toAsker, secret);
 	await sendFill(core, tx, channel, fill);
 }

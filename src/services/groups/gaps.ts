@@ -1,13 +1,21 @@
 import { lastAccepted, STATUS } from "@/src/rules/groups";
-import { endOfRuns, type Run, subtractRuns } from "@/src/rules/runs";
+import { endOfRuns, type Run, runsOf, subtractRuns } from "@/src/rules/runs";
 import { addEvent } from "@/src/services/conversations/history";
-import { findMessageAfter, updateEvent } from "@/src/stores/group-messages";
+import type { Conversation } from "@/src/stores/conversations";
+import {
+	findMessageAfter,
+	listOwnKept,
+	updateEvent,
+} from "@/src/stores/group-messages";
 import { deleteRow } from "@/src/stores/rows";
 import { listSeats, type Seat, updateSeat } from "@/src/stores/seats";
 import { listNewestRuns } from "@/src/stores/seen-runs";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { listensTo } from "../standing";
+
+/** Only this many of the user's newest messages are checked for having been dropped. */
+const DROPS_CHECKED = 1000;
 
 interface Tally {
 	seen: Run[];
@@ -30,6 +38,20 @@ export async function tallyOf(
 		Math.min(newest, lastAccepted(seat)),
 	];
 	return { seen, missing: subtractRuns([expected], seen) };
+}
+
+/** The user's messages that they deleted or cancelled before any member confirmed them. */
+export async function listDropped(
+	db: Reader,
+	{ id, sequence }: Conversation,
+	others: readonly Seat[],
+): Promise<Run[]> {
+	const unconfirmed = subtractRuns(
+		[[Math.max(1, sequence - DROPS_CHECKED), sequence]],
+		others.flatMap(({ confirmed }) => confirmed),
+	);
+	const kept = runsOf(await listOwnKept(db, id, unconfirmed));
+	return subtractRuns(unconfirmed, kept).slice(-STATUS.runs);
 }
 
 async function addGapLine(
@@ -56,7 +78,9 @@ export async function showGaps(
 	for (const seat of await listSeats(tx, groupId)) {
 		if (seat.firstForUs === null || !listensTo(core, seat)) continue;
 		const gapLines: Seat["gapLines"] = [];
-		for (const gap of (await tallyOf(tx, seat)).missing)
+		const { missing } = await tallyOf(tx, seat);
+		// A dropped message gets no line, but is still asked for, as some member may have it.
+		for (const gap of subtractRuns(missing, seat.dropped))
 			gapLines.push(
 				seat.gapLines.find(
 					([from, to]) => from === gap[0] && to === gap[1],

@@ -156,6 +156,16 @@ export async function handOver(
 	});
 }
 
+/** The leaver could have put in a key of their own, so it counts only for a member whose identity key is not known. */
+function sealingKeyFor(
+	{ crypto }: Core,
+	{ state, id }: Seat,
+	handed: Uint8Array | null,
+): Uint8Array | null {
+	if (state !== "joined") return null;
+	return id ? crypto.sealingKeyOf(hexToBytes(id)) : handed;
+}
+
 /** Takes over the owner's end of the other members' channels. */
 export async function adoptMemberships(
 	core: Core,
@@ -178,7 +188,7 @@ export async function adoptMemberships(
 			id,
 			groupId,
 			mark,
-			sealingKey: state === "joined" ? sealingKey : null,
+			sealingKey: sealingKeyFor(core, seat, sealingKey),
 		});
 		const channel = channelOf("membership", id);
 		await insertKey(tx, {

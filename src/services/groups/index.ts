@@ -16,6 +16,7 @@ import { keepDeadline } from "../deadlines";
 import { isNormalMode } from "../standing";
 import { endGroup } from "./belonging";
 import { fillGaps } from "./filling";
+import { askFormerMembers } from "./former-members";
 import { showGaps } from "./gaps";
 import { refreshGroupKeys } from "./keys";
 import { dropMembership } from "./membership";
@@ -47,6 +48,7 @@ const TASKS: Record<
 > = {
 	"send status": sendStatus,
 	"fill gaps": fillGaps,
+	"ask former members": askFormerMembers,
 	"show gaps": showGaps,
 	"settle receipts": settleReceipts,
 	"end invitation": endInvitation,

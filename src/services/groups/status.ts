@@ -5,7 +5,12 @@ import { shortMark } from "@/src/protocol/group-marks";
 import type { PayloadFields } from "@/src/protocol/payload";
 import { groupStatusPayload } from "@/src/protocol/payloads/group-sync";
 import { tickClock } from "@/src/rules/conversation-clock";
-import { GAP_SHOWN_AFTER, rosterSince, STATUS } from "@/src/rules/groups";
+import {
+	GAP_SHOWN_AFTER,
+	isFormerAuthor,
+	rosterSince,
+	STATUS,
+} from "@/src/rules/groups";
 import { type Run, runsOf, subtractRuns } from "@/src/rules/runs";
 import { sendInConversation } from "@/src/services/conversations/channel";
 import { getConversation } from "@/src/stores/conversations";
@@ -17,14 +22,14 @@ import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 import { PATIENTLY, refOf } from "../sending";
 import { isGroupOpen, listensTo } from "../standing";
-import { tallyOf } from "./gaps";
+import { listDropped, tallyOf } from "./gaps";
 
 type Holdings = Pick<
 	PayloadFields<typeof groupStatusPayload>,
 	"has" | "lacks" | "lacksFiles"
 >;
 
-async function readHoldings(
+export async function readHoldings(
 	db: Reader,
 	groupId: string,
 	authors: readonly Seat[],
@@ -63,7 +68,16 @@ export async function sendStatus(
 	const others = rosterSince(await listSeats(tx, groupId), 0).filter(
 		({ mine }) => !mine,
 	);
+	const now = core.lifetime.now();
+	// The present members get their turn first.
+	if (others.some(isFormerAuthor))
+		await scheduleTask(
+			tx,
+			{ groupId, kind: "ask former members" },
+			now + GAP_SHOWN_AFTER,
+		);
 	if (!others.some(({ state }) => state === "joined")) return;
+	const dropped = await listDropped(tx, conversation, others);
 	const holdings = await readHoldings(
 		tx,
 		groupId,
@@ -74,6 +88,7 @@ export async function sendStatus(
 		revision: await nextGroupRevision(tx, groupId),
 		nickname: core.me.get().nickname,
 		written: conversation.sequence,
+		dropped: dropped.length > 0 ? dropped : null,
 		firsts: others
 			.filter(
 				({ state, firstForThem }) => state === "joined" && firstForThem > 1,
@@ -87,7 +102,6 @@ export async function sendStatus(
 		ref,
 	});
 
-	const now = core.lifetime.now();
 	const silentFor =
 		(tickClock(conversation, now).position - conversation.position) * SECOND;
 	if (silentFor + STATUS.renewedAfter < STATUS.renewedFor)

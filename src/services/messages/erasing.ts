@@ -1,5 +1,6 @@
 import { stopAttachment } from "@/src/services/attachments";
 import { messageRef } from "@/src/services/conversations/channel";
+import { reportDropped } from "@/src/services/conversations/group-status";
 import type { Core } from "@/src/services/core";
 import { withdrawChatNotice } from "@/src/services/notices";
 import { getAttachment, listUnfinished } from "@/src/stores/attachments";
@@ -44,6 +45,8 @@ export async function eraseMessage(
 	if (attachment) await stopAttachment(core, tx, attachment);
 	await withdrawMessage(core, tx, messageId);
 	await deleteMessageRow(tx, messageId);
+	if (message?.mine && message.state !== "delivered")
+		await reportDropped(core, tx, message.conversationId);
 	for (const replyId of await eraseQuotesOf(tx, messageId))
 		await rewriteIfQueued(core, tx, replyId);
 }
@@ -73,6 +76,7 @@ export async function eraseConversation(
 	))
 		await withdrawMessage(core, tx, id);
 	await deleteMessagesOf(core, tx, conversationId);
+	await reportDropped(core, tx, conversationId);
 	await setDraft(tx, conversationId, "");
 	await unlistConversation(tx, conversationId);
 	withdrawChatNotice(core, tx, conversationId);

@@ -30,6 +30,7 @@ CREATE TABLE members (
 	mustVerify TEXT NOT NULL DEFAULT '[]',
 	confirmed TEXT NOT NULL DEFAULT '[]',
 	lacking TEXT NOT NULL DEFAULT '{"messages":[],"files":[]}',
+	dropped TEXT NOT NULL DEFAULT '[]',
 	gapLines TEXT NOT NULL DEFAULT '[]',
 	PRIMARY KEY (groupId, mark)
 ) STRICT;
