@@ -46,19 +46,25 @@ export const layoutFaults = (body: Locator) =>
 			({ offsetWidth, offsetHeight }) =>
 				Math.min(offsetWidth, offsetHeight) < least,
 		);
-		// A vertical ScrollView hides its sideways overflow, so only a horizontal one counts.
-		const scrollsSideways = (element: HTMLElement | null): boolean =>
-			element !== null &&
-			element !== body &&
-			(getComputedStyle(element).overflowX === "auto" ||
-				scrollsSideways(element.parentElement));
-		const outside = [...controls, ...shown("[dir=auto]")].filter((element) => {
+		const isOffTheSide = (element: HTMLElement) => {
 			const { left, right } = element.getBoundingClientRect();
-			return (
-				(left < -1 || right > innerWidth + 1) &&
-				!scrollsSideways(element.parentElement)
-			);
-		});
+			return left < -1 || right > innerWidth + 1;
+		};
+		// Both axes are checked, as CSS gives a page that scrolls down an overflow-x of auto too.
+		const sidewaysRowAround = ({
+			parentElement: parent,
+		}: HTMLElement): HTMLElement | null =>
+			!parent || getComputedStyle(parent).overflow === "auto hidden"
+				? parent
+				: sidewaysRowAround(parent);
+		const outside = [...controls, ...shown("[dir=auto]")]
+			.filter(isOffTheSide)
+			.filter((element) => {
+				const row = sidewaysRowAround(element);
+				return (
+					!row || isOffTheSide(row) || element.offsetWidth > row.offsetWidth
+				);
+			});
 		return [
 			...small.map((element) => `Under ${least} px: ${nameOf(element)}`),
 			...outside.map((element) => `Off the side: ${nameOf(element)}`),

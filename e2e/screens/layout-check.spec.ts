@@ -1,0 +1,25 @@
+import { expect, test } from "../support";
+import { layoutFaults } from "../support/access";
+
+test("the layout check passes only what a sideways row can scroll into view", async ({
+	page,
+}) => {
+	const SIDEWAYS = "overflow: auto hidden";
+	const row = (name: string, style: string, width = 100) =>
+		`<div style="${style}"><p dir="auto" style="margin-left: 300px; width: ${width}px">${name}</p></div>`;
+	await page.setViewportSize({ width: 320, height: 640 });
+	await page.setContent(
+		[
+			row("reachable", SIDEWAYS),
+			row("plain", ""),
+			row("in a page", "overflow-y: auto"),
+			row("in a wide row", `${SIDEWAYS}; width: 500px`),
+			row("wider than its row", SIDEWAYS, 400),
+		].join(""),
+	);
+	expect(await layoutFaults(page.locator("body"))).toEqual(
+		["plain", "in a page", "in a wide row", "wider than its row"].map(
+			(name) => `Off the side: ${name}`,
+		),
+	);
+});
