@@ -11,10 +11,15 @@ const literally = (text: string) =>
 		.replace(/[^\p{L}\p{M}\d\s\u0080-\uffff]/gu, "\\$&")
 		.replace(/\s/g, "\\s");
 
-const patternOf = (message: string) =>
-	compileMessage(message)
-		.map((part) => (typeof part === "string" ? literally(part) : ".+"))
-		.join("");
+const patternOfParts = (parts) => parts.map(patternOfPart).join("");
+
+function patternOfPart(part) {
+	if (typeof part === "string") return part === "#" ? ".+" : literally(part);
+	const forms = Object.values(part[2] ?? {}).filter(Array.isArray);
+	return forms.length > 0 ? `(?:${forms.map(patternOfParts).join("|")})` : ".+";
+}
+
+const patternOf = (message: string) => patternOfParts(compileMessage(message));
 
 /** Matches the words themselves, or the translation of any message that holds them. */
 export function translated(words: string | RegExp, { whole = false } = {}) {
