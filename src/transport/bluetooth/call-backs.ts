@@ -28,12 +28,13 @@ export function createCallBacks(
 ): CallBacks {
 	function ask(): false {
 		const now = clock.monotonic();
+		const lasting = [...roster.seats.values()].filter((seat) =>
+			hasLasted(seat, now),
+		);
 		// A walking phone's links end before they have repaid the dial.
-		const staying =
-			[...roster.seats.values()].filter((seat) => hasLasted(seat, now))
-				.length >=
-			roster.seats.size / 3;
-		for (const seat of foreground.get() && staying ? roster.strangers() : []) {
+		const walking = lasting.length < roster.seats.size / 3;
+		if (walking || !foreground.get()) return false;
+		for (const seat of roster.strangers()) {
 			if (!seat.outgoing || !seat.android || !mayCallBack(seat, now)) continue;
 			seat.callBackAt = now;
 			seat.session.askForCallBack();
