@@ -9,6 +9,7 @@ import { attachmentOn } from "./files";
 import {
 	bytes,
 	COMPRESSED_EXIF,
+	captionedTiff,
 	exifSegment,
 	hasValidChecksum,
 	jpeg,
@@ -117,6 +118,17 @@ test.each([
 		"an appended video",
 		bytes(jpeg(), "MotionPhoto_Data", mediaFile("mp42")),
 	],
+	[
+		"jpeg",
+		"XMP that is cut short",
+		jpeg(xmpSegment("<photoshop:City>Paris</photo")),
+	],
+	["jpeg", "a Windows comment", jpeg(exifSegment(tiff({ noteTag: 0x9c9c })))],
+	[
+		"jpeg",
+		"EXIF whose link has no count",
+		jpeg(exifSegment(tiff().fill(0, 26, 30))),
+	],
 	["png", "EXIF", png("eXIf", tiff())],
 	["png", "XMP", png("iTXt", "XML:com.adobe.xmp\0\0\0\0\0", XMP)],
 	["png", "a text", png("tEXt", "exif:GPSLatitude\0", "48,51.498N")],
@@ -163,6 +175,16 @@ test.each([
 	["unremovable", "a video", mediaFile("qt  ")],
 	["unremovable", "a WebM video", bytes("\x1aE\xdf\xa3 and more")],
 	["unremovable", "an unknown video", bytes("anything"), "video/mp2t"],
+	[
+		"none",
+		"pixels that spell a JPEG marker",
+		bytes(UNLOCATED, "\xff\xe1\x80".repeat(1000)),
+	],
+	[
+		"unremovable",
+		"a picture with endless tags",
+		jpeg(...Array(1000).fill(xmpSegment(XMP))),
+	],
 	["unremovable", "a raw picture", tiff({ noteTag: 0x927c })],
 	[
 		"unremovable",
@@ -171,6 +193,11 @@ test.each([
 	],
 ])("%s is the verdict on %s", async (...[geotag, _what, file, mime]) => {
 	expect(await inspect(file, mime)).toEqual({ geotag });
+});
+
+test("a tag that runs into the pixels is not wiped", async () => {
+	expect((await cleaned(captionedTiff(8))).includes(PIXELS.tiff)).toBe(true);
+	expect(await inspect(captionedTiff(9))).toEqual({ geotag: "unremovable" });
 });
 
 test("a picture too large to clean needs the sender's choice", async () => {

@@ -61,6 +61,20 @@ export function tiff({
 	);
 }
 
+/** A TIFF whose caption names a latitude in its first 8 bytes. The pixels come straight after those. */
+export function captionedTiff(captionBytes) {
+	const entry = (tag, type, count, value) =>
+		bytes(number(tag, 2), number(type, 2), number(count, 4), number(value, 4));
+	return bytes(
+		"MM\0*\0\0\0\x08\0\x03",
+		entry(0x010e, 2, captionBytes, 50),
+		entry(0x0111, 4, 1, 58),
+		entry(0x0117, 4, 1, PIXELS.tiff.length),
+		"\0\0\0\0Latitude",
+		PIXELS.tiff,
+	);
+}
+
 export const XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF><rdf:Description
 	exif:GPSLatitude="48,51.498N" hdrgm:Version="1.0"><photoshop:City>Paris</photoshop:City>
 	</rdf:Description></rdf:RDF></x:xmpmeta>`;

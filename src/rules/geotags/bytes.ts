@@ -1,4 +1,6 @@
 const BYTES_PER_CALL = 8192;
+/** No real picture has more parts of one kind, and reading them all would freeze the app. */
+const MAX_OFFSETS = 256;
 
 /** One character for each byte, so that an index in the text is an offset in the file. */
 export function textOf(bytes: Uint8Array): string {
@@ -21,7 +23,9 @@ export function offsetsOf(bytes: Uint8Array, text: string): number[] {
 		let at = bytes.indexOf(first);
 		at >= 0;
 		at = bytes.indexOf(first, at + 1)
-	)
+	) {
 		if (hasTextAt(bytes, text, at)) offsets.push(at);
+		if (offsets.length > MAX_OFFSETS) throw new RangeError("Too many parts");
+	}
 	return offsets;
 }

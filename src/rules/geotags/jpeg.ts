@@ -1,7 +1,7 @@
 import { createView } from "@noble/ciphers/utils.js";
 import { hasTextAt, offsetsOf, textOf } from "./bytes";
 import { scrubXmp, wipeNote } from "./text-tags";
-import { isExif, scrubTiff } from "./tiff";
+import { EXIF_NAME, isExif, scrubTiff } from "./tiff";
 
 export const JPEG_START = "\xff\xd8\xff";
 const MARKER = {
@@ -23,12 +23,14 @@ const holdsTags = (segment: Uint8Array): boolean =>
 /** Scrubs EXIF and XMP segments anywhere in a file of any format, as thumbnails and previews carry their own. */
 export function scrubTagSegments(file: Uint8Array): boolean {
 	const view = createView(file);
-	const segments = offsetsOf(file, TAGS_MARKER)
-		.filter((at) => holdsTags(file.subarray(at + 4)))
-		.map((at) => file.subarray(at + 4, at + 2 + view.getUint16(at + 2)));
+	// Found by name, as uncompressed pixels can spell the marker millions of times.
+	const segments = [EXIF_NAME, XMP_NAME]
+		.flatMap((name) => offsetsOf(file, name))
+		.filter((at) => hasTextAt(file, TAGS_MARKER, at - 4))
+		.map((at) => file.subarray(at, at - 2 + view.getUint16(at - 2)));
 	// Last first, so that a thumbnail is read before the note around it is wiped.
 	return segments
-		.reverse()
+		.sort((one, other) => other.byteOffset - one.byteOffset)
 		.map((segment) =>
 			isXmp(segment)
 				? scrubXmp(segment.subarray(XMP_NAME.length + 1))

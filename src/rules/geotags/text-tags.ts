@@ -7,11 +7,15 @@ const IPTC_PLACES = [26, 27, 90, 92, 95, 100, 101].map((record) =>
 	String.fromCharCode(0x1c, 2, record, 0),
 );
 
+/** An element that is never closed runs to the end, so that a packet cut short gives nothing away. */
+const element = (name: string): string =>
+	`<(${name})(?:\\s[^<>]*/>|[\\s>][^]*?(?:</\\1\\s*>|$))`;
+
 /** Matches whole XMP properties with these names, whether written as attributes or as elements. */
 function properties(...names: string[]): RegExp {
 	const name = `(?!xmlns:)[\\w-]{1,40}:(?:${names.join("|")})`;
 	return new RegExp(
-		`\\s${name}\\s*=\\s*(?:"[^"]*"|'[^']*')|<(${name})[\\s>][^]*?</\\1\\s*>`,
+		`\\s${name}\\s*=\\s*(?:"[^"]*"|'[^']*')|${element(name)}`,
 		"gi",
 	);
 }
@@ -23,7 +27,7 @@ const PLACES = properties(
 	"(?:province)?state",
 );
 const NOTES_AND_THUMBNAILS = properties("usercomment", "image", "data");
-const CAPTION = /<dc:description[\s>][\s\S]*?<\/dc:description>/g;
+const CAPTION = new RegExp(element("dc:description"), "g");
 
 /** Zeroes a block that is not needed to draw the picture. True if it named a place. */
 export function wipeNote(note: Uint8Array): boolean {

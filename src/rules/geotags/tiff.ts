@@ -4,10 +4,11 @@ import { hasTextAt } from "./bytes";
 import { scrubXmp, wipeNote } from "./text-tags";
 
 // untranslated: bytes in a file
-const EXIF_NAME = "Exif\0";
+export const EXIF_NAME = "Exif\0";
 const EXIF_PREFIX_BYTES = 6;
 const ENTRY_BYTES = 12;
-const MAX_ENTRIES = 100_000;
+const MAX_READS = 100_000;
+const MAX_WIPED_VALUES = 1000;
 /** Indexed by an entry's type. */
 const VALUE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 
@@ -21,6 +22,8 @@ const TAG = {
 	gps: 0x8825,
 	makerNote: 0x927c,
 	comment: 0x9286,
+	windowsTitle: 0x9c9b,
+	windowsComment: 0x9c9c,
 	dngVersion: 0xc612,
 };
 const POINTERS = [TAG.subImages, TAG.exif, TAG.gps];
@@ -30,12 +33,22 @@ const NOTES = [
 	TAG.photoshop,
 	TAG.makerNote,
 	TAG.comment,
+	TAG.windowsTitle,
+	TAG.windowsComment,
 ];
 /** In the GPS directory: the camera's and the subject's coordinates, and the area's name. */
 const POSITION_TAGS = [2, 4, 20, 22, 28];
+/** The tags that say where the pixels start and how long they are, for strips and for tiles. */
+const PIXEL_TAGS = [
+	[0x0111, 0x0117],
+	[0x0144, 0x0145],
+];
+const OFFSET_TAGS = [...POINTERS, ...PIXEL_TAGS.flat()];
 
 interface Entry {
 	tag: number;
+	/** The value as a list, for one of `OFFSET_TAGS`. */
+	numbers: number[];
 	at: number;
 	value: Uint8Array;
 }
@@ -63,23 +76,40 @@ function directoriesOf(tiff: Uint8Array): Directory[] {
 	const directories: Directory[] = [];
 	// A Map's loop also visits what is added during it, and each offset only once.
 	const tagsByOffset = new Map([[long(4), 0]]);
-	let entriesLeft = MAX_ENTRIES;
+	let readsLeft = MAX_READS;
+
+	function list<Item>(length: number, read: (index: number) => Item): Item[] {
+		readsLeft -= length + 1;
+		if (readsLeft < 0) throw new RangeError("Too many TIFF values");
+		return Array.from({ length }, (_, index) => read(index));
+	}
 
 	function readEntry(at: number): Entry {
 		const tag = short(at);
-		const length = (VALUE_BYTES[short(at + 2)] ?? 1) * long(at + 4);
-		const start = length > 4 ? long(at + 8) : at + 8;
+		// Readers follow these two links whatever type and count they claim.
+		const isLink = tag === TAG.exif || tag === TAG.gps;
+		const width = isLink ? 4 : (VALUE_BYTES[short(at + 2)] ?? 1);
+		const count = isLink ? 1 : long(at + 4);
+		const start = width * count > 4 ? long(at + 8) : at + 8;
+		const numbers = OFFSET_TAGS.includes(tag)
+			? list(count, (index) =>
+					(width === 2 ? short : long)(start + index * width),
+				)
+			: [];
 		if (POINTERS.includes(tag))
-			for (let each = 0; each < length; each += 4)
-				if (long(start + each) > 0) tagsByOffset.set(long(start + each), tag);
-		return { tag, at, value: tiff.subarray(start, start + length) };
+			for (const offset of numbers)
+				if (offset > 0) tagsByOffset.set(offset, tag);
+		return {
+			tag,
+			numbers,
+			at,
+			value: tiff.subarray(start, start + width * count),
+		};
 	}
 
 	for (const [at, tag] of tagsByOffset) {
 		const length = short(at);
-		entriesLeft -= length;
-		if (entriesLeft < 0) throw new RangeError("Too many TIFF entries");
-		const entries = Array.from({ length }, (_, index) =>
+		const entries = list(length, (index) =>
 			readEntry(at + 2 + index * ENTRY_BYTES),
 		);
 		const end = at + 2 + length * ENTRY_BYTES + 4;
@@ -98,6 +128,37 @@ export function isCameraRaw(tiff: Uint8Array): boolean {
 	return directoriesOf(tiff).some(({ entries }) =>
 		entries.some(({ tag }) => tag === TAG.makerNote || tag === TAG.dngVersion),
 	);
+}
+
+function pixelsOf({ entries }: Directory): { start: number; end: number }[] {
+	return PIXEL_TAGS.flatMap((tags) => {
+		const [starts = [], lengths = []] = tags.map(
+			(wanted) => entries.find(({ tag }) => tag === wanted)?.numbers,
+		);
+		return starts.map((start, index) => ({
+			start,
+			end: start + (lengths[index] ?? 1),
+		}));
+	});
+}
+
+/** A damaged offset or length can point a tag at the pixels. */
+function canWipeSafely(tiff: Uint8Array, directories: Directory[]): boolean {
+	const pixels = directories.flatMap(pixelsOf);
+	const wiped = directories.flatMap(({ isGps, entries }) =>
+		entries.filter(
+			({ tag }) => isGps || tag === TAG.xmp || NOTES.includes(tag),
+		),
+	);
+	const wipedBytes = wiped.reduce((sum, { value }) => sum + value.length, 0);
+	if (wiped.length > MAX_WIPED_VALUES || wipedBytes > 2 * tiff.length)
+		return false;
+	return wiped.every(({ value }) => {
+		const at = value.byteOffset - tiff.byteOffset;
+		return pixels.every(
+			({ start, end }) => end <= at || at + value.length <= start,
+		);
+	});
 }
 
 function wipeGps(tiff: Uint8Array, { at, end, entries }: Directory): boolean {
@@ -128,6 +189,8 @@ function scrubEntry({ tag, value }: Entry): boolean {
 export function scrubTiff(block: Uint8Array): boolean {
 	const tiff = block.subarray(isExif(block) ? EXIF_PREFIX_BYTES : 0);
 	const directories = directoriesOf(tiff);
+	if (!canWipeSafely(tiff, directories))
+		throw new RangeError("TIFF values overlap");
 	const found = directories.flatMap((directory) =>
 		directory.isGps
 			? wipeGps(tiff, directory)
