@@ -20,6 +20,8 @@ const COARSE = { quality: 0.08, cost: 0.28 };
 const LONG_PICTURE = { longerSide: 2000, leastShorterSide: 700 };
 /** Bytes fall more slowly than area does, so a smaller size aims under the budget. */
 const UNDERSHOOT = 0.92;
+/** Enough for an everyday photo. Only a picture full of fine detail gets more of the airtime. */
+const EVERYDAY = { shorterSide: 1280, bytes: 96 * 1024 };
 
 export interface PreparedPhoto extends PictureSize {
 	uri: string;
@@ -55,28 +57,57 @@ function isTooNarrow({ width, height }: PictureSize): boolean {
 	);
 }
 
-/** Lowers the quality before the size, as small print survives a coarse encoding but not lost pixels. */
+function everydaySize(size: PictureSize): PictureSize {
+	const shorterSide = Math.min(size.width, size.height);
+	return scaled(size, Math.min(1, EVERYDAY.shorterSide / shorterSide));
+}
+
+/**
+ * Starts as an everyday photo. If no quality fits that, the picture gets as many pixels as the
+ * whole budget can pay for, as small print survives a coarse encoding but not lost pixels.
+ */
 async function encodeWithin(
 	picture: OpenPicture,
 	budget: PictureBudget,
-	size = largestAllowed(picture, budget.edge),
-	level = BEST,
 ): Promise<Encoded> {
-	const saved = await picture.encode(size, level.quality).catch((cause) => {
-		throw Object.assign(new Refusal(CANNOT_ENCODE), { cause });
-	});
-	const bare = barePicture(saved.bytes);
-	if (bare && bare.bytes.length <= budget.bytes)
-		return { ...bare, uri: saved.uri };
-	discardCached(saved.uri);
-	if (!bare || size.width * size.height === 1) throw new Refusal("notAPicture");
-	const affordable = (level.cost * budget.bytes) / bare.bytes.length;
-	const lower = LEVELS.find(({ cost }) => cost <= affordable);
-	if (lower) return encodeWithin(picture, budget, size, lower);
-	const sizeAt = ({ cost }: typeof level): PictureSize =>
-		scaled(size, Math.min(1, UNDERSHOOT * Math.sqrt(affordable / cost)));
-	const next = level === COARSE || isTooNarrow(sizeAt(LOW)) ? COARSE : LOW;
-	return encodeWithin(picture, budget, sizeAt(next), next);
+	const largest = largestAllowed(picture, budget.edge);
+
+	async function attempt(
+		size: PictureSize,
+		level: typeof BEST,
+		aimBytes = budget.bytes,
+	): Promise<Encoded> {
+		const saved = await picture.encode(size, level.quality).catch((cause) => {
+			throw Object.assign(new Refusal(CANNOT_ENCODE), { cause });
+		});
+		const bare = barePicture(saved.bytes);
+		if (bare && bare.bytes.length <= aimBytes)
+			return { ...bare, uri: saved.uri };
+		discardCached(saved.uri);
+		if (!bare || size.width * size.height === 1)
+			throw new Refusal("notAPicture");
+		const bytesAt = ({ cost }: typeof BEST): number =>
+			bare.bytes.length * (cost / level.cost);
+		const lower = LEVELS.find((each) => bytesAt(each) <= aimBytes);
+		if (lower) return attempt(size, lower);
+
+		function sizeAt(next: typeof BEST): PictureSize {
+			const scale = UNDERSHOOT * Math.sqrt(budget.bytes / bytesAt(next));
+			const { width, height } = scaled(size, scale);
+			return {
+				width: Math.min(width, largest.width),
+				height: Math.min(height, largest.height),
+			};
+		}
+		const next = level === COARSE || isTooNarrow(sizeAt(LOW)) ? COARSE : LOW;
+		return attempt(sizeAt(next), next);
+	}
+
+	return attempt(
+		everydaySize(largest),
+		BEST,
+		Math.min(EVERYDAY.bytes, budget.bytes),
+	);
 }
 
 /** Upright, within the budget, and with nothing in the file but pixels. */

@@ -71,7 +71,7 @@ test.each([
 		"a long screenshot keeps its size",
 		1080,
 		6700,
-		0.05,
+		0.03,
 		CHAT_PHOTO_BUDGET,
 		1080,
 		0.72,
@@ -89,7 +89,7 @@ test.each([
 		"a panorama keeps 8 megapixels",
 		8000,
 		1600,
-		0.05,
+		0.025,
 		CHAT_PHOTO_BUDGET,
 		6324,
 		0.72,
@@ -101,6 +101,15 @@ test.each([
 		0.4,
 		CHAT_PHOTO_BUDGET,
 		1600,
+		0.3,
+	],
+	[
+		"a photo of small print gets more pixels",
+		4000,
+		3000,
+		0.22,
+		CHAT_PHOTO_BUDGET,
+		2000,
 		0.3,
 	],
 	[
@@ -124,5 +133,19 @@ test.each([
 		expect(system.saves.length).toBeLessThanOrEqual(5);
 		photo.discard();
 		expect([system.unreleased, cache.size]).toEqual([0, 0]);
+	},
+);
+
+test.each([0.05, 0.11, 0.15])(
+	"an everyday camera photo with detail %d takes under 100 KB and two tries",
+	async (detail) => {
+		const original = { width: 4032, height: 3024 };
+		Object.assign(system, { original, detail, saves: [] });
+		const photo = await preparePhoto("picked", CHAT_PHOTO_BUDGET);
+		photo.discard();
+		const [_blur, ...tries] = system.saves;
+		expect(photo).toMatchObject({ width: 1706, height: 1280 });
+		expect(photo.sizeBytes).toBeLessThan(100_000);
+		expect(tries.length).toBeLessThanOrEqual(2);
 	},
 );
