@@ -10,6 +10,7 @@ import {
 	useGestureViewerController,
 	useGestureViewerEvent,
 } from "react-native-gesture-image-viewer";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
@@ -20,7 +21,9 @@ import { SPACE } from "@/theme";
 import { PALETTES } from "@/theme/colors";
 import { SchemeContext } from "@/theme/scheme-context";
 import { CaptureGuard } from "./capture-guard";
+import { PanButtons } from "./pan-buttons";
 import { SharpLayer } from "./photo-layers";
+import { usePanByButton } from "./usePanByButton";
 import { closeViewer, type ViewedPhoto } from "./viewed-photo";
 
 const LEAST_DOUBLE_TAP_SCALE = 2;
@@ -46,6 +49,17 @@ export function PhotoViewer({ picture, label }: ViewedPhoto): ReactElement {
 	useGestureViewerEvent("zoomChange", ({ scale }) =>
 		setZoom(scale <= 1 ? "none" : scale < fullScale ? "some" : "full"),
 	);
+	const { stageView, pageView, style, pan } = usePanByButton(
+		picture,
+		stage ?? picture,
+	);
+	// The arrows are for people who zoom by button, and would only distract the rest.
+	const [byButton, setByButton] = useState(false);
+
+	function zoomByButton(way: "zoomIn" | "zoomOut"): void {
+		setByButton(true);
+		controller[way](BUTTON_STEP);
+	}
 
 	return (
 		// Not animated, as iOS would keep drawing a snapshot while the app leaves the screen. On
@@ -79,23 +93,10 @@ export function PhotoViewer({ picture, label }: ViewedPhoto): ReactElement {
 								{label}
 							</Text>
 						</PinnedText>
-						<IconButton
-							icon={ZoomOut}
-							label={t`Zoom out`}
-							variant="secondary"
-							disabled={zoom === "none"}
-							onPress={() => controller.zoomOut(BUTTON_STEP)}
-						/>
-						<IconButton
-							icon={ZoomIn}
-							label={t`Zoom in`}
-							variant="secondary"
-							disabled={zoom === "full"}
-							onPress={() => controller.zoomIn(BUTTON_STEP)}
-						/>
 					</Row>
 				</SchemeContext>
 				<View
+					ref={stageView}
 					testID="photo-stage"
 					onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
 					style={styles.stage}
@@ -113,16 +114,45 @@ export function PhotoViewer({ picture, label }: ViewedPhoto): ReactElement {
 							dismiss={{ direction: "both", resistance: 1 }}
 							onDismiss={closeViewer}
 							renderItem={(item) => (
-								<SharpLayer
-									picture={item}
-									label={label}
-									within={stage.width / stage.height}
-									allowDownscaling={false}
-								/>
+								<View
+									ref={pageView}
+									collapsable={false}
+									style={StyleSheet.absoluteFill}
+								>
+									<Animated.View style={[StyleSheet.absoluteFill, style]}>
+										<SharpLayer
+											picture={item}
+											label={label}
+											within={stage.width / stage.height}
+											allowDownscaling={false}
+										/>
+									</Animated.View>
+								</View>
 							)}
 						/>
 					)}
 				</View>
+				<SchemeContext value="dark">
+					<Row gap="xs" style={styles.bar}>
+						<Row grow>
+							{byButton && zoom !== "none" && <PanButtons pan={pan} />}
+						</Row>
+						<IconButton
+							icon={ZoomOut}
+							label={t`Zoom out`}
+							variant="secondary"
+							disabled={zoom === "none"}
+							onPress={() => zoomByButton("zoomOut")}
+						/>
+						<IconButton
+							icon={ZoomIn}
+							label={t`Zoom in`}
+							variant="secondary"
+							disabled={zoom === "full"}
+							onPress={() => zoomByButton("zoomIn")}
+						/>
+					</Row>
+				</SchemeContext>
 			</View>
 			<TapShield />
 		</Modal>

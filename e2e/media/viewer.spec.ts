@@ -113,9 +113,14 @@ test("field case 17: several photos go at once, and every line of a long timetab
 	await expect.poll(async () => (await box()).y).toBeGreaterThan(top + 80);
 	await tap(b, "Zoom in");
 	await expect.poll(width).toBe(Math.round(2 * stage.width));
+	for (const arrow of ["left", "up", "up", "up", "up", "up", "up"])
+		await tap(b, `Scroll ${arrow}`);
+	await expect.poll(async () => (await box()).x).toBeCloseTo(stage.x, 0);
+	await expect.poll(async () => (await box()).y).toBeCloseTo(stage.y, 0);
 	await b.shoot("viewer-deep");
 	await b.getByTestId("photo-stage").dblclick();
 	await expect(button(b, "Zoom out")).toBeDisabled();
+	await expect.poll(async () => (await box()).y).toBeCloseTo(stage.y, 0);
 	await drag(200);
 	await expect(viewer).toHaveCount(0);
 	await expect(button(b, "Show photo from Ana")).toHaveCount(1);
