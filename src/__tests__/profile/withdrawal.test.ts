@@ -1,3 +1,4 @@
+import { thawPhone } from "@/sim/freeze/release";
 import { addInPerson, idOf, meet } from "@/sim/people";
 import { blockPerson, removeContact, setRevoked } from "@/src/actions/contacts";
 import { saveAvatar, saveWritten, setSociable } from "@/src/actions/profile";
@@ -104,4 +105,16 @@ test("the avatar goes back to its audience when Sociable ends, unless the user c
 		for (const step of steps) await step();
 		expect(a.phone.profile.own.get().audiences.avatar).toBe(audience);
 	}
+});
+
+test("an avatar that Sociable made public in 0.1.0 is public only while Sociable is on", async () => {
+	const world = openWorld();
+	const user = await thawPhone(world, "0.1.0");
+	const audience = () => user.phone.profile.own.get().audiences.avatar;
+	await world.settle();
+	expect(audience()).toBe("public");
+	await user.phone.settings.update({ sociable: false });
+	await user.restart();
+	await world.settle();
+	expect(audience()).toBe("contacts");
 });

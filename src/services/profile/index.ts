@@ -5,7 +5,11 @@ import { encodeCardFor, profilePayload } from "@/src/protocol/payloads/profile";
 import type { OwnProfile } from "@/src/rules/profile";
 import { PROFILE_FIELDS } from "@/src/rules/profile";
 import { listContactIds } from "@/src/stores/contacts";
-import { getOwnProfile, narrowPublicFields } from "@/src/stores/profile";
+import {
+	getOwnProfile,
+	narrowPublicFields,
+	restoreAvatarAudience,
+} from "@/src/stores/profile";
 import { listCopies, listServings } from "@/src/stores/profile-photos";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
@@ -127,9 +131,12 @@ export function keepProfile(core: Core): ProfileKeeper {
 	}
 
 	core.backlog.define("send profile", { perStep: 16, handle: tell });
-	core.storage.background("profile", async (tx) =>
-		publish(await getOwnProfile(tx)),
-	);
+	core.storage.background("profile", async (tx) => {
+		publish(await getOwnProfile(tx));
+		// Sociable may have ended in 0.1.0, or just before the app was killed.
+		if (!core.settings.get().sociable)
+			await edit(tx, () => restoreAvatarAudience(tx));
+	});
 	core.onStop(core.settings.watch(() => publish()));
 	// A change of mode narrows public fields, so that nothing becomes public again without the user choosing it.
 	core.hooks.modeChanged.add((tx) => edit(tx, () => narrowPublicFields(tx)));

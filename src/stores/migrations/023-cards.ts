@@ -1,6 +1,8 @@
 export const cardColumns = `
 -- The audience that the avatar returns to when Sociable is turned off.
 ALTER TABLE profile_fields ADD COLUMN beforeSociable TEXT;
+-- 0.1.0 did not record it, so a public avatar returns to the default.
+UPDATE profile_fields SET beforeSociable = 'contacts' WHERE id = 'avatar' AND audience = 'public';
 
 -- NULL if there is nothing but an avatar to erase. Cards that are held already get a week.
 ALTER TABLE contact_cards ADD COLUMN expiresAt INTEGER;
