@@ -101,7 +101,8 @@ const search: Exchange = async (world, [seeker, sought]) => {
 	await stopSeeker(sought.phone, idOf(seeker));
 };
 
-const failOverWifi: Exchange = async (world, [sender, receiver]) => {
+const retryOverWifi: Exchange = async (world, [sender, receiver]) => {
+	receiver.device.foreground.set(true);
 	const uri = pickFile(sender, new Uint8Array(MESH_FILE_LIMIT + 1));
 	await sendAttachment(sender.phone, idOf(receiver), {
 		type: "document",
@@ -116,6 +117,9 @@ const failOverWifi: Exchange = async (world, [sender, receiver]) => {
 			"SELECT id FROM attachments WHERE name = 'Map.pdf'",
 		))
 			await chooseWifi(end.phone, id, true);
+	await world.run(SETTLING);
+	world.wifi.set(sender.name, { switchedOn: true });
+	await world.run(3 * SETTLING);
 };
 
 const renewKeys: Exchange = async (world, trio) => {
@@ -125,7 +129,7 @@ const renewKeys: Exchange = async (world, trio) => {
 	await world.run(3 * SETTLING);
 };
 
-const EXCHANGES = [addEachOther, passGroupOn, search, failOverWifi, renewKeys];
+const EXCHANGES = [addEachOther, passGroupOn, search, retryOverWifi, renewKeys];
 
 /** Runs each exchange twice: with added fields, which must change nothing, and then with hostile values. */
 export async function fuzzExchanges(
