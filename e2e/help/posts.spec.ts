@@ -1,5 +1,6 @@
 import { choose } from "../chat/steps";
 import { expect, type Phone, test } from "../support";
+import { layoutFaults } from "../support/access";
 import { button, heading, tab, tap } from "../support/steps";
 
 const LABEL = "Signed, not encrypted";
@@ -145,6 +146,7 @@ test("three posts fit the first screen at 360 px, and their author can resolve o
 	await b.expectAccessible();
 	await demo.setWidth(320);
 	await b.shoot("help-narrow");
+	await expect.poll(() => layoutFaults(b.locator("body"))).toEqual([]);
 });
 
 test("field case 9: a verified contact's post has their badge, and a copied name has a warning", async ({
@@ -183,6 +185,10 @@ test("field case 9: a verified contact's post has their badge, and a copied name
 	await choose(a, "Block");
 	await expect(copied).toHaveCount(0);
 	await expect(real).toHaveCount(1);
+	await tap(a, "Answer Ben");
+	await expect(a.getByRole("textbox", { name: "Message" })).toHaveValue(
+		"About your post “I have a charger”: ",
+	);
 });
 
 test("a public clip is labelled, and plays only when asked", async ({

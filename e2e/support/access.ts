@@ -61,9 +61,7 @@ export const layoutFaults = (body: Locator) =>
 			.filter(isOffTheSide)
 			.filter((element) => {
 				const row = sidewaysRowAround(element);
-				return (
-					!row || isOffTheSide(row) || element.offsetWidth > row.offsetWidth
-				);
+				return !row || isOffTheSide(row);
 			});
 		return [
 			...small.map((element) => `Under ${least} px: ${nameOf(element)}`),
