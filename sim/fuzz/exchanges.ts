@@ -111,13 +111,15 @@ const retryOverWifi: Exchange = async (world, [sender, receiver]) => {
 	});
 	await world.run(SETTLING);
 	world.wifi.set(sender.name, { switchedOn: false });
-	for (const end of [sender, receiver])
+	// The receiver goes first, and so is told that the sender has not decided.
+	for (const end of [receiver, sender]) {
 		for (const id of valuesOn(
 			end,
 			"SELECT id FROM attachments WHERE name = 'Map.pdf'",
 		))
 			await chooseWifi(end.phone, id, true);
-	await world.run(SETTLING);
+		await world.run(SETTLING);
+	}
 	world.wifi.set(sender.name, { switchedOn: true });
 	await world.run(3 * SETTLING);
 };
