@@ -1,4 +1,5 @@
 // What a member or invitee hears from the group's owner.
+
 import { followHandovers } from "@/src/protocol/group-proofs";
 import type { PayloadFields, PayloadType } from "@/src/protocol/payload";
 import {
@@ -8,6 +9,7 @@ import {
 	groupRosterPayload,
 	type Handover,
 	storedHandovers,
+	storedUncheckedJoins,
 } from "@/src/protocol/payloads/groups";
 import {
 	reachablePosition,
@@ -18,6 +20,7 @@ import type { Phone } from "@/src/services";
 import { addEvent } from "@/src/services/conversations/history";
 import { endGroup } from "@/src/services/groups/belonging";
 import { adoptMemberships, handOver } from "@/src/services/groups/handover";
+import { leaveIfInfiltrated } from "@/src/services/groups/impostors";
 import { addGroupKey } from "@/src/services/groups/keys";
 import { dropMembership } from "@/src/services/groups/membership";
 import { changeGroupKey } from "@/src/services/groups/owning";
@@ -47,7 +50,10 @@ interface FromOwner {
 	sentAt: number;
 }
 
-type Roster = Omit<PayloadFields<typeof groupRosterPayload>, "sealedSecret">;
+type Roster = Omit<
+	PayloadFields<typeof groupRosterPayload>,
+	"sealedSecret" | "uncheckedJoins"
+>;
 
 /** Whether this person owns the group after the handovers that this phone had not heard of. */
 async function isOwnerAfter(
@@ -182,7 +188,12 @@ export const groupRosterHandlers: PayloadHandler[] = [
 			const isNewest =
 				(hasSameKey ? position > group.rosterAt : rank > group.rank) &&
 				(secret !== null || group.state !== "active");
-			if (isNewest) await takeRoster(phone, tx, roster, from);
+			if (isNewest) {
+				await takeRoster(phone, tx, roster, from);
+				await updateGroup(tx, group.id, {
+					uncheckedJoins: storedUncheckedJoins.encode(roster),
+				});
+			}
 			if (await isBlocked(tx, ownerId)) {
 				await endGroup(phone, tx, group, "ownerBlocked");
 				return true;
@@ -191,6 +202,7 @@ export const groupRosterHandlers: PayloadHandler[] = [
 				await updateGroup(tx, group.id, { state: "active" });
 				await addGroupKey(phone, tx, group.id, secret, rank);
 			}
+			await leaveIfInfiltrated(phone, tx, group.id);
 			await reviewGroup(phone, tx, group.id);
 			return true;
 		},
@@ -226,9 +238,9 @@ export const groupRosterHandlers: PayloadHandler[] = [
 			// With a lower rank, a key that the leaver has would stay in use.
 			const rank = Math.max(handover.rank, group.rank);
 			await takeRoster(phone, tx, { ...handover, rank }, from);
-			await adoptMemberships(phone, tx, group.id, memberships);
 			const stored = storedHandovers.encode({ handovers });
 			await updateGroup(tx, group.id, { handovers: stored });
+			await adoptMemberships(phone, tx, group.id, memberships);
 			// The user has left too, so the group goes straight on to the next member.
 			if (hasEnded(group.state)) {
 				await handOver(phone, tx, {

@@ -1,4 +1,5 @@
 // What a group's owner hears from its members.
+import { concatBytes } from "@noble/ciphers/utils.js";
 import { isClaimBy } from "@/src/protocol/group-proofs";
 import type { PayloadType } from "@/src/protocol/payload";
 import {
@@ -43,7 +44,7 @@ function fromMember<Fields extends { proof: Uint8Array }>(
 
 		const seat = await getSeat(tx, { groupId, mark });
 		const claim = { claim: claimOf(payload), proof: payload.proof };
-		// An owner who never learned this member's key cannot check a proof, so the channel alone has to do.
+		// An owner who never learned this member's key cannot check a proof. Rosters pass such a join on to members who can.
 		if (!seat || (seat.id && !isClaimBy(phone.crypto, id, claim, seat.id)))
 			return false;
 		await handle(phone, tx, payload, { membership, seat });
@@ -56,11 +57,15 @@ export const groupHandlers: PayloadHandler[] = [
 	fromMember(
 		groupJoinPayload,
 		({ sealingKey }) => sealingKey,
-		async (phone, tx, { sealingKey }, { membership, seat }) => {
+		async (phone, tx, { sealingKey, proof }, { membership, seat }) => {
 			if (membership.sealingKey || seat.blocked) return;
 			const { groupId, mark } = seat;
 			const before = await listSeats(tx, groupId);
-			await updateMembership(tx, membership.id, { sealingKey });
+			await updateMembership(tx, membership.id, {
+				sealingKey,
+				signedKey: concatBytes(sealingKey, proof),
+				unchecked: seat.id ? 0 : 1,
+			});
 			await updateSeat(tx, seat, { state: "joined" });
 			await deleteTask(tx, { groupId, kind: "end invitation", mark });
 			await noteChanges(phone, tx, groupId, before);

@@ -107,7 +107,13 @@ export function isValidRoster(
 	);
 }
 
-const GROUP_ENDINGS = ["left", "removed", "ownerLeft", "ownerBlocked"] as const;
+const GROUP_ENDINGS = [
+	"left",
+	"removed",
+	"ownerLeft",
+	"ownerBlocked",
+	"impostor",
+] as const;
 
 export type GroupEnding = (typeof GROUP_ENDINGS)[number];
 export type GroupState = "invited" | "joining" | "active" | GroupEnding;

@@ -24,6 +24,8 @@ export interface GroupRow {
 	newcomersFrom: number;
 	/** The signed changes of owner, as `storedHandovers`. */
 	handovers: Uint8Array | null;
+	/** Those of the newest roster, as `storedUncheckedJoins`. */
+	uncheckedJoins: Uint8Array | null;
 	/** What the owner was last told about a pause on this phone. Null if it may not have arrived. */
 	pauseTold: string | null;
 }

@@ -9,6 +9,10 @@ export interface Membership {
 	mark: string | null;
 	/** The member's public key, which the owner encrypts group keys for. Set only on the owner's phone, once they have joined. */
 	sealingKey: Uint8Array | null;
+	/** The sealing key of their join, then their signature over it. Null if they joined under 0.1.0. */
+	signedKey: Uint8Array | null;
+	/** 1 if group keys go to that sealing key although this phone could not check the signature. */
+	unchecked: number;
 	/** The handover that makes this member the owner, kept until they have it. */
 	wrappedHandover: Uint8Array | null;
 	/** Set once the membership has ended, and is kept only to tell the other phone so. */
@@ -44,7 +48,8 @@ export function listMembershipPeers(
 
 export async function insertMembership(
 	tx: Transaction,
-	membership: Pick<Membership, "id" | "groupId" | "mark" | "sealingKey">,
+	membership: Pick<Membership, "id" | "groupId" | "mark" | "sealingKey"> &
+		Partial<Membership>,
 ): Promise<void> {
 	await insertRow(tx, "memberships", membership);
 }

@@ -7,6 +7,8 @@ const ENDINGS = {
 	removed: () => t`The owner removed you from this group.`,
 	ownerLeft: () => t`This group closed when its owner left.`,
 	ownerBlocked: () => t`This group closed because you blocked its owner.`,
+	impostor: () =>
+		t`This group closed because someone in it posed as a person you know.`,
 };
 
 const SHUT = {

@@ -29,6 +29,7 @@ export const CLOSED_GROUP_BADGES: Record<Shut, () => BadgeLook> = {
 		tone: "neutral",
 		icon: DoorClosed,
 	}),
+	impostor: () => ({ label: t`Closed`, tone: "danger", icon: DoorClosed }),
 	ownerBlocked: () => ({ label: t`Closed`, tone: "neutral", icon: DoorClosed }),
 };
 

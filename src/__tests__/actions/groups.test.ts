@@ -173,6 +173,7 @@ test("a member can neither write as another nor change the roster", async () => 
 		sealedSecret: new Uint8Array(80),
 		members: [],
 		handovers: [],
+		uncheckedJoins: [],
 	});
 	await expectIgnored(world, owner, () =>
 		sendAnyway(

@@ -215,7 +215,7 @@ describe.each(["A", "B"])(
 		test("cannot have the next key sealed to a key of the stranger's choice", async () => {
 			const planted = "09".repeat(32);
 			const { world, id, a, b, successor } = await handOn(
-				`UPDATE memberships SET sealingKey = x'${planted}'`,
+				`UPDATE memberships SET signedKey = x'${planted.repeat(3)}'`,
 			);
 			expect(
 				valuesOn(successor, "SELECT hex(sealingKey) FROM memberships"),
@@ -235,4 +235,54 @@ test("a member who turns to protected mode is not named to newcomers, though the
 	await bringIn(world, a, c, id);
 	await world.run(MINUTE);
 	expect([knownToC(), await mustVerifyOn(a, b, id)]).toEqual([[], []]);
+});
+
+describe("a stranger hands the group to an owner who does not know the protected member's friend", () => {
+	async function handOn({ forged, friendsBefore }) {
+		const { world, a, b, c } = await family({});
+		const friend = await world.addPhone("Friend");
+		await befriend(world, c, b);
+		await befriend(world, c, friend);
+		if (friendsBefore) await addInPerson(world, b, friend);
+		const id = await createGroup(c.phone, "Camp", [idOf(friend)]);
+		await world.settle();
+		await joinGroup(friend.phone, id);
+		await world.run(MINUTE);
+		// Away from now on, so A never sees anything that the friend signed.
+		for (const other of [b, c]) world.part(other, friend);
+		for (const who of [a, b]) await bringIn(world, c, who, id);
+		await switchMode(b.phone, "protected");
+		if (forged)
+			await c.phone.storage.transact((tx) =>
+				tx.run(
+					`UPDATE memberships SET signedKey = x'${"09".repeat(96)}' WHERE mark = ?`,
+					markOf(friend, id),
+				),
+			);
+		await leaveGroup(c.phone, id);
+		await world.run(MINUTE);
+		expect((await groupOn(b, id)).ownerId).toBe(idOf(a));
+		if (!friendsBefore) await addInPerson(world, b, friend);
+		await meet(world, a, friend);
+		return { world, id, b, friend };
+	}
+
+	test("the protected member resumes, and the friend reads them", async () => {
+		const { world, id, b, friend } = await handOn({
+			forged: false,
+			friendsBefore: true,
+		});
+		await sendText(b.phone, id, SECRET);
+		await world.run(MINUTE);
+		expect(await textsIn(friend, id)).toEqual([SECRET]);
+	});
+
+	test.each([true, false])(
+		"posing as the friend closes the group for the protected member (friends before: %s)",
+		async (friendsBefore) => {
+			const { id, b } = await handOn({ forged: true, friendsBefore });
+			expect(keysOf(b, id)).toEqual([]);
+			await expect(sendText(b.phone, id, SECRET)).rejects.toThrow("posed as");
+		},
+	);
 });

@@ -41,6 +41,19 @@ const handoversField = z.array(handoverField).max(MAX_HANDOVERS);
 export type Handover = z.output<typeof handoverField>;
 export const storedHandovers = defineRecord({ handovers: handoversField });
 
+/** The sealing key of a member's join, then their signature over it. */
+const signedKeyField = bytesField(KEY_BYTES + SIGNATURE_BYTES);
+
+/** Joins that the owner could not check, not knowing the member's key: the membership's ID, their mark, what they signed. */
+const uncheckedJoinsField = z
+	.array(z.tuple([idField, markField, signedKeyField]))
+	.max(MAX_GROUP_SIZE);
+
+export type UncheckedJoins = z.output<typeof uncheckedJoinsField>;
+export const storedUncheckedJoins = defineRecord({
+	uncheckedJoins: uncheckedJoinsField,
+});
+
 const rosterFields = {
 	rank: sealedSecretFields.rank,
 	/** The conversation's clock. It orders rosters of one rank, and sets a newcomer's clock. */
@@ -70,6 +83,8 @@ export const groupJoinPayload = definePayload(41, "unsigned", {
 export const groupRosterPayload = definePayload(42, "signed", {
 	...rosterFields,
 	sealedSecret: sealedSecretFields.sealedSecret.nullable(),
+	/** Members who know these people check them instead. */
+	uncheckedJoins: uncheckedJoinsField,
 });
 
 /** From the owner: removed or, with `closed`, no more group. */
@@ -87,14 +102,14 @@ export const groupLeavePayload = definePayload(44, "unsigned", {
 /** From a leaving owner to their successor. */
 export const groupHandoverPayload = definePayload(45, "signed", {
 	...rosterFields,
-	/** For each other member: the membership's ID, their mark, its channel's two keys, their sealing key. */
+	/** For each other member: the membership's ID, their mark, its channel's two keys, their signed sealing key. */
 	memberships: z
 		.array(
 			z.tuple([
 				idField,
 				markField,
 				bytesField(2 * KEY_BYTES),
-				keyField.nullable(),
+				signedKeyField.nullable(),
 			]),
 		)
 		.max(MAX_GROUP_SIZE),

@@ -52,7 +52,7 @@ export async function stopSendingTo(
 		await core.hooks.progress.run(tx, messageRef(id), "expired");
 }
 
-/** Ends the group on this phone, and keeps its history. The owner is told if it was the user's doing. */
+/** Ends the group on this phone, and keeps its history. The owner is told, unless it was their doing. */
 export async function endGroup(
 	core: Core,
 	tx: Transaction,
@@ -72,10 +72,10 @@ export async function endGroup(
 	for (const { mine, failure, transferId } of await listUnfinished(tx, id))
 		if (!mine && !failure) await endTransfer(core, tx, transferId, "expired");
 
-	const byUser = ending === "left" || ending === "ownerBlocked";
+	const byOwner = ending === "removed" || ending === "ownerLeft";
 	if (group.ownerId === core.me.get().id) await handOver(core, tx, group);
 	else
 		for (const membership of await listMemberships(tx, id))
-			await (byUser ? sendFarewell : dropMembership)(core, tx, membership);
+			await (byOwner ? dropMembership : sendFarewell)(core, tx, membership);
 	withdrawNotice(core, tx, invitationNoticeId(id));
 }

@@ -1,8 +1,10 @@
 // A leaving owner gives their end of every membership to a successor, and signs that they did.
 // The successor tells the members, so the owner need reach only one phone.
+
 import { bytesToHex, hexToBytes } from "@noble/ciphers/utils.js";
 import { HOUR } from "@/src/lib/durations";
 import { channelOf } from "@/src/protocol/channels";
+import { KEY_BYTES } from "@/src/protocol/crypto";
 import { signHandover } from "@/src/protocol/group-proofs";
 import type { PayloadFields } from "@/src/protocol/payload";
 import {
@@ -95,11 +97,11 @@ async function exportMemberships(
 	memberships: readonly Membership[],
 ): Promise<HandedMemberships> {
 	const handed: HandedMemberships = [];
-	for (const { id, mark, sealingKey } of memberships) {
+	for (const { id, mark, signedKey } of memberships) {
 		const [key] = await listKeysOf(db, channelOf("membership", id));
 		if (!key || mark === null) continue;
 		const keys = core.keyring.unwrap(key.wrapped);
-		handed.push([hexToBytes(id), hexToBytes(mark), keys, sealingKey]);
+		handed.push([hexToBytes(id), hexToBytes(mark), keys, signedKey]);
 	}
 	return handed;
 }
@@ -160,10 +162,12 @@ export async function handOver(
 function sealingKeyFor(
 	{ crypto }: Core,
 	{ state, id }: Seat,
-	handed: Uint8Array | null,
+	signedKey: Uint8Array | null,
 ): Uint8Array | null {
 	if (state !== "joined") return null;
-	return id ? crypto.sealingKeyOf(hexToBytes(id)) : handed;
+	return id
+		? crypto.sealingKeyOf(hexToBytes(id))
+		: (signedKey?.slice(0, KEY_BYTES) ?? null);
 }
 
 /** Takes over the owner's end of the other members' channels. */
@@ -176,7 +180,7 @@ export async function adoptMemberships(
 	const now = core.lifetime.now();
 	for (const seat of await listOthers(tx, groupId)) {
 		const { mark, state } = seat;
-		const [rawId, , keys, sealingKey = null] =
+		const [rawId, , keys, signedKey = null] =
 			handed.find((each) => bytesToHex(each[1]) === mark) ?? [];
 		const id = rawId ? bytesToHex(rawId) : "";
 		// Without a channel, this phone could neither give them the key nor remove them.
@@ -184,12 +188,17 @@ export async function adoptMemberships(
 			await updateSeat(tx, seat, { state: "gone" });
 			continue;
 		}
-		await insertMembership(tx, {
+		const membership: Membership = {
 			id,
 			groupId,
 			mark,
-			sealingKey: sealingKeyFor(core, seat, sealingKey),
-		});
+			signedKey,
+			sealingKey: sealingKeyFor(core, seat, signedKey),
+			unchecked: state === "joined" && !seat.id ? 1 : 0,
+			wrappedHandover: null,
+			expiresAt: null,
+		};
+		await insertMembership(tx, membership);
 		const channel = channelOf("membership", id);
 		await insertKey(tx, {
 			channel,
@@ -201,5 +210,10 @@ export async function adoptMemberships(
 		});
 		await core.keyring.refresh(tx, channel);
 		if (state === "invited") await setInvitationDeadline(tx, seat, now);
+		// With no key that anyone could check, they are removed, and can be invited again.
+		if (state === "joined" && !membership.sealingKey) {
+			await updateSeat(tx, seat, { state: "gone" });
+			await sendFarewell(core, tx, membership);
+		}
 	}
 }

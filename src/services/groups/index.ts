@@ -18,6 +18,7 @@ import { endGroup } from "./belonging";
 import { fillGaps } from "./filling";
 import { askFormerMembers } from "./former-members";
 import { showGaps } from "./gaps";
+import { leaveIfInfiltrated } from "./impostors";
 import { refreshGroupKeys } from "./keys";
 import { dropMembership } from "./membership";
 import { expel, removeMember } from "./owning";
@@ -99,6 +100,7 @@ async function reviewGroupsWith(
 ): Promise<void> {
 	const groups = await listGroupRowsWith(tx, personId);
 	const ids = groups.map(({ id }) => id);
+	for (const groupId of ids) await leaveIfInfiltrated(core, tx, groupId);
 	await core.backlog.defer(tx, "review group", ids);
 	for (const groupId of isNormalMode(core) ? [] : ids) {
 		await refreshGroupKeys(core, tx, groupId);

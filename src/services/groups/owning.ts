@@ -1,7 +1,10 @@
+import { hexToBytes } from "@noble/ciphers/utils.js";
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import {
 	encodeRoster,
 	groupRosterPayload,
+	storedUncheckedJoins,
+	type UncheckedJoins,
 } from "@/src/protocol/payloads/groups";
 import { tickClock, witnessPosition } from "@/src/rules/conversation-clock";
 import { rosterSince } from "@/src/rules/groups";
@@ -52,6 +55,17 @@ export async function stampRoster(
 	return position;
 }
 
+function uncheckedJoinsAmong(
+	memberships: readonly Membership[],
+): UncheckedJoins {
+	return memberships.flatMap(
+		({ id, mark, signedKey, unchecked }): UncheckedJoins =>
+			unchecked && mark && signedKey
+				? [[hexToBytes(id), hexToBytes(mark), signedKey]]
+				: [],
+	);
+}
+
 /** Sends the list of members to those chosen, with the group's key for those who have joined. */
 export async function sendRosters(
 	core: Core,
@@ -60,11 +74,16 @@ export async function sendRosters(
 	isChosen: (membership: Membership) => boolean = () => true,
 ): Promise<void> {
 	const group = await getGroupRow(tx, groupId);
-	const chosen = (await listMemberships(tx, groupId)).filter(isChosen);
+	const memberships = await listMemberships(tx, groupId);
+	const chosen = memberships.filter(isChosen);
 	if (!group?.wrappedSecret || chosen.length === 0) return;
 	const secret = core.keyring.unwrap(group.wrappedSecret);
 	const seats = await listSeats(tx, groupId);
 	const position = await stampRoster(core, tx, groupId);
+	const uncheckedJoins = uncheckedJoinsAmong(memberships);
+	await updateGroup(tx, groupId, {
+		uncheckedJoins: storedUncheckedJoins.encode({ uncheckedJoins }),
+	});
 	for (const { id, mark, sealingKey } of chosen) {
 		const since = seats.find((seat) => seat.mark === mark)?.position ?? 0;
 		const roster = groupRosterPayload.make({
@@ -73,6 +92,7 @@ export async function sendRosters(
 			members: encodeRoster(rosterSince(seats, since)),
 			handovers: handoversOf(group).filter(([at]) => at > since),
 			sealedSecret: sealingKey && core.crypto.seal(secret, sealingKey),
+			uncheckedJoins,
 		});
 		// A roster with a newer key does not replace this one, as messages may have been written under each.
 		const ref = refOf("group roster", `${id}/${sealingKey ? group.rank : 0}`);

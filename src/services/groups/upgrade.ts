@@ -74,6 +74,7 @@ export function upgradeGroups(core: Core): void {
 			...unsent,
 			members,
 			handovers: [],
+			uncheckedJoins: [],
 		});
 		await sendOnMembership(core, tx, id, roster, refOf("group roster", name));
 	});

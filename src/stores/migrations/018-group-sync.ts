@@ -54,6 +54,8 @@ ${MEMBERS_BY_MARK}
 ALTER TABLE memberships ADD COLUMN mark TEXT;
 UPDATE memberships SET mark = peerId WHERE peerId <> (SELECT ownerId FROM chat_groups WHERE id = groupId);
 ALTER TABLE memberships ADD COLUMN wrappedHandover BLOB;
+ALTER TABLE memberships ADD COLUMN signedKey BLOB;
+ALTER TABLE memberships ADD COLUMN unchecked INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE memberships DROP COLUMN peerId;
 ALTER TABLE memberships DROP COLUMN renamesClearAt;
 DROP TRIGGER membership_deleted;
@@ -64,6 +66,7 @@ ALTER TABLE chat_groups DROP COLUMN unknownMembers;
 ALTER TABLE chat_groups ADD COLUMN rosterAt INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE chat_groups ADD COLUMN newcomersFrom INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE chat_groups ADD COLUMN handovers BLOB;
+ALTER TABLE chat_groups ADD COLUMN uncheckedJoins BLOB;
 ALTER TABLE chat_groups ADD COLUMN pauseTold TEXT DEFAULT '';
 ALTER TABLE chat_groups ADD COLUMN revision INTEGER NOT NULL DEFAULT 0;
 
