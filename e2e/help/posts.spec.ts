@@ -202,7 +202,7 @@ test("a public clip is labelled, and plays only when asked", async ({
 	await tap(a, "Public walkie-talkie");
 	await expect(a.getByText(LABEL)).toBeVisible();
 	await button(a, /^Hold to talk/).press("Enter");
-	await a.getByText(/^0:(?!00|01)\d\d \//).waitFor();
+	await a.getByText(/\b0:(?!00|01)\d\d \//).waitFor();
 	await tap(a, "Send recording");
 	await expect(posts(b)).toContainText(LABEL);
 	const played = b.getByRole("progressbar", { name: "Played" });

@@ -7,7 +7,7 @@ import { button, tap } from "../support/steps";
 import { chooseToSend } from "./steps";
 
 const aSecondRecorded = (phone: Phone) =>
-	expect(phone.getByText(/^0:(?!00|01)\d\d \//)).toBeVisible();
+	expect(phone.getByText(/\b0:(?!00|01)\d\d \//)).toBeVisible();
 
 async function hold(page: Page, phone: Phone) {
 	await button(phone, /^Hold to talk/).hover();

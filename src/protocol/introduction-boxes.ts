@@ -3,7 +3,11 @@ import type { KeyPair } from "@/src/platform/sodium";
 import { NICKNAME_LIMIT } from "@/src/rules/nickname";
 import { type Crypto, SEAL_OVERHEAD, SIGNATURE_BYTES } from "./crypto";
 import { keyField, nicknameField, sealedSecretFields } from "./fields";
-import { hashRoster, openingField, type Roster } from "./introduction";
+import {
+	hashRoster,
+	type IntroductionRoster,
+	openingField,
+} from "./introduction";
 import { defineRecord, type FieldsOf } from "./record";
 import { pad, unpad } from "./wire/padding";
 
@@ -20,7 +24,7 @@ export type Join = FieldsOf<typeof joinFields>;
 
 const cardFields = { nickname: nicknameField, ...sealedSecretFields };
 const cardRecord = defineRecord(cardFields);
-export type Card = FieldsOf<typeof cardFields>;
+export type PairCard = FieldsOf<typeof cardFields>;
 
 /** Room for all of a card but its nickname. */
 const CARD_BYTES = 176;
@@ -72,7 +76,7 @@ export function openJoin(
 
 /** What a card's signature ties it to. `from` and `to` are identity keys. */
 interface CardAddress {
-	roster: Roster;
+	roster: IntroductionRoster;
 	from: Uint8Array;
 	to: Uint8Array;
 }
@@ -89,7 +93,7 @@ function coveredByCard(
 export function writeCard(
 	crypto: Crypto,
 	address: CardAddress,
-	card: Card,
+	card: PairCard,
 	{ privateKey }: KeyPair,
 ): Uint8Array {
 	const record = cardRecord.encode(card);
@@ -110,7 +114,7 @@ export function openCard(
 	address: CardAddress,
 	box: Uint8Array,
 	throwAwaySeed: Uint8Array,
-): Card | null {
+): PairCard | null {
 	const padded = crypto.unseal(box, crypto.sealingKeys(throwAwaySeed));
 	const signed = padded && unpad(padded, padded.length);
 	if (!signed) return null;

@@ -23,17 +23,17 @@ export type Opening = [
 export const openingField = z.tuple([keyField, keyField, keyField]);
 
 /** One person's place in the roster. It fixes their opening and their coin, and shows neither. */
-export type Seat = [openingHash: Uint8Array, coinHash: Uint8Array];
+export type SeatCommitment = [openingHash: Uint8Array, coinHash: Uint8Array];
 export const seatField = z.tuple([keyField, keyField]);
 
-export interface Roster {
+export interface IntroductionRoster {
 	codeHash: Uint8Array;
 	/** The host's comes first. */
-	seats: Seat[];
+	seats: SeatCommitment[];
 }
 
 export interface OwnSeat {
-	seat: Seat;
+	seat: SeatCommitment;
 	opening: Opening;
 	/** Random bytes that go into the words. They stay secret until the roster is fixed. */
 	coin: Uint8Array;
@@ -74,7 +74,7 @@ function hashCoin(
 
 export function hashRoster(
 	crypto: Crypto,
-	{ codeHash, seats }: Roster,
+	{ codeHash, seats }: IntroductionRoster,
 ): Uint8Array {
 	return crypto.hash("roster", KEY_BYTES, codeHash, ...seats.flat());
 }
@@ -101,7 +101,10 @@ function allDiffer(values: readonly Uint8Array[]): boolean {
 }
 
 /** Whether no seat comes twice, and one is this phone's. */
-export function seatsInclude(seats: readonly Seat[], own: Seat): boolean {
+export function seatsInclude(
+	seats: readonly SeatCommitment[],
+	own: SeatCommitment,
+): boolean {
 	return (
 		allDiffer(seats.map(([openingHash]) => openingHash)) &&
 		seats.some((seat) => equalBytes(concatBytes(...seat), concatBytes(...own)))
@@ -110,7 +113,7 @@ export function seatsInclude(seats: readonly Seat[], own: Seat): boolean {
 
 export function coinsFit(
 	crypto: Crypto,
-	{ codeHash, seats }: Roster,
+	{ codeHash, seats }: IntroductionRoster,
 	coins: readonly Uint8Array[],
 ): boolean {
 	return (
@@ -129,7 +132,7 @@ export function coinsFit(
 export function wordsOfSeveral(
 	crypto: Crypto,
 	sha256: Platform["sha256"],
-	roster: Roster,
+	roster: IntroductionRoster,
 	coins: readonly Uint8Array[],
 ): Promise<string[]> {
 	return hashToWords(sha256, "six words of several", [
@@ -141,8 +144,8 @@ export function wordsOfSeveral(
 /** Says that this person saw the roster's words and number of people, and agreed. */
 export function signYes(
 	crypto: Crypto,
-	roster: Roster,
-	[openingHash]: Seat,
+	roster: IntroductionRoster,
+	[openingHash]: SeatCommitment,
 	{ privateKey }: KeyPair,
 ): Uint8Array {
 	const covered = concatBytes(hashRoster(crypto, roster), openingHash);
@@ -158,7 +161,7 @@ export interface Reveal {
 /** Whether each seat holds a different person who said yes, with the code's owner first. */
 export function revealFits(
 	crypto: Crypto,
-	roster: Roster,
+	roster: IntroductionRoster,
 	hostId: string,
 	{ openings, yeses }: Reveal,
 ): boolean {

@@ -4,7 +4,7 @@ import { getMessage, listMessages, type MessageRow } from "./messages";
 import { hasRow, insertRow, selectValue, updateRow } from "./rows";
 import type { Reader, Transaction } from "./transaction";
 
-interface Session {
+interface SearchRow {
 	/** The search's number, which is higher for each new search by the same person. */
 	search: number;
 	startedAt: number;
@@ -17,7 +17,7 @@ interface Session {
 }
 
 /** The user's latest search for a contact. */
-export interface Search extends Person, Session {
+export interface Search extends Person, SearchRow {
 	/** When another phone first took the news of it. */
 	relayedAt: number | null;
 	/** When their phone told them. */
@@ -27,7 +27,7 @@ export interface Search extends Person, Session {
 }
 
 /** A contact's latest search for the user. */
-export interface Seeker extends Person, Session {
+export interface Seeker extends Person, SearchRow {
 	/** 0 while only carried news has come. */
 	round: number;
 	/** The last round that the user was told of. */
@@ -67,7 +67,7 @@ export function listRunningSearches(db: Reader): Promise<Running<Search>[]> {
 export async function putSearch(
 	tx: Transaction,
 	id: string,
-	search: Omit<Session, "outcome">,
+	search: Omit<SearchRow, "outcome">,
 ): Promise<void> {
 	await insertRow(tx, "searches", { id, ...search }, "REPLACE");
 }
@@ -99,7 +99,7 @@ export function listRunningSeekers(db: Reader): Promise<Running<Seeker>[]> {
 export async function admitSeeker(
 	tx: Transaction,
 	id: string,
-	terms: Pick<Session, "search" | "startedAt" | "expiresAt">,
+	terms: Pick<SearchRow, "search" | "startedAt" | "expiresAt">,
 ): Promise<void> {
 	const stoppedAt = (await getSeeker(tx, id))?.stoppedAt ?? null;
 	await insertRow(tx, "seekers", { id, ...terms, stoppedAt }, "REPLACE");

@@ -29,7 +29,7 @@ interface Totals {
 	written: number;
 }
 
-export interface Opening {
+export interface HistoryStart {
 	/** The message to bring into view; null for the latest. */
 	messageId: string | null;
 	end: SortKey;
@@ -93,11 +93,11 @@ export async function readWindow(
 }
 
 /** Where a chat opens: at the given message, or else at the first unread one, or else at the latest. */
-export async function findOpening(
+export async function findHistoryStart(
 	db: Reader,
 	conversationId: string,
 	messageId?: string,
-): Promise<Opening> {
+): Promise<HistoryStart> {
 	const [message] = await (messageId
 		? selectMessages(
 				db,

@@ -8,7 +8,7 @@ import {
 	useSyncExternalStore,
 } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Opening } from "@/src/stores/history-window";
+import type { HistoryStart } from "@/src/stores/history-window";
 import { useMessageMenu } from "../bubble/useMessageMenu";
 import { LatestButton, UnreadButton } from "./jump-buttons";
 import { type Anchor, LinesContext, linesOf } from "./lines";
@@ -25,7 +25,7 @@ export interface HistoryProps {
 }
 
 interface PaneProps extends HistoryProps {
-	opening: Opening;
+	opening: HistoryStart;
 	reason: Anchor["kind"];
 	onJump(to: "unread" | "latest"): void;
 }

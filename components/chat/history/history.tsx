@@ -3,9 +3,9 @@ import { Column } from "@/components/ui/layout";
 import { usePhone } from "@/hooks/usePhone";
 import { useTask } from "@/hooks/useTask";
 import {
-	findOpening,
+	findHistoryStart,
+	type HistoryStart,
 	LIVE_END,
-	type Opening,
 } from "@/src/stores/history-window";
 import { ShowMessageContext } from "../quote/quote-block";
 import { HistoryPane, type HistoryProps } from "./history-pane";
@@ -13,7 +13,7 @@ import type { Anchor } from "./lines";
 
 interface Jump {
 	serial: number;
-	opening: Opening;
+	opening: HistoryStart;
 	reason: Anchor["kind"];
 }
 
@@ -25,14 +25,14 @@ export function History({
 	const { read } = usePhone();
 	const [jump, setJump] = useState<Jump | null>(null);
 
-	function show(opening: Opening, reason: Jump["reason"]): void {
+	function show(opening: HistoryStart, reason: Jump["reason"]): void {
 		setJump((last) => ({ serial: (last?.serial ?? 0) + 1, opening, reason }));
 	}
 
 	// Read once and not watched: the first unread message changes as it is read.
 	const openAt = useTask(async (messageId?: string) =>
 		show(
-			await read(findOpening, pane.conversationId, messageId),
+			await read(findHistoryStart, pane.conversationId, messageId),
 			messageId ? "found" : "unread",
 		),
 	).run;

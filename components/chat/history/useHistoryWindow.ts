@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useQuery } from "@/hooks/useQuery";
 import {
 	HISTORY_PAGE,
+	type HistoryStart,
 	type HistoryWindow,
 	LIVE_END,
-	type Opening,
 	readWindow,
 	sortKeyOf,
 } from "@/src/stores/history-window";
@@ -26,7 +26,7 @@ interface MovingWindow {
  */
 export function useHistoryWindow(
 	conversationId: string,
-	opening: Opening,
+	opening: HistoryStart,
 ): MovingWindow {
 	const [{ end, size }, setBounds] = useState(
 		opening.messageId ? { end: opening.end, size: 2 * HISTORY_PAGE } : LATEST,

@@ -3,7 +3,7 @@ import { createWorld, type Handset, type World } from "@/sim/world";
 import { markRead, sendText } from "@/src/actions/messages";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import {
-	findOpening,
+	findHistoryStart,
 	HISTORY_PAGE,
 	LIVE_END,
 	readWindow,
@@ -70,7 +70,7 @@ test("a chat opens at a late message, however far back it sorted", async () => {
 	expect(latest).toMatchObject({ unread: 1, written: 80 });
 	expect(latest.messages.filter(({ unread }) => unread)).toEqual([]);
 	const opening = await ana.phone.storage.transact((db) =>
-		findOpening(db, idOf(ben)),
+		findHistoryStart(db, idOf(ben)),
 	);
 	const { messages } = await windowAt(opening.end, 2 * HISTORY_PAGE);
 	expect(messages[HISTORY_PAGE]).toMatchObject({

@@ -5,10 +5,10 @@ import type { Core } from "@/src/services/core";
 import { giveUpOnAbsentGuests } from "./absent-guests";
 import { keepReaching } from "./reaching";
 import { endSession, leaveSessions, saveSession } from "./sessions";
-import type { Introducer, Introduction, Session } from "./types";
+import type { Introducer, Introduction, IntroductionSession } from "./types";
 import { maintainUnfinishedPairs } from "./unfinished";
 
-function deadlineOf({ expiresAt, timeoutAt }: Session): number {
+function deadlineOf({ expiresAt, timeoutAt }: IntroductionSession): number {
 	return Math.min(expiresAt, timeoutAt ?? expiresAt);
 }
 
@@ -49,7 +49,7 @@ export function startIntroductions(core: Core): Introducer {
 	const phone = {
 		...core,
 		introduction: createWritable<Introduction>({ step: "closed" }),
-		introductionSessions: createWritable<readonly Session[]>([]),
+		introductionSessions: createWritable<readonly IntroductionSession[]>([]),
 	};
 	const scope = new Scope(core.platform.clock);
 	core.onStop(() => scope.close());

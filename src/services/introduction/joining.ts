@@ -1,7 +1,7 @@
 import { KEY_BYTES } from "@/src/protocol/crypto";
 import {
 	type Reveal,
-	type Seat,
+	type SeatCommitment,
 	seatsInclude,
 } from "@/src/protocol/introduction";
 import { sealJoin } from "@/src/protocol/introduction-boxes";
@@ -67,7 +67,7 @@ export async function takeSeats(
 	phone: Introducer,
 	tx: Transaction,
 	joining: Joining,
-	{ seats }: { seats: Seat[] },
+	{ seats }: { seats: SeatCommitment[] },
 ): Promise<void> {
 	const { roster, own, host, codeHash } = joining;
 	if (roster) return;

@@ -24,14 +24,14 @@ import { getContact } from "@/src/stores/contacts";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { PeerId } from "@/src/transport/types";
 import { partnerOf } from "./sessions";
-import type { Peer, Session } from "./types";
+import type { IntroductionSession, Peer } from "./types";
 import { beginPair } from "./unfinished";
 
 // The steps that the host and each guest take alike. Null means that a check failed.
 
 export async function workOutWords(
 	{ crypto, platform, me }: Core,
-	session: Session,
+	session: IntroductionSession,
 	coins: readonly Uint8Array[],
 ): Promise<string[] | null> {
 	const { roster } = session;
@@ -44,7 +44,7 @@ export async function workOutWords(
 
 async function isShutOut(
 	db: Reader,
-	{ confirmation }: Session,
+	{ confirmation }: IntroductionSession,
 	personId: string,
 ): Promise<boolean> {
 	if (await isBlocked(db, personId)) return true;
@@ -53,7 +53,7 @@ async function isShutOut(
 }
 
 /** Checks who is in each seat, and seals a card to each of them. */
-export async function dealCards<Own extends Session>(
+export async function dealCards<Own extends IntroductionSession>(
 	core: Core,
 	tx: Transaction,
 	session: Own,
@@ -99,7 +99,7 @@ function chooseSecret(own: PairSecret, theirs: PairSecret): PairSecret | null {
  * Stores the pair that a card completes. A blank or invalid card counts as none,
  * so that a block looks like a phone that left. `link` is its author's, if known.
  */
-export async function takeCard<Own extends Session>(
+export async function takeCard<Own extends IntroductionSession>(
 	core: Core,
 	tx: Transaction,
 	session: Own,

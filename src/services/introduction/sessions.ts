@@ -19,9 +19,9 @@ import type {
 	Failure,
 	Introducer,
 	Introduction,
+	IntroductionSession,
 	Participation,
 	Peer,
-	Session,
 } from "./types";
 
 const STOP_LIFETIME = MINUTE;
@@ -91,23 +91,25 @@ export function beginParticipation(
 	};
 }
 
-export function sessionOnScreen(phone: Introducer): Session | undefined {
+export function sessionOnScreen(
+	phone: Introducer,
+): IntroductionSession | undefined {
 	return phone.introductionSessions.get().find(({ onScreen }) => onScreen);
 }
 
-export function endpointsOf(session: Session): Endpoint[] {
+export function endpointsOf(session: IntroductionSession): Endpoint[] {
 	return session.role === "host" ? session.guests : [session.host];
 }
 
 /** With only two people, each knows the other's key before the words. */
-export function partnerOf(session: Session): string | null {
+export function partnerOf(session: IntroductionSession): string | null {
 	if (session.roster?.seats.length !== 2) return null;
 	return session.role === "host"
 		? (session.guests[0]?.id ?? null)
 		: session.hostId;
 }
 
-function viewOf(crypto: Crypto, session: Session): Introduction {
+function viewOf(crypto: Crypto, session: IntroductionSession): Introduction {
 	const { roster, words, confirmation, peers, timeoutAt } = session;
 	if (!roster)
 		return session.role === "host"
@@ -145,11 +147,17 @@ function viewOf(crypto: Crypto, session: Session): Introduction {
 	};
 }
 
-function othersThan(phone: Introducer, session: Session): Session[] {
+function othersThan(
+	phone: Introducer,
+	session: IntroductionSession,
+): IntroductionSession[] {
 	return phone.introductionSessions.get().filter(({ id }) => id !== session.id);
 }
 
-export function publishSession(phone: Introducer, session: Session): void {
+export function publishSession(
+	phone: Introducer,
+	session: IntroductionSession,
+): void {
 	if (session.onScreen) phone.introduction.set(viewOf(phone.crypto, session));
 	phone.introductionSessions.set([...othersThan(phone, session), session]);
 }
@@ -158,7 +166,7 @@ export function publishSession(phone: Introducer, session: Session): void {
 export function saveSession(
 	phone: Introducer,
 	tx: Transaction,
-	session: Session,
+	session: IntroductionSession,
 ): void {
 	tx.afterCommit(() => publishSession(phone, session));
 }
@@ -167,7 +175,7 @@ export function saveSession(
 export async function endSession(
 	phone: Introducer,
 	tx: Transaction,
-	session: Session,
+	session: IntroductionSession,
 	cause?: Failure,
 ): Promise<void> {
 	await phone.keyring.remove(tx, session.codeChannel);
@@ -183,7 +191,7 @@ export async function endSession(
 		tx.afterCommit(() => phone.introduction.set({ step: "failed", cause }));
 }
 
-function expectsCards(session: Session): boolean {
+function expectsCards(session: IntroductionSession): boolean {
 	if (!session.peers) return false;
 	return session.role === "host"
 		? session.guests.some(({ cards }) => !cards)
@@ -194,7 +202,7 @@ function expectsCards(session: Session): boolean {
 export async function leaveSessions(
 	phone: Introducer,
 	tx: Transaction,
-	spared?: Session,
+	spared?: IntroductionSession,
 ): Promise<void> {
 	for (const session of phone.introductionSessions.get())
 		if (session === spared || expectsCards(session))

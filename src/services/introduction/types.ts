@@ -1,10 +1,10 @@
 import type { Writable } from "@/src/lib/watchable";
 import type { Channel } from "@/src/mesh/types";
 import type {
+	IntroductionRoster,
 	Opening,
 	OwnSeat,
-	Roster,
-	Seat,
+	SeatCommitment,
 } from "@/src/protocol/introduction";
 import type { Invitation } from "@/src/protocol/verification";
 import type { Core } from "@/src/services/core";
@@ -75,7 +75,7 @@ export interface Participation {
 	expiresAt: number;
 	/** When to stop waiting for other phones. Null while it waits for a person, or for nothing. */
 	timeoutAt: number | null;
-	roster: Roster | null;
+	roster: IntroductionRoster | null;
 	words: string[] | null;
 	/** `restores` is true if the user knowingly confirmed a revoked contact. */
 	confirmation: { yes: Uint8Array; restores: boolean } | null;
@@ -85,7 +85,7 @@ export interface Participation {
 /** What the host has heard from one guest. */
 export interface Guest extends Endpoint {
 	id: string;
-	seat: Seat;
+	seat: SeatCommitment;
 	opening: Opening;
 	coin?: Uint8Array;
 	yes?: Uint8Array;
@@ -109,9 +109,9 @@ export interface Joining extends Participation {
 }
 
 /** This phone's part in one code. It is kept in memory only. */
-export type Session = Hosting | Joining;
+export type IntroductionSession = Hosting | Joining;
 
 export interface Introducer extends Core {
 	introduction: Writable<Introduction>;
-	introductionSessions: Writable<readonly Session[]>;
+	introductionSessions: Writable<readonly IntroductionSession[]>;
 }

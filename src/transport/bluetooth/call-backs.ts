@@ -1,7 +1,7 @@
 import { SECOND } from "@/src/lib/durations";
 import type { Calls } from "./calls";
+import type { LinkTable } from "./link-table";
 import { CALL_BACK_TAKES, hasLasted, mayCallBack } from "./room";
-import type { Roster } from "./roster";
 import type { Sightings } from "./sightings";
 import type { BluetoothHost } from "./types";
 
@@ -22,29 +22,29 @@ export function createCallBacks(
 	{ clock, os, foreground }: BluetoothHost,
 	{
 		calls,
-		roster,
+		linkTable,
 		sightings,
-	}: { calls: Calls; roster: Roster; sightings: Sightings },
+	}: { calls: Calls; linkTable: LinkTable; sightings: Sightings },
 ): CallBacks {
 	function ask(): false {
 		const now = clock.monotonic();
-		const lasting = [...roster.seats.values()].filter((seat) =>
-			hasLasted(seat, now),
+		const lasting = [...linkTable.slots.values()].filter((slot) =>
+			hasLasted(slot, now),
 		);
 		// A walking phone's links end before they have repaid the dial.
-		const walking = lasting.length < roster.seats.size / 3;
+		const walking = lasting.length < linkTable.slots.size / 3;
 		if (walking || !foreground.get()) return false;
-		for (const seat of roster.strangers()) {
-			if (!seat.outgoing || !seat.android || !mayCallBack(seat, now)) continue;
-			seat.callBackAt = now;
-			seat.session.askForCallBack();
+		for (const slot of linkTable.strangers()) {
+			if (!slot.outgoing || !slot.android || !mayCallBack(slot, now)) continue;
+			slot.callBackAt = now;
+			slot.session.askForCallBack();
 		}
 		return false;
 	}
 
 	function dial(hasCome: (time: number) => boolean): boolean {
 		let looking = false;
-		for (const { outgoing, callBackAt, hint } of roster.strangers()) {
+		for (const { outgoing, callBackAt, hint } of linkTable.strangers()) {
 			if (outgoing || hasCome(callBackAt + DIALLING_FOR)) continue;
 			if (calls.to(sightings.named(hint ?? "").address ?? "")) continue;
 			const iphone = sightings.inRange().find((seen) => seen.hint === hint);

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "@/src/lib/watchable";
 import { dial } from "./dial";
-import type { Roster } from "./roster";
+import type { LinkTable } from "./link-table";
 import type { Addressed, Candidate, Sightings } from "./sightings";
 import type { BluetoothHost, Central } from "./types";
 
@@ -27,7 +27,7 @@ export interface Calls {
 export function createCalls(
 	central: Central,
 	host: BluetoothHost,
-	{ roster, sightings }: { roster: Roster; sightings: Sightings },
+	{ linkTable, sightings }: { linkTable: LinkTable; sightings: Sightings },
 	onChange: () => void,
 ): Calls {
 	const calls = new Map<string, Call>();
@@ -35,8 +35,8 @@ export function createCalls(
 
 	function failed(candidate: Candidate): void {
 		const seemsFull =
-			++failures >= FAILURES_WHEN_FULL && roster.seats.size >= FEWEST_HELD;
-		if (seemsFull && roster.makeRoom(candidate)) candidate.failures = 0;
+			++failures >= FAILURES_WHEN_FULL && linkTable.slots.size >= FEWEST_HELD;
+		if (seemsFull && linkTable.makeRoom(candidate)) candidate.failures = 0;
 		sightings.ended(candidate, "lost", null);
 	}
 
@@ -54,7 +54,7 @@ export function createCalls(
 				ready(connection) {
 					call.stage = "seated";
 					failures = 0;
-					roster.seat(connection, candidate);
+					linkTable.slot(connection, candidate);
 					onChange();
 				},
 				closed() {

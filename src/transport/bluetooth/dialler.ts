@@ -19,8 +19,8 @@ import {
 	usualRate,
 } from "./effort";
 import { createHoming } from "./homing";
+import type { LinkTable } from "./link-table";
 import { hasLasted } from "./room";
-import type { Roster } from "./roster";
 import { createScanner, type ScanPace } from "./scanner";
 import type { Addressed, Sightings } from "./sightings";
 import type { Advert, BluetoothHost, Central } from "./types";
@@ -47,16 +47,21 @@ export interface Dialler {
 export function createDialler(
 	central: Central,
 	host: BluetoothHost,
-	{ roster, sightings }: { roster: Roster; sightings: Sightings },
+	{ linkTable, sightings }: { linkTable: LinkTable; sightings: Sightings },
 	ownHint: () => string,
 ): Dialler {
 	const { clock, os } = host;
 	// On Android, the next report of whoever is worth dialling wakes the phone anyway.
 	const alarm = createAlarm(os === "android" ? clock.lazy : clock);
 	const scanner = createScanner(central, host, notice);
-	const calls = createCalls(central, host, { roster, sightings }, reviewNext);
-	const homing = createHoming(host, { calls, roster, sightings });
-	const callBacks = createCallBacks(host, { calls, roster, sightings });
+	const calls = createCalls(
+		central,
+		host,
+		{ linkTable, sightings },
+		reviewNext,
+	);
+	const homing = createHoming(host, { calls, linkTable, sightings });
+	const callBacks = createCallBacks(host, { calls, linkTable, sightings });
 	const budgets = new Map<DialRate, TokenBucket>();
 	let activity: Activity | null = null;
 	let gathering = false;
@@ -87,7 +92,7 @@ export function createDialler(
 		holdBack = 0,
 	): (candidate: Addressed) => boolean {
 		const linked = new Set([
-			...[...roster.seats.values()].map(({ hint }) => hint),
+			...[...linkTable.slots.values()].map(({ hint }) => hint),
 			...calls.at("discovering").map(({ candidate }) => candidate.hint),
 		]);
 		return (candidate) => {
@@ -97,7 +102,7 @@ export function createDialler(
 				stage === "connecting" &&
 				!(hint && linked.has(hint)) &&
 				hasCome(restEnds(candidate, situation) + holdBack, situation) &&
-				hasCome(roster.roomAt(candidate), situation)
+				hasCome(linkTable.roomAt(candidate), situation)
 			);
 		};
 	}
@@ -145,7 +150,7 @@ export function createDialler(
 		);
 		if (!next) return;
 		const urgent = lacking > connecting.length && spend("lacking", situation);
-		const rate = usualRate(pace, roster.seats.size, inRange.length);
+		const rate = usualRate(pace, linkTable.slots.size, inRange.length);
 		if (!urgent && !spend(rate, situation)) return;
 		calls.place(next, now + CONNECT_PATIENCE);
 		reviewNext();
@@ -153,8 +158,8 @@ export function createDialler(
 
 	function scanPace({ now, pace }: Situation): ScanPace {
 		if (pace !== "onScreen") return pace;
-		const lasting = [...roster.seats.values()].filter((seat) =>
-			hasLasted(seat, now),
+		const lasting = [...linkTable.slots.values()].filter((slot) =>
+			hasLasted(slot, now),
 		);
 		return isCrowded(lasting.length, sightings.inRange().length)
 			? "crowded"
@@ -167,7 +172,7 @@ export function createDialler(
 		alarm.cancel();
 		if (!activity) return;
 		const { lacking, androidOnly } = shortfallOf(host, [
-			...roster.seats.values(),
+			...linkTable.slots.values(),
 			...calls.at("discovering").map(({ candidate }) => candidate),
 		]);
 		const situation: Situation = {
@@ -175,7 +180,7 @@ export function createDialler(
 			pace: activity === "pocket" && lacking === 0 ? "resting" : activity,
 			lacking,
 			androidOnly,
-			linkless: roster.seats.size === 0,
+			linkless: linkTable.slots.size === 0,
 			pends: lacking > 0 && isPocketedIphone(host),
 		};
 		const hurrying = [homing, callBacks].map((errand) =>
@@ -197,7 +202,7 @@ export function createDialler(
 		void Promise.resolve().then(review);
 	}
 
-	roster.onChange(reviewNext);
+	linkTable.onChange(reviewNext);
 	return {
 		restore: (id) =>
 			notice({ id, rssi: null, serviceData: null, localName: null }),

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import type { Call, Calls } from "./calls";
 import { isPocketedIphone } from "./effort";
-import type { Roster } from "./roster";
+import type { LinkTable } from "./link-table";
 import type { Addressed, Sightings } from "./sightings";
 import type { BluetoothHost } from "./types";
 
@@ -25,9 +25,9 @@ export function createHoming(
 	host: BluetoothHost,
 	{
 		calls,
-		roster,
+		linkTable,
 		sightings,
-	}: { calls: Calls; roster: Roster; sightings: Sightings },
+	}: { calls: Calls; linkTable: LinkTable; sightings: Sightings },
 ): Homing {
 	const { clock, os } = host;
 	let placed: Call[] = [];
@@ -45,7 +45,7 @@ export function createHoming(
 			!hasCome(since + SCANNING_TAKES[pocketed ? "pocket" : "onScreen"])
 		)
 			return [];
-		const seated = [...roster.seats.values()].map(({ hint }) => hint);
+		const seated = [...linkTable.slots.values()].map(({ hint }) => hint);
 		const unsure = pocketed
 			? sightings
 					.remembered()
@@ -79,7 +79,7 @@ export function createHoming(
 	return {
 		review(hasCome) {
 			const before = missing;
-			missing = roster.missing();
+			missing = linkTable.missing();
 			if (missing.length + placed.length === 0) return false;
 			if (missing.some((hint) => !before.includes(hint)))
 				since = clock.monotonic();

@@ -23,7 +23,7 @@ const CALL_BACK_EVERY = 2 * MINUTE;
 const LASTING = MINUTE;
 
 /** A session, from its greeting on. */
-export interface Seat {
+export interface LinkSlot {
 	peerId: PeerId;
 	session: Session;
 	hint: string | null;
@@ -52,11 +52,11 @@ export function placesFor(need: Need, onScreen: boolean): number {
 
 /** The oldest stranger's link; a contact's only when there is none. */
 export function leastWanted(
-	linked: Seat[],
+	linked: LinkSlot[],
 	{ keep, measure }: LinkPreferences,
-): Seat | undefined {
+): LinkSlot | undefined {
 	// Anyone can claim to be measuring, so that never outranks a contact.
-	const worth = ({ peerId, session }: Seat): number =>
+	const worth = ({ peerId, session }: LinkSlot): number =>
 		2 * Number(keep.includes(peerId)) + Number(session.meter.inUse());
 	return linked
 		.filter(({ peerId }) => !measure.includes(peerId))
@@ -65,7 +65,7 @@ export function leastWanted(
 
 /** When a full phone will next give up a link for one with this need. */
 export function nextTurn(
-	leaver: Seat | undefined,
+	leaver: LinkSlot | undefined,
 	freedAt: number,
 	need: Need,
 	onScreen: boolean,
@@ -77,11 +77,11 @@ export function nextTurn(
 	return Math.max((leaver.upAt ?? 0) + stay, freedAt + gap);
 }
 
-export function mayCallBack({ callBackAt }: Seat, now: number): boolean {
+export function mayCallBack({ callBackAt }: LinkSlot, now: number): boolean {
 	return now - callBackAt >= CALL_BACK_EVERY;
 }
 
 /** Neither end is just walking past. */
-export function hasLasted({ upAt }: Seat, now: number): boolean {
+export function hasLasted({ upAt }: LinkSlot, now: number): boolean {
 	return now - (upAt ?? now) >= LASTING;
 }

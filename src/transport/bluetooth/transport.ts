@@ -17,7 +17,7 @@ import { answerCalls } from "./answer";
 import { createDialler, type Dialler } from "./dialler";
 import type { Activity } from "./effort";
 import { hintOf } from "./gatt";
-import { createRoster } from "./roster";
+import { createLinkTable } from "./link-table";
 import { createSightings } from "./sightings";
 import type { BluetoothHost, Conditions } from "./types";
 
@@ -67,7 +67,7 @@ export function createBluetoothTransport(
 	let dialler: Dialler | null = null;
 	let stopAnswering: Unsubscribe | null = null;
 
-	const roster = createRoster(host, sightings, {
+	const linkTable = createLinkTable(host, sightings, {
 		id: () => id,
 		preferences: () => preferences,
 		packet: packets.emit,
@@ -80,7 +80,7 @@ export function createBluetoothTransport(
 		const central = host.createCentral((addresses) => {
 			for (const address of addresses) dialler?.restore(address);
 		});
-		dialler = createDialler(central, host, { roster, sightings }, () =>
+		dialler = createDialler(central, host, { linkTable, sightings }, () =>
 			hintOf(id),
 		);
 		central.onStateChange((next) => {
@@ -110,11 +110,11 @@ export function createBluetoothTransport(
 		const runs = now.bluetooth === "on" && inUse.get() && id.length > 0;
 		dialler?.setActivity(runs ? activity(now) : null);
 		advertiser.show(runs ? id : null);
-		if (runs) stopAnswering ??= answerCalls(host, roster.seat);
+		if (runs) stopAnswering ??= answerCalls(host, linkTable.slot);
 		else if (stopAnswering) {
 			stopAnswering();
 			stopAnswering = null;
-			for (const { session } of roster.seats.values()) session.end("closed");
+			for (const { session } of linkTable.slots.values()) session.end("closed");
 			sightings.forgetAll();
 		}
 		if (JSON.stringify(now) !== JSON.stringify(state.get())) state.set(now);
@@ -135,11 +135,13 @@ export function createBluetoothTransport(
 		onPacket: packets.on,
 		advertise(next) {
 			id = next.slice();
-			for (const { session } of roster.seats.values()) session.rename(id);
+			for (const { session } of linkTable.slots.values()) session.rename(id);
 			review();
 		},
 		async send(peerId, packet, priority) {
-			return roster.seats.get(peerId)?.session.send(packet, priority) ?? false;
+			return (
+				linkTable.slots.get(peerId)?.session.send(packet, priority) ?? false
+			);
 		},
 		scan(next) {
 			listener = next;
@@ -148,11 +150,11 @@ export function createBluetoothTransport(
 			return {
 				prefer(wanted) {
 					preferences = wanted;
-					for (const { peerId, session } of roster.seats.values())
+					for (const { peerId, session } of linkTable.slots.values())
 						session.meter.setMeasuring(wanted.measure.includes(peerId));
 					review();
 				},
-				drop: (peerId) => roster.seats.get(peerId)?.session.end("closed"),
+				drop: (peerId) => linkTable.slots.get(peerId)?.session.end("closed"),
 				stop: () => inUse.set(false),
 			};
 		},

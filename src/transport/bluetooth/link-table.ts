@@ -11,11 +11,11 @@ import { hintOf } from "./gatt";
 import { type Greeting, HandshakeStep, Need } from "./link-control";
 import {
 	CALL_BACK_TAKES,
+	type LinkSlot,
 	leastWanted,
 	mayCallBack,
 	nextTurn,
 	placesFor,
-	type Seat,
 } from "./room";
 import { openSession, ROLL_CALL_TAKES, type Verdict } from "./session";
 import type { Candidate, Sightings } from "./sightings";
@@ -32,10 +32,10 @@ export interface RosterOwner extends LinkListener {
 }
 
 /** Every session, and who gets a link. */
-export interface Roster {
-	seats: ReadonlyMap<PeerId, Seat>;
+export interface LinkTable {
+	slots: ReadonlyMap<PeerId, LinkSlot>;
 	/** `dialled` is whom this phone rang, if it did. */
-	seat(
+	slot(
 		connection: Connection,
 		dialled?: Candidate,
 		onEnd?: (ending: Ending) => void,
@@ -43,7 +43,7 @@ export interface Roster {
 	/** The hints of wanted phones that have no session. */
 	missing(): string[];
 	/** Links that are up, and that nobody has asked to keep. */
-	strangers(): Seat[];
+	strangers(): LinkSlot[];
 	/** When there will be a place for this phone. */
 	roomAt(candidate: Candidate): number;
 	/** Gives up a link although places are left. False unless that phone's turn has come. */
@@ -51,38 +51,39 @@ export interface Roster {
 	onChange(listener: () => void): Unsubscribe;
 }
 
-export function createRoster(
+export function createLinkTable(
 	host: BluetoothHost,
 	sightings: Sightings,
 	owner: RosterOwner,
-): Roster {
+): LinkTable {
 	const { clock: timers, foreground, randomBytes } = host;
-	const seats = new Map<PeerId, Seat>();
+	const slots = new Map<PeerId, LinkSlot>();
 	const changes = createEmitter();
 	// Link names are stored, so a count alone would give a new neighbour an old one's rows.
 	const launch = bytesToHex(randomBytes(LAUNCH_BYTES));
 	let seated = 0;
 	let freedAt = Number.NEGATIVE_INFINITY;
 
-	const admitted = (): Seat[] =>
-		[...seats.values()].filter((seat) => seat.admitted);
-	const linked = (): Seat[] => admitted().filter(({ upAt }) => upAt !== null);
+	const admitted = (): LinkSlot[] =>
+		[...slots.values()].filter((slot) => slot.admitted);
+	const linked = (): LinkSlot[] =>
+		admitted().filter(({ upAt }) => upAt !== null);
 	const wanted = (): string[] => owner.preferences().wanted?.map(hintOf) ?? [];
 	const isWanted = (hint?: string | null): boolean =>
 		wanted().includes(hint ?? "");
-	const leaver = (): Seat | undefined =>
+	const leaver = (): LinkSlot | undefined =>
 		leastWanted(
 			linked().filter(({ hint }) => !isWanted(hint)),
 			owner.preferences(),
 		);
-	const strangers = (): Seat[] =>
+	const strangers = (): LinkSlot[] =>
 		linked().filter(({ peerId }) => !owner.preferences().keep.includes(peerId));
 	// Nothing proves who is on the second connection, so it may never inherit a contact's link.
-	const mayMove = (seat: Seat): boolean =>
-		timers.monotonic() < seat.callBackAt + CALL_BACK_TAKES &&
-		strangers().includes(seat);
-	const twinOf = (seat: Seat): Seat | undefined =>
-		admitted().find((other) => other !== seat && other.hint === seat.hint);
+	const mayMove = (slot: LinkSlot): boolean =>
+		timers.monotonic() < slot.callBackAt + CALL_BACK_TAKES &&
+		strangers().includes(slot);
+	const twinOf = (slot: LinkSlot): LinkSlot | undefined =>
+		admitted().find((other) => other !== slot && other.hint === slot.hint);
 
 	function ownNeed(): Need {
 		if (owner.preferences().searching) return Need.searching;
@@ -105,57 +106,57 @@ export function createRoster(
 			: turnAt(candidate, need);
 	}
 
-	function displace(seat: Seat | undefined): void {
+	function displace(slot: LinkSlot | undefined): void {
 		freedAt = timers.monotonic();
-		seat?.session.end("full");
+		slot?.session.end("full");
 	}
 
 	/** Anyone can claim an ID, so neither claim ends the other unless both phones see a double link. */
 	function contest(
-		seat: Seat,
-		twin: Seat,
+		slot: LinkSlot,
+		twin: LinkSlot,
 		theirs: HandshakeStep,
 	): Verdict | null {
 		const now = timers.monotonic();
-		if (seat.doubtedAt === null) twin.session.rollCall();
-		seat.doubtedAt ??= now;
+		if (slot.doubtedAt === null) twin.session.rollCall();
+		slot.doubtedAt ??= now;
 		if (twin.upAt === null || theirs === HandshakeStep.doubting)
 			return mayMove(twin) ? "moved" : "duplicate";
 		// A twin that outlasts its roll call is some other phone.
-		const outlasted = now - seat.doubtedAt > ROLL_CALL_TAKES;
+		const outlasted = now - slot.doubtedAt > ROLL_CALL_TAKES;
 		return outlasted && theirs >= HandshakeStep.ready ? null : "doubting";
 	}
 
-	function admit(seat: Seat, { id, need, step }: Greeting): Verdict {
-		const twin = twinOf(seat);
-		const objection = twin && contest(seat, twin, step);
+	function admit(slot: LinkSlot, { id, need, step }: Greeting): Verdict {
+		const twin = twinOf(slot);
+		const objection = twin && contest(slot, twin, step);
 		if (objection) return objection;
 		const candidate = sightings.named(hintOf(id));
-		seat.need = need > seat.need ? need : seat.need;
-		if (isWanted(candidate.hint)) seat.need = Need.searching;
-		else if (roomAt(candidate, seat.need) > timers.monotonic()) return "full";
-		seat.android = candidate.android;
-		seat.admitted = true;
+		slot.need = need > slot.need ? need : slot.need;
+		if (isWanted(candidate.hint)) slot.need = Need.searching;
+		else if (roomAt(candidate, slot.need) > timers.monotonic()) return "full";
+		slot.android = candidate.android;
+		slot.admitted = true;
 		return "ready";
 	}
 
-	function bringUp(seat: Seat): void {
-		if (linked().length >= placesFor(seat.need, foreground.get()))
-			displace(leaver() ?? seat);
-		if (!seats.has(seat.peerId)) return;
-		seat.upAt = timers.monotonic();
-		owner.up(seat.peerId);
+	function bringUp(slot: LinkSlot): void {
+		if (linked().length >= placesFor(slot.need, foreground.get()))
+			displace(leaver() ?? slot);
+		if (!slots.has(slot.peerId)) return;
+		slot.upAt = timers.monotonic();
+		owner.up(slot.peerId);
 		changes.emit();
 	}
 
-	function vacate(seat: Seat, ending: Ending, dialled?: Candidate): void {
-		const { peerId, hint, upAt } = seat;
+	function vacate(slot: LinkSlot, ending: Ending, dialled?: Candidate): void {
+		const { peerId, hint, upAt } = slot;
 		const lasted = upAt === null ? null : timers.monotonic() - upAt;
-		seats.delete(peerId);
+		slots.delete(peerId);
 		for (const candidate of new Set([dialled, hint && sightings.named(hint)]))
 			if (candidate) {
 				sightings.ended(candidate, ending, lasted);
-				candidate.mayHaveSpare = upAt === null && seat.need === Need.ordinary;
+				candidate.mayHaveSpare = upAt === null && slot.need === Need.ordinary;
 			}
 		if (upAt === null) return;
 		// While passers-by keep freeing places, no lasting link need be given up.
@@ -163,21 +164,25 @@ export function createRoster(
 		owner.down(peerId);
 	}
 
-	function release(seat: Seat, connection: Connection, ending: Ending): void {
-		const twin = ending === "moved" && twinOf(seat);
+	function release(
+		slot: LinkSlot,
+		connection: Connection,
+		ending: Ending,
+	): void {
+		const twin = ending === "moved" && twinOf(slot);
 		if (twin && mayMove(twin)) {
-			twin.outgoing = seat.outgoing;
+			twin.outgoing = slot.outgoing;
 			twin.session.moveTo(connection);
 			changes.emit();
 		} else connection.hangUp();
 	}
 
 	return {
-		seats,
+		slots,
 		strangers,
 		missing: () =>
 			wanted().filter(
-				(hint) => ![...seats.values()].some((seat) => seat.hint === hint),
+				(hint) => ![...slots.values()].some((slot) => slot.hint === hint),
 			),
 		roomAt,
 		onChange: changes.on,
@@ -186,12 +191,12 @@ export function createRoster(
 			displace(leaver());
 			return true;
 		},
-		seat(connection, dialled, onEnd) {
-			if (!dialled && seats.size >= MOST_SEATS) return connection.hangUp();
+		slot(connection, dialled, onEnd) {
+			if (!dialled && slots.size >= MOST_SEATS) return connection.hangUp();
 			const peerId = `${launch}-${++seated}`;
 			const need = isWanted(dialled?.hint) ? Need.searching : ownNeed();
 			const self = { id: owner.id(), need };
-			const seat: Seat = {
+			const slot: LinkSlot = {
 				peerId,
 				hint: dialled?.hint ?? null,
 				doubtedAt: null,
@@ -202,32 +207,32 @@ export function createRoster(
 				admitted: false,
 				upAt: null,
 				session: openSession(connection, host, self, {
-					admit: (greeting) => admit(seat, greeting),
+					admit: (greeting) => admit(slot, greeting),
 					named(id) {
 						const hint = hintOf(id);
-						if (hint === seat.hint) return;
-						if (seat.hint) sightings.renamed(seat.hint, hint);
-						seat.hint = hint;
+						if (hint === slot.hint) return;
+						if (slot.hint) sightings.renamed(slot.hint, hint);
+						slot.hint = hint;
 						if (dialled) dialled.hint = hint;
-						if (seat.admitted && twinOf(seat)) seat.session.end("duplicate");
+						if (slot.admitted && twinOf(slot)) slot.session.end("duplicate");
 					},
-					up: () => bringUp(seat),
+					up: () => bringUp(slot),
 					packet: (packet) => owner.packet(peerId, packet),
 					signal: (dBm) => owner.signal(peerId, dBm),
 					callBackWanted() {
-						if (!mayCallBack(seat, timers.monotonic())) return;
-						seat.callBackAt = timers.monotonic();
+						if (!mayCallBack(slot, timers.monotonic())) return;
+						slot.callBackAt = timers.monotonic();
 						changes.emit();
 					},
-					released: (used, ending) => release(seat, used, ending),
+					released: (used, ending) => release(slot, used, ending),
 					ended(ending) {
-						vacate(seat, ending, dialled);
+						vacate(slot, ending, dialled);
 						onEnd?.(ending);
 						changes.emit();
 					},
 				}),
 			};
-			seats.set(peerId, seat);
+			slots.set(peerId, slot);
 		},
 	};
 }
