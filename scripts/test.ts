@@ -10,6 +10,7 @@ const CHECKS = [
 	"check:unused",
 	"check:imports",
 	"check:words",
+	"check:translations",
 	"check:native",
 ];
 

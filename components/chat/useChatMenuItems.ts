@@ -45,7 +45,7 @@ export function useChatMenuItems(
 		read: { label: t`Mark as read`, icon: CheckCheck, onPress: () => read(id) },
 		mute: {
 			label: muted
-				? t`Unmute`
+				? t({ message: "Unmute", context: "a chat" })
 				: t({ message: "Mute", comment: "Verb: silence a chat" }),
 			icon: muted ? Bell : BellOff,
 			onPress: () => mute(id, !muted),

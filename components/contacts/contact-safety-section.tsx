@@ -48,7 +48,7 @@ export function ContactSafetySection({
 
 	async function remove(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: t`Remove ${name}?`,
+			title: t({ message: `Remove ${name}?`, context: "a contact" }),
 			message: t`This deletes the contact and your whole chat from this phone, for good. They aren't told, and they keep their copy.`,
 			action: t`Remove`,
 			danger: true,

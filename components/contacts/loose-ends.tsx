@@ -81,7 +81,7 @@ function UnfinishedRow({
 
 	async function remove(): Promise<void> {
 		const agreed = await askToConfirm({
-			title: t`Remove ${name}?`,
+			title: t({ message: `Remove ${name}?`, context: "a contact" }),
 			message: t`Their phone may still list you, but nothing that they send will reach you.`,
 			action: t`Remove`,
 			danger: true,

@@ -16,9 +16,9 @@ function confirmRemoval(member: Removable): Promise<boolean> {
 				action: t({ message: "Uninvite", comment: "Take back an invitation" }),
 			}
 		: {
-				title: t`Remove ${name}?`,
+				title: t({ message: `Remove ${name}?`, context: "a group member" }),
 				message: t`They are told, and keep what they already have. The group's key changes, and each member stops writing to them once the news reaches their phone.`,
-				action: t`Remove`,
+				action: t({ message: "Remove", context: "a group member" }),
 			};
 	return askToConfirm({ ...question, danger: true });
 }

@@ -30,7 +30,10 @@ export function MutedAuthors(): ReactElement {
 								<Button
 									compact
 									variant="secondary"
-									label={t`Unmute`}
+									label={t({
+										message: "Unmute",
+										context: "an author of posts",
+									})}
 									spokenLabel={t`Unmute ${{ name: item.name }}`}
 									onPress={() => run(item, false)}
 								/>

@@ -74,7 +74,7 @@ test("a long history pages both ways, and a search hit or a quote leads 50,000 m
 	// The seeded notes are only on A's phone.
 	await openChat(b, a);
 	await expect(
-		button(b, "Reply to You: Note 10000, Not on this phone"),
+		button(b, "Reply to your message: Note 10000, Not on this phone"),
 	).toBeVisible();
 	await bubble(b, "Meet at the Café").click();
 	await choose(b, "Reply");

@@ -7,12 +7,24 @@ import type { Quote } from "@/src/stores/quotes";
 import { joinWithCommas } from "@/src/text/lists";
 import { summaryOfMessage } from "@/src/text/messages";
 import { type Ink, SIZE, SPACE, usePalette } from "@/theme";
-import { QuotedWords, useAuthorName } from "./quoted-words";
+import { QuotedWords, useQuotedAuthor } from "./quoted-words";
 
 /** Brings a message of the chat into view. */
 export const ShowMessageContext = createContext<(messageId: string) => unknown>(
 	() => {},
 );
+
+function spokenQuote(
+	mine: boolean,
+	name: string | undefined,
+	words: string | null,
+): string {
+	if (!words) return t`Reply to an earlier message`;
+	if (mine) return t`Reply to your message: ${words}`;
+	return name
+		? t`Reply to ${name}: ${words}`
+		: t`Reply to an earlier message: ${words}`;
+}
 
 /** The top of a reply's bubble. A tap goes to the quoted message. */
 export function QuoteBlock({
@@ -29,14 +41,15 @@ export function QuoteBlock({
 	style?: StyleProp<ViewStyle>;
 }): ReactElement {
 	const show = use(ShowMessageContext);
-	const name = useAuthorName(conversationId, quotedSenderId ?? null);
+	const { mine, name } = useQuotedAuthor(
+		conversationId,
+		quotedSenderId ?? null,
+	);
 	const words = quotedType
 		? summaryOfMessage(quotedType, quotedText ?? "")
 		: null;
 	const note = quotedId ? undefined : t`Not on this phone`;
-	const spoken = words
-		? t`Reply to ${name}: ${words}`
-		: t`Reply to an earlier message`;
+	const spoken = spokenQuote(mine, name, words);
 	return (
 		<PressableScale
 			aria-label={note ? joinWithCommas([spoken, note]) : spoken}
@@ -59,7 +72,7 @@ export function QuoteBlock({
 				]}
 			/>
 			<QuotedWords
-				heading={name}
+				heading={name ?? t`An earlier message`}
 				words={words}
 				note={note}
 				lines={2}

@@ -9,16 +9,17 @@ import { useWatch } from "@/hooks/useWatch";
 import { getContact } from "@/src/stores/contacts";
 import { type Ink, SPACE, usePalette } from "@/theme";
 
-export function useAuthorName(
+/** The name is missing if this phone does not know the author. */
+export function useQuotedAuthor(
 	conversationId: string,
 	senderId: string | null,
-): string {
+): { mine: boolean; name?: string } {
 	const me = useWatch(usePhone().me);
 	const members = use(SendersContext);
 	const contact = useQuery(getContact, conversationId);
-	if (senderId === me.id) return t`You`;
+	if (senderId === me.id) return { mine: true, name: t`You` };
 	const author = members ? members.find(({ id }) => id === senderId) : contact;
-	return author?.name ?? t`An earlier message`;
+	return { mine: false, name: author?.name };
 }
 
 /** A heading and some words beside a bar. Always text, so that quoting a photo never shows it. */

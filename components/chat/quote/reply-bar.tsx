@@ -13,7 +13,7 @@ import type { Message } from "@/src/stores/messages";
 import { summaryOfMessage } from "@/src/text/messages";
 import { isolated } from "@/src/text/people";
 import { RADIUS, SPACE, useGrounds } from "@/theme";
-import { QuotedWords, useAuthorName } from "./quoted-words";
+import { QuotedWords, useQuotedAuthor } from "./quoted-words";
 
 /** Above the composer: the message that the next one will quote. */
 export function ReplyBar({
@@ -21,8 +21,11 @@ export function ReplyBar({
 }: {
 	target: Message;
 }): ReactElement {
-	const name = isolated(useAuthorName(conversationId, senderId));
-	const heading = mine ? t`Replying to yourself` : t`Replying to ${name}`;
+	const { name } = useQuotedAuthor(conversationId, senderId);
+	const toOther = name
+		? t`Replying to ${{ name: isolated(name) }}`
+		: t`Reply to an earlier message`;
+	const heading = mine ? t`Replying to yourself` : toOther;
 	const choosing = useAction(replyTo);
 	useAnnouncement(heading);
 	return (
