@@ -9,7 +9,7 @@ import {
 	useMaxScale,
 	useTypeStyle,
 } from "@/hooks/useTypeStyle";
-import { directionOf } from "@/src/rules/direction";
+import { directionOf } from "@/src/text/direction";
 import { type Ink, useInk } from "@/theme";
 import { ALIGN } from "@/theme/alignment";
 import { useDirection } from "@/theme/direction";

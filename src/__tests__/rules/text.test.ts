@@ -1,5 +1,5 @@
-import { directionOf } from "@/src/rules/direction";
 import { countCharacters, requireText } from "@/src/rules/text";
+import { directionOf } from "@/src/text/direction";
 
 const LIMIT = { characters: 3, bytes: 20 };
 

@@ -8,9 +8,10 @@ import { waveAt } from "@/src/actions/waves";
 import { numberOfWord } from "@/src/api/introduction";
 import { aliasOf } from "@/src/rules/alias";
 import { birthDateAsTyped, readBirthDate } from "@/src/rules/birth-date";
-import { directionOf } from "@/src/rules/direction";
 import { activateLanguage } from "@/src/text/activate";
+import { directionOf } from "@/src/text/direction";
 import { formatDay, formatDuration, formatSize } from "@/src/text/format";
+import { labelled } from "@/src/text/labelled";
 import { LANGUAGES, resolveLanguage } from "@/src/text/languages";
 import { strangers, unverifiedPair } from "../support/scene";
 
@@ -92,6 +93,15 @@ test("an Arabic sentence runs right to left, whatever it starts with", () => {
 	speak("ar");
 	expect(directionOf(t`${{ name: "Ben" }} هنا`)).toBe("rtl");
 	expect(directionOf(formatDuration(3 * 86_400_000))).toBe("rtl");
+});
+
+test("a text keeps its punctuation after a label that runs the other way", () => {
+	expect(labelled("Ben", "Dinner at 7?")).toBe("Ben: Dinner at 7?");
+	expect(labelled("Ben", "مرحبا!")).toBe("Ben: \u2068مرحبا!\u2069");
+	speak("ar");
+	expect(labelled("ليلى", "Dinner at 7?")).toContain(
+		"\u2068Dinner at 7?\u2069",
+	);
 });
 
 test("phones in any two languages agree on the six words, their numbers and the Nearby label", async () => {
