@@ -1,6 +1,6 @@
 import { readdirSync } from "node:fs";
 import { expect, test } from "../support";
-import { axeFaults, layoutFaults } from "../support/access";
+import { axeFaults, layoutFaults, wordFaults } from "../support/access";
 import { tour } from "./tour";
 
 /** The paths that a file in app/ answers. */
@@ -37,7 +37,11 @@ test("every route passes axe, and keeps 44 px targets and its width at 320 px wi
 		const number = String(visited.length).padStart(2, "0");
 		await phone.shoot([number, ...file.match(/\w+(?=\W)/g)].join("-"));
 		const body = phone.locator("body");
-		const faults = [...(await axeFaults(body)), ...(await layoutFaults(body))];
+		const faults = [
+			...(await axeFaults(body)),
+			...(await layoutFaults(body)),
+			...(await wordFaults(body)),
+		];
 		await scaleText(2);
 		faults.push(...(await layoutFaults(body)));
 		await scaleText(1);

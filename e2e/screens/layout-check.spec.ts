@@ -1,5 +1,5 @@
 import { expect, test } from "../support";
-import { layoutFaults } from "../support/access";
+import { layoutFaults, wordFaults } from "../support/access";
 
 test("the layout check passes only what a sideways row can scroll into view", async ({
 	page,
@@ -21,4 +21,19 @@ test("the layout check passes only what a sideways row can scroll into view", as
 			(name) => `Off the side: ${name}`,
 		),
 	);
+});
+
+test("the word check finds a broken word and a cut tab, and passes a wrapped sentence", async ({
+	page,
+}) => {
+	await page.setContent(`
+		<div style="width: 6ch; font-family: monospace">
+			<p dir="auto" style="overflow-wrap: anywhere">Discussions on two lines 附近的人可以看到你</p>
+			<div role="tab"><p dir="auto" style="overflow: hidden">Contacts</p></div>
+			<div role="tab"><p dir="auto" style="overflow: hidden">Me</p></div>
+		</div>`);
+	expect(await wordFaults(page.locator("body"))).toEqual([
+		"Broken: Discussions",
+		"Cut: Contacts",
+	]);
 });

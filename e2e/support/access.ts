@@ -68,3 +68,34 @@ export const layoutFaults = (body: Locator) =>
 			...outside.map((element) => `Off the side: ${nameOf(element)}`),
 		];
 	}, SIZE.target);
+
+/** Words that a line ends in the middle of, and tabs whose label is cut. Chinese may break anywhere. */
+export const wordFaults = (body: Locator) =>
+	body.evaluate((body) => {
+		const isBroken = (node: Node, { 0: word, index }: RegExpExecArray) => {
+			const range = new Range();
+			range.setStart(node, index);
+			range.setEnd(node, index + word.length);
+			const [first, ...others] = range.getClientRects();
+			return others.some(({ top }) => top > first.top + first.height / 2);
+		};
+		const texts = [...body.querySelectorAll("[dir=auto]")].filter(
+			(text) => !text.closest("[aria-hidden=true]"),
+		);
+		const broken = texts
+			.flatMap((text) => [...text.childNodes])
+			.filter((node) => node instanceof Text)
+			.flatMap((node) =>
+				[...node.data.matchAll(/(?:(?!\p{sc=Han})[\p{L}\p{M}])+/gu)].filter(
+					(match) => isBroken(node, match),
+				),
+			);
+		const cut = texts.filter(
+			(text) =>
+				text.closest("[role=tab]") && text.scrollWidth > text.clientWidth,
+		);
+		return [
+			...broken.map(([word]) => `Broken: ${word}`),
+			...cut.map(({ textContent }) => `Cut: ${textContent}`),
+		];
+	});
