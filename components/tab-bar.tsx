@@ -17,7 +17,7 @@ import { listGroupInvitations } from "@/src/stores/groups";
 import { countEmergencies } from "@/src/stores/sos";
 import { listWaves } from "@/src/stores/waves";
 import { joinWithCommas } from "@/src/text/lists";
-import { RADIUS, SPACE, usePalette } from "@/theme";
+import { RADIUS, SIZE, SPACE, usePalette } from "@/theme";
 import { PressableScale } from "./ui/pressable-scale";
 
 function listTabs(): { name: string; label: string; icon: LucideIcon }[] {
@@ -108,9 +108,18 @@ export function TabBar({
 
 const styles = StyleSheet.create({
 	bar: { borderTopWidth: StyleSheet.hairlineWidth },
-	tabs: { flexDirection: "row" },
-	tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: SPACE.sm },
+	tabs: { flexDirection: "row", gap: 2, paddingHorizontal: 2 },
+	// A long label takes the room that short ones leave.
+	tab: {
+		flexGrow: 1,
+		flexShrink: 1,
+		minWidth: SIZE.target,
+		alignItems: "center",
+		gap: 2,
+		paddingVertical: SPACE.sm,
+	},
 	pill: {
+		marginHorizontal: -SPACE.sm,
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: SPACE.xs,
 		borderRadius: RADIUS.strip,

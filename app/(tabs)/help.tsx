@@ -4,26 +4,20 @@ import Mic from "lucide-react-native/icons/mic";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Feed } from "@/components/help/feed";
 import { RadioBanner } from "@/components/radio-banner";
 import { SosList } from "@/components/sos/sos-list";
-import { Button, IconButton } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { SectionNote } from "@/components/ui/section";
+import { HeaderButton } from "@/components/ui/tab-heading";
 import { usePhone } from "@/hooks/usePhone";
 import { useQuery } from "@/hooks/useQuery";
-import { useNarrow } from "@/hooks/useRoom";
 import { useWatch } from "@/hooks/useWatch";
 import { countEmergencies } from "@/src/stores/sos";
 
 function PostButtons({ crowded }: { crowded: boolean }): ReactElement {
-	const roomy = !useNarrow() && !crowded;
-	const write = {
-		icon: PenLine,
-		label: t`Write a post`,
-		onPress: () => router.push("/new-post"),
-	};
+	const WriteButton = crowded ? IconButton : HeaderButton;
 	return (
 		<>
 			<IconButton
@@ -32,11 +26,12 @@ function PostButtons({ crowded }: { crowded: boolean }): ReactElement {
 				label={t`Public walkie-talkie`}
 				onPress={() => router.push("/public-walkie")}
 			/>
-			{roomy ? (
-				<Button compact style={styles.write} {...write} />
-			) : (
-				<IconButton variant="primary" {...write} />
-			)}
+			<WriteButton
+				icon={PenLine}
+				variant="primary"
+				label={t`Write a post`}
+				onPress={() => router.push("/new-post")}
+			/>
 		</>
 	);
 }
@@ -91,5 +86,3 @@ export default function HelpTab(): ReactElement {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({ write: { maxWidth: "52%" } });

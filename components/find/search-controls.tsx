@@ -5,8 +5,7 @@ import Hand from "lucide-react-native/icons/hand";
 import Radar from "lucide-react-native/icons/radar";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Row } from "@/components/ui/layout";
+import { Button, ButtonPair } from "@/components/ui/button";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -128,7 +127,7 @@ export function SearchControls({
 					t`Go back to where we last met`,
 				]}
 			/>
-			<Row wrap>
+			<ButtonPair>
 				<Button
 					label={t`End search`}
 					variant="secondary"
@@ -137,13 +136,17 @@ export function SearchControls({
 					onPress={() => end.run(id)}
 				/>
 				<MainButton search={search} tracking={tracking} />
-			</Row>
+			</ButtonPair>
 		</>
 	);
 }
 
 // Larger than usual, as they are tapped while walking.
 const styles = StyleSheet.create({
-	button: { minHeight: 56, paddingHorizontal: SPACE.lg },
+	button: {
+		minHeight: 56,
+		paddingHorizontal: SPACE.md,
+		paddingVertical: SPACE.xs,
+	},
 	main: { flexGrow: 8, minWidth: 140 },
 });

@@ -1,7 +1,8 @@
 import { t } from "@lingui/core/macro";
 import Check from "lucide-react-native/icons/check";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { openGuidance } from "@/components/guidance/open-guidance";
 import { AudioPlayer } from "@/components/media/audio-player";
 import { AnswerButton } from "@/components/posts/answer-button";
@@ -125,6 +126,9 @@ function PostBody({
 	);
 }
 
+/** As a share of the screen. A wider button would squeeze the author's name, so it goes under the post. */
+const WIDEST_BESIDE_NAME = 0.3;
+
 export function PostCard({ post }: { post: Post }): ReactElement {
 	const { id, type, mine, resolved, transferId } = post;
 	const hiding = useAction(hidePost);
@@ -137,7 +141,9 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 				onPress: () => ending.run(id, "withdrawn"),
 			}
 		: { label: t`Hide this post`, onPress: () => hiding.run(id) };
-	const narrow = useNarrow();
+	const [buttonWidth, setButtonWidth] = useState(0);
+	const { width } = useWindowDimensions();
+	const below = useNarrow() || buttonWidth > width * WIDEST_BESIDE_NAME;
 	const button =
 		!resolved &&
 		(mine ? (
@@ -152,7 +158,13 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 				evidence={{ id, type, heading: type }}
 				hide={hide}
 			>
-				{!narrow && button}
+				{!below && button && (
+					<View
+						onLayout={(event) => setButtonWidth(event.nativeEvent.layout.width)}
+					>
+						{button}
+					</View>
+				)}
 			</AuthorLine>
 			{transferId ? (
 				<PublicClip post={post} fileId={transferId} />
@@ -181,7 +193,7 @@ export function PostCard({ post }: { post: Post }): ReactElement {
 						: t`Waiting for a phone in range.`}
 				</Text>
 			)}
-			{narrow && button}
+			{below && button}
 		</StatementCard>
 	);
 }

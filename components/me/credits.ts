@@ -7,7 +7,7 @@ interface Credit {
 
 // untranslated: the names of libraries and licences
 const LIBRARIES: Credit[] = [
-	{ work: "React Native and Expo", terms: "MIT" },
+	{ work: "React Native, Expo", terms: "MIT" },
 	{ work: "libsodium", terms: "ISC" },
 	{ work: "react-native-ble-plx", terms: "Apache 2.0" },
 	{ work: "Reanimated, Gesture Handler", terms: "MIT" },
@@ -17,7 +17,8 @@ const LIBRARIES: Credit[] = [
 		terms: "Apache 2.0",
 	},
 	{ work: "scure, uuid, ipaddr.js, unicode-segmenter", terms: "MIT" },
-	{ work: "unhomoglyph", terms: "MIT · data from Unicode, Unicode License" },
+	{ work: "unhomoglyph", terms: "MIT" },
+	{ work: "Unicode confusables.txt", terms: "Unicode License" },
 	{ work: "react-native-wifi-reborn", terms: "ISC" },
 ];
 

@@ -2,8 +2,8 @@ import { plural, t } from "@lingui/core/macro";
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactElement } from "react";
-import { Button } from "@/components/ui/button";
 import { NoticeStrip } from "@/components/ui/notice-strip";
+import { HeaderButton } from "@/components/ui/tab-heading";
 import { useQuery } from "@/hooks/useQuery";
 import { countNewMoments } from "@/src/stores/moments";
 
@@ -11,8 +11,8 @@ const openMoments = (): void => router.push("/moments");
 
 export function MomentsButton(): ReactElement {
 	return (
-		<Button
-			compact
+		<HeaderButton
+			icon={Hourglass}
 			variant="secondary"
 			label={t`Moments`}
 			onPress={openMoments}

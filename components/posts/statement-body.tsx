@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
-import { UserText } from "@/components/ui/text";
+import { Text, UserText } from "@/components/ui/text";
 import { withFewBreaks } from "@/src/rules/posts";
 import type { Statement } from "@/src/stores/posts";
 import { SPACE } from "@/theme";
@@ -36,7 +36,7 @@ export function WhereRow({
 			<Row grow style={styles.where}>
 				<Icon icon={icon} size={18} label={label} />
 				<Column grow>
-					<UserText variant="detail">{text}</UserText>
+					<Text variant="detail">{text}</Text>
 				</Column>
 			</Row>
 			{children}

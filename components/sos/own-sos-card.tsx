@@ -149,5 +149,10 @@ export function OwnSosCard(): ReactElement {
 const styles = StyleSheet.create({
 	idle: { padding: SPACE.xs, gap: SPACE.xs },
 	ended: { padding: 10, paddingBottom: 0 },
-	note: { flexGrow: 1, flexBasis: "40%", paddingStart: 10 },
+	note: {
+		flexGrow: 1,
+		flexBasis: "35%",
+		paddingStart: 10,
+		paddingVertical: SPACE.xs,
+	},
 });

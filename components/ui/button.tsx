@@ -1,11 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
 import {
 	ActivityIndicator,
 	type StyleProp,
 	StyleSheet,
 	type ViewStyle,
 } from "react-native";
+import { useNarrow } from "@/hooks/useRoom";
 import {
 	type Ink,
 	type Palette,
@@ -15,6 +16,7 @@ import {
 	usePalette,
 } from "@/theme";
 import { Icon } from "./icon";
+import { Row } from "./layout";
 import { PressableScale } from "./pressable-scale";
 import { Text } from "./text";
 
@@ -47,6 +49,24 @@ interface ButtonProps extends CommonProps {
 	spokenLabel?: string;
 }
 
+const PairedContext = createContext(false);
+
+/**
+ * Two `grow` buttons that keep their places whatever their labels, which take a
+ * second line if they must. Only large text stacks them.
+ */
+export function ButtonPair({
+	children,
+}: {
+	children: ReactNode;
+}): ReactElement {
+	return (
+		<Row wrap style={styles.pair}>
+			<PairedContext value={!useNarrow()}>{children}</PairedContext>
+		</Row>
+	);
+}
+
 export function Button({
 	label,
 	spokenLabel = label,
@@ -60,6 +80,7 @@ export function Button({
 	...rest
 }: ButtonProps): ReactElement {
 	const palette = usePalette();
+	const paired = use(PairedContext);
 	const { ink, ground } = VARIANTS[variant];
 	return (
 		<PressableScale
@@ -70,6 +91,7 @@ export function Button({
 				styles.pill,
 				compact && styles.compact,
 				grow && styles.grow,
+				paired && styles.paired,
 				ground && { backgroundColor: palette[ground] },
 				style,
 			]}
@@ -133,6 +155,8 @@ const styles = StyleSheet.create({
 	},
 	compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.lg, gap: 6 },
 	grow: { flexGrow: 1 },
+	pair: { alignItems: "stretch" },
+	paired: { flexBasis: "42%", paddingHorizontal: SPACE.md },
 	label: { flexShrink: 1, fontWeight: "600" },
 	disc: {
 		alignItems: "center",

@@ -153,6 +153,7 @@ const styles = StyleSheet.create({
 		maxWidth: "100%",
 		justifyContent: "center",
 		paddingHorizontal: SPACE.md,
+		paddingVertical: SPACE.sm,
 		borderRadius: RADIUS.card,
 	},
 	pillLabel: { fontWeight: "600" },

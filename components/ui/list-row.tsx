@@ -1,7 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useCramped } from "@/hooks/useRoom";
 import { RADIUS, SPACE, usePalette } from "@/theme";
 import { Icon } from "./icon";
 import { Row } from "./layout";
@@ -28,6 +29,11 @@ interface ListRowProps {
 	testID?: string;
 }
 
+/** Left out when large text needs its room, so that long words stay whole. */
+function RowIcon(props: ComponentProps<typeof Icon>): ReactElement | null {
+	return useCramped() ? null : <Icon {...props} />;
+}
+
 export function ListRow({
 	title,
 	detail,
@@ -51,7 +57,7 @@ export function ListRow({
 	];
 	const content = (
 		<>
-			{icon ? <Icon icon={icon} ink={ink} /> : leading}
+			{icon ? <RowIcon icon={icon} ink={ink} /> : leading}
 			<View style={styles.words}>
 				<Row gap="xs">
 					<Text

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/theme";
 import { IconButton } from "./button";
 import { Row } from "./layout";
+import { TabHeading } from "./tab-heading";
 import { Text } from "./text";
 
 /** Goes back, or to the Chats tab if there is no earlier screen. */
@@ -36,9 +37,24 @@ export function ScreenHeader({
 	tab,
 	onBack = goBack,
 }: ScreenHeaderProps): ReactElement {
+	const below =
+		typeof subtitle === "string" ? (
+			<Text variant="caption" ink="muted" numberOfLines={2}>
+				{subtitle}
+			</Text>
+		) : (
+			subtitle
+		);
+	if (tab)
+		return (
+			<Row style={styles.header}>
+				<TabHeading title={title} subtitle={below} actions={actions} />
+			</Row>
+		);
+	if (!title && !onBack && !actions) return <View style={styles.empty} />;
 	return (
 		<Row style={styles.header}>
-			{!tab && onBack && (
+			{onBack && (
 				<IconButton
 					icon={ChevronLeft}
 					label={t({ message: "Back", comment: "To the previous screen" })}
@@ -51,7 +67,7 @@ export function ScreenHeader({
 				{typeof title === "string" ? (
 					<Text
 						role="heading"
-						variant={tab ? "heading" : "strong"}
+						variant="strong"
 						numberOfLines={subtitle ? 1 : 2}
 					>
 						{title}
@@ -59,13 +75,7 @@ export function ScreenHeader({
 				) : (
 					title
 				)}
-				{typeof subtitle === "string" ? (
-					<Text variant="caption" ink="muted" numberOfLines={2}>
-						{subtitle}
-					</Text>
-				) : (
-					subtitle
-				)}
+				{below}
 			</View>
 			{actions}
 		</Row>
@@ -78,5 +88,6 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACE.lg,
 		paddingVertical: SPACE.sm,
 	},
+	empty: { height: SPACE.md },
 	words: { flex: 1, paddingHorizontal: SPACE.xs },
 });

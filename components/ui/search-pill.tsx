@@ -16,6 +16,7 @@ interface SearchPillProps {
 }
 
 export function SearchPill({ label, ...input }: SearchPillProps): ReactElement {
+	const typed = input.value !== "";
 	return (
 		<View style={styles.frame}>
 			<BareInput
@@ -25,13 +26,13 @@ export function SearchPill({ label, ...input }: SearchPillProps): ReactElement {
 				enterKeyHint="search"
 				autoCapitalize="none"
 				autoCorrect={false}
-				style={styles.input}
+				style={[styles.input, typed && styles.clearable]}
 				{...input}
 			/>
 			<View style={styles.lens}>
 				<Icon icon={Search} size={20} ink="muted" />
 			</View>
-			{input.value !== "" && (
+			{typed && (
 				<IconButton
 					icon={X}
 					label={t`Clear search`}
@@ -45,7 +46,8 @@ export function SearchPill({ label, ...input }: SearchPillProps): ReactElement {
 
 const styles = StyleSheet.create({
 	frame: { justifyContent: "center" },
-	input: { paddingHorizontal: SIZE.target + 2 },
+	input: { paddingStart: SIZE.target + 2 },
+	clearable: { paddingEnd: SIZE.target + 2 },
 	lens: { position: "absolute", start: SPACE.lg, pointerEvents: "none" },
 	clear: { position: "absolute", end: 2 },
 });

@@ -4,8 +4,8 @@ import Check from "lucide-react-native/icons/check";
 import Hand from "lucide-react-native/icons/hand";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/button";
-import { Column, Row } from "@/components/ui/layout";
+import { Button, ButtonPair } from "@/components/ui/button";
+import { Column } from "@/components/ui/layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { OverlayWindow } from "@/components/ui/overlay-window";
 import { Screen } from "@/components/ui/screen";
@@ -61,7 +61,7 @@ function RingControls(props: RingScreenProps): ReactElement {
 					onPress={here}
 				/>
 			)}
-			<Row wrap>
+			<ButtonPair>
 				{seeker.ringUntil === null ? (
 					<Button
 						compact
@@ -93,7 +93,7 @@ function RingControls(props: RingScreenProps): ReactElement {
 						onClose();
 					}}
 				/>
-			</Row>
+			</ButtonPair>
 			<Text variant="caption" centered>
 				{t`If you stop the search, they can't ring you or see how near you are.`}
 			</Text>

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
+import { Button, ButtonPair } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
@@ -34,7 +34,7 @@ export function SeekerCard({
 					<Text variant="caption">{body}</Text>
 				</View>
 			</Row>
-			<Row wrap>
+			<ButtonPair>
 				<Button
 					compact
 					grow
@@ -51,7 +51,7 @@ export function SeekerCard({
 					})}
 					onPress={onAnswer}
 				/>
-			</Row>
+			</ButtonPair>
 		</Card>
 	);
 }
