@@ -11,6 +11,8 @@ const LIBRARIES: Credit[] = [
 	{ work: "libsodium", terms: "ISC" },
 	{ work: "react-native-ble-plx", terms: "Apache 2.0" },
 	{ work: "Reanimated, Gesture Handler", terms: "MIT" },
+	{ work: "react-native-gesture-image-viewer", terms: "MIT" },
+	{ work: "Lingui, FormatJS", terms: "MIT" },
 	{ work: "TinyBase, Zod, noble, geolib", terms: "MIT" },
 	{
 		work: "cborg, fold-to-ascii, crc-32, Internationalized",
