@@ -17,7 +17,7 @@ export function useQuotedAuthor(
 	const me = useWatch(usePhone().me);
 	const members = use(SendersContext);
 	const contact = useQuery(getContact, conversationId);
-	if (senderId === me.id) return { mine: true, name: t`You` };
+	if (senderId === me.id) return { mine: true, name: t`Your message` };
 	const author = members ? members.find(({ id }) => id === senderId) : contact;
 	return { mine: false, name: author?.name };
 }
