@@ -1,19 +1,10 @@
 // Runs a TypeScript entry that uses the engine. tsx would load it as CommonJS, which
 // cborg refuses, and would slow it by wrapping every closure and import.
-import { readFileSync, rmSync } from "node:fs";
+import { rmSync } from "node:fs";
 import { resolve } from "node:path";
 import { pathToFileURL } from "node:url";
 import { build } from "esbuild";
-import expandMacros from "./expand-macros.js";
-
-const macros = {
-	name: "macros",
-	setup: (bundler) =>
-		bundler.onLoad({ filter: /\.ts$/ }, ({ path }) => ({
-			contents: expandMacros(readFileSync(path, "utf8"), path),
-			loader: "ts",
-		})),
-};
+import { macros } from "./macros-plugin.mjs";
 
 const outfile = resolve(`.cache/bundled-${process.pid}.mjs`);
 
