@@ -138,14 +138,19 @@ export function updateAttachment(
 }
 
 /**
- * Deletes the attachments that no message or report refers to: all of them, or that of one
- * message. Their files are then erased in the background.
+ * Deletes the attachments that no message or report refers to: all of them, or those of the given
+ * messages. Their files are then erased in the background.
  */
 export async function pruneAttachments(
 	tx: Transaction,
-	messageId?: string,
+	messageIds?: readonly string[],
 ): Promise<void> {
 	const prune = `DELETE FROM attachments WHERE id NOT IN (SELECT id FROM evidence)
 		AND NOT EXISTS (SELECT 1 FROM messages WHERE messages.id = attachments.id)`;
-	await (messageId ? tx.run(`${prune} AND id = ?`, messageId) : tx.run(prune));
+	await (messageIds
+		? tx.run(
+				`${prune} AND id IN (SELECT value FROM json_each(?))`,
+				JSON.stringify(messageIds),
+			)
+		: tx.run(prune));
 }

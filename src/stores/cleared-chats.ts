@@ -26,13 +26,16 @@ export async function deleteCleared(
 	conversationId: string,
 	limit: number,
 ): Promise<boolean> {
-	const { changes } = await tx.runNow(
+	const deleted = await tx.all<{ id: string }>(
 		`DELETE FROM messages WHERE rowid IN (SELECT m.rowid FROM cleared_chats c CROSS JOIN messages m
-		ON m.conversationId = c.id AND +m.rowid <= c.lastRow WHERE c.id = ? LIMIT ${limit})`,
+		ON m.conversationId = c.id AND +m.rowid <= c.lastRow WHERE c.id = ? LIMIT ${limit}) RETURNING id`,
 		conversationId,
 	);
-	await pruneAttachments(tx);
-	if (changes === limit) return false;
+	await pruneAttachments(
+		tx,
+		deleted.map(({ id }) => id),
+	);
+	if (deleted.length === limit) return false;
 	await deleteRow(tx, "cleared_chats", conversationId);
 	return true;
 }

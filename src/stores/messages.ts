@@ -235,5 +235,5 @@ export async function deleteMessageRow(
 	id: string,
 ): Promise<void> {
 	await deleteRow(tx, "messages", id);
-	await pruneAttachments(tx, id);
+	await pruneAttachments(tx, [id]);
 }

@@ -3,7 +3,8 @@ import { cancelMoveInto } from "@/src/stores/moved-chats";
 import type { Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
 
-export const ROWS_PER_STEP = 500;
+/** Ids are random, so each row changes a different page of their index, and the commit must write them all. */
+export const ROWS_PER_STEP = 200;
 
 /** They vanish from every screen with this commit. A long chat leaves the disk over the next seconds. */
 export async function deleteMessagesOf(
