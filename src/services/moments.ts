@@ -83,7 +83,8 @@ export async function eraseMoments(
 ): Promise<void> {
 	const ended = (await listMoments(tx)).filter(which);
 	for (const moment of ended) {
-		for (const { id } of await listRecipients(tx, moment.id))
+		const mine = moment.authorId === core.me.get().id;
+		for (const { id } of mine ? await listRecipients(tx, moment.id) : [])
 			await core.mesh.cancel(tx, { ref: refOf(MOMENT_TOPIC, id) });
 		await deleteMoment(tx, moment.id);
 	}

@@ -105,13 +105,3 @@ export function onProgress(
 			listener(tx, ref.slice(prefix.length), progress),
 	);
 }
-
-/** Cancels everything queued for a channel, and reports each as expired. */
-export async function giveUpOn(
-	core: Core,
-	tx: Transaction,
-	channel: string,
-): Promise<void> {
-	for (const ref of await core.mesh.cancel(tx, { channel }))
-		await core.hooks.progress.run(tx, ref, "expired");
-}

@@ -5,6 +5,7 @@ export type BacklogTask =
 	| "apply mode"
 	| "delete file"
 	| "delete messages"
+	| "expire message"
 	| "refold messages"
 	| "move messages"
 	| "remove old phone"

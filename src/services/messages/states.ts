@@ -88,6 +88,11 @@ export function trackMessageStates(core: Core): void {
 			: advanceMessage(tx, id, progress));
 	});
 
+	core.backlog.define("expire message", {
+		perStep: 32,
+		handle: (tx, ref) => core.hooks.progress.run(tx, ref, "expired"),
+	});
+
 	// An unfinished file may have nothing left in the outbox to expire, so it is failed here.
 	core.hooks.recognitionEnded.add(async (tx, contactId) => {
 		for (const { id, transferId, mine, failure } of await listUnfinished(

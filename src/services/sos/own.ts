@@ -181,7 +181,7 @@ export function maintainOwnSos(core: Core): void {
 	}
 
 	core.backlog.define("send sos", {
-		perStep: 32,
+		perStep: 16,
 		async handle(tx, contactId) {
 			const sos = await getOwnSos(tx);
 			if (sos && sos.expiresAt > core.lifetime.now())
