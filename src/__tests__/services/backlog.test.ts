@@ -1,6 +1,7 @@
 import { addHistory, fill } from "@/bench/fill";
 import { inspectDisk, valuesOn } from "@/sim/inspection";
 import { idOf } from "@/sim/people";
+import { setRevoked } from "@/src/actions/contacts";
 import { createGroup, joinGroup } from "@/src/actions/groups";
 import { discardConversation } from "@/src/actions/messages";
 import { shareMoment } from "@/src/actions/moments";
@@ -179,6 +180,17 @@ test("protected mode shuts out every unverified contact at once, and tidies up a
 	await world.settle();
 	expect(await statesOf(a, b)).toEqual(["failed"]);
 	expect(await textsOf(b, a)).toEqual([]);
+});
+
+test("revoking stops many waiting messages at once, and marks each as failed despite a kill", async () => {
+	const { world, a, b } = await verifiedPair();
+	world.part(a, b);
+	for (let number = 0; number < 40; number++) await say(a, b, `Text ${number}`);
+	await killOnceDeferred(a, () => setRevoked(a.phone, idOf(b), true));
+	expect(count(a, "outbox")).toBe(0);
+	await a.restart();
+	await world.settle();
+	expect(await statesOf(a, b)).toEqual(Array(40).fill("failed"));
 });
 
 test("an item that fails holds up no other, and is tried again", async () => {
