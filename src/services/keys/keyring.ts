@@ -112,6 +112,15 @@ export function createKeyring(
 		};
 	}
 
+	/** Decrypts a key only if it is not live already, as a change of mode reloads every key. */
+	function load(row: KeyRow): LiveKey | null {
+		const { id, channel, rank, state } = row;
+		const known = byChannel.get(channel)?.find((key) => key.id === id);
+		if (known) return { ...known, rank, state };
+		const secrets = tryUnwrap(row.wrapped);
+		return secrets && toLive(row, secrets);
+	}
+
 	async function refresh(tx: Transaction, channel?: Channel): Promise<void> {
 		const rows = channel ? await listKeysOf(tx, channel) : await listKeys(tx);
 		const open = await openChannelsAmong(standing, tx, [
@@ -120,8 +129,8 @@ export function createKeyring(
 		const keys: LiveKey[] = [];
 		const unusable: KeyRow[] = [];
 		for (const row of rows.filter((each) => open.has(each.channel))) {
-			const secrets = tryUnwrap(row.wrapped);
-			if (secrets) keys.push(toLive(row, secrets));
+			const key = load(row);
+			if (key) keys.push(key);
 			else unusable.push(row);
 		}
 		if (unusable.length > 0) damaged.set(unusable);
