@@ -45,10 +45,11 @@ export function insertKey(
 	return insertNumbered(tx, "channel_keys", key);
 }
 
+/** A key's secret never changes, so the keyring need not decrypt it again. */
 export function updateKey(
 	tx: Transaction,
 	id: number,
-	change: Partial<KeyRow>,
+	change: Partial<Omit<KeyRow, "id" | "channel" | "wrapped" | "createdAt">>,
 ): Promise<void> {
 	return updateRow(tx, "channel_keys", id, change);
 }
