@@ -154,7 +154,7 @@ export interface Notifications {
 export type OwnerCheck = "passed" | "failed" | "noPasscode";
 
 export interface ScreenLock {
-	/** Asks for the phone's own face, fingerprint or passcode. Never rejects. */
+	/** Asks for the phone's own face, fingerprint or passcode, in place of any unanswered prompt. Never rejects. */
 	checkOwner(reason: string): Promise<OwnerCheck>;
 	hideInSwitcher(hidden: boolean): void;
 }

@@ -1,4 +1,4 @@
-import { MINUTE } from "@/src/lib/durations";
+import { MINUTE, SECOND } from "@/src/lib/durations";
 import { createWritable, type Watchable } from "@/src/lib/watchable";
 import type { Notice, OwnerCheck, Platform } from "@/src/platform/types";
 import { LOCK_PROMPTS, withheldNoticeBody } from "@/src/text/app-lock";
@@ -7,6 +7,8 @@ import type { Core } from "./core";
 import { isSearchNotice } from "./find/sought-notices";
 
 const LOCKS_AFTER = MINUTE;
+/** By then a prompt covers the app's buttons, so another tap means that the system has lost it. */
+const PROMPT_SHOWS_WITHIN = 2 * SECOND;
 
 /** "covered" hides the screens while the app is away. Whether it has locked is decided on return. */
 export type LockState = "open" | "covered" | "locked";
@@ -44,7 +46,7 @@ export function createAppLock({
 	const visible = createWritable(false);
 	let locked = isOn();
 	let leftAt = clock.monotonic();
-	let asking = false;
+	let asking: { since: number } | null = null;
 	let offered = false;
 
 	function publish(): void {
@@ -70,10 +72,13 @@ export function createAppLock({
 	}
 
 	async function checkOwner(reason: string): Promise<OwnerCheck> {
-		if (asking) return "failed";
-		asking = offered = true;
+		const ask = { since: clock.monotonic() };
+		if (asking && ask.since - asking.since < PROMPT_SHOWS_WITHIN)
+			return "failed";
+		asking = ask;
+		offered = true;
 		const check = await screenLock.checkOwner(reason);
-		asking = false;
+		if (asking === ask) asking = null;
 		// Removing the passcode takes the passcode, so a phone without one lets its user in.
 		if (check !== "failed") {
 			// The answer can come before the app is back on the screen.

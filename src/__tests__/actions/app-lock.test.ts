@@ -78,6 +78,19 @@ test.each(["before", "after"])(
 	},
 );
 
+test("a prompt that never answers does not lock the owner out, and a double tap asks once", async () => {
+	const { a, away } = await withLock();
+	await away(MINUTE);
+	a.device.answerOwnerCheck.set(() => new Promise(() => {}));
+	void unlockApp(a.phone, "tap");
+	a.device.answerOwnerCheck.set(async () => "passed");
+	await unlockApp(a.phone, "tap");
+	expect(stateOf(a)).toBe("locked");
+	await away(5 * SECOND);
+	await unlockApp(a.phone, "tap");
+	expect(stateOf(a)).toBe("open");
+});
+
 test("no notification holds a text, a file's name or an SOS's words, not even one from before", async () => {
 	const { world, a, b } = await verifiedPair();
 	await say(b, a, "secret");

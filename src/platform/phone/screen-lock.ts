@@ -1,5 +1,6 @@
 import {
 	authenticateAsync,
+	cancelAuthenticate,
 	getEnrolledLevelAsync,
 	SecurityLevel,
 } from "expo-local-authentication";
@@ -14,6 +15,8 @@ export const screenLock: ScreenLock = {
 			// `isEnrolledAsync` would leave out a phone that has only a PIN.
 			if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE)
 				return "noPasscode";
+			// Android never answers a prompt whose activity has gone, and the library refuses new ones until it is cancelled.
+			if (Platform.OS === "android") await cancelAuthenticate();
 			const { success } = await authenticateAsync({ promptMessage });
 			return success ? "passed" : "failed";
 		} catch (error) {

@@ -27,3 +27,15 @@ test.each([
 		expect(system.hiddenInSwitcher).toBe(os === "android");
 	},
 );
+
+test("a prompt that Android never answers gives way to the next", async () => {
+	const system = fakeSystem("android", 34);
+	const { screenLock } = await system.launch();
+	system.authenticate
+		.mockReturnValueOnce(new Promise(() => {}))
+		.mockResolvedValueOnce({ success: true });
+	const lost = screenLock.checkOwner("Unlock");
+	await jest.advanceTimersByTimeAsync(5000);
+	expect(await screenLock.checkOwner("Unlock")).toBe("passed");
+	expect(await lost).toBe("failed");
+});

@@ -16,6 +16,8 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		/** 0 with no passcode, 1 with only a PIN. */
 		securityLevel: 1,
 		authenticate: jest.fn(),
+		/** Answers the owner check that is under way. */
+		endPrompt: null,
 		onWifi: true,
 		centrals: 0,
 		preciseLocation: true,
@@ -235,7 +237,21 @@ export function fakeSystem(OS: "android" | "ios", Version: number) {
 		"expo-local-authentication": {
 			SecurityLevel: { NONE: 0 },
 			getEnrolledLevelAsync: async () => system.securityLevel,
-			authenticateAsync: system.authenticate,
+			async authenticateAsync() {
+				if (system.endPrompt) return { success: false, error: "app_cancel" };
+				try {
+					return await new Promise((resolve, reject) => {
+						system.endPrompt = resolve;
+						system.authenticate().then(resolve, reject);
+					});
+				} finally {
+					system.endPrompt = null;
+				}
+			},
+			async cancelAuthenticate() {
+				if (OS !== "android") throw new Error("Unavailable");
+				system.endPrompt?.({ success: false, error: "user_cancel" });
+			},
 		},
 		"expo-localization": { getLocales: () => system.locales },
 		"expo-linking": { createURL: String },
