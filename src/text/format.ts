@@ -58,7 +58,8 @@ function formatAs(
 	wall: number,
 	locale: string,
 ): string {
-	const key = `${locale} ${style}`;
+	// A formatter keeps the time zone that it was made in, and the app can run through a journey.
+	const key = `${locale} ${style} ${new Date(wall).getTimezoneOffset()}`;
 	const formatter =
 		formatters.get(key) ?? new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
 	formatters.set(key, formatter);

@@ -4,6 +4,7 @@ import {
 	formatDay,
 	formatDuration,
 	formatSize,
+	formatTime,
 	formatTimer,
 } from "@/src/text/format";
 
@@ -42,4 +43,25 @@ test("days are named while recent, and dated when older or ahead of the clock", 
 	expect(
 		days.map((day) => formatDay(Date.parse(day), "en-GB", "2025-01-10")),
 	).toEqual(["Today", "Yesterday", "Monday", "3 Jan", "31 Dec 2024", "11 Jan"]);
+});
+
+test("times follow the phone into another time zone", () => {
+	const noon = Date.parse("2025-01-15T12:00Z");
+	const { DateTimeFormat } = Intl;
+	function timeIn(timeZone, offset) {
+		jest.spyOn(Date.prototype, "getTimezoneOffset").mockReturnValue(offset);
+		jest
+			.spyOn(Intl, "DateTimeFormat")
+			.mockImplementation(
+				(locale, options) =>
+					new DateTimeFormat(locale, { ...options, timeZone }),
+			);
+		const time = formatTime(noon, "fr-BE");
+		jest.restoreAllMocks();
+		return time;
+	}
+	expect([timeIn("Europe/Kyiv", -120), timeIn("Europe/Warsaw", -60)]).toEqual([
+		"14:00",
+		"13:00",
+	]);
 });
