@@ -10,6 +10,7 @@ import {
 	NewMomentsStrip,
 } from "@/components/moments/moments-entry";
 import { RadioBanner } from "@/components/radio-banner";
+import { OwnSosStrip } from "@/components/sos/own-sos-strip";
 import { Screen } from "@/components/ui/screen";
 import { SearchPill } from "@/components/ui/search-pill";
 
@@ -35,6 +36,7 @@ export default function ChatsTab(): ReactElement {
 						value={typed}
 						onChangeText={setTyped}
 					/>
+					<OwnSosStrip />
 					<RadioBanner />
 					<UnfindableWarning />
 					<FindChanges />

@@ -12,6 +12,7 @@ import { Translated } from "@/components/language/language-layout";
 import { NoticeStrip } from "@/components/ui/notice-strip";
 import { PinnedText } from "@/components/ui/text";
 import { useQuery } from "@/hooks/useQuery";
+import { useTyping } from "@/hooks/useTyping";
 import {
 	listRunningSearches,
 	listRunningSeekers,
@@ -23,6 +24,7 @@ import { lookOf } from "./levels";
 import { OtherAnswers } from "./sought/other-answers";
 import { RingScreen } from "./sought/ring-screen";
 import { SeekerCard } from "./sought/seeker-card";
+import { SeekerStrip } from "./sought/seeker-strip";
 import { useAnswering } from "./sought/useAnswering";
 import { useStopSeeker } from "./sought/useStopSeeker";
 import { showFind } from "./useOpenFind";
@@ -79,7 +81,12 @@ export function SearchNotices({
 	const [answering, setAnswering] = useAnswering(seekers);
 	const stop = useStopSeeker();
 	const searches = useQuery(listRunningSearches) ?? [];
-	const elsewhere = searches.filter(({ id }) => path !== `/find/${id}`);
+	// In full, the notices would push a message field under the keyboard.
+	const typing = useTyping();
+	const SeekerNotice = typing ? SeekerStrip : SeekerCard;
+	const elsewhere = searches.filter(
+		({ id }) => !typing && path !== `/find/${id}`,
+	);
 	const shown = Boolean(seekers?.length || otherStrips) || elsewhere.length > 0;
 	return (
 		<View style={[styles.fill, { backgroundColor: usePalette().background }]}>
@@ -89,7 +96,7 @@ export function SearchNotices({
 					<Translated>
 						<StripRegion>
 							{seekers?.map((seeker) => (
-								<SeekerCard
+								<SeekerNotice
 									key={seeker.id}
 									seeker={seeker}
 									onAnswer={() => setAnswering(seeker.id)}

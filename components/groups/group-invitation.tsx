@@ -15,6 +15,7 @@ import { useAction } from "@/hooks/useAction";
 import { joinGroup, leaveGroup } from "@/src/actions/groups";
 import type { Group } from "@/src/stores/groups";
 import { whyGroupIsShut } from "@/src/text/groups";
+import { joinSentences } from "@/src/text/lists";
 import { MemberRow, UnnamedMembersRow } from "./member-row";
 import { useGroupStanding } from "./standing";
 
@@ -65,7 +66,10 @@ export function GroupInvitation({ group }: { group: Group }): ReactElement {
 				<NoticeStrip
 					tone="caution"
 					icon={ShieldAlert}
-					text={whyGroupIsShut("paused")}
+					text={joinSentences(
+						whyGroupIsShut("paused"),
+						t`Ask the person who invited you who else is in it.`,
+					)}
 				/>
 			)}
 			<Section

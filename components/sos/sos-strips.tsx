@@ -3,7 +3,6 @@ import { usePathname } from "expo-router";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactElement, ReactNode } from "react";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { SearchNotices } from "@/components/find/search-notices";
 import { Column } from "@/components/ui/layout";
 import { openMenu } from "@/components/ui/menu";
@@ -12,6 +11,8 @@ import { openRoute } from "@/contexts/open-route";
 import { useTimeSince } from "@/hooks/useLifetime";
 import { useQuery } from "@/hooks/useQuery";
 import { useCramped } from "@/hooks/useRoom";
+import { useTyping } from "@/hooks/useTyping";
+import { listRunningSearches, listRunningSeekers } from "@/src/stores/find";
 import { listVerifiedEmergencies, type Sos } from "@/src/stores/sos";
 import { formatAgo } from "@/src/text/format";
 import { sosSummary } from "@/src/text/help";
@@ -26,9 +27,15 @@ const openHelp = (): void => openRoute("/help");
 function SosStrip({ sos }: { sos: Sos }): ReactElement {
 	const actions = useSosActions(sos);
 	const path = usePathname();
-	const typing = useKeyboardState(({ isVisible }) => isVisible);
+	const typing = useTyping();
+	const seekers = useQuery(listRunningSeekers) ?? [];
+	const searches = useQuery(listRunningSearches) ?? [];
+	const besideSearch = seekers.length + searches.length > 0;
 	const folded =
-		useCramped(LINES_FOR_BUTTONS) || typing || NEEDS_ITS_ROOM.test(path);
+		useCramped(LINES_FOR_BUTTONS) ||
+		typing ||
+		besideSearch ||
+		NEEDS_ITS_ROOM.test(path);
 	const title = sosSummary({
 		name: sos.verifiedName ?? sos.nickname,
 		status: sos.status,

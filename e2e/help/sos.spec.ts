@@ -47,6 +47,15 @@ test("an SOS is raised, narrowed and ended, and a protected phone has only the p
 	).toBeVisible();
 	await a.shoot("sos-chat");
 	await a.expectAccessible();
+	await b.act("setFindAllowed", await a.id(), true);
+	await a.open(`/find/${await b.id()}`);
+	await tap(a, "Start search");
+	await tap(a, "Back");
+	await button(a, /^Looking for/).waitFor();
+	await expect(strip.getByRole("button")).toHaveCount(1);
+	await a.shoot("sos-and-search");
+	await a.act("endSearch", await b.id());
+	await strip.getByRole("button", { name: "Find" }).waitFor();
 	await strip.getByRole("button", { name: /^SOS from/ }).click();
 	await expect(tab(a, "Help, 1 SOS")).toBeVisible();
 	await expect(a.getByTestId("sos")).toContainText(
@@ -57,6 +66,9 @@ test("an SOS is raised, narrowed and ended, and a protected phone has only the p
 	await tap(a, "Guide me there");
 	await heading(a, "Ben").waitFor();
 	await a.shoot("sos-guidance");
+	await tab(b, "Chats").click();
+	await b.shoot("sos-reminder");
+	await tap(b, "Your SOS is still on");
 	await tap(b, "I'm safe");
 	await choose(b, "Mark me safe");
 	await expect(a.getByText(/^.Ben. is safe$/)).toBeVisible();
