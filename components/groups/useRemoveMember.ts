@@ -17,7 +17,7 @@ function confirmRemoval(member: Removable): Promise<boolean> {
 			}
 		: {
 				title: t({ message: `Remove ${name}?`, context: "a group member" }),
-				message: t`They are told, and keep what they already have. The group's key changes, and each member stops writing to them once the news reaches their phone.`,
+				message: t`They are told, and keep what they already have. Each member stops writing to them once the news reaches their phone.`,
 				action: t({ message: "Remove", context: "a group member" }),
 			};
 	return askToConfirm({ ...question, danger: true });

@@ -18,8 +18,8 @@ export function DirectIntro({
 			<Avatar avatar={avatar} size={72} />
 			<Text variant="detail" ink="muted" centered>
 				{verified
-					? t`You verified ${{ name: isolated(name) }} in person. Messages are encrypted on their way, so phones that carry them can't read them.`
-					: t`You and ${{ name: isolated(name) }} both agreed to chat. Messages are encrypted on their way, so phones that carry them can't read them.`}
+					? t`You verified ${{ name: isolated(name) }} in person. Messages are encrypted on their way.`
+					: t`You and ${{ name: isolated(name) }} both agreed to chat. Messages are encrypted on their way.`}
 			</Text>
 		</Column>
 	);
