@@ -55,6 +55,21 @@ test("each time they come into range, the sought person is told, and then the po
 	}
 });
 
+test("after a short break in the link, the alert says again that they are within reach, without a sound", async () => {
+	const { world, parent, child, find } = await lostChild();
+	const titles = () =>
+		[...parent.device.notices.values()].map(({ title }) => title).join();
+	world.link(parent, child);
+	await world.run(MINUTE);
+	find.sounded();
+	world.part(parent, child);
+	await world.until(() => titles().includes("was within reach"), MINUTE);
+	world.link(parent, child);
+	await world.run(10 * SECOND);
+	expect(titles()).toContain("is within reach");
+	expect(find.sounded()).toEqual([[], []]);
+});
+
 test("opening the alert shows nearness for ten minutes, and each further spell is told afresh", async () => {
 	const { world, parent, child, find } = await lostChild();
 	world.link(parent, child);

@@ -19,6 +19,7 @@ export interface SeekerAlerts {
 	lookAt(id: string): Unsubscribe;
 	reached(id: string, hops: number): void;
 	lost(id: string): void;
+	regained(id: string, hops: number): void;
 	/**
 	 * Late news may have waited until its sender came near, and must not tell the seeker to look
 	 * up just then. It shows at once, and sounds only later, if still unread and they are out of range.
@@ -63,6 +64,17 @@ export function createSeekerAlerts(
 			route: `/find/${id}`,
 			avatar: search.avatar,
 		});
+	}
+
+	/** Keeps a "within reach" notification true, unless the seeker has dismissed it. */
+	async function reword(id: string, text: Words): Promise<void> {
+		if (newlyReached.has(id) && (await notifications.isShown(reachId(id))))
+			background(
+				"find alert",
+				async (tx) =>
+					newlyReached.has(id) &&
+					post(tx, id, text, { id: reachId(id), quiet: true }),
+			);
 	}
 
 	function cancelSound(id: string): void {
@@ -125,14 +137,7 @@ export function createSeekerAlerts(
 					}),
 			);
 		},
-		async lost(id) {
-			if (newlyReached.has(id) && (await notifications.isShown(reachId(id))))
-				background(
-					"find alert",
-					async (tx) =>
-						newlyReached.has(id) &&
-						post(tx, id, outOfReachNotice, { id: reachId(id), quiet: true }),
-				);
-		},
+		lost: (id) => reword(id, outOfReachNotice),
+		regained: (id, hops) => reword(id, (name) => withinReachNotice(name, hops)),
 	};
 }

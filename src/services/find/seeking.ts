@@ -75,6 +75,7 @@ export function createSeeking(core: Core): Seeking {
 			timeToAsk: () => storage.background("find request", (tx) => ask(tx, id)),
 			reached: (hops) => alerts.reached(id, hops),
 			lost: () => alerts.lost(id),
+			regained: (hops) => alerts.regained(id, hops),
 		});
 		trackers.set(id, tracker);
 		if (live) tracker.goLive();

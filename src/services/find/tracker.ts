@@ -79,6 +79,8 @@ interface TrackerEvents {
 	/** The round's first answer, and its first over a direct link. */
 	reached(hops: number): void;
 	lost(): void;
+	/** They are back after a break too short to count as a new meeting. */
+	regained(hops: number): void;
 }
 
 export function startTracker(
@@ -222,6 +224,7 @@ export function startTracker(
 					heardAt: stopSeeking ? null : heardAt,
 				});
 			if (rounds.noteAnswer(hops === 1)) events.reached(hops);
+			else if (isFirst) events.regained(hops);
 			// The ring now has a challenge to echo, and their phone may now have this one's hint.
 			if (tracking.ring === "asking" || (isFirst && answer.hint))
 				askOutOfTurn();
