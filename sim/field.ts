@@ -29,7 +29,10 @@ interface RealParts {
 
 /** One phone's Bluetooth. */
 export interface FittedRadio
-	extends Pick<SimulatedDevice, "setBluetooth" | "setSuspended"> {
+	extends Pick<
+		SimulatedDevice,
+		"setBluetooth" | "setSuspended" | "pendingTimers"
+	> {
 	/** Gives a run of the app its radio, and the clock that goes with it. */
 	launch(platform: Platform): { radio: Radio; clock: Clock; onKilled(): void };
 }
@@ -101,6 +104,7 @@ function fitIdealRadio(name: string, machine: Machine, air: Air): FittedRadio {
 			machine.setAsleep(suspended);
 			air.setVanished(name, suspended);
 		},
+		pendingTimers: machine.pendingTimers,
 	};
 }
 

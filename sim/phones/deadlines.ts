@@ -26,11 +26,12 @@ export function createDeadlines(
 	let alarmedAt = Number.NEGATIVE_INFINITY;
 
 	function fire(): void {
-		if (!process.alive) return;
+		if (!process.alive || self.frozen.get()) return;
 		if (android) self.processor.wake();
 		self.listeners.module.emit("onDeadline", {});
 	}
 
+	self.frozen.watch(fire);
 	return {
 		uptime,
 		bootId: boot,

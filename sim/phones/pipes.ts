@@ -156,8 +156,11 @@ export function createPipes({
 				pipe.arrivals[end],
 				Math.ceil(now + takes + hopMs(pipe)),
 			);
-			timeline.after(pipe.arrivals[end] - now, () => {
-				if (carries(pipe) && !chance(from.dropped)) arrive();
+			const late = from.jitterMs && random.between(0, from.jitterMs);
+			timeline.after(pipe.arrivals[end] + late - now, () => {
+				if (!carries(pipe) || chance(from.dropped)) return;
+				arrive();
+				if (chance(from.repeated)) arrive();
 			});
 			return takes;
 		},

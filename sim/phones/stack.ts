@@ -19,6 +19,10 @@ export interface Make {
 	queueFull: number;
 	/** The share of frames that the stack accepts and then drops. */
 	dropped: number;
+	/** The share of frames that arrive twice. */
+	repeated: number;
+	/** Each frame is late by up to this much, which reorders them. */
+	jitterMs: number;
 	addressLasts: number;
 	/** Never reports that the other end has gone. */
 	silent: boolean;
@@ -35,6 +39,8 @@ export const ANDROID: Make = {
 	failedDials: 0.2,
 	queueFull: 0,
 	dropped: 0,
+	repeated: 0,
+	jitterMs: 0,
 	addressLasts: 15 * MINUTE,
 	silent: false,
 	writesStick: false,
@@ -91,6 +97,8 @@ export interface Stack extends Make, Body {
 	relaunch: (() => void) | null;
 	/** Its frames stop both ways, and nobody is told. */
 	vanished: boolean;
+	/** The app is given no timer or alarm until this ends. */
+	frozen: Writable<boolean>;
 	/** How much louder than the usual phone it is heard, and hears. */
 	gainDb: number;
 	address: string;
@@ -132,6 +140,7 @@ export function createStack(
 		processor: createProcessor(timers, foreground, make.wakeMs),
 		relaunch: null,
 		vanished: false,
+		frozen: createWritable(false),
 		gainDb: 0,
 		address: "",
 		addressUntil: 0,

@@ -12,6 +12,7 @@ import type { Process } from "./native-call";
 import { createPeripheral, stopServing } from "./peripheral";
 import { createScanning } from "./scanning";
 import type { Stack } from "./stack";
+import { countTimers } from "./timer-count";
 
 interface Host extends Pick<Platform, "foreground" | "randomBytes"> {
 	clock: Pick<Clock, "monotonic" | "boot">;
@@ -23,25 +24,28 @@ export interface System {
 	launch(host: Host): { clock: PhoneClock; radio: BluetoothTransport };
 	/** Android drops a dead app's Bluetooth work. iOS carries on with it, and hands it back at the next launch. */
 	kill(): void;
+	/** Those of the latest run, the transport's included. */
+	pendingTimers(): number;
 }
 
 export function createSystem(ether: Ether, self: Stack): System {
 	const scanning = createScanning(ether, self);
 	const dialling = createDialling(ether, self);
 	let running: Process | null = null;
+	let pendingTimers = (): number => 0;
 
 	return {
+		pendingTimers: () => pendingTimers(),
 		launch({ foreground, randomBytes, clock: uptime }) {
 			const process = { ether, self, alive: true };
 			const { os, conditions } = self;
 			running = process;
 			self.processor.wake();
 			scanning.forget();
-			const clock = createClock(
-				createDeadlines(process, uptime),
-				foreground,
-				os,
+			const [clock, count] = countTimers(
+				createClock(createDeadlines(process, uptime), foreground, os),
 			);
+			pendingTimers = count;
 			const radio = createBluetoothTransport({
 				os,
 				clock,

@@ -63,7 +63,9 @@ function fit(ether: Ether, stack: Stack, machine: Machine): FittedRadio {
 		setBluetooth: stack.powered.set,
 		setSuspended(suspended) {
 			stack.vanished = suspended;
+			stack.frozen.set(suspended);
 		},
+		pendingTimers: system.pendingTimers,
 	};
 }
 

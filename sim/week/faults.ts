@@ -1,9 +1,10 @@
-import type { Handset, World } from "@/sim/world";
+import type { Handset } from "@/sim/world";
 import { HOUR } from "@/src/lib/durations";
 import type { Random } from "@/src/platform/node/random";
 import { STANDARD_RADIO } from "@/src/transport/memory/types";
+import type { CarriedPhone, Fleet } from "./fleet";
 
-type Fault = (victim: Handset, random: Random, world: World) => unknown;
+type Fault = (victim: CarriedPhone, random: Random, fleet: Fleet) => unknown;
 
 /** The app runs on through these, so whatever it hoards in memory stays there to be found. */
 export const SURVIVABLE: Fault[] = [
@@ -13,8 +14,8 @@ export const SURVIVABLE: Fault[] = [
 	({ device }) => device.foreground.set(false),
 	({ device }, random) =>
 		device.shiftWallClock(random.between(-3 * HOUR, 3 * HOUR)),
-	(_victim, { pick }, { air }) =>
-		air.tune({
+	(_victim, { pick }, { tuneRadio }) =>
+		tuneRadio({
 			loss: pick([0, 0.05, 0.3]),
 			duplication: pick([0, 0.2]),
 			jitterMs: pick([0, 80]),
@@ -24,7 +25,8 @@ export const SURVIVABLE: Fault[] = [
 export const FATAL: Fault[] = [
 	({ device }, random) => device.killAtWrite(random.between(1, 30)),
 	({ device }) => device.kill(),
-	({ device }) => device.reboot(),
+	(victim) => victim.killBySystem(),
+	(victim) => victim.switchOffAndOn(),
 ];
 
 export function isUsable({ device, install }: Handset): boolean {
@@ -33,17 +35,20 @@ export function isUsable({ device, install }: Handset): boolean {
 
 /** Ends every fault, and opens the app again where it died. */
 export async function mend(
-	world: World,
-	everyone: readonly Handset[],
+	fleet: Fleet,
+	everyone: readonly CarriedPhone[],
 ): Promise<void> {
-	world.air.tune(STANDARD_RADIO);
+	fleet.tuneRadio(STANDARD_RADIO);
 	for (const handset of everyone) {
 		const { device } = handset;
 		device.killAtWrite(Number.POSITIVE_INFINITY);
 		device.setDiskFull(false);
 		device.setSuspended(false);
 		device.setBluetooth(true);
-		device.foreground.set(true);
-		if (!isUsable(handset)) await handset.restart();
+		if (!isUsable(handset)) {
+			handset.takeOut();
+			await handset.restart();
+		}
+		handset.putAway();
 	}
 }

@@ -1,33 +1,48 @@
 import { createActivity } from "@/sim/activity";
+import { intercept, nameOf } from "@/sim/forging";
 import { inspectDisk, valuesOn } from "@/sim/inspection";
 import { idOf } from "@/sim/people";
 import { showProgress } from "@/sim/progress";
-import { createWorld, type Handset, type World } from "@/sim/world";
+import type { Handset, World } from "@/sim/world";
+import { HANDLERS } from "@/src/inbound/handlers";
 import { DAY, HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { FAREWELL_LIFETIME, INVITATION_LIFETIME } from "@/src/rules/groups";
 import { FATAL, isUsable, mend, SURVIVABLE } from "./faults";
+import type { CarriedPhone, Fleet } from "./fleet";
 import { formHousehold, gather, type Household } from "./households";
 import { audit, keepLedger } from "./ledger";
 import { collectionsMadeBy, WAITING_FILES, watchLeftovers } from "./leftovers";
 
 const HOUSEHOLD_SIZE = 4;
 const HOURS_OUT = 12;
+const EVENING = 3 * HOUR;
 const TURNS_AN_HOUR = 4;
 const FAULTS_A_TURN = 0.08;
 const PAUSES = [0, 30, 200, 3 * SECOND, MINUTE];
 const CHILD = { birthDate: "2011-01-01", mode: "protected" } as const;
 
+interface Plan extends Record<"seed" | "phones" | "days", number> {
+	createFleet(seed: number): Fleet;
+}
+
 interface Week {
 	/** How often each deed was done. */
 	deeds: Record<string, number>;
+	/** How many of each payload were accepted, by its code and source. */
+	payloads: Record<string, number>;
 	faults: number;
 	received: number;
 	problems: Record<"lost" | "doubled" | "stuck" | "leftovers", string[]>;
 }
 
 /** For longer than anything waits. The phones sleep through most of it, which spares thousands of rotations. */
-async function rest(world: World, everyone: readonly Handset[]): Promise<void> {
+async function rest(
+	world: World,
+	everyone: readonly CarriedPhone[],
+): Promise<void> {
+	// On screen, as when they were first measured.
+	for (const handset of everyone) handset.takeOut();
 	const longestWait = INVITATION_LIFETIME + FAREWELL_LIFETIME;
 	for (let left = longestWait + 6 * DAY; left > 0; left -= DAY)
 		for (const asleep of [true, false]) {
@@ -36,21 +51,22 @@ async function rest(world: World, everyone: readonly Handset[]): Promise<void> {
 		}
 }
 
-/** People mingle by day among faults and go home at night. Then each phone rests alone, and is searched. */
-export async function liveWeek({
+async function live({
 	seed,
 	phones,
 	days,
-}: Record<"seed" | "phones" | "days", number>): Promise<Week> {
-	const world = createWorld({ seed });
+	createFleet,
+}: Plan): Promise<Omit<Week, "payloads">> {
+	const fleet = createFleet(seed);
+	const { world } = fleet;
 	const random = createRandom(seed, "week");
-	const everyone: Handset[] = [];
+	const everyone: CarriedPhone[] = [];
 	const searches: ((people: number) => string[])[] = [];
 	const neverKilled = (handset: Handset): boolean =>
 		everyone.indexOf(handset) % 2 === 0;
 	for (let at = 1; at <= phones; at++) {
 		const [handset, collections] = await collectionsMadeBy(() =>
-			world.addPhone(`Phone ${at}`, at % 7 === 0 ? CHILD : {}),
+			fleet.addPhone(`Phone ${at}`, at % 7 === 0 ? CHILD : {}),
 		);
 		everyone.push(handset);
 		keepLedger(handset);
@@ -81,20 +97,24 @@ export async function liveWeek({
 	async function spendHourOut(): Promise<void> {
 		const end = world.timeline.monotonic() + HOUR;
 		gather(world, everyone, () => random.between(0, households.length));
+		for (const handset of everyone) handset.putAway();
 		for (let turn = 0; turn < TURNS_AN_HOUR * phones; turn++) {
 			const actor = random.pick(everyone);
 			if (random.fraction() < FAULTS_A_TURN) {
 				faults++;
 				random.pick(
 					neverKilled(actor) ? SURVIVABLE : [...SURVIVABLE, ...FATAL, ...FATAL],
-				)(actor, random, world);
+				)(actor, random, fleet);
 			}
 			const home = homeOf(actor);
-			if (isUsable(actor))
+			if (isUsable(actor)) {
+				actor.takeOut();
 				await activity.takeTurn(actor, home && kin.get(home));
+				actor.putAway();
+			}
 			await world.run(random.pick(PAUSES));
 		}
-		await mend(world, everyone);
+		await mend(fleet, everyone);
 		await world.run(end - world.timeline.monotonic());
 	}
 
@@ -103,7 +123,9 @@ export async function liveWeek({
 		await spendHourOut();
 		if (hour % HOURS_OUT > 0) continue;
 		gather(world, everyone, homeOf);
-		await world.run(DAY - HOURS_OUT * HOUR);
+		await world.run(EVENING);
+		for (const handset of everyone) handset.leaveAlone();
+		await world.run(DAY - HOURS_OUT * HOUR - EVENING);
 	}
 	gather(world, everyone, (person) => person);
 	await rest(world, everyone);
@@ -124,4 +146,18 @@ export async function liveWeek({
 		received,
 		problems: { lost, doubled, stuck, leftovers },
 	};
+}
+
+/** People mingle by day among faults and go home at night. Then each phone rests alone, and is searched. */
+export async function liveWeek(plan: Plan): Promise<Week> {
+	const payloads = Object.fromEntries(
+		HANDLERS.map((each) => [nameOf(each), 0]),
+	);
+	const stopCounting = intercept((handle, handler) => async (...arrival) => {
+		const accepted = await handle(...arrival);
+		const name = nameOf(handler);
+		if (accepted) payloads[name] = (payloads[name] ?? 0) + 1;
+		return accepted;
+	});
+	return { ...(await live(plan).finally(stopCounting)), payloads };
 }

@@ -21,6 +21,7 @@ const CAPPED = ["heard", "seen_waves", "hidden_cards", "packet_ranges"];
 /** Only a large file waits with no end, as it waits for both users. */
 export const WAITING_FILES = `attachments JOIN transfers ON transfers.id = transferId WHERE ${AWAITING_WIFI}`;
 const SIMULATED = /platform\/node|transport\/memory/;
+const TIMERS = /platform\/phone\/clock\.ts/;
 const CAPPED_IN_MEMORY = /src\/lib\/bounded-map\.ts/;
 
 /** The most rows that a table may keep at rest. One that is not named here may keep none. */
@@ -83,8 +84,8 @@ function allowances(handset: Handset, people: number): Record<string, number> {
 
 interface Collection {
 	madeAt: string;
-	/** It holds a way to cancel each of the mesh's timers. */
-	ofScope: boolean;
+	/** It holds something for each of the mesh's timers. */
+	ofTimers: boolean;
 	collection: { size: number };
 }
 
@@ -100,9 +101,9 @@ export async function collectionsMadeBy<Result>(
 			const [, , maker = "", caller = ""] =
 				new Error().stack?.split("\n") ?? [];
 			const madeAt = /\bsrc\/[\w/-]+\.ts:\d+/.exec(maker)?.[0];
-			const ofScope = caller.includes("lib/scope.ts");
+			const ofTimers = caller.includes("lib/scope.ts") || TIMERS.test(maker);
 			if (madeAt && !SIMULATED.test(madeAt))
-				made.push({ madeAt, ofScope, collection });
+				made.push({ madeAt, ofTimers, collection });
 			return collection;
 		},
 	};
@@ -145,12 +146,12 @@ export function watchLeftovers(
 			})),
 			...atFirst
 				.filter(({ madeAt }) => !CAPPED_IN_MEMORY.test(madeAt))
-				.map(({ madeAt, ofScope, collection, size }) => ({
+				.map(({ madeAt, ofTimers, collection, size }) => ({
 					what: madeAt,
 					now: collection.size,
 					most:
 						size +
-						(ofScope ? outboxTimers : 0) +
+						(ofTimers ? outboxTimers : 0) +
 						(/key/.test(madeAt) ? keys : 0) +
 						(/wifi/.test(madeAt) ? files : 0),
 				})),
