@@ -32,6 +32,10 @@ export interface World extends Field {
 	addPhone(name: string, answers?: Partial<Answers> | null): Promise<Handset>;
 }
 
+export function isUsable({ device, install }: Handset): boolean {
+	return device.running() && install.stage.get().kind === "ready";
+}
+
 function installOn(device: SimulatedDevice): Handset {
 	let install = openInstall(device.launch());
 	return {

@@ -147,6 +147,11 @@ export const CHATTING: Deeds = {
 		async (turn) =>
 			cancelAttachment(turn.phone, await aFile(turn, "status <> 'done'")),
 	],
+	regretFile: [
+		1,
+		async (turn) =>
+			cancelAttachment(turn.phone, await sendFile(turn, "document", 40_000)),
+	],
 	fetchAgain: [
 		2,
 		async (turn) =>
@@ -177,6 +182,16 @@ export const CHATTING: Deeds = {
 		async (turn) => {
 			const { id, members } = await aGroup(turn);
 			await removeFromGroup(turn.phone, id, turn.oneOf(members).id);
+		},
+	],
+	// The others find a message missing, and must ask someone who is no longer a member.
+	stormOut: [
+		1,
+		async (turn) => {
+			const { phone, words } = turn;
+			const { id } = await aGroup(turn);
+			await discardMessage(phone, await sendText(phone, id, words));
+			await leaveGroup(phone, id);
 		},
 	],
 	leaveGroup: [

@@ -4,9 +4,15 @@ import { Refusal } from "@/src/text/refusal";
 import { CHATTING } from "./chatting";
 import { MEETING } from "./meeting";
 import { SHARING } from "./sharing";
+import { TOGETHER } from "./together";
 import type { Turn } from "./turn";
 
-const DEEDS = Object.entries({ ...CHATTING, ...MEETING, ...SHARING });
+const DEEDS = Object.entries({
+	...CHATTING,
+	...MEETING,
+	...SHARING,
+	...TOGETHER,
+});
 const BY_WEIGHT = DEEDS.flatMap(([name, [weight, act]]) =>
 	Array.from({ length: weight }, () => ({ name, act })),
 );

@@ -1,4 +1,3 @@
-import { sighting } from "@/sim/people";
 import {
 	blockPerson,
 	removeContact,
@@ -35,7 +34,6 @@ import { type Contact, listContacts } from "@/src/stores/contacts";
 import { listRunningSearches, listRunningSeekers } from "@/src/stores/find";
 import { listReports, listWrittenBy } from "@/src/stores/reports";
 import { listWaves } from "@/src/stores/waves";
-import { tryAddingInPerson } from "./introducing";
 import type { Deeds, Turn } from "./turn";
 
 export function aContact({ find }: Turn): Promise<Contact> {
@@ -44,20 +42,6 @@ export function aContact({ find }: Turn): Promise<Contact> {
 
 function anAcquaintance({ find, spared }: Turn): Promise<Contact> {
 	return find(listContacts, ({ id }) => !spared.includes(id));
-}
-
-function addSomeInPerson({
-	world,
-	actor,
-	everyone,
-	oneOf,
-}: Turn): Promise<void> {
-	const near = everyone.filter(
-		(each) =>
-			each.install.stage.get().kind === "ready" && sighting(actor, each),
-	);
-	const guests = new Set([oneOf(near), oneOf(near)]);
-	return tryAddingInPerson(world, [actor, ...guests]);
 }
 
 export const MEETING: Deeds = {
@@ -82,7 +66,6 @@ export const MEETING: Deeds = {
 				(await find(listWaves)).id,
 			),
 	],
-	addInPerson: [1, addSomeInPerson],
 	compareWords: [
 		2,
 		async (turn) =>
@@ -162,6 +145,14 @@ export const MEETING: Deeds = {
 				turn.phone,
 				(await aContact(turn)).id,
 				turn.oneOf([true, true, false]),
+			),
+	],
+	allowNotifications: [
+		1,
+		async ({ actor, oneOf }) =>
+			actor.device.setPermission(
+				"notifications",
+				oneOf(["granted", "granted", "denied"] as const),
 			),
 	],
 	ring: [

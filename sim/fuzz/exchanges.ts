@@ -9,7 +9,7 @@ import { pickFile, pickPhoto } from "@/sim/picked-files";
 import { readScreens } from "@/sim/screen-reading";
 import type { Handset, World } from "@/sim/world";
 import { cancelAttachment, sendAttachment } from "@/src/actions/attachments";
-import { setFindAllowed } from "@/src/actions/contacts";
+import { setFindAllowed, setRevoked } from "@/src/actions/contacts";
 import { endSearch, startSearch, stopSeeker } from "@/src/actions/find";
 import {
 	createGroup,
@@ -18,10 +18,12 @@ import {
 	removeFromGroup,
 } from "@/src/actions/groups";
 import { closeIntroduction } from "@/src/actions/introduction";
+import { discardMessage, sendText } from "@/src/actions/messages";
 import { chooseWifi } from "@/src/actions/wifi";
 import { DAY, SECOND } from "@/src/lib/durations";
 import type { Unsubscribe } from "@/src/lib/watchable";
 import type { Random } from "@/src/platform/node/random";
+import { GAP_SHOWN_AFTER } from "@/src/rules/groups";
 import { MESH_FILE_LIMIT } from "@/src/rules/transfers";
 import { Refusal } from "@/src/text/refusal";
 import { createInventor, type Inventor } from "./fields";
@@ -88,6 +90,21 @@ const passGroupOn: Exchange = async (world, [owner, ...others]) => {
 	}
 };
 
+/** A message that never left is asked of its author: by a contact, and by a member who has revoked them. */
+const missLastWords: Exchange = async (world, [owner, leaver, other]) => {
+	const id = await createGroup(owner.phone, "Hike", [leaver, other].map(idOf));
+	await world.run(SETTLING);
+	for (const { phone } of [leaver, other]) await joinGroup(phone, id);
+	await world.run(SETTLING);
+	await sendText(leaver.phone, id, "Hello");
+	await world.run(SETTLING);
+	await setRevoked(other.phone, idOf(leaver), true);
+	await discardMessage(leaver.phone, await sendText(leaver.phone, id, "Bye"));
+	await leaveGroup(leaver.phone, id);
+	await world.run(3 * GAP_SHOWN_AFTER);
+	await setRevoked(other.phone, idOf(leaver), false);
+};
+
 const search: Exchange = async (world, [seeker, sought]) => {
 	await setFindAllowed(sought.phone, idOf(seeker), true);
 	sought.device.foreground.set(false);
@@ -131,7 +148,14 @@ const renewKeys: Exchange = async (world, trio) => {
 	await world.run(3 * SETTLING);
 };
 
-const EXCHANGES = [addEachOther, passGroupOn, search, retryOverWifi, renewKeys];
+const EXCHANGES = [
+	addEachOther,
+	passGroupOn,
+	missLastWords,
+	search,
+	retryOverWifi,
+	renewKeys,
+];
 
 /** Runs each exchange twice: with added fields, which must change nothing, and then with hostile values. */
 export async function fuzzExchanges(

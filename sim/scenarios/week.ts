@@ -16,8 +16,6 @@ export const week: Scenario = {
 			createFleet: createModelledFleet,
 		});
 		const found = Object.entries(problems);
-		if (found.some(([, list]) => list.length > 0))
-			throw new Error(JSON.stringify(problems, null, 2));
 		const times = Object.values(deeds);
 		const accepted = Object.values(payloads);
 		const figures = {
@@ -29,8 +27,11 @@ export const week: Scenario = {
 			...counts,
 			...Object.fromEntries(found.map(([name, list]) => [name, list.length])),
 		};
+		const json = { ...figures, deeds, payloads };
+		if (found.some(([, list]) => list.length > 0))
+			throw new Error(JSON.stringify({ ...json, problems }, null, 2));
 		return {
-			json: { ...figures, deeds, payloads },
+			json,
 			table: { app: figures, accepted: payloads },
 		};
 	},

@@ -1,4 +1,4 @@
-import type { Handset } from "@/sim/world";
+import { isUsable } from "@/sim/world";
 import { HOUR } from "@/src/lib/durations";
 import type { Random } from "@/src/platform/node/random";
 import { STANDARD_RADIO } from "@/src/transport/memory/types";
@@ -29,10 +29,6 @@ export const FATAL: Fault[] = [
 	(victim) => victim.switchOffAndOn(),
 ];
 
-export function isUsable({ device, install }: Handset): boolean {
-	return device.running() && install.stage.get().kind === "ready";
-}
-
 /** Ends every fault, and opens the app again where it died. */
 export async function mend(
 	fleet: Fleet,
@@ -49,6 +45,6 @@ export async function mend(
 			handset.takeOut();
 			await handset.restart();
 		}
-		handset.putAway();
+		handset.resumeHabits();
 	}
 }

@@ -15,10 +15,12 @@ const MAKES = [ANDROID, IPHONE, IPHONE, ANDROID, ANDROID];
 
 /** A phone, with what its owner and its system do to it. */
 export interface CarriedPhone extends Handset {
-	/** The app stays on screen until `putAway` or `leaveAlone`. */
+	/** The app stays on screen until one of the next three. */
 	takeOut(): void;
-	/** Soon back in a pocket, and looked at now and then. */
+	/** Its owner goes back to their habits in a moment. */
 	putAway(): void;
+	/** For a modelled phone: in a pocket, and looked at now and then. */
+	resumeHabits(): void;
 	/** Locked, and never looked at. */
 	leaveAlone(): void;
 	killBySystem(): void;
@@ -42,7 +44,8 @@ export function createIdealFleet(seed: number): Fleet {
 			const handset = await world.addPhone(name, answers);
 			return Object.assign(handset, {
 				takeOut() {},
-				putAway: () => handset.device.foreground.set(true),
+				resumeHabits: () => handset.device.foreground.set(true),
+				putAway() {},
 				leaveAlone() {},
 				killBySystem: handset.device.kill,
 				switchOffAndOn: handset.device.reboot,
@@ -89,6 +92,7 @@ export function createModelledFleet(seed: number): Fleet {
 				takeOut: () => keepOnScreen(true),
 				putAway: () =>
 					lingering.set(random.between(0, LONGEST_LINGERING), pocket),
+				resumeHabits: pocket,
 				leaveAlone: () => keepOnScreen(false),
 				switchOffAndOn() {
 					phone.reboot();

@@ -3,12 +3,12 @@ import { intercept, nameOf } from "@/sim/forging";
 import { inspectDisk, valuesOn } from "@/sim/inspection";
 import { idOf } from "@/sim/people";
 import { showProgress } from "@/sim/progress";
-import type { Handset, World } from "@/sim/world";
+import { type Handset, isUsable, type World } from "@/sim/world";
 import { HANDLERS } from "@/src/inbound/handlers";
 import { DAY, HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { FAREWELL_LIFETIME, INVITATION_LIFETIME } from "@/src/rules/groups";
-import { FATAL, isUsable, mend, SURVIVABLE } from "./faults";
+import { FATAL, mend, SURVIVABLE } from "./faults";
 import type { CarriedPhone, Fleet } from "./fleet";
 import { formHousehold, gather, type Household } from "./households";
 import { audit, keepLedger } from "./ledger";
@@ -62,7 +62,7 @@ async function live({
 	const random = createRandom(seed, "week");
 	const everyone: CarriedPhone[] = [];
 	const searches: ((people: number) => string[])[] = [];
-	const neverKilled = (handset: Handset): boolean =>
+	const neverKilled = (handset: CarriedPhone): boolean =>
 		everyone.indexOf(handset) % 2 === 0;
 	for (let at = 1; at <= phones; at++) {
 		const [handset, collections] = await collectionsMadeBy(() =>
@@ -97,7 +97,7 @@ async function live({
 	async function spendHourOut(): Promise<void> {
 		const end = world.timeline.monotonic() + HOUR;
 		gather(world, everyone, () => random.between(0, households.length));
-		for (const handset of everyone) handset.putAway();
+		for (const handset of everyone) handset.resumeHabits();
 		for (let turn = 0; turn < TURNS_AN_HOUR * phones; turn++) {
 			const actor = random.pick(everyone);
 			if (random.fraction() < FAULTS_A_TURN) {
@@ -107,12 +107,11 @@ async function live({
 				)(actor, random, fleet);
 			}
 			const home = homeOf(actor);
-			if (isUsable(actor)) {
-				actor.takeOut();
-				await activity.takeTurn(actor, home && kin.get(home));
-				actor.putAway();
-			}
+			if (isUsable(actor)) actor.takeOut();
 			await world.run(random.pick(PAUSES));
+			if (isUsable(actor))
+				await activity.takeTurn(actor, home && kin.get(home));
+			actor.putAway();
 		}
 		await mend(fleet, everyone);
 		await world.run(end - world.timeline.monotonic());

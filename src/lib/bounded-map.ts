@@ -20,6 +20,14 @@ export class BoundedMap<Key, Value> {
 		return [...this.entries.keys()];
 	}
 
+	values(): Value[] {
+		return [...this.entries.values()];
+	}
+
+	clear(): void {
+		this.entries.clear();
+	}
+
 	delete(key: Key): void {
 		this.entries.delete(key);
 	}

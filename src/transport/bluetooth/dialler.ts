@@ -62,7 +62,12 @@ export function createDialler(
 	);
 	const homing = createHoming(host, { calls, linkTable, sightings });
 	const callBacks = createCallBacks(host, { calls, linkTable, sightings });
-	const budgets = new Map<DialRate, TokenBucket>();
+	const budgets = Object.fromEntries(
+		Object.entries(DIAL_RATES).map(([name, rate]) => [
+			name,
+			new TokenBucket(clock, rate),
+		]),
+	) as Record<DialRate, TokenBucket>;
 	let activity: Activity | null = null;
 	let gathering = false;
 	let reviewOwed = false;
@@ -81,9 +86,7 @@ export function createDialler(
 	}
 
 	function spend(name: DialRate, situation: Situation): boolean {
-		const budget =
-			budgets.get(name) ?? new TokenBucket(clock, DIAL_RATES[name]);
-		budgets.set(name, budget);
+		const budget = budgets[name];
 		return hasCome(situation.now + budget.wait(), situation) && budget.take();
 	}
 

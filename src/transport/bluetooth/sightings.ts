@@ -1,4 +1,5 @@
 import { type BackOff, backOff } from "@/src/lib/back-off";
+import { BoundedMap } from "@/src/lib/bounded-map";
 import { MINUTE, SECOND } from "@/src/lib/durations";
 import { advertisedHint, SERVICE } from "./gatt";
 import type { Advert, BluetoothHost, Ending } from "./types";
@@ -70,7 +71,7 @@ export function createSightings({
 	randomBytes,
 }: BluetoothHost): Sightings {
 	/** By hint, or else by address; least recently used first. */
-	const known = new Map<string, Candidate>();
+	const known = new BoundedMap<string, Candidate>(MOST_REMEMBERED);
 
 	function recall(key: string, hint: string | null): Candidate {
 		const candidate: Candidate = known.get(key) ?? {
@@ -88,24 +89,21 @@ export function createSightings({
 			triedDBm: 0,
 			restUntil: clock.monotonic(),
 		};
-		known.delete(key);
 		known.set(key, candidate);
-		const [oldest = key] = known.keys();
-		if (known.size > MOST_REMEMBERED) known.delete(oldest);
 		return candidate;
 	}
 
 	function seenSince(time: number): Addressed[] {
-		return [...known.values()].filter(
-			(candidate): candidate is Addressed => candidate.seenAt > time,
-		);
+		return known
+			.values()
+			.filter((candidate): candidate is Addressed => candidate.seenAt > time);
 	}
 
 	return {
 		renamed(from, to) {
 			const candidate = known.get(from);
 			known.delete(from);
-			if (candidate && !known.has(to))
+			if (candidate && !known.get(to))
 				known.set(to, Object.assign(candidate, { hint: to }));
 		},
 		forgetAll: () => known.clear(),
