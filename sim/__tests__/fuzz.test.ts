@@ -9,7 +9,6 @@ test("hostile input to every decoder and handler leaves no failure or junk, and 
 		...HANDLERS.map((handler) => `payload ${nameOf(handler)}`),
 		...Object.keys(tally),
 	];
-	// A payload that is listed here needs a step in sim/tour.ts or sim/fuzz/exchanges.ts.
 	expect(
 		[...new Set(targets)].filter((name) => !tally[name]?.accepted),
 	).toEqual([]);

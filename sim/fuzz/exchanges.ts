@@ -1,15 +1,13 @@
 // Some payloads count only at one step of an exchange, or with a proof that random fields never make.
 // So real phones go through those exchanges, and their payloads are changed as they arrive.
-import { decode, encode } from "cborg";
 import { tryAddingInPerson } from "@/sim/activity/introducing";
-import { intercept, nameOf } from "@/sim/forging";
 import { inspectDisk, valuesOn } from "@/sim/inspection";
 import { addInPerson, idOf } from "@/sim/people";
 import { pickFile, pickPhoto } from "@/sim/picked-files";
 import { readScreens } from "@/sim/screen-reading";
 import type { Handset, World } from "@/sim/world";
 import { cancelAttachment, sendAttachment } from "@/src/actions/attachments";
-import { setFindAllowed, setRevoked } from "@/src/actions/contacts";
+import { removeContact, setFindAllowed } from "@/src/actions/contacts";
 import { endSearch, startSearch, stopSeeker } from "@/src/actions/find";
 import {
 	createGroup,
@@ -19,45 +17,29 @@ import {
 } from "@/src/actions/groups";
 import { closeIntroduction } from "@/src/actions/introduction";
 import { discardMessage, sendText } from "@/src/actions/messages";
+import { switchMode } from "@/src/actions/settings";
 import { chooseWifi } from "@/src/actions/wifi";
 import { DAY, SECOND } from "@/src/lib/durations";
-import type { Unsubscribe } from "@/src/lib/watchable";
-import type { Random } from "@/src/platform/node/random";
 import { GAP_SHOWN_AFTER } from "@/src/rules/groups";
+import { CARD_LASTS } from "@/src/rules/profile";
 import { MESH_FILE_LIMIT } from "@/src/rules/transfers";
 import { Refusal } from "@/src/text/refusal";
-import { createInventor, type Inventor } from "./fields";
-import { addedField } from "./mutation";
-import { countInput, type Tally } from "./tally";
+import { createInventor } from "./fields";
+import { type Tampering, tamper } from "./tampering";
 
 type Trio = [Handset, Handset, Handset];
 type Exchange = (world: World, trio: Trio) => Promise<void>;
 
 const SETTLING = 5 * SECOND;
-/** Any more often, and few exchanges would reach their last step. */
-const HOSTILE_ONE_IN = 6;
 
-/** Gives every arriving payload one more field and, with an inventor, some of them hostile values. */
-export function tamper(
-	random: Random,
-	tally: Tally,
-	inventor?: Inventor,
-): Unsubscribe {
-	return intercept((handle, handler) => async (phone, tx, body, admitted) => {
-		const { shape } = handler.type;
-		const sent: unknown[] = decode(body);
-		const honest = Object.fromEntries(
-			Object.keys(shape).map((name, place) => [name, sent[place] ?? null]),
-		);
-		const fields =
-			inventor && random.between(1, HOSTILE_ONE_IN) === 1
-				? inventor.invent(shape, honest)
-				: honest;
-		const changed = encode([...Object.values(fields), addedField(random)]);
-		const accepted = await handle(phone, tx, changed, admitted);
-		countInput(tally, `payload ${nameOf(handler)}`, accepted);
-		return accepted;
-	});
+async function stepByStep(
+	world: World,
+	steps: (() => Promise<unknown>)[],
+): Promise<void> {
+	for (const step of steps) {
+		await world.run(SETTLING);
+		await step();
+	}
 }
 
 const addEachOther: Exchange = async (world, trio) => {
@@ -73,7 +55,7 @@ const passGroupOn: Exchange = async (world, [owner, ...others]) => {
 	const [first, second] = others;
 	const id = await createGroup(owner.phone, "Camp", others.map(idOf));
 	const other = await createGroup(owner.phone, "Walk", [idOf(first)]);
-	for (const step of [
+	await stepByStep(world, [
 		() => joinGroup(first.phone, id),
 		() => joinGroup(second.phone, id),
 		() => removeFromGroup(owner.phone, other, idOf(first)),
@@ -84,25 +66,27 @@ const passGroupOn: Exchange = async (world, [owner, ...others]) => {
 			}).then((photo) => cancelAttachment(first.phone, photo)),
 		() => leaveGroup(owner.phone, id),
 		() => leaveGroup(second.phone, id),
-	]) {
-		await world.run(SETTLING);
-		await step();
-	}
+	]);
 };
 
-/** A message that never left is asked of its author: by a contact, and by a member who has revoked them. */
-const missLastWords: Exchange = async (world, [owner, leaver, other]) => {
+const fallOutInGroup: Exchange = async (world, [owner, leaver, other]) => {
 	const id = await createGroup(owner.phone, "Hike", [leaver, other].map(idOf));
+	// Sent before they have joined, so it reaches them as a filled gap.
+	await sendAttachment(owner.phone, id, { type: "photo", ...pickPhoto(owner) });
+	await stepByStep(world, [
+		() => joinGroup(leaver.phone, id),
+		() => joinGroup(other.phone, id),
+		() => sendText(leaver.phone, id, "Hello"),
+		() => removeContact(other.phone, idOf(leaver)),
+		// With a member who is no longer verified, this pauses the group.
+		() => switchMode(other.phone, "protected"),
+		() => switchMode(other.phone, "normal"),
+	]);
 	await world.run(SETTLING);
-	for (const { phone } of [leaver, other]) await joinGroup(phone, id);
-	await world.run(SETTLING);
-	await sendText(leaver.phone, id, "Hello");
-	await world.run(SETTLING);
-	await setRevoked(other.phone, idOf(leaver), true);
+	// Both the others find this missing, and ask its author: one as a contact, and one as a stranger.
 	await discardMessage(leaver.phone, await sendText(leaver.phone, id, "Bye"));
 	await leaveGroup(leaver.phone, id);
 	await world.run(3 * GAP_SHOWN_AFTER);
-	await setRevoked(other.phone, idOf(leaver), false);
 };
 
 const search: Exchange = async (world, [seeker, sought]) => {
@@ -118,14 +102,24 @@ const search: Exchange = async (world, [seeker, sought]) => {
 	await stopSeeker(sought.phone, idOf(seeker));
 };
 
+function sendLargeFile(
+	from: Handset,
+	to: Handset,
+	name: string,
+): Promise<string> {
+	const uri = pickFile(from, new Uint8Array(MESH_FILE_LIMIT + 1));
+	return sendAttachment(from.phone, idOf(to), { type: "document", name, uri });
+}
+
+const takeFileBack: Exchange = async (world, [sender, receiver]) => {
+	const id = await sendLargeFile(sender, receiver, "Wrong.pdf");
+	await world.run(SETTLING);
+	await cancelAttachment(sender.phone, id);
+};
+
 const retryOverWifi: Exchange = async (world, [sender, receiver]) => {
 	receiver.device.foreground.set(true);
-	const uri = pickFile(sender, new Uint8Array(MESH_FILE_LIMIT + 1));
-	await sendAttachment(sender.phone, idOf(receiver), {
-		type: "document",
-		name: "Map.pdf",
-		uri,
-	});
+	await sendLargeFile(sender, receiver, "Map.pdf");
 	await world.run(SETTLING);
 	world.wifi.set(sender.name, { switchedOn: false });
 	// The receiver goes first, and so is told that the sender has not decided.
@@ -141,27 +135,33 @@ const retryOverWifi: Exchange = async (world, [sender, receiver]) => {
 	await world.run(3 * SETTLING);
 };
 
-const renewKeys: Exchange = async (world, trio) => {
+/** Back together, they renew their keys and ask for each other's cards again. */
+const stayApart: Exchange = async (world, trio) => {
+	const [host, ...guests] = trio;
+	for (const guest of guests) world.part(host, guest);
+	await world.run(SETTLING);
 	for (const { device } of trio) device.setSuspended(true);
-	await world.run(2 * DAY);
+	await world.run(CARD_LASTS.verified + DAY);
 	for (const { device } of trio) device.setSuspended(false);
+	await world.run(SETTLING);
+	for (const guest of guests) world.link(host, guest);
 	await world.run(3 * SETTLING);
 };
 
 const EXCHANGES = [
 	addEachOther,
 	passGroupOn,
-	missLastWords,
+	fallOutInGroup,
 	search,
+	takeFileBack,
 	retryOverWifi,
-	renewKeys,
+	stayApart,
 ];
 
 /** Runs each exchange twice: with added fields, which must change nothing, and then with hostile values. */
 export async function fuzzExchanges(
 	world: World,
-	random: Random,
-	tally: Tally,
+	tampering: Tampering,
 ): Promise<void> {
 	const trio: Trio = [
 		await world.addPhone("First"),
@@ -171,9 +171,9 @@ export async function fuzzExchanges(
 	await addInPerson(world, ...trio);
 	for (const inventor of [
 		undefined,
-		createInventor(random, trio[0].phone.crypto),
+		createInventor(tampering.random, trio[0].phone.crypto),
 	]) {
-		const stopTampering = tamper(random, tally, inventor);
+		const stopTampering = tamper(tampering, inventor);
 		try {
 			for (const exchange of EXCHANGES) {
 				await exchange(world, trio).catch((error) => {

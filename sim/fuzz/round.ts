@@ -1,22 +1,24 @@
 import assert from "node:assert/strict";
 import { createActivity } from "@/sim/activity";
 import { tryAddingInPerson } from "@/sim/activity/introducing";
-import { overhear } from "@/sim/forging";
+import { nameOf, overhear } from "@/sim/forging";
 import { inspectDisk } from "@/sim/inspection";
 import { addInPerson, chatOf, idOf } from "@/sim/people";
 import { readScreens } from "@/sim/screen-reading";
 import { tourFeatures } from "@/sim/tour";
 import { createWorld, type Handset } from "@/sim/world";
 import { sendText } from "@/src/actions/messages";
+import { HANDLERS } from "@/src/inbound/handlers";
 import { DAY, MINUTE, SECOND } from "@/src/lib/durations";
 import { createRandom } from "@/src/platform/node/random";
 import { boxTargets } from "./boxes";
 import { decoderTargets } from "./decoders";
-import { fuzzExchanges, tamper } from "./exchanges";
+import { fuzzExchanges } from "./exchanges";
 import { meshTargets } from "./mesh";
 import { type Overheard, payloadTargets } from "./payloads";
 import { streamTargets } from "./streams";
 import { countInput, type Tally } from "./tally";
+import { tamper } from "./tampering";
 import type { Round, Targets } from "./types";
 
 const SHARES = {
@@ -58,6 +60,7 @@ export async function fuzzRound(
 ): Promise<void> {
 	const world = createWorld({ seed });
 	const random = createRandom(seed, "fuzz");
+	const tampering = { random, tally, unseen: new Set(HANDLERS.map(nameOf)) };
 	const overheard: Overheard = [];
 	let unresponsive: Handset[] = [];
 	const stopOverhearing = overhear((fields, handler, phone) => {
@@ -89,7 +92,7 @@ export async function fuzzRound(
 	}
 
 	try {
-		const stopTampering = tamper(random, tally);
+		const stopTampering = tamper(tampering);
 		const cast = await tourFeatures(world).finally(stopTampering);
 		const round = { ...cast, world, random };
 		const everyone = Object.values(cast);
@@ -124,7 +127,11 @@ export async function fuzzRound(
 		);
 		await feed(SHARES.mesh, mesh.targets);
 		await expectUnharmed(round, everyone);
-		await fuzzExchanges(world, random, tally);
+		await fuzzExchanges(world, tampering);
+		assert(
+			tampering.unseen.size === 0,
+			`No step of sim/tour.ts or sim/fuzz/exchanges.ts brings payload ${[...tampering.unseen]}`,
+		);
 	} finally {
 		stopOverhearing();
 		await world.stop();
