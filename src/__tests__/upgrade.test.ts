@@ -193,8 +193,11 @@ describe.each(readdirSync(RELEASES))(
 			}
 			const isToldOfChanges = ({ device }) =>
 				device.notices.has("changed-find");
-			expect([a, b].map(isToldOfChanges)).toEqual([false, true]);
-			expect(await read(b, listEarlyGrants)).toMatchObject([{ id: idOf(a) }]);
+			const hasFindChanged = version === "0.1.0";
+			expect([a, b].map(isToldOfChanges)).toEqual([false, hasFindChanged]);
+			expect(await read(b, listEarlyGrants)).toMatchObject(
+				hasFindChanged ? [{ id: idOf(a) }] : [],
+			);
 			await startSearch(a.phone, idOf(b));
 			await world.settle();
 			expect(b.device.notices.has(`find-${idOf(a)}`)).toBe(true);
