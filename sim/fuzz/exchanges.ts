@@ -17,6 +17,7 @@ import {
 } from "@/src/actions/groups";
 import { closeIntroduction } from "@/src/actions/introduction";
 import { discardMessage, sendText } from "@/src/actions/messages";
+import { saveWritten } from "@/src/actions/profile";
 import { switchMode } from "@/src/actions/settings";
 import { chooseWifi } from "@/src/actions/wifi";
 import { DAY, SECOND } from "@/src/lib/durations";
@@ -138,6 +139,8 @@ const retryOverWifi: Exchange = async (world, [sender, receiver]) => {
 /** Back together, they renew their keys and ask for each other's cards again. */
 const stayApart: Exchange = async (world, trio) => {
 	const [host, ...guests] = trio;
+	await saveWritten(host.phone, "about", "Away for a week", "contacts");
+	await world.run(SETTLING);
 	for (const guest of guests) world.part(host, guest);
 	await world.run(SETTLING);
 	for (const { device } of trio) device.setSuspended(true);
