@@ -1,4 +1,5 @@
 import type { Contact } from "@/src/stores/contacts";
+import { listContactIds } from "@/src/stores/contacts";
 import { deleteSos, getSosRow, listSosEndingBy } from "@/src/stores/sos";
 import type { Reader, Transaction } from "@/src/stores/transaction";
 import type { Core } from "../core";
@@ -47,7 +48,9 @@ export function maintainOthersSos(core: Core): void {
 	});
 	hooks.modeChanged.add(async (tx, mode) => {
 		if (mode === "normal") return;
+		const verified = new Set(await listContactIds(tx, "verified"));
 		for (const { id } of await listSosEndingBy(tx, Number.MAX_SAFE_INTEGER))
-			if (!(await trustedContact(core, tx, id))) await eraseSos(core, tx, id);
+			if (!verified.has(id) || !(await trustedContact(core, tx, id)))
+				await eraseSos(core, tx, id);
 	});
 }
