@@ -19,6 +19,11 @@ const ONLY_READS =
 /** Answers to EXPLAIN by schema and then by SQL, shared because every simulated phone asks the same. */
 const explanations = new Map<unknown, Map<string, SqlResult>>();
 
+/** For measuring the engine's memory, as a real phone keeps none of these. */
+export function forgetExplanations(): void {
+	for (const known of explanations.values()) known.clear();
+}
+
 function explanationsFor(
 	sqlite: BetterSqlite.Database,
 ): Map<string, SqlResult> {
