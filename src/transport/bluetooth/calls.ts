@@ -54,7 +54,7 @@ export function createCalls(
 				ready(connection) {
 					call.stage = "seated";
 					failures = 0;
-					linkTable.slot(connection, candidate);
+					linkTable.open(connection, candidate);
 					onChange();
 				},
 				closed() {

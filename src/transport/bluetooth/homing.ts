@@ -45,7 +45,7 @@ export function createHoming(
 			!hasCome(since + SCANNING_TAKES[pocketed ? "pocket" : "onScreen"])
 		)
 			return [];
-		const seated = [...linkTable.slots.values()].map(({ hint }) => hint);
+		const linked = [...linkTable.slots.values()].map(({ hint }) => hint);
 		const unsure = pocketed
 			? sightings
 					.remembered()
@@ -55,12 +55,12 @@ export function createHoming(
 					)
 			: sightings
 					.inRange()
-					.filter(({ hint }) => hint === null)
+					.filter(({ advertisesHint }) => !advertisesHint)
 					.sort((a, b) => b.dBm - a.dBm);
 		const untried = unsure.filter(
 			({ address, hint, triedAt, lastEnding }) =>
 				!calls.to(address) &&
-				!(hint && seated.includes(hint)) &&
+				!(hint && linked.includes(hint)) &&
 				(triedAt === null ||
 					triedAt < since ||
 					(lastEnding === "lost" &&

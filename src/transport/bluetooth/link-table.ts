@@ -22,10 +22,10 @@ import type { Candidate, Sightings } from "./sightings";
 import type { BluetoothHost, Connection, Ending } from "./types";
 
 /** Room for every link and as many again in greeting. */
-const MOST_SEATS = 2 * MAX_LINKS;
+const MOST_SLOTS = 2 * MAX_LINKS;
 const LAUNCH_BYTES = 6;
 
-export interface RosterOwner extends LinkListener {
+export interface LinkTableOwner extends LinkListener {
 	id(): Uint8Array;
 	preferences(): LinkPreferences;
 	packet(peerId: PeerId, packet: Uint8Array): void;
@@ -35,7 +35,7 @@ export interface RosterOwner extends LinkListener {
 export interface LinkTable {
 	slots: ReadonlyMap<PeerId, LinkSlot>;
 	/** `dialled` is whom this phone rang, if it did. */
-	slot(
+	open(
 		connection: Connection,
 		dialled?: Candidate,
 		onEnd?: (ending: Ending) => void,
@@ -54,14 +54,14 @@ export interface LinkTable {
 export function createLinkTable(
 	host: BluetoothHost,
 	sightings: Sightings,
-	owner: RosterOwner,
+	owner: LinkTableOwner,
 ): LinkTable {
 	const { clock: timers, foreground, randomBytes } = host;
 	const slots = new Map<PeerId, LinkSlot>();
 	const changes = createEmitter();
 	// Link names are stored, so a count alone would give a new neighbour an old one's rows.
 	const launch = bytesToHex(randomBytes(LAUNCH_BYTES));
-	let seated = 0;
+	let opened = 0;
 	let freedAt = Number.NEGATIVE_INFINITY;
 
 	const admitted = (): LinkSlot[] =>
@@ -191,9 +191,9 @@ export function createLinkTable(
 			displace(leaver());
 			return true;
 		},
-		slot(connection, dialled, onEnd) {
-			if (!dialled && slots.size >= MOST_SEATS) return connection.hangUp();
-			const peerId = `${launch}-${++seated}`;
+		open(connection, dialled, onEnd) {
+			if (!dialled && slots.size >= MOST_SLOTS) return connection.hangUp();
+			const peerId = `${launch}-${++opened}`;
 			const need = isWanted(dialled?.hint) ? Need.searching : ownNeed();
 			const self = { id: owner.id(), need };
 			const slot: LinkSlot = {

@@ -30,6 +30,8 @@ const RESTS: Record<Ending, BackOff> = {
 /** A phone that has been seen or met. */
 export interface Candidate {
 	hint: string | null;
+	/** False for a pocketed iPhone. Its `hint` is then from their last link, and may be out of date. */
+	advertisesHint: boolean;
 	/** Null until its advert is seen. */
 	address: string | null;
 	/** Only an Android phone can be seen by every other while in a pocket. */
@@ -76,6 +78,7 @@ export function createSightings({
 	function recall(key: string, hint: string | null): Candidate {
 		const candidate: Candidate = known.get(key) ?? {
 			hint,
+			advertisesHint: false,
 			address: null,
 			android: false,
 			dBm: 0,
@@ -121,7 +124,13 @@ export function createSightings({
 			const moved = address !== candidate.address;
 			const android = serviceData?.[SERVICE] !== undefined;
 			if (unseenFor >= AWAY_AFTER) candidate.arrivedAt = seenAt;
-			Object.assign(candidate, { address, android, dBm, seenAt });
+			Object.assign(candidate, {
+				address,
+				android,
+				dBm,
+				seenAt,
+				advertisesHint: hint !== null,
+			});
 			const cameNearer =
 				candidate.lastEnding === "lost" &&
 				candidate.restUntil > seenAt &&

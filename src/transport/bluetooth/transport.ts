@@ -110,7 +110,7 @@ export function createBluetoothTransport(
 		const runs = now.bluetooth === "on" && inUse.get() && id.length > 0;
 		dialler?.setActivity(runs ? activity(now) : null);
 		advertiser.show(runs ? id : null);
-		if (runs) stopAnswering ??= answerCalls(host, linkTable.slot);
+		if (runs) stopAnswering ??= answerCalls(host, linkTable.open);
 		else if (stopAnswering) {
 			stopAnswering();
 			stopAnswering = null;

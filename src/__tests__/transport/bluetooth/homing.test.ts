@@ -64,3 +64,26 @@ test("a dial to a phone that is no longer wanted is withdrawn", async () => {
 		expect(connected()).toBe(false);
 	}
 });
+
+test("an iPhone finds a pocketed iPhone in a crowd, though it knew it under an earlier ID", async () => {
+	const rig = createRig((name) => (name.startsWith("s") ? IPHONE : {}));
+	rig.lock("sought");
+	const [seeker, sought] = gather(rig, ["seeker", "sought"]);
+	await rig.until(() => seeker.links.length === 1, MINUTE);
+	rig.setInRange("seeker", "sought", false);
+	// Only the seeker is in their range, and none of them has been tried yet.
+	const crowd = numbered(30);
+	rig.lock(...crowd);
+	for (const name of crowd) gather(rig, [name]);
+	await rig.run(MINUTE);
+	const id = rig.ether.random.bytes(8);
+	sought.transport.advertise(id);
+	setConditions(rig.handset("sought"), { limits: ["locationOff"] });
+	await rig.run(SECOND);
+
+	const wanted = [advertHint(id)];
+	seeker.scan.prefer({ keep: [], measure: [], searching: true, wanted });
+	for (const name of [...crowd, "sought"]) rig.setInRange("seeker", name, true);
+	await rig.run(10 * SECOND);
+	expect(sought.links).toHaveLength(1);
+});
