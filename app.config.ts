@@ -47,7 +47,7 @@ const supportedLocales = ["en", ...locales];
 const config: ExpoConfig = {
 	name: "Nearby Chat",
 	slug: "offline-nearby-chat",
-	version: "0.1.0",
+	version: "0.2.0",
 	scheme: "nearbychat",
 	orientation: "portrait",
 	icon: "./assets/images/icon.png",
