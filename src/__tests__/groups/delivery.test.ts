@@ -14,6 +14,7 @@ import { sendPosition } from "@/src/actions/points";
 import { HOUR, MINUTE, SECOND } from "@/src/lib/durations";
 import { signedEnvelope } from "@/src/protocol/envelope";
 import { forwardedMessagesPayload } from "@/src/protocol/payloads/group-sync";
+import { STATUS } from "@/src/rules/groups";
 import { sendRosters } from "@/src/services/groups/owning";
 import { listChats } from "@/src/stores/chat-list";
 import { listMessages } from "@/src/stores/messages";
@@ -399,4 +400,21 @@ test("a position reaches the group under its sender's name, which Chats shows to
 		{ lastType: "point", lastSender: "A" },
 	]);
 	expect(await read(a, listChats, 1)).toMatchObject([{ lastSender: null }]);
+});
+
+test("a silent group stops sending statuses, though a roster still waits for an absent member", async () => {
+	const { world, id, pass, o, a, b } = await camp("ab");
+	world.part(o, b);
+	await world.run(MINUTE);
+	await removeFromGroup(o.phone, id, idOf(a));
+	await world.settle();
+	world.part(o, a);
+	await pass(STATUS.renewedFor + 2 * STATUS.renewedAfter);
+	expect(valuesOn(o, "SELECT ref FROM outbox")).toEqual([
+		expect.stringMatching(/^group roster/),
+	]);
+	await meet(world, o, b);
+	await sendText(o.phone, id, "Welcome back");
+	await world.run(MINUTE);
+	expect(await textsIn(b, id)).toEqual(["Welcome back"]);
 });

@@ -33,8 +33,8 @@ import { addGroupKey } from "./keys";
 import { handoversOf, sendFarewell, sendOnMembership } from "./membership";
 import { reviewGroup } from "./review";
 
-/** Gives a change of members its position: after every message and roster that this phone has seen. */
-export async function stampRoster(
+/** Takes a position after every message and roster that this phone has seen. */
+export async function takeRosterPosition(
 	core: Core,
 	tx: Transaction,
 	groupId: string,
@@ -46,11 +46,23 @@ export async function stampRoster(
 	const position =
 		margin + Math.max(clock ? tickClock(clock, now).position : 0, rosterAt + 1);
 	await updateGroup(tx, groupId, { rosterAt: position });
+	return position;
+}
+
+/** Gives a change of members its position, and moves the conversation's clock there. */
+export async function stampRoster(
+	core: Core,
+	tx: Transaction,
+	groupId: string,
+	margin = 0,
+): Promise<number> {
+	const position = await takeRosterPosition(core, tx, groupId, margin);
+	const clock = await getConversation(tx, groupId);
 	if (clock)
 		await updateConversation(
 			tx,
 			groupId,
-			witnessPosition(clock, position, now),
+			witnessPosition(clock, position, core.lifetime.now()),
 		);
 	return position;
 }
@@ -72,6 +84,7 @@ export async function sendRosters(
 	tx: Transaction,
 	groupId: string,
 	isChosen: (membership: Membership) => boolean = () => true,
+	stamp: typeof stampRoster = stampRoster,
 ): Promise<void> {
 	const group = await getGroupRow(tx, groupId);
 	const memberships = await listMemberships(tx, groupId);
@@ -79,7 +92,7 @@ export async function sendRosters(
 	if (!group?.wrappedSecret || chosen.length === 0) return;
 	const secret = core.keyring.unwrap(group.wrappedSecret);
 	const seats = await listSeats(tx, groupId);
-	const position = await stampRoster(core, tx, groupId);
+	const position = await stamp(core, tx, groupId);
 	const uncheckedJoins = uncheckedJoinsAmong(memberships);
 	await updateGroup(tx, groupId, {
 		uncheckedJoins: storedUncheckedJoins.encode({ uncheckedJoins }),

@@ -5,7 +5,7 @@ import type { Core } from "../core";
 import { onProgress } from "../sending";
 import { sendJoin } from "./belonging";
 import { dropMembership, sendFarewell } from "./membership";
-import { expel, sendRosters } from "./owning";
+import { expel, sendRosters, takeRosterPosition } from "./owning";
 import { PAUSE_TOPIC } from "./review";
 
 /** Joins, rosters and farewells must arrive however long two phones are apart, so they are sent again when they expire. */
@@ -29,8 +29,15 @@ export function resendWhatExpired(core: Core): void {
 
 	onExpiry("group join", (tx, membership) => sendJoin(core, tx, membership));
 	onExpiry("group roster", async (tx, { id, groupId, sealingKey }, rank) => {
+		// A repeat leaves the conversation's clock alone, or the group would never count as silent.
 		if (!sealingKey || (await getGroupRow(tx, groupId))?.rank === rank)
-			await sendRosters(core, tx, groupId, (other) => other.id === id);
+			await sendRosters(
+				core,
+				tx,
+				groupId,
+				(other) => other.id === id,
+				takeRosterPosition,
+			);
 	});
 	onExpiry("group invitation", async (tx, { groupId, mark, sealingKey }) => {
 		if (mark && !sealingKey)
