@@ -73,6 +73,15 @@ async function sendFile(
 	});
 }
 
+/** The others find a message missing, and must ask someone who is no longer a member. */
+export async function stormOut(
+	{ phone, words }: Turn,
+	groupId: string,
+): Promise<void> {
+	await discardMessage(phone, await sendText(phone, groupId, words));
+	await leaveGroup(phone, groupId);
+}
+
 export const AWAITING_WIFI = `sizeBytes > ${MESH_FILE_LIMIT} AND status IN ('pending', 'paused')`;
 
 export const CHATTING: Deeds = {
@@ -184,16 +193,7 @@ export const CHATTING: Deeds = {
 			await removeFromGroup(turn.phone, id, turn.oneOf(members).id);
 		},
 	],
-	// The others find a message missing, and must ask someone who is no longer a member.
-	stormOut: [
-		1,
-		async (turn) => {
-			const { phone, words } = turn;
-			const { id } = await aGroup(turn);
-			await discardMessage(phone, await sendText(phone, id, words));
-			await leaveGroup(phone, id);
-		},
-	],
+	stormOut: [1, async (turn) => stormOut(turn, (await aGroup(turn)).id)],
 	leaveGroup: [
 		1,
 		async (turn) => leaveGroup(turn.phone, (await aGroup(turn)).id),

@@ -131,7 +131,7 @@ export const MEETING: Deeds = {
 			discardReport(phone, (await find(listReports)).id),
 	],
 	askForFind: [
-		1,
+		4,
 		async (turn) =>
 			turn.oneOf([askToAllowFind, dismissFindAsk])(
 				turn.phone,

@@ -132,7 +132,7 @@ export const SHARING: Deeds = {
 	],
 	removePhoto: [1, ({ phone }) => removePhoto(phone)],
 	showContactPhoto: [
-		3,
+		8,
 		async (turn) =>
 			requestPhoto(turn.phone, { contactId: (await aContact(turn)).id }),
 	],

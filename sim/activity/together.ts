@@ -1,7 +1,7 @@
 // Each of these needs a second person to act within moments, which turns taken at random seldom bring.
 import { idOf, sighting } from "@/sim/people";
 import { type Handset, isUsable } from "@/sim/world";
-import { setFindAllowed } from "@/src/actions/contacts";
+import { removeContact, setFindAllowed } from "@/src/actions/contacts";
 import {
 	answerSeeker,
 	setRinging,
@@ -10,10 +10,13 @@ import {
 } from "@/src/actions/find";
 import { createGroup, joinGroup } from "@/src/actions/groups";
 import { closeIntroduction } from "@/src/actions/introduction";
+import { sendText } from "@/src/actions/messages";
 import { openVerify } from "@/src/actions/verification";
+import { acceptWave, waveAt } from "@/src/actions/waves";
 import { SECOND } from "@/src/lib/durations";
-import { listContacts } from "@/src/stores/contacts";
 import { listGroupInvitations } from "@/src/stores/groups";
+import { listWaves } from "@/src/stores/waves";
+import { stormOut } from "./chatting";
 import { tryAddingInPerson } from "./introducing";
 import type { Deeds, Turn } from "./turn";
 
@@ -39,6 +42,21 @@ async function addSomeInPerson(turn: Turn, steps?: number): Promise<Handset[]> {
 	return people;
 }
 
+async function formGroup(
+	{ world, actor, words }: Turn,
+	invited: Handset[],
+): Promise<string> {
+	const id = await createGroup(actor.phone, words, invited.map(idOf));
+	await world.run(ANSWERING_TAKES);
+	for (const { phone } of invited) {
+		const invitations = await phone.storage.transact(listGroupInvitations);
+		if (invitations.some((group) => group.id === id))
+			await joinGroup(phone, id);
+	}
+	await world.run(ANSWERING_TAKES);
+	return id;
+}
+
 export const TOGETHER: Deeds = {
 	addInPerson: [1, addSomeInPerson],
 	giveUpAdding: [
@@ -51,35 +69,53 @@ export const TOGETHER: Deeds = {
 			}
 		},
 	],
-	openVerifyTogether: [
+	waveAndVerify: [
 		1,
 		async (turn) => {
-			const contacts = await turn.phone.storage.transact(listContacts);
-			const other = turn.oneOf(
-				peopleInSight(turn).filter((each) =>
-					contacts.some(({ id, verified }) => id === idOf(each) && !verified),
-				),
+			const { world, actor, phone, oneOf } = turn;
+			const [other, { discoveryId }] = oneOf(
+				peopleInSight(turn).flatMap((each) => {
+					const seen = sighting(actor, each);
+					return seen && !seen.contactId ? [[each, seen] as const] : [];
+				}),
 			);
-			const leavings = [
-				openVerify(turn.phone, idOf(other)),
-				openVerify(other.phone, idOf(turn.actor)),
-			];
-			await turn.world.run(ANSWERING_TAKES);
-			for (const leave of leavings) leave();
+			await waveAt(phone, discoveryId);
+			await world.run(ANSWERING_TAKES);
+			const waves = await other.phone.storage.transact(listWaves);
+			const { id } = oneOf(
+				waves.filter(({ authorId }) => authorId === idOf(actor)),
+			);
+			await acceptWave(other.phone, id);
+			await world.run(ANSWERING_TAKES);
+			const leave = openVerify(phone, idOf(other));
+			await world.run(ANSWERING_TAKES);
+			leave();
 		},
 	],
 	groupOnTheSpot: [
 		1,
+		(turn) =>
+			formGroup(
+				turn,
+				turn.random.shuffled(contactsInSight(turn)).slice(0, MOST_INVITED),
+			),
+	],
+	quarrelInGroup: [
+		1,
 		async (turn) => {
-			const near = turn.random.shuffled(contactsInSight(turn));
-			const invited = near.slice(0, MOST_INVITED);
-			const id = await createGroup(turn.phone, turn.words, invited.map(idOf));
-			await turn.world.run(ANSWERING_TAKES);
-			for (const { phone } of invited) {
-				const invitations = await phone.storage.transact(listGroupInvitations);
-				if (invitations.some((group) => group.id === id))
-					await joinGroup(phone, id);
-			}
+			const { world, actor, phone, spared, words, oneOf } = turn;
+			const ownersTurn = { ...turn, actor: oneOf(contactsInSight(turn)) };
+			const offended = oneOf(
+				contactsInSight(ownersTurn).filter(
+					(each) => each !== actor && !spared.includes(idOf(each)),
+				),
+			);
+			const id = await formGroup(ownersTurn, [actor, offended]);
+			await sendText(phone, id, words);
+			await world.run(ANSWERING_TAKES);
+			if (sighting(offended, actor)?.contactId)
+				await removeContact(offended.phone, idOf(actor));
+			await stormOut(turn, id);
 		},
 	],
 	ringAndBeAnswered: [
