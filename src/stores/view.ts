@@ -98,7 +98,8 @@ export function createLiveView(storage: Storage): LiveView {
 	}
 
 	storage.onCommit((written) => {
-		for (const [row, entry] of watched) {
+		// Newest first: those belong to the screen in front, which should not wait for the ones beneath it.
+		for (const [row, entry] of [...watched].reverse()) {
 			if (isOutdated(entry, written)) refresh(row, entry);
 		}
 	});
