@@ -8,6 +8,8 @@ const catalogs = { "\\.po$": "<rootDir>/scripts/jest-catalog-transform.js" };
 
 module.exports = {
 	testTimeout: 240_000,
+	// By default Jest leaves one core idle, which is half of a small computer.
+	maxWorkers: "100%",
 	projects: [
 		{
 			displayName: "engine",

@@ -1,5 +1,6 @@
 import { type Install, openInstall } from "@/src/install";
 import type { Phone } from "@/src/services";
+import { blankDatabase } from "./blank-database";
 import {
 	createField,
 	type Field,
@@ -28,7 +29,7 @@ export interface Handset {
 }
 
 export interface World extends Field {
-	/** Set up as a listed adult nicknamed `name`, but for `answers`. With null it waits at set-up. */
+	/** Set up as a listed adult nicknamed `name`, but for `answers`. With null it starts from an empty disk, and waits at set-up. */
 	addPhone(name: string, answers?: Partial<Answers> | null): Promise<Handset>;
 }
 
@@ -61,7 +62,9 @@ export function createWorld(options?: FieldOptions): World {
 	return {
 		...field,
 		async addPhone(name, answers = {}) {
-			const handset = installOn(field.addDevice(name));
+			const device = field.addDevice(name);
+			if (answers) device.disk.database = await blankDatabase();
+			const handset = installOn(device);
 			await handset.install.started;
 			if (answers)
 				await handset.install.setUp({

@@ -1,4 +1,5 @@
 import { bytesToUtf8, utf8ToBytes } from "@noble/ciphers/utils.js";
+import { blankDatabase } from "@/sim/blank-database";
 import { createField } from "@/sim/field";
 import { HOUR } from "@/src/lib/durations";
 import { createWritable } from "@/src/lib/watchable";
@@ -64,6 +65,7 @@ async function bareMesh(device) {
 				}),
 			),
 		async restart() {
+			device.disk.database ??= await blankDatabase();
 			const { platform, transport } = device.launch();
 			const database = await platform.openDatabase();
 			await migrate(database);
